@@ -1,0 +1,1 @@
+"""Development tooling: entry points, fakes, seed data and test logins. Never deployed."""

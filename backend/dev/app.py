@@ -1,0 +1,36 @@
+"""The server with fakes handed in, the /dev routes, and CORS for the browser preview."""
+
+from apiflask import APIFlask
+from flask_cors import CORS
+
+from dev.fakes.google import FakeGoogleTokenVerifier
+from dev.fakes.mailer import FakeMailer
+from dev.fakes.push import FakePushGateway
+from dev.fakes.receipts import FakeReceiptVerifier
+from dev.fakes.translator import FakeTranslator
+from waijai.adapters.disk_storage import DiskMediaStorage
+from waijai.adapters.interfaces import Adapters
+from waijai.adapters.redis_messaging import CeleryJobQueue, create_socket_manager
+from waijai.app import create_app, import_modules
+from waijai.settings import Settings
+
+
+def create_dev_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        mailer=FakeMailer(),
+        google_token_verifier=FakeGoogleTokenVerifier(),
+        media_storage=DiskMediaStorage(settings.media_directory),
+        translator=FakeTranslator(),
+        receipt_verifier=FakeReceiptVerifier(),
+        push_gateway=FakePushGateway(),
+        job_queue=CeleryJobQueue(settings.redis_url),
+        socket_manager=create_socket_manager(settings.redis_url),
+    )
+
+
+def create_dev_app(settings: Settings) -> APIFlask:
+    app = create_app(settings, create_dev_adapters(settings))
+    for module in import_modules("dev.routes"):
+        app.register_blueprint(module.blueprint, url_prefix="/dev")
+    CORS(app, origins=settings.extra_socket_origins, max_age=3600)
+    return app

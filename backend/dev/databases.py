@@ -1,0 +1,23 @@
+"""Creates and drops databases on the PostgreSQL server that a URL names."""
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+
+def create_database_if_missing(database_url: str) -> None:
+    name = str(make_url(database_url).database)
+    with _connect_to_server(database_url) as connection:
+        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(str(make_url(database_url).database))
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def _connect_to_server(database_url: str) -> psycopg.Connection:
+    server_url = make_url(database_url).set(drivername="postgresql", database="postgres")
+    return psycopg.connect(server_url.render_as_string(hide_password=False), autocommit=True)

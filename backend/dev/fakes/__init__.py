@@ -1,0 +1,1 @@
+"""Adapters that stand in for outside services."""

@@ -1,0 +1,19 @@
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class SentMail:
+    recipient: str
+    subject: str
+    body: str
+
+
+class FakeMailer:
+    """Prints each mail and keeps it in memory."""
+
+    def __init__(self) -> None:
+        self.sent_mails: list[SentMail] = []
+
+    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        self.sent_mails.append(SentMail(recipient, subject, body))
+        print(f"Mail to {recipient}: {subject}", flush=True)

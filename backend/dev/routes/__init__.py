@@ -1,0 +1,1 @@
+"""Routes under /dev. Every module defines `blueprint`."""

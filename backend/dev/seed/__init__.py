@@ -1,0 +1,1 @@
+"""Sample data. The `seed_records` function of every module runs once, in name order."""

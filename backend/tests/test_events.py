@@ -1,0 +1,45 @@
+from tests.factories.users import FamilyFactory
+from waijai.events import enqueue_job, publish_event, run_after_commit
+from waijai.extensions import db
+from waijai.schemas.me import MeUpdatedEvent
+
+
+def test_event_is_sent_after_commit(app, connect_socket):
+    family = FamilyFactory()
+    socket = connect_socket(family)
+
+    with app.app_context():
+        publish_event(family.id, MeUpdatedEvent())
+        events_before_commit = socket.get_events("me.updated")
+        db.session.commit()
+
+    assert (events_before_commit, socket.get_events("me.updated")) == ([], [{}])
+
+
+def test_rollback_emits_nothing(app, connect_socket):
+    family = FamilyFactory()
+    socket = connect_socket(family)
+
+    with app.app_context():
+        publish_event(family.id, MeUpdatedEvent())
+        db.session.rollback()
+        db.session.commit()
+
+    assert socket.get_events("me.updated") == []
+
+
+def test_savepoint_release_enqueues_nothing(app, adapters):
+    with app.app_context():
+        enqueue_job("example_job")
+        db.session.begin_nested().commit()
+
+        assert adapters.job_queue.pending_jobs == []
+
+
+def test_failing_callback_does_not_stop_later_ones(app, adapters):
+    with app.app_context():
+        run_after_commit(lambda: 1 / 0)
+        enqueue_job("example_job", "argument")
+        db.session.commit()
+
+    assert adapters.job_queue.pending_jobs == [("example_job", ("argument",))]

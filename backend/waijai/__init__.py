@@ -1,0 +1,1 @@
+"""The Waijai API server."""

@@ -1,0 +1,1 @@
+"""Interfaces to outside services, and their production implementations."""

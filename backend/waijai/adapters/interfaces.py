@@ -1,0 +1,85 @@
+"""The interfaces that an entry point implements and hands to `create_app`."""
+
+from contextlib import AbstractContextManager
+from dataclasses import dataclass
+from datetime import datetime
+from pathlib import Path
+from typing import Any, Protocol
+from uuid import UUID
+
+from flask import Response
+from socketio import Manager
+
+from waijai.enums import Language, SubscriptionStatus
+
+
+class AdapterUnavailableError(Exception):
+    """The outside service is unconfigured or unreachable, or its response is unusable."""
+
+
+class Mailer(Protocol):
+    def send_mail(self, recipient: str, subject: str, body: str) -> None: ...
+
+
+@dataclass(frozen=True)
+class GoogleIdentity:
+    subject: str
+    email: str
+    is_email_verified: bool
+    hosted_domain: str | None
+
+
+class GoogleTokenVerifier(Protocol):
+    def verify_token(self, id_token: str) -> GoogleIdentity | None:
+        """Return the identity in `id_token`, or None if the token is invalid."""
+
+
+class MediaStorage(Protocol):
+    def save_file(self, key: str, source_path: Path) -> None: ...
+
+    def open_local_path(self, key: str) -> AbstractContextManager[Path]:
+        """Provide the file as a local path. Raises FileNotFoundError for an unknown `key`."""
+
+    def build_response(self, key: str, mimetype: str) -> Response:
+        """Serve the file, honouring the Range header. Raises FileNotFoundError likewise."""
+
+    def delete_file(self, key: str) -> None:
+        """Delete the file. An unknown `key` is not an error."""
+
+
+class Translator(Protocol):
+    def translate_text(self, text: str, target_language: Language) -> str: ...
+
+    def generate_recommendation_reason(self, facts: list[str], language: Language) -> str: ...
+
+
+@dataclass(frozen=True)
+class VerifiedReceipt:
+    external_id: str
+    status: SubscriptionStatus
+    period_end: datetime
+
+
+class ReceiptVerifier(Protocol):
+    def verify_receipt(self, receipt: str) -> VerifiedReceipt | None:
+        """Return the store's current record for `receipt`, or None if the receipt is invalid."""
+
+
+class PushGateway(Protocol):
+    def send(self, user_id: UUID, payload: dict[str, Any]) -> None: ...
+
+
+class JobQueue(Protocol):
+    def enqueue(self, job_name: str, arguments: tuple[str, ...]) -> None: ...
+
+
+@dataclass(frozen=True)
+class Adapters:
+    mailer: Mailer
+    google_token_verifier: GoogleTokenVerifier
+    media_storage: MediaStorage
+    translator: Translator
+    receipt_verifier: ReceiptVerifier
+    push_gateway: PushGateway
+    job_queue: JobQueue
+    socket_manager: Manager

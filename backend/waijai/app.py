@@ -1,0 +1,75 @@
+"""The app factory."""
+
+from importlib import import_module
+from pathlib import Path
+from types import ModuleType
+
+from apiflask import APIFlask
+from flask_migrate import Migrate
+from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
+from werkzeug.utils import find_modules
+
+from waijai.adapters.interfaces import Adapters
+from waijai.adapters.redis_messaging import REDIS_TIMEOUT_SECONDS
+from waijai.api.error_handlers import register_error_handlers
+from waijai.api.openapi import complete_document
+from waijai.extensions import db, limiter, socketio
+from waijai.settings import Settings
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
+    app = APIFlask("waijai", title="Waijai API", version="1.0.0", enable_openapi=False)
+    app.extensions.update(settings=settings, adapters=adapters)
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
+            drivername="postgresql+psycopg"
+        ),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": 10,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC"},
+        },
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        OPENAPI_VERSION="3.1.0",
+        AUTO_OPERATION_ID=True,
+        AUTO_SERVERS=False,
+        AUTO_404_RESPONSE=False,
+        AUTO_VALIDATION_ERROR_RESPONSE=False,
+    )
+    app.spec_processor(complete_document)
+    register_error_handlers(app)
+
+    for package_name in ("waijai.models", "waijai.sockets", "waijai.jobs"):
+        import_modules(package_name)
+    for module in import_modules("waijai.routes"):
+        app.register_blueprint(module.blueprint)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    limiter.init_app(app)
+    socketio.init_app(
+        app,
+        async_mode="gevent",
+        async_handlers=False,
+        transports=["websocket"],
+        client_manager=adapters.socket_manager,
+        cors_allowed_origins=[settings.public_url, *settings.extra_socket_origins],
+        max_http_buffer_size=MAX_JSON_BODY_BYTES,
+    )
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def import_modules(package_name: str) -> list[ModuleType]:
+    """Import the package's modules in name order."""
+    return [import_module(name) for name in sorted(find_modules(package_name))]

@@ -1,0 +1,48 @@
+"""Value sets shared by models and schemas."""
+
+from typing import Literal
+
+Role = Literal["family", "helper", "admin"]
+UserStatus = Literal["active", "suspended", "deleted"]
+UiLanguage = Literal["en", "th", "ja", "zh", "fr", "my", "lo"]
+Language = Literal[
+    "en", "th", "ja", "zh", "fr", "my", "lo", "km", "vi", "fil", "id", "ms", "ko", "hi",
+    "ne", "bn", "ta", "ar", "he", "ru", "de", "es", "it", "pt", "nl", "sv", "tr",
+]  # fmt: skip
+
+RoleType = Literal["nanny", "maid", "both"]
+LiveIn = Literal["yes", "no", "either"]
+Skill = Literal[
+    "infant_care", "toddler_care", "homework_help", "elder_care", "first_aid", "thai_cooking",
+    "international_cooking", "cleaning", "laundry", "shopping", "pet_care", "driving",
+]  # fmt: skip
+VerifyStatus = Literal["draft", "pending", "approved", "rejected"]
+VideoRendition = Literal["720p", "360p", "poster"]
+
+Entitlement = Literal["subscriber", "free_tier", "paywalled"]
+SubscriptionStatus = Literal["none", "active", "past_due", "cancelled"]
+SwipeDecision = Literal["like", "pass"]
+JobPostStatus = Literal["open", "closed"]
+
+MessageKind = Literal[
+    "text", "offer", "offer_answer", "hire_ended", "call", "interview", "interview_answer"
+]
+OfferStatus = Literal["sent", "countered", "accepted", "declined", "withdrawn"]
+HireStatus = Literal["active", "ended"]
+TaskCategory = Literal["cleaning", "childcare", "cooking", "laundry", "shopping", "other"]
+Recurrence = Literal["once", "daily", "weekly"]
+CallStatus = Literal["ringing", "active", "ended", "missed"]
+CallEndReason = Literal["declined", "busy", "cancelled", "failed"]
+InterviewMode = Literal["video", "in_person"]
+InterviewStatus = Literal["proposed", "scheduled", "declined", "cancelled"]
+
+ReportReason = Literal["harassment", "fraud", "unsafe_behaviour", "fake_profile", "other"]
+ReportStatus = Literal["open", "dismissed", "actioned"]
+
+NotificationKind = Literal[
+    "message", "missed_call", "liked", "profile_approved", "profile_rejected",
+    "offer_received", "offer_declined", "offer_withdrawn", "hire_started", "hire_ended",
+    "task_added", "task_edited", "task_deleted", "task_done", "task_reopened",
+    "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
+    "guide_updated", "reference_received", "warning",
+]  # fmt: skip

@@ -1,0 +1,52 @@
+"""Side effects that run after the current transaction commits, and never after a rollback."""
+
+import logging
+from collections.abc import Callable
+from uuid import UUID
+
+from sqlalchemy import event
+from sqlalchemy.orm import Session, SessionTransaction
+
+from waijai.context import get_adapters
+from waijai.extensions import db, socketio
+from waijai.schemas.base import ServerEvent
+
+logger = logging.getLogger(__name__)
+
+CALLBACKS_KEY = "after_commit_callbacks"
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Register `callback`, which must not use the database session."""
+    session = db.session()
+    if not session.in_transaction():
+        session.begin()
+    session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+def publish_event(room_id: UUID, server_event: ServerEvent) -> None:
+    """Send to `room_id`: a user id reaches all of that user's devices, a session id one."""
+    payload = server_event.model_dump(mode="json")
+    run_after_commit(lambda: socketio.emit(server_event.event_name, payload, to=str(room_id)))
+
+
+def enqueue_job(job_name: str, *arguments: str) -> None:
+    run_after_commit(lambda: get_adapters().job_queue.enqueue(job_name, arguments))
+
+
+@event.listens_for(Session, "after_commit")
+def _run_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop(CALLBACKS_KEY, []):
+        try:
+            callback()
+        except Exception:
+            # The write is durable. Clients catch up and periodic jobs enqueue pending work again.
+            logger.exception("after-commit callback failed")
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(CALLBACKS_KEY, None)

@@ -1,0 +1,1 @@
+"""Background jobs. The app factory imports every module."""

@@ -1,0 +1,12 @@
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waijai.extensions import Base
+from waijai.models.columns import CreationTime, UserId
+
+
+class Block(Base):
+    __tablename__ = "blocks"
+
+    blocker_id: Mapped[UserId] = mapped_column(primary_key=True)
+    blocked_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    created_at: Mapped[CreationTime]

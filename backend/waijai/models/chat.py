@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waijai.extensions import Base
+from waijai.models.columns import CreationTime, PrimaryId, UserId
+
+
+class Chat(Base):
+    __tablename__ = "chats"
+    __table_args__ = (
+        UniqueConstraint("family_id", "helper_id"),
+        Index(None, "family_id", "last_message_at"),
+        Index(None, "helper_id", "last_message_at"),
+    )
+
+    id: Mapped[PrimaryId]
+    family_id: Mapped[UserId]
+    helper_id: Mapped[UserId]
+    job_post_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("job_posts.id", ondelete="SET NULL"), index=True
+    )
+    last_message_at: Mapped[CreationTime]
+    last_sequence_number: Mapped[int] = mapped_column(default=0)
+    unread_family: Mapped[int] = mapped_column(default=0)
+    unread_helper: Mapped[int] = mapped_column(default=0)
+
+    def get_other_user_id(self, user_id: UUID) -> UUID:
+        return self.helper_id if user_id == self.family_id else self.family_id

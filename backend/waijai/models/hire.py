@@ -1,0 +1,36 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from waijai.enums import HireStatus
+from waijai.extensions import Base
+from waijai.models.columns import CreationTime, PrimaryId, UserId
+from waijai.models.offer import Offer
+
+
+class Hire(Base):
+    __tablename__ = "hires"
+    __table_args__ = (
+        Index(
+            "uq_hires_active_per_pair",
+            "family_id",
+            "helper_id",
+            unique=True,
+            postgresql_where="status = 'active'",
+        ),
+    )
+
+    id: Mapped[PrimaryId]
+    family_id: Mapped[UserId] = mapped_column(index=True)
+    helper_id: Mapped[UserId] = mapped_column(index=True)
+    offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"), unique=True)
+    status: Mapped[HireStatus] = mapped_column(default="active")
+    started_at: Mapped[CreationTime]
+    ended_at: Mapped[datetime | None]
+
+    offer: Mapped[Offer] = relationship(lazy="joined", innerjoin=True)
+
+    def get_other_user_id(self, user_id: UUID) -> UUID:
+        return self.helper_id if user_id == self.family_id else self.family_id

@@ -1,0 +1,23 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import DateTime, ForeignKey
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waijai.enums import InterviewMode, InterviewStatus
+from waijai.extensions import Base
+from waijai.models.columns import CreationTime, PrimaryId, UserId
+
+
+class Interview(Base):
+    __tablename__ = "interviews"
+
+    id: Mapped[PrimaryId]
+    chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id"), index=True)
+    proposer_id: Mapped[UserId]
+    mode: Mapped[InterviewMode]
+    proposed_times: Mapped[list[datetime]] = mapped_column(ARRAY(DateTime(timezone=True)))
+    scheduled_at: Mapped[datetime | None]
+    status: Mapped[InterviewStatus] = mapped_column(default="proposed")
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from waijai.enums import MessageKind
+from waijai.extensions import Base
+from waijai.models.call_session import CallSession
+from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
+from waijai.models.interview import Interview
+from waijai.models.offer import Offer
+
+
+class Message(Base):
+    """A row of a chat's timeline: a text, or an event of an offer, hire, call or interview."""
+
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("chat_id", "sequence_number"),
+        UniqueConstraint("sender_id", "client_id"),
+    )
+
+    id: Mapped[PrimaryId]
+    chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id"))
+    sequence_number: Mapped[int]
+    sender_id: Mapped[UserId]
+    client_id: Mapped[UUID | None]
+    kind: Mapped[MessageKind] = mapped_column(default="text")
+    text: Mapped[str] = mapped_column(default="")
+    translations: Mapped[Translations]
+    offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
+    call_id: Mapped[UUID | None] = mapped_column(ForeignKey("call_sessions.id"))
+    interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"))
+    sent_at: Mapped[CreationTime]
+
+    offer: Mapped[Offer | None] = relationship(lazy="selectin")
+    call: Mapped[CallSession | None] = relationship(lazy="selectin")
+    interview: Mapped[Interview | None] = relationship(lazy="selectin")

@@ -1,0 +1,22 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waijai.enums import NotificationKind
+from waijai.extensions import Base
+from waijai.models.columns import CreationTime, PrimaryId, UserId
+
+
+class Notification(Base):
+    __tablename__ = "notifications"
+    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+
+    id: Mapped[PrimaryId]
+    user_id: Mapped[UserId]
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    kind: Mapped[NotificationKind]
+    # The ids and values that the app needs to word the notification and open its screen.
+    data: Mapped[dict[str, str]]
+    is_read: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreationTime]

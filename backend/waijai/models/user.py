@@ -1,0 +1,30 @@
+from datetime import datetime
+from typing import Literal
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waijai.enums import Language, Role, UiLanguage, UserStatus
+from waijai.extensions import Base
+from waijai.models.columns import CreationTime, PrimaryId
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[PrimaryId]
+    role: Mapped[Role]
+    status: Mapped[UserStatus] = mapped_column(default="active")
+    email: Mapped[str | None] = mapped_column(unique=True)
+    google_subject: Mapped[str | None] = mapped_column(unique=True)
+    # Set at deletion, to carry a suspension, open reports or used free views to a new account.
+    email_hash: Mapped[str | None] = mapped_column(index=True)
+    suspension_source: Mapped[Literal["automatic", "admin"] | None]
+    ui_lang: Mapped[UiLanguage]
+    chat_lang: Mapped[Language]
+    push_enabled: Mapped[bool] = mapped_column(default=True)
+    notify_messages: Mapped[bool] = mapped_column(default=True)
+    notify_tasks: Mapped[bool] = mapped_column(default=True)
+    notify_matches: Mapped[bool] = mapped_column(default=True)
+    terms_accepted_at: Mapped[datetime | None]
+    last_active_at: Mapped[CreationTime]
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,1 @@
+"""HTTP routes. Every module defines `blueprint`, which the app factory registers."""

@@ -1,0 +1,47 @@
+from datetime import datetime
+from typing import ClassVar
+from uuid import UUID
+
+from waijai.enums import Entitlement, Language, Role, UiLanguage, VerifyStatus
+from waijai.schemas.base import Schema, ServerEvent
+
+
+class FamilyAccount(Schema):
+    display_name: str | None
+    district: str | None
+    household_note: str
+    entitlement: Entitlement
+    free_views_left: int
+
+
+class HelperAccount(Schema):
+    display_name: str | None
+    poster_url: str | None
+    verify_status: VerifyStatus
+    is_paused: bool
+
+
+class Me(Schema):
+    id: UUID
+    role: Role
+    email: str | None
+    ui_lang: UiLanguage
+    chat_lang: Language
+    push_enabled: bool
+    notify_messages: bool
+    notify_tasks: bool
+    notify_matches: bool
+    created_at: datetime
+    family: FamilyAccount | None
+    helper: HelperAccount | None
+
+
+class SignInResult(Schema):
+    token: str
+    me: Me
+
+
+class MeUpdatedEvent(ServerEvent):
+    """Someone else changed the user's account: the app fetches it again."""
+
+    event_name: ClassVar[str] = "me.updated"

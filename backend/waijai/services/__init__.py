@@ -1,0 +1,1 @@
+"""Product rules and transactions."""

@@ -1,0 +1,55 @@
+"""What a family may do now. Every paywall decision goes through this module."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, or_, select
+
+from waijai.clock import get_current_time
+from waijai.enums import Entitlement
+from waijai.errors import PaymentRequiredError
+from waijai.extensions import db
+from waijai.models.family_profile import FamilyProfile
+from waijai.models.subscription import Subscription
+from waijai.models.user import User
+
+FREE_VIEW_LIMIT = 5
+PAST_DUE_GRACE_PERIOD = timedelta(days=3)
+
+
+def build_subscriber_condition(family_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Build the SQL condition that the family has subscription access at execution time."""
+    now = bindparam(None, callable_=get_current_time, type_=Subscription.period_end.type)
+    is_grant = Subscription.external_id.is_(None)
+    return exists().where(
+        Subscription.family_id == family_id,
+        or_(
+            and_(Subscription.status == "active", ~is_grant),
+            and_(Subscription.status.in_(["active", "cancelled"]), Subscription.period_end > now),
+            and_(
+                Subscription.status == "past_due",
+                Subscription.past_due_since + PAST_DUE_GRACE_PERIOD > now,
+            ),
+        ),
+    )
+
+
+ENTITLEMENT_STATEMENT = select(
+    build_subscriber_condition(FamilyProfile.user_id), FamilyProfile.free_views_used
+).where(FamilyProfile.user_id == bindparam("family_id"))
+
+
+def get_entitlement(family_id: UUID) -> Entitlement:
+    row = db.session.execute(ENTITLEMENT_STATEMENT, {"family_id": family_id}).one_or_none()
+    if row is None:
+        return "paywalled"
+    is_subscriber, free_views_used = row
+    if is_subscriber:
+        return "subscriber"
+    return "free_tier" if free_views_used < FREE_VIEW_LIMIT else "paywalled"
+
+
+def require_entitlement(user: User) -> None:
+    """Refuse a paywalled family. Other roles never get 402."""
+    if user.role == "family" and get_entitlement(user.id) == "paywalled":
+        raise PaymentRequiredError(f"family_id={user.id} has used all free profile views")

@@ -1,0 +1,33 @@
+"""Signed URLs of videos and posters."""
+
+import hmac
+from typing import Literal
+from uuid import UUID
+
+from waijai.clock import get_current_time
+from waijai.context import get_settings
+from waijai.enums import VideoRendition
+
+SECONDS_PER_DAY = 86_400
+
+# A "family" URL works only while the owner is approved; a "review" URL is for the owner and admins.
+MediaAudience = Literal["family", "review"]
+
+
+def compute_media_signature(video_id: UUID, audience: MediaAudience, expires: int) -> str:
+    secret_key = get_settings().secret_key.get_secret_value().encode()
+    return hmac.digest(
+        secret_key, f"media:{video_id}:{audience}:{expires}".encode(), "sha256"
+    ).hex()
+
+
+def build_media_url(
+    video_id: UUID, rendition: VideoRendition, audience: MediaAudience = "family"
+) -> str:
+    """Build a URL that stays the same for a UTC day, so that caches work, and lasts one more."""
+    expires = (int(get_current_time().timestamp()) // SECONDS_PER_DAY + 2) * SECONDS_PER_DAY
+    signature = compute_media_signature(video_id, audience, expires)
+    return (
+        f"{get_settings().public_url}/media/{video_id}/{rendition}"
+        f"?audience={audience}&expires={expires}&signature={signature}"
+    )

@@ -1,0 +1,18 @@
+"""Rate limits that apply equally over HTTP and the socket."""
+
+from limits import parse
+from redis import RedisError
+
+from waijai.errors import RateLimitError
+from waijai.extensions import limiter
+
+
+def consume_rate_limit(limit: str, *identifiers: str) -> None:
+    """Count one use of `limit`, such as "120/minute", and raise once it is exhausted."""
+    try:
+        is_allowed = limiter.limiter.hit(parse(limit), *identifiers)
+    except RedisError:
+        # A Redis outage must not fail writes.
+        return
+    if not is_allowed:
+        raise RateLimitError(f"{identifiers[0]} exceeds limit={limit}")

@@ -1,0 +1,42 @@
+"""Server configuration, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    redis_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    # Origins other than public_url that may open a socket.
+    extra_socket_origins: list[str] = []
+    trusted_proxy_count: int = 0
+
+    operator_name: str
+    operator_email: str
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+    google_client_ids: list[str] = []
+
+    media_directory: Path = Path("/var/lib/waijai/media")
+    s3_bucket: str | None = None
+    s3_endpoint_url: str | None = None
+
+    translator_base_url: str | None = None
+    translator_model: str | None = None
+    translator_api_key: SecretStr | None = None
+
+    turn_urls: list[str] = []
+    turn_secret: SecretStr | None = None

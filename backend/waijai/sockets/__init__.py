@@ -1,0 +1,1 @@
+"""Socket event handlers. The app factory imports every module."""
