@@ -236,9 +236,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_job_posts")),
     )
     op.create_index(
-        op.f("ix_job_posts_family_id_created_at"),
+        op.f("ix_job_posts_created_at_id"),
         "job_posts",
-        ["family_id", "created_at"],
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where="status = 'open'",
+    )
+    op.create_index(
+        op.f("ix_job_posts_district_created_at_id"),
+        "job_posts",
+        ["district", "created_at", "id"],
+        unique=False,
+        postgresql_where="status = 'open'",
+    )
+    op.create_index(
+        op.f("ix_job_posts_family_id_created_at_id"),
+        "job_posts",
+        ["family_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -663,7 +677,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
-    op.drop_index(op.f("ix_job_posts_family_id_created_at"), table_name="job_posts")
+    op.drop_index(op.f("ix_job_posts_family_id_created_at_id"), table_name="job_posts")
+    op.drop_index(
+        op.f("ix_job_posts_district_created_at_id"),
+        table_name="job_posts",
+        postgresql_where="status = 'open'",
+    )
+    op.drop_index(
+        op.f("ix_job_posts_created_at_id"),
+        table_name="job_posts",
+        postgresql_where="status = 'open'",
+    )
     op.drop_table("job_posts")
     op.drop_table("helper_profiles")
     op.drop_table("family_profiles")

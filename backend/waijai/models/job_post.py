@@ -11,7 +11,11 @@ from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
 
 class JobPost(Base):
     __tablename__ = "job_posts"
-    __table_args__ = (Index(None, "family_id", "created_at"),)
+    __table_args__ = (
+        Index(None, "family_id", "created_at", "id"),
+        Index(None, "created_at", "id", postgresql_where="status = 'open'"),
+        Index(None, "district", "created_at", "id", postgresql_where="status = 'open'"),
+    )
 
     id: Mapped[PrimaryId]
     family_id: Mapped[UserId]

@@ -14,6 +14,6 @@ class Subscription(Base):
     status: Mapped[SubscriptionStatus]
     period_end: Mapped[datetime]
     past_due_since: Mapped[datetime | None]
-    # Both are null for an admin's grant.
+    # Both are null for an admin's grant, and once a purchase is detached from the family.
     external_id: Mapped[str | None] = mapped_column(unique=True)
     receipt: Mapped[str | None]

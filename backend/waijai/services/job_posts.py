@@ -1,0 +1,76 @@
+"""A family's own job posts."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from waijai.enums import JobPostStatus
+from waijai.errors import NotFoundError
+from waijai.extensions import db
+from waijai.models.job_post import JobPost
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.job_posts import JobPostInput, JobPostPage, JobPostResponse, NewJobPostInput
+from waijai.services.entitlements import require_entitlement
+from waijai.services.job_board import get_board_post
+from waijai.services.pagination import fetch_page
+
+
+def get_visible_job_post(user: User, job_post_id: UUID) -> JobPost:
+    """Return a family's own post, or a post that is on the helper's job board."""
+    if user.role == "helper":
+        get_board_post(user, job_post_id)
+        return db.session.get_one(JobPost, job_post_id)
+    return get_own_job_post(user, job_post_id)
+
+
+def get_own_job_post(user: User, job_post_id: UUID, *, is_locked: bool = False) -> JobPost:
+    lock_options = {"key_share": True} if is_locked else None
+    job_post = db.session.get(JobPost, job_post_id, with_for_update=lock_options)
+    if job_post is None or job_post.family_id != user.id:
+        raise NotFoundError(f"job_post_id={job_post_id} does not exist")
+    return job_post
+
+
+def lock_own_job_post(user: User, job_post_id: UUID) -> JobPost:
+    return get_own_job_post(user, job_post_id, is_locked=True)
+
+
+def fetch_own_job_posts(user: User, query: PageQuery) -> JobPostPage:
+    statement = select(JobPost).where(JobPost.family_id == user.id)
+    rows, next_cursor = fetch_page(statement, [JobPost.created_at, JobPost.id], query)
+    items = [JobPostResponse.model_validate(row.JobPost) for row in rows]
+    return JobPostPage(items=items, next_cursor=next_cursor)
+
+
+def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
+    """Create the post. A retry with the same id applies its values to the existing post."""
+    values = post_input.model_dump(by_alias=False)
+    db.session.execute(insert(JobPost).values(family_id=user.id, **values).on_conflict_do_nothing())
+    return edit_job_post(lock_own_job_post(user, post_input.id), post_input)
+
+
+def edit_job_post(job_post: JobPost, post_input: JobPostInput) -> JobPost:
+    if post_input.title != job_post.title:
+        job_post.title_translations = {}
+    if post_input.schedule != job_post.schedule:
+        job_post.schedule_translations = {}
+    for field_name in JobPostInput.model_fields:
+        setattr(job_post, field_name, getattr(post_input, field_name))
+    db.session.commit()
+    return job_post
+
+
+def change_job_post_status(user: User, job_post: JobPost, status: JobPostStatus) -> JobPost:
+    """Close or reopen the post. Closing is always free."""
+    if status == "open":
+        require_entitlement(user)
+    job_post.status = status
+    db.session.commit()
+    return job_post
+
+
+def remove_job_post(job_post: JobPost) -> None:
+    db.session.delete(job_post)
+    db.session.commit()
