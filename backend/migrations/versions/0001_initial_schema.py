@@ -299,6 +299,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_actor_id"),
+        "notifications",
+        ["user_id", "actor_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'message'"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
@@ -520,6 +534,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_target_user_id"), "reports", ["target_user_id"], unique=False)
     op.create_table(
+        "call_participants",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=True),
+        sa.Column("last_heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["call_sessions.id"], name=op.f("fk_call_participants_call_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_call_participants")),
+    )
+    op.create_index(
+        op.f("ix_call_participants_call_id"), "call_participants", ["call_id"], unique=False
+    )
+    op.create_table(
         "hires",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
@@ -654,6 +685,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_hires_helper_id"), table_name="hires")
     op.drop_index(op.f("ix_hires_family_id"), table_name="hires")
     op.drop_table("hires")
+    op.drop_index(op.f("ix_call_participants_call_id"), table_name="call_participants")
+    op.drop_table("call_participants")
     op.drop_index(op.f("ix_reports_target_user_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id_target_user_id"), table_name="reports")
     op.drop_table("reports")
@@ -675,6 +708,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_profile_views_helper_id"), table_name="profile_views")
     op.drop_table("profile_views")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_user_id_actor_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("kind = 'message'"),
+    )
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("NOT is_read"),
+    )
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_job_posts_family_id_created_at_id"), table_name="job_posts")

@@ -20,3 +20,7 @@ class CallSession(Base):
     started_at: Mapped[CreationTime]
     answered_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
+
+    @property
+    def is_live(self) -> bool:
+        return self.status in ("ringing", "active")

@@ -1,16 +1,23 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import NotificationKind
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
 
+IS_MESSAGE = text("kind = 'message'")
+
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT is_read")),
+        # A chat has one inbox row, for its latest message.
+        Index(None, "user_id", "actor_id", unique=True, postgresql_where=IS_MESSAGE),
+    )
 
     id: Mapped[PrimaryId]
     user_id: Mapped[UserId]

@@ -1,9 +1,11 @@
 from datetime import datetime
-from typing import ClassVar
+from typing import Annotated, ClassVar
 from uuid import UUID
 
+from pydantic import Field, StringConstraints
+
 from waijai.enums import NotificationKind
-from waijai.schemas.base import Schema, ServerEvent
+from waijai.schemas.base import Page, Schema, ServerEvent
 from waijai.schemas.user_summaries import UserSummary
 
 
@@ -14,6 +16,28 @@ class NotificationResponse(Schema):
     data: dict[str, str]
     is_read: bool
     created_at: datetime
+
+
+class NotificationPage(Page):
+    items: list[NotificationResponse]
+
+
+class UnreadNotificationCount(Schema):
+    unread_count: int
+
+
+class NotificationReadInput(Schema):
+    notification_ids: list[UUID] = Field(min_length=1, max_length=100)
+
+
+class PushTokenInput(Schema):
+    token: Annotated[str, StringConstraints(pattern=r"^[!-~]+$", max_length=4096)]
+
+
+class NotificationsReadEvent(ServerEvent):
+    """The user read notifications, possibly on another device."""
+
+    event_name: ClassVar[str] = "notification.read"
 
 
 class NotificationNewEvent(ServerEvent):

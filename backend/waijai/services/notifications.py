@@ -1,16 +1,28 @@
 """Stored notifications and their pushes."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from sqlalchemy.dialects.postgresql import insert
+
+from waijai.clock import get_current_time
 from waijai.context import get_adapters
 from waijai.enums import NotificationKind
 from waijai.events import publish_event, run_after_commit
 from waijai.extensions import db
-from waijai.models.notification import Notification
+from waijai.models.notification import IS_MESSAGE, Notification
 from waijai.models.user import User
 from waijai.schemas.notifications import NotificationNewEvent, NotificationResponse, PushEvent
 from waijai.services.user_summaries import load_user_summary
 from waijai.services.visibility import get_visibility
+
+INSERT_STATEMENT = insert(Notification)
+UPSERT_STATEMENT = INSERT_STATEMENT.on_conflict_do_update(
+    index_elements=["user_id", "actor_id"],
+    index_where=IS_MESSAGE,
+    set_={
+        name: INSERT_STATEMENT.excluded[name] for name in ("id", "data", "is_read", "created_at")
+    },
+)
 
 
 def create_notification(
@@ -23,18 +35,17 @@ def create_notification(
     """Store and push a notification, unless the user may not see the actor. The caller commits."""
     if actor_id is not None and get_visibility(user_id, actor_id) != "visible":
         return
-    notification = Notification(user_id=user_id, kind=kind, actor_id=actor_id, data=data or {})
-    db.session.add(notification)
-    db.session.flush()
-
     response = NotificationResponse(
-        id=notification.id,
+        id=uuid4(),
         kind=kind,
         actor=load_user_summary(actor_id) if actor_id else None,
-        data=notification.data,
+        data=data or {},
         is_read=False,
-        created_at=notification.created_at,
+        created_at=get_current_time(),
     )
+    values = response.model_dump(by_alias=False, exclude={"actor"})
+    db.session.execute(UPSERT_STATEMENT, values | {"user_id": user_id, "actor_id": actor_id})
+
     publish_event(user_id, NotificationNewEvent(notification=response))
     if _is_push_enabled(db.session.get_one(User, user_id), kind):
         payload = PushEvent(user_id=user_id, notification=response).model_dump(mode="json")
