@@ -4,8 +4,9 @@ import time_machine
 
 from tests.factories.users import FamilyFactory
 from tests.support.clients import SocketClient
-from tests.support.database import update_record
+from tests.support.database import fetch_all, update_record
 from waijai.clock import get_current_time
+from waijai.models.auth_session import AuthSession
 
 
 def test_request_without_token_returns_401(client):
@@ -48,3 +49,32 @@ def test_suspended_user_gets_403(sign_in):
 
 def test_socket_with_invalid_token_is_refused(app):
     assert not SocketClient(app, "invalid").is_connected()
+
+
+def test_sign_out_revokes_only_that_session(sign_in):
+    family = FamilyFactory()
+    phone, tablet = sign_in(family), sign_in(family)
+
+    assert phone.delete("/auth/session").status_code == 204
+
+    assert (phone.get("/me").status_code, tablet.get("/me").status_code) == (401, 200)
+
+
+def test_sign_out_closes_the_socket_of_the_session(app, client, create_token):
+    token = create_token(FamilyFactory())
+    socket = SocketClient(app, token)
+
+    client.delete("/auth/session", headers={"Authorization": f"Bearer {token}"})
+
+    assert not socket.is_connected()
+
+
+def test_periodic_job_deletes_only_expired_sessions(create_token, run_job):
+    inactive_family, active_family = FamilyFactory(), FamilyFactory()
+    with time_machine.travel(get_current_time() - timedelta(days=91)):
+        create_token(inactive_family)
+    create_token(active_family)
+
+    run_job("delete_expired_credentials")
+
+    assert [row.user_id for row in fetch_all(AuthSession)] == [active_family.id]

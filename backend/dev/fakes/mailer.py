@@ -1,3 +1,4 @@
+import re
 from dataclasses import dataclass
 
 
@@ -17,3 +18,9 @@ class FakeMailer:
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         self.sent_mails.append(SentMail(recipient, subject, body))
         print(f"Mail to {recipient}: {subject}", flush=True)
+
+    def find_latest_code(self, recipient: str) -> str | None:
+        for mail in reversed(self.sent_mails):
+            if mail.recipient == recipient and (match := re.search(r"[0-9]{6}", mail.body)):
+                return match.group()
+        return None

@@ -10,6 +10,21 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("ip_address_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose", sa.Enum("sign_in", "deletion", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_email_hash"), "email_codes", ["email_hash"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -743,3 +758,5 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_users_email_hash"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_email_codes_email_hash"), table_name="email_codes")
+    op.drop_table("email_codes")

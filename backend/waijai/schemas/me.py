@@ -4,6 +4,7 @@ from uuid import UUID
 
 from waijai.enums import Entitlement, Language, Role, UiLanguage, VerifyStatus
 from waijai.schemas.base import Schema, ServerEvent
+from waijai.schemas.fields import DisplayName, DistrictCode, Note
 
 
 class FamilyAccount(Schema):
@@ -36,12 +37,29 @@ class Me(Schema):
     helper: HelperAccount | None
 
 
+class PreferencesInput(Schema):
+    """An absent or null field keeps its value."""
+
+    ui_lang: UiLanguage | None = None
+    chat_lang: Language | None = None
+    push_enabled: bool | None = None
+    notify_messages: bool | None = None
+    notify_tasks: bool | None = None
+    notify_matches: bool | None = None
+
+
+class FamilyProfileInput(Schema):
+    display_name: DisplayName
+    district: DistrictCode
+    household_note: Note = ""
+
+
 class SignInResult(Schema):
     token: str
     me: Me
 
 
 class MeUpdatedEvent(ServerEvent):
-    """Someone else changed the user's account: the app fetches it again."""
+    """Another user or device changed the user's account: the app fetches it again."""
 
     event_name: ClassVar[str] = "me.updated"

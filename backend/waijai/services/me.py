@@ -1,10 +1,19 @@
 """The signed-in user's own account."""
 
+from waijai.errors import UnauthorizedError
+from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
-from waijai.schemas.me import FamilyAccount, HelperAccount, Me
+from waijai.schemas.me import (
+    FamilyAccount,
+    FamilyProfileInput,
+    HelperAccount,
+    Me,
+    MeUpdatedEvent,
+    PreferencesInput,
+)
 from waijai.services.entitlements import FREE_VIEW_LIMIT, get_entitlement
 from waijai.services.user_summaries import load_user_summary
 
@@ -24,6 +33,35 @@ def build_me(user: User) -> Me:
         family=_build_family_account(user) if user.role == "family" else None,
         helper=_build_helper_account(user) if user.role == "helper" else None,
     )
+
+
+def save_preferences(user: User, preferences: PreferencesInput) -> Me:
+    _lock_existing_user(user)
+    for name, value in preferences.model_dump(exclude_none=True, by_alias=False).items():
+        setattr(user, name, value)
+    publish_event(user.id, MeUpdatedEvent())
+    db.session.commit()
+    return build_me(user)
+
+
+def save_family_profile(user: User, values: FamilyProfileInput) -> Me:
+    _lock_existing_user(user)
+    profile = db.session.get_one(FamilyProfile, user.id)
+    profile.display_name = values.display_name
+    profile.district = values.district
+    if profile.household_note != values.household_note:
+        profile.household_note = values.household_note
+        profile.household_note_translations = {}
+    publish_event(user.id, MeUpdatedEvent())
+    db.session.commit()
+    return build_me(user)
+
+
+def _lock_existing_user(user: User) -> None:
+    """Wait for a concurrent deletion, so that no personal field is written after it."""
+    db.session.refresh(user, with_for_update={"key_share": True})
+    if user.status == "deleted":
+        raise UnauthorizedError("invalid_token", f"user_id={user.id} is deleted")
 
 
 def _build_family_account(user: User) -> FamilyAccount:

@@ -5,7 +5,7 @@ from functools import partial
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from waijai.clock import get_current_time
 from waijai.context import get_settings
@@ -47,6 +47,18 @@ def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
         auth_session.last_used_at = user.last_active_at = now
         db.session.commit()
     return auth_session
+
+
+def revoke_session(auth_session: AuthSession) -> None:
+    disconnect_session(auth_session)
+    db.session.execute(delete(AuthSession).filter_by(id=auth_session.id))
+    db.session.commit()
+
+
+def delete_expired_sessions() -> None:
+    oldest_valid_time = get_current_time() - SESSION_LIFETIME
+    db.session.execute(delete(AuthSession).where(AuthSession.last_used_at < oldest_valid_time))
+    db.session.commit()
 
 
 def attach_socket(auth_session: AuthSession, socket_id: str) -> None:

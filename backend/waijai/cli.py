@@ -1,0 +1,24 @@
+"""Commands of the `flask` tool."""
+
+import click
+from flask.cli import with_appcontext
+from pydantic import TypeAdapter, ValidationError
+
+from waijai.errors import ConflictError
+from waijai.schemas.auth import EmailAddress
+from waijai.services.sign_up import create_admin_user
+
+
+@click.command("create-admin")
+@click.argument("email")
+@with_appcontext
+def create_admin(email: str) -> None:
+    """Create an admin, who signs in to the app with a code sent to EMAIL."""
+    try:
+        address = TypeAdapter(EmailAddress).validate_python(email)
+        create_admin_user(address)
+    except ValidationError as error:
+        raise click.BadParameter(f"{email!r} is not an email address") from error
+    except ConflictError as error:
+        raise click.ClickException(error.message) from error
+    click.echo(f"Created the admin {address}.")
