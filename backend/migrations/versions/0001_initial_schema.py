@@ -25,6 +25,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_codes_email_hash"), "email_codes", ["email_hash"], unique=False)
     op.create_table(
+        "recommendation_reasons",
+        sa.Column("input_hash", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("input_hash", name=op.f("pk_recommendation_reasons")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -217,6 +223,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_helper_profiles")),
         sa.UniqueConstraint("video_id", name=op.f("uq_helper_profiles_video_id")),
     )
+    op.create_index(
+        "ix_helper_profiles_district_ranking",
+        "helper_profiles",
+        ["district", sa.literal_column("experience_years DESC"), "user_id", "salary_thb"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_helper_profiles_feed_order", "helper_profiles", ["reviewed_at", "user_id"], unique=False
+    )
+    op.create_index(
+        "ix_helper_profiles_languages",
+        "helper_profiles",
+        ["languages"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_helper_profiles_ranking",
+        "helper_profiles",
+        [sa.literal_column("experience_years DESC"), "user_id", "salary_thb"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_helper_profiles_salary_thb", "helper_profiles", ["salary_thb"], unique=False
+    )
+    op.create_index(
+        "ix_helper_profiles_skills",
+        "helper_profiles",
+        ["skills"],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_table(
         "job_posts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -378,6 +416,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["family_id"], ["users.id"], name=op.f("fk_swipes_family_id")),
         sa.ForeignKeyConstraint(["helper_id"], ["users.id"], name=op.f("fk_swipes_helper_id")),
         sa.PrimaryKeyConstraint("family_id", "helper_id", name=op.f("pk_swipes")),
+    )
+    op.create_index(
+        op.f("ix_swipes_family_id_decision_at_helper_id"),
+        "swipes",
+        ["family_id", "decision", "at", "helper_id"],
+        unique=False,
     )
     op.create_index(op.f("ix_swipes_helper_id"), "swipes", ["helper_id"], unique=False)
     op.create_table(
@@ -718,6 +762,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_chats_family_id_last_message_at"), table_name="chats")
     op.drop_table("chats")
     op.drop_index(op.f("ix_swipes_helper_id"), table_name="swipes")
+    op.drop_index(op.f("ix_swipes_family_id_decision_at_helper_id"), table_name="swipes")
     op.drop_table("swipes")
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_profile_views_helper_id"), table_name="profile_views")
@@ -747,6 +792,14 @@ def downgrade() -> None:
         postgresql_where="status = 'open'",
     )
     op.drop_table("job_posts")
+    op.drop_index("ix_helper_profiles_skills", table_name="helper_profiles", postgresql_using="gin")
+    op.drop_index("ix_helper_profiles_salary_thb", table_name="helper_profiles")
+    op.drop_index("ix_helper_profiles_ranking", table_name="helper_profiles")
+    op.drop_index(
+        "ix_helper_profiles_languages", table_name="helper_profiles", postgresql_using="gin"
+    )
+    op.drop_index("ix_helper_profiles_feed_order", table_name="helper_profiles")
+    op.drop_index("ix_helper_profiles_district_ranking", table_name="helper_profiles")
     op.drop_table("helper_profiles")
     op.drop_table("family_profiles")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
@@ -758,5 +811,6 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_users_email_hash"), table_name="users")
     op.drop_table("users")
+    op.drop_table("recommendation_reasons")
     op.drop_index(op.f("ix_email_codes_email_hash"), table_name="email_codes")
     op.drop_table("email_codes")

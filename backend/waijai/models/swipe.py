@@ -1,3 +1,4 @@
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import SwipeDecision
@@ -7,6 +8,7 @@ from waijai.models.columns import CreationTime, UserId
 
 class Swipe(Base):
     __tablename__ = "swipes"
+    __table_args__ = (Index(None, "family_id", "decision", "at", "helper_id"),)
 
     family_id: Mapped[UserId] = mapped_column(primary_key=True)
     helper_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)

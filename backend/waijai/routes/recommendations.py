@@ -1,0 +1,29 @@
+from apiflask import APIBlueprint
+
+from waijai.api.authorization import load_resource, refuse_paywalled, require_role
+from waijai.models.user import User
+from waijai.schemas.recommendations import RecommendationList, RecommendationReasonResponse
+from waijai.services.helper_cards import HelperRow, get_approved_helper
+from waijai.services.recommendation_reasons import get_recommendation_reason
+from waijai.services.recommendations import list_recommendations
+
+blueprint = APIBlueprint("recommendations", __name__)
+
+
+@blueprint.get("/recommendations")
+@require_role("family")
+@refuse_paywalled
+@blueprint.output(RecommendationList)
+def get_recommendations(user: User) -> RecommendationList:
+    """The ten best matches among the helpers whom the feed may show."""
+    return list_recommendations(user)
+
+
+@blueprint.get("/recommendations/<uuid:helper_id>/reason")
+@require_role("family")
+@load_resource(get_approved_helper)
+@refuse_paywalled
+@blueprint.output(RecommendationReasonResponse)
+def explain_recommendation(user: User, helper: HelperRow) -> RecommendationReasonResponse:
+    """One machine-written line on why the helper suits the family."""
+    return RecommendationReasonResponse(reason=get_recommendation_reason(user, helper))

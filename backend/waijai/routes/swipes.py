@@ -1,0 +1,57 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from waijai.api.authorization import load_resource, require_role
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.swipes import PassSummary, ShortlistPage, SwipeInput
+from waijai.services import swipes
+from waijai.services.helper_cards import HelperRow, get_approved_helper
+
+blueprint = APIBlueprint("swipes", __name__)
+
+
+@blueprint.put("/swipes/<uuid:helper_id>")
+@require_role("family")
+@load_resource(get_approved_helper)
+@blueprint.input(SwipeInput)
+@blueprint.output({}, status_code=204)
+def set_swipe(user: User, helper: HelperRow, json_data: SwipeInput) -> str:
+    """Like or pass. A pass also removes the helper from the shortlist, and is always free."""
+    swipes.record_swipe(user, helper.user_id, json_data.decision)
+    return ""
+
+
+@blueprint.delete("/swipes/<uuid:helper_id>")
+@require_role("family")
+@blueprint.output({}, status_code=204)
+def undo_swipe(user: User, helper_id: UUID) -> str:
+    """Return the helper to the feed."""
+    swipes.delete_swipe(user, helper_id)
+    return ""
+
+
+@blueprint.get("/passes")
+@require_role("family")
+@blueprint.output(PassSummary)
+def get_pass_summary(user: User) -> PassSummary:
+    return PassSummary(pass_count=swipes.count_passes(user))
+
+
+@blueprint.delete("/passes")
+@require_role("family")
+@blueprint.output({}, status_code=204)
+def clear_passes(user: User) -> str:
+    """Return every passed helper to the feed."""
+    swipes.delete_passes(user)
+    return ""
+
+
+@blueprint.get("/shortlist")
+@require_role("family")
+@blueprint.input(PageQuery, location="query")
+@blueprint.output(ShortlistPage)
+def get_shortlist(user: User, query_data: PageQuery) -> ShortlistPage:
+    """The family's likes, newest first."""
+    return swipes.load_shortlist_page(user, query_data)

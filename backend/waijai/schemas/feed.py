@@ -1,0 +1,30 @@
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from waijai.enums import Language, RoleType, Skill
+from waijai.schemas.base import Page, PageQuery, Schema
+from waijai.schemas.fields import COMMA_SEPARATED, DistrictCode, SalaryThb
+from waijai.schemas.helper_cards import HelperCard
+
+
+class FeedQuery(PageQuery):
+    role_type: RoleType | None = None
+    live_in: Literal["yes", "no"] | None = None
+    salary_min: SalaryThb | None = None
+    salary_max: SalaryThb | None = None
+    # A helper must match any of the districts, any of the languages and all of the skills.
+    districts: Annotated[list[DistrictCode], Field(max_length=50), COMMA_SEPARATED] | None = None
+    languages: Annotated[list[Language], Field(max_length=50), COMMA_SEPARATED] | None = None
+    skills: Annotated[list[Skill], Field(max_length=50), COMMA_SEPARATED] | None = None
+
+
+class FeedItem(Schema):
+    helper: HelperCard
+    is_recommended: bool
+
+
+class FeedPage(Page):
+    """The first page starts with the recommended helpers, which do not count toward `limit`."""
+
+    items: list[FeedItem]

@@ -1,0 +1,43 @@
+"""A helper as families see her. No schema here has a birth year, an email or a document."""
+
+from datetime import date, datetime
+from uuid import UUID
+
+from waijai.enums import Language, LiveIn, RoleType, Skill
+from waijai.schemas.base import Schema
+
+
+class HelperCard(Schema):
+    id: UUID
+    display_name: str
+    age: int
+    role_type: RoleType
+    experience_years: int
+    salary_thb: int
+    live_in: LiveIn
+    district: str
+    is_paused: bool
+    poster_url: str
+    video_url: str
+    data_saver_video_url: str
+    video_seconds: int
+
+
+class HelperChecks(Schema):
+    # When an admin confirmed the ID, the minimum age and a video without contact details.
+    reviewed_at: datetime
+    background_checked_on: date | None
+    work_permit_expires_on: date | None
+
+
+class HelperDetail(HelperCard):
+    skills: list[Skill]
+    languages: list[Language]
+    last_active_on: date
+    # Null only in the helper's own preview, while her profile is not approved.
+    checks: HelperChecks | None
+
+
+class ProfileViewResponse(Schema):
+    helper: HelperDetail
+    is_liked: bool
