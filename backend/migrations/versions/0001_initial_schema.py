@@ -512,6 +512,7 @@ def upgrade() -> None:
         sa.Column("chat_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("countered_offer_id", sa.Uuid(), nullable=True),
         sa.Column("salary_thb", sa.Integer(), nullable=False),
         sa.Column("days_per_week", sa.Integer(), nullable=False),
         sa.Column("hours_per_day", sa.Integer(), nullable=False),
@@ -539,6 +540,9 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_offers_chat_id")),
+        sa.ForeignKeyConstraint(
+            ["countered_offer_id"], ["offers.id"], name=op.f("fk_offers_countered_offer_id")
+        ),
         sa.ForeignKeyConstraint(["from_id"], ["users.id"], name=op.f("fk_offers_from_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
         sa.UniqueConstraint("chat_id", "version", name=op.f("uq_offers_chat_id_version")),
@@ -724,18 +728,52 @@ def upgrade() -> None:
             server_default="{}",
             nullable=False,
         ),
+        sa.Column("completed_on", sa.Date(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), server_default="1", nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_tasks_created_by")),
         sa.ForeignKeyConstraint(["hire_id"], ["hires.id"], name=op.f("fk_tasks_hire_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
-    op.create_index(op.f("ix_tasks_hire_id"), "tasks", ["hire_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_hire_id_completed_on"), "tasks", ["hire_id", "completed_on"], unique=False
+    )
+    op.create_table(
+        "task_completions",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("hire_id", sa.Uuid(), nullable=False),
+        sa.Column("is_done", sa.Boolean(), nullable=False),
+        sa.Column("changed_by", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["changed_by"], ["users.id"], name=op.f("fk_task_completions_changed_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["hire_id"], ["hires.id"], name=op.f("fk_task_completions_hire_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_completions_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", "date", name=op.f("pk_task_completions")),
+    )
+    op.create_index(
+        op.f("ix_task_completions_hire_id_date_changed_at_task_id"),
+        "task_completions",
+        ["hire_id", "date", "changed_at", "task_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_tasks_hire_id"), table_name="tasks")
+    op.drop_index(
+        op.f("ix_task_completions_hire_id_date_changed_at_task_id"), table_name="task_completions"
+    )
+    op.drop_table("task_completions")
+    op.drop_index(op.f("ix_tasks_hire_id_completed_on"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("messages")
     op.drop_index(

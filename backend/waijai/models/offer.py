@@ -2,7 +2,7 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waijai.enums import OfferStatus
 from waijai.extensions import Base
@@ -22,6 +22,7 @@ class Offer(Base):
     chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id"))
     version: Mapped[int]
     from_id: Mapped[UserId]
+    countered_offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
     salary_thb: Mapped[int]
     days_per_week: Mapped[int]
     hours_per_day: Mapped[int]
@@ -31,3 +32,7 @@ class Offer(Base):
     notes_translations: Mapped[Translations]
     status: Mapped[OfferStatus] = mapped_column(default="sent")
     created_at: Mapped[CreationTime]
+
+    countered_offer: Mapped["Offer | None"] = relationship(
+        remote_side="Offer.id", lazy="joined", join_depth=1
+    )

@@ -1,0 +1,36 @@
+from apiflask import APIBlueprint
+
+from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
+from waijai.models.hire import Hire
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.hires import HirePage, HireResponse
+from waijai.schemas.offers import OfferPage
+from waijai.services import hires
+
+blueprint = APIBlueprint("hires", __name__)
+
+
+@blueprint.get("/hires")
+@require_role(*MEMBER_ROLES)
+@blueprint.input(PageQuery, location="query")
+@blueprint.output(HirePage)
+def list_hires(user: User, query_data: PageQuery) -> HirePage:
+    return hires.list_hires(user, query_data)
+
+
+@blueprint.get("/hires/<uuid:hire_id>/offers")
+@require_role(*MEMBER_ROLES)
+@load_resource(hires.get_member_hire)
+@blueprint.input(PageQuery, location="query")
+@blueprint.output(OfferPage)
+def list_hire_offers(_user: User, hire: Hire, query_data: PageQuery) -> OfferPage:
+    return hires.list_negotiation(hire, query_data)
+
+
+@blueprint.post("/hires/<uuid:hire_id>/end")
+@require_role(*MEMBER_ROLES)
+@load_resource(hires.get_member_hire)
+@blueprint.output(HireResponse)
+def end_hire(user: User, hire: Hire) -> HireResponse:
+    return hires.end_member_hire(user, hire)

@@ -1,0 +1,65 @@
+from apiflask import APIBlueprint
+
+from waijai.api.authorization import MEMBER_ROLES, load_resource, refuse_paywalled, require_role
+from waijai.models.chat import Chat
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.hires import HireResponse
+from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse
+from waijai.services import hires, offers
+from waijai.services.chat_access import get_member_chat, lock_writable_chat
+from waijai.services.offers import LockedOffer, lock_received_offer, lock_sent_offer
+
+blueprint = APIBlueprint("offers", __name__)
+
+
+@blueprint.get("/chats/<uuid:chat_id>/offers")
+@require_role(*MEMBER_ROLES)
+@load_resource(get_member_chat)
+@refuse_paywalled
+@blueprint.input(PageQuery, location="query")
+@blueprint.output(OfferPage)
+def list_chat_offers(_user: User, chat: Chat, query_data: PageQuery) -> OfferPage:
+    return offers.list_offers(chat, query_data)
+
+
+@blueprint.post("/chats/<uuid:chat_id>/offers")
+@require_role("family")
+@load_resource(lock_writable_chat)
+@blueprint.input(OfferInput)
+@blueprint.output(OfferResponse, status_code=201)
+def create_offer(user: User, chat: Chat, json_data: OfferInput) -> OfferResponse:
+    return offers.send_offer(user, chat, json_data)
+
+
+@blueprint.post("/offers/<uuid:offer_id>/counter")
+@require_role(*MEMBER_ROLES)
+@load_resource(lock_received_offer)
+@blueprint.input(OfferInput)
+@blueprint.output(OfferResponse, status_code=201)
+def create_counter_offer(user: User, locked: LockedOffer, json_data: OfferInput) -> OfferResponse:
+    return offers.send_counter_offer(user, locked, json_data)
+
+
+@blueprint.post("/offers/<uuid:offer_id>/accept")
+@require_role(*MEMBER_ROLES)
+@load_resource(lock_received_offer)
+@blueprint.output(HireResponse)
+def accept_offer(user: User, locked: LockedOffer) -> HireResponse:
+    return hires.create_hire(user, locked)
+
+
+@blueprint.post("/offers/<uuid:offer_id>/decline")
+@require_role(*MEMBER_ROLES)
+@load_resource(lock_received_offer)
+@blueprint.output(OfferResponse)
+def decline_offer(user: User, locked: LockedOffer) -> OfferResponse:
+    return offers.refuse_offer(user, locked, "declined")
+
+
+@blueprint.post("/offers/<uuid:offer_id>/withdraw")
+@require_role(*MEMBER_ROLES)
+@load_resource(lock_sent_offer)
+@blueprint.output(OfferResponse)
+def withdraw_offer(user: User, locked: LockedOffer) -> OfferResponse:
+    return offers.refuse_offer(user, locked, "withdrawn")

@@ -1,0 +1,154 @@
+"""Hires: created by accepting an offer, ended by either side."""
+
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import Boolean, ColumnElement, case, func, or_, select, type_coerce
+from sqlalchemy.orm import aliased
+
+from waijai.clock import get_current_time
+from waijai.errors import NotFoundError
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.hire import Hire
+from waijai.models.message import Message
+from waijai.models.offer import Offer
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent
+from waijai.schemas.offers import OfferPage, OfferResponse
+from waijai.schemas.user_summaries import UserSummary
+from waijai.services.notifications import create_notification
+from waijai.services.offers import LockedOffer, close_offer, fetch_offer_page, require_open_offer
+from waijai.services.pagination import fetch_page
+from waijai.services.timeline import append_message
+from waijai.services.user_summaries import load_user_summaries, load_user_summary
+from waijai.services.visibility import (
+    Visibility,
+    build_blocked_condition,
+    build_hidden_condition,
+    get_visibility,
+)
+
+IS_ACTIVE = type_coerce(Hire.status == "active", Boolean)
+
+
+def get_member_hire(user: User, hire_id: UUID) -> Hire:
+    """Return the user's hire. A report hides an ended hire; an active one stays, to be ended."""
+    hire = db.session.get(Hire, hire_id)
+    if hire is None or user.id not in (hire.family_id, hire.helper_id):
+        raise NotFoundError(f"hire_id={hire_id} does not exist")
+    other_id = hire.get_other_user_id(user.id)
+    if hire.status == "ended" and get_visibility(user.id, other_id) == "hidden":
+        raise NotFoundError(f"hire_id={hire_id} is hidden by a report")
+    return hire
+
+
+def build_hire_response(user: User, hire: Hire) -> HireResponse:
+    other_id = hire.get_other_user_id(user.id)
+    return _serialize_hire(hire, load_user_summary(other_id), get_visibility(user.id, other_id))
+
+
+def list_hires(user: User, query: PageQuery) -> HirePage:
+    """Return active hires before ended ones, each group newest first."""
+    other_id = Hire.helper_id if user.role == "family" else Hire.family_id
+    is_hidden = build_hidden_condition(user.id, User.id)
+    visibility = case(
+        (is_hidden, "hidden"),
+        (build_blocked_condition(user.id, User.id), "blocked"),
+        (User.status != "active", "unavailable"),
+        else_="visible",
+    )
+    statement = (
+        select(Hire, User.id.label("other_id"), visibility.label("visibility"))
+        .join(User, User.id == other_id)
+        .where(_build_member_condition(user.id), or_(IS_ACTIVE, ~is_hidden))
+    )
+    rows, next_cursor = fetch_page(statement, [IS_ACTIVE, Hire.started_at, Hire.id], query)
+    summaries = load_user_summaries(row.other_id for row in rows)
+    items = [_serialize_hire(row.Hire, summaries[row.other_id], row.visibility) for row in rows]
+    return HirePage(items=items, next_cursor=next_cursor)
+
+
+def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
+    """Return the accepted offer and the chain of offers that it countered."""
+    chat_id, last_version = hire.offer.chat_id, hire.offer.version
+    opening_offer = aliased(Offer)
+    first_version = select(func.max(opening_offer.version)).where(
+        opening_offer.chat_id == chat_id,
+        opening_offer.version <= last_version,
+        opening_offer.countered_offer_id.is_(None),
+    )
+    return fetch_offer_page(
+        query,
+        Offer.chat_id == chat_id,
+        Offer.version.between(first_version.scalar_subquery(), last_version),
+    )
+
+
+def create_hire(user: User, locked: LockedOffer) -> HireResponse:
+    """Accept the offer. A repeated acceptance returns the hire of the first one."""
+    chat, offer = locked.chat, locked.offer
+    if offer.status == "accepted":
+        hire = db.session.scalars(select(Hire).filter_by(offer_id=offer.id)).one()
+        return build_hire_response(user, hire)
+
+    require_open_offer(locked)
+    hire = Hire(family_id=chat.family_id, helper_id=chat.helper_id, offer=offer)
+    db.session.add(hire)
+    close_offer(chat, offer, user.id, "accepted")
+    _announce_hire(hire, user.id, "hire_started")
+    db.session.commit()
+    return build_hire_response(user, hire)
+
+
+def end_member_hire(user: User, hire: Hire) -> HireResponse:
+    """End the hire, whatever the entitlement and despite a block or a report."""
+    _end_hire(hire, user.id)
+    db.session.commit()
+    return build_hire_response(user, hire)
+
+
+def end_user_hires(user_id: UUID) -> None:
+    """End each active hire of the user. The caller commits."""
+    statement = select(Hire).where(_build_member_condition(user_id), IS_ACTIVE).order_by(Hire.id)
+    for hire in db.session.scalars(statement).all():
+        _end_hire(hire, user_id)
+
+
+def _end_hire(hire: Hire, actor_id: UUID) -> None:
+    chat = db.session.get_one(
+        Chat, hire.offer.chat_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    db.session.refresh(hire, ["status", "ended_at"])
+    if hire.status == "ended":
+        return
+    hire.status = "ended"
+    hire.ended_at = get_current_time()
+    append_message(chat, Message(sender_id=actor_id, kind="hire_ended", offer=hire.offer))
+    _announce_hire(hire, actor_id, "hire_ended")
+
+
+def _announce_hire(hire: Hire, actor_id: UUID, kind: Literal["hire_started", "hire_ended"]) -> None:
+    # Sent despite a block or a report: the helper's phone must cancel its reminders.
+    for member_id in (hire.family_id, hire.helper_id):
+        publish_event(member_id, HireUpdatedEvent(hire_id=hire.id, status=hire.status))
+    data = {"hireId": str(hire.id), "chatId": str(hire.offer.chat_id)}
+    create_notification(hire.get_other_user_id(actor_id), kind, actor_id=actor_id, data=data)
+
+
+def _build_member_condition(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Hire.family_id == user_id, Hire.helper_id == user_id)
+
+
+def _serialize_hire(hire: Hire, other_user: UserSummary, visibility: Visibility) -> HireResponse:
+    return HireResponse(
+        id=hire.id,
+        status=hire.status,
+        offer=OfferResponse.model_validate(hire.offer),
+        other_user=other_user,
+        visibility=visibility,
+        started_at=hire.started_at,
+        ended_at=hire.ended_at,
+    )

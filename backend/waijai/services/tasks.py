@@ -1,0 +1,214 @@
+"""Writes to a hire's shared task list."""
+
+from dataclasses import dataclass
+from datetime import time
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import lazyload
+
+from waijai.clock import get_bangkok_date, get_current_time
+from waijai.enums import NotificationKind
+from waijai.errors import ConflictError, InvalidInputError, NotFoundError
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.hire import Hire
+from waijai.models.task import Task, TaskCompletion
+from waijai.models.user import User
+from waijai.schemas.tasks import (
+    TaskEditInput,
+    TaskFields,
+    TaskInput,
+    TaskResponse,
+    TaskUpdatedEvent,
+    TickInput,
+)
+from waijai.services.chat_access import lock_writable_chat
+from waijai.services.notifications import create_notification
+from waijai.services.task_lists import build_task_response, get_latest_tick_date
+from waijai.services.visibility import publish_pair_event
+
+MAX_STORED_CLIENT_IDS = 50
+
+CHAT_ID_STATEMENT = select(Chat.id).join(
+    Hire, (Hire.family_id == Chat.family_id) & (Hire.helper_id == Chat.helper_id)
+)
+HIRE_CHAT_ID_STATEMENT = CHAT_ID_STATEMENT.where(Hire.id == bindparam("hire_id"))
+TASK_CHAT_ID_STATEMENT = CHAT_ID_STATEMENT.join(Task, Task.hire_id == Hire.id).where(
+    Task.id == bindparam("task_id")
+)
+TASK_WITH_HIRE_STATEMENT = (
+    select(Hire, Task)
+    .join(Task, Task.hire_id == Hire.id)
+    .where(Task.id == bindparam("task_id"))
+    .options(lazyload(Hire.offer))
+)
+
+
+@dataclass(frozen=True)
+class LockedTask:
+    """A task that was read after the row of its pair's chat was locked."""
+
+    hire: Hire
+    task: Task
+
+
+def lock_writable_hire(user: User, hire_id: UUID) -> Hire:
+    chat_id = db.session.scalar(HIRE_CHAT_ID_STATEMENT, {"hire_id": hire_id})
+    if chat_id is None:
+        raise NotFoundError(f"hire_id={hire_id} does not exist")
+    lock_writable_chat(user, chat_id)
+    return db.session.get_one(Hire, hire_id, options=[lazyload(Hire.offer)])
+
+
+def lock_writable_task(user: User, task_id: UUID) -> LockedTask:
+    chat_id = db.session.scalar(TASK_CHAT_ID_STATEMENT, {"task_id": task_id})
+    if chat_id is not None:
+        lock_writable_chat(user, chat_id)
+        # The task may have been deleted while this request waited for the lock.
+        if row := db.session.execute(TASK_WITH_HIRE_STATEMENT, {"task_id": task_id}).first():
+            return LockedTask(row.Hire, row.Task)
+    raise NotFoundError(f"task_id={task_id} does not exist")
+
+
+def add_task(user: User, hire: Hire, task_input: TaskInput) -> TaskResponse:
+    values = _build_column_values(task_input)
+    if stored_task := db.session.get(Task, task_input.id):
+        if stored_task.hire_id != hire.id:
+            raise ConflictError("id_in_use", f"id={task_input.id} belongs to another task")
+        return build_task_response(stored_task)
+
+    _require_active_hire(hire)
+    task = Task(
+        id=task_input.id,
+        hire_id=hire.id,
+        template_key=task_input.template_key,
+        created_by=user.id,
+        **values,
+    )
+    db.session.add(task)
+    return _commit_change(user, hire, task, "task_added")
+
+
+def edit_task(user: User, locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
+    task, values = locked.task, _build_column_values(edit)
+    _require_active_hire(locked.hire)
+    changes = {name: value for name, value in values.items() if getattr(task, name) != value}
+    # Checked before the version, so that the retry of an applied edit succeeds.
+    if not changes:
+        return build_task_response(task)
+    if edit.version != task.version:
+        raise ConflictError(
+            "task_changed",
+            f"version={edit.version} is not the current version={task.version}",
+            {"currentVersion": task.version},
+        )
+
+    for name, value in changes.items():
+        setattr(task, name, value)
+    if "title" in changes:
+        task.template_key = None
+        task.title_translations = {}
+    if "notes" in changes:
+        task.notes_translations = {}
+    if "recurrence" in changes:
+        _update_completed_on(task, db.session.get(TaskCompletion, (task.id, get_bangkok_date())))
+    task.version += 1
+    task.revision += 1
+    return _commit_change(user, locked.hire, task, "task_edited")
+
+
+def remove_task(user: User, locked: LockedTask) -> None:
+    _require_active_hire(locked.hire)
+    db.session.delete(locked.task)
+    _announce_change(user, locked.hire, locked.task, "task_deleted", None)
+    db.session.commit()
+
+
+def apply_tick(user: User, locked: LockedTask, tick: TickInput) -> TaskResponse:
+    """Set the state of one occurrence. The latest tap wins, whatever the order of arrival."""
+    task = locked.task
+    if not get_bangkok_date(task.created_at) <= tick.date <= get_latest_tick_date():
+        message = f"date={tick.date} is before the task's creation or after tomorrow"
+        raise InvalidInputError("tick_date_out_of_range", message, {"date": ["out of range"]})
+    _require_active_hire(locked.hire)
+
+    tapped_at = min(tick.tapped_at, get_current_time())
+    # A one-time task has one occurrence, whichever date a second tick carries.
+    occurrence_date = task.completed_on or tick.date
+    completion = db.session.get(TaskCompletion, (task.id, occurrence_date))
+    if completion is None:
+        completion = TaskCompletion(
+            task_id=task.id,
+            date=occurrence_date,
+            hire_id=task.hire_id,
+            is_done=False,
+            changed_by=user.id,
+            changed_at=tapped_at,
+            client_ids=[],
+        )
+        db.session.add(completion)
+    if tick.client_id in completion.client_ids:
+        return build_task_response(task)
+
+    completion.client_ids = [*completion.client_ids, tick.client_id][-MAX_STORED_CLIENT_IDS:]
+    if tick.is_done == completion.is_done or tapped_at < completion.changed_at:
+        response = build_task_response(task)
+        db.session.commit()
+        return response
+
+    completion.is_done = tick.is_done
+    completion.changed_by = user.id
+    completion.changed_at = tapped_at
+    _update_completed_on(task, completion)
+    task.revision += 1
+    return _commit_change(user, locked.hire, task, "task_done" if tick.is_done else "task_reopened")
+
+
+def _require_active_hire(hire: Hire) -> None:
+    if hire.status == "ended":
+        raise ConflictError("hire_ended", f"hire_id={hire.id} has ended; its tasks are read-only")
+
+
+def _build_column_values(fields: TaskFields) -> dict[str, Any]:
+    """Keep only the schedule fields that `fields.recurrence` uses."""
+    is_weekly, is_once = fields.recurrence == "weekly", fields.recurrence == "once"
+    if is_weekly and fields.weekday is None:
+        message = "recurrence=weekly requires weekday"
+        raise InvalidInputError("invalid_input", message, {"weekday": ["required"]})
+    return {
+        "title": fields.title,
+        "category": fields.category,
+        "recurrence": fields.recurrence,
+        "weekday": fields.weekday if is_weekly else None,
+        "due_date": (fields.due_date or get_bangkok_date()) if is_once else None,
+        "due_time": time.fromisoformat(fields.due_time),
+        "notes": fields.notes,
+    }
+
+
+def _update_completed_on(task: Task, completion: TaskCompletion | None) -> None:
+    if task.recurrence == "once" and completion is not None and completion.is_done:
+        task.completed_on = completion.date
+    else:
+        task.completed_on = None
+
+
+def _commit_change(actor: User, hire: Hire, task: Task, kind: NotificationKind) -> TaskResponse:
+    response = build_task_response(task)
+    _announce_change(actor, hire, task, kind, response)
+    db.session.commit()
+    return response
+
+
+def _announce_change(
+    actor: User, hire: Hire, task: Task, kind: NotificationKind, response: TaskResponse | None
+) -> None:
+    other_id = hire.get_other_user_id(actor.id)
+    event = TaskUpdatedEvent(hire_id=hire.id, task_id=task.id, task=response)
+    publish_pair_event(actor.id, other_id, event)
+    data = {"hireId": str(hire.id), "taskId": str(task.id), "title": task.title}
+    if task.template_key is not None:
+        data["templateKey"] = task.template_key
+    create_notification(other_id, kind, actor_id=actor.id, data=data)
