@@ -98,11 +98,34 @@ def upgrade() -> None:
         sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
     )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_deleted_at"),
+        "users",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where="deleted_at IS NOT NULL",
+    )
     op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
+    op.create_index(
+        "ix_users_email_prefix",
+        "users",
+        ["email"],
+        unique=False,
+        postgresql_ops={"email": "text_pattern_ops"},
+    )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where="status = 'suspended'",
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -178,6 +201,13 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_family_profiles_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_family_profiles")),
+    )
+    op.create_index(
+        "ix_family_profiles_name_prefix",
+        "family_profiles",
+        [sa.literal_column("lower(display_name)").label("name")],
+        unique=False,
+        postgresql_ops={"name": "text_pattern_ops"},
     )
     op.create_table(
         "helper_profiles",
@@ -839,6 +869,11 @@ def downgrade() -> None:
     op.drop_index("ix_helper_profiles_feed_order", table_name="helper_profiles")
     op.drop_index("ix_helper_profiles_district_ranking", table_name="helper_profiles")
     op.drop_table("helper_profiles")
+    op.drop_index(
+        "ix_family_profiles_name_prefix",
+        table_name="family_profiles",
+        postgresql_ops={"name": "text_pattern_ops"},
+    )
     op.drop_table("family_profiles")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
@@ -847,7 +882,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_target_user_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index("ix_users_suspended", table_name="users", postgresql_where="status = 'suspended'")
+    op.drop_index(
+        "ix_users_email_prefix", table_name="users", postgresql_ops={"email": "text_pattern_ops"}
+    )
     op.drop_index(op.f("ix_users_email_hash"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_deleted_at"), table_name="users", postgresql_where="deleted_at IS NOT NULL"
+    )
+    op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("recommendation_reasons")
     op.drop_index(op.f("ix_email_codes_email_hash"), table_name="email_codes")

@@ -17,11 +17,11 @@ CLOCK_SKEW_SECONDS = 10
 REQUEST_TIMEOUT_SECONDS = 5
 
 
-class TimeoutRequest(Request):
-    """Replaces the transport's default timeout of 120 s."""
+class TimeoutSession(requests.Session):
+    """Replaces google-auth's timeout of 120 s."""
 
-    def __call__(self, *arguments: Any, **options: Any) -> Any:
-        return super().__call__(*arguments, **options | {"timeout": REQUEST_TIMEOUT_SECONDS})
+    def request(self, *arguments: Any, **options: Any) -> requests.Response:
+        return super().request(*arguments, **options | {"timeout": REQUEST_TIMEOUT_SECONDS})
 
 
 class GoogleAuthTokenVerifier:
@@ -31,7 +31,7 @@ class GoogleAuthTokenVerifier:
         self._client_ids = client_ids
         self._certificates_url = certificates_url
         # The certificates are cached for as long as their Cache-Control header allows.
-        self._transport = TimeoutRequest(CacheControl(requests.Session()))
+        self._transport = Request(CacheControl(TimeoutSession()))
 
     def verify_token(self, id_token: str) -> GoogleIdentity | None:
         if not self._client_ids:

@@ -1,4 +1,4 @@
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.extensions import Base
@@ -16,3 +16,10 @@ class FamilyProfile(Base):
     household_note: Mapped[str] = mapped_column(default="")
     household_note_translations: Mapped[Translations]
     free_views_used: Mapped[int] = mapped_column(default=0)
+
+
+Index(
+    "ix_family_profiles_name_prefix",
+    func.lower(FamilyProfile.display_name).label("name"),
+    postgresql_ops={"name": "text_pattern_ops"},
+)

@@ -1,6 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import Language, Role, UiLanguage, UserStatus
@@ -10,6 +11,12 @@ from waijai.models.columns import CreationTime, PrimaryId
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index("ix_users_email_prefix", "email", postgresql_ops={"email": "text_pattern_ops"}),
+        Index("ix_users_suspended", "created_at", "id", postgresql_where="status = 'suspended'"),
+        Index(None, "deleted_at", postgresql_where="deleted_at IS NOT NULL"),
+    )
 
     id: Mapped[PrimaryId]
     role: Mapped[Role]
@@ -28,3 +35,4 @@ class User(Base):
     terms_accepted_at: Mapped[datetime | None]
     last_active_at: Mapped[CreationTime]
     created_at: Mapped[CreationTime]
+    deleted_at: Mapped[datetime | None]

@@ -36,7 +36,7 @@ def build_me(user: User) -> Me:
 
 
 def save_preferences(user: User, preferences: PreferencesInput) -> Me:
-    _lock_existing_user(user)
+    lock_existing_user(user)
     for name, value in preferences.model_dump(exclude_none=True, by_alias=False).items():
         setattr(user, name, value)
     publish_event(user.id, MeUpdatedEvent())
@@ -45,7 +45,7 @@ def save_preferences(user: User, preferences: PreferencesInput) -> Me:
 
 
 def save_family_profile(user: User, values: FamilyProfileInput) -> Me:
-    _lock_existing_user(user)
+    lock_existing_user(user)
     profile = db.session.get_one(FamilyProfile, user.id)
     profile.display_name = values.display_name
     profile.district = values.district
@@ -57,7 +57,7 @@ def save_family_profile(user: User, values: FamilyProfileInput) -> Me:
     return build_me(user)
 
 
-def _lock_existing_user(user: User) -> None:
+def lock_existing_user(user: User) -> None:
     """Wait for a concurrent deletion, so that no personal field is written after it."""
     db.session.refresh(user, with_for_update={"key_share": True})
     if user.status == "deleted":
