@@ -268,6 +268,7 @@ def upgrade() -> None:
         ["languages"],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         "ix_helper_profiles_ranking",
@@ -284,6 +285,7 @@ def upgrade() -> None:
         ["skills"],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "job_posts",
@@ -860,11 +862,19 @@ def downgrade() -> None:
         postgresql_where="status = 'open'",
     )
     op.drop_table("job_posts")
-    op.drop_index("ix_helper_profiles_skills", table_name="helper_profiles", postgresql_using="gin")
+    op.drop_index(
+        "ix_helper_profiles_skills",
+        table_name="helper_profiles",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.drop_index("ix_helper_profiles_salary_thb", table_name="helper_profiles")
     op.drop_index("ix_helper_profiles_ranking", table_name="helper_profiles")
     op.drop_index(
-        "ix_helper_profiles_languages", table_name="helper_profiles", postgresql_using="gin"
+        "ix_helper_profiles_languages",
+        table_name="helper_profiles",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index("ix_helper_profiles_feed_order", table_name="helper_profiles")
     op.drop_index("ix_helper_profiles_district_ranking", table_name="helper_profiles")

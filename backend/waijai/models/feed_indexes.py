@@ -17,5 +17,11 @@ Index(
 )
 # For conditions that few helpers meet, where a scan in order would read every row.
 Index("ix_helper_profiles_salary_thb", HelperProfile.salary_thb)
-Index("ix_helper_profiles_languages", HelperProfile.languages, postgresql_using="gin")
-Index("ix_helper_profiles_skills", HelperProfile.skills, postgresql_using="gin")
+# Profiles are read far more often than written, and every read scans a GIN index's pending list.
+for _column in (HelperProfile.languages, HelperProfile.skills):
+    Index(
+        f"ix_helper_profiles_{_column.key}",
+        _column,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )

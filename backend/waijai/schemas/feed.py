@@ -25,6 +25,6 @@ class FeedItem(Schema):
 
 
 class FeedPage(Page):
-    """The first page starts with the recommended helpers, which do not count toward `limit`."""
+    """The first page starts with all recommended helpers, even if they exceed `limit`."""
 
     items: list[FeedItem]

@@ -30,24 +30,35 @@ FILTER_STATEMENT = select(HelperProfile.user_id).where(
 
 def load_feed_page(family: User, query: FeedQuery) -> FeedPage:
     filters = _build_filter_conditions(query)
-    if query.cursor is None:
-        recommended_rows = _find_leading_rows(family, filters)
-        keyset_cursor, recommended_ids = None, [row.user_id for row in recommended_rows]
-    else:
-        recommended_rows = []
-        keyset_cursor, recommended_ids = _decode_cursor(query.cursor)
+    if query.cursor is not None:
+        return _load_other_helpers(family, filters, query.limit, *_decode_cursor(query.cursor))
 
+    rows = _find_leading_rows(family, filters)
+    recommended_ids = [row.user_id for row in rows]
+    if len(rows) < query.limit:
+        page = _load_other_helpers(family, filters, query.limit - len(rows), "", recommended_ids)
+    else:
+        page = FeedPage(items=[], next_cursor=_encode_cursor("", recommended_ids))
+    page.items[:0] = [FeedItem(helper=build_helper_card(row), is_recommended=True) for row in rows]
+    return page
+
+
+def _load_other_helpers(
+    family: User,
+    filters: list[ColumnElement[bool]],
+    limit: int,
+    keyset_cursor: str,
+    recommended_ids: list[UUID],
+) -> FeedPage:
+    """Load the helpers after `keyset_cursor`, which is empty at the start."""
     rows, next_keyset_cursor = fetch_page(
         FEED_STATEMENT.where(*filters),
         [HelperProfile.reviewed_at, HelperProfile.user_id],
-        PageQuery(cursor=keyset_cursor, limit=query.limit),
+        PageQuery(cursor=keyset_cursor or None, limit=limit),
         parameters={"family_id": family.id, "recommended_ids": recommended_ids},
     )
     return FeedPage(
-        items=[
-            FeedItem(helper=build_helper_card(row), is_recommended=index < len(recommended_rows))
-            for index, row in enumerate([*recommended_rows, *rows])
-        ],
+        items=[FeedItem(helper=build_helper_card(row), is_recommended=False) for row in rows],
         next_cursor=next_keyset_cursor and _encode_cursor(next_keyset_cursor, recommended_ids),
     )
 

@@ -11,7 +11,7 @@ from itertools import product
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, case, false, func, literal_column, select, true
+from sqlalchemy import Select, bindparam, case, false, func, select, true
 
 from waijai.enums import Language
 from waijai.extensions import db
@@ -59,7 +59,7 @@ _LATEST_POST = (
     select(JobPost.salary_min, JobPost.salary_max)
     .where(JobPost.family_id == FAMILY_ID)
     .order_by(JobPost.created_at.desc())
-    .limit(literal_column("1"))
+    .limit(1)
     .subquery()
 )
 PREFERENCES_STATEMENT = (
@@ -159,8 +159,7 @@ def _build_tier_statement(tier: Tier) -> Select[*tuple[Any, ...]]:
             HAS_SHARED_LANGUAGE if tier.needs_language else true(),
         )
         .order_by(HelperProfile.experience_years.desc(), HelperProfile.user_id)
-        # PostgreSQL reuses a prepared statement's plan only if it knows the limit.
-        .limit(literal_column(str(RECOMMENDATION_COUNT)))
+        .limit(RECOMMENDATION_COUNT)
     )
 
 
