@@ -462,10 +462,14 @@ def upgrade() -> None:
         sa.Column("family_id", sa.Uuid(), nullable=False),
         sa.Column("helper_id", sa.Uuid(), nullable=False),
         sa.Column("job_post_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_sequence_number", sa.Integer(), nullable=False),
         sa.Column("unread_family", sa.Integer(), nullable=False),
         sa.Column("unread_helper", sa.Integer(), nullable=False),
+        sa.Column("read_sequence_family", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("read_sequence_helper", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_chats_created_by")),
         sa.ForeignKeyConstraint(["family_id"], ["users.id"], name=op.f("fk_chats_family_id")),
         sa.ForeignKeyConstraint(["helper_id"], ["users.id"], name=op.f("fk_chats_helper_id")),
         sa.ForeignKeyConstraint(
@@ -694,6 +698,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("zawgyi_text", sa.Text(), nullable=True),
         sa.Column(
             "translations",
             postgresql.JSONB(astext_type=sa.Text()),

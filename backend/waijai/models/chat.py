@@ -21,10 +21,27 @@ class Chat(Base):
     job_post_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("job_posts.id", ondelete="SET NULL"), index=True
     )
+    # A chat without messages is listed only for the user who opened it.
+    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     last_message_at: Mapped[CreationTime]
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     unread_family: Mapped[int] = mapped_column(default=0)
     unread_helper: Mapped[int] = mapped_column(default=0)
+    # The highest sequence number that each side has read.
+    read_sequence_family: Mapped[int] = mapped_column(default=0, server_default="0")
+    read_sequence_helper: Mapped[int] = mapped_column(default=0, server_default="0")
 
     def get_other_user_id(self, user_id: UUID) -> UUID:
         return self.helper_id if user_id == self.family_id else self.family_id
+
+    def get_unread_count(self, user_id: UUID) -> int:
+        return self.unread_family if user_id == self.family_id else self.unread_helper
+
+    def get_read_sequence_number(self, user_id: UUID) -> int:
+        return self.read_sequence_family if user_id == self.family_id else self.read_sequence_helper
+
+    def set_read_state(self, user_id: UUID, sequence_number: int, unread_count: int) -> None:
+        if user_id == self.family_id:
+            self.read_sequence_family, self.unread_family = sequence_number, unread_count
+        else:
+            self.read_sequence_helper, self.unread_helper = sequence_number, unread_count

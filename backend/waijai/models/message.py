@@ -27,6 +27,8 @@ class Message(Base):
     client_id: Mapped[UUID | None]
     kind: Mapped[MessageKind] = mapped_column(default="text")
     text: Mapped[str] = mapped_column(default="")
+    # The text as it was sent, if that was Zawgyi. `text` then holds its Unicode conversion.
+    zawgyi_text: Mapped[str | None]
     translations: Mapped[Translations]
     offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
     call_id: Mapped[UUID | None] = mapped_column(ForeignKey("call_sessions.id"))
@@ -36,3 +38,8 @@ class Message(Base):
     offer: Mapped[Offer | None] = relationship(lazy="selectin")
     call: Mapped[CallSession | None] = relationship(lazy="selectin")
     interview: Mapped[Interview | None] = relationship(lazy="selectin")
+
+    @property
+    def counts_as_unread(self) -> bool:
+        """False for the row of a call that its recipient answered or declined."""
+        return self.call is None or self.call.status == "missed"

@@ -1,12 +1,39 @@
 from datetime import datetime
-from typing import ClassVar
+from typing import Annotated, ClassVar
 from uuid import UUID
 
+from pydantic import Field
+
 from waijai.enums import MessageKind
-from waijai.schemas.base import Schema, ServerEvent
+from waijai.schemas.base import MAX_PAGE_SIZE, Schema, ServerEvent
 from waijai.schemas.calls import CallResponse
+from waijai.schemas.fields import CleanText
 from waijai.schemas.interviews import InterviewResponse
 from waijai.schemas.offers import OfferResponse
+
+MAX_MESSAGE_CODE_POINTS = 2000
+MESSAGE_PAGE_SIZE = 50
+
+SequenceNumber = Annotated[int, Field(ge=0, le=2**31 - 1)]
+
+
+class MessageInput(Schema):
+    chat_id: UUID
+    client_id: UUID
+    text: Annotated[CleanText, Field(min_length=1, max_length=MAX_MESSAGE_CODE_POINTS)]
+
+
+class MessageQuery(Schema):
+    """`after` pages forward from a sequence number; otherwise pages go back from the newest."""
+
+    before: SequenceNumber | None = None
+    after: SequenceNumber | None = None
+    limit: int = Field(default=MESSAGE_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class ReadInput(Schema):
+    chat_id: UUID
+    sequence_number: SequenceNumber
 
 
 class MessageResponse(Schema):
@@ -24,7 +51,23 @@ class MessageResponse(Schema):
     sent_at: datetime
 
 
+class MessagePage(Schema):
+    """`items` ascend by sequence number. `has_more` refers to the direction of the query."""
+
+    items: list[MessageResponse]
+    has_more: bool
+
+
 class MessageNewEvent(ServerEvent):
     event_name: ClassVar[str] = "message.new"
 
     message: MessageResponse
+
+
+class ReadEvent(ServerEvent):
+    event_name: ClassVar[str] = "read"
+
+    chat_id: UUID
+    reader_id: UUID
+    sequence_number: int
+    unread_count: int

@@ -12,10 +12,11 @@ def append_message(chat: Chat, message: Message) -> MessageResponse:
     """Number, store and publish `message`. The caller holds the chat's row lock and commits."""
     chat.last_sequence_number += 1
     chat.last_message_at = get_current_time()
-    if message.sender_id == chat.family_id:
-        chat.unread_helper += 1
-    else:
-        chat.unread_family += 1
+    if message.counts_as_unread:
+        if message.sender_id == chat.family_id:
+            chat.unread_helper += 1
+        else:
+            chat.unread_family += 1
 
     message.chat_id = chat.id
     message.sequence_number = chat.last_sequence_number

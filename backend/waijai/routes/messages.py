@@ -1,0 +1,29 @@
+from apiflask import APIBlueprint
+
+from waijai.api.authorization import MEMBER_ROLES, load_resource, refuse_paywalled, require_role
+from waijai.models.chat import Chat
+from waijai.models.user import User
+from waijai.schemas.messages import MessageInput, MessagePage, MessageQuery, MessageResponse
+from waijai.services import messages
+from waijai.services.chat_access import get_member_chat
+
+blueprint = APIBlueprint("messages", __name__)
+
+
+@blueprint.get("/chats/<uuid:chat_id>/messages")
+@require_role(*MEMBER_ROLES)
+@load_resource(get_member_chat)
+@refuse_paywalled
+@blueprint.input(MessageQuery, location="query")
+@blueprint.output(MessagePage)
+def list_messages(user: User, chat: Chat, query_data: MessageQuery) -> MessagePage:
+    return messages.list_messages(chat, query_data)
+
+
+@blueprint.post("/messages")
+@require_role(*MEMBER_ROLES)
+@blueprint.input(MessageInput)
+@blueprint.output(MessageResponse)
+def send_message(user: User, json_data: MessageInput) -> MessageResponse:
+    """The HTTP equivalent of the `message.send` event, for an app whose socket is down."""
+    return messages.send_message(user, json_data)

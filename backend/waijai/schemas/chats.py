@@ -1,0 +1,42 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from waijai.schemas.base import Page, Schema
+from waijai.schemas.messages import MessageResponse
+from waijai.schemas.user_summaries import UserSummary
+
+# "unavailable": the other user is suspended or deleted.
+# "paywalled": the family can neither read nor reply until it subscribes.
+ChatAvailability = Literal["open", "blocked", "unavailable", "paywalled"]
+
+
+class ChatInput(Schema):
+    """A family gives `helper_id`; a helper gives `job_post_id`."""
+
+    helper_id: UUID | None = None
+    job_post_id: UUID | None = None
+
+
+class ChatSummary(Schema):
+    id: UUID
+    other_user: UserSummary
+    last_message: MessageResponse | None
+    last_message_at: datetime
+    unread_count: int
+    read_sequence_number: int
+    other_read_sequence_number: int
+    # The sender of the offer that awaits an answer.
+    open_offer_from_id: UUID | None
+    active_hire_id: UUID | None
+
+
+class ChatDetail(ChatSummary):
+    job_post_id: UUID | None
+    availability: ChatAvailability
+
+
+class ChatPage(Page):
+    items: list[ChatSummary]
+    # The sum over all of the user's chats, not only this page.
+    total_unread_count: int

@@ -1,0 +1,21 @@
+from typing import Literal
+from uuid import UUID
+
+from waijai.enums import Language
+from waijai.schemas.base import Schema
+
+TranslationSource = Literal[
+    "message", "offer_notes", "task_title", "task_notes", "job_post_title", "job_post_schedule",
+    "household_note", "review_note",
+]  # fmt: skip
+
+
+class TranslationInput(Schema):
+    source: TranslationSource
+    # The record's id; the profile owner's user id for "household_note" and "review_note".
+    id: UUID
+
+
+class TranslationResponse(Schema):
+    text: str
+    language: Language

@@ -1,0 +1,134 @@
+"""Sending, listing and reading a chat's messages."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.exc import IntegrityError
+
+from waijai.errors import ConflictError
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.message import Message
+from waijai.models.user import User
+from waijai.schemas.messages import (
+    MessageInput,
+    MessagePage,
+    MessageQuery,
+    MessageResponse,
+    ReadEvent,
+    ReadInput,
+)
+from waijai.services.chat_access import lock_readable_chat, lock_writable_chat
+from waijai.services.notification_inbox import mark_chat_notifications_read
+from waijai.services.notifications import create_notification
+from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.timeline import append_message
+from waijai.services.visibility import publish_pair_event
+from waijai.services.zawgyi import convert_zawgyi
+
+MESSAGE_RATE_LIMIT = "120/minute"
+NOTIFICATION_PREVIEW_LENGTH = 140
+
+SENT_MESSAGE_STATEMENT = select(Message).where(
+    Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
+)
+RANGE_STATEMENT = (
+    select(Message)
+    .where(
+        Message.chat_id == bindparam("chat_id"),
+        Message.sequence_number > bindparam("after"),
+        Message.sequence_number <= bindparam("through"),
+    )
+    .order_by(Message.sequence_number)
+)
+
+
+def send_message(user: User, message_input: MessageInput) -> MessageResponse:
+    """Store the message once. A resend returns the stored one, even if the chat has since ended."""
+    if stored_message := _find_sent_message(user, message_input):
+        return stored_message
+    try:
+        return _store_message(user, message_input)
+    except IntegrityError:
+        # A concurrent request with the same client_id committed first.
+        db.session.rollback()
+        if stored_message := _find_sent_message(user, message_input):
+            return stored_message
+        raise
+
+
+def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
+    # Sequence numbers have no gaps, so a page is a range of them.
+    end = chat.last_sequence_number
+    if query.before is not None:
+        end = min(end, query.before - 1)
+    if query.after is None:
+        after, through = max(end - query.limit, 0), end
+        has_more = after > 0
+    else:
+        after, through = query.after, min(query.after + query.limit, end)
+        has_more = through < end
+
+    parameters = {"chat_id": chat.id, "after": after, "through": through}
+    messages = db.session.scalars(RANGE_STATEMENT, parameters)
+    return MessagePage(items=list(map(MessageResponse.model_validate, messages)), has_more=has_more)
+
+
+def mark_chat_read(user: User, read_input: ReadInput) -> None:
+    """Advance the user's read position. A position behind the stored one changes nothing."""
+    chat = lock_readable_chat(user, read_input.chat_id)
+    sequence_number = min(read_input.sequence_number, chat.last_sequence_number)
+    if sequence_number > chat.get_read_sequence_number(user.id):
+        unread_count = _count_unread_messages(chat, user.id, sequence_number)
+        chat.set_read_state(user.id, sequence_number, unread_count)
+        read_event = ReadEvent(
+            chat_id=chat.id,
+            reader_id=user.id,
+            sequence_number=sequence_number,
+            unread_count=unread_count,
+        )
+        other_user_id = chat.get_other_user_id(user.id)
+        publish_pair_event(user.id, other_user_id, read_event)
+        mark_chat_notifications_read(user.id, other_user_id)
+    db.session.commit()
+
+
+def _find_sent_message(user: User, message_input: MessageInput) -> MessageResponse | None:
+    parameters = {"sender_id": user.id, "client_id": message_input.client_id}
+    message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
+    if message is None:
+        return None
+    if message.chat_id != message_input.chat_id:
+        raise ConflictError(
+            "client_id_reused", f"client_id={message.client_id} names a message in another chat"
+        )
+    return MessageResponse.model_validate(message)
+
+
+def _store_message(user: User, message_input: MessageInput) -> MessageResponse:
+    chat = lock_writable_chat(user, message_input.chat_id)
+    consume_rate_limit(MESSAGE_RATE_LIMIT, "messages", str(user.id))
+    text = convert_zawgyi(message_input.text)
+    message = Message(
+        sender_id=user.id,
+        client_id=message_input.client_id,
+        text=text,
+        zawgyi_text=None if text == message_input.text else message_input.text,
+    )
+    response = append_message(chat, message)
+    create_notification(
+        chat.get_other_user_id(user.id),
+        "message",
+        actor_id=user.id,
+        data={"chatId": str(chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]},
+    )
+    db.session.commit()
+    return response
+
+
+def _count_unread_messages(chat: Chat, user_id: UUID, after: int) -> int:
+    if after == chat.last_sequence_number:
+        return 0
+    parameters = {"chat_id": chat.id, "after": after, "through": chat.last_sequence_number}
+    messages = db.session.scalars(RANGE_STATEMENT, parameters)
+    return sum(message.sender_id != user_id and message.counts_as_unread for message in messages)
