@@ -240,6 +240,24 @@ def upgrade() -> None:
         sa.Column("submission_number", sa.Integer(), nullable=False),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "rejection_reason",
+            sa.Enum(
+                "name_mismatch",
+                "birth_year_mismatch",
+                "video_unclear",
+                "video_contact_details",
+                "face_mismatch",
+                "id_unreadable",
+                "id_not_accepted",
+                "work_permit_missing",
+                "background_check_failed",
+                "other",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("review_note", sa.Text(), nullable=True),
         sa.Column(
             "review_note_translations",
@@ -271,6 +289,13 @@ def upgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
+        "ix_helper_profiles_name_prefix",
+        "helper_profiles",
+        [sa.literal_column("lower(display_name)").label("name")],
+        unique=False,
+        postgresql_ops={"name": "text_pattern_ops"},
+    )
+    op.create_index(
         "ix_helper_profiles_ranking",
         "helper_profiles",
         [sa.literal_column("experience_years DESC"), "user_id", "salary_thb"],
@@ -286,6 +311,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_helper_profiles_submitted_at_user_id"),
+        "helper_profiles",
+        ["submitted_at", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("verify_status = 'pending'"),
     )
     op.create_table(
         "job_posts",
@@ -340,6 +372,40 @@ def upgrade() -> None:
         ["family_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "media_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("video", "document", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("uploading", "converting", "ready", "failed", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("duration_seconds", sa.Integer(), nullable=True),
+        sa.Column("conversion_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("conversion_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("erase_after", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_files_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+    )
+    op.create_index(
+        op.f("ix_media_files_conversion_started_at"),
+        "media_files",
+        ["conversion_started_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'converting'"),
+    )
+    op.create_index(
+        op.f("ix_media_files_erase_after"),
+        "media_files",
+        ["erase_after"],
+        unique=False,
+        postgresql_where=sa.text("erase_after IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_media_files_owner_id"), "media_files", ["owner_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -855,6 +921,18 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_media_files_owner_id"), table_name="media_files")
+    op.drop_index(
+        op.f("ix_media_files_erase_after"),
+        table_name="media_files",
+        postgresql_where=sa.text("erase_after IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_media_files_conversion_started_at"),
+        table_name="media_files",
+        postgresql_where=sa.text("status = 'converting'"),
+    )
+    op.drop_table("media_files")
     op.drop_index(op.f("ix_job_posts_family_id_created_at_id"), table_name="job_posts")
     op.drop_index(
         op.f("ix_job_posts_district_created_at_id"),
@@ -868,6 +946,11 @@ def downgrade() -> None:
     )
     op.drop_table("job_posts")
     op.drop_index(
+        op.f("ix_helper_profiles_submitted_at_user_id"),
+        table_name="helper_profiles",
+        postgresql_where=sa.text("verify_status = 'pending'"),
+    )
+    op.drop_index(
         "ix_helper_profiles_skills",
         table_name="helper_profiles",
         postgresql_using="gin",
@@ -875,6 +958,11 @@ def downgrade() -> None:
     )
     op.drop_index("ix_helper_profiles_salary_thb", table_name="helper_profiles")
     op.drop_index("ix_helper_profiles_ranking", table_name="helper_profiles")
+    op.drop_index(
+        "ix_helper_profiles_name_prefix",
+        table_name="helper_profiles",
+        postgresql_ops={"name": "text_pattern_ops"},
+    )
     op.drop_index(
         "ix_helper_profiles_languages",
         table_name="helper_profiles",

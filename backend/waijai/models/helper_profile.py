@@ -1,19 +1,23 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Text
+from sqlalchemy import Index, Text, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import Language, LiveIn, RoleType, Skill, VerifyStatus
 from waijai.extensions import Base
 from waijai.models.columns import Translations, UserId
+from waijai.rejection_reasons import RejectionReason
 
 
 class HelperProfile(Base):
     """Exists from sign-up. The profile fields are null only while verify_status is "draft"."""
 
     __tablename__ = "helper_profiles"
+    __table_args__ = (
+        Index(None, "submitted_at", "user_id", postgresql_where=text("verify_status = 'pending'")),
+    )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     display_name: Mapped[str | None]
@@ -36,7 +40,16 @@ class HelperProfile(Base):
     submission_number: Mapped[int] = mapped_column(default=0)
     submitted_at: Mapped[datetime | None]
     reviewed_at: Mapped[datetime | None]
+    rejection_reason: Mapped[RejectionReason | None]
     review_note: Mapped[str | None]
     review_note_translations: Mapped[Translations]
     background_checked_on: Mapped[date | None]
     work_permit_expires_on: Mapped[date | None]
+
+
+# Serves the admins' user search.
+Index(
+    "ix_helper_profiles_name_prefix",
+    func.lower(HelperProfile.display_name).label("name"),
+    postgresql_ops={"name": "text_pattern_ops"},
+)

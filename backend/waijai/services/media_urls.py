@@ -1,17 +1,14 @@
 """Signed URLs of videos and posters."""
 
 import hmac
-from typing import Literal
 from uuid import UUID
 
 from waijai.clock import get_current_time
 from waijai.context import get_settings
 from waijai.enums import VideoRendition
+from waijai.schemas.media import MediaAudience
 
 SECONDS_PER_DAY = 86_400
-
-# A "family" URL works only while the owner is approved; a "review" URL is for the owner and admins.
-MediaAudience = Literal["family", "review"]
 
 
 def compute_media_signature(video_id: UUID, audience: MediaAudience, expires: int) -> str:

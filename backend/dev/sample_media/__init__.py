@@ -1,0 +1,1 @@
+"""Drawn portraits, and the videos, posters and specimen documents rendered from them."""

@@ -1,0 +1,34 @@
+from datetime import datetime
+from typing import Literal
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waijai.extensions import Base
+from waijai.models.columns import PrimaryId, UserId
+
+MediaKind = Literal["video", "document"]
+
+
+class MediaFile(Base):
+    """An uploaded video or ID photo.
+
+    The row is committed before the first stored byte and deleted after the last one, so the
+    media store holds nothing that a row does not account for.
+    """
+
+    __tablename__ = "media_files"
+    __table_args__ = (
+        Index(None, "erase_after", postgresql_where=text("erase_after IS NOT NULL")),
+        Index(None, "conversion_started_at", postgresql_where=text("status = 'converting'")),
+    )
+
+    id: Mapped[PrimaryId]
+    owner_id: Mapped[UserId] = mapped_column(index=True)
+    kind: Mapped[MediaKind]
+    status: Mapped[Literal["uploading", "converting", "ready", "failed"]]
+    duration_seconds: Mapped[int | None]
+    conversion_started_at: Mapped[datetime | None]
+    conversion_attempt_count: Mapped[int] = mapped_column(default=0)
+    # Null while the owner's submitted profile uses the file.
+    erase_after: Mapped[datetime | None]

@@ -1,0 +1,122 @@
+"""Uploads of videos and ID photos. No one reviews an upload until a submission names its id."""
+
+import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import timedelta
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import IO
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from waijai.clock import get_current_time
+from waijai.context import get_adapters
+from waijai.errors import NotFoundError
+from waijai.events import enqueue_job
+from waijai.extensions import db
+from waijai.models.media_file import MediaFile, MediaKind
+from waijai.models.user import User
+from waijai.schemas.media import ReviewVideo, UploadedDocument
+from waijai.services.helper_media import (
+    build_document_key,
+    build_retained_condition,
+    build_source_key,
+)
+from waijai.services.media_urls import build_media_url
+from waijai.services.photo_files import clean_photo
+from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.video_files import validate_video
+
+MAX_VIDEO_BYTES = 50 * 1024 * 1024
+MAX_PHOTO_BYTES = 15 * 1024 * 1024
+UPLOAD_RATE_LIMIT = "60/day"
+UNSUBMITTED_UPLOAD_LIFETIME = timedelta(days=30)
+
+
+def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
+    with _receive_upload(user, body) as source_path:
+        duration_seconds = validate_video(source_path)
+        video = _lock_upload(user, video_id, "video")
+        if video.status == "uploading":
+            get_adapters().media_storage.save_file(build_source_key(video_id), source_path)
+            video.status = "converting"
+            video.duration_seconds = duration_seconds
+            enqueue_job("convert_video", str(video_id))
+    db.session.commit()
+    return build_review_video(video)
+
+
+def store_document(user: User, document_id: UUID, body: IO[bytes]) -> UploadedDocument:
+    with _receive_upload(user, body) as source_path:
+        cleaned_path = source_path.with_name("cleaned.jpg")
+        clean_photo(source_path, cleaned_path)
+        document = _lock_upload(user, document_id, "document")
+        if document.status == "uploading":
+            get_adapters().media_storage.save_file(build_document_key(document_id), cleaned_path)
+            document.status = "ready"
+    db.session.commit()
+    return UploadedDocument(id=document_id)
+
+
+def get_own_video(user: User, video_id: UUID) -> ReviewVideo:
+    video = find_own_file(user, video_id, "video")
+    if video is None or video.status == "uploading":
+        raise NotFoundError(f"video_id={video_id} does not exist")
+    return build_review_video(video)
+
+
+def find_own_file(user: User, file_id: UUID, kind: MediaKind) -> MediaFile | None:
+    """Lock and return the user's file, unless it is due for erasure."""
+    return db.session.scalar(
+        select(MediaFile)
+        .filter_by(id=file_id, owner_id=user.id, kind=kind)
+        .where(build_retained_condition())
+        .with_for_update()
+    )
+
+
+def build_review_video(video: MediaFile) -> ReviewVideo:
+    return ReviewVideo.model_validate(
+        {
+            "id": video.id,
+            "status": video.status,
+            "duration_seconds": video.duration_seconds,
+            "video_url": build_media_url(video.id, "720p", "review"),
+            "poster_url": build_media_url(video.id, "poster", "review"),
+        }
+    )
+
+
+@contextmanager
+def _receive_upload(user: User, body: IO[bytes]) -> Iterator[Path]:
+    consume_rate_limit(UPLOAD_RATE_LIMIT, "uploads", str(user.id))
+    # Ends the authentication's transaction, which would hold a connection during the transfer.
+    db.session.commit()
+    with TemporaryDirectory() as directory:
+        source_path = Path(directory, "source")
+        with source_path.open("wb") as source_file:
+            shutil.copyfileobj(body, source_file)
+        yield source_path
+
+
+def _lock_upload(user: User, file_id: UUID, kind: MediaKind) -> MediaFile:
+    """Commit the row if it is new, then lock it. A retry finds the first attempt's row."""
+    db.session.execute(
+        insert(MediaFile)
+        .values(
+            id=file_id,
+            owner_id=user.id,
+            kind=kind,
+            status="uploading",
+            erase_after=get_current_time() + UNSUBMITTED_UPLOAD_LIFETIME,
+        )
+        .on_conflict_do_nothing()
+    )
+    db.session.commit()
+    media_file = find_own_file(user, file_id, kind)
+    if media_file is None:
+        raise NotFoundError(f"file_id={file_id} is not a {kind} of user_id={user.id}")
+    return media_file
