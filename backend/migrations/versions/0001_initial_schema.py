@@ -129,7 +129,7 @@ def upgrade() -> None:
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=True),
         sa.Column("target_user_id", sa.Uuid(), nullable=False),
         sa.Column(
             "action",
@@ -160,7 +160,10 @@ def upgrade() -> None:
         op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
     )
     op.create_index(
-        op.f("ix_audit_entries_target_user_id"), "audit_entries", ["target_user_id"], unique=False
+        op.f("ix_audit_entries_target_user_id_created_at_id"),
+        "audit_entries",
+        ["target_user_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "auth_sessions",
@@ -677,11 +680,17 @@ def upgrade() -> None:
         ),
         sa.Column("details", sa.Text(), nullable=False),
         sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("job_post_text", sa.Text(), nullable=True),
         sa.Column("is_hiding_target", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
             sa.Enum("open", "dismissed", "actioned", native_enum=False, length=32),
             nullable=False,
+        ),
+        sa.Column(
+            "decision",
+            sa.Enum("dismiss", "warn", "suspend", native_enum=False, length=32),
+            nullable=True,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_reports_chat_id")),
@@ -692,12 +701,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
     op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["target_user_id"],
+        unique=False,
+        postgresql_where="status = 'open'",
+    )
+    op.create_index(
         op.f("ix_reports_reporter_id_target_user_id"),
         "reports",
         ["reporter_id", "target_user_id"],
         unique=False,
     )
-    op.create_index(op.f("ix_reports_target_user_id"), "reports", ["target_user_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_target_user_id_created_at_id"),
+        "reports",
+        ["target_user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "call_participants",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -887,8 +908,9 @@ def downgrade() -> None:
     op.drop_table("hires")
     op.drop_index(op.f("ix_call_participants_call_id"), table_name="call_participants")
     op.drop_table("call_participants")
-    op.drop_index(op.f("ix_reports_target_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_target_user_id_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id_target_user_id"), table_name="reports")
+    op.drop_index("ix_reports_open", table_name="reports", postgresql_where="status = 'open'")
     op.drop_table("reports")
     op.drop_index(
         "uq_offers_sent_per_chat", table_name="offers", postgresql_where="status = 'sent'"
@@ -982,7 +1004,7 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
-    op.drop_index(op.f("ix_audit_entries_target_user_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_target_user_id_created_at_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index("ix_users_suspended", table_name="users", postgresql_where="status = 'suspended'")

@@ -1,24 +1,23 @@
-from typing import Literal
+from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
-
-AuditAction = Literal[
-    "document_viewed", "profile_approved", "profile_rejected", "reports_dismissed", "user_warned",
-    "user_suspended", "user_reinstated", "subscription_granted", "subscription_ended",
-    "reference_removed",
-]  # fmt: skip
+from waijai.moderation_enums import AuditAction
 
 
 class AuditEntry(Base):
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "target_user_id", "created_at", "id"),
+    )
 
     id: Mapped[PrimaryId]
-    admin_id: Mapped[UserId]
-    target_user_id: Mapped[UserId] = mapped_column(index=True)
+    # Null when an automatic suspension starts or lifts.
+    admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    target_user_id: Mapped[UserId]
     action: Mapped[AuditAction]
     created_at: Mapped[CreationTime]

@@ -7,21 +7,28 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waijai.enums import ReportReason, ReportStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
+from waijai.moderation_enums import ReportDecision
 
 
 class Report(Base):
     __tablename__ = "reports"
-    __table_args__ = (Index(None, "reporter_id", "target_user_id"),)
+    __table_args__ = (
+        Index(None, "reporter_id", "target_user_id"),
+        Index(None, "target_user_id", "created_at", "id"),
+        Index("ix_reports_open", "target_user_id", postgresql_where="status = 'open'"),
+    )
 
     id: Mapped[PrimaryId]
     reporter_id: Mapped[UserId]
-    target_user_id: Mapped[UserId] = mapped_column(index=True)
+    target_user_id: Mapped[UserId]
     chat_id: Mapped[UUID | None] = mapped_column(ForeignKey("chats.id"))
     reason: Mapped[ReportReason]
     details: Mapped[str] = mapped_column(default="")
-    # A copy of the chat's last messages at the time of the report.
+    # Copies, taken at the time of the report, of the chat's last messages and of the job post.
     evidence: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
+    job_post_text: Mapped[str | None]
     # The reporter can stop hiding the target without withdrawing the report.
     is_hiding_target: Mapped[bool] = mapped_column(default=True)
     status: Mapped[ReportStatus] = mapped_column(default="open")
+    decision: Mapped[ReportDecision | None]
     created_at: Mapped[CreationTime]

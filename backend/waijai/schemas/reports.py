@@ -1,0 +1,74 @@
+from datetime import datetime
+from uuid import UUID
+
+from waijai.enums import MessageKind, ReportReason, UserStatus
+from waijai.moderation_enums import ReportDecision
+from waijai.schemas.base import Page, Schema
+from waijai.schemas.fields import Note
+from waijai.schemas.user_summaries import UserSummary
+
+
+class ReportInput(Schema):
+    # Made by the client, so that a retry creates no second report.
+    id: UUID
+    reason: ReportReason
+    details: Note = ""
+    job_post_id: UUID | None = None
+    should_block: bool = False
+
+
+class EvidenceMessage(Schema):
+    kind: MessageKind
+    is_from_target: bool
+    text: str
+    sent_at: datetime
+
+
+class ReportResponse(Schema):
+    """Only admins receive it."""
+
+    id: UUID
+    reporter: UserSummary
+    reason: ReportReason
+    details: str
+    evidence: list[EvidenceMessage]
+    job_post_text: str | None
+    # Null while the report is open.
+    decision: ReportDecision | None
+    created_at: datetime
+
+
+class ReportPage(Page):
+    items: list[ReportResponse]
+
+
+class ReportDecisionInput(Schema):
+    decision: ReportDecision
+    # The newest report that the admin saw. Reports filed after it stay open.
+    last_report_id: UUID
+
+
+class ReportQueueEntry(Schema):
+    """The open reports on one user."""
+
+    target: UserSummary
+    target_status: UserStatus
+    report_count: int
+    reporter_count: int
+    reasons: list[ReportReason]
+    is_urgent: bool
+    oldest_at: datetime
+
+
+class ReportQueuePage(Page):
+    items: list[ReportQueueEntry]
+
+
+class QueueStat(Schema):
+    count: int
+    oldest_at: datetime | None
+
+
+class QueueStats(Schema):
+    reviews: QueueStat
+    reports: QueueStat

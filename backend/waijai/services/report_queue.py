@@ -1,0 +1,141 @@
+"""The admins' queue of open reports, and their decisions."""
+
+from sqlalchemy import Integer, case, func, select
+
+from waijai.errors import ConflictError
+from waijai.extensions import db
+from waijai.models.helper_profile import HelperProfile
+from waijai.models.report import Report
+from waijai.models.user import User
+from waijai.moderation_enums import ReportDecision
+from waijai.schemas.base import PageQuery
+from waijai.schemas.reports import (
+    QueueStat,
+    QueueStats,
+    ReportDecisionInput,
+    ReportPage,
+    ReportQueueEntry,
+    ReportQueuePage,
+    ReportResponse,
+)
+from waijai.services.audit import record_audit_entry
+from waijai.services.notifications import create_notification
+from waijai.services.pagination import fetch_page
+from waijai.services.reports import QUALIFYING_REPORTER_COUNT, URGENT_REPORTER_COUNT
+from waijai.services.suspensions import lift_suspension, lock_user, suspend_user
+from waijai.services.user_summaries import load_user_summaries
+
+URGENT_RANK, NORMAL_RANK = 0, 1
+
+REPORT_QUEUE = (
+    select(
+        Report.target_user_id,
+        func.count().label("report_count"),
+        func.count(Report.reporter_id.distinct()).label("reporter_count"),
+        func.array_agg(Report.reason.distinct()).label("reasons"),
+        func.min(Report.created_at).label("oldest_at"),
+        case((QUALIFYING_REPORTER_COUNT >= URGENT_REPORTER_COUNT, URGENT_RANK), else_=NORMAL_RANK)
+        .cast(Integer)
+        .label("rank"),
+    )
+    .where(Report.status == "open")
+    .group_by(Report.target_user_id)
+    .subquery()
+)
+
+
+def fetch_report_queue_page(query: PageQuery) -> ReportQueuePage:
+    """List the reported users: urgent ones first, then by the longest wait."""
+    columns = REPORT_QUEUE.c
+    statement = select(REPORT_QUEUE, User.status).join(User, User.id == columns.target_user_id)
+    sort_columns = [columns.rank, columns.oldest_at, columns.target_user_id]
+    rows, next_cursor = fetch_page(statement, sort_columns, query, is_descending=False)
+    targets = load_user_summaries(row.target_user_id for row in rows)
+    items = [
+        ReportQueueEntry(
+            target=targets[row.target_user_id],
+            target_status=row.status,
+            report_count=row.report_count,
+            reporter_count=row.reporter_count,
+            reasons=row.reasons,
+            is_urgent=row.rank == URGENT_RANK,
+            oldest_at=row.oldest_at,
+        )
+        for row in rows
+    ]
+    return ReportQueuePage(items=items, next_cursor=next_cursor)
+
+
+def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
+    """List the open and closed reports on `target`, newest first."""
+    statement = select(Report).filter_by(target_user_id=target.id)
+    rows, next_cursor = fetch_page(statement, [Report.created_at, Report.id], query)
+    reporters = load_user_summaries(row.Report.reporter_id for row in rows)
+    items = [
+        ReportResponse(
+            id=report.id,
+            reporter=reporters[report.reporter_id],
+            reason=report.reason,
+            details=report.details,
+            evidence=report.evidence,
+            job_post_text=report.job_post_text,
+            decision=report.decision,
+            created_at=report.created_at,
+        )
+        for report, *_ in rows
+    ]
+    return ReportPage(items=items, next_cursor=next_cursor)
+
+
+def compute_queue_stats() -> QueueStats:
+    review_count, oldest_review_at = db.session.execute(
+        select(func.count(), func.min(HelperProfile.submitted_at))
+        .join(User, User.id == HelperProfile.user_id)
+        .where(HelperProfile.verify_status == "pending", User.status == "active")
+    ).one()
+    target_count, oldest_report_at = db.session.execute(
+        select(func.count(Report.target_user_id.distinct()), func.min(Report.created_at)).where(
+            Report.status == "open"
+        )
+    ).one()
+    return QueueStats(
+        reviews=QueueStat(count=review_count, oldest_at=oldest_review_at),
+        reports=QueueStat(count=target_count, oldest_at=oldest_report_at),
+    )
+
+
+def close_reports(admin: User, target: User, decision_input: ReportDecisionInput) -> None:
+    """Apply the decision to the open reports on `target` up to `last_report_id`."""
+    decision = decision_input.decision
+    lock_user(target)
+    last_report = db.session.get(Report, decision_input.last_report_id)
+    if last_report is None or last_report.target_user_id != target.id:
+        raise ConflictError("reports_changed", f"last_report_id is not about user_id={target.id}")
+    if last_report.decision == decision:
+        return
+    if last_report.status != "open":
+        raise ConflictError("reports_changed", f"report_id={last_report.id} is already closed")
+
+    open_reports = db.session.scalars(
+        select(Report).filter_by(target_user_id=target.id, status="open")
+    ).all()
+    seen_reports = [item for item in open_reports if item.created_at <= last_report.created_at]
+    for report in seen_reports:
+        report.status = "dismissed" if decision == "dismiss" else "actioned"
+        report.decision = decision
+
+    _apply_decision(admin, target, decision, last_report)
+    if target.suspension_source == "automatic" and len(seen_reports) == len(open_reports):
+        lift_suspension(target, admin=None)
+    db.session.commit()
+
+
+def _apply_decision(admin: User, target: User, decision: ReportDecision, report: Report) -> None:
+    if decision == "suspend":
+        suspend_user(target, admin)
+    elif decision == "warn":
+        record_audit_entry(admin, "user_warned", target.id)
+        if target.status != "deleted":
+            create_notification(target.id, "warning", data={"reason": report.reason})
+    else:
+        record_audit_entry(admin, "reports_dismissed", target.id)

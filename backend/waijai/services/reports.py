@@ -1,0 +1,131 @@
+"""Filing a report, and its immediate effects."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import exists, func, select, update
+from sqlalchemy.orm import aliased
+
+from waijai.errors import ConflictError
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.job_post import JobPost
+from waijai.models.message import Message
+from waijai.models.report import Report
+from waijai.models.user import User
+from waijai.schemas.blocks import VisibilityUpdatedEvent
+from waijai.schemas.reports import EvidenceMessage, ReportInput
+from waijai.services.blocks import add_block
+from waijai.services.calls import end_chat_calls
+from waijai.services.chat_access import lock_pair_chat
+from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.suspensions import lock_user, suspend_user
+
+REPORT_RATE_LIMIT = "20/day"
+EVIDENCE_MESSAGE_COUNT = 50
+URGENT_REPORTER_COUNT = 3
+
+DismissedReport = aliased(Report)
+# Counts the distinct reporters of the statement's reports, except those who had a report on the
+# same user dismissed.
+QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
+    ~exists().where(
+        DismissedReport.reporter_id == Report.reporter_id,
+        DismissedReport.target_user_id == Report.target_user_id,
+        DismissedReport.status == "dismissed",
+    )
+)
+
+
+def file_report(reporter: User, target: User, report_input: ReportInput) -> None:
+    lock_user(target)
+    if _is_retry(reporter, target, report_input.id):
+        return
+    consume_rate_limit(REPORT_RATE_LIMIT, "reports", str(reporter.id))
+    chat = lock_pair_chat(reporter.id, target.id)
+
+    previous_reporter_count = _count_qualifying_reporters(target)
+    db.session.add(
+        Report(
+            id=report_input.id,
+            reporter_id=reporter.id,
+            target_user_id=target.id,
+            chat_id=chat.id if chat else None,
+            reason=report_input.reason,
+            details=report_input.details,
+            evidence=_copy_last_messages(chat, target) if chat else [],
+            job_post_text=_copy_job_post_text(report_input.job_post_id, target),
+        )
+    )
+    reporter_count = _count_qualifying_reporters(target)
+
+    if report_input.should_block:
+        add_block(reporter, target, chat)
+    else:
+        _hide_target(reporter, target, chat)
+    # Only a new reporter suspends, so that a repeated report cannot undo an admin's reinstatement.
+    is_urgent = reporter_count > previous_reporter_count and reporter_count >= URGENT_REPORTER_COUNT
+    if is_urgent and target.role == "helper" and target.suspension_source is None:
+        suspend_user(target, admin=None)
+    db.session.commit()
+
+
+def unhide_target(reporter: User, target: User) -> None:
+    """Show `target` to `reporter` again. The reports stay in the queue."""
+    db.session.execute(
+        update(Report)
+        .filter_by(reporter_id=reporter.id, target_user_id=target.id)
+        .values(is_hiding_target=False)
+    )
+    publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
+    db.session.commit()
+
+
+def _is_retry(reporter: User, target: User, report_id: UUID) -> bool:
+    report = db.session.get(Report, report_id)
+    if report is None:
+        return False
+    if (report.reporter_id, report.target_user_id) != (reporter.id, target.id):
+        raise ConflictError("id_conflict", f"report id={report_id} is already in use")
+    return True
+
+
+def _hide_target(reporter: User, target: User, chat: Chat | None) -> None:
+    if chat is not None:
+        end_chat_calls(chat)
+    publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
+
+
+def _count_qualifying_reporters(target: User) -> int:
+    return db.session.execute(
+        select(QUALIFYING_REPORTER_COUNT).where(
+            Report.target_user_id == target.id, Report.status == "open"
+        )
+    ).scalar_one()
+
+
+def _copy_last_messages(chat: Chat, target: User) -> list[dict[str, Any]]:
+    messages = db.session.scalars(
+        select(Message)
+        .filter_by(chat_id=chat.id)
+        .order_by(Message.sequence_number.desc())
+        .limit(EVIDENCE_MESSAGE_COUNT)
+    ).all()
+    return [
+        EvidenceMessage(
+            kind=message.kind,
+            is_from_target=message.sender_id == target.id,
+            text=message.offer.notes if message.kind == "offer" and message.offer else message.text,
+            sent_at=message.sent_at,
+        ).model_dump(mode="json")
+        for message in reversed(messages)
+    ]
+
+
+def _copy_job_post_text(job_post_id: UUID | None, target: User) -> str | None:
+    """A post that is missing or not the target's is left out: it must not stop the report."""
+    job_post = db.session.get(JobPost, job_post_id) if job_post_id else None
+    if job_post is None or job_post.family_id != target.id:
+        return None
+    return f"{job_post.title}\n{job_post.schedule}"

@@ -1,0 +1,34 @@
+"""Suspension and reinstatement. Callers hold the user's row lock and commit."""
+
+from waijai.extensions import db
+from waijai.models.user import User
+from waijai.services.audit import record_audit_entry
+from waijai.services.calls import end_user_calls
+from waijai.services.sessions import disconnect_user
+
+
+def lock_user(user: User) -> None:
+    """Reload `user` and lock its row, which orders the reports and decisions about that user.
+
+    Take this lock before any chat's: a suspension locks the chats of the user's live calls.
+    """
+    db.session.refresh(user, with_for_update={"key_share": True})
+
+
+def suspend_user(user: User, admin: User | None) -> None:
+    """Suspend `user`, automatically if `admin` is None."""
+    # A deleted user keeps suspension_source, which carries over to a new account.
+    user.suspension_source = "admin" if admin else "automatic"
+    record_audit_entry(admin, "user_suspended", user.id)
+    if user.status == "active":
+        user.status = "suspended"
+        end_user_calls(user.id)
+        disconnect_user(user.id)
+
+
+def lift_suspension(user: User, admin: User | None) -> None:
+    """Reinstate `user`, automatically if `admin` is None."""
+    user.suspension_source = None
+    record_audit_entry(admin, "user_reinstated", user.id)
+    if user.status == "suspended":
+        user.status = "active"
