@@ -21,7 +21,8 @@ class TimeoutSession(requests.Session):
     """Replaces google-auth's timeout of 120 s."""
 
     def request(self, *arguments: Any, **options: Any) -> requests.Response:
-        return super().request(*arguments, **options | {"timeout": REQUEST_TIMEOUT_SECONDS})
+        options["timeout"] = REQUEST_TIMEOUT_SECONDS
+        return super().request(*arguments, **options)
 
 
 class GoogleAuthTokenVerifier:

@@ -1,0 +1,66 @@
+"""The production entry points, each in a process of its own."""
+
+import os
+import subprocess
+import sys
+from pathlib import Path
+
+import pytest
+
+from tests.support.database import fetch_one
+from waijai.models.user import User
+
+
+@pytest.fixture
+def environment(app):
+    return {
+        "DATABASE_URL": app.extensions["settings"].database_url,
+        "REDIS_URL": "memory://",
+        "SMTP_HOST": "127.0.0.1",
+        "SECRET_KEY": "s" * 32,
+        "PUBLIC_URL": "https://api.example.com",
+        "OPERATOR_NAME": "Example Ltd",
+        "OPERATOR_EMAIL": "support@example.com",
+        "MAIL_SENDER": "no-reply@example.com",
+    }
+
+
+def run_python(environment, *arguments):
+    inherited = {name: value for name, value in os.environ.items() if name.startswith("PG")}
+    return subprocess.run(
+        [sys.executable, *arguments],
+        cwd=Path(__file__).parents[1],
+        env=inherited | environment,
+        capture_output=True,
+        text=True,
+    )
+
+
+def test_missing_setting_is_named(environment):
+    del environment["SECRET_KEY"]
+
+    result = run_python(environment, "-c", "import waijai.wsgi")
+
+    assert result.returncode == 1
+    assert result.stderr.splitlines()[1:] == ["SECRET_KEY: Field required"]
+
+
+def test_invalid_secret_is_named_without_its_value(environment):
+    result = run_python(environment | {"SECRET_KEY": "hunter2"}, "-c", "import waijai.wsgi")
+
+    assert "SECRET_KEY" in result.stderr
+    assert "hunter2" not in result.stderr
+
+
+def test_worker_schedules_the_periodic_jobs(environment):
+    script = (
+        "from waijai.worker import celery; celery.finalize(); print(*celery.conf.beat_schedule)"
+    )
+
+    assert "delete_expired_credentials" in run_python(environment, "-c", script).stdout.split()
+
+
+def test_flask_command_creates_an_admin(environment):
+    run_python(environment, "-m", "flask", "-A", "waijai.wsgi", "create-admin", "anna@example.com")
+
+    assert fetch_one(User, email="anna@example.com").role == "admin"

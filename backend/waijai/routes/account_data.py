@@ -1,0 +1,47 @@
+"""Export and deletion of the user's own data."""
+
+from apiflask import APIBlueprint
+from flask_limiter.util import get_remote_address
+
+from waijai.api.authorization import ALL_ROLES, require_role
+from waijai.models.user import User
+from waijai.schemas.account_export import AccountExport
+from waijai.schemas.auth import CodeInput, CodeRequestInput
+from waijai.services.account_deletion import delete_account, delete_account_by_code
+from waijai.services.account_export import build_account_export
+from waijai.services.email_codes import send_code
+
+blueprint = APIBlueprint("account_data", __name__)
+
+
+@blueprint.get("/me/export")
+@require_role(*ALL_ROLES)
+@blueprint.output(AccountExport)
+def export_account(user: User) -> AccountExport:
+    return build_account_export(user)
+
+
+@blueprint.delete("/me")
+@require_role(*ALL_ROLES)
+@blueprint.output({}, status_code=204)
+def delete_me(user: User) -> str:
+    delete_account(user)
+    return ""
+
+
+@blueprint.post("/auth/deletion/request")
+@blueprint.input(CodeRequestInput)
+@blueprint.output({}, status_code=204)
+def request_deletion_code(json_data: CodeRequestInput) -> str:
+    """Mail a deletion code. The response is the same for known and unknown addresses."""
+    send_code(json_data.email, "deletion", json_data.ui_lang, get_remote_address())
+    return ""
+
+
+@blueprint.post("/auth/deletion/confirm")
+@blueprint.input(CodeInput)
+@blueprint.output({}, status_code=204)
+def confirm_deletion(json_data: CodeInput) -> str:
+    """Delete the address's account, if it has one. This also works while it is suspended."""
+    delete_account_by_code(json_data.email, json_data.code)
+    return ""

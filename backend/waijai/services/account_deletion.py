@@ -1,0 +1,132 @@
+"""Account deletion. The `User` row stays, blank, because sent messages and reports name it."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from sqlalchemy import delete, or_, select
+from sqlalchemy.dialects.postgresql import insert
+
+from waijai.clock import get_current_time
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.auth_session import AuthSession
+from waijai.models.block import Block
+from waijai.models.chat import Chat
+from waijai.models.family_profile import FamilyProfile
+from waijai.models.helper_profile import HelperProfile
+from waijai.models.hire import Hire
+from waijai.models.job_post import JobPost
+from waijai.models.notification import Notification
+from waijai.models.profile_view import ProfileView
+from waijai.models.subscription import Subscription
+from waijai.models.swipe import Swipe
+from waijai.models.task import Task
+from waijai.models.user import User
+from waijai.schemas.blocks import VisibilityUpdatedEvent
+from waijai.services.calls import end_user_calls
+from waijai.services.email_codes import consume_code
+from waijai.services.helper_media import erase_helper_media
+from waijai.services.hires import end_user_hires
+from waijai.services.keyed_hashes import compute_keyed_hash
+from waijai.services.offers import withdraw_user_offers
+from waijai.services.sessions import disconnect_user
+from waijai.services.sign_up import find_user_by_email
+from waijai.services.suspensions import lock_user
+
+# A row is deleted if it names the user in one of these columns.
+ERASED_REFERENCES = (
+    AuthSession.user_id,
+    Block.blocker_id,
+    Block.blocked_id,
+    JobPost.family_id,
+    Notification.user_id,
+    ProfileView.family_id,
+    ProfileView.helper_id,
+    Subscription.family_id,
+    Swipe.family_id,
+    Swipe.helper_id,
+)
+# Far longer than any request lasts.
+REPEAT_ERASURE_WINDOW = timedelta(hours=6)
+
+
+def delete_account(user: User) -> None:
+    lock_user(user)
+    if user.email is None:
+        # A concurrent request deleted the account.
+        return
+    chats = _lock_chats(user)
+    # Both precede the hires' end, so that its notifications carry no name and are kept.
+    _reset_profile(user)
+    db.session.execute(delete(Notification).filter_by(actor_id=user.id))
+
+    end_user_calls(user.id)
+    withdraw_user_offers(user.id)
+    end_user_hires(user.id)
+    disconnect_user(user.id)
+    _erase_records(user)
+
+    user.status = "deleted"
+    user.deleted_at = get_current_time()
+    user.email_hash = compute_keyed_hash("email", user.email)
+    user.email = user.google_subject = user.terms_accepted_at = None
+    user.ui_lang = user.chat_lang = "en"
+    for chat in chats:
+        publish_event(chat.get_other_user_id(user.id), VisibilityUpdatedEvent(user_id=user.id))
+    db.session.commit()
+
+
+def delete_account_by_code(email: str, code: str) -> None:
+    consume_code(email, "deletion", code)
+    if (user := find_user_by_email(email)) is not None:
+        delete_account(user)
+    db.session.commit()
+
+
+def repeat_recent_erasures() -> None:
+    """Erase what requests that were authenticated before a deletion wrote after it."""
+    window_start = get_current_time() - REPEAT_ERASURE_WINDOW
+    for user in db.session.scalars(select(User).where(User.deleted_at > window_start)).all():
+        _reset_profile(user)
+        _erase_records(user)
+        db.session.commit()
+
+
+def _lock_chats(user: User) -> Sequence[Chat]:
+    """Wait for the writes of each pair. Later ones find the user unavailable."""
+    return db.session.scalars(
+        select(Chat)
+        .where(or_(Chat.family_id == user.id, Chat.helper_id == user.id))
+        .order_by(Chat.id)
+        .with_for_update(key_share=True)
+    ).all()
+
+
+def _reset_profile(user: User) -> None:
+    """Return each column to its default, except the count that carries to a new account."""
+    if user.role == "admin":
+        return
+    model = FamilyProfile if user.role == "family" else HelperProfile
+    blank_row = insert(model).values(user_id=user.id)
+    defaults = {
+        column.name: column
+        for column in blank_row.excluded
+        if column.name not in ("user_id", "free_views_used")
+    }
+    db.session.execute(blank_row.on_conflict_do_update(index_elements=["user_id"], set_=defaults))
+
+
+def _erase_records(user: User) -> None:
+    erase_helper_media(user.id)
+    for column in ERASED_REFERENCES:
+        db.session.execute(delete(column.class_).where(column == user.id))
+    # Every task of a family's hires describes its household, whoever added it.
+    db.session.execute(
+        delete(Task).where(
+            Task.hire_id == Hire.id,
+            or_(
+                Hire.family_id == user.id,
+                (Hire.helper_id == user.id) & (Task.created_by == user.id),
+            ),
+        )
+    )

@@ -1,0 +1,35 @@
+{% extends "legal/base.html" %}
+{% block title %}Privacy policy{% endblock %}
+{% block content %}
+<p>{{ operator_name }} is responsible for the data in Waijai. We use it only to run the app and keep it safe. We do not sell it, and the app has no advertising or tracking.</p>
+
+<h2>What we store</h2>
+<ul>
+  <li>Your email address, your Google account ID if you sign in with Google, your languages, your notification settings and your signed-in devices.</li>
+  <li>For helpers: your profile, year of birth, video, a photo of your identity document, your consent to a background check and the result of our review.</li>
+  <li>For families: your name, district, household note, job posts, likes, opened profiles and subscription status.</li>
+  <li>Your messages, offers, hires, tasks, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
+</ul>
+<p>Your location never leaves your phone. We remove location tags from videos and photos.</p>
+
+<h2>Who sees it</h2>
+<ul>
+  <li>Families see an approved helper’s profile, age and video. They never see an email address, year of birth or identity document.</li>
+  <li>Helpers see a family’s name, district, household note and job posts.</li>
+  <li>Only our admins see identity documents, and each view is logged.</li>
+  <li>Admins see chat messages only in a report, which keeps a copy of the last 50.</li>
+  <li>Text that you or its reader translates goes to our own translation server.</li>
+</ul>
+
+<h2>How long we keep it</h2>
+<p>We keep your data while you have an account. Notifications are erased after 90 days, and uploads that you never submit after 30 days.</p>
+<p>Deleting your account erases your email address, profile, video, documents, job posts, likes and the tasks you added. These remain:</p>
+<ul>
+  <li>Messages and offers that you sent, and the dates of hires and calls. The other person sees them from “Deleted user”.</li>
+  <li>Reports, their evidence, and the log of our admins’ actions.</li>
+  <li>A one-way fingerprint of your email address. It only carries a suspension, open reports or used free profiles to a new account with the same address.</li>
+</ul>
+
+<h2>Your choices</h2>
+<p>In Settings you can export your data or delete your account. You can also <a href="/legal/delete-account">delete it here</a>. To correct something, withdraw a consent or complain, write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.</p>
+{% endblock %}

@@ -1,0 +1,44 @@
+"""The production entry point, for gunicorn and the flask command."""
+
+import sys
+
+from pydantic import ValidationError
+
+from waijai.adapters.chat_completions import ChatCompletionsTranslator
+from waijai.adapters.disk_storage import DiskMediaStorage
+from waijai.adapters.google_tokens import GoogleAuthTokenVerifier
+from waijai.adapters.interfaces import Adapters
+from waijai.adapters.no_vendor_receipts import NoVendorReceiptVerifier
+from waijai.adapters.redis_messaging import CeleryJobQueue, create_socket_manager
+from waijai.adapters.smtp_mailer import SmtpMailer
+from waijai.adapters.socket_push import SocketPushGateway
+from waijai.app import create_app
+from waijai.cli import create_admin
+from waijai.settings import Settings
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line for each missing or invalid setting."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit("\n".join(["The server cannot start with these settings:", *lines]))
+
+
+def create_production_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        mailer=SmtpMailer(settings),
+        google_token_verifier=GoogleAuthTokenVerifier(settings.google_client_ids),
+        media_storage=DiskMediaStorage(settings.media_directory),
+        translator=ChatCompletionsTranslator(settings),
+        receipt_verifier=NoVendorReceiptVerifier(),
+        push_gateway=SocketPushGateway(),
+        job_queue=CeleryJobQueue(settings.redis_url),
+        socket_manager=create_socket_manager(settings.redis_url),
+    )
+
+
+settings = load_settings()
+app = create_app(settings, create_production_adapters(settings))
+app.cli.add_command(create_admin)
