@@ -17,6 +17,11 @@ Skill = Literal[
     "international_cooking", "cleaning", "laundry", "shopping", "pet_care", "driving",
 ]  # fmt: skip
 VerifyStatus = Literal["draft", "pending", "approved", "rejected"]
+RejectionReason = Literal[
+    "name_mismatch", "birth_year_mismatch", "video_unclear", "video_contact_details",
+    "face_mismatch", "id_unreadable", "id_not_accepted", "work_permit_missing",
+    "background_check_failed", "other",
+]  # fmt: skip
 VideoRendition = Literal["720p", "360p", "poster"]
 
 Entitlement = Literal["subscriber", "free_tier", "paywalled"]
@@ -38,6 +43,12 @@ InterviewStatus = Literal["proposed", "scheduled", "declined", "cancelled"]
 
 ReportReason = Literal["harassment", "fraud", "unsafe_behaviour", "fake_profile", "other"]
 ReportStatus = Literal["open", "dismissed", "actioned"]
+ReportDecision = Literal["dismiss", "warn", "suspend"]
+AuditAction = Literal[
+    "document_viewed", "profile_approved", "profile_rejected", "reports_dismissed", "user_warned",
+    "user_suspended", "user_reinstated", "subscription_granted", "subscription_ended",
+    "reference_removed",
+]  # fmt: skip
 
 NotificationKind = Literal[
     "message", "missed_call", "liked", "profile_approved", "profile_rejected",

@@ -1,0 +1,42 @@
+import { DEV_SERVER_PORT, DevApp } from "../DevApp";
+import { accountAdapters } from "./account";
+import { callAdapters } from "./calls";
+import { mediaAdapters } from "./media";
+import { notificationAdapters } from "./notifications";
+import { createPlatformAdapters } from "./platform";
+import { speechAdapters } from "./speech";
+
+const MAX_PHONE_WIDTH = 600;
+const FRAME_STYLE = {
+  width: 390,
+  height: "min(844px, 94vh)",
+  margin: "auto",
+  border: "10px solid #2B2224",
+  borderRadius: 44,
+};
+
+const apiPort = Number(new URLSearchParams(location.search).get("apiPort") ?? DEV_SERVER_PORT);
+const adapters = {
+  ...createPlatformAdapters(`http://127.0.0.1:${apiPort}`),
+  ...accountAdapters,
+  ...callAdapters,
+  ...mediaAdapters,
+  ...notificationAdapters,
+  ...speechAdapters,
+};
+const needsFrame = window.self === window.top && window.innerWidth > MAX_PHONE_WIDTH;
+
+/** In a wide window the app runs in an iframe, so that sheets and dimensions are a phone's. */
+export function BrowserRoot() {
+  if (!needsFrame) return <DevApp deviceAdapters={adapters} />;
+  return (
+    <div style={{ display: "flex", flex: 1, background: "#EAE1DB" }}>
+      <iframe
+        title="Waijai"
+        src={location.href}
+        allow="camera; microphone; geolocation; autoplay"
+        style={FRAME_STYLE}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,3 @@
+import type { AccountAdapters } from "mobile/src/adapters/account";
+
+export const accountAdapters: AccountAdapters = {};

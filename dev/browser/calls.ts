@@ -1,0 +1,3 @@
+import type { CallAdapters } from "mobile/src/adapters/calls";
+
+export const callAdapters: CallAdapters = {};

@@ -1,0 +1,3 @@
+import type { MediaAdapters } from "mobile/src/adapters/media";
+
+export const mediaAdapters: MediaAdapters = {};

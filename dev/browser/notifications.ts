@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from "mobile/src/adapters/notifications";
+
+export const notificationAdapters: NotificationAdapters = {};

@@ -1,0 +1,3 @@
+import type { SpeechAdapters } from "mobile/src/adapters/speech";
+
+export const speechAdapters: SpeechAdapters = {};

@@ -1,0 +1,3 @@
+import type { BillingAdapters } from "mobile/src/adapters/billing";
+
+export const billingAdapters: BillingAdapters = {};

@@ -1,0 +1,5 @@
+import type { Adapters } from "mobile/src/adapters";
+
+export function addPushRecording(adapters: Adapters): Adapters {
+  return adapters;
+}

@@ -1,0 +1,69 @@
+import { defineConfig } from "@playwright/test";
+
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  findChromium,
+  OUTPUT_DIRECTORY,
+  ROOT_DIRECTORY,
+  SERVER_ENVIRONMENT,
+} from "./support/environment";
+
+const backendOptions = {
+  cwd: `${ROOT_DIRECTORY}/backend`,
+  env: SERVER_ENVIRONMENT,
+  timeout: 300_000,
+  gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
+} as const;
+
+export default defineConfig({
+  outputDir: `${OUTPUT_DIRECTORY}/results`,
+  reporter: "list",
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  projects: [
+    { name: "tests", testDir: "tests" },
+    { name: "screenshots", testDir: "screenshots", fullyParallel: true },
+  ],
+  use: {
+    viewport: { width: 390, height: 844 },
+    permissions: ["camera", "microphone", "notifications"],
+    locale: "en-US",
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        "--disable-quic",
+        "--use-fake-device-for-media-stream",
+        "--autoplay-policy=no-user-gesture-required",
+        "--allow-loopback-in-peer-connection",
+      ],
+    },
+  },
+  webServer: [
+    {
+      ...backendOptions,
+      name: "server",
+      command: `poetry run python -m dev.prepare --reset && poetry run gunicorn --worker-class gevent --graceful-timeout 1 --log-level warning --bind 127.0.0.1:${API_PORT} dev.wsgi:app`,
+      url: `${API_URL}/health/ready`,
+    },
+    {
+      ...backendOptions,
+      name: "worker",
+      command: `mkdir -p ${OUTPUT_DIRECTORY} && poetry run celery --app dev.wsgi:celery worker --beat --schedule ${OUTPUT_DIRECTORY}/schedule --concurrency 2`,
+      wait: { stdout: /\[queues\]/ },
+    },
+    {
+      name: "app",
+      cwd: ROOT_DIRECTORY,
+      command: `python3 -m http.server ${APP_PORT} --bind 127.0.0.1 --directory dev/.expo/preview`,
+      url: APP_URL,
+      stderr: "ignore",
+    },
+  ],
+});

@@ -1,0 +1,13 @@
+import { createInstance, type TFunction } from "i18next";
+
+import type { UiLanguage } from "../../mobile/src/api/types";
+import { catalogues } from "../../mobile/src/i18n/catalogues";
+
+/** Returns the app's `t` for `language`, so that a scenario finds its controls in any language. */
+export function createTranslator(language: UiLanguage): Promise<TFunction> {
+  return createInstance().init({
+    lng: language,
+    resources: { [language]: { translation: catalogues[language] } },
+    interpolation: { escapeValue: false },
+  });
+}

@@ -1,0 +1,96 @@
+const expoConfig = require("eslint-config-expo/flat");
+const i18next = require("eslint-plugin-i18next");
+const { defineConfig, globalIgnores } = require("eslint/config");
+const typescriptEslint = require("typescript-eslint");
+
+// A layer may import values only from the layers after it.
+const APP_LAYERS = [
+  ["navigation"],
+  ["screens"],
+  ["calls", "notifications", "realtime", "offline", "auth"],
+  ["store"],
+  ["api"],
+  ["components"],
+  ["theme", "i18n"],
+  ["domain"],
+  ["adapters"],
+];
+const TEST_FILES = ["**/__tests__/**", "**/test-utils/**"];
+const TEXT_PROPS = [
+  "label",
+  "title",
+  "subtitle",
+  "message",
+  "placeholder",
+  "hint",
+  "description",
+  "confirmLabel",
+  "aria-label",
+  "accessibilityLabel",
+];
+
+const layerConfigs = APP_LAYERS.map((directories, index) => {
+  const higherLayers = APP_LAYERS.slice(0, index).flat();
+  const patterns = [
+    {
+      regex: "(^|/)(dev|test-utils)(/|$)",
+      message: "Production code must not import dev tooling.",
+    },
+    { regex: "adapters/native", message: "Only entry points import real adapters." },
+    {
+      regex: `^(\\.\\./)+(App|${higherLayers.join("|")})(/|$)`,
+      allowTypeImports: true,
+      message: "Imports run downward only.",
+    },
+  ];
+  return {
+    files: directories.map((directory) => `mobile/src/${directory}/**`),
+    ignores: TEST_FILES,
+    // Adapter interfaces share file names with the layers that use them.
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        { patterns: directories[0] === "adapters" ? patterns.slice(0, 2) : patterns },
+      ],
+    },
+  };
+});
+
+module.exports = defineConfig([
+  globalIgnores(["backend/", "build/", "**/.expo/", "**/coverage/", "mobile/src/api/schema.d.ts"]),
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.recommended.map(({ rules }) => rules)),
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+      // The type checker covers these, much faster.
+      "import/namespace": "off",
+      "import/no-unresolved": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  ...layerConfigs,
+  {
+    files: ["mobile/src/**/*.tsx"],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      "i18next/no-literal-string": [
+        "error",
+        {
+          mode: "jsx-only",
+          "jsx-attributes": { include: TEXT_PROPS },
+          words: { exclude: ["[^\\p{L}]+", /^[^\p{L}]+$/u] },
+          callees: { include: [] },
+          "object-properties": { include: TEXT_PROPS },
+        },
+      ],
+    },
+  },
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+]);

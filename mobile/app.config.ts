@@ -1,0 +1,88 @@
+import { dirname, join } from "node:path";
+
+import type { ExpoConfig } from "expo/config";
+
+import englishLocale from "./assets/locales/en.json";
+
+const BUNDLE_ID = "app.waijai";
+const LANGUAGES = ["en", "th", "ja", "zh", "fr", "my", "lo"];
+const notifeeDirectory = dirname(require.resolve("@notifee/react-native/package.json"));
+
+/** `assetDirectory` is relative to the project root, which differs for the development entry. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  return {
+    name: "Waijai",
+    slug: "waijai",
+    version: "1.0.0",
+    platforms: ["ios", "android"],
+    // Google's sign-in redirects to the bundle id.
+    scheme: ["waijai", BUNDLE_ID],
+    orientation: "portrait",
+    userInterfaceStyle: "automatic",
+    icon: `${assetDirectory}/icon.png`,
+    locales: Object.fromEntries(
+      LANGUAGES.map((code) => [code, `${assetDirectory}/locales/${code}.json`]),
+    ),
+    ios: {
+      bundleIdentifier: BUNDLE_ID,
+      infoPlist: {
+        ...englishLocale.ios,
+        CFBundleAllowMixedLocalizations: true,
+        UIBackgroundModes: ["audio"],
+      },
+    },
+    android: {
+      package: BUNDLE_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/monochrome-icon.png`,
+        backgroundColor: "#83384A",
+      },
+      permissions: [
+        "POST_NOTIFICATIONS",
+        "FOREGROUND_SERVICE",
+        "FOREGROUND_SERVICE_CAMERA",
+        "FOREGROUND_SERVICE_MICROPHONE",
+      ],
+      blockedPermissions: [
+        "ACCESS_FINE_LOCATION",
+        "READ_EXTERNAL_STORAGE",
+        "WRITE_EXTERNAL_STORAGE",
+        "SYSTEM_ALERT_WINDOW",
+      ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      [
+        "expo-splash-screen",
+        {
+          image: `${assetDirectory}/logo.png`,
+          imageWidth: 120,
+          backgroundColor: "#FBF7F4",
+          dark: { backgroundColor: "#1A1413" },
+        },
+      ],
+      [
+        "expo-build-properties",
+        { android: { extraMavenRepos: [join(notifeeDirectory, "android/libs")] } },
+      ],
+      ["expo-camera", { barcodeScannerEnabled: false }],
+      "expo-image-picker",
+      ["expo-localization", { supportedLocales: LANGUAGES }],
+      [
+        "expo-location",
+        {
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ["expo-notifications", { icon: `${assetDirectory}/monochrome-icon.png`, color: "#83384A" }],
+      ["expo-secure-store", { faceIDPermission: false }],
+      "@config-plugins/react-native-webrtc",
+      "react-native-compressor",
+    ],
+  };
+}
+
+export default createAppConfig("./assets");

@@ -1,0 +1,12 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { createNativeAdapters } from "./src/adapters/native";
+import { App } from "./src/App";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is built");
+
+const adapters = createNativeAdapters(apiUrl);
+
+registerRootComponent(() => createElement(App, { adapters }));

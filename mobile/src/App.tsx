@@ -1,0 +1,75 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { type ReactNode, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+
+import { type Adapters, AdaptersContext } from "./adapters";
+import { createSessionManager } from "./auth/sessionManager";
+import { startApp } from "./auth/startApp";
+import { SessionManagerContext } from "./auth/useSession";
+import { ToastProvider } from "./components/Toast";
+import { RootNavigator } from "./navigation/RootNavigator";
+import { createStore } from "./store";
+import { useAppSelector } from "./store/hooks";
+import { fontAssets } from "./theme/fonts";
+import { ThemeModeContext } from "./theme/useTheme";
+
+interface Props {
+  adapters: Adapters;
+  /** Rendered at the end of the Welcome screen. */
+  signInFooter?: ReactNode;
+  /** Rendered above the navigator, inside every provider. */
+  children?: ReactNode;
+}
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ adapters, ...contentProps }: Props) {
+  const [store] = useState(() => createStore(adapters));
+  const [sessionManager] = useState(() => createSessionManager(store, adapters));
+
+  useEffect(() => {
+    const startup = startApp(store, adapters, sessionManager);
+    return () => void startup.then((stopApp) => stopApp());
+  }, [store, adapters, sessionManager]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Provider store={store}>
+            <AdaptersContext value={adapters}>
+              <SessionManagerContext value={sessionManager}>
+                <AppContent {...contentProps} />
+              </SessionManagerContext>
+            </AdaptersContext>
+          </Provider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent({ signInFooter, children }: Omit<Props, "adapters">) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const themeMode = useAppSelector((state) => state.preferences.themeMode);
+  const isStarting = useAppSelector((state) => state.session.status === "starting");
+  const isReady = (areFontsLoaded || fontError !== null) && !isStarting;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ThemeModeContext value={themeMode}>
+      <ToastProvider>
+        <RootNavigator signInFooter={signInFooter} />
+        {children}
+      </ToastProvider>
+    </ThemeModeContext>
+  );
+}

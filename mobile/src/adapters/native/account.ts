@@ -1,0 +1,3 @@
+import type { AccountAdapters } from "../account";
+
+export const accountAdapters: AccountAdapters = {};

@@ -1,0 +1,3 @@
+import type { BillingAdapters } from "../billing";
+
+export const billingAdapters: BillingAdapters = {};

@@ -1,0 +1,3 @@
+import type { CallAdapters } from "../calls";
+
+export const callAdapters: CallAdapters = {};

@@ -1,0 +1,3 @@
+import type { MediaAdapters } from "../media";
+
+export const mediaAdapters: MediaAdapters = {};

@@ -1,0 +1,15 @@
+import { Paths } from "expo-file-system";
+import { Image } from "expo-image";
+import { clearVideoCacheAsync } from "expo-video";
+
+// Where the camera, picker, image converter and printer write inside the cache directory.
+const MEDIA_DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator", "Print"];
+const MEDIA_FILE_PATTERN = /\.(mp4|mov|jpe?g|pdf|json)$/i;
+
+export async function clearMediaCache(): Promise<void> {
+  Paths.cache
+    .list()
+    .filter(({ name }) => MEDIA_DIRECTORY_NAMES.includes(name) || MEDIA_FILE_PATTERN.test(name))
+    .forEach((entry) => entry.delete());
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache(), clearVideoCacheAsync()]);
+}

@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from "../notifications";
+
+export const notificationAdapters: NotificationAdapters = {};

@@ -1,0 +1,75 @@
+import { io } from "socket.io-client";
+
+import { createApiError, isRetryable, NETWORK_ERROR } from "../apiErrors";
+import type { ClientEventReplies, RealtimeSocket, SocketEvents } from "../platform";
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+const MAX_RECONNECTION_DELAY_MS = 10_000;
+
+interface Acknowledgement<Body = unknown> {
+  status: number;
+  body: Body;
+}
+
+export function createSocket(apiUrl: string): RealtimeSocket {
+  const socket = io(apiUrl, {
+    autoConnect: false,
+    transports: ["websocket"],
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+  });
+  const subscriptions = new Set<{ eventName: string; listener: (payload: never) => void }>();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function notifyListeners(eventName: keyof SocketEvents, payload?: unknown) {
+    for (const subscription of [...subscriptions]) {
+      if (subscription.eventName === eventName) subscription.listener(payload as never);
+    }
+  }
+
+  socket.onAny(notifyListeners);
+  socket.on("connect", () => notifyListeners("connected"));
+  socket.on("disconnect", (reason) => {
+    notifyListeners("disconnected");
+    // Socket.IO does not retry after the server closes the socket. The refusal of a new attempt says why.
+    if (reason === "io server disconnect") socket.connect();
+  });
+  socket.on("connect_error", ({ data }: Error & { data?: Acknowledgement }) => {
+    const error = data ? createApiError(data.status, data.body) : NETWORK_ERROR;
+    // Nor does it retry a refusal, although a 5xx is temporary.
+    if (!socket.active && isRetryable(error)) {
+      retryTimer = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS * Math.random());
+    }
+    notifyListeners("connectionFailed", error);
+  });
+
+  return {
+    connect(token) {
+      if (socket.connected) return;
+      socket.auth = { token };
+      socket.io.opts.extraHeaders = { Authorization: `Bearer ${token}` };
+      // Disconnecting first cancels a pending backoff.
+      socket.disconnect().connect();
+    },
+    disconnect() {
+      clearTimeout(retryTimer);
+      socket.disconnect();
+    },
+    subscribe(eventName, listener) {
+      const subscription = { eventName, listener };
+      subscriptions.add(subscription);
+      return () => subscriptions.delete(subscription);
+    },
+    async emit(eventName, payload) {
+      // Socket.IO would buffer the event and send it late, when a call invite is stale.
+      if (!socket.connected) throw NETWORK_ERROR;
+      const acknowledgement: Acknowledgement<ClientEventReplies[typeof eventName]> = await socket
+        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+        .emitWithAck(eventName as string, payload)
+        .catch(() => Promise.reject(NETWORK_ERROR));
+      if (acknowledgement.status >= 400) {
+        throw createApiError(acknowledgement.status, acknowledgement.body);
+      }
+      return acknowledgement.body;
+    },
+  };
+}

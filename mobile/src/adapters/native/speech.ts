@@ -1,0 +1,3 @@
+import type { SpeechAdapters } from "../speech";
+
+export const speechAdapters: SpeechAdapters = {};

@@ -1,0 +1,39 @@
+/** The refusals that concern the whole app rather than one screen: 401, suspension and 402. */
+import { addListener, createAction } from "@reduxjs/toolkit";
+
+import type { AppThunk } from "../store";
+import type { ApiError } from "./types";
+
+export interface PaywallContext {
+  /** The helper whom the family was trying to reach. */
+  helperName?: string;
+}
+
+export const sessionRejected = createAction<"expired" | "suspended">("session/rejected");
+export const paywallOpened = createAction<PaywallContext>("paywall/opened");
+export const paywallClosed = createAction("paywall/closed");
+
+/** Ends the session if `error` says that it is no longer valid. */
+export function checkSessionRefusal(error: ApiError): AppThunk {
+  return (dispatch) => {
+    if (error.code === "invalid_token") dispatch(sessionRejected("expired"));
+    if (error.code === "account_suspended") dispatch(sessionRejected("suspended"));
+  };
+}
+
+/** Shows the paywall. Resolves when it closes, with whether the family is now a subscriber. */
+export function showPaywall(context: PaywallContext = {}): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) =>
+    new Promise((resolve) => {
+      dispatch(
+        addListener({
+          actionCreator: paywallClosed,
+          effect: (_action, { unsubscribe }) => {
+            unsubscribe();
+            resolve(getState().session.me?.family?.entitlement === "subscriber");
+          },
+        }),
+      );
+      dispatch(paywallOpened(context));
+    });
+}

@@ -1,0 +1,21 @@
+import type { components, operations } from "./schema";
+
+export type Schemas = components["schemas"];
+
+/** The query string of an operation, by its OpenAPI id. */
+export type QueryOf<Id extends keyof operations> = NonNullable<
+  operations[Id]["parameters"]["query"]
+>;
+
+export type Me = Schemas["Me"];
+export type UserSummary = Schemas["UserSummary"];
+export type Role = Me["role"];
+export type Language = Me["chatLang"];
+export type UiLanguage = Me["uiLang"];
+
+/** A refused or failed request, over HTTP or the socket. `status` is 0 for a network error. */
+export interface ApiError {
+  status: number;
+  code: string;
+  details: Record<string, unknown>;
+}

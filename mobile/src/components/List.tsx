@@ -1,0 +1,161 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing } from "../theme/spacing";
+import { useTheme } from "../theme/useTheme";
+import { Card } from "./Card";
+import { Icon, type IconName } from "./Icon";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export function Divider() {
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;
+}
+
+/** A card of rows with dividers between them. */
+export function ListGroup({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <Column gap="sm">
+      {title !== undefined && (
+        <Text role="heading" variant="captionStrong" color="textMuted">
+          {title}
+        </Text>
+      )}
+      <Card style={styles.group}>
+        {Children.toArray(children).flatMap((row, index) =>
+          index === 0 ? [row] : [<Divider key={`divider-${index}`} />, row],
+        )}
+      </Card>
+    </Column>
+  );
+}
+
+interface RowContentProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  /** Replaces `icon`, as an avatar or tile does. */
+  leading?: ReactNode;
+  isDestructive?: boolean;
+}
+
+function RowContent({
+  label,
+  description,
+  icon,
+  leading,
+  isDestructive,
+  children,
+}: RowContentProps & { children?: ReactNode }) {
+  return (
+    <Row gap="md" style={styles.row}>
+      {leading ??
+        (icon && <Icon name={icon} size={20} color={isDestructive ? "danger" : "textMuted"} />)}
+      <Column style={styles.labels}>
+        <Text color={isDestructive ? "danger" : "text"}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  value,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress),
+  ...contentProps
+}: ListRowProps) {
+  const content = (
+    <RowContent {...contentProps}>
+      {value !== undefined && (
+        <Text color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+    </RowContent>
+  );
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  ...contentProps
+}: RowContentProps & { value: boolean; onChange: (value: boolean) => void }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={contentProps.label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
+      <RowContent {...contentProps}>
+        <View
+          style={[
+            styles.track,
+            {
+              backgroundColor: value ? colors.primary : colors.controlBorder,
+              alignItems: value ? "flex-end" : "flex-start",
+            },
+          ]}
+        >
+          <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+        </View>
+      </RowContent>
+    </Touchable>
+  );
+}
+
+interface ChoiceRowProps extends RowContentProps {
+  isSelected: boolean;
+  /** A checkbox instead of a radio button. */
+  isMultiple?: boolean;
+  onPress: () => void;
+}
+
+export function ChoiceRow({ isSelected, isMultiple, onPress, ...contentProps }: ChoiceRowProps) {
+  const [selectedIcon, unselectedIcon] = isMultiple
+    ? (["checkbox", "square-outline"] as const)
+    : (["radio-button-on", "radio-button-off"] as const);
+  return (
+    <Touchable
+      role={isMultiple ? "checkbox" : "radio"}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+    >
+      <RowContent {...contentProps}>
+        <Icon
+          name={isSelected ? selectedIcon : unselectedIcon}
+          size={26}
+          color={isSelected ? "primary" : "controlBorder"}
+        />
+      </RowContent>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: 0 },
+  row: { minHeight: 52, paddingVertical: spacing.sm },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: "50%", flexShrink: 0 },
+  track: { width: 50, padding: 2, borderRadius: radii.pill },
+  thumb: { width: 26, height: 26, borderRadius: radii.pill },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+
+import { radii, shadows, spacing } from "../theme/spacing";
+import { useTheme } from "../theme/useTheme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface Props<Value> {
+  options: { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({ options, value, onChange }: Props<Value>) {
+  const { colors, isDark } = useTheme();
+  const selectedStyle = {
+    backgroundColor: isDark ? colors.border : colors.surface,
+    boxShadow: shadows.card,
+  };
+  return (
+    <View role="radiogroup" style={[styles.track, { backgroundColor: colors.surfaceAlt }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && selectedStyle]}
+          >
+            <Text
+              variant={isSelected ? "captionStrong" : "caption"}
+              color={isSelected ? "text" : "textMuted"}
+              align="center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", padding: spacing.xs, borderRadius: radii.lg },
+  segment: {
+    flex: 1,
+    minHeight: 36,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md,
+  },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { type DimensionValue, View } from "react-native";
+
+import { contentColumn, radii, spacing } from "../theme/spacing";
+import { useTheme } from "../theme/useTheme";
+import { Card } from "./Card";
+import { Column, Row } from "./Stack";
+
+export function SkeletonBlock({
+  width = "100%",
+  height = 14,
+  radius = radii.sm,
+}: {
+  width?: DimensionValue;
+  height?: DimensionValue;
+  radius?: number;
+}) {
+  return (
+    <View
+      style={{ width, height, borderRadius: radius, backgroundColor: useTheme().colors.skeleton }}
+    />
+  );
+}
+
+/** Wraps the blocks of a screen that is loading. */
+export function Skeleton({ children }: { children: React.ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <Column
+      role="progressbar"
+      aria-label={t("common.loading")}
+      gap="md"
+      isFlexible
+      style={[contentColumn, { paddingHorizontal: spacing.lg, overflow: "hidden" }]}
+    >
+      {children}
+    </Column>
+  );
+}
+
+/** Cards with an avatar and two lines, the shape of most lists. */
+export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
+  return (
+    <Skeleton>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} style={{ opacity: 1 - index / (rowCount + 2) }}>
+          <Row gap="md">
+            <SkeletonBlock width={48} height={48} radius={radii.pill} />
+            <Column gap="md" isFlexible>
+              <SkeletonBlock width="40%" />
+              <SkeletonBlock width={index % 2 === 0 ? "85%" : "65%"} height={12} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

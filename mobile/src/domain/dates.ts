@@ -1,0 +1,26 @@
+import { DateTime } from "luxon";
+
+// A fixed offset, since named zones are unreliable on some iPhones. Thailand has no summer time.
+const BANGKOK_OPTIONS = { zone: "UTC+7", locale: "en-US" };
+
+export const BUDDHIST_ERA_OFFSET_YEARS = 543;
+
+/** Parses an ISO date or timestamp as Bangkok time. */
+export function parseBangkokTime(isoText: string): DateTime<true> {
+  const time = DateTime.fromISO(isoText, BANGKOK_OPTIONS);
+  if (!time.isValid) throw new Error(`isoText=${isoText} is not an ISO date or timestamp`);
+  return time;
+}
+
+export function getBangkokNow(): DateTime<true> {
+  return parseBangkokTime(new Date().toISOString());
+}
+
+/** Returns today's Bangkok date as YYYY-MM-DD. */
+export function getBangkokToday(): string {
+  return getBangkokNow().toISODate();
+}
+
+export function addDays(isoDate: string, dayCount: number): string {
+  return parseBangkokTime(isoDate).plus({ days: dayCount }).toISODate();
+}

@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+
+import { NETWORK_ERROR } from "../adapters/apiErrors";
+import { useSession } from "../auth/useSession";
+import { Screen } from "../components/Screen";
+import { FamilySetupScreen } from "../screens/onboarding/FamilySetupScreen";
+import { ErrorView } from "../screens/shared/QueryView";
+import { useAppSelector } from "../store/hooks";
+import { useTheme } from "../theme/useTheme";
+import { AuthNavigator } from "./AuthNavigator";
+import { SignedInNavigator } from "./SignedInNavigator";
+
+export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
+  const { colors, isDark } = useTheme();
+  const { restoreSession } = useSession();
+  const status = useAppSelector((state) => state.session.status);
+  const needsFamilyProfile = useAppSelector(
+    (state) => state.session.me?.family?.displayName === null,
+  );
+
+  function renderTree() {
+    if (status === "unavailable") {
+      return (
+        <Screen>
+          <ErrorView error={NETWORK_ERROR} onRetry={restoreSession} />
+        </Screen>
+      );
+    }
+    if (status !== "signedIn") return <AuthNavigator signInFooter={signInFooter} />;
+    return needsFamilyProfile ? <FamilySetupScreen /> : <SignedInNavigator />;
+  }
+
+  const navigationColors = {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+  };
+  return (
+    <NavigationContainer
+      key={status}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, dark: isDark, colors: navigationColors }}
+    >
+      <StatusBar style={isDark ? "light" : "dark"} />
+      {renderTree()}
+    </NavigationContainer>
+  );
+}

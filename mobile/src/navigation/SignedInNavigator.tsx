@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
+
+import { ChatScreen } from "../screens/chats/ChatScreen";
+import { ProfileDetailScreen } from "../screens/discover/ProfileDetailScreen";
+import { HireScreen } from "../screens/hires/HireScreen";
+import { JobPostDetailScreen } from "../screens/jobs/JobPostDetailScreen";
+import { JobPostFormScreen } from "../screens/jobs/JobPostFormScreen";
+import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
+import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
+import { ProfileEditorScreen } from "../screens/profile/ProfileEditorScreen";
+import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
+import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
+import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
+import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
+import { CallOverlay } from "../screens/calls/CallOverlay";
+import { useNotificationNavigation } from "../screens/notifications/useNotificationNavigation";
+import { useAppSelector, useAppStore } from "../store/hooks";
+import { MainTabs } from "./MainTabs";
+import type { RootStackParamList } from "./types";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function SignedInNavigator() {
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabsScreen} />
+        <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="JobPosts" component={JobPostsScreen} />
+        <Stack.Screen name="JobPostForm" component={JobPostFormScreen} />
+        <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Hire" component={HireScreen} />
+        <Stack.Screen name="FamilyProfile" component={FamilyProfileScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+      </Stack.Navigator>
+      <CallOverlay />
+    </>
+  );
+}
+
+/** The bottom of the stack. It stays mounted, so it hosts the effects that open other screens. */
+function TabsScreen() {
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const isPaywallOpen = useAppSelector((state) => state.session.paywall !== null);
+  useNotificationNavigation();
+
+  useEffect(() => {
+    if (isPaywallOpen) navigation.navigate("Subscription");
+  }, [isPaywallOpen, navigation]);
+
+  useEffect(() => {
+    if (store.getState().session.me?.helper?.verifyStatus === "draft")
+      navigation.navigate("ProfileEditor");
+  }, [store, navigation]);
+
+  return <MainTabs />;
+}

@@ -1,0 +1,72 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** Screens inside a tab's stack, above which the tab bar stays visible. */
+export type TabStackParamList = {
+  Feed: undefined;
+  Shortlist: undefined;
+  Chats: undefined;
+  Tasks: { hireId?: string } | undefined;
+  JobBoard: undefined;
+  MyProfile: undefined;
+  ReviewQueue: undefined;
+  ReviewDetail: { helperId: string };
+  ReportQueue: undefined;
+  ReportDetail: { userId: string };
+  Users: undefined;
+  More: undefined;
+  Notifications: undefined;
+  Safety: undefined;
+  Settings: undefined;
+  BlockedUsers: undefined;
+  AuditLog: undefined;
+};
+
+export type TabName =
+  | "Discover"
+  | "Shortlist"
+  | "Chats"
+  | "Tasks"
+  | "Jobs"
+  | "Profile"
+  | "Reviews"
+  | "Reports"
+  | "Users"
+  | "More";
+
+export type TabParamList = Record<
+  `${TabName}Tab`,
+  NavigatorScreenParams<TabStackParamList> | undefined
+>;
+
+/** Screens that cover the tabs. Any screen can open them. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ProfileDetail: { helperId: string; helperName?: string };
+  ProfileEditor: { step?: string } | undefined;
+  ProfilePreview: undefined;
+  Subscription: undefined;
+  JobPosts: undefined;
+  JobPostForm: { jobPostId?: string } | undefined;
+  JobPostDetail: { jobPostId: string };
+  Chat: { chatId: string };
+  Hire: { hireId: string };
+  FamilyProfile: undefined;
+  DeleteAccount: undefined;
+  UserDetail: { userId: string };
+};
+
+type AppParamList = RootStackParamList & TabStackParamList;
+
+export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<
+  AppParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -1,0 +1,98 @@
+/** Sends queued writes: stored before the first attempt, in order within a chat or hire. */
+import { isRetryable } from "../adapters/apiErrors";
+import { checkSessionRefusal, showPaywall } from "../api/refusals";
+import type { ApiError } from "../api/types";
+import type { SessionController } from "../auth/sessionContext";
+import { observeState } from "../store/observeState";
+import {
+  type OutboxItem,
+  outboxRestored,
+  writeFailed,
+  writeRemoved,
+  writeRetried,
+} from "../store/outboxSlice";
+import { sendMessage } from "./sendMessage";
+import { sendTick } from "./sendTick";
+
+const STORAGE_NAME = "outbox";
+const BASE_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+function getQueueId(item: OutboxItem): string {
+  return item.kind === "message" ? item.chatId : item.hireId;
+}
+
+export const startOutbox: SessionController = async (context) => {
+  const { store, storage, adapters } = context;
+  const activeQueueIds = new Set<string>();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isStopped = false;
+
+  const storeOutbox = () => storage.write(STORAGE_NAME, store.getState().outbox);
+  const findNextItem = (queueId: string) =>
+    store.getState().outbox.find((item) => item.errorCode === null && getQueueId(item) === queueId);
+
+  function scheduleRetry() {
+    const delayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS);
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(flushOutbox, delayMs * (0.5 + Math.random() / 2));
+  }
+
+  async function retryAfterPurchase(item: OutboxItem) {
+    if (await store.dispatch(showPaywall())) store.dispatch(writeRetried(item.id));
+  }
+
+  /** Resolves with whether the item's queue may go on. */
+  async function sendItem(item: OutboxItem): Promise<boolean> {
+    try {
+      await storeOutbox();
+      if (isStopped) return false;
+      await (item.kind === "message" ? sendMessage(context, item) : sendTick(context, item));
+      failureCount = 0;
+      store.dispatch(writeRemoved(item.id));
+    } catch (cause) {
+      if (isStopped) return false;
+      const error = cause as ApiError;
+      store.dispatch(checkSessionRefusal(error));
+      if (error.status === 401 || error.code === "account_suspended") return false;
+      if (isRetryable(error)) {
+        scheduleRetry();
+        return false;
+      }
+      store.dispatch(writeFailed({ id: item.id, errorCode: error.code ?? "unknown" }));
+      if (error.status === 402) void retryAfterPurchase(item);
+    }
+    return !isStopped;
+  }
+
+  async function flushQueue(queueId: string) {
+    if (activeQueueIds.has(queueId)) return;
+    activeQueueIds.add(queueId);
+    let item = findNextItem(queueId);
+    while (item && (await sendItem(item))) item = findNextItem(queueId);
+    activeQueueIds.delete(queueId);
+  }
+
+  function flushOutbox() {
+    for (const item of store.getState().outbox) void flushQueue(getQueueId(item));
+  }
+
+  store.dispatch(outboxRestored((await storage.read<OutboxItem[]>(STORAGE_NAME)) ?? []));
+  const stopObserving = observeState(
+    store,
+    (state) => state.outbox,
+    () => {
+      void storeOutbox();
+      flushOutbox();
+    },
+  );
+  const stopListening = adapters.socket.subscribe("connected", flushOutbox);
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    stopObserving();
+    stopListening();
+  };
+};

@@ -1,0 +1,5 @@
+import type { Schemas, UserSummary } from "../../api/types";
+
+export function CallRow(_props: { message: Schemas["MessageResponse"]; peer: UserSummary }) {
+  return null;
+}

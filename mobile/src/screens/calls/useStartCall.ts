@@ -1,0 +1,6 @@
+export function useStartCall() {
+  return async (
+    _target: { chatId: string } | { helperId: string },
+    _peer: { id: string; displayName: string | null; posterUrl: string | null },
+  ) => {};
+}

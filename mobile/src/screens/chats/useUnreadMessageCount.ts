@@ -1,0 +1,3 @@
+export function useUnreadMessageCount(): number {
+  return 0;
+}

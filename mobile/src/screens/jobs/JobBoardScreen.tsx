@@ -1,0 +1,3 @@
+export function JobBoardScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useOpenReportCount(): number {
+  return 0;
+}

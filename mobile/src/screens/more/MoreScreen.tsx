@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import type { Role } from "../../api/types";
+import { Avatar } from "../../components/Avatar";
+import { Badge, CountBadge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { Header } from "../../components/Header";
+import type { IconName } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { ListGroup, ListRow } from "../../components/List";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useMe } from "../../store/hooks";
+import type { Tone } from "../../theme/useTheme";
+import { useUnreadNotificationCount } from "../notifications/useUnreadNotificationCount";
+
+const MENU_ITEMS = [
+  { route: "Notifications", icon: "notifications", tone: "cooking", roles: ["family", "helper"] },
+  { route: "JobPosts", icon: "briefcase", tone: "cleaning", roles: ["family"] },
+  { route: "Subscription", icon: "sparkles", tone: "primary", roles: ["family"] },
+  { route: "Safety", icon: "shield-checkmark", tone: "success", roles: ["family", "helper"] },
+  { route: "AuditLog", icon: "reader", tone: "laundry", roles: ["admin"] },
+  { route: "Settings", icon: "settings", tone: "neutral", roles: ["family", "helper", "admin"] },
+] as const satisfies { route: string; icon: IconName; tone: Tone; roles: Role[] }[];
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const unreadCount = useUnreadNotificationCount();
+  const profile = me.family ?? me.helper ?? { displayName: null };
+
+  return (
+    <Screen>
+      <Header title={t("tabs.More")} />
+      <ScrollBody>
+        <Card>
+          <Row gap="md">
+            <Avatar user={profile} size={56} />
+            <Column isFlexible>
+              <Text variant="h3">{profile.displayName ?? t(`roles.${me.role}`)}</Text>
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {me.email}
+              </Text>
+            </Column>
+          </Row>
+          {me.family && (
+            <Row>
+              {me.family.entitlement === "subscriber" ? (
+                <Badge tone="success" icon="checkmark-circle" label={t("more.subscriber")} />
+              ) : (
+                <Badge
+                  icon="eye-outline"
+                  label={t("common.freeViewsLeft", { count: me.family.freeViewsLeft })}
+                />
+              )}
+            </Row>
+          )}
+        </Card>
+        <ListGroup>
+          {MENU_ITEMS.filter(({ roles }) => roles.some((role) => role === me.role)).map(
+            ({ route, icon, tone }) => (
+              <ListRow
+                key={route}
+                label={t(`more.${route}`)}
+                leading={<IconTile icon={icon} tone={tone} />}
+                trailing={route === "Notifications" && <CountBadge count={unreadCount} />}
+                onPress={() => navigation.navigate(route)}
+              />
+            ),
+          )}
+        </ListGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function ProfilePreviewScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function usePendingReviewCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function FamilyProfileScreen() {
+  return null;
+}

@@ -1,0 +1,36 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+
+export function DiscardSheet(props: {
+  isVisible: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmationSheet
+      {...props}
+      isDestructive
+      title={t("common.discardTitle")}
+      message={t("common.discardMessage")}
+      confirmLabel={t("common.discard")}
+    />
+  );
+}
+
+/** Asks before the user leaves a form screen by any route, Android's back button included. */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setPendingAction(data.action));
+  return (
+    <DiscardSheet
+      isVisible={pendingAction !== null}
+      onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
+      onClose={() => setPendingAction(null)}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { usePullToRefresh } from "../../components/usePullToRefresh";
+import { contentColumn, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { type QueryResult, QueryView } from "./QueryView";
+
+const ITEM_MARGIN = spacing.md / 2;
+
+interface Props<Item> {
+  query: QueryResult<{ pages: { items: Item[] }[] }> & {
+    hasNextPage: boolean;
+    isFetchingNextPage: boolean;
+    fetchNextPage: () => unknown;
+  };
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  header?: ReactElement;
+  columnCount?: number;
+  bottomPadding?: number;
+}
+
+/** An infinite query as a list, with pull to refresh and all of `QueryView`'s states. */
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderItem,
+  empty,
+  skeleton,
+  header,
+  columnCount,
+  bottomPadding = spacing.lg,
+}: Props<Item>) {
+  const { colors } = useTheme();
+  const refreshProps = usePullToRefresh(query.refetch);
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {({ pages }) => {
+        const items = pages.flatMap((page) => page.items);
+        if (items.length === 0) return empty;
+        return (
+          <View style={styles.container}>
+            <FlashList
+              {...refreshProps}
+              data={items}
+              numColumns={columnCount}
+              keyExtractor={getKey}
+              renderItem={({ item, index }) => (
+                <View style={styles.item}>{renderItem(item, index)}</View>
+              )}
+              onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+              keyboardShouldPersistTaps="handled"
+              // New items arrive at the top and must show there.
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={{
+                paddingHorizontal: spacing.lg - ITEM_MARGIN,
+                paddingBottom: bottomPadding,
+              }}
+              ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+              ListFooterComponent={
+                query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} /> : null
+              }
+            />
+          </View>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...contentColumn, flex: 1 },
+  item: { flexGrow: 1, paddingHorizontal: ITEM_MARGIN, paddingBottom: spacing.md },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isRetryable } from "../../adapters/apiErrors";
+import { showPaywall } from "../../api/refusals";
+import type { ApiError } from "../../api/types";
+import { PortraitFan } from "../../components/PortraitFan";
+import { ListSkeleton } from "../../components/Skeleton";
+import { StateView } from "../../components/StateView";
+import { getErrorMessage } from "../../i18n/labels";
+import { useAppDispatch } from "../../store/hooks";
+
+export interface QueryResult<Data> {
+  currentData?: Data;
+  error?: unknown;
+  refetch: () => unknown;
+}
+
+interface Props<Data> {
+  query: QueryResult<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, or its loading, offline, paywalled or error state. */
+export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: Props<Data>) {
+  const error = query.error as ApiError | undefined;
+  const isRefused = error !== undefined && !isRetryable(error);
+  if (query.currentData !== undefined && !isRefused) return children(query.currentData);
+  return error ? <ErrorView error={error} onRetry={query.refetch} /> : skeleton;
+}
+
+export function ErrorView({ error, onRetry }: { error: ApiError; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const retryAction = { label: t("common.retry"), icon: "refresh" as const, onPress: onRetry };
+
+  if (error.status === 402) {
+    return (
+      <StateView
+        artwork={<PortraitFan set="paywall" />}
+        title={t("states.paywalledTitle")}
+        message={t("states.paywalledMessage")}
+        action={{
+          label: t("states.paywalledAction"),
+          onPress: async () => (await dispatch(showPaywall())) && onRetry(),
+        }}
+      />
+    );
+  }
+  if (error.status === 0) {
+    return (
+      <StateView
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t("states.offlineTitle")}
+        message={t("errors.network")}
+        action={retryAction}
+      />
+    );
+  }
+  if (error.status === 404) {
+    return (
+      <StateView
+        icon="eye-off-outline"
+        tone="neutral"
+        title={t("states.notFoundTitle")}
+        message={t("errors.not_found")}
+      />
+    );
+  }
+  return (
+    <StateView
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t("states.errorTitle")}
+      message={getErrorMessage(t, error)}
+      action={retryAction}
+    />
+  );
+}

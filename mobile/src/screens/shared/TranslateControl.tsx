@@ -1,0 +1,3 @@
+export function TranslateControl(_props: { sourceType: string; sourceId: string; text: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShortlistScreen() {
+  return null;
+}

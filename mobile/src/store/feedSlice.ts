@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const feedSlice = createSlice({ name: "feed", initialState: {}, reducers: {} });

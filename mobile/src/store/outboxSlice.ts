@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { randomUUID } from "expo-crypto";
+
+export type OutboxWrite =
+  | { kind: "message"; chatId: string; text: string }
+  | { kind: "tick"; hireId: string; taskId: string; date: string; isDone: boolean };
+
+export type OutboxItem = OutboxWrite & {
+  /** The client id, by which the server recognizes a repeated attempt. */
+  id: string;
+  createdAt: string;
+  /** The code of the server's refusal, or null while the write is pending. */
+  errorCode: string | null;
+};
+
+export const outboxSlice = createSlice({
+  name: "outbox",
+  initialState: [] as OutboxItem[],
+  reducers: {
+    outboxRestored: (_items, { payload }: PayloadAction<OutboxItem[]>) => payload,
+    writeQueued: {
+      prepare: (write: OutboxWrite) => ({
+        payload: {
+          ...write,
+          id: randomUUID(),
+          createdAt: new Date().toISOString(),
+          errorCode: null,
+        },
+      }),
+      reducer: (items, { payload }: PayloadAction<OutboxItem>) => [...items, payload],
+    },
+    writeFailed: (items, { payload }: PayloadAction<{ id: string; errorCode: string }>) =>
+      items.map((item) => (item.id === payload.id ? { ...item, ...payload } : item)),
+    writeRetried: (items, { payload: id }: PayloadAction<string>) =>
+      items.map((item) => (item.id === id ? { ...item, errorCode: null } : item)),
+    writeRemoved: (items, { payload: id }: PayloadAction<string>) =>
+      items.filter((item) => item.id !== id),
+  },
+});
+
+export const { outboxRestored, writeQueued, writeFailed, writeRetried, writeRemoved } =
+  outboxSlice.actions;

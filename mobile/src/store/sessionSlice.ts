@@ -1,0 +1,72 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { meApi } from "../api/me";
+import { paywallClosed, type PaywallContext, paywallOpened } from "../api/refusals";
+import type { Me } from "../api/types";
+
+export type SignOutReason = "requested" | "expired" | "suspended" | "deleted";
+
+interface SessionState {
+  /** "unavailable": the token cannot be read, or its account is neither cached nor reachable. */
+  status: "starting" | "unavailable" | "signedOut" | "signedIn";
+  token: string | null;
+  me: Me | null;
+  signOutReason: SignOutReason | null;
+  paywall: PaywallContext | null;
+}
+
+const initialState: SessionState = {
+  status: "starting",
+  token: null,
+  me: null,
+  signOutReason: null,
+  paywall: null,
+};
+
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState,
+  reducers: {
+    credentialsLoaded(state, { payload }: PayloadAction<{ token: string; me: Me | null }>) {
+      Object.assign(state, payload);
+    },
+    sessionStarted(state) {
+      state.status = "signedIn";
+      state.signOutReason = null;
+    },
+    sessionUnavailable(state) {
+      state.status = "unavailable";
+    },
+    sessionEnded: (_state, { payload }: PayloadAction<SignOutReason | null>) => ({
+      ...initialState,
+      status: "signedOut" as const,
+      signOutReason: payload,
+    }),
+    signOutNoticeDismissed(state) {
+      state.signOutReason = null;
+    },
+    meChanged(state, { payload }: PayloadAction<Me>) {
+      state.me = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(paywallOpened, (state, { payload }) => {
+        state.paywall = payload;
+      })
+      .addCase(paywallClosed, (state) => {
+        state.paywall = null;
+      })
+      .addMatcher(meApi.endpoints.getMe.matchFulfilled, (state, { payload }) => {
+        state.me = payload;
+      }),
+});
+
+export const {
+  credentialsLoaded,
+  sessionStarted,
+  sessionUnavailable,
+  sessionEnded,
+  signOutNoticeDismissed,
+  meChanged,
+} = sessionSlice.actions;

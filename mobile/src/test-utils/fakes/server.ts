@@ -1,0 +1,83 @@
+import { AxiosError, create, type InternalAxiosRequestConfig } from "axios";
+
+import { NETWORK_ERROR } from "../../adapters/apiErrors";
+import type { RealtimeSocket, SocketEvents } from "../../adapters/platform";
+import type { ApiError } from "../../api/types";
+
+export interface RecordedRequest {
+  /** "GET /me" for HTTP, or the event name for the socket. */
+  route: string;
+  body: unknown;
+  params?: Record<string, unknown>;
+}
+
+export function createRefusal(status: number, code: string, details = {}): ApiError {
+  return { status, code, details };
+}
+
+/** Answers HTTP requests and socket events. A route without a handler is a network error. */
+export function createFakeServer() {
+  const handlers = new Map<string, unknown>();
+  const requests: RecordedRequest[] = [];
+  const subscriptions = new Set<{ eventName: string; listener: (payload: never) => void }>();
+
+  async function handleRequest(request: RecordedRequest) {
+    requests.push(request);
+    if (!handlers.has(request.route)) throw NETWORK_ERROR;
+    const handler = handlers.get(request.route);
+    return typeof handler === "function" ? handler(request) : handler;
+  }
+
+  async function handleHttpRequest(config: InternalAxiosRequestConfig) {
+    const response = { config, status: 200, statusText: "", headers: {} };
+    const route = `${config.method?.toUpperCase()} ${config.url}`;
+    try {
+      return {
+        ...response,
+        data: await handleRequest({
+          route,
+          body: JSON.parse(config.data ?? "null"),
+          params: config.params,
+        }),
+      };
+    } catch (cause) {
+      const { status, ...error } = cause as ApiError;
+      throw new AxiosError(
+        route,
+        undefined,
+        config,
+        undefined,
+        status ? { ...response, status, data: { error } } : undefined,
+      );
+    }
+  }
+
+  function sendEvent<Name extends keyof SocketEvents>(
+    eventName: Name,
+    payload?: SocketEvents[Name],
+  ) {
+    for (const subscription of [...subscriptions]) {
+      if (subscription.eventName === eventName) subscription.listener(payload as never);
+    }
+  }
+
+  const socket: RealtimeSocket = {
+    connect: jest.fn(() => sendEvent("connected")),
+    disconnect: jest.fn(),
+    subscribe(eventName, listener) {
+      const subscription = { eventName, listener };
+      subscriptions.add(subscription);
+      return () => subscriptions.delete(subscription);
+    },
+    emit: (eventName, payload) => handleRequest({ route: eventName, body: payload }),
+  };
+
+  return {
+    httpClient: create({ adapter: handleHttpRequest }),
+    socket,
+    sendEvent,
+    /** `handler` is the response body, or a function that returns it or throws a refusal. */
+    setHandler: (route: string, handler: unknown) => void handlers.set(route, handler),
+    getRequests: (route: string) => requests.filter((request) => request.route === route),
+  };
+}
