@@ -1,0 +1,208 @@
+"""One entry for each HTTP operation and socket event: a valid request, and who may make it."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from tests.access.scenario import (
+    add_active_call,
+    add_deletion_code,
+    add_free_tier_family,
+    add_hire,
+    add_offer,
+    add_pending_review,
+    add_recommendation,
+    add_report,
+    add_ringing_call,
+    add_sign_in_code,
+)
+from tests.factories.hires import build_offer_body, build_task_body
+from tests.factories.job_posts import JOB_POST_BODY
+from tests.support.media import build_photo, build_video
+from tests.support.sign_in import FAMILY_SIGN_UP
+
+# The roles that may call an operation. The first one makes the valid request.
+PUBLIC = ()
+FAMILY = ("family",)
+HELPER = ("helper",)
+ADMIN = ("admin",)
+MEMBERS = ("family", "helper")
+MEMBERS_AS_HELPER = ("helper", "family")
+EVERY_ROLE = ("family", "helper", "admin")
+
+SUCCESS = "2xx"
+
+
+@dataclass(frozen=True)
+class Access:
+    """The expected status for a caller with a permitted role."""
+
+    # Another user, who names the pair's records.
+    unrelated: int | str
+    # A member of the pair whom the other one blocked.
+    blocked: int | str
+    # A member of the pair who reported the other one.
+    reporter: int | str
+
+
+# It concerns only the caller, or is open to every user of the role.
+UNRESTRICTED = Access(unrelated=SUCCESS, blocked=SUCCESS, reporter=SUCCESS)
+OWNER_ONLY = Access(unrelated=404, blocked=SUCCESS, reporter=SUCCESS)
+LISTED_PROFILE = Access(unrelated=SUCCESS, blocked=403, reporter=404)
+LISTED_POST = Access(unrelated=SUCCESS, blocked=404, reporter=404)
+PAIR_READ = Access(unrelated=404, blocked=SUCCESS, reporter=404)
+PAIR_WRITE = Access(unrelated=404, blocked=403, reporter=404)
+# A block or a report ends the call, after which no signal is relayed.
+LIVE_CALL = Access(unrelated=404, blocked=404, reporter=404)
+
+
+@dataclass(frozen=True)
+class Operation:
+    roles: tuple[str, ...]
+    access: Access = UNRESTRICTED
+    # JSON with `$name` placeholders, or a function that returns the bytes of an upload.
+    body: dict | Callable[[], bytes] | None = None
+    setup: Callable | None = None
+
+
+MESSAGE = {"chatId": "$chat_id", "clientId": "$new_id", "text": "Hello"}
+OFFER = build_offer_body(id="$new_id")
+TASK = build_task_body(id="$new_id")
+TICK = {"clientId": "$new_id", "date": "$today", "isDone": True, "tappedAt": "$now"}
+CALL = {"callId": "$call_id"}
+CODE = {"email": "$email", "code": "$code"}
+HELPER_PROFILE = {
+    "displayName": "Mali",
+    "birthYear": 1992,
+    "roleType": "both",
+    "skills": ["cleaning"],
+    "languages": ["th"],
+    "experienceYears": 6,
+    "salaryThb": 16_000,
+    "liveIn": "no",
+    "district": "1039",
+    "videoId": "$video_id",
+    "documentId": "$document_id",
+    "bgConsent": True,
+    "isReviewConfirmed": True,
+}
+APPROVAL = {
+    "submissionNumber": 1,
+    "isIdentityMatched": True,
+    "isAdult": True,
+    "isVideoFreeOfContacts": True,
+    "isBackgroundClear": True,
+    "backgroundCheckedOn": "$today",
+    "workPermitExpiresOn": None,
+}
+REJECTION = {"submissionNumber": 1, "reason": "other", "note": "Please try again."}
+
+OPERATIONS = {
+    "check_liveness": Operation(PUBLIC),
+    "check_readiness": Operation(PUBLIC),
+    # Accounts
+    "request_sign_in_code": Operation(PUBLIC, body={"email": "$new_id@example.com"}),
+    "sign_in_with_code": Operation(PUBLIC, body=CODE, setup=add_sign_in_code),
+    "sign_in_with_google": Operation(
+        PUBLIC, body={"idToken": "test-google:$new_id@gmail.com", "signUp": FAMILY_SIGN_UP}
+    ),
+    "request_deletion_code": Operation(PUBLIC, body={"email": "$new_id@example.com"}),
+    "confirm_deletion": Operation(PUBLIC, body=CODE, setup=add_deletion_code),
+    "delete_me": Operation(EVERY_ROLE),
+    "export_account": Operation(EVERY_ROLE),
+    "sign_out": Operation(EVERY_ROLE),
+    "get_me": Operation(EVERY_ROLE),
+    "update_preferences": Operation(EVERY_ROLE, body={"uiLang": "th"}),
+    "update_family_profile": Operation(FAMILY, body={"displayName": "Anna", "district": "1001"}),
+    # Helper profiles and their review
+    "get_own_helper_profile": Operation(HELPER),
+    "get_profile_preview": Operation(HELPER),
+    "submit_helper_profile": Operation(HELPER, Access(422, SUCCESS, SUCCESS), HELPER_PROFILE),
+    "set_listing_pause": Operation(HELPER, body={"isPaused": True}),
+    "upload_video": Operation(HELPER, OWNER_ONLY, build_video),
+    "get_uploaded_video": Operation(HELPER, OWNER_ONLY),
+    "upload_document": Operation(HELPER, OWNER_ONLY, build_photo),
+    "list_review_queue": Operation(ADMIN, setup=add_pending_review),
+    "get_profile_review": Operation(ADMIN, setup=add_pending_review),
+    "get_id_document": Operation(ADMIN, setup=add_pending_review),
+    "approve_profile": Operation(ADMIN, body=APPROVAL, setup=add_pending_review),
+    "reject_profile": Operation(ADMIN, body=REJECTION, setup=add_pending_review),
+    # Discovery
+    "get_feed": Operation(FAMILY),
+    "get_recommendations": Operation(FAMILY),
+    "explain_recommendation": Operation(FAMILY, LISTED_PROFILE, setup=add_recommendation),
+    "open_helper_profile": Operation(FAMILY, LISTED_PROFILE),
+    "set_swipe": Operation(FAMILY, LISTED_PROFILE, {"decision": "like"}),
+    "undo_swipe": Operation(FAMILY),
+    "get_pass_summary": Operation(FAMILY),
+    "clear_passes": Operation(FAMILY),
+    "get_shortlist": Operation(FAMILY),
+    # Subscriptions and job posts
+    "get_subscription": Operation(FAMILY),
+    "submit_receipt": Operation(FAMILY, body={"receipt": "test-receipt:active:$new_id"}),
+    "list_job_posts": Operation(FAMILY),
+    "create_job_post": Operation(FAMILY, body=JOB_POST_BODY | {"id": "$new_id"}),
+    "update_job_post": Operation(FAMILY, OWNER_ONLY, JOB_POST_BODY),
+    "set_job_post_status": Operation(FAMILY, OWNER_ONLY, {"status": "closed"}),
+    "delete_job_post": Operation(FAMILY, OWNER_ONLY),
+    "list_job_board": Operation(HELPER),
+    "get_job_board_post": Operation(HELPER, LISTED_POST),
+    # Chat
+    "open_chat": Operation(MEMBERS, LISTED_PROFILE, {"helperId": "$helper_id"}),
+    "list_chats": Operation(MEMBERS),
+    "get_chat": Operation(MEMBERS, PAIR_READ),
+    "list_messages": Operation(MEMBERS, PAIR_READ),
+    "send_message": Operation(MEMBERS, PAIR_WRITE, MESSAGE),
+    "message.send": Operation(MEMBERS, PAIR_WRITE, MESSAGE),
+    "read": Operation(MEMBERS, PAIR_READ, {"chatId": "$chat_id", "sequenceNumber": 1}),
+    "create_translation": Operation(MEMBERS, PAIR_READ, {"source": "message", "id": "$message_id"}),
+    # Offers, hires and tasks
+    "list_chat_offers": Operation(MEMBERS, PAIR_READ, setup=add_offer),
+    "create_offer": Operation(FAMILY, PAIR_WRITE, OFFER),
+    "create_counter_offer": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, OFFER, add_offer),
+    "accept_offer": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, setup=add_offer),
+    "decline_offer": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, setup=add_offer),
+    "withdraw_offer": Operation(MEMBERS, PAIR_WRITE, setup=add_offer),
+    "list_hires": Operation(MEMBERS, setup=add_hire),
+    "list_hire_offers": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
+    "end_hire": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
+    "list_tasks": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
+    "list_completions": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
+    "create_task": Operation(MEMBERS, PAIR_WRITE, TASK, add_hire),
+    "update_task": Operation(MEMBERS, PAIR_WRITE, TASK | {"version": 1}, add_hire),
+    "delete_task": Operation(MEMBERS, PAIR_WRITE, setup=add_hire),
+    "tick_task": Operation(MEMBERS, PAIR_WRITE, TICK, add_hire),
+    # Calls and notifications
+    "call.invite": Operation(MEMBERS, PAIR_WRITE, {"callId": "$new_id", "chatId": "$chat_id"}),
+    "call.accept": Operation(MEMBERS_AS_HELPER, OWNER_ONLY, CALL, add_ringing_call),
+    "call.end": Operation(MEMBERS, OWNER_ONLY, CALL | {"hasFailed": False}, add_active_call),
+    "call.heartbeat": Operation(MEMBERS, OWNER_ONLY, CALL, add_active_call),
+    "call.sync": Operation(MEMBERS, body=CALL, setup=add_active_call),
+    "call.signal": Operation(
+        MEMBERS, LIVE_CALL, CALL | {"signal": {"type": "offer", "sdp": "v=0"}}, add_active_call
+    ),
+    "register_push_token": Operation(MEMBERS, body={"token": "$new_id"}),
+    "list_notifications": Operation(MEMBERS),
+    "get_unread_notification_count": Operation(MEMBERS),
+    "mark_notifications_read": Operation(MEMBERS, body={"notificationIds": ["$notification_id"]}),
+    "mark_inbox_read": Operation(MEMBERS),
+    # Reports, blocks and moderation
+    "create_report": Operation(MEMBERS, body={"id": "$new_id", "reason": "fraud"}),
+    "unhide_user": Operation(MEMBERS),
+    "create_block": Operation(MEMBERS),
+    "delete_block": Operation(MEMBERS),
+    "list_restricted_users": Operation(MEMBERS),
+    "get_queue_stats": Operation(ADMIN),
+    "list_report_queue": Operation(ADMIN, setup=add_report),
+    "list_user_reports": Operation(ADMIN, setup=add_report),
+    "decide_reports": Operation(
+        ADMIN, body={"decision": "warn", "lastReportId": "$report_id"}, setup=add_report
+    ),
+    "search_users": Operation(ADMIN),
+    "get_user_account": Operation(ADMIN),
+    "reinstate_user": Operation(ADMIN),
+    "grant_user_subscription": Operation(
+        ADMIN, body={"endsOn": "$today"}, setup=add_free_tier_family
+    ),
+    "end_user_subscription": Operation(ADMIN),
+    "list_audit_entries": Operation(ADMIN),
+}
