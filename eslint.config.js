@@ -16,18 +16,7 @@ const APP_LAYERS = [
   ["adapters"],
 ];
 const TEST_FILES = ["**/__tests__/**", "**/test-utils/**"];
-const TEXT_PROPS = [
-  "label",
-  "title",
-  "subtitle",
-  "message",
-  "placeholder",
-  "hint",
-  "description",
-  "confirmLabel",
-  "aria-label",
-  "accessibilityLabel",
-];
+const TEXT_PROP_PATTERN = "/^(title|subtitle|message|placeholder|hint|description|.*[lL]abel)$/";
 
 const layerConfigs = APP_LAYERS.map((directories, index) => {
   const higherLayers = APP_LAYERS.slice(0, index).flat();
@@ -80,15 +69,16 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
-      "i18next/no-literal-string": [
+      "i18next/no-literal-string": ["error", { words: { exclude: [/^\P{L}+$/u] } }],
+      "no-restricted-syntax": [
         "error",
-        {
-          mode: "jsx-only",
-          "jsx-attributes": { include: TEXT_PROPS },
-          words: { exclude: ["[^\\p{L}]+", /^[^\p{L}]+$/u] },
-          callees: { include: [] },
-          "object-properties": { include: TEXT_PROPS },
-        },
+        ...[
+          `JSXAttribute[name.name=${TEXT_PROP_PATTERN}]`,
+          `Property[key.name=${TEXT_PROP_PATTERN}]`,
+        ].map((parent) => ({
+          selector: `${parent} > Literal.value[value=/^[A-Z]|[a-z] [a-z]/]`,
+          message: "Text that users see comes from the catalogues.",
+        })),
       ],
     },
   },

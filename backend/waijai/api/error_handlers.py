@@ -28,6 +28,9 @@ def build_error_reply(error: Exception) -> ErrorReply:
     if isinstance(error, HTTPException) and error.code is not None:
         code = HTTP_ERROR_CODES.get(error.code, "bad_request")
         return _build_reply(error.code, code, error.name, {})
+    if isinstance(error, RecursionError):
+        # The JSON parser raises it for a body that is nested thousands of levels deep.
+        return _build_reply(400, "bad_request", "the body is nested too deeply", {})
 
     logger.error("unhandled exception", exc_info=error)
     if isinstance(error, OperationalError):

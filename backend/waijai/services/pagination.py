@@ -3,15 +3,17 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from functools import cache
-from typing import Any
+from typing import Annotated, Any
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Row, Select, tuple_
 
 from waijai.errors import InvalidInputError
 from waijai.extensions import db
 from waijai.schemas.base import PageQuery
+
+Int32 = Annotated[int, Field(ge=-(2**31), lt=2**31)]
 
 
 def fetch_page(
@@ -55,4 +57,5 @@ def _decode_cursor(cursor: str, sort_columns: Sequence[Any]) -> tuple[Any, ...]:
 
 @cache
 def _get_key_adapter(column_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(tuple[column_types])  # type: ignore[valid-type]
+    key_types = tuple(Int32 if column_type is int else column_type for column_type in column_types)
+    return TypeAdapter(tuple[key_types])  # type: ignore[valid-type]

@@ -32,7 +32,7 @@ export function Avatar({ user: { displayName, posterUrl }, size = 48 }: Props) {
           source={posterUrl}
           recyclingKey={posterUrl}
           contentPosition={{ top: "18%" }}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.poster]}
         />
       )}
     </View>
@@ -40,6 +40,8 @@ export function Avatar({ user: { displayName, posterUrl }, size = 48 }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Enlarges the face, which is in the upper middle of a portrait video.
+  poster: { transform: [{ scale: 1.3 }] },
   circle: {
     alignItems: "center",
     justifyContent: "center",

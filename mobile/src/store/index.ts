@@ -51,6 +51,8 @@ export function createStore(adapters: Adapters) {
       })
         .prepend(createListenerMiddleware().middleware)
         .concat(api.middleware),
+    // The default waits for an animation frame, which never comes in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: "tick" } }),
   });
 }
 
