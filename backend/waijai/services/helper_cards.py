@@ -12,7 +12,8 @@ from waijai.models.helper_profile import HelperProfile
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.helper_cards import HelperCard, HelperChecks, HelperDetail
-from waijai.services.media_urls import MediaAudience, build_media_url
+from waijai.schemas.media import MediaAudience
+from waijai.services.media_urls import build_media_url
 from waijai.services.visibility import build_approved_helper_condition, require_reachable
 
 HelperRow = Row[*tuple[Any, ...]]

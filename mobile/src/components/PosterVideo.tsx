@@ -1,0 +1,117 @@
+import { useEvent, useEventListener } from "expo";
+import { Image, type ImageContentPosition } from "expo-image";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+
+export const PROGRESS_INTERVAL_MS = 250;
+/** Keeps the face in view when a portrait poster is cropped to a wider frame. */
+export const FACE_POSITION = { top: "24%", left: "50%" } as const;
+
+interface PlaybackProps {
+  isPlaying: boolean;
+  isMuted?: boolean;
+  isLooping?: boolean;
+  contentFit?: "cover" | "contain";
+  onProgress?: (elapsedSeconds: number) => void;
+  onEnd?: () => void;
+  onError?: () => void;
+}
+
+interface Props extends PlaybackProps {
+  /** A player exists, and buffers, exactly while this is not null. */
+  videoUrl: string | null;
+  posterUrl: string | null;
+  posterPosition?: ImageContentPosition;
+}
+
+/** Fills its parent with a video, which its poster covers until the first frame is rendered. */
+export function PosterVideo({ videoUrl, posterUrl, posterPosition, ...playbackProps }: Props) {
+  const [hasFrame, setHasFrame] = useState(false);
+  return (
+    <View aria-hidden style={styles.fill}>
+      {videoUrl !== null && (
+        <VideoSurface
+          key={videoUrl}
+          videoUrl={videoUrl}
+          onFrameChange={setHasFrame}
+          {...playbackProps}
+        />
+      )}
+      <Image
+        testID="poster"
+        source={posterUrl}
+        contentFit={playbackProps.contentFit}
+        contentPosition={posterPosition}
+        cachePolicy="memory-disk"
+        style={[styles.fill, { opacity: videoUrl !== null && hasFrame ? 0 : 1 }]}
+      />
+    </View>
+  );
+}
+
+function VideoSurface({
+  videoUrl,
+  isPlaying,
+  isMuted = false,
+  isLooping = false,
+  contentFit = "cover",
+  onFrameChange,
+  onProgress,
+  onEnd,
+  onError,
+}: PlaybackProps & { videoUrl: string; onFrameChange: (hasFrame: boolean) => void }) {
+  // The cache accepts only remote files.
+  const player = useVideoPlayer({ uri: videoUrl, useCaching: videoUrl.startsWith("http") });
+  const status = useEvent(player, "statusChange")?.status ?? player.status;
+  const shouldPlay = useIsAppActive() && isPlaying;
+  const reportProgress = useEffectEvent(() => onProgress?.(player.currentTime));
+  const reportError = useEffectEvent(() => onError?.());
+
+  useEventListener(player, "playToEnd", () => onEnd?.());
+  useEffect(() => () => onFrameChange(false), [onFrameChange]);
+
+  useEffect(() => {
+    Object.assign(player, { muted: isMuted, loop: isLooping });
+  }, [player, isMuted, isLooping]);
+
+  useEffect(() => {
+    if (status === "error") reportError();
+    else if (!shouldPlay) player.pause();
+    else if (status === "readyToPlay") player.play();
+  }, [player, shouldPlay, status]);
+
+  useEffect(() => {
+    if (!shouldPlay) return;
+    const timer = setInterval(() => reportProgress(), PROGRESS_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [shouldPlay]);
+
+  return (
+    <VideoView
+      testID="video"
+      player={player}
+      contentFit={contentFit}
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      playsInline
+      // Android's default surface ignores transforms and draws through other views.
+      surfaceType="textureView"
+      onFirstFrameRender={() => onFrameChange(true)}
+      style={styles.fill}
+    />
+  );
+}
+
+function subscribeToAppState(listener: () => void) {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+function useIsAppActive(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+}
+
+const styles = StyleSheet.create({
+  fill: { position: "absolute", width: "100%", height: "100%", pointerEvents: "none" },
+});
