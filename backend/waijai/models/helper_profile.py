@@ -5,10 +5,9 @@ from sqlalchemy import Index, Text, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waijai.enums import Language, LiveIn, RoleType, Skill, VerifyStatus
+from waijai.enums import Language, LiveIn, RejectionReason, RoleType, Skill, VerifyStatus
 from waijai.extensions import Base
 from waijai.models.columns import Translations, UserId
-from waijai.rejection_reasons import RejectionReason
 
 
 class HelperProfile(Base):

@@ -7,8 +7,7 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from waijai.clock import get_bangkok_date
-from waijai.enums import Language, LiveIn, RoleType, Skill, VerifyStatus
-from waijai.rejection_reasons import RejectionReason
+from waijai.enums import Language, LiveIn, RejectionReason, RoleType, Skill, VerifyStatus
 from waijai.schemas.base import Schema
 from waijai.schemas.fields import DisplayName, DistrictCode, SalaryThb
 from waijai.schemas.media import ReviewVideo

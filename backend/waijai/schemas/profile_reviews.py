@@ -5,8 +5,7 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from waijai.clock import get_bangkok_date
-from waijai.enums import RoleType, VerifyStatus
-from waijai.rejection_reasons import RejectionReason
+from waijai.enums import RejectionReason, RoleType, VerifyStatus
 from waijai.schemas.base import Page, Schema
 from waijai.schemas.fields import Note
 from waijai.schemas.helper_profiles import ProfileSubmission

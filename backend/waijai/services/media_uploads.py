@@ -25,6 +25,7 @@ from waijai.services.helper_media import (
     build_retained_condition,
     build_source_key,
 )
+from waijai.services.me import lock_existing_user
 from waijai.services.media_urls import build_media_url
 from waijai.services.photo_files import clean_photo
 from waijai.services.rate_limits import consume_rate_limit
@@ -104,6 +105,7 @@ def _receive_upload(user: User, body: IO[bytes]) -> Iterator[Path]:
 
 def _lock_upload(user: User, file_id: UUID, kind: MediaKind) -> MediaFile:
     """Commit the row if it is new, then lock it. A retry finds the first attempt's row."""
+    lock_existing_user(user)
     db.session.execute(
         insert(MediaFile)
         .values(

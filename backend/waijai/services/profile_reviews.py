@@ -6,14 +6,13 @@ from flask import Response
 from sqlalchemy import and_, exists, func, select
 
 from waijai.clock import get_current_time
-from waijai.enums import NotificationKind, VerifyStatus
+from waijai.enums import NotificationKind, RejectionReason, VerifyStatus
 from waijai.errors import ConflictError, NotFoundError
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.media_file import MediaFile
 from waijai.models.user import User
-from waijai.rejection_reasons import RejectionReason
 from waijai.schemas.base import PageQuery
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.schemas.profile_reviews import (
