@@ -1,0 +1,11 @@
+/**
+ * - `ringtone`: an incoming call rings and vibrates.
+ * - `ringback`: the caller hears the ringing tone.
+ * - `conversation`: sound goes to the speaker or a headset.
+ */
+export type CallAudioMode = "off" | "ringtone" | "ringback" | "conversation";
+
+export interface CallAudio {
+  /** Every mode except `off` keeps the screen awake. Repeating the current mode does nothing. */
+  setMode(mode: CallAudioMode): void;
+}

@@ -1,0 +1,207 @@
+import notifee, {
+  AndroidCategory,
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  AndroidVisibility,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+  type NotificationSettings,
+  TriggerType,
+} from "@notifee/react-native";
+import { Platform } from "react-native";
+
+import type {
+  LocalNotification,
+  LocalNotifications,
+  NotificationLabels,
+  NotificationPress,
+  NotificationTarget,
+  Reminder,
+} from "../localNotifications";
+
+// Below the 64 scheduled notifications that iOS keeps.
+const MAX_REMINDER_COUNT = 50;
+const CALL_CATEGORY_ID = "incoming-call";
+const OPEN_APP = { launchActivity: "default" };
+
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return (
+    authorizationStatus === AuthorizationStatus.AUTHORIZED ||
+    authorizationStatus === AuthorizationStatus.PROVISIONAL
+  );
+}
+
+async function hasPermission(): Promise<boolean> {
+  return isAuthorized(await notifee.getNotificationSettings());
+}
+
+function buildNotification({ id, title, body, target, channel }: LocalNotification): Notification {
+  return {
+    id,
+    title,
+    body,
+    data: { target: JSON.stringify(target) },
+    android: {
+      channelId: channel,
+      smallIcon: "notification_icon",
+      visibility: AndroidVisibility.PRIVATE,
+      showTimestamp: true,
+      pressAction: { id: "default", ...OPEN_APP },
+    },
+    ios: { sound: "default", threadId: channel },
+  };
+}
+
+function addCallActions(notification: Notification, labels: NotificationLabels): Notification {
+  return {
+    ...notification,
+    android: {
+      ...notification.android,
+      category: AndroidCategory.CALL,
+      actions: [
+        { title: labels.actions.decline, pressAction: { id: "decline" } },
+        { title: labels.actions.answer, pressAction: { id: "answer", ...OPEN_APP } },
+      ],
+    },
+    ios: { ...notification.ios, categoryId: CALL_CATEGORY_ID },
+  };
+}
+
+async function createChannelsAndCategories({ channels, actions }: NotificationLabels) {
+  // Android never raises the importance of an existing channel.
+  await notifee.createChannels(
+    Object.entries(channels).map(([id, name]) => ({
+      id,
+      name,
+      sound: "default",
+      importance: id === "ongoingCall" ? AndroidImportance.LOW : AndroidImportance.HIGH,
+    })),
+  );
+  await notifee.setNotificationCategories([
+    {
+      id: CALL_CATEGORY_ID,
+      actions: [
+        { id: "answer", title: actions.answer, foreground: true },
+        { id: "decline", title: actions.decline, destructive: true },
+      ],
+    },
+  ]);
+}
+
+async function scheduleReminders(reminders: Reminder[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  const upcomingReminders = reminders
+    .filter((reminder) => reminder.timestampMs > Date.now())
+    .sort((first, second) => first.timestampMs - second.timestampMs)
+    .slice(0, MAX_REMINDER_COUNT);
+  for (const reminder of upcomingReminders) {
+    // Notifee throws for a past timestamp, and time passes in this loop.
+    if (reminder.timestampMs <= Date.now()) continue;
+    await notifee.createTriggerNotification(buildNotification({ ...reminder, channel: "tasks" }), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: reminder.timestampMs,
+    });
+  }
+}
+
+function parsePress({ notification, pressAction }: Event["detail"]): NotificationPress | null {
+  const target = notification?.data?.target;
+  if (typeof target !== "string") return null;
+  const actionId = pressAction?.id;
+  return {
+    target: JSON.parse(target) as NotificationTarget,
+    action: actionId === "answer" || actionId === "decline" ? actionId : null,
+  };
+}
+
+/** Call it from the entry point: it registers the background handler and the foreground service. */
+export function createNativeLocalNotifications(): LocalNotifications {
+  let labels: NotificationLabels | null = null;
+  let pressListener: ((press: NotificationPress) => void) | null = null;
+  let pendingPress: NotificationPress | null = null;
+  let finishForegroundService: (() => void) | null = null;
+  let lastOperation = Promise.resolve();
+
+  // In order, so that a channel exists before its use and a dismissal follows its display.
+  function enqueue(operation: () => Promise<unknown>): Promise<void> {
+    lastOperation = lastOperation.then(operation).then(
+      () => undefined,
+      (error: unknown) => console.warn("Notifee operation failed", error),
+    );
+    return lastOperation;
+  }
+
+  function deliverPress(detail: Event["detail"]): void {
+    const press = parsePress(detail);
+    if (press && pressListener) pressListener(press);
+    else pendingPress = press;
+  }
+
+  function handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) deliverPress(detail);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
+  notifee.registerForegroundService(
+    () => new Promise((resolve) => (finishForegroundService = resolve)),
+  );
+  // iOS reports the launching press as a foreground event.
+  if (Platform.OS === "android") {
+    void enqueue(async () => {
+      const initialNotification = await notifee.getInitialNotification();
+      if (initialNotification) deliverPress(initialNotification);
+    });
+  }
+
+  return {
+    configure(newLabels) {
+      labels = newLabels;
+      return enqueue(() => createChannelsAndCategories(newLabels));
+    },
+    hasPermission,
+    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+    display: (content) =>
+      enqueue(async () => {
+        if (!(await hasPermission())) return;
+        const notification = buildNotification(content);
+        await notifee.displayNotification(
+          content.hasCallActions && labels ? addCallActions(notification, labels) : notification,
+        );
+      }),
+    dismiss: (id) => enqueue(() => notifee.cancelDisplayedNotification(id)),
+    replaceReminders: (reminders) => enqueue(() => scheduleReminders(reminders)),
+    startOngoingCall: (content) =>
+      enqueue(async () => {
+        // iOS keeps the microphone open through the audio background mode.
+        if (Platform.OS !== "android") return;
+        const notification = buildNotification({ ...content, channel: "ongoingCall" });
+        await notifee.displayNotification({
+          ...notification,
+          android: {
+            ...notification.android,
+            ongoing: true,
+            autoCancel: false,
+            asForegroundService: true,
+            foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],
+          },
+        });
+      }),
+    stopOngoingCall: () =>
+      enqueue(async () => {
+        await notifee.stopForegroundService();
+        finishForegroundService?.();
+      }),
+    clearAll: () => enqueue(() => notifee.cancelAllNotifications()),
+    subscribeToPresses(listener) {
+      pressListener = listener;
+      if (pendingPress) listener(pendingPress);
+      pendingPress = null;
+      return () => {
+        pressListener = null;
+      };
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import type {
+  IceCandidate,
+  IceServer,
+  MediaTrack,
+  PeerConnection,
+  SessionDescription,
+  WebRtc,
+} from "../adapters/webRtc";
+import type { CallSignal } from "./callState";
+import type { LocalMedia } from "./LocalMedia";
+
+// Both sides and several triggers ask for a restart at once; one offer serves them all.
+const MIN_OFFER_INTERVAL_MS = 3000;
+
+interface NegotiatorOptions {
+  webRtc: WebRtc;
+  iceServers: IceServer[];
+  localMedia: LocalMedia;
+  isCaller: boolean;
+  sendSignal(signal: CallSignal): void;
+  onConnectionStateChange(connectionState: string): void;
+  onRemoteVideoTrack(track: MediaTrack): void;
+}
+
+/** Negotiates one peer connection. Only the caller makes offers, so offers never collide. */
+export class PeerNegotiator {
+  private readonly connection: PeerConnection;
+  private pendingCandidates: IceCandidate[] = [];
+  private hasRemoteDescription = false;
+  private lastOfferTimeMs = -Infinity;
+  private lastOperation = Promise.resolve();
+  private isClosed = false;
+
+  constructor(private readonly options: NegotiatorOptions) {
+    this.connection = options.webRtc.createPeerConnection(options.iceServers, {
+      onIceCandidate: (candidate) => options.sendSignal({ type: "candidate", ...candidate }),
+      onConnectionStateChange: options.onConnectionStateChange,
+    });
+    if (options.isCaller) {
+      // Both kinds are always negotiated, so turning a camera on needs no new offer.
+      this.connection.addTransceiver("audio", { direction: "sendrecv" });
+      this.connection.addTransceiver("video", { direction: "sendrecv" });
+      this.syncTracks();
+      this.sendOffer(false);
+    }
+  }
+
+  receiveDescription(description: SessionDescription): void {
+    this.enqueue(async () => {
+      const isStaleAnswer =
+        description.type === "answer" && this.connection.signalingState !== "have-local-offer";
+      if (isStaleAnswer) return;
+      await this.connection.setRemoteDescription(description);
+      this.hasRemoteDescription = true;
+      if (description.type === "offer") await this.sendAnswer();
+      this.publishRemoteVideoTrack();
+      for (const candidate of this.pendingCandidates.splice(0)) this.receiveCandidate(candidate);
+    });
+  }
+
+  receiveCandidate(candidate: IceCandidate): void {
+    this.enqueue(async () => {
+      const isAwaitingDescription =
+        !this.hasRemoteDescription || this.connection.signalingState === "have-local-offer";
+      if (isAwaitingDescription) this.pendingCandidates.push(candidate);
+      else await this.connection.addIceCandidate(candidate);
+    });
+  }
+
+  restartIce(): void {
+    if (!this.options.isCaller) this.options.sendSignal({ type: "restart_request" });
+    else if (Date.now() - this.lastOfferTimeMs >= MIN_OFFER_INTERVAL_MS) this.sendOffer(true);
+  }
+
+  /** Sends the tracks that `localMedia` now holds. */
+  syncTracks(): void {
+    this.enqueue(() => this.attachLocalTracks());
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const { receiver } of this.connection.getTransceivers()) {
+      if (receiver.track) this.options.webRtc.closeTrack(receiver.track);
+    }
+    this.connection.close();
+  }
+
+  private sendOffer(iceRestart: boolean): void {
+    this.lastOfferTimeMs = Date.now();
+    this.enqueue(async () => {
+      const { sdp = "" } = await this.connection.createOffer({ iceRestart });
+      await this.sendDescription({ type: "offer", sdp });
+    });
+  }
+
+  private async sendAnswer(): Promise<void> {
+    await this.attachLocalTracks();
+    const { sdp = "" } = await this.connection.createAnswer();
+    await this.sendDescription({ type: "answer", sdp });
+  }
+
+  private async sendDescription(description: SessionDescription): Promise<void> {
+    await this.connection.setLocalDescription(description);
+    this.options.sendSignal(description);
+  }
+
+  private async attachLocalTracks(): Promise<void> {
+    const { localMedia } = this.options;
+    // The offer lists audio first and video second.
+    const [audioTransceiver, videoTransceiver] = this.connection.getTransceivers();
+    if (!audioTransceiver || !videoTransceiver) return;
+    audioTransceiver.direction = "sendrecv";
+    videoTransceiver.direction = "sendrecv";
+    await audioTransceiver.sender.replaceTrack(localMedia.audioTrack);
+    await videoTransceiver.sender.replaceTrack(localMedia.videoTrack);
+  }
+
+  private publishRemoteVideoTrack(): void {
+    const track = this.connection.getTransceivers()[1]?.receiver.track;
+    if (track) this.options.onRemoteVideoTrack(track);
+  }
+
+  /** Runs WebRTC operations in order. The periodic ICE restart recovers from one that fails. */
+  private enqueue(operation: () => Promise<void>): void {
+    this.lastOperation = this.lastOperation
+      .then(() => (this.isClosed ? undefined : operation()))
+      .catch((error: unknown) => {
+        if (!this.isClosed) console.warn("WebRTC negotiation step failed", error);
+      });
+  }
+}
