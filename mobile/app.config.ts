@@ -42,8 +42,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       permissions: [
         "POST_NOTIFICATIONS",
         "FOREGROUND_SERVICE",
-        "FOREGROUND_SERVICE_CAMERA",
         "FOREGROUND_SERVICE_MICROPHONE",
+        "VIBRATE",
       ],
       blockedPermissions: [
         "ACCESS_FINE_LOCATION",
@@ -80,6 +80,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ["expo-notifications", { icon: `${assetDirectory}/monochrome-icon.png`, color: "#83384A" }],
       ["expo-secure-store", { faceIDPermission: false }],
       "@config-plugins/react-native-webrtc",
+      require.resolve("./plugins/withCallService"),
       "react-native-compressor",
     ],
   };

@@ -1,3 +1,61 @@
+import type {
+  LocalNotifications,
+  NotificationContent,
+  NotificationPress,
+} from "mobile/src/adapters/localNotifications";
+import { createLocalPushGateway } from "mobile/src/adapters/localPushGateway";
 import type { NotificationAdapters } from "mobile/src/adapters/notifications";
 
-export const notificationAdapters: NotificationAdapters = {};
+// A longer delay overflows setTimeout.
+const MAX_REMINDER_DELAY_MS = 2 ** 31 - 1;
+
+const notificationsById = new Map<string, Notification>();
+const pressListeners = new Set<(press: NotificationPress) => void>();
+let reminderTimers: number[] = [];
+
+async function hasPermission() {
+  return (await navigator.permissions.query({ name: "notifications" })).state === "granted";
+}
+
+async function display({ id, title, body, target }: NotificationContent) {
+  if (!(await hasPermission())) return;
+  const notification = new Notification(title, { body, tag: id });
+  notification.onclick = () => {
+    window.focus();
+    notification.close();
+    pressListeners.forEach((listener) => listener({ target, action: null }));
+  };
+  notificationsById.set(id, notification);
+}
+
+const localNotifications: LocalNotifications = {
+  configure: async () => undefined,
+  hasPermission,
+  requestPermission: async () => (await Notification.requestPermission()) === "granted",
+  display,
+  dismiss: async (id) => notificationsById.get(id)?.close(),
+  async replaceReminders(reminders) {
+    reminderTimers.forEach(clearTimeout);
+    reminderTimers = reminders.flatMap((reminder) => {
+      const delayMs = reminder.timestampMs - Date.now();
+      const isSchedulable = delayMs > 0 && delayMs < MAX_REMINDER_DELAY_MS;
+      return isSchedulable ? [window.setTimeout(() => display(reminder), delayMs)] : [];
+    });
+  },
+  // A background tab keeps its microphone without help.
+  startOngoingCall: async () => undefined,
+  stopOngoingCall: async () => undefined,
+  async clearAll() {
+    reminderTimers.forEach(clearTimeout);
+    notificationsById.forEach((notification) => notification.close());
+  },
+  subscribeToPresses(listener) {
+    pressListeners.add(listener);
+    return () => pressListeners.delete(listener);
+  },
+};
+
+export const notificationAdapters: NotificationAdapters = {
+  localNotifications,
+  pushGateway: createLocalPushGateway(localNotifications, async () => null),
+};

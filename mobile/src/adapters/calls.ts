@@ -1,1 +1,7 @@
-export type CallAdapters = object;
+import type { CallAudio } from "./callAudio";
+import type { WebRtc } from "./webRtc";
+
+export interface CallAdapters {
+  webRtc: WebRtc;
+  callAudio: CallAudio;
+}

@@ -5,7 +5,8 @@ export type CallAction = "answer" | "decline";
 export type NotificationTarget =
   | { screen: "Chat"; chatId: string }
   | { screen: "Tasks"; hireId?: string }
-  | { screen: "VerificationStatus" | "Safety" | "Notifications" | "JobBoard" | "Profile" | "Call" };
+  | { screen: "Hire"; hireId: string }
+  | { screen: "MyProfile" | "Safety" | "JobBoard" | "Call" };
 
 export interface NotificationContent {
   /** A notification replaces the displayed one with the same id. */

@@ -1,1 +1,7 @@
-export type NotificationAdapters = object;
+import type { LocalNotifications } from "./localNotifications";
+import type { PushGateway } from "./pushGateway";
+
+export interface NotificationAdapters {
+  localNotifications: LocalNotifications;
+  pushGateway: PushGateway;
+}

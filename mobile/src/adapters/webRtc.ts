@@ -24,7 +24,7 @@ export interface SessionDescription {
 // The next three types are the parts of the W3C objects that a call uses.
 
 export interface MediaTrack {
-  readonly kind: string;
+  readonly id: string;
   enabled: boolean;
 }
 
@@ -52,7 +52,7 @@ export interface PeerConnectionListeners {
 }
 
 export interface CallVideoProps {
-  track: MediaTrack;
+  trackId: string;
   isMirrored?: boolean;
   /** Draws above another video. */
   isOverlay?: boolean;

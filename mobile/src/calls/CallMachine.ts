@@ -1,11 +1,10 @@
+import type { RealtimeSocket } from "../adapters/platform";
 import type { CameraFacing, IceServer, WebRtc } from "../adapters/webRtc";
-import { toApiError } from "../api/errors";
-import type { Realtime } from "../realtime/Realtime";
+import type { ApiError } from "../api/types";
+import type { CallOutcome, CallState } from "../store/callSlice";
 import {
-  type CallOutcome,
   type CallRecord,
   type CallSignal,
-  type CallState,
   getErrorOutcome,
   getRecordOutcome,
 } from "./callState";
@@ -19,7 +18,7 @@ const CONNECTION_TIMEOUT_MS = 30_000;
 
 interface CallDependencies {
   webRtc: WebRtc;
-  realtime: Pick<Realtime, "emit">;
+  socket: RealtimeSocket;
   onStateChange(state: CallState): void;
 }
 
@@ -52,7 +51,7 @@ export class CallMachine {
     this.update({ phase: "outgoing" });
     if (!(await this.openMedia(true))) return;
     const { id: callId, chatId } = this.state;
-    await this.join(this.dependencies.realtime.emit("call.invite", { callId, chatId }));
+    await this.join(this.dependencies.socket.emit("call.invite", { callId, chatId }));
     this.startHeartbeat();
   }
 
@@ -64,7 +63,7 @@ export class CallMachine {
     if (this.state.phase !== "incoming") return;
     this.update({ phase: "connecting" });
     if (!(await this.openMedia(hasVideo))) return;
-    await this.join(this.dependencies.realtime.emit("call.accept", { callId: this.state.id }));
+    await this.join(this.dependencies.socket.emit("call.accept", { callId: this.state.id }));
   }
 
   /** Cancels, declines or hangs up. */
@@ -81,12 +80,12 @@ export class CallMachine {
   /** Opens the camera that faces `facing`, or closes the camera for null. */
   setCamera(facing: CameraFacing | null): Promise<void> {
     this.lastCameraChange = this.lastCameraChange.then(async () => {
-      this.update({ localVideoTrack: null });
+      this.update({ localVideoTrackId: null });
       if (facing === null) this.localMedia.closeCamera();
       else {
         const isCameraDenied = !(await this.localMedia.openCamera(facing));
-        const localVideoTrack = this.localMedia.videoTrack;
-        this.update({ isCameraDenied, localVideoTrack, cameraFacing: facing });
+        const localVideoTrackId = this.localMedia.videoTrack?.id ?? null;
+        this.update({ isCameraDenied, localVideoTrackId, cameraFacing: facing });
       }
       this.negotiator?.syncTracks();
       this.sendMediaState();
@@ -124,13 +123,14 @@ export class CallMachine {
     }
   }
 
-  private hasEnded(): boolean {
+  hasEnded(): boolean {
     return this.state.phase === "ended";
   }
 
   /** Resolves whether the call can go on, which it can without a camera. */
   private async openMedia(hasVideo: boolean): Promise<boolean> {
     if (!(await this.localMedia.openMicrophone())) this.leave("microphoneDenied", true);
+    this.update({ isMicrophoneOpen: true });
     this.setMuted(this.state.isMuted);
     if (hasVideo) await this.setCamera("user");
     return !this.hasEnded();
@@ -142,7 +142,7 @@ export class CallMachine {
       this.iceServers = iceServers;
       this.receiveRecord(call);
     } catch (error) {
-      this.leave(getErrorOutcome(toApiError(error).code), true);
+      this.leave(getErrorOutcome((error as ApiError).code), true);
     }
   }
 
@@ -155,7 +155,7 @@ export class CallMachine {
       isCaller: this.state.isCaller,
       sendSignal: (signal) => this.sendSignal(signal),
       onConnectionStateChange: (connectionState) => this.handleConnectionState(connectionState),
-      onRemoteVideoTrack: (remoteVideoTrack) => this.update({ remoteVideoTrack }),
+      onRemoteVideoTrack: (remoteVideoTrackId) => this.update({ remoteVideoTrackId }),
     });
     this.waitForMedia("connecting");
     for (const signal of this.earlySignals.splice(0)) this.receiveSignal(signal);
@@ -192,10 +192,10 @@ export class CallMachine {
   private async sendHeartbeat(): Promise<void> {
     try {
       const callId = this.state.id;
-      this.receiveRecord(await this.dependencies.realtime.emit("call.heartbeat", { callId }));
+      this.receiveRecord(await this.dependencies.socket.emit("call.heartbeat", { callId }));
       this.lastHeartbeatTimeMs = Date.now();
     } catch (error) {
-      if (toApiError(error).code === "call_on_other_device") this.finish("dismissed");
+      if ((error as ApiError).code === "call_on_other_device") this.finish("dismissed");
       else if (Date.now() - this.lastHeartbeatTimeMs >= CONNECTION_TIMEOUT_MS) {
         this.leave(this.state.phase === "incoming" ? "missed" : "failed", true);
       }
@@ -210,7 +210,7 @@ export class CallMachine {
   private sendSignal(signal: CallSignal): void {
     if (!this.negotiator) return;
     // A lost signal is made up for by the ICE restart that follows a reconnect.
-    this.dependencies.realtime
+    this.dependencies.socket
       .emit("call.signal", { callId: this.state.id, signal })
       .catch(() => undefined);
   }
@@ -219,7 +219,7 @@ export class CallMachine {
     if (this.hasEnded()) return;
     this.finish(outcome);
     // If this is lost, the server ends the call at the next `call.sync` or by its timeouts.
-    this.dependencies.realtime
+    this.dependencies.socket
       .emit("call.end", { callId: this.state.id, hasFailed })
       .catch(() => undefined);
   }
@@ -230,8 +230,8 @@ export class CallMachine {
     this.negotiator?.close();
     this.negotiator = null;
     this.localMedia.close();
-    const tracks = { localVideoTrack: null, remoteVideoTrack: null };
-    this.update({ ...tracks, phase: "ended", outcome, endedAtMs: Date.now() });
+    const media = { isMicrophoneOpen: false, localVideoTrackId: null, remoteVideoTrackId: null };
+    this.update({ ...media, phase: "ended", outcome, endedAtMs: Date.now() });
   }
 
   private update(changes: Partial<CallState>): void {

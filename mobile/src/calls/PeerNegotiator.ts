@@ -1,7 +1,6 @@
 import type {
   IceCandidate,
   IceServer,
-  MediaTrack,
   PeerConnection,
   SessionDescription,
   WebRtc,
@@ -19,7 +18,7 @@ interface NegotiatorOptions {
   isCaller: boolean;
   sendSignal(signal: CallSignal): void;
   onConnectionStateChange(connectionState: string): void;
-  onRemoteVideoTrack(track: MediaTrack): void;
+  onRemoteVideoTrack(trackId: string): void;
 }
 
 /** Negotiates one peer connection. Only the caller makes offers, so offers never collide. */
@@ -117,7 +116,7 @@ export class PeerNegotiator {
 
   private publishRemoteVideoTrack(): void {
     const track = this.connection.getTransceivers()[1]?.receiver.track;
-    if (track) this.options.onRemoteVideoTrack(track);
+    if (track) this.options.onRemoteVideoTrack(track.id);
   }
 
   /** Runs WebRTC operations in order. The periodic ICE restart recovers from one that fails. */

@@ -1,57 +1,8 @@
-import type { CameraFacing, MediaTrack } from "../adapters/webRtc";
-import type { components } from "../api/schema";
-
-type Schemas = components["schemas"];
+import type { Schemas } from "../api/types";
+import type { CallOutcome, CallParties, CallState } from "../store/callSlice";
 
 export type CallRecord = Schemas["CallResponse"];
 export type CallSignal = Schemas["CallSignalInput"]["signal"];
-export type CallPeer = Schemas["UserSummary"];
-
-export type CallPhase =
-  | "permission"
-  | "outgoing"
-  | "incoming"
-  | "connecting"
-  | "active"
-  | "reconnecting"
-  | "ended";
-
-export type CallOutcome =
-  | "completed"
-  | "busy"
-  | "declined"
-  | "unanswered"
-  | "missed"
-  | "failed"
-  | "offline"
-  | "unavailable"
-  | "alreadyInCall"
-  | "rateLimited"
-  | "microphoneDenied"
-  | "subscriptionRequired"
-  /** Nothing to tell the user, who cancelled, declined or answered on another device. */
-  | "dismissed";
-
-export interface CallParties {
-  chatId: string;
-  peer: CallPeer;
-}
-
-export interface CallState extends CallParties {
-  id: string;
-  isCaller: boolean;
-  phase: CallPhase;
-  outcome: CallOutcome | null;
-  connectedAtMs: number | null;
-  endedAtMs: number | null;
-  isMuted: boolean;
-  isCameraDenied: boolean;
-  cameraFacing: CameraFacing;
-  localVideoTrack: MediaTrack | null;
-  isPeerMuted: boolean;
-  isPeerCameraOn: boolean;
-  remoteVideoTrack: MediaTrack | null;
-}
 
 export function createCallState(id: string, parties: CallParties, isCaller: boolean): CallState {
   return {
@@ -62,13 +13,14 @@ export function createCallState(id: string, parties: CallParties, isCaller: bool
     outcome: null,
     connectedAtMs: null,
     endedAtMs: null,
+    isMicrophoneOpen: false,
     isMuted: false,
     isCameraDenied: false,
     cameraFacing: "user",
-    localVideoTrack: null,
+    localVideoTrackId: null,
     isPeerMuted: false,
     isPeerCameraOn: false,
-    remoteVideoTrack: null,
+    remoteVideoTrackId: null,
   };
 }
 
@@ -84,7 +36,7 @@ const OUTCOMES_BY_ERROR_CODE: Partial<Record<string, CallOutcome>> = {
   already_in_call: "alreadyInCall",
   blocked: "unavailable",
   call_on_other_device: "dismissed",
-  network_error: "offline",
+  network: "offline",
   not_found: "unavailable",
   subscription_required: "subscriptionRequired",
   too_many_requests: "rateLimited",

@@ -1,3 +1,124 @@
-import type { SessionController } from "../auth/sessionContext";
+/** Owns the current call: creates it, and routes socket events and screen commands to it. */
+import { addListener } from "@reduxjs/toolkit";
+import { randomUUID } from "expo-crypto";
+import { AppState, type AppStateStatus } from "react-native";
 
-export const startCalls: SessionController = () => () => undefined;
+import { api } from "../api/client";
+import { showPaywall } from "../api/refusals";
+import type { Schemas } from "../api/types";
+import type { SessionController } from "../auth/sessionContext";
+import {
+  callChanged,
+  callClosed,
+  type CallCommand,
+  callCommandIssued,
+  type CallParties,
+  callRequested,
+  type CallState,
+} from "../store/callSlice";
+import { observeState } from "../store/observeState";
+import { observeCallEffects } from "./callEffects";
+import { CallMachine } from "./CallMachine";
+import { createCallState } from "./callState";
+
+const COMMAND_HANDLERS: Record<CallCommand, (call: CallMachine) => unknown> = {
+  dial: (call) => call.state.phase === "permission" && call.dial(),
+  answerWithVideo: (call) => call.answer(true),
+  answerWithAudio: (call) => call.answer(false),
+  hangUp: (call) => call.hangUp(),
+  toggleMute: (call) => call.setMuted(!call.state.isMuted),
+  toggleCamera: (call) => call.setCamera(call.state.localVideoTrackId ? null : call.state.cameraFacing),
+  flipCamera: (call) => call.setCamera(call.state.cameraFacing === "user" ? "environment" : "user"),
+};
+
+export const startCalls: SessionController = (context) => {
+  const { store, adapters, user } = context;
+  if (user.role === "admin") return () => undefined;
+  const { socket, webRtc } = adapters;
+  let liveCall: CallMachine | null = null;
+  let callWithPausedCamera: CallMachine | null = null;
+
+  function createCall(state: CallState): CallMachine {
+    liveCall = new CallMachine(state, { socket, webRtc, onStateChange: publishState });
+    store.dispatch(callChanged(state));
+    return liveCall;
+  }
+
+  function publishState(state: CallState) {
+    if (state.phase === "ended") liveCall = null;
+    const isSilentEnd = state.outcome === "dismissed" || state.outcome === "subscriptionRequired";
+    store.dispatch(isSilentEnd ? callClosed() : callChanged(state));
+    if (state.outcome === "subscriptionRequired") void redialAfterPaywall(state);
+  }
+
+  async function redialAfterPaywall({ chatId, peer }: CallParties) {
+    store.dispatch(api.util.invalidateTags(["Me"]));
+    const helperName = peer.displayName ?? undefined;
+    if (await store.dispatch(showPaywall({ helperName }))) startCall({ chatId, peer });
+  }
+
+  function startCall(parties: CallParties) {
+    if (!liveCall) void createCall(createCallState(randomUUID(), parties, true)).start();
+  }
+
+  function receiveInvite({ call, caller }: Schemas["CallInviteEvent"]) {
+    if (findCall(call.id)) return;
+    // The server admits one call per user, so it has refused or ended the one that is held here.
+    const isCrossing = liveCall?.state.phase === "outgoing" && liveCall.state.chatId === call.chatId;
+    liveCall?.hangUp();
+    const incomingCall = createCall(createCallState(call.id, { chatId: call.chatId, peer: caller }, false));
+    incomingCall.ring();
+    if (isCrossing) void incomingCall.answer(true);
+  }
+
+  function findCall(callId: string): CallMachine | null {
+    return liveCall?.state.id === callId ? liveCall : null;
+  }
+
+  function syncAfterConnect() {
+    // The next connect repeats a sync that fails.
+    socket.emit("call.sync", { callId: liveCall?.state.id ?? null }).catch(() => undefined);
+    liveCall?.restartIce();
+  }
+
+  /** Phones freeze the camera in the background, so the peer is shown the avatar instead. */
+  function followAppState(appState: AppStateStatus) {
+    if (appState === "background" && liveCall?.state.localVideoTrackId) {
+      callWithPausedCamera = liveCall;
+      void liveCall.setCamera(null);
+    } else if (appState === "active") {
+      void callWithPausedCamera?.setCamera(callWithPausedCamera.state.cameraFacing);
+      callWithPausedCamera = null;
+    }
+  }
+
+  const appStateSubscription = AppState.addEventListener("change", followAppState);
+  const unsubscribers = [
+    socket.subscribe("connected", syncAfterConnect),
+    socket.subscribe("call.invite", receiveInvite),
+    socket.subscribe("call.accept", ({ call }) => findCall(call.id)?.receiveRecord(call)),
+    socket.subscribe("call.end", ({ call }) => findCall(call.id)?.receiveRecord(call)),
+    socket.subscribe("call.signal", ({ callId, signal }) => findCall(callId)?.receiveSignal(signal)),
+    store.dispatch(
+      addListener({ actionCreator: callRequested, effect: ({ payload }) => startCall(payload) }),
+    ),
+    store.dispatch(
+      addListener({
+        actionCreator: callCommandIssued,
+        effect: ({ payload }) => void (liveCall && COMMAND_HANDLERS[payload](liveCall)),
+      }),
+    ),
+    observeState(
+      store,
+      (state) => state.connection.isCellular,
+      () => liveCall?.restartIce(),
+    ),
+    observeCallEffects(context),
+  ];
+
+  return () => {
+    liveCall?.hangUp();
+    appStateSubscription.remove();
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
+};

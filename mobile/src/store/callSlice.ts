@@ -1,3 +1,84 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export const callSlice = createSlice({ name: "call", initialState: {}, reducers: {} });
+import type { CameraFacing } from "../adapters/webRtc";
+import type { UserSummary } from "../api/types";
+
+export type CallPhase =
+  | "permission"
+  | "outgoing"
+  | "incoming"
+  | "connecting"
+  | "active"
+  | "reconnecting"
+  | "ended";
+
+export type CallOutcome =
+  | "completed"
+  | "busy"
+  | "declined"
+  | "unanswered"
+  | "missed"
+  | "failed"
+  | "offline"
+  | "unavailable"
+  | "alreadyInCall"
+  | "rateLimited"
+  | "microphoneDenied"
+  | "subscriptionRequired"
+  /** Nothing to tell the user, who cancelled, declined or answered on another device. */
+  | "dismissed";
+
+export interface CallParties {
+  chatId: string;
+  peer: Pick<UserSummary, "id" | "displayName" | "posterUrl">;
+}
+
+export interface CallState extends CallParties {
+  id: string;
+  isCaller: boolean;
+  phase: CallPhase;
+  outcome: CallOutcome | null;
+  connectedAtMs: number | null;
+  endedAtMs: number | null;
+  isMicrophoneOpen: boolean;
+  isMuted: boolean;
+  isCameraDenied: boolean;
+  cameraFacing: CameraFacing;
+  localVideoTrackId: string | null;
+  isPeerMuted: boolean;
+  isPeerCameraOn: boolean;
+  remoteVideoTrackId: string | null;
+}
+
+export type CallCommand =
+  | "dial"
+  | "answerWithVideo"
+  | "answerWithAudio"
+  | "hangUp"
+  | "toggleMute"
+  | "toggleCamera"
+  | "flipCamera";
+
+export const callRequested = createAction<CallParties>("call/requested");
+export const callCommandIssued = createAction<CallCommand>("call/commandIssued");
+
+export const callSlice = createSlice({
+  name: "call",
+  initialState: { current: null as CallState | null },
+  reducers: {
+    callChanged(state, { payload }: PayloadAction<CallState>) {
+      state.current = payload;
+    },
+    callClosed(state) {
+      state.current = null;
+    },
+  },
+  selectors: {
+    selectCall: (state) => state.current,
+    /** True while a call screen covers the app. */
+    selectIsInCall: (state) => state.current !== null,
+  },
+});
+
+export const { callChanged, callClosed } = callSlice.actions;
+export const { selectCall, selectIsInCall } = callSlice.selectors;

@@ -1,3 +1,8 @@
 import type { CallAdapters } from "../calls";
+import { createNativeCallAudio } from "./callAudio";
+import { nativeWebRtc } from "./webRtc";
 
-export const callAdapters: CallAdapters = {};
+export const callAdapters: CallAdapters = {
+  webRtc: nativeWebRtc,
+  callAudio: createNativeCallAudio(),
+};

@@ -11,20 +11,20 @@ import { type CallVideoProps, type MediaTrack, VIDEO_CONSTRAINTS, type WebRtc } 
 type Constraints = Parameters<typeof mediaDevices.getUserMedia>[0];
 
 // RTCView shows streams, not tracks, so each track has a stream of its own.
-const streamsByTrack = new WeakMap<MediaTrack, MediaStream>();
+const streamsByTrackId = new Map<string, MediaStream>();
 
 async function openTrack(constraints: Constraints): Promise<MediaTrack> {
   const stream = await mediaDevices.getUserMedia(constraints);
   const [track] = stream.getTracks();
   if (!track) throw new Error(`no track for constraints=${JSON.stringify(constraints)}`);
-  streamsByTrack.set(track, stream);
+  streamsByTrackId.set(track.id, stream);
   return track;
 }
 
-function CallVideo({ track, isMirrored, isOverlay, ...viewProps }: CallVideoProps) {
+function CallVideo({ trackId, isMirrored, isOverlay, ...viewProps }: CallVideoProps) {
   return (
     <RTCView
-      streamURL={streamsByTrack.get(track)?.toURL()}
+      streamURL={streamsByTrackId.get(trackId)?.toURL()}
       mirror={isMirrored}
       objectFit="cover"
       zOrder={isOverlay ? 1 : 0}
@@ -41,8 +41,8 @@ export const nativeWebRtc: WebRtc = {
   openCamera: (facingMode) => openTrack({ video: { ...VIDEO_CONSTRAINTS, facingMode } }),
   closeTrack(track) {
     // In this library `track.stop()` only disables a track; `release` frees the device.
-    streamsByTrack.get(track)?.release();
-    streamsByTrack.delete(track);
+    streamsByTrackId.get(track.id)?.release();
+    streamsByTrackId.delete(track.id);
   },
   createPeerConnection(iceServers, listeners) {
     const connection = new RTCPeerConnection({ iceServers, bundlePolicy: "max-bundle" });
@@ -52,8 +52,8 @@ export const nativeWebRtc: WebRtc = {
       listeners.onIceCandidate({ candidate: candidate.candidate, sdpMid, sdpMLineIndex });
     });
     connection.addEventListener("track", ({ track }) => {
-      if (track?.kind !== "video" || streamsByTrack.has(track)) return;
-      streamsByTrack.set(track, new MediaStream([track]));
+      if (track?.kind !== "video" || streamsByTrackId.has(track.id)) return;
+      streamsByTrackId.set(track.id, new MediaStream([track]));
     });
     connection.addEventListener("connectionstatechange", () => {
       listeners.onConnectionStateChange(connection.connectionState);

@@ -1,3 +1,7 @@
+import { useGetUnreadNotificationCountQuery } from "../../api/notifications";
+import { useMe } from "../../store/hooks";
+
 export function useUnreadNotificationCount(): number {
-  return 0;
+  const skip = useMe().role === "admin";
+  return useGetUnreadNotificationCountQuery(undefined, { skip }).data?.unreadCount ?? 0;
 }

@@ -1,0 +1,54 @@
+/** Keeps the phone's sound and call notifications in step with the call's phase. */
+import { AppState } from "react-native";
+
+import type { CallAudioMode } from "../adapters/callAudio";
+import type { NotificationContent } from "../adapters/localNotifications";
+import type { Unsubscribe } from "../adapters/platform";
+import type { SessionContext } from "../auth/sessionContext";
+import { i18n } from "../i18n";
+import { type CallPhase, selectCall } from "../store/callSlice";
+import { observeState } from "../store/observeState";
+
+const INCOMING_NOTIFICATION_ID = "incoming-call";
+const ONGOING_NOTIFICATION_ID = "ongoing-call";
+
+const AUDIO_MODES: Record<CallPhase, CallAudioMode> = {
+  permission: "off",
+  outgoing: "ringback",
+  incoming: "ringtone",
+  connecting: "conversation",
+  active: "conversation",
+  reconnecting: "conversation",
+  ended: "off",
+};
+
+export function observeCallEffects({ store, adapters }: SessionContext): Unsubscribe {
+  const { callAudio, localNotifications } = adapters;
+
+  function buildContent(id: string, body: string): NotificationContent {
+    const title = selectCall(store.getState())?.peer.displayName ?? i18n.t("common.unnamedUser");
+    return { id, title, body, target: { screen: "Call" } };
+  }
+
+  function applyPhase(phase: CallPhase, previousPhase: CallPhase) {
+    callAudio.setMode(AUDIO_MODES[phase]);
+    if (previousPhase === "incoming") void localNotifications.dismiss(INCOMING_NOTIFICATION_ID);
+    if (phase === "incoming" && AppState.currentState === "background") {
+      const content = buildContent(INCOMING_NOTIFICATION_ID, i18n.t("calls.phases.incoming"));
+      void localNotifications.display({ ...content, channel: "calls", hasCallActions: true });
+    }
+  }
+
+  function applyMicrophoneUse(isMicrophoneOpen: boolean) {
+    const content = buildContent(ONGOING_NOTIFICATION_ID, i18n.t("calls.ongoing"));
+    if (isMicrophoneOpen) void localNotifications.startOngoingCall(content);
+    else void localNotifications.stopOngoingCall();
+  }
+
+  const unsubscribers = [
+    observeState(store, (state) => selectCall(state)?.phase ?? "ended", applyPhase),
+    // Android refuses a microphone service until the microphone permission is granted.
+    observeState(store, (state) => selectCall(state)?.isMicrophoneOpen ?? false, applyMicrophoneUse),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
