@@ -2,12 +2,7 @@ import type { RealtimeSocket } from "../adapters/platform";
 import type { CameraFacing, IceServer, WebRtc } from "../adapters/webRtc";
 import type { ApiError } from "../api/types";
 import type { CallOutcome, CallState } from "../store/callSlice";
-import {
-  type CallRecord,
-  type CallSignal,
-  getErrorOutcome,
-  getRecordOutcome,
-} from "./callState";
+import { type CallRecord, type CallSignal, getErrorOutcome, getRecordOutcome } from "./callState";
 import { LocalMedia } from "./LocalMedia";
 import { PeerNegotiator } from "./PeerNegotiator";
 

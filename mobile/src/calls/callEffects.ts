@@ -48,7 +48,11 @@ export function observeCallEffects({ store, adapters }: SessionContext): Unsubsc
   const unsubscribers = [
     observeState(store, (state) => selectCall(state)?.phase ?? "ended", applyPhase),
     // Android refuses a microphone service until the microphone permission is granted.
-    observeState(store, (state) => selectCall(state)?.isMicrophoneOpen ?? false, applyMicrophoneUse),
+    observeState(
+      store,
+      (state) => selectCall(state)?.isMicrophoneOpen ?? false,
+      applyMicrophoneUse,
+    ),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

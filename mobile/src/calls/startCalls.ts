@@ -27,7 +27,8 @@ const COMMAND_HANDLERS: Record<CallCommand, (call: CallMachine) => unknown> = {
   answerWithAudio: (call) => call.answer(false),
   hangUp: (call) => call.hangUp(),
   toggleMute: (call) => call.setMuted(!call.state.isMuted),
-  toggleCamera: (call) => call.setCamera(call.state.localVideoTrackId ? null : call.state.cameraFacing),
+  toggleCamera: (call) =>
+    call.setCamera(call.state.localVideoTrackId ? null : call.state.cameraFacing),
   flipCamera: (call) => call.setCamera(call.state.cameraFacing === "user" ? "environment" : "user"),
 };
 
@@ -64,9 +65,12 @@ export const startCalls: SessionController = (context) => {
   function receiveInvite({ call, caller }: Schemas["CallInviteEvent"]) {
     if (findCall(call.id)) return;
     // The server admits one call per user, so it has refused or ended the one that is held here.
-    const isCrossing = liveCall?.state.phase === "outgoing" && liveCall.state.chatId === call.chatId;
+    const isCrossing =
+      liveCall?.state.phase === "outgoing" && liveCall.state.chatId === call.chatId;
     liveCall?.hangUp();
-    const incomingCall = createCall(createCallState(call.id, { chatId: call.chatId, peer: caller }, false));
+    const incomingCall = createCall(
+      createCallState(call.id, { chatId: call.chatId, peer: caller }, false),
+    );
     incomingCall.ring();
     if (isCrossing) void incomingCall.answer(true);
   }
@@ -98,7 +102,9 @@ export const startCalls: SessionController = (context) => {
     socket.subscribe("call.invite", receiveInvite),
     socket.subscribe("call.accept", ({ call }) => findCall(call.id)?.receiveRecord(call)),
     socket.subscribe("call.end", ({ call }) => findCall(call.id)?.receiveRecord(call)),
-    socket.subscribe("call.signal", ({ callId, signal }) => findCall(callId)?.receiveSignal(signal)),
+    socket.subscribe("call.signal", ({ callId, signal }) =>
+      findCall(callId)?.receiveSignal(signal),
+    ),
     store.dispatch(
       addListener({ actionCreator: callRequested, effect: ({ payload }) => startCall(payload) }),
     ),

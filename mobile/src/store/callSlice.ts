@@ -4,13 +4,7 @@ import type { CameraFacing } from "../adapters/webRtc";
 import type { UserSummary } from "../api/types";
 
 export type CallPhase =
-  | "permission"
-  | "outgoing"
-  | "incoming"
-  | "connecting"
-  | "active"
-  | "reconnecting"
-  | "ended";
+  "permission" | "outgoing" | "incoming" | "connecting" | "active" | "reconnecting" | "ended";
 
 export type CallOutcome =
   | "completed"

@@ -185,7 +185,9 @@ export function createNativeLocalNotifications(): LocalNotifications {
             ongoing: true,
             autoCancel: false,
             asForegroundService: true,
-            foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],
+            foregroundServiceTypes: [
+              AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
+            ],
           },
         });
       }),
