@@ -1,3 +1,2 @@
-import type { SpeechAdapters } from "mobile/src/adapters/speech";
-
-export const speechAdapters: SpeechAdapters = {};
+// expo-speech uses the browser's own voices.
+export { speechAdapters } from "mobile/src/adapters/native/speech";

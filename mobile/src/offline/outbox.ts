@@ -88,6 +88,7 @@ export const startOutbox: SessionController = async (context) => {
     },
   );
   const stopListening = adapters.socket.subscribe("connected", flushOutbox);
+  flushOutbox();
 
   return () => {
     isStopped = true;

@@ -13,6 +13,8 @@ export type OutboxItem = OutboxWrite & {
   errorCode: string | null;
 };
 
+export type OutboxMessage = OutboxItem & { kind: "message" };
+
 export const outboxSlice = createSlice({
   name: "outbox",
   initialState: [] as OutboxItem[],
@@ -40,3 +42,9 @@ export const outboxSlice = createSlice({
 
 export const { outboxRestored, writeQueued, writeFailed, writeRetried, writeRemoved } =
   outboxSlice.actions;
+
+export function filterChatMessages(items: OutboxItem[], chatId: string): OutboxMessage[] {
+  return items.filter(
+    (item): item is OutboxMessage => item.kind === "message" && item.chatId === chatId,
+  );
+}

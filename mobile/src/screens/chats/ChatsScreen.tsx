@@ -1,3 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useListChatsInfiniteQuery } from "../../api/chats";
+import { Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { StateView } from "../../components/StateView";
+import { useMe } from "../../store/hooks";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { PagedList } from "../shared/PagedList";
+import { ChatListRow } from "./ChatListRow";
+
 export function ChatsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const query = useListChatsInfiniteQuery();
+  const unreadCount = query.currentData?.pages[0]?.totalUnreadCount ?? 0;
+  return (
+    <Screen>
+      <Header
+        title={t("tabs.Chats")}
+        subtitle={unreadCount > 0 ? t("chats.unreadCount", { count: unreadCount }) : undefined}
+      />
+      <OfflineBanner message={t("chats.offline")} />
+      <PagedList
+        query={query}
+        getKey={(chat) => chat.id}
+        renderItem={(chat) => <ChatListRow chat={chat} />}
+        empty={<NoChatsView />}
+      />
+    </Screen>
+  );
+}
+
+function NoChatsView() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFamily = useMe().role === "family";
+  return (
+    <StateView
+      icon="chatbubbles"
+      title={t("chats.emptyTitle")}
+      message={t(isFamily ? "chats.emptyFamily" : "chats.emptyHelper")}
+      action={{
+        label: t(isFamily ? "chats.findHelpers" : "chats.findJobs"),
+        icon: isFamily ? "compass-outline" : "briefcase-outline",
+        onPress: () =>
+          navigation.navigate("Tabs", { screen: isFamily ? "DiscoverTab" : "JobsTab" }),
+      }}
+    />
+  );
 }

@@ -1,3 +1,10 @@
+import { useListChatsInfiniteQuery } from "../../api/chats";
+import { useMe } from "../../store/hooks";
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const { unreadCount } = useListChatsInfiniteQuery(undefined, {
+    skip: useMe().role === "admin",
+    selectFromResult: ({ data }) => ({ unreadCount: data?.pages[0]?.totalUnreadCount ?? 0 }),
+  });
+  return unreadCount;
 }

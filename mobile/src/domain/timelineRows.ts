@@ -1,0 +1,75 @@
+import type { Message } from "../api/chats";
+import type { OutboxMessage } from "../store/outboxSlice";
+import { parseBangkokTime } from "./dates";
+
+const GROUP_INTERVAL_MS = 5 * 60_000;
+
+/** `isGrouped`: the bubble continues a run of texts by the same sender. */
+export type TimelineRow = { key: string } & (
+  | { type: "day"; date: string }
+  | { type: "unreadDivider" }
+  | { type: "message"; message: Message; isGrouped: boolean }
+  | { type: "outbox"; item: OutboxMessage; isGrouped: boolean }
+);
+
+interface TimelineInput {
+  messages: Message[];
+  outboxMessages: OutboxMessage[];
+  userId: string;
+  /** The read position when the chat was opened, or null if nothing was unread. */
+  unreadAfter: number | null;
+}
+
+/** Returns the rows of a chat, newest first. Unsent messages follow all stored ones. */
+export function buildTimelineRows({
+  messages,
+  outboxMessages,
+  userId,
+  unreadAfter,
+}: TimelineInput): TimelineRow[] {
+  const rows: TimelineRow[] = [];
+  let currentDate = "";
+  let previousText: { senderId: string; timeMs: number } | null = null;
+
+  function addDayRow(timestamp: string) {
+    const date = parseBangkokTime(timestamp).toISODate();
+    if (date <= currentDate) return;
+    rows.push({ type: "day", key: date, date });
+    currentDate = date;
+    previousText = null;
+  }
+
+  /** Records a text and returns whether it continues the previous one's group. */
+  function extendGroup(senderId: string, timestamp: string): boolean {
+    const timeMs = parseBangkokTime(timestamp).toMillis();
+    const isGrouped =
+      previousText?.senderId === senderId && timeMs - previousText.timeMs < GROUP_INTERVAL_MS;
+    previousText = { senderId, timeMs };
+    return isGrouped;
+  }
+
+  const firstUnreadMessage = messages.find(
+    ({ senderId, sequenceNumber }) =>
+      senderId !== userId && sequenceNumber > (unreadAfter ?? Infinity),
+  );
+  for (const message of messages) {
+    addDayRow(message.sentAt);
+    if (message === firstUnreadMessage) rows.push({ type: "unreadDivider", key: "unread" });
+    if (message === firstUnreadMessage || message.kind !== "text") previousText = null;
+    const isGrouped = message.kind === "text" && extendGroup(message.senderId, message.sentAt);
+    rows.push({ type: "message", key: message.id, message, isGrouped });
+  }
+
+  // The server's copy may arrive before its acknowledgement does.
+  const storedClientIds = new Set(messages.map(({ clientId }) => clientId));
+  for (const item of outboxMessages.filter(({ id }) => !storedClientIds.has(id))) {
+    addDayRow(item.createdAt);
+    rows.push({
+      type: "outbox",
+      key: item.id,
+      item,
+      isGrouped: extendGroup(userId, item.createdAt),
+    });
+  }
+  return rows.reverse();
+}

@@ -1,0 +1,93 @@
+/** Applies new messages and read positions to the store, from the socket or from this phone. */
+import { isRetryable } from "../adapters/apiErrors";
+import { chatsApi, type ChatSummary, type Message } from "../api/chats";
+import type { ApiError, Schemas } from "../api/types";
+import { getLastSequenceNumber, getMessageChanges, getReadChanges } from "../domain/chatSummaries";
+import type { AppThunk, RootState } from "../store";
+import { messagesReceived, readQueued, readSettled } from "../store/chatSlice";
+
+const selectChatList = chatsApi.endpoints.listChats.select(undefined);
+
+export function selectListedChat(state: RootState, chatId: string): ChatSummary | undefined {
+  return selectChatList(state)
+    .data?.pages.flatMap(({ items }) => items)
+    .find(({ id }) => id === chatId);
+}
+
+/** Changes the chat in both cached queries, and keeps the list's order and total. */
+function updateChat(
+  chatId: string,
+  getChanges: (chat: ChatSummary) => Partial<ChatSummary>,
+): AppThunk {
+  const { updateQueryData } = chatsApi.util;
+  return (dispatch) => {
+    dispatch(
+      updateQueryData("getChat", chatId, (chat) => void Object.assign(chat, getChanges(chat))),
+    );
+    dispatch(
+      updateQueryData("listChats", undefined, ({ pages }) => {
+        const [firstPage] = pages;
+        const page = pages.find(({ items }) => items.some(({ id }) => id === chatId));
+        const chat = page?.items.find(({ id }) => id === chatId);
+        if (!firstPage || !page || !chat) return;
+
+        const changes = getChanges(chat);
+        firstPage.totalUnreadCount += (changes.unreadCount ?? chat.unreadCount) - chat.unreadCount;
+        Object.assign(chat, changes);
+        if (changes.lastMessage) {
+          page.items.splice(page.items.indexOf(chat), 1);
+          firstPage.items.unshift(chat);
+        }
+      }),
+    );
+  };
+}
+
+/** Refetches the chats unless a local update suffices. A pending response would overwrite one. */
+function refetchChatsUnless(isUpdateSufficient: boolean): AppThunk {
+  return (dispatch, getState) => {
+    if (isUpdateSufficient && selectChatList(getState()).status !== "pending") return;
+    dispatch(chatsApi.util.invalidateTags(["Chats"]));
+  };
+}
+
+export function receiveMessage(message: Message): AppThunk {
+  return (dispatch, getState) => {
+    const { chatId, kind, sequenceNumber } = message;
+    const chat = selectListedChat(getState(), chatId);
+    const isNextText =
+      chat !== undefined && kind === "text" && sequenceNumber <= getLastSequenceNumber(chat) + 1;
+    dispatch(messagesReceived({ chatId, messages: [message] }));
+    dispatch(updateChat(chatId, (summary) => getMessageChanges(summary, message)));
+    dispatch(refetchChatsUnless(isNextText));
+  };
+}
+
+export function receiveRead(readEvent: Schemas["ReadEvent"]): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(updateChat(readEvent.chatId, (chat) => getReadChanges(chat, readEvent)));
+    dispatch(refetchChatsUnless(selectListedChat(getState(), readEvent.chatId) !== undefined));
+  };
+}
+
+/** Clears the chat's unread count at once, and tells the server when it can be reached. */
+export function markChatRead(chatId: string, readerId: string, sequenceNumber: number): AppThunk {
+  return (dispatch, getState) => {
+    if (sequenceNumber <= (selectListedChat(getState(), chatId)?.readSequenceNumber ?? 0)) return;
+    const readEvent = { chatId, readerId, sequenceNumber, unreadCount: 0 };
+    dispatch(updateChat(chatId, (chat) => getReadChanges(chat, readEvent)));
+    dispatch(readQueued({ chatId, sequenceNumber }));
+    dispatch(flushPendingReads());
+  };
+}
+
+export function flushPendingReads(): AppThunk {
+  return (dispatch, getState, { socket }) => {
+    for (const [chatId, sequenceNumber] of Object.entries(getState().chat.stored.pendingReads)) {
+      const settleRead = () => dispatch(readSettled({ chatId, sequenceNumber }));
+      socket
+        .emit("read", { chatId, sequenceNumber })
+        .then(settleRead, (error: ApiError) => isRetryable(error) || settleRead());
+    }
+  };
+}

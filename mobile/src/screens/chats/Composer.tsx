@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { BareTextInput } from "../../components/TextField";
+import { MAX_MESSAGE_LENGTH, messageField } from "../../domain/messageHistory";
+import { formatInteger } from "../../domain/numbers";
+import { containsPhoneNumber } from "../../domain/phoneNumbers";
+import { trimText } from "../../domain/scripts";
+import { draftChanged } from "../../store/chatSlice";
+import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
+import { writeQueued } from "../../store/outboxSlice";
+import { radii, spacing, touchTargets } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { QuickRepliesSheet } from "./QuickRepliesSheet";
+
+const MAX_INPUT_HEIGHT = 136;
+
+/** The only component of the chat that subscribes to the draft, so typing renders nothing else. */
+export function Composer({ chatId }: { chatId: string }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const { chatLang } = useMe();
+  const draft = useAppSelector((state) => state.chat.stored.drafts[chatId] ?? "");
+  const [openSheet, setOpenSheet] = useState<"quickReplies" | "phoneWarning" | null>(null);
+  const text = trimText(draft);
+  const isValid = messageField.safeParse(draft).success;
+  const setDraft = (newDraft: string) => dispatch(draftChanged({ chatId, text: newDraft }));
+
+  function sendDraft() {
+    dispatch(writeQueued({ kind: "message", chatId, text }));
+    setDraft("");
+  }
+
+  return (
+    <>
+      {!isValid && text !== "" && (
+        <Text role="alert" variant="caption" color="danger">
+          {t("chat.tooLong", { limit: formatInteger(MAX_MESSAGE_LENGTH) })}
+        </Text>
+      )}
+      <Row style={styles.row}>
+        <Row gap="xs" isFlexible style={[styles.field, { backgroundColor: colors.surfaceAlt }]}>
+          <BareTextInput
+            multiline
+            aria-label={t("common.message")}
+            placeholder={t("chat.placeholder", { language: t(`languages.${chatLang}`) })}
+            value={draft}
+            onChangeText={setDraft}
+            style={styles.input}
+          />
+          <IconButton
+            icon="flash-outline"
+            variant="plain"
+            label={t("chat.quickReplies")}
+            onPress={() => setOpenSheet("quickReplies")}
+          />
+        </Row>
+        <IconButton
+          icon="send"
+          variant="primary"
+          size={touchTargets.regular}
+          label={t("chat.send")}
+          isDisabled={!isValid}
+          onPress={() => (containsPhoneNumber(text) ? setOpenSheet("phoneWarning") : sendDraft())}
+        />
+      </Row>
+      <QuickRepliesSheet
+        isVisible={openSheet === "quickReplies"}
+        onSelect={(reply) => setDraft(text === "" ? reply : `${text} ${reply}`)}
+        onClose={() => setOpenSheet(null)}
+      />
+      <ConfirmationSheet
+        isVisible={openSheet === "phoneWarning"}
+        title={t("chat.phoneTitle")}
+        message={t("chat.phoneMessage")}
+        confirmLabel={t("chat.sendAnyway")}
+        onConfirm={sendDraft}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-end" },
+  field: {
+    alignItems: "flex-end",
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: radii.xl,
+  },
+  input: { maxHeight: MAX_INPUT_HEIGHT, paddingVertical: 11 },
+});

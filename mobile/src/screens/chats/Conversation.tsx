@@ -1,0 +1,133 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { isRetryable } from "../../adapters/apiErrors";
+import type { ChatDetail, ChatSummary } from "../../api/chats";
+import { Avatar } from "../../components/Avatar";
+import { Notice } from "../../components/Notice";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { Column } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { getUserName } from "../../i18n/labels";
+import { selectListedChat } from "../../realtime/chatUpdates";
+import { selectIsOffline } from "../../store/connectionSlice";
+import { useAppSelector, useAppStore } from "../../store/hooks";
+import { contentColumn, radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { ErrorView } from "../shared/QueryView";
+import { Composer } from "./Composer";
+import { Timeline } from "./Timeline";
+import { useChatHistory } from "./useChatHistory";
+import { useOutboxMessages } from "./useOutboxMessages";
+
+const SKELETON_BUBBLES = [
+  { width: "55%", alignItems: "flex-start" },
+  { width: "70%", alignItems: "flex-end" },
+  { width: "45%", alignItems: "flex-start" },
+  { width: "62%", alignItems: "flex-start" },
+  { width: "50%", alignItems: "flex-end" },
+] as const;
+
+interface Props {
+  chat: ChatSummary;
+  availability: ChatDetail["availability"];
+}
+
+/** Everything under the header of a chat that the user may read. */
+export function Conversation({ chat, availability }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const store = useAppStore();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [unreadAfter] = useState(() => {
+    // The list stays current while the chat is closed; a cached detail may not.
+    const { unreadCount, readSequenceNumber } = selectListedChat(store.getState(), chat.id) ?? chat;
+    return unreadCount > 0 ? readSequenceNumber : null;
+  });
+  const { messages, error, catchUp } = useChatHistory(chat.id);
+  const outboxMessages = useOutboxMessages(chat.id);
+  const name = getUserName(t, chat.otherUser);
+
+  function renderMessages() {
+    if (error && !isRetryable(error)) return <ErrorView error={error} onRetry={catchUp} />;
+    if (messages?.length || outboxMessages.length > 0) {
+      return (
+        <Timeline
+          chat={chat}
+          messages={messages ?? []}
+          outboxMessages={outboxMessages}
+          unreadAfter={unreadAfter}
+        />
+      );
+    }
+    if (chat.lastMessage === null) {
+      return (
+        <StateView
+          artwork={<Avatar user={chat.otherUser} size={96} />}
+          title={t("chat.emptyTitle", { name })}
+          message={t("chat.emptyMessage")}
+        />
+      );
+    }
+    return error ? <ErrorView error={error} onRetry={catchUp} /> : <ConversationSkeleton />;
+  }
+
+  return (
+    <>
+      <View style={isOffline && styles.banner}>
+        <OfflineBanner message={t("chats.offline")} />
+      </View>
+      {renderMessages()}
+      <View
+        style={[
+          styles.footer,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        <Column gap="sm" style={styles.footerContent}>
+          {availability === "paywalled" && (
+            <Notice
+              tone="neutral"
+              icon="hourglass-outline"
+              message={t("chat.familyPaywalled", { name })}
+            />
+          )}
+          {availability === "blocked" || availability === "unavailable" ? (
+            <Notice tone="neutral" icon="lock-closed-outline" message={t(`chat.${availability}`)} />
+          ) : (
+            <Composer chatId={chat.id} />
+          )}
+        </Column>
+      </View>
+    </>
+  );
+}
+
+export function ConversationSkeleton() {
+  return (
+    <Skeleton>
+      <Column gap="md" isFlexible style={styles.skeleton}>
+        {SKELETON_BUBBLES.map(({ width, alignItems }) => (
+          <View key={width} style={{ alignItems }}>
+            <SkeletonBlock width={width} height={60} radius={radii.lg} />
+          </View>
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingTop: spacing.md },
+  footer: { borderTopWidth: 1 },
+  footerContent: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  skeleton: { justifyContent: "flex-end", paddingBottom: spacing.md },
+});

@@ -1,0 +1,53 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Chip } from "../../components/Chip";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { getErrorMessage } from "../../i18n/labels";
+import { useAppDispatch } from "../../store/hooks";
+import { type OutboxMessage, writeRemoved, writeRetried } from "../../store/outboxSlice";
+import { Bubble } from "./Bubble";
+import { DeliveryMark } from "./DeliveryMark";
+
+/** A message that the server has not stored: pending, or refused with retry and discard. */
+export const OutboxBubble = memo(function OutboxBubble({
+  item: { id, text, errorCode },
+  isGrouped,
+}: {
+  item: OutboxMessage;
+  isGrouped: boolean;
+}) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const status = <DeliveryMark status={errorCode === null ? "pending" : "failed"} />;
+  return (
+    <Column gap="xs">
+      <Bubble isOwn text={text} isGrouped={isGrouped} status={status} />
+      {errorCode !== null && (
+        <>
+          <Text role="alert" variant="footnote" color="danger" align="right">
+            {getErrorMessage(t, { code: errorCode })}
+          </Text>
+          <Row isWrapping style={styles.actions}>
+            <Chip
+              icon="trash-outline"
+              label={t("common.discard")}
+              onPress={() => dispatch(writeRemoved(id))}
+            />
+            <Chip
+              icon="refresh"
+              label={t("common.retry")}
+              onPress={() => dispatch(writeRetried(id))}
+            />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  actions: { justifyContent: "flex-end" },
+});

@@ -1,0 +1,65 @@
+/** The wording of a row in the list of chats. */
+import type { TFunction } from "i18next";
+
+import type { ChatSummary, Message } from "../../api/chats";
+import type { IconName } from "../../components/Icon";
+import { getBangkokNow, parseBangkokTime } from "../../domain/dates";
+import { formatBaht } from "../../domain/numbers";
+import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
+import type { OutboxMessage } from "../../store/outboxSlice";
+import type { ColorName } from "../../theme/colors";
+import { DELIVERY_ICONS } from "./DeliveryMark";
+
+const DAYS_PER_WEEK = 7;
+
+interface ChatPreview {
+  text: string;
+  icon?: IconName;
+  color?: ColorName;
+}
+
+/** Describes what needs the user most: a failed message, a draft, or the newest message. */
+export function getChatPreview(
+  t: TFunction,
+  chat: ChatSummary,
+  draft: string | undefined,
+  outboxMessages: OutboxMessage[],
+): ChatPreview {
+  const failedMessage = outboxMessages.find(({ errorCode }) => errorCode !== null);
+  if (failedMessage) {
+    const text = t("chats.notSent", { text: failedMessage.text });
+    return { text, icon: DELIVERY_ICONS.failed, color: "danger" };
+  }
+  if (draft !== undefined && chat.unreadCount === 0) {
+    return { text: t("chats.draft", { text: draft }), icon: "create-outline", color: "primary" };
+  }
+  const pendingMessage = outboxMessages.at(-1);
+  if (pendingMessage) return { text: pendingMessage.text, icon: DELIVERY_ICONS.pending };
+  return chat.lastMessage
+    ? describeMessage(t, chat, chat.lastMessage)
+    : { text: t("chats.noMessages") };
+}
+
+function describeMessage(t: TFunction, chat: ChatSummary, message: Message): ChatPreview {
+  const { kind, offer, call, text } = message;
+  if (kind === "hire_ended") return { text: t("chats.hireEnded"), icon: "briefcase-outline" };
+  if (call) return { text: t("chats.videoCall"), icon: "videocam-outline" };
+  if (offer) {
+    const openLabel = offer.counteredOffer ? "countered" : "sent";
+    const label = kind === "offer" ? openLabel : offer.status;
+    return { text: t(`chats.offers.${label}`, { salary: formatBaht(offer.salaryThb) }) };
+  }
+  if (message.senderId === chat.otherUser.id) return { text };
+  const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
+  return { text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
+}
+
+/** 9:38, Yesterday, Fri or 5 Jan. */
+export function formatChatTime(t: TFunction, timestamp: string): string {
+  const time = parseBangkokTime(timestamp);
+  const ageDays = getBangkokNow().startOf("day").diff(time.startOf("day"), "days").days;
+  if (ageDays <= 0) return formatTime(timestamp);
+  if (ageDays === 1) return t("dates.yesterday");
+  if (ageDays < DAYS_PER_WEEK) return formatWeekday(t, time.weekday, "short");
+  return formatShortDate(t, timestamp);
+}

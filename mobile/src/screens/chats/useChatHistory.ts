@@ -1,0 +1,66 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+import { useAdapters } from "../../adapters";
+import type { ApiError } from "../../api/types";
+import { hasGap } from "../../domain/messageHistory";
+import { catchUpHistory } from "../../realtime/chatHistory";
+import { markChatRead } from "../../realtime/chatUpdates";
+import { chatClosed } from "../../store/chatSlice";
+import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
+
+export const CATCH_UP_INTERVAL_MS = 30_000;
+
+function subscribeToAppState(listener: () => void) {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+/** Returns the chat's messages. While the user can see them, it catches up and marks them read. */
+export function useChatHistory(chatId: string) {
+  const dispatch = useAppDispatch();
+  const { socket } = useAdapters();
+  const userId = useMe().id;
+  const messages = useAppSelector((state) => state.chat.histories[chatId]);
+  const [error, setError] = useState<ApiError>();
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== "background",
+  );
+  const isVisible = isFocused && isForeground;
+
+  const catchUp = useCallback(
+    () => dispatch(catchUpHistory(chatId)).then(() => setError(undefined), setError),
+    [dispatch, chatId],
+  );
+
+  useEffect(() => {
+    if (!isVisible) return;
+    void catchUp();
+    const timer = setInterval(catchUp, CATCH_UP_INTERVAL_MS);
+    const unsubscribe = socket.subscribe("connected", catchUp);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [isVisible, catchUp, socket]);
+
+  const isIncomplete = messages !== undefined && hasGap(messages);
+  useEffect(() => {
+    if (isIncomplete) void catchUp();
+  }, [isIncomplete, catchUp]);
+
+  const lastIncomingNumber = messages
+    ?.filter(({ senderId }) => senderId !== userId)
+    .at(-1)?.sequenceNumber;
+  useEffect(() => {
+    if (!isVisible || isIncomplete || lastIncomingNumber === undefined) return;
+    dispatch(markChatRead(chatId, userId, lastIncomingNumber));
+  }, [isVisible, isIncomplete, lastIncomingNumber, dispatch, chatId, userId]);
+
+  useEffect(() => () => void dispatch(chatClosed({ chatId })), [dispatch, chatId]);
+
+  return { messages, error, catchUp };
+}
