@@ -3,7 +3,14 @@ import { randomUUID } from "expo-crypto";
 
 export type OutboxWrite =
   | { kind: "message"; chatId: string; text: string }
-  | { kind: "tick"; hireId: string; taskId: string; date: string; isDone: boolean };
+  | {
+      kind: "tick";
+      hireId: string;
+      taskId: string;
+      date: string;
+      isDone: boolean;
+      tappedAt: string;
+    };
 
 export type OutboxItem = OutboxWrite & {
   /** The client id, by which the server recognizes a repeated attempt. */
