@@ -14,6 +14,7 @@ from waijai.adapters.interfaces import Adapters
 from waijai.adapters.redis_messaging import REDIS_TIMEOUT_SECONDS
 from waijai.api.error_handlers import register_error_handlers
 from waijai.api.openapi import complete_document
+from waijai.api.request_logging import register_request_logging
 from waijai.extensions import db, limiter, socketio
 from waijai.settings import Settings
 
@@ -47,6 +48,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     )
     app.spec_processor(complete_document)
     register_error_handlers(app)
+    register_request_logging(app)
 
     for package_name in ("waijai.models", "waijai.sockets", "waijai.jobs"):
         import_modules(package_name)

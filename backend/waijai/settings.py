@@ -3,12 +3,20 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
+class S3Settings(BaseModel):
+    endpoint_url: str
+    bucket: str
+    region: str = "us-east-1"
+    access_key_id: str
+    secret_access_key: SecretStr
+
+
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_nested_delimiter="__")
 
     database_url: str
     redis_url: str
@@ -31,8 +39,8 @@ class Settings(BaseSettings):
     google_client_ids: list[str] = []
 
     media_directory: Path = Path("/var/lib/waijai/media")
-    s3_bucket: str | None = None
-    s3_endpoint_url: str | None = None
+    # Replaces media_directory when set, as S3__BUCKET and so on.
+    s3: S3Settings | None = None
 
     translator_base_url: str | None = None
     translator_model: str | None = None

@@ -10,8 +10,10 @@ from waijai.adapters.google_tokens import GoogleAuthTokenVerifier
 from waijai.adapters.interfaces import Adapters
 from waijai.adapters.no_vendor_receipts import NoVendorReceiptVerifier
 from waijai.adapters.redis_messaging import CeleryJobQueue, create_socket_manager
+from waijai.adapters.s3_storage import S3MediaStorage
 from waijai.adapters.smtp_mailer import SmtpMailer
 from waijai.adapters.socket_push import SocketPushGateway
+from waijai.api.request_logging import configure_json_logging
 from waijai.app import create_app
 from waijai.cli import create_admin
 from waijai.settings import Settings
@@ -22,7 +24,9 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        lines = [
+            f"{'__'.join(map(str, item['loc'])).upper()}: {item['msg']}" for item in error.errors()
+        ]
         sys.exit("\n".join(["The server cannot start with these settings:", *lines]))
 
 
@@ -30,7 +34,9 @@ def create_production_adapters(settings: Settings) -> Adapters:
     return Adapters(
         mailer=SmtpMailer(settings),
         google_token_verifier=GoogleAuthTokenVerifier(settings.google_client_ids),
-        media_storage=DiskMediaStorage(settings.media_directory),
+        media_storage=S3MediaStorage(settings.s3)
+        if settings.s3
+        else DiskMediaStorage(settings.media_directory),
         translator=ChatCompletionsTranslator(settings),
         receipt_verifier=NoVendorReceiptVerifier(),
         push_gateway=SocketPushGateway(),
@@ -39,6 +45,7 @@ def create_production_adapters(settings: Settings) -> Adapters:
     )
 
 
+configure_json_logging()
 settings = load_settings()
 app = create_app(settings, create_production_adapters(settings))
 app.cli.add_command(create_admin)

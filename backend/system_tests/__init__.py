@@ -1,0 +1,1 @@
+"""Tests of a production deployment, on processes that they start on loopback."""

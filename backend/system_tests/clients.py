@@ -1,0 +1,133 @@
+"""Clients of the cluster that behave as the app does."""
+
+import contextlib
+import re
+from uuid import uuid4
+
+import jwt
+import requests
+import socketio
+
+from system_tests.processes import wait_until
+from tests.factories.pairs import save_record
+from waijai.models.auth_session import AuthSession
+
+TIMEOUT_SECONDS = 30
+
+
+class HttpClient(requests.Session):
+    def __init__(self, cluster, token=None, url=None):
+        super().__init__()
+        self.url = url or cluster.url
+        self.token = token
+        self.trust_env = False
+        self.verify = cluster.certificate_path
+        if token:
+            self.headers["Authorization"] = f"Bearer {token}"
+
+    def request(self, method, url, **options):
+        return super().request(method, self.url + url, **{"timeout": TIMEOUT_SECONDS} | options)
+
+    def fetch_json(self, method, path, **options):
+        response = self.request(method, path, **options)
+        assert response.ok, response.text
+        return response.json()
+
+
+def create_client(cluster, user, url=None):
+    """Return a client with a new session, without the sign-in mail."""
+    auth_session = save_record(AuthSession(user_id=user.id))
+    key = jwt.Key.load(cluster.environment["SECRET_KEY"], "HS256")
+    return HttpClient(cluster, jwt.encode({"sid": str(auth_session.id)}, key, "HS256"), url)
+
+
+def read_code(cluster, email):
+    mail = [message for message in cluster.mailbox.messages if message["To"] == email][-1]
+    return re.search(r"\d{6}", mail.get_body().get_content())[0]
+
+
+def sign_in_by_mail(cluster, email, role=None):
+    client = HttpClient(cluster)
+    client.post("/auth/email/request", json={"email": email}).raise_for_status()
+    sign_up = role and {"role": role, "uiLang": "en", "chatLang": "en", "hasAcceptedTerms": True}
+    body = {"email": email, "code": read_code(cluster, email), "signUp": sign_up}
+    return HttpClient(cluster, client.fetch_json("POST", "/auth/email/verify", json=body)["token"])
+
+
+class ChatClient:
+    """Retries each write with one client id, and catches up by sequence number."""
+
+    def __init__(self, http_client, chat):
+        self.http = http_client
+        self.chat_id = str(chat.id)
+        self.messages_by_number = {}
+        self.acknowledged_messages = []
+        self._socket = None
+
+    def connect(self):
+        self.disconnect()
+        self._socket = socketio.Client(
+            reconnection=False,
+            handle_sigint=False,
+            http_session=self.http,
+            websocket_extra_options={"suppress_origin": True},
+        )
+        self._socket.on("message.new", lambda event: self._store_message(event["message"]))
+        self._socket.connect(
+            self.http.url,
+            auth={"token": self.http.token},
+            transports=["websocket"],
+            wait_timeout=TIMEOUT_SECONDS,
+        )
+
+    def disconnect(self):
+        if self._socket is not None:
+            self._socket.disconnect()
+
+    def emit_message(self, payload, timeout_seconds=TIMEOUT_SECONDS):
+        return self._socket.call("message.send", payload, timeout=timeout_seconds)
+
+    def build_message(self, text):
+        return {"chatId": self.chat_id, "clientId": str(uuid4()), "text": text}
+
+    def send_message(self, text):
+        payload = self.build_message(text)
+
+        def attempt_send():
+            with contextlib.suppress(socketio.exceptions.SocketIOError):
+                if self._socket is None or not self._socket.connected:
+                    self.connect()
+                acknowledgement = self.emit_message(payload, timeout_seconds=10)
+                assert acknowledgement["status"] in (200, 429, 503), acknowledgement
+                return acknowledgement["status"] == 200 and acknowledgement["body"]
+            return None
+
+        self.acknowledged_messages.append(wait_until(attempt_send))
+
+    def post_until_acknowledged(self, path, body):
+        def attempt_post():
+            with contextlib.suppress(requests.RequestException):
+                response = self.http.post(path, json=body)
+                assert response.status_code in (200, 502, 503, 504), response.text
+                return response.ok
+            return False
+
+        wait_until(attempt_post)
+
+    def catch_up(self):
+        has_more = True
+        while has_more:
+            highest_contiguous_number = 0
+            while highest_contiguous_number + 1 in self.messages_by_number:
+                highest_contiguous_number += 1
+            page = self.http.fetch_json(
+                "GET",
+                f"/chats/{self.chat_id}/messages",
+                params={"after": highest_contiguous_number},
+            )
+            for message in page["items"]:
+                self._store_message(message)
+            has_more = page["hasMore"]
+
+    def _store_message(self, message):
+        self.messages_by_number[message["sequenceNumber"]] = message

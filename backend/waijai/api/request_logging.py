@@ -1,0 +1,58 @@
+"""JSON logs with request ids. No line holds a body, a query string or an exception's message."""
+
+import logging
+import re
+import time
+import traceback
+from typing import Any
+from uuid import uuid4
+
+from flask import Flask, Response, g, has_app_context, request
+from pythonjsonlogger.json import JsonFormatter
+
+logger = logging.getLogger("waijai.requests")
+
+REQUEST_ID_HEADER = "X-Request-ID"
+REQUEST_ID_PATTERN = re.compile(r"[0-9a-f]{32}")
+
+
+class LogFormatter(JsonFormatter):
+    def add_fields(
+        self, log_data: dict[str, Any], record: logging.LogRecord, message_dict: dict[str, Any]
+    ) -> None:
+        super().add_fields(log_data, record, message_dict)
+        if has_app_context() and "request_id" in g:
+            log_data["request_id"] = g.request_id
+
+    def formatException(self, ei: Any) -> str:  # noqa: N802
+        """Omit the message, in which drivers quote the offending value, such as an email."""
+        error_type, _error, error_traceback = ei
+        return "".join([*traceback.format_tb(error_traceback), error_type.__name__])
+
+
+def configure_json_logging(**_signal_arguments: object) -> None:
+    handler = logging.StreamHandler()
+    handler.setFormatter(LogFormatter(["levelname", "name", "message"], timestamp=True))
+    logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
+    logging.getLogger("waijai").setLevel(logging.INFO)
+
+
+def register_request_logging(app: Flask) -> None:
+    @app.before_request
+    def start_request() -> None:
+        proxy_request_id = request.headers.get(REQUEST_ID_HEADER, "")
+        is_valid = REQUEST_ID_PATTERN.fullmatch(proxy_request_id)
+        g.request_id = proxy_request_id if is_valid else uuid4().hex
+        g.start_time = time.perf_counter()
+
+    @app.after_request
+    def log_request(response: Response) -> Response:
+        response.headers[REQUEST_ID_HEADER] = g.request_id
+        details = {
+            "method": request.method,
+            "endpoint": request.endpoint,
+            "status": response.status_code,
+            "duration_ms": round((time.perf_counter() - g.start_time) * 1000, 1),
+        }
+        logger.info("request", extra=details)
+        return response
