@@ -176,8 +176,10 @@ class Cluster:
 
     def _create_nginx(self, port):
         key_path = self.directory / "key.pem"
-        certificate_command = ("openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=waijai"
-" -addext subjectAltName=IP:127.0.0.1")
+        certificate_command = (
+            "openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=waijai"
+            " -addext subjectAltName=IP:127.0.0.1"
+        )
         subprocess.run(
             [*certificate_command.split(), "-keyout", key_path, "-out", self.certificate_path],
             check=True,
@@ -199,7 +201,7 @@ class Cluster:
         )
         (self.directory / "nginx.conf").write_text(
             "daemon off; pid nginx.pid; events {}"
- f" http {{ access_log off; {temporary_paths}\n{site_configuration} }}"
+            f" http {{ access_log off; {temporary_paths}\n{site_configuration} }}"
         )
         return ManagedProcess(
             ["nginx", "-e", "stderr", "-p", self.directory, "-c", "nginx.conf"],

@@ -28,7 +28,15 @@ const needsFrame = window.self === window.top && window.innerWidth > MAX_PHONE_W
 
 /** In a wide window the app runs in an iframe, so that sheets and dimensions are a phone's. */
 export function BrowserRoot() {
-  if (!needsFrame) return <DevApp deviceAdapters={adapters} />;
+  if (!needsFrame) {
+    return (
+      <>
+        {/* A phone's multiline input grows with its text. */}
+        <style>{"textarea { field-sizing: content; }"}</style>
+        <DevApp deviceAdapters={adapters} />
+      </>
+    );
+  }
   return (
     <div style={{ display: "flex", flex: 1, background: "#EAE1DB" }}>
       <iframe

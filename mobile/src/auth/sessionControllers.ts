@@ -8,6 +8,7 @@ import { startQueryCache } from "../offline/queryCache";
 import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
 import { startHireSync } from "../realtime/hireSync";
+import { startVisibilitySync } from "../realtime/visibilitySync";
 import type { SessionController } from "./sessionContext";
 
 /** Started in this order. The socket connects after the last one, so none misses an event. */
@@ -17,6 +18,7 @@ export const SESSION_CONTROLLERS: SessionController[] = [
   persistProfileDraft,
   startChatSync,
   startHireSync,
+  startVisibilitySync,
   startOutbox,
   startCalls,
   startNotifications,

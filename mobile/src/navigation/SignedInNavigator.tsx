@@ -11,6 +11,7 @@ import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
 import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
 import { ProfileEditorScreen } from "../screens/profile/ProfileEditorScreen";
 import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
+import { ReportSentScreen } from "../screens/safety/ReportSentScreen";
 import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
 import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
 import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
@@ -39,6 +40,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="FamilyProfile" component={FamilyProfileScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+        <Stack.Screen name="ReportSent" component={ReportSentScreen} />
       </Stack.Navigator>
       <CallOverlay />
     </>

@@ -53,6 +53,7 @@ export type RootStackParamList = {
   Hire: { hireId: string };
   FamilyProfile: undefined;
   DeleteAccount: undefined;
+  ReportSent: { targetId: string; targetName: string };
   UserDetail: { userId: string };
 };
 

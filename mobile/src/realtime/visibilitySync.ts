@@ -1,0 +1,3 @@
+import type { SessionController } from "../auth/sessionContext";
+
+export const startVisibilitySync: SessionController = () => () => undefined;

@@ -1,0 +1,3 @@
+export function ReportSentScreen() {
+  return null;
+}
