@@ -1,3 +1,85 @@
-import type { SessionController } from "../auth/sessionContext";
+/** Schedules a local reminder at each due time of the helper's open tasks. */
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 
-export const startTaskReminders: SessionController = () => () => undefined;
+import type { Reminder } from "../adapters/notifications";
+import { tasksApi } from "../api/tasks";
+import type { SessionController } from "../auth/sessionContext";
+import { getBangkokToday } from "../domain/dates";
+import {
+  applyPendingTicks,
+  getDueTimestamp,
+  isDone,
+  listTodayOccurrences,
+  listUpcomingOccurrences,
+  type Occurrence,
+  type Task,
+} from "../domain/taskOccurrences";
+import { i18n } from "../i18n";
+import { formatTime } from "../i18n/dates";
+import { getUserName } from "../i18n/labels";
+import { getTaskTitle } from "../i18n/tasks";
+import type { RootState } from "../store";
+import { observeState } from "../store/observeState";
+import { selectPendingTicks, selectWritableHires } from "../store/taskSelectors";
+
+function listFutureOccurrences(tasks: Task[]): Occurrence[] {
+  const today = getBangkokToday();
+  return [...listTodayOccurrences(tasks, today), ...listUpcomingOccurrences(tasks, today)].filter(
+    (occurrence) => !isDone(occurrence) && getDueTimestamp(occurrence) > Date.now(),
+  );
+}
+
+/** The selector's result keeps its reference until a reminder may have changed. */
+function createReminderSelector(userId: string) {
+  const selectTaskPages = lruMemoize(
+    (state: RootState) =>
+      selectWritableHires(state).map(
+        ({ id }) => tasksApi.endpoints.getTasks.select(id)(state).data,
+      ),
+    { resultEqualityCheck: shallowEqual },
+  );
+  return createSelector(
+    [
+      selectWritableHires,
+      selectTaskPages,
+      selectPendingTicks,
+      (state: RootState) => state.preferences.uiLang,
+      ({ session: { me } }: RootState) => me?.pushEnabled && me.notifyTasks,
+    ],
+    (hires, taskPages, pendingTicks, language, isEnabled): Reminder[] => {
+      if (!isEnabled) return [];
+      const t = i18n.getFixedT(language);
+      return hires.flatMap((hire, index) => {
+        const tasks = applyPendingTicks(taskPages[index]?.items ?? [], pendingTicks, userId);
+        return listFutureOccurrences(tasks).map((occurrence) => ({
+          id: `${occurrence.task.id}:${occurrence.date}`,
+          title: getTaskTitle(t, occurrence.task),
+          body: t("tasks.reminder", {
+            time: formatTime(occurrence.task.dueTime),
+            name: getUserName(t, hire.otherUser),
+          }),
+          timestampMs: getDueTimestamp(occurrence),
+          target: { screen: "Tasks", hireId: hire.id },
+        }));
+      });
+    },
+  );
+}
+
+export const startTaskReminders: SessionController = ({ store, user, adapters }) => {
+  if (user.role !== "helper") return () => undefined;
+
+  const selectReminders = createReminderSelector(user.id);
+  let scheduledJson: string | undefined;
+
+  function scheduleReminders(reminders: Reminder[]) {
+    const json = JSON.stringify(reminders);
+    if (json === scheduledJson) return;
+    scheduledJson = json;
+    void adapters.localNotifications.replaceReminders(reminders);
+  }
+
+  scheduleReminders(selectReminders(store.getState()));
+  return observeState(store, selectReminders, scheduleReminders);
+};

@@ -1,3 +1,39 @@
+/** Keeps offers, hires and tasks current, whichever screen is open. */
+import { api } from "../api/client";
+import { hiresApi } from "../api/hires";
+import { storeOffer } from "../api/offers";
+import { storeTaskChange, tasksApi } from "../api/tasks";
 import type { SessionController } from "../auth/sessionContext";
+import { observeState } from "../store/observeState";
+import { selectWritableHires } from "../store/taskSelectors";
 
-export const startHireSync: SessionController = () => () => undefined;
+export const startHireSync: SessionController = ({ store, user, adapters: { socket } }) => {
+  if (user.role === "admin") return () => undefined;
+
+  const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
+
+  /** Loads each active hire's tasks, for reminders and for a first visit that is offline. */
+  function subscribeToTasks() {
+    for (const { id } of selectWritableHires(store.getState())) {
+      if (subscriptionsByHireId.has(id)) continue;
+      subscriptionsByHireId.set(id, store.dispatch(tasksApi.endpoints.getTasks.initiate(id)));
+    }
+  }
+
+  const refreshHires = () => store.dispatch(api.util.invalidateTags(["Hires", "Tasks"]));
+  const hiresSubscription = store.dispatch(hiresApi.endpoints.getHires.initiate());
+  subscribeToTasks();
+  const unsubscribers = [
+    observeState(store, selectWritableHires, subscribeToTasks),
+    socket.subscribe("offer.updated", ({ offer }) => store.dispatch(storeOffer(offer))),
+    socket.subscribe("task.updated", (change) => store.dispatch(storeTaskChange(change))),
+    socket.subscribe("hire.updated", refreshHires),
+    socket.subscribe("visibility.updated", refreshHires),
+  ];
+
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe());
+    hiresSubscription.unsubscribe();
+  };
+};

@@ -1,3 +1,158 @@
-export function HireScreen() {
-  return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { createApiError } from "../../adapters/apiErrors";
+import { storeHire, useEndHireMutation, useGetHiresQuery } from "../../api/hires";
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Header } from "../../components/Header";
+import { ListGroup, ListRow } from "../../components/List";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import type { Hire } from "../../domain/hires";
+import { getUserName } from "../../i18n/labels";
+import type { ScreenProps } from "../../navigation/types";
+import { useAppDispatch } from "../../store/hooks";
+import { radii } from "../../theme/spacing";
+import { LabourRights } from "../offers/LabourLawNotices";
+import { TermsTable } from "../offers/TermsTable";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { ErrorView, QueryView } from "../shared/QueryView";
+import { useOpenTasks } from "../tasks/useOpenTasks";
+import { formatHirePeriod } from "./hireLabels";
+import { NegotiationTimeline } from "./NegotiationTimeline";
+import { useOpenHireChat } from "./useOpenHireChat";
+
+const NOT_FOUND_ERROR = createApiError(404, null);
+
+export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
+  const { t } = useTranslation();
+  const query = useGetHiresQuery();
+  const { hireId } = route.params;
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock height={148} radius={radii.lg} />
+      <SkeletonBlock height={320} radius={radii.lg} />
+    </Skeleton>
+  );
+
+  function renderHire({ items: hires }: { items: Hire[] }) {
+    const hire = hires.find(({ id }) => id === hireId);
+    if (!hire) {
+      if (query.isFetching) return skeleton;
+      return <ErrorView error={NOT_FOUND_ERROR} onRetry={query.refetch} />;
+    }
+    const pastHires = hires.filter(({ id, status }) => status === "ended" && id !== hireId);
+    return (
+      <ScrollBody key={hire.id} onRefresh={query.refetch}>
+        <HireSummary hire={hire} />
+        <TermsTable offer={hire.offer} title={t("hires.terms")} />
+        <NegotiationTimeline hire={hire} />
+        <Card>
+          <LabourRights />
+        </Card>
+        {pastHires.length > 0 && (
+          <ListGroup title={t("hires.pastHires")}>
+            {pastHires.map((pastHire) => (
+              <ListRow
+                key={pastHire.id}
+                leading={<Avatar user={pastHire.otherUser} size={40} />}
+                label={getUserName(t, pastHire.otherUser)}
+                description={formatHirePeriod(t, pastHire)}
+                onPress={() => navigation.push("Hire", { hireId: pastHire.id })}
+              />
+            ))}
+          </ListGroup>
+        )}
+        {hire.status === "active" && <EndHireButton hire={hire} />}
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title={t("hires.title")} onBack={navigation.goBack} />
+      <OfflineBanner />
+      <QueryView query={query} skeleton={skeleton}>
+        {renderHire}
+      </QueryView>
+    </Screen>
+  );
 }
+
+function HireSummary({ hire }: { hire: Hire }) {
+  const { t } = useTranslation();
+  const openTasks = useOpenTasks();
+  const openChat = useOpenHireChat(hire);
+  const isActive = hire.status === "active";
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar user={hire.otherUser} size={56} />
+        <Column isFlexible>
+          <Row isWrapping>
+            <Text variant="h3">{getUserName(t, hire.otherUser)}</Text>
+            <Badge
+              tone={isActive ? "success" : "neutral"}
+              label={t(`hires.status.${hire.status}`)}
+            />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {formatHirePeriod(t, hire)}
+          </Text>
+        </Column>
+      </Row>
+      <Row isWrapping>
+        <Button
+          variant="tonal"
+          icon="checkmark-circle-outline"
+          label={t("tabs.Tasks")}
+          style={styles.action}
+          onPress={() => openTasks(hire.id)}
+        />
+        {openChat && (
+          <Button
+            variant="secondary"
+            icon="chatbubble-outline"
+            label={t("common.message")}
+            style={styles.action}
+            onPress={openChat}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function EndHireButton({ hire }: { hire: Hire }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [endHire] = useEndHireMutation();
+  return (
+    <>
+      <Button
+        variant="dangerTonal"
+        label={t("hires.end.action")}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        isDestructive
+        title={t("hires.end.title", { name: getUserName(t, hire.otherUser) })}
+        message={t("hires.end.message")}
+        confirmLabel={t("hires.end.confirm")}
+        onConfirm={async () => dispatch(storeHire(await endHire(hire.id).unwrap()))}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

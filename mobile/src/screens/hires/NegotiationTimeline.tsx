@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useGetNegotiationQuery } from "../../api/hires";
+import { Card } from "../../components/Card";
+import { IconTile } from "../../components/IconTile";
+import { Notice } from "../../components/Notice";
+import { SkeletonBlock } from "../../components/Skeleton";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import type { Hire } from "../../domain/hires";
+import { mergeOffers } from "../../domain/offers";
+import { formatDateTime } from "../../i18n/dates";
+import { getErrorMessage } from "../../i18n/labels";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { getOfferTitle } from "../offers/offerLabels";
+import { OfferSummary } from "../offers/OfferSummary";
+
+/** Each version of the offer that led to the hire, oldest first. */
+export function NegotiationTimeline({ hire }: { hire: Hire }) {
+  const { t } = useTranslation();
+  const { currentData: page, error, refetch } = useGetNegotiationQuery(hire.id);
+
+  const placeholder = error ? (
+    <Notice
+      message={getErrorMessage(t, error)}
+      action={{ label: t("common.retry"), onPress: refetch }}
+    />
+  ) : (
+    <SkeletonBlock height={160} radius={radii.lg} />
+  );
+
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="captionStrong" color="textMuted">
+        {t("hires.negotiation")}
+      </Text>
+      {page ? (
+        <Card style={styles.card}>
+          {mergeOffers(page.items).map((offer) => (
+            <TimelineEntry
+              key={offer.id}
+              title={getOfferTitle(t, offer, hire.otherUser)}
+              timestamp={offer.createdAt}
+            >
+              <OfferSummary offer={offer} salaryVariant="bodyStrong" />
+            </TimelineEntry>
+          ))}
+          <TimelineEntry isLast title={t("offers.status.accepted")} timestamp={hire.startedAt} />
+        </Card>
+      ) : (
+        placeholder
+      )}
+    </Column>
+  );
+}
+
+interface EntryProps {
+  title: string;
+  timestamp: string;
+  isLast?: boolean;
+  children?: ReactNode;
+}
+
+function TimelineEntry({ title, timestamp, isLast, children }: EntryProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Row gap="md" style={styles.entry}>
+      <Column style={styles.rail}>
+        <IconTile
+          icon={isLast ? "checkmark" : "document-text"}
+          tone={isLast ? "success" : "primary"}
+          size={32}
+          isRound
+        />
+        {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+      </Column>
+      <Column isFlexible style={!isLast && styles.spacedBody}>
+        <Text variant="footnote" color="textFaint">
+          {formatDateTime(t, timestamp)}
+        </Text>
+        <Text variant="bodyStrong">{title}</Text>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  entry: { alignItems: "stretch" },
+  rail: { alignItems: "center" },
+  line: { flex: 1, width: 2, marginVertical: spacing.xs },
+  spacedBody: { paddingBottom: spacing.lg },
+});

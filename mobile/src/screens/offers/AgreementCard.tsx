@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useGetHiresQuery } from "../../api/hires";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { IconTile } from "../../components/IconTile";
+import { Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import type { Offer } from "../../domain/offers";
+import { spacing } from "../../theme/spacing";
+import { useOpenTasks } from "../tasks/useOpenTasks";
+import { OfferSummary } from "./OfferSummary";
+
+/** The chat's row for an accepted offer, which leads to its hire. */
+export function AgreementCard({ offer }: { offer: Offer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTasks = useOpenTasks();
+  const { data: hires } = useGetHiresQuery(undefined, { refetchOnMountOrArgChange: false });
+  const hire = hires?.items.find((item) => item.offer.id === offer.id);
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <IconTile icon="checkmark-circle" tone="success" size={32} />
+        <Text role="heading" variant="bodyStrong">
+          {t("offers.accepted.event")}
+        </Text>
+      </Row>
+      <OfferSummary offer={{ ...offer, counteredOffer: null }} />
+      {hire && (
+        <Row isWrapping>
+          {hire.status === "active" && (
+            <Button
+              variant="tonal"
+              label={t("offers.accepted.openTasks")}
+              style={styles.button}
+              onPress={() => openTasks(hire.id)}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t("hires.terms")}
+            style={styles.button}
+            onPress={() => navigation.navigate("Hire", { hireId: hire.id })}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+
+import { Icon, type IconName } from "../../components/Icon";
+import { Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+
+interface Props {
+  icon: IconName;
+  label: string;
+  status: string;
+}
+
+/** A past step of a negotiation, as one line of the chat. */
+export function EventRow({ icon, label, status }: Props) {
+  const { colors } = useTheme();
+  return (
+    <Row style={[styles.row, { backgroundColor: colors.surfaceAlt }]}>
+      <Icon name={icon} size={18} color="textMuted" />
+      <Text variant="caption" color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="footnote" color="textMuted" align="right" style={styles.status}>
+        {status}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: spacing.md, borderRadius: radii.md },
+  label: { flex: 1 },
+  status: { maxWidth: "40%" },
+});

@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+
+import { Icon } from "../../components/Icon";
+import { Notice } from "../../components/Notice";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import {
+  calculateMinimumSalary,
+  type DraftTerms,
+  LABOUR_LAW,
+  validateLabourTerms,
+} from "../../domain/labourLaw";
+import { formatBaht } from "../../domain/numbers";
+import { spacing } from "../../theme/spacing";
+
+const LABOUR_RIGHTS = [
+  { name: "dailyBreak", icon: "cafe-outline" },
+  { name: "publicHolidays", icon: "calendar-outline" },
+  { name: "annualLeave", icon: "sunny-outline" },
+  { name: "sickLeave", icon: "medkit-outline" },
+] as const;
+
+/** The warnings of one `field`, or of all fields without it. */
+export function LabourWarnings({ terms, field }: { terms: DraftTerms; field?: keyof DraftTerms }) {
+  const { t } = useTranslation();
+  const warnings = validateLabourTerms(terms).filter(
+    (warning) => field === undefined || warning.field === field,
+  );
+  if (warnings.length === 0) return null;
+
+  const values = {
+    ...LABOUR_LAW,
+    minimumWage: formatBaht(LABOUR_LAW.minimumDailyWageThb),
+    minimumSalary: formatBaht(calculateMinimumSalary(terms.daysPerWeek)),
+    weeklyHours: terms.daysPerWeek * terms.hoursPerDay,
+  };
+  return (
+    <Column aria-live="polite" gap="sm" style={field && { marginBottom: spacing.sm }}>
+      {warnings.map(({ code }) => (
+        <Notice key={code} icon="warning-outline" message={t(`offers.law.${code}`, values)} />
+      ))}
+    </Column>
+  );
+}
+
+export function LabourRights() {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="captionStrong" color="textMuted">
+        {t("offers.law.rightsTitle")}
+      </Text>
+      {LABOUR_RIGHTS.map(({ name, icon }) => (
+        <Row key={name}>
+          <Icon name={icon} size={18} color="textMuted" />
+          <Text variant="caption">{t(`offers.law.${name}`, LABOUR_LAW)}</Text>
+        </Row>
+      ))}
+      <Text variant="footnote" color="textFaint">
+        {t("offers.law.disclaimer")}
+      </Text>
+    </Column>
+  );
+}

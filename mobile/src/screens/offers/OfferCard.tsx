@@ -1,0 +1,126 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useRefuseOfferMutation } from "../../api/offers";
+import type { UserSummary } from "../../api/types";
+import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Icon } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { formatBaht } from "../../domain/numbers";
+import type { Offer } from "../../domain/offers";
+import { getUserName } from "../../i18n/labels";
+import { spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { EventRow } from "./EventRow";
+import { LabourWarnings } from "./LabourLawNotices";
+import { OfferFormSheet } from "./OfferFormSheet";
+import { getOfferTitle, TERM_SEPARATOR } from "./offerLabels";
+import { OfferReviewSheet } from "./OfferReviewSheet";
+import { OfferNotes, OfferSummary } from "./OfferSummary";
+
+type OfferAction = "accept" | "counter" | "decline" | "withdraw";
+
+interface Props {
+  offer: Offer;
+  peer: UserSummary;
+}
+
+/** An open offer with its answers, or a closed one as a single line. */
+export function OfferCard({ offer, peer }: Props) {
+  const { t } = useTranslation();
+  const [action, setAction] = useState<OfferAction | null>(null);
+  const [refuseOffer] = useRefuseOfferMutation();
+  const closeSheet = () => setAction(null);
+
+  // The sheets outlive the open card, so that a late answer shows its refusal.
+  return (
+    <>
+      {offer.status === "sent" ? (
+        <OpenOfferCard offer={offer} peer={peer} onAction={setAction} />
+      ) : (
+        <EventRow
+          icon="document-text-outline"
+          label={[getOfferTitle(t, offer, peer), formatBaht(offer.salaryThb)].join(TERM_SEPARATOR)}
+          status={t(`offers.status.${offer.status}`)}
+        />
+      )}
+      {action === "accept" && <OfferReviewSheet offer={offer} onClose={closeSheet} />}
+      {action === "counter" && (
+        <OfferFormSheet chatId={offer.chatId} peer={peer} lastOffer={offer} onClose={closeSheet} />
+      )}
+      {(action === "decline" || action === "withdraw") && (
+        <ConfirmationSheet
+          isVisible
+          isDestructive
+          title={t(`offers.${action}.title`)}
+          message={t(`offers.${action}.message`, { name: getUserName(t, peer) })}
+          confirmLabel={t(`offers.${action}.confirm`)}
+          onConfirm={() => refuseOffer({ offerId: offer.id, action }).unwrap()}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+function OpenOfferCard({
+  offer,
+  peer,
+  onAction,
+}: Props & { onAction: (action: OfferAction) => void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  function renderButton(action: OfferAction) {
+    return (
+      <Button
+        variant={action === "accept" ? "primary" : "secondary"}
+        label={t(`offers.actions.${action}`)}
+        style={action !== "withdraw" && styles.answerButton}
+        onPress={() => onAction(action)}
+      />
+    );
+  }
+
+  return (
+    <Card style={[styles.card, { borderColor: colors.accent }]}>
+      <Row>
+        <IconTile icon="document-text" size={32} />
+        <Text role="heading" variant="bodyStrong" style={styles.flexible}>
+          {getOfferTitle(t, offer, peer)}
+        </Text>
+        <Badge label={t("offers.card.version", { version: offer.version })} />
+      </Row>
+      <OfferSummary offer={offer} />
+      <OfferNotes offer={offer} />
+      <LabourWarnings terms={offer} />
+      {offer.fromId === peer.id ? (
+        <Row isWrapping>
+          {renderButton("accept")}
+          {renderButton("counter")}
+          {renderButton("decline")}
+        </Row>
+      ) : (
+        <Row>
+          <Icon name="hourglass-outline" size={18} color="textMuted" />
+          <Text variant="caption" color="textMuted" style={styles.flexible}>
+            {t("offers.card.waiting", { name: getUserName(t, peer) })}
+          </Text>
+          {renderButton("withdraw")}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
+  flexible: { flex: 1 },
+  answerButton: { flexGrow: 1 },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+
+import { storeHire } from "../../api/hires";
+import { useAcceptOfferMutation } from "../../api/offers";
+import { Notice } from "../../components/Notice";
+import type { Offer } from "../../domain/offers";
+import { useAppDispatch } from "../../store/hooks";
+import { FormSheet } from "../shared/FormSheet";
+import { useOpenTasks } from "../tasks/useOpenTasks";
+import { LabourRights } from "./LabourLawNotices";
+import { TermsTable } from "./TermsTable";
+
+/** The step between Accept and the hire. It leads to the hire's tasks. */
+export function OfferReviewSheet({ offer, onClose }: { offer: Offer; onClose: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const openTasks = useOpenTasks();
+  const [acceptOffer, { error }] = useAcceptOfferMutation();
+
+  async function confirmAcceptance() {
+    const { data: hire } = await acceptOffer(offer.id);
+    if (!hire) return;
+    dispatch(storeHire(hire));
+    onClose();
+    openTasks(hire.id);
+  }
+
+  return (
+    <FormSheet
+      title={t("offers.review.title")}
+      subtitle={t("offers.review.subtitle")}
+      submitLabel={t("offers.review.confirm")}
+      hasChanges={false}
+      error={error}
+      onSubmit={confirmAcceptance}
+      onClose={onClose}
+    >
+      <TermsTable offer={offer} />
+      <Notice tone="neutral" icon="wallet-outline" message={t("offers.review.payment")} />
+      <LabourRights />
+    </FormSheet>
+  );
+}

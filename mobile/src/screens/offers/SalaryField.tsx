@@ -1,0 +1,101 @@
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { BareTextInput } from "../../components/TextField";
+import { MAX_SALARY_THB, salaryField } from "../../domain/fields";
+import { calculateMinimumSalary, LABOUR_LAW, type WorkTerms } from "../../domain/labourLaw";
+import { formatBaht } from "../../domain/numbers";
+import type { OfferFormOutput, OfferFormValues } from "../../domain/offers";
+import { detectScript } from "../../domain/scripts";
+import { radii, spacing } from "../../theme/spacing";
+import { getTextStyle } from "../../theme/typography";
+import { useTheme } from "../../theme/useTheme";
+import { LabourWarnings } from "./LabourLawNotices";
+import { formatWageEquivalents } from "./offerLabels";
+
+const SALARY_STEP_THB = 500;
+
+interface Props {
+  control: Control<OfferFormValues, unknown, OfferFormOutput>;
+  schedule: Omit<WorkTerms, "salaryThb">;
+}
+
+/** The salary, typed or stepped, with its live equivalents and minimum-wage check. */
+export function SalaryField({ control, schedule }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: "salaryThb" });
+  const salaryThb = salaryField.safeParse(value).data;
+  const terms = salaryThb === undefined ? undefined : { ...schedule, salaryThb };
+  const minimumSalaryThb = calculateMinimumSalary(schedule.daysPerWeek);
+  const { fontFamily, fontSize } = getTextStyle("display", detectScript(value));
+
+  function stepSalary(stepThb: number) {
+    const nextThb = salaryThb === undefined ? minimumSalaryThb : salaryThb + stepThb;
+    onChange(formatBaht(Math.min(Math.max(nextThb, SALARY_STEP_THB), MAX_SALARY_THB)));
+  }
+
+  const label = t("offers.terms.salary");
+  const minimumWage = formatBaht(LABOUR_LAW.minimumDailyWageThb);
+  return (
+    <Column gap="sm">
+      <Column style={[styles.panel, { backgroundColor: colors.primaryMuted }]}>
+        <Text variant="footnote" color="textMuted" align="center">
+          {label}
+        </Text>
+        <Row gap="xs">
+          <IconButton
+            icon="remove"
+            variant="surface"
+            label={t("stepper.decrease", { label })}
+            onPress={() => stepSalary(-SALARY_STEP_THB)}
+          />
+          <BareTextInput
+            ref={ref}
+            aria-label={label}
+            value={value}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.2}
+            onChangeText={onChange}
+            onBlur={() => salaryThb !== undefined && onChange(formatBaht(salaryThb))}
+            style={[styles.input, { fontFamily, fontSize, color: colors.primary }]}
+          />
+          <IconButton
+            icon="add"
+            variant="surface"
+            label={t("stepper.increase", { label })}
+            onPress={() => stepSalary(SALARY_STEP_THB)}
+          />
+        </Row>
+        <Text variant="caption" color="textMuted" align="center">
+          {terms ? formatWageEquivalents(t, terms) : "–"}
+        </Text>
+      </Column>
+      {fieldState.invalid && <Notice tone="danger" message={t("validation.salary")} />}
+      {terms &&
+        (terms.salaryThb < minimumSalaryThb ? (
+          <LabourWarnings terms={terms} field="salaryThb" />
+        ) : (
+          <Notice
+            tone="success"
+            icon="checkmark-circle"
+            message={t("offers.law.meetsMinimum", { minimumWage })}
+          />
+        ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.md, borderRadius: radii.lg },
+  input: { textAlign: "center", paddingVertical: spacing.xs },
+});

@@ -1,0 +1,36 @@
+import type { TFunction } from "i18next";
+
+import type { UserSummary } from "../../api/types";
+import { calculateWages, type WorkTerms } from "../../domain/labourLaw";
+import { formatBaht } from "../../domain/numbers";
+import type { Offer, OfferTerms } from "../../domain/offers";
+import { formatShortDate } from "../../i18n/dates";
+import { getUserName } from "../../i18n/labels";
+
+export const TERM_SEPARATOR = " · ";
+
+export function getOfferTitle(t: TFunction, offer: Offer, peer: UserSummary): string {
+  if (offer.fromId !== peer.id) {
+    return t(offer.counteredOffer ? "offers.card.ownCounter" : "offers.card.ownOffer");
+  }
+  const name = getUserName(t, peer);
+  return t(offer.counteredOffer ? "offers.card.otherCounter" : "offers.card.otherOffer", { name });
+}
+
+/** Words the days, hours, accommodation and start date, in that order. */
+export function formatScheduleTerms(t: TFunction, terms: OfferTerms): string[] {
+  return [
+    t("offers.terms.days", { count: terms.daysPerWeek }),
+    t("offers.terms.hours", { count: terms.hoursPerDay }),
+    t(terms.liveIn ? "liveIn.yes" : "liveIn.no"),
+    t("offers.terms.from", { date: formatShortDate(t, terms.startDate) }),
+  ];
+}
+
+export function formatWageEquivalents(t: TFunction, terms: WorkTerms): string {
+  const { dailyThb, hourlyThb } = calculateWages(terms);
+  return t("offers.terms.equivalents", {
+    daily: formatBaht(dailyThb),
+    hourly: formatBaht(hourlyThb),
+  });
+}

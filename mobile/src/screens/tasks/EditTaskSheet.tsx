@@ -1,0 +1,56 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { storeTask, useUpdateTaskMutation } from "../../api/tasks";
+import type { ApiError } from "../../api/types";
+import { getBangkokNow } from "../../domain/dates";
+import { buildTaskFormValues, type TaskFormOutput, taskFormSchema } from "../../domain/taskForm";
+import type { TaskSummary } from "../../domain/taskOccurrences";
+import { getTaskTitle } from "../../i18n/tasks";
+import { useAppDispatch } from "../../store/hooks";
+import { FormSheet } from "../shared/FormSheet";
+import { CategoryPicker } from "./CategoryPicker";
+import { TaskFormFields } from "./TaskFormFields";
+
+export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  // Fixed at opening, so that the server refuses an edit that would hide the other side's.
+  const [version, setVersion] = useState(task.version);
+  const [updateTask, { error }] = useUpdateTaskMutation();
+  const shownTitle = getTaskTitle(t, task);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(taskFormSchema),
+    defaultValues: buildTaskFormValues(getBangkokNow(), { ...task, title: shownTitle }),
+  });
+  const { field: category } = useController({ control, name: "category" });
+
+  async function submitEdit(values: TaskFormOutput) {
+    // The stored title may be in the other side's language; sending it keeps the template.
+    const title = values.title === shownTitle ? task.title : values.title;
+    const result = await updateTask({ taskId: task.id, edit: { ...values, title, version } });
+    if (result.data) {
+      dispatch(storeTask(result.data));
+      onClose();
+      return;
+    }
+    const currentVersion = (result.error as Partial<ApiError>).details?.currentVersion;
+    if (typeof currentVersion === "number") setVersion(currentVersion);
+  }
+
+  return (
+    <FormSheet
+      title={t("tasks.form.editTitle")}
+      submitLabel={t("common.save")}
+      hasChanges={formState.isDirty}
+      error={error}
+      onSubmit={handleSubmit(submitEdit)}
+      onClose={onClose}
+    >
+      <CategoryPicker value={category.value} onChange={category.onChange} />
+      <TaskFormFields control={control} />
+    </FormSheet>
+  );
+}

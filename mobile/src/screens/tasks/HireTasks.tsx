@@ -1,0 +1,153 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { Column } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { Text } from "../../components/Text";
+import { usePullToRefresh } from "../../components/usePullToRefresh";
+import { parseBangkokTime } from "../../domain/dates";
+import { hasWritableTasks, type Hire } from "../../domain/hires";
+import {
+  listTodayOccurrences,
+  type Occurrence,
+  type Task,
+  type TaskSummary,
+} from "../../domain/taskOccurrences";
+import { formatRelativeDay } from "../../i18n/dates";
+import { getErrorMessage } from "../../i18n/labels";
+import { contentColumn, spacing } from "../../theme/spacing";
+import { QueryView } from "../shared/QueryView";
+import { AddTaskSheet } from "./AddTaskSheet";
+import { HireCard } from "./HireCard";
+import { TaskDetailSheet } from "./TaskDetailSheet";
+import { TaskNotices } from "./TaskNotices";
+import { TaskRow, TaskRowsSkeleton } from "./TaskRow";
+import { useCurrentMinute } from "./useCurrentMinute";
+import { useEarlierOccurrences } from "./useEarlierOccurrences";
+import { TASK_VIEWS, type TaskView, useTaskLists } from "./useTaskLists";
+
+const EMPTY_ICONS = { today: "sunny", upcoming: "calendar", done: "checkmark-done" } as const;
+
+/** One hire's card and its Today, Upcoming and Done lists. */
+export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => unknown }) {
+  const { t } = useTranslation();
+  const now = useCurrentMinute();
+  const today = parseBangkokTime(now).toISODate();
+  const { query, lists } = useTaskLists(hire.id, today);
+  const earlier = useEarlierOccurrences(hire, lists?.fromDate);
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh()]));
+  const [view, setView] = useState<TaskView>(hire.status === "ended" ? "done" : "today");
+  const [isAdding, setIsAdding] = useState(false);
+  const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
+
+  const isWritable = hasWritableTasks(hire);
+  const recentOccurrences = lists?.[view] ?? [];
+  const occurrences =
+    view === "done" ? [...recentOccurrences, ...earlier.occurrences] : recentOccurrences;
+
+  function showAddedTask(task: Task) {
+    setIsAdding(false);
+    setView(listTodayOccurrences([task], today).length > 0 ? "today" : "upcoming");
+  }
+
+  function renderOccurrence({ item, index }: { item: Occurrence; index: number }) {
+    const startsDay = view !== "today" && item.date !== occurrences[index - 1]?.date;
+    // A recurring task is ticked on its own day; a one-time task may be done early.
+    const isEarly = view === "upcoming" && item.task.recurrence !== "once";
+    const isRecent = index < recentOccurrences.length;
+    return (
+      <Column gap="sm" style={styles.item}>
+        {startsDay && (
+          <Text role="heading" variant="captionStrong" color="textMuted" style={styles.dayHeading}>
+            {formatRelativeDay(t, item.date)}
+          </Text>
+        )}
+        <TaskRow
+          occurrence={item}
+          hire={hire}
+          now={now}
+          isTickable={isWritable && isRecent && !isEarly}
+          onOpen={() => setOpenedTask(item.task)}
+        />
+      </Column>
+    );
+  }
+
+  const header = (
+    <Column gap="md" style={styles.header}>
+      <HireCard hire={hire} today={today} occurrences={isWritable ? lists?.today : undefined} />
+      <TaskNotices hire={hire} />
+      {lists && (
+        <SegmentedControl
+          options={TASK_VIEWS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
+    </Column>
+  );
+  const emptyState = (
+    <QueryView query={query} skeleton={<TaskRowsSkeleton />}>
+      {() => (
+        <StateView
+          icon={EMPTY_ICONS[view]}
+          title={t(`tasks.empty.${view}.title`)}
+          message={isWritable ? t(`tasks.empty.${view}.message`) : undefined}
+        />
+      )}
+    </QueryView>
+  );
+  const earlierControls = (
+    <Column gap="sm">
+      {earlier.error !== undefined && <Notice message={getErrorMessage(t, earlier.error)} />}
+      <Button
+        variant="ghost"
+        label={t("tasks.showEarlier")}
+        isLoading={earlier.isLoading}
+        onPress={earlier.loadMore}
+      />
+    </Column>
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...refreshProps}
+        data={occurrences}
+        keyExtractor={({ task, date }) => `${task.id}:${date}`}
+        renderItem={renderOccurrence}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={view === "done" && earlier.hasMore ? earlierControls : null}
+      />
+      {isWritable && lists && (
+        <FloatingButton icon="add" label={t("tasks.add")} onPress={() => setIsAdding(true)} />
+      )}
+      {isAdding && (
+        <AddTaskSheet hire={hire} onAdded={showAddedTask} onClose={() => setIsAdding(false)} />
+      )}
+      {openedTask && (
+        <TaskDetailSheet
+          task={lists?.tasks.find(({ id }) => id === openedTask.id) ?? openedTask}
+          hire={hire}
+          onClose={() => setOpenedTask(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...contentColumn, flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  header: { paddingBottom: spacing.md },
+  item: { paddingBottom: spacing.sm },
+  dayHeading: { marginTop: spacing.sm },
+});

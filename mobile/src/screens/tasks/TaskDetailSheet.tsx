@@ -1,0 +1,116 @@
+import type { TFunction } from "i18next";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { storeTaskChange, useDeleteTaskMutation } from "../../api/tasks";
+import type { ApiError } from "../../api/types";
+import { Button } from "../../components/Button";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Field } from "../../components/Field";
+import { IconTile } from "../../components/IconTile";
+import { ListGroup, ListRow } from "../../components/List";
+import { Sheet } from "../../components/Sheet";
+import { Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { hasWritableTasks, type Hire } from "../../domain/hires";
+import type { TaskSummary } from "../../domain/taskOccurrences";
+import { formatRelativeDay, formatTime, formatWeekday } from "../../i18n/dates";
+import { getUserName } from "../../i18n/labels";
+import { getTaskTitle } from "../../i18n/tasks";
+import { useAppDispatch } from "../../store/hooks";
+import { categoryIcons } from "../../theme/colors";
+import { TranslateControl } from "../shared/TranslateControl";
+import { EditTaskSheet } from "./EditTaskSheet";
+
+interface Props {
+  task: TaskSummary;
+  hire: Hire;
+  onClose: () => void;
+}
+
+export function TaskDetailSheet({ task, hire, onClose }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [action, setAction] = useState<"edit" | "delete" | null>(null);
+  const [deleteTask] = useDeleteTaskMutation();
+  const title = getTaskTitle(t, task);
+
+  async function confirmDeletion() {
+    const ids = { hireId: hire.id, taskId: task.id };
+    const { error } = await deleteTask(ids);
+    // After 404 the task is already deleted, by the other side or by an earlier attempt.
+    if (error && (error as ApiError).status !== 404) throw error;
+    dispatch(storeTaskChange({ ...ids, task: null }));
+    onClose();
+  }
+
+  const footer = hasWritableTasks(hire) && (
+    <Row isWrapping>
+      <Button
+        variant="dangerTonal"
+        icon="trash-outline"
+        label={t("common.delete")}
+        style={styles.action}
+        onPress={() => setAction("delete")}
+      />
+      <Button
+        icon="create-outline"
+        label={t("common.edit")}
+        style={styles.action}
+        onPress={() => setAction("edit")}
+      />
+    </Row>
+  );
+  const author =
+    task.createdBy === hire.otherUser.id
+      ? t("tasks.details.addedBy", { name: getUserName(t, hire.otherUser) })
+      : t("tasks.details.addedByYou");
+
+  return (
+    <Sheet isVisible title={title} subtitle={author} footer={footer} onClose={onClose}>
+      {task.templateKey === null && (
+        <TranslateControl sourceType="task_title" sourceId={task.id} text={task.title} />
+      )}
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={categoryIcons[task.category]} tone={task.category} size={32} />}
+          label={t(`categories.${task.category}`)}
+        />
+        <ListRow
+          leading={<IconTile icon="repeat" tone="neutral" size={32} />}
+          label={t(`tasks.recurrence.${task.recurrence}`)}
+          value={formatDueDay(t, task)}
+        />
+        <ListRow
+          leading={<IconTile icon="time-outline" tone="neutral" size={32} />}
+          label={t("tasks.form.dueTime")}
+          value={formatTime(task.dueTime)}
+        />
+      </ListGroup>
+      {task.notes !== "" && (
+        <Field label={t("offers.terms.notes")}>
+          <Text>{task.notes}</Text>
+          <TranslateControl sourceType="task_notes" sourceId={task.id} text={task.notes} />
+        </Field>
+      )}
+      {action === "edit" && <EditTaskSheet task={task} onClose={() => setAction(null)} />}
+      <ConfirmationSheet
+        isVisible={action === "delete"}
+        isDestructive
+        title={t("tasks.details.deleteTitle")}
+        message={t("tasks.details.deleteMessage", { title })}
+        confirmLabel={t("tasks.details.deleteConfirm")}
+        onConfirm={confirmDeletion}
+        onClose={() => setAction(null)}
+      />
+    </Sheet>
+  );
+}
+
+function formatDueDay(t: TFunction, { dueDate, weekday }: TaskSummary): string | undefined {
+  if (dueDate !== null) return formatRelativeDay(t, dueDate);
+  return weekday === null ? undefined : formatWeekday(t, weekday);
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+
+import { tasksApi } from "../../api/tasks";
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { Row } from "../../components/Stack";
+import type { Hire } from "../../domain/hires";
+import { getErrorMessage, getUserName } from "../../i18n/labels";
+import { getTaskTitle } from "../../i18n/tasks";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { type OutboxItem, writeRemoved, writeRetried } from "../../store/outboxSlice";
+import { selectFailedTicks } from "../../store/taskSelectors";
+
+/** Why the list is read-only, and the ticks of any hire that the server refused. */
+export function TaskNotices({ hire }: { hire: Hire }) {
+  const { t } = useTranslation();
+  const failedTicks = useAppSelector(selectFailedTicks);
+  const name = getUserName(t, hire.otherUser);
+  return (
+    <>
+      {hire.status === "ended" && (
+        <Notice tone="neutral" icon="lock-closed-outline" message={t("errors.hire_ended")} />
+      )}
+      {hire.status === "active" && hire.visibility !== "visible" && (
+        <Notice icon="lock-closed-outline" message={t("tasks.frozen", { name })} />
+      )}
+      {failedTicks.map((tick) => (
+        <FailedTickNotice key={tick.id} tick={tick} />
+      ))}
+    </>
+  );
+}
+
+function FailedTickNotice({ tick }: { tick: OutboxItem & { kind: "tick" } }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { data: page } = tasksApi.endpoints.getTasks.useQueryState(tick.hireId);
+  const task = page?.items.find(({ id }) => id === tick.taskId);
+  return (
+    <Notice
+      tone="danger"
+      title={task && t("tasks.tickFailed", { title: getTaskTitle(t, task) })}
+      message={getErrorMessage(t, { code: tick.errorCode })}
+    >
+      <Row isWrapping>
+        <Button
+          variant="dangerTonal"
+          icon="refresh"
+          label={t("common.retry")}
+          onPress={() => dispatch(writeRetried(tick.id))}
+        />
+        <Button
+          variant="dangerTonal"
+          icon="trash-outline"
+          label={t("common.discard")}
+          onPress={() => dispatch(writeRemoved(tick.id))}
+        />
+      </Row>
+    </Notice>
+  );
+}

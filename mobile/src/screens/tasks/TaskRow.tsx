@@ -1,0 +1,191 @@
+import { selectionAsync } from "expo-haptics";
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "../../components/Card";
+import { Icon, type IconName } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { SkeletonBlock } from "../../components/Skeleton";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { parseBangkokTime } from "../../domain/dates";
+import type { Hire } from "../../domain/hires";
+import { detectScript } from "../../domain/scripts";
+import { createTick, isDone, isOverdue, type Occurrence } from "../../domain/taskOccurrences";
+import { formatShortDate, formatTime } from "../../i18n/dates";
+import { getUserName } from "../../i18n/labels";
+import { getTaskTitle } from "../../i18n/tasks";
+import { useAppDispatch } from "../../store/hooks";
+import { writeQueued } from "../../store/outboxSlice";
+import { categoryIcons, type ColorName } from "../../theme/colors";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { TERM_SEPARATOR } from "../offers/offerLabels";
+
+const CHECKBOX_SIZE = 26;
+const CHECKBOX_TARGET_WIDTH = 54;
+const ROW_HEIGHT = 64;
+const SKELETON_OPACITIES = [1, 0.8, 0.6, 0.4];
+
+interface Props {
+  occurrence: Occurrence;
+  hire: Hire;
+  now: string;
+  isTickable: boolean;
+  onOpen: () => void;
+}
+
+export function TaskRow({ occurrence, hire, now, isTickable, onOpen }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { task, completion } = occurrence;
+  const title = getTaskTitle(t, task);
+  const isChecked = isDone(occurrence);
+  const isPending = completion?.isPending === true;
+  // A line through stacked marks makes them unreadable.
+  const isStruckThrough = isChecked && detectScript(title) === "latin";
+
+  function toggleDone() {
+    void selectionAsync();
+    const tick = createTick(occurrence, new Date().toISOString());
+    dispatch(writeQueued({ kind: "tick", hireId: hire.id, ...tick }));
+  }
+
+  return (
+    <Card style={styles.card}>
+      {isTickable ? (
+        <Touchable
+          role="checkbox"
+          aria-label={title}
+          aria-checked={isChecked}
+          style={styles.checkboxTarget}
+          onPress={toggleDone}
+        >
+          <Checkbox isChecked={isChecked} isPending={isPending} />
+        </Touchable>
+      ) : (
+        <View style={styles.checkboxTarget}>
+          <Icon
+            name={isChecked ? "checkmark" : "time-outline"}
+            color={isChecked ? "success" : "controlBorder"}
+          />
+        </View>
+      )}
+      <Touchable style={styles.body} onPress={() => onOpen()}>
+        <Column isFlexible>
+          <Text
+            variant="bodyStrong"
+            color={isChecked ? "textFaint" : "text"}
+            style={isStruckThrough && styles.struckThrough}
+          >
+            {title}
+          </Text>
+          <Row isWrapping style={styles.details}>
+            <Text variant="caption" color="textMuted">
+              {describeOccurrence(t, occurrence, hire, now)}
+            </Text>
+            {isPending && (
+              <Status icon="time-outline" color="warning" label={t("common.pending")} />
+            )}
+            {isTickable && isOverdue(occurrence, now) && (
+              <Status icon="alert-circle-outline" color="danger" label={t("tasks.row.overdue")} />
+            )}
+          </Row>
+          {task.notes !== "" && !isChecked && (
+            <Text variant="caption" color="textFaint" numberOfLines={1}>
+              {task.notes}
+            </Text>
+          )}
+        </Column>
+        <IconTile icon={categoryIcons[task.category]} tone={task.category} />
+      </Touchable>
+    </Card>
+  );
+}
+
+function describeOccurrence(t: TFunction, occurrence: Occurrence, hire: Hire, now: string): string {
+  const { task, date, completion } = occurrence;
+  if (completion?.isDone && !completion.isPending) {
+    const time = formatTime(completion.changedAt);
+    return completion.changedBy === hire.otherUser.id
+      ? t("tasks.row.doneBy", { name: getUserName(t, hire.otherUser), time })
+      : t("tasks.row.doneByYou", { time });
+  }
+  const isPast = date < parseBangkokTime(now).toISODate();
+  const schedule = isPast ? formatShortDate(t, date) : t(`tasks.recurrence.${task.recurrence}`);
+  return [formatTime(task.dueTime), schedule].join(TERM_SEPARATOR);
+}
+
+function Checkbox({ isChecked, isPending }: { isChecked: boolean; isPending: boolean }) {
+  const { colors } = useTheme();
+  const settledStyle = isChecked
+    ? { backgroundColor: colors.success, borderColor: colors.success }
+    : { borderColor: colors.controlBorder };
+  const pendingStyle = {
+    backgroundColor: colors.warningMuted,
+    borderColor: colors.warning,
+    borderStyle: "dashed",
+  } as const;
+  return (
+    <View style={[styles.checkbox, isPending ? pendingStyle : settledStyle]}>
+      {isChecked && <Icon name="checkmark" size={17} color={isPending ? "warning" : "surface"} />}
+    </View>
+  );
+}
+
+function Status({ icon, color, label }: { icon: IconName; color: ColorName; label: string }) {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={15} color={color} />
+      <Text variant="captionStrong" color={color}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+export function TaskRowsSkeleton() {
+  return (
+    <Column gap="sm">
+      {SKELETON_OPACITIES.map((opacity) => (
+        <Card key={opacity} style={[styles.card, { opacity }]}>
+          <View style={styles.checkboxTarget}>
+            <SkeletonBlock width={CHECKBOX_SIZE} height={CHECKBOX_SIZE} radius={radii.pill} />
+          </View>
+          <View style={styles.body}>
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width="60%" />
+              <SkeletonBlock width="35%" height={12} />
+            </Column>
+            <SkeletonBlock width={40} height={40} radius={radii.md} />
+          </View>
+        </Card>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", gap: 0, padding: 0, minHeight: ROW_HEIGHT },
+  checkboxTarget: { width: CHECKBOX_TARGET_WIDTH, alignItems: "center", justifyContent: "center" },
+  checkbox: {
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.md,
+  },
+  details: { rowGap: 0 },
+  struckThrough: { textDecorationLine: "line-through" },
+});

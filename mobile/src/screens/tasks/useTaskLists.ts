@@ -1,0 +1,39 @@
+import { useMemo } from "react";
+
+import { isRetryable } from "../../adapters/apiErrors";
+import { useGetTasksQuery } from "../../api/tasks";
+import type { ApiError } from "../../api/types";
+import {
+  applyPendingTicks,
+  listDoneOccurrences,
+  listTodayOccurrences,
+  listUpcomingOccurrences,
+} from "../../domain/taskOccurrences";
+import { useAppSelector, useMe } from "../../store/hooks";
+import { selectPendingTicks } from "../../store/taskSelectors";
+
+export const TASK_VIEWS = ["today", "upcoming", "done"] as const;
+export type TaskView = (typeof TASK_VIEWS)[number];
+
+/** Returns a hire's three lists with the pending ticks applied, once its tasks are available. */
+export function useTaskLists(hireId: string, today: string) {
+  const { id: userId } = useMe();
+  const query = useGetTasksQuery(hireId);
+  const pendingTicks = useAppSelector(selectPendingTicks);
+  const isRefused = query.error !== undefined && !isRetryable(query.error as ApiError);
+  const page = isRefused ? undefined : query.currentData;
+
+  const lists = useMemo(() => {
+    if (!page) return undefined;
+    const tasks = applyPendingTicks(page.items, pendingTicks, userId);
+    return {
+      tasks,
+      fromDate: page.fromDate,
+      today: listTodayOccurrences(tasks, today),
+      upcoming: listUpcomingOccurrences(tasks, today),
+      done: listDoneOccurrences(tasks, page.fromDate),
+    };
+  }, [page, pendingTicks, userId, today]);
+
+  return { query, lists };
+}
