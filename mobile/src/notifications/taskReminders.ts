@@ -2,7 +2,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
-import type { Reminder } from "../adapters/notifications";
+import type { Reminder } from "../adapters/localNotifications";
 import { tasksApi } from "../api/tasks";
 import type { SessionController } from "../auth/sessionContext";
 import { getBangkokToday } from "../domain/dates";

@@ -1,0 +1,161 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createRefusal } from "../../../test-utils/fakes/server";
+import {
+  buildCompletion,
+  buildHire,
+  buildPage,
+  buildTask,
+  buildTaskPage,
+  createHireAdapters,
+  setUpMondayClock,
+} from "../../../test-utils/hires";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildFamily, buildHelper } from "../../../test-utils/users";
+
+const TICK_ROUTE = "POST /tasks/task-1/ticks";
+const EDIT_ROUTE = "PUT /tasks/task-1";
+
+setUpMondayClock();
+
+async function openTasks(adapters = createHireAdapters(), me = buildHelper()) {
+  await renderApp(adapters, me);
+  fireEvent.press(await screen.findByRole("tab", { name: "Tasks" }));
+  return adapters.server;
+}
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const tickDinner = async () =>
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Cook dinner" }));
+const refuseWith = (status, code, details?) => () =>
+  Promise.reject(createRefusal(status, code, details));
+
+async function openEditForm() {
+  fireEvent.press(await screen.findByText("Cook dinner"));
+  await pressButton("Edit");
+}
+
+test("a tick shows as pending until the server has it", async () => {
+  await openTasks();
+
+  await tickDinner();
+
+  expect(await screen.findByText("Pending")).toBeOnTheScreen();
+  expect(screen.getByText("All done for today")).toBeOnTheScreen();
+});
+
+test("a refused tick is undone and explained", async () => {
+  const server = await openTasks();
+  server.setHandler(TICK_ROUTE, refuseWith(403, "blocked"));
+
+  await tickDinner();
+
+  expect(await screen.findByText("Not saved: Cook dinner")).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Cook dinner" })).not.toBeChecked();
+});
+
+test("the tick of a deleted task is dropped with the task", async () => {
+  const server = await openTasks();
+  await screen.findByText("Cook dinner");
+  server.setHandler(TICK_ROUTE, refuseWith(404, "not_found"));
+  server.setHandler("GET /hires/hire-1/tasks", buildTaskPage([]));
+
+  await tickDinner();
+
+  expect(await screen.findByText("Nothing for today")).toBeOnTheScreen();
+  expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("Today starts afresh at midnight in Bangkok", async () => {
+  jest.setSystemTime(new Date("2027-01-11T23:59:00+07:00"));
+  await openTasks(createHireAdapters([buildTask({ completions: [buildCompletion()] })]));
+  await screen.findByText("Done by Emma · 8:25");
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByText("0 of 1 done")).toBeOnTheScreen();
+});
+
+test("an edit keeps the stored title of a template, whatever its language", async () => {
+  const server = await openTasks(createHireAdapters([buildTask({ title: "夕食作り" })]));
+  await openEditForm();
+
+  await pressButton("Save");
+
+  await waitFor(() => expect(server.getRequests(EDIT_ROUTE)[0].body.title).toBe("夕食作り"));
+});
+
+test("after a stale edit the form keeps its text and saves over the current version", async () => {
+  const server = await openTasks();
+  server.setHandler(EDIT_ROUTE, refuseWith(409, "task_changed", { currentVersion: 4 }));
+  await openEditForm();
+  fireEvent.changeText(screen.getByLabelText("Notes"), "No chilli");
+  await pressButton("Save");
+  await screen.findByText(/changed while you were editing/);
+
+  await pressButton("Save");
+
+  await waitFor(() =>
+    expect(server.getRequests(EDIT_ROUTE)[1].body).toMatchObject({ notes: "No chilli", version: 4 }),
+  );
+});
+
+test("a retried creation sends the same task id", async () => {
+  const server = await openTasks();
+  await pressButton("Add task");
+  fireEvent.press(screen.getByRole("checkbox", { name: "Walk the dog" }));
+  await pressButton("Add to the list");
+  await screen.findByText(/can’t reach Waijai/);
+
+  await pressButton("Add to the list");
+
+  await waitFor(() => expect(server.getRequests("POST /hires/hire-1/tasks")).toHaveLength(2));
+  const [first, second] = server.getRequests("POST /hires/hire-1/tasks");
+  expect(second.body.id).toBe(first.body.id);
+});
+
+test("a block freezes the list", async () => {
+  await openTasks(createHireAdapters([buildTask()], buildHire({ visibility: "blocked" })));
+
+  await screen.findByText("Cook dinner");
+
+  expect(screen.getByText(/Tasks are frozen/)).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox")).toBeNull();
+  expect(screen.queryByRole("button", { name: "Add task" })).toBeNull();
+});
+
+test("a paywalled family still reaches the hire's terms", async () => {
+  const adapters = createHireAdapters();
+  adapters.server.setHandler("GET /hires/hire-1/tasks", refuseWith(402, "subscription_required"));
+  await openTasks(adapters, buildFamily({ entitlement: "paywalled" }));
+  await screen.findByText("Subscribe to continue");
+
+  await pressButton(/Terms of the hire/);
+
+  expect(await screen.findByText("฿14,000")).toBeOnTheScreen();
+});
+
+test("Done loads earlier completions on request", async () => {
+  const server = await openTasks();
+  const completion = buildCompletion({ date: "2027-01-04" });
+  server.setHandler("GET /hires/hire-1/completions", buildPage([{ task: buildTask(), completion }]));
+  fireEvent.press(await screen.findByRole("radio", { name: "Done" }));
+
+  await pressButton("Show earlier");
+
+  expect(await screen.findByText("Monday 4 Jan")).toBeOnTheScreen();
+});
+
+test("the switcher shows another hire's tasks", async () => {
+  const adapters = createHireAdapters();
+  const otherUser = { ...buildHire().otherUser, id: "family-2", displayName: "Yuki" };
+  const task = buildTask({ id: "task-2", hireId: "hire-2", templateKey: "walkDog" });
+  adapters.server.setHandler("GET /hires", buildPage([buildHire(), buildHire({ id: "hire-2", otherUser })]));
+  adapters.server.setHandler("GET /hires/hire-2/tasks", buildTaskPage([task]));
+  await openTasks(adapters);
+  await pressButton("Switch hire");
+
+  fireEvent.press(screen.getByText("Yuki"));
+
+  expect(await screen.findByText("Walk the dog")).toBeOnTheScreen();
+});

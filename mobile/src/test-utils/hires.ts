@@ -1,0 +1,96 @@
+import type { Schemas } from "../api/types";
+import type { Hire } from "../domain/hires";
+import type { Offer } from "../domain/offers";
+import type { Completion } from "../domain/taskOccurrences";
+import { createFakeAdapters } from "./fakes";
+import { buildUserSummary } from "./users";
+
+type TaskResponse = Schemas["TaskResponse"];
+
+export function buildOffer(overrides: Partial<Offer> = {}): Offer {
+  return {
+    id: `offer-${overrides.version ?? 1}`,
+    chatId: "chat-1",
+    version: 1,
+    fromId: "family-1",
+    salaryThb: 14_000,
+    daysPerWeek: 5,
+    hoursPerDay: 8,
+    liveIn: false,
+    startDate: "2027-01-04",
+    notes: "",
+    status: "sent",
+    counteredOffer: null,
+    createdAt: "2027-01-01T03:00:00Z",
+    ...overrides,
+  };
+}
+
+/** The hire as its helper receives it. */
+export function buildHire(overrides: Partial<Hire> = {}): Hire {
+  return {
+    id: "hire-1",
+    status: "active",
+    offer: buildOffer({ status: "accepted" }),
+    otherUser: buildUserSummary({ id: "family-1", role: "family", displayName: "Emma" }),
+    visibility: "visible",
+    startedAt: "2027-01-01T04:00:00Z",
+    endedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildTask(overrides: Partial<TaskResponse> = {}): TaskResponse {
+  return {
+    id: "task-1",
+    hireId: "hire-1",
+    title: "Cook dinner",
+    templateKey: "cookDinner",
+    category: "cooking",
+    recurrence: "daily",
+    weekday: null,
+    dueDate: null,
+    dueTime: "17:00",
+    notes: "",
+    completedOn: null,
+    version: 1,
+    revision: 1,
+    createdBy: "family-1",
+    createdAt: "2027-01-01T05:00:00Z",
+    doneDates: [],
+    completions: [],
+    ...overrides,
+  };
+}
+
+export function buildCompletion(overrides: Partial<Completion> = {}): Completion {
+  return {
+    date: "2027-01-11",
+    isDone: true,
+    changedBy: "family-1",
+    changedAt: "2027-01-11T01:25:00Z",
+    ...overrides,
+  };
+}
+
+export function buildPage<Item>(items: Item[], nextCursor: string | null = null) {
+  return { items, nextCursor };
+}
+
+export function buildTaskPage(tasks: TaskResponse[], nextCursor: string | null = null) {
+  return { ...buildPage(tasks, nextCursor), fromDate: "2027-01-05" };
+}
+
+/** Returns adapters whose server has one hire with `tasks`. */
+export function createHireAdapters(tasks = [buildTask()], hire = buildHire()) {
+  const adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /hires", buildPage([hire]));
+  adapters.server.setHandler(`GET /hires/${hire.id}/tasks`, buildTaskPage(tasks));
+  return adapters;
+}
+
+/** Starts the clock on Monday 11 January 2027 at 9:00 in Bangkok, before each test of the file. */
+export function setUpMondayClock() {
+  beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-11T09:00:00+07:00") }));
+  afterEach(() => jest.useRealTimers());
+}
