@@ -101,7 +101,11 @@ describe("properties", () => {
   });
 
   test("a tick carries the Bangkok date of its tap", () => {
-    const anyTime = fc.date({ min: new Date(2026, 0), max: new Date(2030, 0), noInvalidDate: true });
+    const anyTime = fc.date({
+      min: new Date(2026, 0),
+      max: new Date(2030, 0),
+      noInvalidDate: true,
+    });
     checkProperty(
       fc.property(anyTime, (time) => {
         const expectedDate = new Date(time.getTime() + 7 * 3_600_000).toISOString().slice(0, 10);
@@ -141,7 +145,9 @@ test("Done lists the latest completion first and none before the range", () => {
     buildTask({ id: "task-2", completions: [laterCompletion] }),
   ];
 
-  const keys = listDoneOccurrences(tasks, "2027-01-05").map(({ task, date }) => `${task.id} ${date}`);
+  const keys = listDoneOccurrences(tasks, "2027-01-05").map(
+    ({ task, date }) => `${task.id} ${date}`,
+  );
 
   expect(keys).toEqual(["task-2 2027-01-11", "task-1 2027-01-11", "task-1 2027-01-10"]);
 });

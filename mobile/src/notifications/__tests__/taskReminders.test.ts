@@ -58,7 +58,12 @@ test("an edit by the family reschedules the reminder", async () => {
 test("an offline tick cancels today's reminder", async () => {
   const { localNotifications, store } = await startWithTask();
 
-  const tick = { taskId: "task-1", date: "2027-01-11", isDone: true, tappedAt: "2027-01-11T02:00Z" };
+  const tick = {
+    taskId: "task-1",
+    date: "2027-01-11",
+    isDone: true,
+    tappedAt: "2027-01-11T02:00Z",
+  };
   store.dispatch(writeQueued({ kind: "tick", hireId: "hire-1", ...tick }));
 
   expect(localNotifications.reminders[0].id).toBe("task-1:2027-01-12");

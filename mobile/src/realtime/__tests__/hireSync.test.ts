@@ -26,7 +26,9 @@ function sendTaskEvent({ server }, task) {
 test("every page of an active hire's tasks loads without a screen", async () => {
   const adapters = createHireAdapters();
   adapters.server.setHandler(TASKS_ROUTE, ({ params }) =>
-    params.cursor ? buildTaskPage([buildTask({ id: "task-2" })]) : buildTaskPage([buildTask()], "next"),
+    params.cursor
+      ? buildTaskPage([buildTask({ id: "task-2" })])
+      : buildTaskPage([buildTask()], "next"),
   );
 
   const { getTasks } = await startHelperSession(adapters);

@@ -96,7 +96,10 @@ test("after a stale edit the form keeps its text and saves over the current vers
   await pressButton("Save");
 
   await waitFor(() =>
-    expect(server.getRequests(EDIT_ROUTE)[1].body).toMatchObject({ notes: "No chilli", version: 4 }),
+    expect(server.getRequests(EDIT_ROUTE)[1].body).toMatchObject({
+      notes: "No chilli",
+      version: 4,
+    }),
   );
 });
 
@@ -138,7 +141,10 @@ test("a paywalled family still reaches the hire's terms", async () => {
 test("Done loads earlier completions on request", async () => {
   const server = await openTasks();
   const completion = buildCompletion({ date: "2027-01-04" });
-  server.setHandler("GET /hires/hire-1/completions", buildPage([{ task: buildTask(), completion }]));
+  server.setHandler(
+    "GET /hires/hire-1/completions",
+    buildPage([{ task: buildTask(), completion }]),
+  );
   fireEvent.press(await screen.findByRole("radio", { name: "Done" }));
 
   await pressButton("Show earlier");
@@ -150,7 +156,10 @@ test("the switcher shows another hire's tasks", async () => {
   const adapters = createHireAdapters();
   const otherUser = { ...buildHire().otherUser, id: "family-2", displayName: "Yuki" };
   const task = buildTask({ id: "task-2", hireId: "hire-2", templateKey: "walkDog" });
-  adapters.server.setHandler("GET /hires", buildPage([buildHire(), buildHire({ id: "hire-2", otherUser })]));
+  adapters.server.setHandler(
+    "GET /hires",
+    buildPage([buildHire(), buildHire({ id: "hire-2", otherUser })]),
+  );
   adapters.server.setHandler("GET /hires/hire-2/tasks", buildTaskPage([task]));
   await openTasks(adapters);
   await pressButton("Switch hire");
