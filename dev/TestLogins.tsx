@@ -42,7 +42,12 @@ export function TestLogins() {
         label="Test logins"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isVisible={isOpen} title="Test logins" onClose={() => setIsOpen(false)}>
+      <Sheet
+        isVisible={isOpen}
+        title="Test logins"
+        subtitle="To sign up instead, read the emailed code in the terminal."
+        onClose={() => setIsOpen(false)}
+      >
         {hasFailed && (
           <Notice tone="danger" message="The development server refused or is not running." />
         )}

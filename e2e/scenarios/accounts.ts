@@ -1,3 +1,126 @@
-import type { Scenario } from "../support/scenarios";
+import { createFamily } from "../support/fixtures";
+import { pressButton, type Scenario, type ScenarioContext } from "../support/scenarios";
+import {
+  createEmail,
+  enterEmailedCode,
+  fillCode,
+  openSettings,
+  openTerms,
+  requestCode,
+  signUpByApi,
+} from "../support/signIn";
 
-export const accountScenarios: Scenario[] = [];
+type Open = Scenario["open"];
+
+function buildGuestScenario(name: string, open: Open): Scenario {
+  return { name: `account-${name}`, role: "guest", user: null, open };
+}
+
+function buildSettingsScenario(name: string, role: "family" | "helper", open?: Open): Scenario {
+  return {
+    name: `account-${name}`,
+    role,
+    user: role === "family" ? "emma" : "mali",
+    async open(context) {
+      await openSettings(context);
+      await open?.(context);
+    },
+  };
+}
+
+/** The server refuses the stored token at launch. */
+function buildRefusalScenario(name: string, status: number, code: string, open?: Open): Scenario {
+  const json = { error: { code, message: "", details: {} } };
+  return {
+    name: `account-${name}`,
+    role: "guest",
+    user: createFamily,
+    options: {
+      preparePage: (page) => page.route("**/me", (route) => route.fulfill({ status, json })),
+    },
+    open: async (context) => open?.(context),
+  };
+}
+
+function openSignIn(context: ScenarioContext) {
+  return pressButton(context, context.t("welcome.haveAccount"));
+}
+
+function openDeletion(context: ScenarioContext) {
+  return pressButton(context, context.t("deletion.title"));
+}
+
+async function openCode(context: ScenarioContext) {
+  const email = createEmail();
+  await openSignIn(context);
+  await requestCode(context, email);
+  return email;
+}
+
+export const accountScenarios: Scenario[] = [
+  buildGuestScenario("welcome", async () => undefined),
+  buildGuestScenario("language", (context) =>
+    pressButton(context, context.t("settings.uiLanguage")),
+  ),
+  buildGuestScenario("chat-language", (context) =>
+    pressButton(context, context.t("common.continue")),
+  ),
+  buildGuestScenario("terms-family", (context) => openTerms(context, "family")),
+  buildGuestScenario("terms-helper", (context) => openTerms(context, "helper")),
+  buildGuestScenario("email-invalid", async (context) => {
+    await openTerms(context, "helper");
+    await pressButton(context, context.t("terms.accept"));
+    await requestCode(context, "anna@");
+  }),
+  buildGuestScenario("email-offline", async (context) => {
+    await context.page.route("**/auth/email/request", (route) => route.abort());
+    await openCode(context);
+  }),
+  buildGuestScenario("code", async (context) => {
+    await openCode(context);
+    await fillCode(context, "042");
+  }),
+  buildGuestScenario("code-wrong", async (context) => {
+    await openCode(context);
+    await fillCode(context, "042917");
+  }),
+  buildGuestScenario("not-found", async (context) =>
+    enterEmailedCode(context, await openCode(context)),
+  ),
+  buildRefusalScenario("expired", 401, "invalid_token"),
+  buildRefusalScenario("suspended", 403, "account_suspended"),
+  buildRefusalScenario("deletion-email", 403, "account_suspended", openDeletion),
+  buildRefusalScenario("deletion-code", 403, "account_suspended", async (context) => {
+    await openDeletion(context);
+    await requestCode(context, createEmail());
+    await fillCode(context, "042917");
+  }),
+  {
+    name: "account-family-setup",
+    role: "family",
+    user: () => signUpByApi(createEmail(), "family"),
+    open: async () => undefined,
+  },
+  buildSettingsScenario("settings-family", "family"),
+  buildSettingsScenario("settings-helper", "helper", ({ page, t }) =>
+    page.getByRole("button", { name: t("legal.contact") }).scrollIntoViewIfNeeded(),
+  ),
+  buildSettingsScenario("settings-chat-language", "helper", (context) =>
+    pressButton(context, context.t("settings.chatLanguage")),
+  ),
+  buildSettingsScenario("settings-theme", "helper", (context) =>
+    pressButton(context, context.t("settings.theme")),
+  ),
+  buildSettingsScenario("sign-out", "helper", (context) =>
+    pressButton(context, context.t("settings.signOut")),
+  ),
+  buildSettingsScenario("family-profile", "family", (context) =>
+    pressButton(context, context.t("familyProfile.title")),
+  ),
+  buildSettingsScenario("deletion", "family", openDeletion),
+  buildSettingsScenario("deletion-confirm", "helper", async (context) => {
+    await openDeletion(context);
+    await context.page.getByText(context.t("deletion.keepCopy")).waitFor();
+    await openDeletion(context);
+  }),
+];

@@ -6,7 +6,7 @@ from flask_limiter.util import get_remote_address
 from waijai.api.authorization import ALL_ROLES, require_role
 from waijai.models.user import User
 from waijai.schemas.account_export import AccountExport
-from waijai.schemas.auth import CodeInput, CodeRequestInput
+from waijai.schemas.auth import CodeInput, CodeRequestInput, DeletionResult
 from waijai.services.account_deletion import delete_account, delete_account_by_code
 from waijai.services.account_export import build_account_export
 from waijai.services.email_codes import send_code
@@ -40,8 +40,7 @@ def request_deletion_code(json_data: CodeRequestInput) -> str:
 
 @blueprint.post("/auth/deletion/confirm")
 @blueprint.input(CodeInput)
-@blueprint.output({}, status_code=204)
-def confirm_deletion(json_data: CodeInput) -> str:
+@blueprint.output(DeletionResult)
+def confirm_deletion(json_data: CodeInput) -> DeletionResult:
     """Delete the address's account, if it has one. This also works while it is suspended."""
-    delete_account_by_code(json_data.email, json_data.code)
-    return ""
+    return DeletionResult(user_id=delete_account_by_code(json_data.email, json_data.code))

@@ -1,5 +1,6 @@
 import unicodedata
 from typing import Annotated, Literal
+from uuid import UUID
 
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
@@ -37,6 +38,11 @@ class CodeRequestInput(Schema):
 class CodeInput(Schema):
     email: EmailAddress
     code: OneTimeCode
+
+
+class DeletionResult(Schema):
+    # Names the drafts that the phone must erase. Null if the address had no account.
+    user_id: UUID | None
 
 
 class SignUpInput(Schema):

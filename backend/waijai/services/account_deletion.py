@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
@@ -76,11 +77,13 @@ def delete_account(user: User) -> None:
     db.session.commit()
 
 
-def delete_account_by_code(email: str, code: str) -> None:
+def delete_account_by_code(email: str, code: str) -> UUID | None:
+    """Return the id of the deleted user, or None if `email` has no account."""
     consume_code(email, "deletion", code)
     if (user := find_user_by_email(email)) is not None:
         delete_account(user)
     db.session.commit()
+    return user.id if user else None
 
 
 def repeat_recent_erasures() -> None:

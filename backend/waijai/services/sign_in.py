@@ -76,9 +76,7 @@ def _start_session(user: User) -> SignInResult:
     if user.status != "active":
         # The used code and an inherited suspension are stored although the request is refused.
         db.session.commit()
-        raise ForbiddenError(
-            "account_suspended", f"user_id={user.id} is {user.status}", {"email": user.email}
-        )
+        raise ForbiddenError("account_suspended", f"user_id={user.id} is {user.status}")
     token = create_session_token(user)
     db.session.commit()
     return SignInResult(token=token, me=build_me(user))

@@ -1,5 +1,42 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { ChatLanguageScreen } from "../screens/onboarding/ChatLanguageScreen";
+import { CodeScreen } from "../screens/onboarding/CodeScreen";
+import { DeletionCodeScreen } from "../screens/onboarding/DeletionCodeScreen";
+import { DeletionRequestScreen } from "../screens/onboarding/DeletionRequestScreen";
+import { EmailScreen } from "../screens/onboarding/EmailScreen";
+import { NoAccountScreen } from "../screens/onboarding/NoAccountScreen";
+import { SuspendedScreen } from "../screens/onboarding/SuspendedScreen";
+import { TermsScreen } from "../screens/onboarding/TermsScreen";
+import { WelcomeScreen } from "../screens/onboarding/WelcomeScreen";
+import { useAppSelector } from "../store/hooks";
+import type { AuthStackParamList } from "./authTypes";
+
+const Stack = createNativeStackNavigator<AuthStackParamList>();
+
 export function AuthNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
-  return signInFooter;
+  const isSuspended = useAppSelector((state) => state.session.signOutReason === "suspended");
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSuspended ? (
+        <>
+          <Stack.Screen name="Suspended" component={SuspendedScreen} />
+          <Stack.Screen name="DeletionRequest" component={DeletionRequestScreen} />
+          <Stack.Screen name="DeletionCode" component={DeletionCodeScreen} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="Welcome">
+            {(props) => <WelcomeScreen {...props} footer={signInFooter} />}
+          </Stack.Screen>
+          <Stack.Screen name="ChatLanguage" component={ChatLanguageScreen} />
+          <Stack.Screen name="Terms" component={TermsScreen} />
+          <Stack.Screen name="Email" component={EmailScreen} />
+          <Stack.Screen name="Code" component={CodeScreen} />
+          <Stack.Screen name="NoAccount" component={NoAccountScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
 }

@@ -1,3 +1,26 @@
-import type { AccountAdapters } from "../account";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { openBrowserAsync } from "expo-web-browser";
+import { Platform } from "react-native";
 
-export const accountAdapters: AccountAdapters = {};
+import type { AccountAdapters } from "../account";
+import { createGoogleSignIn } from "./googleSignIn";
+
+const googleClientId = Platform.select({
+  ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+});
+
+export const accountAdapters: AccountAdapters = {
+  googleSignIn: googleClientId ? createGoogleSignIn(googleClientId) : null,
+  async shareJsonFile(fileName, content) {
+    // The receiving app may read the file after the sheet closes, so it stays until sign-out.
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+  },
+  async openWebPage(url) {
+    await openBrowserAsync(url);
+  },
+};

@@ -1,3 +1,35 @@
-export function FamilyProfileScreen() {
-  return null;
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/Button";
+import { Header } from "../../components/Header";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useToast } from "../../components/Toast";
+import type { ScreenProps } from "../../navigation/types";
+import { DiscardGuard } from "../shared/DiscardGuard";
+import { FamilyProfileFields, useFamilyProfileForm } from "../shared/FamilyProfileForm";
+
+export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const form = useFamilyProfileForm();
+
+  // Leaves after the render that turns the discard guard off.
+  useEffect(() => {
+    if (!form.isSaved) return;
+    showToast(t("familyProfile.saved"));
+    navigation.goBack();
+  }, [form.isSaved, navigation, showToast, t]);
+
+  return (
+    <Screen footer={<Button size="large" label={t("common.save")} onPress={form.submitForm} />}>
+      <Header title={t("familyProfile.title")} onBack={navigation.goBack} />
+      <ScrollBody>
+        <Text color="textMuted">{t("familyProfile.audience")}</Text>
+        <FamilyProfileFields form={form} />
+      </ScrollBody>
+      <DiscardGuard hasChanges={form.isDirty && !form.isSaved} />
+    </Screen>
+  );
 }

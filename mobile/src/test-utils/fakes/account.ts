@@ -1,3 +1,7 @@
 export function createFakeAccountAdapters() {
-  return {};
+  return {
+    googleSignIn: { requestIdToken: jest.fn(async (): Promise<string | null> => "id-token") },
+    shareJsonFile: jest.fn(async (_fileName: string, _content: string) => undefined),
+    openWebPage: jest.fn(async (_url: string) => undefined),
+  };
 }

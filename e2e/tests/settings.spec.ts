@@ -1,0 +1,117 @@
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+
+import { API_URL } from "../support/environment";
+import {
+  type Account,
+  callApi,
+  createFamily,
+  createHelper,
+  expect,
+  type OpenApp,
+  test,
+} from "../support/fixtures";
+import { pressButton } from "../support/scenarios";
+import { fetchEmailedCode, openSettings } from "../support/signIn";
+import { createTranslator } from "../support/translation";
+
+async function openAppAtSettings(openApp: OpenApp, account: Account) {
+  const page = await openApp(account);
+  await openSettings({ page, t: await createTranslator("en") });
+  return page;
+}
+
+const fetchMe = (account: Account) => callApi(account, "GET", "/me");
+
+test("the interface language changes at once and survives a restart", async ({ openApp }) => {
+  const helper = await createHelper();
+  const page = await openAppAtSettings(openApp, helper);
+
+  await pressButton({ page }, "App language");
+  await page.getByRole("radio", { name: "ລາວ" }).click();
+
+  await expect(page.getByRole("heading", { name: "ການຕັ້ງຄ່າ" })).toBeVisible();
+  await expect.poll(() => fetchMe(helper)).toMatchObject({ uiLang: "lo" });
+  await page.reload();
+  const t = await createTranslator("lo");
+  await expect(page.getByRole("tab", { name: t("tabs.More") })).toBeVisible();
+});
+
+test("the chat language and a notification toggle reach the server", async ({ openApp }) => {
+  const family = await createFamily();
+  const page = await openAppAtSettings(openApp, family);
+
+  await pressButton({ page }, "Chat language");
+  await page.getByRole("radio", { name: "Deutsch" }).click();
+  await page.getByRole("switch", { name: "Task updates" }).click();
+
+  await expect.poll(() => fetchMe(family)).toMatchObject({ chatLang: "de", notifyTasks: false });
+});
+
+test("an edited family name shows under More", async ({ openApp }) => {
+  const page = await openAppAtSettings(openApp, await createFamily());
+
+  await pressButton({ page }, "Family profile");
+  await page.getByRole("textbox", { name: "Your name" }).fill("D'Arc");
+  await pressButton({ page }, "Save");
+  await page.getByRole("heading", { name: "Settings" }).waitFor();
+  await pressButton({ page }, "Back");
+
+  await expect(page.getByText("D'Arc").filter({ visible: true })).toBeVisible();
+});
+
+test("the export is a file with the account's data", async ({ openApp }) => {
+  const family = await createFamily();
+  const page = await openAppAtSettings(openApp, family);
+  const download = page.waitForEvent("download");
+
+  await pressButton({ page }, "Export my data");
+
+  const content = JSON.parse(await readFile(await (await download).path(), "utf8"));
+  expect(content.account.email).toBe(family.me.email);
+});
+
+test("sign-out revokes the session and returns to Welcome", async ({ openApp }) => {
+  const family = await createFamily();
+  const page = await openAppAtSettings(openApp, family);
+
+  await pressButton({ page }, "Sign out");
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+
+  await expect(page.getByText("Meet someone you can trust at home")).toBeVisible();
+  await expect(fetchMe(family)).rejects.toThrow("returned 401");
+});
+
+test("after deletion the other side sees Deleted user", async ({ openApp }) => {
+  const [family, helper] = [await createFamily({ isSubscriber: true }), await createHelper()];
+  const chat = await callApi<{ id: string }>(family, "POST", "/chats", { helperId: helper.me.id });
+  const message = { chatId: chat.id, clientId: randomUUID(), text: "Hello" };
+  await callApi(family, "POST", "/messages", message);
+  const helperPage = await openApp(helper);
+  await helperPage.getByRole("tab", { name: "Chats" }).click();
+  await helperPage.getByText("Anna").waitFor();
+  const page = await openAppAtSettings(openApp, family);
+
+  await pressButton({ page }, "Delete account");
+  await expect(page.getByText("does not cancel a subscription")).toBeVisible();
+  await pressButton({ page }, "Delete account");
+  await pressButton({ page }, "Delete for good");
+
+  await expect(page.getByText("Your account has been deleted.")).toBeVisible();
+  await expect(helperPage.getByText("Deleted user")).toBeVisible();
+});
+
+test("the web page deletes an account by emailed code", async ({ page }) => {
+  const family = await createFamily();
+  const email = String(family.me.email);
+  await page.goto(`${API_URL}/legal/delete-account`);
+
+  await page.getByLabel("Email address").fill(email);
+  await pressButton({ page }, "Email me a code");
+  await page.getByLabel("6-digit code").waitFor();
+  await page.getByLabel("6-digit code").fill(await fetchEmailedCode(email));
+  await pressButton({ page }, "Delete my account");
+
+  await expect(page.getByRole("heading", { name: "Your account is deleted" })).toBeVisible();
+  await expect(fetchMe(family)).rejects.toThrow("returned 401");
+});

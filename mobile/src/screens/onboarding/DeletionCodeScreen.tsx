@@ -1,0 +1,25 @@
+import { useAdapters } from "../../adapters";
+import { authApi } from "../../api/auth";
+import { useSession } from "../../auth/useSession";
+import type { AuthScreenProps } from "../../navigation/authTypes";
+import { createJsonStorage } from "../../offline/jsonStorage";
+import { CodeStep } from "./CodeStep";
+
+export function DeletionCodeScreen({ route }: AuthScreenProps<"DeletionCode">) {
+  const { email } = route.params;
+  const { storage } = useAdapters();
+  const { endSession } = useSession();
+  const [confirmDeletion] = authApi.useConfirmDeletionMutation();
+
+  async function deleteAccount(code: string) {
+    const { userId } = await confirmDeletion({ email, code }).unwrap();
+    if (userId) {
+      // The forced sign-out kept this user's outbox and drafts.
+      const userStorage = createJsonStorage(storage, userId);
+      await userStorage.remove(await userStorage.listNames(""));
+    }
+    await endSession("deleted");
+  }
+
+  return <CodeStep purpose="deletion" email={email} onSubmit={deleteAccount} />;
+}

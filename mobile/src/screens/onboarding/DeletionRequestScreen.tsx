@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+
+import type { AuthScreenProps } from "../../navigation/authTypes";
+import { DeletionEffects } from "../shared/DeletionEffects";
+import { EmailStep } from "./EmailStep";
+
+export function DeletionRequestScreen({ navigation }: AuthScreenProps<"DeletionRequest">) {
+  const { t } = useTranslation();
+  return (
+    <EmailStep
+      purpose="deletion"
+      title={t("deletion.title")}
+      message={t("deletion.byCode")}
+      onCodeSent={(email) => navigation.navigate("DeletionCode", { email })}
+    >
+      <DeletionEffects hasSubscriptionWarning />
+    </EmailStep>
+  );
+}

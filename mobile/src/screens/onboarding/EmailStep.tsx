@@ -1,0 +1,71 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ComponentProps, ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { CodePurpose } from "../../api/auth";
+import type { ApiError } from "../../api/types";
+import { Button } from "../../components/Button";
+import { FormTextField } from "../../components/TextField";
+import { emailFormSchema } from "../../domain/account";
+import { FailureNotice } from "./FailureNotice";
+import { OnboardingStep } from "./OnboardingStep";
+import { useAttempt } from "./useAttempt";
+import { useRequestCode } from "./useAuthRequests";
+
+interface Props extends Pick<ComponentProps<typeof OnboardingStep>, "title" | "message" | "step"> {
+  purpose: CodePurpose;
+  onCodeSent: (email: string) => void;
+  children?: ReactNode;
+}
+
+/** Asks for an email address and sends a code to it. */
+export function EmailStep({ purpose, onCodeSent, children, ...stepProps }: Props) {
+  const { t } = useTranslation();
+  const requestCode = useRequestCode(purpose);
+  const { runAttempt, isPending, failure } = useAttempt();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: "" },
+  });
+
+  async function sendCode({ email }: { email: string }) {
+    try {
+      await requestCode(email);
+      onCodeSent(email);
+    } catch (error) {
+      if ((error as ApiError).status !== 422) throw error;
+      setError("email", { message: "validation.email" });
+    }
+  }
+
+  const submitForm = () => runAttempt(handleSubmit(sendCode));
+  return (
+    <OnboardingStep
+      {...stepProps}
+      footer={
+        <Button
+          size="large"
+          label={t("signIn.sendCode")}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        label={t("signIn.email")}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      <FailureNotice failure={failure} />
+      {children}
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from "react-i18next";
+
+import type { SignUp } from "../../api/auth";
+import type { ApiError } from "../../api/types";
+import { Button } from "../../components/Button";
+import { IconTile } from "../../components/IconTile";
+import { ListGroup, ListRow } from "../../components/List";
+import { Text } from "../../components/Text";
+import type { AuthScreenProps } from "../../navigation/authTypes";
+import { useAppSelector } from "../../store/hooks";
+import { LegalLinks } from "../shared/LegalLinks";
+import { FailureNotice } from "./FailureNotice";
+import { OnboardingStep } from "./OnboardingStep";
+import { useAttempt } from "./useAttempt";
+import { useSignIn } from "./useAuthRequests";
+
+const COMMON_POINTS = [
+  { name: "direct", icon: "people", tone: "laundry" },
+  { name: "respect", icon: "heart", tone: "primary" },
+] as const;
+
+const POINTS_BY_ROLE = {
+  family: [{ name: "subscription", icon: "eye", tone: "cleaning" }, ...COMMON_POINTS],
+  helper: [
+    { name: "free", icon: "wallet", tone: "cleaning" },
+    { name: "private", icon: "lock-closed", tone: "other" },
+    ...COMMON_POINTS,
+  ],
+} as const;
+
+export function TermsScreen({ navigation, route }: AuthScreenProps<"Terms">) {
+  const { t } = useTranslation();
+  const { role, chatLang, credentials } = route.params;
+  const uiLang = useAppSelector((state) => state.preferences.uiLang);
+  const signIn = useSignIn();
+  const { runAttempt, isPending, failure } = useAttempt();
+
+  async function acceptTerms() {
+    const signUp: SignUp = { role, uiLang, chatLang, hasAcceptedTerms: true };
+    if (!credentials) return navigation.navigate("Email", { signUp });
+    try {
+      await signIn({ ...credentials, signUp });
+    } catch (error) {
+      if ((error as ApiError).status !== 401) throw error;
+      // The code or token expired while the user was reading.
+      navigation.navigate("Email", { signUp });
+    }
+  }
+
+  const footer = (
+    <>
+      <FailureNotice failure={failure} />
+      <Text variant="footnote" color="textMuted" align="center">
+        {t("terms.declaration")}
+      </Text>
+      <Button
+        size="large"
+        label={t("terms.accept")}
+        isLoading={isPending}
+        onPress={() => runAttempt(acceptTerms)}
+      />
+    </>
+  );
+  return (
+    <OnboardingStep
+      step="terms"
+      title={t("terms.title")}
+      message={t("terms.message")}
+      footer={footer}
+    >
+      <ListGroup>
+        {POINTS_BY_ROLE[role].map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            leading={<IconTile icon={icon} tone={tone} />}
+            label={t(`terms.${name}.title`)}
+            description={t(`terms.${name}.description`)}
+          />
+        ))}
+      </ListGroup>
+      <LegalLinks pageNames={["terms", "privacy"]} />
+    </OnboardingStep>
+  );
+}

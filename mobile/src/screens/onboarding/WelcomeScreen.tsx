@@ -1,0 +1,113 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import type { SignUp } from "../../api/auth";
+import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { Notice } from "../../components/Notice";
+import { PortraitFan } from "../../components/PortraitFan";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import type { AuthScreenProps } from "../../navigation/authTypes";
+import { useAppSelector } from "../../store/hooks";
+import { radii, shadows, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { RoleChoice } from "./RoleChoice";
+import { WelcomeHeader } from "./WelcomeHeader";
+
+const MIN_ARTWORK_HEIGHT = 110;
+const MAX_ARTWORK_HEIGHT = 225;
+// What the screen needs besides the artwork, with safe areas, to fit without scrolling.
+const CONTENT_HEIGHT = 630;
+
+export function WelcomeScreen({
+  navigation,
+  footer,
+}: AuthScreenProps<"Welcome"> & { footer?: ReactNode }) {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const signOutReason = useAppSelector((state) => state.session.signOutReason);
+  const [role, setRole] = useState<SignUp["role"]>("family");
+  // Burmese words are long and its lines are twice as high as the font size.
+  const titleVariant = i18n.language === "my" ? "h2" : "display";
+
+  return (
+    <Screen>
+      <LinearGradient colors={[colors.primaryMuted, colors.background]} style={styles.gradient} />
+      <WelcomeHeader />
+      <ScrollBody>
+        {signOutReason === "expired" && (
+          <Notice
+            icon="time-outline"
+            message={t("welcome.expired")}
+            action={{
+              label: t("signIn.title"),
+              onPress: () => navigation.navigate("Email", {}),
+            }}
+          />
+        )}
+        {signOutReason === "deleted" && (
+          <Notice tone="success" icon="checkmark-circle-outline" message={t("welcome.deleted")} />
+        )}
+        <Column gap="lg" style={styles.introduction}>
+          <WelcomeArtwork />
+          <Column gap="sm">
+            <Text role="heading" variant={titleVariant} align="center" maxFontSizeMultiplier={1.3}>
+              {t("welcome.title")}
+            </Text>
+            <Text color="textMuted" align="center">
+              {t("welcome.message")}
+            </Text>
+          </Column>
+        </Column>
+        <RoleChoice value={role} onChange={setRole} />
+        <Column>
+          <Button
+            size="large"
+            label={t("common.continue")}
+            onPress={() => navigation.navigate("ChatLanguage", { role })}
+          />
+          <Button
+            variant="ghost"
+            label={t("welcome.haveAccount")}
+            onPress={() => navigation.navigate("Email", {})}
+          />
+          {footer}
+        </Column>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function WelcomeArtwork() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const availableHeight = Math.min(height - CONTENT_HEIGHT, width / 1.7, MAX_ARTWORK_HEIGHT);
+  return (
+    <Column>
+      <PortraitFan set="welcome" height={Math.max(availableHeight, MIN_ARTWORK_HEIGHT)} />
+      <Row style={[styles.badge, { backgroundColor: colors.surface }]}>
+        <Icon name="shield-checkmark" size={18} color="success" />
+        <Text variant="captionStrong">{t("welcome.reviewed")}</Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  gradient: { position: "absolute", top: 0, left: 0, right: 0, height: "50%" },
+  introduction: { flexGrow: 1, justifyContent: "center" },
+  badge: {
+    alignSelf: "center",
+    maxWidth: "100%",
+    marginTop: -spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    boxShadow: shadows.raised,
+  },
+});

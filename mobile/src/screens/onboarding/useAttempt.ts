@@ -1,0 +1,32 @@
+import { useRef, useState } from "react";
+
+import type { ApiError } from "../../api/types";
+
+export interface Failure {
+  error: Partial<ApiError>;
+  retry: () => Promise<void>;
+}
+
+/** Runs one action at a time, and keeps the latest failure with the means to repeat it. */
+export function useAttempt() {
+  const [isPending, setIsPending] = useState(false);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  // Autofill and the keyboard's return key can both submit before state updates.
+  const isPendingRef = useRef(false);
+
+  async function runAttempt(action: () => Promise<unknown>) {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setIsPending(true);
+    setFailure(null);
+    try {
+      await action();
+    } catch (error) {
+      setFailure({ error: error as Partial<ApiError>, retry: () => runAttempt(action) });
+    }
+    isPendingRef.current = false;
+    setIsPending(false);
+  }
+
+  return { runAttempt, isPending, failure, clearFailure: () => setFailure(null) };
+}

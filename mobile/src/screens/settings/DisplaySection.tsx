@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListGroup, ListRow, SwitchRow } from "../../components/List";
+import { OptionSheet } from "../../components/OptionSheet";
+import { LANGUAGE_AUTONYMS, LANGUAGES } from "../../domain/languages";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { preferencesChanged } from "../../store/preferencesSlice";
+import type { ThemeMode } from "../../theme/useTheme";
+import { buildLanguageOption, UiLanguageSheet } from "../shared/UiLanguageSheet";
+import { useAccountPreferences } from "./useAccountPreferences";
+
+const THEME_MODES: ThemeMode[] = ["system", "light", "dark"];
+
+export function DisplaySection() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { uiLang, themeMode, isDataSaverOn } = useAppSelector((state) => state.preferences);
+  const { preferences, savePreferences } = useAccountPreferences();
+  const [openSheet, setOpenSheet] = useState<"uiLang" | "chatLang" | "theme" | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <ListGroup title={t("settings.display")}>
+        <ListRow
+          icon="globe-outline"
+          label={t("settings.uiLanguage")}
+          value={LANGUAGE_AUTONYMS[uiLang]}
+          onPress={() => setOpenSheet("uiLang")}
+        />
+        <ListRow
+          icon="language-outline"
+          label={t("settings.chatLanguage")}
+          value={LANGUAGE_AUTONYMS[preferences.chatLang]}
+          onPress={() => setOpenSheet("chatLang")}
+        />
+        <ListRow
+          icon="moon-outline"
+          label={t("settings.theme")}
+          value={t(`settings.themes.${themeMode}`)}
+          onPress={() => setOpenSheet("theme")}
+        />
+        <SwitchRow
+          icon="cellular-outline"
+          label={t("settings.dataSaver")}
+          description={t("settings.dataSaverDescription")}
+          value={isDataSaverOn}
+          onChange={(value) => dispatch(preferencesChanged({ isDataSaverOn: value }))}
+        />
+      </ListGroup>
+      <UiLanguageSheet
+        isVisible={openSheet === "uiLang"}
+        onChange={(value) => savePreferences({ uiLang: value })}
+        onClose={closeSheet}
+      />
+      <OptionSheet
+        isVisible={openSheet === "chatLang"}
+        title={t("settings.chatLanguage")}
+        options={LANGUAGES.map((language) => buildLanguageOption(t, language))}
+        value={preferences.chatLang}
+        onChange={(value) => savePreferences({ chatLang: value })}
+        onClose={closeSheet}
+      />
+      <OptionSheet
+        isVisible={openSheet === "theme"}
+        title={t("settings.theme")}
+        options={THEME_MODES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+        value={themeMode}
+        onChange={(value) => dispatch(preferencesChanged({ themeMode: value }))}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

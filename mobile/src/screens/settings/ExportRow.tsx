@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { useAdapters } from "../../adapters";
+import { meApi } from "../../api/me";
+import { ListRow } from "../../components/List";
+import { useToast } from "../../components/Toast";
+import { getErrorMessage } from "../../i18n/labels";
+import { useTheme } from "../../theme/useTheme";
+
+const EXPORT_FILE_NAME = "waijai-data.json";
+
+export function ExportRow() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { shareJsonFile } = useAdapters();
+  const showToast = useToast();
+  const [exportAccount] = meApi.useExportAccountMutation();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function shareExport() {
+    if (isExporting) return;
+    setIsExporting(true);
+    try {
+      const accountExport = await exportAccount().unwrap();
+      await shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(accountExport, null, 2));
+    } catch (error) {
+      showToast(getErrorMessage(t, error), "error");
+    }
+    setIsExporting(false);
+  }
+
+  return (
+    <ListRow
+      icon="download-outline"
+      label={t("settings.export")}
+      trailing={isExporting && <ActivityIndicator color={colors.primary} />}
+      hasChevron={false}
+      onPress={shareExport}
+    />
+  );
+}

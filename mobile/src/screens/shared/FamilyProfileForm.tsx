@@ -1,0 +1,69 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { meApi } from "../../api/me";
+import { DistrictField } from "../../components/DistrictField";
+import { Notice } from "../../components/Notice";
+import { FormTextField } from "../../components/TextField";
+import { familyProfileSchema } from "../../domain/account";
+import { getErrorMessage } from "../../i18n/labels";
+import { useAppDispatch, useMe } from "../../store/hooks";
+import { meChanged } from "../../store/sessionSlice";
+
+export function useFamilyProfileForm() {
+  const dispatch = useAppDispatch();
+  const { family } = useMe();
+  const [updateFamilyProfile, { error, isSuccess }] = meApi.useUpdateFamilyProfileMutation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(familyProfileSchema),
+    defaultValues: {
+      displayName: family?.displayName ?? "",
+      district: family?.district ?? "",
+      householdNote: family?.householdNote ?? "",
+    },
+  });
+  const submitForm = handleSubmit(async (values) => {
+    const { data } = await updateFamilyProfile(values);
+    if (data) dispatch(meChanged(data));
+  });
+  return { control, submitForm, error, isSaved: isSuccess, isDirty: formState.isDirty };
+}
+
+export function FamilyProfileFields({ form }: { form: ReturnType<typeof useFamilyProfileForm> }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t("familyProfile.name")}
+        hint={t("familyProfile.nameHint")}
+        icon="person-outline"
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
+      <Controller
+        control={form.control}
+        name="district"
+        render={({ field, fieldState }) => (
+          <DistrictField
+            label={t("common.district")}
+            hint={t("familyProfile.districtHint")}
+            error={fieldState.error?.message}
+            values={field.value ? [field.value] : []}
+            onChange={([district]) => field.onChange(district)}
+          />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="householdNote"
+        label={t("familyProfile.note")}
+        placeholder={t("familyProfile.noteExample")}
+        multiline
+      />
+      {form.error && <Notice tone="danger" message={getErrorMessage(t, form.error)} />}
+    </>
+  );
+}
