@@ -19,7 +19,7 @@ const PORTRAIT_SETS = {
   paywall: [bua, fah, dao],
 };
 
-/** Three illustrated portraits, fanned out. The artwork is about 1.6 times as wide as `height`. */
+/** Three illustrated portraits, fanned out. The artwork is about 1.8 times as wide as `height`. */
 export function PortraitFan({
   set,
   height = 170,
@@ -29,7 +29,7 @@ export function PortraitFan({
 }) {
   const { colors } = useTheme();
   const getSideTransform = (direction: number) => [
-    { translateX: direction * height * 0.42 },
+    { translateX: direction * height * 0.53 },
     { translateY: height * 0.05 },
     { rotate: `${direction * 8}deg` },
     { scale: 0.82 },
