@@ -51,6 +51,7 @@ export class CallMachine {
   }
 
   ring(): void {
+    this.update({ phase: "incoming" });
     this.startHeartbeat();
   }
 

@@ -15,6 +15,7 @@ import {
   type CallParties,
   callRequested,
   type CallState,
+  isShownOutcome,
 } from "../store/callSlice";
 import { observeState } from "../store/observeState";
 import { observeCallEffects } from "./callEffects";
@@ -41,13 +42,12 @@ export const startCalls: SessionController = (context) => {
 
   function createCall(state: CallState): CallMachine {
     liveCall = new CallMachine(state, { socket, webRtc, onStateChange: publishState });
-    store.dispatch(callChanged(state));
     return liveCall;
   }
 
   function publishState(state: CallState) {
     if (state.phase === "ended") liveCall = null;
-    const isSilentEnd = state.outcome === "dismissed" || state.outcome === "subscriptionRequired";
+    const isSilentEnd = state.phase === "ended" && !isShownOutcome(state.outcome);
     store.dispatch(isSilentEnd ? callClosed() : callChanged(state));
     if (state.outcome === "subscriptionRequired") void redialAfterPaywall(state);
   }

@@ -1,3 +1,60 @@
-import type { SessionController } from "../auth/sessionContext";
+/** Registers the device for pushes and keeps the inbox current. */
+import { addListener } from "@reduxjs/toolkit";
 
-export const startNotifications: SessionController = () => () => undefined;
+import type { NotificationLabels } from "../adapters/localNotifications";
+import { api } from "../api/client";
+import { notificationsApi } from "../api/notifications";
+import type { SessionController } from "../auth/sessionContext";
+import { i18n } from "../i18n";
+import { sessionEnded } from "../store/sessionSlice";
+
+function buildLabels(): NotificationLabels {
+  return {
+    channels: {
+      ...i18n.t("notifications.channels", { returnObjects: true }),
+      ongoingCall: i18n.t("calls.ongoing"),
+    },
+    actions: { answer: i18n.t("calls.answer"), decline: i18n.t("calls.decline") },
+  };
+}
+
+export const startNotifications: SessionController = ({ store, adapters, user }) => {
+  if (user.role === "admin") return () => undefined;
+  const { socket, localNotifications, pushGateway } = adapters;
+  let isRunning = true;
+
+  const configureLabels = () => void localNotifications.configure(buildLabels());
+  const refreshInbox = () => store.dispatch(api.util.invalidateTags(["Notifications"]));
+
+  configureLabels();
+  i18n.on("languageChanged", configureLabels);
+  // Not awaited: the token can take long or never come, and sign-in must not depend on it.
+  void pushGateway.register(user.id).then((token) => {
+    if (!token || !isRunning) return;
+    store.dispatch(
+      notificationsApi.endpoints.registerPushToken.initiate({ token }, { track: false }),
+    );
+  });
+  // Controllers also stop when the app closes, and reminders must outlive that.
+  store.dispatch(
+    addListener({
+      actionCreator: sessionEnded,
+      effect: (_action, { unsubscribe }) => {
+        unsubscribe();
+        return localNotifications.clearAll();
+      },
+    }),
+  );
+  const unsubscribers = [
+    socket.subscribe("notification.new", refreshInbox),
+    socket.subscribe("notification.read", refreshInbox),
+    socket.subscribe("visibility.updated", refreshInbox),
+  ];
+
+  return () => {
+    isRunning = false;
+    pushGateway.unregister();
+    i18n.off("languageChanged", configureLabels);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
+};

@@ -6,7 +6,7 @@ import type { UserSummary } from "../api/types";
 export type CallPhase =
   "permission" | "outgoing" | "incoming" | "connecting" | "active" | "reconnecting" | "ended";
 
-export type CallOutcome =
+export type ShownOutcome =
   | "completed"
   | "busy"
   | "declined"
@@ -17,10 +17,17 @@ export type CallOutcome =
   | "unavailable"
   | "alreadyInCall"
   | "rateLimited"
-  | "microphoneDenied"
-  | "subscriptionRequired"
-  /** Nothing to tell the user, who cancelled, declined or answered on another device. */
-  | "dismissed";
+  | "microphoneDenied";
+
+/**
+ * Two outcomes have no screen. `subscriptionRequired` opens the paywall, and `dismissed` means that
+ * the user cancelled, declined or answered on another device.
+ */
+export type CallOutcome = ShownOutcome | "subscriptionRequired" | "dismissed";
+
+export function isShownOutcome(outcome: CallOutcome | null): outcome is ShownOutcome {
+  return outcome !== null && outcome !== "subscriptionRequired" && outcome !== "dismissed";
+}
 
 export interface CallParties {
   chatId: string;

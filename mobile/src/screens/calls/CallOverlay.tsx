@@ -1,3 +1,120 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Modal, Platform, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FullWindowOverlay } from "react-native-screens";
+
+import { Button } from "../../components/Button";
+import { StateView } from "../../components/StateView";
+import {
+  callClosed,
+  callCommandIssued,
+  type CallParties,
+  type CallState,
+  isShownOutcome,
+  selectCall,
+} from "../../store/callSlice";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { darkColors, mediaColors } from "../../theme/colors";
+import { ThemeModeContext } from "../../theme/useTheme";
+import { ReportSheet } from "../safety/ReportSheet";
+import { CallEndedScreen } from "./CallEndedScreen";
+import { LiveCallScreen } from "./LiveCallScreen";
+
+/** Shows the current call above every screen and sheet. */
 export function CallOverlay() {
-  return null;
+  const dispatch = useAppDispatch();
+  const call = useAppSelector(selectCall);
+  const [reportedCall, setReportedCall] = useState<CallParties | null>(null);
+
+  function closeCall() {
+    dispatch(callCommandIssued("hangUp"));
+    dispatch(callClosed());
+  }
+
+  function reportCall() {
+    closeCall();
+    setReportedCall(call);
+  }
+
+  // Android's back button must not hang up by accident.
+  const isClosable = call?.phase === "ended" || call?.phase === "permission";
+  return (
+    <>
+      {call && (
+        <TopLayer onRequestClose={() => isClosable && closeCall()}>
+          <CallScreen key={call.id} call={call} onReport={reportCall} />
+        </TopLayer>
+      )}
+      {reportedCall && (
+        <ReportSheet
+          isVisible
+          target={reportedCall.peer}
+          chatId={reportedCall.chatId}
+          onClose={() => setReportedCall(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function TopLayer({
+  onRequestClose,
+  children,
+}: {
+  onRequestClose: () => void;
+  children: ReactNode;
+}) {
+  useEffect(() => Keyboard.dismiss(), []);
+  const content = (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <StatusBar style="light" />
+      <LinearGradient
+        colors={[darkColors.primaryMuted, mediaColors.background]}
+        style={StyleSheet.absoluteFill}
+      />
+      <ThemeModeContext value="dark">{children}</ThemeModeContext>
+    </GestureHandlerRootView>
+  );
+  // iOS presents no modal while another, such as a sheet, is open.
+  if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onRequestClose}>
+      {content}
+    </Modal>
+  );
+}
+
+function CallScreen({ call, onReport }: { call: CallState; onReport: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { phase, outcome } = call;
+  const peerName = call.peer.displayName ?? t("common.unnamedUser");
+
+  if (phase === "ended") {
+    return (
+      isShownOutcome(outcome) && (
+        <CallEndedScreen call={call} outcome={outcome} peerName={peerName} />
+      )
+    );
+  }
+  if (phase === "permission") {
+    return (
+      <StateView
+        icon="videocam"
+        title={t("calls.permissionTitle")}
+        message={t("calls.permissionMessage", { name: peerName })}
+        action={{ label: t("common.continue"), onPress: () => dispatch(callCommandIssued("dial")) }}
+      >
+        <Button
+          variant="ghost"
+          label={t("common.cancel")}
+          onPress={() => dispatch(callCommandIssued("hangUp"))}
+        />
+      </StateView>
+    );
+  }
+  return <LiveCallScreen call={call} phase={phase} peerName={peerName} onReport={onReport} />;
 }

@@ -1,5 +1,66 @@
-import type { Schemas, UserSummary } from "../../api/types";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-export function CallRow(_props: { message: Schemas["MessageResponse"]; peer: UserSummary }) {
-  return null;
+import type { Schemas, UserSummary } from "../../api/types";
+import { Icon } from "../../components/Icon";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { formatTime } from "../../i18n/dates";
+import { useMe } from "../../store/hooks";
+import { radii, spacing, touchTargets } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { describeCall } from "./describeCall";
+import { useStartCall } from "./useStartCall";
+
+interface Props {
+  message: Schemas["MessageResponse"];
+  peer: UserSummary;
 }
+
+export function CallRow({ message: { call, chatId }, peer }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const me = useMe();
+  const startCall = useStartCall();
+  if (!call) return null;
+  const isMissed = call.status === "missed" && call.callerId !== me.id;
+
+  return (
+    <Row style={[styles.row, { backgroundColor: colors.surfaceAlt }]}>
+      <Icon
+        name={call.answeredAt ? "videocam-outline" : "videocam-off-outline"}
+        size={20}
+        color={isMissed ? "danger" : "textMuted"}
+      />
+      <Column isFlexible>
+        <Text
+          variant={isMissed ? "captionStrong" : "caption"}
+          color={isMissed ? "danger" : "textMuted"}
+        >
+          {describeCall(t, call, me.id)}
+        </Text>
+      </Column>
+      {isMissed && !peer.isDeleted && (
+        <Touchable onPress={() => startCall({ chatId }, peer)} style={styles.callBack}>
+          <Text variant="captionStrong" color="primary">
+            {t("calls.callBack")}
+          </Text>
+        </Touchable>
+      )}
+      <Text variant="footnote" color="textMuted">
+        {formatTime(call.startedAt)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: touchTargets.min, paddingHorizontal: spacing.md, borderRadius: radii.md },
+  callBack: {
+    justifyContent: "center",
+    minHeight: touchTargets.min,
+    maxWidth: "40%",
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,101 @@
+import type { Page } from "@playwright/test";
+
+import {
+  createCallPair,
+  expectRemoteVideo,
+  getConnectionStats,
+  getLiveTrackKinds,
+  instrumentWebRtc,
+} from "../support/calls";
+import { isCoturnInstalled, startCoturn } from "../support/coturn";
+import { expect, type OpenApp, test } from "../support/fixtures";
+import { pressButton } from "../support/scenarios";
+
+/** Anna taps Call in her chat with Mali, whose app is open on another screen. */
+async function ringHelper(openApp: OpenApp, iceTransportPolicy?: RTCIceTransportPolicy) {
+  const { family, helper } = await createCallPair();
+  const options = { preparePage: (page: Page) => instrumentWebRtc(page, iceTransportPolicy) };
+  const callee = await openApp(helper, options);
+  const caller = await openApp(family, options);
+  await caller.getByRole("tab", { name: "Chats" }).click();
+  await pressButton({ page: caller }, /Mali/);
+  await pressButton({ page: caller }, /^Call$/);
+  await expect(callee.getByText("Incoming video call")).toBeVisible();
+  return { caller, callee };
+}
+
+async function connectCall(openApp: OpenApp, iceTransportPolicy?: RTCIceTransportPolicy) {
+  const { caller, callee } = await ringHelper(openApp, iceTransportPolicy);
+  await pressButton({ page: callee }, "Answer");
+  await expectRemoteVideo(caller);
+  await expectRemoteVideo(callee);
+  return { caller, callee };
+}
+
+test("acceptance check 9: the helper's device rings, and on answer both videos show", async ({
+  openApp,
+}) => {
+  const { caller, callee } = await connectCall(openApp);
+
+  await expect(caller.getByTestId("local-video")).toBeVisible();
+  await expect(callee.getByTestId("local-video")).toBeVisible();
+});
+
+test("hanging up stops both phones' devices and leaves a row in the chat", async ({ openApp }) => {
+  const { caller, callee } = await connectCall(openApp);
+
+  await pressButton({ page: callee }, "Hang up");
+
+  await expect(
+    caller
+      .getByText(/^Video call · /)
+      .filter({ visible: true })
+      .last(),
+  ).toBeVisible();
+  await expect.poll(() => getLiveTrackKinds(caller)).toEqual([]);
+  await expect.poll(() => getLiveTrackKinds(callee)).toEqual([]);
+});
+
+test("a callee who answers with audio only can turn the camera on later", async ({ openApp }) => {
+  const { caller, callee } = await ringHelper(openApp);
+  await pressButton({ page: callee }, "Audio only");
+  await expect(caller.getByText("Camera is off")).toBeVisible();
+  expect(await getLiveTrackKinds(callee)).toEqual(["audio"]);
+
+  await callee.getByRole("switch", { name: "Camera" }).click();
+
+  await expectRemoteVideo(caller);
+});
+
+test("a network change restarts ICE and the video continues", async ({ openApp }) => {
+  const { caller, callee } = await connectCall(openApp);
+  const getIceUsername = () =>
+    callee.evaluate(() => peerConnections[0]?.remoteDescription?.sdp.match(/ice-ufrag:\S+/)?.[0]);
+  const firstIceUsername = await getIceUsername();
+
+  await callee.context().setOffline(true);
+  await callee.context().setOffline(false);
+
+  await expect.poll(getIceUsername, { timeout: 25_000 }).not.toBe(firstIceUsername);
+  await expectRemoteVideo(caller);
+});
+
+test.describe("through coturn", () => {
+  test.skip(!process.env.CI && !isCoturnInstalled(), "turnserver (coturn) is not on PATH");
+  let stopCoturn: (() => Promise<unknown>) | undefined;
+  test.beforeAll(async () => {
+    stopCoturn = await startCoturn();
+  });
+  test.afterAll(() => stopCoturn?.());
+
+  test("a relay-only call carries video both ways", async ({ openApp }) => {
+    const { caller, callee } = await connectCall(openApp, "relay");
+
+    for (const page of [caller, callee]) {
+      const candidates = (await getConnectionStats(page)).filter(
+        ({ type }) => type === "local-candidate",
+      );
+      expect([...new Set(candidates.map(({ candidateType }) => candidateType))]).toEqual(["relay"]);
+    }
+  });
+});

@@ -1,0 +1,90 @@
+/** The wording, channel and tap target of every notification kind. */
+import type { TFunction } from "i18next";
+
+import type {
+  LocalNotification,
+  NotificationChannel,
+  NotificationTarget,
+} from "../adapters/localNotifications";
+import type { InboxNotification } from "../api/notifications";
+import type { IconName } from "../components/Icon";
+import { getUserName } from "../i18n/labels";
+import type { Tone } from "../theme/useTheme";
+
+interface KindStyle {
+  screen: Exclude<NotificationTarget["screen"], "Call">;
+  channel: NotificationChannel;
+  icon: IconName;
+  tone: Tone;
+}
+
+const OFFER = { screen: "Chat", channel: "updates", icon: "document-text" } as const;
+const INTERVIEW = { screen: "Chat", channel: "updates", icon: "calendar" } as const;
+const TASK = { screen: "Tasks", channel: "tasks" } as const;
+const HIRE = { screen: "Hire", channel: "updates" } as const;
+const PROFILE = { screen: "MyProfile", channel: "updates" } as const;
+
+export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
+  message: { screen: "Chat", channel: "messages", icon: "chatbubble", tone: "laundry" },
+  missed_call: { screen: "Chat", channel: "calls", icon: "videocam", tone: "danger" },
+  liked: { ...PROFILE, icon: "heart", tone: "primary" },
+  profile_approved: { ...PROFILE, icon: "shield-checkmark", tone: "success" },
+  profile_rejected: { ...PROFILE, icon: "create", tone: "warning" },
+  reference_received: { ...PROFILE, icon: "ribbon", tone: "success" },
+  offer_received: { ...OFFER, tone: "primary" },
+  offer_declined: { ...OFFER, tone: "neutral" },
+  offer_withdrawn: { ...OFFER, tone: "neutral" },
+  hire_started: { ...HIRE, icon: "briefcase", tone: "success" },
+  hire_ended: { ...HIRE, icon: "briefcase", tone: "neutral" },
+  guide_updated: { ...HIRE, channel: "tasks", icon: "book", tone: "cleaning" },
+  task_added: { ...TASK, icon: "add-circle", tone: "cleaning" },
+  task_edited: { ...TASK, icon: "create", tone: "cleaning" },
+  task_deleted: { ...TASK, icon: "trash", tone: "neutral" },
+  task_done: { ...TASK, icon: "checkmark-circle", tone: "success" },
+  task_reopened: { ...TASK, icon: "refresh-circle", tone: "warning" },
+  interview_proposed: { ...INTERVIEW, tone: "primary" },
+  interview_scheduled: { ...INTERVIEW, tone: "success" },
+  interview_declined: { ...INTERVIEW, tone: "neutral" },
+  interview_cancelled: { ...INTERVIEW, tone: "neutral" },
+  warning: { screen: "Safety", channel: "updates", icon: "warning", tone: "danger" },
+};
+
+/** A chat's messages share one id, so that its latest replaces the earlier ones. */
+export function getChatNotificationId(chatId: string): string {
+  return `chat-${chatId}`;
+}
+
+export function describeNotification(
+  t: TFunction,
+  notification: InboxNotification,
+): LocalNotification {
+  const { id, kind, actor, data } = notification;
+  const { screen, channel } = KIND_STYLES[kind];
+  const { chatId = "", hireId = "" } = data;
+  return {
+    id: kind === "message" ? getChatNotificationId(chatId) : id,
+    title: actor ? getUserName(t, actor) : t("common.appName"),
+    body: buildBody(t, notification),
+    channel,
+    target: buildTarget(screen, chatId, hireId),
+  };
+}
+
+function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
+  const { text = "", title = "", templateKey, reason = "" } = data;
+  if (kind === "message") return text;
+  return t(`notifications.bodies.${kind}`, {
+    task: templateKey ? t(`taskTemplates.${templateKey}`, { defaultValue: title }) : title,
+    reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
+  });
+}
+
+function buildTarget(
+  screen: KindStyle["screen"],
+  chatId: string,
+  hireId: string,
+): NotificationTarget {
+  if (screen === "Chat") return { screen, chatId };
+  if (screen === "Tasks" || screen === "Hire") return { screen, hireId };
+  return { screen };
+}

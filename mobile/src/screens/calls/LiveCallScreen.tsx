@@ -1,0 +1,100 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAdapters } from "../../adapters";
+import { Notice } from "../../components/Notice";
+import { Column } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import type { CallPhase, CallState } from "../../store/callSlice";
+import { mediaColors } from "../../theme/colors";
+import { spacing } from "../../theme/spacing";
+import { CallControlPanel } from "./CallControlPanel";
+import { CallTopBar } from "./CallTopBar";
+import { PeerPortrait } from "./PeerPortrait";
+import { SelfView } from "./SelfView";
+
+interface Props {
+  call: CallState;
+  phase: Exclude<CallPhase, "permission" | "ended">;
+  peerName: string;
+  onReport: () => void;
+}
+
+export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { webRtc, openSystemSettings } = useAdapters();
+  const { connectedAtMs, localVideoTrackId, remoteVideoTrackId, isPeerCameraOn } = call;
+  const isMirrored = call.cameraFacing === "user";
+  const hasConnected = connectedAtMs !== null;
+  // The user's own camera fills the screen until the peer's can.
+  const fullScreenTrackId = hasConnected ? isPeerCameraOn && remoteVideoTrackId : localVideoTrackId;
+  const isPortraitShown = phase !== "active" || !fullScreenTrackId;
+
+  return (
+    <>
+      {fullScreenTrackId && (
+        <webRtc.CallVideo
+          key={fullScreenTrackId}
+          testID={hasConnected ? "remote-video" : "local-video"}
+          trackId={fullScreenTrackId}
+          isMirrored={!hasConnected && isMirrored}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {fullScreenTrackId && isPortraitShown && <View style={styles.scrim} />}
+      <Column gap="sm" isFlexible style={[styles.stage, { paddingTop: insets.top + spacing.md }]}>
+        {hasConnected && (
+          <CallTopBar
+            peerName={peerName}
+            connectedAtMs={connectedAtMs}
+            isReconnecting={phase === "reconnecting"}
+            isPeerMuted={call.isPeerMuted}
+            onReport={onReport}
+          />
+        )}
+        {call.isCameraDenied && (
+          <Notice
+            icon="videocam-off-outline"
+            message={t("calls.cameraDenied")}
+            action={{ label: t("common.openSettings"), onPress: openSystemSettings }}
+          />
+        )}
+        <Column isFlexible style={styles.center}>
+          {isPortraitShown && (
+            <Column gap="xs" style={styles.portrait}>
+              <PeerPortrait peer={call.peer} isRinging={phase !== "active"} />
+              {!hasConnected && (
+                <Text
+                  role="heading"
+                  variant="display"
+                  align="center"
+                  numberOfLines={2}
+                  style={styles.name}
+                >
+                  {peerName}
+                </Text>
+              )}
+              <Text role="status" variant="h3" align="center" style={hasConnected && styles.name}>
+                {t(phase === "active" ? "calls.peerCameraOff" : `calls.phases.${phase}`)}
+              </Text>
+            </Column>
+          )}
+          {hasConnected && localVideoTrackId && (
+            <SelfView trackId={localVideoTrackId} isMirrored={isMirrored} />
+          )}
+        </Column>
+      </Column>
+      <CallControlPanel call={call} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: "absolute", inset: 0, backgroundColor: mediaColors.control },
+  stage: { padding: spacing.lg },
+  center: { justifyContent: "center" },
+  portrait: { alignItems: "center", paddingBottom: "30%" },
+  name: { marginTop: spacing.lg },
+});
