@@ -1,0 +1,192 @@
+import { connectionChanged } from "../../store/connectionSlice";
+import { ACTIVE, buildCall, type Phone, startPhone } from "../../test-utils/calls";
+
+const OFFER = { type: "offer", sdp: "offer-sdp" } as const;
+const CANDIDATE = {
+  type: "candidate",
+  candidate: "candidate:1",
+  sdpMid: "0",
+  sdpMLineIndex: 0,
+} as const;
+
+let phone: Phone;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  phone = await startPhone();
+});
+
+async function answerCall() {
+  await phone.receiveInvite();
+  await phone.issueCommand("answerWithVideo");
+}
+
+function getSentTrackIds() {
+  return phone.getConnection().transceivers.map(({ sender }) => sender.track?.id);
+}
+
+describe("negotiation", () => {
+  test("the caller offers once the call is accepted", async () => {
+    await phone.dial();
+
+    await phone.receiveEvent("call.accept", ACTIVE);
+
+    expect(phone.getSentSignals("offer")).toEqual([OFFER]);
+  });
+
+  test("the callee answers an offer with its tracks attached", async () => {
+    await answerCall();
+
+    await phone.receiveSignal(OFFER);
+
+    expect(phone.getSentSignals("answer")).toHaveLength(1);
+    expect(getSentTrackIds()).toEqual(["microphone", "user-camera"]);
+  });
+
+  test("a candidate that precedes the description is added after it", async () => {
+    await answerCall();
+    await phone.receiveSignal(CANDIDATE);
+
+    await phone.receiveSignal(OFFER);
+
+    expect(phone.getConnection().candidates).toMatchObject([{ candidate: "candidate:1" }]);
+  });
+
+  test("an offer that precedes the accept's acknowledgement is answered", async () => {
+    phone.server.setHandler("call.accept", () => {
+      phone.server.sendEvent("call.signal", { callId: "call-1", signal: OFFER });
+      return { call: buildCall(ACTIVE), iceServers: [] };
+    });
+
+    await answerCall();
+
+    expect(phone.getSentSignals("answer")).toHaveLength(1);
+  });
+
+  test("a second answer to one offer is ignored", async () => {
+    await phone.connectAsCaller();
+
+    await phone.receiveSignal({ type: "answer", sdp: "stale-sdp" });
+
+    expect(phone.getConnection().remoteDescription?.sdp).toBe("answer-sdp");
+  });
+
+  test("a local candidate is sent to the peer", async () => {
+    await phone.connectAsCaller();
+
+    phone.getConnection().listeners.onIceCandidate(CANDIDATE);
+
+    expect(phone.getSentSignals("candidate")).toEqual([CANDIDATE]);
+  });
+
+  test("a candidate that WebRTC refuses does not stop later ones", async () => {
+    await phone.connectAsCaller();
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    jest
+      .spyOn(phone.getConnection(), "addIceCandidate")
+      .mockRejectedValueOnce(new Error("invalid"));
+    await phone.receiveSignal(CANDIDATE);
+
+    await phone.receiveSignal(CANDIDATE);
+
+    expect(phone.getConnection().candidates).toHaveLength(1);
+  });
+});
+
+describe("ICE restart", () => {
+  const TRIGGERS: Record<string, () => unknown> = {
+    "a dropped connection": () => phone.setConnectionState("disconnected"),
+    "a change to cellular": () => phone.store.dispatch(connectionChanged({ isCellular: true })),
+    "a socket reconnect": () => phone.server.sendEvent("connected"),
+    "the callee's request": () => phone.receiveSignal({ type: "restart_request" }),
+  };
+
+  test.each(Object.entries(TRIGGERS))("follows %s", async (_name, trigger) => {
+    await phone.connectAsCaller();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    trigger();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(phone.getSentSignals("offer").at(-1)).toMatchObject({ sdp: "restart-offer-sdp" });
+  });
+
+  test("makes one offer for simultaneous triggers", async () => {
+    await phone.connectAsCaller();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    Object.values(TRIGGERS).forEach((trigger) => trigger());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(phone.getSentSignals("offer")).toHaveLength(2);
+  });
+
+  test("is requested by a callee whose offer was lost", async () => {
+    await answerCall();
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(phone.getSentSignals("restart_request")).toHaveLength(1);
+  });
+
+  test("returns the call to active without resetting its timer", async () => {
+    await phone.connectAsCaller();
+    const { connectedAtMs } = phone.getCall()!;
+    await phone.setConnectionState("disconnected");
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    await phone.setConnectionState("connected");
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    expect(phone.getCall()).toMatchObject({ phase: "active", connectedAtMs });
+  });
+});
+
+describe("controls", () => {
+  beforeEach(() => phone.connectAsCaller());
+
+  test("mute disables the microphone and tells the peer", async () => {
+    await phone.issueCommand("toggleMute");
+
+    expect(phone.webRtc.openTracks.get("microphone")?.enabled).toBe(false);
+    expect(phone.getSentSignals("media_state").at(-1)).toMatchObject({ isMuted: true });
+  });
+
+  test("turning the camera off closes it and tells the peer", async () => {
+    await phone.issueCommand("toggleCamera");
+
+    expect(phone.getOpenTrackIds()).toEqual(["microphone"]);
+    expect(phone.getSentSignals("media_state").at(-1)).toMatchObject({ isCameraOn: false });
+  });
+
+  test("flip sends the back camera and closes the front one", async () => {
+    await phone.issueCommand("flipCamera");
+
+    expect(getSentTrackIds()).toEqual(["microphone", "environment-camera"]);
+    expect(phone.getOpenTrackIds()).toEqual(["microphone", "environment-camera"]);
+  });
+
+  test("the background closes the camera and keeps the microphone", async () => {
+    await phone.setAppState("background");
+
+    expect(phone.getOpenTrackIds()).toEqual(["microphone"]);
+    expect(phone.localNotifications.isOngoingCallShown).toBe(true);
+  });
+
+  test("the foreground opens the camera again", async () => {
+    await phone.setAppState("background");
+
+    await phone.setAppState("active");
+
+    expect(getSentTrackIds()).toEqual(["microphone", "user-camera"]);
+  });
+
+  test("the foreground leaves off a camera that the user turned off", async () => {
+    await phone.issueCommand("toggleCamera");
+    await phone.setAppState("background");
+
+    await phone.setAppState("active");
+
+    expect(phone.getOpenTrackIds()).toEqual(["microphone"]);
+  });
+});

@@ -1,0 +1,43 @@
+import type { InboxNotification } from "../../api/notifications";
+import { i18n } from "../../i18n";
+import { buildNotification } from "../../test-utils/notifications";
+import { describeNotification, KIND_STYLES } from "../describeNotification";
+
+const DATA = {
+  chatId: "chat-1",
+  hireId: "hire-1",
+  text: "Hello",
+  title: "Buy rice",
+  reason: "fraud",
+};
+
+function describeKind(kind: InboxNotification["kind"], overrides?: Partial<InboxNotification>) {
+  return describeNotification(i18n.t, buildNotification({ kind, data: DATA, ...overrides }));
+}
+
+test.each(Object.keys(KIND_STYLES) as InboxNotification["kind"][])("%s has a wording", (kind) => {
+  expect(describeKind(kind).body).not.toMatch(/^$|notifications\.|\{\{/);
+});
+
+test.each([
+  ["missed_call", { screen: "Chat", chatId: "chat-1" }],
+  ["offer_received", { screen: "Chat", chatId: "chat-1" }],
+  ["hire_started", { screen: "Hire", hireId: "hire-1" }],
+  ["task_added", { screen: "Tasks", hireId: "hire-1" }],
+  ["profile_rejected", { screen: "MyProfile" }],
+  ["warning", { screen: "Safety" }],
+] as const)("%s opens %j", (kind, expected) => {
+  expect(describeKind(kind).target).toEqual(expected);
+});
+
+test("a task notification names the actor and the task", () => {
+  expect(describeKind("task_added")).toMatchObject({ title: "Emma", body: "New task: Buy rice" });
+});
+
+test("a notification without an actor comes from the app", () => {
+  expect(describeKind("profile_approved", { actor: null }).title).toBe("Waijai");
+});
+
+test("messages of one chat replace each other", () => {
+  expect(describeKind("message", { id: "a" }).id).toBe(describeKind("message", { id: "b" }).id);
+});

@@ -1,0 +1,126 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { controlAppState } from "../../../test-utils/calls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { buildNotification } from "../../../test-utils/notifications";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildHelper } from "../../../test-utils/users";
+
+let adapters: FakeAdapters;
+let setAppState: ReturnType<typeof controlAppState>;
+
+beforeEach(async () => {
+  setAppState = controlAppState();
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /notifications", {
+    items: [buildNotification()],
+    nextCursor: null,
+  });
+  adapters.server.setHandler("GET /notifications/unread-count", { unreadCount: 1 });
+  await renderApp(adapters, buildHelper());
+  await screen.findByRole("tab", { name: /More/ });
+});
+
+function receivePush(userId = "helper-1") {
+  return act(async () =>
+    adapters.server.sendEvent("push", { userId, notification: buildNotification() }),
+  );
+}
+
+function pressChatNotification(chatId: string) {
+  return act(async () =>
+    adapters.localNotifications.press({ target: { screen: "Chat", chatId }, action: null }),
+  );
+}
+
+function getDisplayedBodies() {
+  return [...adapters.localNotifications.displayed.values()].map(({ body }) => body);
+}
+
+async function openInbox() {
+  fireEvent.press(screen.getByRole("tab", { name: /More/ }));
+  fireEvent.press(await screen.findByText("Notifications"));
+  await screen.findByText("1 unread");
+}
+
+describe("a push", () => {
+  test("is displayed while another chat is open", async () => {
+    await pressChatNotification("chat-2");
+
+    await receivePush();
+
+    expect(getDisplayedBodies()).toEqual(["Hello"]);
+  });
+
+  test("is not displayed for the open chat", async () => {
+    await pressChatNotification("chat-1");
+
+    await receivePush();
+
+    expect(getDisplayedBodies()).toEqual([]);
+  });
+
+  test("is displayed for the open chat while the app is in the background", async () => {
+    await pressChatNotification("chat-1");
+    await act(async () => setAppState("background"));
+
+    await receivePush();
+
+    expect(getDisplayedBodies()).toEqual(["Hello"]);
+  });
+
+  test("is not displayed if addressed to another user", async () => {
+    await receivePush("helper-2");
+
+    expect(getDisplayedBodies()).toEqual([]);
+  });
+
+  test("is dismissed when its chat opens", async () => {
+    await receivePush();
+
+    await pressChatNotification("chat-1");
+
+    expect(getDisplayedBodies()).toEqual([]);
+  });
+});
+
+describe("the inbox", () => {
+  test("updates its count for a new notification", async () => {
+    await openInbox();
+    adapters.server.setHandler("GET /notifications/unread-count", { unreadCount: 2 });
+
+    await act(async () =>
+      adapters.server.sendEvent("notification.new", { notification: buildNotification() }),
+    );
+
+    expect(await screen.findByText("2 unread")).toBeOnTheScreen();
+  });
+
+  test("reports a failure to mark all as read", async () => {
+    await openInbox();
+
+    fireEvent.press(screen.getByRole("button", { name: "Mark all as read" }));
+
+    expect(await screen.findByText(/can’t reach Waijai/)).toBeOnTheScreen();
+  });
+
+  test("links to the phone's settings once permission is denied", async () => {
+    adapters.localNotifications.isPermitted = false;
+    await openInbox();
+
+    fireEvent.press(await screen.findByRole("button", { name: "Turn on" }));
+
+    expect(await screen.findByRole("button", { name: "Open phone settings" })).toBeOnTheScreen();
+  });
+
+  test("drops the permission card once permission is granted", async () => {
+    adapters.localNotifications.isPermitted = false;
+    adapters.localNotifications.requestPermission.mockResolvedValue(true);
+    await openInbox();
+    const button = await screen.findByRole("button", { name: "Turn on" });
+
+    await act(async () => fireEvent.press(button));
+
+    expect(screen.queryByText("Turn on notifications")).toBeNull();
+  });
+});
