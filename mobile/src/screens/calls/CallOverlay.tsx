@@ -52,7 +52,6 @@ export function CallOverlay() {
         <ReportSheet
           isVisible
           target={reportedCall.peer}
-          chatId={reportedCall.chatId}
           onClose={() => setReportedCall(null)}
         />
       )}

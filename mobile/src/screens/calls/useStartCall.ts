@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useOpenCallChatMutation } from "../../api/calls";
+import { useOpenChatMutation } from "../../api/chats";
 import { showPaywall } from "../../api/refusals";
 import { useToast } from "../../components/Toast";
 import { getErrorMessage } from "../../i18n/labels";
@@ -15,7 +15,7 @@ export function useStartCall() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { family } = useMe();
-  const [openChat] = useOpenCallChatMutation();
+  const [openChat] = useOpenChatMutation();
 
   return async (target: CallTarget, peer: CallParties["peer"]) => {
     if (family && family.entitlement !== "subscriber") {

@@ -13,7 +13,7 @@ export function useOpenTarget() {
 
       switch (target.screen) {
         case "Chat":
-          return navigation.navigate("Chat", { chatId: target.chatId });
+          return navigation.navigate("Chat", { chatId: target.chatId }, { pop: true });
         case "Hire":
           return navigation.navigate("Hire", { hireId: target.hireId });
         case "Tasks":
