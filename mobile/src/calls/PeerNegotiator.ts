@@ -9,7 +9,7 @@ import type { CallSignal } from "./callState";
 import type { LocalMedia } from "./LocalMedia";
 
 // Both sides and several triggers ask for a restart at once; one offer serves them all.
-const MIN_OFFER_INTERVAL_MS = 3000;
+const MIN_RESTART_INTERVAL_MS = 3000;
 
 interface NegotiatorOptions {
   webRtc: WebRtc;
@@ -26,7 +26,7 @@ export class PeerNegotiator {
   private readonly connection: PeerConnection;
   private pendingCandidates: IceCandidate[] = [];
   private hasRemoteDescription = false;
-  private lastOfferTimeMs = -Infinity;
+  private lastRestartTimeMs = -Infinity;
   private lastOperation = Promise.resolve();
   private isClosed = false;
 
@@ -68,7 +68,7 @@ export class PeerNegotiator {
 
   restartIce(): void {
     if (!this.options.isCaller) this.options.sendSignal({ type: "restart_request" });
-    else if (Date.now() - this.lastOfferTimeMs >= MIN_OFFER_INTERVAL_MS) this.sendOffer(true);
+    else if (Date.now() - this.lastRestartTimeMs >= MIN_RESTART_INTERVAL_MS) this.sendOffer(true);
   }
 
   /** Sends the tracks that `localMedia` now holds. */
@@ -85,7 +85,7 @@ export class PeerNegotiator {
   }
 
   private sendOffer(iceRestart: boolean): void {
-    this.lastOfferTimeMs = Date.now();
+    if (iceRestart) this.lastRestartTimeMs = Date.now();
     this.enqueue(async () => {
       const { sdp = "" } = await this.connection.createOffer({ iceRestart });
       await this.sendDescription({ type: "offer", sdp });

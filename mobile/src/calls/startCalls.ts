@@ -7,6 +7,7 @@ import { api } from "../api/client";
 import { showPaywall } from "../api/refusals";
 import type { Schemas } from "../api/types";
 import type { SessionController } from "../auth/sessionContext";
+import type { RootState } from "../store";
 import {
   callChanged,
   callClosed,
@@ -32,6 +33,11 @@ const COMMAND_HANDLERS: Record<CallCommand, (call: CallMachine) => unknown> = {
     call.setCamera(call.state.localVideoTrackId ? null : call.state.cameraFacing),
   flipCamera: (call) => call.setCamera(call.state.cameraFacing === "user" ? "environment" : "user"),
 };
+
+function selectNetworkType({ connection }: RootState) {
+  if (!connection.isOnline) return "none";
+  return connection.isCellular ? "cellular" : "wifi";
+}
 
 export const startCalls: SessionController = (context) => {
   const { store, adapters, user } = context;
@@ -116,8 +122,8 @@ export const startCalls: SessionController = (context) => {
     ),
     observeState(
       store,
-      (state) => state.connection.isCellular,
-      () => liveCall?.restartIce(),
+      selectNetworkType,
+      (networkType) => networkType !== "none" && liveCall?.restartIce(),
     ),
     observeCallEffects(context),
   ];

@@ -97,13 +97,14 @@ describe("ICE restart", () => {
   const TRIGGERS: Record<string, () => unknown> = {
     "a dropped connection": () => phone.setConnectionState("disconnected"),
     "a change to cellular": () => phone.store.dispatch(connectionChanged({ isCellular: true })),
+    "a return to the network": () =>
+      [false, true].forEach((isOnline) => phone.store.dispatch(connectionChanged({ isOnline }))),
     "a socket reconnect": () => phone.server.sendEvent("connected"),
     "the callee's request": () => phone.receiveSignal({ type: "restart_request" }),
   };
 
   test.each(Object.entries(TRIGGERS))("follows %s", async (_name, trigger) => {
     await phone.connectAsCaller();
-    await jest.advanceTimersByTimeAsync(5000);
 
     trigger();
     await jest.advanceTimersByTimeAsync(0);
@@ -113,7 +114,6 @@ describe("ICE restart", () => {
 
   test("makes one offer for simultaneous triggers", async () => {
     await phone.connectAsCaller();
-    await jest.advanceTimersByTimeAsync(5000);
 
     Object.values(TRIGGERS).forEach((trigger) => trigger());
     await jest.advanceTimersByTimeAsync(0);

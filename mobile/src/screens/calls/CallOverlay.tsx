@@ -49,11 +49,7 @@ export function CallOverlay() {
         </TopLayer>
       )}
       {reportedCall && (
-        <ReportSheet
-          isVisible
-          target={reportedCall.peer}
-          onClose={() => setReportedCall(null)}
-        />
+        <ReportSheet isVisible target={reportedCall.peer} onClose={() => setReportedCall(null)} />
       )}
     </>
   );
