@@ -9,6 +9,7 @@ import type {
 import type { InboxNotification } from "../api/notifications";
 import type { IconName } from "../components/Icon";
 import { getUserName } from "../i18n/labels";
+import { getTaskTitle } from "../i18n/tasks";
 import type { Tone } from "../theme/useTheme";
 
 interface KindStyle {
@@ -74,7 +75,7 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
   const { text = "", title = "", templateKey, reason = "" } = data;
   if (kind === "message") return text;
   return t(`notifications.bodies.${kind}`, {
-    task: templateKey ? t(`taskTemplates.${templateKey}`, { defaultValue: title }) : title,
+    task: getTaskTitle(t, { title, templateKey }),
     reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
   });
 }
