@@ -1,0 +1,82 @@
+"""Every operation open to a family, by the entitlement that it needs.
+
+A row is a request and its body. "EMIT <event>" is a socket event, and `{name}` is the id of a
+record that `create_placeholder_value` in test_paywall.py makes.
+"""
+
+from tests.factories.hires import build_offer_body, build_task_body, build_tick_body
+from tests.factories.job_posts import JOB_POST_BODY
+
+MESSAGE_BODY = {"chatId": "{chat}", "clientId": "{new_id}", "text": "Hello"}
+
+NEEDS_SUBSCRIPTION = [
+    ("EMIT call.invite", {"callId": "{new_id}", "chatId": "{chat}"}),
+]
+
+NEEDS_FREE_VIEWS_OR_SUBSCRIPTION = [
+    ("PUT /profile-views/{unviewed_helper}", None),
+    ("PUT /swipes/{unviewed_helper}", {"decision": "like"}),
+    ("GET /recommendations", None),
+    ("GET /recommendations/{unviewed_helper}/reason", None),
+    ("POST /chats", {"helperId": "{helper}"}),
+    ("GET /chats/{chat}/messages", None),
+    ("POST /messages", MESSAGE_BODY),
+    ("EMIT message.send", MESSAGE_BODY),
+    ("EMIT read", {"chatId": "{chat}", "sequenceNumber": 1}),
+    ("POST /translations", {"source": "message", "id": "{message}"}),
+    ("GET /chats/{chat}/offers", None),
+    ("POST /chats/{chat}/offers", build_offer_body()),
+    ("POST /offers/{received_offer}/accept", None),
+    ("POST /offers/{received_offer}/counter", build_offer_body(salaryThb=15_000)),
+    ("POST /offers/{received_offer}/decline", None),
+    ("POST /offers/{sent_offer}/withdraw", None),
+    ("GET /hires/{hire}/tasks", None),
+    ("GET /hires/{hire}/completions", None),
+    ("POST /hires/{hire}/tasks", build_task_body()),
+    ("PUT /tasks/{task}", build_task_body(version=1)),
+    ("POST /tasks/{task}/ticks", build_tick_body(date="{today}")),
+    ("DELETE /tasks/{task}", None),
+    ("POST /job-posts", JOB_POST_BODY | {"id": "{new_id}"}),
+    ("PUT /job-posts/{job_post}", JOB_POST_BODY),
+    ("PUT /job-posts/{job_post}/status", {"status": "open"}),
+]
+
+ALWAYS_FREE = [
+    ("GET /feed", None),
+    ("PUT /swipes/{unviewed_helper}", {"decision": "pass"}),
+    ("DELETE /swipes/{helper}", None),
+    ("GET /passes", None),
+    ("DELETE /passes", None),
+    ("PUT /profile-views/{helper}", None),
+    ("GET /shortlist", None),
+    ("PUT /swipes/{helper}", {"decision": "pass"}),
+    ("GET /chats", None),
+    ("GET /chats/{chat}", None),
+    ("GET /hires", None),
+    ("GET /hires/{hire}/offers", None),
+    ("POST /hires/{hire}/end", None),
+    ("GET /job-posts", None),
+    ("PUT /job-posts/{job_post}/status", {"status": "closed"}),
+    ("DELETE /job-posts/{job_post}", None),
+    ("POST /users/{helper}/reports", {"id": "{new_id}", "reason": "fraud"}),
+    ("DELETE /hidden-users/{helper}", None),
+    ("PUT /blocks/{helper}", None),
+    ("DELETE /blocks/{helper}", None),
+    ("GET /restricted-users", None),
+    ("GET /notifications", None),
+    ("GET /notifications/unread-count", None),
+    ("POST /notifications/read", {"notificationIds": ["{new_id}"]}),
+    ("POST /notifications/read-all", None),
+    ("GET /subscription", None),
+    ("PUT /subscription", {"receipt": "test-receipt:active:order-1"}),
+    ("GET /me", None),
+    ("PATCH /me", {"uiLang": "th"}),
+    ("PUT /me/family-profile", {"displayName": "Emma", "district": "1039"}),
+    ("PUT /me/push-token", {"token": "device-1"}),
+    ("GET /me/export", None),
+    ("DELETE /me", None),
+    ("DELETE /auth/session", None),
+]
+
+# These continue a call, which only a subscriber's `call.invite` can have started.
+LIVE_CALL_EVENTS = ["call.accept", "call.signal", "call.heartbeat", "call.sync", "call.end"]

@@ -1,0 +1,162 @@
+import json
+import re
+from datetime import time, timedelta
+from uuid import uuid4
+
+import pytest
+
+from tests.factories.job_posts import create_job_post
+from tests.factories.pairs import create_chat, create_hire, create_offer, save_record
+from tests.factories.users import FamilyFactory, HelperFactory, SubscriptionFactory
+from tests.paywall.operations import (
+    ALWAYS_FREE,
+    LIVE_CALL_EVENTS,
+    NEEDS_FREE_VIEWS_OR_SUBSCRIPTION,
+    NEEDS_SUBSCRIPTION,
+)
+from tests.support.database import update_record
+from waijai.api.socket_events import CLIENT_EVENTS
+from waijai.clock import get_bangkok_date, get_current_time
+from waijai.models.message import Message
+from waijai.models.profile_view import ProfileView
+from waijai.models.swipe import Swipe
+from waijai.models.task import Task
+
+PLACEHOLDER = re.compile(r"\{(\w+)\}")
+PAYWALLED_OPERATIONS = NEEDS_SUBSCRIPTION + NEEDS_FREE_VIEWS_OR_SUBSCRIPTION
+YESTERDAY = get_current_time() - timedelta(days=1)
+LAST_WEEK = get_current_time() - timedelta(days=7)
+
+# The free views used and the subscription's values, by state.
+STATES = {
+    "active": (5, {"status": "active"}),
+    "cancelled_before_period_end": (5, {"status": "cancelled"}),
+    "past_due_within_grace": (5, {"status": "past_due", "past_due_since": YESTERDAY}),
+    "free_tier": (4, None),
+    "paywalled": (5, None),
+    "past_due_after_grace": (5, {"status": "past_due", "past_due_since": LAST_WEEK}),
+}
+SUBSCRIBER_STATES = ["active", "cancelled_before_period_end", "past_due_within_grace"]
+PAYWALLED_STATES = ["paywalled", "past_due_after_grace"]
+
+
+def parametrize_operations(operations):
+    ids = [request_line for request_line, _ in operations]
+    return pytest.mark.parametrize(("request_line", "body"), operations, ids=ids)
+
+
+def create_family(state):
+    free_views_used, subscription_values = STATES[state]
+    family = FamilyFactory(profile__free_views_used=free_views_used)
+    if subscription_values:
+        SubscriptionFactory(user=family, **subscription_values)
+    return family
+
+
+def create_liked_helper(family):
+    helper = HelperFactory()
+    save_record(ProfileView(family_id=family.id, helper_id=helper.id))
+    save_record(Swipe(family_id=family.id, helper_id=helper.id, decision="like"))
+    return helper
+
+
+def create_message(chat):
+    update_record(chat, last_sequence_number=1)
+    return save_record(
+        Message(chat_id=chat.id, sequence_number=1, sender_id=chat.helper_id, text="สวัสดีค่ะ")
+    )
+
+
+def create_received_offer(chat):
+    return create_offer(chat, from_id=chat.helper_id)
+
+
+def create_task(hire):
+    values = {"title": "Mop", "category": "cleaning", "recurrence": "daily", "due_time": time(9)}
+    return save_record(Task(hire_id=hire.id, created_by=hire.family_id, **values))
+
+
+def create_placeholder_value(name, family):
+    """Create the record that `name` stands for in operations.py, and return its id."""
+
+    def create_helper_chat():
+        return create_chat(family, create_liked_helper(family))
+
+    value_builders = {
+        "new_id": uuid4,
+        "today": get_bangkok_date,
+        "unviewed_helper": lambda: HelperFactory().id,
+        "helper": lambda: create_liked_helper(family).id,
+        "chat": lambda: create_helper_chat().id,
+        "message": lambda: create_message(create_helper_chat()).id,
+        "sent_offer": lambda: create_offer(create_helper_chat()).id,
+        "received_offer": lambda: create_received_offer(create_helper_chat()).id,
+        "hire": lambda: create_hire(create_helper_chat()).id,
+        "task": lambda: create_task(create_hire(create_helper_chat())).id,
+        "job_post": lambda: create_job_post(family).id,
+    }
+    return str(value_builders[name]())
+
+
+@pytest.fixture
+def get_status(sign_in, connect_socket):
+    """Send a row of operations.py as a new family in `state`, and return the status code."""
+
+    def send_operation(state, request_line, body):
+        family = create_family(state)
+        request_line, body = json.loads(
+            PLACEHOLDER.sub(
+                lambda match: create_placeholder_value(match[1], family),
+                json.dumps([request_line, body]),
+            )
+        )
+        method, target = request_line.split()
+        if method == "EMIT":
+            return connect_socket(family).emit(target, body)["status"]
+        return sign_in(family).open(target, method=method, json=body).status_code
+
+    return send_operation
+
+
+@pytest.mark.parametrize("state", SUBSCRIBER_STATES)
+@parametrize_operations(PAYWALLED_OPERATIONS)
+def test_subscriber_is_allowed(get_status, state, request_line, body):
+    assert get_status(state, request_line, body) in (200, 201, 204)
+
+
+@parametrize_operations(NEEDS_FREE_VIEWS_OR_SUBSCRIPTION)
+def test_free_tier_family_is_allowed(get_status, request_line, body):
+    assert get_status("free_tier", request_line, body) in (200, 201, 204)
+
+
+@parametrize_operations(NEEDS_SUBSCRIPTION)
+def test_free_tier_family_gets_402(get_status, request_line, body):
+    assert get_status("free_tier", request_line, body) == 402
+
+
+@pytest.mark.parametrize("state", PAYWALLED_STATES)
+@parametrize_operations(PAYWALLED_OPERATIONS)
+def test_paywalled_family_gets_402(get_status, state, request_line, body):
+    assert get_status(state, request_line, body) == 402
+
+
+@parametrize_operations(ALWAYS_FREE)
+def test_paywalled_family_keeps_the_always_free_operations(get_status, request_line, body):
+    assert get_status("paywalled", request_line, body) in (200, 201, 204)
+
+
+def test_tables_list_every_operation_open_to_a_family(app):
+    paths = app.extensions["openapi_document"]["paths"]
+    family_request_lines = [f"EMIT {event_name}" for event_name in CLIENT_EVENTS] + [
+        f"{method.upper()} {path}"
+        for path, path_item in paths.items()
+        for method, operation in path_item.items()
+        if any("family" in scheme["bearer"] for scheme in operation.get("security", []))
+    ]
+    listed_request_lines = [f"EMIT {event_name}" for event_name in LIVE_CALL_EVENTS] + [
+        request_line for request_line, _ in PAYWALLED_OPERATIONS + ALWAYS_FREE
+    ]
+
+    assert {PLACEHOLDER.sub("{}", line) for line in listed_request_lines} == {
+        PLACEHOLDER.sub("{}", line) for line in family_request_lines
+    }
