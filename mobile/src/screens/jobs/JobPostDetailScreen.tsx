@@ -1,3 +1,153 @@
-export function JobPostDetailScreen() {
-  return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { type JobBoardPost, useGetJobBoardPostQuery } from "../../api/jobPosts";
+import type { ApiError } from "../../api/types";
+import { Avatar } from "../../components/Avatar";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Chip } from "../../components/Chip";
+import { Field } from "../../components/Field";
+import { Header } from "../../components/Header";
+import { IconButton } from "../../components/IconButton";
+import { Divider, ListGroup, ListRow } from "../../components/List";
+import { Notice } from "../../components/Notice";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { getDistrictName } from "../../domain/districts";
+import { formatTimeAgo } from "../../i18n/dates";
+import type { ScreenProps } from "../../navigation/types";
+import { useMe } from "../../store/hooks";
+import { categoryIcons } from "../../theme/colors";
+import { useOpenChat } from "../chats/useOpenChat";
+import { ReportSheet } from "../safety/ReportSheet";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { QueryView } from "../shared/QueryView";
+import { TranslateControl } from "../shared/TranslateControl";
+import { ApprovalNotice } from "./ApprovalNotice";
+import { formatStartDate, JobPostListSkeleton, JobPostTile, SalaryRange } from "./JobPostSummary";
+
+export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostDetail">) {
+  const { t } = useTranslation();
+  const { jobPostId } = route.params;
+  const query = useGetJobBoardPostQuery(jobPostId);
+  const openChat = useOpenChat();
+  const isApproved = useMe().helper?.verifyStatus === "approved";
+  const [isReportOpen, setIsReportOpen] = useState(false);
+  const post = query.currentData;
+  const isAvailable = post !== undefined && (query.error as ApiError | undefined)?.status !== 404;
+
+  const footer = isApproved ? (
+    <Button
+      size="large"
+      icon="chatbubble"
+      label={t("jobs.messageFamily")}
+      onPress={() => openChat({ jobPostId })}
+    />
+  ) : (
+    <ApprovalNotice />
+  );
+  return (
+    <Screen footer={isAvailable && footer}>
+      <Header title={t("jobs.detailTitle")} onBack={navigation.goBack}>
+        {isAvailable && (
+          <IconButton
+            icon="flag-outline"
+            label={t("common.report")}
+            onPress={() => setIsReportOpen(true)}
+          />
+        )}
+      </Header>
+      {isAvailable && <OfflineBanner />}
+      <QueryView query={query} skeleton={<JobPostListSkeleton />}>
+        {(loadedPost) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <JobDescription post={loadedPost} />
+            <FamilyCard post={loadedPost} />
+            <Notice tone="neutral" icon="shield-checkmark-outline" message={t("jobs.safetyTip")} />
+          </ScrollBody>
+        )}
+      </QueryView>
+      {post && (
+        <ReportSheet
+          isVisible={isReportOpen}
+          target={{ id: post.familyId, displayName: post.familyName }}
+          jobPostId={jobPostId}
+          onClose={() => setIsReportOpen(false)}
+          onHidden={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function JobDescription({ post }: { post: JobBoardPost }) {
+  const { t, i18n } = useTranslation();
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <JobPostTile post={post} />
+          <Column isFlexible>
+            <Text role="heading" variant="h3">
+              {post.title}
+            </Text>
+            <TranslateControl sourceType="job_post_title" sourceId={post.id} text={post.title} />
+          </Column>
+        </Row>
+        <SalaryRange post={post} />
+        <Row isWrapping>
+          {post.tasks.map((task) => (
+            <Chip
+              key={task}
+              label={t(`categories.${task}`)}
+              icon={categoryIcons[task]}
+              iconTone={task}
+            />
+          ))}
+        </Row>
+        <Divider />
+        <Field label={t("jobs.schedule")}>
+          <Column>
+            <Text>{post.schedule}</Text>
+            <TranslateControl
+              sourceType="job_post_schedule"
+              sourceId={post.id}
+              text={post.schedule}
+            />
+          </Column>
+        </Field>
+      </Card>
+      <ListGroup>
+        <ListRow icon="location-outline" label={getDistrictName(post.district, i18n.language)} />
+        <ListRow icon="home-outline" label={t(`liveIn.${post.liveIn}`)} />
+        <ListRow icon="calendar-outline" label={formatStartDate(t, post)} />
+      </ListGroup>
+    </>
+  );
+}
+
+function FamilyCard({ post }: { post: JobBoardPost }) {
+  const { t } = useTranslation();
+  const { familyId, familyName, householdNote } = post;
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar user={{ displayName: familyName }} />
+        <Column isFlexible>
+          <Text variant="bodyStrong">{familyName ?? t("common.unnamedUser")}</Text>
+          <Text variant="caption" color="textMuted">
+            {t("jobs.posted", { timeAgo: formatTimeAgo(t, post.createdAt) })}
+          </Text>
+        </Column>
+      </Row>
+      {householdNote !== "" && (
+        <Column>
+          <Text>{householdNote}</Text>
+          <TranslateControl sourceType="household_note" sourceId={familyId} text={householdNote} />
+        </Column>
+      )}
+    </Card>
+  );
 }

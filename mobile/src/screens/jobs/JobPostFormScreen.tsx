@@ -1,3 +1,142 @@
-export function JobPostFormScreen() {
-  return null;
+import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useListJobPostsInfiniteQuery, useSaveJobPostMutation } from "../../api/jobPosts";
+import { Button } from "../../components/Button";
+import { DateTimeField } from "../../components/DateTimeField";
+import { DistrictField } from "../../components/DistrictField";
+import { Header } from "../../components/Header";
+import { Notice } from "../../components/Notice";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { FormTextField } from "../../components/TextField";
+import { useToast } from "../../components/Toast";
+import { getBangkokToday } from "../../domain/dates";
+import { buildEditedPostValues, buildNewPostValues, jobPostSchema } from "../../domain/jobPosts";
+import { getErrorMessage } from "../../i18n/labels";
+import type { ScreenProps } from "../../navigation/types";
+import { useMe } from "../../store/hooks";
+import { DiscardGuard } from "../shared/DiscardGuard";
+import { FreeTierNotice } from "./FreeTierNotice";
+import { LiveInField, TasksField } from "./JobFields";
+
+/** Creates a post, or edits the one of the loaded list that `jobPostId` names. */
+export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostForm">) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { family } = useMe();
+  const editedId = route.params?.jobPostId;
+  const isNew = editedId === undefined;
+  const [id] = useState(() => editedId ?? randomUUID());
+  const { data } = useListJobPostsInfiniteQuery(undefined, { skip: isNew });
+  const post = data?.pages.flatMap((page) => page.items).find((item) => item.id === id);
+  const [saveJobPost, { error, isSuccess }] = useSaveJobPostMutation();
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(jobPostSchema),
+    defaultValues: post ? buildEditedPostValues(post) : buildNewPostValues(family?.district),
+  });
+
+  // Leaves in an effect, so that the discard guard has been lifted by then.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  const submitForm = handleSubmit(
+    async (values) => {
+      const result = await saveJobPost({ ...values, id, isNew });
+      if (result.data) showToast(t("jobs.saved"));
+    },
+    // Chips take no focus, so the field above them brings their error into view.
+    (errors) => errors.tasks && setFocus("title"),
+  );
+
+  const footer = (
+    <>
+      {error && <Notice tone="danger" message={getErrorMessage(t, error)} />}
+      <Button
+        size="large"
+        label={t(isNew ? "jobs.publish" : "common.save")}
+        onPress={() => submitForm()}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Header title={t(isNew ? "jobs.newTitle" : "jobs.editTitle")} onBack={navigation.goBack} />
+      <ScrollBody>
+        {family?.entitlement !== "subscriber" && <FreeTierNotice />}
+        <FormTextField
+          control={control}
+          name="title"
+          label={t("jobs.title")}
+          placeholder={t("jobs.titleExample")}
+          hint={t("jobs.titleHint")}
+        />
+        <Controller
+          control={control}
+          name="tasks"
+          render={({ field: { value, onChange }, fieldState }) => (
+            <TasksField value={value} onChange={onChange} error={fieldState.error?.message} />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="schedule"
+          label={t("jobs.schedule")}
+          placeholder={t("jobs.scheduleExample")}
+        />
+        <Row gap="md" style={styles.salaryRow}>
+          {(["salaryMin", "salaryMax"] as const).map((name) => (
+            <Column key={name} isFlexible>
+              <FormTextField
+                control={control}
+                name={name}
+                label={t(`jobs.${name}`)}
+                hint={t("common.perMonth")}
+                prefix="฿"
+                inputMode="numeric"
+              />
+            </Column>
+          ))}
+        </Row>
+        <Controller
+          control={control}
+          name="district"
+          render={({ field, fieldState }) => (
+            <DistrictField
+              label={t("common.district")}
+              values={[field.value].filter(Boolean)}
+              onChange={([district]) => field.onChange(district)}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="liveIn"
+          render={({ field }) => <LiveInField value={field.value} onChange={field.onChange} />}
+        />
+        <Controller
+          control={control}
+          name="startDate"
+          render={({ field }) => (
+            <DateTimeField
+              mode="date"
+              label={t("jobs.startDate")}
+              minimumDate={getBangkokToday()}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ScrollBody>
+      <DiscardGuard hasChanges={formState.isDirty && !isSuccess} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ salaryRow: { alignItems: "flex-start" } });

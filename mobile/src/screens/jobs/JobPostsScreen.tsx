@@ -1,3 +1,83 @@
-export function JobPostsScreen() {
-  return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  type JobPost,
+  useDeleteJobPostMutation,
+  useListJobPostsInfiniteQuery,
+} from "../../api/jobPosts";
+import { showPaywall } from "../../api/refusals";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { Column } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import type { ScreenProps } from "../../navigation/types";
+import { useAppDispatch, useMe } from "../../store/hooks";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { PagedList } from "../shared/PagedList";
+import { FreeTierNotice } from "./FreeTierNotice";
+import { JobPostListSkeleton } from "./JobPostSummary";
+import { OwnPostCard } from "./OwnPostCard";
+
+export function JobPostsScreen({ navigation }: ScreenProps<"JobPosts">) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const entitlement = useMe().family?.entitlement;
+  const query = useListJobPostsInfiniteQuery();
+  const [deleteJobPost] = useDeleteJobPostMutation();
+  const [postToDelete, setPostToDelete] = useState<JobPost | null>(null);
+  const hasPosts = Boolean(query.currentData?.pages[0]?.items.length);
+
+  /** A paywalled family meets the paywall before it has typed anything. */
+  async function openForm(jobPostId?: string) {
+    if (entitlement === "paywalled" && !(await dispatch(showPaywall()))) return;
+    navigation.navigate("JobPostForm", { jobPostId });
+  }
+
+  const createAction = { label: t("jobs.create"), icon: "add", onPress: () => openForm() } as const;
+
+  return (
+    <Screen>
+      <Header title={t("more.JobPosts")} onBack={navigation.goBack} />
+      {hasPosts && <OfflineBanner />}
+      <Column isFlexible>
+        <PagedList
+          query={query}
+          getKey={(post) => post.id}
+          renderItem={(post) => (
+            <OwnPostCard
+              post={post}
+              onEdit={() => openForm(post.id)}
+              onDelete={() => setPostToDelete(post)}
+            />
+          )}
+          header={entitlement === "subscriber" ? undefined : <FreeTierNotice />}
+          skeleton={<JobPostListSkeleton />}
+          bottomPadding={FLOATING_BUTTON_CLEARANCE}
+          empty={
+            <StateView
+              icon="briefcase"
+              title={t("jobs.noPostsTitle")}
+              message={t("jobs.noPostsMessage")}
+              action={createAction}
+            />
+          }
+        />
+        {hasPosts && <FloatingButton {...createAction} />}
+      </Column>
+      {postToDelete && (
+        <ConfirmationSheet
+          isVisible
+          isDestructive
+          title={t("jobs.deleteTitle")}
+          message={t("jobs.deleteMessage", { title: postToDelete.title })}
+          confirmLabel={t("jobs.delete")}
+          onConfirm={() => deleteJobPost(postToDelete.id).unwrap()}
+          onClose={() => setPostToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
 }

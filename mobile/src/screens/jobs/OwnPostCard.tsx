@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { type JobPost, useSetJobPostStatusMutation } from "../../api/jobPosts";
+import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/Stack";
+import { useToast } from "../../components/Toast";
+import { getDistrictName } from "../../domain/districts";
+import { formatTimeAgo } from "../../i18n/dates";
+import { getErrorMessage } from "../../i18n/labels";
+import { useMe } from "../../store/hooks";
+import { JobPostSummary } from "./JobPostSummary";
+
+const STATE_BADGES = {
+  open: { tone: "success", icon: "eye" },
+  hidden: { tone: "warning", icon: "eye-off" },
+  closed: { tone: "neutral", icon: "lock-closed" },
+} as const;
+
+interface Props {
+  post: JobPost;
+  onEdit: () => unknown;
+  onDelete: () => void;
+}
+
+export function OwnPostCard({ post, onEdit, onDelete }: Props) {
+  const { t, i18n } = useTranslation();
+  const showToast = useToast();
+  const isSubscriber = useMe().family?.entitlement === "subscriber";
+  const [setStatus] = useSetJobPostStatusMutation();
+  const isOpen = post.status === "open";
+  const state = isOpen && !isSubscriber ? "hidden" : post.status;
+
+  async function changeStatus() {
+    const { error } = await setStatus({ id: post.id, status: isOpen ? "closed" : "open" });
+    if (error) showToast(getErrorMessage(t, error), "error");
+  }
+
+  return (
+    <Card testID="own-job-post">
+      <JobPostSummary
+        post={post}
+        subtitle={`${getDistrictName(post.district, i18n.language)} · ${formatTimeAgo(t, post.createdAt)}`}
+        badge={<Badge {...STATE_BADGES[state]} label={t(`jobs.states.${state}`)} />}
+      />
+      <Row isWrapping>
+        <Button variant="tonal" label={t("common.edit")} onPress={onEdit} style={styles.action} />
+        <Button
+          variant="secondary"
+          label={t(isOpen ? "jobs.close" : "jobs.reopen")}
+          onPress={changeStatus}
+          style={styles.action}
+        />
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          label={t("jobs.delete")}
+          onPress={onDelete}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: "100%" } });

@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import type { JobBoardFilters } from "../../api/jobPosts";
+import { Chip, toggleValue } from "../../components/Chip";
+import { getDistrictName } from "../../domain/districts";
+import { formatBaht } from "../../domain/numbers";
+import { contentColumn, spacing } from "../../theme/spacing";
+
+const LIVE_IN_CHOICES = ["no", "yes"] as const;
+const COMMON_TASKS: JobBoardFilters["tasks"] = ["childcare", "cleaning", "cooking"];
+
+interface Props {
+  filters: JobBoardFilters;
+  onChange: (filters: JobBoardFilters) => void;
+}
+
+/** The most used filters, after those that only the sheet can set. */
+export function QuickFilters({ filters, onChange }: Props) {
+  const { t, i18n } = useTranslation();
+  const { districts, tasks, liveIn, salaryMin } = filters;
+  const updateFilters = (changes: Partial<JobBoardFilters>) => onChange({ ...filters, ...changes });
+
+  return (
+    <View style={contentColumn}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {districts.map((code) => (
+          <Chip
+            key={code}
+            isRemovable
+            label={getDistrictName(code, i18n.language)}
+            onPress={() => updateFilters({ districts: toggleValue(districts, code) })}
+          />
+        ))}
+        {salaryMin !== null && (
+          <Chip
+            isRemovable
+            label={`${formatBaht(salaryMin)}+`}
+            onPress={() => updateFilters({ salaryMin: null })}
+          />
+        )}
+        {LIVE_IN_CHOICES.map((choice) => (
+          <Chip
+            key={choice}
+            label={t(`liveIn.${choice}`)}
+            isSelected={liveIn === choice}
+            onPress={() => updateFilters({ liveIn: liveIn === choice ? "either" : choice })}
+          />
+        ))}
+        {[...new Set([...COMMON_TASKS, ...tasks])].map((task) => (
+          <Chip
+            key={task}
+            label={t(`categories.${task}`)}
+            isSelected={tasks.includes(task)}
+            onPress={() => updateFilters({ tasks: toggleValue(tasks, task) })}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

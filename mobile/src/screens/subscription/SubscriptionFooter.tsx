@@ -1,0 +1,111 @@
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet, View } from "react-native";
+
+import { useAdapters } from "../../adapters";
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { Column } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { getFirstRenewalDate, type SubscriptionSummary } from "../../domain/subscriptions";
+import { formatDate } from "../../i18n/dates";
+import { spacing, touchTargets } from "../../theme/spacing";
+import type { SubscriptionActions } from "./useSubscriptionActions";
+
+interface Props {
+  actions: SubscriptionActions;
+  summary: SubscriptionSummary | null | undefined;
+  isSubscriber: boolean;
+}
+
+export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
+  const { t } = useTranslation();
+  const { apiUrl } = useAdapters();
+  const plan = actions.billingQuery.currentData?.plan;
+  const hasVendor = plan !== null;
+  const openLegalPage = (pageName: string) => Linking.openURL(`${apiUrl}/legal/${pageName}`);
+
+  function renderMainAction() {
+    const buttonProps = { size: "large", isLoading: actions.isBusy } as const;
+    if (summary?.state === "granted" || !hasVendor) {
+      return (
+        <Button
+          size="large"
+          variant={isSubscriber ? "secondary" : "primary"}
+          icon="mail-outline"
+          label={t("subscription.contactUs")}
+          onPress={() => openLegalPage("contact")}
+        />
+      );
+    }
+    if (summary?.state === "pastDue" || summary?.state === "unpaid") {
+      return (
+        <Button {...buttonProps} label={t("subscription.updatePayment")} onPress={actions.manage} />
+      );
+    }
+    if (isSubscriber) {
+      return (
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          label={t("subscription.manage")}
+          onPress={actions.manage}
+        />
+      );
+    }
+    return (
+      <>
+        <Button
+          {...buttonProps}
+          label={t("subscription.subscribe")}
+          isDisabled={!plan}
+          onPress={actions.subscribe}
+        />
+        {plan && (
+          <Text variant="footnote" color="textMuted" align="center">
+            {t("subscription.renewal", {
+              price: plan.priceText,
+              date: formatDate(t, getFirstRenewalDate(plan)),
+            })}
+          </Text>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Column>
+      <Column gap="sm">
+        {actions.errorMessage !== null && <Notice tone="danger" message={actions.errorMessage} />}
+        {renderMainAction()}
+      </Column>
+      <View style={styles.links}>
+        {hasVendor && !isSubscriber && (
+          <FooterLink label={t("subscription.restore")} onPress={actions.restore} />
+        )}
+        <FooterLink label={t("subscription.terms")} onPress={() => openLegalPage("terms")} />
+        <FooterLink label={t("subscription.privacy")} onPress={() => openLegalPage("privacy")} />
+      </View>
+    </Column>
+  );
+}
+
+function FooterLink({ label, onPress }: { label: string; onPress: () => unknown }) {
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text variant="captionStrong" color="primary" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  link: {
+    justifyContent: "center",
+    maxWidth: "100%",
+    minHeight: touchTargets.min,
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,112 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { billingAdapters as productionAdapters } from "../../../adapters/native/billing";
+import type { Subscription } from "../../../api/subscriptions";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { ACTIVE_PURCHASE, MONTHLY_PLAN } from "../../../test-utils/fakes/billing";
+import { createRefusal } from "../../../test-utils/fakes/server";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildFamily } from "../../../test-utils/users";
+
+const NO_SUBSCRIPTION: Subscription = {
+  status: "none",
+  entitlement: "paywalled",
+  periodEnd: null,
+  gracePeriodEnd: null,
+  isGrant: false,
+};
+const ACTIVE_SUBSCRIPTION: Subscription = {
+  ...NO_SUBSCRIPTION,
+  status: "active",
+  entitlement: "subscriber",
+  periodEnd: "2027-02-11T00:00:00Z",
+};
+
+let adapters: FakeAdapters;
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /subscription", NO_SUBSCRIPTION);
+  adapters.server.setHandler("PUT /subscription", () => {
+    adapters.server.setHandler("GET /me", buildFamily());
+    adapters.server.setHandler("GET /subscription", ACTIVE_SUBSCRIPTION);
+    return ACTIVE_SUBSCRIPTION;
+  });
+});
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
+
+async function openSubscriptionScreen() {
+  await renderApp(adapters, buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 }));
+  fireEvent.press(await screen.findByRole("tab", { name: "More" }));
+  await pressButton("Subscription");
+}
+
+test("a purchase sends its receipt and shows the renewal date", async () => {
+  await openSubscriptionScreen();
+
+  await pressButton("Subscribe");
+
+  expect(await screen.findByText("Renews on 11 Feb 2027.")).toBeOnTheScreen();
+  expect(adapters.server.getRequests("PUT /subscription")).toMatchObject([
+    { body: { receipt: "receipt-1" } },
+  ]);
+});
+
+test("a paid purchase that the server lacks is submitted without a second charge", async () => {
+  adapters.billing.getStatus.mockResolvedValue({ plan: MONTHLY_PLAN, purchase: ACTIVE_PURCHASE });
+  await openSubscriptionScreen();
+
+  await pressButton("Subscribe");
+
+  await screen.findByText("You have full access");
+  expect(adapters.billing.purchase).not.toHaveBeenCalled();
+});
+
+test("a receipt that the server refuses grants nothing", async () => {
+  adapters.server.setHandler("PUT /subscription", () => {
+    throw createRefusal(409, "receipt_in_use");
+  });
+  await openSubscriptionScreen();
+
+  await pressButton("Subscribe");
+
+  await screen.findByText("This purchase belongs to another Waijai account.");
+  expect(screen.getByText("You’ve opened your 5 free profiles.")).toBeOnTheScreen();
+});
+
+test("restoring without a purchase says so", async () => {
+  await openSubscriptionScreen();
+
+  await pressButton("Restore purchase");
+
+  expect(await screen.findByText(/no active subscription/)).toBeOnTheScreen();
+});
+
+test("the price loads on retry after a store outage", async () => {
+  adapters.billing.getStatus.mockRejectedValueOnce(new Error("unreachable"));
+  await openSubscriptionScreen();
+  await screen.findByText(/can’t reach the store/);
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText("฿990")).toBeOnTheScreen();
+});
+
+test("the production adapter offers contact in place of a checkout", async () => {
+  Object.assign(adapters, productionAdapters);
+
+  await openSubscriptionScreen();
+
+  await screen.findByRole("button", { name: "Contact the Waijai team" });
+  expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
+});
+
+test("the production adapter yields no receipt", async () => {
+  const { billing } = productionAdapters;
+
+  expect(await billing.purchase("family-1")).toBe("unavailable");
+  expect(await billing.restore("family-1")).toBeNull();
+});
