@@ -1,3 +1,9 @@
 import type { MediaAdapters } from "mobile/src/adapters/media";
 
-export const mediaAdapters: MediaAdapters = {};
+import { browserMediaCapture } from "./mediaCapture";
+import { browserMediaFiles } from "./mediaFiles";
+
+export const mediaAdapters: MediaAdapters = {
+  mediaCapture: browserMediaCapture,
+  mediaFiles: browserMediaFiles,
+};

@@ -1,3 +1,8 @@
 import type { MediaAdapters } from "../media";
+import { nativeMediaCapture } from "./mediaCapture";
+import { nativeMediaFiles } from "./mediaFiles";
 
-export const mediaAdapters: MediaAdapters = {};
+export const mediaAdapters: MediaAdapters = {
+  mediaCapture: nativeMediaCapture,
+  mediaFiles: nativeMediaFiles,
+};

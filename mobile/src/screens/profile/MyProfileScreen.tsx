@@ -1,3 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useGetOwnProfileQuery, useSetListingPauseMutation } from "../../api/helperProfile";
+import { Header } from "../../components/Header";
+import { IconButton } from "../../components/IconButton";
+import { SwitchRow } from "../../components/List";
+import { PortraitFan } from "../../components/PortraitFan";
+import { Screen } from "../../components/Screen";
+import { StateView } from "../../components/StateView";
+import { useToast } from "../../components/Toast";
+import { getErrorMessage } from "../../i18n/labels";
+import { useAppSelector, useMe } from "../../store/hooks";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { QueryView } from "../shared/QueryView";
+import { ProfilePreview } from "./ProfilePreview";
+import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
+
+/** The helper's Profile tab: an invitation, her verification status, or her listed profile. */
 export function MyProfileScreen() {
-  return null;
+  const { t } = useTranslation();
+  const query = useGetOwnProfileQuery();
+  const { helper } = useMe();
+  const account = query.data ?? helper;
+  if (account?.verifyStatus === "approved") return <ListedProfile isPaused={account.isPaused} />;
+
+  return (
+    <Screen>
+      <Header
+        title={t(account?.verifyStatus === "draft" ? "ownProfile.title" : "verification.title")}
+      />
+      <OfflineBanner />
+      <QueryView query={query} skeleton={<VerificationSkeleton />}>
+        {(profile) =>
+          profile.submission ? (
+            <VerificationStatus
+              profile={profile}
+              submission={profile.submission}
+              onRefresh={query.refetch}
+            />
+          ) : (
+            <ProfileInvitation />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ProfileInvitation() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasDraft = useAppSelector((state) => state.profileDraft !== null);
+  return (
+    <StateView
+      artwork={<PortraitFan set="welcome" />}
+      title={t("ownProfile.startTitle")}
+      message={t("ownProfile.startMessage")}
+      action={{
+        label: t(hasDraft ? "common.continue" : "editor.createTitle"),
+        icon: "create-outline",
+        onPress: () => navigation.navigate("ProfileEditor"),
+      }}
+    />
+  );
+}
+
+function ListedProfile({ isPaused }: { isPaused: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [setListingPause] = useSetListingPauseMutation();
+
+  async function setListed(isListed: boolean) {
+    const { error } = await setListingPause({ isPaused: !isListed });
+    if (error) showToast(getErrorMessage(t, error), "error");
+  }
+
+  const listingSwitch = (
+    <SwitchRow
+      icon={isPaused ? "eye-off-outline" : "eye-outline"}
+      label={t("ownProfile.listed")}
+      description={t(isPaused ? "ownProfile.pausedHint" : "ownProfile.listedHint")}
+      value={!isPaused}
+      onChange={setListed}
+    />
+  );
+  return (
+    <Screen footer={listingSwitch}>
+      <Header title={t("ownProfile.title")} subtitle={t("ownProfile.previewLabel")}>
+        <IconButton
+          variant="primary"
+          icon="create-outline"
+          label={t("editor.editTitle")}
+          onPress={() => navigation.navigate("ProfileEditor")}
+        />
+      </Header>
+      <OfflineBanner />
+      <ProfilePreview />
+    </Screen>
+  );
 }

@@ -1,3 +1,54 @@
-export function ReviewDetailScreen() {
-  return null;
+import { useTranslation } from "react-i18next";
+
+import { useGetProfileReviewQuery } from "../../api/reviews";
+import { Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { Column, Row } from "../../components/Stack";
+import type { ScreenProps } from "../../navigation/types";
+import { radii } from "../../theme/spacing";
+import { QueryView } from "../shared/QueryView";
+import { ReviewForm } from "./ReviewForm";
+import { MEDIA_HEIGHT } from "./SubmissionSummary";
+
+export function ReviewDetailScreen({ navigation, route }: ScreenProps<"ReviewDetail">) {
+  const { t } = useTranslation();
+  const query = useGetProfileReviewQuery(route.params.helperId);
+  const review = query.currentData;
+
+  function openNextReview(helperId: string | null) {
+    if (helperId) navigation.setParams({ helperId });
+    else navigation.goBack();
+  }
+
+  if (review) {
+    // The key clears the checklist whenever another submission is shown.
+    const key = `${review.helperId}:${review.submission.submissionNumber}`;
+    return <ReviewForm key={key} review={review} onDecided={openNextReview} />;
+  }
+  return (
+    <Screen>
+      <Header title={t("review.title")} onBack={navigation.goBack} />
+      <QueryView query={query} skeleton={<ReviewSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ReviewSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="45%" height={30} />
+      <SkeletonBlock width="75%" />
+      <Row gap="md">
+        <SkeletonBlock width="42%" height={MEDIA_HEIGHT} radius={radii.lg} />
+        <Column isFlexible>
+          <SkeletonBlock height={MEDIA_HEIGHT} radius={radii.lg} />
+        </Column>
+      </Row>
+      <SkeletonBlock width="30%" height={20} />
+      <SkeletonBlock height={210} radius={radii.lg} />
+    </Skeleton>
+  );
 }

@@ -1,3 +1,12 @@
+import { useListReviewQueueInfiniteQuery } from "../../api/reviews";
+import { useMe } from "../../store/hooks";
+
+const POLLING_INTERVAL_MS = 60_000;
+
 export function usePendingReviewCount(): number {
-  return 0;
+  const { data } = useListReviewQueueInfiniteQuery(undefined, {
+    skip: useMe().role !== "admin",
+    pollingInterval: POLLING_INTERVAL_MS,
+  });
+  return data?.pages[0]?.pendingCount ?? 0;
 }

@@ -1,3 +1,45 @@
+import { useEffect, useImperativeHandle, useRef } from "react";
+
+import type { LocalMedia, MediaCapture, MediaFiles, RecorderViewProps } from "../../adapters/media";
+
+/** Ready at once. A recording lasts from `recordVideo` to `stopRecording` by the test's clock. */
+function FakeRecorderView({ ref, onReady }: RecorderViewProps) {
+  const finishRecording = useRef<() => void>(null);
+  useEffect(() => onReady(), [onReady]);
+  useImperativeHandle(ref, () => ({
+    recordVideo: () =>
+      new Promise<LocalMedia>((resolve) => {
+        const startTime = Date.now();
+        finishRecording.current = () => {
+          const durationSeconds = (Date.now() - startTime) / 1000;
+          resolve({ kind: "video", uri: "file:///recording.mp4", durationSeconds });
+        };
+      }),
+    stopRecording: () => finishRecording.current?.(),
+  }));
+  return null;
+}
+
 export function createFakeMediaAdapters() {
-  return {};
+  const mediaCapture: MediaCapture = {
+    getPermission: jest.fn(async () => "granted"),
+    requestPermission: jest.fn(async () => "granted"),
+    RecorderView: FakeRecorderView,
+    takePhoto: jest.fn(async () => ({
+      kind: "photo" as const,
+      uri: "file:///photo.jpg",
+      durationSeconds: null,
+    })),
+    pickFromGallery: jest.fn(async (kind) => ({
+      kind,
+      uri: "file:///picked",
+      durationSeconds: 30,
+    })),
+    recoverPickedMedia: jest.fn(async () => null),
+  };
+  const mediaFiles: MediaFiles = {
+    prepareFile: jest.fn(async ({ uri }) => ({ uri, byteCount: 12 * 1024 * 1024 })),
+    uploadFile: jest.fn(async () => ({ status: 200, body: "{}" })),
+  };
+  return { mediaCapture: jest.mocked(mediaCapture), mediaFiles: jest.mocked(mediaFiles) };
 }

@@ -1,0 +1,42 @@
+import { File } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Video } from "react-native-compressor";
+
+import type { MediaFiles, TransferOptions } from "../media";
+
+const VIDEO_LONG_EDGE_PIXELS = 1280;
+const PHOTO_LONG_EDGE_PIXELS = 2400;
+const JPEG_QUALITY = 0.85;
+
+function compressVideo(uri: string, { signal, onProgress }: TransferOptions): Promise<string> {
+  const getCancellationId = (cancellationId: string) => {
+    signal.addEventListener("abort", () => Video.cancelCompression(cancellationId));
+  };
+  return Video.compress(uri, { maxSize: VIDEO_LONG_EDGE_PIXELS, getCancellationId }, onProgress);
+}
+
+async function convertPhoto(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const { width, height } = await context.renderAsync();
+  if (Math.max(width, height) > PHOTO_LONG_EDGE_PIXELS) {
+    context.resize({ [width > height ? "width" : "height"]: PHOTO_LONG_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+}
+
+export const nativeMediaFiles: MediaFiles = {
+  async prepareFile({ kind, uri }, options) {
+    const outputUri = await (kind === "video" ? compressVideo(uri, options) : convertPhoto(uri));
+    return { uri: outputUri, byteCount: new File(outputUri).size };
+  },
+
+  uploadFile(file, { url, headers, signal, onProgress }) {
+    return new File(file.uri).upload(url, {
+      httpMethod: "PUT",
+      headers,
+      signal,
+      onProgress: ({ bytesSent }) => onProgress(bytesSent / file.byteCount),
+    });
+  },
+};

@@ -1,0 +1,85 @@
+import { buildSubmission } from "../../test-utils/profiles";
+import { createEmptyValues, createSubmittedValues, profileSchema } from "../helperProfile";
+import { findDurationError } from "../mediaLimits";
+import { APPROVAL_CHECKS, approvalSchema, rejectionSchema } from "../profileReview";
+import { getInitial } from "../scripts";
+
+beforeEach(() => jest.useFakeTimers({ now: new Date("2027-06-01T00:00:00Z") }));
+afterEach(() => jest.useRealTimers());
+
+function parseProfile(changes) {
+  return profileSchema.safeParse({ ...createSubmittedValues(buildSubmission()), ...changes });
+}
+
+test.each(["2535", "๒๕๓๕", "1992", "၁၉၉၂"])("birth year %s is 1992", (birthYear) => {
+  expect(parseProfile({ birthYear }).data.birthYear).toBe(1992);
+});
+
+test("a helper who turns 18 this year is accepted", () => {
+  expect(parseProfile({ birthYear: "2009" }).success).toBe(true);
+});
+
+test.each([
+  ["2010", "validation.underage"],
+  ["2553", "validation.underage"],
+  ["92", "validation.birthYear"],
+  ["", "validation.birthYear"],
+])("birth year %j is refused with %s", (birthYear, expectedKey) => {
+  expect(parseProfile({ birthYear }).error.issues[0].message).toBe(expectedKey);
+});
+
+test.each(["น้ำฝน", "မေသူ", "ນ້ອຍ", "เมย์", "𠮷田", "D'Arc"])("name %s is unchanged", (displayName) => {
+  expect(parseProfile({ displayName }).data.displayName).toBe(displayName);
+});
+
+test("the initial of a name skips a leading Thai vowel", () => {
+  expect(getInitial("เมย์")).toBe("ม");
+});
+
+test("a video that is not uploaded yet is refused", () => {
+  const video = { id: "video-2", localUri: "file:///a.mp4", isUploaded: false };
+
+  expect(parseProfile({ video }).error.issues[0].message).toBe("validation.video");
+});
+
+test("a new profile lacks everything but the chat language", () => {
+  const values = createEmptyValues("my");
+
+  const invalidFields = profileSchema.safeParse(values).error.issues.map(({ path }) => path[0]);
+
+  expect(Object.keys(values).filter((name) => !invalidFields.includes(name))).toEqual([
+    "languages",
+  ]);
+});
+
+test.each([
+  [14.4, "video_too_short"],
+  [14.6, null],
+  [60.04, null],
+  [60.6, "video_too_long"],
+  [null, null],
+])("a video of %s s gives %s", (durationSeconds, expectedCode) => {
+  expect(findDurationError({ kind: "video", uri: "", durationSeconds })).toBe(expectedCode);
+});
+
+test.each([
+  [{}, undefined],
+  [{ workPermitExpiresOn: "2027-06-02" }, undefined],
+  [{ checks: ["isAdult"] }, "validation.checks"],
+  [{ backgroundCheckedOn: "2027-06-02" }, "validation.backgroundDate"],
+  [{ backgroundCheckedOn: "2026-05-31" }, "validation.backgroundDate"],
+  [{ workPermitExpiresOn: "2027-06-01" }, "validation.permitDate"],
+])("an approval with %j gives %s", (changes, expectedKey) => {
+  const result = approvalSchema.safeParse({
+    checks: APPROVAL_CHECKS,
+    backgroundCheckedOn: "2027-06-01",
+    workPermitExpiresOn: null,
+    ...changes,
+  });
+
+  expect(result.error?.issues[0].message).toBe(expectedKey);
+});
+
+test("a rejection needs a note", () => {
+  expect(rejectionSchema.safeParse({ reason: "other", note: " " }).success).toBe(false);
+});

@@ -1,0 +1,141 @@
+/** The profile editor's values, rules and steps. Each error message is a catalogue key. */
+import { z } from "zod";
+
+import type { Language, Schemas } from "../api/types";
+import { BUDDHIST_ERA_OFFSET_YEARS, getBangkokNow } from "./dates";
+import { createIntegerField, displayNameField, districtField, salaryField } from "./fields";
+import { formatInteger, parseLocalizedInteger } from "./numbers";
+
+export type Submission = Schemas["ProfileSubmission"];
+export type RejectionReason = Schemas["RejectionInput"]["reason"];
+
+// The same limits as the server's schemas/helper_profiles.py.
+const MIN_AGE = 18;
+const MAX_AGE = 85;
+const MAX_EXPERIENCE_YEARS = 60;
+const MIN_BUDDHIST_ERA_YEAR = 2400;
+
+export interface DraftMedia {
+  /** Chosen before the first attempt, so that a retry replaces nothing. */
+  id: string;
+  localUri: string | null;
+  durationSeconds: number | null;
+  isUploaded: boolean;
+}
+
+/** Returns the Gregorian year of a Gregorian or Buddhist-era year in any script. */
+export function parseBirthYear(text: string): number | null {
+  const year = parseLocalizedInteger(text);
+  if (year === null) return null;
+  return year >= MIN_BUDDHIST_ERA_YEAR ? year - BUDDHIST_ERA_OFFSET_YEARS : year;
+}
+
+export function computeAge(birthYear: number): number {
+  return getBangkokNow().year - birthYear;
+}
+
+export const birthYearField = z
+  .string()
+  .transform(parseBirthYear)
+  .pipe(
+    z
+      .number("validation.birthYear")
+      .refine((year) => computeAge(year) <= MAX_AGE, "validation.birthYear")
+      .refine((year) => computeAge(year) >= MIN_AGE, "validation.underage"),
+  );
+
+function createChoiceField<Value extends string>() {
+  return z
+    .custom<Value | null>()
+    .pipe(z.custom<Value>((value) => value !== null, "validation.chooseOne"));
+}
+
+function createUploadField(errorKey: string) {
+  return z
+    .custom<DraftMedia | null>()
+    .transform((media) => (media?.isUploaded ? media.id : null))
+    .pipe(z.string(errorKey));
+}
+
+export const profileSchema = z.object({
+  displayName: displayNameField,
+  birthYear: birthYearField,
+  district: districtField,
+  roleType: createChoiceField<Submission["roleType"]>(),
+  experienceYears: createIntegerField(0, MAX_EXPERIENCE_YEARS, "validation.experience"),
+  skills: z.array(z.custom<Submission["skills"][number]>()).min(1, "validation.chooseSome"),
+  languages: z.array(z.custom<Language>()).min(1, "validation.chooseSome"),
+  salaryThb: salaryField,
+  liveIn: createChoiceField<Submission["liveIn"]>(),
+  video: createUploadField("validation.video"),
+  document: createUploadField("validation.document"),
+  bgConsent: z.boolean().pipe(z.literal(true, "validation.consent")),
+});
+
+export type ProfileValues = z.input<typeof profileSchema>;
+export type ValidProfile = z.output<typeof profileSchema>;
+
+/** Each step asks for the field of the same name. */
+export const STEPS_BY_SECTION = {
+  about: ["displayName", "birthYear", "district"],
+  work: ["roleType", "experienceYears", "skills", "languages", "salaryThb", "liveIn"],
+  video: ["video"],
+  document: ["document"],
+} as const;
+
+export const FIELD_STEPS = Object.values(STEPS_BY_SECTION).flat();
+export type FieldStep = (typeof FIELD_STEPS)[number];
+export type EditorStep = FieldStep | "summary";
+
+export const STEP_BY_REJECTION_REASON: Record<RejectionReason, EditorStep> = {
+  name_mismatch: "displayName",
+  birth_year_mismatch: "birthYear",
+  video_unclear: "video",
+  video_contact_details: "video",
+  face_mismatch: "document",
+  id_unreadable: "document",
+  id_not_accepted: "document",
+  work_permit_missing: "document",
+  background_check_failed: "summary",
+  other: "summary",
+};
+
+export function createEmptyValues(language: Language): ProfileValues {
+  return {
+    displayName: "",
+    birthYear: "",
+    district: "",
+    roleType: null,
+    experienceYears: "",
+    skills: [],
+    languages: [language],
+    salaryThb: "",
+    liveIn: null,
+    video: null,
+    document: null,
+    bgConsent: false,
+  };
+}
+
+export function createSubmittedValues(submission: Submission): ProfileValues {
+  const { id, durationSeconds } = submission.video;
+  return {
+    displayName: submission.displayName,
+    birthYear: String(submission.birthYear),
+    district: submission.district,
+    roleType: submission.roleType,
+    experienceYears: String(submission.experienceYears),
+    skills: submission.skills,
+    languages: submission.languages,
+    salaryThb: formatInteger(submission.salaryThb),
+    liveIn: submission.liveIn,
+    video: { id, localUri: null, durationSeconds, isUploaded: true },
+    document: {
+      id: submission.documentId,
+      localUri: null,
+      durationSeconds: null,
+      isUploaded: true,
+    },
+    bgConsent: true,
+  };
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+
+import type { OwnProfile } from "../../api/helperProfile";
+import { Column } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useMe } from "../../store/hooks";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { TranslateControl } from "../shared/TranslateControl";
+
+interface Props {
+  profile: Pick<OwnProfile, "rejectionReason" | "reviewNote">;
+  /** Titles the notice with the reason, where the screen does not already show it. */
+  hasReason?: boolean;
+}
+
+export function RejectionNotice({ profile: { rejectionReason, reviewNote }, hasReason }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const me = useMe();
+  if (!rejectionReason || (!hasReason && !reviewNote)) return null;
+  return (
+    <Column
+      gap="xs"
+      style={{ padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.dangerMuted }}
+    >
+      <Text variant="captionStrong" color="danger">
+        {t(hasReason ? `rejectionReasons.${rejectionReason}` : "verification.note")}
+      </Text>
+      {reviewNote !== null && (
+        <>
+          <Text variant="caption">{reviewNote}</Text>
+          <TranslateControl sourceType="review_note" sourceId={me.id} text={reviewNote} />
+        </>
+      )}
+    </Column>
+  );
+}

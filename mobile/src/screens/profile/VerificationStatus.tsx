@@ -1,0 +1,113 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import type { OwnProfile } from "../../api/helperProfile";
+import { Avatar } from "../../components/Avatar";
+import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { Notice } from "../../components/Notice";
+import { ScrollBody } from "../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { STEP_BY_REJECTION_REASON, type Submission } from "../../domain/helperProfile";
+import { radii } from "../../theme/spacing";
+import { VerifyStatusBadge } from "../shared/VerifyStatusBadge";
+import { VerificationTimeline } from "./VerificationTimeline";
+
+const AVATAR_SIZE = 88;
+
+interface Props {
+  /** Pending or rejected. */
+  profile: OwnProfile;
+  submission: Submission;
+  onRefresh: () => unknown;
+}
+
+export function VerificationStatus({ profile, submission, onRefresh }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rejectionReason } = profile;
+  const { displayName, video } = submission;
+  const status = rejectionReason ? "rejected" : "pending";
+  const isVideoReady = video.status === "ready";
+
+  return (
+    <ScrollBody onRefresh={onRefresh}>
+      <Row gap="lg">
+        <Avatar
+          user={{ displayName, posterUrl: isVideoReady ? video.posterUrl : null }}
+          size={AVATAR_SIZE}
+        />
+        <Column gap="xs" isFlexible>
+          <Row>
+            <VerifyStatusBadge status={status} />
+          </Row>
+          <Text role="heading" variant="h3">
+            {t(`verification.heading.${status}`, { name: displayName })}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t(`verification.message.${status}`)}
+          </Text>
+        </Column>
+      </Row>
+      {video.status === "converting" && (
+        <Notice tone="neutral" icon="hourglass-outline" message={t("ownProfile.preparingVideo")} />
+      )}
+      <VerificationTimeline profile={profile} submittedAt={submission.submittedAt} />
+      <Column gap="sm">
+        {rejectionReason ? (
+          <Button
+            size="large"
+            icon="create-outline"
+            label={t("verification.resubmit")}
+            onPress={() =>
+              navigation.navigate("ProfileEditor", {
+                step: STEP_BY_REJECTION_REASON[rejectionReason],
+              })
+            }
+          />
+        ) : (
+          <>
+            <Button
+              variant="tonal"
+              icon="eye-outline"
+              label={t("ownProfile.preview")}
+              isDisabled={!isVideoReady}
+              onPress={() => navigation.navigate("ProfilePreview")}
+            />
+            <Button
+              variant="secondary"
+              icon="create-outline"
+              label={t("editor.editTitle")}
+              onPress={() => navigation.navigate("ProfileEditor")}
+            />
+          </>
+        )}
+      </Column>
+      <Row gap="xs" style={{ justifyContent: "center" }}>
+        <Icon name="lock-closed" size={14} color="textMuted" />
+        <Text variant="footnote" color="textMuted">
+          {t("capture.idPrivacy")}
+        </Text>
+      </Row>
+    </ScrollBody>
+  );
+}
+
+export function VerificationSkeleton() {
+  return (
+    <Skeleton>
+      <Row gap="lg">
+        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
+        <Column gap="md" isFlexible>
+          <SkeletonBlock width="35%" />
+          <SkeletonBlock width="70%" height={20} />
+          <SkeletonBlock width="90%" />
+        </Column>
+      </Row>
+      <SkeletonBlock height={260} radius={radii.lg} />
+      <SkeletonBlock height={48} radius={radii.md} />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,207 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createFakeAdapters } from "../../../test-utils/fakes";
+import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildHelper } from "../../../test-utils/users";
+
+const SUBMIT_ROUTE = "PUT /me/helper-profile";
+
+let adapters;
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /me/helper-profile", buildOwnProfile());
+  adapters.server.setHandler(SUBMIT_ROUTE, buildOwnProfile());
+});
+afterEach(() => jest.useRealTimers());
+
+async function pressButton(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => void fireEvent.press(button));
+}
+
+async function openEditor() {
+  await renderApp(adapters, buildHelper({ verifyStatus: "pending" }));
+  await pressButton("Edit profile");
+}
+
+async function openStep(label) {
+  await openEditor();
+  await pressButton(new RegExp(`^${label}`));
+}
+
+async function saveProfile() {
+  await pressButton("Done");
+  await pressButton("Save changes");
+  return adapters.server.getRequests(SUBMIT_ROUTE).at(-1).body;
+}
+
+function refuseUpload(status, code) {
+  const body = JSON.stringify({ error: { code, details: {} } });
+  adapters.mediaFiles.uploadFile.mockResolvedValue({ status, body });
+}
+
+async function recordVideo(durationSeconds) {
+  jest.useFakeTimers();
+  await pressButton("Start recording");
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await act(() => jest.advanceTimersByTimeAsync(durationSeconds * 1000));
+  await pressButton("Stop recording");
+}
+
+test("an upload shows its progress", async () => {
+  adapters.mediaFiles.uploadFile.mockImplementation((_file, { onProgress }) => {
+    onProgress(0.5);
+    return new Promise(() => undefined);
+  });
+  await openStep("Video");
+
+  await pressButton("Gallery");
+
+  expect(await screen.findByText("6.0 of 12.0 MB")).toBeOnTheScreen();
+});
+
+test("cancelling aborts the upload and offers a retry", async () => {
+  adapters.mediaFiles.uploadFile.mockReturnValue(new Promise(() => undefined));
+  await openStep("Video");
+  await pressButton("Gallery");
+
+  await pressButton("Cancel upload");
+
+  expect(adapters.mediaFiles.uploadFile.mock.calls[0][1].signal.aborted).toBe(true);
+  expect(screen.getByText("Not uploaded yet")).toBeOnTheScreen();
+});
+
+test("a retry uploads to the same id", async () => {
+  adapters.mediaFiles.uploadFile.mockRejectedValueOnce(new Error("connection reset"));
+  await openStep("Video");
+  await pressButton("Gallery");
+
+  await pressButton("Try again");
+
+  const [firstUrl, secondUrl] = adapters.mediaFiles.uploadFile.mock.calls.map(([, { url }]) => url);
+  expect(secondUrl).toBe(firstUrl);
+  expect(firstUrl).toBe(`https://api.waijai.test/me/videos/${(await saveProfile()).videoId}`);
+});
+
+test("a refused video names the cause and keeps the previous one", async () => {
+  refuseUpload(422, "video_truncated");
+  await openStep("Video");
+
+  await pressButton("Gallery");
+
+  expect(await screen.findByText(/^The end of this video is missing/)).toBeOnTheScreen();
+  expect((await saveProfile()).videoId).toBe("video-1");
+});
+
+test("a video over 50 MB is refused before any transfer", async () => {
+  adapters.mediaFiles.prepareFile.mockResolvedValue({ uri: "", byteCount: 52_428_801 });
+  await openStep("Video");
+
+  await pressButton("Gallery");
+
+  expect(await screen.findByText(/^This video is over 50 MB/)).toBeOnTheScreen();
+  expect(adapters.mediaFiles.uploadFile).not.toHaveBeenCalled();
+});
+
+test("a video that the compressor rejects suggests recording", async () => {
+  adapters.mediaFiles.prepareFile.mockRejectedValue(new Error("Dolby Vision"));
+  await openStep("Video");
+
+  await pressButton("Gallery");
+
+  expect(await screen.findByText(/Record one here instead/)).toBeOnTheScreen();
+});
+
+test("a recording under 15 seconds must be repeated", async () => {
+  await openStep("Video");
+  await pressButton("Retake");
+
+  await recordVideo(10);
+
+  expect(await screen.findByText("This video is shorter than 15 seconds.")).toBeOnTheScreen();
+});
+
+test("a recording is uploaded only once accepted", async () => {
+  await openStep("Video");
+  await pressButton("Retake");
+  await recordVideo(20);
+  expect(adapters.mediaFiles.uploadFile).not.toHaveBeenCalled();
+
+  await pressButton("Use this video");
+
+  expect(adapters.mediaFiles.uploadFile.mock.calls[0][0].uri).toBe("file:///recording.mp4");
+});
+
+test("the camera permission is explained before the system asks", async () => {
+  adapters.mediaCapture.getPermission.mockResolvedValue("undetermined");
+  await openStep("ID photo");
+  await pressButton("Retake");
+  expect(adapters.mediaCapture.requestPermission).not.toHaveBeenCalled();
+
+  await pressButton("Continue");
+
+  expect(adapters.mediaCapture.takePhoto).toHaveBeenCalled();
+});
+
+test("a denied camera links to the phone's settings", async () => {
+  adapters.mediaCapture.getPermission.mockResolvedValue("denied");
+  await openStep("Video");
+  await pressButton("Retake");
+
+  await pressButton("Open phone settings");
+
+  expect(adapters.openSystemSettings).toHaveBeenCalled();
+});
+
+test("a photo picked while Android killed the app is uploaded", async () => {
+  adapters.mediaCapture.recoverPickedMedia.mockResolvedValue({ kind: "photo", uri: "file:///id" });
+
+  await openEditor();
+
+  await waitFor(() => expect(adapters.mediaFiles.uploadFile).toHaveBeenCalled());
+});
+
+test("a change that needs a review is sent again after a confirmation", async () => {
+  adapters.server.setHandler(SUBMIT_ROUTE, ({ body }) => {
+    if (!body.isReviewConfirmed) throw createRefusal(409, "review_required");
+    return buildOwnProfile({ submission: buildSubmission({ displayName: "Malee" }) });
+  });
+  await openStep("Name");
+  fireEvent.changeText(await screen.findByDisplayValue("Mali"), "Malee");
+  await saveProfile();
+
+  await pressButton("Send for review");
+
+  expect(adapters.server.getRequests(SUBMIT_ROUTE).at(-1).body).toMatchObject({
+    displayName: "Malee",
+    isReviewConfirmed: true,
+  });
+});
+
+test("an upload that the server no longer has reopens its step", async () => {
+  adapters.server.setHandler(SUBMIT_ROUTE, () => {
+    throw createRefusal(422, "invalid_input", { videoId: ["erased"] });
+  });
+  await openEditor();
+
+  await pressButton("Save changes");
+
+  expect(await screen.findByText("Please add your video again.")).toBeOnTheScreen();
+});
+
+test("a failed submission keeps the draft across a restart", async () => {
+  adapters.server.setHandler(SUBMIT_ROUTE, () => {
+    throw createRefusal(500, "internal_error");
+  });
+  await openStep("Monthly salary");
+  fireEvent.changeText(await screen.findByDisplayValue("15,000"), "๑๘๐๐๐");
+  await saveProfile();
+
+  screen.unmount();
+  await openEditor();
+
+  expect(await screen.findByText("฿18,000")).toBeOnTheScreen();
+});

@@ -1,0 +1,86 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+
+import { useAdapters } from "../../../adapters";
+import type { CapturePermission, LocalMedia, MediaKind } from "../../../adapters/media";
+import { Button } from "../../../components/Button";
+import { Header } from "../../../components/Header";
+import { Screen } from "../../../components/Screen";
+import { PermissionDeniedView, StateView } from "../../../components/StateView";
+import { Recorder } from "./Recorder";
+import type { MediaUpload } from "./useMediaUpload";
+
+interface Props {
+  kind: MediaKind;
+  upload: MediaUpload;
+  onClose: () => void;
+}
+
+/** Explains and requests the camera permission, then opens the recorder or the system camera. */
+export function CaptureView({ kind, upload, onClose }: Props) {
+  const { t } = useTranslation();
+  const { mediaCapture } = useAdapters();
+  const [permission, setPermission] = useState<CapturePermission | null>(null);
+
+  useEffect(() => {
+    const readPermission = () => void mediaCapture.getPermission(kind).then(setPermission);
+    readPermission();
+    // The user may come back from the phone's settings.
+    const subscription = AppState.addEventListener("change", readPermission);
+    return () => subscription.remove();
+  }, [kind, mediaCapture]);
+
+  function uploadAndClose(result: Promise<LocalMedia | null>) {
+    onClose();
+    void upload.uploadPickerResult(result);
+  }
+
+  async function requestPermission() {
+    const isGranted = (await mediaCapture.requestPermission(kind)) === "granted";
+    setPermission(isGranted ? "granted" : "denied");
+    if (isGranted && kind === "photo") uploadAndClose(mediaCapture.takePhoto());
+  }
+
+  if (permission === "granted" && kind === "video") {
+    return (
+      <Recorder onAccept={(video) => uploadAndClose(Promise.resolve(video))} onClose={onClose} />
+    );
+  }
+
+  const galleryButton = (
+    <Button
+      variant="secondary"
+      icon="images-outline"
+      label={t("capture.gallery")}
+      onPress={() => uploadAndClose(mediaCapture.pickFromGallery(kind))}
+    />
+  );
+  return (
+    <Screen>
+      <Header
+        title={t(kind === "video" ? "editorSteps.video.label" : "editorSteps.document.label")}
+        onBack={onClose}
+      />
+      {permission === "denied" && (
+        <PermissionDeniedView
+          icon="videocam-off"
+          title={t(`capturePermission.${kind}.deniedTitle`)}
+          message={t("capturePermission.deniedMessage")}
+        >
+          {galleryButton}
+        </PermissionDeniedView>
+      )}
+      {permission !== null && permission !== "denied" && (
+        <StateView
+          icon={kind === "video" ? "videocam" : "camera"}
+          title={t(`capturePermission.${kind}.title`)}
+          message={t(`capturePermission.${kind}.message`)}
+          action={{ label: t("common.continue"), onPress: requestPermission }}
+        >
+          {galleryButton}
+        </StateView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { Image } from "expo-image";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { IconTile } from "../../../components/IconTile";
+import { Column } from "../../../components/Stack";
+import { Text } from "../../../components/Text";
+import { radii } from "../../../theme/spacing";
+import { useTheme } from "../../../theme/useTheme";
+import { MediaPlaceholder } from "./MediaPlaceholder";
+import { Tip } from "./Tip";
+import { CaptureButtons, type MediaStepProps } from "./UploadControls";
+
+export function DocumentStep(props: MediaStepProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const document = useWatch({ control: props.form.control, name: "document" });
+  return (
+    <>
+      {document?.localUri ? (
+        <Image
+          accessibilityLabel={t("editorSteps.document.label")}
+          source={{ uri: document.localUri }}
+          contentFit="contain"
+          cachePolicy="none"
+          style={[styles.photo, { backgroundColor: colors.surfaceAlt }]}
+        />
+      ) : (
+        <MediaPlaceholder
+          label={t("capture.photo")}
+          onPress={props.onCapture}
+          style={styles.placeholder}
+        >
+          <IconTile icon={document ? "lock-closed" : "id-card"} size={64} isRound />
+          <Text variant="caption" color="textMuted" align="center">
+            {t(document ? "capture.idStored" : "capture.tipCorners")}
+          </Text>
+        </MediaPlaceholder>
+      )}
+      {document && <CaptureButtons {...props} isRetake />}
+      <Column gap="md">
+        <Tip icon="sunny" tone="cooking" message={t("capture.tipDaylight")} />
+        <Tip icon="lock-closed" tone="laundry" message={t("capture.idPrivacy")} />
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 1.586, borderRadius: radii.lg },
+  placeholder: { minHeight: 180 },
+});

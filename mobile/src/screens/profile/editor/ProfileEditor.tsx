@@ -1,0 +1,154 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAdapters } from "../../../adapters";
+import type { MediaKind } from "../../../adapters/media";
+import type { OwnProfile } from "../../../api/helperProfile";
+import { Button } from "../../../components/Button";
+import { ConfirmationSheet } from "../../../components/ConfirmationSheet";
+import { Header } from "../../../components/Header";
+import { Screen, ScrollBody } from "../../../components/Screen";
+import { Column } from "../../../components/Stack";
+import { Text } from "../../../components/Text";
+import {
+  type EditorStep,
+  FIELD_STEPS,
+  type FieldStep,
+  STEP_BY_REJECTION_REASON,
+} from "../../../domain/helperProfile";
+import type { EditorPosition } from "../../../store/profileDraftSlice";
+import { OfflineBanner } from "../../shared/OfflineBanner";
+import { RejectionNotice } from "../RejectionNotice";
+import { CaptureView } from "./CaptureView";
+import { DocumentStep } from "./DocumentStep";
+import { QuestionStep } from "./QuestionStep";
+import { SectionProgress } from "./SectionProgress";
+import { ConsentField, SummaryStep } from "./SummaryStep";
+import { UploadFooter } from "./UploadControls";
+import { useMediaUploads } from "./useMediaUpload";
+import { useProfileForm } from "./useProfileForm";
+import { useProfileSubmission } from "./useProfileSubmission";
+import { VideoStep } from "./VideoStep";
+
+/** Returns null where going back leaves the editor. */
+function getPreviousStep({ step, isRevising }: EditorPosition): EditorStep | null {
+  if (step === "summary") return null;
+  return isRevising ? "summary" : (FIELD_STEPS[FIELD_STEPS.indexOf(step) - 1] ?? null);
+}
+
+export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldStep }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mediaCapture } = useAdapters();
+  // The editor keeps its wording while it closes after a submission.
+  const [profile] = useState(props.profile);
+  const { form, position, setPosition } = useProfileForm(profile, props.initialStep);
+  const uploads = useMediaUploads(form);
+  const { submitForm, discardDraft, reviewConfirmation } = useProfileSubmission(form, openStep);
+  const [captureKind, setCaptureKind] = useState<MediaKind | null>(null);
+  const { step, isRevising } = position;
+  const previousStep = getPreviousStep(position);
+
+  usePreventRemove(captureKind !== null || previousStep !== null, ({ data: { action } }) => {
+    if (action.type === "GO_BACK" || action.type === "POP") goBack();
+    else navigation.dispatch(action);
+  });
+
+  function openStep(nextStep: EditorStep) {
+    setPosition({ step: nextStep, isRevising: isRevising || nextStep === "summary" });
+  }
+
+  function goBack() {
+    if (captureKind) setCaptureKind(null);
+    else if (previousStep) openStep(previousStep);
+    else navigation.goBack();
+  }
+
+  async function completeStep() {
+    if (step === "summary" || !(await form.trigger(step, { shouldFocus: true }))) return;
+    openStep(isRevising ? "summary" : (FIELD_STEPS[FIELD_STEPS.indexOf(step) + 1] ?? "summary"));
+  }
+
+  if (captureKind) {
+    return <CaptureView kind={captureKind} upload={uploads[captureKind]} onClose={goBack} />;
+  }
+
+  async function takePhoto() {
+    if ((await mediaCapture.getPermission("photo")) !== "granted") return setCaptureKind("photo");
+    await uploads.photo.uploadPickerResult(mediaCapture.takePhoto());
+  }
+
+  const mediaProps =
+    step === "video"
+      ? { form, upload: uploads.video, onCapture: () => setCaptureKind("video") }
+      : { form, upload: uploads.photo, onCapture: takePhoto };
+
+  function renderStep() {
+    if (step === "video") return <VideoStep {...mediaProps} />;
+    if (step === "document") return <DocumentStep {...mediaProps} />;
+    if (step !== "summary") return <QuestionStep form={form} step={step} onSubmit={completeStep} />;
+    const onDiscard = profile.submission ? discardDraft : undefined;
+    return <SummaryStep form={form} onOpenStep={openStep} onDiscard={onDiscard} />;
+  }
+
+  function renderFooter() {
+    if (step === "summary") {
+      const isAwaitingSubmission = ["draft", "rejected"].includes(profile.verifyStatus);
+      const label = t(isAwaitingSubmission ? "editor.submit" : "editor.save");
+      return (
+        <>
+          {!profile.submission && <ConsentField form={form} />}
+          <Button size="large" label={label} onPress={submitForm} />
+        </>
+      );
+    }
+    const label = t(isRevising ? "common.done" : "common.next");
+    const button = <Button size="large" label={label} onPress={completeStep} />;
+    if (step !== "video" && step !== "document") return button;
+    return (
+      <UploadFooter key={step} {...mediaProps}>
+        {button}
+      </UploadFooter>
+    );
+  }
+
+  const isStepRejected =
+    profile.rejectionReason !== null && STEP_BY_REJECTION_REASON[profile.rejectionReason] === step;
+
+  return (
+    <Screen footer={renderFooter()}>
+      <Header
+        title={t(profile.submission ? "editor.editTitle" : "editor.createTitle")}
+        onBack={goBack}
+      >
+        {!isRevising && step !== "summary" && (
+          <Text variant="caption" color="textMuted">
+            {t("editor.progress", {
+              step: FIELD_STEPS.indexOf(step) + 1,
+              total: FIELD_STEPS.length,
+            })}
+          </Text>
+        )}
+      </Header>
+      <OfflineBanner message={t("editor.offline")} />
+      <ScrollBody key={step}>
+        {!isRevising && step !== "summary" && <SectionProgress step={step} />}
+        <Column gap="xs">
+          <Text role="heading" variant="h1">
+            {t(`editorSteps.${step}.title`)}
+          </Text>
+          <Text color="textMuted">{t(`editorSteps.${step}.hint`)}</Text>
+        </Column>
+        {isStepRejected && <RejectionNotice profile={profile} hasReason />}
+        {renderStep()}
+      </ScrollBody>
+      <ConfirmationSheet
+        {...reviewConfirmation}
+        title={t("editor.reviewAgainTitle")}
+        message={t("editor.reviewAgainMessage")}
+        confirmLabel={t("editor.submit")}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ChipGroup } from "../../../components/Chip";
+import { DistrictField } from "../../../components/DistrictField";
+import { Field } from "../../../components/Field";
+import { IconTile } from "../../../components/IconTile";
+import { ChoiceRow, ListGroup } from "../../../components/List";
+import { Notice } from "../../../components/Notice";
+import { SKILL_ICONS, SKILLS } from "../../../components/skills";
+import { FormTextField } from "../../../components/TextField";
+import { birthYearField, computeAge, type FieldStep } from "../../../domain/helperProfile";
+import { LANGUAGES } from "../../../domain/languages";
+import type { ProfileForm } from "./useProfileForm";
+
+const ROLE_TYPE_OPTIONS = [
+  { value: "nanny", icon: "happy", tone: "childcare" },
+  { value: "maid", icon: "sparkles", tone: "cleaning" },
+  { value: "both", icon: "home", tone: "cooking" },
+] as const;
+
+const LIVE_IN_OPTIONS = [
+  { value: "yes", icon: "bed", tone: "other" },
+  { value: "no", icon: "bus", tone: "laundry" },
+  { value: "either", icon: "swap-horizontal", tone: "shopping" },
+] as const;
+
+interface Props {
+  form: ProfileForm;
+  step: Exclude<FieldStep, "video" | "document">;
+  onSubmit: () => unknown;
+}
+
+/** The control that answers one of the editor's questions. */
+export function QuestionStep({ form, step, onSubmit }: Props) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const values = useWatch({ control });
+  const { field, fieldState } = useController({ control, name: step });
+  const label = t(`editorSteps.${step}.label`);
+  const fieldProps = { label, error: fieldState.error?.message };
+  const textProps = {
+    control,
+    name: step,
+    label,
+    autoFocus: true,
+    returnKeyType: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: onSubmit,
+  } as const;
+
+  function renderChoices<
+    Option extends (typeof ROLE_TYPE_OPTIONS | typeof LIVE_IN_OPTIONS)[number],
+  >(options: readonly Option[], getLabel: (value: Option["value"]) => string) {
+    return (
+      <Field {...fieldProps}>
+        <ListGroup>
+          {options.map(({ value, icon, tone }) => (
+            <ChoiceRow
+              key={value}
+              label={getLabel(value)}
+              leading={<IconTile icon={icon} tone={tone} size={48} />}
+              isSelected={field.value === value}
+              onPress={() => field.onChange(value)}
+            />
+          ))}
+        </ListGroup>
+      </Field>
+    );
+  }
+
+  switch (step) {
+    case "displayName":
+      return <FormTextField {...textProps} icon="person-outline" autoCapitalize="words" />;
+    case "birthYear": {
+      const birthYear = birthYearField.safeParse(values.birthYear).data;
+      return (
+        <>
+          <FormTextField {...textProps} icon="calendar-outline" inputMode="numeric" />
+          {birthYear !== undefined && (
+            <Notice
+              tone="success"
+              icon="checkmark-circle"
+              message={t("editor.ageResult", { age: computeAge(birthYear) })}
+            />
+          )}
+        </>
+      );
+    }
+    case "district":
+      return (
+        <DistrictField
+          {...fieldProps}
+          values={values.district ? [values.district] : []}
+          onChange={([district]) => field.onChange(district)}
+        />
+      );
+    case "roleType":
+      return renderChoices(ROLE_TYPE_OPTIONS, (value) => t(`roleTypes.${value}`));
+    case "experienceYears":
+      return <FormTextField {...textProps} icon="ribbon-outline" inputMode="numeric" />;
+    case "skills": {
+      const options = SKILLS.map((value) => ({
+        value,
+        label: t(`skills.${value}`),
+        ...SKILL_ICONS[value],
+      }));
+      return (
+        <Field {...fieldProps}>
+          <ChipGroup options={options} values={values.skills ?? []} onChange={field.onChange} />
+        </Field>
+      );
+    }
+    case "languages": {
+      const options = LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }));
+      return (
+        <Field {...fieldProps}>
+          <ChipGroup options={options} values={values.languages ?? []} onChange={field.onChange} />
+        </Field>
+      );
+    }
+    case "salaryThb":
+      return <FormTextField {...textProps} prefix="฿" inputMode="numeric" />;
+    case "liveIn":
+      return renderChoices(LIVE_IN_OPTIONS, (value) => t(`liveIn.${value}`));
+  }
+}

@@ -1,0 +1,75 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useGetUploadedVideoQuery } from "../../../api/helperProfile";
+import { IconTile } from "../../../components/IconTile";
+import { Column, Row } from "../../../components/Stack";
+import { Text } from "../../../components/Text";
+import { VideoPlayer } from "../../../components/VideoPlayer";
+import type { DraftMedia } from "../../../domain/helperProfile";
+import { radii } from "../../../theme/spacing";
+import { MediaPlaceholder } from "./MediaPlaceholder";
+import { Tip } from "./Tip";
+import { CaptureButtons, type MediaStepProps } from "./UploadControls";
+
+export function VideoStep(props: MediaStepProps) {
+  const { t } = useTranslation();
+  const video = useWatch({ control: props.form.control, name: "video" });
+  return (
+    <>
+      <Row gap="md" style={styles.row}>
+        <VideoPreview key={video?.id} video={video} onCapture={props.onCapture} />
+        <Column gap="md" isFlexible style={styles.tips}>
+          <Text role="heading" variant="bodyStrong">
+            {t("capture.tips")}
+          </Text>
+          <Tip icon="sunny" tone="cooking" message={t("capture.tipLight")} />
+          <Tip icon="happy" tone="childcare" message={t("capture.tipSmile")} />
+          <Tip icon="heart" tone="cleaning" message={t("capture.tipSkills")} />
+          <Tip icon="lock-closed" tone="laundry" message={t("capture.tipPrivacy")} />
+        </Column>
+      </Row>
+      {video && <CaptureButtons {...props} isRetake />}
+    </>
+  );
+}
+
+function VideoPreview({
+  video,
+  onCapture,
+}: {
+  video: DraftMedia | null;
+  onCapture: () => unknown;
+}) {
+  const { t } = useTranslation();
+  const uploadedVideo = useGetUploadedVideoQuery(
+    video?.isUploaded ? video.id : skipToken,
+  ).currentData;
+  const convertedVideo = uploadedVideo?.status === "ready" ? uploadedVideo : undefined;
+  // The local file plays at once and costs no mobile data.
+  const videoUrl = video?.localUri ?? convertedVideo?.videoUrl;
+  if (!videoUrl) {
+    return (
+      <MediaPlaceholder label={t("capture.video")} onPress={onCapture} style={styles.preview}>
+        <IconTile icon={video ? "hourglass" : "videocam"} size={64} isRound />
+      </MediaPlaceholder>
+    );
+  }
+  return (
+    <VideoPlayer
+      videoUrl={videoUrl}
+      posterUrl={convertedVideo?.posterUrl}
+      durationSeconds={uploadedVideo?.durationSeconds ?? video?.durationSeconds}
+      contentFit="cover"
+      style={styles.preview}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "stretch" },
+  preview: { width: "48%", minHeight: 290, borderRadius: radii.lg },
+  tips: { justifyContent: "space-between", paddingBottom: 4 },
+});

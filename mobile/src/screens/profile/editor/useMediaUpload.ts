@@ -1,0 +1,97 @@
+import { randomUUID } from "expo-crypto";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { useAdapters } from "../../../adapters";
+import { isRetryable } from "../../../adapters/apiErrors";
+import type { LocalMedia, MediaKind } from "../../../adapters/media";
+import type { ApiError } from "../../../api/types";
+import { uploadMedia, type UploadProgress } from "../../../api/uploads";
+import type { DraftMedia } from "../../../domain/helperProfile";
+import { findDurationError } from "../../../domain/mediaLimits";
+import { useAppDispatch } from "../../../store/hooks";
+import type { ProfileForm } from "./useProfileForm";
+
+export type MediaUpload = ReturnType<typeof useMediaUpload>;
+
+/** Uploads the form's video or ID photo. Leaving the editor cancels the transfer. */
+function useMediaUpload(form: ProfileForm, kind: MediaKind) {
+  const dispatch = useAppDispatch();
+  const fieldName: "video" | "document" = kind === "video" ? "video" : "document";
+  const [progress, setProgress] = useState<UploadProgress | null>(null);
+  const [errorCode, setErrorCode] = useState<string | null>(null);
+  const abortControllerRef = useRef<AbortController>(null);
+  const lastUploadedRef = useRef<DraftMedia>(null);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  function cancelUpload() {
+    abortControllerRef.current?.abort();
+    setProgress(null);
+  }
+
+  async function transferMedia(id: string, media: LocalMedia) {
+    cancelUpload();
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    const draftMedia = { id, localUri: media.uri, durationSeconds: media.durationSeconds };
+    const onProgress = (update: UploadProgress) => signal.aborted || setProgress(update);
+    form.setValue(fieldName, { ...draftMedia, isUploaded: false });
+    setErrorCode(null);
+    setProgress({ fraction: 0, byteCount: null });
+
+    const error = await dispatch(uploadMedia(id, media, { signal, onProgress })).then(
+      () => null,
+      (cause: ApiError) => cause,
+    );
+    if (signal.aborted) return;
+    setProgress(null);
+    setErrorCode(error?.code ?? null);
+    if (error === null) form.setValue(fieldName, { ...draftMedia, isUploaded: true });
+    else if (!isRetryable(error)) form.setValue(fieldName, lastUploadedRef.current);
+  }
+
+  function startUpload(media: LocalMedia) {
+    const durationError = findDurationError(media);
+    if (durationError) return setErrorCode(durationError);
+    const currentMedia = form.getValues(fieldName);
+    if (currentMedia?.isUploaded) lastUploadedRef.current = currentMedia;
+    void transferMedia(randomUUID(), media);
+  }
+
+  function retryUpload() {
+    const media = form.getValues(fieldName);
+    if (!media?.localUri) return;
+    const { id, localUri, durationSeconds } = media;
+    void transferMedia(id, { kind, uri: localUri, durationSeconds });
+  }
+
+  /** Uploads what a system picker returns, unless the user cancels it. */
+  async function uploadPickerResult(result: Promise<LocalMedia | null>) {
+    const media = await result.catch(() => setErrorCode(`${kind}_unreadable`));
+    if (media) startUpload(media);
+  }
+
+  return {
+    kind,
+    fieldName,
+    progress,
+    errorCode,
+    startUpload,
+    retryUpload,
+    cancelUpload,
+    uploadPickerResult,
+  };
+}
+
+export function useMediaUploads(form: ProfileForm): Record<MediaKind, MediaUpload> {
+  const { mediaCapture } = useAdapters();
+  const uploads = { video: useMediaUpload(form, "video"), photo: useMediaUpload(form, "photo") };
+  const uploadRecoveredMedia = useEffectEvent((media: LocalMedia | null) => {
+    if (media) uploads[media.kind].startUpload(media);
+  });
+
+  useEffect(() => {
+    void mediaCapture.recoverPickedMedia().then((media) => uploadRecoveredMedia(media));
+  }, [mediaCapture]);
+
+  return uploads;
+}

@@ -1,0 +1,94 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import type { OwnProfile } from "../../../api/helperProfile";
+import type { Language } from "../../../api/types";
+import {
+  createEmptyValues,
+  createSubmittedValues,
+  type DraftMedia,
+  type FieldStep,
+  profileSchema,
+  type ProfileValues,
+  type ValidProfile,
+} from "../../../domain/helperProfile";
+import { useAppDispatch, useAppStore, useMe } from "../../../store/hooks";
+import {
+  draftChanged,
+  type EditorPosition,
+  type ProfileDraft,
+} from "../../../store/profileDraftSlice";
+
+export type ProfileForm = UseFormReturn<ProfileValues, unknown, ValidProfile>;
+
+function createBaseDraft({ submission }: OwnProfile, language: Language): ProfileDraft {
+  return submission
+    ? {
+        submissionNumber: submission.submissionNumber,
+        values: createSubmittedValues(submission),
+        position: { step: "summary", isRevising: true },
+      }
+    : {
+        submissionNumber: 0,
+        values: createEmptyValues(language),
+        position: { step: "displayName", isRevising: false },
+      };
+}
+
+/** The system may have purged the local copy of an uploaded file since the draft was saved. */
+function dropLocalCopy(media: DraftMedia | null): DraftMedia | null {
+  return media?.isUploaded ? { ...media, localUri: null } : media;
+}
+
+function restoreDraft(baseDraft: ProfileDraft, savedDraft: ProfileDraft | null): ProfileDraft {
+  if (savedDraft?.submissionNumber !== baseDraft.submissionNumber) return baseDraft;
+  const { values } = savedDraft;
+  return {
+    ...savedDraft,
+    values: {
+      ...values,
+      video: dropLocalCopy(values.video),
+      document: dropLocalCopy(values.document),
+    },
+  };
+}
+
+/** The editor's form and current step, restored from the saved draft and saved on each change. */
+export function useProfileForm(profile: OwnProfile, initialStep?: FieldStep) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { chatLang } = useMe();
+  const [baseDraft] = useState(() => createBaseDraft(profile, chatLang));
+  const [draft] = useState(() => restoreDraft(baseDraft, store.getState().profileDraft));
+  const [position, setPosition] = useState<EditorPosition>(
+    initialStep ? { step: initialStep, isRevising: true } : draft.position,
+  );
+  const form: ProfileForm = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: draft.values,
+  });
+  const { subscribe, getValues, clearErrors } = form;
+
+  useEffect(() => {
+    function saveDraft() {
+      const serializedValues = JSON.stringify(getValues());
+      // The store freezes what it receives, and the form mutates its own values.
+      const values: ProfileValues = JSON.parse(serializedValues);
+      const hasChanges = serializedValues !== JSON.stringify(baseDraft.values);
+      dispatch(draftChanged(hasChanges ? { ...baseDraft, values, position } : null));
+    }
+
+    saveDraft();
+    return subscribe({
+      formState: { values: true },
+      callback: ({ name }) => {
+        saveDraft();
+        // Steps are validated one by one, after which the form does not revalidate by itself.
+        if (name) clearErrors(name as keyof ProfileValues);
+      },
+    });
+  }, [baseDraft, position, clearErrors, dispatch, getValues, subscribe]);
+
+  return { form, position, setPosition };
+}

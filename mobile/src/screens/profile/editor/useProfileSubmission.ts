@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import type { FieldErrors } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useAdapters } from "../../../adapters";
+import { useSubmitProfileMutation } from "../../../api/helperProfile";
+import type { ApiError } from "../../../api/types";
+import { useToast } from "../../../components/Toast";
+import {
+  FIELD_STEPS,
+  type FieldStep,
+  profileSchema,
+  type ProfileValues,
+} from "../../../domain/helperProfile";
+import { getErrorMessage } from "../../../i18n/labels";
+import { useAppDispatch } from "../../../store/hooks";
+import { draftChanged } from "../../../store/profileDraftSlice";
+import type { ProfileForm } from "./useProfileForm";
+
+const UPLOAD_STEPS = ["video", "document"] as const;
+
+/** Sends or discards the draft, then closes the editor. `openStep` shows an invalid field. */
+export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldStep) => void) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { clearMediaCache } = useAdapters();
+  const [submitProfile] = useSubmitProfileMutation();
+  const [isConfirmingReview, setIsConfirmingReview] = useState(false);
+
+  function discardDraft() {
+    dispatch(draftChanged(null));
+    // Deletes the ID photo's local copies. Only the video cache can refuse, while in use.
+    clearMediaCache().catch(() => undefined);
+    navigation.goBack();
+  }
+
+  async function sendProfile(isReviewConfirmed: boolean) {
+    const { video, document, ...details } = profileSchema.parse(form.getValues());
+    const input = { ...details, videoId: video, documentId: document, isReviewConfirmed };
+    const { data, error } = await submitProfile(input);
+    if (error) return handleRefusal(error as ApiError);
+    showToast(t(data.verifyStatus === "approved" ? "editor.saved" : "verification.submitted"));
+    discardDraft();
+  }
+
+  function handleRefusal(error: ApiError) {
+    if (error.code === "review_required") return setIsConfirmingReview(true);
+    // The server erases an upload that stays unsubmitted, and refuses one it could not convert.
+    const lostStep = UPLOAD_STEPS.find((step) => error.details?.[`${step}Id`]);
+    if (!lostStep) return showToast(getErrorMessage(t, error), "error");
+    form.setValue(lostStep, null);
+    form.setError(lostStep, { message: `validation.${lostStep}` });
+    openStep(lostStep);
+  }
+
+  function openInvalidStep(errors: FieldErrors<ProfileValues>) {
+    const invalidStep = FIELD_STEPS.find((step) => errors[step]);
+    if (invalidStep) openStep(invalidStep);
+  }
+
+  return {
+    submitForm: form.handleSubmit(() => sendProfile(false), openInvalidStep),
+    discardDraft,
+    reviewConfirmation: {
+      isVisible: isConfirmingReview,
+      onConfirm: () => sendProfile(true),
+      onClose: () => setIsConfirmingReview(false),
+    },
+  };
+}

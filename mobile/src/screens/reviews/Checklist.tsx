@@ -1,0 +1,68 @@
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { toggleValue } from "../../components/Chip";
+import { DateTimeField } from "../../components/DateTimeField";
+import { ChoiceRow, ListGroup, SwitchRow } from "../../components/List";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { getBangkokToday } from "../../domain/dates";
+import { APPROVAL_CHECKS, type ApprovalValues } from "../../domain/profileReview";
+
+/** What the admin records in order to approve. */
+export function Checklist({ control }: { control: Control<ApprovalValues> }) {
+  const { t } = useTranslation();
+  const checks = useController({ control, name: "checks" });
+  const backgroundDate = useController({ control, name: "backgroundCheckedOn" });
+  const permitDate = useController({ control, name: "workPermitExpiresOn" });
+  const tickedChecks = checks.field.value;
+
+  return (
+    <Column gap="md">
+      <Row style={{ justifyContent: "space-between" }}>
+        <Text role="heading" variant="h3">
+          {t("review.checklist")}
+        </Text>
+        <Text variant="caption" color={checks.fieldState.invalid ? "danger" : "textMuted"}>
+          {t("editor.progress", { step: tickedChecks.length, total: APPROVAL_CHECKS.length })}
+        </Text>
+      </Row>
+      <ListGroup>
+        {APPROVAL_CHECKS.map((check) => (
+          <ChoiceRow
+            key={check}
+            isMultiple
+            label={t(`review.checks.${check}`)}
+            isSelected={tickedChecks.includes(check)}
+            onPress={() => checks.field.onChange(toggleValue(tickedChecks, check))}
+          />
+        ))}
+      </ListGroup>
+      <DateTimeField
+        mode="date"
+        label={t("review.backgroundDate")}
+        value={backgroundDate.field.value}
+        error={backgroundDate.fieldState.error?.message}
+        onChange={backgroundDate.field.onChange}
+      />
+      <ListGroup>
+        <SwitchRow
+          icon="document-text-outline"
+          label={t("review.hasPermit")}
+          value={permitDate.field.value !== null}
+          onChange={(hasPermit) => permitDate.field.onChange(hasPermit ? getBangkokToday() : null)}
+        />
+      </ListGroup>
+      {permitDate.field.value !== null && (
+        <DateTimeField
+          mode="date"
+          label={t("review.permitDate")}
+          minimumDate={getBangkokToday()}
+          value={permitDate.field.value}
+          error={permitDate.fieldState.error?.message}
+          onChange={permitDate.field.onChange}
+        />
+      )}
+    </Column>
+  );
+}

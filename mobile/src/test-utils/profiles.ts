@@ -1,0 +1,45 @@
+import type { Schemas } from "../api/types";
+
+export function buildSubmission(
+  overrides: Partial<Schemas["ProfileSubmission"]> = {},
+): Schemas["ProfileSubmission"] {
+  return {
+    displayName: "Mali",
+    birthYear: 1992,
+    age: 35,
+    roleType: "nanny",
+    skills: ["infant_care"],
+    languages: ["th"],
+    experienceYears: 5,
+    salaryThb: 15_000,
+    liveIn: "no",
+    district: "1039",
+    submissionNumber: 1,
+    submittedAt: "2027-01-07T11:20:00Z",
+    documentId: "document-1",
+    video: {
+      id: "video-1",
+      status: "ready",
+      durationSeconds: 30,
+      videoUrl: "https://api.waijai.test/media/video-1/720p",
+      posterUrl: "https://api.waijai.test/media/video-1/poster",
+    },
+    ...overrides,
+  };
+}
+
+export function buildOwnProfile(
+  overrides: Partial<Schemas["OwnHelperProfile"]> = {},
+): Schemas["OwnHelperProfile"] {
+  return {
+    verifyStatus: "pending",
+    isPaused: false,
+    submission: buildSubmission(),
+    reviewedAt: null,
+    rejectionReason: null,
+    reviewNote: null,
+    backgroundCheckedOn: null,
+    workPermitExpiresOn: null,
+    ...overrides,
+  };
+}
