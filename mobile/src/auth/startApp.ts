@@ -2,6 +2,7 @@ import { getLocales } from "expo-localization";
 
 import type { Adapters } from "../adapters";
 import type { Unsubscribe } from "../adapters/platform";
+import { api } from "../api/client";
 import { chooseUiLanguage } from "../domain/languages";
 import { i18n } from "../i18n";
 import { createJsonStorage } from "../offline/jsonStorage";
@@ -35,6 +36,7 @@ export async function startApp(
     ),
     adapters.network.subscribe((networkState) => store.dispatch(connectionChanged(networkState))),
     sessionManager.stopControllers,
+    () => store.dispatch(api.util.resetApiState()),
   ];
   await i18n.changeLanguage(store.getState().preferences.uiLang);
   await sessionManager.restoreSession();
