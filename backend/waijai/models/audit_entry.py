@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waijai.enums import AuditAction
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
-from waijai.moderation_enums import AuditAction
 
 
 class AuditEntry(Base):

@@ -4,10 +4,9 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waijai.enums import ReportReason, ReportStatus
+from waijai.enums import ReportDecision, ReportReason, ReportStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
-from waijai.moderation_enums import ReportDecision
 
 
 class Report(Base):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from waijai.moderation_enums import AuditAction
+from waijai.enums import AuditAction
 from waijai.schemas.base import Page, PageQuery, Schema
 from waijai.schemas.user_summaries import UserSummary
 

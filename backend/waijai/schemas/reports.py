@@ -1,8 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from waijai.enums import MessageKind, ReportReason, UserStatus
-from waijai.moderation_enums import ReportDecision
+from waijai.enums import MessageKind, ReportDecision, ReportReason, UserStatus
 from waijai.schemas.base import Page, Schema
 from waijai.schemas.fields import Note
 from waijai.schemas.user_summaries import UserSummary
@@ -14,7 +13,6 @@ class ReportInput(Schema):
     reason: ReportReason
     details: Note = ""
     job_post_id: UUID | None = None
-    should_block: bool = False
 
 
 class EvidenceMessage(Schema):

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from waijai.enums import AuditAction
 from waijai.extensions import db
 from waijai.models.audit_entry import AuditEntry
 from waijai.models.user import User
-from waijai.moderation_enums import AuditAction
 from waijai.schemas.audit import AuditEntryPage, AuditEntryResponse, AuditQuery
 from waijai.services.pagination import fetch_page
 from waijai.services.user_summaries import load_user_summaries

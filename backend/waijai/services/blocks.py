@@ -9,7 +9,6 @@ from waijai.errors import NotFoundError
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.block import Block
-from waijai.models.chat import Chat
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
@@ -30,12 +29,7 @@ def get_counterpart(user: User, user_id: UUID) -> User:
 
 
 def block_user(blocker: User, target: User) -> None:
-    add_block(blocker, target, lock_pair_chat(blocker.id, target.id))
-    db.session.commit()
-
-
-def add_block(blocker: User, target: User, chat: Chat | None) -> None:
-    """Store the block and apply its effects. The caller holds the chat's lock and commits."""
+    chat = lock_pair_chat(blocker.id, target.id)
     db.session.execute(
         insert(Block).values(blocker_id=blocker.id, blocked_id=target.id).on_conflict_do_nothing()
     )
@@ -43,6 +37,7 @@ def add_block(blocker: User, target: User, chat: Chat | None) -> None:
         withdraw_open_offer(chat, blocker.id)
         end_chat_calls(chat)
     _publish_visibility_updates(blocker, target)
+    db.session.commit()
 
 
 def unblock_user(blocker: User, target: User) -> None:

@@ -2,12 +2,12 @@
 
 from sqlalchemy import Integer, case, func, select
 
+from waijai.enums import ReportDecision
 from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.report import Report
 from waijai.models.user import User
-from waijai.moderation_enums import ReportDecision
 from waijai.schemas.base import PageQuery
 from waijai.schemas.reports import (
     QueueStat,

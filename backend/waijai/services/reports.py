@@ -16,7 +16,6 @@ from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.blocks import VisibilityUpdatedEvent
 from waijai.schemas.reports import EvidenceMessage, ReportInput
-from waijai.services.blocks import add_block
 from waijai.services.calls import end_chat_calls
 from waijai.services.chat_access import lock_pair_chat
 from waijai.services.rate_limits import consume_rate_limit
@@ -60,10 +59,9 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
     )
     reporter_count = _count_qualifying_reporters(target)
 
-    if report_input.should_block:
-        add_block(reporter, target, chat)
-    else:
-        _hide_target(reporter, target, chat)
+    if chat is not None:
+        end_chat_calls(chat)
+    publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
     # Only a new reporter suspends, so that a repeated report cannot undo an admin's reinstatement.
     is_urgent = reporter_count > previous_reporter_count and reporter_count >= URGENT_REPORTER_COUNT
     if is_urgent and target.role == "helper" and target.suspension_source is None:
@@ -89,12 +87,6 @@ def _is_retry(reporter: User, target: User, report_id: UUID) -> bool:
     if (report.reporter_id, report.target_user_id) != (reporter.id, target.id):
         raise ConflictError("id_conflict", f"report id={report_id} is already in use")
     return True
-
-
-def _hide_target(reporter: User, target: User, chat: Chat | None) -> None:
-    if chat is not None:
-        end_chat_calls(chat)
-    publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
 
 
 def _count_qualifying_reporters(target: User) -> int:
