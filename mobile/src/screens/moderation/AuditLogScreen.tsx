@@ -1,3 +1,57 @@
-export function AuditLogScreen() {
-  return null;
+import { useTranslation } from "react-i18next";
+
+import { useListAuditEntriesInfiniteQuery } from "../../api/moderation";
+import { Card } from "../../components/Card";
+import { Header } from "../../components/Header";
+import { Icon } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { Screen } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { Text } from "../../components/Text";
+import { getUserName } from "../../i18n/labels";
+import type { ScreenProps } from "../../navigation/types";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { PagedList } from "../shared/PagedList";
+import { AUDIT_TILES, describeAuditEntry } from "./auditEntries";
+
+export function AuditLogScreen({ navigation }: ScreenProps<"AuditLog">) {
+  const { t } = useTranslation();
+  const query = useListAuditEntriesInfiniteQuery({});
+
+  return (
+    <Screen>
+      <Header title={t("more.AuditLog")} onBack={navigation.goBack} />
+      <OfflineBanner />
+      <PagedList
+        query={query}
+        getKey={(entry) => entry.id}
+        renderItem={(entry) => (
+          <Card onPress={() => navigation.navigate("UserDetail", { userId: entry.target.id })}>
+            <Row gap="md">
+              <IconTile {...AUDIT_TILES[entry.action]} />
+              <Column isFlexible>
+                <Text variant="bodyStrong">{t(`audit.actions.${entry.action}`)}</Text>
+                <Text variant="caption">
+                  {getUserName(t, entry.target)} · {t(`roles.${entry.target.role}`)}
+                </Text>
+                <Text variant="caption" color="textMuted">
+                  {describeAuditEntry(t, entry)}
+                </Text>
+              </Column>
+              <Icon name="chevron-forward" size={18} color="textMuted" />
+            </Row>
+          </Card>
+        )}
+        empty={
+          <StateView
+            icon="reader-outline"
+            title={t("audit.emptyTitle")}
+            message={t("audit.emptyMessage")}
+            action={{ label: t("moderation.refresh"), icon: "refresh", onPress: query.refetch }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

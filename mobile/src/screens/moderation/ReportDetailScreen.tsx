@@ -1,3 +1,140 @@
-export function ReportDetailScreen() {
-  return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import {
+  useDecideReportsMutation,
+  useGetUserAccountQuery,
+  useListUserReportsInfiniteQuery,
+} from "../../api/moderation";
+import type { Schemas } from "../../api/types";
+import { Button } from "../../components/Button";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Header } from "../../components/Header";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { Text } from "../../components/Text";
+import { useToast } from "../../components/Toast";
+import { getUserName } from "../../i18n/labels";
+import type { ScreenProps } from "../../navigation/types";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { PagedList } from "../shared/PagedList";
+import { QueryView } from "../shared/QueryView";
+import { ReportCard } from "./ReportCard";
+import { UserCard } from "./UserCard";
+
+type Report = Schemas["ReportResponse"];
+
+/** Keeps the report that was newest at the tap, so that a later one is not decided unseen. */
+interface PendingDecision {
+  decision: Schemas["ReportDecisionInput"]["decision"];
+  lastReport: Report;
 }
+
+const DECISION_BUTTONS = [
+  { decision: "dismiss", variant: "secondary" },
+  { decision: "warn", variant: "tonal" },
+  { decision: "suspend", variant: "danger" },
+] as const;
+
+export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDetail">) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const accountQuery = useGetUserAccountQuery(userId);
+  const reportsQuery = useListUserReportsInfiniteQuery(userId);
+  const [decideReports] = useDecideReportsMutation();
+  const [pending, setPending] = useState<PendingDecision | null>(null);
+
+  const user = accountQuery.currentData?.user;
+  const name = user ? getUserName(t, user) : "";
+  const reports = reportsQuery.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const newestOpenReport = reports.find((report) => report.decision === null);
+  const newestClosedReport = reports.find((report) => report.decision !== null);
+
+  async function applyDecision({ decision, lastReport }: PendingDecision) {
+    await decideReports({ userId, decision, lastReportId: lastReport.id }).unwrap();
+    showToast(t(`moderation.${decision}.result`));
+    navigation.goBack();
+  }
+
+  function renderReport(report: Report) {
+    return (
+      <Column gap="sm">
+        {(report === newestOpenReport || report === newestClosedReport) && (
+          <Text role="heading" variant="captionStrong" color="textMuted">
+            {t(report.decision ? "moderation.closedReports" : "moderation.openReports")}
+          </Text>
+        )}
+        <ReportCard report={report} targetName={name} />
+      </Column>
+    );
+  }
+
+  const footer = user && newestOpenReport && (
+    <Row isWrapping>
+      {DECISION_BUTTONS.map(({ decision, variant }) => (
+        <Button
+          key={decision}
+          variant={variant}
+          label={t(`moderation.${decision}.action`)}
+          onPress={() => setPending({ decision, lastReport: newestOpenReport })}
+          style={styles.button}
+        />
+      ))}
+    </Row>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Header title={t("tabs.Reports")} onBack={navigation.goBack} />
+      <OfflineBanner />
+      <QueryView query={accountQuery}>
+        {(account) => (
+          <PagedList
+            query={reportsQuery}
+            header={
+              <UserCard
+                user={account.user}
+                status={account.status}
+                description={account.email}
+                onPress={() => navigation.navigate("UserDetail", { userId })}
+              >
+                {account.suspensionSource && (
+                  <Notice message={t(`moderation.suspension.${account.suspensionSource}`)} />
+                )}
+              </UserCard>
+            }
+            getKey={(report) => report.id}
+            renderItem={renderReport}
+            empty={
+              <StateView
+                icon="checkmark-done"
+                tone="success"
+                title={t("moderation.noReports")}
+                action={{ label: t("common.done"), onPress: navigation.goBack }}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      {pending && (
+        <ConfirmationSheet
+          isVisible
+          isDestructive={pending.decision === "suspend"}
+          title={t(`moderation.${pending.decision}.title`, { name })}
+          message={t(`moderation.${pending.decision}.message`, {
+            reason: t(`safety.reasons.${pending.lastReport.reason}`),
+          })}
+          confirmLabel={t(`moderation.${pending.decision}.action`)}
+          onConfirm={() => applyDecision(pending)}
+          onClose={() => setPending(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

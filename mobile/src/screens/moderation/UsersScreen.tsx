@@ -1,3 +1,91 @@
-export function UsersScreen() {
-  return null;
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useSearchUsersInfiniteQuery } from "../../api/moderation";
+import { Chip } from "../../components/Chip";
+import { Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { TextField } from "../../components/TextField";
+import type { ScreenProps } from "../../navigation/types";
+import { contentColumn, spacing } from "../../theme/spacing";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { PagedList } from "../shared/PagedList";
+import { UserCard } from "./UserCard";
+
+const SEARCH_DEBOUNCE_MS = 250;
+const GROUPS = ["all", "family", "helper", "suspended"] as const;
+
+export function UsersScreen({ navigation }: ScreenProps<"Users">) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const [prefix, setPrefix] = useState("");
+  const [group, setGroup] = useState<(typeof GROUPS)[number]>("all");
+  const query = useSearchUsersInfiniteQuery({ prefix, group });
+
+  useEffect(() => {
+    const timer = setTimeout(() => setPrefix(searchText.trim()), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [searchText]);
+
+  function clearSearch() {
+    setSearchText("");
+    setGroup("all");
+  }
+
+  return (
+    <Screen>
+      <Header title={t("tabs.Users")} />
+      <OfflineBanner />
+      <Column gap="md" style={styles.controls}>
+        <TextField
+          icon="search"
+          label={t("users.search")}
+          placeholder={t("users.searchPlaceholder")}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+        <Row isWrapping>
+          {GROUPS.map((value) => (
+            <Chip
+              key={value}
+              label={t(`users.groups.${value}`)}
+              isSelected={value === group}
+              onPress={() => setGroup(value)}
+            />
+          ))}
+        </Row>
+      </Column>
+      <PagedList
+        // The previous results stay while the next ones load, unless that fails.
+        query={{ ...query, currentData: query.isFetching ? query.data : query.currentData }}
+        getKey={({ user }) => user.id}
+        renderItem={({ user, status, email }) => (
+          <UserCard
+            user={user}
+            status={status}
+            description={email}
+            onPress={() => navigation.navigate("UserDetail", { userId: user.id })}
+          />
+        )}
+        empty={
+          <StateView
+            icon="search"
+            title={t("users.emptyTitle")}
+            message={t("users.emptyMessage")}
+            action={{ label: t("users.showAll"), onPress: clearSearch }}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

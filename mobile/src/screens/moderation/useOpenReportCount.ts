@@ -1,3 +1,13 @@
+import { useGetQueueStatsQuery } from "../../api/moderation";
+import { useMe } from "../../store/hooks";
+
+export const QUEUE_POLLING_INTERVAL_MS = 60_000;
+
+/** The number of users with open reports, or 0 for a member. */
 export function useOpenReportCount(): number {
-  return 0;
+  const { data } = useGetQueueStatsQuery(undefined, {
+    skip: useMe().role !== "admin",
+    pollingInterval: QUEUE_POLLING_INTERVAL_MS,
+  });
+  return data?.reports.count ?? 0;
 }

@@ -1,3 +1,127 @@
-export function BlockedUsersScreen() {
-  return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import {
+  useDeleteBlockMutation,
+  useListRestrictedUsersInfiniteQuery,
+  useUnhideUserMutation,
+} from "../../api/safety";
+import type { Schemas, UserSummary } from "../../api/types";
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { Text } from "../../components/Text";
+import { formatShortDate } from "../../i18n/dates";
+import { getUserName } from "../../i18n/labels";
+import type { ScreenProps } from "../../navigation/types";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { PagedList } from "../shared/PagedList";
+
+interface PendingAction {
+  kind: "unblock" | "unhide";
+  user: UserSummary;
 }
+
+export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) {
+  const { t } = useTranslation();
+  const query = useListRestrictedUsersInfiniteQuery();
+  const [deleteBlock] = useDeleteBlockMutation();
+  const [unhideUser] = useUnhideUserMutation();
+  const [action, setAction] = useState<PendingAction | null>(null);
+
+  function applyAction({ kind, user }: PendingAction) {
+    const sendRequest = kind === "unblock" ? deleteBlock : unhideUser;
+    return sendRequest({ userId: user.id }).unwrap();
+  }
+
+  return (
+    <Screen>
+      <Header title={t("restricted.title")} onBack={navigation.goBack} />
+      <OfflineBanner />
+      <PagedList
+        query={query}
+        getKey={({ user }) => user.id}
+        renderItem={(item) => <RestrictedUserCard item={item} onAction={setAction} />}
+        empty={
+          <StateView
+            icon="ban-outline"
+            title={t("restricted.emptyTitle")}
+            message={t("restricted.emptyMessage")}
+            action={{
+              label: t("restricted.emptyAction"),
+              icon: "shield-checkmark-outline",
+              onPress: () => navigation.navigate("Safety"),
+            }}
+          />
+        }
+      />
+      {action && (
+        <ConfirmationSheet
+          isVisible
+          title={t(`restricted.${action.kind}Title`, { name: getUserName(t, action.user) })}
+          message={t(`restricted.${action.kind}Message`)}
+          confirmLabel={t(`restricted.${action.kind}`)}
+          onConfirm={() => applyAction(action)}
+          onClose={() => setAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RestrictedUserCard({
+  item: { user, isBlocked, isHidden, restrictedAt },
+  onAction,
+}: {
+  item: Schemas["RestrictedUser"];
+  onAction: (action: PendingAction) => void;
+}) {
+  const { t } = useTranslation();
+
+  function renderButton(kind: PendingAction["kind"]) {
+    return (
+      <Button
+        variant="secondary"
+        label={t(`restricted.${kind}`)}
+        onPress={() => onAction({ kind, user })}
+        style={styles.button}
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar user={user} />
+        <Column gap="xs" isFlexible>
+          <Row style={styles.heading}>
+            <Text variant="h3">{getUserName(t, user)}</Text>
+            <Text variant="caption" color="textMuted">
+              {formatShortDate(t, restrictedAt)}
+            </Text>
+          </Row>
+          <Row gap="xs" isWrapping>
+            {isBlocked && <Badge tone="danger" icon="ban" label={t("restricted.blocked")} />}
+            {isHidden && <Badge tone="warning" icon="eye-off" label={t("restricted.hidden")} />}
+          </Row>
+        </Column>
+      </Row>
+      <Row isWrapping>
+        {isBlocked && renderButton("unblock")}
+        {isHidden && renderButton("unhide")}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: "space-between" },
+  button: { flexGrow: 1 },
+});

@@ -1,9 +1,138 @@
-export function ReportSheet(_props: {
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useCreateReportMutation } from "../../api/safety";
+import { Button } from "../../components/Button";
+import { ChoiceRow, ListGroup } from "../../components/List";
+import { Notice } from "../../components/Notice";
+import { Sheet } from "../../components/Sheet";
+import { Column, Row } from "../../components/Stack";
+import { FormTextField } from "../../components/TextField";
+import { REPORT_REASONS, reportFormSchema } from "../../domain/reports";
+import { getErrorMessage, getUserName } from "../../i18n/labels";
+import { DiscardSheet } from "../shared/DiscardGuard";
+import { BlockSheet } from "./BlockSheet";
+import { EmergencyLink } from "./EmergencyLink";
+import { REASON_ICONS } from "./reasonIcons";
+
+interface Props {
   isVisible: boolean;
-  target: { id: string; displayName: string | null };
+  target: { id: string; displayName: string | null; isDeleted?: boolean };
   chatId?: string;
+  /** The post that the report is about. The server copies its text for the admins. */
+  jobPostId?: string;
   onClose: () => void;
+  /** Called after a report or a block, so that the screen about `target` can close. */
   onHidden?: () => void;
-}) {
-  return null;
 }
+
+/** Reports or blocks a user. Each opening starts an empty form. */
+export function ReportSheet({ isVisible, ...formProps }: Props) {
+  return isVisible ? <ReportForm {...formProps} /> : null;
+}
+
+function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVisible">) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [reportId] = useState(randomUUID);
+  const [nestedSheet, setNestedSheet] = useState<"block" | "discard" | null>(null);
+  const [createReport, { error }] = useCreateReportMutation();
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { details: "" },
+  });
+  const { field: reasonField, fieldState } = useController({ control, name: "reason" });
+  const name = getUserName(t, { isDeleted: false, ...target });
+
+  function closeAfterHiding() {
+    onClose();
+    onHidden?.();
+  }
+
+  const submitReport = handleSubmit(async (values) => {
+    const result = await createReport({ userId: target.id, id: reportId, jobPostId, ...values });
+    if (result.error) return;
+    closeAfterHiding();
+    // A screen of its own, since the one that hosts this sheet closes or loses its data.
+    navigation.navigate("ReportSent", { targetId: target.id, targetName: name });
+  });
+
+  const footer = (
+    <>
+      {fieldState.error && <Notice tone="danger" message={t("validation.reportReason")} />}
+      {error && <Notice tone="danger" message={getErrorMessage(t, error)} />}
+      <Row isWrapping>
+        <Button
+          variant="dangerTonal"
+          size="large"
+          icon="ban-outline"
+          label={t("block.action")}
+          onPress={() => setNestedSheet("block")}
+          style={styles.blockButton}
+        />
+        <Button
+          size="large"
+          label={t("report.submit")}
+          onPress={() => submitReport()}
+          style={styles.submitButton}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Sheet
+      isVisible
+      title={t("report.title", { name })}
+      subtitle={t("report.subtitle")}
+      footer={footer}
+      onClose={() => (getValues("details").trim() ? setNestedSheet("discard") : onClose())}
+    >
+      <Column role="radiogroup" aria-label={t("report.reason")}>
+        <ListGroup>
+          {REPORT_REASONS.map((reason) => (
+            <ChoiceRow
+              key={reason}
+              icon={REASON_ICONS[reason]}
+              label={t(`safety.reasons.${reason}`)}
+              isSelected={reasonField.value === reason}
+              onPress={() => reasonField.onChange(reason)}
+            />
+          ))}
+        </ListGroup>
+      </Column>
+      <FormTextField
+        control={control}
+        name="details"
+        multiline
+        label={t("report.details")}
+        placeholder={t("report.detailsPlaceholder")}
+      />
+      <Notice icon="eye-off-outline" message={t("report.notice")}>
+        <EmergencyLink />
+      </Notice>
+      <BlockSheet
+        isVisible={nestedSheet === "block"}
+        userId={target.id}
+        name={name}
+        onBlocked={closeAfterHiding}
+        onClose={() => setNestedSheet(null)}
+      />
+      <DiscardSheet
+        isVisible={nestedSheet === "discard"}
+        onConfirm={onClose}
+        onClose={() => setNestedSheet(null)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  blockButton: { flexGrow: 1 },
+  submitButton: { flexGrow: 4 },
+});

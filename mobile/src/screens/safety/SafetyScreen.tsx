@@ -1,3 +1,126 @@
-export function SafetyScreen() {
-  return null;
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Header } from "../../components/Header";
+import { Icon, type IconName } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { ListGroup, ListRow } from "../../components/List";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { LABOUR_LAW } from "../../domain/labourLaw";
+import { formatBaht } from "../../domain/numbers";
+import type { ScreenProps } from "../../navigation/types";
+import { useTheme } from "../../theme/useTheme";
+import { HOTLINES, POLICE_NUMBER, useDialNumber } from "./hotlines";
+
+const RULES = [
+  { name: "noFee", icon: "wallet" },
+  { name: "ownDocuments", icon: "id-card" },
+] as const;
+
+const MEETING_TIPS = [
+  { name: "callFirst", icon: "videocam-outline" },
+  { name: "publicPlace", icon: "sunny-outline" },
+  { name: "tellFriend", icon: "people-outline" },
+  { name: "noMoney", icon: "cash-outline" },
+  { name: "leave", icon: "walk-outline" },
+] as const;
+
+function listRights(t: TFunction): { icon: IconName; label: string }[] {
+  const law = LABOUR_LAW;
+  return [
+    {
+      icon: "cash-outline",
+      label: t("safety.rights.wage", { amount: formatBaht(law.minimumDailyWageThb) }),
+    },
+    {
+      icon: "time-outline",
+      label: t("safety.rights.hours", { dayHours: law.hoursPerDay, weekHours: law.hoursPerWeek }),
+    },
+    { icon: "cafe-outline", label: t("safety.rights.rest", { hours: law.breakHours }) },
+    { icon: "calendar-outline", label: t("safety.rights.holidays", { days: law.publicHolidays }) },
+    { icon: "home-outline", label: t("safety.rights.annualLeave", { days: law.annualLeaveDays }) },
+    { icon: "bandage-outline", label: t("safety.rights.sickLeave", { days: law.paidSickDays }) },
+  ];
+}
+
+/** Makes no request, so that it works offline. */
+export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dialNumber = useDialNumber();
+
+  return (
+    <Screen>
+      <Header title={t("more.Safety")} onBack={navigation.goBack} />
+      <ScrollBody>
+        <Card style={{ backgroundColor: colors.dangerMuted, borderColor: colors.dangerMuted }}>
+          <Column gap="xs">
+            <Text role="heading" variant="h3" color="danger">
+              {t("safety.inDanger")}
+            </Text>
+            <Text>{t("safety.dangerMessage")}</Text>
+          </Column>
+          <Button
+            variant="danger"
+            size="large"
+            icon="call"
+            label={t("safety.callPolice", { number: POLICE_NUMBER })}
+            onPress={() => dialNumber(POLICE_NUMBER)}
+          />
+        </Card>
+
+        <ListGroup title={t("safety.hotlinesTitle")}>
+          {HOTLINES.map(({ name, number, icon, tone }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile icon={icon} tone={tone} />}
+              label={t(`safety.hotlines.${name}`)}
+              trailing={
+                <Row gap="xs">
+                  <Icon name="call-outline" size={18} color="primary" />
+                  <Text variant="h3" color="primary">
+                    {number}
+                  </Text>
+                </Row>
+              }
+              hasChevron={false}
+              onPress={() => dialNumber(number)}
+            />
+          ))}
+        </ListGroup>
+
+        <ListGroup title={t("safety.rulesTitle")}>
+          {RULES.map(({ name, icon }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile icon={icon} />}
+              label={t(`safety.rules.${name}.title`)}
+              description={t(`safety.rules.${name}.message`)}
+            />
+          ))}
+        </ListGroup>
+
+        <Column gap="sm">
+          <ListGroup title={t("safety.rightsTitle")}>
+            {listRights(t).map((right) => (
+              <ListRow key={right.icon} {...right} />
+            ))}
+          </ListGroup>
+          <Text variant="footnote" color="textMuted">
+            {t("safety.rightsSource")}
+          </Text>
+        </Column>
+
+        <ListGroup title={t("safety.meetingTitle")}>
+          {MEETING_TIPS.map(({ name, icon }) => (
+            <ListRow key={name} icon={icon} label={t(`safety.meeting.${name}`)} />
+          ))}
+        </ListGroup>
+      </ScrollBody>
+    </Screen>
+  );
 }

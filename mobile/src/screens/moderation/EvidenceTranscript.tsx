@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { Schemas } from "../../api/types";
+import { Button } from "../../components/Button";
+import { Column } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { formatDateTime } from "../../i18n/dates";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+
+const COLLAPSED_MESSAGE_COUNT = 4;
+
+interface Props {
+  messages: Schemas["EvidenceMessage"][];
+  targetName: string;
+  reporterName: string;
+}
+
+/** A report's copy of the chat: the latest messages, and all of them on request. */
+export function EvidenceTranscript({ messages, targetName, reporterName }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownMessages = isExpanded ? messages : messages.slice(-COLLAPSED_MESSAGE_COUNT);
+
+  return (
+    <Column gap="sm" style={[styles.transcript, { backgroundColor: colors.background }]}>
+      <Text variant="footnote" color="textMuted" align="center">
+        {t("moderation.chatCopy")}
+      </Text>
+      {shownMessages.length < messages.length && (
+        <Button
+          variant="ghost"
+          label={t("moderation.showAllMessages", { total: messages.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {shownMessages.map(({ kind, isFromTarget, text, sentAt }, index) => (
+        <Column
+          key={index}
+          style={[
+            styles.bubble,
+            isFromTarget
+              ? { alignSelf: "flex-start", backgroundColor: colors.primaryMuted }
+              : { alignSelf: "flex-end", backgroundColor: colors.surfaceAlt },
+          ]}
+        >
+          <Text variant="footnote" color={isFromTarget ? "primary" : "textMuted"}>
+            {isFromTarget ? targetName : reporterName} · {formatDateTime(t, sentAt)}
+          </Text>
+          {kind !== "text" && (
+            <Text variant="captionStrong">{t(`moderation.messageKinds.${kind}`)}</Text>
+          )}
+          {text !== "" && (
+            <Text variant="caption" selectable>
+              {text}
+            </Text>
+          )}
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  transcript: { padding: spacing.md, borderRadius: radii.md },
+  bubble: {
+    maxWidth: "88%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+  },
+});

@@ -1,0 +1,29 @@
+import type { TFunction } from "i18next";
+
+import type { Schemas } from "../../api/types";
+import type { IconName } from "../../components/Icon";
+import { formatDateTime } from "../../i18n/dates";
+import type { Tone } from "../../theme/useTheme";
+
+export type AuditEntry = Schemas["AuditEntryResponse"];
+
+export const AUDIT_TILES: Record<AuditEntry["action"], { icon: IconName; tone: Tone }> = {
+  document_viewed: { icon: "id-card", tone: "laundry" },
+  profile_approved: { icon: "checkmark-circle", tone: "success" },
+  profile_rejected: { icon: "close-circle", tone: "danger" },
+  reports_dismissed: { icon: "flag", tone: "neutral" },
+  user_warned: { icon: "warning", tone: "warning" },
+  user_suspended: { icon: "pause-circle", tone: "danger" },
+  user_reinstated: { icon: "play-circle", tone: "success" },
+  subscription_granted: { icon: "gift", tone: "primary" },
+  subscription_ended: { icon: "remove-circle", tone: "neutral" },
+  reference_removed: { icon: "trash", tone: "neutral" },
+};
+
+/** Says who acted and when. */
+export function describeAuditEntry(t: TFunction, entry: AuditEntry): string {
+  const actor = entry.isAutomatic
+    ? t("audit.automatic")
+    : (entry.adminEmail ?? t("common.deletedUser"));
+  return `${formatDateTime(t, entry.createdAt)} · ${actor}`;
+}

@@ -1,0 +1,10 @@
+import type { IconName } from "../../components/Icon";
+import type { ReportReason } from "../../domain/reports";
+
+export const REASON_ICONS: Record<ReportReason, IconName> = {
+  harassment: "hand-left-outline",
+  fraud: "cash-outline",
+  unsafe_behaviour: "warning-outline",
+  fake_profile: "person-outline",
+  other: "ellipsis-horizontal",
+};
