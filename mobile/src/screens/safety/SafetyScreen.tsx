@@ -38,10 +38,16 @@ function listRights(t: TFunction): { icon: IconName; label: string }[] {
     },
     {
       icon: "time-outline",
-      label: t("safety.rights.hours", { dayHours: law.hoursPerDay, weekHours: law.hoursPerWeek }),
+      label: t("safety.rights.hours", {
+        dayHours: law.maxHoursPerDay,
+        weekHours: law.maxHoursPerWeek,
+      }),
     },
     { icon: "cafe-outline", label: t("safety.rights.rest", { hours: law.breakHours }) },
-    { icon: "calendar-outline", label: t("safety.rights.holidays", { days: law.publicHolidays }) },
+    {
+      icon: "calendar-outline",
+      label: t("safety.rights.holidays", { days: law.publicHolidayDays }),
+    },
     { icon: "home-outline", label: t("safety.rights.annualLeave", { days: law.annualLeaveDays }) },
     { icon: "bandage-outline", label: t("safety.rights.sickLeave", { days: law.paidSickDays }) },
   ];

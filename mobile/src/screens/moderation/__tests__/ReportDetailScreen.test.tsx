@@ -1,0 +1,89 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { Schemas } from "../../../api/types";
+import { createFakeAdapters } from "../../../test-utils/fakes";
+import { createRefusal } from "../../../test-utils/fakes/server";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildAdmin, buildUserSummary } from "../../../test-utils/users";
+
+const TIME = "2027-01-09T10:00:00Z";
+const DECISION_ROUTE = "POST /admin/users/helper-1/report-decisions";
+
+function buildReport(overrides: Partial<Schemas["ReportResponse"]>): Schemas["ReportResponse"] {
+  return {
+    id: "report-1",
+    reporter: buildUserSummary({ id: "family-1", role: "family", displayName: "Emma" }),
+    reason: "fraud",
+    details: "",
+    evidence: [],
+    jobPostText: null,
+    decision: null,
+    createdAt: TIME,
+    ...overrides,
+  };
+}
+
+async function openReports(reports: Schemas["ReportResponse"][]) {
+  const adapters = createFakeAdapters();
+  const { server } = adapters;
+  const target = buildUserSummary();
+  const entry = { target, reportCount: 1, reporterCount: 1, reasons: [], oldestAt: TIME };
+  server.setHandler("GET /admin/report-queue", { items: [entry], nextCursor: null });
+  server.setHandler("GET /admin/users/helper-1", { user: target, status: "active", email: null });
+  server.setHandler("GET /admin/users/helper-1/reports", { items: reports, nextCursor: null });
+  await renderApp(adapters, buildAdmin());
+  fireEvent.press(await screen.findByRole("tab", { name: "Reports" }));
+  fireEvent.press(await screen.findByRole("button", { name: /Mali/ }));
+  return server;
+}
+
+async function confirmWarning() {
+  fireEvent.press(await screen.findByRole("button", { name: "Warn" }));
+  await screen.findByText("Warn Mali?");
+  fireEvent.press(screen.getAllByRole("button", { name: "Warn" }).at(0));
+}
+
+test("a decision names the newest report on screen", async () => {
+  const server = await openReports([buildReport({ id: "newer" }), buildReport({ id: "older" })]);
+  server.setHandler(DECISION_ROUTE, null);
+
+  await confirmWarning();
+
+  await screen.findByText("Warned");
+  expect(server.getRequests(DECISION_ROUTE).map(({ body }) => body)).toEqual([
+    { decision: "warn", lastReportId: "newer" },
+  ]);
+});
+
+test("a decision that another admin preceded says so", async () => {
+  const server = await openReports([buildReport({})]);
+  server.setHandler(DECISION_ROUTE, () => Promise.reject(createRefusal(409, "reports_changed")));
+
+  await confirmWarning();
+
+  expect(await screen.findByText(/Another admin has already decided/)).toBeOnTheScreen();
+});
+
+test("closed reports offer no decision", async () => {
+  await openReports([buildReport({ decision: "dismiss" })]);
+
+  await screen.findByText("Dismissed");
+
+  expect(screen.queryByRole("button", { name: "Warn" })).toBeNull();
+});
+
+test("a long transcript shows its earlier messages on request", async () => {
+  const evidence = ["First", "2", "3", "4", "5"].map((text) => ({
+    kind: "text" as const,
+    isFromTarget: true,
+    text,
+    sentAt: TIME,
+  }));
+  await openReports([buildReport({ evidence })]);
+  const button = await screen.findByRole("button", { name: "Show all messages (5)" });
+  expect(screen.queryByText("First")).toBeNull();
+
+  fireEvent.press(button);
+
+  expect(screen.getByText("First")).toBeOnTheScreen();
+});
