@@ -24,6 +24,7 @@ import { contentColumn, spacing } from "../../theme/spacing";
 import { QueryView } from "../shared/QueryView";
 import { AddTaskSheet } from "./AddTaskSheet";
 import { HireCard } from "./HireCard";
+import { PauseListingCard } from "./PauseListingCard";
 import { TaskDetailSheet } from "./TaskDetailSheet";
 import { TaskNotices } from "./TaskNotices";
 import { TaskRow, TaskRowsSkeleton } from "./TaskRow";
@@ -82,6 +83,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
     <Column gap="md" style={styles.header}>
       <HireCard hire={hire} today={today} occurrences={isWritable ? lists?.today : undefined} />
       <TaskNotices hire={hire} />
+      <PauseListingCard hire={hire} />
       {lists && (
         <SegmentedControl
           options={TASK_VIEWS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
