@@ -91,6 +91,8 @@ export function createHireAdapters(tasks = [buildTask()], hire = buildHire()) {
 
 /** Starts the clock on Monday 11 January 2027 at 9:00 in Bangkok, before each test of the file. */
 export function setUpMondayClock() {
-  beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-11T09:00:00+07:00") }));
+  const now = new Date("2027-01-11T09:00:00+07:00");
+  // The store notifies its subscribers in a microtask.
+  beforeEach(() => jest.useFakeTimers({ now, doNotFake: ["queueMicrotask"] }));
   afterEach(() => jest.useRealTimers());
 }

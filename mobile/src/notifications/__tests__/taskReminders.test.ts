@@ -51,6 +51,7 @@ test("an edit by the family reschedules the reminder", async () => {
 
   const task = buildTask({ dueTime: "18:30", revision: 2 });
   server.sendEvent("task.updated", { hireId: "hire-1", taskId: "task-1", task });
+  await jest.advanceTimersByTimeAsync(100);
 
   expect(localNotifications.reminders[0].timestampMs).toBe(Date.parse("2027-01-11T11:30:00Z"));
 });
