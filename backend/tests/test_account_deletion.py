@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
+from waijai.models.media_file import MediaFile
 
 from tests.factories.hires import (
     build_offer_body,
@@ -13,20 +14,20 @@ from tests.factories.hires import (
 from tests.factories.job_posts import create_job_post
 from tests.factories.media import create_helper_with_media
 from tests.factories.pairs import create_block, create_hire, create_report, save_record
-from tests.factories.users import AdminFactory, FamilyFactory
+from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all, fetch_one, session, update_record
-from tests.support.media import list_stored_files, upload_video
+from tests.support.media import list_stored_files, upload_document, upload_video
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.hire import Hire
 from waijai.models.job_post import JobPost
-from waijai.models.media_file import MediaFile
 from waijai.models.offer import Offer
 from waijai.models.profile_view import ProfileView
 from waijai.models.report import Report
 from waijai.models.swipe import Swipe
+from waijai.services import media_uploads
 from waijai.services.account_deletion import ERASED_REFERENCES
 
 # Every reference to a user that is not in ERASED_REFERENCES, by what deletion does with its rows.
@@ -236,6 +237,42 @@ def test_media_urls_fail_before_the_files_are_erased(app, client, sign_in):
     helper_client.delete("/me")
 
     assert [client.get(path).status_code for path in paths] == [404, 404]
+
+
+@pytest.mark.parametrize(
+    ("upload", "step_name"), [(upload_video, "validate_video"), (upload_document, "clean_photo")]
+)
+def test_deletion_during_an_upload_leaves_no_file(
+    app, sign_in, run_pending_jobs, monkeypatch, upload, step_name
+):
+    helper = HelperFactory()
+    uploading_client, deleting_client = sign_in(helper), sign_in(helper)
+    run_step = getattr(media_uploads, step_name)
+
+    def delete_then_run_step(*arguments):
+        run_in_parallel(lambda: deleting_client.delete("/me"))
+        return run_step(*arguments)
+
+    monkeypatch.setattr(media_uploads, step_name, delete_then_run_step)
+
+    response = upload(uploading_client)
+    run_pending_jobs()
+
+    assert (response.status_code, list_stored_files(app), fetch_all(MediaFile)) == (401, [], [])
+
+
+def test_deletion_concurrent_with_uploads_leaves_no_file(app, sign_in, run_pending_jobs):
+    helper = HelperFactory()
+    first_client, second_client, deleting_client = (sign_in(helper) for _ in range(3))
+
+    run_in_parallel(
+        lambda: upload_document(first_client),
+        lambda: upload_document(second_client),
+        lambda: deleting_client.delete("/me"),
+    )
+    run_pending_jobs()
+
+    assert (list_stored_files(app), fetch_all(MediaFile)) == ([], [])
 
 
 def test_periodic_job_erases_a_row_written_after_the_deletion(sign_in, run_job):

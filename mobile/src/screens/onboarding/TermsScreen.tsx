@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import type { SignUp } from "../../api/auth";
 import type { ApiError } from "../../api/types";
 import { Button } from "../../components/Button";
-import { IconTile } from "../../components/IconTile";
-import { ListGroup, ListRow } from "../../components/List";
 import { Text } from "../../components/Text";
 import type { AuthScreenProps } from "../../navigation/authTypes";
 import { useAppSelector } from "../../store/hooks";
+import { KeyPoints } from "../shared/KeyPoints";
 import { LegalLinks } from "../shared/LegalLinks";
 import { FailureNotice } from "./FailureNotice";
 import { OnboardingStep } from "./OnboardingStep";
@@ -68,16 +67,13 @@ export function TermsScreen({ navigation, route }: AuthScreenProps<"Terms">) {
       message={t("terms.message")}
       footer={footer}
     >
-      <ListGroup>
-        {POINTS_BY_ROLE[role].map(({ name, icon, tone }) => (
-          <ListRow
-            key={name}
-            leading={<IconTile icon={icon} tone={tone} />}
-            label={t(`terms.${name}.title`)}
-            description={t(`terms.${name}.description`)}
-          />
-        ))}
-      </ListGroup>
+      <KeyPoints
+        points={POINTS_BY_ROLE[role].map(({ name, ...point }) => ({
+          ...point,
+          title: t(`terms.${name}.title`),
+          description: t(`terms.${name}.description`),
+        }))}
+      />
       <LegalLinks pageNames={["terms", "privacy"]} />
     </OnboardingStep>
   );

@@ -18,6 +18,7 @@ import { useTheme } from "../../theme/useTheme";
 import { RoleChoice } from "./RoleChoice";
 import { WelcomeHeader } from "./WelcomeHeader";
 
+const COMPACT_WIDTH = 350;
 const MIN_ARTWORK_HEIGHT = 110;
 const MAX_ARTWORK_HEIGHT = 225;
 // What the screen needs besides the artwork, with safe areas, to fit without scrolling.
@@ -31,8 +32,9 @@ export function WelcomeScreen({
   const { colors } = useTheme();
   const signOutReason = useAppSelector((state) => state.session.signOutReason);
   const [role, setRole] = useState<SignUp["role"]>("family");
+  const { width } = useWindowDimensions();
   // Burmese words are long and its lines are twice as high as the font size.
-  const titleVariant = i18n.language === "my" ? "h2" : "display";
+  const titleVariant = i18n.language === "my" || width < COMPACT_WIDTH ? "h2" : "display";
 
   return (
     <Screen>
@@ -86,11 +88,11 @@ function WelcomeArtwork() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const availableHeight = Math.min(height - CONTENT_HEIGHT, width / 1.7, MAX_ARTWORK_HEIGHT);
+  const availableHeight = Math.min(height - CONTENT_HEIGHT, width / 1.85, MAX_ARTWORK_HEIGHT);
   return (
     <Column>
       <PortraitFan set="welcome" height={Math.max(availableHeight, MIN_ARTWORK_HEIGHT)} />
-      <Row style={[styles.badge, { backgroundColor: colors.surface }]}>
+      <Row style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.border }]}>
         <Icon name="shield-checkmark" size={18} color="success" />
         <Text variant="captionStrong">{t("welcome.reviewed")}</Text>
       </Row>
@@ -108,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
+    borderWidth: 1,
     boxShadow: shadows.raised,
   },
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { IconTile } from "../../components/IconTile";
-import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
+import { KeyPoints } from "./KeyPoints";
 
 const EFFECTS = [
   { name: "profile", icon: "person-remove", tone: "danger" },
@@ -14,16 +13,13 @@ export function DeletionEffects({ hasSubscriptionWarning }: { hasSubscriptionWar
   const { t } = useTranslation();
   return (
     <>
-      <ListGroup>
-        {EFFECTS.map(({ name, icon, tone }) => (
-          <ListRow
-            key={name}
-            leading={<IconTile icon={icon} tone={tone} />}
-            label={t(`deletion.${name}.title`)}
-            description={t(`deletion.${name}.description`)}
-          />
-        ))}
-      </ListGroup>
+      <KeyPoints
+        points={EFFECTS.map(({ name, ...point }) => ({
+          ...point,
+          title: t(`deletion.${name}.title`),
+          description: t(`deletion.${name}.description`),
+        }))}
+      />
       {hasSubscriptionWarning && (
         <Notice icon="card-outline" message={t("deletion.subscription")} />
       )}

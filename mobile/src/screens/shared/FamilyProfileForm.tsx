@@ -11,6 +11,8 @@ import { getErrorMessage } from "../../i18n/labels";
 import { useAppDispatch, useMe } from "../../store/hooks";
 import { meChanged } from "../../store/sessionSlice";
 
+const NOTE_MIN_HEIGHT = 136;
+
 export function useFamilyProfileForm() {
   const dispatch = useAppDispatch();
   const { family } = useMe();
@@ -62,6 +64,7 @@ export function FamilyProfileFields({ form }: { form: ReturnType<typeof useFamil
         label={t("familyProfile.note")}
         placeholder={t("familyProfile.noteExample")}
         multiline
+        style={{ minHeight: NOTE_MIN_HEIGHT }}
       />
       {form.error && <Notice tone="danger" message={getErrorMessage(t, form.error)} />}
     </>

@@ -1,0 +1,36 @@
+import "../../../i18n";
+
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+
+import { ResendButton } from "../ResendButton";
+
+const onResend = jest.fn(async () => undefined);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  render(<ResendButton onResend={onResend} />);
+});
+
+afterEach(() => jest.useRealTimers());
+
+test("the button is disabled while it counts down", () => {
+  act(() => jest.advanceTimersByTime(29_000));
+
+  expect(screen.getByRole("button", { name: "New code in 0:01" })).toBeDisabled();
+});
+
+test("time in the background counts", () => {
+  jest.setSystemTime(Date.now() + 60_000);
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByRole("button", { name: "Send a new code" })).toBeEnabled();
+});
+
+test("a resend restarts the countdown", async () => {
+  act(() => jest.advanceTimersByTime(30_000));
+
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Send a new code" })));
+
+  expect(onResend).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole("button", { name: "New code in 0:30" })).toBeDisabled();
+});

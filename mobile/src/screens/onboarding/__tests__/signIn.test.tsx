@@ -1,0 +1,133 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createJsonStorage } from "../../../offline/jsonStorage";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { createRefusal } from "../../../test-utils/fakes/server";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildAdmin } from "../../../test-utils/users";
+
+const EMAIL = "anna@example.com";
+const SIGN_IN_RESULT = { token: "token", me: buildAdmin() };
+
+let adapters: FakeAdapters;
+
+beforeEach(async () => {
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("POST /auth/email/request", "");
+  await renderApp(adapters);
+  await pressButton("I already have an account");
+});
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+function refuseRoute(route: string, ...refusal: Parameters<typeof createRefusal>) {
+  adapters.server.setHandler(route, () => Promise.reject(createRefusal(...refusal)));
+}
+
+async function submitEmail() {
+  fireEvent.changeText(await screen.findByLabelText("Email address"), EMAIL);
+  await pressButton("Email me a code");
+}
+
+async function typeCode(code: string) {
+  const input = await screen.findByLabelText("6-digit code");
+  await act(async () => fireEvent.changeText(input, code));
+}
+
+const getBodies = (route: string) => adapters.server.getRequests(route).map(({ body }) => body);
+
+test("a code in Burmese digits is submitted once complete, in ASCII", async () => {
+  await submitEmail();
+
+  await typeCode("၀၄၂၉၁");
+  await typeCode("၀၄၂၉၁၇");
+
+  expect(getBodies("POST /auth/email/verify")).toEqual([{ email: EMAIL, code: "042917" }]);
+});
+
+test("an unreachable server shows a retry card that repeats the request", async () => {
+  await submitEmail();
+  await typeCode("042917");
+  await screen.findByText(/We can’t reach Waijai/);
+  adapters.server.setHandler("POST /auth/email/verify", SIGN_IN_RESULT);
+
+  await pressButton("Try again");
+
+  expect(await screen.findByRole("tab", { name: "More" })).toBeOnTheScreen();
+});
+
+test("an email that the server refuses is marked in its field", async () => {
+  refuseRoute("POST /auth/email/request", 422, "invalid_input");
+
+  await submitEmail();
+
+  expect(await screen.findByText(/Enter an email address like/)).toBeOnTheScreen();
+});
+
+test("a code sent moments ago still leads to the code field", async () => {
+  refuseRoute("POST /auth/email/request", 429, "resend_too_soon");
+
+  await submitEmail();
+
+  expect(await screen.findByLabelText("6-digit code")).toBeOnTheScreen();
+});
+
+test("a cancelled Google sign-in sends nothing", async () => {
+  adapters.googleSignIn.requestIdToken.mockResolvedValue(null);
+
+  await pressButton("Continue with Google");
+
+  expect(getBodies("POST /auth/google")).toEqual([]);
+});
+
+test("a Google address that needs confirmation is linked by code", async () => {
+  refuseRoute("POST /auth/google", 409, "email_confirmation_required", { email: EMAIL });
+
+  await pressButton("Continue with Google");
+  await typeCode("042917");
+
+  expect(getBodies("POST /auth/email/verify")).toEqual([
+    { email: EMAIL, code: "042917", googleIdToken: "id-token" },
+  ]);
+});
+
+describe("a suspended account", () => {
+  beforeEach(async () => {
+    refuseRoute("POST /auth/email/verify", 403, "account_suspended");
+    adapters.server.setHandler("POST /auth/deletion/request", "");
+    adapters.server.setHandler("POST /auth/deletion/confirm", { userId: "helper-1" });
+    await submitEmail();
+    await typeCode("042917");
+  });
+
+  async function enterDeletionCode() {
+    await pressButton("Delete account");
+    await submitEmail();
+    await typeCode("042917");
+  }
+
+  test("can open the contact page", async () => {
+    await pressButton("Contact us");
+
+    expect(adapters.openWebPage).toHaveBeenCalledWith("https://api.waijai.test/legal/contact");
+  });
+
+  test("is not deleted by a complete code alone", async () => {
+    await enterDeletionCode();
+
+    expect(getBodies("POST /auth/deletion/confirm")).toEqual([]);
+  });
+
+  test("leaves no draft on the phone after deletion", async () => {
+    const storage = createJsonStorage(adapters.storage, "helper-1");
+    await storage.write("draft", { displayName: "Mali" });
+    await enterDeletionCode();
+
+    await pressButton("Delete for good");
+
+    await waitFor(async () => expect(await storage.listNames("")).toEqual([]));
+  });
+});
