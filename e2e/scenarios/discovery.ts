@@ -1,3 +1,110 @@
-import type { Scenario } from "../support/scenarios";
+import { startDrag } from "../support/feed";
+import {
+  EMPTY_PAGE,
+  openTab,
+  pressButton,
+  type Scenario,
+  type ScenarioContext,
+} from "../support/scenarios";
 
-export const discoveryScenarios: Scenario[] = [];
+function pressExactButton({ page }: ScenarioContext, name: string) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+const dismissHint = (context: ScenarioContext) =>
+  pressButton(context, context.t("feed.hintDismiss"));
+
+const openFilters = (context: ScenarioContext) =>
+  pressExactButton(context, context.t("common.filters"));
+
+function openTopTen({ page, t }: ScenarioContext) {
+  return page.getByRole("radio", { name: t("feed.topTen") }).click();
+}
+
+async function applySalaryFilter(context: ScenarioContext, salaryMin: string, salaryMax: string) {
+  const { page, t } = context;
+  await openFilters(context);
+  await page.getByRole("radio", { name: t("roleTypes.nanny"), exact: true }).click();
+  await page.getByLabel(t("feedFilters.salaryMin")).fill(salaryMin);
+  await page.getByLabel(t("feedFilters.salaryMax")).fill(salaryMax);
+  await pressButton(context, t("feedFilters.apply"));
+}
+
+/** Opens a profile that the seeded family has already viewed. */
+async function openShortlistedProfile(context: ScenarioContext) {
+  await openTab(context, "Shortlist");
+  await context.page.getByTestId("shortlist-card").first().getByRole("button").first().click();
+}
+
+const familyScenarios: Omit<Scenario, "role">[] = [
+  {
+    name: "feed-hint",
+    user: "claire",
+    open: async () => undefined,
+    request: { path: /^\/feed$/, emptyBody: EMPTY_PAGE },
+  },
+  { name: "feed-video", user: "claire", open: dismissHint },
+  { name: "feed-paywalled", user: "wei", open: dismissHint },
+  {
+    name: "feed-dragged",
+    user: "emma",
+    async open(context) {
+      await dismissHint(context);
+      await startDrag(context.page, 130, 0);
+    },
+  },
+  { name: "feed-filters", user: "emma", open: openFilters },
+  {
+    name: "feed-filters-invalid",
+    user: "emma",
+    open: (context) => applySalaryFilter(context, "20000", "15000"),
+  },
+  {
+    name: "feed-no-match",
+    user: "emma",
+    open: (context) => applySalaryFilter(context, "900000", "950000"),
+  },
+  {
+    name: "feed-top-ten",
+    user: "claire",
+    open: openTopTen,
+    request: { path: /^\/recommendations$/, emptyBody: { items: [], hasBudget: true } },
+  },
+  { name: "feed-top-ten-paywalled", user: "wei", open: openTopTen },
+  {
+    name: "feed-profile-detail",
+    user: "claire",
+    open: openShortlistedProfile,
+    request: { path: /^\/profile-views\// },
+  },
+  {
+    name: "feed-profile-detail-scrolled",
+    user: "emma",
+    async open(context) {
+      await openShortlistedProfile(context);
+      const heading = context.page.getByRole("heading", {
+        name: context.t("helperProfile.languages"),
+      });
+      await heading.evaluate((element) => element.scrollIntoView());
+    },
+  },
+  {
+    name: "feed-shortlist",
+    user: "emma",
+    open: (context) => openTab(context, "Shortlist"),
+    request: { path: /^\/shortlist$/, emptyBody: { ...EMPTY_PAGE, totalCount: 0 } },
+  },
+  {
+    name: "feed-shortlist-remove",
+    user: "wei",
+    async open(context) {
+      await openTab(context, "Shortlist");
+      await pressExactButton(context, context.t("shortlist.removeHelper", { name: "Dao" }));
+    },
+  },
+];
+
+export const discoveryScenarios: Scenario[] = familyScenarios.map((scenario) => ({
+  ...scenario,
+  role: "family",
+}));

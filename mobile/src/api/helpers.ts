@@ -21,7 +21,7 @@ export const helpersApi = api.injectEndpoints({
     }),
     getProfilePreview: build.query<Schemas["HelperDetail"], void>({
       query: () => ({ url: "/me/profile-preview" }),
-      providesTags: ["HelperProfile"],
+      providesTags: ["HelperProfile", "Persisted"],
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { useEvent, useEventListener } from "expo";
+import { useEvent } from "expo";
 import { Image, type ImageContentPosition } from "expo-image";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
@@ -11,10 +11,8 @@ export const FACE_POSITION = { top: "24%", left: "50%" } as const;
 interface PlaybackProps {
   isPlaying: boolean;
   isMuted?: boolean;
-  isLooping?: boolean;
   contentFit?: "cover" | "contain";
   onProgress?: (elapsedSeconds: number) => void;
-  onEnd?: () => void;
   onError?: () => void;
 }
 
@@ -25,7 +23,7 @@ interface Props extends PlaybackProps {
   posterPosition?: ImageContentPosition;
 }
 
-/** Fills its parent with a video, which its poster covers until the first frame is rendered. */
+/** Fills its parent with a looping video, which its poster covers until the first frame is rendered. */
 export function PosterVideo({ videoUrl, posterUrl, posterPosition, ...playbackProps }: Props) {
   const [hasFrame, setHasFrame] = useState(false);
   return (
@@ -54,11 +52,9 @@ function VideoSurface({
   videoUrl,
   isPlaying,
   isMuted = false,
-  isLooping = false,
   contentFit = "cover",
   onFrameChange,
   onProgress,
-  onEnd,
   onError,
 }: PlaybackProps & { videoUrl: string; onFrameChange: (hasFrame: boolean) => void }) {
   // The cache accepts only remote files.
@@ -68,12 +64,11 @@ function VideoSurface({
   const reportProgress = useEffectEvent(() => onProgress?.(player.currentTime));
   const reportError = useEffectEvent(() => onError?.());
 
-  useEventListener(player, "playToEnd", () => onEnd?.());
   useEffect(() => () => onFrameChange(false), [onFrameChange]);
 
   useEffect(() => {
-    Object.assign(player, { muted: isMuted, loop: isLooping });
-  }, [player, isMuted, isLooping]);
+    Object.assign(player, { muted: isMuted, loop: true });
+  }, [player, isMuted]);
 
   useEffect(() => {
     if (status === "error") reportError();

@@ -70,9 +70,7 @@ export function VideoPlayer({
         posterPosition={isStarted ? undefined : FACE_POSITION}
         contentFit={isStarted || posterUrl === null ? contentFit : "cover"}
         isPlaying={isPlaying}
-        isLooping
         onProgress={setElapsedSeconds}
-        onEnd={() => setStatus("stopped")}
         onError={() => setStatus("failed")}
       />
       <Row gap="xs" style={[styles.pill, { marginBottom: spacing.md + bottomInset }]}>

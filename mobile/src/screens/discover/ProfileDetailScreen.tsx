@@ -1,3 +1,118 @@
-export function ProfileDetailScreen() {
-  return null;
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { isRetryable } from "../../adapters/apiErrors";
+import { helpersApi } from "../../api/helpers";
+import type { ApiError } from "../../api/types";
+import { IconButton } from "../../components/IconButton";
+import { Screen } from "../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import type { ScreenProps } from "../../navigation/types";
+import { selectIsInCall } from "../../store/callSlice";
+import { useAppSelector } from "../../store/hooks";
+import { contentColumn, radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { ReportSheet } from "../safety/ReportSheet";
+import { ErrorView } from "../shared/QueryView";
+import { FreeViewsBadge } from "./FreeViewsBadge";
+import { HelperProfileBody, POSTER_HEIGHT_FRACTION } from "./HelperProfileBody";
+import { StatusBarScrim } from "./MediaScrim";
+import { ProfileActions } from "./ProfileActions";
+
+const TOP_BAR_HEIGHT = 64;
+
+export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileDetail">) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isInCall = useAppSelector(selectIsInCall);
+  // A repeated 402 would open the paywall again.
+  const query = helpersApi.useOpenHelperProfileQuery(route.params, { refetchOnReconnect: false });
+  const [isReportOpen, setIsReportOpen] = useState(false);
+  const [isVideoInView, setIsVideoInView] = useState(true);
+  const error = query.error as ApiError | undefined;
+  const view = error && !isRetryable(error) ? undefined : query.currentData;
+  const displayName = view?.helper.displayName ?? route.params.helperName ?? null;
+  const isOverVideo = view !== undefined && isVideoInView;
+  const buttonVariant = isOverVideo ? "media" : "neutral";
+  const topBarBottom = insets.top + TOP_BAR_HEIGHT;
+
+  return (
+    <Screen footer={view && <ProfileActions key={view.helper.id} view={view} />}>
+      <View style={[styles.page, { marginTop: -insets.top, paddingTop: view ? 0 : topBarBottom }]}>
+        {view ? (
+          <HelperProfileBody
+            helper={view.helper}
+            isVideoSuspended={isInCall}
+            onVideoScroll={(height) => setIsVideoInView(height > topBarBottom + radii.xl)}
+          >
+            <FreeViewsBadge />
+          </HelperProfileBody>
+        ) : error ? (
+          <ErrorView error={error} onRetry={query.refetch} />
+        ) : (
+          <ProfileSkeleton />
+        )}
+        {isOverVideo && <StatusBarScrim />}
+        {isOverVideo && isFocused && <StatusBar style="light" />}
+        <View
+          style={[
+            styles.topBar,
+            { paddingTop: insets.top },
+            !isOverVideo && { backgroundColor: colors.background },
+          ]}
+        >
+          <Row gap="md" style={styles.topBarContent}>
+            <IconButton
+              variant={buttonVariant}
+              icon="chevron-back"
+              label={t("common.back")}
+              onPress={navigation.goBack}
+            />
+            <Text variant="h2" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.page}>
+              {isOverVideo ? "" : displayName}
+            </Text>
+            <IconButton
+              variant={buttonVariant}
+              icon="flag-outline"
+              label={t("common.report")}
+              onPress={() => setIsReportOpen(true)}
+            />
+          </Row>
+        </View>
+      </View>
+      <ReportSheet
+        isVisible={isReportOpen}
+        target={{ id: route.params.helperId, displayName }}
+        onClose={() => setIsReportOpen(false)}
+        onHidden={navigation.goBack}
+      />
+    </Screen>
+  );
 }
+
+function ProfileSkeleton() {
+  const posterHeight = useWindowDimensions().height * POSTER_HEIGHT_FRACTION - TOP_BAR_HEIGHT;
+  return (
+    <Skeleton>
+      <SkeletonBlock height={posterHeight} radius={radii.lg} />
+      <SkeletonBlock width="45%" height={30} />
+      <SkeletonBlock width="30%" />
+      <SkeletonBlock height={48} radius={radii.md} />
+      <SkeletonBlock height={170} radius={radii.lg} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  topBar: { position: "absolute", top: 0, width: "100%" },
+  topBarContent: { ...contentColumn, height: TOP_BAR_HEIGHT, paddingHorizontal: spacing.lg },
+});

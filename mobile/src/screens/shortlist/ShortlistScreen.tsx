@@ -1,3 +1,102 @@
-export function ShortlistScreen() {
-  return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { swipesApi } from "../../api/swipes";
+import type { Schemas } from "../../api/types";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Header } from "../../components/Header";
+import { PortraitFan } from "../../components/PortraitFan";
+import { Screen } from "../../components/Screen";
+import { Skeleton } from "../../components/Skeleton";
+import { Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import type { ScreenProps } from "../../navigation/types";
+import { useMe } from "../../store/hooks";
+import { useOpenChat } from "../chats/useOpenChat";
+import { FreeViewsBadge } from "../discover/FreeViewsBadge";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { PagedList } from "../shared/PagedList";
+import { ShortlistCard, ShortlistCardSkeleton } from "./ShortlistCard";
+
+const SKELETON_ROW_OPACITIES = [1, 0.7, 0.4];
+
+export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
+  const { t } = useTranslation();
+  const openChat = useOpenChat();
+  const isSubscriber = useMe().family?.entitlement === "subscriber";
+  const query = swipesApi.useGetShortlistInfiniteQuery();
+  const [setSwipe] = swipesApi.useSetSwipeMutation();
+  const [helperToRemove, setHelperToRemove] = useState<Schemas["HelperCard"] | null>(null);
+  const count = query.currentData?.pages[0]?.totalCount;
+
+  function renderCard(helper: Schemas["HelperCard"]) {
+    const target = { helperId: helper.id, helperName: helper.displayName };
+    return (
+      <ShortlistCard
+        helper={helper}
+        onOpen={() => navigation.navigate("ProfileDetail", target)}
+        onMessage={() => openChat(target)}
+        onRemove={() => setHelperToRemove(helper)}
+      />
+    );
+  }
+
+  const viewsLeft = (
+    <Row>
+      <FreeViewsBadge />
+    </Row>
+  );
+  return (
+    <Screen>
+      <Header
+        title={t("tabs.Shortlist")}
+        subtitle={count ? t("shortlist.count", { count }) : undefined}
+      />
+      <OfflineBanner />
+      <PagedList
+        query={query}
+        columnCount={2}
+        getKey={({ id }) => id}
+        renderItem={renderCard}
+        header={isSubscriber ? undefined : viewsLeft}
+        skeleton={<ShortlistSkeleton />}
+        empty={
+          <StateView
+            artwork={<PortraitFan set="welcome" />}
+            title={t("shortlist.emptyTitle")}
+            message={t("shortlist.emptyMessage")}
+            action={{
+              label: t("shortlist.discover"),
+              icon: "compass",
+              onPress: () => navigation.navigate("Tabs", { screen: "DiscoverTab" }),
+            }}
+          />
+        }
+      />
+      {helperToRemove && (
+        <ConfirmationSheet
+          isVisible
+          isDestructive
+          title={t("shortlist.removeHelper", { name: helperToRemove.displayName })}
+          message={t("shortlist.removeMessage")}
+          confirmLabel={t("shortlist.remove")}
+          onConfirm={() => setSwipe({ helper: helperToRemove, decision: "pass" }).unwrap()}
+          onClose={() => setHelperToRemove(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ShortlistSkeleton() {
+  return (
+    <Skeleton>
+      {SKELETON_ROW_OPACITIES.map((opacity) => (
+        <Row key={opacity} gap="md" style={{ opacity }}>
+          <ShortlistCardSkeleton />
+          <ShortlistCardSkeleton />
+        </Row>
+      ))}
+    </Skeleton>
+  );
 }

@@ -1,0 +1,166 @@
+import { randomInt } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import { NO_FILTERS } from "../../mobile/src/domain/feedFilters";
+import { dragCard, getCurrentCard, startDrag, storeFeedSettings } from "../support/feed";
+import {
+  callApi,
+  createFamily,
+  createHelper,
+  expect,
+  type OpenApp,
+  test,
+} from "../support/fixtures";
+
+/** Opens a new family's feed, filtered by a unique salary to new helpers in the order of `names`. */
+async function openFeed(openApp: OpenApp, names: string[], familyOptions = {}) {
+  const salaryThb = randomInt(100_000, 900_000);
+  // The most recently approved helper leads the feed.
+  for (const displayName of names.toReversed()) {
+    await createHelper({ displayName, salaryThb, experienceYears: 0, district: "1050" });
+  }
+  const family = await createFamily(familyOptions);
+  const filters = { ...NO_FILTERS, salaryMin: salaryThb, salaryMax: salaryThb };
+  const page = await openApp(family, {
+    preparePage: (newPage) =>
+      storeFeedSettings(newPage, family, { filters, isHintDismissed: true }),
+  });
+  await expectCurrentCard(page, names[0]!);
+  return { page, family };
+}
+
+function expectCurrentCard(page: Page, name: string) {
+  return expect(getCurrentCard(page).getByRole("heading")).toHaveText(name);
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+const getVisibleText = (page: Page, text: string) =>
+  page.getByText(text).filter({ visible: true }).last();
+
+test("acceptance 03: with 4 views used, the fifth profile opens and the sixth shows the paywall", async ({
+  openApp,
+}) => {
+  const { page } = await openFeed(openApp, ["Anong", "Boon"], { freeViewsUsed: 4 });
+  await expect(getCurrentCard(page)).toContainText("1 free profile left");
+
+  await getCurrentCard(page).click();
+  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+  await expect(getVisibleText(page, "0 free profiles left")).toBeVisible();
+  await pressButton(page, "Back");
+  await dragCard(page, "up");
+  await expectCurrentCard(page, "Boon");
+  await getCurrentCard(page).click();
+
+  await expect(page.getByRole("button", { name: /^Subscribe/ })).toBeVisible();
+  await expect(page.getByText("What we checked")).toHaveCount(0);
+});
+
+test("acceptance 04: a right swipe shortlists A, a left swipe passes B, and neither reappears", async ({
+  openApp,
+}) => {
+  const { page } = await openFeed(openApp, ["Anong", "Boon", "Chanda"]);
+
+  await dragCard(page, "right");
+  await expectCurrentCard(page, "Boon");
+  const passResponse = page.waitForResponse(
+    (response) => response.request().postData()?.includes("pass") ?? false,
+  );
+  await dragCard(page, "left");
+  await passResponse;
+  await page.reload();
+
+  await expectCurrentCard(page, "Chanda");
+  await expect(page.getByTestId(/^feed-card-/)).toHaveCount(1);
+  await page.getByRole("tab", { name: "Shortlist" }).click();
+  await expect(page.getByTestId("shortlist-card")).toHaveText([/Anong/]);
+});
+
+test("up and down move between helpers without deciding", async ({ openApp }) => {
+  const { page, family } = await openFeed(openApp, ["Anong", "Boon"]);
+
+  await dragCard(page, "up");
+  await expectCurrentCard(page, "Boon");
+  await dragCard(page, "down");
+
+  await expectCurrentCard(page, "Anong");
+  expect(await callApi(family, "GET", "/passes")).toEqual({ passCount: 0 });
+});
+
+test("a card released before the threshold springs back", async ({ openApp }) => {
+  const { page } = await openFeed(openApp, ["Anong", "Boon"]);
+  const getCardLeft = async () => Math.round((await getCurrentCard(page).boundingBox())!.x);
+
+  await startDrag(page, 40, 0);
+  await expect.poll(getCardLeft).not.toBe(0);
+  await page.mouse.up();
+
+  await expect.poll(getCardLeft).toBe(0);
+  await expectCurrentCard(page, "Anong");
+});
+
+test("the next video is buffered before the swipe and plays after it", async ({ openApp }) => {
+  const { page } = await openFeed(openApp, ["Anong", "Boon"]);
+  const nextVideo = page.getByTestId("feed-card-next").locator("video");
+  await expect(nextVideo).toHaveJSProperty("readyState", 4);
+  await expect(nextVideo).toHaveJSProperty("paused", true);
+  const videoElement = (await nextVideo.elementHandle())!;
+
+  await pressButton(page, "Pass");
+
+  await expect
+    .poll(() => videoElement.evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0.2);
+});
+
+test("undo takes the last like off the shortlist and shows the helper again", async ({
+  openApp,
+}) => {
+  const { page, family } = await openFeed(openApp, ["Anong", "Boon"]);
+  const fetchShortlist = () => callApi(family, "GET", "/shortlist");
+  await pressButton(page, "Like");
+  await expect.poll(fetchShortlist).toMatchObject({ totalCount: 1 });
+
+  await pressButton(page, "Undo last swipe");
+
+  await expectCurrentCard(page, "Anong");
+  await expect.poll(fetchShortlist).toMatchObject({ totalCount: 0 });
+});
+
+test("the empty feed shows passed helpers again", async ({ openApp }) => {
+  const { page } = await openFeed(openApp, ["Anong"]);
+  await pressButton(page, "Pass");
+  await expect(page.getByText("No more helpers match your filters")).toBeVisible();
+
+  await pressButton(page, "Show passed helpers again");
+
+  await expectCurrentCard(page, "Anong");
+});
+
+test("a like on Profile Detail shortlists the helper and moves the feed on", async ({
+  openApp,
+}) => {
+  const { page } = await openFeed(openApp, ["Anong", "Boon"]);
+  await pressButton(page, "Open profile");
+  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+
+  await pressButton(page, "Like");
+  await pressButton(page, "Back");
+
+  await expectCurrentCard(page, "Boon");
+  await page.getByRole("tab", { name: "Shortlist" }).click();
+  await expect(page.getByTestId("shortlist-card")).toHaveText([/Anong/]);
+});
+
+test("the Top 10 shows what matched and the reason", async ({ openApp }) => {
+  const page = await openApp(await createFamily());
+
+  await page.getByRole("radio", { name: "Top 10" }).click();
+
+  await expect(page.getByTestId("recommendation")).toHaveCount(10);
+  await expect(page.getByTestId("recommendation").first()).toContainText("Your district");
+  await expect(page.getByTestId("recommendation").first()).toContainText("[en] near you");
+});

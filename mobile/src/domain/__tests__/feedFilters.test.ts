@@ -1,0 +1,30 @@
+import { buildFilterFormValues, countFilters, feedFilterSchema, NO_FILTERS } from "../feedFilters";
+
+const EMPTY_FORM = buildFilterFormValues(NO_FILTERS);
+
+test("an untouched form has no filters", () => {
+  expect(countFilters(feedFilterSchema.parse(EMPTY_FORM))).toBe(0);
+});
+
+test("each value and each list item counts as one filter", () => {
+  expect(countFilters({ ...NO_FILTERS, roleType: "nanny", districts: ["1004", "1028"] })).toBe(3);
+});
+
+test("filters survive a round trip through the form", () => {
+  const filters = { ...NO_FILTERS, roleType: "maid", liveIn: "yes", salaryMin: 12_000 } as const;
+
+  expect(feedFilterSchema.parse(buildFilterFormValues(filters))).toEqual(filters);
+});
+
+test("a salary in Thai digits is accepted", () => {
+  expect(feedFilterSchema.parse({ ...EMPTY_FORM, salaryMax: "๑๕๐๐๐" }).salaryMax).toBe(15_000);
+});
+
+test.each([
+  [{ salaryMin: "15,5" }, "salaryMin", "validation.salary"],
+  [{ salaryMin: "20000", salaryMax: "15000" }, "salaryMax", "feedFilters.salaryOrder"],
+])("%j is an error on %s", (values, fieldName, message) => {
+  const { error } = feedFilterSchema.safeParse({ ...EMPTY_FORM, ...values });
+
+  expect(error?.issues).toMatchObject([{ path: [fieldName], message }]);
+});

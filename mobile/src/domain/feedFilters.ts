@@ -1,0 +1,61 @@
+import { z } from "zod";
+
+import type { QueryOf } from "../api/types";
+import { salaryField } from "./fields";
+
+type FeedQuery = QueryOf<"get_feed">;
+type FilterValue<Name extends keyof FeedQuery> = NonNullable<FeedQuery[Name]>;
+
+export interface FeedFilters {
+  roleType?: FilterValue<"roleType">;
+  liveIn?: FilterValue<"liveIn">;
+  salaryMin?: number;
+  salaryMax?: number;
+  districts: string[];
+  skills: FilterValue<"skills">;
+  languages: FilterValue<"languages">;
+}
+
+export const NO_FILTERS: FeedFilters = { districts: [], skills: [], languages: [] };
+
+/** Counts each single value and each list item, as the empty feed lists them. */
+export function countFilters(filters: FeedFilters): number {
+  return Object.values(filters)
+    .flat()
+    .filter((value) => value !== undefined).length;
+}
+
+const optionalSalaryField = z
+  .string()
+  .transform((text) => text.trim() || undefined)
+  .pipe(salaryField.optional());
+
+export const feedFilterSchema = z
+  .object({
+    roleType: z.enum(["any", "nanny", "maid", "both"]),
+    liveIn: z.enum(["any", "yes", "no"]),
+    salaryMin: optionalSalaryField,
+    salaryMax: optionalSalaryField,
+    districts: z.array(z.string()),
+    skills: z.custom<FeedFilters["skills"]>(),
+    languages: z.custom<FeedFilters["languages"]>(),
+  })
+  .refine(({ salaryMin, salaryMax }) => !salaryMin || !salaryMax || salaryMin <= salaryMax, {
+    path: ["salaryMax"],
+    error: "feedFilters.salaryOrder",
+  })
+  .transform(({ roleType, liveIn, ...filters }): FeedFilters => ({
+    ...filters,
+    roleType: roleType === "any" ? undefined : roleType,
+    liveIn: liveIn === "any" ? undefined : liveIn,
+  }));
+
+export function buildFilterFormValues(filters: FeedFilters): z.input<typeof feedFilterSchema> {
+  return {
+    ...filters,
+    roleType: filters.roleType ?? "any",
+    liveIn: filters.liveIn ?? "any",
+    salaryMin: filters.salaryMin?.toString() ?? "",
+    salaryMax: filters.salaryMax?.toString() ?? "",
+  };
+}

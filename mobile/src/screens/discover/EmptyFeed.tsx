@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { swipesApi } from "../../api/swipes";
+import { Button } from "../../components/Button";
+import { PortraitFan } from "../../components/PortraitFan";
+import { StateView } from "../../components/StateView";
+import { countFilters, type FeedFilters, NO_FILTERS } from "../../domain/feedFilters";
+import { feedSettingsChanged } from "../../store/feedSlice";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { spacing } from "../../theme/spacing";
+import { ActiveFilterChips } from "./ActiveFilterChips";
+import type { FeedDeck } from "./useFeedDeck";
+
+export function EmptyFeed({ deck }: { deck: FeedDeck }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const filters = useAppSelector((state) => state.feed.settings.filters);
+  const hasPasses = Boolean(swipesApi.useGetPassSummaryQuery().data?.passCount);
+  const hasFilters = countFilters(filters) > 0;
+  const setFilters = (value: FeedFilters) => dispatch(feedSettingsChanged({ filters: value }));
+
+  return (
+    <StateView
+      artwork={<PortraitFan set="empty" />}
+      title={t(hasFilters ? "feed.emptyTitle" : "feed.seenAllTitle")}
+      message={t(hasFilters ? "feed.emptyMessage" : "feed.seenAllMessage")}
+    >
+      {hasFilters && (
+        <>
+          <View style={styles.chips}>
+            <ActiveFilterChips filters={filters} onChange={setFilters} />
+          </View>
+          <Button
+            size="large"
+            icon="refresh"
+            label={t("common.resetFilters")}
+            onPress={() => setFilters(NO_FILTERS)}
+          />
+        </>
+      )}
+      {hasPasses && (
+        <Button
+          variant={hasFilters ? "tonal" : "primary"}
+          label={t("feed.showPassed")}
+          onPress={deck.restorePassedHelpers}
+        />
+      )}
+      {deck.canUndo && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo"
+          label={t("feed.undo")}
+          onPress={deck.undoSwipe}
+        />
+      )}
+      <Button
+        variant={hasFilters || hasPasses ? "ghost" : "primary"}
+        label={t("feed.postJob")}
+        onPress={() => navigation.navigate("JobPostForm")}
+      />
+    </StateView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { marginTop: -spacing.sm, marginBottom: spacing.md },
+});

@@ -1,0 +1,151 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { Schemas } from "../../api/types";
+import { IconButton } from "../../components/IconButton";
+import { PosterVideo, PROGRESS_INTERVAL_MS } from "../../components/PosterVideo";
+import { Column } from "../../components/Stack";
+import type { FeedAction } from "../../domain/feedGestures";
+import { selectIsInCall } from "../../store/callSlice";
+import { useAppSelector } from "../../store/hooks";
+import { mediaColors } from "../../theme/colors";
+import { spacing } from "../../theme/spacing";
+import { DISCOVER_HEADER_HEIGHT } from "./DiscoverHeader";
+import { FeedActions } from "./FeedActions";
+import { FeedCaption } from "./FeedCaption";
+import { StatusBarScrim } from "./MediaScrim";
+import { SwipeCard, type SwipeCardHandle } from "./SwipeCard";
+import type { FeedDeck } from "./useFeedDeck";
+import { useVideoPolicy } from "./useVideoPolicy";
+
+const SLOTS = ["previous", "current", "next"] as const;
+
+/** The stacked cards and their controls. It decides which cards hold a player: at most two. */
+export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["HelperCard"] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { canPreload, getVideoUrl } = useVideoPolicy();
+  const isMuted = useAppSelector((state) => state.feed.settings.isMuted);
+  const isInCall = useAppSelector(selectIsInCall);
+  const canHoldPlayers = useIsFocused() && !isInCall;
+  const [pausedHelperId, setPausedHelperId] = useState<string>();
+  const [failedHelperId, setFailedHelperId] = useState<string>();
+  const currentCard = useRef<SwipeCardHandle>(null);
+  const isRevealingPrevious = useSharedValue(false);
+  const progress = useSharedValue(0);
+  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  const hasFailed = failedHelperId === helper.id;
+  const isPlaying = pausedHelperId !== helper.id && !hasFailed;
+
+  useEffect(() => progress.set(0), [progress, helper.id]);
+
+  function updateProgress(elapsedSeconds: number) {
+    const fraction = Math.min(elapsedSeconds / helper.videoSeconds, 1);
+    const timing = { duration: PROGRESS_INTERVAL_MS, easing: Easing.linear };
+    progress.set(fraction < progress.get() ? fraction : withTiming(fraction, timing));
+  }
+
+  function togglePlayback() {
+    setPausedHelperId(isPlaying ? helper.id : undefined);
+    setFailedHelperId(undefined);
+  }
+
+  function openProfile() {
+    navigation.navigate("ProfileDetail", { helperId: helper.id, helperName: helper.displayName });
+  }
+
+  const performAction = (action: FeedAction) => currentCard.current?.performAction(action);
+
+  function renderCard(slot: (typeof SLOTS)[number], item: Schemas["FeedItem"]) {
+    const isCurrent = slot === "current";
+    const needsPlayer = isCurrent || (slot === "next" && canPreload);
+    const hasPlayer = canHoldPlayers && needsPlayer && item.helper.id !== failedHelperId;
+    return (
+      <SwipeCard
+        key={item.helper.id}
+        ref={isCurrent ? currentCard : undefined}
+        slot={slot}
+        hasPrevious={deck.previous !== undefined}
+        hasNext={deck.next !== undefined}
+        isRevealingPrevious={isRevealingPrevious}
+        revertedDecision={isCurrent ? deck.revertedDecision : undefined}
+        onAction={deck.performAction}
+        onTap={openProfile}
+      >
+        <PosterVideo
+          videoUrl={hasPlayer ? getVideoUrl(item.helper) : null}
+          posterUrl={item.helper.posterUrl}
+          isPlaying={isCurrent && isPlaying}
+          isMuted={isMuted}
+          onProgress={updateProgress}
+          onError={isCurrent ? () => setFailedHelperId(item.helper.id) : undefined}
+        />
+        <FeedCaption item={item} />
+      </SwipeCard>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.cards}>
+        {SLOTS.map((slot) => deck[slot] && renderCard(slot, deck[slot]))}
+      </View>
+      <StatusBarScrim />
+      <Column gap="sm" style={[styles.rail, { top: insets.top + DISCOVER_HEADER_HEIGHT }]}>
+        <IconButton
+          variant="media"
+          icon={hasFailed ? "refresh" : isPlaying ? "pause" : "play"}
+          label={t(hasFailed ? "video.failed" : isPlaying ? "video.pause" : "video.play")}
+          onPress={togglePlayback}
+        />
+        <IconButton
+          variant="media"
+          icon="chevron-down"
+          label={t("feed.next")}
+          isDisabled={!deck.next}
+          onPress={() => performAction("next")}
+        />
+        {deck.previous && (
+          <IconButton
+            variant="media"
+            icon="chevron-up"
+            label={t("feed.previous")}
+            onPress={() => performAction("previous")}
+          />
+        )}
+      </Column>
+      <FeedActions
+        canUndo={deck.canUndo}
+        onUndo={deck.undoSwipe}
+        onDecide={performAction}
+        onOpenProfile={openProfile}
+      />
+      <Animated.View style={[styles.progress, progressStyle]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: "hidden", backgroundColor: mediaColors.background },
+  // A stacking context of its own keeps the cards' z-indexes below the controls.
+  cards: { flex: 1, zIndex: 0, isolation: "isolate" },
+  rail: { position: "absolute", right: spacing.lg },
+  progress: {
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    height: 3,
+    transformOrigin: "left",
+    backgroundColor: mediaColors.text,
+  },
+});

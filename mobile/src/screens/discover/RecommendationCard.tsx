@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Schemas } from "../../api/types";
+import { Badge, CountBadge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { FACE_POSITION } from "../../components/PosterVideo";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { formatBaht } from "../../domain/numbers";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { formatHelperSummary } from "./helperSummary";
+import { RecommendationReason } from "./RecommendationReason";
+
+interface Props {
+  recommendation: Schemas["Recommendation"];
+  rank: number;
+}
+
+export function RecommendationCard({ recommendation: { helper, match }, rank }: Props) {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const matchLabels = [
+    match.isSameDistrict && t("topTen.sameDistrict"),
+    match.isWithinBudget && t("topTen.withinBudget"),
+    ...match.sharedLanguages.map((code) => t(`languages.${code}`)),
+    helper.experienceYears > 0 && t("helperProfile.experience", { count: helper.experienceYears }),
+  ].filter((label) => label !== false);
+
+  function openProfile() {
+    navigation.navigate("ProfileDetail", { helperId: helper.id, helperName: helper.displayName });
+  }
+
+  return (
+    <Card testID="recommendation" onPress={openProfile} style={styles.card}>
+      <Row gap="md">
+        <View>
+          <Image
+            source={helper.posterUrl}
+            contentPosition={FACE_POSITION}
+            style={[styles.poster, { backgroundColor: colors.skeleton }]}
+          />
+          <CountBadge count={rank} style={[styles.rank, { borderColor: colors.surface }]} />
+        </View>
+        <Column isFlexible>
+          <Row isWrapping style={styles.title}>
+            <Text variant="h3">{helper.displayName}</Text>
+            <Text variant="captionStrong" color="primary">
+              {t("topTen.score", { score: match.score })}
+            </Text>
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {formatHelperSummary(t, i18n.language, helper)}
+          </Text>
+          <Row gap="xs" isWrapping style={styles.salary}>
+            <Text variant="bodyStrong">{formatBaht(helper.salaryThb)}</Text>
+            <Text variant="footnote" color="textMuted">
+              {t("common.perMonth")}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+      <Row gap="xs" isWrapping>
+        {matchLabels.map((label) => (
+          <Badge key={label} tone="success" icon="checkmark" label={label} />
+        ))}
+      </Row>
+      <RecommendationReason helperId={helper.id} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
+  poster: { width: 76, height: 84, borderRadius: radii.md },
+  rank: { position: "absolute", top: -6, left: -6, minWidth: 26, minHeight: 26, borderWidth: 2 },
+  title: { justifyContent: "space-between", rowGap: 0 },
+  salary: { alignItems: "baseline", marginTop: spacing.xs, rowGap: 0 },
+});

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { feedApi } from "../../api/feed";
+import { Notice } from "../../components/Notice";
+import { PortraitFan } from "../../components/PortraitFan";
+import { ScrollBody } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { Text } from "../../components/Text";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { QueryView } from "../shared/QueryView";
+import { FreeViewsBadge } from "./FreeViewsBadge";
+import { RecommendationCard } from "./RecommendationCard";
+
+export function TopTenList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = feedApi.useGetRecommendationsQuery();
+  const postJobAction = {
+    label: t("topTen.postJob"),
+    onPress: () => navigation.navigate("JobPostForm"),
+  };
+
+  return (
+    <QueryView query={query}>
+      {({ items, hasBudget }) =>
+        items.length === 0 ? (
+          <StateView
+            artwork={<PortraitFan set="empty" />}
+            title={t("feed.seenAllTitle")}
+            message={t("feed.seenAllMessage")}
+            action={postJobAction}
+          />
+        ) : (
+          <>
+            <OfflineBanner />
+            <ScrollBody onRefresh={query.refetch}>
+              <Column gap="xs">
+                <Row isWrapping style={{ justifyContent: "space-between" }}>
+                  <Text role="heading" variant="h2">
+                    {t("topTen.title")}
+                  </Text>
+                  <FreeViewsBadge />
+                </Row>
+                <Text variant="caption" color="textMuted">
+                  {t("topTen.subtitle")}
+                </Text>
+              </Column>
+              {!hasBudget && (
+                <Notice
+                  tone="primary"
+                  icon="sparkles"
+                  message={t("topTen.noBudget")}
+                  action={postJobAction}
+                />
+              )}
+              <Column gap="md">
+                {items.map((recommendation, index) => (
+                  <RecommendationCard
+                    key={recommendation.helper.id}
+                    recommendation={recommendation}
+                    rank={index + 1}
+                  />
+                ))}
+              </Column>
+            </ScrollBody>
+          </>
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,138 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { feedApi } from "../../api/feed";
+import { type SwipeDecision, swipesApi } from "../../api/swipes";
+import type { ApiError, Schemas } from "../../api/types";
+import { useToast } from "../../components/Toast";
+import type { FeedAction } from "../../domain/feedGestures";
+import { getErrorMessage } from "../../i18n/labels";
+import { helperRestored, helperSwiped, swipesSynchronized } from "../../store/feedSlice";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+
+// The next page loads when fewer cards than this follow the current one.
+const MIN_UPCOMING_COUNT = 4;
+// Media URLs are valid for at least a day.
+const REFRESH_INTERVAL_MS = 6 * 3600 * 1000;
+
+interface Swipe {
+  helper: Schemas["HelperCard"];
+  decision: SwipeDecision;
+}
+
+export type FeedDeck = ReturnType<typeof useFeedDeck>;
+
+/** The feed's cards and the position among them, with optimistic swipes and undo. */
+export function useFeedDeck() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const filters = useAppSelector((state) => state.feed.settings.filters);
+  const swipedHelperIds = useAppSelector((state) => state.feed.swipedHelperIds);
+  const query = feedApi.useGetFeedInfiniteQuery(filters, { pollingInterval: REFRESH_INTERVAL_MS });
+  // A position holds for the filters under which it was set.
+  const [position, setPosition] = useState<{
+    filters: typeof filters;
+    helperId?: string;
+    revertedDecision?: SwipeDecision;
+  }>();
+  const [lastSwipe, setLastSwipe] = useState<Swipe | null>(null);
+  const pendingWrite = useRef<Promise<unknown>>(Promise.resolve());
+
+  const loadedItems = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const items = loadedItems.filter(({ helper }) => !swipedHelperIds.includes(helper.id));
+  const positionIndex = items.findIndex(({ helper }) => helper.id === position?.helperId);
+  const hasPosition = position?.filters === filters && positionIndex >= 0;
+  const index = hasPosition ? positionIndex : 0;
+  const [previous, current, next] = [items[index - 1], items[index], items[index + 1]];
+
+  const { fetchNextPage, refetch, hasNextPage, isFetching, isError } = query;
+  const needsNextPage = hasNextPage && items.length - index <= MIN_UPCOMING_COUNT;
+  useEffect(() => {
+    if (needsNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [needsNextPage, isFetching, isError, fetchNextPage]);
+
+  const isEmpty = query.currentData !== undefined && !hasNextPage && items.length === 0;
+  useEffect(() => {
+    if (isEmpty) return navigation.addListener("focus", () => void refetch());
+  }, [isEmpty, navigation, refetch]);
+
+  /** Sends writes one at a time, so that an undo cannot overtake its swipe. */
+  function enqueueWrite(sendWrite: () => Promise<unknown>): Promise<unknown> {
+    const write = pendingWrite.current.then(sendWrite);
+    pendingWrite.current = write.catch(() => undefined);
+    return write;
+  }
+
+  function restoreCard(swipe: Swipe) {
+    dispatch(helperRestored(swipe.helper.id));
+    setPosition({ filters, helperId: swipe.helper.id, revertedDecision: swipe.decision });
+  }
+
+  async function sendSwipe(swipe: Swipe) {
+    dispatch(helperSwiped(swipe.helper.id));
+    setLastSwipe(swipe);
+    try {
+      await enqueueWrite(() => dispatch(swipesApi.endpoints.setSwipe.initiate(swipe)).unwrap());
+    } catch (error) {
+      const { status } = error as ApiError;
+      const isHelperGone = status === 403 || status === 404;
+      setLastSwipe((latestSwipe) => (latestSwipe === swipe ? null : latestSwipe));
+      if (!isHelperGone) restoreCard(swipe);
+      // The paywall has already explained a 402.
+      if (status !== 402) showToast(getErrorMessage(t, error), "error");
+    }
+  }
+
+  function performAction(action: FeedAction) {
+    if (!current) return;
+    setPosition({ filters, helperId: (action === "previous" ? previous : next)?.helper.id });
+    if (action === "like" || action === "pass") {
+      void sendSwipe({ helper: current.helper, decision: action });
+    }
+  }
+
+  async function undoSwipe() {
+    if (!lastSwipe) return;
+    const helperId = lastSwipe.helper.id;
+    setLastSwipe(null);
+    restoreCard(lastSwipe);
+    try {
+      await enqueueWrite(() => dispatch(swipesApi.endpoints.undoSwipe.initiate(helperId)).unwrap());
+      if (!loadedItems.some(({ helper }) => helper.id === helperId)) void refetch();
+    } catch (error) {
+      dispatch(helperSwiped(helperId));
+      setLastSwipe((latestSwipe) => latestSwipe ?? lastSwipe);
+      showToast(getErrorMessage(t, error), "error");
+    }
+  }
+
+  async function restorePassedHelpers() {
+    try {
+      await enqueueWrite(() => dispatch(swipesApi.endpoints.clearPasses.initiate()).unwrap());
+      await refetch().unwrap();
+      dispatch(swipesSynchronized());
+      setLastSwipe(null);
+      setPosition(undefined);
+    } catch (error) {
+      showToast(getErrorMessage(t, error), "error");
+    }
+  }
+
+  return {
+    previous,
+    current,
+    next,
+    /** Set while the current card is one that came back after a swipe. */
+    revertedDecision: hasPosition ? position.revertedDecision : undefined,
+    isEmpty,
+    error: isFetching ? undefined : (query.error as ApiError | undefined),
+    canUndo: lastSwipe !== null,
+    refetch,
+    performAction,
+    undoSwipe,
+    restorePassedHelpers,
+  };
+}
