@@ -11,6 +11,19 @@ import {
   SERVER_ENVIRONMENT,
 } from "./support/environment";
 
+// This list replaces Playwright's own. The first five contact Google; the rest start two
+// renderers for the address bar of each context.
+const DISABLED_CHROMIUM_FEATURES = [
+  "AimEnabled",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  "WebUIOmniboxPopup",
+];
+
 const backendOptions = {
   cwd: `${ROOT_DIRECTORY}/backend`,
   env: SERVER_ENVIRONMENT,
@@ -39,6 +52,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         "--disable-quic",
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`,
         "--use-fake-device-for-media-stream",
         "--autoplay-policy=no-user-gesture-required",
         "--allow-loopback-in-peer-connection",
