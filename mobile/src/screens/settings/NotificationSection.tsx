@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ListGroup, SwitchRow } from "../../components/List";
+import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 import { useAccountPreferences } from "./useAccountPreferences";
 
 const TOGGLES = [
@@ -13,16 +14,19 @@ export function NotificationSection() {
   const { t } = useTranslation();
   const { preferences, savePreferences } = useAccountPreferences();
   return (
-    <ListGroup title={t("more.Notifications")}>
-      {TOGGLES.map(({ name, icon }) => (
-        <SwitchRow
-          key={name}
-          icon={icon}
-          label={t(`settings.${name}`)}
-          value={preferences[name]}
-          onChange={(value) => savePreferences({ [name]: value })}
-        />
-      ))}
-    </ListGroup>
+    <>
+      <ListGroup title={t("more.Notifications")}>
+        {TOGGLES.map(({ name, icon }) => (
+          <SwitchRow
+            key={name}
+            icon={icon}
+            label={t(`settings.${name}`)}
+            value={preferences[name]}
+            onChange={(value) => savePreferences({ [name]: value })}
+          />
+        ))}
+      </ListGroup>
+      <NotificationPermissionCard reason="messages" isPersistent />
+    </>
   );
 }
