@@ -3,7 +3,6 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
-from waijai.models.media_file import MediaFile
 
 from tests.factories.hires import (
     build_offer_body,
@@ -23,6 +22,7 @@ from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.hire import Hire
 from waijai.models.job_post import JobPost
+from waijai.models.media_file import MediaFile
 from waijai.models.offer import Offer
 from waijai.models.profile_view import ProfileView
 from waijai.models.report import Report

@@ -9,7 +9,7 @@ export function findLayoutProblems(page: Page): Promise<string[]> {
       const element = walker.currentNode.parentElement!;
       const text = walker.currentNode.textContent!.trim();
       const isShown = element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
-      if (!text || !isShown || element.closest("[aria-hidden=true]")) continue;
+      if (!text || !isShown || element.closest("[aria-hidden=true], textarea")) continue;
 
       const range = document.createRange();
       range.selectNode(walker.currentNode);
