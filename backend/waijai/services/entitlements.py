@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, func, or_, select
 
 from waijai.clock import get_current_time
 from waijai.enums import Entitlement
@@ -21,17 +21,18 @@ def build_subscriber_condition(family_id: SQLColumnExpression[UUID]) -> ColumnEl
     """Build the SQL condition that the family has subscription access at execution time."""
     now = bindparam(None, callable_=get_current_time, type_=Subscription.period_end.type)
     is_grant = Subscription.external_id.is_(None)
-    return exists().where(
-        Subscription.family_id == family_id,
-        or_(
-            and_(Subscription.status == "active", ~is_grant),
-            and_(Subscription.status.in_(["active", "cancelled"]), Subscription.period_end > now),
-            and_(
-                Subscription.status == "past_due",
-                Subscription.past_due_since + PAST_DUE_GRACE_PERIOD > now,
-            ),
+    has_access = or_(
+        and_(Subscription.status == "active", ~is_grant),
+        and_(Subscription.status.in_(["active", "cancelled"]), Subscription.period_end > now),
+        and_(
+            Subscription.status == "past_due",
+            Subscription.past_due_since + PAST_DUE_GRACE_PERIOD > now,
         ),
     )
+    # A scalar subquery is one primary key lookup per row. PostgreSQL turns EXISTS into a join,
+    # for which it may read the whole table.
+    lookup = select(has_access).where(Subscription.family_id == family_id).scalar_subquery()
+    return func.coalesce(lookup, False)
 
 
 ENTITLEMENT_STATEMENT = select(
