@@ -124,3 +124,12 @@ def test_board_runs_two_statements(sign_in, record_statements):
         client.get("/job-board")
 
     assert len(statements) == 2
+
+
+def test_block_hides_only_that_familys_post(sign_in):
+    blocked_family, helper = SubscriberFactory(), HelperFactory()
+    create_job_post(blocked_family, title="Nanny")
+    create_job_post(SubscriberFactory(), title="Cook")
+    create_block(helper, blocked_family)
+
+    assert fetch_board_titles(sign_in(helper)) == ["Cook"]

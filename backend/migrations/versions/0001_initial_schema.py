@@ -363,13 +363,6 @@ def upgrade() -> None:
         postgresql_where="status = 'open'",
     )
     op.create_index(
-        op.f("ix_job_posts_district_created_at_id"),
-        "job_posts",
-        ["district", "created_at", "id"],
-        unique=False,
-        postgresql_where="status = 'open'",
-    )
-    op.create_index(
         op.f("ix_job_posts_family_id_created_at_id"),
         "job_posts",
         ["family_id", "created_at", "id"],
@@ -956,11 +949,6 @@ def downgrade() -> None:
     )
     op.drop_table("media_files")
     op.drop_index(op.f("ix_job_posts_family_id_created_at_id"), table_name="job_posts")
-    op.drop_index(
-        op.f("ix_job_posts_district_created_at_id"),
-        table_name="job_posts",
-        postgresql_where="status = 'open'",
-    )
     op.drop_index(
         op.f("ix_job_posts_created_at_id"),
         table_name="job_posts",

@@ -14,7 +14,6 @@ class JobPost(Base):
     __table_args__ = (
         Index(None, "family_id", "created_at", "id"),
         Index(None, "created_at", "id", postgresql_where="status = 'open'"),
-        Index(None, "district", "created_at", "id", postgresql_where="status = 'open'"),
     )
 
     id: Mapped[PrimaryId]

@@ -14,20 +14,23 @@ from waijai.services.entitlements import build_subscriber_condition
 from waijai.services.pagination import fetch_page
 from waijai.services.visibility import build_visible_condition
 
-BOARD_STATEMENT = (
-    select(
-        *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
-        FamilyProfile.display_name.label("family_name"),
-        FamilyProfile.household_note,
-    )
-    .join(User, User.id == JobPost.family_id)
-    .join(FamilyProfile, FamilyProfile.user_id == JobPost.family_id)
-    .where(
-        # A literal, since a prepared statement can use a partial index only with a constant.
-        JobPost.status == literal_column("'open'"),
-        build_subscriber_condition(JobPost.family_id),
-        build_visible_condition(bindparam("helper_id")),
-    )
+# The family's rows are scalar subqueries. With joins, a selective filter makes PostgreSQL read
+# every family; without them it reads posts newest first and stops at the end of the page.
+FAMILY_PROFILE = select(FamilyProfile).where(FamilyProfile.user_id == JobPost.family_id)
+IS_FAMILY_VISIBLE = (
+    select(build_visible_condition(bindparam("helper_id")))
+    .where(User.id == JobPost.family_id)
+    .scalar_subquery()
+)
+BOARD_STATEMENT = select(
+    *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
+    FAMILY_PROFILE.with_only_columns(FamilyProfile.display_name).label("family_name"),
+    FAMILY_PROFILE.with_only_columns(FamilyProfile.household_note).label("household_note"),
+).where(
+    # A literal, since a prepared statement can use a partial index only with a constant.
+    JobPost.status == literal_column("'open'"),
+    build_subscriber_condition(JobPost.family_id),
+    IS_FAMILY_VISIBLE,
 )
 BOARD_POST_STATEMENT = BOARD_STATEMENT.where(JobPost.id == bindparam("job_post_id"))
 
