@@ -101,6 +101,11 @@ async function openInbox(context: ScenarioContext) {
 export const callScenarios: Scenario[] = [
   defineCallScenario("incoming", receiveCall),
   defineCallScenario("missed", missCall),
+  defineCallScenario("row", async (context) => {
+    await missCall(context);
+    await pressButton(context, context.t("calls.sendMessage"));
+    await context.page.getByRole("button", { name: context.t("calls.callBack") }).waitFor();
+  }),
   defineCallScenario("connecting", async (context) => {
     await receiveCall(context);
     await pressButton(context, context.t("calls.answerWithAudio"));

@@ -8,7 +8,14 @@ import {
   instrumentWebRtc,
 } from "../support/calls";
 import { isCoturnInstalled, startCoturn } from "../support/coturn";
-import { expect, type OpenApp, test } from "../support/fixtures";
+import {
+  callApi,
+  createFamily,
+  createHelper,
+  expect,
+  type OpenApp,
+  test,
+} from "../support/fixtures";
 import { pressButton } from "../support/scenarios";
 
 /** Anna taps Call in her chat with Mali, whose app is open on another screen. */
@@ -78,6 +85,22 @@ test("a network change restarts ICE and the video continues", async ({ openApp }
 
   await expect.poll(getIceUsername, { timeout: 25_000 }).not.toBe(firstIceUsername);
   await expectRemoteVideo(caller);
+});
+
+test("Call on Profile Detail rings a helper with whom there is no chat yet", async ({
+  openApp,
+}) => {
+  const family = await createFamily({ isSubscriber: true });
+  const helper = await createHelper({ displayName: "Mali" });
+  await callApi(family, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
+  const callee = await openApp(helper);
+  const caller = await openApp(family);
+  await caller.getByRole("tab", { name: "Shortlist" }).click();
+  await caller.getByText(/^Mali/).filter({ visible: true }).last().click();
+
+  await pressButton({ page: caller }, /^Call$/);
+
+  await expect(callee.getByText("Incoming video call")).toBeVisible();
 });
 
 test.describe("through coturn", () => {

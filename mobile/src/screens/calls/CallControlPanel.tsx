@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +10,8 @@ import type { CallState } from "../../store/callSlice";
 import { mediaColors } from "../../theme/colors";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { CallControl } from "./CallControl";
+
+const DOUBLE_TAP_WINDOW_MS = 600;
 
 export function CallControlPanel({ call }: { call: CallState }) {
   const { t } = useTranslation();
@@ -49,9 +52,16 @@ function IncomingControls() {
   );
 }
 
-function InCallControls({ call: { isMuted, localVideoTrackId } }: { call: CallState }) {
+function InCallControls({ call: { isCaller, isMuted, localVideoTrackId } }: { call: CallState }) {
   const { t } = useTranslation();
   const isCameraOn = localVideoTrackId !== null;
+  // Hang up takes the position of Answer, so a double tap would end the call.
+  const [canHangUp, setCanHangUp] = useState(isCaller);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanHangUp(true), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <CallControl
@@ -74,7 +84,13 @@ function InCallControls({ call: { isMuted, localVideoTrackId } }: { call: CallSt
         label={t("calls.flip")}
         isDisabled={!isCameraOn}
       />
-      <CallControl command="hangUp" variant="hangUp" icon="call" label={t("calls.hangUp")} />
+      <CallControl
+        command="hangUp"
+        variant="hangUp"
+        icon="call"
+        label={t("calls.hangUp")}
+        isDisabled={!canHangUp}
+      />
     </>
   );
 }

@@ -66,9 +66,11 @@ function TopLayer({
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <StatusBar style="light" />
+      {/* Takes the initial focus, so that a key press meant for a text field declines no call. */}
       <LinearGradient
+        tabIndex={-1}
         colors={[darkColors.primaryMuted, mediaColors.background]}
-        style={StyleSheet.absoluteFill}
+        style={styles.backdrop}
       />
       <ThemeModeContext value="dark">{children}</ThemeModeContext>
     </GestureHandlerRootView>
@@ -113,3 +115,7 @@ function CallScreen({ call, onReport }: { call: CallState; onReport: () => void 
   }
   return <LiveCallScreen call={call} phase={phase} peerName={peerName} onReport={onReport} />;
 }
+
+const styles = StyleSheet.create({
+  backdrop: { position: "absolute", inset: 0, outlineWidth: 0, outlineStyle: "solid" },
+});

@@ -26,24 +26,20 @@ export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
   const insets = useSafeAreaInsets();
   const { webRtc, openSystemSettings } = useAdapters();
   const { connectedAtMs, localVideoTrackId, remoteVideoTrackId, isPeerCameraOn } = call;
-  const isMirrored = call.cameraFacing === "user";
   const hasConnected = connectedAtMs !== null;
-  // The user's own camera fills the screen until the peer's can.
-  const fullScreenTrackId = hasConnected ? isPeerCameraOn && remoteVideoTrackId : localVideoTrackId;
-  const isPortraitShown = phase !== "active" || !fullScreenTrackId;
+  const peerVideoTrackId = hasConnected && isPeerCameraOn ? remoteVideoTrackId : null;
+  const isPortraitShown = phase !== "active" || peerVideoTrackId === null;
 
   return (
     <>
-      {fullScreenTrackId && (
+      {peerVideoTrackId !== null && (
         <webRtc.CallVideo
-          key={fullScreenTrackId}
-          testID={hasConnected ? "remote-video" : "local-video"}
-          trackId={fullScreenTrackId}
-          isMirrored={!hasConnected && isMirrored}
+          testID="remote-video"
+          trackId={peerVideoTrackId}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {fullScreenTrackId && isPortraitShown && <View style={styles.scrim} />}
+      {peerVideoTrackId !== null && isPortraitShown && <View style={styles.scrim} />}
       <Column gap="sm" isFlexible style={[styles.stage, { paddingTop: insets.top + spacing.md }]}>
         {hasConnected && (
           <CallTopBar
@@ -81,8 +77,8 @@ export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
               </Text>
             </Column>
           )}
-          {hasConnected && localVideoTrackId && (
-            <SelfView trackId={localVideoTrackId} isMirrored={isMirrored} />
+          {localVideoTrackId !== null && (
+            <SelfView trackId={localVideoTrackId} isMirrored={call.cameraFacing === "user"} />
           )}
         </Column>
       </Column>
@@ -95,6 +91,6 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, backgroundColor: mediaColors.control },
   stage: { padding: spacing.lg },
   center: { justifyContent: "center" },
-  portrait: { alignItems: "center", paddingBottom: "30%" },
+  portrait: { alignItems: "center", paddingBottom: "45%" },
   name: { marginTop: spacing.lg },
 });

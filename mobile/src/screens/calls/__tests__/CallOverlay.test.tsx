@@ -40,6 +40,14 @@ test("a denied camera is explained with a link to the settings", async () => {
   expect(openSystemSettings).toHaveBeenCalled();
 });
 
+test("Hang up ignores the second tap of a double tap on Answer", async () => {
+  await renderIncomingCall();
+
+  fireEvent.press(screen.getByRole("button", { name: "Answer" }));
+
+  expect(await screen.findByRole("button", { name: "Hang up" })).toBeDisabled();
+});
+
 test("reporting hangs up first", async () => {
   const { webRtc, server } = await renderIncomingCall();
   await pressButton("Answer");
