@@ -47,7 +47,9 @@ export function instrumentWebRtc(page: Page, iceTransportPolicy: RTCIceTransport
     globalThis.peerConnections = [];
     const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async (constraints) => {
-      const stream = await getUserMedia(constraints);
+      // Encoding 720p twice starves a small CI machine.
+      const video = constraints?.video ? { width: 320, height: 240, frameRate: 10 } : false;
+      const stream = await getUserMedia({ ...constraints, video });
       openedTracks.push(...stream.getTracks());
       return stream;
     };

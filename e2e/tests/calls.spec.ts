@@ -81,6 +81,7 @@ test("a network change restarts ICE and the video continues", async ({ openApp }
   const firstIceUsername = await getIceUsername();
 
   await callee.context().setOffline(true);
+  await callee.waitForFunction(() => !navigator.onLine);
   await callee.context().setOffline(false);
 
   await expect.poll(getIceUsername, { timeout: 25_000 }).not.toBe(firstIceUsername);
