@@ -131,13 +131,12 @@ def _create_tasks(hire: Hire, today: date) -> None:
 
 
 def _complete_past_occurrences(hire: Hire, task: Task, today: date) -> None:
-    """Complete the task on the last seven days, and today if it was due before 10:00."""
+    """Complete each occurrence of a recurring task from seven days ago until now."""
     for day_offset in range(-7, 1):
         day = today + timedelta(day_offset)
         done_at = datetime.combine(day, task.due_time, BANGKOK_TIME_ZONE) - REPLY_DELAY
         is_scheduled = task.recurrence == "daily" or task.weekday == day.isoweekday()
-        is_past = day < today or (task.due_time < time(10) and done_at < get_current_time())
-        if is_scheduled and is_past:
+        if is_scheduled and done_at < get_current_time():
             db.session.add(
                 TaskCompletion(
                     task_id=task.id,

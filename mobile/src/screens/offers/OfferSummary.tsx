@@ -8,7 +8,7 @@ import { formatBaht } from "../../domain/numbers";
 import type { Offer } from "../../domain/offers";
 import type { TextVariant } from "../../theme/typography";
 import { TranslateControl } from "../shared/TranslateControl";
-import { formatScheduleTerms, TERM_SEPARATOR } from "./offerLabels";
+import { formatScheduleTerms, joinTerms } from "./offerLabels";
 
 interface Props {
   offer: Offer;
@@ -45,7 +45,7 @@ export function OfferSummary({ offer, salaryVariant = "amount" }: Props) {
       )}
       {unchangedLabels.length > 0 && (
         <Text variant="caption" color="textMuted">
-          {unchangedLabels.join(TERM_SEPARATOR)}
+          {joinTerms(unchangedLabels)}
         </Text>
       )}
     </Column>

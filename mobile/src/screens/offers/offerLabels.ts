@@ -9,6 +9,11 @@ import { getUserName } from "../../i18n/labels";
 
 export const TERM_SEPARATOR = " · ";
 
+/** Joins short terms so that a line breaks only between them. */
+export function joinTerms(labels: string[]): string {
+  return labels.map((label) => label.replaceAll(" ", "\u00a0")).join("\u00a0· ");
+}
+
 export function getOfferTitle(t: TFunction, offer: Offer, peer: UserSummary): string {
   if (offer.fromId !== peer.id) {
     return t(offer.counteredOffer ? "offers.card.ownCounter" : "offers.card.ownOffer");
@@ -18,7 +23,10 @@ export function getOfferTitle(t: TFunction, offer: Offer, peer: UserSummary): st
 }
 
 /** Words the days, hours, accommodation and start date, in that order. */
-export function formatScheduleTerms(t: TFunction, terms: OfferTerms): string[] {
+export function formatScheduleTerms(
+  t: TFunction,
+  terms: OfferTerms,
+): [string, string, string, string] {
   return [
     t("offers.terms.days", { count: terms.daysPerWeek }),
     t("offers.terms.hours", { count: terms.hoursPerDay }),

@@ -16,7 +16,7 @@ import { formatWeekdayDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import { formatHirePeriod } from "../hires/hireLabels";
 import { useOpenHireChat } from "../hires/useOpenHireChat";
-import { formatScheduleTerms, TERM_SEPARATOR } from "../offers/offerLabels";
+import { formatScheduleTerms, joinTerms } from "../offers/offerLabels";
 
 interface Props {
   hire: Hire;
@@ -32,7 +32,7 @@ export function HireCard({ hire, today, occurrences = [] }: Props) {
   const name = getUserName(t, hire.otherUser);
   const [daysLabel, hoursLabel, , startLabel] = formatScheduleTerms(t, hire.offer);
   const scheduleLabel =
-    hire.offer.startDate > today ? startLabel : [daysLabel, hoursLabel].join(TERM_SEPARATOR);
+    hire.offer.startDate > today ? startLabel : joinTerms([daysLabel, hoursLabel]);
 
   return (
     <Card>
