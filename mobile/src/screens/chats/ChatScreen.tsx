@@ -116,7 +116,6 @@ function LoadedChat({ chat, availability, onRefresh }: LoadedChatProps) {
       <ReportSheet
         isVisible={openSheet === "report"}
         target={peer}
-        chatId={chatId}
         onClose={closeSheet}
         onHidden={navigation.goBack}
       />

@@ -1,0 +1,67 @@
+import { buildMessage, buildMessages } from "../../test-utils/chats";
+import {
+  collectOffers,
+  getContiguousEnd,
+  hasGap,
+  mergeMessages,
+  messageField,
+} from "../messageHistory";
+import { chooseSpeechLanguage } from "../speechLanguage";
+
+const buildOfferMessage = (sequenceNumber: number, version: number, status: string) =>
+  buildMessage(sequenceNumber, { offer: { id: `offer-${version}`, version, status } });
+
+test("merging orders messages and removes duplicates", () => {
+  const merged = mergeMessages(buildMessages(2, 3), [buildMessage(3), buildMessage(1)]);
+
+  expect(merged).toEqual(buildMessages(1, 3));
+});
+
+test("merging keeps a cached translation", () => {
+  const translated = buildMessage(1, { translations: { en: "Hello" } });
+
+  expect(mergeMessages([translated], [buildMessage(1)])).toEqual([translated]);
+});
+
+test.each([
+  [[], 0, false],
+  [[4, 5, 6], 6, false],
+  [[4, 5, 8], 5, true],
+])("history %j is contiguous through %i", (numbers, expectedEnd, expectedHasGap) => {
+  const messages = numbers.map((number) => buildMessage(number));
+
+  expect([getContiguousEnd(messages), hasGap(messages)]).toEqual([expectedEnd, expectedHasGap]);
+});
+
+test("each offer has its latest state", () => {
+  const messages = [
+    buildOfferMessage(1, 1, "sent"),
+    buildMessage(2),
+    buildOfferMessage(3, 2, "sent"),
+    buildOfferMessage(4, 2, "declined"),
+    buildOfferMessage(5, 3, "sent"),
+  ];
+
+  expect(collectOffers(messages).map(({ status }) => status)).toEqual([
+    "countered",
+    "declined",
+    "sent",
+  ]);
+});
+
+test.each([
+  ["2,000 emoji", "😀".repeat(2000), true],
+  ["2,001 emoji", "😀".repeat(2001), false],
+  ["spaces and U+200B", " \u200b ", false],
+])("validity of a message of %s", (_name, text, expectedValidity) => {
+  expect(messageField.safeParse(text).success).toBe(expectedValidity);
+});
+
+test.each([
+  ["สวัสดี", "en", "th"],
+  ["Hello", "my", "en"],
+  ["15,000", "th", "th"],
+  ["Bonjour", "fr", "fr"],
+])("%s from a sender set to %s is spoken in %s", (text, senderLanguage, expectedLanguage) => {
+  expect(chooseSpeechLanguage(text, senderLanguage)).toBe(expectedLanguage);
+});

@@ -1,0 +1,203 @@
+import { NETWORK_ERROR } from "../../adapters/apiErrors";
+import { paywallClosed, sessionRejected } from "../../api/refusals";
+import { selectListedChat } from "../../realtime/chatUpdates";
+import { chatsApi } from "../../api/chats";
+import { draftChanged, messagesReceived } from "../../store/chatSlice";
+import { writeQueued, writeRetried } from "../../store/outboxSlice";
+import { meChanged } from "../../store/sessionSlice";
+import { buildMessage, disconnectChatServer, serveChat } from "../../test-utils/chats";
+import { createFakeAdapters } from "../../test-utils/fakes";
+import { createRefusal } from "../../test-utils/fakes/server";
+import { startSession } from "../../test-utils/startSession";
+import { buildFamily, buildHelper } from "../../test-utils/users";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+/** Starts a family's session. `refusals` maps a text to the errors of its first attempts. */
+async function startFamilySession(refusals: Record<string, object[]> = {}) {
+  const adapters = createFakeAdapters();
+  const storedTexts: string[] = [];
+  adapters.server.setHandler("message.send", ({ body }) => {
+    const refusal = refusals[body.text]?.shift();
+    if (refusal) throw refusal;
+    return buildMessage(storedTexts.push(body.text), body);
+  });
+  const session = await startSession(adapters, buildFamily());
+  const queueText = (text: string, chatId = "chat-1") =>
+    session.store.dispatch(writeQueued({ kind: "message", chatId, text })).payload.id;
+  return { ...session, adapters, storedTexts, queueText };
+}
+
+test("a message is stored on the phone before its first attempt", async () => {
+  const { adapters, queueText } = await startFamilySession();
+  let storedOutbox;
+  adapters.server.setHandler("message.send", async () => {
+    storedOutbox = await adapters.storage.getItem("waijai:1:family-1:outbox");
+    throw NETWORK_ERROR;
+  });
+
+  queueText("Hello");
+  await advanceTime();
+
+  expect(storedOutbox).toContain("Hello");
+});
+
+test.each([0, 408, 429, 503])(
+  "status %i is retried, and keeps the chat's order",
+  async (status) => {
+    const { storedTexts, queueText } = await startFamilySession({
+      First: [createRefusal(status, "error")],
+    });
+
+    queueText("First");
+    queueText("Second");
+    await advanceTime(1000);
+
+    expect(storedTexts).toEqual(["First", "Second"]);
+  },
+);
+
+test("retries back off", async () => {
+  const { adapters, queueText } = await startFamilySession({
+    First: Array(99).fill(NETWORK_ERROR),
+  });
+
+  queueText("First");
+  await advanceTime(15_000);
+
+  // The delays are 0.5 to 1 times 1, 2, 4, 8 and 16 seconds.
+  expect(adapters.server.getRequests("message.send")).toHaveLength(5);
+});
+
+test("a refused item is marked failed and blocks no other", async () => {
+  const { store, storedTexts, queueText } = await startFamilySession({
+    First: [createRefusal(422, "invalid_input")],
+  });
+
+  queueText("First");
+  queueText("Second");
+  await advanceTime();
+
+  expect(storedTexts).toEqual(["Second"]);
+  expect(store.getState().outbox).toMatchObject([{ text: "First", errorCode: "invalid_input" }]);
+});
+
+test("a failed item is sent when the user retries it", async () => {
+  const { store, storedTexts, queueText } = await startFamilySession({
+    First: [createRefusal(403, "blocked")],
+  });
+  const id = queueText("First");
+  await advanceTime();
+
+  store.dispatch(writeRetried(id));
+  await advanceTime();
+
+  expect(storedTexts).toEqual(["First"]);
+});
+
+test("a chat that is retrying does not delay another chat", async () => {
+  const { storedTexts, queueText } = await startFamilySession({
+    First: Array(9).fill(NETWORK_ERROR),
+  });
+
+  queueText("First");
+  queueText("Second", "chat-2");
+  await advanceTime();
+
+  expect(storedTexts).toEqual(["Second"]);
+});
+
+test("HTTP carries the message while the socket is down", async () => {
+  const { adapters, store, queueText } = await startFamilySession({ First: [NETWORK_ERROR] });
+  adapters.server.setHandler("POST /messages", ({ body }) => buildMessage(1, body));
+
+  const clientId = queueText("First");
+  await advanceTime();
+
+  expect(store.getState().chat.histories["chat-1"]).toMatchObject([{ clientId, text: "First" }]);
+  expect(store.getState().outbox).toEqual([]);
+});
+
+test("a paywalled message is sent after the purchase", async () => {
+  const { store, storedTexts, queueText } = await startFamilySession({
+    First: [createRefusal(402, "subscription_required")],
+  });
+  queueText("First");
+  await advanceTime();
+
+  store.dispatch(meChanged(buildFamily({ entitlement: "subscriber" })));
+  store.dispatch(paywallClosed());
+  await advanceTime();
+
+  expect(storedTexts).toEqual(["First"]);
+});
+
+test("a message refused with 401 is sent after the same user signs in again", async () => {
+  const { sessionManager, storedTexts, queueText } = await startFamilySession({
+    First: [createRefusal(401, "invalid_token")],
+  });
+  queueText("First");
+  await advanceTime(60_000);
+  const textsWhileSignedOut = [...storedTexts];
+
+  await sessionManager.signIn({ token: "new-token", me: buildFamily() });
+  await advanceTime();
+
+  expect([textsWhileSignedOut, storedTexts]).toEqual([[], ["First"]]);
+});
+
+test.each(["sign-out", "forced sign-out"])(
+  "after a %s, a second account sees and sends none of the first one's data",
+  async (signOutKind) => {
+    const { adapters, store, sessionManager, queueText } = await startFamilySession();
+    serveChat(adapters, [buildMessage(1)]);
+    await store.dispatch(chatsApi.endpoints.listChats.initiate());
+    disconnectChatServer(adapters);
+    store.dispatch(messagesReceived({ chatId: "chat-1", messages: [buildMessage(1)] }));
+    store.dispatch(draftChanged({ chatId: "chat-1", text: "Private draft" }));
+    queueText("Private message");
+    await advanceTime();
+    if (signOutKind === "sign-out") await sessionManager.signOut();
+    else store.dispatch(sessionRejected("expired"));
+    await advanceTime();
+    const attemptCount = adapters.server.getRequests("message.send").length;
+
+    adapters.server.setHandler("GET /me", buildHelper());
+    await sessionManager.signIn({ token: "second-token", me: buildHelper() });
+    await advanceTime(60_000);
+
+    expect(JSON.stringify(store.getState())).not.toMatch(/Private|Message 1/);
+    expect(selectListedChat(store.getState(), "chat-1")).toBeUndefined();
+    expect(adapters.server.getRequests("message.send")).toHaveLength(attemptCount);
+  },
+);
+
+test.each(["resolve", "reject"])(
+  "an attempt that ends (%s) after another account signs in has no effect",
+  async (outcome) => {
+    const { adapters, store, sessionManager, queueText } = await startFamilySession();
+    let settleAttempt;
+    adapters.server.setHandler(
+      "message.send",
+      () =>
+        new Promise((resolve, reject) => {
+          settleAttempt = () =>
+            outcome === "resolve" ? resolve(buildMessage(1)) : reject(NETWORK_ERROR);
+        }),
+    );
+    queueText("Private message");
+    await advanceTime();
+    await sessionManager.signOut();
+    adapters.server.setHandler("GET /me", buildHelper());
+    await sessionManager.signIn({ token: "second-token", me: buildHelper() });
+
+    settleAttempt();
+    await advanceTime();
+
+    expect(store.getState().chat.histories).toEqual({});
+    expect(adapters.server.getRequests("POST /messages")).toEqual([]);
+  },
+);

@@ -1,0 +1,146 @@
+import fc from "fast-check";
+
+import { NETWORK_ERROR } from "../../adapters/apiErrors";
+import type { Message } from "../../api/chats";
+import { writeQueued } from "../../store/outboxSlice";
+import { buildMessage } from "../../test-utils/chats";
+import { createFakeAdapters } from "../../test-utils/fakes";
+import { createRefusal, type RecordedRequest } from "../../test-utils/fakes/server";
+import { startSession } from "../../test-utils/startSession";
+import { buildFamily } from "../../test-utils/users";
+
+const SEED = 20270110;
+const RUN_COUNT = 150;
+const CHAT_IDS = ["chat-1", "chat-2"];
+const MAX_RETRY_DELAY_MS = 30_000;
+
+const stepArbitrary = fc.oneof(
+  {
+    weight: 4,
+    arbitrary: fc.record({ type: fc.constant("send"), chatId: fc.constantFrom(...CHAT_IDS) }),
+  },
+  { weight: 3, arbitrary: fc.record({ type: fc.constant("wait"), durationMs: fc.nat(4000) }) },
+  { weight: 1, arbitrary: fc.record({ type: fc.constantFrom("restart", "reconnect") }) },
+);
+const attemptArbitrary = fc.record({
+  outcome: fc.constantFrom(
+    "accepted",
+    "lostRequest",
+    "lostAcknowledgement",
+    "unavailable",
+    "rateLimited",
+    "refused",
+  ),
+  latencyMs: fc.nat(2000),
+});
+const ERRORS_BEFORE_STORING = {
+  lostRequest: NETWORK_ERROR,
+  unavailable: createRefusal(503, "service_unavailable"),
+  rateLimited: createRefusal(429, "too_many_requests"),
+};
+
+/** A server that deduplicates by client id. It follows `attempts`, then accepts everything. */
+function createUnreliableServer(attempts: { outcome: string; latencyMs: number }[]) {
+  const messages: Message[] = [];
+
+  async function handleSend({ body }: RecordedRequest) {
+    const { outcome, latencyMs } = attempts.shift() ?? { outcome: "accepted", latencyMs: 0 };
+    const storedMessage = messages.find(({ clientId }) => clientId === body.clientId);
+    const isRefused = outcome === "refused" && !storedMessage;
+    const error = isRefused ? createRefusal(403, "blocked") : ERRORS_BEFORE_STORING[outcome];
+    const message = storedMessage ?? buildMessage(messages.length + 1, body);
+    if (!error && !storedMessage) messages.push(message);
+
+    await new Promise((resolve) => setTimeout(resolve, latencyMs));
+    if (error || outcome === "lostAcknowledgement") throw error ?? NETWORK_ERROR;
+    return message;
+  }
+
+  return { messages, handleSend };
+}
+
+/** Starts the app on `storage`. Once killed, it can neither send nor write, like an ended process. */
+async function launchApp(storage, handleSend) {
+  const adapters = createFakeAdapters();
+  let isKilled = false;
+  const unlessKilled =
+    (operation) =>
+    (...parameters) =>
+      isKilled ? new Promise(() => undefined) : operation(...parameters);
+  adapters.storage = { ...storage, setItem: unlessKilled(storage.setItem) };
+  adapters.server.setHandler("message.send", unlessKilled(handleSend));
+  adapters.server.setHandler("POST /messages", unlessKilled(handleSend));
+  const { store, stopApp } = await startSession(adapters, buildFamily());
+  return {
+    store,
+    reconnect: () => adapters.server.sendEvent("connected"),
+    kill() {
+      isKilled = true;
+      stopApp();
+    },
+  };
+}
+
+async function runSteps(steps, attempts) {
+  const server = createUnreliableServer([...attempts]);
+  const { storage } = createFakeAdapters();
+  const sentWrites = [];
+  let app = await launchApp(storage, server.handleSend);
+
+  for (const step of steps) {
+    if (step.type === "send") {
+      const write = { kind: "message", chatId: step.chatId, text: `Text ${sentWrites.length}` };
+      sentWrites.push(write);
+      app.store.dispatch(writeQueued(write));
+    }
+    if (step.type === "wait") await jest.advanceTimersByTimeAsync(step.durationMs);
+    if (step.type === "reconnect") app.reconnect();
+    if (step.type === "restart") {
+      app.kill();
+      app = await launchApp(storage, server.handleSend);
+    }
+  }
+  await jest.advanceTimersByTimeAsync((attempts.length + 2) * MAX_RETRY_DELAY_MS);
+
+  const { outbox } = app.store.getState();
+  app.kill();
+  jest.clearAllTimers();
+  return { sentWrites, storedMessages: server.messages, outbox };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  // Fixes the backoff's jitter, so that SEED alone decides each run.
+  jest.spyOn(Math, "random").mockImplementation(createRandomSequence());
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+function createRandomSequence() {
+  let state = SEED;
+  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
+
+test("every message arrives once and in order, or is visibly failed", async () => {
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 25, size: "max" }),
+    fc.array(attemptArbitrary, { maxLength: 25, size: "max" }),
+    async (steps, attempts) => {
+      const { sentWrites, storedMessages, outbox } = await runSteps(steps, attempts);
+
+      expect(outbox.filter(({ errorCode }) => errorCode === null)).toEqual([]);
+      const failedTexts = outbox.map(({ text }) => text);
+      for (const chatId of CHAT_IDS) {
+        const listTexts = (records) =>
+          records.filter((record) => record.chatId === chatId).map(({ text }) => text);
+        const expectedTexts = listTexts(sentWrites).filter((text) => !failedTexts.includes(text));
+        expect(listTexts(storedMessages)).toEqual(expectedTexts);
+      }
+    },
+  );
+
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+}, 180_000);
