@@ -10,7 +10,7 @@ import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getUserName } from "../../i18n/labels";
-import { useAppSelector } from "../../store/hooks";
+import { useAppSelector, useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
 import { formatChatTime, getChatPreview } from "./chatPreview";
 import { useOutboxMessages } from "./useOutboxMessages";
@@ -19,7 +19,7 @@ export function ChatListRow({ chat }: { chat: ChatSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draft = useAppSelector((state) => state.chat.stored.drafts[chat.id]);
-  const preview = getChatPreview(t, chat, draft, useOutboxMessages(chat.id));
+  const preview = getChatPreview(t, chat, useMe().id, draft, useOutboxMessages(chat.id));
   const isUnread = chat.unreadCount > 0;
   const previewColor = preview.color ?? (isUnread ? "text" : "textMuted");
 

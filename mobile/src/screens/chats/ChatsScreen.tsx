@@ -6,6 +6,7 @@ import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
 import { useMe } from "../../store/hooks";
+import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { PagedList } from "../shared/PagedList";
 import { ChatListRow } from "./ChatListRow";
@@ -25,6 +26,7 @@ export function ChatsScreen() {
         query={query}
         getKey={(chat) => chat.id}
         renderItem={(chat) => <ChatListRow chat={chat} />}
+        header={<NotificationPermissionCard reason="messages" />}
         empty={<NoChatsView />}
       />
     </Screen>

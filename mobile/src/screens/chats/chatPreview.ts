@@ -8,6 +8,7 @@ import { formatBaht } from "../../domain/numbers";
 import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
 import type { OutboxMessage } from "../../store/outboxSlice";
 import type { ColorName } from "../../theme/colors";
+import { describeCall } from "../calls/describeCall";
 import { DELIVERY_ICONS } from "./DeliveryMark";
 
 const DAYS_PER_WEEK = 7;
@@ -22,6 +23,7 @@ interface ChatPreview {
 export function getChatPreview(
   t: TFunction,
   chat: ChatSummary,
+  userId: string,
   draft: string | undefined,
   outboxMessages: OutboxMessage[],
 ): ChatPreview {
@@ -36,20 +38,25 @@ export function getChatPreview(
   const pendingMessage = outboxMessages.at(-1);
   if (pendingMessage) return { text: pendingMessage.text, icon: DELIVERY_ICONS.pending };
   return chat.lastMessage
-    ? describeMessage(t, chat, chat.lastMessage)
+    ? describeMessage(t, chat, userId, chat.lastMessage)
     : { text: t("chats.noMessages") };
 }
 
-function describeMessage(t: TFunction, chat: ChatSummary, message: Message): ChatPreview {
+function describeMessage(
+  t: TFunction,
+  chat: ChatSummary,
+  userId: string,
+  message: Message,
+): ChatPreview {
   const { kind, offer, call, text } = message;
   if (kind === "hire_ended") return { text: t("chats.hireEnded"), icon: "briefcase-outline" };
-  if (call) return { text: t("chats.videoCall"), icon: "videocam-outline" };
+  if (call) return { text: describeCall(t, call, userId), icon: "videocam-outline" };
   if (offer) {
     const openLabel = offer.counteredOffer ? "countered" : "sent";
     const label = kind === "offer" ? openLabel : offer.status;
     return { text: t(`chats.offers.${label}`, { salary: formatBaht(offer.salaryThb) }) };
   }
-  if (message.senderId === chat.otherUser.id) return { text };
+  if (message.senderId !== userId) return { text };
   const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
   return { text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
 }
