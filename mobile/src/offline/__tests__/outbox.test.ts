@@ -11,7 +11,7 @@ import { createRefusal } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily, buildHelper } from "../../test-utils/users";
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask"] }));
 afterEach(() => jest.useRealTimers());
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);

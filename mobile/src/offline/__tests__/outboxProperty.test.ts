@@ -109,7 +109,7 @@ async function runSteps(steps, attempts) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ["queueMicrotask"] });
   // Fixes the backoff's jitter, so that SEED alone decides each run.
   jest.spyOn(Math, "random").mockImplementation(createRandomSequence());
 });
