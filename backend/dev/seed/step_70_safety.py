@@ -28,7 +28,8 @@ PASSPORT_CONVERSATION = [
 
 
 def seed_records() -> None:
-    create_sample_family("victor", "Victor", district="1004")
+    victor = create_sample_family("victor", "Victor", district="1004")
+    victor.created_at -= timedelta(days=45)
 
     add_report("yuki", "noy", "fraud", 31, "Asked for a deposit.", DEPOSIT_CONVERSATION)
     add_report("ploy", "noy", "fraud", 9, "ขอให้โอนเงินมัดจำก่อนนัดเจอ")

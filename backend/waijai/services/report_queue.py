@@ -1,8 +1,10 @@
 """The admins' queue of open reports, and their decisions."""
 
-from sqlalchemy import Integer, case, func, select
+from uuid import UUID
 
-from waijai.enums import ReportDecision
+from sqlalchemy import Integer, ScalarSelect, SQLColumnExpression, case, func, select
+
+from waijai.enums import ReportDecision, UserStatus
 from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
@@ -47,7 +49,7 @@ REPORT_QUEUE = (
 def fetch_report_queue_page(query: PageQuery) -> ReportQueuePage:
     """List the reported users: urgent ones first, then by the longest wait."""
     columns = REPORT_QUEUE.c
-    statement = select(REPORT_QUEUE, User.status).join(User, User.id == columns.target_user_id)
+    statement = select(REPORT_QUEUE, _select_user_status(columns.target_user_id).label("status"))
     sort_columns = [columns.rank, columns.oldest_at, columns.target_user_id]
     rows, next_cursor = fetch_page(statement, sort_columns, query, is_descending=False)
     targets = load_user_summaries(row.target_user_id for row in rows)
@@ -89,9 +91,10 @@ def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
 
 def compute_queue_stats() -> QueueStats:
     review_count, oldest_review_at = db.session.execute(
-        select(func.count(), func.min(HelperProfile.submitted_at))
-        .join(User, User.id == HelperProfile.user_id)
-        .where(HelperProfile.verify_status == "pending", User.status == "active")
+        select(func.count(), func.min(HelperProfile.submitted_at)).where(
+            HelperProfile.verify_status == "pending",
+            _select_user_status(HelperProfile.user_id) == "active",
+        )
     ).one()
     target_count, oldest_report_at = db.session.execute(
         select(func.count(Report.target_user_id.distinct()), func.min(Report.created_at)).where(
@@ -128,6 +131,11 @@ def close_reports(admin: User, target: User, decision_input: ReportDecisionInput
     if target.suspension_source == "automatic" and len(seen_reports) == len(open_reports):
         lift_suspension(target, admin=None)
     db.session.commit()
+
+
+def _select_user_status(user_id: SQLColumnExpression[UUID]) -> ScalarSelect[UserStatus]:
+    """A subquery, since PostgreSQL plans the equivalent join as a scan of all users."""
+    return select(User.status).where(User.id == user_id).scalar_subquery()
 
 
 def _apply_decision(admin: User, target: User, decision: ReportDecision, report: Report) -> None:
