@@ -9,11 +9,12 @@ import { Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
+import { formatDateTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { PagedList } from "../shared/PagedList";
-import { AUDIT_TILES, describeAuditEntry } from "./auditEntries";
+import { AUDIT_TILES, getAuditActorName } from "./auditEntries";
 
 export function AuditLogScreen({ navigation }: ScreenProps<"AuditLog">) {
   const { t } = useTranslation();
@@ -33,10 +34,10 @@ export function AuditLogScreen({ navigation }: ScreenProps<"AuditLog">) {
               <Column isFlexible>
                 <Text variant="bodyStrong">{t(`audit.actions.${entry.action}`)}</Text>
                 <Text variant="caption">
-                  {getUserName(t, entry.target)} · {t(`roles.${entry.target.role}`)}
+                  {getUserName(t, entry.target)} · {formatDateTime(t, entry.createdAt)}
                 </Text>
                 <Text variant="caption" color="textMuted">
-                  {describeAuditEntry(t, entry)}
+                  {getAuditActorName(t, entry)}
                 </Text>
               </Column>
               <Icon name="chevron-forward" size={18} color="textMuted" />

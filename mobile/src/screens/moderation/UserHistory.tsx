@@ -5,8 +5,9 @@ import { Button } from "../../components/Button";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
+import { formatDateTime } from "../../i18n/dates";
 import { getErrorMessage } from "../../i18n/labels";
-import { AUDIT_TILES, describeAuditEntry } from "./auditEntries";
+import { AUDIT_TILES, getAuditActorName } from "./auditEntries";
 
 /** The audit log's entries about one user. It renders nothing if there are none. */
 export function UserHistory({ userId }: { userId: string }) {
@@ -31,7 +32,7 @@ export function UserHistory({ userId }: { userId: string }) {
           key={entry.id}
           leading={<IconTile {...AUDIT_TILES[entry.action]} />}
           label={t(`audit.actions.${entry.action}`)}
-          description={describeAuditEntry(t, entry)}
+          description={`${formatDateTime(t, entry.createdAt)}\n${getAuditActorName(t, entry)}`}
         />
       ))}
       {query.hasNextPage && (

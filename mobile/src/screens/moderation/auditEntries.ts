@@ -2,10 +2,9 @@ import type { TFunction } from "i18next";
 
 import type { Schemas } from "../../api/types";
 import type { IconName } from "../../components/Icon";
-import { formatDateTime } from "../../i18n/dates";
 import type { Tone } from "../../theme/useTheme";
 
-export type AuditEntry = Schemas["AuditEntryResponse"];
+type AuditEntry = Schemas["AuditEntryResponse"];
 
 export const AUDIT_TILES: Record<AuditEntry["action"], { icon: IconName; tone: Tone }> = {
   document_viewed: { icon: "id-card", tone: "laundry" },
@@ -20,10 +19,6 @@ export const AUDIT_TILES: Record<AuditEntry["action"], { icon: IconName; tone: T
   reference_removed: { icon: "trash", tone: "neutral" },
 };
 
-/** Says who acted and when. */
-export function describeAuditEntry(t: TFunction, entry: AuditEntry): string {
-  const actor = entry.isAutomatic
-    ? t("audit.automatic")
-    : (entry.adminEmail ?? t("common.deletedUser"));
-  return `${formatDateTime(t, entry.createdAt)} · ${actor}`;
+export function getAuditActorName(t: TFunction, entry: AuditEntry): string {
+  return entry.isAutomatic ? t("audit.automatic") : (entry.adminEmail ?? t("common.deletedUser"));
 }

@@ -23,7 +23,6 @@ import { REASON_ICONS } from "./reasonIcons";
 interface Props {
   isVisible: boolean;
   target: { id: string; displayName: string | null; isDeleted?: boolean };
-  chatId?: string;
   /** The post that the report is about. The server copies its text for the admins. */
   jobPostId?: string;
   onClose: () => void;
