@@ -6,6 +6,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatBaht } from "../../domain/numbers";
 import type { Offer } from "../../domain/offers";
+import { detectScript } from "../../domain/scripts";
 import type { TextVariant } from "../../theme/typography";
 import { TranslateControl } from "../shared/TranslateControl";
 import { formatScheduleTerms, joinTerms } from "./offerLabels";
@@ -60,7 +61,7 @@ function PreviousValue({ value }: { value: string }) {
         aria-label={t("offers.terms.previous", { value })}
         variant="caption"
         color="textMuted"
-        style={styles.previous}
+        style={detectScript(value) === "latin" && styles.previous}
       >
         {value}
       </Text>
