@@ -68,7 +68,7 @@ test("a rejected helper reads the note and resubmits her ID", async ({ openApp }
   await pressButton({ page: adminPage }, "Reject");
   await pressButton({ page: adminPage }, "Choose a reason");
   await adminPage.getByRole("radio", { name: "ID photo is hard to read" }).click();
-  await adminPage.getByRole("textbox").fill("The photo is too dark.");
+  await adminPage.getByLabel("Note to the helper").fill("The photo is too dark.");
   await pressButton({ page: adminPage }, "Reject and send note");
 
   await expect(context.page.getByText("The photo is too dark.")).toBeVisible();

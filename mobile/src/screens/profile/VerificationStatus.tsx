@@ -12,6 +12,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { STEP_BY_REJECTION_REASON, type Submission } from "../../domain/helperProfile";
 import { radii } from "../../theme/spacing";
+import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 import { VerifyStatusBadge } from "../shared/VerifyStatusBadge";
 import { VerificationTimeline } from "./VerificationTimeline";
 
@@ -55,6 +56,7 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
         <Notice tone="neutral" icon="hourglass-outline" message={t("ownProfile.preparingVideo")} />
       )}
       <VerificationTimeline profile={profile} submittedAt={submission.submittedAt} />
+      {status === "pending" && <NotificationPermissionCard reason="review" />}
       <Column gap="sm">
         {rejectionReason ? (
           <Button
