@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import and_, exists, func, select
+from sqlalchemy import and_, exists, func, literal_column, select
 
 from waijai.clock import get_current_time
 from waijai.enums import NotificationKind, RejectionReason, VerifyStatus
@@ -33,7 +33,8 @@ from waijai.services.pagination import fetch_page
 # A submission joins the queue once its video can be played.
 QUEUED_CONDITION = and_(
     HelperProfile.verify_status == "pending",
-    exists().where(User.id == HelperProfile.user_id, User.status == "active"),
+    # The literal lets the planner use the partial index of suspended users.
+    ~exists().where(User.id == HelperProfile.user_id, User.status == literal_column("'suspended'")),
     ~exists().where(MediaFile.id == HelperProfile.video_id, MediaFile.status == "converting"),
 )
 QUEUE_ORDER = (HelperProfile.submitted_at, HelperProfile.user_id)
