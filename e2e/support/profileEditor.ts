@@ -71,7 +71,7 @@ export async function answerSteps(
     roleType: () => page.getByRole("radio").first().click(),
     experienceYears: () => fillText("4"),
     skills: () => page.getByRole("checkbox", { name: t("skills.infant_care") }).click(),
-    languages: () => page.getByRole("checkbox", { name: t("languages.en"), exact: true }).click(),
+    languages: () => page.getByRole("checkbox", { name: t("languages.en"), exact: true }).check(),
     salaryThb: () => fillText(salaryThb),
     liveIn: () => page.getByRole("radio").last().click(),
     video: () => uploadFromGallery(context, video),

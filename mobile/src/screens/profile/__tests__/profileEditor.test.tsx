@@ -44,7 +44,7 @@ function refuseUpload(status, code) {
 }
 
 async function recordVideo(durationSeconds) {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
   await pressButton("Start recording");
   await act(() => jest.advanceTimersByTimeAsync(3000));
   await act(() => jest.advanceTimersByTimeAsync(durationSeconds * 1000));
