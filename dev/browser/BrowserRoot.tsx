@@ -1,3 +1,5 @@
+import { i18n } from "mobile/src/i18n";
+
 import { DEV_SERVER_PORT, DevApp } from "../DevApp";
 import { accountAdapters } from "./account";
 import { callAdapters } from "./calls";
@@ -25,6 +27,9 @@ const adapters = {
   ...speechAdapters,
 };
 const needsFrame = window.self === window.top && window.innerWidth > MAX_PHONE_WIDTH;
+
+// The screenshot run changes the language of the open screen with this event.
+addEventListener("preview-language", (event) => i18n.changeLanguage((event as CustomEvent).detail));
 
 /** In a wide window the app runs in an iframe, so that sheets and dimensions are a phone's. */
 export function BrowserRoot() {

@@ -3,6 +3,8 @@ import { callScenarios } from "./calls";
 import { chatScenarios } from "./chat";
 import { discoveryScenarios } from "./discovery";
 import { hireScenarios } from "./hires";
+import { householdScenarios } from "./household";
+import { interviewScenarios } from "./interviews";
 import { marketScenarios } from "./market";
 import { moreScenarios } from "./more";
 import { profileScenarios } from "./profiles";
@@ -17,5 +19,7 @@ export const SCENARIOS = [
   ...hireScenarios,
   ...callScenarios,
   ...safetyScenarios,
+  ...householdScenarios,
+  ...interviewScenarios,
   ...moreScenarios,
 ];

@@ -1,11 +1,12 @@
 /** Captures every scenario to build/screenshots, and fails on clipped text and console errors. */
 import type { Page, Route } from "@playwright/test";
 
+import type { UiLanguage } from "../../mobile/src/api/types";
 import { UI_LANGUAGES } from "../../mobile/src/domain/languages";
 import { SCENARIOS } from "../scenarios";
 import { ROOT_DIRECTORY } from "../support/environment";
 import { expect, test } from "../support/fixtures";
-import { findLayoutProblems } from "../support/layout";
+import { doubleTextSize, findLayoutProblems } from "../support/layout";
 import { openScenario } from "../support/openScenario";
 
 const SERVER_ERROR = { error: { code: "internal_error", message: "", details: {} } };
@@ -18,23 +19,31 @@ async function captureScreenshot(page: Page, name: string) {
 for (const scenario of SCENARIOS) {
   const { name, request } = scenario;
 
-  for (const language of UI_LANGUAGES) {
-    test(`${name} @${language}`, async ({ openApp }) => {
-      const { page, consoleErrors, waitUntilDrawn } = await openScenario(
-        openApp,
-        scenario,
+  test(`${name} @content`, async ({ openApp }) => {
+    const { page, consoleErrors, waitUntilDrawn } = await openScenario(openApp, scenario, "en");
+
+    async function captureVariant(language: UiLanguage, suffix = "") {
+      await page.evaluate(
+        (code) => dispatchEvent(new CustomEvent("preview-language", { detail: code })),
         language,
       );
-      await captureScreenshot(page, `${name}.${language}`);
-      if (language === "en" || language === "my") {
-        await page.emulateMedia({ colorScheme: "dark" });
-        await page.setViewportSize({ width: 320, height: 640 });
-        await waitUntilDrawn();
-        await captureScreenshot(page, `${name}.${language}-dark-320`);
-      }
-      expect(consoleErrors).toEqual([]);
-    });
-  }
+      await waitUntilDrawn();
+      await captureScreenshot(page, `${name}.${language}${suffix}`);
+    }
+
+    for (const language of UI_LANGUAGES) await captureVariant(language);
+    await page.emulateMedia({ colorScheme: "dark" });
+    await captureVariant("en", "-dark");
+    await page.emulateMedia({ colorScheme: "light" });
+    await page.setViewportSize({ width: 320, height: 640 });
+    await captureVariant("my", "-320");
+    await captureVariant("en", "-320");
+    await page.setViewportSize({ width: 390, height: 844 });
+    await doubleTextSize(page);
+    await captureVariant("en", "-large-text");
+
+    expect(consoleErrors).toEqual([]);
+  });
 
   if (!request) continue;
   const handlersByState: Record<string, (route: Route) => unknown> = {

@@ -38,13 +38,31 @@ export function findLayoutProblems(page: Page): Promise<string[]> {
   });
 }
 
+/** Imitates a phone's 200% text size, with the lower limits that the tab bar and headings set. */
+export function doubleTextSize(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const textElements = [
+      ...document.querySelectorAll<HTMLElement>("[dir], input, textarea"),
+    ].filter((element) => !element.closest("[aria-hidden=true]") && element.style.fontSize);
+    for (const element of textElements) {
+      const factor = element.closest("[role=tab]")
+        ? 1.2
+        : element.closest("[role=heading]")
+          ? 1.5
+          : 2;
+      element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
+      element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
+    }
+  });
+}
+
 /** Waits until requests, fonts, images and transitions have left the page unchanged for a moment. */
 export async function waitUntilSettled(
   page: Page,
   countPendingRequests: () => number,
 ): Promise<void> {
-  const QUIET_PERIOD_MS = 300;
-  const MAX_WAIT_MS = 3000;
+  const QUIET_PERIOD_MS = 200;
+  const MAX_WAIT_MS = 1500;
   for (let attempt = 0; attempt < 20; attempt++) {
     await page.evaluate(
       async ([quietPeriodMs, maxWaitMs]) => {

@@ -4,13 +4,29 @@ import { chat } from "./locales/chat";
 import { common } from "./locales/common";
 import { discovery } from "./locales/discovery";
 import { hires } from "./locales/hires";
+import { household } from "./locales/household";
+import { interviews } from "./locales/interviews";
 import { market } from "./locales/market";
 import { profiles } from "./locales/profiles";
 import { safety } from "./locales/safety";
 
-const areas = [common, accounts, profiles, discovery, market, chat, hires, calls, safety];
+const areas = [
+  common,
+  interviews,
+  household,
+  accounts,
+  profiles,
+  discovery,
+  market,
+  chat,
+  hires,
+  calls,
+  safety,
+];
 
 export type Catalogue = typeof common.en &
+  typeof interviews.en &
+  typeof household.en &
   typeof accounts.en &
   typeof profiles.en &
   typeof discovery.en &

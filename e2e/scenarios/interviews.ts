@@ -1,0 +1,3 @@
+import type { Scenario } from "../support/scenarios";
+
+export const interviewScenarios: Scenario[] = [];
