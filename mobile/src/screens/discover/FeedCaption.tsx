@@ -10,6 +10,7 @@ import { getDistrictName } from "../../domain/districts";
 import { formatBaht } from "../../domain/numbers";
 import { useMe } from "../../store/hooks";
 import { contentColumn, spacing } from "../../theme/spacing";
+import { ThemeModeContext } from "../../theme/useTheme";
 import { FEED_ACTIONS_HEIGHT } from "./FeedActions";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperName } from "./HelperName";
@@ -30,9 +31,11 @@ export function FeedCaption({ item: { helper, isRecommended } }: { item: Schemas
         {isRecommended && !isPaywalled && (
           <Row>
             <View style={styles.badge}>
-              <Badge icon="sparkles" label={t("feed.recommended")} />
+              <ThemeModeContext value="light">
+                <Badge icon="sparkles" label={t("feed.recommended")} />
+              </ThemeModeContext>
             </View>
-            <RecommendationReason helperId={helper.id} />
+            <RecommendationReason helperId={helper.id} color="text" />
           </Row>
         )}
         <HelperName helper={helper}>

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "../../components/Button";
 import { IconTile } from "../../components/IconTile";
@@ -17,16 +16,12 @@ const GESTURES = [
   { icon: "hand-left", tone: "neutral", key: "feed.hintOpen" },
 ] as const;
 
-/** Explains the gestures on first use. */
+/** Explains the gestures on first use, and leaves the card above it free to try them on. */
 export function FeedHint({ onDismiss }: { onDismiss: () => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      style={[StyleSheet.absoluteFill, { marginTop: insets.top }]}
-      contentContainerStyle={styles.container}
-    >
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.container}>
       <Column gap="md" style={[styles.panel, { borderColor: colors.border }]}>
         <Text role="heading" variant="h2">
           {t("feed.hintTitle")}
@@ -44,7 +39,8 @@ export function FeedHint({ onDismiss }: { onDismiss: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "flex-end", padding: spacing.md },
+  scrollView: { position: "absolute", bottom: 0, width: "100%", maxHeight: "75%" },
+  container: { alignItems: "center", padding: spacing.md },
   panel: {
     width: "100%",
     maxWidth: 420,

@@ -69,7 +69,7 @@ export function RecommendationCard({ recommendation: { helper, match }, rank }: 
           <Badge key={label} tone="success" icon="checkmark" label={label} />
         ))}
       </Row>
-      <RecommendationReason helperId={helper.id} />
+      <RecommendationReason helperId={helper.id} color="textMuted" />
     </Card>
   );
 }
