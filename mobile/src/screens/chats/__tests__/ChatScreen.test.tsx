@@ -6,8 +6,11 @@ import { createRefusal } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildUserSummary } from "../../../test-utils/users";
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const findInput = () => screen.findByPlaceholderText(/^Write in/);
 
 async function openChat(adapters, me = buildFamily(), rowName = /Mali/) {
@@ -15,7 +18,6 @@ async function openChat(adapters, me = buildFamily(), rowName = /Mali/) {
   fireEvent.press(await screen.findByRole("tab", { name: /Chats/ }));
   await pressButton(rowName);
   await screen.findByRole("button", { name: /Chat options/ });
-  await act(async () => undefined);
   return app;
 }
 
