@@ -5,7 +5,7 @@ from functools import partial
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from waijai.clock import get_current_time
 from waijai.context import get_settings
@@ -20,6 +20,7 @@ SESSION_LIFETIME = timedelta(days=90)
 # Bounds how often a request writes last_used_at.
 ACTIVITY_UPDATE_INTERVAL = timedelta(minutes=15)
 TOKEN_ALGORITHM = "HS256"
+SESSION_STATEMENT = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 def create_session_token(user: User) -> str:
@@ -32,7 +33,7 @@ def create_session_token(user: User) -> str:
 
 def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
     """Return the live session that `token` names, if its user is active and has one of `roles`."""
-    auth_session = db.session.get(AuthSession, _decode_session_id(token))
+    auth_session = db.session.scalar(SESSION_STATEMENT, {"id": _decode_session_id(token)})
     now = get_current_time()
     if auth_session is None or now - auth_session.last_used_at > SESSION_LIFETIME:
         raise UnauthorizedError("invalid_token", "the session is revoked or expired")
