@@ -1,3 +1,188 @@
-import type { Scenario } from "../support/scenarios";
+import { callApi } from "../support/fixtures";
+import { createHiredPair } from "../support/hires";
+import { addChild, addReference, createRatedPair, createWorkedPair } from "../support/household";
+import {
+  EMPTY_PAGE,
+  openTab,
+  pressButton,
+  type Scenario,
+  type ScenarioContext,
+} from "../support/scenarios";
 
-export const householdScenarios: Scenario[] = [];
+async function openGuide(context: ScenarioContext) {
+  await openTab(context, "Tasks");
+  await pressButton(context, context.t("guide.title"));
+}
+
+async function openHire(context: ScenarioContext, name: string) {
+  await openTab(context, "Tasks");
+  await pressButton(context, context.t("hires.openDetails", { name }));
+}
+
+async function openMaliProfile(context: ScenarioContext) {
+  await openTab(context, "Shortlist");
+  await context.page.getByRole("button", { name: /Mali/ }).first().click();
+}
+
+async function openAllReferences(context: ScenarioContext) {
+  await openMaliProfile(context);
+  await pressButton(context, context.t("references.seeAll", { total: 3 }));
+}
+
+function scrollToText({ page }: ScenarioContext, text: string) {
+  return page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+}
+
+async function createHelperWithHiddenReference() {
+  const pair = await createWorkedPair();
+  await addReference(pair.family, pair.hireId, "Wonderful with children.");
+  return pair.helper;
+}
+
+const createRatedHelper = async () => (await createRatedPair()).helper;
+
+const guideScenarios: Scenario[] = [
+  {
+    name: "guide-helper",
+    role: "helper",
+    user: "champa",
+    open: openGuide,
+    request: { path: /\/guide$/, emptyBody: { entries: [] } },
+  },
+  {
+    name: "guide-helper-contacts",
+    role: "helper",
+    user: "champa",
+    async open(context) {
+      await openGuide(context);
+      await scrollToText(context, context.t("guide.helperPrivacy"));
+    },
+  },
+  {
+    name: "guide-family",
+    role: "family",
+    user: "emma",
+    open: openGuide,
+    request: { path: /\/guide$/, emptyBody: { entries: [] } },
+  },
+  {
+    name: "guide-edit-child",
+    role: "family",
+    user: "emma",
+    async open(context) {
+      await openGuide(context);
+      await pressButton(context, context.t("guide.editEntry", { name: "Isla" }));
+    },
+  },
+  ...(["contact", "note"] as const).map((kind) => ({
+    name: `guide-add-${kind}-invalid`,
+    role: "family" as const,
+    user: "emma",
+    async open(context: ScenarioContext) {
+      await openGuide(context);
+      await pressButton(context, context.t(`guide.${kind}.add`));
+      await pressButton(context, context.t("common.save"));
+    },
+  })),
+  {
+    name: "guide-closed",
+    role: "helper",
+    user: async () => {
+      const pair = await createHiredPair();
+      await addChild(pair);
+      return pair.helper;
+    },
+    async open(context) {
+      await openGuide(context);
+      const { items } = await callApi<{ items: [{ id: string }] }>(
+        context.account,
+        "GET",
+        "/hires",
+      );
+      await callApi(context.account, "POST", `/hires/${items[0].id}/end`);
+      await context.page.getByText(context.t("guide.closedTitle")).waitFor();
+    },
+  },
+];
+
+const referenceScenarios: Scenario[] = [
+  {
+    name: "references-profile",
+    role: "family",
+    user: "claire",
+    async open(context) {
+      await openMaliProfile(context);
+      await scrollToText(context, context.t("references.seeAll", { total: 3 }));
+    },
+  },
+  { name: "references-all", role: "family", user: "claire", open: openAllReferences },
+  {
+    name: "references-report",
+    role: "family",
+    user: "claire",
+    async open(context) {
+      await openAllReferences(context);
+      await pressButton(context, context.t("references.report.reply"));
+    },
+  },
+  {
+    name: "references-job-post",
+    role: "helper",
+    user: "thida",
+    async open(context) {
+      await pressButton(context, /Yuki/);
+      await context.page.getByText(context.t("references.authorFor.family")).waitFor();
+      await scrollToText(context, context.t("jobs.safetyTip"));
+    },
+  },
+  {
+    name: "references-waiting",
+    role: "helper",
+    user: createHelperWithHiddenReference,
+    open: (context) => openHire(context, "Anna"),
+    request: { path: /\/references$/ },
+  },
+  {
+    name: "references-form",
+    role: "helper",
+    user: createHelperWithHiddenReference,
+    async open(context) {
+      const { page, t } = context;
+      await openHire(context, "Anna");
+      await pressButton(context, t("references.write"));
+      await page.getByRole("radio", { name: t("references.stars", { rating: 4 }) }).click();
+    },
+  },
+  {
+    name: "references-published",
+    role: "helper",
+    user: createRatedHelper,
+    open: (context) => openHire(context, "Anna"),
+  },
+  {
+    name: "references-reply",
+    role: "helper",
+    user: createRatedHelper,
+    async open(context) {
+      await openHire(context, "Anna");
+      await pressButton(context, context.t("references.reply.action"));
+    },
+  },
+  {
+    name: "references-admin",
+    role: "admin",
+    user: "admin",
+    async open(context) {
+      await openTab(context, "Users");
+      await context.page.getByRole("textbox").or(context.page.getByRole("searchbox")).fill("mali@");
+      await pressButton(context, /mali@example\.com/);
+      await pressButton(context, context.t("references.title"));
+    },
+    request: {
+      path: /\/references$/,
+      emptyBody: { ...EMPTY_PAGE, totalCount: 0, averageRating: null },
+    },
+  },
+];
+
+export const householdScenarios: Scenario[] = [...guideScenarios, ...referenceScenarios];

@@ -653,66 +653,6 @@ def upgrade() -> None:
         postgresql_where="status = 'sent'",
     )
     op.create_table(
-        "reports",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("reporter_id", sa.Uuid(), nullable=False),
-        sa.Column("target_user_id", sa.Uuid(), nullable=False),
-        sa.Column("chat_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "reason",
-            sa.Enum(
-                "harassment",
-                "fraud",
-                "unsafe_behaviour",
-                "fake_profile",
-                "other",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("details", sa.Text(), nullable=False),
-        sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("job_post_text", sa.Text(), nullable=True),
-        sa.Column("is_hiding_target", sa.Boolean(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum("open", "dismissed", "actioned", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column(
-            "decision",
-            sa.Enum("dismiss", "warn", "suspend", native_enum=False, length=32),
-            nullable=True,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_reports_chat_id")),
-        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
-        sa.ForeignKeyConstraint(
-            ["target_user_id"], ["users.id"], name=op.f("fk_reports_target_user_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
-    )
-    op.create_index(
-        "ix_reports_open",
-        "reports",
-        ["target_user_id"],
-        unique=False,
-        postgresql_where="status = 'open'",
-    )
-    op.create_index(
-        op.f("ix_reports_reporter_id_target_user_id"),
-        "reports",
-        ["reporter_id", "target_user_id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_reports_target_user_id_created_at_id"),
-        "reports",
-        ["target_user_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "call_participants",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("call_id", sa.Uuid(), nullable=False),
@@ -805,6 +745,106 @@ def upgrade() -> None:
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
     )
     op.create_table(
+        "guide_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hire_id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("child", "note", "contact", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "text_translations",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("age_years", sa.Integer(), nullable=True),
+        sa.Column("allergies", sa.Text(), nullable=False),
+        sa.Column(
+            "allergies_translations",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "rules",
+                "food",
+                "cleaning",
+                "appliances",
+                "pets",
+                "other",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("phone_number", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["users.id"], name=op.f("fk_guide_entries_family_id")
+        ),
+        sa.ForeignKeyConstraint(["hire_id"], ["hires.id"], name=op.f("fk_guide_entries_hire_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guide_entries")),
+    )
+    op.create_index(
+        op.f("ix_guide_entries_family_id"), "guide_entries", ["family_id"], unique=False
+    )
+    op.create_index(op.f("ix_guide_entries_hire_id"), "guide_entries", ["hire_id"], unique=False)
+    op.create_table(
+        "hire_references",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hire_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("worked_day_count", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "text_translations",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("reply", sa.Text(), nullable=False),
+        sa.Column(
+            "reply_translations",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("replied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("rating BETWEEN 1 AND 5", name=op.f("ck_hire_references_rating_range")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_hire_references_author_id")
+        ),
+        sa.ForeignKeyConstraint(["hire_id"], ["hires.id"], name=op.f("fk_hire_references_hire_id")),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("fk_hire_references_subject_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hire_references")),
+        sa.UniqueConstraint(
+            "hire_id", "author_id", name=op.f("uq_hire_references_hire_id_author_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_hire_references_author_id"), "hire_references", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_hire_references_subject_id_published_at_id"),
+        "hire_references",
+        ["subject_id", "published_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("hire_id", sa.Uuid(), nullable=False),
@@ -858,6 +898,78 @@ def upgrade() -> None:
         op.f("ix_tasks_hire_id_completed_on"), "tasks", ["hire_id", "completed_on"], unique=False
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "fraud",
+                "unsafe_behaviour",
+                "fake_profile",
+                "other",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("job_post_text", sa.Text(), nullable=True),
+        sa.Column("reference_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reference_part", sa.Enum("text", "reply", native_enum=False, length=32), nullable=True
+        ),
+        sa.Column("reference_text", sa.Text(), nullable=True),
+        sa.Column("is_hiding_target", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "dismissed", "actioned", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "decision",
+            sa.Enum("dismiss", "warn", "suspend", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_reports_chat_id")),
+        sa.ForeignKeyConstraint(
+            ["reference_id"],
+            ["hire_references.id"],
+            name=op.f("fk_reports_reference_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"], ["users.id"], name=op.f("fk_reports_target_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["target_user_id"],
+        unique=False,
+        postgresql_where="status = 'open'",
+    )
+    op.create_index(op.f("ix_reports_reference_id"), "reports", ["reference_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_reporter_id_target_user_id"),
+        "reports",
+        ["reporter_id", "target_user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_target_user_id_created_at_id"),
+        "reports",
+        ["target_user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "task_completions",
         sa.Column("task_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -890,8 +1002,21 @@ def downgrade() -> None:
         op.f("ix_task_completions_hire_id_date_changed_at_task_id"), table_name="task_completions"
     )
     op.drop_table("task_completions")
+    op.drop_index(op.f("ix_reports_target_user_id_created_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id_target_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reference_id"), table_name="reports")
+    op.drop_index("ix_reports_open", table_name="reports", postgresql_where="status = 'open'")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_tasks_hire_id_completed_on"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(
+        op.f("ix_hire_references_subject_id_published_at_id"), table_name="hire_references"
+    )
+    op.drop_index(op.f("ix_hire_references_author_id"), table_name="hire_references")
+    op.drop_table("hire_references")
+    op.drop_index(op.f("ix_guide_entries_hire_id"), table_name="guide_entries")
+    op.drop_index(op.f("ix_guide_entries_family_id"), table_name="guide_entries")
+    op.drop_table("guide_entries")
     op.drop_table("messages")
     op.drop_index(
         "uq_hires_active_per_pair", table_name="hires", postgresql_where="status = 'active'"
@@ -901,10 +1026,6 @@ def downgrade() -> None:
     op.drop_table("hires")
     op.drop_index(op.f("ix_call_participants_call_id"), table_name="call_participants")
     op.drop_table("call_participants")
-    op.drop_index(op.f("ix_reports_target_user_id_created_at_id"), table_name="reports")
-    op.drop_index(op.f("ix_reports_reporter_id_target_user_id"), table_name="reports")
-    op.drop_index("ix_reports_open", table_name="reports", postgresql_where="status = 'open'")
-    op.drop_table("reports")
     op.drop_index(
         "uq_offers_sent_per_chat", table_name="offers", postgresql_where="status = 'sent'"
     )

@@ -6,16 +6,20 @@ from dataclasses import dataclass
 from tests.access.scenario import (
     add_active_call,
     add_deletion_code,
+    add_empty_guide,
     add_free_tier_family,
+    add_guide_entry,
     add_hire,
     add_offer,
     add_pending_review,
     add_recommendation,
+    add_reference,
     add_report,
     add_ringing_call,
     add_sign_in_code,
 )
 from tests.factories.hires import build_offer_body, build_task_body
+from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
 from tests.factories.job_posts import JOB_POST_BODY
 from tests.support.media import build_photo, build_video
 from tests.support.sign_in import FAMILY_SIGN_UP
@@ -51,6 +55,7 @@ LISTED_PROFILE = Access(unrelated=SUCCESS, blocked=403, reporter=404)
 LISTED_POST = Access(unrelated=SUCCESS, blocked=404, reporter=404)
 PAIR_READ = Access(unrelated=404, blocked=SUCCESS, reporter=404)
 PAIR_WRITE = Access(unrelated=404, blocked=403, reporter=404)
+GUIDE_READ = Access(unrelated=404, blocked=403, reporter=SUCCESS)
 # A block or a report ends the call, after which no signal is relayed.
 LIVE_CALL = Access(unrelated=404, blocked=404, reporter=404)
 
@@ -171,6 +176,28 @@ OPERATIONS = {
     "update_task": Operation(MEMBERS, PAIR_WRITE, TASK | {"version": 1}, add_hire),
     "delete_task": Operation(MEMBERS, PAIR_WRITE, setup=add_hire),
     "tick_task": Operation(MEMBERS, PAIR_WRITE, TICK, add_hire),
+    # Household guides and references
+    "get_guide": Operation(MEMBERS_AS_HELPER, GUIDE_READ, setup=add_guide_entry),
+    "save_guide_child": Operation(FAMILY, PAIR_WRITE, CHILD_BODY, add_guide_entry),
+    "save_guide_note": Operation(FAMILY, PAIR_WRITE, NOTE_BODY, add_empty_guide),
+    "save_guide_contact": Operation(FAMILY, PAIR_WRITE, CONTACT_BODY, add_empty_guide),
+    "delete_guide_entry": Operation(FAMILY, OWNER_ONLY, setup=add_guide_entry),
+    "list_references": Operation(EVERY_ROLE, LISTED_PROFILE, setup=add_reference),
+    "get_hire_references": Operation(MEMBERS, OWNER_ONLY, setup=add_reference),
+    "create_reference": Operation(
+        MEMBERS_AS_HELPER, PAIR_WRITE, build_reference_body(id="$new_id"), add_reference
+    ),
+    "reply_to_reference": Operation(
+        MEMBERS_AS_HELPER, OWNER_ONLY, {"text": "Thank you"}, add_reference
+    ),
+    "report_reference": Operation(
+        MEMBERS_AS_HELPER,
+        OWNER_ONLY,
+        {"id": "$new_id", "part": "text", "reason": "other"},
+        add_reference,
+    ),
+    "remove_reference": Operation(ADMIN, setup=add_reference),
+    "remove_reference_reply": Operation(ADMIN, setup=add_reference),
     # Calls and notifications
     "call.invite": Operation(MEMBERS, PAIR_WRITE, {"callId": "$new_id", "chatId": "$chat_id"}),
     "call.accept": Operation(MEMBERS_AS_HELPER, OWNER_ONLY, CALL, add_ringing_call),

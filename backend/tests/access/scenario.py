@@ -5,6 +5,7 @@ from datetime import time
 from uuid import uuid4
 
 from tests.factories.discovery import create_swipe
+from tests.factories.household import create_guide_entry, create_reference, create_worked_hire
 from tests.factories.job_posts import create_job_post
 from tests.factories.media import create_helper_with_media
 from tests.factories.messages import create_text_message
@@ -93,6 +94,23 @@ def add_hire(scenario):
         created_by=scenario.family.id,
     )
     scenario.values |= {"hire_id": hire.id, "task_id": save_record(task).id}
+
+
+def add_guide_entry(scenario):
+    hire = create_hire(scenario.chat)
+    entry = create_guide_entry(hire, text=PRIVATE_TEXT)
+    scenario.values |= {"hire_id": hire.id, "entry_id": entry.id}
+
+
+def add_empty_guide(scenario):
+    scenario.values |= {"hire_id": create_hire(scenario.chat).id, "entry_id": uuid4()}
+
+
+def add_reference(scenario):
+    """The family's published reference of the helper, who has not written hers."""
+    hire = create_worked_hire(scenario.chat)
+    reference = create_reference(hire, scenario.family.id)
+    scenario.values |= {"hire_id": hire.id, "reference_id": reference.id}
 
 
 def add_ringing_call(scenario):

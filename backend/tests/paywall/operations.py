@@ -5,6 +5,7 @@ record that `create_placeholder_value` in test_paywall.py makes.
 """
 
 from tests.factories.hires import build_offer_body, build_task_body, build_tick_body
+from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
 from tests.factories.job_posts import JOB_POST_BODY
 
 MESSAGE_BODY = {"chatId": "{chat}", "clientId": "{new_id}", "text": "Hello"}
@@ -36,6 +37,12 @@ NEEDS_FREE_VIEWS_OR_SUBSCRIPTION = [
     ("PUT /tasks/{task}", build_task_body(version=1)),
     ("POST /tasks/{task}/ticks", build_tick_body(date="{today}")),
     ("DELETE /tasks/{task}", None),
+    ("PUT /hires/{hire}/guide/children/{new_id}", CHILD_BODY),
+    ("PUT /hires/{hire}/guide/notes/{new_id}", NOTE_BODY),
+    ("PUT /hires/{hire}/guide/contacts/{new_id}", CONTACT_BODY),
+    ("GET /users/{unviewed_helper}/references", None),
+    ("POST /hires/{worked_hire}/references", build_reference_body()),
+    ("PUT /references/{received_reference}/reply", {"text": "Thank you"}),
     ("POST /job-posts", JOB_POST_BODY | {"id": "{new_id}"}),
     ("PUT /job-posts/{job_post}", JOB_POST_BODY),
     ("PUT /job-posts/{job_post}/status", {"status": "open"}),
@@ -55,6 +62,14 @@ ALWAYS_FREE = [
     ("GET /hires", None),
     ("GET /hires/{hire}/offers", None),
     ("POST /hires/{hire}/end", None),
+    ("GET /hires/{hire}/guide", None),
+    ("DELETE /hires/{hire}/guide/entries/{new_id}", None),
+    ("GET /hires/{hire}/references", None),
+    ("GET /users/{helper}/references", None),
+    (
+        "POST /references/{received_reference}/reports",
+        {"id": "{new_id}", "part": "text", "reason": "other"},
+    ),
     ("GET /job-posts", None),
     ("PUT /job-posts/{job_post}/status", {"status": "closed"}),
     ("DELETE /job-posts/{job_post}", None),

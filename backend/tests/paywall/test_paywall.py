@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.household import create_reference, create_worked_hire
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_chat, create_hire, create_offer, save_record
 from tests.factories.users import FamilyFactory, HelperFactory, SubscriptionFactory
@@ -71,6 +72,10 @@ def create_received_offer(chat):
     return create_offer(chat, from_id=chat.helper_id)
 
 
+def create_received_reference(chat):
+    return create_reference(create_worked_hire(chat), chat.helper_id)
+
+
 def create_task(hire):
     values = {"title": "Mop", "category": "cleaning", "recurrence": "daily", "due_time": time(9)}
     return save_record(Task(hire_id=hire.id, created_by=hire.family_id, **values))
@@ -93,6 +98,8 @@ def create_placeholder_value(name, family):
         "received_offer": lambda: create_received_offer(create_helper_chat()).id,
         "hire": lambda: create_hire(create_helper_chat()).id,
         "task": lambda: create_task(create_hire(create_helper_chat())).id,
+        "worked_hire": lambda: create_worked_hire(create_helper_chat()).id,
+        "received_reference": lambda: create_received_reference(create_helper_chat()).id,
         "job_post": lambda: create_job_post(family).id,
     }
     return str(value_builders[name]())

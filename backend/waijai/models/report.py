@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waijai.enums import ReportDecision, ReportReason, ReportStatus
+from waijai.enums import ReferencePart, ReportDecision, ReportReason, ReportStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
 
@@ -26,6 +26,12 @@ class Report(Base):
     # Copies, taken at the time of the report, of the chat's last messages and of the job post.
     evidence: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     job_post_text: Mapped[str | None]
+    # Set by a report on a reference, with a copy of the reported text.
+    reference_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("hire_references.id", ondelete="SET NULL"), index=True
+    )
+    reference_part: Mapped[ReferencePart | None]
+    reference_text: Mapped[str | None]
     # The reporter can stop hiding the target without withdrawing the report.
     is_hiding_target: Mapped[bool] = mapped_column(default=True)
     status: Mapped[ReportStatus] = mapped_column(default="open")

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from waijai.enums import MessageKind, ReportDecision, ReportReason, UserStatus
+from waijai.enums import MessageKind, ReferencePart, ReportDecision, ReportReason, UserStatus
 from waijai.schemas.base import Page, Schema
 from waijai.schemas.fields import Note
 from waijai.schemas.user_summaries import UserSummary
@@ -22,6 +22,14 @@ class EvidenceMessage(Schema):
     sent_at: datetime
 
 
+class ReportedReference(Schema):
+    part: ReferencePart
+    # As it was at the time of the report.
+    text: str
+    # Null once the text is removed or erased.
+    id: UUID | None
+
+
 class ReportResponse(Schema):
     """Only admins receive it."""
 
@@ -31,6 +39,7 @@ class ReportResponse(Schema):
     details: str
     evidence: list[EvidenceMessage]
     job_post_text: str | None
+    reference: ReportedReference | None
     # Null while the report is open.
     decision: ReportDecision | None
     created_at: datetime

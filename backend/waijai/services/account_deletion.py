@@ -14,11 +14,13 @@ from waijai.models.auth_session import AuthSession
 from waijai.models.block import Block
 from waijai.models.chat import Chat
 from waijai.models.family_profile import FamilyProfile
+from waijai.models.guide_entry import GuideEntry
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.hire import Hire
 from waijai.models.job_post import JobPost
 from waijai.models.notification import Notification
 from waijai.models.profile_view import ProfileView
+from waijai.models.reference import Reference
 from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
 from waijai.models.task import Task
@@ -39,10 +41,13 @@ ERASED_REFERENCES = (
     AuthSession.user_id,
     Block.blocker_id,
     Block.blocked_id,
+    GuideEntry.family_id,
     JobPost.family_id,
     Notification.user_id,
     ProfileView.family_id,
     ProfileView.helper_id,
+    Reference.author_id,
+    Reference.subject_id,
     Subscription.family_id,
     Swipe.family_id,
     Swipe.helper_id,

@@ -12,6 +12,7 @@ from waijai.models.auth_session import AuthSession
 from waijai.models.block import Block
 from waijai.models.call_session import CallSession
 from waijai.models.chat import Chat
+from waijai.models.guide_entry import GuideEntry
 from waijai.models.hire import Hire
 from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
@@ -20,6 +21,7 @@ from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.models.offer import Offer
 from waijai.models.profile_view import ProfileView
+from waijai.models.reference import Reference
 from waijai.models.report import Report
 from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
@@ -29,6 +31,7 @@ from waijai.schemas.account_export import AccountExport
 from waijai.services.helper_profiles import get_own_profile
 from waijai.services.me import build_me
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.reference_lists import IS_PUBLISHED
 
 EXPORT_RATE_LIMIT = "10/hour"
 
@@ -89,6 +92,16 @@ EXPORTED_TABLES = (
         Interview,
         Interview.chat_id.in_(CHAT_IDS),
         "chat_id proposer_id mode proposed_times scheduled_at status",
+    ),
+    ExportedTable(
+        GuideEntry,
+        GuideEntry.family_id == USER_ID,
+        "hire_id kind name age_years allergies topic text phone_number",
+    ),
+    ExportedTable(
+        Reference,
+        or_(Reference.author_id == USER_ID, (Reference.subject_id == USER_ID) & IS_PUBLISHED),
+        "hire_id author_id subject_id rating text reply created_at is_removed",
     ),
     ExportedTable(Notification, Notification.user_id == USER_ID, "kind is_read created_at"),
     ExportedTable(

@@ -8,6 +8,7 @@ from waijai.enums import ReportDecision, UserStatus
 from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
+from waijai.models.reference import Reference
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
@@ -15,6 +16,7 @@ from waijai.schemas.reports import (
     QueueStat,
     QueueStats,
     ReportDecisionInput,
+    ReportedReference,
     ReportPage,
     ReportQueueEntry,
     ReportQueuePage,
@@ -70,7 +72,9 @@ def fetch_report_queue_page(query: PageQuery) -> ReportQueuePage:
 
 def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
     """List the open and closed reports on `target`, newest first."""
-    statement = select(Report).filter_by(target_user_id=target.id)
+    statement = (
+        select(Report, Reference).outerjoin(Reference).where(Report.target_user_id == target.id)
+    )
     rows, next_cursor = fetch_page(statement, [Report.created_at, Report.id], query)
     reporters = load_user_summaries(row.Report.reporter_id for row in rows)
     items = [
@@ -81,10 +85,11 @@ def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
             details=report.details,
             evidence=report.evidence,
             job_post_text=report.job_post_text,
+            reference=_build_reported_reference(report, reference),
             decision=report.decision,
             created_at=report.created_at,
         )
-        for report, *_ in rows
+        for report, reference, *_ in rows
     ]
     return ReportPage(items=items, next_cursor=next_cursor)
 
@@ -131,6 +136,16 @@ def close_reports(admin: User, target: User, decision_input: ReportDecisionInput
     if target.suspension_source == "automatic" and len(seen_reports) == len(open_reports):
         lift_suspension(target, admin=None)
     db.session.commit()
+
+
+def _build_reported_reference(
+    report: Report, reference: Reference | None
+) -> ReportedReference | None:
+    part, text = report.reference_part, report.reference_text
+    if part is None or text is None:
+        return None
+    reference_id = reference.id if reference and reference.get_text(part) else None
+    return ReportedReference(part=part, text=text, id=reference_id)
 
 
 def _select_user_status(user_id: SQLColumnExpression[UUID]) -> ScalarSelect[UserStatus]:

@@ -27,13 +27,14 @@ URGENT_REPORTER_COUNT = 3
 
 DismissedReport = aliased(Report)
 # Counts the distinct reporters of the statement's reports, except those who had a report on the
-# same user dismissed.
+# same user dismissed. Reports on references do not count.
 QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
+    Report.reference_part.is_(None),
     ~exists().where(
         DismissedReport.reporter_id == Report.reporter_id,
         DismissedReport.target_user_id == Report.target_user_id,
         DismissedReport.status == "dismissed",
-    )
+    ),
 )
 
 
@@ -85,7 +86,7 @@ def _is_retry(reporter: User, target: User, report_id: UUID) -> bool:
     if report is None:
         return False
     if (report.reporter_id, report.target_user_id) != (reporter.id, target.id):
-        raise ConflictError("id_conflict", f"report id={report_id} is already in use")
+        raise ConflictError("id_in_use", f"report id={report_id} is already in use")
     return True
 
 

@@ -11,17 +11,21 @@ from sqlalchemy.orm import InstrumentedAttribute
 from waijai.errors import NotFoundError
 from waijai.extensions import Base, db
 from waijai.models.family_profile import FamilyProfile
+from waijai.models.guide_entry import GuideEntry
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.job_post import JobPost
 from waijai.models.message import Message
 from waijai.models.offer import Offer
+from waijai.models.reference import Reference
 from waijai.models.task import Task
 from waijai.models.user import User
 from waijai.schemas.translations import TranslationSource
 from waijai.services.chat_access import get_member_chat
 from waijai.services.chats import find_pair_chat
+from waijai.services.guides import get_readable_entry
 from waijai.services.hires import get_member_hire
 from waijai.services.job_posts import get_visible_job_post
+from waijai.services.reference_lists import get_readable_reference
 
 Record = TypeVar("Record", bound=Base)
 
@@ -100,5 +104,17 @@ TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
     ),
     "review_note": TranslatableColumn(
         HelperProfile.review_note, HelperProfile.review_note_translations, _load_own_helper_profile
+    ),
+    "guide_allergies": TranslatableColumn(
+        GuideEntry.allergies, GuideEntry.allergies_translations, get_readable_entry
+    ),
+    "guide_text": TranslatableColumn(
+        GuideEntry.text, GuideEntry.text_translations, get_readable_entry
+    ),
+    "reference_text": TranslatableColumn(
+        Reference.text, Reference.text_translations, get_readable_reference
+    ),
+    "reference_reply": TranslatableColumn(
+        Reference.reply, Reference.reply_translations, get_readable_reference
     ),
 }

@@ -36,11 +36,18 @@ def translate_record(user: User, translation_input: TranslationInput) -> Transla
     translated_text = getattr(record, column.translations.key).get(language)
     if translated_text is None:
         consume_rate_limit(UNCACHED_TRANSLATION_RATE_LIMIT, "translations", str(user.id))
-        # Ends the transaction, which releases its connection while the translator works.
-        db.session.commit()
-        translated_text = _request_translation(original_text, language)
-        _cache_translation(column, translation_input.id, original_text, {language: translated_text})
+        translated_text = translate_and_cache(column, translation_input.id, original_text, language)
     return TranslationResponse(text=translated_text, language=language)
+
+
+def translate_and_cache(
+    column: TranslatableColumn, record_id: UUID, original_text: str, language: Language
+) -> str:
+    # Ends the transaction, which releases its connection while the translator works.
+    db.session.commit()
+    translated_text = _request_translation(original_text, language)
+    _cache_translation(column, record_id, original_text, {language: translated_text})
+    return translated_text
 
 
 def _request_translation(text: str, language: Language) -> str:

@@ -8,6 +8,7 @@ import { startQueryCache } from "../offline/queryCache";
 import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
 import { startHireSync } from "../realtime/hireSync";
+import { startHouseholdSync } from "../realtime/householdSync";
 import { startVisibilitySync } from "../realtime/visibilitySync";
 import type { SessionController } from "./sessionContext";
 
@@ -18,6 +19,7 @@ export const SESSION_CONTROLLERS: SessionController[] = [
   persistProfileDraft,
   startChatSync,
   startHireSync,
+  startHouseholdSync,
   startVisibilitySync,
   startOutbox,
   startCalls,

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 
 import { ChatScreen } from "../screens/chats/ChatScreen";
 import { ProfileDetailScreen } from "../screens/discover/ProfileDetailScreen";
+import { GuideScreen } from "../screens/guide/GuideScreen";
 import { HireScreen } from "../screens/hires/HireScreen";
 import { JobPostDetailScreen } from "../screens/jobs/JobPostDetailScreen";
 import { JobPostFormScreen } from "../screens/jobs/JobPostFormScreen";
@@ -11,6 +12,7 @@ import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
 import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
 import { ProfileEditorScreen } from "../screens/profile/ProfileEditorScreen";
 import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
+import { ReferencesScreen } from "../screens/references/ReferencesScreen";
 import { ReportSentScreen } from "../screens/safety/ReportSentScreen";
 import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
 import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
@@ -37,6 +39,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Hire" component={HireScreen} />
+        <Stack.Screen name="Guide" component={GuideScreen} />
+        <Stack.Screen name="References" component={ReferencesScreen} />
         <Stack.Screen name="FamilyProfile" component={FamilyProfileScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="UserDetail" component={UserDetailScreen} />

@@ -51,6 +51,8 @@ export type RootStackParamList = {
   JobPostDetail: { jobPostId: string };
   Chat: { chatId: string };
   Hire: { hireId: string };
+  Guide: { hireId: string };
+  References: { userId: string; role: "family" | "helper"; name?: string };
   FamilyProfile: undefined;
   DeleteAccount: undefined;
   ReportSent: { targetId: string; targetName: string };

@@ -15,6 +15,7 @@ import { formatBaht } from "../../domain/numbers";
 import { formatShortDate } from "../../i18n/dates";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { RecentReferences } from "../references/RecentReferences";
 import { HelperChecksCard } from "./HelperChecksCard";
 import { HelperName } from "./HelperName";
 import { useVideoPolicy } from "./useVideoPolicy";
@@ -102,6 +103,7 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
             <Chip key={language} label={t(`languages.${language}`)} />
           ))}
         </ChipSection>
+        <RecentReferences userId={helper.id} role="helper" name={helper.displayName} />
       </Column>
     </ScrollView>
   );

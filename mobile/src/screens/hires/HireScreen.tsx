@@ -20,8 +20,10 @@ import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
+import { GuideLink } from "../guide/GuideLink";
 import { LabourRights } from "../offers/LabourLawNotices";
 import { TermsTable } from "../offers/TermsTable";
+import { HireReferences } from "../references/HireReferences";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { ErrorView, QueryView } from "../shared/QueryView";
 import { useOpenTasks } from "../tasks/useOpenTasks";
@@ -52,6 +54,8 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
     return (
       <ScrollBody key={hire.id} onRefresh={query.refetch}>
         <HireSummary hire={hire} />
+        <GuideLink hire={hire} />
+        <HireReferences hire={hire} />
         <TermsTable offer={hire.offer} title={t("hires.terms")} />
         <NegotiationTimeline hire={hire} />
         <Card>

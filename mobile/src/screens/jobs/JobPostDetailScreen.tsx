@@ -21,6 +21,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { categoryIcons } from "../../theme/colors";
 import { useOpenChat } from "../chats/useOpenChat";
+import { RecentReferences } from "../references/RecentReferences";
 import { ReportSheet } from "../safety/ReportSheet";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { QueryView } from "../shared/QueryView";
@@ -65,6 +66,11 @@ export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostD
           <ScrollBody onRefresh={query.refetch}>
             <JobDescription post={loadedPost} />
             <FamilyCard post={loadedPost} />
+            <RecentReferences
+              userId={loadedPost.familyId}
+              role="family"
+              name={loadedPost.familyName ?? undefined}
+            />
             <Notice tone="neutral" icon="shield-checkmark-outline" message={t("jobs.safetyTip")} />
           </ScrollBody>
         )}

@@ -9,6 +9,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatDateTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
+import { ReportedReference } from "../references/ReportedReference";
 import { REASON_ICONS } from "../safety/reasonIcons";
 import { EvidenceTranscript } from "./EvidenceTranscript";
 
@@ -50,6 +51,7 @@ export function ReportCard({ report, targetName }: Props) {
           message={jobPostText}
         />
       )}
+      {report.reference && <ReportedReference {...report.reference} />}
       {evidence.length > 0 && (
         <EvidenceTranscript
           // The list reuses cards, and an expanded transcript must not carry over.

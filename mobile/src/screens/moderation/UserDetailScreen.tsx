@@ -31,6 +31,11 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
     });
   }
 
+  function openReferences(user: Schemas["UserSummary"]) {
+    const role = user.role === "helper" ? "helper" : "family";
+    navigation.navigate("References", { userId, role, name: getUserName(t, user) });
+  }
+
   function openReview() {
     navigation.popTo("Tabs", {
       screen: "ReviewsTab",
@@ -66,6 +71,11 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
                 />
               )}
               <ListRow icon="flag-outline" label={t("tabs.Reports")} onPress={openReports} />
+              <ListRow
+                icon="star-outline"
+                label={t("references.title")}
+                onPress={() => openReferences(account.user)}
+              />
             </ListGroup>
             {account.access && (
               <SubscriptionControls

@@ -8,17 +8,16 @@ import { StyleSheet } from "react-native";
 
 import { useCreateReportMutation } from "../../api/safety";
 import { Button } from "../../components/Button";
-import { ChoiceRow, ListGroup } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Sheet } from "../../components/Sheet";
-import { Column, Row } from "../../components/Stack";
+import { Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
-import { REPORT_REASONS, reportFormSchema } from "../../domain/reports";
+import { reportFormSchema } from "../../domain/reports";
 import { getErrorMessage, getUserName } from "../../i18n/labels";
 import { DiscardSheet } from "../shared/DiscardGuard";
 import { BlockSheet } from "./BlockSheet";
 import { EmergencyLink } from "./EmergencyLink";
-import { REASON_ICONS } from "./reasonIcons";
+import { ReasonChoices } from "./ReasonChoices";
 
 interface Props {
   isVisible: boolean;
@@ -92,19 +91,7 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
       footer={footer}
       onClose={() => (getValues("details").trim() ? setNestedSheet("discard") : onClose())}
     >
-      <Column role="radiogroup" aria-label={t("report.reason")}>
-        <ListGroup>
-          {REPORT_REASONS.map((reason) => (
-            <ChoiceRow
-              key={reason}
-              icon={REASON_ICONS[reason]}
-              label={t(`safety.reasons.${reason}`)}
-              isSelected={reasonField.value === reason}
-              onPress={() => reasonField.onChange(reason)}
-            />
-          ))}
-        </ListGroup>
-      </Column>
+      <ReasonChoices value={reasonField.value} onChange={reasonField.onChange} />
       <FormTextField
         control={control}
         name="details"

@@ -6,9 +6,10 @@ import { useToast } from "../../components/Toast";
 import type { Tone } from "../../theme/useTheme";
 
 export const POLICE_NUMBER = "191";
+export const AMBULANCE_NUMBER = "1669";
 
 export const HOTLINES = [
-  { name: "ambulance", number: "1669", icon: "medkit", tone: "danger" },
+  { name: "ambulance", number: AMBULANCE_NUMBER, icon: "medkit", tone: "danger" },
   { name: "fire", number: "199", icon: "flame", tone: "cooking" },
   { name: "socialAssistance", number: "1300", icon: "heart", tone: "childcare" },
   { name: "labourProtection", number: "1546", icon: "shield-checkmark", tone: "cleaning" },

@@ -21,6 +21,7 @@ import {
 import { formatRelativeDay } from "../../i18n/dates";
 import { getErrorMessage } from "../../i18n/labels";
 import { contentColumn, spacing } from "../../theme/spacing";
+import { GuideLink } from "../guide/GuideLink";
 import { QueryView } from "../shared/QueryView";
 import { AddTaskSheet } from "./AddTaskSheet";
 import { HireCard } from "./HireCard";
@@ -82,6 +83,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
   const header = (
     <Column gap="md" style={styles.header}>
       <HireCard hire={hire} today={today} occurrences={isWritable ? lists?.today : undefined} />
+      {hire.status === "active" && <GuideLink hire={hire} />}
       <TaskNotices hire={hire} />
       <PauseListingCard hire={hire} />
       {lists && (

@@ -17,6 +17,7 @@ function buildReport(overrides: Partial<Schemas["ReportResponse"]>): Schemas["Re
     details: "",
     evidence: [],
     jobPostText: null,
+    reference: null,
     decision: null,
     createdAt: TIME,
     ...overrides,

@@ -1,0 +1,27 @@
+"""Moves a hire into the past, so that browser tests can write its references."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from waijai.extensions import db
+from waijai.models.hire import Hire
+from waijai.schemas.base import Schema
+
+blueprint = APIBlueprint("dev_hire_dates", __name__)
+
+
+class BackdateInput(Schema):
+    day_count: int
+
+
+@blueprint.post("/hires/<uuid:hire_id>/backdate")
+@blueprint.input(BackdateInput)
+@blueprint.output({}, status_code=204)
+def backdate_hire(hire_id: UUID, json_data: BackdateInput) -> str:
+    hire = db.get_or_404(Hire, hire_id)
+    hire.started_at -= timedelta(days=json_data.day_count)
+    hire.offer.start_date -= timedelta(days=json_data.day_count)
+    db.session.commit()
+    return ""

@@ -1,0 +1,179 @@
+"""Writing a reference, its blind period and its reply."""
+
+from datetime import timedelta
+from functools import partial
+
+import pytest
+import time_machine
+
+from tests.factories.hires import create_signed_in_pair, get_error
+from tests.factories.household import build_reference_body, create_reference, create_worked_hire
+from tests.factories.pairs import create_block
+from tests.support.concurrency import run_in_parallel
+from tests.support.database import fetch_all, fetch_one, update_record
+from waijai.clock import get_bangkok_date, get_current_time
+from waijai.models.family_profile import FamilyProfile
+from waijai.models.notification import Notification
+from waijai.models.reference import Reference
+
+
+@pytest.fixture
+def pair(sign_in):
+    return create_signed_in_pair(sign_in)
+
+
+@pytest.fixture
+def hire(pair):
+    return create_worked_hire(pair.chat)
+
+
+def post_reference(client, hire, **values):
+    return client.post(f"/hires/{hire.id}/references", json=build_reference_body(**values))
+
+
+def get_state(client, hire):
+    return client.get(f"/hires/{hire.id}/references").json
+
+
+def put_reply(client, reference, text="Thank you"):
+    return client.put(f"/references/{reference.id}/reply", json={"text": text})
+
+
+@pytest.mark.parametrize(
+    ("day_count", "expected_status", "expected_code"), [(13, "too_early", 409), (14, "open", 201)]
+)
+def test_writing_opens_after_14_days(pair, day_count, expected_status, expected_code):
+    hire = create_worked_hire(pair.chat, day_count)
+
+    assert get_state(pair.family_client, hire)["status"] == expected_status
+    assert post_reference(pair.family_client, hire).status_code == expected_code
+
+
+def test_days_before_the_start_date_do_not_count(pair, hire):
+    update_record(hire.offer, start_date=get_bangkok_date())
+
+    assert get_error(post_reference(pair.helper_client, hire)) == (409, "reference_too_early")
+
+
+@pytest.mark.parametrize(("day_count", "expected_status"), [(13, "unavailable"), (14, "open")])
+def test_ended_hire_counts_the_days_until_its_end(pair, hire, day_count, expected_status):
+    update_record(hire, status="ended", ended_at=hire.started_at + timedelta(days=day_count))
+
+    assert get_state(pair.helper_client, hire)["status"] == expected_status
+
+
+def test_first_reference_is_hidden_from_its_subject(pair, hire):
+    post_reference(pair.family_client, hire, text="Secret")
+
+    paths = [
+        f"/hires/{hire.id}/references",
+        f"/users/{pair.helper.id}/references",
+        "/notifications",
+        "/me/export",
+    ]
+    assert [path for path in paths if "Secret" in pair.helper_client.get(path).text] == []
+    assert get_state(pair.helper_client, hire)["receivedHiddenUntil"] is not None
+
+
+def test_hidden_reference_can_be_neither_translated_nor_answered(pair, hire):
+    post_reference(pair.family_client, hire)
+    reference = fetch_one(Reference)
+    body = {"source": "reference_text", "id": reference.id}
+
+    assert pair.helper_client.post("/translations", json=body).status_code == 404
+    assert put_reply(pair.helper_client, reference).status_code == 404
+
+
+def test_second_reference_publishes_both(pair, hire):
+    post_reference(pair.family_client, hire, rating=4)
+
+    state = post_reference(pair.helper_client, hire, rating=2).json
+
+    assert (state["status"], state["received"]["rating"]) == ("published", 4)
+    assert get_state(pair.family_client, hire)["received"]["rating"] == 2
+
+
+def test_concurrent_references_publish_both(pair, hire):
+    clients = [pair.family_client, pair.helper_client]
+
+    run_in_parallel(*(partial(post_reference, client, hire) for client in clients))
+
+    assert [get_state(client, hire)["status"] for client in clients] == ["published"] * 2
+
+
+@pytest.mark.parametrize(("day_count", "expected_status"), [(13, "hidden"), (14, "published")])
+def test_single_reference_is_published_after_14_days(pair, hire, day_count, expected_status):
+    post_reference(pair.family_client, hire)
+
+    with time_machine.travel(get_current_time() + timedelta(days=day_count)):
+        assert get_state(pair.family_client, hire)["status"] == expected_status
+
+
+def test_second_reference_by_the_same_side_returns_409(pair, hire):
+    post_reference(pair.family_client, hire)
+
+    assert get_error(post_reference(pair.family_client, hire)) == (409, "reference_exists")
+
+
+def test_retry_succeeds_and_notifies_once(pair, hire):
+    post_reference(pair.family_client, hire)
+
+    response = post_reference(pair.family_client, hire, id=fetch_one(Reference).id)
+
+    assert response.status_code == 201
+    assert [item.kind for item in fetch_all(Notification)] == ["reference_received"]
+
+
+@pytest.mark.parametrize("values", [{"rating": 0}, {"rating": 6}, {"text": "a" * 501}])
+def test_invalid_reference_returns_422(pair, hire, values):
+    assert post_reference(pair.family_client, hire, **values).status_code == 422
+
+
+def test_surname_and_phone_number_are_not_stored(pair, hire):
+    update_record(fetch_one(FamilyProfile), display_name="Emma Clarke")
+
+    post_reference(pair.helper_client, hire, text="Emma Clarke is kind: 0800000000")
+
+    assert fetch_one(Reference).text == "Emma ••• is kind: •••"
+
+
+def test_subject_replies_once(pair, hire):
+    reference = create_reference(hire, pair.family.id)
+
+    texts = ["Thank you", "Thank you", "One more thing"]
+    status_codes = [put_reply(pair.helper_client, reference, text).status_code for text in texts]
+
+    assert status_codes == [200, 200, 409]
+
+
+def test_reply_is_masked(pair, hire):
+    response = put_reply(pair.helper_client, create_reference(hire, pair.family.id), "0800000000")
+
+    assert response.json["reply"] == "•••"
+
+
+def test_author_cannot_reply(pair, hire):
+    assert put_reply(pair.family_client, create_reference(hire, pair.family.id)).status_code == 404
+
+
+def test_block_closes_writing(pair, hire):
+    create_block(pair.family, pair.helper)
+
+    assert get_state(pair.helper_client, hire)["status"] == "unavailable"
+
+
+def test_both_sides_export_a_published_reference(pair, hire):
+    create_reference(hire, pair.family.id)
+
+    for client in (pair.family_client, pair.helper_client):
+        assert len(client.get("/me/export").json["records"]["hireReferences"]) == 1
+
+
+@pytest.mark.parametrize("role", ["family", "helper"])
+def test_deleting_either_side_erases_both_references(pair, hire, role):
+    create_reference(hire, pair.family.id)
+    create_reference(hire, pair.helper.id)
+
+    getattr(pair, f"{role}_client").delete("/me")
+
+    assert fetch_all(Reference) == []

@@ -1,0 +1,41 @@
+import pytest
+
+from waijai.services.text_masking import mask_private_details
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("Call 080-000-0000 now", "Call ••• now"),
+        ("โทร๐๘๐-๐๐๐-๐๐๐๐ค่ะ", "โทร•••ค่ะ"),
+        ("+66 (80) 000 0000", "•••"),
+        ("Write to mali@example.com.", "Write to •••."),
+        ("See https://example.com/mali", "See •••"),
+        ("example.com/mali", "•••"),
+        ("LINE ID mali_92", "•••"),
+        ("ไลน์: mali92 ค่ะ", "••• ค่ะ"),
+        ("Find @mali92", "Find •••"),
+    ],
+)
+def test_contact_detail_is_masked(text, expected_text):
+    assert mask_private_details(text, []) == expected_text
+
+
+@pytest.mark.parametrize(
+    "text", ["15,000 บาท 2027-02-01", "From 2024-2026, 8:00-17:00", "Her online ideas helped"]
+)
+def test_ordinary_text_is_unchanged(text):
+    assert mask_private_details(text, []) == text
+
+
+@pytest.mark.parametrize(
+    ("display_name", "text", "expected_text"),
+    [
+        ("Emma Lee", "Emma LEE let me sleep", "Emma ••• let me sleep"),
+        ("มะลิ ศรีสุข", "คุณมะลิศรีสุขใจดี", "คุณมะลิ•••ใจดี"),
+        ("田中 由紀", "田中さんは親切です", "•••さんは親切です"),
+        ("The Lee Family", "A kind family", "A kind family"),
+    ],
+)
+def test_only_the_surname_is_masked(display_name, text, expected_text):
+    assert mask_private_details(text, [display_name]) == expected_text

@@ -1,0 +1,33 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waijai.enums import GuideEntryKind, GuideNoteTopic
+from waijai.extensions import Base
+from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
+
+
+class GuideEntry(Base):
+    """A child, a house note or an emergency contact in a hire's household guide."""
+
+    __tablename__ = "guide_entries"
+
+    id: Mapped[PrimaryId]
+    hire_id: Mapped[UUID] = mapped_column(ForeignKey("hires.id"), index=True)
+    family_id: Mapped[UserId] = mapped_column(index=True)
+    kind: Mapped[GuideEntryKind]
+    # A child's routines, a note's body, or a contact's relation to the family.
+    text: Mapped[str] = mapped_column(default="")
+    text_translations: Mapped[Translations]
+    # Children and contacts.
+    name: Mapped[str] = mapped_column(default="")
+    # Children.
+    age_years: Mapped[int | None]
+    allergies: Mapped[str] = mapped_column(default="")
+    allergies_translations: Mapped[Translations]
+    # Notes.
+    topic: Mapped[GuideNoteTopic | None]
+    # Contacts.
+    phone_number: Mapped[str] = mapped_column(default="")
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,59 @@
+from typing import Annotated, ClassVar
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from waijai.enums import GuideEntryKind, GuideNoteTopic
+from waijai.schemas.base import Schema, ServerEvent
+from waijai.schemas.fields import CleanText, DisplayName, Note
+
+# At least 3 digits, as in an emergency number, with optional separators.
+PhoneNumber = Annotated[
+    str, StringConstraints(pattern=r"^\+?([ ().-]*[0-9]){3,15}$", max_length=30)
+]
+
+
+class GuideChildInput(Schema):
+    name: DisplayName
+    age_years: int = Field(ge=0, le=17)
+    allergies: Note = ""
+    # The child's routines.
+    text: Note = ""
+
+
+class GuideNoteInput(Schema):
+    topic: GuideNoteTopic
+    text: Annotated[Note, Field(min_length=1)]
+
+
+class GuideContactInput(Schema):
+    name: DisplayName
+    phone_number: PhoneNumber
+    # The contact's relation to the family.
+    text: Annotated[CleanText, Field(max_length=120)] = ""
+
+
+class GuideEntryResponse(Schema):
+    """The fields that `kind` does not use are empty or null."""
+
+    id: UUID
+    kind: GuideEntryKind
+    name: str
+    age_years: int | None
+    topic: GuideNoteTopic | None
+    phone_number: str
+    allergies: str
+    text: str
+    # By language. They come with the entry, so that the app has them offline.
+    allergies_translations: dict[str, str]
+    text_translations: dict[str, str]
+
+
+class GuideResponse(Schema):
+    entries: list[GuideEntryResponse]
+
+
+class GuideUpdatedEvent(ServerEvent):
+    event_name: ClassVar[str] = "guide.updated"
+
+    hire_id: UUID

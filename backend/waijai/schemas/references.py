@@ -1,0 +1,71 @@
+from datetime import datetime
+from typing import Annotated, ClassVar, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from waijai.enums import ReferencePart, ReportReason
+from waijai.schemas.base import Page, Schema, ServerEvent
+from waijai.schemas.fields import CleanText, Note
+
+ReferenceText = Annotated[CleanText, Field(min_length=1, max_length=500)]
+# "unavailable": the hire ended too early, or the pair cannot reach each other.
+ReferenceStatus = Literal["too_early", "unavailable", "open", "hidden", "published", "removed"]
+
+
+class ReferenceInput(Schema):
+    # Made by the client, so that a retry is not refused as a second reference.
+    id: UUID
+    rating: int = Field(ge=1, le=5)
+    text: ReferenceText
+
+
+class ReferenceReplyInput(Schema):
+    text: ReferenceText
+
+
+class ReferenceReportInput(Schema):
+    # Made by the client, so that a retry creates no second report.
+    id: UUID
+    part: ReferencePart
+    reason: ReportReason
+    details: Note = ""
+
+
+class ReferenceResponse(Schema):
+    """It names neither its author nor its hire."""
+
+    id: UUID
+    subject_id: UUID
+    rating: int
+    worked_day_count: int
+    text: str
+    reply: str
+    replied_at: datetime | None
+    created_at: datetime
+    published_at: datetime
+
+
+class ReferencePage(Page):
+    items: list[ReferenceResponse]
+    total_count: int
+    average_rating: float | None
+
+
+class HireReferencesResponse(Schema):
+    """The two references of a hire, as one of its sides sees them."""
+
+    # The state of the caller's own reference.
+    status: ReferenceStatus
+    opens_at: datetime
+    written: ReferenceResponse | None
+    # Null while it is hidden.
+    received: ReferenceResponse | None
+    # Set while the other side's reference is hidden.
+    received_hidden_until: datetime | None
+
+
+class ReferenceUpdatedEvent(ServerEvent):
+    event_name: ClassVar[str] = "reference.updated"
+
+    hire_id: UUID

@@ -1,0 +1,169 @@
+"""A hire's household guide. The family edits it; the helper reads it while the hire lasts."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, exists, func, select
+
+from waijai.clock import get_current_time
+from waijai.enums import GuideEntryKind, Language
+from waijai.errors import ConflictError, ForbiddenError, NotFoundError
+from waijai.events import enqueue_job
+from waijai.extensions import db
+from waijai.models.guide_entry import GuideEntry
+from waijai.models.hire import Hire
+from waijai.models.notification import Notification
+from waijai.models.user import User
+from waijai.schemas.base import Schema
+from waijai.schemas.guides import GuideEntryResponse, GuideResponse, GuideUpdatedEvent
+from waijai.services.hires import get_member_hire
+from waijai.services.notifications import create_notification
+from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.tasks import lock_writable_hire
+from waijai.services.visibility import build_blocked_condition, publish_pair_event
+
+MAX_ENTRY_COUNT = 50
+EDIT_RATE_LIMIT = "60/minute"
+# Edits in one sitting share one notification, until the helper reads it.
+NOTIFICATION_INTERVAL = timedelta(minutes=15)
+
+
+@dataclass(frozen=True)
+class EntryAddress:
+    """A hire that the caller may change, and the client-made id of an entry that may not exist."""
+
+    hire: Hire
+    entry_id: UUID
+
+
+def get_guide_hire(user: User, hire_id: UUID) -> Hire:
+    """Return the hire if `user` may read its guide. Its end or a block closes it to the helper."""
+    hire = get_member_hire(user, hire_id)
+    if user.id == hire.helper_id and (
+        hire.status == "ended"
+        or db.session.scalar(select(build_blocked_condition(user.id, hire.family_id)))
+    ):
+        raise ForbiddenError("guide_closed", f"the guide of hire_id={hire_id} is closed")
+    return hire
+
+
+def get_readable_entry(user: User, entry_id: UUID) -> GuideEntry:
+    entry = db.session.get(GuideEntry, entry_id)
+    if entry is None:
+        raise NotFoundError(f"entry_id={entry_id} does not exist")
+    get_guide_hire(user, entry.hire_id)
+    return entry
+
+
+def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
+    return EntryAddress(lock_writable_hire(family, hire_id), entry_id)
+
+
+def get_removable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
+    """A family erases its own data whatever its entitlement and the state of the hire."""
+    return EntryAddress(get_member_hire(family, hire_id), entry_id)
+
+
+def fetch_entries(hire_id: UUID) -> Sequence[GuideEntry]:
+    statement = select(GuideEntry).filter_by(hire_id=hire_id)
+    return db.session.scalars(statement.order_by(GuideEntry.created_at, GuideEntry.id)).all()
+
+
+def read_guide(user: User, hire: Hire) -> GuideResponse:
+    """Return the guide, and request the translations that the helper still lacks."""
+    entries = fetch_entries(hire.id)
+    response = _serialize_guide(entries)
+    if user.id == hire.helper_id and not all(
+        _is_translated(entry, user.chat_lang) for entry in entries
+    ):
+        enqueue_job("translate_guide", str(hire.id))
+        db.session.commit()
+    return response
+
+
+def save_entry(address: EntryAddress, kind: GuideEntryKind, fields: Schema) -> GuideResponse:
+    """Create the entry or replace its fields, and return the whole guide."""
+    hire = address.hire
+    if hire.status == "ended":
+        raise ConflictError("hire_ended", f"hire_id={hire.id} has ended; its guide is read-only")
+    consume_rate_limit(EDIT_RATE_LIMIT, "guide_edits", str(hire.family_id))
+
+    entry = _get_or_add_entry(address, kind)
+    values = fields.model_dump(by_alias=False)
+    changes = {name: value for name, value in values.items() if getattr(entry, name) != value}
+    for name, value in changes.items():
+        setattr(entry, name, value)
+    if "text" in changes:
+        entry.text_translations = {}
+    if "allergies" in changes:
+        entry.allergies_translations = {}
+
+    if changes:
+        publish_guide_update(hire)
+        enqueue_job("translate_guide", str(hire.id))
+        has_allergy_change = "allergies" in changes
+        if has_allergy_change or not _has_recent_notification(hire):
+            data = {"hireId": str(hire.id)}
+            create_notification(hire.helper_id, "guide_updated", actor_id=hire.family_id, data=data)
+    return _commit_guide(hire)
+
+
+def remove_entry(address: EntryAddress) -> GuideResponse:
+    hire = address.hire
+    db.session.execute(delete(GuideEntry).filter_by(id=address.entry_id, hire_id=hire.id))
+    publish_guide_update(hire)
+    return _commit_guide(hire)
+
+
+def publish_guide_update(hire: Hire) -> None:
+    publish_pair_event(hire.family_id, hire.helper_id, GuideUpdatedEvent(hire_id=hire.id))
+
+
+def _get_or_add_entry(address: EntryAddress, kind: GuideEntryKind) -> GuideEntry:
+    hire = address.hire
+    if entry := db.session.get(GuideEntry, address.entry_id):
+        if (entry.hire_id, entry.kind) != (hire.id, kind):
+            raise ConflictError("id_in_use", f"entry_id={entry.id} belongs to another entry")
+        return entry
+
+    entry_count = db.session.execute(
+        select(func.count()).where(GuideEntry.hire_id == hire.id)
+    ).scalar_one()
+    if entry_count >= MAX_ENTRY_COUNT:
+        raise ConflictError("guide_full", f"the guide has MAX_ENTRY_COUNT={MAX_ENTRY_COUNT}")
+    entry = GuideEntry(
+        id=address.entry_id, hire_id=hire.id, family_id=hire.family_id, kind=kind, allergies=""
+    )
+    db.session.add(entry)
+    return entry
+
+
+def _has_recent_notification(hire: Hire) -> bool:
+    condition = exists().where(
+        Notification.user_id == hire.helper_id,
+        Notification.actor_id == hire.family_id,
+        Notification.kind == "guide_updated",
+        Notification.created_at > get_current_time() - NOTIFICATION_INTERVAL,
+        ~Notification.is_read,
+    )
+    return db.session.execute(select(condition)).scalar_one()
+
+
+def _is_translated(entry: GuideEntry, language: Language) -> bool:
+    texts = [
+        (entry.allergies, entry.allergies_translations),
+        (entry.text, entry.text_translations),
+    ]
+    return all(language in translations for text, translations in texts if text)
+
+
+def _commit_guide(hire: Hire) -> GuideResponse:
+    response = _serialize_guide(fetch_entries(hire.id))
+    db.session.commit()
+    return response
+
+
+def _serialize_guide(entries: Sequence[GuideEntry]) -> GuideResponse:
+    return GuideResponse(entries=[GuideEntryResponse.model_validate(entry) for entry in entries])

@@ -1,0 +1,64 @@
+"""Reports on a reference or its reply, and their removal by an admin."""
+
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from waijai.enums import ReferencePart
+from waijai.errors import ForbiddenError, NotFoundError
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.reference import Reference
+from waijai.models.report import Report
+from waijai.models.user import User
+from waijai.schemas.references import ReferenceReportInput, ReferenceUpdatedEvent
+from waijai.services.audit import record_audit_entry
+from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.reports import REPORT_RATE_LIMIT
+
+
+def file_reference_report(
+    reporter: User, reference: Reference, report_input: ReferenceReportInput
+) -> None:
+    """Queue a report on the writer of the text. It hides nobody and suspends nobody."""
+    text = reference.get_text(report_input.part)
+    writer_id = reference.get_writer_id(report_input.part)
+    if not text:
+        raise NotFoundError(f"reference_id={reference.id} has no reply")
+    if writer_id == reporter.id:
+        raise ForbiddenError("own_text", f"the caller wrote part={report_input.part}")
+    consume_rate_limit(REPORT_RATE_LIMIT, "reports", str(reporter.id))
+    statement = insert(Report).values(
+        id=report_input.id,
+        reporter_id=reporter.id,
+        target_user_id=writer_id,
+        reason=report_input.reason,
+        details=report_input.details,
+        reference_id=reference.id,
+        reference_part=report_input.part,
+        reference_text=text,
+        is_hiding_target=False,
+    )
+    db.session.execute(statement.on_conflict_do_nothing())
+    db.session.commit()
+
+
+def lock_reference(_admin: User, reference_id: UUID) -> Reference:
+    reference = db.session.get(Reference, reference_id, with_for_update={"key_share": True})
+    if reference is None:
+        raise NotFoundError(f"reference_id={reference_id} does not exist")
+    return reference
+
+
+def remove_reference_part(admin: User, reference: Reference, part: ReferencePart) -> None:
+    """Erase the reply, or the whole reference. A repeated removal changes nothing."""
+    if not reference.get_text(part):
+        return
+    reference.reply, reference.reply_translations = "", {}
+    if part == "text":
+        reference.text, reference.text_translations = "", {}
+        reference.is_removed = True
+    record_audit_entry(admin, "reference_removed", reference.get_writer_id(part))
+    for user_id in (reference.author_id, reference.subject_id):
+        publish_event(user_id, ReferenceUpdatedEvent(hire_id=reference.hire_id))
+    db.session.commit()

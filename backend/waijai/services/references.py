@@ -1,0 +1,144 @@
+"""The two references of a hire: writing, the blind period and the reply."""
+
+from datetime import datetime, time, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from waijai.clock import BANGKOK_TIME_ZONE, get_current_time
+from waijai.errors import ConflictError, NotFoundError
+from waijai.extensions import db
+from waijai.models.hire import Hire
+from waijai.models.reference import Reference
+from waijai.models.user import User
+from waijai.schemas.references import (
+    HireReferencesResponse,
+    ReferenceInput,
+    ReferenceResponse,
+    ReferenceStatus,
+    ReferenceUpdatedEvent,
+)
+from waijai.services.notifications import create_notification
+from waijai.services.reference_lists import IS_PUBLISHED
+from waijai.services.text_masking import mask_private_details
+from waijai.services.user_summaries import load_user_summaries
+from waijai.services.visibility import get_visibility, publish_pair_event
+
+MIN_WORK_DURATION = timedelta(days=14)
+BLIND_PERIOD = timedelta(days=14)
+
+
+def build_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
+    statement = select(Reference, IS_PUBLISHED).filter_by(hire_id=hire.id)
+    response = HireReferencesResponse(
+        status=_get_writing_status(user, hire),
+        opens_at=_get_work_start(hire) + MIN_WORK_DURATION,
+        written=None,
+        received=None,
+        received_hidden_until=None,
+    )
+    for reference, is_published in db.session.execute(statement):
+        if reference.author_id == user.id and reference.is_removed:
+            response.status = "removed"
+        elif reference.author_id == user.id:
+            response.status = "published" if is_published else "hidden"
+            response.written = ReferenceResponse.model_validate(reference)
+        elif is_published:
+            response.received = ReferenceResponse.model_validate(reference)
+        elif reference.published_at > get_current_time():
+            response.received_hidden_until = reference.published_at
+    return response
+
+
+def add_reference(
+    author: User, hire: Hire, reference_input: ReferenceInput
+) -> HireReferencesResponse:
+    """Store the author's only reference. The second one of a hire publishes both."""
+    subject_id = hire.get_other_user_id(author.id)
+    if stored_reference := _find_reference(hire, author.id):
+        if stored_reference.id != reference_input.id:
+            raise ConflictError("reference_exists", f"hire_id={hire.id} is already rated")
+        return build_hire_references(author, hire)
+    if db.session.get(Reference, reference_input.id):
+        raise ConflictError("id_in_use", f"id={reference_input.id} belongs to another reference")
+    work_duration = _get_work_duration(hire)
+    if work_duration < MIN_WORK_DURATION:
+        message = f"work_duration={work_duration} is below MIN_WORK_DURATION={MIN_WORK_DURATION}"
+        raise ConflictError("reference_too_early", message)
+
+    now = get_current_time()
+    other_reference = _find_reference(hire, subject_id)
+    if other_reference:
+        other_reference.published_at = min(other_reference.published_at, now)
+    db.session.add(
+        Reference(
+            id=reference_input.id,
+            hire_id=hire.id,
+            author_id=author.id,
+            subject_id=subject_id,
+            rating=reference_input.rating,
+            worked_day_count=work_duration.days,
+            text=_mask_text(reference_input.text, [author.id, subject_id]),
+            published_at=now if other_reference else now + BLIND_PERIOD,
+        )
+    )
+    publish_pair_event(author.id, subject_id, ReferenceUpdatedEvent(hire_id=hire.id))
+    data = {"hireId": str(hire.id)}
+    create_notification(subject_id, "reference_received", actor_id=author.id, data=data)
+    db.session.commit()
+    return build_hire_references(author, hire)
+
+
+def lock_received_reference(user: User, reference_id: UUID) -> Reference:
+    """The subject may reply despite a block, since the reference stays published."""
+    reference = db.session.scalar(
+        select(Reference)
+        .filter_by(id=reference_id, subject_id=user.id)
+        .where(IS_PUBLISHED)
+        .with_for_update(key_share=True, of=Reference)
+    )
+    if reference is None:
+        raise NotFoundError(f"reference_id={reference_id} is not a published one of the caller")
+    return reference
+
+
+def add_reply(reference: Reference, text: str) -> Reference:
+    """Store the subject's only reply. A retry with the same `text` succeeds."""
+    reply = _mask_text(text, [reference.author_id, reference.subject_id])
+    if reference.replied_at is not None:
+        if reference.reply != reply:
+            raise ConflictError("reply_exists", f"reference_id={reference.id} has a reply")
+        return reference
+
+    reference.reply = reply
+    reference.replied_at = get_current_time()
+    event = ReferenceUpdatedEvent(hire_id=reference.hire_id)
+    publish_pair_event(reference.subject_id, reference.author_id, event)
+    db.session.commit()
+    return reference
+
+
+def _get_writing_status(user: User, hire: Hire) -> ReferenceStatus:
+    if get_visibility(user.id, hire.get_other_user_id(user.id)) != "visible":
+        return "unavailable"
+    if _get_work_duration(hire) >= MIN_WORK_DURATION:
+        return "open"
+    return "too_early" if hire.status == "active" else "unavailable"
+
+
+def _get_work_start(hire: Hire) -> datetime:
+    """Return the agreed start date, or the acceptance if that came later."""
+    return max(hire.started_at, datetime.combine(hire.offer.start_date, time(), BANGKOK_TIME_ZONE))
+
+
+def _get_work_duration(hire: Hire) -> timedelta:
+    return (hire.ended_at or get_current_time()) - _get_work_start(hire)
+
+
+def _find_reference(hire: Hire, author_id: UUID) -> Reference | None:
+    return db.session.scalar(select(Reference).filter_by(hire_id=hire.id, author_id=author_id))
+
+
+def _mask_text(text: str, user_ids: list[UUID]) -> str:
+    summaries = load_user_summaries(user_ids).values()
+    return mask_private_details(text, (summary.display_name or "" for summary in summaries))

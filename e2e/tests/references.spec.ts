@@ -1,0 +1,103 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import {
+  type Account,
+  callApi,
+  createFamily,
+  createHelper,
+  expect,
+  type OpenApp,
+  signInSeededUser,
+  test,
+} from "../support/fixtures";
+import { createPair } from "../support/hires";
+import { createRatedPair, createWorkedPair } from "../support/household";
+import { createJobPost } from "../support/jobPosts";
+import { openTab, pressButton } from "../support/scenarios";
+import { createTranslator } from "../support/translation";
+
+const FAMILY_TEXT = "เด็ก ๆ รักเธอมาก ตรงเวลาเสมอ";
+
+async function openHire(openApp: OpenApp, account: Account, name: string) {
+  const page = await openApp(account);
+  const t = await createTranslator("en");
+  await openTab({ page, t }, "Tasks");
+  await pressButton({ page }, t("hires.openDetails", { name }));
+  return page;
+}
+
+async function writeReference(page: Page, rating: number, text: string) {
+  await pressButton({ page }, "Write a reference");
+  await page.getByRole("radio", { name: `${rating} out of 5` }).click();
+  await page.getByLabel("What should others know?").fill(text);
+  await pressButton({ page }, "Send reference");
+}
+
+test("a reference stays hidden until the other side writes one", async ({ openApp }) => {
+  const { family, helper } = await createWorkedPair();
+  const familyPage = await openHire(openApp, family, "Noi");
+  const helperPage = await openHire(openApp, helper, "Anna");
+
+  await writeReference(familyPage, 5, "Wonderful with children");
+  await expect(helperPage.getByText(/Anna wrote you a reference\. Write yours/)).toBeVisible();
+  await expect(helperPage.getByText("Wonderful with children")).toHaveCount(0);
+  await writeReference(helperPage, 4, "Pays on time");
+
+  await expect(helperPage.getByText("Wonderful with children")).toBeVisible();
+  await expect(familyPage.getByText("Pays on time")).toBeVisible();
+});
+
+test("the only reply reaches the author", async ({ openApp }) => {
+  const { family, helper } = await createRatedPair();
+  const familyPage = await openHire(openApp, family, "Noi");
+  const helperPage = await openHire(openApp, helper, "Anna");
+
+  await pressButton({ page: helperPage }, "Write a reply");
+  await helperPage.getByLabel("Your reply").fill("Thank you, Anna");
+  await pressButton({ page: helperPage }, "Send reply");
+
+  await expect(familyPage.getByText("Thank you, Anna")).toBeVisible();
+  await expect(helperPage.getByRole("button", { name: "Write a reply" })).toHaveCount(0);
+});
+
+test("another family reads and translates a reference on Profile Detail", async ({ openApp }) => {
+  const { helper } = await createRatedPair();
+  const reader = await createFamily({ displayName: "Mei", isSubscriber: true });
+  await callApi(reader, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
+  const page = await openApp(reader);
+
+  await openTab({ page, t: await createTranslator("en") }, "Shortlist");
+  await page.getByRole("button", { name: /Noi/ }).first().click();
+  await pressButton({ page }, "Translate");
+
+  await expect(page.getByText(`[en] ${FAMILY_TEXT}`)).toBeVisible();
+  await expect(page.getByText("Anna")).toHaveCount(0);
+});
+
+test("an admin removes a reference that a reader of a job post reported", async ({ openApp }) => {
+  const authorName = `Noi ${randomUUID().slice(0, 8)}`;
+  const { family } = await createRatedPair(await createPair(authorName));
+  const post = await createJobPost(family);
+  const t = await createTranslator("en");
+  const readerPage = await openApp(await createHelper({ displayName: "Dao" }));
+  await pressButton({ page: readerPage }, RegExp(`^${post.title}`));
+  await pressButton({ page: readerPage }, "Report this reference");
+  await readerPage.getByRole("radio", { name: t("safety.reasons.other") }).click();
+  await readerPage.getByLabel("Details").fill("This is not true.");
+  await pressButton({ page: readerPage }, "Submit report");
+  await expect(readerPage.getByText("Report sent")).toBeVisible();
+
+  const adminPage = await openApp(await signInSeededUser("admin"));
+  await openTab({ page: adminPage, t }, "Reports");
+  await pressButton({ page: adminPage }, RegExp(authorName));
+  await pressButton({ page: adminPage }, "Remove reference");
+  await expect(adminPage.getByRole("heading", { name: "Remove reference" })).toBeVisible();
+  await pressButton({ page: adminPage }, "Remove reference");
+  await expect(adminPage.getByText("Removed", { exact: true })).toBeVisible();
+
+  await readerPage.reload();
+  await pressButton({ page: readerPage }, RegExp(`^${post.title}`));
+  await expect(readerPage.getByText("No references yet")).toBeVisible();
+});

@@ -1,0 +1,51 @@
+/** The household guide's access rules and forms. The limits are those of the server's schemas. */
+import { z } from "zod";
+
+import type { Role, Schemas } from "../api/types";
+import { createIntegerField, createOptionalTextField, displayNameField, noteField } from "./fields";
+import type { Hire } from "./hires";
+import { normalizeNumberField } from "./numbers";
+
+export type Guide = Schemas["GuideResponse"];
+export type GuideEntry = Schemas["GuideEntryResponse"];
+export type GuideEntryKind = GuideEntry["kind"];
+
+export const NOTE_TOPICS = ["rules", "food", "cleaning", "appliances", "pets", "other"] as const;
+
+const MAX_CHILD_AGE_YEARS = 17;
+const MAX_RELATION_LENGTH = 120;
+const MAX_PHONE_NUMBER_LENGTH = 30;
+const PHONE_NUMBER_PATTERN = /^\+?([ ().-]*\d){3,15}$/;
+
+/** The end of the hire, or a block, closes the guide to the helper. */
+export function isGuideClosed(hire: Hire, role: Role): boolean {
+  return role === "helper" && (hire.status === "ended" || hire.visibility === "blocked");
+}
+
+export const childFormSchema = z.object({
+  name: displayNameField,
+  ageYears: createIntegerField(0, MAX_CHILD_AGE_YEARS, "validation.childAge"),
+  allergies: noteField,
+  text: noteField,
+});
+
+export const noteFormSchema = z.object({
+  topic: z.enum(NOTE_TOPICS),
+  text: noteField.refine((text) => text !== "", "validation.required"),
+});
+
+export const contactFormSchema = z.object({
+  name: displayNameField,
+  phoneNumber: z
+    .string()
+    .transform((text) => normalizeNumberField(text.normalize("NFKC")).trim())
+    .refine(
+      (text) => text.length <= MAX_PHONE_NUMBER_LENGTH && PHONE_NUMBER_PATTERN.test(text),
+      "validation.phoneNumber",
+    ),
+  text: createOptionalTextField(MAX_RELATION_LENGTH),
+});
+
+export function removePhoneSeparators(phoneNumber: string): string {
+  return phoneNumber.replace(/[^\d+]/g, "");
+}

@@ -1,0 +1,56 @@
+import { guidesApi } from "../../api/guides";
+import { createRefusal } from "../../test-utils/fakes/server";
+import { buildHire, buildPage, createHireAdapters, setUpMondayClock } from "../../test-utils/hires";
+import { startSession } from "../../test-utils/startSession";
+import { buildHelper } from "../../test-utils/users";
+
+const GUIDE_ROUTE = "GET /hires/hire-1/guide";
+const GUIDE = { entries: [{ id: "entry-1", kind: "child", allergies: "Peanuts" }] };
+
+setUpMondayClock();
+
+function createGuideAdapters() {
+  const adapters = createHireAdapters();
+  adapters.server.setHandler(GUIDE_ROUTE, GUIDE);
+  return adapters;
+}
+
+/** Runs one session of the helper, and returns the guide that it ends with. */
+async function runSession(adapters) {
+  const { store, stopApp } = await startSession(adapters, buildHelper());
+  await jest.advanceTimersByTimeAsync(100);
+  const { data } = guidesApi.endpoints.getGuide.select("hire-1")(store.getState());
+  stopApp();
+  return data;
+}
+
+function failRoutes({ server }, ...routes) {
+  routes.forEach((route) => server.setHandler(route, () => Promise.reject({ status: 0 })));
+}
+
+test("a guide that was never opened is available after a restart without a network", async () => {
+  const adapters = createGuideAdapters();
+  await runSession(adapters);
+  failRoutes(adapters, "GET /hires", GUIDE_ROUTE);
+
+  expect(await runSession(adapters)).toEqual(GUIDE);
+});
+
+test("the stored guide is erased when the server closes it", async () => {
+  const adapters = createGuideAdapters();
+  await runSession(adapters);
+  adapters.server.setHandler(GUIDE_ROUTE, () => Promise.reject(createRefusal(403, "guide_closed")));
+  await runSession(adapters);
+  failRoutes(adapters, "GET /hires", GUIDE_ROUTE);
+
+  expect(await runSession(adapters)).toBeNull();
+});
+
+test("the stored guide is erased when the list of hires shows that the hire ended", async () => {
+  const adapters = createGuideAdapters();
+  await runSession(adapters);
+  adapters.server.setHandler("GET /hires", buildPage([buildHire({ status: "ended" })]));
+  failRoutes(adapters, GUIDE_ROUTE);
+
+  expect(await runSession(adapters)).toBeNull();
+});

@@ -1,0 +1,54 @@
+/** Keeps each open guide on the phone, erases closed ones, and refreshes references. */
+import { api } from "../api/client";
+import { guidesApi, storeGuide } from "../api/guides";
+import { hiresApi } from "../api/hires";
+import type { SessionController } from "../auth/sessionContext";
+import { isGuideClosed } from "../domain/guides";
+import type { RootState } from "../store";
+import { observeState } from "../store/observeState";
+
+const selectHiresQuery = hiresApi.endpoints.getHires.select();
+const selectHires = (state: RootState) => selectHiresQuery(state).data?.items;
+
+export const startHouseholdSync: SessionController = ({ store, user, adapters: { socket } }) => {
+  if (user.role === "admin") return () => undefined;
+
+  const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
+
+  function syncGuides() {
+    for (const hire of selectHires(store.getState()) ?? []) {
+      if (isGuideClosed(hire, user.role)) {
+        store.dispatch(storeGuide(hire.id, null));
+      } else if (hire.status === "active" && !subscriptionsByHireId.has(hire.id)) {
+        const request = guidesApi.endpoints.getGuide.initiate(hire.id);
+        subscriptionsByHireId.set(hire.id, store.dispatch(request));
+      }
+    }
+  }
+
+  const invalidateTags = (...tags: Parameters<typeof api.util.invalidateTags>[0]) =>
+    store.dispatch(api.util.invalidateTags(tags));
+
+  syncGuides();
+  const unsubscribers = [
+    observeState(store, selectHires, syncGuides),
+    // The server translates a guide into the language that the helper has when she fetches it.
+    observeState(
+      store,
+      (state) => state.session.me?.chatLang,
+      () => invalidateTags("Guide"),
+    ),
+    socket.subscribe("guide.updated", ({ hireId }) =>
+      invalidateTags({ type: "Guide", id: hireId }),
+    ),
+    socket.subscribe("hire.updated", ({ hireId }) =>
+      invalidateTags({ type: "Guide", id: hireId }, "References"),
+    ),
+    socket.subscribe("reference.updated", () => invalidateTags("References")),
+  ];
+
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe());
+  };
+};

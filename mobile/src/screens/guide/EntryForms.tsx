@@ -1,0 +1,140 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Chip } from "../../components/Chip";
+import { Field } from "../../components/Field";
+import { Column, Row } from "../../components/Stack";
+import { FormTextField } from "../../components/TextField";
+import {
+  childFormSchema,
+  contactFormSchema,
+  NOTE_TOPICS,
+  noteFormSchema,
+} from "../../domain/guides";
+import { type EntryFormProps, EntrySheet } from "./EntrySheet";
+import { TOPIC_TILES } from "./guideIcons";
+
+export const ENTRY_FORMS = { child: ChildForm, contact: ContactForm, note: NoteForm };
+
+function ChildForm(props: EntryFormProps) {
+  const { t } = useTranslation();
+  const { name = "", ageYears, allergies = "", text = "" } = props.entry ?? {};
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(childFormSchema),
+    defaultValues: { name, ageYears: String(ageYears ?? ""), allergies, text },
+  });
+  return (
+    <EntrySheet
+      {...props}
+      kind="child"
+      hasChanges={formState.isDirty}
+      onSubmit={(saveEntry) =>
+        handleSubmit((fields) => saveEntry({ collection: "children", fields }))()
+      }
+    >
+      <Row gap="md" isWrapping style={styles.nameRow}>
+        <Column style={styles.name}>
+          <FormTextField control={control} name="name" label={t("guide.child.name")} />
+        </Column>
+        <Column style={styles.age}>
+          <FormTextField
+            control={control}
+            name="ageYears"
+            inputMode="numeric"
+            label={t("guide.child.age")}
+          />
+        </Column>
+      </Row>
+      <FormTextField
+        control={control}
+        name="allergies"
+        multiline
+        label={t("guide.child.allergies")}
+        hint={t("guide.child.allergiesHint")}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        multiline
+        label={t("guide.child.routines")}
+        placeholder={t("guide.child.routinesExample")}
+      />
+    </EntrySheet>
+  );
+}
+
+function ContactForm(props: EntryFormProps) {
+  const { t } = useTranslation();
+  const { name = "", phoneNumber = "", text = "" } = props.entry ?? {};
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(contactFormSchema),
+    defaultValues: { name, phoneNumber, text },
+  });
+  return (
+    <EntrySheet
+      {...props}
+      kind="contact"
+      hasChanges={formState.isDirty}
+      onSubmit={(saveEntry) =>
+        handleSubmit((fields) => saveEntry({ collection: "contacts", fields }))()
+      }
+    >
+      <FormTextField control={control} name="name" label={t("guide.contact.name")} />
+      <FormTextField
+        control={control}
+        name="phoneNumber"
+        inputMode="tel"
+        label={t("guide.contact.phoneNumber")}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t("guide.contact.relation")}
+        placeholder={t("guide.contact.relationExample")}
+      />
+    </EntrySheet>
+  );
+}
+
+function NoteForm(props: EntryFormProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: { topic: props.entry?.topic ?? "rules", text: props.entry?.text ?? "" },
+  });
+  const { field: topicField } = useController({ control, name: "topic" });
+  return (
+    <EntrySheet
+      {...props}
+      kind="note"
+      hasChanges={formState.isDirty}
+      onSubmit={(saveEntry) =>
+        handleSubmit((fields) => saveEntry({ collection: "notes", fields }))()
+      }
+    >
+      <Field label={t("guide.note.topic")}>
+        <Row isWrapping>
+          {NOTE_TOPICS.map((topic) => (
+            <Chip
+              key={topic}
+              label={t(`guide.topics.${topic}`)}
+              icon={TOPIC_TILES[topic].icon}
+              iconTone={TOPIC_TILES[topic].tone}
+              isSelected={topic === topicField.value}
+              onPress={() => topicField.onChange(topic)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <FormTextField control={control} name="text" multiline label={t("guide.note.text")} />
+    </EntrySheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameRow: { alignItems: "flex-start" },
+  name: { flexGrow: 3, flexBasis: 130 },
+  age: { flexGrow: 1, flexBasis: 96 },
+});

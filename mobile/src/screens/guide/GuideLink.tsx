@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { guidesApi } from "../../api/guides";
+import { IconTile } from "../../components/IconTile";
+import { ListGroup, ListRow } from "../../components/List";
+import { isGuideClosed } from "../../domain/guides";
+import type { Hire } from "../../domain/hires";
+import { useMe } from "../../store/hooks";
+
+/** Opens the hire's guide, and names the children who have allergies. */
+export function GuideLink({ hire }: { hire: Hire }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useMe();
+  const { data: guide } = guidesApi.endpoints.getGuide.useQueryState(hire.id);
+  if (isGuideClosed(hire, role)) return null;
+
+  const names = guide?.entries.filter(({ allergies }) => allergies !== "").map(({ name }) => name);
+  const allergySummary = names?.length ? t("guide.allergiesOf", { names: names.join(", ") }) : null;
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon="book" />}
+        label={t("guide.title")}
+        description={allergySummary ?? t("guide.summary")}
+        onPress={() => navigation.navigate("Guide", { hireId: hire.id })}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,142 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetGuideQuery } from "../../api/guides";
+import { useGetHiresQuery } from "../../api/hires";
+import { Button } from "../../components/Button";
+import { Header } from "../../components/Header";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { StateView } from "../../components/StateView";
+import { type GuideEntry, type GuideEntryKind, isGuideClosed } from "../../domain/guides";
+import { hasWritableTasks, type Hire } from "../../domain/hires";
+import { getUserName } from "../../i18n/labels";
+import type { ScreenProps } from "../../navigation/types";
+import { useMe } from "../../store/hooks";
+import { radii } from "../../theme/spacing";
+import { OfflineBanner } from "../shared/OfflineBanner";
+import { QueryView } from "../shared/QueryView";
+import { DeleteEntrySheet } from "./DeleteEntrySheet";
+import { ENTRY_FORMS } from "./EntryForms";
+import { GuideSections } from "./GuideSections";
+
+export function GuideScreen({ navigation, route }: ScreenProps<"Guide">) {
+  const { t } = useTranslation();
+  const { role } = useMe();
+  const hiresQuery = useGetHiresQuery();
+  const hire = hiresQuery.currentData?.items.find(({ id }) => id === route.params.hireId);
+
+  function renderGuide() {
+    if (!hire && hiresQuery.isFetching) return <GuideSkeleton />;
+    return hire && !isGuideClosed(hire, role) ? <OpenGuide hire={hire} /> : <ClosedGuide />;
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={t("guide.title")}
+        subtitle={hire && t("guide.sharedWith", { name: getUserName(t, hire.otherUser) })}
+        onBack={navigation.goBack}
+      />
+      <OfflineBanner />
+      <QueryView query={hiresQuery} skeleton={<GuideSkeleton />}>
+        {renderGuide}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function OpenGuide({ hire }: { hire: Hire }) {
+  const isFamily = useMe().role === "family";
+  const query = useGetGuideQuery(hire.id);
+  const [form, setForm] = useState<{ kind: GuideEntryKind; entry?: GuideEntry } | null>(null);
+  const [entryToDelete, setEntryToDelete] = useState<GuideEntry | null>(null);
+  const isEditable = isFamily && hasWritableTasks(hire);
+  const openNewEntry = isEditable ? (kind: GuideEntryKind) => setForm({ kind }) : undefined;
+  const EntryForm = form && ENTRY_FORMS[form.kind];
+
+  function renderEntries(entries: GuideEntry[]) {
+    if (entries.length === 0) return <EmptyGuide onAdd={openNewEntry} />;
+    return (
+      <ScrollBody onRefresh={query.refetch}>
+        <GuideSections
+          hire={hire}
+          entries={entries}
+          onAdd={openNewEntry}
+          onEdit={isEditable ? (entry) => setForm({ kind: entry.kind, entry }) : undefined}
+          onDelete={isFamily && !isEditable ? setEntryToDelete : undefined}
+        />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <>
+      <QueryView query={query} skeleton={<GuideSkeleton />}>
+        {(guide) => (guide ? renderEntries(guide.entries) : <ClosedGuide />)}
+      </QueryView>
+      {EntryForm && <EntryForm hireId={hire.id} entry={form.entry} onClose={() => setForm(null)} />}
+      {entryToDelete && (
+        <DeleteEntrySheet
+          hireId={hire.id}
+          entry={entryToDelete}
+          onClose={() => setEntryToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function EmptyGuide({ onAdd }: { onAdd?: (kind: GuideEntryKind) => void }) {
+  const { t } = useTranslation();
+  const isHelper = useMe().role === "helper";
+  if (!onAdd) {
+    const message = isHelper ? t("guide.empty.helperMessage") : undefined;
+    return <StateView icon="book" title={t("guide.empty.title")} message={message} />;
+  }
+  return (
+    <StateView
+      icon="book"
+      title={t("guide.empty.familyTitle")}
+      message={t("guide.empty.familyMessage")}
+      action={{ label: t("guide.child.add"), icon: "happy-outline", onPress: () => onAdd("child") }}
+    >
+      <Button
+        variant="secondary"
+        icon="call-outline"
+        label={t("guide.contact.add")}
+        onPress={() => onAdd("contact")}
+      />
+      <Button
+        variant="secondary"
+        icon="document-text-outline"
+        label={t("guide.note.add")}
+        onPress={() => onAdd("note")}
+      />
+    </StateView>
+  );
+}
+
+function ClosedGuide() {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      icon="lock-closed"
+      tone="neutral"
+      title={t("guide.closedTitle")}
+      message={t("errors.guide_closed")}
+    />
+  );
+}
+
+function GuideSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={132} radius={radii.lg} />
+      <SkeletonBlock width="40%" height={20} />
+      <SkeletonBlock height={150} radius={radii.lg} />
+      <SkeletonBlock width="30%" height={20} />
+      <SkeletonBlock height={150} radius={radii.lg} />
+    </Skeleton>
+  );
+}

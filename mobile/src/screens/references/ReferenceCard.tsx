@@ -1,0 +1,120 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { IconButton } from "../../components/IconButton";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { getWorkedDuration, type Reference, type ReferencePart } from "../../domain/references";
+import { formatDate } from "../../i18n/dates";
+import { useMe } from "../../store/hooks";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { TranslateControl } from "../shared/TranslateControl";
+import { ReferenceReportSheet } from "./ReferenceReportSheet";
+import { RemoveReferenceButton } from "./RemoveReferenceButton";
+import { ReplySheet } from "./ReplySheet";
+import { Stars } from "./Stars";
+
+const FLAG_BUTTON_SIZE = 32;
+
+interface Props {
+  reference: Reference;
+  /** Says who wrote it. Only the two sides of the hire see a name. */
+  title: string;
+  isAuthor?: boolean;
+}
+
+export function ReferenceCard({ reference, title, isAuthor = false }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isSubject = useMe().id === reference.subjectId;
+  const [isReplying, setIsReplying] = useState(false);
+  const { unit, count } = getWorkedDuration(reference.workedDayCount);
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row isWrapping style={styles.spread}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Stars rating={reference.rating} />
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t(`references.worked.${unit}`, { count })} · {formatDate(t, reference.createdAt)}
+        </Text>
+      </Column>
+      <PartText reference={reference} part="text" isOwnText={isAuthor} />
+      {reference.reply !== "" && (
+        <Column gap="xs" style={[styles.reply, { backgroundColor: colors.surfaceAlt }]}>
+          <Text variant="captionStrong" color="textMuted">
+            {t(isSubject ? "references.reply.own" : "references.reply.title")}
+          </Text>
+          <PartText reference={reference} part="reply" isOwnText={isSubject} />
+        </Column>
+      )}
+      {isSubject && reference.repliedAt === null && (
+        <Button
+          variant="tonal"
+          icon="arrow-undo-outline"
+          label={t("references.reply.action")}
+          onPress={() => setIsReplying(true)}
+        />
+      )}
+      {isReplying && <ReplySheet reference={reference} onClose={() => setIsReplying(false)} />}
+    </Card>
+  );
+}
+
+interface PartTextProps {
+  reference: Reference;
+  part: ReferencePart;
+  isOwnText: boolean;
+}
+
+/** The reference's text or its reply, with what the reader may do to it. */
+function PartText({ reference, part, isOwnText }: PartTextProps) {
+  const { t } = useTranslation();
+  const isAdmin = useMe().role === "admin";
+  const [isReporting, setIsReporting] = useState(false);
+  const text = reference[part];
+  return (
+    <Column gap={isAdmin ? "md" : "xs"}>
+      <Text selectable>{text}</Text>
+      {isAdmin && <RemoveReferenceButton referenceId={reference.id} part={part} />}
+      {!isAdmin && !isOwnText && (
+        <Row>
+          <Column isFlexible>
+            <TranslateControl
+              sourceType={`reference_${part}`}
+              sourceId={reference.id}
+              text={text}
+            />
+          </Column>
+          <Column style={styles.flag}>
+            <IconButton
+              variant="plain"
+              icon="flag-outline"
+              size={FLAG_BUTTON_SIZE}
+              label={t(`references.report.${part}`)}
+              onPress={() => setIsReporting(true)}
+            />
+          </Column>
+        </Row>
+      )}
+      {isReporting && (
+        <ReferenceReportSheet
+          referenceId={reference.id}
+          part={part}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: "space-between" },
+  reply: { padding: spacing.md, borderRadius: radii.md },
+  flag: { alignSelf: "flex-end", margin: -spacing.xs },
+});

@@ -1,0 +1,43 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useReplyToReferenceMutation } from "../../api/references";
+import { Text } from "../../components/Text";
+import { FormTextField } from "../../components/TextField";
+import { type Reference, replyFormSchema } from "../../domain/references";
+import { FormSheet } from "../shared/FormSheet";
+
+export function ReplySheet({ reference, onClose }: { reference: Reference; onClose: () => void }) {
+  const { t } = useTranslation();
+  const [replyToReference, { error }] = useReplyToReferenceMutation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(replyFormSchema),
+    defaultValues: { text: "" },
+  });
+  const submitReply = handleSubmit(async ({ text }) => {
+    const result = await replyToReference({ referenceId: reference.id, text });
+    if (!result.error) onClose();
+  });
+
+  return (
+    <FormSheet
+      title={t("references.reply.action")}
+      subtitle={t("references.reply.hint")}
+      submitLabel={t("references.reply.submit")}
+      hasChanges={formState.isDirty}
+      error={error}
+      onSubmit={submitReply}
+      onClose={onClose}
+    >
+      <Text color="textMuted">{reference.text}</Text>
+      <FormTextField
+        control={control}
+        name="text"
+        multiline
+        label={t("references.reply.own")}
+        hint={t("references.maskingHint")}
+      />
+    </FormSheet>
+  );
+}
