@@ -1,19 +1,25 @@
 """The production entry points, each in a process of its own."""
 
 import os
+import signal
+import socket
 import subprocess
 import sys
 from pathlib import Path
 
 import pytest
+import websocket
 
 from tests.support.database import fetch_one
 from waijai.models.user import User
 
+BACKEND_DIRECTORY = Path(__file__).parents[1]
+
 
 @pytest.fixture
 def environment(app):
-    return {
+    inherited = {name: value for name, value in os.environ.items() if name.startswith("PG")}
+    return inherited | {
         "DATABASE_URL": app.extensions["settings"].database_url,
         "REDIS_URL": "memory://",
         "SMTP_HOST": "127.0.0.1",
@@ -25,12 +31,26 @@ def environment(app):
     }
 
 
+@pytest.fixture
+def server_address(environment):
+    """The host and port of the production app under gunicorn."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        options = ["--worker-class", "gevent", "--bind", f"fd://{listener.fileno()}"]
+        with subprocess.Popen(
+            [sys.executable, "-m", "gunicorn", *options, "waijai.wsgi:app"],
+            cwd=BACKEND_DIRECTORY,
+            env=environment,
+            pass_fds=[listener.fileno()],
+        ) as server:
+            yield f"127.0.0.1:{listener.getsockname()[1]}"
+            server.send_signal(signal.SIGQUIT)
+
+
 def run_python(environment, *arguments):
-    inherited = {name: value for name, value in os.environ.items() if name.startswith("PG")}
     return subprocess.run(
         [sys.executable, *arguments],
-        cwd=Path(__file__).parents[1],
-        env=inherited | environment,
+        cwd=BACKEND_DIRECTORY,
+        env=environment,
         capture_output=True,
         text=True,
     )
@@ -64,3 +84,15 @@ def test_flask_command_creates_an_admin(environment):
     run_python(environment, "-m", "flask", "-A", "waijai.wsgi", "create-admin", "anna@example.com")
 
     assert fetch_one(User, email="anna@example.com").role == "admin"
+
+
+def test_socket_frame_over_64_kb_closes_the_connection(server_address):
+    url = f"ws://{server_address}/socket.io/?EIO=4&transport=websocket"
+    connection = websocket.create_connection(url, suppress_origin=True, timeout=60)
+    connection.recv()  # The Engine.IO handshake.
+
+    connection.send("4" * (64 * 1024 + 1))
+
+    opcode, payload = connection.recv_data()
+    assert opcode == websocket.ABNF.OPCODE_CLOSE
+    assert int.from_bytes(payload[:2]) == websocket.STATUS_MESSAGE_TOO_BIG

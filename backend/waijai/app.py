@@ -15,6 +15,7 @@ from waijai.adapters.redis_messaging import REDIS_TIMEOUT_SECONDS
 from waijai.api.error_handlers import register_error_handlers
 from waijai.api.openapi import complete_document
 from waijai.api.request_logging import register_request_logging
+from waijai.api.size_limited_request import SizeLimitedRequest
 from waijai.extensions import db, limiter, socketio
 from waijai.settings import Settings
 
@@ -24,6 +25,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app = APIFlask("waijai", title="Waijai API", version="1.0.0", enable_openapi=False)
+    app.request_class = SizeLimitedRequest
     app.extensions.update(settings=settings, adapters=adapters)
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,

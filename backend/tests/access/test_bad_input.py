@@ -109,19 +109,14 @@ def test_oversized_body_returns_413_without_being_read(name, sender):
 
 
 @pytest.mark.parametrize(
-    ("name", "limit_bytes", "expected_status"),
-    [
-        # Werkzeug truncates a JSON body of unknown length at the limit, which leaves it malformed.
-        ("send_message", 64 * 1024, 400),
-        ("upload_document", 15 * 1024 * 1024, 413),
-    ],
+    ("name", "limit_bytes"), [("send_message", 64 * 1024), ("upload_document", 15 * 1024 * 1024)]
 )
-def test_chunked_body_is_refused_at_its_limit(name, sender, limit_bytes, expected_status):
+def test_chunked_body_returns_413_at_its_limit(name, sender, limit_bytes):
     stream = EndlessStream()
 
     response = send_stream(
         sender, name, stream, {"HTTP_TRANSFER_ENCODING": "chunked", "wsgi.input_terminated": True}
     )
 
-    assert response.status_code == expected_status
+    assert response.status_code == 413
     assert stream.read_byte_count <= limit_bytes + 1
