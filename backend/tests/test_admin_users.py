@@ -45,6 +45,18 @@ def test_search_finds_members(admin_client, query, expected_names):
     assert [item["user"]["displayName"] for item in items] == expected_names
 
 
+def test_prefix_with_many_matches_finds_names_and_emails(admin_client, monkeypatch):
+    monkeypatch.setattr("waijai.services.admin_users.MAX_INDEXED_MATCH_COUNT", 1)
+    FamilyFactory(email="martin@example.com", profile__display_name="Emma")
+    FamilyFactory(profile__display_name="Maria")
+    HelperFactory(profile__display_name="Bua")
+    HelperFactory(email="mali@example.com", profile__display_name="Mali")
+
+    items = admin_client.get("/admin/users?prefix=ma").json["items"]
+
+    assert [item["user"]["displayName"] for item in items] == ["Mali", "Maria", "Emma"]
+
+
 def test_admin_account_cannot_be_managed(admin_client):
     assert admin_client.get(f"/admin/users/{AdminFactory().id}").status_code == 404
 

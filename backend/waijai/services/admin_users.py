@@ -3,7 +3,7 @@
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, func, select, union_all
+from sqlalchemy import ColumnElement, func, or_, select, union_all
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date
 from waijai.errors import InvalidInputError, NotFoundError
@@ -27,6 +27,7 @@ from waijai.services.suspensions import lift_suspension, lock_user
 from waijai.services.user_summaries import load_user_summaries, load_user_summary
 
 MAX_GRANT_DURATION = timedelta(days=366)
+MAX_INDEXED_MATCH_COUNT = 1000
 
 
 def get_member(_admin: User, user_id: UUID) -> User:
@@ -52,7 +53,7 @@ def fetch_user_search_page(query: UserSearchQuery) -> UserSearchPage:
     elif query.group != "all":
         statement = statement.where(User.role == query.group)
     if query.prefix:
-        statement = statement.where(User.id.in_(_select_matching_user_ids(query.prefix)))
+        statement = statement.where(_build_prefix_condition(query.prefix.lower()))
     rows, next_cursor = fetch_page(statement, [User.created_at, User.id], query)
     summaries = load_user_summaries(row.id for row in rows)
     items = [
@@ -101,16 +102,29 @@ def end_family_access(admin: User, family: User) -> None:
     db.session.commit()
 
 
-def _select_matching_user_ids(prefix: str) -> CompoundSelect[UUID]:
-    """One branch per table, so that each can use its own prefix index."""
-    lowercase_prefix = prefix.lower()
-    return union_all(
-        select(User.id).where(User.email.startswith(lowercase_prefix, autoescape=True)),
+def _build_prefix_condition(prefix: str) -> ColumnElement[bool]:
+    """Match the start of the email or the display name, without reading every match.
+
+    The prefix indexes list a rare prefix's users. A common prefix is tested on each user in the
+    page's order instead, which stops at the page's limit.
+    """
+    email_matches = User.email.startswith(prefix, autoescape=True)
+    name_conditions = [
+        (profile.user_id, func.lower(profile.display_name).startswith(prefix, autoescape=True))
+        for profile in (FamilyProfile, HelperProfile)
+    ]
+    matches = union_all(
+        select(User.id).where(email_matches),
+        *(select(user_id).where(name_matches) for user_id, name_matches in name_conditions),
+    )
+    user_ids = db.session.scalars(matches.limit(MAX_INDEXED_MATCH_COUNT + 1)).all()
+    if len(user_ids) <= MAX_INDEXED_MATCH_COUNT:
+        return User.id.in_(user_ids)
+    return or_(
+        email_matches,
         *(
-            select(profile.user_id).where(
-                func.lower(profile.display_name).startswith(lowercase_prefix, autoescape=True)
-            )
-            for profile in (FamilyProfile, HelperProfile)
+            select(name_matches).where(user_id == User.id).scalar_subquery()
+            for user_id, name_matches in name_conditions
         ),
     )
 
