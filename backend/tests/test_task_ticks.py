@@ -102,6 +102,18 @@ def test_delayed_tick_does_not_undo_a_later_untick(pair, task):
     assert post_tick(pair.helper_client, task, **delayed_tick).json["doneDates"] == []
 
 
+def test_delayed_tick_does_not_undo_a_later_days_untick_of_a_one_time_task(
+    pair, create_task, set_time
+):
+    task = create_task(recurrence="once")
+    delayed_tick = build_tick_body()
+    set_time("2027-01-12T09:00")
+    post_tick(pair.family_client, task)
+    post_tick(pair.family_client, task, isDone=False)
+
+    assert post_tick(pair.helper_client, task, **delayed_tick).json["completedOn"] is None
+
+
 def test_parallel_ticks_store_and_notify_once(pair, task):
     run_in_parallel(
         lambda: post_tick(pair.family_client, task), lambda: post_tick(pair.helper_client, task)

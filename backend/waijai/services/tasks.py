@@ -1,11 +1,11 @@
 """Writes to a hire's shared task list."""
 
 from dataclasses import dataclass
-from datetime import time
+from datetime import datetime, time
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import lazyload
 
 from waijai.clock import get_bangkok_date, get_current_time
@@ -153,7 +153,7 @@ def apply_tick(user: User, locked: LockedTask, tick: TickInput) -> TaskResponse:
         return build_task_response(task)
 
     completion.client_ids = [*completion.client_ids, tick.client_id][-MAX_STORED_CLIENT_IDS:]
-    if tick.is_done == completion.is_done or tapped_at < completion.changed_at:
+    if tick.is_done == completion.is_done or tapped_at < _get_last_change_time(task, completion):
         response = build_task_response(task)
         db.session.commit()
         return response
@@ -164,6 +164,14 @@ def apply_tick(user: User, locked: LockedTask, tick: TickInput) -> TaskResponse:
     _update_completed_on(task, completion)
     task.revision += 1
     return _commit_change(user, locked.hire, task, "task_done" if tick.is_done else "task_reopened")
+
+
+def _get_last_change_time(task: Task, completion: TaskCompletion) -> datetime:
+    """A one-time task's single occurrence has a row for each date on which it was ticked."""
+    if task.recurrence != "once":
+        return completion.changed_at
+    statement = select(func.max(TaskCompletion.changed_at)).filter_by(task_id=task.id)
+    return db.session.scalars(statement).one()
 
 
 def _require_active_hire(hire: Hire) -> None:
