@@ -1,53 +1,88 @@
 import { NavigationContext } from "@react-navigation/native";
-import { type ReactNode, useCallback, useContext, useEffect, useSyncExternalStore } from "react";
-import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { scheduleOnRN } from "react-native-worklets";
+import {
+  createContext,
+  type Dispatch,
+  type SetStateAction,
+  useCallback,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { contentColumn, radii, spacing } from "../theme/spacing";
-import { useTheme } from "../theme/useTheme";
-import { IconButton } from "./IconButton";
-import { Column, Row } from "./Stack";
-import { Text } from "./Text";
+import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
 
-const DISMISS_DISTANCE = 100;
-const ENTRY_DISTANCE = 80;
+/** The panels of nested sheets by id, in the order of opening. */
+type NestedPanels = Record<string, SheetPanelProps>;
+type SetNestedPanels = Dispatch<SetStateAction<NestedPanels>>;
 
-interface Props {
-  isVisible: boolean;
-  title: string;
-  subtitle?: string;
-  onClose: () => void;
-  /** Stays below the scrolling content. */
-  footer?: ReactNode;
-  /** Keeps the height constant while the content changes, as search results do. */
-  isFullHeight?: boolean;
-  children?: ReactNode;
-}
+const SetNestedPanelsContext = createContext<SetNestedPanels | null>(null);
 
 /** A bottom sheet. To open one from another, nest it: iOS presents no sibling modals. */
-export function Sheet({ isVisible, ...panelProps }: Props) {
+export function Sheet({ isVisible, ...panel }: SheetPanelProps & { isVisible: boolean }) {
+  const setNestedPanels = useContext(SetNestedPanelsContext);
   // A modal would cover a screen that opens above its own, such as the paywall.
   const isScreenFocused = useIsScreenFocused();
   if (!isVisible || !isScreenFocused) return null;
+  if (setNestedPanels) return <NestedSheet panel={panel} setNestedPanels={setNestedPanels} />;
+  return <SheetModal panel={panel} />;
+}
+
+/**
+ * The one native modal of a sheet and its nested sheets. When two nested modals unmount together,
+ * iOS dismisses only the inner one, and the empty outer one then takes every touch.
+ */
+function SheetModal({ panel }: { panel: SheetPanelProps }) {
+  const [nestedPanels, setNestedPanels] = useState<NestedPanels>({});
+  const topPanel = Object.values(nestedPanels).at(-1) ?? panel;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={panelProps.title}
-      onRequestClose={panelProps.onClose}
+      aria-label={topPanel.title}
+      onRequestClose={topPanel.onClose}
     >
       <GestureHandlerRootView>
-        <SheetPanel {...panelProps} />
+        <SetNestedPanelsContext value={setNestedPanels}>
+          {Object.entries({ root: panel, ...nestedPanels }).map(([id, props]) => (
+            <View key={id} aria-hidden={props !== topPanel} style={StyleSheet.absoluteFill}>
+              <SheetPanel {...props} />
+            </View>
+          ))}
+        </SetNestedPanelsContext>
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/** Shows `panel` in the enclosing `SheetModal` while mounted. */
+function NestedSheet({
+  panel,
+  setNestedPanels,
+}: {
+  panel: SheetPanelProps;
+  setNestedPanels: SetNestedPanels;
+}) {
+  const id = useId();
+
+  useLayoutEffect(() => {
+    setNestedPanels((panels) => ({ ...panels, [id]: panel }));
+  }, [id, panel, setNestedPanels]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () =>
+      setNestedPanels((panels) =>
+        Object.fromEntries(Object.entries(panels).filter(([panelId]) => panelId !== id)),
+      );
+  }, [id, setNestedPanels]);
+
+  return null;
 }
 
 /** Like `useIsFocused`, but true outside a navigator. */
@@ -65,100 +100,3 @@ function useIsScreenFocused(): boolean {
   );
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
-
-function SheetPanel({
-  title,
-  subtitle,
-  onClose,
-  footer,
-  isFullHeight,
-  children,
-}: Omit<Props, "isVisible">) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const offset = useSharedValue(ENTRY_DISTANCE);
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0)), [offset]);
-
-  const dragGesture = Gesture.Pan()
-    .activeOffsetY(spacing.sm)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      offset.set(withTiming(0));
-    });
-
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.scrim, { backgroundColor: colors.scrim }]}
-    >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={() => onClose()}
-      />
-      <Animated.View
-        style={[
-          styles.panel,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
-          isFullHeight && styles.fullHeight,
-          offsetStyle,
-        ]}
-      >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.inset}>
-            <View style={[styles.handle, { backgroundColor: colors.border }]} />
-            <Row gap="md">
-              <Column isFlexible>
-                <Text role="heading" variant="h2">
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="caption" color="textMuted">
-                    {subtitle}
-                  </Text>
-                )}
-              </Column>
-              <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-            </Row>
-          </View>
-        </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.inset, styles.content]}
-        >
-          {children}
-        </ScrollView>
-        {footer ? (
-          <Column gap="sm" style={styles.inset}>
-            {footer}
-          </Column>
-        ) : null}
-      </Animated.View>
-    </KeyboardAvoidingView>
-  );
-}
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: "flex-end" },
-  panel: {
-    ...contentColumn,
-    maxHeight: "85%",
-    gap: spacing.md,
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
-  },
-  fullHeight: { height: "85%" },
-  inset: { paddingHorizontal: spacing.xl },
-  handle: {
-    alignSelf: "center",
-    width: 40,
-    height: 4,
-    marginVertical: spacing.md,
-    borderRadius: radii.pill,
-  },
-  content: { gap: spacing.lg, paddingBottom: spacing.xs },
-});
