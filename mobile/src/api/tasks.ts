@@ -35,6 +35,7 @@ export const tasksApi = api.injectEndpoints({
     }),
     updateTask: build.mutation<TaskResponse, { taskId: string; edit: Schemas["TaskEditInput"] }>({
       query: ({ taskId, edit }) => ({ method: "PUT", url: `/tasks/${taskId}`, data: edit }),
+      invalidatesTags: (_task, error) => (error?.status === 409 ? ["Tasks"] : []),
     }),
     deleteTask: build.mutation<void, { hireId: string; taskId: string }>({
       query: ({ taskId }) => ({ method: "DELETE", url: `/tasks/${taskId}` }),

@@ -23,7 +23,9 @@ export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: (
   const shownTitle = getTaskTitle(t, task);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(taskFormSchema),
-    defaultValues: buildTaskFormValues(getBangkokNow(), { ...task, title: shownTitle }),
+    // Fields that the user has not touched follow the other side's edits, so saving keeps those.
+    values: buildTaskFormValues(getBangkokNow(), { ...task, title: shownTitle }),
+    resetOptions: { keepDirtyValues: true },
   });
   const { field: category } = useController({ control, name: "category" });
 
@@ -44,7 +46,7 @@ export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: (
     <FormSheet
       title={t("tasks.form.editTitle")}
       submitLabel={t("common.save")}
-      hasChanges={formState.isDirty}
+      hasChanges={Object.keys(formState.dirtyFields).length > 0}
       error={error}
       onSubmit={handleSubmit(submitEdit)}
       onClose={onClose}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
 import { createRefusal } from "../../../test-utils/fakes/server";
 import {
@@ -101,6 +102,44 @@ test("after a stale edit the form keeps its text and saves over the current vers
       version: 4,
     }),
   );
+});
+
+test("saving after a stale edit keeps the other side's change to another field", async () => {
+  const server = await openTasks();
+  await openEditForm();
+  fireEvent.changeText(screen.getByLabelText("Notes"), "No chilli");
+  const changedTask = buildTask({ recurrence: "weekly", weekday: 1, version: 2, revision: 2 });
+  server.setHandler("GET /hires/hire-1/tasks", buildTaskPage([changedTask]));
+  server.setHandler(EDIT_ROUTE, refuseWith(409, "task_changed", { currentVersion: 2 }));
+  await pressButton("Save");
+  await screen.findByRole("radio", { name: "Weekly", checked: true });
+
+  await pressButton("Save");
+
+  await waitFor(() =>
+    expect(server.getRequests(EDIT_ROUTE)[1].body).toMatchObject({
+      notes: "No chilli",
+      recurrence: "weekly",
+    }),
+  );
+});
+
+test("the edit form shares the native modal of the task's details", async () => {
+  await openTasks();
+
+  await openEditForm();
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test("Android's back button closes only the top sheet", async () => {
+  await openTasks();
+  await openEditForm();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+  expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+  expect(screen.getByRole("button", { name: "Edit" })).toBeOnTheScreen();
 });
 
 test("a retried creation sends the same task id", async () => {
