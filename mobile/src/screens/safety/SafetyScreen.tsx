@@ -44,12 +44,9 @@ function listRights(t: TFunction): { icon: IconName; label: string }[] {
       }),
     },
     { icon: "cafe-outline", label: t("safety.rights.rest", { hours: law.breakHours }) },
-    {
-      icon: "calendar-outline",
-      label: t("safety.rights.holidays", { days: law.publicHolidayDays }),
-    },
-    { icon: "home-outline", label: t("safety.rights.annualLeave", { days: law.annualLeaveDays }) },
-    { icon: "bandage-outline", label: t("safety.rights.sickLeave", { days: law.paidSickDays }) },
+    { icon: "calendar-outline", label: t("offers.law.publicHolidays", law) },
+    { icon: "home-outline", label: t("offers.law.annualLeave", law) },
+    { icon: "bandage-outline", label: t("offers.law.sickLeave", law) },
   ];
 }
 
