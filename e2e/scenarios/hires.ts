@@ -105,6 +105,16 @@ const offerScenarios: Scenario[] = [
     open: (context) => openOfferAction(context, "decline"),
   },
   {
+    name: "offer-sent-card",
+    role: "family",
+    user: async () => {
+      const pair = await createPair();
+      await sendOffer(pair);
+      return pair.family;
+    },
+    open: (context) => openChat(context, /Noi/),
+  },
+  {
     name: "offer-accepted-card",
     role: "helper",
     user: createHelperWithTask,
@@ -198,6 +208,26 @@ const taskScenarios: Scenario[] = [
       return pair.helper;
     },
     open: openTasks,
+  },
+  {
+    name: "tasks-frozen",
+    role: "helper",
+    user: async () => {
+      const pair = await createHiredPair();
+      await addTask(pair);
+      await callApi(pair.family, "PUT", `/blocks/${pair.helper.me.id}`);
+      return pair.helper;
+    },
+    open: openTasks,
+  },
+  {
+    name: "tasks-delete",
+    role: "helper",
+    user: createHelperWithTask,
+    async open(context) {
+      await openDinnerTask(context);
+      await pressButton(context, context.t("common.delete"));
+    },
   },
   {
     name: "tasks-add",
