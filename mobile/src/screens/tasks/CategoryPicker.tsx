@@ -47,12 +47,13 @@ export function CategoryPicker({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: "stretch" },
+  grid: { alignItems: "stretch", justifyContent: "space-between" },
   tile: {
-    flexGrow: 1,
-    flexBasis: "30%",
+    // Three to a row, and fewer when large text widens them.
+    minWidth: "31%",
     alignItems: "center",
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: 1,
