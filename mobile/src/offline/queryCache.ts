@@ -7,6 +7,7 @@ import type { ApiError } from "../api/types";
 import type { SessionController } from "../auth/sessionContext";
 import type { AppThunk } from "../store";
 import { observeState } from "../store/observeState";
+import type { JsonStorage } from "./jsonStorage";
 
 const NAME_PREFIX = "cache:query:";
 const MAX_STORED_QUERY_COUNT = 24;
@@ -25,45 +26,65 @@ const endpoints = api.endpoints as Record<
 >;
 const upsertEntries = api.util.upsertQueryEntries as (entries: StoredQuery[]) => UnknownAction;
 
-export const startQueryCache: SessionController = async ({ store, storage }) => {
-  const storedValues = new Map<string, unknown>();
-
+/** Returns the most recently stored queries by name, and removes the others. */
+async function loadStoredQueries(storage: JsonStorage): Promise<Map<string, StoredQuery>> {
   const names = await storage.listNames(NAME_PREFIX);
-  const storedQueries = await Promise.all(
-    names.map(async (name) => ({ name, ...(await storage.read<StoredQuery>(name))! })),
+  // Android cannot read a row above 2 MB, and that must not stop the session from starting.
+  const queries = await Promise.all(
+    names.map((name) => storage.read<StoredQuery>(name).catch(() => null)),
   );
-  const retainedQueries = storedQueries
-    .filter(({ endpointName }) => endpoints[endpointName])
-    .sort((first, second) => second.storedAt - first.storedAt)
-    .slice(0, MAX_STORED_QUERY_COUNT);
-  await storage.remove(
-    storedQueries.filter((query) => !retainedQueries.includes(query)).map(({ name }) => name),
+  const retainedQueries = new Map(
+    queries
+      .flatMap((query, index) =>
+        query && endpoints[query.endpointName] ? [[names[index]!, query] as const] : [],
+      )
+      .sort(([, first], [, second]) => second.storedAt - first.storedAt)
+      .slice(0, MAX_STORED_QUERY_COUNT),
   );
-  store.dispatch(upsertEntries(retainedQueries));
+  await storage.remove(names.filter((name) => !retainedQueries.has(name)));
+  return retainedQueries;
+}
+
+export const startQueryCache: SessionController = async ({ store, storage }) => {
+  const restoredQueries = await loadStoredQueries(storage);
+  const storedValues = new Map([...restoredQueries].map(([name, { value }]) => [name, value]));
+  const subscribedNames = new Set<string>();
+  // A refused query keeps its previous data in the store, which must not be stored again.
+  const refusedNames = new Set<string>();
+
+  function storeQuery(name: string, query: Omit<StoredQuery, "storedAt">) {
+    if (refusedNames.has(name) || query.value === storedValues.get(name)) return;
+    storedValues.set(name, query.value);
+    // A full disk costs only the offline copy.
+    storage.write(name, { ...query, storedAt: Date.now() }).catch(() => undefined);
+  }
+
+  function removeRefusedQuery(name: string) {
+    refusedNames.add(name);
+    if (storedValues.delete(name)) void storage.remove([name]);
+  }
 
   function storeChangedQueries() {
     const state = store.getState();
-    for (const { endpointName, originalArgs, queryCacheKey } of api.util.selectInvalidatedBy(
-      state,
-      ["Persisted"],
-    )) {
+    const entries = api.util.selectInvalidatedBy(state, ["Persisted"]);
+    for (const { endpointName, originalArgs: arg, queryCacheKey } of entries) {
       const name = NAME_PREFIX + queryCacheKey;
-      const query = state.api.queries[queryCacheKey];
-      const isRefused = query?.status === "rejected" && !isRetryable(query.error as ApiError);
-      const value = isRefused ? undefined : query?.data;
-      if (value === storedValues.get(name)) continue;
+      const { status, error, data } = state.api.queries[queryCacheKey]!;
+      if (status === "fulfilled") refusedNames.delete(name);
+      if (status === "rejected" && !isRetryable(error as ApiError)) removeRefusedQuery(name);
+      storeQuery(name, { endpointName, arg, value: data });
+    }
 
-      const isNew = !storedValues.has(name);
-      storedValues.set(name, value);
-      void (isRefused
-        ? storage.remove([name])
-        : storage.write(name, { endpointName, arg: originalArgs, value, storedAt: Date.now() }));
-      // Without a subscriber, an invalidation would drop the entry instead of refreshing it.
-      if (isNew)
-        store.dispatch(endpoints[endpointName]!.initiate(originalArgs, { forceRefetch: false }));
+    // Without a subscriber, an invalidation would drop the entry instead of refreshing it.
+    for (const { endpointName, originalArgs, queryCacheKey } of entries) {
+      const name = NAME_PREFIX + queryCacheKey;
+      if (subscribedNames.has(name) || !storedValues.has(name)) continue;
+      subscribedNames.add(name);
+      store.dispatch(endpoints[endpointName]!.initiate(originalArgs, { forceRefetch: false }));
     }
   }
 
+  store.dispatch(upsertEntries([...restoredQueries.values()]));
   storeChangedQueries();
   return observeState(store, (state) => state.api.queries, storeChangedQueries);
 };

@@ -3,6 +3,7 @@ import { waitFor } from "@testing-library/react-native";
 import { api } from "../../api/client";
 import { meApi } from "../../api/me";
 import { paywallClosed } from "../../api/refusals";
+import { createJsonStorage } from "../../offline/jsonStorage";
 import { meChanged } from "../../store/sessionSlice";
 import { createFakeAdapters } from "../../test-utils/fakes";
 import { createRefusal } from "../../test-utils/fakes/server";
@@ -18,6 +19,8 @@ const { getNotes, saveNote } = api.injectEndpoints({
 
 const refuseWith = (status, code) => () => Promise.reject(createRefusal(status, code));
 const selectNotes = (store) => getNotes.select(undefined)(store.getState()).data;
+const findNotesKey = async ({ storage }) =>
+  (await storage.getAllKeys()).find((key) => key.includes("getNotes"));
 
 async function startWithCachedNotes() {
   const adapters = createFakeAdapters();
@@ -67,6 +70,50 @@ test("a persisted query that the server refuses is not restored", async () => {
   const restarted = await startSession(adapters, buildFamily());
 
   expect(selectNotes(restarted.store)).toBeUndefined();
+});
+
+test("a refused query is not stored again by a later network error", async () => {
+  const { adapters, store, stopApp } = await startWithCachedNotes();
+  adapters.server.setHandler("GET /notes", refuseWith(404, "not_found"));
+  await store.dispatch(getNotes.initiate(undefined));
+  adapters.server.setHandler("GET /notes", refuseWith(0, "network"));
+  await store.dispatch(getNotes.initiate(undefined));
+  stopApp();
+
+  const restarted = await startSession(adapters, buildFamily());
+
+  expect(selectNotes(restarted.store)).toBeUndefined();
+});
+
+test("an unreadable stored query does not stop the session from starting", async () => {
+  const { adapters, stopApp } = await startWithCachedNotes();
+  stopApp();
+  await adapters.storage.setItem(await findNotesKey(adapters), "{truncated");
+
+  const { store } = await startSession(adapters, buildFamily());
+
+  expect(store.getState().session.status).toBe("signedIn");
+});
+
+test("a restart does not write an unchanged query again", async () => {
+  const { adapters, stopApp } = await startWithCachedNotes();
+  stopApp();
+  const setItem = jest.spyOn(adapters.storage, "setItem");
+
+  await startSession(adapters, buildFamily());
+
+  expect(setItem).not.toHaveBeenCalledWith(await findNotesKey(adapters), expect.anything());
+});
+
+test("a forced sign-out removes the cache and keeps the drafts", async () => {
+  const { adapters, sessionManager } = await startWithCachedNotes();
+  const storage = createJsonStorage(adapters.storage, buildFamily().id);
+  await storage.write("draft", "Hello");
+
+  await sessionManager.endSession("expired");
+
+  expect(await storage.listNames("cache:")).toEqual([]);
+  expect(await storage.read("draft")).toBe("Hello");
 });
 
 test("a second account does not see the first one's queries", async () => {
