@@ -24,6 +24,12 @@ export function CodeField({ value, onChange, ...fieldProps }: Props) {
     return index === activeIndex ? colors.primary : colors.border;
   }
 
+  /** Typing or pasting after a refused code starts a new one. */
+  function changeText(text: string) {
+    const isAppended = text.length > CODE_LENGTH && text.startsWith(value);
+    onChange(normalizeCode(fieldProps.error && isAppended ? text.slice(value.length) : text));
+  }
+
   return (
     <Field {...fieldProps}>
       <View>
@@ -45,7 +51,7 @@ export function CodeField({ value, onChange, ...fieldProps }: Props) {
         <TextInput
           aria-label={fieldProps.label}
           value={value}
-          onChangeText={(text) => onChange(normalizeCode(text))}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus

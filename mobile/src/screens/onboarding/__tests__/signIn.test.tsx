@@ -48,6 +48,17 @@ test("a code in Burmese digits is submitted once complete, in ASCII", async () =
   expect(getBodies("POST /auth/email/verify")).toEqual([{ email: EMAIL, code: "042917" }]);
 });
 
+test("a code pasted after a wrong one replaces it", async () => {
+  refuseRoute("POST /auth/email/verify", 401, "invalid_code");
+  await submitEmail();
+  await typeCode("111111");
+  await screen.findByText(/That code is wrong/);
+
+  await typeCode("111111042917");
+
+  expect(getBodies("POST /auth/email/verify").at(-1)).toEqual({ email: EMAIL, code: "042917" });
+});
+
 test("an unreachable server shows a retry card that repeats the request", async () => {
   await submitEmail();
   await typeCode("042917");
