@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Video } from "react-native-compressor";
 
 import type { MediaFiles, TransferOptions } from "../media";
@@ -7,6 +8,16 @@ import type { MediaFiles, TransferOptions } from "../media";
 const VIDEO_LONG_EDGE_PIXELS = 1280;
 const PHOTO_LONG_EDGE_PIXELS = 2400;
 const JPEG_QUALITY = 0.85;
+
+/** A locked screen suspends the app, which fails a compression or an upload. */
+async function runWithScreenAwake<Result>(tag: string, operation: Promise<Result>) {
+  activateKeepAwakeAsync(tag).catch(() => undefined);
+  try {
+    return await operation;
+  } finally {
+    deactivateKeepAwake(tag).catch(() => undefined);
+  }
+}
 
 function compressVideo(uri: string, { signal, onProgress }: TransferOptions): Promise<string> {
   const getCancellationId = (cancellationId: string) => {
@@ -27,16 +38,18 @@ async function convertPhoto(uri: string): Promise<string> {
 
 export const nativeMediaFiles: MediaFiles = {
   async prepareFile({ kind, uri }, options) {
-    const outputUri = await (kind === "video" ? compressVideo(uri, options) : convertPhoto(uri));
+    const conversion = kind === "video" ? compressVideo(uri, options) : convertPhoto(uri);
+    const outputUri = await runWithScreenAwake(uri, conversion);
     return { uri: outputUri, byteCount: new File(outputUri).size };
   },
 
   uploadFile(file, { url, headers, signal, onProgress }) {
-    return new File(file.uri).upload(url, {
+    const upload = new File(file.uri).upload(url, {
       httpMethod: "PUT",
       headers,
       signal,
       onProgress: ({ bytesSent }) => onProgress(bytesSent / file.byteCount),
     });
+    return runWithScreenAwake(url, upload);
   },
 };

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Video } from "react-native-compressor";
 
 import { nativeMediaFiles } from "../mediaFiles";
@@ -11,6 +12,10 @@ jest.mock("react-native-compressor", () => ({
 }));
 jest.mock("expo-file-system", () => ({
   File: jest.fn(() => ({ size: 4000, upload: mockUpload })),
+}));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: () => mockContext },
@@ -47,6 +52,23 @@ test("aborting cancels the compression", async () => {
   controller.abort();
 
   expect(Video.cancelCompression).toHaveBeenCalledWith("compression-1");
+});
+
+test("the screen stays awake during a compression", () => {
+  Video.compress.mockReturnValue(new Promise(() => undefined));
+
+  void nativeMediaFiles.prepareFile(VIDEO, createOptions());
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
+
+test("the screen may lock again after a failed compression", async () => {
+  Video.compress.mockRejectedValue(new Error("Dolby Vision"));
+
+  await expect(nativeMediaFiles.prepareFile(VIDEO, createOptions())).rejects.toThrow();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(VIDEO.uri);
 });
 
 test("a HEIC photo is converted to JPEG", async () => {
