@@ -8,7 +8,8 @@
   <li>Your email address, your Google account ID if you sign in with Google, your languages, your notification settings and your signed-in devices.</li>
   <li>For helpers: your profile, year of birth, video, a photo of your identity document, your consent to a background check and the result of our review.</li>
   <li>For families: your name, district, household note, job posts, likes, opened profiles and subscription status.</li>
-  <li>Your messages, offers, hires, tasks, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
+  <li>A family’s household guide: children’s first names, ages, allergies and routines, notes and contacts.</li>
+  <li>Your messages, offers, hires, tasks, references, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
 </ul>
 <p>Your location never leaves your phone. We remove location tags from videos and photos.</p>
 
@@ -16,14 +17,16 @@
 <ul>
   <li>Families see an approved helper’s profile, age and video. They never see an email address, year of birth or identity document.</li>
   <li>Helpers see a family’s name, district, household note and job posts.</li>
+  <li>A helper sees a household guide only during her hire. Her phone keeps a copy so that it opens offline.</li>
+  <li>A published reference shows on the profile or job posts of the person it is about, without its author’s name.</li>
   <li>Only our admins see identity documents, and each view is logged.</li>
   <li>Admins see chat messages only in a report, which keeps a copy of the last 50.</li>
-  <li>Text that you or its reader translates goes to our own translation server.</li>
+  <li>Text that you or its reader translates, and each household guide, goes to our own translation server.</li>
 </ul>
 
 <h2>How long we keep it</h2>
 <p>We keep your data while you have an account. Notifications are erased after 90 days, and uploads that you never submit after 30 days.</p>
-<p>Deleting your account erases your email address, profile, video, documents, job posts, likes and the tasks you added. These remain:</p>
+<p>Deleting your account erases your email address, profile, video, documents, job posts, likes, household guides, references and the tasks you added. These remain:</p>
 <ul>
   <li>Messages and offers that you sent, and the dates of hires and calls. The other person sees them from “Deleted user”.</li>
   <li>Reports, their evidence, and the log of our admins’ actions.</li>
