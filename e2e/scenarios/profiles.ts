@@ -58,6 +58,7 @@ function createReviewScenario(name: string, action?: Action): Scenario {
 }
 
 const pressRetake: Action = (context) => pressButton(context, context.t("capture.retake"));
+const openDistrictList: Action = (context) => pressButton(context, context.t("districts.choose"));
 
 export const profileScenarios: Scenario[] = [
   {
@@ -73,6 +74,11 @@ export const profileScenarios: Scenario[] = [
     await pressButton(context, context.t("common.next"));
   }),
   createEditorScenario("district", "district"),
+  createEditorScenario("district-list", "district", openDistrictList),
+  createEditorScenario("district-no-match", "district", async (context) => {
+    await openDistrictList(context);
+    await context.page.getByLabel(context.t("districts.search")).fill("Chiang Mai");
+  }),
   createEditorScenario("role", "roleType"),
   createEditorScenario("experience", "experienceYears"),
   createEditorScenario("skills", "skills"),
@@ -165,4 +171,8 @@ export const profileScenarios: Scenario[] = [
   createReviewScenario("review-rejection", (context) =>
     pressButton(context, context.t("review.reject")),
   ),
+  createReviewScenario("review-reasons", async (context) => {
+    await pressButton(context, context.t("review.reject"));
+    await pressButton(context, context.t("review.chooseReason"));
+  }),
 ];

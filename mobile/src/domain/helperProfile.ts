@@ -100,6 +100,16 @@ export const STEP_BY_REJECTION_REASON: Record<RejectionReason, EditorStep> = {
   other: "summary",
 };
 
+/** The uploads that a rejection rules out, so that they cannot be submitted again. */
+export const CLEARED_VALUES_BY_REJECTION_REASON: Partial<
+  Record<RejectionReason, Partial<ProfileValues>>
+> = {
+  video_unclear: { video: null },
+  video_contact_details: { video: null },
+  id_unreadable: { document: null },
+  id_not_accepted: { document: null },
+};
+
 export function createEmptyValues(language: Language): ProfileValues {
   return {
     displayName: "",

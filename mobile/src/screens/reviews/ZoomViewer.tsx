@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, View } from "react-native";
@@ -63,6 +64,7 @@ export function ZoomViewer({ title, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       <ThemeModeContext value="dark">
+        <StatusBar style="light" />
         <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top }]}>
           <Header title={title} onBack={onClose}>
             <IconButton icon="search" label={t("review.zoom")} onPress={toggleZoom} />

@@ -74,6 +74,30 @@ test("cancelling aborts the upload and offers a retry", async () => {
   expect(screen.getByText("Not uploaded yet")).toBeOnTheScreen();
 });
 
+test("the previous video can be kept after its replacement fails to upload", async () => {
+  adapters.mediaFiles.uploadFile.mockRejectedValue(new Error("connection reset"));
+  await openStep("Video");
+  await pressButton("Gallery");
+
+  await pressButton("Keep the previous one");
+
+  expect((await saveProfile()).videoId).toBe("video-1");
+});
+
+test.each(["video_unclear", "id_unreadable"])(
+  "after %s the editor asks for a new file",
+  async (rejectionReason) => {
+    const profile = buildOwnProfile({ verifyStatus: "rejected", rejectionReason });
+    adapters.server.setHandler("GET /me/helper-profile", profile);
+    await renderApp(adapters, buildHelper({ verifyStatus: "rejected" }));
+
+    await pressButton("Edit and resubmit");
+
+    expect(await screen.findByRole("button", { name: "Gallery" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Done" })).toBeNull();
+  },
+);
+
 test("a retry uploads to the same id", async () => {
   adapters.mediaFiles.uploadFile.mockRejectedValueOnce(new Error("connection reset"));
   await openStep("Video");

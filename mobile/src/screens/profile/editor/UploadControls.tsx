@@ -28,6 +28,7 @@ export function UploadFooter({ children, ...props }: MediaStepProps & { children
   const { t } = useTranslation();
   const { control } = props.form;
   const { fieldName: name, progress, errorCode, cancelUpload, retryUpload } = props.upload;
+  const { hasPreviousMedia, restorePreviousMedia } = props.upload;
   const media = useWatch({ control, name });
   const isInvalid = useFormState({ control, name }).errors[name] !== undefined;
   const errorMessage = errorCode && getErrorMessage(t, { code: errorCode });
@@ -42,6 +43,9 @@ export function UploadFooter({ children, ...props }: MediaStepProps & { children
           message={errorMessage ?? t("upload.stopped")}
         />
         <Button size="large" icon="refresh" label={t("common.retry")} onPress={retryUpload} />
+        {hasPreviousMedia && (
+          <Button variant="ghost" label={t("upload.keepPrevious")} onPress={restorePreviousMedia} />
+        )}
       </>
     );
   }

@@ -70,6 +70,6 @@ function VideoPreview({
 
 const styles = StyleSheet.create({
   row: { alignItems: "stretch" },
-  preview: { width: "48%", minHeight: 290, borderRadius: radii.lg },
+  preview: { width: "48%", aspectRatio: 9 / 16, alignSelf: "flex-start", borderRadius: radii.lg },
   tips: { justifyContent: "space-between", paddingBottom: 4 },
 });

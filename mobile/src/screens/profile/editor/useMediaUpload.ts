@@ -19,8 +19,9 @@ function useMediaUpload(form: ProfileForm, kind: MediaKind) {
   const fieldName: "video" | "document" = kind === "video" ? "video" : "document";
   const [progress, setProgress] = useState<UploadProgress | null>(null);
   const [errorCode, setErrorCode] = useState<string | null>(null);
+  // The uploaded file that the current attempt replaces.
+  const [previousMedia, setPreviousMedia] = useState<DraftMedia | null>(null);
   const abortControllerRef = useRef<AbortController>(null);
-  const lastUploadedRef = useRef<DraftMedia>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function cancelUpload() {
@@ -28,7 +29,7 @@ function useMediaUpload(form: ProfileForm, kind: MediaKind) {
     setProgress(null);
   }
 
-  async function transferMedia(id: string, media: LocalMedia) {
+  async function transferMedia(id: string, media: LocalMedia, fallbackMedia: DraftMedia | null) {
     cancelUpload();
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
@@ -46,22 +47,28 @@ function useMediaUpload(form: ProfileForm, kind: MediaKind) {
     setProgress(null);
     setErrorCode(error?.code ?? null);
     if (error === null) form.setValue(fieldName, { ...draftMedia, isUploaded: true });
-    else if (!isRetryable(error)) form.setValue(fieldName, lastUploadedRef.current);
+    else if (!isRetryable(error)) form.setValue(fieldName, fallbackMedia);
   }
 
   function startUpload(media: LocalMedia) {
     const durationError = findDurationError(media);
     if (durationError) return setErrorCode(durationError);
     const currentMedia = form.getValues(fieldName);
-    if (currentMedia?.isUploaded) lastUploadedRef.current = currentMedia;
-    void transferMedia(randomUUID(), media);
+    const fallbackMedia = currentMedia?.isUploaded ? currentMedia : previousMedia;
+    setPreviousMedia(fallbackMedia);
+    void transferMedia(randomUUID(), media, fallbackMedia);
   }
 
   function retryUpload() {
     const media = form.getValues(fieldName);
     if (!media?.localUri) return;
     const { id, localUri, durationSeconds } = media;
-    void transferMedia(id, { kind, uri: localUri, durationSeconds });
+    void transferMedia(id, { kind, uri: localUri, durationSeconds }, previousMedia);
+  }
+
+  function restorePreviousMedia() {
+    setErrorCode(null);
+    form.setValue(fieldName, previousMedia);
   }
 
   /** Uploads what a system picker returns, unless the user cancels it. */
@@ -75,6 +82,8 @@ function useMediaUpload(form: ProfileForm, kind: MediaKind) {
     fieldName,
     progress,
     errorCode,
+    hasPreviousMedia: previousMedia !== null,
+    restorePreviousMedia,
     startUpload,
     retryUpload,
     cancelUpload,

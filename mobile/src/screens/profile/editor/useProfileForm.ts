@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import type { OwnProfile } from "../../../api/helperProfile";
 import type { Language } from "../../../api/types";
 import {
+  CLEARED_VALUES_BY_REJECTION_REASON,
   createEmptyValues,
   createSubmittedValues,
   type DraftMedia,
@@ -22,11 +23,17 @@ import {
 
 export type ProfileForm = UseFormReturn<ProfileValues, unknown, ValidProfile>;
 
-function createBaseDraft({ submission }: OwnProfile, language: Language): ProfileDraft {
+function createBaseDraft(
+  { submission, rejectionReason }: OwnProfile,
+  language: Language,
+): ProfileDraft {
   return submission
     ? {
         submissionNumber: submission.submissionNumber,
-        values: createSubmittedValues(submission),
+        values: {
+          ...createSubmittedValues(submission),
+          ...(rejectionReason && CLEARED_VALUES_BY_REJECTION_REASON[rejectionReason]),
+        },
         position: { step: "summary", isRevising: true },
       }
     : {
