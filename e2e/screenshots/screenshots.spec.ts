@@ -31,10 +31,16 @@ for (const scenario of SCENARIOS) {
       await captureScreenshot(page, `${name}.${language}${suffix}`);
     }
 
+    async function setColorScheme(colorScheme: "light" | "dark") {
+      await page.emulateMedia({ colorScheme });
+      // Chromium drops the change event if a render reads the media query before the next frame.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+
     for (const language of UI_LANGUAGES) await captureVariant(language);
-    await page.emulateMedia({ colorScheme: "dark" });
+    await setColorScheme("dark");
     await captureVariant("en", "-dark");
-    await page.emulateMedia({ colorScheme: "light" });
+    await setColorScheme("light");
     await page.setViewportSize({ width: 320, height: 640 });
     await captureVariant("my", "-320");
     await captureVariant("en", "-320");
