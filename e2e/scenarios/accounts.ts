@@ -117,6 +117,11 @@ export const accountScenarios: Scenario[] = [
   buildSettingsScenario("family-profile", "family", (context) =>
     pressButton(context, context.t("familyProfile.title")),
   ),
+  buildSettingsScenario("family-profile-failed", "family", async (context) => {
+    await context.page.route("**/me/family-profile", (route) => route.abort());
+    await pressButton(context, context.t("familyProfile.title"));
+    await pressButton(context, context.t("common.save"));
+  }),
   buildSettingsScenario("deletion", "family", openDeletion),
   buildSettingsScenario("deletion-confirm", "helper", async (context) => {
     await openDeletion(context);

@@ -1,10 +1,11 @@
+import type { IconName } from "./Icon";
 import { ChoiceRow, ListGroup } from "./List";
 import { Sheet } from "./Sheet";
 
 interface Props<Value> {
   isVisible: boolean;
   title: string;
-  options: { value: Value; label: string; description?: string }[];
+  options: { value: Value; label: string; description?: string; icon?: IconName }[];
   value: Value | null;
   onChange: (value: Value) => void;
   onClose: () => void;

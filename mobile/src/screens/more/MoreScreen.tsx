@@ -6,7 +6,7 @@ import { Avatar } from "../../components/Avatar";
 import { Badge, CountBadge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
-import type { IconName } from "../../components/Icon";
+import { Icon, type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
@@ -30,35 +30,12 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const me = useMe();
   const unreadCount = useUnreadNotificationCount();
-  const profile = me.family ?? me.helper ?? { displayName: null };
 
   return (
     <Screen>
       <Header title={t("tabs.More")} />
       <ScrollBody>
-        <Card>
-          <Row gap="md">
-            <Avatar user={profile} size={56} />
-            <Column isFlexible>
-              <Text variant="h3">{profile.displayName ?? t(`roles.${me.role}`)}</Text>
-              <Text variant="caption" color="textMuted" numberOfLines={1}>
-                {me.email}
-              </Text>
-            </Column>
-          </Row>
-          {me.family && (
-            <Row>
-              {me.family.entitlement === "subscriber" ? (
-                <Badge tone="success" icon="checkmark-circle" label={t("more.subscriber")} />
-              ) : (
-                <Badge
-                  icon="eye-outline"
-                  label={t("common.freeViewsLeft", { count: me.family.freeViewsLeft })}
-                />
-              )}
-            </Row>
-          )}
-        </Card>
+        <AccountCard />
         <ListGroup>
           {MENU_ITEMS.filter(({ roles }) => roles.some((role) => role === me.role)).map(
             ({ route, icon, tone }) => (
@@ -74,5 +51,44 @@ export function MoreScreen() {
         </ListGroup>
       </ScrollBody>
     </Screen>
+  );
+}
+
+function AccountCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const profile = me.family ?? me.helper ?? { displayName: null };
+  const openProfile = {
+    family: () => navigation.navigate("FamilyProfile"),
+    helper: () => navigation.navigate("Tabs", { screen: "ProfileTab" }),
+    admin: undefined,
+  }[me.role];
+
+  return (
+    <Card onPress={openProfile}>
+      <Row gap="md">
+        <Avatar user={profile} size={56} />
+        <Column isFlexible>
+          <Text variant="h3">{profile.displayName ?? t(`roles.${me.role}`)}</Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {me.email}
+          </Text>
+        </Column>
+        {openProfile && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      </Row>
+      {me.family && (
+        <Row>
+          {me.family.entitlement === "subscriber" ? (
+            <Badge tone="success" icon="checkmark-circle" label={t("more.subscriber")} />
+          ) : (
+            <Badge
+              icon="eye-outline"
+              label={t("common.freeViewsLeft", { count: me.family.freeViewsLeft })}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
   );
 }

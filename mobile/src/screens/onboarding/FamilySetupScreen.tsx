@@ -7,7 +7,11 @@ import { IconTile } from "../../components/IconTile";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { spacing } from "../../theme/spacing";
-import { FamilyProfileFields, useFamilyProfileForm } from "../shared/FamilyProfileForm";
+import {
+  FamilyProfileFields,
+  FamilyProfileFooter,
+  useFamilyProfileForm,
+} from "../shared/FamilyProfileForm";
 import { StepHeading } from "./OnboardingStep";
 
 /** Shown instead of the tabs until a family has a name and a district. */
@@ -16,9 +20,7 @@ export function FamilySetupScreen() {
   const { signOut } = useSession();
   const form = useFamilyProfileForm();
   return (
-    <Screen
-      footer={<Button size="large" label={t("familyProfile.start")} onPress={form.submitForm} />}
-    >
+    <Screen footer={<FamilyProfileFooter form={form} label={t("familyProfile.start")} />}>
       <ScrollBody>
         <Column gap="sm">
           <Row style={styles.header}>

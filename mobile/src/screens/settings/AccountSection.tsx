@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useListRestrictedUsersInfiniteQuery } from "../../api/safety";
 import { useSession } from "../../auth/useSession";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { ListGroup, ListRow } from "../../components/List";
@@ -27,13 +28,7 @@ export function AccountSection() {
             onPress={() => navigation.navigate("FamilyProfile")}
           />
         )}
-        {role !== "admin" && (
-          <ListRow
-            icon="ban-outline"
-            label={t("settings.blockedUsers")}
-            onPress={() => navigation.navigate("BlockedUsers")}
-          />
-        )}
+        {role !== "admin" && <BlockedUsersRow />}
         <ExportRow />
         <ListRow
           icon="log-out-outline"
@@ -61,5 +56,20 @@ export function AccountSection() {
         {unsentCount > 0 && <Notice message={t("settings.unsent", { count: unsentCount })} />}
       </ConfirmationSheet>
     </>
+  );
+}
+
+function BlockedUsersRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data, hasNextPage } = useListRestrictedUsersInfiniteQuery();
+  const userCount = data?.pages.flatMap((page) => page.items).length ?? 0;
+  return (
+    <ListRow
+      icon="ban-outline"
+      label={t("settings.blockedUsers")}
+      value={userCount > 0 ? `${userCount}${hasNextPage ? "+" : ""}` : undefined}
+      onPress={() => navigation.navigate("BlockedUsers")}
+    />
   );
 }

@@ -6,11 +6,14 @@ import { OptionSheet } from "../../components/OptionSheet";
 import { LANGUAGE_AUTONYMS, LANGUAGES } from "../../domain/languages";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { preferencesChanged } from "../../store/preferencesSlice";
-import type { ThemeMode } from "../../theme/useTheme";
 import { buildLanguageOption, UiLanguageSheet } from "../shared/UiLanguageSheet";
 import { useAccountPreferences } from "./useAccountPreferences";
 
-const THEME_MODES: ThemeMode[] = ["system", "light", "dark"];
+const THEME_OPTIONS = [
+  { value: "system", icon: "phone-portrait-outline" },
+  { value: "light", icon: "sunny-outline" },
+  { value: "dark", icon: "moon-outline" },
+] as const;
 
 export function DisplaySection() {
   const { t } = useTranslation();
@@ -65,7 +68,10 @@ export function DisplaySection() {
       <OptionSheet
         isVisible={openSheet === "theme"}
         title={t("settings.theme")}
-        options={THEME_MODES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+        options={THEME_OPTIONS.map((option) => ({
+          ...option,
+          label: t(`settings.themes.${option.value}`),
+        }))}
         value={themeMode}
         onChange={(value) => dispatch(preferencesChanged({ themeMode: value }))}
         onClose={closeSheet}

@@ -1,14 +1,17 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import type { ScreenProps } from "../../navigation/types";
 import { DiscardGuard } from "../shared/DiscardGuard";
-import { FamilyProfileFields, useFamilyProfileForm } from "../shared/FamilyProfileForm";
+import {
+  FamilyProfileFields,
+  FamilyProfileFooter,
+  useFamilyProfileForm,
+} from "../shared/FamilyProfileForm";
 
 export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">) {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">
   }, [form.isSaved, navigation, showToast, t]);
 
   return (
-    <Screen footer={<Button size="large" label={t("common.save")} onPress={form.submitForm} />}>
+    <Screen footer={<FamilyProfileFooter form={form} label={t("common.save")} />}>
       <Header title={t("familyProfile.title")} onBack={navigation.goBack} />
       <ScrollBody>
         <Text color="textMuted">{t("familyProfile.audience")}</Text>

@@ -3,6 +3,7 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { meApi } from "../../api/me";
+import { Button } from "../../components/Button";
 import { DistrictField } from "../../components/DistrictField";
 import { Notice } from "../../components/Notice";
 import { FormTextField } from "../../components/TextField";
@@ -12,6 +13,8 @@ import { useAppDispatch, useMe } from "../../store/hooks";
 import { meChanged } from "../../store/sessionSlice";
 
 const NOTE_MIN_HEIGHT = 136;
+
+type FamilyProfileForm = ReturnType<typeof useFamilyProfileForm>;
 
 export function useFamilyProfileForm() {
   const dispatch = useAppDispatch();
@@ -32,7 +35,7 @@ export function useFamilyProfileForm() {
   return { control, submitForm, error, isSaved: isSuccess, isDirty: formState.isDirty };
 }
 
-export function FamilyProfileFields({ form }: { form: ReturnType<typeof useFamilyProfileForm> }) {
+export function FamilyProfileFields({ form }: { form: FamilyProfileForm }) {
   const { t } = useTranslation();
   return (
     <>
@@ -66,7 +69,17 @@ export function FamilyProfileFields({ form }: { form: ReturnType<typeof useFamil
         multiline
         style={{ minHeight: NOTE_MIN_HEIGHT }}
       />
+    </>
+  );
+}
+
+/** The save button, with a failure beside it, where the keyboard cannot cover it. */
+export function FamilyProfileFooter({ form, label }: { form: FamilyProfileForm; label: string }) {
+  const { t } = useTranslation();
+  return (
+    <>
       {form.error && <Notice tone="danger" message={getErrorMessage(t, form.error)} />}
+      <Button size="large" label={label} onPress={form.submitForm} />
     </>
   );
 }

@@ -18,6 +18,17 @@ async function openSettings(adapters = createFakeAdapters()) {
   return adapters;
 }
 
+test("the account card under More opens the family profile", async () => {
+  const family = buildFamily();
+  await renderApp(createFakeAdapters(), family);
+  await pressControl("tab", "More");
+
+  const email = await screen.findByText(family.email);
+  await act(async () => void fireEvent.press(email));
+
+  expect(await screen.findByLabelText("Your name")).toBeOnTheScreen();
+});
+
 test("a toggle changes before the server answers", async () => {
   const { server } = await openSettings();
   server.setHandler("PATCH /me", () => new Promise(() => undefined));
@@ -34,6 +45,18 @@ test("a toggle that cannot be saved reverts and says so", async () => {
 
   expect(await screen.findByText(/We can’t reach Waijai/)).toBeOnTheScreen();
   expect(screen.getByRole("switch", { name: "Task updates" })).toBeChecked();
+});
+
+test.each([
+  [null, "2"],
+  ["cursor-1", "2+"],
+])("with nextCursor=%s the blocked users row shows %s", async (nextCursor, expectedCount) => {
+  const adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /restricted-users", { items: [{}, {}], nextCursor });
+
+  await openSettings(adapters);
+
+  expect(await screen.findByText(expectedCount)).toBeOnTheScreen();
 });
 
 test("sign-out warns about unsent writes", async () => {
