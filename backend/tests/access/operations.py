@@ -10,6 +10,7 @@ from tests.access.scenario import (
     add_free_tier_family,
     add_guide_entry,
     add_hire,
+    add_interview,
     add_offer,
     add_pending_review,
     add_recommendation,
@@ -20,6 +21,7 @@ from tests.access.scenario import (
 )
 from tests.factories.hires import build_offer_body, build_task_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
+from tests.factories.interviews import ACCEPTANCE_BODY, build_interview_body
 from tests.factories.job_posts import JOB_POST_BODY
 from tests.support.media import build_photo, build_video
 from tests.support.sign_in import FAMILY_SIGN_UP
@@ -160,6 +162,12 @@ OPERATIONS = {
     "message.send": Operation(MEMBERS, PAIR_WRITE, MESSAGE),
     "read": Operation(MEMBERS, PAIR_READ, {"chatId": "$chat_id", "sequenceNumber": 1}),
     "create_translation": Operation(MEMBERS, PAIR_READ, {"source": "message", "id": "$message_id"}),
+    # Interviews
+    "list_open_interviews": Operation(MEMBERS, setup=add_interview),
+    "create_interview": Operation(MEMBERS, PAIR_WRITE, build_interview_body(id="$new_id")),
+    "accept_interview": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, ACCEPTANCE_BODY, add_interview),
+    "decline_interview": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, setup=add_interview),
+    "cancel_interview": Operation(MEMBERS, PAIR_WRITE, setup=add_interview),
     # Offers, hires and tasks
     "list_chat_offers": Operation(MEMBERS, PAIR_READ, setup=add_offer),
     "create_offer": Operation(FAMILY, PAIR_WRITE, OFFER),
@@ -169,6 +177,7 @@ OPERATIONS = {
     "withdraw_offer": Operation(MEMBERS, PAIR_WRITE, setup=add_offer),
     "list_hires": Operation(MEMBERS, setup=add_hire),
     "list_hire_offers": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
+    "get_agreement": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
     "end_hire": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
     "list_tasks": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
     "list_completions": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from tests.factories.discovery import create_swipe
 from tests.factories.household import create_guide_entry, create_reference, create_worked_hire
+from tests.factories.interviews import create_interview
 from tests.factories.job_posts import create_job_post
 from tests.factories.media import create_helper_with_media
 from tests.factories.messages import create_text_message
@@ -76,6 +77,11 @@ def create_scenario(app, connect_socket, role, *setups):
     for setup in setups:
         setup(scenario)
     return scenario
+
+
+def add_interview(scenario):
+    """The family's proposal."""
+    scenario.values["interview_id"] = create_interview(scenario.chat).id
 
 
 def add_offer(scenario):

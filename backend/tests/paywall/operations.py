@@ -6,6 +6,7 @@ record that `create_placeholder_value` in test_paywall.py makes.
 
 from tests.factories.hires import build_offer_body, build_task_body, build_tick_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
+from tests.factories.interviews import ACCEPTANCE_BODY, build_interview_body
 from tests.factories.job_posts import JOB_POST_BODY
 
 MESSAGE_BODY = {"chatId": "{chat}", "clientId": "{new_id}", "text": "Hello"}
@@ -25,6 +26,10 @@ NEEDS_FREE_VIEWS_OR_SUBSCRIPTION = [
     ("EMIT message.send", MESSAGE_BODY),
     ("EMIT read", {"chatId": "{chat}", "sequenceNumber": 1}),
     ("POST /translations", {"source": "message", "id": "{message}"}),
+    ("POST /chats/{chat}/interviews", build_interview_body(id="{new_id}")),
+    ("POST /interviews/{received_interview}/accept", ACCEPTANCE_BODY),
+    ("POST /interviews/{received_interview}/decline", None),
+    ("POST /interviews/{received_interview}/cancel", None),
     ("GET /chats/{chat}/offers", None),
     ("POST /chats/{chat}/offers", build_offer_body()),
     ("POST /offers/{received_offer}/accept", None),
@@ -59,7 +64,9 @@ ALWAYS_FREE = [
     ("PUT /swipes/{helper}", {"decision": "pass"}),
     ("GET /chats", None),
     ("GET /chats/{chat}", None),
+    ("GET /interviews", None),
     ("GET /hires", None),
+    ("GET /hires/{hire}/agreement", None),
     ("GET /hires/{hire}/offers", None),
     ("POST /hires/{hire}/end", None),
     ("GET /hires/{hire}/guide", None),

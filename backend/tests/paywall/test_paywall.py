@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.household import create_reference, create_worked_hire
+from tests.factories.interviews import create_interview
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_chat, create_hire, create_offer, save_record
 from tests.factories.users import FamilyFactory, HelperFactory, SubscriptionFactory
@@ -68,6 +69,10 @@ def create_message(chat):
     )
 
 
+def create_received_interview(chat):
+    return create_interview(chat, proposer_id=chat.helper_id)
+
+
 def create_received_offer(chat):
     return create_offer(chat, from_id=chat.helper_id)
 
@@ -94,6 +99,7 @@ def create_placeholder_value(name, family):
         "helper": lambda: create_liked_helper(family).id,
         "chat": lambda: create_helper_chat().id,
         "message": lambda: create_message(create_helper_chat()).id,
+        "received_interview": lambda: create_received_interview(create_helper_chat()).id,
         "sent_offer": lambda: create_offer(create_helper_chat()).id,
         "received_offer": lambda: create_received_offer(create_helper_chat()).id,
         "hire": lambda: create_hire(create_helper_chat()).id,

@@ -20,4 +20,6 @@ class Interview(Base):
     proposed_times: Mapped[list[datetime]] = mapped_column(ARRAY(DateTime(timezone=True)))
     scheduled_at: Mapped[datetime | None]
     status: Mapped[InterviewStatus] = mapped_column(default="proposed")
+    # The last proposed time, or once scheduled the end of the interview.
+    expires_at: Mapped[datetime]
     created_at: Mapped[CreationTime]

@@ -15,6 +15,7 @@ from waijai.schemas.base import PageQuery
 from waijai.schemas.blocks import RestrictedUser, RestrictedUserPage, VisibilityUpdatedEvent
 from waijai.services.calls import end_chat_calls
 from waijai.services.chat_access import lock_pair_chat
+from waijai.services.interviews import cancel_open_interview
 from waijai.services.offers import withdraw_open_offer
 from waijai.services.pagination import fetch_page
 from waijai.services.user_summaries import load_user_summaries
@@ -35,6 +36,7 @@ def block_user(blocker: User, target: User) -> None:
     )
     if chat is not None:
         withdraw_open_offer(chat, blocker.id)
+        cancel_open_interview(chat, blocker.id)
         end_chat_calls(chat)
     _publish_visibility_updates(blocker, target)
     db.session.commit()

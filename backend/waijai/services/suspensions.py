@@ -4,13 +4,14 @@ from waijai.extensions import db
 from waijai.models.user import User
 from waijai.services.audit import record_audit_entry
 from waijai.services.calls import end_user_calls
+from waijai.services.interviews import cancel_user_interviews
 from waijai.services.sessions import disconnect_user
 
 
 def lock_user(user: User) -> None:
     """Reload `user` and lock its row, which orders the reports and decisions about that user.
 
-    Take this lock before any chat's: a suspension locks the chats of the user's live calls.
+    Take this lock before any chat's: a suspension locks those with a live call or an interview.
     """
     db.session.refresh(user, with_for_update={"key_share": True})
 
@@ -21,6 +22,8 @@ def suspend_user(user: User, admin: User | None) -> None:
     user.suspension_source = "admin" if admin else "automatic"
     record_audit_entry(admin, "user_suspended", user.id)
     if user.status == "active":
+        # Precedes the status change, which would suppress the other members' notifications.
+        cancel_user_interviews(user.id)
         user.status = "suspended"
         end_user_calls(user.id)
         disconnect_user(user.id)

@@ -1,0 +1,67 @@
+import pytest
+
+from tests.factories.hires import create_signed_in_pair, revoke_entitlement
+from tests.factories.pairs import create_hire, create_report
+from tests.factories.users import AdminFactory, HelperFactory
+from tests.support.database import update_record
+
+
+@pytest.fixture
+def pair(sign_in):
+    return create_signed_in_pair(sign_in)
+
+
+def get_agreement(client, hire):
+    return client.get(f"/hires/{hire.id}/agreement")
+
+
+@pytest.mark.parametrize("client_name", ["family_client", "helper_client"])
+def test_each_party_reads_both_interface_languages(pair, client_name):
+    update_record(pair.family, ui_lang="ja")
+    update_record(pair.helper, ui_lang="lo", chat_lang="th")
+
+    agreement = get_agreement(getattr(pair, client_name), create_hire(pair.chat)).json
+
+    assert (agreement["family"]["uiLang"], agreement["helper"]["uiLang"]) == ("ja", "lo")
+
+
+def test_party_gets_the_cached_translation_into_its_language(pair):
+    hire = create_hire(pair.chat)
+    update_record(pair.family, ui_lang="en")
+    update_record(pair.helper, ui_lang="th")
+    update_record(hire.offer, notes="Lunch", notes_translations={"th": "มื้อกลางวัน"})
+
+    agreement = get_agreement(pair.family_client, hire).json
+
+    assert agreement["family"]["notesTranslation"] is None
+    assert agreement["helper"]["notesTranslation"] == "มื้อกลางวัน"
+
+
+def test_unrelated_user_cannot_read_the_agreement(pair, sign_in):
+    assert get_agreement(sign_in(HelperFactory()), create_hire(pair.chat)).status_code == 404
+
+
+def test_admin_cannot_read_the_agreement(pair, sign_in):
+    assert get_agreement(sign_in(AdminFactory()), create_hire(pair.chat)).status_code == 403
+
+
+def test_paywalled_family_reads_the_agreement(pair):
+    revoke_entitlement(pair.family)
+
+    assert get_agreement(pair.family_client, create_hire(pair.chat)).status_code == 200
+
+
+def test_report_hides_the_agreement_of_an_ended_hire(pair):
+    hire = create_hire(pair.chat, status="ended")
+    create_report(pair.helper, pair.family)
+
+    assert get_agreement(pair.helper_client, hire).status_code == 404
+
+
+def test_agreement_does_not_name_a_deleted_party(pair):
+    hire = create_hire(pair.chat)
+    pair.family_client.delete("/me")
+
+    family = get_agreement(pair.helper_client, hire).json["family"]["user"]
+
+    assert (family["displayName"], family["isDeleted"]) == (None, True)

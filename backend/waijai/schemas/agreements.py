@@ -1,0 +1,17 @@
+from waijai.enums import UiLanguage
+from waijai.schemas.base import Schema
+from waijai.schemas.user_summaries import UserSummary
+
+
+class AgreementParty(Schema):
+    user: UserSummary
+    ui_lang: UiLanguage
+    # The offer's notes in `ui_lang`, if either party has had them translated into it.
+    notes_translation: str | None
+
+
+class AgreementResponse(Schema):
+    """What the app needs, besides the hire, to print its agreement."""
+
+    family: AgreementParty
+    helper: AgreementParty

@@ -1,0 +1,214 @@
+"""Interviews: one member of a chat proposes times and the other picks one. A chat has one open."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select
+
+from waijai.clock import get_current_time
+from waijai.enums import InterviewStatus, NotificationKind
+from waijai.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.interview import Interview
+from waijai.models.message import Message
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.interviews import (
+    InterviewInput,
+    InterviewResponse,
+    InterviewUpdatedEvent,
+    OpenInterview,
+    OpenInterviewPage,
+)
+from waijai.services.chat_access import lock_pair_chat, lock_writable_chat
+from waijai.services.notifications import create_notification
+from waijai.services.pagination import fetch_page
+from waijai.services.timeline import append_message
+from waijai.services.user_summaries import load_user_summaries
+from waijai.services.visibility import build_visible_condition
+
+INTERVIEW_DURATION = timedelta(hours=1)
+MAX_LEAD_TIME = timedelta(days=90)
+OPEN_STATUSES: tuple[InterviewStatus, ...] = ("proposed", "scheduled")
+NOTIFICATION_KINDS: dict[InterviewStatus, NotificationKind] = {
+    "proposed": "interview_proposed",
+    "scheduled": "interview_scheduled",
+    "declined": "interview_declined",
+    "cancelled": "interview_cancelled",
+}
+
+
+@dataclass(frozen=True)
+class LockedInterview:
+    """An interview that was read after its chat's row was locked."""
+
+    chat: Chat
+    interview: Interview
+
+
+def lock_member_interview(user: User, interview_id: UUID) -> LockedInterview:
+    chat_id = db.session.scalar(select(Interview.chat_id).filter_by(id=interview_id))
+    if chat_id is None:
+        raise NotFoundError(f"interview_id={interview_id} does not exist")
+    chat = lock_writable_chat(user, chat_id)
+    return LockedInterview(chat, db.session.get_one(Interview, interview_id))
+
+
+def lock_received_interview(user: User, interview_id: UUID) -> LockedInterview:
+    locked = lock_member_interview(user, interview_id)
+    if locked.interview.proposer_id == user.id:
+        raise ForbiddenError(
+            "forbidden", f"only the recipient may answer interview_id={interview_id}"
+        )
+    return locked
+
+
+def list_open_interviews(user: User, query: PageQuery) -> OpenInterviewPage:
+    """Return the open interviews with users whom `user` may see, the last to expire first."""
+    own_id, other_id = Chat.family_id, Chat.helper_id
+    if user.role == "helper":
+        own_id, other_id = other_id, own_id
+    statement = (
+        select(Interview, User.id.label("other_id"))
+        .join(Chat, Chat.id == Interview.chat_id)
+        .join(User, User.id == other_id)
+        .where(own_id == user.id, _build_open_condition(), build_visible_condition(user.id))
+    )
+    rows, next_cursor = fetch_page(statement, [Interview.expires_at, Interview.id], query)
+    summaries = load_user_summaries(row.other_id for row in rows)
+    items = [
+        OpenInterview(
+            interview=InterviewResponse.model_validate(row.Interview),
+            other_user=summaries[row.other_id],
+        )
+        for row in rows
+    ]
+    return OpenInterviewPage(items=items, next_cursor=next_cursor)
+
+
+def propose_interview(user: User, chat: Chat, interview_input: InterviewInput) -> InterviewResponse:
+    if stored_interview := db.session.get(Interview, interview_input.id):
+        if (stored_interview.chat_id, stored_interview.proposer_id) != (chat.id, user.id):
+            raise ConflictError(
+                "id_in_use", f"id={interview_input.id} belongs to another interview"
+            )
+        return InterviewResponse.model_validate(stored_interview)
+
+    proposed_times = sorted(set(interview_input.proposed_times))
+    for time in proposed_times:
+        _require_upcoming_time(time)
+    if open_interview := _find_open_interview(chat):
+        raise ConflictError("interview_already_open", f"interview_id={open_interview.id} is open")
+
+    interview = Interview(
+        id=interview_input.id,
+        chat_id=chat.id,
+        proposer_id=user.id,
+        mode=interview_input.mode,
+        proposed_times=proposed_times,
+        expires_at=proposed_times[-1],
+    )
+    db.session.add(interview)
+    _record_status(chat, interview, user.id, "proposed")
+    db.session.commit()
+    return InterviewResponse.model_validate(interview)
+
+
+def schedule_interview(
+    user: User, locked: LockedInterview, scheduled_at: datetime
+) -> InterviewResponse:
+    interview = locked.interview
+    is_retry = interview.status == "scheduled" and interview.scheduled_at == scheduled_at
+    if not is_retry:
+        _require_open_interview(interview, "proposed")
+        if scheduled_at not in interview.proposed_times:
+            message = f"scheduled_at={scheduled_at} is not in proposed_times"
+            raise InvalidInputError("invalid_input", message, {"scheduledAt": [message]})
+        _require_upcoming_time(scheduled_at)
+        interview.scheduled_at = scheduled_at
+        interview.expires_at = scheduled_at + INTERVIEW_DURATION
+        _record_status(locked.chat, interview, user.id, "scheduled")
+    db.session.commit()
+    return InterviewResponse.model_validate(interview)
+
+
+def decline_interview(user: User, locked: LockedInterview) -> InterviewResponse:
+    if locked.interview.status != "declined":
+        _require_open_interview(locked.interview, "proposed")
+        _record_status(locked.chat, locked.interview, user.id, "declined")
+    db.session.commit()
+    return InterviewResponse.model_validate(locked.interview)
+
+
+def cancel_interview(user: User, locked: LockedInterview) -> InterviewResponse:
+    if locked.interview.status != "cancelled":
+        _require_open_interview(locked.interview, *OPEN_STATUSES)
+        _record_status(locked.chat, locked.interview, user.id, "cancelled")
+    db.session.commit()
+    return InterviewResponse.model_validate(locked.interview)
+
+
+def cancel_open_interview(chat: Chat, actor_id: UUID) -> None:
+    """Cancel the chat's open interview, if any. The caller holds the chat's lock and commits."""
+    if interview := _find_open_interview(chat):
+        _record_status(chat, interview, actor_id, "cancelled")
+
+
+def cancel_user_interviews(user_id: UUID) -> None:
+    """Cancel the open interview in each of the user's chats. The caller commits."""
+    chats = db.session.scalars(
+        select(Chat)
+        .join(Interview, Interview.chat_id == Chat.id)
+        .where(or_(Chat.family_id == user_id, Chat.helper_id == user_id), _build_open_condition())
+        .order_by(Chat.id)
+    ).all()
+    for chat in chats:
+        lock_pair_chat(chat.family_id, chat.helper_id)
+        cancel_open_interview(chat, user_id)
+
+
+def _build_open_condition() -> ColumnElement[bool]:
+    return Interview.status.in_(OPEN_STATUSES) & (Interview.expires_at > get_current_time())
+
+
+def _find_open_interview(chat: Chat) -> Interview | None:
+    return db.session.scalar(
+        select(Interview).where(Interview.chat_id == chat.id, _build_open_condition())
+    )
+
+
+def _require_open_interview(interview: Interview, *expected_statuses: InterviewStatus) -> None:
+    if interview.status not in expected_statuses or interview.expires_at <= get_current_time():
+        raise ConflictError(
+            "interview_not_open",
+            f"the interview has status={interview.status} expires_at={interview.expires_at}",
+        )
+
+
+def _require_upcoming_time(time: datetime) -> None:
+    if not timedelta() < time - get_current_time() <= MAX_LEAD_TIME:
+        raise InvalidInputError(
+            "interview_time_out_of_range",
+            f"time={time} is not within the next {MAX_LEAD_TIME.days} days",
+        )
+
+
+def _record_status(
+    chat: Chat, interview: Interview, actor_id: UUID, status: InterviewStatus
+) -> None:
+    """Set `status`, append its timeline row and notify the other member."""
+    interview.status = status
+    kind = "interview" if status == "proposed" else "interview_answer"
+    append_message(chat, Message(sender_id=actor_id, kind=kind, interview=interview))
+    # Sent despite a block or a report: both phones must cancel their reminders.
+    for member_id in (chat.family_id, chat.helper_id):
+        publish_event(member_id, InterviewUpdatedEvent(interview_id=interview.id))
+    create_notification(
+        chat.get_other_user_id(actor_id),
+        NOTIFICATION_KINDS[status],
+        actor_id=actor_id,
+        data={"chatId": str(chat.id)},
+    )
