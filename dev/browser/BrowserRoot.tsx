@@ -3,6 +3,7 @@ import { i18n } from "mobile/src/i18n";
 import { DEV_SERVER_PORT, DevApp } from "../DevApp";
 import { accountAdapters } from "./account";
 import { callAdapters } from "./calls";
+import { documentAdapters } from "./documents";
 import { mediaAdapters } from "./media";
 import { notificationAdapters } from "./notifications";
 import { createPlatformAdapters } from "./platform";
@@ -22,6 +23,7 @@ const adapters = {
   ...createPlatformAdapters(`http://127.0.0.1:${apiPort}`),
   ...accountAdapters,
   ...callAdapters,
+  ...documentAdapters,
   ...mediaAdapters,
   ...notificationAdapters,
   ...speechAdapters,

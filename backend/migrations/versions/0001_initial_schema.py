@@ -596,6 +596,7 @@ def upgrade() -> None:
             sa.Enum("proposed", "scheduled", "declined", "cancelled", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_interviews_chat_id")),
         sa.ForeignKeyConstraint(

@@ -53,4 +53,4 @@ class OpenInterviewPage(Page):
 class InterviewUpdatedEvent(ServerEvent):
     event_name: ClassVar[str] = "interview.updated"
 
-    interview_id: UUID
+    chat_id: UUID

@@ -30,6 +30,7 @@ from waijai.services.calls import end_user_calls
 from waijai.services.email_codes import consume_code
 from waijai.services.helper_media import erase_helper_media
 from waijai.services.hires import end_user_hires
+from waijai.services.interviews import cancel_user_interviews
 from waijai.services.keyed_hashes import compute_keyed_hash
 from waijai.services.offers import withdraw_user_offers
 from waijai.services.sessions import disconnect_user
@@ -68,6 +69,7 @@ def delete_account(user: User) -> None:
 
     end_user_calls(user.id)
     withdraw_user_offers(user.id)
+    cancel_user_interviews(user.id)
     end_user_hires(user.id)
     disconnect_user(user.id)
     _erase_records(user)

@@ -205,7 +205,7 @@ def _record_status(
     append_message(chat, Message(sender_id=actor_id, kind=kind, interview=interview))
     # Sent despite a block or a report: both phones must cancel their reminders.
     for member_id in (chat.family_id, chat.helper_id):
-        publish_event(member_id, InterviewUpdatedEvent(interview_id=interview.id))
+        publish_event(member_id, InterviewUpdatedEvent(chat_id=chat.id))
     create_notification(
         chat.get_other_user_id(actor_id),
         NOTIFICATION_KINDS[status],

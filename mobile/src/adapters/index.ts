@@ -3,6 +3,7 @@ import { createContext, useContext } from "react";
 import type { AccountAdapters } from "./account";
 import type { BillingAdapters } from "./billing";
 import type { CallAdapters } from "./calls";
+import type { DocumentAdapters } from "./documents";
 import type { MediaAdapters } from "./media";
 import type { NotificationAdapters } from "./notifications";
 import type { PlatformAdapters } from "./platform";
@@ -12,6 +13,7 @@ export type Adapters = PlatformAdapters &
   AccountAdapters &
   BillingAdapters &
   CallAdapters &
+  DocumentAdapters &
   MediaAdapters &
   NotificationAdapters &
   SpeechAdapters;

@@ -22,6 +22,7 @@ export interface LocalNotification extends NotificationContent {
 }
 
 export interface Reminder extends NotificationContent {
+  channel: NotificationChannel;
   timestampMs: number;
 }
 

@@ -9,6 +9,7 @@ export const VISIBILITY_TAGS = [
   "Guide",
   "Helper",
   "Hires",
+  "Interviews",
   "JobBoard",
   "Notifications",
   "Offers",

@@ -1,6 +1,6 @@
 import { startCalls } from "../calls/startCalls";
 import { startNotifications } from "../notifications/startNotifications";
-import { startTaskReminders } from "../notifications/taskReminders";
+import { startReminders } from "../notifications/startReminders";
 import { persistFeedSettings } from "../offline/feedSettings";
 import { startOutbox } from "../offline/outbox";
 import { persistProfileDraft } from "../offline/profileDraft";
@@ -9,6 +9,7 @@ import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
 import { startHireSync } from "../realtime/hireSync";
 import { startHouseholdSync } from "../realtime/householdSync";
+import { startInterviewSync } from "../realtime/interviewSync";
 import { startVisibilitySync } from "../realtime/visibilitySync";
 import type { SessionController } from "./sessionContext";
 
@@ -20,10 +21,11 @@ export const SESSION_CONTROLLERS: SessionController[] = [
   startChatSync,
   startHireSync,
   startHouseholdSync,
+  startInterviewSync,
   startVisibilitySync,
   startOutbox,
   startCalls,
   startNotifications,
-  startTaskReminders,
+  startReminders,
   startConnection,
 ];

@@ -13,6 +13,8 @@ interface Props {
   /** Says what will happen. */
   message: string;
   confirmLabel: string;
+  /** Replaces "Cancel" where the action to confirm is itself a cancellation. */
+  dismissLabel?: string;
   isDestructive?: boolean;
   /** The sheet closes when it resolves, and shows the error when it rejects. */
   onConfirm: () => unknown;
@@ -25,6 +27,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  dismissLabel,
   isDestructive,
   onConfirm,
   onClose,
@@ -55,7 +58,7 @@ export function ConfirmationSheet({
         label={confirmLabel}
         onPress={confirmAction}
       />
-      <Button variant="secondary" label={t("common.cancel")} onPress={closeSheet} />
+      <Button variant="secondary" label={dismissLabel ?? t("common.cancel")} onPress={closeSheet} />
     </>
   );
   return (

@@ -31,7 +31,7 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   liked: { ...PROFILE, icon: "heart", tone: "primary" },
   profile_approved: { ...PROFILE, icon: "shield-checkmark", tone: "success" },
   profile_rejected: { ...PROFILE, icon: "create", tone: "warning" },
-  reference_received: { ...PROFILE, icon: "ribbon", tone: "success" },
+  reference_received: { ...HIRE, icon: "ribbon", tone: "success" },
   offer_received: { ...OFFER, tone: "primary" },
   offer_declined: { ...OFFER, tone: "neutral" },
   offer_withdrawn: { ...OFFER, tone: "neutral" },

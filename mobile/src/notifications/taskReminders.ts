@@ -1,10 +1,9 @@
-/** Schedules a local reminder at each due time of the helper's open tasks. */
+/** A reminder at each due time of the helper's open tasks. */
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import type { Reminder } from "../adapters/localNotifications";
 import { tasksApi } from "../api/tasks";
-import type { SessionController } from "../auth/sessionContext";
 import { getBangkokToday } from "../domain/dates";
 import {
   applyPendingTicks,
@@ -20,7 +19,6 @@ import { formatTime } from "../i18n/dates";
 import { getUserName } from "../i18n/labels";
 import { getTaskTitle } from "../i18n/tasks";
 import type { RootState } from "../store";
-import { observeState } from "../store/observeState";
 import { selectPendingTicks, selectWritableHires } from "../store/taskSelectors";
 
 function listFutureOccurrences(tasks: Task[]): Occurrence[] {
@@ -31,7 +29,7 @@ function listFutureOccurrences(tasks: Task[]): Occurrence[] {
 }
 
 /** The selector's result keeps its reference until a reminder may have changed. */
-function createReminderSelector(userId: string) {
+export function createTaskReminderSelector(userId: string) {
   const selectTaskPages = lruMemoize(
     (state: RootState) =>
       selectWritableHires(state).map(
@@ -45,7 +43,7 @@ function createReminderSelector(userId: string) {
       selectTaskPages,
       selectPendingTicks,
       (state: RootState) => state.preferences.uiLang,
-      ({ session: { me } }: RootState) => me?.pushEnabled && me.notifyTasks,
+      ({ session: { me } }: RootState) => me?.role === "helper" && me.pushEnabled && me.notifyTasks,
     ],
     (hires, taskPages, pendingTicks, language, isEnabled): Reminder[] => {
       if (!isEnabled) return [];
@@ -59,6 +57,7 @@ function createReminderSelector(userId: string) {
             time: formatTime(occurrence.task.dueTime),
             name: getUserName(t, hire.otherUser),
           }),
+          channel: "tasks",
           timestampMs: getDueTimestamp(occurrence),
           target: { screen: "Tasks", hireId: hire.id },
         }));
@@ -66,20 +65,3 @@ function createReminderSelector(userId: string) {
     },
   );
 }
-
-export const startTaskReminders: SessionController = ({ store, user, adapters }) => {
-  if (user.role !== "helper") return () => undefined;
-
-  const selectReminders = createReminderSelector(user.id);
-  let scheduledJson: string | undefined;
-
-  function scheduleReminders(reminders: Reminder[]) {
-    const json = JSON.stringify(reminders);
-    if (json === scheduledJson) return;
-    scheduledJson = json;
-    void adapters.localNotifications.replaceReminders(reminders);
-  }
-
-  scheduleReminders(selectReminders(store.getState()));
-  return observeState(store, selectReminders, scheduleReminders);
-};

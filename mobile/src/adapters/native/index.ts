@@ -2,6 +2,7 @@ import type { Adapters } from "..";
 import { accountAdapters } from "./account";
 import { billingAdapters } from "./billing";
 import { callAdapters } from "./calls";
+import { documentAdapters } from "./documents";
 import { mediaAdapters } from "./media";
 import { notificationAdapters } from "./notifications";
 import { createPlatformAdapters } from "./platform";
@@ -13,6 +14,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     ...accountAdapters,
     ...billingAdapters,
     ...callAdapters,
+    ...documentAdapters,
     ...mediaAdapters,
     ...notificationAdapters,
     ...speechAdapters,

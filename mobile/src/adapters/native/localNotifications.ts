@@ -99,7 +99,7 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   for (const reminder of upcomingReminders) {
     // Notifee throws for a past timestamp, and time passes in this loop.
     if (reminder.timestampMs <= Date.now()) continue;
-    await notifee.createTriggerNotification(buildNotification({ ...reminder, channel: "tasks" }), {
+    await notifee.createTriggerNotification(buildNotification(reminder), {
       type: TriggerType.TIMESTAMP,
       timestamp: reminder.timestampMs,
     });

@@ -26,6 +26,7 @@ test("the helper gets a reminder at the due time in Bangkok", async () => {
     id: "task-1:2027-01-11",
     title: "Cook dinner",
     body: "Due at 17:00 · Emma",
+    channel: "tasks",
     timestampMs: Date.parse("2027-01-11T10:00:00Z"),
     target: { screen: "Tasks", hireId: "hire-1" },
   });

@@ -16,6 +16,7 @@ import { selectIsOffline } from "../../store/connectionSlice";
 import { useAppSelector, useAppStore } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { InterviewBar } from "../interviews/InterviewBar";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { ErrorView } from "../shared/QueryView";
 import { Composer } from "./Composer";
@@ -78,6 +79,7 @@ export function Conversation({ chat, availability }: Props) {
 
   return (
     <>
+      {availability === "open" && <InterviewBar chat={chat} />}
       <View style={isOffline && styles.banner}>
         <OfflineBanner message={t("chats.offline")} />
       </View>

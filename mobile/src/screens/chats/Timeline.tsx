@@ -7,6 +7,7 @@ import { Badge } from "../../components/Badge";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { collectLatestInterviewRowIds } from "../../domain/interviews";
 import { collectOffers, hasOlderMessages } from "../../domain/messageHistory";
 import { buildTimelineRows, type TimelineRow } from "../../domain/timelineRows";
 import { formatRelativeDay } from "../../i18n/dates";
@@ -15,6 +16,7 @@ import type { OutboxMessage } from "../../store/outboxSlice";
 import { contentColumn, radii, shadows, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { CallRow } from "../calls/CallRow";
+import { InterviewRow } from "../interviews/InterviewRow";
 import { OfferRow } from "../offers/OfferRow";
 import { MessageBubble } from "./MessageBubble";
 import { OlderMessagesStatus, useOlderMessages } from "./OlderMessagesStatus";
@@ -42,6 +44,7 @@ export function Timeline({ chat, messages, outboxMessages, unreadAfter }: Props)
   const hasShownDividerRef = useRef(false);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const offers = useMemo(() => collectOffers(messages), [messages]);
+  const latestInterviewRowIds = useMemo(() => collectLatestInterviewRowIds(messages), [messages]);
   const rows = useMemo(
     () => buildTimelineRows({ messages, outboxMessages, userId, unreadAfter }),
     [messages, outboxMessages, userId, unreadAfter],
@@ -75,6 +78,16 @@ export function Timeline({ chat, messages, outboxMessages, unreadAfter }: Props)
 
     const { message, isGrouped } = row;
     if (message.kind === "call") return <CallRow message={message} peer={chat.otherUser} />;
+    if (message.interview) {
+      return (
+        <InterviewRow
+          message={message}
+          interview={message.interview}
+          isLatestRow={latestInterviewRowIds.has(message.id)}
+          peer={chat.otherUser}
+        />
+      );
+    }
     if (message.offer) return <OfferRow message={message} peer={chat.otherUser} offers={offers} />;
     return (
       <MessageBubble

@@ -48,9 +48,12 @@ function describeMessage(
   userId: string,
   message: Message,
 ): ChatPreview {
-  const { kind, offer, call, text } = message;
+  const { kind, offer, call, interview, text } = message;
   if (kind === "hire_ended") return { text: t("chats.hireEnded"), icon: "briefcase-outline" };
   if (call) return { text: describeCall(t, call, userId), icon: "videocam-outline" };
+  if (interview) {
+    return { text: t(`interviews.events.${interview.status}`), icon: "calendar-outline" };
+  }
   if (offer) {
     const openLabel = offer.counteredOffer ? "countered" : "sent";
     const label = kind === "offer" ? openLabel : offer.status;

@@ -20,6 +20,7 @@ import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
+import { AgreementRow } from "../agreement/AgreementRow";
 import { GuideLink } from "../guide/GuideLink";
 import { LabourRights } from "../offers/LabourLawNotices";
 import { TermsTable } from "../offers/TermsTable";
@@ -57,6 +58,7 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
         <GuideLink hire={hire} />
         <HireReferences hire={hire} />
         <TermsTable offer={hire.offer} title={t("hires.terms")} />
+        <AgreementRow hire={hire} />
         <NegotiationTimeline hire={hire} />
         <Card>
           <LabourRights />

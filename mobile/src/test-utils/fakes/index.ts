@@ -3,6 +3,7 @@ import type { KeyValueStorage, NetworkState, TokenStorage } from "../../adapters
 import { createFakeAccountAdapters } from "./account";
 import { createFakeBillingAdapters } from "./billing";
 import { createFakeCallAdapters } from "./calls";
+import { createFakeDocumentAdapters } from "./documents";
 import { createFakeMediaAdapters } from "./media";
 import { createFakeNotificationAdapters } from "./notifications";
 import { createFakeServer } from "./server";
@@ -56,6 +57,7 @@ export function createFakeAdapters() {
     ...createFakeAccountAdapters(),
     ...createFakeBillingAdapters(),
     ...createFakeCallAdapters(),
+    ...createFakeDocumentAdapters(),
     ...createFakeMediaAdapters(),
     ...createFakeNotificationAdapters(),
     ...createFakeSpeechAdapters(),

@@ -1,0 +1,86 @@
+import type { Page } from "@playwright/test";
+
+import type { Me, UiLanguage } from "../../mobile/src/api/types";
+import {
+  type Account,
+  callApi,
+  createFamily,
+  createHelper,
+  expect,
+  type OpenApp,
+  test,
+} from "../support/fixtures";
+import { sendOffer } from "../support/hires";
+import { pressButton } from "../support/scenarios";
+import { createTranslator } from "../support/translation";
+
+interface Party {
+  displayName: string;
+  language: UiLanguage;
+}
+
+const ANNA: Party = { displayName: "Anna", language: "en" };
+const THIDA: Party = { displayName: "သီတာ", language: "my" };
+const YUKI: Party = { displayName: "佐藤ゆき", language: "ja" };
+const CHAMPA: Party = { displayName: "ຈຳປາ", language: "lo" };
+
+async function createHire(familyParty: Party, helperParty: Party, notes: string) {
+  const family = await createFamily({ ...familyParty, isSubscriber: true });
+  const helper = await createHelper({ ...helperParty, isPaused: true });
+  await callApi(family, "PATCH", "/me", { uiLang: familyParty.language });
+  await callApi(helper, "PATCH", "/me", { uiLang: helperParty.language });
+  const chat = await callApi<{ id: string }>(family, "POST", "/chats", { helperId: helper.me.id });
+  const offer = await sendOffer({ family, helper, chatId: chat.id }, { notes });
+  await callApi(helper, "POST", `/offers/${offer.id}/accept`);
+  return { family, helper };
+}
+
+/** Shares the agreement in the app, and returns a page with the document that went to print. */
+async function printAgreement(openApp: OpenApp, account: Account, other: Party): Promise<Page> {
+  const { uiLang: language } = await callApi<Me>(account, "GET", "/me");
+  const t = await createTranslator(language);
+  const page = await openApp(account, { language });
+  await page.getByRole("tab", { name: t("tabs.Tasks") }).click();
+  await pressButton({ page }, t("hires.openDetails", { name: other.displayName }));
+  await pressButton({ page }, t("agreement.share"));
+
+  const html = await page.locator("#print-frame").getAttribute("srcdoc");
+  const documentPage = await page.context().newPage();
+  await documentPage.setContent(html ?? "");
+  await documentPage.evaluate(() => document.fonts.ready);
+  return documentPage;
+}
+
+for (const [familyParty, helperParty, notes] of [
+  [ANNA, THIDA, "Lunch is included.\nBTS อโศก, exit 3."],
+  [YUKI, CHAMPA, "昼食付き。交通費は月500バーツまで支給します。"],
+] as const) {
+  const languages = [familyParty.language, helperParty.language];
+
+  test(`both parties get the same agreement in ${languages.join(" and ")}`, async ({ openApp }) => {
+    const { family, helper } = await createHire(familyParty, helperParty, notes);
+
+    const familyCopy = await printAgreement(openApp, family, helperParty);
+    const helperCopy = await printAgreement(openApp, helper, familyParty);
+
+    const translators = await Promise.all(languages.map(createTranslator));
+    await expect(familyCopy.getByRole("heading", { level: 1 })).toHaveText(
+      translators.map((t) => t("agreement.document.title")),
+    );
+    await expect(familyCopy.getByText("฿14,000")).toHaveCount(2);
+    expect(await helperCopy.innerText("body")).toBe(await familyCopy.innerText("body"));
+    const path = test.info().outputPath(`agreement-${languages.join("-")}.pdf`);
+    await familyCopy.pdf({ path, preferCSSPageSize: true });
+  });
+}
+
+test("markup in a name or the notes prints as text", async ({ openApp }) => {
+  const helperParty: Party = { displayName: "<i>Noi</i>", language: "th" };
+  const notes = '<img src="x"> & <u>lunch</u>';
+  const { family } = await createHire(ANNA, helperParty, notes);
+
+  const copy = await printAgreement(openApp, family, helperParty);
+
+  await expect(copy.getByText(notes)).toBeVisible();
+  await expect(copy.locator("i, u, img")).toHaveCount(0);
+});

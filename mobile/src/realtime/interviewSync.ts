@@ -1,0 +1,45 @@
+/** Keeps the open interviews current, whichever screen is open. */
+import { addListener, isAnyOf } from "@reduxjs/toolkit";
+
+import { api } from "../api/client";
+import { interviewsApi } from "../api/interviews";
+import type { SessionController } from "../auth/sessionContext";
+import { catchUpHistory } from "./chatHistory";
+
+const { getOpenInterviews, proposeInterview, answerInterview } = interviewsApi.endpoints;
+// A refusal counts too: after a 409 the chat must show the interview's current state.
+const isSettledWrite = isAnyOf(
+  proposeInterview.matchFulfilled,
+  proposeInterview.matchRejected,
+  answerInterview.matchFulfilled,
+  answerInterview.matchRejected,
+);
+
+export const startInterviewSync: SessionController = ({ store, user, adapters: { socket } }) => {
+  if (user.role === "admin") return () => undefined;
+
+  /** Fetches rows that the socket did not deliver: it was down, or a block withheld them. */
+  function catchUpChat(chatId: string) {
+    if (!store.getState().chat.histories[chatId]) return;
+    // The open chat repeats a failed catch-up on its own interval.
+    store.dispatch(catchUpHistory(chatId)).catch(() => undefined);
+  }
+
+  const subscription = store.dispatch(getOpenInterviews.initiate());
+  const unsubscribeFromSocket = socket.subscribe("interview.updated", ({ chatId }) => {
+    store.dispatch(api.util.invalidateTags(["Interviews"]));
+    catchUpChat(chatId);
+  });
+  const removeWriteListener = store.dispatch(
+    addListener({
+      predicate: isSettledWrite,
+      effect: ({ meta }) => catchUpChat(meta.arg.originalArgs.chatId),
+    }),
+  );
+
+  return () => {
+    removeWriteListener();
+    unsubscribeFromSocket();
+    subscription.unsubscribe();
+  };
+};

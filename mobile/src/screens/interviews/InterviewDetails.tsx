@@ -1,0 +1,180 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { type InterviewAnswer, useAnswerInterviewMutation } from "../../api/interviews";
+import type { UserSummary } from "../../api/types";
+import { Button } from "../../components/Button";
+import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { Icon, type IconName } from "../../components/Icon";
+import { ChoiceRow, ListGroup, ListRow } from "../../components/List";
+import { Notice } from "../../components/Notice";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { getInterviewPhase, type Interview, listUpcomingTimes } from "../../domain/interviews";
+import { formatRelativeDay, formatTime } from "../../i18n/dates";
+import { getErrorMessage, getUserName } from "../../i18n/labels";
+import { useStartCall } from "../calls/useStartCall";
+import { formatInterviewTime } from "./interviewLabels";
+
+interface Props {
+  interview: Interview;
+  peer: UserSummary;
+  currentTime: string;
+}
+
+/** The times of an open interview, and what the user can do about it. */
+export function InterviewDetails(props: Props) {
+  const { interview, peer } = props;
+  if (interview.scheduledAt)
+    return <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />;
+  return interview.proposerId === peer.id ? (
+    <ReceivedProposal {...props} />
+  ) : (
+    <SentProposal {...props} />
+  );
+}
+
+function ReceivedProposal({ interview, peer, currentTime }: Props) {
+  const { t } = useTranslation();
+  const [sendAnswer, { error }] = useInterviewAnswer(interview);
+  const [chosenTime, setChosenTime] = useState<string>();
+  const times = listUpcomingTimes(interview, currentTime);
+  const scheduledAt = times.length === 1 ? times[0] : times.find((time) => time === chosenTime);
+
+  return (
+    <Column gap="md">
+      <Text variant="caption" color="textMuted">
+        {t("interviews.chooseTime", { name: getUserName(t, peer) })}
+      </Text>
+      <Column role="radiogroup">
+        <ListGroup>
+          {times.map((time) => (
+            <ChoiceRow
+              key={time}
+              label={formatInterviewTime(t, time)}
+              isSelected={time === scheduledAt}
+              onPress={() => setChosenTime(time)}
+            />
+          ))}
+        </ListGroup>
+      </Column>
+      {error !== undefined && <Notice tone="danger" message={getErrorMessage(t, error)} />}
+      <Row isWrapping>
+        <Button
+          label={t("interviews.confirmTime")}
+          isDisabled={scheduledAt === undefined}
+          style={styles.button}
+          onPress={() => scheduledAt && sendAnswer({ action: "accept", scheduledAt })}
+        />
+        <RefusalButton interview={interview} peer={peer} action="decline" />
+      </Row>
+    </Column>
+  );
+}
+
+function SentProposal({ interview, peer, currentTime }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md">
+      <ListGroup>
+        {listUpcomingTimes(interview, currentTime).map((time) => (
+          <ListRow key={time} icon="time-outline" label={formatInterviewTime(t, time)} />
+        ))}
+      </ListGroup>
+      <Hint
+        icon="hourglass-outline"
+        text={t("offers.card.waiting", { name: getUserName(t, peer) })}
+      />
+      <RefusalButton interview={interview} peer={peer} action="cancel" />
+    </Column>
+  );
+}
+
+function ScheduledTime({
+  interview,
+  peer,
+  currentTime,
+  scheduledAt,
+}: Props & { scheduledAt: string }) {
+  const { t } = useTranslation();
+  const startCall = useStartCall();
+  const isCallDue =
+    interview.mode === "video" && getInterviewPhase(interview, currentTime) === "due";
+
+  return (
+    <Column gap="md">
+      <Column>
+        <Text variant="display" color="primary">
+          {formatTime(scheduledAt)}
+        </Text>
+        <Text variant="bodyStrong">
+          {`${formatRelativeDay(t, scheduledAt)} · ${t("interviews.timeZone")}`}
+        </Text>
+      </Column>
+      {!isCallDue && (
+        <Hint icon="information-circle-outline" text={t(`interviews.hints.${interview.mode}`)} />
+      )}
+      <Row isWrapping>
+        {isCallDue && (
+          <Button
+            icon="videocam"
+            label={t("interviews.callNow")}
+            style={styles.button}
+            onPress={() => startCall({ chatId: interview.chatId }, peer)}
+          />
+        )}
+        <RefusalButton interview={interview} peer={peer} action="cancel" />
+      </Row>
+    </Column>
+  );
+}
+
+function RefusalButton({
+  interview,
+  peer,
+  action,
+}: Omit<Props, "currentTime"> & { action: "decline" | "cancel" }) {
+  const { t } = useTranslation();
+  const [sendAnswer] = useInterviewAnswer(interview);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t(`interviews.${action}.action`)}
+        style={styles.button}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        isDestructive
+        title={t(`interviews.${action}.title`)}
+        message={t("interviews.refusalMessage", { name: getUserName(t, peer) })}
+        confirmLabel={t(`interviews.${action}.confirm`)}
+        dismissLabel={t("common.back")}
+        onConfirm={() => sendAnswer({ action }).unwrap()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+function Hint({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row>
+      <Icon name={icon} size={18} color="textMuted" />
+      <Text variant="caption" color="textMuted">
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function useInterviewAnswer({ id: interviewId, chatId }: Interview) {
+  const [answerInterview, result] = useAnswerInterviewMutation();
+  const sendAnswer = (answer: InterviewAnswer) => answerInterview({ chatId, interviewId, answer });
+  return [sendAnswer, result] as const;
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

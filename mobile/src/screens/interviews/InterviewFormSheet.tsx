@@ -1,0 +1,148 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { type Control, useController, useFieldArray, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useProposeInterviewMutation } from "../../api/interviews";
+import type { UserSummary } from "../../api/types";
+import { Button } from "../../components/Button";
+import { DateTimeField } from "../../components/DateTimeField";
+import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { Column, Row } from "../../components/Stack";
+import { getBangkokToday } from "../../domain/dates";
+import {
+  buildNextSlot,
+  INTERVIEW_MODES,
+  type InterviewFormInput,
+  type InterviewFormOutput,
+  interviewFormSchema,
+  MAX_PROPOSED_TIME_COUNT,
+} from "../../domain/interviews";
+import { getUserName } from "../../i18n/labels";
+import { FormSheet } from "../shared/FormSheet";
+
+// At a font scale of 1. Narrower fields wrap.
+const DATE_FIELD_WIDTH = 150;
+const TIME_FIELD_WIDTH = 102;
+
+interface Props {
+  chatId: string;
+  peer: UserSummary;
+  onClose: () => void;
+}
+
+export function InterviewFormSheet({ chatId, peer, onClose }: Props) {
+  const { t } = useTranslation();
+  const [interviewId] = useState(randomUUID);
+  const [proposeInterview, { error }] = useProposeInterviewMutation();
+  const { control, handleSubmit, formState, getValues } = useForm({
+    resolver: zodResolver(interviewFormSchema),
+    defaultValues: { mode: "video" as const, slots: [buildNextSlot(getBangkokToday())] },
+  });
+  const { field: mode } = useController({ control, name: "mode" });
+  const { fields: slots, append, remove } = useFieldArray({ control, name: "slots" });
+
+  function addSlot() {
+    const { date, time } = getValues(`slots.${slots.length - 1}`);
+    append(buildNextSlot(date, time));
+  }
+
+  async function submitProposal(values: InterviewFormOutput) {
+    const result = await proposeInterview({ chatId, proposal: { ...values, id: interviewId } });
+    if (result.data) onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t("interviews.propose")}
+      subtitle={t("interviews.form.subtitle", { name: getUserName(t, peer) })}
+      submitLabel={t("interviews.form.send")}
+      hasChanges={formState.isDirty}
+      error={error}
+      onSubmit={handleSubmit(submitProposal)}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        options={INTERVIEW_MODES.map((value) => ({ value, label: t(`interviews.modes.${value}`) }))}
+        value={mode.value}
+        onChange={mode.onChange}
+      />
+      {slots.map(({ id }, index) => (
+        <SlotFields
+          key={id}
+          control={control}
+          index={index}
+          onRemove={slots.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      {slots.length < MAX_PROPOSED_TIME_COUNT && (
+        <Button variant="tonal" icon="add" label={t("interviews.form.addTime")} onPress={addSlot} />
+      )}
+      {mode.value === "in_person" && (
+        <Notice
+          tone="neutral"
+          icon="shield-checkmark-outline"
+          message={t("interviews.hints.in_person")}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+interface SlotFieldsProps {
+  control: Control<InterviewFormInput, unknown, InterviewFormOutput>;
+  index: number;
+  onRemove?: () => void;
+}
+
+function SlotFields({ control, index, onRemove }: SlotFieldsProps) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { field, fieldState } = useController({ control, name: `slots.${index}` });
+  const errorKey = fieldState.error?.message;
+  const number = index + 1;
+
+  return (
+    <Column gap="sm">
+      <Row gap="xs" style={styles.bottomAligned}>
+        <Row isWrapping isFlexible style={styles.bottomAligned}>
+          <View style={[styles.field, { flexBasis: DATE_FIELD_WIDTH * fontScale }]}>
+            <DateTimeField
+              mode="date"
+              label={t("interviews.form.option", { number })}
+              value={field.value.date}
+              minimumDate={getBangkokToday()}
+              onChange={(date) => field.onChange({ ...field.value, date })}
+            />
+          </View>
+          <View style={[styles.field, { flexBasis: TIME_FIELD_WIDTH * fontScale }]}>
+            <DateTimeField
+              mode="time"
+              label={t("interviews.form.time")}
+              value={field.value.time}
+              onChange={(time) => field.onChange({ ...field.value, time })}
+            />
+          </View>
+        </Row>
+        {onRemove && (
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            label={t("interviews.form.removeOption", { number })}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+      {errorKey && <Notice tone="danger" message={t(errorKey, { defaultValue: errorKey })} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomAligned: { alignItems: "flex-end" },
+  field: { flexGrow: 1, flexShrink: 1 },
+});

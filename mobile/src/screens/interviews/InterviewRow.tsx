@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { Message } from "../../api/chats";
+import type { UserSummary } from "../../api/types";
+import { Badge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { IconTile } from "../../components/IconTile";
+import { Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { getInterviewPhase, type Interview, isOpenPhase } from "../../domain/interviews";
+import { formatDateTime, formatTime } from "../../i18n/dates";
+import { spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { EventRow } from "../offers/EventRow";
+import { useCurrentMinute } from "../tasks/useCurrentMinute";
+import { InterviewDetails } from "./InterviewDetails";
+import { MODE_ICONS } from "./interviewLabels";
+
+interface Props {
+  message: Message;
+  interview: Interview;
+  /** Whether `message` is the last row of `interview`. */
+  isLatestRow: boolean;
+  peer: UserSummary;
+}
+
+/** A timeline row of an interview: a card while it is open, and otherwise one line. */
+export function InterviewRow({ message, interview, isLatestRow, peer }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const currentTime = useCurrentMinute();
+  const phase = getInterviewPhase(interview, currentTime);
+  const title = t(`interviews.titles.${interview.mode}`);
+
+  if (isLatestRow && isOpenPhase(phase)) {
+    const isScheduled = phase !== "proposed";
+    return (
+      <Card testID="interview-card" style={[styles.card, { borderColor: colors.accent }]}>
+        <Row isWrapping>
+          <IconTile icon={MODE_ICONS[interview.mode]} size={32} />
+          <Text role="heading" variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          {isScheduled && (
+            <Badge tone="success" icon="checkmark" label={t("interviews.confirmed")} />
+          )}
+        </Row>
+        <InterviewDetails interview={interview} peer={peer} currentTime={currentTime} />
+      </Card>
+    );
+  }
+  if (isLatestRow && (phase === "expired" || phase === "finished")) {
+    const status = interview.scheduledAt
+      ? formatDateTime(t, interview.scheduledAt)
+      : t("interviews.expired");
+    return <EventRow icon="calendar-outline" label={title} status={status} />;
+  }
+  // Every row embeds the current state. An earlier one recorded the proposal or its acceptance.
+  const earlierStatus = message.kind === "interview" ? "proposed" : "scheduled";
+  return (
+    <EventRow
+      icon={isLatestRow ? "close-circle-outline" : "calendar-outline"}
+      label={t(`interviews.events.${isLatestRow ? interview.status : earlierStatus}`)}
+      status={formatTime(message.sentAt)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  title: { flexGrow: 1, flexBasis: 120 },
+});
