@@ -121,6 +121,7 @@ export const chatScenarios: Scenario[] = [
       await sendText(context, "Are you free on Saturday?");
       await page.getByText(t("errors.user_unavailable")).waitFor();
       await sendText(context, "Lovely. Shall we have a quick call?");
+      await page.getByText(t("states.offlineTitle")).filter({ visible: true }).waitFor();
     },
   },
   {

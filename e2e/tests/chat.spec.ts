@@ -42,23 +42,26 @@ const chatTest = test.extend<{
   },
 });
 
-chatTest("acceptance 5: Translate shows Thai text under the English original", async ({ pair }) => {
-  const [original, thai] = ["Could you start on 1 February?", "เริ่มงานวันที่ 1 กุมภาพันธ์ได้ไหมคะ"];
-  stopStub = await startTranslatorStub(thai);
-  await routeToTranslatorStub(original);
-  await sendText(pair.familyPage, original);
-  const bubble = getBubble(pair.helperPage, original);
+chatTest(
+  "acceptance 05: Translate shows Thai text under the English original",
+  async ({ pair }) => {
+    const [original, thai] = ["Could you start on 1 February?", "เริ่มงานวันที่ 1 กุมภาพันธ์ได้ไหมคะ"];
+    stopStub = await startTranslatorStub(thai);
+    await routeToTranslatorStub(original);
+    await sendText(pair.familyPage, original);
+    const bubble = getBubble(pair.helperPage, original);
 
-  await bubble.getByRole("button", { name: "Translate" }).click();
+    await bubble.getByRole("button", { name: "Translate" }).click();
 
-  await expect(bubble).toContainText(original + thai);
-  await expect(bubble).toContainText("AI translation");
-  const originalBox = await bubble.getByText(original).boundingBox();
-  const translationBox = await bubble.getByText(thai).boundingBox();
-  expect(translationBox!.y).toBeGreaterThan(originalBox!.y);
-});
+    await expect(bubble).toContainText(original + thai);
+    await expect(bubble).toContainText("AI translation");
+    const originalBox = await bubble.getByText(original).boundingBox();
+    const translationBox = await bubble.getByText(thai).boundingBox();
+    expect(translationBox!.y).toBeGreaterThan(originalBox!.y);
+  },
+);
 
-chatTest("acceptance 6: an unreachable translator shows a retry notice", async ({ pair }) => {
+chatTest("acceptance 06: an unreachable translator shows a retry notice", async ({ pair }) => {
   const original = "Can you cook for children?";
   await routeToTranslatorStub(original);
   await sendText(pair.familyPage, original);
@@ -105,6 +108,18 @@ chatTest(
     await expect(getBubble(helperPage, "See you at nine")).toHaveCount(1, { timeout: 40_000 });
   },
 );
+
+chatTest("the offline banner shows until the server is reachable again", async ({ pair }) => {
+  const { familyPage, apiSwitch } = pair;
+  const banner = familyPage.getByText("You’re offline").filter({ visible: true });
+  await apiSwitch.block();
+
+  await sendText(familyPage, "See you at nine");
+
+  await expect(banner).toBeVisible();
+  apiSwitch.unblock();
+  await expect(banner).toBeHidden({ timeout: 40_000 });
+});
 
 chatTest("messages missed while offline arrive after reconnecting", async ({ pair }) => {
   const { familyPage, helperPage, apiSwitch } = pair;

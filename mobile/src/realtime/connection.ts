@@ -1,10 +1,12 @@
 /** Keeps the socket connected, and refreshes server state after any time without it. */
+import { addListener, isRejectedWithValue } from "@reduxjs/toolkit";
 import { AppState } from "react-native";
 
 import { isRetryable } from "../adapters/apiErrors";
 import { api } from "../api/client";
 import { meApi } from "../api/me";
 import { checkSessionRefusal } from "../api/refusals";
+import type { ApiError } from "../api/types";
 import type { SessionController } from "../auth/sessionContext";
 import type { AppThunk } from "../store";
 import { connectionChanged } from "../store/connectionSlice";
@@ -19,6 +21,14 @@ export function connectSocket(): AppThunk {
 }
 
 export const startConnection: SessionController = ({ store, adapters: { socket } }) => {
+  let isSocketConnected = false;
+
+  /** A handshake that stalls, or is closed without an error, takes Socket.IO 20 s to report. */
+  function handleRequestError({ status }: ApiError) {
+    if (status !== 0 || isSocketConnected) return;
+    store.dispatch(connectionChanged({ isServerReachable: false }));
+  }
+
   const meSubscription = store.dispatch(meApi.endpoints.getMe.initiate());
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     if (appState !== "active") return;
@@ -27,10 +37,18 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
   });
   const unsubscribers = [
     socket.subscribe("connected", () => {
+      isSocketConnected = true;
       store.dispatch(connectionChanged({ isServerReachable: true }));
       // Refetches every query in use, except those that turn refetchOnReconnect off.
       store.dispatch(api.internalActions.onOnline());
     }),
+    socket.subscribe("disconnected", () => (isSocketConnected = false)),
+    store.dispatch(
+      addListener({
+        predicate: (action) => isRejectedWithValue(action),
+        effect: ({ payload }) => handleRequestError(payload as ApiError),
+      }),
+    ),
     socket.subscribe("connectionFailed", (error) => {
       store.dispatch(connectionChanged({ isServerReachable: !isRetryable(error) }));
       store.dispatch(checkSessionRefusal(error));

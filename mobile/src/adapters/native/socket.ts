@@ -26,6 +26,11 @@ export function createSocket(apiUrl: string): RealtimeSocket {
     }
   }
 
+  /** Disconnecting first cancels a pending backoff. */
+  function reconnectSocket() {
+    socket.disconnect().connect();
+  }
+
   socket.onAny(notifyListeners);
   socket.on("connect", () => notifyListeners("connected"));
   socket.on("disconnect", (reason) => {
@@ -47,8 +52,7 @@ export function createSocket(apiUrl: string): RealtimeSocket {
       if (socket.connected) return;
       socket.auth = { token };
       socket.io.opts.extraHeaders = { Authorization: `Bearer ${token}` };
-      // Disconnecting first cancels a pending backoff.
-      socket.disconnect().connect();
+      reconnectSocket();
     },
     disconnect() {
       clearTimeout(retryTimer);
@@ -62,10 +66,15 @@ export function createSocket(apiUrl: string): RealtimeSocket {
     async emit(eventName, payload) {
       // Socket.IO would buffer the event and send it late, when a call invite is stale.
       if (!socket.connected) throw NETWORK_ERROR;
+      const connectionId = socket.id;
       const acknowledgement: Acknowledgement<ClientEventReplies[typeof eventName]> = await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(eventName as string, payload)
-        .catch(() => Promise.reject(NETWORK_ERROR));
+        .catch(() => {
+          // A network change leaves the connection half-open, which pings detect only after 45 s.
+          if (socket.id === connectionId) reconnectSocket();
+          throw NETWORK_ERROR;
+        });
       if (acknowledgement.status >= 400) {
         throw createApiError(acknowledgement.status, acknowledgement.body);
       }

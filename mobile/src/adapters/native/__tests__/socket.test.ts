@@ -9,6 +9,7 @@ jest.mock("socket.io-client", () => ({ io: jest.fn() }));
 function createSocketPair({ connected }) {
   const librarySocket = Object.assign(new EventEmitter(), {
     connected,
+    id: "connection-1",
     io: { opts: {} },
     onAny: jest.fn(),
     connect: jest.fn(),
@@ -40,6 +41,27 @@ test("an acknowledgement timeout is a network error", async () => {
   librarySocket.emitWithAck.mockRejectedValue(new Error("timeout"));
 
   await expect(socket.emit("read", {})).rejects.toMatchObject({ code: "network" });
+});
+
+test("an acknowledgement timeout replaces the connection", async () => {
+  const { librarySocket, socket } = createSocketPair({ connected: true });
+  librarySocket.emitWithAck.mockRejectedValue(new Error("timeout"));
+
+  await expect(socket.emit("read", {})).rejects.toBeDefined();
+
+  expect(librarySocket.connect).toHaveBeenCalledTimes(1);
+});
+
+test("an acknowledgement that a disconnect cancels leaves the backoff running", async () => {
+  const { librarySocket, socket } = createSocketPair({ connected: true });
+  librarySocket.emitWithAck.mockImplementation(async () => {
+    librarySocket.id = undefined;
+    throw new Error("socket has been disconnected");
+  });
+
+  await expect(socket.emit("read", {})).rejects.toBeDefined();
+
+  expect(librarySocket.connect).not.toHaveBeenCalled();
 });
 
 test("a refusal carries the server's status and code", async () => {
