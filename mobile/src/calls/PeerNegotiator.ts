@@ -8,8 +8,8 @@ import type {
 import type { CallSignal } from "./callState";
 import type { LocalMedia } from "./LocalMedia";
 
-// Both sides and several triggers ask for a restart at once; one offer serves them all.
-const MIN_RESTART_INTERVAL_MS = 3000;
+/** An offer that is unanswered after this time counts as lost. */
+const ANSWER_TIMEOUT_MS = 5000;
 
 interface NegotiatorOptions {
   webRtc: WebRtc;
@@ -26,7 +26,8 @@ export class PeerNegotiator {
   private readonly connection: PeerConnection;
   private pendingCandidates: IceCandidate[] = [];
   private hasRemoteDescription = false;
-  private lastRestartTimeMs = -Infinity;
+  private answerTimer?: ReturnType<typeof setTimeout>;
+  private isRestartQueued = false;
   private lastOperation = Promise.resolve();
   private isClosed = false;
 
@@ -54,6 +55,7 @@ export class PeerNegotiator {
       if (description.type === "offer") await this.sendAnswer();
       this.publishRemoteVideoTrack();
       for (const candidate of this.pendingCandidates.splice(0)) this.receiveCandidate(candidate);
+      if (description.type === "answer") this.settleOffer();
     });
   }
 
@@ -66,9 +68,11 @@ export class PeerNegotiator {
     });
   }
 
+  /** Requests made while an offer awaits its answer share one later offer. */
   restartIce(): void {
     if (!this.options.isCaller) this.options.sendSignal({ type: "restart_request" });
-    else if (Date.now() - this.lastRestartTimeMs >= MIN_RESTART_INTERVAL_MS) this.sendOffer(true);
+    else if (this.answerTimer === undefined) this.sendOffer(true);
+    else this.isRestartQueued = true;
   }
 
   /** Sends the tracks that `localMedia` now holds. */
@@ -78,6 +82,7 @@ export class PeerNegotiator {
 
   close(): void {
     this.isClosed = true;
+    clearTimeout(this.answerTimer);
     for (const { receiver } of this.connection.getTransceivers()) {
       if (receiver.track) this.options.webRtc.closeTrack(receiver.track);
     }
@@ -85,11 +90,18 @@ export class PeerNegotiator {
   }
 
   private sendOffer(iceRestart: boolean): void {
-    if (iceRestart) this.lastRestartTimeMs = Date.now();
+    this.isRestartQueued = false;
+    this.answerTimer = setTimeout(() => this.settleOffer(), ANSWER_TIMEOUT_MS);
     this.enqueue(async () => {
       const { sdp = "" } = await this.connection.createOffer({ iceRestart });
       await this.sendDescription({ type: "offer", sdp });
     });
+  }
+
+  private settleOffer(): void {
+    clearTimeout(this.answerTimer);
+    this.answerTimer = undefined;
+    if (this.isRestartQueued && !this.isClosed) this.sendOffer(true);
   }
 
   private async sendAnswer(): Promise<void> {

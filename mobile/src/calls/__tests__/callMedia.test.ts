@@ -121,6 +121,26 @@ describe("ICE restart", () => {
     expect(phone.getSentSignals("offer")).toHaveLength(2);
   });
 
+  test("that is requested during an offer follows its answer", async () => {
+    await phone.connectAsCaller();
+    await phone.receiveSignal({ type: "restart_request" });
+    await phone.receiveSignal({ type: "restart_request" });
+
+    await phone.receiveSignal({ type: "answer", sdp: "restart-answer-sdp" });
+
+    expect(phone.getSentSignals("offer")).toHaveLength(3);
+  });
+
+  test("that is requested during a lost offer follows the answer timeout", async () => {
+    await phone.connectAsCaller();
+    phone.store.dispatch(connectionChanged({ isCellular: true }));
+    phone.server.sendEvent("connected");
+
+    await jest.advanceTimersByTimeAsync(5001);
+
+    expect(phone.getSentSignals("offer")).toHaveLength(3);
+  });
+
   test("is requested by a callee whose offer was lost", async () => {
     await answerCall();
 
