@@ -6,6 +6,7 @@ from tests.support.database import fetch_all, fetch_one
 from waijai.extensions import db
 from waijai.models.call_participant import CallParticipant
 from waijai.models.call_session import CallSession
+from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.services.calls import end_chat_calls, end_user_calls
@@ -103,6 +104,22 @@ def test_answered_call_creates_no_notification(pair):
     pair.end(pair.family_socket)
 
     assert fetch_all(Notification) == []
+
+
+def test_answered_call_is_not_unread(pair):
+    pair.connect_call()
+
+    pair.end(pair.family_socket)
+
+    assert fetch_one(Chat).unread_helper == 0
+
+
+def test_missed_call_is_unread(pair):
+    pair.invite()
+
+    pair.end(pair.family_socket)
+
+    assert fetch_one(Chat).unread_helper == 1
 
 
 def test_accept_after_the_ring_timeout_finds_the_call_missed(pair, clock):

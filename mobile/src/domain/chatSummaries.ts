@@ -6,10 +6,17 @@ export function getLastSequenceNumber(chat: ChatSummary): number {
   return chat.lastMessage?.sequenceNumber ?? 0;
 }
 
+/** False for the row of a call that its recipient answered or declined. */
+function countsAsUnread({ call }: Message): boolean {
+  return call === null || call.status === "missed";
+}
+
 export function getMessageChanges(chat: ChatSummary, message: Message): Partial<ChatSummary> {
   if (message.sequenceNumber <= getLastSequenceNumber(chat)) return {};
   const isUnread =
-    message.senderId === chat.otherUser.id && message.sequenceNumber > chat.readSequenceNumber;
+    message.senderId === chat.otherUser.id &&
+    message.sequenceNumber > chat.readSequenceNumber &&
+    countsAsUnread(message);
   return {
     lastMessage: message,
     lastMessageAt: message.sentAt,
