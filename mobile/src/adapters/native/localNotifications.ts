@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AndroidCategory,
   AndroidForegroundServiceType,
   AndroidImportance,
@@ -37,11 +38,17 @@ async function hasPermission(): Promise<boolean> {
   return isAuthorized(await notifee.getNotificationSettings());
 }
 
+/** Notifee parses the title and body as HTML on Android, and users write both. */
+function escapeMarkup(text: string): string {
+  if (Platform.OS !== "android") return text;
+  return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;");
+}
+
 function buildNotification({ id, title, body, target, channel }: LocalNotification): Notification {
   return {
     id,
-    title,
-    body,
+    title: escapeMarkup(title),
+    body: escapeMarkup(body),
     data: { target: JSON.stringify(target) },
     android: {
       channelId: channel,
@@ -102,6 +109,8 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
     await notifee.createTriggerNotification(buildNotification(reminder), {
       type: TriggerType.TIMESTAMP,
       timestamp: reminder.timestampMs,
+      // WorkManager, the default, is deferred by Doze. This alarm type needs no permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     });
   }
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useCallback, useEffect, useState } from "react";
 
 import { useAdapters } from "../../adapters";
 import type { ApiError } from "../../api/types";
+import { useIsForeground } from "../../components/useIsForeground";
 import { hasGap } from "../../domain/messageHistory";
 import { catchUpHistory } from "../../realtime/chatHistory";
 import { markChatRead } from "../../realtime/chatUpdates";
@@ -11,11 +11,6 @@ import { chatClosed } from "../../store/chatSlice";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 
 export const CATCH_UP_INTERVAL_MS = 30_000;
-
-function subscribeToAppState(listener: () => void) {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
 
 /** Returns the chat's messages. While the user can see them, it catches up and marks them read. */
 export function useChatHistory(chatId: string) {
@@ -25,10 +20,7 @@ export function useChatHistory(chatId: string) {
   const messages = useAppSelector((state) => state.chat.histories[chatId]);
   const [error, setError] = useState<ApiError>();
   const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== "background",
-  );
+  const isForeground = useIsForeground();
   const isVisible = isFocused && isForeground;
 
   const catchUp = useCallback(

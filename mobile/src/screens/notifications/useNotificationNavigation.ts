@@ -1,11 +1,11 @@
 import { useNavigationState } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 
 import { useAdapters } from "../../adapters";
 import type { NotificationPress } from "../../adapters/localNotifications";
 import type { Schemas } from "../../api/types";
+import { useIsForeground } from "../../components/useIsForeground";
 import type { RootStackParamList } from "../../navigation/types";
 import {
   describeNotification,
@@ -15,11 +15,13 @@ import { callCommandIssued, selectCall } from "../../store/callSlice";
 import { useAppStore } from "../../store/hooks";
 import { useOpenTarget } from "./useOpenTarget";
 
-function useOpenChatId(): string | null {
-  return useNavigationState(({ routes, index }) => {
+/** Returns the id of the chat on screen, which is none while the app is in the background. */
+function useVisibleChatId(): string | null {
+  const openChatId = useNavigationState(({ routes, index }) => {
     const route = routes[index];
     return route?.name === "Chat" ? (route.params as RootStackParamList["Chat"]).chatId : null;
   });
+  return useIsForeground() ? openChatId : null;
 }
 
 /** Displays pushes, except for the chat on screen, and opens the screen of a tapped one. */
@@ -28,12 +30,11 @@ export function useNotificationNavigation(): void {
   const { socket, localNotifications, pushGateway } = useAdapters();
   const store = useAppStore();
   const openTarget = useOpenTarget();
-  const openChatId = useOpenChatId();
+  const visibleChatId = useVisibleChatId();
 
   const handlePush = useEffectEvent(({ userId, notification }: Schemas["PushEvent"]) => {
-    const isOnScreen =
-      notification.data.chatId === openChatId && AppState.currentState !== "background";
-    if (!isOnScreen) void pushGateway.send(userId, describeNotification(t, notification));
+    if (notification.data.chatId === visibleChatId) return;
+    void pushGateway.send(userId, describeNotification(t, notification));
   });
 
   const handlePress = useEffectEvent(({ target, action }: NotificationPress) => {
@@ -49,6 +50,6 @@ export function useNotificationNavigation(): void {
     [localNotifications],
   );
   useEffect(() => {
-    if (openChatId) void localNotifications.dismiss(getChatNotificationId(openChatId));
-  }, [localNotifications, openChatId]);
+    if (visibleChatId) void localNotifications.dismiss(getChatNotificationId(visibleChatId));
+  }, [localNotifications, visibleChatId]);
 }

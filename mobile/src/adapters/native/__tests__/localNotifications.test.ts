@@ -66,6 +66,21 @@ beforeEach(() => {
   setAuthorization(AuthorizationStatus.AUTHORIZED);
 });
 
+test.each([
+  ["android", "&lt;b&gt;Tom &amp; Ann"],
+  ["ios", "<b>Tom & Ann"],
+])("markup in a user's text is displayed literally on %s", async (platform, expected) => {
+  jest.replaceProperty(Platform, "OS", platform);
+  const text = "<b>Tom & Ann";
+
+  await createNativeLocalNotifications().display({ ...MESSAGE, title: text, body: text });
+
+  expect(notifee.displayNotification.mock.calls[0][0]).toMatchObject({
+    title: expected,
+    body: expected,
+  });
+});
+
 test("configure creates every channel", async () => {
   await createNativeLocalNotifications().configure(LABELS);
 

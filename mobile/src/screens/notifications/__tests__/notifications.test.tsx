@@ -75,6 +75,16 @@ describe("a push", () => {
     expect(getDisplayedBodies()).toEqual([]);
   });
 
+  test("is dismissed when the app returns to its open chat", async () => {
+    await pressChatNotification("chat-1");
+    await act(async () => setAppState("background"));
+    await receivePush();
+
+    await act(async () => setAppState("active"));
+
+    expect(getDisplayedBodies()).toEqual([]);
+  });
+
   test("is dismissed when its chat opens", async () => {
     await receivePush();
 
