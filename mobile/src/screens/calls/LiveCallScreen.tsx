@@ -77,6 +77,7 @@ export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
               </Text>
             </Column>
           )}
+          <View style={styles.spacer} />
           {localVideoTrackId !== null && (
             <SelfView trackId={localVideoTrackId} isMirrored={call.cameraFacing === "user"} />
           )}
@@ -91,6 +92,8 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, backgroundColor: mediaColors.control },
   stage: { padding: spacing.lg },
   center: { justifyContent: "center" },
-  portrait: { alignItems: "center", paddingBottom: "45%" },
+  portrait: { alignItems: "center" },
+  // Lifts the portrait above the self view, and shrinks when a notice needs the height.
+  spacer: { height: 160, flexShrink: 1 },
   name: { marginTop: spacing.lg },
 });

@@ -21,7 +21,7 @@ export function ChatsScreen() {
         title={t("tabs.Chats")}
         subtitle={unreadCount > 0 ? t("chats.unreadCount", { count: unreadCount }) : undefined}
       />
-      <OfflineBanner message={t("chats.offline")} />
+      {query.currentData && <OfflineBanner message={t("chats.offline")} />}
       <PagedList
         query={query}
         getKey={(chat) => chat.id}

@@ -8,6 +8,7 @@ import { Text } from "../../components/Text";
 import { getErrorMessage } from "../../i18n/labels";
 import { useAppDispatch } from "../../store/hooks";
 import { type OutboxMessage, writeRemoved, writeRetried } from "../../store/outboxSlice";
+import { spacing } from "../../theme/spacing";
 import { Bubble } from "./Bubble";
 import { DeliveryMark } from "./DeliveryMark";
 
@@ -49,5 +50,5 @@ export const OutboxBubble = memo(function OutboxBubble({
 });
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: "flex-end" },
+  actions: { justifyContent: "flex-end", paddingBottom: spacing.sm },
 });
