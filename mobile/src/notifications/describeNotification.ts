@@ -37,7 +37,7 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   offer_withdrawn: { ...OFFER, tone: "neutral" },
   hire_started: { ...HIRE, icon: "briefcase", tone: "success" },
   hire_ended: { ...HIRE, icon: "briefcase", tone: "neutral" },
-  guide_updated: { ...HIRE, channel: "tasks", icon: "book", tone: "cleaning" },
+  guide_updated: { screen: "Guide", channel: "tasks", icon: "book", tone: "cleaning" },
   task_added: { ...TASK, icon: "add-circle", tone: "cleaning" },
   task_edited: { ...TASK, icon: "create", tone: "cleaning" },
   task_deleted: { ...TASK, icon: "trash", tone: "neutral" },
@@ -86,6 +86,6 @@ function buildTarget(
   hireId: string,
 ): NotificationTarget {
   if (screen === "Chat") return { screen, chatId };
-  if (screen === "Tasks" || screen === "Hire") return { screen, hireId };
+  if (screen === "Tasks" || screen === "Hire" || screen === "Guide") return { screen, hireId };
   return { screen };
 }

@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { type Control, useController, useFieldArray, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useProposeInterviewMutation } from "../../api/interviews";
 import type { UserSummary } from "../../api/types";
@@ -24,10 +24,6 @@ import {
 } from "../../domain/interviews";
 import { getUserName } from "../../i18n/labels";
 import { FormSheet } from "../shared/FormSheet";
-
-// At a font scale of 1. Narrower fields wrap.
-const DATE_FIELD_WIDTH = 150;
-const TIME_FIELD_WIDTH = 102;
 
 interface Props {
   chatId: string;
@@ -101,7 +97,6 @@ interface SlotFieldsProps {
 
 function SlotFields({ control, index, onRemove }: SlotFieldsProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control, name: `slots.${index}` });
   const errorKey = fieldState.error?.message;
   const number = index + 1;
@@ -110,7 +105,7 @@ function SlotFields({ control, index, onRemove }: SlotFieldsProps) {
     <Column gap="sm">
       <Row gap="xs" style={styles.bottomAligned}>
         <Row isWrapping isFlexible style={styles.bottomAligned}>
-          <View style={[styles.field, { flexBasis: DATE_FIELD_WIDTH * fontScale }]}>
+          <View style={styles.dateField}>
             <DateTimeField
               mode="date"
               label={t("interviews.form.option", { number })}
@@ -119,7 +114,7 @@ function SlotFields({ control, index, onRemove }: SlotFieldsProps) {
               onChange={(date) => field.onChange({ ...field.value, date })}
             />
           </View>
-          <View style={[styles.field, { flexBasis: TIME_FIELD_WIDTH * fontScale }]}>
+          <View style={styles.timeField}>
             <DateTimeField
               mode="time"
               label={t("interviews.form.time")}
@@ -144,5 +139,6 @@ function SlotFields({ control, index, onRemove }: SlotFieldsProps) {
 
 const styles = StyleSheet.create({
   bottomAligned: { alignItems: "flex-end" },
-  field: { flexGrow: 1, flexShrink: 1 },
+  dateField: { flexGrow: 1, maxWidth: "100%" },
+  timeField: { minWidth: 104 },
 });

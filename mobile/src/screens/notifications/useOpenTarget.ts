@@ -16,6 +16,8 @@ export function useOpenTarget() {
           return navigation.navigate("Chat", { chatId: target.chatId }, { pop: true });
         case "Hire":
           return navigation.navigate("Hire", { hireId: target.hireId });
+        case "Guide":
+          return navigation.navigate("Guide", { hireId: target.hireId });
         case "Tasks":
           return openTab({
             screen: "TasksTab",
