@@ -41,6 +41,7 @@ export default defineConfig({
   projects: [
     { name: "tests", testDir: "tests" },
     { name: "screenshots", testDir: "screenshots", fullyParallel: true },
+    { name: "benchmarks", testDir: "benchmarks", workers: 1, timeout: 600_000 },
   ],
   use: {
     viewport: { width: 390, height: 844 },
