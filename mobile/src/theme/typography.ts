@@ -40,3 +40,12 @@ export function getTextStyle(variant: TextVariant, script: Script): TextStyle {
       : { fontFamily: `${FONT_FAMILIES[script]}_${fontWeight}` }),
   };
 }
+
+/** Only the Thai font has the baht sign. The system's fallback ignores the weight of the digits. */
+export function getBahtSignStyle(variant: TextVariant): TextStyle {
+  return {
+    fontFamily: `${FONT_FAMILIES.thai}_${typeScale[variant].fontWeight}`,
+    // The family is the weight. An inherited weight would embolden it again.
+    fontWeight: "normal",
+  };
+}
