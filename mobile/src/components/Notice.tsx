@@ -33,38 +33,42 @@ export function Notice({
       style={[styles.notice, { backgroundColor: muted }]}
     >
       <Icon name={icon} size={20} tint={solid} />
-      <Column isFlexible>
-        {title !== undefined && (
-          <Text variant="captionStrong" style={{ color: solid }}>
-            {title}
+      <Row isFlexible isWrapping style={styles.content}>
+        <Column style={styles.message}>
+          {title !== undefined && (
+            <Text variant="captionStrong" style={{ color: solid }}>
+              {title}
+            </Text>
+          )}
+          <Text variant="caption" style={{ color: solid }}>
+            {message}
           </Text>
+          {children}
+        </Column>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text
+              variant="captionStrong"
+              align="center"
+              style={{ color: solid, textDecorationLine: "underline" }}
+            >
+              {action.label}
+            </Text>
+          </Touchable>
         )}
-        <Text variant="caption" style={{ color: solid }}>
-          {message}
-        </Text>
-        {children}
-      </Column>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text
-            variant="captionStrong"
-            align="center"
-            style={{ color: solid, textDecorationLine: "underline" }}
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { alignItems: "flex-start", padding: spacing.md, borderRadius: radii.md },
+  content: { rowGap: spacing.md },
+  // An action that is wider than the remaining space moves below the message.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
   action: {
-    alignSelf: "center",
     justifyContent: "center",
-    maxWidth: "35%",
+    maxWidth: "100%",
     minWidth: touchTargets.min,
     minHeight: touchTargets.min,
     marginVertical: -spacing.md,

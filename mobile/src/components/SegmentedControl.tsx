@@ -5,6 +5,9 @@ import { useTheme } from "../theme/useTheme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// The remaining width goes to the longer labels.
+const EVENLY_SHARED_WIDTH_PERCENT = 80;
+
 interface Props<Value> {
   options: { value: Value; label: string }[];
   value: Value | null;
@@ -17,6 +20,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
     backgroundColor: isDark ? colors.border : colors.surface,
     boxShadow: shadows.card,
   };
+  const minWidth = `${EVENLY_SHARED_WIDTH_PERCENT / options.length}%` as const;
   return (
     <View role="radiogroup" style={[styles.track, { backgroundColor: colors.surfaceAlt }]}>
       {options.map((option) => {
@@ -28,7 +32,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, { minWidth }, isSelected && selectedStyle]}
           >
             <Text
               variant={isSelected ? "captionStrong" : "caption"}
@@ -45,9 +49,11 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: spacing.xs, borderRadius: radii.lg },
+  track: { flexDirection: "row", flexWrap: "wrap", padding: spacing.xs, borderRadius: radii.lg },
   segment: {
-    flex: 1,
+    // A segment is at least as wide as its label, so large text wraps the row and breaks no word.
+    flexGrow: 1,
+    maxWidth: "100%",
     minHeight: 36,
     justifyContent: "center",
     paddingHorizontal: spacing.xs,
