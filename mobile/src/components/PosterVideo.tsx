@@ -1,12 +1,15 @@
 import { useEvent } from "expo";
 import { Image, type ImageContentPosition } from "expo-image";
-import { useVideoPlayer, VideoView } from "expo-video";
+import { useVideoPlayer, type VideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
 import { AppState, StyleSheet, View } from "react-native";
 
 export const PROGRESS_INTERVAL_MS = 250;
 /** Keeps the face in view when a portrait poster is cropped to a wider frame. */
 export const FACE_POSITION = { top: "24%", left: "50%" } as const;
+const PLAYING_BUFFER_SECONDS = 20;
+// Enough for a preloaded video to start at once. More would take bandwidth from the playing one.
+const IDLE_BUFFER_SECONDS = 3;
 
 interface PlaybackProps {
   isPlaying: boolean;
@@ -67,8 +70,17 @@ function VideoSurface({
   useEffect(() => () => onFrameChange(false), [onFrameChange]);
 
   useEffect(() => {
-    Object.assign(player, { muted: isMuted, loop: true });
-  }, [player, isMuted]);
+    const settings: Partial<VideoPlayer> = {
+      loop: true,
+      muted: isMuted,
+      // With the iOS default, even a muted video stops the audio of other apps.
+      audioMixingMode: "auto",
+      bufferOptions: {
+        preferredForwardBufferDuration: isPlaying ? PLAYING_BUFFER_SECONDS : IDLE_BUFFER_SECONDS,
+      },
+    };
+    Object.assign(player, settings);
+  }, [player, isMuted, isPlaying]);
 
   useEffect(() => {
     if (status === "error") reportError();

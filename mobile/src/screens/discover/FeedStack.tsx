@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Schemas } from "../../api/types";
+import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { PosterVideo, PROGRESS_INTERVAL_MS } from "../../components/PosterVideo";
 import { Column } from "../../components/Stack";
@@ -101,11 +102,20 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
         {SLOTS.map((slot) => deck[slot] && renderCard(slot, deck[slot]))}
       </View>
       <StatusBarScrim />
+      {hasFailed && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t("video.failed")}
+          onPress={togglePlayback}
+          style={styles.retry}
+        />
+      )}
       <Column gap="sm" style={[styles.rail, { top: insets.top + DISCOVER_HEADER_HEIGHT }]}>
         <IconButton
           variant="media"
-          icon={hasFailed ? "refresh" : isPlaying ? "pause" : "play"}
-          label={t(hasFailed ? "video.failed" : isPlaying ? "video.pause" : "video.play")}
+          icon={isPlaying ? "pause" : "play"}
+          label={t(isPlaying ? "video.pause" : "video.play")}
           onPress={togglePlayback}
         />
         <IconButton
@@ -139,6 +149,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: "hidden", backgroundColor: mediaColors.background },
   // A stacking context of its own keeps the cards' z-indexes below the controls.
   cards: { flex: 1, zIndex: 0, isolation: "isolate" },
+  retry: { position: "absolute", top: "48%", alignSelf: "center", maxWidth: "90%" },
   rail: { position: "absolute", right: spacing.lg },
   progress: {
     position: "absolute",

@@ -28,6 +28,21 @@ describe("players", () => {
     ]);
   });
 
+  test("the preloaded video buffers less than the playing one", async () => {
+    await openFeed();
+
+    expect([...livePlayers]).toMatchObject([
+      { bufferOptions: { preferredForwardBufferDuration: 20 } },
+      { bufferOptions: { preferredForwardBufferDuration: 3 } },
+    ]);
+  });
+
+  test("a muted video lets other apps play audio", async () => {
+    await openFeed();
+
+    expect([...livePlayers][0]).toMatchObject({ muted: true, audioMixingMode: "auto" });
+  });
+
   test("the poster covers the video until its first frame", async () => {
     await openFeed();
     const getFirst = (testId: string) =>
