@@ -155,6 +155,30 @@ test("a like on Profile Detail shortlists the helper and moves the feed on", asy
   await expect(page.getByTestId("shortlist-card")).toHaveText([/Anong/]);
 });
 
+test("a like on Profile Detail does not return the feed to a skipped helper", async ({
+  openApp,
+}) => {
+  const { page } = await openFeed(openApp, ["Anong", "Boon", "Chanda"]);
+  await pressButton(page, "Next helper");
+  await expectCurrentCard(page, "Boon");
+  await pressButton(page, "Open profile");
+  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+
+  await pressButton(page, "Like");
+  await pressButton(page, "Back");
+
+  await expectCurrentCard(page, "Chanda");
+});
+
+test("a paywalled family sees the paywall before the job post form", async ({ openApp }) => {
+  const { page } = await openFeed(openApp, ["Anong"], { freeViewsUsed: 5 });
+  await pressButton(page, "Pass");
+
+  await pressButton(page, "Post a job instead");
+
+  await expect(page.getByRole("heading", { name: /^Meet every/ })).toBeVisible();
+});
+
 test("the Top 10 shows what matched and the reason", async ({ openApp }) => {
   const page = await openApp(await createFamily());
 

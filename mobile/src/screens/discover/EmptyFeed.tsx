@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,13 +9,14 @@ import { countFilters, type FeedFilters, NO_FILTERS } from "../../domain/feedFil
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
+import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { ActiveFilterChips } from "./ActiveFilterChips";
 import type { FeedDeck } from "./useFeedDeck";
 
 export function EmptyFeed({ deck }: { deck: FeedDeck }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openJobPostForm = useOpenJobPostForm();
   const filters = useAppSelector((state) => state.feed.settings.filters);
   const hasPasses = Boolean(swipesApi.useGetPassSummaryQuery().data?.passCount);
   const hasFilters = countFilters(filters) > 0;
@@ -59,7 +59,7 @@ export function EmptyFeed({ deck }: { deck: FeedDeck }) {
       <Button
         variant={hasFilters || hasPasses ? "ghost" : "primary"}
         label={t("feed.postJob")}
-        onPress={() => navigation.navigate("JobPostForm")}
+        onPress={() => openJobPostForm()}
       />
     </StateView>
   );

@@ -6,6 +6,7 @@ import { feedApi } from "../../api/feed";
 import { type SwipeDecision, swipesApi } from "../../api/swipes";
 import type { ApiError, Schemas } from "../../api/types";
 import { useToast } from "../../components/Toast";
+import type { FeedFilters } from "../../domain/feedFilters";
 import type { FeedAction } from "../../domain/feedGestures";
 import { getErrorMessage } from "../../i18n/labels";
 import { helperRestored, helperSwiped, swipesSynchronized } from "../../store/feedSlice";
@@ -15,10 +16,26 @@ import { useAppDispatch, useAppSelector } from "../../store/hooks";
 const MIN_UPCOMING_COUNT = 4;
 // Media URLs are valid for at least a day.
 const REFRESH_INTERVAL_MS = 6 * 3600 * 1000;
+// A decided card leaves the feed, so its successor takes its index.
+const INDEX_OFFSETS = { previous: -1, next: 1, like: 0, pass: 0 };
 
 interface Swipe {
   helper: Schemas["HelperCard"];
   decision: SwipeDecision;
+}
+
+interface Position {
+  /** A position holds only for the filters under which it was set. */
+  filters: FeedFilters;
+  helperId: string;
+  /** Applies once the helper has left the feed, as after a like or a report on Profile Detail. */
+  fallbackIndex: number;
+  revertedDecision?: SwipeDecision;
+}
+
+function findPositionIndex(items: Schemas["FeedItem"][], position: Position): number {
+  const index = items.findIndex(({ helper }) => helper.id === position.helperId);
+  return index >= 0 ? index : Math.min(position.fallbackIndex, items.length - 1);
 }
 
 export type FeedDeck = ReturnType<typeof useFeedDeck>;
@@ -32,20 +49,14 @@ export function useFeedDeck() {
   const filters = useAppSelector((state) => state.feed.settings.filters);
   const swipedHelperIds = useAppSelector((state) => state.feed.swipedHelperIds);
   const query = feedApi.useGetFeedInfiniteQuery(filters, { pollingInterval: REFRESH_INTERVAL_MS });
-  // A position holds for the filters under which it was set.
-  const [position, setPosition] = useState<{
-    filters: typeof filters;
-    helperId?: string;
-    revertedDecision?: SwipeDecision;
-  }>();
+  const [storedPosition, setPosition] = useState<Position>();
   const [lastSwipe, setLastSwipe] = useState<Swipe | null>(null);
   const pendingWrite = useRef<Promise<unknown>>(Promise.resolve());
 
   const loadedItems = query.currentData?.pages.flatMap((page) => page.items) ?? [];
   const items = loadedItems.filter(({ helper }) => !swipedHelperIds.includes(helper.id));
-  const positionIndex = items.findIndex(({ helper }) => helper.id === position?.helperId);
-  const hasPosition = position?.filters === filters && positionIndex >= 0;
-  const index = hasPosition ? positionIndex : 0;
+  const position = storedPosition?.filters === filters ? storedPosition : undefined;
+  const index = position ? findPositionIndex(items, position) : 0;
   const [previous, current, next] = [items[index - 1], items[index], items[index + 1]];
 
   const { fetchNextPage, refetch, hasNextPage, isFetching, isError } = query;
@@ -68,7 +79,12 @@ export function useFeedDeck() {
 
   function restoreCard(swipe: Swipe) {
     dispatch(helperRestored(swipe.helper.id));
-    setPosition({ filters, helperId: swipe.helper.id, revertedDecision: swipe.decision });
+    setPosition({
+      filters,
+      helperId: swipe.helper.id,
+      fallbackIndex: index,
+      revertedDecision: swipe.decision,
+    });
   }
 
   async function sendSwipe(swipe: Swipe) {
@@ -88,7 +104,9 @@ export function useFeedDeck() {
 
   function performAction(action: FeedAction) {
     if (!current) return;
-    setPosition({ filters, helperId: (action === "previous" ? previous : next)?.helper.id });
+    const target = action === "previous" ? previous : next;
+    const fallbackIndex = index + INDEX_OFFSETS[action];
+    setPosition(target && { filters, helperId: target.helper.id, fallbackIndex });
     if (action === "like" || action === "pass") {
       void sendSwipe({ helper: current.helper, decision: action });
     }
@@ -126,7 +144,8 @@ export function useFeedDeck() {
     current,
     next,
     /** Set while the current card is one that came back after a swipe. */
-    revertedDecision: hasPosition ? position.revertedDecision : undefined,
+    revertedDecision:
+      position?.helperId === current?.helper.id ? position?.revertedDecision : undefined,
     isEmpty,
     error: isFetching ? undefined : (query.error as ApiError | undefined),
     canUndo: lastSwipe !== null,

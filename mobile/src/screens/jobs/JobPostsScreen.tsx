@@ -6,7 +6,6 @@ import {
   useDeleteJobPostMutation,
   useListJobPostsInfiniteQuery,
 } from "../../api/jobPosts";
-import { showPaywall } from "../../api/refusals";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { Header } from "../../components/Header";
@@ -14,27 +13,22 @@ import { Screen } from "../../components/Screen";
 import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import type { ScreenProps } from "../../navigation/types";
-import { useAppDispatch, useMe } from "../../store/hooks";
+import { useMe } from "../../store/hooks";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { PagedList } from "../shared/PagedList";
 import { FreeTierNotice } from "./FreeTierNotice";
 import { JobPostListSkeleton } from "./JobPostSummary";
 import { OwnPostCard } from "./OwnPostCard";
+import { useOpenJobPostForm } from "./useOpenJobPostForm";
 
 export function JobPostsScreen({ navigation }: ScreenProps<"JobPosts">) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const openForm = useOpenJobPostForm();
   const entitlement = useMe().family?.entitlement;
   const query = useListJobPostsInfiniteQuery();
   const [deleteJobPost] = useDeleteJobPostMutation();
   const [postToDelete, setPostToDelete] = useState<JobPost | null>(null);
   const hasPosts = Boolean(query.currentData?.pages[0]?.items.length);
-
-  /** A paywalled family meets the paywall before it has typed anything. */
-  async function openForm(jobPostId?: string) {
-    if (entitlement === "paywalled" && !(await dispatch(showPaywall()))) return;
-    navigation.navigate("JobPostForm", { jobPostId });
-  }
 
   const createAction = { label: t("jobs.create"), icon: "add", onPress: () => openForm() } as const;
 
