@@ -132,3 +132,17 @@ test("Message family opens a chat with the post's family", async ({ openApp }) =
 
   await expect(page.getByRole("textbox")).toBeEditable();
 });
+
+test("a post that has closed leaves the board when Message family is refused", async ({
+  openApp,
+}) => {
+  const family = await createFamily({ isSubscriber: true });
+  const post = await createJobPost(family);
+  const page = await openApp(await createHelper());
+  await expect(findBoardPost(page, post.title)).toBeVisible();
+  await callApi(family, "PUT", `/job-posts/${post.id}/status`, { status: "closed" });
+
+  await findBoardPost(page, post.title).getByRole("button", { name: "Message family" }).click();
+
+  await expect(findBoardPost(page, post.title)).toBeHidden();
+});

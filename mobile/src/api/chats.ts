@@ -23,7 +23,8 @@ export const chatsApi = api.injectEndpoints({
         data,
         paywall: { helperName },
       }),
-      invalidatesTags: (chat) => (chat ? ["Chats"] : []),
+      // A refusal may mean that the job post has left the board.
+      invalidatesTags: (chat) => (chat ? ["Chats"] : ["JobBoard"]),
     }),
     // A mutation, so that pages bypass the query cache: they are merged into the chat slice.
     fetchMessages: build.mutation<
