@@ -24,8 +24,8 @@ async function applySalaryFilter(context: ScenarioContext, salaryMin: string, sa
   const { page, t } = context;
   await openFilters(context);
   await page.getByRole("radio", { name: t("roleTypes.nanny"), exact: true }).click();
-  await page.getByLabel(t("feedFilters.salaryMin")).fill(salaryMin);
-  await page.getByLabel(t("feedFilters.salaryMax")).fill(salaryMax);
+  await page.getByLabel(t("jobs.salaryMin")).fill(salaryMin);
+  await page.getByLabel(t("jobs.salaryMax")).fill(salaryMax);
   await pressButton(context, t("feedFilters.apply"));
 }
 
@@ -43,6 +43,12 @@ const familyScenarios: Omit<Scenario, "role">[] = [
     request: { path: /^\/feed$/, emptyBody: EMPTY_PAGE },
   },
   { name: "feed-video", user: "claire", open: dismissHint },
+  {
+    name: "feed-video-failed",
+    user: "claire",
+    options: { preparePage: (page) => page.route(/\/720p\?/, (route) => route.abort()) },
+    open: dismissHint,
+  },
   { name: "feed-paywalled", user: "wei", open: dismissHint },
   { name: "feed-filters", user: "emma", open: openFilters },
   {

@@ -42,7 +42,7 @@ export const feedFilterSchema = z
   })
   .refine(({ salaryMin, salaryMax }) => !salaryMin || !salaryMax || salaryMin <= salaryMax, {
     path: ["salaryMax"],
-    error: "feedFilters.salaryOrder",
+    error: "validation.salaryRange",
   })
   .transform(({ roleType, liveIn, ...filters }): FeedFilters => ({
     ...filters,

@@ -26,7 +26,7 @@ export const jobPostSchema = z
   })
   .refine(({ salaryMin, salaryMax }) => salaryMin <= salaryMax, {
     path: ["salaryMax"],
-    error: "validation.jobSalaryRange",
+    error: "validation.salaryRange",
   });
 
 export type JobPostFormValues = z.input<typeof jobPostSchema>;

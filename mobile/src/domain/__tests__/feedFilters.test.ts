@@ -22,7 +22,7 @@ test("a salary in Thai digits is accepted", () => {
 
 test.each([
   [{ salaryMin: "15,5" }, "salaryMin", "validation.salary"],
-  [{ salaryMin: "20000", salaryMax: "15000" }, "salaryMax", "feedFilters.salaryOrder"],
+  [{ salaryMin: "20000", salaryMax: "15000" }, "salaryMax", "validation.salaryRange"],
 ])("%j is an error on %s", (values, fieldName, message) => {
   const { error } = feedFilterSchema.safeParse({ ...EMPTY_FORM, ...values });
 

@@ -31,7 +31,7 @@ test("salaries are parsed in any script and may be equal", () => {
 test.each([
   ["tasks", [], "validation.jobTasks"],
   ["schedule", "x".repeat(301), "validation.tooLong"],
-  ["salaryMax", "14,999", "validation.jobSalaryRange"],
+  ["salaryMax", "14,999", "validation.salaryRange"],
   ["salaryMax", "", "validation.salary"],
   ["district", buildNewPostValues(null).district, "validation.district"],
 ])("an invalid %s has its own error", (name, value, errorKey) => {

@@ -2,12 +2,10 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
 import { ChipGroup } from "../../components/Chip";
 import { DistrictField } from "../../components/DistrictField";
 import { Field } from "../../components/Field";
 import { SegmentedControl } from "../../components/SegmentedControl";
-import { Sheet } from "../../components/Sheet";
 import { SKILL_ICONS, SKILLS } from "../../components/skills";
 import { Column, Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
@@ -20,6 +18,7 @@ import {
 import { LANGUAGES } from "../../domain/languages";
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { FilterSheet } from "../shared/FilterSheet";
 
 /** Mounted only while open, so that each opening starts from the applied filters. */
 export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
@@ -36,18 +35,13 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
     onClose();
   }
 
-  const footer = (
-    <>
-      <Button label={t("feedFilters.apply")} onPress={handleSubmit(applyFilters)} />
-      <Button
-        variant="ghost"
-        label={t("common.resetFilters")}
-        onPress={() => applyFilters(NO_FILTERS)}
-      />
-    </>
-  );
   return (
-    <Sheet isVisible title={t("common.filters")} onClose={onClose} footer={footer}>
+    <FilterSheet
+      applyLabel={t("feedFilters.apply")}
+      onApply={handleSubmit(applyFilters)}
+      onReset={() => applyFilters(NO_FILTERS)}
+      onClose={onClose}
+    >
       <Controller
         control={control}
         name="roleType"
@@ -70,7 +64,7 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
         control={control}
         name="liveIn"
         render={({ field: { value, onChange } }) => (
-          <Field label={t("feedFilters.liveIn")}>
+          <Field label={t("jobs.living")}>
             <SegmentedControl
               options={[
                 { value: "any", label: t("common.any") },
@@ -101,7 +95,7 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
             <FormTextField
               control={control}
               name={name}
-              label={t(`feedFilters.${name}`)}
+              label={t(`jobs.${name}`)}
               placeholder={t("common.any")}
               prefix="฿"
               keyboardType="number-pad"
@@ -139,6 +133,6 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
           </Field>
         )}
       />
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -7,6 +7,7 @@ import type { Schemas } from "../../api/types";
 import { Badge, CountBadge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { FACE_POSITION } from "../../components/PosterVideo";
+import { SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatBaht } from "../../domain/numbers";
@@ -14,6 +15,8 @@ import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { formatHelperSummary } from "./helperSummary";
 import { RecommendationReason } from "./RecommendationReason";
+
+const POSTER_SIZE = { width: 76, height: 84 };
 
 interface Props {
   recommendation: Schemas["Recommendation"];
@@ -74,9 +77,26 @@ export function RecommendationCard({ recommendation: { helper, match }, rank }: 
   );
 }
 
+export function RecommendationCardSkeleton({ opacity }: { opacity: number }) {
+  return (
+    <Card style={[styles.card, { opacity }]}>
+      <Row gap="md">
+        <SkeletonBlock {...POSTER_SIZE} radius={radii.md} />
+        <Column gap="sm" isFlexible>
+          <SkeletonBlock width="40%" height={18} />
+          <SkeletonBlock width="75%" height={12} />
+          <SkeletonBlock width="50%" />
+        </Column>
+      </Row>
+      <SkeletonBlock width="80%" height={24} radius={radii.md} />
+      <SkeletonBlock width="65%" height={12} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
-  poster: { width: 76, height: 84, borderRadius: radii.md },
+  poster: { ...POSTER_SIZE, borderRadius: radii.md },
   rank: { position: "absolute", top: -6, left: -6, minWidth: 26, minHeight: 26, borderWidth: 2 },
   title: { justifyContent: "space-between", rowGap: 0 },
   salary: { alignItems: "baseline", marginTop: spacing.xs, rowGap: 0 },

@@ -5,13 +5,16 @@ import { feedApi } from "../../api/feed";
 import { Notice } from "../../components/Notice";
 import { PortraitFan } from "../../components/PortraitFan";
 import { ScrollBody } from "../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import { OfflineBanner } from "../shared/OfflineBanner";
 import { QueryView } from "../shared/QueryView";
 import { FreeViewsBadge } from "./FreeViewsBadge";
-import { RecommendationCard } from "./RecommendationCard";
+import { RecommendationCard, RecommendationCardSkeleton } from "./RecommendationCard";
+
+const SKELETON_CARD_OPACITIES = [1, 0.75, 0.5, 0.25];
 
 export function TopTenList() {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export function TopTenList() {
   };
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<TopTenSkeleton />}>
       {({ items, hasBudget }) =>
         items.length === 0 ? (
           <StateView
@@ -69,5 +72,17 @@ export function TopTenList() {
         )
       }
     </QueryView>
+  );
+}
+
+function TopTenSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="55%" height={28} />
+      <SkeletonBlock width="85%" height={30} />
+      {SKELETON_CARD_OPACITIES.map((opacity) => (
+        <RecommendationCardSkeleton key={opacity} opacity={opacity} />
+      ))}
+    </Skeleton>
   );
 }

@@ -2,14 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { JobBoardFilters } from "../../api/jobPosts";
-import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { DistrictField } from "../../components/DistrictField";
 import { Field } from "../../components/Field";
-import { Sheet } from "../../components/Sheet";
 import { Row } from "../../components/Stack";
-import { countBoardFilters, NO_BOARD_FILTERS } from "../../domain/jobPosts";
+import { NO_BOARD_FILTERS } from "../../domain/jobPosts";
 import { formatBaht } from "../../domain/numbers";
+import { FilterSheet } from "../shared/FilterSheet";
 import { LiveInField, TasksField } from "./JobFields";
 
 const SALARY_STEPS_THB = [12_000, 15_000, 18_000, 20_000, 25_000];
@@ -30,19 +29,13 @@ export function JobBoardFilterSheet({ filters, onApply, onClose }: Props) {
     onClose();
   }
 
-  const footer = (
-    <>
-      <Button size="large" label={t("jobs.showJobs")} onPress={() => applyFilters(draft)} />
-      <Button
-        variant="ghost"
-        label={t("common.resetFilters")}
-        isDisabled={countBoardFilters(draft) === 0}
-        onPress={() => applyFilters(NO_BOARD_FILTERS)}
-      />
-    </>
-  );
   return (
-    <Sheet isVisible title={t("common.filters")} onClose={onClose} footer={footer}>
+    <FilterSheet
+      applyLabel={t("jobs.showJobs")}
+      onApply={() => applyFilters(draft)}
+      onReset={() => applyFilters(NO_BOARD_FILTERS)}
+      onClose={onClose}
+    >
       <DistrictField
         isMultiple
         label={t("common.district")}
@@ -63,6 +56,6 @@ export function JobBoardFilterSheet({ filters, onApply, onClose }: Props) {
           ))}
         </Row>
       </Field>
-    </Sheet>
+    </FilterSheet>
   );
 }

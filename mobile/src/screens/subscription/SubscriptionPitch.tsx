@@ -7,6 +7,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
+import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 
 const BENEFITS = [
   { name: "profiles", icon: "play-circle" },
@@ -42,6 +43,11 @@ export function SubscriptionHero({ helperName, isSubscriber, isCompact }: HeroPr
           {offerReason}
         </Text>
       )}
+      {freeViewsLeft > 0 && (
+        <Row style={styles.centered}>
+          <FreeViewsBadge />
+        </Row>
+      )}
     </Column>
   );
 }
@@ -68,6 +74,7 @@ export function BenefitList() {
 const styles = StyleSheet.create({
   hero: { paddingTop: spacing.xl, paddingHorizontal: spacing.sm },
   growing: { flexGrow: 1, justifyContent: "center" },
+  centered: { justifyContent: "center" },
   title: { marginTop: spacing.md },
   benefits: { paddingHorizontal: spacing.sm },
 });
