@@ -81,7 +81,7 @@ export function Conversation({ chat, availability }: Props) {
     <>
       {availability === "open" && <InterviewBar chat={chat} />}
       <View style={isOffline && styles.banner}>
-        <OfflineBanner message={t("chats.offline")} />
+        <OfflineBanner isCompact />
       </View>
       {renderMessages()}
       <View

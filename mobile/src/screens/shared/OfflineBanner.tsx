@@ -7,18 +7,27 @@ import { selectIsOffline } from "../../store/connectionSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { contentColumn, spacing } from "../../theme/spacing";
 
+interface Props {
+  message?: string;
+  /** Shows the title alone, on a screen that shares its height with the keyboard. */
+  isCompact?: boolean;
+}
+
 /** Goes under the header of a screen that shows saved content while offline. */
-export function OfflineBanner({ message }: { message?: string }) {
+export function OfflineBanner({ message, isCompact = false }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   if (!isOffline) return null;
+  const title = t("states.offlineTitle");
+  const texts = isCompact
+    ? { message: title }
+    : { title, message: message ?? t("states.showingSaved") };
   return (
     <View style={[contentColumn, { paddingHorizontal: spacing.lg, paddingBottom: spacing.md }]}>
       <Notice
         icon="cloud-offline-outline"
-        title={t("states.offlineTitle")}
-        message={message ?? t("states.showingSaved")}
+        {...texts}
         action={{ label: t("common.retry"), onPress: () => dispatch(connectSocket()) }}
       />
     </View>
