@@ -53,7 +53,7 @@ def save_guide_contact(
 
 @blueprint.delete("/hires/<uuid:hire_id>/guide/entries/<uuid:entry_id>")
 @require_role("family")
-@load_resource(guides.get_removable_entry)
+@load_resource(guides.lock_removable_entry)
 @blueprint.output(GuideResponse)
 def delete_guide_entry(_family: User, address: EntryAddress) -> GuideResponse:
     return guides.remove_entry(address)

@@ -18,6 +18,7 @@ from waijai.models.notification import Notification
 from waijai.models.user import User
 from waijai.schemas.base import Schema
 from waijai.schemas.guides import GuideEntryResponse, GuideResponse, GuideUpdatedEvent
+from waijai.services.chat_access import lock_pair_chat
 from waijai.services.hires import get_member_hire
 from waijai.services.notifications import create_notification
 from waijai.services.rate_limits import consume_rate_limit
@@ -61,9 +62,11 @@ def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAdd
     return EntryAddress(lock_writable_hire(family, hire_id), entry_id)
 
 
-def get_removable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
+def lock_removable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
     """A family erases its own data whatever its entitlement and the state of the hire."""
-    return EntryAddress(get_member_hire(family, hire_id), entry_id)
+    hire = get_member_hire(family, hire_id)
+    lock_pair_chat(hire.family_id, hire.helper_id)
+    return EntryAddress(hire, entry_id)
 
 
 def fetch_entries(hire_id: UUID) -> Sequence[GuideEntry]:
