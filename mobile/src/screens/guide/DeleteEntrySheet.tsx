@@ -4,6 +4,7 @@ import { storeGuide, useDeleteGuideEntryMutation } from "../../api/guides";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import type { GuideEntry } from "../../domain/guides";
 import { useAppDispatch } from "../../store/hooks";
+import { getEntryName } from "./guideLabels";
 
 interface Props {
   hireId: string;
@@ -16,7 +17,6 @@ export function DeleteEntrySheet({ hireId, entry, onDeleted, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [deleteEntry] = useDeleteGuideEntryMutation();
-  const name = entry.topic ? t(`guide.topics.${entry.topic}`) : entry.name;
 
   async function confirmDeletion() {
     dispatch(storeGuide(hireId, await deleteEntry({ hireId, entryId: entry.id }).unwrap()));
@@ -27,7 +27,7 @@ export function DeleteEntrySheet({ hireId, entry, onDeleted, onClose }: Props) {
     <ConfirmationSheet
       isVisible
       isDestructive
-      title={t("guide.deleteEntry", { name })}
+      title={t("guide.deleteEntry", { name: getEntryName(t, entry) })}
       message={t("guide.deleteMessage")}
       confirmLabel={t("common.delete")}
       onConfirm={confirmDeletion}

@@ -14,7 +14,7 @@ import {
   noteFormSchema,
 } from "../../domain/guides";
 import { type EntryFormProps, EntrySheet } from "./EntrySheet";
-import { TOPIC_TILES } from "./guideIcons";
+import { TOPIC_TILES } from "./guideLabels";
 
 export const ENTRY_FORMS = { child: ChildForm, contact: ContactForm, note: NoteForm };
 

@@ -8,6 +8,7 @@ import type { GuideEntry, GuideEntryKind } from "../../domain/guides";
 import { useAppDispatch } from "../../store/hooks";
 import { FormSheet } from "../shared/FormSheet";
 import { DeleteEntrySheet } from "./DeleteEntrySheet";
+import { getEntryName } from "./guideLabels";
 
 export interface EntryFormProps {
   hireId: string;
@@ -49,7 +50,9 @@ export function EntrySheet({
 
   return (
     <FormSheet
-      title={entry ? t("common.edit") : t(`guide.${kind}.add`)}
+      title={
+        entry ? t("guide.editEntry", { name: getEntryName(t, entry) }) : t(`guide.${kind}.add`)
+      }
       subtitle={t("guide.formHint")}
       submitLabel={t("common.save")}
       hasChanges={hasChanges}

@@ -18,7 +18,7 @@ import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { AMBULANCE_NUMBER, useDialNumber } from "../safety/hotlines";
 import { TranslateControl } from "../shared/TranslateControl";
-import { TOPIC_TILES } from "./guideIcons";
+import { getEntryName, TOPIC_TILES } from "./guideLabels";
 
 interface Props {
   hire: Hire;
@@ -36,7 +36,8 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
   const [children, notes] = [filterEntries("child"), filterEntries("note")];
   const allergicChildren = children.filter(({ allergies }) => allergies !== "");
 
-  function renderAction(entry: GuideEntry, name: string) {
+  function renderAction(entry: GuideEntry) {
+    const name = getEntryName(t, entry);
     if (onEdit) {
       const label = t("guide.editEntry", { name });
       return <IconButton icon="pencil" label={label} onPress={() => onEdit(entry)} />;
@@ -63,7 +64,7 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
                     : t("guide.child.underOne")}
                 </Text>
               </Column>
-              {renderAction(child, child.name)}
+              {renderAction(child)}
             </Row>
             <EntryText hire={hire} entry={child} field="text" />
           </Card>
@@ -76,7 +77,7 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
               key={contact.id}
               name={contact.name}
               phoneNumber={contact.phoneNumber}
-              action={renderAction(contact, contact.name)}
+              action={renderAction(contact)}
             >
               <EntryText hire={hire} entry={contact} field="text" />
             </ContactRow>
@@ -85,22 +86,18 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
         </ListGroup>
       </Section>
       <Section kind="note" isEmpty={notes.length === 0} onAdd={onAdd}>
-        {notes.map((note) => {
-          const topic = note.topic ?? "other";
-          const title = t(`guide.topics.${topic}`);
-          return (
-            <Card key={note.id}>
-              <Row gap="md">
-                <IconTile {...TOPIC_TILES[topic]} />
-                <Column isFlexible>
-                  <Text variant="bodyStrong">{title}</Text>
-                </Column>
-                {renderAction(note, title)}
-              </Row>
-              <EntryText hire={hire} entry={note} field="text" />
-            </Card>
-          );
-        })}
+        {notes.map((note) => (
+          <Card key={note.id}>
+            <Row gap="md">
+              <IconTile {...TOPIC_TILES[note.topic ?? "other"]} />
+              <Column isFlexible>
+                <Text variant="bodyStrong">{getEntryName(t, note)}</Text>
+              </Column>
+              {renderAction(note)}
+            </Row>
+            <EntryText hire={hire} entry={note} field="text" />
+          </Card>
+        ))}
       </Section>
       <Notice
         tone="neutral"

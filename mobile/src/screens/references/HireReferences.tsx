@@ -55,7 +55,7 @@ export function HireReferences({ hire }: { hire: Hire }) {
 
   return (
     <>
-      <ReferenceSection query={query}>
+      <ReferenceSection query={query} hasMutedHeading>
         {(state) => (
           <>
             {state.received && (

@@ -14,11 +14,13 @@ interface Props<Data> {
   query: QueryResult<Data>;
   /** Shown at the end of the heading's row. */
   summary?: ReactNode;
+  /** Uses the heading style of `ListGroup`, for a screen that is made of those. */
+  hasMutedHeading?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** The References part of a longer screen, which loads and fails without hiding the rest. */
-export function ReferenceSection<Data>({ query, summary, children }: Props<Data>) {
+export function ReferenceSection<Data>({ query, summary, hasMutedHeading, children }: Props<Data>) {
   const { t } = useTranslation();
 
   function renderContent() {
@@ -31,7 +33,11 @@ export function ReferenceSection<Data>({ query, summary, children }: Props<Data>
   return (
     <Column gap="sm">
       <Row isWrapping style={styles.heading}>
-        <Text role="heading" variant="bodyStrong">
+        <Text
+          role="heading"
+          variant={hasMutedHeading ? "captionStrong" : "bodyStrong"}
+          color={hasMutedHeading ? "textMuted" : "text"}
+        >
           {t("references.title")}
         </Text>
         {summary}

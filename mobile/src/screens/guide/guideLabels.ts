@@ -1,5 +1,7 @@
+import type { TFunction } from "i18next";
+
 import type { IconName } from "../../components/Icon";
-import type { NOTE_TOPICS } from "../../domain/guides";
+import type { GuideEntry, NOTE_TOPICS } from "../../domain/guides";
 import type { Tone } from "../../theme/useTheme";
 
 export const TOPIC_TILES: Record<(typeof NOTE_TOPICS)[number], { icon: IconName; tone: Tone }> = {
@@ -10,3 +12,7 @@ export const TOPIC_TILES: Record<(typeof NOTE_TOPICS)[number], { icon: IconName;
   pets: { icon: "paw", tone: "shopping" },
   other: { icon: "document-text", tone: "other" },
 };
+
+export function getEntryName(t: TFunction, { topic, name }: GuideEntry): string {
+  return topic ? t(`guide.topics.${topic}`) : name;
+}
