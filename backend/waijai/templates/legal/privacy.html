@@ -9,7 +9,7 @@
   <li>For helpers: your profile, year of birth, video, a photo of your identity document, your consent to a background check and the result of our review.</li>
   <li>For families: your name, district, household note, job posts, likes, opened profiles and subscription status.</li>
   <li>A family’s household guide: children’s first names, ages, allergies and routines, notes and contacts.</li>
-  <li>Your messages, offers, hires, tasks, references, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
+  <li>Your messages, offers, hires, tasks, interviews, references, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
 </ul>
 <p>Your location never leaves your phone. We remove location tags from videos and photos.</p>
 
@@ -28,7 +28,7 @@
 <p>We keep your data while you have an account. Notifications are erased after 90 days, and uploads that you never submit after 30 days.</p>
 <p>Deleting your account erases your email address, profile, video, documents, job posts, likes, household guides, references and the tasks you added. These remain:</p>
 <ul>
-  <li>Messages and offers that you sent, and the dates of hires and calls. The other person sees them from “Deleted user”.</li>
+  <li>Messages and offers that you sent, and the dates of hires, interviews and calls. The other person sees them from “Deleted user”.</li>
   <li>Reports, their evidence, and the log of our admins’ actions.</li>
   <li>A one-way fingerprint of your email address. It only carries a suspension, open reports or used free profiles to a new account with the same address.</li>
 </ul>
