@@ -2,11 +2,12 @@ from datetime import UTC, date, datetime
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
 from tests.factories.discovery import create_swipe
 from tests.factories.pairs import create_block, create_report
 from tests.factories.users import FamilyFactory, HelperFactory, SubscriberFactory
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.profile_view import ProfileView
@@ -105,8 +106,9 @@ def test_subscriber_view_is_recorded_and_not_counted(sign_in):
 def test_parallel_opens_of_different_helpers_give_one_200_and_one_402(sign_in):
     family = FamilyFactory(profile__free_views_used=4)
 
-    responses = run_in_parallel(
-        *(partial(open_profile, sign_in(family), HelperFactory()) for _ in range(2))
+    responses = run_with_row_contention(
+        select(FamilyProfile),
+        *(partial(open_profile, sign_in(family), HelperFactory()) for _ in range(2)),
     )
 
     assert sorted(response.status_code for response in responses) == [200, 402]
@@ -116,7 +118,9 @@ def test_parallel_opens_of_different_helpers_give_one_200_and_one_402(sign_in):
 def test_parallel_opens_of_the_same_helper_record_one_view(sign_in):
     family, helper = FamilyFactory(profile__free_views_used=4), HelperFactory()
 
-    responses = run_in_parallel(*(partial(open_profile, sign_in(family), helper) for _ in range(2)))
+    responses = run_with_row_contention(
+        select(FamilyProfile), *(partial(open_profile, sign_in(family), helper) for _ in range(2))
+    )
 
     assert [response.status_code for response in responses] == [200, 200]
     assert (len(fetch_all(ProfileView)), get_free_views_used()) == (1, 5)

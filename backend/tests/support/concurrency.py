@@ -1,5 +1,16 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
+from time import perf_counter
+
+from sqlalchemy import text
+
+from tests.support.database import session
+
+LOCK_WAIT_TIMEOUT_SECONDS = 30
+BLOCKED_COUNT_STATEMENT = text(
+    "SELECT count(*) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 def run_in_parallel(*functions):
@@ -12,3 +23,22 @@ def run_in_parallel(*functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def run_with_row_contention(row_statement, *functions):
+    """Hold the row's lock until every function waits for it, so that their transactions overlap."""
+    engine = session.get_bind()
+    with ThreadPoolExecutor(len(functions)) as executor:
+        with engine.begin() as connection:
+            connection.execute(row_statement.with_for_update(key_share=True))
+            futures = [executor.submit(function) for function in functions]
+            _wait_until_blocked(engine, len(functions))
+        return [future.result() for future in futures]
+
+
+def _wait_until_blocked(engine, expected_count):
+    deadline = perf_counter() + LOCK_WAIT_TIMEOUT_SECONDS
+    # Within one transaction pg_stat_activity does not change.
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        while (blocked_count := connection.scalar(BLOCKED_COUNT_STATEMENT)) < expected_count:
+            assert perf_counter() < deadline, f"{blocked_count=} stayed below {expected_count=}"
