@@ -1,8 +1,10 @@
 import { useEvent } from "expo";
 import { Image, type ImageContentPosition } from "expo-image";
 import { useVideoPlayer, type VideoPlayer, VideoView } from "expo-video";
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useIsForeground } from "./useIsForeground";
 
 export const PROGRESS_INTERVAL_MS = 250;
 /** Keeps the face in view when a portrait poster is cropped to a wider frame. */
@@ -63,7 +65,7 @@ function VideoSurface({
   // The cache accepts only remote files.
   const player = useVideoPlayer({ uri: videoUrl, useCaching: videoUrl.startsWith("http") });
   const status = useEvent(player, "statusChange")?.status ?? player.status;
-  const shouldPlay = useIsAppActive() && isPlaying;
+  const shouldPlay = useIsForeground() && isPlaying;
   const reportProgress = useEffectEvent(() => onProgress?.(player.currentTime));
   const reportError = useEffectEvent(() => onError?.());
 
@@ -108,15 +110,6 @@ function VideoSurface({
       style={styles.fill}
     />
   );
-}
-
-function subscribeToAppState(listener: () => void) {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
-
-function useIsAppActive(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
 }
 
 const styles = StyleSheet.create({
