@@ -20,7 +20,6 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/src/test-utils/setup.ts"],
   testMatch: ["**/*.test.ts?(x)"],
-  forceExit: true,
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES.join("|")}))`,
