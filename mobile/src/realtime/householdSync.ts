@@ -15,11 +15,24 @@ export const startHouseholdSync: SessionController = ({ store, user, adapters: {
 
   const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
 
+  /** Also unsubscribes, so that the guide is fetched again after an unblock. */
+  function eraseGuide(hireId: string) {
+    subscriptionsByHireId.get(hireId)?.unsubscribe();
+    subscriptionsByHireId.delete(hireId);
+    store.dispatch(storeGuide(hireId, null));
+  }
+
   function syncGuides() {
-    for (const hire of selectHires(store.getState()) ?? []) {
-      if (isGuideClosed(hire, user.role)) {
-        store.dispatch(storeGuide(hire.id, null));
-      } else if (hire.status === "active" && !subscriptionsByHireId.has(hire.id)) {
+    const state = store.getState();
+    // An ended hire with a reported user is not in the list at all.
+    const readableHires = selectHires(state)?.filter((hire) => !isGuideClosed(hire, user.role));
+    if (!readableHires) return;
+
+    for (const hireId of guidesApi.util.selectCachedArgsForQuery(state, "getGuide")) {
+      if (!readableHires.some(({ id }) => id === hireId)) eraseGuide(hireId);
+    }
+    for (const hire of readableHires) {
+      if (hire.status === "active" && !subscriptionsByHireId.has(hire.id)) {
         const request = guidesApi.endpoints.getGuide.initiate(hire.id);
         subscriptionsByHireId.set(hire.id, store.dispatch(request));
       }

@@ -24,6 +24,12 @@ async function runSession(adapters) {
   return data;
 }
 
+async function changeVisibility({ server }, visibility) {
+  server.setHandler("GET /hires", buildPage([buildHire({ visibility })]));
+  server.sendEvent("visibility.updated", { userId: "family-1" });
+  await jest.advanceTimersByTimeAsync(100);
+}
+
 function failRoutes({ server }, ...routes) {
   routes.forEach((route) => server.setHandler(route, () => Promise.reject({ status: 0 })));
 }
@@ -53,4 +59,25 @@ test("the stored guide is erased when the list of hires shows that the hire ende
   failRoutes(adapters, GUIDE_ROUTE);
 
   expect(await runSession(adapters)).toBeNull();
+});
+
+test("the stored guide is erased when its hire is no longer listed", async () => {
+  const adapters = createGuideAdapters();
+  await runSession(adapters);
+  adapters.server.setHandler("GET /hires", buildPage([]));
+  failRoutes(adapters, GUIDE_ROUTE);
+
+  expect(await runSession(adapters)).toBeNull();
+});
+
+test("the guide is stored again after an unblock", async () => {
+  const adapters = createGuideAdapters();
+  const { store, stopApp } = await startSession(adapters, buildHelper());
+  await jest.advanceTimersByTimeAsync(100);
+  await changeVisibility(adapters, "blocked");
+
+  await changeVisibility(adapters, "visible");
+
+  expect(guidesApi.endpoints.getGuide.select("hire-1")(store.getState()).data).toEqual(GUIDE);
+  stopApp();
 });
