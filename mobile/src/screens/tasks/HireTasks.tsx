@@ -43,10 +43,14 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
   const { query, lists } = useTaskLists(hire.id, today);
   const earlier = useEarlierOccurrences(hire, lists?.fromDate);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh()]));
-  const [view, setView] = useState<TaskView>(hire.status === "ended" ? "done" : "today");
+  const [selectedView, setSelectedView] = useState<TaskView>(
+    hire.status === "ended" ? "done" : "today",
+  );
   const [isAdding, setIsAdding] = useState(false);
   const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
 
+  const views = TASK_VIEWS.filter((value) => value !== "upcoming" || hire.status === "active");
+  const view = views.includes(selectedView) ? selectedView : "done";
   const isWritable = hasWritableTasks(hire);
   const recentOccurrences = lists?.[view] ?? [];
   const occurrences =
@@ -54,7 +58,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
 
   function showAddedTask(task: Task) {
     setIsAdding(false);
-    setView(listTodayOccurrences([task], today).length > 0 ? "today" : "upcoming");
+    setSelectedView(listTodayOccurrences([task], today).length > 0 ? "today" : "upcoming");
   }
 
   function renderOccurrence({ item, index }: { item: Occurrence; index: number }) {
@@ -88,9 +92,9 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
       <PauseListingCard hire={hire} />
       {lists && (
         <SegmentedControl
-          options={TASK_VIEWS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
+          options={views.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
           value={view}
-          onChange={setView}
+          onChange={setSelectedView}
         />
       )}
     </Column>

@@ -166,6 +166,15 @@ test("a block freezes the list", async () => {
   expect(screen.queryByRole("button", { name: "Add task" })).toBeNull();
 });
 
+test("an ended hire has no Upcoming list", async () => {
+  const hire = buildHire({ status: "ended", endedAt: "2027-01-10T04:00:00Z" });
+
+  await openTasks(createHireAdapters([buildTask()], hire));
+
+  expect(await screen.findByRole("radio", { name: "Done" })).toBeChecked();
+  expect(screen.queryByRole("radio", { name: "Upcoming" })).toBeNull();
+});
+
 test("a paywalled family still reaches the hire's terms", async () => {
   const adapters = createHireAdapters();
   adapters.server.setHandler("GET /hires/hire-1/tasks", refuseWith(402, "subscription_required"));
