@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { createRefusal } from "../../../test-utils/fakes/server";
@@ -157,6 +158,30 @@ test("a recording is uploaded only once accepted", async () => {
   await pressButton("Use this video");
 
   expect(adapters.mediaFiles.uploadFile.mock.calls[0][0].uri).toBe("file:///recording.mp4");
+});
+
+test("leaving the playback discards the recording only after a confirmation", async () => {
+  await openStep("Video");
+  await pressButton("Retake");
+  await recordVideo(20);
+  await pressButton("Back");
+  expect(screen.getByText("Discard this video?")).toBeOnTheScreen();
+
+  await pressButton("Discard");
+
+  expect(await screen.findByRole("button", { name: "Gallery" })).toBeOnTheScreen();
+  expect(adapters.mediaFiles.uploadFile).not.toHaveBeenCalled();
+});
+
+test("Android's back button asks before it discards a recording", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await openStep("Video");
+  await pressButton("Retake");
+  await recordVideo(20);
+
+  await act(async () => void addListener.mock.lastCall[1]());
+
+  expect(screen.getByText("Discard this video?")).toBeOnTheScreen();
 });
 
 test("the camera permission is explained before the system asks", async () => {

@@ -9,6 +9,7 @@ import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
 import { PermissionDeniedView, StateView } from "../../../components/StateView";
 import { Recorder } from "./Recorder";
+import { useBackHandler } from "./useBackHandler";
 import type { MediaUpload } from "./useMediaUpload";
 
 interface Props {
@@ -22,6 +23,9 @@ export function CaptureView({ kind, upload, onClose }: Props) {
   const { t } = useTranslation();
   const { mediaCapture } = useAdapters();
   const [permission, setPermission] = useState<CapturePermission | null>(null);
+  const isRecorderOpen = permission === "granted" && kind === "video";
+
+  useBackHandler(!isRecorderOpen, onClose);
 
   useEffect(() => {
     const readPermission = () => void mediaCapture.getPermission(kind).then(setPermission);
@@ -42,7 +46,7 @@ export function CaptureView({ kind, upload, onClose }: Props) {
     if (isGranted && kind === "photo") uploadAndClose(mediaCapture.takePhoto());
   }
 
-  if (permission === "granted" && kind === "video") {
+  if (isRecorderOpen) {
     return (
       <Recorder onAccept={(video) => uploadAndClose(Promise.resolve(video))} onClose={onClose} />
     );

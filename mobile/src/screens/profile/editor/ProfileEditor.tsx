@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,6 +26,7 @@ import { QuestionStep } from "./QuestionStep";
 import { SectionProgress } from "./SectionProgress";
 import { ConsentField, SummaryStep } from "./SummaryStep";
 import { UploadFooter } from "./UploadControls";
+import { useBackHandler } from "./useBackHandler";
 import { useMediaUploads } from "./useMediaUpload";
 import { useProfileForm } from "./useProfileForm";
 import { useProfileSubmission } from "./useProfileSubmission";
@@ -50,10 +51,8 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldS
   const { step, isRevising } = position;
   const previousStep = getPreviousStep(position);
 
-  usePreventRemove(captureKind !== null || previousStep !== null, ({ data: { action } }) => {
-    if (action.type === "GO_BACK" || action.type === "POP") goBack();
-    else navigation.dispatch(action);
-  });
+  // An open `CaptureView` has its own handler.
+  useBackHandler(captureKind === null && previousStep !== null, goBack);
 
   function openStep(nextStep: EditorStep) {
     setPosition({ step: nextStep, isRevising: isRevising || nextStep === "summary" });

@@ -5,11 +5,13 @@ import { StyleSheet } from "react-native";
 
 import type { LocalMedia } from "../../../adapters/media";
 import { Button } from "../../../components/Button";
+import { ConfirmationSheet } from "../../../components/ConfirmationSheet";
 import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
 import { VideoPlayer } from "../../../components/VideoPlayer";
 import { radii, spacing } from "../../../theme/spacing";
 import { ThemeModeContext } from "../../../theme/useTheme";
+import { useBackHandler } from "./useBackHandler";
 import { Viewfinder } from "./Viewfinder";
 
 interface Props {
@@ -21,6 +23,10 @@ interface Props {
 export function Recorder({ onAccept, onClose }: Props) {
   const { t } = useTranslation();
   const [video, setVideo] = useState<LocalMedia | null>(null);
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  const goBack = video ? () => setIsDiscardVisible(true) : onClose;
+  useBackHandler(true, goBack);
+
   return (
     <ThemeModeContext value="dark">
       <StatusBar style="light" />
@@ -43,7 +49,7 @@ export function Recorder({ onAccept, onClose }: Props) {
             </>
           }
         >
-          <Header title={t("editorSteps.video.title")} onBack={onClose} />
+          <Header title={t("editorSteps.video.title")} onBack={goBack} />
           <VideoPlayer
             videoUrl={video.uri}
             durationSeconds={video.durationSeconds}
@@ -53,6 +59,15 @@ export function Recorder({ onAccept, onClose }: Props) {
       ) : (
         <Viewfinder onRecorded={setVideo} onClose={onClose} />
       )}
+      <ConfirmationSheet
+        isVisible={isDiscardVisible}
+        isDestructive
+        title={t("recorder.discardTitle")}
+        message={t("recorder.discardMessage")}
+        confirmLabel={t("common.discard")}
+        onConfirm={onClose}
+        onClose={() => setIsDiscardVisible(false)}
+      />
     </ThemeModeContext>
   );
 }
