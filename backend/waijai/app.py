@@ -1,5 +1,6 @@
 """The app factory."""
 
+import logging
 from importlib import import_module
 from pathlib import Path
 from types import ModuleType
@@ -68,6 +69,9 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         client_manager=adapters.socket_manager,
         cors_allowed_origins=[settings.public_url, *settings.extra_socket_origins],
         max_http_buffer_size=MAX_JSON_BODY_BYTES,
+        # The default loggers add plain-text handlers, which print exception messages.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

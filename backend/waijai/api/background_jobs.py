@@ -1,5 +1,6 @@
 """Registers background jobs and builds the Celery app that runs them."""
 
+import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -7,6 +8,8 @@ from typing import Any, TypeVar
 
 from celery import Celery, Task
 from flask import Flask
+
+logger = logging.getLogger(__name__)
 
 JobFunction = TypeVar("JobFunction", bound=Callable[..., None])
 
@@ -32,9 +35,13 @@ def background_job(interval: timedelta | None = None) -> Callable[[JobFunction],
 
 def create_celery(app: Flask) -> "Celery[Any]":
     class AppContextTask(Task):  # type: ignore[type-arg]
-        def __call__(self, *arguments: Any, **keyword_arguments: Any) -> Any:
+        def __call__(self, *arguments: Any, **keyword_arguments: Any) -> None:
             with app.app_context():
-                return self.run(*arguments, **keyword_arguments)
+                try:
+                    self.run(*arguments, **keyword_arguments)
+                except Exception:
+                    # Celery would log the exception's message, which may quote personal data.
+                    logger.exception("job=%s failed", self.name)
 
     celery = Celery("waijai", broker=app.extensions["settings"].redis_url, task_cls=AppContextTask)
     celery.conf.update(task_ignore_result=True, task_acks_late=True, worker_prefetch_multiplier=1)

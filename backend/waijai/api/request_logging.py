@@ -14,6 +14,7 @@ logger = logging.getLogger("waijai.requests")
 
 REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[0-9a-f]{32}")
+QUERY_STRING_PATTERN = re.compile(r"\?\S+")
 
 
 class LogFormatter(JsonFormatter):
@@ -21,6 +22,8 @@ class LogFormatter(JsonFormatter):
         self, log_data: dict[str, Any], record: logging.LogRecord, message_dict: dict[str, Any]
     ) -> None:
         super().add_fields(log_data, record, message_dict)
+        # gunicorn logs the URI of a request whose response failed.
+        log_data["message"] = QUERY_STRING_PATTERN.sub("", log_data["message"])
         if has_app_context() and "request_id" in g:
             log_data["request_id"] = g.request_id
 
@@ -35,6 +38,8 @@ def configure_json_logging(**_signal_arguments: object) -> None:
     handler.setFormatter(LogFormatter(["levelname", "name", "message"], timestamp=True))
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("waijai").setLevel(logging.INFO)
+    for gunicorn_handler in logging.getLogger("gunicorn.error").handlers:
+        gunicorn_handler.setFormatter(handler.formatter)
 
 
 def register_request_logging(app: Flask) -> None:
