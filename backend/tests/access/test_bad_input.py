@@ -17,6 +17,7 @@ NAMES_WITH_FIELDS = [name for name in OPERATIONS if list_fields(name)]
 HTTP_NAMES_WITH_BODY = [
     name for name, operation in OPERATIONS.items() if operation.body and name in HTTP_OPERATIONS
 ]
+PAGED_NAMES = [name for name in OPERATIONS if ("query", "limit") in list_fields(name)]
 MALFORMED_BODIES = [None, b'{"text": "', b"\xff\xfe", b"[" * 30_000, b"9" * 5000, [], "text", {}]
 SEEDED_SETTINGS = settings(
     max_examples=12,
@@ -120,3 +121,12 @@ def test_chunked_body_returns_413_at_its_limit(name, sender, limit_bytes):
 
     assert response.status_code == 413
     assert stream.read_byte_count <= limit_bytes + 1
+
+
+@pytest.mark.parametrize("name", PAGED_NAMES)
+def test_page_size_over_100_returns_422(name, sender):
+    request = replace_field(build_request(name, sender.scenario), ("query", "limit"), 101)
+
+    reply = send_request(sender.client, request)
+
+    assert (reply.status, '"limit"' in reply.text) == (422, True)
