@@ -9,7 +9,9 @@ def create_database_if_missing(database_url: str) -> None:
     name = str(make_url(database_url).database)
     with _connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            # A cluster that was created without a locale defaults to SQL_ASCII.
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            connection.execute(statement.format(sql.Identifier(name)))
 
 
 def drop_database(database_url: str) -> None:
