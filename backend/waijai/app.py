@@ -36,7 +36,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": 10,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
+            # JIT compilation adds 30 ms to a list query whose cost PostgreSQL overestimates.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
         },
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_STORAGE_OPTIONS={
