@@ -6,7 +6,7 @@ import { NETWORK_ERROR } from "../adapters/apiErrors";
 import { useSession } from "../auth/useSession";
 import { Screen } from "../components/Screen";
 import { FamilySetupScreen } from "../screens/onboarding/FamilySetupScreen";
-import { ErrorView } from "../screens/shared/QueryView";
+import { ErrorView } from "../screens/common/QueryView";
 import { useAppSelector } from "../store/hooks";
 import { useTheme } from "../theme/useTheme";
 import { AuthNavigator } from "./AuthNavigator";

@@ -15,7 +15,7 @@ import { useTheme } from "../../theme/useTheme";
 import { useStartCall } from "../calls/useStartCall";
 import { OfferSheet } from "../offers/OfferSheet";
 import { ReportSheet } from "../safety/ReportSheet";
-import { ErrorView } from "../shared/QueryView";
+import { ErrorView } from "../common/QueryView";
 import { ChatHeader, type HeaderAction } from "./ChatHeader";
 import { ChatOptionsSheet } from "./ChatOptionsSheet";
 import { Conversation, ConversationSkeleton } from "./Conversation";

@@ -7,8 +7,8 @@ import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
 import { useMe } from "../../store/hooks";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
 import { ChatListRow } from "./ChatListRow";
 
 export function ChatsScreen() {

@@ -18,7 +18,7 @@ import {
 import { LANGUAGES } from "../../domain/languages";
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { FilterSheet } from "../shared/FilterSheet";
+import { FilterSheet } from "../common/FilterSheet";
 
 /** Mounted only while open, so that each opening starts from the applied filters. */
 export function FeedFilterSheet({ onClose }: { onClose: () => void }) {

@@ -16,7 +16,7 @@ import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { mediaColors } from "../../theme/colors";
 import { ThemeModeContext } from "../../theme/useTheme";
-import { ErrorView } from "../shared/QueryView";
+import { ErrorView } from "../common/QueryView";
 import { DiscoverHeader, type DiscoverView } from "./DiscoverHeader";
 import { EmptyFeed } from "./EmptyFeed";
 import { FeedFilterSheet } from "./FeedFilterSheet";

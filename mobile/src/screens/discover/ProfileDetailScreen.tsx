@@ -19,7 +19,7 @@ import { useAppSelector } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { ReportSheet } from "../safety/ReportSheet";
-import { ErrorView } from "../shared/QueryView";
+import { ErrorView } from "../common/QueryView";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperProfileBody, POSTER_HEIGHT_FRACTION } from "./HelperProfileBody";
 import { StatusBarScrim } from "./MediaScrim";

@@ -9,8 +9,8 @@ import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { QueryView } from "../shared/QueryView";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { QueryView } from "../common/QueryView";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { RecommendationCard, RecommendationCardSkeleton } from "./RecommendationCard";
 

@@ -6,7 +6,7 @@ import { type GuideEntryInput, storeGuide, useSaveGuideEntryMutation } from "../
 import { Button } from "../../components/Button";
 import type { GuideEntry, GuideEntryKind } from "../../domain/guides";
 import { useAppDispatch } from "../../store/hooks";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 import { DeleteEntrySheet } from "./DeleteEntrySheet";
 import { getEntryName } from "./guideLabels";
 

@@ -17,7 +17,7 @@ import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { AMBULANCE_NUMBER, useDialNumber } from "../safety/hotlines";
-import { TranslateControl } from "../shared/TranslateControl";
+import { TranslateControl } from "../common/TranslateControl";
 import { getEntryName, TOPIC_TILES } from "./guideLabels";
 
 interface Props {

@@ -23,7 +23,7 @@ import {
   MAX_PROPOSED_TIME_COUNT,
 } from "../../domain/interviews";
 import { getUserName } from "../../i18n/labels";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 
 interface Props {
   chatId: string;

@@ -8,7 +8,7 @@ import { Field } from "../../components/Field";
 import { Row } from "../../components/Stack";
 import { NO_BOARD_FILTERS } from "../../domain/jobPosts";
 import { formatBaht } from "../../domain/numbers";
-import { FilterSheet } from "../shared/FilterSheet";
+import { FilterSheet } from "../common/FilterSheet";
 import { LiveInField, TasksField } from "./JobFields";
 
 const SALARY_STEPS_THB = [12_000, 15_000, 18_000, 20_000, 25_000];

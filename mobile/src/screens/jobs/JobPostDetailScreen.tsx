@@ -23,9 +23,9 @@ import { categoryIcons } from "../../theme/colors";
 import { useOpenChat } from "../chats/useOpenChat";
 import { RecentReferences } from "../references/RecentReferences";
 import { ReportSheet } from "../safety/ReportSheet";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { QueryView } from "../shared/QueryView";
-import { TranslateControl } from "../shared/TranslateControl";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { QueryView } from "../common/QueryView";
+import { TranslateControl } from "../common/TranslateControl";
 import { ApprovalNotice } from "./ApprovalNotice";
 import { formatStartDate, JobPostListSkeleton, JobPostTile, SalaryRange } from "./JobPostSummary";
 

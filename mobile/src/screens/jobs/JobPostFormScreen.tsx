@@ -20,7 +20,7 @@ import { buildEditedPostValues, buildNewPostValues, jobPostSchema } from "../../
 import { getErrorMessage } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
-import { DiscardGuard } from "../shared/DiscardGuard";
+import { DiscardGuard } from "../common/DiscardGuard";
 import { FreeTierNotice } from "./FreeTierNotice";
 import { LiveInField, TasksField } from "./JobFields";
 

@@ -12,8 +12,8 @@ import { Text } from "../../components/Text";
 import { formatDateTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
 import { AUDIT_TILES, getAuditActorName } from "./auditEntries";
 
 export function AuditLogScreen({ navigation }: ScreenProps<"AuditLog">) {

@@ -19,9 +19,9 @@ import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
-import { QueryView } from "../shared/QueryView";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
+import { QueryView } from "../common/QueryView";
 import { ReportCard } from "./ReportCard";
 import { UserCard } from "./UserCard";
 

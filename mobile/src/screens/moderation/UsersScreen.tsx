@@ -11,8 +11,8 @@ import { StateView } from "../../components/StateView";
 import { TextField } from "../../components/TextField";
 import type { ScreenProps } from "../../navigation/types";
 import { contentColumn, spacing } from "../../theme/spacing";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
 import { UserCard } from "./UserCard";
 
 const SEARCH_DEBOUNCE_MS = 250;

@@ -22,7 +22,7 @@ import {
   offerFormSchema,
 } from "../../domain/offers";
 import { getUserName } from "../../i18n/labels";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 import { LabourWarnings } from "./LabourLawNotices";
 import { SalaryField } from "./SalaryField";
 

@@ -5,7 +5,7 @@ import { useAcceptOfferMutation } from "../../api/offers";
 import { Notice } from "../../components/Notice";
 import type { Offer } from "../../domain/offers";
 import { useAppDispatch } from "../../store/hooks";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 import { useOpenTasks } from "../tasks/useOpenTasks";
 import { LabourRights } from "./LabourLawNotices";
 import { TermsTable } from "./TermsTable";

@@ -8,7 +8,7 @@ import { formatBaht } from "../../domain/numbers";
 import type { Offer } from "../../domain/offers";
 import { detectScript } from "../../domain/scripts";
 import type { TextVariant } from "../../theme/typography";
-import { TranslateControl } from "../shared/TranslateControl";
+import { TranslateControl } from "../common/TranslateControl";
 import { formatScheduleTerms, joinTerms } from "./offerLabels";
 
 interface Props {

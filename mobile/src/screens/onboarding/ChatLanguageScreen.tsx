@@ -7,7 +7,7 @@ import { ChoiceRow, ListGroup, ListRow } from "../../components/List";
 import { LANGUAGES, UI_LANGUAGES } from "../../domain/languages";
 import type { AuthScreenProps } from "../../navigation/authTypes";
 import { useAppSelector } from "../../store/hooks";
-import { buildLanguageOption } from "../shared/UiLanguageSheet";
+import { buildLanguageOption } from "../common/UiLanguageSheet";
 import { OnboardingStep } from "./OnboardingStep";
 
 export function ChatLanguageScreen({ navigation, route }: AuthScreenProps<"ChatLanguage">) {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { AuthScreenProps } from "../../navigation/authTypes";
-import { DeletionEffects } from "../shared/DeletionEffects";
+import { DeletionEffects } from "../common/DeletionEffects";
 import { EmailStep } from "./EmailStep";
 
 export function DeletionRequestScreen({ navigation }: AuthScreenProps<"DeletionRequest">) {

@@ -11,7 +11,7 @@ import {
   FamilyProfileFields,
   FamilyProfileFooter,
   useFamilyProfileForm,
-} from "../shared/FamilyProfileForm";
+} from "../common/FamilyProfileForm";
 import { StepHeading } from "./OnboardingStep";
 
 /** Shown instead of the tabs until a family has a name and a district. */

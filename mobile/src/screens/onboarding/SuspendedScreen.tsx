@@ -6,7 +6,7 @@ import { StateView } from "../../components/StateView";
 import type { AuthScreenProps } from "../../navigation/authTypes";
 import { useAppDispatch } from "../../store/hooks";
 import { signOutNoticeDismissed } from "../../store/sessionSlice";
-import { useOpenLegalPage } from "../shared/useOpenLegalPage";
+import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { WelcomeHeader } from "./WelcomeHeader";
 
 export function SuspendedScreen({ navigation }: AuthScreenProps<"Suspended">) {

@@ -10,8 +10,8 @@ import { LANGUAGE_AUTONYMS } from "../../domain/languages";
 import { useAppSelector } from "../../store/hooks";
 import { contentColumn, radii, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { AppLogo } from "../shared/AppLogo";
-import { UiLanguageSheet } from "../shared/UiLanguageSheet";
+import { AppLogo } from "../common/AppLogo";
+import { UiLanguageSheet } from "../common/UiLanguageSheet";
 
 /** The app's name and the interface language picker. */
 export function WelcomeHeader() {

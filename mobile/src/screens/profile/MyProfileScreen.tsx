@@ -11,8 +11,8 @@ import { StateView } from "../../components/StateView";
 import { useToast } from "../../components/Toast";
 import { getErrorMessage } from "../../i18n/labels";
 import { useAppSelector, useMe } from "../../store/hooks";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { QueryView } from "../shared/QueryView";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { QueryView } from "../common/QueryView";
 import { ProfilePreview } from "./ProfilePreview";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
 

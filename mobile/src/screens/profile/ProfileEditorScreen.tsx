@@ -8,7 +8,7 @@ import { FIELD_STEPS } from "../../domain/helperProfile";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii, touchTargets } from "../../theme/spacing";
-import { QueryView } from "../shared/QueryView";
+import { QueryView } from "../common/QueryView";
 import { ProfileEditor } from "./editor/ProfileEditor";
 
 export function ProfileEditorScreen({ navigation, route }: ScreenProps<"ProfileEditor">) {

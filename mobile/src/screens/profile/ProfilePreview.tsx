@@ -4,7 +4,7 @@ import { helpersApi } from "../../api/helpers";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { contentColumn, radii } from "../../theme/spacing";
 import { HelperProfileBody } from "../discover/HelperProfileBody";
-import { QueryView } from "../shared/QueryView";
+import { QueryView } from "../common/QueryView";
 
 /** The signed-in helper's profile as families see it. */
 export function ProfilePreview() {

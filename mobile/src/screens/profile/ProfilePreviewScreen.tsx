@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../shared/OfflineBanner";
+import { OfflineBanner } from "../common/OfflineBanner";
 import { ProfilePreview } from "./ProfilePreview";
 
 export function ProfilePreviewScreen({ navigation }: ScreenProps<"ProfilePreview">) {

@@ -6,7 +6,7 @@ import { Text } from "../../components/Text";
 import { useMe } from "../../store/hooks";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { TranslateControl } from "../shared/TranslateControl";
+import { TranslateControl } from "../common/TranslateControl";
 
 interface Props {
   profile: Pick<OwnProfile, "rejectionReason" | "reviewNote">;

@@ -13,7 +13,7 @@ import { Text } from "../../components/Text";
 import { STEP_BY_REJECTION_REASON, type Submission } from "../../domain/helperProfile";
 import { radii } from "../../theme/spacing";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
-import { VerifyStatusBadge } from "../shared/VerifyStatusBadge";
+import { VerifyStatusBadge } from "../common/VerifyStatusBadge";
 import { VerificationTimeline } from "./VerificationTimeline";
 
 const AVATAR_SIZE = 88;

@@ -12,7 +12,7 @@ import { formatDate } from "../../i18n/dates";
 import { useMe } from "../../store/hooks";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { TranslateControl } from "../shared/TranslateControl";
+import { TranslateControl } from "../common/TranslateControl";
 import { ReferenceReportSheet } from "./ReferenceReportSheet";
 import { RemoveReferenceButton } from "./RemoveReferenceButton";
 import { ReplySheet } from "./ReplySheet";

@@ -10,7 +10,7 @@ import { FormTextField } from "../../components/TextField";
 import type { Hire } from "../../domain/hires";
 import { referenceFormSchema } from "../../domain/references";
 import { getUserName } from "../../i18n/labels";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 import { RatingField } from "./Stars";
 
 export function ReferenceFormSheet({ hire, onClose }: { hire: Hire; onClose: () => void }) {

@@ -11,7 +11,7 @@ import { useToast } from "../../components/Toast";
 import type { ReferencePart } from "../../domain/references";
 import { reportFormSchema } from "../../domain/reports";
 import { ReasonChoices } from "../safety/ReasonChoices";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 
 interface Props {
   referenceId: string;

@@ -8,7 +8,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getErrorMessage } from "../../i18n/labels";
 import { radii } from "../../theme/spacing";
-import type { QueryResult } from "../shared/QueryView";
+import type { QueryResult } from "../common/QueryView";
 
 interface Props<Data> {
   query: QueryResult<Data>;

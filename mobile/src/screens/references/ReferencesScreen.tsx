@@ -7,8 +7,8 @@ import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
 import { RatingSummary } from "./RatingSummary";
 import { ReferenceCard } from "./ReferenceCard";
 

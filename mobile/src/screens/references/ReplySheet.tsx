@@ -6,7 +6,7 @@ import { useReplyToReferenceMutation } from "../../api/references";
 import { Text } from "../../components/Text";
 import { FormTextField } from "../../components/TextField";
 import { type Reference, replyFormSchema } from "../../domain/references";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 
 export function ReplySheet({ reference, onClose }: { reference: Reference; onClose: () => void }) {
   const { t } = useTranslation();

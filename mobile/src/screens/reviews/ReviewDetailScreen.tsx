@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import type { ScreenProps } from "../../navigation/types";
 import { radii } from "../../theme/spacing";
-import { QueryView } from "../shared/QueryView";
+import { QueryView } from "../common/QueryView";
 import { ReviewForm } from "./ReviewForm";
 import { MEDIA_HEIGHT } from "./SubmissionSummary";
 

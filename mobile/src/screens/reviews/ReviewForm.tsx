@@ -20,7 +20,7 @@ import {
   type RejectionValues,
 } from "../../domain/profileReview";
 import { getErrorMessage } from "../../i18n/labels";
-import { OfflineBanner } from "../shared/OfflineBanner";
+import { OfflineBanner } from "../common/OfflineBanner";
 import { Checklist } from "./Checklist";
 import { RejectionSheet } from "./RejectionSheet";
 import { SubmissionDetails, SubmissionSummary } from "./SubmissionSummary";

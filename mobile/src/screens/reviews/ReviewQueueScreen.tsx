@@ -14,8 +14,8 @@ import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
 
 export function ReviewQueueScreen() {
   const { t } = useTranslation();

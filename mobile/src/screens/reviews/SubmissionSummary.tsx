@@ -9,8 +9,8 @@ import { VideoPlayer } from "../../components/VideoPlayer";
 import type { Submission } from "../../domain/helperProfile";
 import { formatTimeAgo } from "../../i18n/dates";
 import { radii } from "../../theme/spacing";
-import { FIELD_ICONS, useFieldFormatter } from "../shared/profileFields";
-import { VerifyStatusBadge } from "../shared/VerifyStatusBadge";
+import { FIELD_ICONS, useFieldFormatter } from "../common/profileFields";
+import { VerifyStatusBadge } from "../common/VerifyStatusBadge";
 import { DocumentPanel } from "./DocumentPanel";
 
 export const MEDIA_HEIGHT = 240;

@@ -21,8 +21,8 @@ import { Text } from "../../components/Text";
 import { formatShortDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
 
 interface PendingAction {
   kind: "unblock" | "unhide";

@@ -14,7 +14,7 @@ import { Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
 import { reportFormSchema } from "../../domain/reports";
 import { getErrorMessage, getUserName } from "../../i18n/labels";
-import { DiscardSheet } from "../shared/DiscardGuard";
+import { DiscardSheet } from "../common/DiscardGuard";
 import { BlockSheet } from "./BlockSheet";
 import { EmergencyLink } from "./EmergencyLink";
 import { ReasonChoices } from "./ReasonChoices";

@@ -10,7 +10,7 @@ import { ListGroup } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
-import { DeletionEffects } from "../shared/DeletionEffects";
+import { DeletionEffects } from "../common/DeletionEffects";
 import { ExportRow } from "./ExportRow";
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">) {

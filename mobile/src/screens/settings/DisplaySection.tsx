@@ -6,7 +6,7 @@ import { OptionSheet } from "../../components/OptionSheet";
 import { LANGUAGE_AUTONYMS, LANGUAGES } from "../../domain/languages";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { preferencesChanged } from "../../store/preferencesSlice";
-import { buildLanguageOption, UiLanguageSheet } from "../shared/UiLanguageSheet";
+import { buildLanguageOption, UiLanguageSheet } from "../common/UiLanguageSheet";
 import { useAccountPreferences } from "./useAccountPreferences";
 
 const THEME_OPTIONS = [

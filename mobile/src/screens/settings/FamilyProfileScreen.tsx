@@ -6,12 +6,12 @@ import { Screen, ScrollBody } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import type { ScreenProps } from "../../navigation/types";
-import { DiscardGuard } from "../shared/DiscardGuard";
+import { DiscardGuard } from "../common/DiscardGuard";
 import {
   FamilyProfileFields,
   FamilyProfileFooter,
   useFamilyProfileForm,
-} from "../shared/FamilyProfileForm";
+} from "../common/FamilyProfileForm";
 
 export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">) {
   const { t } = useTranslation();

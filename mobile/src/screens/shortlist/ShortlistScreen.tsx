@@ -14,8 +14,8 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { useOpenChat } from "../chats/useOpenChat";
 import { FreeViewsBadge } from "../discover/FreeViewsBadge";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { PagedList } from "../shared/PagedList";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PagedList } from "../common/PagedList";
 import { ShortlistCard, ShortlistCardSkeleton } from "./ShortlistCard";
 
 const SKELETON_ROW_OPACITIES = [1, 0.7, 0.4];

@@ -9,7 +9,7 @@ import { SkeletonBlock } from "../../components/Skeleton";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { spacing } from "../../theme/spacing";
-import type { QueryResult } from "../shared/QueryView";
+import type { QueryResult } from "../common/QueryView";
 
 interface Props {
   billingQuery: QueryResult<BillingStatus>;

@@ -17,7 +17,7 @@ import { TASK_TEMPLATES, type TaskTemplate } from "../../domain/taskTemplates";
 import { getUserName } from "../../i18n/labels";
 import { useAppDispatch } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 import { CategoryPicker } from "./CategoryPicker";
 import { TaskFormFields } from "./TaskFormFields";
 

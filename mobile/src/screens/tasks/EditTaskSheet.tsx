@@ -10,7 +10,7 @@ import { buildTaskFormValues, type TaskFormOutput, taskFormSchema } from "../../
 import type { TaskSummary } from "../../domain/taskOccurrences";
 import { getTaskTitle } from "../../i18n/tasks";
 import { useAppDispatch } from "../../store/hooks";
-import { FormSheet } from "../shared/FormSheet";
+import { FormSheet } from "../common/FormSheet";
 import { CategoryPicker } from "./CategoryPicker";
 import { TaskFormFields } from "./TaskFormFields";
 

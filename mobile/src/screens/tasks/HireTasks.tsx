@@ -22,7 +22,7 @@ import { formatRelativeDay } from "../../i18n/dates";
 import { getErrorMessage } from "../../i18n/labels";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { GuideLink } from "../guide/GuideLink";
-import { QueryView } from "../shared/QueryView";
+import { QueryView } from "../common/QueryView";
 import { AddTaskSheet } from "./AddTaskSheet";
 import { HireCard } from "./HireCard";
 import { PauseListingCard } from "./PauseListingCard";

@@ -20,7 +20,7 @@ import { getUserName } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
 import { useAppDispatch } from "../../store/hooks";
 import { categoryIcons } from "../../theme/colors";
-import { TranslateControl } from "../shared/TranslateControl";
+import { TranslateControl } from "../common/TranslateControl";
 import { EditTaskSheet } from "./EditTaskSheet";
 
 interface Props {

@@ -9,8 +9,8 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii, touchTargets } from "../../theme/spacing";
 import { HireSwitcher } from "../hires/HireSwitcher";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { QueryView } from "../shared/QueryView";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { QueryView } from "../common/QueryView";
 import { HireTasks } from "./HireTasks";
 import { TaskRowsSkeleton } from "./TaskRow";
 

@@ -18,7 +18,7 @@ import {
   STEP_BY_REJECTION_REASON,
 } from "../../../domain/helperProfile";
 import type { EditorPosition } from "../../../store/profileDraftSlice";
-import { OfflineBanner } from "../../shared/OfflineBanner";
+import { OfflineBanner } from "../../common/OfflineBanner";
 import { RejectionNotice } from "../RejectionNotice";
 import { CaptureView } from "./CaptureView";
 import { DocumentStep } from "./DocumentStep";

@@ -8,7 +8,7 @@ import { ChoiceRow, ListGroup, ListRow } from "../../../components/List";
 import { Notice } from "../../../components/Notice";
 import { FIELD_STEPS, type FieldStep, profileSchema } from "../../../domain/helperProfile";
 import { useAppSelector } from "../../../store/hooks";
-import { FIELD_ICONS, useFieldFormatter } from "../../shared/profileFields";
+import { FIELD_ICONS, useFieldFormatter } from "../../common/profileFields";
 import type { ProfileForm } from "./useProfileForm";
 
 interface Props {
