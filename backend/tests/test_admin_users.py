@@ -45,8 +45,7 @@ def test_search_finds_members(admin_client, query, expected_names):
     assert [item["user"]["displayName"] for item in items] == expected_names
 
 
-def test_prefix_with_many_matches_finds_names_and_emails(admin_client, monkeypatch):
-    monkeypatch.setattr("waijai.services.admin_users.MAX_INDEXED_MATCH_COUNT", 1)
+def test_prefix_finds_names_and_emails_together(admin_client):
     FamilyFactory(email="martin@example.com", profile__display_name="Emma")
     FamilyFactory(profile__display_name="Maria")
     HelperFactory(profile__display_name="Bua")

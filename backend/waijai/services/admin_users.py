@@ -3,7 +3,7 @@
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select, union_all
+from sqlalchemy import ColumnElement, any_, func, select, union_all
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date
 from waijai.errors import InvalidInputError, NotFoundError
@@ -27,7 +27,6 @@ from waijai.services.suspensions import lift_suspension, lock_user
 from waijai.services.user_summaries import load_user_summaries, load_user_summary
 
 MAX_GRANT_DURATION = timedelta(days=366)
-MAX_INDEXED_MATCH_COUNT = 1000
 
 
 def get_member(_admin: User, user_id: UUID) -> User:
@@ -103,30 +102,18 @@ def end_family_access(admin: User, family: User) -> None:
 
 
 def _build_prefix_condition(prefix: str) -> ColumnElement[bool]:
-    """Match the start of the email or the display name, without reading every match.
-
-    The prefix indexes list a rare prefix's users. A common prefix is tested on each user in the
-    page's order instead, which stops at the page's limit.
-    """
-    email_matches = User.email.startswith(prefix, autoescape=True)
-    name_conditions = [
-        (profile.user_id, func.lower(profile.display_name).startswith(prefix, autoescape=True))
+    """Match the start of the email or the display name, each through its prefix index."""
+    name_matches = (
+        select(profile.user_id).where(
+            func.lower(profile.display_name).startswith(prefix, autoescape=True)
+        )
         for profile in (FamilyProfile, HelperProfile)
-    ]
-    matches = union_all(
-        select(User.id).where(email_matches),
-        *(select(user_id).where(name_matches) for user_id, name_matches in name_conditions),
     )
-    user_ids = db.session.scalars(matches.limit(MAX_INDEXED_MATCH_COUNT + 1)).all()
-    if len(user_ids) <= MAX_INDEXED_MATCH_COUNT:
-        return User.id.in_(user_ids)
-    return or_(
-        email_matches,
-        *(
-            select(name_matches).where(user_id == User.id).scalar_subquery()
-            for user_id, name_matches in name_conditions
-        ),
+    email_matches = (
+        select(User.id).where(User.email.startswith(prefix, autoescape=True)).correlate(None)
     )
+    # As an array, the matches are found first; as a join, PostgreSQL may scan every user.
+    return User.id == any_(func.array(union_all(email_matches, *name_matches).scalar_subquery()))
 
 
 def _build_family_access(family: User) -> FamilyAccess:
