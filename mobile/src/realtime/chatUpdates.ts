@@ -44,9 +44,13 @@ function updateChat(
 }
 
 /** Refetches the chats unless a local update suffices. A pending response would overwrite one. */
-function refetchChatsUnless(isUpdateSufficient: boolean): AppThunk {
+function refetchChatsUnless(isUpdateSufficient: boolean, chatId: string): AppThunk {
   return (dispatch, getState) => {
-    if (isUpdateSufficient && selectChatList(getState()).status !== "pending") return;
+    const queries = [
+      selectChatList(getState()),
+      chatsApi.endpoints.getChat.select(chatId)(getState()),
+    ];
+    if (isUpdateSufficient && queries.every(({ status }) => status !== "pending")) return;
     dispatch(chatsApi.util.invalidateTags(["Chats"]));
   };
 }
@@ -59,14 +63,15 @@ export function receiveMessage(message: Message): AppThunk {
       chat !== undefined && kind === "text" && sequenceNumber <= getLastSequenceNumber(chat) + 1;
     dispatch(messagesReceived({ chatId, messages: [message] }));
     dispatch(updateChat(chatId, (summary) => getMessageChanges(summary, message)));
-    dispatch(refetchChatsUnless(isNextText));
+    dispatch(refetchChatsUnless(isNextText, chatId));
   };
 }
 
 export function receiveRead(readEvent: Schemas["ReadEvent"]): AppThunk {
   return (dispatch, getState) => {
-    dispatch(updateChat(readEvent.chatId, (chat) => getReadChanges(chat, readEvent)));
-    dispatch(refetchChatsUnless(selectListedChat(getState(), readEvent.chatId) !== undefined));
+    const { chatId } = readEvent;
+    dispatch(updateChat(chatId, (chat) => getReadChanges(chat, readEvent)));
+    dispatch(refetchChatsUnless(selectListedChat(getState(), chatId) !== undefined, chatId));
   };
 }
 

@@ -170,6 +170,21 @@ describe("list", () => {
     expect(getChat().otherReadSequenceNumber).toBe(2);
   });
 
+  test("a read position that arrives while the chat is loading is not lost", async () => {
+    const { adapters, store } = await startChatSession(buildMessages(1, 2));
+    const readEvent = { chatId, readerId: "helper-1", sequenceNumber: 2, unreadCount: 0 };
+    adapters.server.setHandler("GET /chats/chat-1", () => {
+      serveChat(adapters, buildMessages(1, 2), { otherReadSequenceNumber: 2 });
+      adapters.server.sendEvent("read", readEvent);
+      return buildChat({ otherReadSequenceNumber: 0 });
+    });
+
+    await store.dispatch(chatsApi.endpoints.getChat.initiate(chatId));
+
+    const selectChat = chatsApi.endpoints.getChat.select(chatId);
+    await waitFor(() => expect(selectChat(store.getState()).data.otherReadSequenceNumber).toBe(2));
+  });
+
   test("a chat read offline clears its count, and the server is told on reconnect", async () => {
     const unread = { readSequenceNumber: 0, unreadCount: 2 };
     const { adapters, store, getFirstPage } = await startChatSession(
