@@ -1,6 +1,7 @@
 import { callApi } from "../support/fixtures";
 import { createHiredPair } from "../support/hires";
 import { addChild, addReference, createRatedPair, createWorkedPair } from "../support/household";
+import { filterJobBoard } from "../support/jobPosts";
 import {
   EMPTY_PAGE,
   openTab,
@@ -130,6 +131,7 @@ const referenceScenarios: Scenario[] = [
     role: "helper",
     user: "thida",
     async open(context) {
+      await filterJobBoard(context, "cleaning");
       await pressButton(context, /Yuki/);
       await context.page.getByText(context.t("references.authorFor.family")).waitFor();
       await scrollToText(context, context.t("jobs.safetyTip"));

@@ -1,4 +1,5 @@
 import { callApi, createFamily, signInSeededUser } from "../support/fixtures";
+import { filterJobBoard } from "../support/jobPosts";
 import {
   EMPTY_PAGE,
   openTab,
@@ -158,7 +159,10 @@ export const marketScenarios: Scenario[] = [
     name: "job-detail",
     role: "helper",
     user: "thida",
-    open: createPressStep(() => /^Nanny for two young children/),
+    open: chainSteps(
+      (context) => filterJobBoard(context, "childcare"),
+      createPressStep(() => /^Nanny for two young children/),
+    ),
     request: { path: /^\/job-board\/.+/ },
   },
 ];
