@@ -89,7 +89,7 @@ test("after deletion the other side sees Deleted user", async ({ openApp }) => {
   await callApi(family, "POST", "/messages", message);
   const helperPage = await openApp(helper);
   await helperPage.getByRole("tab", { name: "Chats" }).click();
-  await helperPage.getByText("Anna").waitFor();
+  await helperPage.getByRole("button", { name: /^Anna/ }).waitFor();
   const page = await openAppAtSettings(openApp, family);
 
   await pressButton({ page }, "Delete account");
