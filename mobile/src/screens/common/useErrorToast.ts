@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+
+import type { ApiError } from "../../api/types";
+import { useToast } from "../../components/Toast";
+import { getErrorMessage } from "../../i18n/labels";
+
+/** Returns `showErrorToast(error)`. It ignores a 402, which the paywall has already explained. */
+export function useErrorToast() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return (error: unknown): void => {
+    if ((error as Partial<ApiError> | undefined)?.status === 402) return;
+    showToast(getErrorMessage(t, error), "error");
+  };
+}
