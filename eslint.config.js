@@ -65,6 +65,11 @@ module.exports = defineConfig([
   },
   ...layerConfigs,
   {
+    files: ["mobile/src/**"],
+    ignores: TEST_FILES,
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+  },
+  {
     files: ["mobile/src/**/*.tsx"],
     ignores: TEST_FILES,
     plugins: { i18next },
@@ -82,5 +87,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright's fixtures call a function named use.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
 ]);

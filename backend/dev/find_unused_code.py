@@ -1,0 +1,33 @@
+"""Exits with status 1 if a function, class or constant is used by nothing but tests."""
+
+import sys
+
+from vulture import Vulture
+
+SOURCE_DIRECTORIES = ["waijai", "dev", "benchmarks"]
+# Decorators that hand the function to Flask, Celery, SQLAlchemy or pydantic, which call it.
+REGISTERING_DECORATORS = [
+    "@app.*",
+    "@background_job",
+    "@blueprint.*",
+    "@event.listens_for",
+    "@field_validator",
+    "@model_validator",
+    "@socketio.*",
+    "@socket_event",
+]
+
+
+def find_unused_code() -> list[str]:
+    """Ignore attributes and fields, which SQLAlchemy and pydantic read by reflection."""
+    vulture = Vulture(ignore_decorators=REGISTERING_DECORATORS, ignore_names=["formatException"])
+    vulture.scavenge(SOURCE_DIRECTORIES)
+    return [
+        item.get_report()
+        for item in vulture.get_unused_code()
+        if item.typ not in ("attribute", "variable") or item.name.isupper()
+    ]
+
+
+if __name__ == "__main__":
+    sys.exit("\n".join(find_unused_code()) or None)
