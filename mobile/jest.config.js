@@ -13,6 +13,7 @@ const ESM_PACKAGES = [
   "react-redux",
   "@hookform",
 ];
+const MINIMUM_COVERAGE = { branches: 95 };
 
 module.exports = {
   preset: "jest-expo",
@@ -21,6 +22,14 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/src/test-utils/setup.ts"],
   testMatch: ["**/*.test.ts?(x)"],
   testTimeout: 60_000,
+  maxWorkers: "100%",
+  collectCoverageFrom: ["src/{calls,domain,offline}/*.{ts,tsx}"],
+  coverageReporters: [["text", { skipFull: true }]],
+  coverageThreshold: {
+    [`${__dirname}/src/calls/`]: MINIMUM_COVERAGE,
+    [`${__dirname}/src/domain/`]: MINIMUM_COVERAGE,
+    [`${__dirname}/src/offline/`]: MINIMUM_COVERAGE,
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",
