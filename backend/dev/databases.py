@@ -14,6 +14,13 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(statement.format(sql.Identifier(name)))
 
 
+def disable_synchronous_commit(database_url: str) -> None:
+    """Let commits return before the disk flush, for a database that need not survive a crash."""
+    name = sql.Identifier(str(make_url(database_url).database))
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(name))
+
+
 def drop_database(database_url: str) -> None:
     name = sql.Identifier(str(make_url(database_url).database))
     with _connect_to_server(database_url) as connection:

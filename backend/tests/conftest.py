@@ -1,6 +1,8 @@
 import dataclasses
 import os
 from contextlib import contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from uuid import uuid4
 
 import pytest
@@ -9,7 +11,7 @@ from socketio import Manager
 from sqlalchemy import create_engine, event, make_url, text
 
 from dev.app import create_dev_adapters
-from dev.databases import create_database_if_missing, drop_database
+from dev.databases import create_database_if_missing, disable_synchronous_commit, drop_database
 from dev.settings import DevSettings
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.database import session
@@ -18,7 +20,10 @@ from waijai.api.background_jobs import BACKGROUND_JOBS
 from waijai.app import create_app
 from waijai.extensions import db, limiter
 from waijai.models.user import User
+from waijai.services import email_codes
 from waijai.services.sessions import create_session_token
+
+MIN_BCRYPT_ROUNDS = 4
 
 
 def create_test_adapters(settings):
@@ -33,6 +38,7 @@ def app():
     database_url = server_url.set(database=f"waijai_test_{uuid4().hex}").render_as_string(False)
     settings = DevSettings(database_url=database_url, redis_url="memory://")
     create_database_if_missing(database_url)
+    disable_synchronous_commit(database_url)
 
     app = create_app(settings, create_test_adapters(settings))
     app.test_client_class = ApiClient
@@ -44,18 +50,38 @@ def app():
     drop_database(database_url)
 
 
-@pytest.fixture(autouse=True)
-def adapters(app, tmp_path, monkeypatch):
-    """New fakes, media directory and rate limits for each test, and empty tables after it."""
-    settings = app.extensions["settings"].model_copy(update={"media_directory": tmp_path / "media"})
-    monkeypatch.setitem(app.extensions, "settings", settings)
-    monkeypatch.setitem(app.extensions, "adapters", create_test_adapters(settings))
-    limiter.reset()
-    yield app.extensions["adapters"]
-    session.remove()
+@pytest.fixture(scope="session")
+def delete_all_statement():
     tables = reversed(db.metadata.sorted_tables)
-    session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
+    return text(";".join(f'DELETE FROM "{table.name}"' for table in tables))
+
+
+@pytest.fixture(autouse=True)
+def reset_state(app, delete_all_statement):
+    """Empty the tables and the rate limits after each test."""
+    yield
+    limiter.reset()
     session.remove()
+    session.execute(delete_all_statement)
+    session.remove()
+
+
+@pytest.fixture(autouse=True)
+def use_minimum_bcrypt_cost(monkeypatch):
+    monkeypatch.setattr(email_codes, "BCRYPT_ROUNDS", MIN_BCRYPT_ROUNDS)
+
+
+@pytest.fixture(autouse=True)
+def adapters(app, monkeypatch):
+    """New fakes and an empty media directory for each test."""
+    # Unlike tmp_path, this neither keeps the files nor scans the directories of earlier tests.
+    with TemporaryDirectory() as directory:
+        settings = app.extensions["settings"].model_copy(
+            update={"media_directory": Path(directory)}
+        )
+        monkeypatch.setitem(app.extensions, "settings", settings)
+        monkeypatch.setitem(app.extensions, "adapters", create_test_adapters(settings))
+        yield app.extensions["adapters"]
 
 
 @pytest.fixture
