@@ -8,10 +8,11 @@ from dev.fakes.mailer import FakeMailer
 from dev.fakes.push import FakePushGateway
 from dev.fakes.receipts import FakeReceiptVerifier
 from dev.fakes.translator import FakeTranslator
+from dev.routes import BLUEPRINTS
 from waijai.adapters.disk_storage import DiskMediaStorage
 from waijai.adapters.interfaces import Adapters
 from waijai.adapters.redis_messaging import CeleryJobQueue, create_socket_manager
-from waijai.app import create_app, import_modules
+from waijai.app import create_app
 from waijai.settings import Settings
 
 
@@ -30,7 +31,7 @@ def create_dev_adapters(settings: Settings) -> Adapters:
 
 def create_dev_app(settings: Settings) -> APIFlask:
     app = create_app(settings, create_dev_adapters(settings))
-    for module in import_modules("dev.routes"):
-        app.register_blueprint(module.blueprint, url_prefix="/dev")
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint, url_prefix="/dev")
     CORS(app, origins=settings.extra_socket_origins, max_age=3600)
     return app

@@ -8,7 +8,6 @@ SOURCE_DIRECTORIES = ["waijai", "dev", "benchmarks"]
 # Decorators that hand the function to Flask, Celery, SQLAlchemy or pydantic, which call it.
 REGISTERING_DECORATORS = [
     "@app.*",
-    "@background_job",
     "@blueprint.*",
     "@event.listens_for",
     "@field_validator",

@@ -11,8 +11,8 @@ from sqlalchemy import select
 
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, drop_database
+from dev.seed import seed_database
 from dev.settings import DevSettings
-from waijai.app import import_modules
 from waijai.extensions import db
 from waijai.models.user import User
 
@@ -40,9 +40,7 @@ def prepare_database(reset: bool) -> None:
     with create_dev_app(settings).app_context():
         upgrade()
         if db.session.scalar(select(User.id).limit(1)) is None:
-            for module in import_modules("dev.seed"):
-                module.seed_records()
-            db.session.commit()
+            seed_database()
 
 
 if __name__ == "__main__":

@@ -2,8 +2,8 @@
 
 from dev.app import create_dev_app
 from dev.settings import DevSettings
-from waijai.api.background_jobs import create_celery
 from waijai.cli import create_admin
+from waijai.jobs import create_celery
 
 app = create_dev_app(DevSettings())
 app.cli.add_command(create_admin)

@@ -6,12 +6,10 @@ from sqlalchemy import NullPool, create_engine
 
 from system_tests.cluster import Cluster
 from tests.support.database import session
-from waijai.app import import_modules
 
 
 @pytest.fixture(scope="session")
 def cluster():
-    import_modules("waijai.models")
     # pytest's own temporary directory is closed to the users that PostgreSQL and nginx run as.
     with tempfile.TemporaryDirectory(prefix="waijai-cluster-") as directory_name:
         Path(directory_name).chmod(0o755)

@@ -16,9 +16,9 @@ from dev.settings import DevSettings
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.database import session
 from tests.support.job_queue import RecordingJobQueue
-from waijai.api.background_jobs import BACKGROUND_JOBS
 from waijai.app import create_app
 from waijai.extensions import db, limiter
+from waijai.jobs import BACKGROUND_JOBS
 from waijai.models.user import User
 from waijai.services import email_codes
 from waijai.services.sessions import create_session_token

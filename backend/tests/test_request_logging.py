@@ -2,9 +2,9 @@ import json
 import logging
 import sys
 
-from waijai.api.background_jobs import BACKGROUND_JOBS, BackgroundJob, create_celery
 from waijai.api.request_logging import LogFormatter
 from waijai.extensions import socketio
+from waijai.jobs import BACKGROUND_JOBS, BackgroundJob, create_celery
 
 
 def test_response_echoes_the_request_id_of_the_proxy(client):

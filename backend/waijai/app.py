@@ -1,24 +1,22 @@
 """The app factory."""
 
 import logging
-from importlib import import_module
 from pathlib import Path
-from types import ModuleType
 
 from apiflask import APIFlask
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
-from werkzeug.utils import find_modules
 
+from waijai import sockets  # noqa: F401
 from waijai.adapters.interfaces import Adapters
-from waijai.adapters.redis_messaging import REDIS_TIMEOUT_SECONDS
 from waijai.api.error_handlers import register_error_handlers
 from waijai.api.openapi import complete_document
 from waijai.api.request_logging import register_request_logging
 from waijai.api.size_limited_request import SizeLimitedRequest
 from waijai.extensions import db, limiter, socketio
-from waijai.settings import Settings
+from waijai.routes import BLUEPRINTS
+from waijai.settings import REDIS_TIMEOUT_SECONDS, Settings
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -53,11 +51,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.spec_processor(complete_document)
     register_error_handlers(app)
     register_request_logging(app)
-
-    for package_name in ("waijai.models", "waijai.sockets", "waijai.jobs"):
-        import_modules(package_name)
-    for module in import_modules("waijai.routes"):
-        app.register_blueprint(module.blueprint)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -77,8 +72,3 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
-
-
-def import_modules(package_name: str) -> list[ModuleType]:
-    """Import the package's modules in name order."""
-    return [import_module(name) for name in sorted(find_modules(package_name))]

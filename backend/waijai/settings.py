@@ -6,6 +6,9 @@ from typing import Literal
 from pydantic import BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+# Short, since a request waits for each Redis call during an outage.
+REDIS_TIMEOUT_SECONDS = 1
+
 
 class S3Settings(BaseModel):
     endpoint_url: str

@@ -2,8 +2,8 @@
 
 from celery.signals import setup_logging
 
-from waijai.api.background_jobs import create_celery
 from waijai.api.request_logging import configure_json_logging
+from waijai.jobs import create_celery
 from waijai.wsgi import app
 
 setup_logging.connect(configure_json_logging)

@@ -5,7 +5,7 @@ from uuid import uuid4
 from apiflask import APIBlueprint
 from pydantic import Field
 
-from dev.helpers import create_sample_helper
+from dev.helper_accounts import create_sample_helper
 from dev.routes.logins import sign_in_sample_user
 from waijai.enums import Language, LiveIn, RoleType, Skill, UiLanguage, VerifyStatus
 from waijai.schemas.base import Schema

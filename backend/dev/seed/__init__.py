@@ -1,1 +1,28 @@
-"""Sample data. The `seed_records` function of every module runs once, in name order."""
+"""Sample data for the development database."""
+
+from dev.seed.calls import seed_calls
+from dev.seed.chats import seed_chats
+from dev.seed.discovery import seed_discovery
+from dev.seed.families import seed_families
+from dev.seed.helper_profiles import seed_helper_profiles
+from dev.seed.hires import seed_hires
+from dev.seed.household import seed_household
+from dev.seed.interviews import seed_interviews
+from dev.seed.job_posts import seed_job_posts
+from dev.seed.safety import seed_safety
+from waijai.extensions import db
+
+
+def seed_database() -> None:
+    """Each step uses the records of the steps before it."""
+    seed_families()
+    seed_helper_profiles()
+    seed_job_posts()
+    seed_discovery()
+    seed_chats()
+    seed_hires()
+    seed_household()
+    seed_calls()
+    seed_interviews()
+    seed_safety()
+    db.session.commit()

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from dev.helpers import create_sample_helper
+from dev.helper_accounts import create_sample_helper
 from waijai.extensions import db
 
 

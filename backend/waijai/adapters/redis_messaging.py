@@ -5,7 +5,7 @@ from urllib.parse import urlsplit
 from celery import Celery
 from socketio import RedisManager
 
-REDIS_TIMEOUT_SECONDS = 1
+from waijai.settings import REDIS_TIMEOUT_SECONDS
 
 
 class CeleryJobQueue:

@@ -1,1 +1,1 @@
-"""Decorators and handlers shared by routes, socket handlers and background jobs."""
+"""Decorators and handlers shared by routes and socket handlers."""

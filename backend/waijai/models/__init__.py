@@ -1,1 +1,29 @@
-"""Database tables."""
+"""Database tables. Importing any of them completes the metadata, which foreign keys need."""
+
+from waijai.models import (  # noqa: F401
+    audit_entry,
+    auth_session,
+    block,
+    call_participant,
+    call_session,
+    chat,
+    email_code,
+    family_profile,
+    guide_entry,
+    helper_profile,
+    hire,
+    interview,
+    job_post,
+    media_file,
+    message,
+    notification,
+    offer,
+    profile_view,
+    recommendation_reason,
+    reference,
+    report,
+    subscription,
+    swipe,
+    task,
+    user,
+)

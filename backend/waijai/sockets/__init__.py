@@ -1,1 +1,3 @@
-"""Socket event handlers. The app factory imports every module."""
+"""Socket event handlers. Importing the package registers them with `socketio`."""
+
+from waijai.sockets import calls, connection, messages  # noqa: F401

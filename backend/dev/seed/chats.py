@@ -1,6 +1,8 @@
 from datetime import timedelta
 from typing import NamedTuple
 
+from sqlalchemy import select
+
 from dev.accounts import get_sample_user_id
 from waijai.clock import get_current_time
 from waijai.extensions import db
@@ -17,7 +19,7 @@ class SampleMessage(NamedTuple):
     translations: dict[str, str] | None = None
 
 
-def seed_records() -> None:
+def seed_chats() -> None:
     _create_chat(
         "mali",
         timedelta(minutes=25),
@@ -77,6 +79,13 @@ def seed_records() -> None:
     )
     _create_chat("ton", timedelta(days=8), 0, [SampleMessage("emma", "Are you free on Saturdays?")])
     _create_chat("fah", timedelta(days=9), 0, [SampleMessage("fah", "Thank you for the call!")])
+
+
+def get_sample_chat(helper_username: str) -> Chat:
+    """Return Emma's chat with the helper."""
+    family_id, helper_id = get_sample_user_id("emma"), get_sample_user_id(helper_username)
+    statement = select(Chat).filter_by(family_id=family_id, helper_id=helper_id)
+    return db.session.scalars(statement).one()
 
 
 def _create_chat(

@@ -3,14 +3,14 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
-from dev.helpers import create_sample_helper
+from dev.helper_accounts import create_sample_helper
 from waijai.clock import get_bangkok_date, get_current_time
 
 WAITING_HOURS = {"Kham": 20, "Pim": 2}
 WORK_PERMIT_HOLDERS = ("Thida", "Champa", "Som", "Noy")
 
 
-def seed_records() -> None:
+def seed_helper_profiles() -> None:
     with Path(__file__).with_name("helpers.csv").open() as csv_file:
         for row in csv.DictReader(csv_file):
             _seed_helper(row)

@@ -27,7 +27,7 @@ PASSPORT_CONVERSATION = [
 ]
 
 
-def seed_records() -> None:
+def seed_safety() -> None:
     victor = create_sample_family("victor", "Victor", district="1004")
     victor.created_at -= timedelta(days=45)
 

@@ -55,7 +55,7 @@ GUIDE_ENTRIES: list[dict[str, Any]] = [
 ]
 
 
-def seed_records() -> None:
+def seed_household() -> None:
     _create_guide()
     for username in ("sophie", "hana", "nicha"):
         create_sample_family(username, username.title()).created_at -= timedelta(days=1200)

@@ -20,7 +20,7 @@ VIEWED_HELPERS = {
 }
 
 
-def seed_records() -> None:
+def seed_discovery() -> None:
     now = get_current_time()
     db.session.add_all(
         Swipe(

@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import select
 
-from dev.accounts import get_sample_user_id
+from dev.seed.chats import get_sample_chat
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
 from waijai.enums import MessageKind, TaskCategory
 from waijai.extensions import db
@@ -17,14 +17,16 @@ from waijai.models.task import Task, TaskCompletion
 
 HIRE_AGE = timedelta(days=9)
 REPLY_DELAY = timedelta(minutes=8)
+# Today's tasks that are due before this time are done, at whatever hour the seed runs.
+COMPLETED_UNTIL = time(10)
 
 
-def seed_records() -> None:
+def seed_hires() -> None:
     today, now = get_bangkok_date(), get_current_time()
     next_month = (today.replace(day=1) + timedelta(days=32)).replace(day=1)
-    _create_negotiation(_get_chat("mali"), now - 2 * REPLY_DELAY, next_month, 14_000, 15_000)
+    _create_negotiation(get_sample_chat("mali"), now - 2 * REPLY_DELAY, next_month, 14_000, 15_000)
 
-    chat = _get_chat("champa")
+    chat = get_sample_chat("champa")
     offer = _create_negotiation(chat, now - HIRE_AGE, today - timedelta(days=7), 15_000, 16_000)
     offer.status = "accepted"
     hire = Hire(
@@ -36,12 +38,6 @@ def seed_records() -> None:
     db.session.add(hire)
     _insert_message(chat, "offer_answer", offer, sender_id=chat.family_id, sent_at=hire.started_at)
     _create_tasks(hire, today)
-
-
-def _get_chat(helper_username: str) -> Chat:
-    family_id, helper_id = get_sample_user_id("emma"), get_sample_user_id(helper_username)
-    statement = select(Chat).filter_by(family_id=family_id, helper_id=helper_id)
-    return db.session.scalars(statement).one()
 
 
 def _create_negotiation(
@@ -131,12 +127,12 @@ def _create_tasks(hire: Hire, today: date) -> None:
 
 
 def _complete_past_occurrences(hire: Hire, task: Task, today: date) -> None:
-    """Complete each occurrence of a recurring task from seven days ago until now."""
+    """Complete a recurring task's occurrences from seven days ago until COMPLETED_UNTIL today."""
     for day_offset in range(-7, 1):
         day = today + timedelta(day_offset)
-        done_at = datetime.combine(day, task.due_time, BANGKOK_TIME_ZONE) - REPLY_DELAY
+        due_at = datetime.combine(day, task.due_time, BANGKOK_TIME_ZONE)
         is_scheduled = task.recurrence == "daily" or task.weekday == day.isoweekday()
-        if is_scheduled and done_at < get_current_time():
+        if is_scheduled and (day < today or task.due_time < COMPLETED_UNTIL):
             db.session.add(
                 TaskCompletion(
                     task_id=task.id,
@@ -144,6 +140,6 @@ def _complete_past_occurrences(hire: Hire, task: Task, today: date) -> None:
                     hire_id=hire.id,
                     is_done=True,
                     changed_by=hire.helper_id,
-                    changed_at=done_at,
+                    changed_at=min(due_at - REPLY_DELAY, get_current_time()),
                 )
             )

@@ -44,7 +44,7 @@ def add_job_post(
     )
 
 
-def seed_records() -> None:
+def seed_job_posts() -> None:
     for username, note in HOUSEHOLD_NOTES.items():
         db.session.get_one(FamilyProfile, get_sample_user_id(username)).household_note = note
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from dev.accounts import get_sample_user_id
+from dev.seed.chats import get_sample_chat
 from waijai.clock import get_current_time
 from waijai.enums import NotificationKind
 from waijai.extensions import db
@@ -15,7 +16,7 @@ from waijai.models.notification import Notification
 RING_DURATION = timedelta(seconds=8)
 
 
-def seed_records() -> None:
+def seed_calls() -> None:
     _add_call("bua", "emma", timedelta(minutes=12))
     missed_call_chat = _add_call("ton", "ton", None)
 
@@ -28,7 +29,7 @@ def seed_records() -> None:
         get_current_time() - missed_call_chat.last_message_at,
         chatId=str(missed_call_chat.id),
     )
-    mali_chat_id = str(_find_chat("mali").id)
+    mali_chat_id = str(get_sample_chat("mali").id)
     _add_notification("emma", "offer_received", "mali", timedelta(minutes=25), chatId=mali_chat_id)
     _add_message_notification("thida")
 
@@ -38,16 +39,9 @@ def seed_records() -> None:
     _add_notification("nilar", "profile_rejected", None, timedelta(hours=20))
 
 
-def _find_chat(helper_username: str) -> Chat:
-    statement = select(Chat).filter_by(
-        family_id=get_sample_user_id("emma"), helper_id=get_sample_user_id(helper_username)
-    )
-    return db.session.scalars(statement).one()
-
-
 def _add_call(helper_username: str, caller_username: str, duration: timedelta | None) -> Chat:
     """End Emma's chat with the helper with a call, which is missed if `duration` is None."""
-    chat = _find_chat(helper_username)
+    chat = get_sample_chat(helper_username)
     started_at = chat.last_message_at + timedelta(minutes=2)
     call = CallSession(
         chat_id=chat.id,
@@ -73,7 +67,7 @@ def _add_call(helper_username: str, caller_username: str, duration: timedelta | 
 
 
 def _add_message_notification(helper_username: str) -> None:
-    chat = _find_chat(helper_username)
+    chat = get_sample_chat(helper_username)
     message = db.session.scalars(
         select(Message).filter_by(chat_id=chat.id, sequence_number=chat.last_sequence_number)
     ).one()

@@ -3,9 +3,7 @@
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
-from dev.accounts import get_sample_user_id
+from dev.seed.chats import get_sample_chat
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date
 from waijai.enums import InterviewMode, MessageKind
 from waijai.extensions import db
@@ -17,8 +15,8 @@ from waijai.services.interviews import INTERVIEW_DURATION
 REPLY_DELAY = timedelta(minutes=8)
 
 
-def seed_records() -> None:
-    bua_chat = _get_chat("bua")
+def seed_interviews() -> None:
+    bua_chat = get_sample_chat("bua")
     times = [_build_time(day_offset=2, hour=10), _build_time(day_offset=3, hour=14)]
     interview = _add_proposal(bua_chat, bua_chat.family_id, "in_person", times)
     interview.status = "scheduled"
@@ -26,16 +24,9 @@ def seed_records() -> None:
     interview.expires_at = times[0] + INTERVIEW_DURATION
     _add_message(bua_chat, bua_chat.helper_id, "interview_answer", interview)
 
-    ton_chat = _get_chat("ton")
+    ton_chat = get_sample_chat("ton")
     times = [_build_time(day_offset, hour=18) for day_offset in (1, 2, 4)]
     _add_proposal(ton_chat, ton_chat.helper_id, "video", times)
-
-
-def _get_chat(helper_username: str) -> Chat:
-    statement = select(Chat).filter_by(
-        family_id=get_sample_user_id("emma"), helper_id=get_sample_user_id(helper_username)
-    )
-    return db.session.scalars(statement).one()
 
 
 def _build_time(day_offset: int, hour: int) -> datetime:

@@ -1,7 +1,7 @@
 from dev.accounts import create_sample_family, create_sample_user
 
 
-def seed_records() -> None:
+def seed_families() -> None:
     create_sample_user("admin", "admin")
     create_sample_family("emma", "Emma", is_subscriber=True)
     create_sample_family("yuki", "Yuki", district="1033", language="ja", is_subscriber=True)

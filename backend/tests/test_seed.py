@@ -1,0 +1,20 @@
+"""The sample data of the development database."""
+
+import pytest
+
+from dev.seed import seed_database
+from tests.support.database import fetch_all, fetch_one
+from waijai.clock import get_bangkok_date
+from waijai.models.task import Task, TaskCompletion
+
+
+@pytest.mark.parametrize("seed_time", ["2027-01-11T00:05+07:00", "2027-01-11T23:55+07:00"])
+def test_same_tasks_are_done_today_at_any_hour(app, time_machine, seed_time):
+    time_machine.move_to(seed_time)
+
+    with app.app_context():
+        seed_database()
+
+    completions = fetch_all(TaskCompletion, date=get_bangkok_date())
+    done_titles = {fetch_one(Task, id=completion.task_id).title for completion in completions}
+    assert done_titles == {"Make breakfast", "Wash school uniforms"}

@@ -1,0 +1,87 @@
+"""The background jobs, their schedule, and the Celery app that runs them."""
+
+import logging
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from celery import Celery, Task
+from flask import Flask
+
+from waijai.services.account_deletion import repeat_recent_erasures
+from waijai.services.calls import end_expired_calls
+from waijai.services.email_codes import delete_expired_codes
+from waijai.services.guide_translations import translate_missing_texts
+from waijai.services.helper_media import erase_due_files
+from waijai.services.notification_inbox import delete_notifications_past_retention
+from waijai.services.sessions import delete_expired_sessions
+from waijai.services.subscriptions import end_expired_grants, reverify_due_purchases
+from waijai.services.video_conversion import convert_uploaded_video, enqueue_unclaimed_conversions
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class BackgroundJob:
+    """`function` is idempotent and takes string arguments. `interval` makes the job periodic."""
+
+    function: Callable[..., None]
+    interval: timedelta | None = None
+
+
+def convert_video(video_id: str) -> None:
+    convert_uploaded_video(UUID(video_id))
+
+
+def translate_guide(hire_id: str) -> None:
+    translate_missing_texts(UUID(hire_id))
+
+
+def delete_expired_credentials() -> None:
+    delete_expired_codes()
+    delete_expired_sessions()
+
+
+def refresh_subscriptions() -> None:
+    end_expired_grants()
+    reverify_due_purchases()
+
+
+# Keyed by the name that `enqueue_job` takes.
+BACKGROUND_JOBS = {
+    "convert_video": BackgroundJob(convert_video),
+    "translate_guide": BackgroundJob(translate_guide),
+    "expire_calls": BackgroundJob(end_expired_calls, timedelta(seconds=5)),
+    "enqueue_pending_conversions": BackgroundJob(
+        enqueue_unclaimed_conversions, timedelta(minutes=1)
+    ),
+    "erase_deleted_accounts": BackgroundJob(repeat_recent_erasures, timedelta(minutes=10)),
+    "erase_expired_media": BackgroundJob(erase_due_files, timedelta(minutes=10)),
+    "delete_expired_credentials": BackgroundJob(delete_expired_credentials, timedelta(minutes=15)),
+    "refresh_subscriptions": BackgroundJob(refresh_subscriptions, timedelta(hours=1)),
+    "delete_old_notifications": BackgroundJob(
+        delete_notifications_past_retention, timedelta(days=1)
+    ),
+}
+
+
+def create_celery(app: Flask) -> "Celery[Any]":
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *arguments: Any, **keyword_arguments: Any) -> None:
+            with app.app_context():
+                try:
+                    self.run(*arguments, **keyword_arguments)
+                except Exception:
+                    # Celery would log the exception's message, which may quote personal data.
+                    logger.exception("job=%s failed", self.name)
+
+    celery = Celery("waijai", broker=app.extensions["settings"].redis_url, task_cls=AppContextTask)
+    celery.conf.update(task_ignore_result=True, task_acks_late=True, worker_prefetch_multiplier=1)
+    for name, job in BACKGROUND_JOBS.items():
+        celery_task = celery.task(name=name)(job.function)
+        if job.interval is not None:
+            seconds = job.interval.total_seconds()
+            celery.add_periodic_task(seconds, celery_task.s(), name=name, expires=seconds)
+    return celery

@@ -1,1 +1,0 @@
-"""Background jobs. The app factory imports every module."""
