@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from tests.factories.discovery import create_budget_post
@@ -11,20 +13,27 @@ def request_reason(client, helper):
     return client.get(f"/recommendations/{helper.id}/reason")
 
 
-def test_reason_names_what_matched_in_the_interface_language(sign_in):
-    family = FamilyFactory(ui_lang="fr")
+def test_reason_names_what_matched(sign_in):
+    family = FamilyFactory()
     create_budget_post(family, 14000, 16000)
     helper = HelperFactory(profile__district="1039", profile__languages=["en"])
 
     assert request_reason(sign_in(family), helper).json == {
-        "reason": "[fr] near you, within your budget, speaks English"
+        "reason": "Near you, within your budget, speaks English"
     }
+
+
+def test_reason_is_written_in_the_interface_language(sign_in, replace_adapters):
+    replace_adapters(translator=Mock(generate_recommendation_reason=lambda _, language: language))
+    client = sign_in(FamilyFactory(ui_lang="fr", chat_lang="de"))
+
+    assert request_reason(client, HelperFactory()).json["reason"] == "fr"
 
 
 def test_reason_without_a_match_names_experience_and_skills(sign_in):
     response = request_reason(sign_in(FamilyFactory()), HelperFactory())
 
-    assert response.json["reason"] == "[en] 5 years of experience, skilled in cleaning"
+    assert response.json["reason"] == "5 years of experience, skilled in cleaning"
 
 
 def test_reason_is_cached(sign_in, adapters):
@@ -41,7 +50,7 @@ def test_profile_edit_changes_the_reason(sign_in):
 
     update_record(fetch_one(HelperProfile), experience_years=1)
 
-    assert request_reason(client, helper).json["reason"] == "[en] skilled in cleaning"
+    assert request_reason(client, helper).json["reason"] == "Skilled in cleaning"
 
 
 def test_reason_is_left_out_when_the_translator_fails(sign_in, adapters):

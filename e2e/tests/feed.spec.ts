@@ -186,5 +186,5 @@ test("the Top 10 shows what matched and the reason", async ({ openApp }) => {
 
   await expect(page.getByTestId("recommendation")).toHaveCount(10);
   await expect(page.getByTestId("recommendation").first()).toContainText("Your district");
-  await expect(page.getByTestId("recommendation").first()).toContainText("[en] near you");
+  await expect(page.getByTestId("recommendation").first()).toContainText("Near you");
 });
