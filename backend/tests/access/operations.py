@@ -18,6 +18,7 @@ from tests.access.scenario import (
     add_report,
     add_ringing_call,
     add_sign_in_code,
+    add_worked_hire,
 )
 from tests.factories.hires import build_offer_body, build_task_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
@@ -194,7 +195,7 @@ OPERATIONS = {
     "list_references": Operation(EVERY_ROLE, LISTED_PROFILE, setup=add_reference),
     "get_hire_references": Operation(MEMBERS, OWNER_ONLY, setup=add_reference),
     "create_reference": Operation(
-        MEMBERS_AS_HELPER, PAIR_WRITE, build_reference_body(id="$new_id"), add_reference
+        MEMBERS_AS_HELPER, PAIR_WRITE, build_reference_body(id="$new_id"), add_worked_hire
     ),
     "reply_to_reference": Operation(
         MEMBERS_AS_HELPER, OWNER_ONLY, {"text": "Thank you"}, add_reference

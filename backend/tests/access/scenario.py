@@ -112,6 +112,10 @@ def add_empty_guide(scenario):
     scenario.values |= {"hire_id": create_hire(scenario.chat).id, "entry_id": uuid4()}
 
 
+def add_worked_hire(scenario):
+    scenario.values["hire_id"] = create_worked_hire(scenario.chat).id
+
+
 def add_reference(scenario):
     """The family's published reference of the helper, who has not written hers."""
     hire = create_worked_hire(scenario.chat)
