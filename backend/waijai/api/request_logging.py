@@ -42,22 +42,26 @@ def configure_json_logging(**_signal_arguments: object) -> None:
         gunicorn_handler.setFormatter(handler.formatter)
 
 
+def start_request(request_id: str | None = None) -> None:
+    """Start timing an HTTP request or a socket event, whose log lines will carry `request_id`."""
+    g.request_id = request_id or uuid4().hex
+    g.start_time = time.perf_counter()
+
+
+def log_request(method: str, endpoint: str | None, status: int) -> None:
+    duration_ms = round((time.perf_counter() - g.start_time) * 1000, 1)
+    details = {"method": method, "endpoint": endpoint, "status": status, "duration_ms": duration_ms}
+    logger.info("request", extra=details)
+
+
 def register_request_logging(app: Flask) -> None:
     @app.before_request
-    def start_request() -> None:
+    def start_http_request() -> None:
         proxy_request_id = request.headers.get(REQUEST_ID_HEADER, "")
-        is_valid = REQUEST_ID_PATTERN.fullmatch(proxy_request_id)
-        g.request_id = proxy_request_id if is_valid else uuid4().hex
-        g.start_time = time.perf_counter()
+        start_request(proxy_request_id if REQUEST_ID_PATTERN.fullmatch(proxy_request_id) else None)
 
     @app.after_request
-    def log_request(response: Response) -> Response:
+    def log_http_request(response: Response) -> Response:
         response.headers[REQUEST_ID_HEADER] = g.request_id
-        details = {
-            "method": request.method,
-            "endpoint": request.endpoint,
-            "status": response.status_code,
-            "duration_ms": round((time.perf_counter() - g.start_time) * 1000, 1),
-        }
-        logger.info("request", extra=details)
+        log_request(request.method, request.endpoint, response.status_code)
         return response

@@ -8,6 +8,7 @@ from flask import g, session
 from pydantic import ValidationError
 
 from waijai.api.error_handlers import build_error_reply
+from waijai.api.request_logging import log_request, start_request
 from waijai.enums import Role
 from waijai.errors import InvalidInputError
 from waijai.extensions import socketio
@@ -36,14 +37,16 @@ def socket_event(event_name: str, *roles: Role) -> Callable[[Handler], Handler]:
         CLIENT_EVENTS[event_name] = client_event
 
         def handle_event(raw_payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
+            start_request()
             try:
                 g.auth_session = authenticate_token(session["token"], roles)
                 payload = _parse_payload(client_event.payload_schema, raw_payload)
                 reply = handler(g.auth_session.user, payload)
+                body, status = reply.model_dump(mode="json") if reply else None, 200
             except Exception as error:
                 body, status = build_error_reply(error)
-                return {"status": status, "body": body}
-            return {"status": 200, "body": reply.model_dump(mode="json") if reply else None}
+            log_request("SOCKET", event_name, status)
+            return {"status": status, "body": body}
 
         socketio.on_event(event_name, handle_event)
         return handler
