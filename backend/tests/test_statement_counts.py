@@ -2,7 +2,12 @@
 
 import pytest
 
-from tests.factories.hires import create_signed_in_pair
+from tests.factories.hires import (
+    build_offer_body,
+    build_task_body,
+    build_tick_body,
+    create_signed_in_pair,
+)
 from tests.factories.household import create_guide_entry, create_reference
 from tests.factories.job_posts import create_job_post
 from tests.factories.messages import build_message_body
@@ -49,7 +54,41 @@ def test_message_send_statement_count(pair, connect_socket, record_statements):
     with record_statements() as statements:
         acknowledgement = socket.emit("message.send", body)
 
-    assert (acknowledgement["status"], len(statements)) == (200, 12)
+    assert (acknowledgement["status"], len(statements)) == (200, 9)
+
+
+@pytest.fixture
+def count_post_statements(pair, record_statements):
+    def count_statements(path, body):
+        with record_statements() as statements:
+            response = pair.family_client.post(path, json=body)
+        assert response.status_code in (200, 201)
+        return len(statements)
+
+    return count_statements
+
+
+def test_offer_send_statement_count(pair, count_post_statements):
+    assert count_post_statements(f"/chats/{pair.chat.id}/offers", build_offer_body()) == 12
+
+
+def test_offer_acceptance_statement_count(pair, count_post_statements):
+    offer = create_offer(pair.chat, from_id=pair.helper.id)
+
+    assert count_post_statements(f"/offers/{offer.id}/accept", None) == 12
+
+
+def test_task_creation_statement_count(pair, count_post_statements):
+    hire = create_hire(pair.chat)
+
+    assert count_post_statements(f"/hires/{hire.id}/tasks", build_task_body()) == 10
+
+
+def test_tick_statement_count(pair, count_post_statements):
+    hire = create_hire(pair.chat)
+    task = pair.family_client.post(f"/hires/{hire.id}/tasks", json=build_task_body()).json
+
+    assert count_post_statements(f"/tasks/{task['id']}/ticks", build_tick_body()) == 11
 
 
 def test_job_post_list_statement_count(pair, count_list_statements):

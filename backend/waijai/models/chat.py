@@ -4,10 +4,11 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.extensions import Base
-from waijai.models.columns import CreationTime, PrimaryId, UserId
+from waijai.models.columns import CreationTime, PrimaryId
+from waijai.models.pair_record import PairRecord
 
 
-class Chat(Base):
+class Chat(PairRecord, Base):
     __tablename__ = "chats"
     __table_args__ = (
         UniqueConstraint("family_id", "helper_id"),
@@ -16,8 +17,6 @@ class Chat(Base):
     )
 
     id: Mapped[PrimaryId]
-    family_id: Mapped[UserId]
-    helper_id: Mapped[UserId]
     job_post_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("job_posts.id", ondelete="SET NULL"), index=True
     )
@@ -30,9 +29,6 @@ class Chat(Base):
     # The highest sequence number that each side has read.
     read_sequence_family: Mapped[int] = mapped_column(default=0, server_default="0")
     read_sequence_helper: Mapped[int] = mapped_column(default=0, server_default="0")
-
-    def get_other_user_id(self, user_id: UUID) -> UUID:
-        return self.helper_id if user_id == self.family_id else self.family_id
 
     def get_unread_count(self, user_id: UUID) -> int:
         return self.unread_family if user_id == self.family_id else self.unread_helper

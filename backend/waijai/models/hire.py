@@ -6,13 +6,16 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waijai.enums import HireStatus
 from waijai.extensions import Base
-from waijai.models.columns import CreationTime, PrimaryId, UserId
+from waijai.models.columns import CreationTime, PrimaryId
 from waijai.models.offer import Offer
+from waijai.models.pair_record import PairRecord
 
 
-class Hire(Base):
+class Hire(PairRecord, Base):
     __tablename__ = "hires"
     __table_args__ = (
+        Index(None, "family_id"),
+        Index(None, "helper_id"),
         Index(
             "uq_hires_active_per_pair",
             "family_id",
@@ -23,14 +26,9 @@ class Hire(Base):
     )
 
     id: Mapped[PrimaryId]
-    family_id: Mapped[UserId] = mapped_column(index=True)
-    helper_id: Mapped[UserId] = mapped_column(index=True)
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"), unique=True)
     status: Mapped[HireStatus] = mapped_column(default="active")
     started_at: Mapped[CreationTime]
     ended_at: Mapped[datetime | None]
 
     offer: Mapped[Offer] = relationship(lazy="joined", innerjoin=True)
-
-    def get_other_user_id(self, user_id: UUID) -> UUID:
-        return self.helper_id if user_id == self.family_id else self.family_id

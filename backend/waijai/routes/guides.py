@@ -26,7 +26,7 @@ def get_guide(user: User, hire: Hire) -> GuideResponse:
 def save_guide_child(
     _family: User, address: EntryAddress, json_data: GuideChildInput
 ) -> GuideResponse:
-    return guides.save_entry(address, "child", json_data)
+    return guides.save_entry(address, json_data)
 
 
 @blueprint.put("/hires/<uuid:hire_id>/guide/notes/<uuid:entry_id>")
@@ -37,7 +37,7 @@ def save_guide_child(
 def save_guide_note(
     _family: User, address: EntryAddress, json_data: GuideNoteInput
 ) -> GuideResponse:
-    return guides.save_entry(address, "note", json_data)
+    return guides.save_entry(address, json_data)
 
 
 @blueprint.put("/hires/<uuid:hire_id>/guide/contacts/<uuid:entry_id>")
@@ -48,7 +48,7 @@ def save_guide_note(
 def save_guide_contact(
     _family: User, address: EntryAddress, json_data: GuideContactInput
 ) -> GuideResponse:
-    return guides.save_entry(address, "contact", json_data)
+    return guides.save_entry(address, json_data)
 
 
 @blueprint.delete("/hires/<uuid:hire_id>/guide/entries/<uuid:entry_id>")

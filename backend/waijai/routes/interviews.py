@@ -1,7 +1,6 @@
 from apiflask import APIBlueprint
 
 from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
-from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.interviews import (
@@ -13,6 +12,7 @@ from waijai.schemas.interviews import (
 from waijai.services import interviews
 from waijai.services.chat_access import lock_writable_chat
 from waijai.services.interviews import LockedInterview
+from waijai.services.pairs import Pair
 
 blueprint = APIBlueprint("interviews", __name__)
 
@@ -30,8 +30,8 @@ def list_open_interviews(user: User, query_data: PageQuery) -> OpenInterviewPage
 @load_resource(lock_writable_chat)
 @blueprint.input(InterviewInput)
 @blueprint.output(InterviewResponse, status_code=201)
-def create_interview(user: User, chat: Chat, json_data: InterviewInput) -> InterviewResponse:
-    return interviews.propose_interview(user, chat, json_data)
+def create_interview(_user: User, pair: Pair, json_data: InterviewInput) -> InterviewResponse:
+    return interviews.propose_interview(pair, json_data)
 
 
 @blueprint.post("/interviews/<uuid:interview_id>/accept")
@@ -40,22 +40,22 @@ def create_interview(user: User, chat: Chat, json_data: InterviewInput) -> Inter
 @blueprint.input(InterviewAcceptanceInput)
 @blueprint.output(InterviewResponse)
 def accept_interview(
-    user: User, locked: LockedInterview, json_data: InterviewAcceptanceInput
+    _user: User, locked: LockedInterview, json_data: InterviewAcceptanceInput
 ) -> InterviewResponse:
-    return interviews.schedule_interview(user, locked, json_data.scheduled_at)
+    return interviews.schedule_interview(locked, json_data.scheduled_at)
 
 
 @blueprint.post("/interviews/<uuid:interview_id>/decline")
 @require_role(*MEMBER_ROLES)
 @load_resource(interviews.lock_received_interview)
 @blueprint.output(InterviewResponse)
-def decline_interview(user: User, locked: LockedInterview) -> InterviewResponse:
-    return interviews.decline_interview(user, locked)
+def decline_interview(_user: User, locked: LockedInterview) -> InterviewResponse:
+    return interviews.decline_interview(locked)
 
 
 @blueprint.post("/interviews/<uuid:interview_id>/cancel")
 @require_role(*MEMBER_ROLES)
 @load_resource(interviews.lock_member_interview)
 @blueprint.output(InterviewResponse)
-def cancel_interview(user: User, locked: LockedInterview) -> InterviewResponse:
-    return interviews.cancel_interview(user, locked)
+def cancel_interview(_user: User, locked: LockedInterview) -> InterviewResponse:
+    return interviews.cancel_interview(locked)

@@ -16,7 +16,7 @@ blueprint = APIBlueprint("messages", __name__)
 @refuse_paywalled
 @blueprint.input(MessageQuery, location="query")
 @blueprint.output(MessagePage)
-def list_messages(user: User, chat: Chat, query_data: MessageQuery) -> MessagePage:
+def list_messages(_user: User, chat: Chat, query_data: MessageQuery) -> MessagePage:
     return messages.list_messages(chat, query_data)
 
 

@@ -9,6 +9,7 @@ from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse
 from waijai.services import hires, offers
 from waijai.services.chat_access import get_member_chat, lock_writable_chat
 from waijai.services.offers import LockedOffer, lock_received_offer, lock_sent_offer
+from waijai.services.pairs import Pair
 
 blueprint = APIBlueprint("offers", __name__)
 
@@ -28,8 +29,8 @@ def list_chat_offers(_user: User, chat: Chat, query_data: PageQuery) -> OfferPag
 @load_resource(lock_writable_chat)
 @blueprint.input(OfferInput)
 @blueprint.output(OfferResponse, status_code=201)
-def create_offer(user: User, chat: Chat, json_data: OfferInput) -> OfferResponse:
-    return offers.send_offer(user, chat, json_data)
+def create_offer(_user: User, pair: Pair, json_data: OfferInput) -> OfferResponse:
+    return offers.send_offer(pair, json_data)
 
 
 @blueprint.post("/offers/<uuid:offer_id>/counter")
@@ -37,29 +38,29 @@ def create_offer(user: User, chat: Chat, json_data: OfferInput) -> OfferResponse
 @load_resource(lock_received_offer)
 @blueprint.input(OfferInput)
 @blueprint.output(OfferResponse, status_code=201)
-def create_counter_offer(user: User, locked: LockedOffer, json_data: OfferInput) -> OfferResponse:
-    return offers.send_counter_offer(user, locked, json_data)
+def create_counter_offer(_user: User, locked: LockedOffer, json_data: OfferInput) -> OfferResponse:
+    return offers.send_counter_offer(locked, json_data)
 
 
 @blueprint.post("/offers/<uuid:offer_id>/accept")
 @require_role(*MEMBER_ROLES)
 @load_resource(lock_received_offer)
 @blueprint.output(HireResponse)
-def accept_offer(user: User, locked: LockedOffer) -> HireResponse:
-    return hires.create_hire(user, locked)
+def accept_offer(_user: User, locked: LockedOffer) -> HireResponse:
+    return hires.create_hire(locked)
 
 
 @blueprint.post("/offers/<uuid:offer_id>/decline")
 @require_role(*MEMBER_ROLES)
 @load_resource(lock_received_offer)
 @blueprint.output(OfferResponse)
-def decline_offer(user: User, locked: LockedOffer) -> OfferResponse:
-    return offers.refuse_offer(user, locked, "declined")
+def decline_offer(_user: User, locked: LockedOffer) -> OfferResponse:
+    return offers.refuse_offer(locked, "declined")
 
 
 @blueprint.post("/offers/<uuid:offer_id>/withdraw")
 @require_role(*MEMBER_ROLES)
 @load_resource(lock_sent_offer)
 @blueprint.output(OfferResponse)
-def withdraw_offer(user: User, locked: LockedOffer) -> OfferResponse:
-    return offers.refuse_offer(user, locked, "withdrawn")
+def withdraw_offer(_user: User, locked: LockedOffer) -> OfferResponse:
+    return offers.refuse_offer(locked, "withdrawn")

@@ -22,8 +22,7 @@ from waijai.schemas.references import (
     ReferenceResponse,
 )
 from waijai.services import reference_lists, reference_moderation, references
-from waijai.services.hires import get_member_hire
-from waijai.services.tasks import lock_writable_hire
+from waijai.services.hires import LockedHire, get_member_hire, lock_writable_hire
 
 blueprint = APIBlueprint("references", __name__)
 
@@ -50,8 +49,10 @@ def get_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
 @load_resource(lock_writable_hire)
 @blueprint.input(ReferenceInput)
 @blueprint.output(HireReferencesResponse, status_code=201)
-def create_reference(user: User, hire: Hire, json_data: ReferenceInput) -> HireReferencesResponse:
-    return references.add_reference(user, hire, json_data)
+def create_reference(
+    _user: User, locked: LockedHire, json_data: ReferenceInput
+) -> HireReferencesResponse:
+    return references.add_reference(locked, json_data)
 
 
 @blueprint.put("/references/<uuid:reference_id>/reply")

@@ -14,8 +14,8 @@ from waijai.schemas.tasks import (
     TickInput,
 )
 from waijai.services import task_lists, tasks
-from waijai.services.hires import get_member_hire
-from waijai.services.tasks import LockedTask, lock_writable_hire, lock_writable_task
+from waijai.services.hires import LockedHire, get_member_hire, lock_writable_hire
+from waijai.services.tasks import LockedTask, lock_writable_task
 
 blueprint = APIBlueprint("tasks", __name__)
 
@@ -47,8 +47,8 @@ def list_completions(
 @load_resource(lock_writable_hire)
 @blueprint.input(TaskInput)
 @blueprint.output(TaskResponse, status_code=201)
-def create_task(user: User, hire: Hire, json_data: TaskInput) -> TaskResponse:
-    return tasks.add_task(user, hire, json_data)
+def create_task(_user: User, locked: LockedHire, json_data: TaskInput) -> TaskResponse:
+    return tasks.add_task(locked, json_data)
 
 
 @blueprint.put("/tasks/<uuid:task_id>")
@@ -56,16 +56,16 @@ def create_task(user: User, hire: Hire, json_data: TaskInput) -> TaskResponse:
 @load_resource(lock_writable_task)
 @blueprint.input(TaskEditInput)
 @blueprint.output(TaskResponse)
-def update_task(user: User, locked: LockedTask, json_data: TaskEditInput) -> TaskResponse:
-    return tasks.edit_task(user, locked, json_data)
+def update_task(_user: User, locked: LockedTask, json_data: TaskEditInput) -> TaskResponse:
+    return tasks.edit_task(locked, json_data)
 
 
 @blueprint.delete("/tasks/<uuid:task_id>")
 @require_role(*MEMBER_ROLES)
 @load_resource(lock_writable_task)
 @blueprint.output({}, status_code=204)
-def delete_task(user: User, locked: LockedTask) -> str:
-    tasks.remove_task(user, locked)
+def delete_task(_user: User, locked: LockedTask) -> str:
+    tasks.remove_task(locked)
     return ""
 
 
@@ -74,5 +74,5 @@ def delete_task(user: User, locked: LockedTask) -> str:
 @load_resource(lock_writable_task)
 @blueprint.input(TickInput)
 @blueprint.output(TaskResponse)
-def tick_task(user: User, locked: LockedTask, json_data: TickInput) -> TaskResponse:
-    return tasks.apply_tick(user, locked, json_data)
+def tick_task(_user: User, locked: LockedTask, json_data: TickInput) -> TaskResponse:
+    return tasks.apply_tick(locked, json_data)

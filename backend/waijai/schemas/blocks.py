@@ -1,9 +1,13 @@
 from datetime import datetime
-from typing import ClassVar
+from typing import ClassVar, Literal
 from uuid import UUID
 
 from waijai.schemas.base import Page, Schema, ServerEvent
 from waijai.schemas.user_summaries import UserSummary
+
+# "hidden": the viewer reported the other user, who is not told and still sees the viewer.
+# "unavailable": the other user is suspended or deleted.
+Visibility = Literal["visible", "hidden", "blocked", "unavailable"]
 
 
 class RestrictedUser(Schema):

@@ -13,7 +13,13 @@ PhoneNumber = Annotated[
 ]
 
 
-class GuideChildInput(Schema):
+class GuideEntryInput(Schema):
+    kind: ClassVar[GuideEntryKind]
+
+
+class GuideChildInput(GuideEntryInput):
+    kind = "child"
+
     name: DisplayName
     age_years: int = Field(ge=0, le=17)
     allergies: Note = ""
@@ -21,12 +27,16 @@ class GuideChildInput(Schema):
     text: Note = ""
 
 
-class GuideNoteInput(Schema):
+class GuideNoteInput(GuideEntryInput):
+    kind = "note"
+
     topic: GuideNoteTopic
     text: Annotated[Note, Field(min_length=1)]
 
 
-class GuideContactInput(Schema):
+class GuideContactInput(GuideEntryInput):
+    kind = "contact"
+
     name: DisplayName
     phone_number: PhoneNumber
     # The contact's relation to the family.

@@ -1,9 +1,10 @@
 from datetime import datetime
-from typing import ClassVar, Literal
+from typing import ClassVar
 from uuid import UUID
 
 from waijai.enums import HireStatus
 from waijai.schemas.base import Page, Schema, ServerEvent
+from waijai.schemas.blocks import Visibility
 from waijai.schemas.offers import OfferResponse
 from waijai.schemas.user_summaries import UserSummary
 
@@ -14,7 +15,7 @@ class HireResponse(Schema):
     offer: OfferResponse
     other_user: UserSummary
     # The reader's view of `other_user`. Tasks are read-only unless it is "visible".
-    visibility: Literal["visible", "hidden", "blocked", "unavailable"]
+    visibility: Visibility
     started_at: datetime
     ended_at: datetime | None
 

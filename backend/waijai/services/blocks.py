@@ -18,6 +18,7 @@ from waijai.services.chat_access import lock_pair_chat
 from waijai.services.interviews import cancel_open_interview
 from waijai.services.offers import withdraw_open_offer
 from waijai.services.pagination import fetch_page
+from waijai.services.pairs import load_pair
 from waijai.services.user_summaries import load_user_summaries
 
 
@@ -35,8 +36,9 @@ def block_user(blocker: User, target: User) -> None:
         insert(Block).values(blocker_id=blocker.id, blocked_id=target.id).on_conflict_do_nothing()
     )
     if chat is not None:
-        withdraw_open_offer(chat, blocker.id)
-        cancel_open_interview(chat, blocker.id)
+        pair = load_pair(chat, blocker.id)
+        withdraw_open_offer(pair)
+        cancel_open_interview(pair)
         end_chat_calls(chat)
     _publish_visibility_updates(blocker, target)
     db.session.commit()

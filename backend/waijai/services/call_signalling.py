@@ -25,10 +25,11 @@ from waijai.schemas.calls import (
 from waijai.services.calls import end_expired_calls, find_live_calls, finish_call, lock_call
 from waijai.services.chat_access import get_member_chat, lock_writable_chat
 from waijai.services.entitlements import get_entitlement
+from waijai.services.pairs import Pair
 from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.turn_credentials import build_ice_servers
 from waijai.services.user_summaries import load_user_summary
-from waijai.services.visibility import get_visibility, require_reachable
+from waijai.services.visibility import require_reachable
 
 INVITE_RATE_LIMIT = "10/minute"
 SIGNAL_RATE_LIMIT = "600/minute"
@@ -39,14 +40,14 @@ def start_call(device: AuthSession, call_id: UUID, chat_id: UUID) -> CallSetup:
     caller = device.user
     callee_id = get_member_chat(caller, chat_id).get_other_user_id(caller.id)
     end_expired_calls(CallParticipant.user_id.in_([caller.id, callee_id]))
-    chat = lock_writable_chat(caller, chat_id)
-    _require_subscriber(caller, chat)
+    pair = lock_writable_chat(caller, chat_id)
+    _require_subscriber(caller, pair.chat)
 
     call = db.session.get(CallSession, call_id)
     if call is None:
         consume_rate_limit(INVITE_RATE_LIMIT, "call_invites", str(caller.id))
-        call = _create_call(device, call_id, chat)
-    elif (call.caller_id, call.chat_id) != (caller.id, chat.id):
+        call = _create_call(device, call_id, pair)
+    elif (call.caller_id, call.chat_id) != (caller.id, chat_id):
         raise ConflictError("call_id_taken", f"call_id={call_id} names another call")
     db.session.commit()
     return _build_setup(call, caller.id)
@@ -118,16 +119,15 @@ def relay_signal(device: AuthSession, payload: CallSignalInput) -> None:
     db.session.commit()
 
 
-def _create_call(device: AuthSession, call_id: UUID, chat: Chat) -> CallSession:
-    caller_id = device.user_id
-    callee_id = chat.get_other_user_id(caller_id)
+def _create_call(device: AuthSession, call_id: UUID, pair: Pair) -> CallSession:
+    chat, caller_id, callee_id = pair.chat, pair.actor.id, pair.other_user.id
     call = CallSession(id=call_id, chat_id=chat.id, caller_id=caller_id)
     db.session.add(call)
     db.session.flush()
 
     session_ids: dict[UUID, UUID | None] = {caller_id: device.id}
     # A reported caller is not told: the call times out without reaching or occupying the callee.
-    if get_visibility(callee_id, caller_id) == "visible":
+    if pair.is_actor_visible:
         session_ids[callee_id] = None
     busy_user_ids = _add_participants(call, session_ids)
 
@@ -135,7 +135,7 @@ def _create_call(device: AuthSession, call_id: UUID, chat: Chat) -> CallSession:
         raise ConflictError("already_in_call", f"user_id={caller_id} has a live call")
     if busy_user_ids:
         finish_call(chat, call, "missed", "busy")
-    elif callee_id in session_ids:
+    elif pair.is_actor_visible:
         publish_event(callee_id, _build_invite_event(call))
     return call
 
@@ -169,7 +169,7 @@ def _lock_member_call(user_id: UUID, call_id: UUID) -> tuple[CallSession, Chat]:
     call = db.session.scalar(
         select(CallSession)
         .join(Chat)
-        .where(CallSession.id == call_id, (Chat.family_id == user_id) | (Chat.helper_id == user_id))
+        .where(CallSession.id == call_id, Chat.build_member_condition(user_id))
     )
     if call is None:
         raise NotFoundError(f"call_id={call_id} does not exist")

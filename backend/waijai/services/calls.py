@@ -14,7 +14,11 @@ from waijai.models.call_session import CallSession
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.schemas.calls import CallEndEvent, CallResponse
-from waijai.services.notifications import create_notification
+from waijai.services.chat_access import (
+    lock_chat,
+)
+from waijai.services.notifications import notify_other_member
+from waijai.services.pairs import load_pair
 from waijai.services.timeline import append_message
 
 RING_TIMEOUT = timedelta(seconds=30)
@@ -38,9 +42,7 @@ def find_live_calls(*conditions: ColumnElement[bool]) -> list[CallSession]:
 
 def lock_call(call: CallSession) -> Chat:
     """Lock the call's chat, reload the call, and end it if a timeout has passed."""
-    chat = db.session.get_one(
-        Chat, call.chat_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    chat = lock_chat(call.chat_id)
     db.session.refresh(call)
     if call.is_live and find_live_calls(CallSession.id == call.id, IS_EXPIRED):
         if call.status == "ringing":
@@ -63,14 +65,10 @@ def finish_call(
     for user_id in participant_ids:
         publish_event(user_id, CallEndEvent(call=CallResponse.model_validate(call)))
 
-    append_message(chat, Message(sender_id=call.caller_id, kind="call", call=call))
+    pair = load_pair(chat, call.caller_id)
+    append_message(pair, Message(kind="call", call=call))
     if status == "missed":
-        create_notification(
-            chat.get_other_user_id(call.caller_id),
-            "missed_call",
-            actor_id=call.caller_id,
-            data={"chatId": str(chat.id)},
-        )
+        notify_other_member(pair, "missed_call", {"chatId": str(chat.id)})
 
 
 def end_expired_calls(*conditions: ColumnElement[bool]) -> None:

@@ -5,9 +5,12 @@ from uuid import UUID
 
 from waijai.errors import BadGatewayError
 from waijai.extensions import db
+from waijai.models.chat import Chat
 from waijai.models.hire import Hire
 from waijai.models.user import User
-from waijai.services.guides import fetch_entries, publish_guide_update
+from waijai.schemas.guides import GuideUpdatedEvent
+from waijai.services.guides import fetch_entries
+from waijai.services.pairs import load_pair, publish_pair_event
 from waijai.services.translation_sources import TRANSLATABLE_COLUMNS
 from waijai.services.translations import translate_and_cache
 
@@ -34,5 +37,6 @@ def translate_missing_texts(hire_id: UUID) -> None:
             translate_and_cache(column, entry_id, text, language)
             translated_count += 1
     if translated_count > 0:
-        publish_guide_update(hire)
+        pair = load_pair(db.session.get_one(Chat, hire.offer.chat_id), hire.family_id)
+        publish_pair_event(pair, GuideUpdatedEvent(hire_id=hire_id))
         db.session.commit()

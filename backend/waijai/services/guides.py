@@ -16,26 +16,31 @@ from waijai.models.guide_entry import GuideEntry
 from waijai.models.hire import Hire
 from waijai.models.notification import Notification
 from waijai.models.user import User
-from waijai.schemas.base import Schema
-from waijai.schemas.guides import GuideEntryResponse, GuideResponse, GuideUpdatedEvent
-from waijai.services.chat_access import lock_pair_chat
-from waijai.services.hires import get_member_hire
-from waijai.services.notifications import create_notification
+from waijai.schemas.guides import (
+    GuideEntryInput,
+    GuideEntryResponse,
+    GuideResponse,
+    GuideUpdatedEvent,
+)
+from waijai.services.chat_access import (
+    lock_chat,
+)
+from waijai.services.hires import LockedHire, get_member_hire, lock_writable_hire
+from waijai.services.notifications import notify_other_member
+from waijai.services.pairs import load_pair, publish_pair_event
 from waijai.services.rate_limits import consume_rate_limit
-from waijai.services.tasks import lock_writable_hire
-from waijai.services.visibility import build_blocked_condition, publish_pair_event
+from waijai.services.visibility import build_blocked_condition
 
 MAX_ENTRY_COUNT = 50
 EDIT_RATE_LIMIT = "60/minute"
-# Edits in one sitting share one notification, until the helper reads it.
+# Edits within this interval share one notification, until the helper reads it.
 NOTIFICATION_INTERVAL = timedelta(minutes=15)
 
 
 @dataclass(frozen=True)
-class EntryAddress:
+class EntryAddress(LockedHire):
     """A hire that the caller may change, and the client-made id of an entry that may not exist."""
 
-    hire: Hire
     entry_id: UUID
 
 
@@ -59,14 +64,14 @@ def get_readable_entry(user: User, entry_id: UUID) -> GuideEntry:
 
 
 def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
-    return EntryAddress(lock_writable_hire(family, hire_id), entry_id)
+    locked = lock_writable_hire(family, hire_id)
+    return EntryAddress(locked.pair, locked.hire, entry_id)
 
 
 def lock_removable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
     """A family erases its own data whatever its entitlement and the state of the hire."""
     hire = get_member_hire(family, hire_id)
-    lock_pair_chat(hire.family_id, hire.helper_id)
-    return EntryAddress(hire, entry_id)
+    return EntryAddress(load_pair(lock_chat(hire.offer.chat_id), family.id), hire, entry_id)
 
 
 def fetch_entries(hire_id: UUID) -> Sequence[GuideEntry]:
@@ -86,14 +91,14 @@ def read_guide(user: User, hire: Hire) -> GuideResponse:
     return response
 
 
-def save_entry(address: EntryAddress, kind: GuideEntryKind, fields: Schema) -> GuideResponse:
+def save_entry(address: EntryAddress, fields: GuideEntryInput) -> GuideResponse:
     """Create the entry or replace its fields, and return the whole guide."""
     hire = address.hire
     if hire.status == "ended":
         raise ConflictError("hire_ended", f"hire_id={hire.id} has ended; its guide is read-only")
     consume_rate_limit(EDIT_RATE_LIMIT, "guide_edits", str(hire.family_id))
 
-    entry = _get_or_add_entry(address, kind)
+    entry = _get_or_add_entry(address, fields.kind)
     values = fields.model_dump(by_alias=False)
     changes = {name: value for name, value in values.items() if getattr(entry, name) != value}
     for name, value in changes.items():
@@ -104,24 +109,19 @@ def save_entry(address: EntryAddress, kind: GuideEntryKind, fields: Schema) -> G
         entry.allergies_translations = {}
 
     if changes:
-        publish_guide_update(hire)
+        publish_pair_event(address.pair, GuideUpdatedEvent(hire_id=hire.id))
         enqueue_job("translate_guide", str(hire.id))
         has_allergy_change = "allergies" in changes
         if has_allergy_change or not _has_recent_notification(hire):
-            data = {"hireId": str(hire.id)}
-            create_notification(hire.helper_id, "guide_updated", actor_id=hire.family_id, data=data)
+            notify_other_member(address.pair, "guide_updated", {"hireId": str(hire.id)})
     return _commit_guide(hire)
 
 
 def remove_entry(address: EntryAddress) -> GuideResponse:
     hire = address.hire
     db.session.execute(delete(GuideEntry).filter_by(id=address.entry_id, hire_id=hire.id))
-    publish_guide_update(hire)
+    publish_pair_event(address.pair, GuideUpdatedEvent(hire_id=hire.id))
     return _commit_guide(hire)
-
-
-def publish_guide_update(hire: Hire) -> None:
-    publish_pair_event(hire.family_id, hire.helper_id, GuideUpdatedEvent(hire_id=hire.id))
 
 
 def _get_or_add_entry(address: EntryAddress, kind: GuideEntryKind) -> GuideEntry:

@@ -1,10 +1,11 @@
 """Hires: created by accepting an offer, ended by either side."""
 
+from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Boolean, ColumnElement, case, func, or_, select, type_coerce
-from sqlalchemy.orm import aliased
+from sqlalchemy import Boolean, and_, bindparam, func, or_, select, type_coerce
+from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import get_current_time
 from waijai.errors import NotFoundError
@@ -16,28 +17,44 @@ from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
+from waijai.schemas.blocks import Visibility
 from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent
 from waijai.schemas.offers import OfferPage, OfferResponse
 from waijai.schemas.user_summaries import UserSummary
-from waijai.services.notifications import create_notification
+from waijai.services.chat_access import (
+    LOCK_STATEMENT,
+    lock_chat,
+    lock_member_pair,
+    require_writable,
+)
+from waijai.services.notifications import notify_other_member
 from waijai.services.offers import LockedOffer, close_offer, fetch_offer_page, require_open_offer
 from waijai.services.pagination import fetch_page
+from waijai.services.pairs import Pair, load_pair
 from waijai.services.timeline import append_message
 from waijai.services.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.visibility import (
-    Visibility,
-    build_blocked_condition,
-    build_hidden_condition,
+    build_visibility,
     get_visibility,
 )
 
 IS_ACTIVE = type_coerce(Hire.status == "active", Boolean)
+IS_IN_CHAT = and_(Hire.family_id == Chat.family_id, Hire.helper_id == Chat.helper_id)
+HIRE_LOCK_STATEMENT = LOCK_STATEMENT.join(Hire, IS_IN_CHAT).where(Hire.id == bindparam("id"))
+
+
+@dataclass(frozen=True)
+class LockedHire:
+    """A hire that was read after the row of its pair's chat was locked."""
+
+    pair: Pair
+    hire: Hire
 
 
 def get_member_hire(user: User, hire_id: UUID) -> Hire:
     """Return the user's hire. A report hides an ended hire; an active one stays, to be ended."""
     hire = db.session.get(Hire, hire_id)
-    if hire is None or user.id not in (hire.family_id, hire.helper_id):
+    if hire is None or not hire.has_member(user.id):
         raise NotFoundError(f"hire_id={hire_id} does not exist")
     other_id = hire.get_other_user_id(user.id)
     if hire.status == "ended" and get_visibility(user.id, other_id) == "hidden":
@@ -45,25 +62,25 @@ def get_member_hire(user: User, hire_id: UUID) -> Hire:
     return hire
 
 
-def build_hire_response(user: User, hire: Hire) -> HireResponse:
-    other_id = hire.get_other_user_id(user.id)
-    return _serialize_hire(hire, load_user_summary(other_id), get_visibility(user.id, other_id))
+def lock_member_hire(user: User, hire_id: UUID) -> LockedHire:
+    pair = lock_member_pair(user, HIRE_LOCK_STATEMENT, hire_id)
+    return LockedHire(pair, db.session.get_one(Hire, hire_id, options=[lazyload(Hire.offer)]))
+
+
+def lock_writable_hire(user: User, hire_id: UUID) -> LockedHire:
+    locked = lock_member_hire(user, hire_id)
+    require_writable(locked.pair)
+    return locked
 
 
 def list_hires(user: User, query: PageQuery) -> HirePage:
     """Return active hires before ended ones, each group newest first."""
     other_id = Hire.helper_id if user.role == "family" else Hire.family_id
-    is_hidden = build_hidden_condition(user.id, User.id)
-    visibility = case(
-        (is_hidden, "hidden"),
-        (build_blocked_condition(user.id, User.id), "blocked"),
-        (User.status != "active", "unavailable"),
-        else_="visible",
-    )
+    visibility = build_visibility(user.id, User)
     statement = (
         select(Hire, User.id.label("other_id"), visibility.label("visibility"))
         .join(User, User.id == other_id)
-        .where(_build_member_condition(user.id), or_(IS_ACTIVE, ~is_hidden))
+        .where(Hire.build_member_condition(user.id), or_(IS_ACTIVE, visibility != "hidden"))
     )
     rows, next_cursor = fetch_page(statement, [IS_ACTIVE, Hire.started_at, Hire.id], query)
     summaries = load_user_summaries(row.other_id for row in rows)
@@ -87,59 +104,52 @@ def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
     )
 
 
-def create_hire(user: User, locked: LockedOffer) -> HireResponse:
+def create_hire(locked: LockedOffer) -> HireResponse:
     """Accept the offer. A repeated acceptance returns the hire of the first one."""
-    chat, offer = locked.chat, locked.offer
+    pair, offer = locked.pair, locked.offer
     if offer.status == "accepted":
         hire = db.session.scalars(select(Hire).filter_by(offer_id=offer.id)).one()
-        return build_hire_response(user, hire)
-
-    require_open_offer(locked)
-    hire = Hire(family_id=chat.family_id, helper_id=chat.helper_id, offer=offer)
-    db.session.add(hire)
-    close_offer(chat, offer, user.id, "accepted")
-    _announce_hire(hire, user.id, "hire_started")
+    else:
+        require_open_offer(locked)
+        hire = Hire(family_id=pair.chat.family_id, helper_id=pair.chat.helper_id, offer=offer)
+        db.session.add(hire)
+        close_offer(pair, offer, "accepted")
+        _announce_hire(pair, hire, "hire_started")
     db.session.commit()
-    return build_hire_response(user, hire)
+    return _serialize_hire(hire, load_user_summary(pair.other_user.id), pair.visibility)
 
 
 def end_member_hire(user: User, hire: Hire) -> HireResponse:
     """End the hire, whatever the entitlement and despite a block or a report."""
-    _end_hire(hire, user.id)
+    pair = load_pair(lock_chat(hire.offer.chat_id), user.id)
+    _end_hire(pair, hire)
     db.session.commit()
-    return build_hire_response(user, hire)
+    return _serialize_hire(hire, load_user_summary(pair.other_user.id), pair.visibility)
 
 
 def end_user_hires(user_id: UUID) -> None:
     """End each active hire of the user. The caller commits."""
-    statement = select(Hire).where(_build_member_condition(user_id), IS_ACTIVE).order_by(Hire.id)
-    for hire in db.session.scalars(statement).all():
-        _end_hire(hire, user_id)
+    statement = select(Hire).where(Hire.build_member_condition(user_id), IS_ACTIVE)
+    for hire in db.session.scalars(statement.order_by(Hire.id)).all():
+        _end_hire(load_pair(lock_chat(hire.offer.chat_id), user_id), hire)
 
 
-def _end_hire(hire: Hire, actor_id: UUID) -> None:
-    chat = db.session.get_one(
-        Chat, hire.offer.chat_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+def _end_hire(pair: Pair, hire: Hire) -> None:
+    # `hire` was read before the chat's lock, so the other member may have ended it since.
     db.session.refresh(hire, ["status", "ended_at"])
     if hire.status == "ended":
         return
     hire.status = "ended"
     hire.ended_at = get_current_time()
-    append_message(chat, Message(sender_id=actor_id, kind="hire_ended", offer=hire.offer))
-    _announce_hire(hire, actor_id, "hire_ended")
+    append_message(pair, Message(kind="hire_ended", offer=hire.offer))
+    _announce_hire(pair, hire, "hire_ended")
 
 
-def _announce_hire(hire: Hire, actor_id: UUID, kind: Literal["hire_started", "hire_ended"]) -> None:
+def _announce_hire(pair: Pair, hire: Hire, kind: Literal["hire_started", "hire_ended"]) -> None:
     # Sent despite a block or a report: the helper's phone must cancel its reminders.
     for member_id in (hire.family_id, hire.helper_id):
         publish_event(member_id, HireUpdatedEvent(hire_id=hire.id, status=hire.status))
-    data = {"hireId": str(hire.id), "chatId": str(hire.offer.chat_id)}
-    create_notification(hire.get_other_user_id(actor_id), kind, actor_id=actor_id, data=data)
-
-
-def _build_member_condition(user_id: UUID) -> ColumnElement[bool]:
-    return or_(Hire.family_id == user_id, Hire.helper_id == user_id)
+    notify_other_member(pair, kind, {"hireId": str(hire.id), "chatId": str(pair.chat.id)})
 
 
 def _serialize_hire(hire: Hire, other_user: UserSummary, visibility: Visibility) -> HireResponse:

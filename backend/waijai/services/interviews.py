@@ -4,11 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from waijai.clock import get_current_time
 from waijai.enums import InterviewStatus, NotificationKind
-from waijai.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from waijai.errors import ConflictError, ForbiddenError, InvalidInputError
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
@@ -23,9 +23,15 @@ from waijai.schemas.interviews import (
     OpenInterview,
     OpenInterviewPage,
 )
-from waijai.services.chat_access import lock_pair_chat, lock_writable_chat
-from waijai.services.notifications import create_notification
+from waijai.services.chat_access import (
+    LOCK_STATEMENT,
+    lock_member_pair,
+    lock_user_pairs,
+    require_writable,
+)
+from waijai.services.notifications import notify_other_member
 from waijai.services.pagination import fetch_page
+from waijai.services.pairs import Pair
 from waijai.services.timeline import append_message
 from waijai.services.user_summaries import load_user_summaries
 from waijai.services.visibility import build_visible_condition
@@ -39,22 +45,21 @@ NOTIFICATION_KINDS: dict[InterviewStatus, NotificationKind] = {
     "declined": "interview_declined",
     "cancelled": "interview_cancelled",
 }
+INTERVIEW_LOCK_STATEMENT = LOCK_STATEMENT.join(Interview).where(Interview.id == bindparam("id"))
 
 
 @dataclass(frozen=True)
 class LockedInterview:
     """An interview that was read after its chat's row was locked."""
 
-    chat: Chat
+    pair: Pair
     interview: Interview
 
 
 def lock_member_interview(user: User, interview_id: UUID) -> LockedInterview:
-    chat_id = db.session.scalar(select(Interview.chat_id).filter_by(id=interview_id))
-    if chat_id is None:
-        raise NotFoundError(f"interview_id={interview_id} does not exist")
-    chat = lock_writable_chat(user, chat_id)
-    return LockedInterview(chat, db.session.get_one(Interview, interview_id))
+    pair = lock_member_pair(user, INTERVIEW_LOCK_STATEMENT, interview_id)
+    require_writable(pair)
+    return LockedInterview(pair, db.session.get_one(Interview, interview_id))
 
 
 def lock_received_interview(user: User, interview_id: UUID) -> LockedInterview:
@@ -89,9 +94,10 @@ def list_open_interviews(user: User, query: PageQuery) -> OpenInterviewPage:
     return OpenInterviewPage(items=items, next_cursor=next_cursor)
 
 
-def propose_interview(user: User, chat: Chat, interview_input: InterviewInput) -> InterviewResponse:
+def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewResponse:
+    chat = pair.chat
     if stored_interview := db.session.get(Interview, interview_input.id):
-        if (stored_interview.chat_id, stored_interview.proposer_id) != (chat.id, user.id):
+        if (stored_interview.chat_id, stored_interview.proposer_id) != (chat.id, pair.actor.id):
             raise ConflictError(
                 "id_in_use", f"id={interview_input.id} belongs to another interview"
             )
@@ -106,20 +112,18 @@ def propose_interview(user: User, chat: Chat, interview_input: InterviewInput) -
     interview = Interview(
         id=interview_input.id,
         chat_id=chat.id,
-        proposer_id=user.id,
+        proposer_id=pair.actor.id,
         mode=interview_input.mode,
         proposed_times=proposed_times,
         expires_at=proposed_times[-1],
     )
     db.session.add(interview)
-    _record_status(chat, interview, user.id, "proposed")
+    _record_status(pair, interview, "proposed")
     db.session.commit()
     return InterviewResponse.model_validate(interview)
 
 
-def schedule_interview(
-    user: User, locked: LockedInterview, scheduled_at: datetime
-) -> InterviewResponse:
+def schedule_interview(locked: LockedInterview, scheduled_at: datetime) -> InterviewResponse:
     interview = locked.interview
     is_retry = interview.status == "scheduled" and interview.scheduled_at == scheduled_at
     if not is_retry:
@@ -130,44 +134,37 @@ def schedule_interview(
         _require_upcoming_time(scheduled_at)
         interview.scheduled_at = scheduled_at
         interview.expires_at = scheduled_at + INTERVIEW_DURATION
-        _record_status(locked.chat, interview, user.id, "scheduled")
+        _record_status(locked.pair, interview, "scheduled")
     db.session.commit()
     return InterviewResponse.model_validate(interview)
 
 
-def decline_interview(user: User, locked: LockedInterview) -> InterviewResponse:
+def decline_interview(locked: LockedInterview) -> InterviewResponse:
     if locked.interview.status != "declined":
         _require_open_interview(locked.interview, "proposed")
-        _record_status(locked.chat, locked.interview, user.id, "declined")
+        _record_status(locked.pair, locked.interview, "declined")
     db.session.commit()
     return InterviewResponse.model_validate(locked.interview)
 
 
-def cancel_interview(user: User, locked: LockedInterview) -> InterviewResponse:
+def cancel_interview(locked: LockedInterview) -> InterviewResponse:
     if locked.interview.status != "cancelled":
         _require_open_interview(locked.interview, *OPEN_STATUSES)
-        _record_status(locked.chat, locked.interview, user.id, "cancelled")
+        _record_status(locked.pair, locked.interview, "cancelled")
     db.session.commit()
     return InterviewResponse.model_validate(locked.interview)
 
 
-def cancel_open_interview(chat: Chat, actor_id: UUID) -> None:
+def cancel_open_interview(pair: Pair) -> None:
     """Cancel the chat's open interview, if any. The caller holds the chat's lock and commits."""
-    if interview := _find_open_interview(chat):
-        _record_status(chat, interview, actor_id, "cancelled")
+    if interview := _find_open_interview(pair.chat):
+        _record_status(pair, interview, "cancelled")
 
 
 def cancel_user_interviews(user_id: UUID) -> None:
     """Cancel the open interview in each of the user's chats. The caller commits."""
-    chats = db.session.scalars(
-        select(Chat)
-        .join(Interview, Interview.chat_id == Chat.id)
-        .where(or_(Chat.family_id == user_id, Chat.helper_id == user_id), _build_open_condition())
-        .order_by(Chat.id)
-    ).all()
-    for chat in chats:
-        lock_pair_chat(chat.family_id, chat.helper_id)
-        cancel_open_interview(chat, user_id)
+    for pair in lock_user_pairs(user_id, Interview.chat_id == Chat.id, _build_open_condition()):
+        cancel_open_interview(pair)
 
 
 def _build_open_condition() -> ColumnElement[bool]:
@@ -196,19 +193,12 @@ def _require_upcoming_time(time: datetime) -> None:
         )
 
 
-def _record_status(
-    chat: Chat, interview: Interview, actor_id: UUID, status: InterviewStatus
-) -> None:
+def _record_status(pair: Pair, interview: Interview, status: InterviewStatus) -> None:
     """Set `status`, append its timeline row and notify the other member."""
     interview.status = status
     kind = "interview" if status == "proposed" else "interview_answer"
-    append_message(chat, Message(sender_id=actor_id, kind=kind, interview=interview))
+    append_message(pair, Message(kind=kind, interview=interview))
     # Sent despite a block or a report: both phones must cancel their reminders.
-    for member_id in (chat.family_id, chat.helper_id):
-        publish_event(member_id, InterviewUpdatedEvent(chat_id=chat.id))
-    create_notification(
-        chat.get_other_user_id(actor_id),
-        NOTIFICATION_KINDS[status],
-        actor_id=actor_id,
-        data={"chatId": str(chat.id)},
-    )
+    for member in (pair.actor, pair.other_user):
+        publish_event(member.id, InterviewUpdatedEvent(chat_id=pair.chat.id))
+    notify_other_member(pair, NOTIFICATION_KINDS[status], {"chatId": str(pair.chat.id)})

@@ -3,9 +3,8 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.exc import IntegrityError
 
-from waijai.errors import ConflictError
+from waijai.errors import ConflictError, NotFoundError
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.message import Message
@@ -18,12 +17,17 @@ from waijai.schemas.messages import (
     ReadEvent,
     ReadInput,
 )
-from waijai.services.chat_access import lock_readable_chat, lock_writable_chat
+from waijai.services.chat_access import (
+    CHAT_LOCK_STATEMENT,
+    lock_member_pair,
+    require_writable,
+)
+from waijai.services.entitlements import require_entitlement
 from waijai.services.notification_inbox import mark_chat_notifications_read
-from waijai.services.notifications import create_notification
+from waijai.services.notifications import notify_other_member
+from waijai.services.pairs import publish_pair_event
 from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.timeline import append_message
-from waijai.services.visibility import publish_pair_event
 from waijai.services.zawgyi import convert_zawgyi
 
 MESSAGE_RATE_LIMIT = "120/minute"
@@ -45,16 +49,20 @@ RANGE_STATEMENT = (
 
 def send_message(user: User, message_input: MessageInput) -> MessageResponse:
     """Store the message once. A resend returns the stored one, even if the chat has since ended."""
+    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, message_input.chat_id)
     if stored_message := _find_sent_message(user, message_input):
-        return stored_message
-    try:
-        return _store_message(user, message_input)
-    except IntegrityError:
-        # A concurrent request with the same client_id committed first.
-        db.session.rollback()
-        if stored_message := _find_sent_message(user, message_input):
-            return stored_message
-        raise
+        return MessageResponse.model_validate(stored_message)
+    require_writable(pair)
+    consume_rate_limit(MESSAGE_RATE_LIMIT, "messages", str(user.id))
+
+    text = convert_zawgyi(message_input.text)
+    zawgyi_text = None if text == message_input.text else message_input.text
+    message = Message(client_id=message_input.client_id, text=text, zawgyi_text=zawgyi_text)
+    response = append_message(pair, message)
+    data = {"chatId": str(pair.chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]}
+    notify_other_member(pair, "message", data)
+    db.session.commit()
+    return response
 
 
 def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
@@ -76,7 +84,12 @@ def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
 
 def mark_chat_read(user: User, read_input: ReadInput) -> None:
     """Advance the user's read position. A position behind the stored one changes nothing."""
-    chat = lock_readable_chat(user, read_input.chat_id)
+    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, read_input.chat_id)
+    if pair.visibility == "hidden":
+        raise NotFoundError(f"chat_id={read_input.chat_id} is hidden by a report")
+    require_entitlement(user)
+
+    chat = pair.chat
     sequence_number = min(read_input.sequence_number, chat.last_sequence_number)
     if sequence_number > chat.get_read_sequence_number(user.id):
         unread_count = _count_unread_messages(chat, user.id, sequence_number)
@@ -87,43 +100,19 @@ def mark_chat_read(user: User, read_input: ReadInput) -> None:
             sequence_number=sequence_number,
             unread_count=unread_count,
         )
-        other_user_id = chat.get_other_user_id(user.id)
-        publish_pair_event(user.id, other_user_id, read_event)
-        mark_chat_notifications_read(user.id, other_user_id)
+        publish_pair_event(pair, read_event)
+        mark_chat_notifications_read(user.id, pair.other_user.id)
     db.session.commit()
 
 
-def _find_sent_message(user: User, message_input: MessageInput) -> MessageResponse | None:
+def _find_sent_message(user: User, message_input: MessageInput) -> Message | None:
     parameters = {"sender_id": user.id, "client_id": message_input.client_id}
     message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
-    if message is None:
-        return None
-    if message.chat_id != message_input.chat_id:
+    if message is not None and message.chat_id != message_input.chat_id:
         raise ConflictError(
             "client_id_reused", f"client_id={message.client_id} names a message in another chat"
         )
-    return MessageResponse.model_validate(message)
-
-
-def _store_message(user: User, message_input: MessageInput) -> MessageResponse:
-    chat = lock_writable_chat(user, message_input.chat_id)
-    consume_rate_limit(MESSAGE_RATE_LIMIT, "messages", str(user.id))
-    text = convert_zawgyi(message_input.text)
-    message = Message(
-        sender_id=user.id,
-        client_id=message_input.client_id,
-        text=text,
-        zawgyi_text=None if text == message_input.text else message_input.text,
-    )
-    response = append_message(chat, message)
-    create_notification(
-        chat.get_other_user_id(user.id),
-        "message",
-        actor_id=user.id,
-        data={"chatId": str(chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]},
-    )
-    db.session.commit()
-    return response
+    return message
 
 
 def _count_unread_messages(chat: Chat, user_id: UUID, after: int) -> int:

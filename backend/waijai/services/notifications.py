@@ -12,6 +12,7 @@ from waijai.extensions import db
 from waijai.models.notification import IS_MESSAGE, Notification
 from waijai.models.user import User
 from waijai.schemas.notifications import NotificationNewEvent, NotificationResponse, PushEvent
+from waijai.services.pairs import Pair
 from waijai.services.user_summaries import load_user_summary
 from waijai.services.visibility import get_visibility
 
@@ -33,13 +34,25 @@ def create_notification(
     data: dict[str, str] | None = None,
 ) -> None:
     """Store and push a notification, unless the user may not see the actor. The caller commits."""
-    if actor_id is not None and get_visibility(user_id, actor_id) != "visible":
-        return
+    if actor_id is None or get_visibility(user_id, actor_id) == "visible":
+        _send_notification(db.session.get_one(User, user_id), kind, actor_id, data or {})
+
+
+def notify_other_member(pair: Pair, kind: NotificationKind, data: dict[str, str]) -> None:
+    """`create_notification` for a pair that is already loaded."""
+    if pair.is_actor_visible:
+        _send_notification(pair.other_user, kind, pair.actor.id, data)
+
+
+def _send_notification(
+    user: User, kind: NotificationKind, actor_id: UUID | None, data: dict[str, str]
+) -> None:
+    user_id = user.id
     response = NotificationResponse(
         id=uuid4(),
         kind=kind,
         actor=load_user_summary(actor_id) if actor_id else None,
-        data=data or {},
+        data=data,
         is_read=False,
         created_at=get_current_time(),
     )
@@ -47,7 +60,7 @@ def create_notification(
     db.session.execute(UPSERT_STATEMENT, values | {"user_id": user_id, "actor_id": actor_id})
 
     publish_event(user_id, NotificationNewEvent(notification=response))
-    if _is_push_enabled(db.session.get_one(User, user_id), kind):
+    if _is_push_enabled(user, kind):
         payload = PushEvent(user_id=user_id, notification=response).model_dump(mode="json")
         run_after_commit(lambda: get_adapters().push_gateway.send(user_id, payload))
 

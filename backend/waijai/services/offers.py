@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from waijai.enums import NotificationKind, OfferStatus
-from waijai.errors import ConflictError, ForbiddenError, NotFoundError
+from waijai.errors import ConflictError, ForbiddenError
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.hire import Hire
@@ -16,23 +16,29 @@ from waijai.models.offer import Offer
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse, OfferUpdatedEvent
-from waijai.services.chat_access import lock_pair_chat, lock_writable_chat
-from waijai.services.notifications import create_notification
+from waijai.services.chat_access import (
+    LOCK_STATEMENT,
+    lock_member_pair,
+    lock_user_pairs,
+    require_writable,
+)
+from waijai.services.notifications import notify_other_member
 from waijai.services.pagination import fetch_page
+from waijai.services.pairs import Pair, publish_pair_event
 from waijai.services.timeline import append_message
-from waijai.services.visibility import publish_pair_event
 
 REFUSAL_NOTIFICATIONS: dict[OfferStatus, NotificationKind] = {
     "declined": "offer_declined",
     "withdrawn": "offer_withdrawn",
 }
+OFFER_LOCK_STATEMENT = LOCK_STATEMENT.join(Offer).where(Offer.id == bindparam("id"))
 
 
 @dataclass(frozen=True)
 class LockedOffer:
     """An offer that was read after its chat's row was locked."""
 
-    chat: Chat
+    pair: Pair
     offer: Offer
 
 
@@ -61,8 +67,9 @@ def list_offers(chat: Chat, query: PageQuery) -> OfferPage:
     return fetch_offer_page(query, Offer.chat_id == chat.id)
 
 
-def send_offer(user: User, chat: Chat, offer_input: OfferInput) -> OfferResponse:
-    if stored_offer := _find_retried_offer(user, chat, offer_input.id):
+def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
+    chat = pair.chat
+    if stored_offer := _find_retried_offer(pair, offer_input.id):
         return OfferResponse.model_validate(stored_offer)
 
     active_hire_id = db.session.scalar(
@@ -77,79 +84,69 @@ def send_offer(user: User, chat: Chat, offer_input: OfferInput) -> OfferResponse
         raise _build_conflict("offer_already_open", latest_offer)
 
     version = latest_offer.version + 1 if latest_offer else 1
-    return _store_offer(user, chat, Offer(**dict(offer_input), version=version))
+    return _store_offer(pair, Offer(**dict(offer_input), version=version))
 
 
-def send_counter_offer(user: User, locked: LockedOffer, offer_input: OfferInput) -> OfferResponse:
-    chat, countered_offer = locked.chat, locked.offer
-    if stored_offer := _find_retried_offer(user, chat, offer_input.id):
+def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferResponse:
+    pair, countered_offer = locked.pair, locked.offer
+    if stored_offer := _find_retried_offer(pair, offer_input.id):
         return OfferResponse.model_validate(stored_offer)
 
     require_open_offer(locked)
     countered_offer.status = "countered"
     # The index of one open offer per chat needs this update before the insert.
     db.session.flush()
-    _publish_offer(chat, user.id, countered_offer)
+    _publish_offer(pair, countered_offer)
     counter_offer = Offer(
         **dict(offer_input), version=countered_offer.version + 1, countered_offer=countered_offer
     )
-    return _store_offer(user, chat, counter_offer)
+    return _store_offer(pair, counter_offer)
 
 
-def refuse_offer(
-    user: User, locked: LockedOffer, status: Literal["declined", "withdrawn"]
-) -> OfferResponse:
-    chat, offer = locked.chat, locked.offer
+def refuse_offer(locked: LockedOffer, status: Literal["declined", "withdrawn"]) -> OfferResponse:
+    pair, offer = locked.pair, locked.offer
     if offer.status != status:
         require_open_offer(locked)
-        close_offer(chat, offer, user.id, status)
-        _notify_other_member(chat, user.id, REFUSAL_NOTIFICATIONS[status])
+        close_offer(pair, offer, status)
+        notify_other_member(pair, REFUSAL_NOTIFICATIONS[status], {"chatId": str(pair.chat.id)})
     db.session.commit()
     return OfferResponse.model_validate(offer)
 
 
-def withdraw_open_offer(chat: Chat, actor_id: UUID) -> None:
+def withdraw_open_offer(pair: Pair) -> None:
     """Withdraw the open offer, whoever sent it. The caller holds the chat's lock and commits."""
-    offer = _find_latest_offer(chat)
+    offer = _find_latest_offer(pair.chat)
     if offer is not None and offer.status == "sent":
-        close_offer(chat, offer, actor_id, "withdrawn")
+        close_offer(pair, offer, "withdrawn")
 
 
 def withdraw_user_offers(user_id: UUID) -> None:
     """Withdraw the open offer in each of the user's chats. The caller commits."""
-    chats = db.session.scalars(
-        select(Chat)
-        .join(Offer, Offer.chat_id == Chat.id)
-        .where(or_(Chat.family_id == user_id, Chat.helper_id == user_id), Offer.status == "sent")
-        .order_by(Chat.id)
-    ).all()
-    for chat in chats:
-        lock_pair_chat(chat.family_id, chat.helper_id)
-        withdraw_open_offer(chat, user_id)
+    for pair in lock_user_pairs(user_id, Offer.chat_id == Chat.id, Offer.status == "sent"):
+        withdraw_open_offer(pair)
 
 
 def require_open_offer(locked: LockedOffer) -> None:
     if locked.offer.status != "sent":
-        raise _build_conflict("offer_not_open", _find_latest_offer(locked.chat) or locked.offer)
+        current_offer = _find_latest_offer(locked.pair.chat) or locked.offer
+        raise _build_conflict("offer_not_open", current_offer)
 
 
-def close_offer(chat: Chat, offer: Offer, actor_id: UUID, status: OfferStatus) -> None:
+def close_offer(pair: Pair, offer: Offer, status: OfferStatus) -> None:
     offer.status = status
-    append_message(chat, Message(sender_id=actor_id, kind="offer_answer", offer=offer))
-    _publish_offer(chat, actor_id, offer)
+    append_message(pair, Message(kind="offer_answer", offer=offer))
+    _publish_offer(pair, offer)
 
 
 def _lock_offer(user: User, offer_id: UUID) -> LockedOffer:
-    chat_id = db.session.scalar(select(Offer.chat_id).filter_by(id=offer_id))
-    if chat_id is None:
-        raise NotFoundError(f"offer_id={offer_id} does not exist")
-    chat = lock_writable_chat(user, chat_id)
-    return LockedOffer(chat, db.session.get_one(Offer, offer_id))
+    pair = lock_member_pair(user, OFFER_LOCK_STATEMENT, offer_id)
+    require_writable(pair)
+    return LockedOffer(pair, db.session.get_one(Offer, offer_id))
 
 
-def _find_retried_offer(user: User, chat: Chat, offer_id: UUID) -> Offer | None:
+def _find_retried_offer(pair: Pair, offer_id: UUID) -> Offer | None:
     offer = db.session.get(Offer, offer_id)
-    if offer is not None and (offer.chat_id, offer.from_id) != (chat.id, user.id):
+    if offer is not None and (offer.chat_id, offer.from_id) != (pair.chat.id, pair.actor.id):
         raise ConflictError("id_in_use", f"id={offer_id} belongs to another offer")
     return offer
 
@@ -164,26 +161,19 @@ def _find_latest_offer(chat: Chat) -> Offer | None:
     )
 
 
-def _store_offer(sender: User, chat: Chat, offer: Offer) -> OfferResponse:
-    offer.chat_id = chat.id
-    offer.from_id = sender.id
+def _store_offer(pair: Pair, offer: Offer) -> OfferResponse:
+    offer.chat_id = pair.chat.id
+    offer.from_id = pair.actor.id
     db.session.add(offer)
-    append_message(chat, Message(sender_id=sender.id, kind="offer", offer=offer))
-    _publish_offer(chat, sender.id, offer)
-    _notify_other_member(chat, sender.id, "offer_received")
+    append_message(pair, Message(kind="offer", offer=offer))
+    _publish_offer(pair, offer)
+    notify_other_member(pair, "offer_received", {"chatId": str(pair.chat.id)})
     db.session.commit()
     return OfferResponse.model_validate(offer)
 
 
-def _publish_offer(chat: Chat, actor_id: UUID, offer: Offer) -> None:
-    event = OfferUpdatedEvent(offer=OfferResponse.model_validate(offer))
-    publish_pair_event(actor_id, chat.get_other_user_id(actor_id), event)
-
-
-def _notify_other_member(chat: Chat, actor_id: UUID, kind: NotificationKind) -> None:
-    create_notification(
-        chat.get_other_user_id(actor_id), kind, actor_id=actor_id, data={"chatId": str(chat.id)}
-    )
+def _publish_offer(pair: Pair, offer: Offer) -> None:
+    publish_pair_event(pair, OfferUpdatedEvent(offer=OfferResponse.model_validate(offer)))
 
 
 def _build_conflict(code: str, current_offer: Offer) -> ConflictError:

@@ -6,14 +6,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from waijai.enums import ReferencePart
 from waijai.errors import ForbiddenError, NotFoundError
-from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.reference import Reference
 from waijai.models.report import Report
 from waijai.models.user import User
-from waijai.schemas.references import ReferenceReportInput, ReferenceUpdatedEvent
+from waijai.schemas.references import ReferenceReportInput
 from waijai.services.audit import record_audit_entry
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.references import publish_reference_update
 from waijai.services.reports import REPORT_RATE_LIMIT
 
 
@@ -59,6 +59,5 @@ def remove_reference_part(admin: User, reference: Reference, part: ReferencePart
         reference.text, reference.text_translations = "", {}
         reference.is_removed = True
     record_audit_entry(admin, "reference_removed", reference.get_writer_id(part))
-    for user_id in (reference.author_id, reference.subject_id):
-        publish_event(user_id, ReferenceUpdatedEvent(hire_id=reference.hire_id))
+    publish_reference_update(reference)
     db.session.commit()

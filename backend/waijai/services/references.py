@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_current_time
 from waijai.errors import ConflictError, NotFoundError
+from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.hire import Hire
 from waijai.models.reference import Reference
@@ -18,11 +19,13 @@ from waijai.schemas.references import (
     ReferenceStatus,
     ReferenceUpdatedEvent,
 )
-from waijai.services.notifications import create_notification
+from waijai.services.hires import LockedHire
+from waijai.services.notifications import notify_other_member
+from waijai.services.pairs import publish_pair_event
 from waijai.services.reference_lists import IS_PUBLISHED
 from waijai.services.text_masking import mask_private_details
 from waijai.services.user_summaries import load_user_summaries
-from waijai.services.visibility import get_visibility, publish_pair_event
+from waijai.services.visibility import get_visibility
 
 MIN_WORK_DURATION = timedelta(days=14)
 BLIND_PERIOD = timedelta(days=14)
@@ -50,11 +53,10 @@ def build_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
     return response
 
 
-def add_reference(
-    author: User, hire: Hire, reference_input: ReferenceInput
-) -> HireReferencesResponse:
+def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireReferencesResponse:
     """Store the author's only reference. The second one of a hire publishes both."""
-    subject_id = hire.get_other_user_id(author.id)
+    pair, hire = locked.pair, locked.hire
+    author, subject_id = pair.actor, pair.other_user.id
     if stored_reference := _find_reference(hire, author.id):
         if stored_reference.id != reference_input.id:
             raise ConflictError("reference_exists", f"hire_id={hire.id} is already rated")
@@ -82,9 +84,8 @@ def add_reference(
             published_at=now if other_reference else now + BLIND_PERIOD,
         )
     )
-    publish_pair_event(author.id, subject_id, ReferenceUpdatedEvent(hire_id=hire.id))
-    data = {"hireId": str(hire.id)}
-    create_notification(subject_id, "reference_received", actor_id=author.id, data=data)
+    publish_pair_event(pair, ReferenceUpdatedEvent(hire_id=hire.id))
+    notify_other_member(pair, "reference_received", {"hireId": str(hire.id)})
     db.session.commit()
     return build_hire_references(author, hire)
 
@@ -112,10 +113,15 @@ def add_reply(reference: Reference, text: str) -> Reference:
 
     reference.reply = reply
     reference.replied_at = get_current_time()
-    event = ReferenceUpdatedEvent(hire_id=reference.hire_id)
-    publish_pair_event(reference.subject_id, reference.author_id, event)
+    publish_reference_update(reference)
     db.session.commit()
     return reference
+
+
+def publish_reference_update(reference: Reference) -> None:
+    """Sent despite a block or a report, since both users still read the reference."""
+    for user_id in (reference.author_id, reference.subject_id):
+        publish_event(user_id, ReferenceUpdatedEvent(hire_id=reference.hire_id))
 
 
 def _get_writing_status(user: User, hire: Hire) -> ReferenceStatus:

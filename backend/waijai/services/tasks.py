@@ -12,7 +12,6 @@ from waijai.clock import get_bangkok_date, get_current_time
 from waijai.enums import NotificationKind
 from waijai.errors import ConflictError, InvalidInputError, NotFoundError
 from waijai.extensions import db
-from waijai.models.chat import Chat
 from waijai.models.hire import Hire
 from waijai.models.task import Task, TaskCompletion
 from waijai.models.user import User
@@ -24,19 +23,22 @@ from waijai.schemas.tasks import (
     TaskUpdatedEvent,
     TickInput,
 )
-from waijai.services.chat_access import lock_writable_chat
-from waijai.services.notifications import create_notification
+from waijai.services.chat_access import (
+    LOCK_STATEMENT,
+    lock_member_pair,
+    require_writable,
+)
+from waijai.services.hires import IS_IN_CHAT, LockedHire
+from waijai.services.notifications import notify_other_member
+from waijai.services.pairs import Pair, publish_pair_event
 from waijai.services.task_lists import build_task_response, get_latest_tick_date
-from waijai.services.visibility import publish_pair_event
 
 MAX_STORED_CLIENT_IDS = 50
 
-CHAT_ID_STATEMENT = select(Chat.id).join(
-    Hire, (Hire.family_id == Chat.family_id) & (Hire.helper_id == Chat.helper_id)
-)
-HIRE_CHAT_ID_STATEMENT = CHAT_ID_STATEMENT.where(Hire.id == bindparam("hire_id"))
-TASK_CHAT_ID_STATEMENT = CHAT_ID_STATEMENT.join(Task, Task.hire_id == Hire.id).where(
-    Task.id == bindparam("task_id")
+TASK_LOCK_STATEMENT = (
+    LOCK_STATEMENT.join(Hire, IS_IN_CHAT)
+    .join(Task, Task.hire_id == Hire.id)
+    .where(Task.id == bindparam("id"))
 )
 TASK_WITH_HIRE_STATEMENT = (
     select(Hire, Task)
@@ -47,32 +49,21 @@ TASK_WITH_HIRE_STATEMENT = (
 
 
 @dataclass(frozen=True)
-class LockedTask:
-    """A task that was read after the row of its pair's chat was locked."""
-
-    hire: Hire
+class LockedTask(LockedHire):
     task: Task
 
 
-def lock_writable_hire(user: User, hire_id: UUID) -> Hire:
-    chat_id = db.session.scalar(HIRE_CHAT_ID_STATEMENT, {"hire_id": hire_id})
-    if chat_id is None:
-        raise NotFoundError(f"hire_id={hire_id} does not exist")
-    lock_writable_chat(user, chat_id)
-    return db.session.get_one(Hire, hire_id, options=[lazyload(Hire.offer)])
-
-
 def lock_writable_task(user: User, task_id: UUID) -> LockedTask:
-    chat_id = db.session.scalar(TASK_CHAT_ID_STATEMENT, {"task_id": task_id})
-    if chat_id is not None:
-        lock_writable_chat(user, chat_id)
-        # The task may have been deleted while this request waited for the lock.
-        if row := db.session.execute(TASK_WITH_HIRE_STATEMENT, {"task_id": task_id}).first():
-            return LockedTask(row.Hire, row.Task)
-    raise NotFoundError(f"task_id={task_id} does not exist")
+    pair = lock_member_pair(user, TASK_LOCK_STATEMENT, task_id)
+    require_writable(pair)
+    row = db.session.execute(TASK_WITH_HIRE_STATEMENT, {"task_id": task_id}).first()
+    if row is None:
+        raise NotFoundError(f"task_id={task_id} was deleted while the chat was locked")
+    return LockedTask(pair, row.Hire, row.Task)
 
 
-def add_task(user: User, hire: Hire, task_input: TaskInput) -> TaskResponse:
+def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
+    pair, hire = locked.pair, locked.hire
     values = _build_column_values(task_input)
     if stored_task := db.session.get(Task, task_input.id):
         if stored_task.hire_id != hire.id:
@@ -84,14 +75,14 @@ def add_task(user: User, hire: Hire, task_input: TaskInput) -> TaskResponse:
         id=task_input.id,
         hire_id=hire.id,
         template_key=task_input.template_key,
-        created_by=user.id,
+        created_by=pair.actor.id,
         **values,
     )
     db.session.add(task)
-    return _commit_change(user, hire, task, "task_added")
+    return _commit_change(pair, task, "task_added")
 
 
-def edit_task(user: User, locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
+def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
     task, values = locked.task, _build_column_values(edit)
     _require_active_hire(locked.hire)
     changes = {name: value for name, value in values.items() if getattr(task, name) != value}
@@ -116,19 +107,19 @@ def edit_task(user: User, locked: LockedTask, edit: TaskEditInput) -> TaskRespon
         _update_completed_on(task, db.session.get(TaskCompletion, (task.id, get_bangkok_date())))
     task.version += 1
     task.revision += 1
-    return _commit_change(user, locked.hire, task, "task_edited")
+    return _commit_change(locked.pair, task, "task_edited")
 
 
-def remove_task(user: User, locked: LockedTask) -> None:
+def remove_task(locked: LockedTask) -> None:
     _require_active_hire(locked.hire)
     db.session.delete(locked.task)
-    _announce_change(user, locked.hire, locked.task, "task_deleted", None)
+    _announce_change(locked.pair, locked.task, "task_deleted", None)
     db.session.commit()
 
 
-def apply_tick(user: User, locked: LockedTask, tick: TickInput) -> TaskResponse:
+def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
     """Set the state of one occurrence. The latest tap wins, whatever the order of arrival."""
-    task = locked.task
+    task, actor_id = locked.task, locked.pair.actor.id
     if not get_bangkok_date(task.created_at) <= tick.date <= get_latest_tick_date():
         message = f"date={tick.date} is before the task's creation or after tomorrow"
         raise InvalidInputError("tick_date_out_of_range", message, {"date": ["out of range"]})
@@ -144,7 +135,7 @@ def apply_tick(user: User, locked: LockedTask, tick: TickInput) -> TaskResponse:
             date=occurrence_date,
             hire_id=task.hire_id,
             is_done=False,
-            changed_by=user.id,
+            changed_by=actor_id,
             changed_at=tapped_at,
             client_ids=[],
         )
@@ -159,11 +150,11 @@ def apply_tick(user: User, locked: LockedTask, tick: TickInput) -> TaskResponse:
         return response
 
     completion.is_done = tick.is_done
-    completion.changed_by = user.id
+    completion.changed_by = actor_id
     completion.changed_at = tapped_at
     _update_completed_on(task, completion)
     task.revision += 1
-    return _commit_change(user, locked.hire, task, "task_done" if tick.is_done else "task_reopened")
+    return _commit_change(locked.pair, task, "task_done" if tick.is_done else "task_reopened")
 
 
 def _get_last_change_time(task: Task, completion: TaskCompletion) -> datetime:
@@ -203,20 +194,18 @@ def _update_completed_on(task: Task, completion: TaskCompletion | None) -> None:
         task.completed_on = None
 
 
-def _commit_change(actor: User, hire: Hire, task: Task, kind: NotificationKind) -> TaskResponse:
+def _commit_change(pair: Pair, task: Task, kind: NotificationKind) -> TaskResponse:
     response = build_task_response(task)
-    _announce_change(actor, hire, task, kind, response)
+    _announce_change(pair, task, kind, response)
     db.session.commit()
     return response
 
 
 def _announce_change(
-    actor: User, hire: Hire, task: Task, kind: NotificationKind, response: TaskResponse | None
+    pair: Pair, task: Task, kind: NotificationKind, response: TaskResponse | None
 ) -> None:
-    other_id = hire.get_other_user_id(actor.id)
-    event = TaskUpdatedEvent(hire_id=hire.id, task_id=task.id, task=response)
-    publish_pair_event(actor.id, other_id, event)
-    data = {"hireId": str(hire.id), "taskId": str(task.id), "title": task.title}
+    publish_pair_event(pair, TaskUpdatedEvent(hire_id=task.hire_id, task_id=task.id, task=response))
+    data = {"hireId": str(task.hire_id), "taskId": str(task.id), "title": task.title}
     if task.template_key is not None:
         data["templateKey"] = task.template_key
-    create_notification(other_id, kind, actor_id=actor.id, data=data)
+    notify_other_member(pair, kind, data)
