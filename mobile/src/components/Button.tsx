@@ -1,5 +1,5 @@
-import { useRef, useState } from "react";
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { Children, type ReactNode, useRef, useState } from "react";
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { ColorName } from "../theme/colors";
 import { radii, shadows, spacing, touchTargets } from "../theme/spacing";
@@ -87,7 +87,16 @@ export function Button({
   );
 }
 
-/** A list under it needs this much bottom padding, so that its last row stays uncovered. */
+/** Buttons that fill one row, and wrap where long labels or large text need it. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <Row isWrapping>
+      {Children.map(children, (button) => button && <View style={styles.rowItem}>{button}</View>)}
+    </Row>
+  );
+}
+
+/** A list under a `FloatingButton` needs this bottom padding to keep its last row uncovered. */
 export const FLOATING_BUTTON_CLEARANCE = touchTargets.large + 2 * spacing.lg;
 
 export function FloatingButton(props: Pick<Props, "label" | "icon" | "onPress">) {
@@ -103,6 +112,7 @@ const styles = StyleSheet.create({
   },
   content: { justifyContent: "center" },
   hidden: { opacity: 0 },
+  rowItem: { flexGrow: 1, maxWidth: "100%" },
   floating: {
     position: "absolute",
     right: spacing.lg,

@@ -19,7 +19,7 @@ export function Card({ onPress, isHighlighted, style, ...props }: Props) {
   const borderColor = isHighlighted ? colors.primary : colors.border;
   const cardStyle = [styles.card, { backgroundColor: colors.surface, borderColor }, style];
   return onPress ? (
-    <Touchable {...props} onPress={() => onPress()} style={cardStyle} />
+    <Touchable {...props} onPress={onPress} style={cardStyle} />
   ) : (
     <View {...props} style={cardStyle} />
   );

@@ -53,7 +53,7 @@ export function Chip({
       aria-label={label}
       aria-checked={isSelected}
       hitSlop={spacing.xs}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={style}
     >
       {content}

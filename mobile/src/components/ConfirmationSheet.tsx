@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../i18n/labels";
 import { Button } from "./Button";
-import { Notice } from "./Notice";
+import { ErrorNotice } from "./Notice";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
@@ -34,10 +33,10 @@ export function ConfirmationSheet({
   children,
 }: Props) {
   const { t } = useTranslation();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [error, setError] = useState<unknown>();
 
   function closeSheet() {
-    setErrorMessage(null);
+    setError(undefined);
     onClose();
   }
 
@@ -45,14 +44,14 @@ export function ConfirmationSheet({
     try {
       await onConfirm();
       closeSheet();
-    } catch (error) {
-      setErrorMessage(getErrorMessage(t, error));
+    } catch (cause) {
+      setError(cause);
     }
   }
 
   const footer = (
     <>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice error={error} />
       <Button
         variant={isDestructive ? "danger" : "primary"}
         label={confirmLabel}

@@ -42,7 +42,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       hitSlop={Math.max(0, (touchTargets.min - size) / 2)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.circle, { width: size, height: size, backgroundColor }]}
     >
       <Icon name={icon} size={size / 2} tint={tint} />

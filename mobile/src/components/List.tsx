@@ -13,15 +13,19 @@ export function Divider() {
   return <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;
 }
 
+export function SectionHeading({ children }: { children: string }) {
+  return (
+    <Text role="heading" variant="captionStrong" color="textMuted">
+      {children}
+    </Text>
+  );
+}
+
 /** A card of rows with dividers between them. */
 export function ListGroup({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <Column gap="sm">
-      {title !== undefined && (
-        <Text role="heading" variant="captionStrong" color="textMuted">
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <SectionHeading>{title}</SectionHeading>}
       <Card style={styles.group}>
         {Children.toArray(children).flatMap((row, index) =>
           index === 0 ? [row] : [<Divider key={`divider-${index}`} />, row],
@@ -37,7 +41,6 @@ interface RowContentProps {
   icon?: IconName;
   /** Replaces `icon`, as an avatar or tile does. */
   leading?: ReactNode;
-  isDestructive?: boolean;
 }
 
 function RowContent({
@@ -47,7 +50,7 @@ function RowContent({
   leading,
   isDestructive,
   children,
-}: RowContentProps & { children?: ReactNode }) {
+}: RowContentProps & { isDestructive?: boolean; children: ReactNode }) {
   return (
     <Row gap="md" style={styles.row}>
       {leading ??
@@ -68,6 +71,7 @@ function RowContent({
 interface ListRowProps extends RowContentProps {
   value?: string;
   trailing?: ReactNode;
+  isDestructive?: boolean;
   onPress?: () => void;
   hasChevron?: boolean;
 }
@@ -90,7 +94,7 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </RowContent>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
 export function SwitchRow({
@@ -135,11 +139,7 @@ export function ChoiceRow({ isSelected, isMultiple, onPress, ...contentProps }: 
     ? (["checkbox", "square-outline"] as const)
     : (["radio-button-on", "radio-button-off"] as const);
   return (
-    <Touchable
-      role={isMultiple ? "checkbox" : "radio"}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-    >
+    <Touchable role={isMultiple ? "checkbox" : "radio"} aria-checked={isSelected} onPress={onPress}>
       <RowContent {...contentProps}>
         <Icon
           name={isSelected ? selectedIcon : unselectedIcon}

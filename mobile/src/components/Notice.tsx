@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { getErrorMessage } from "../i18n/labels";
 import { radii, spacing, touchTargets } from "../theme/spacing";
 import { type Tone, useTheme } from "../theme/useTheme";
 import { Icon, type IconName } from "./Icon";
@@ -46,7 +48,7 @@ export function Notice({
           {children}
         </Column>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable onPress={action.onPress} style={styles.action}>
             <Text
               variant="captionStrong"
               align="center"
@@ -59,6 +61,12 @@ export function Notice({
       </Row>
     </Row>
   );
+}
+
+/** Words the error of a failed request, or renders nothing while `error` is undefined. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  return error === undefined ? null : <Notice tone="danger" message={getErrorMessage(t, error)} />;
 }
 
 const styles = StyleSheet.create({

@@ -14,10 +14,7 @@ interface Props extends FieldProps {
 export function SelectField({ valueLabel, placeholder, icon, onPress, ...fieldProps }: Props) {
   return (
     <Field {...fieldProps}>
-      <Touchable
-        aria-label={`${fieldProps.label}, ${valueLabel ?? placeholder}`}
-        onPress={() => onPress()}
-      >
+      <Touchable aria-label={`${fieldProps.label}, ${valueLabel ?? placeholder}`} onPress={onPress}>
         <FieldBox hasError={Boolean(fieldProps.error)}>
           {icon && <Icon name={icon} size={20} color="textMuted" />}
           <Text color={valueLabel ? "text" : "textFaint"} style={{ flex: 1 }}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type DimensionValue, View } from "react-native";
 
@@ -23,7 +24,7 @@ export function SkeletonBlock({
 }
 
 /** Wraps the blocks of a screen that is loading. */
-export function Skeleton({ children }: { children: React.ReactNode }) {
+export function Skeleton({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <Column

@@ -16,6 +16,6 @@ export const SKILL_ICONS = {
   driving: { icon: "car", iconTone: "laundry" },
 } satisfies Record<string, { icon: IconName; iconTone: Tone }>;
 
-export type Skill = keyof typeof SKILL_ICONS;
+type Skill = keyof typeof SKILL_ICONS;
 
 export const SKILLS = Object.keys(SKILL_ICONS) as Skill[];

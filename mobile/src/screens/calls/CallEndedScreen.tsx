@@ -22,7 +22,7 @@ const AUTO_CLOSE_DELAY_MS = 3000;
 
 type NextStep = "callAgain" | "callBack" | "sendMessage" | "openSettings";
 
-const OUTCOME_STYLES: Record<ShownOutcome, { icon: IconName; tone: Tone; steps: NextStep[] }> = {
+const OUTCOME_VIEWS: Record<ShownOutcome, { icon: IconName; tone: Tone; steps: NextStep[] }> = {
   completed: { icon: "checkmark", tone: "success", steps: [] },
   busy: { icon: "call", tone: "warning", steps: ["sendMessage", "callAgain"] },
   declined: { icon: "close", tone: "warning", steps: ["sendMessage"] },
@@ -48,7 +48,7 @@ export function CallEndedScreen({ call, outcome, peerName }: Props) {
   const { openSystemSettings } = useAdapters();
   const openTarget = useOpenTarget();
   const { chatId, peer, connectedAtMs, endedAtMs } = call;
-  const { icon, tone, steps } = OUTCOME_STYLES[outcome];
+  const { icon, tone, steps } = OUTCOME_VIEWS[outcome];
   const duration = formatCallDuration(connectedAtMs && endedAtMs ? endedAtMs - connectedAtMs : 0);
 
   useEffect(() => {

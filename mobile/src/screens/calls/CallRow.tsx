@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { Schemas, UserSummary } from "../../api/types";
+import type { UserSummary } from "../../api/types";
+import type { CallRecord } from "../../calls/callState";
 import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -13,17 +14,11 @@ import { useTheme } from "../../theme/useTheme";
 import { describeCall } from "./describeCall";
 import { useStartCall } from "./useStartCall";
 
-interface Props {
-  message: Schemas["MessageResponse"];
-  peer: UserSummary;
-}
-
-export function CallRow({ message: { call, chatId }, peer }: Props) {
+export function CallRow({ call, peer }: { call: CallRecord; peer: UserSummary }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const me = useMe();
   const startCall = useStartCall();
-  if (!call) return null;
   const isMissed = call.status === "missed" && call.callerId !== me.id;
 
   return (
@@ -42,7 +37,7 @@ export function CallRow({ message: { call, chatId }, peer }: Props) {
         </Text>
       </Column>
       {isMissed && !peer.isDeleted && (
-        <Touchable onPress={() => startCall({ chatId }, peer)} style={styles.callBack}>
+        <Touchable onPress={() => startCall({ chatId: call.chatId }, peer)} style={styles.callBack}>
           <Text variant="captionStrong" color="primary">
             {t("calls.callBack")}
           </Text>

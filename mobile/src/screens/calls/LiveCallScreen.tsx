@@ -60,7 +60,7 @@ export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
         <Column isFlexible style={styles.center}>
           {isPortraitShown && (
             <Column gap="xs" style={styles.portrait}>
-              <PeerPortrait peer={call.peer} isRinging={phase !== "active"} />
+              <PeerPortrait peer={call.peer} isPulsing={phase !== "active"} />
               {!hasConnected && (
                 <Text
                   role="heading"

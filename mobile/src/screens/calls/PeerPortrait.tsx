@@ -18,15 +18,15 @@ const PULSE_DURATION_MS = 1600;
 
 interface Props {
   peer: CallState["peer"];
-  isRinging?: boolean;
+  isPulsing?: boolean;
   /** Drawn over the lower right of the avatar. */
   badge?: ReactNode;
 }
 
-export function PeerPortrait({ peer, isRinging, badge }: Props) {
+export function PeerPortrait({ peer, isPulsing, badge }: Props) {
   return (
     <View style={styles.halo}>
-      {isRinging && <Pulse />}
+      {isPulsing && <Pulse />}
       <Avatar user={peer} size={AVATAR_SIZE} />
       <View style={styles.badge}>{badge}</View>
     </View>

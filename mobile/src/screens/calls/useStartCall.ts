@@ -1,19 +1,15 @@
-import { useTranslation } from "react-i18next";
-
 import { useOpenChatMutation } from "../../api/chats";
 import { showPaywall } from "../../api/refusals";
-import { useToast } from "../../components/Toast";
-import { getErrorMessage } from "../../i18n/labels";
 import { type CallParties, callRequested } from "../../store/callSlice";
 import { useAppDispatch, useMe } from "../../store/hooks";
+import { useErrorToast } from "../common/useErrorToast";
 
 type CallTarget = { chatId: string } | { helperId: string };
 
 /** Returns a function that calls `peer`, after the paywall if the family has no subscription. */
 export function useStartCall() {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { family } = useMe();
   const [openChat] = useOpenChatMutation();
 
@@ -26,7 +22,7 @@ export function useStartCall() {
       const chatId = "chatId" in target ? target.chatId : (await openChat(target).unwrap()).id;
       dispatch(callRequested({ chatId, peer }));
     } catch (error) {
-      showToast(getErrorMessage(t, error), "error");
+      showErrorToast(error);
     }
   };
 }

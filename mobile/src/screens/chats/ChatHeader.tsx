@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,46 +11,27 @@ import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { detectScript } from "../../domain/scripts";
 import { getUserName } from "../../i18n/labels";
 import { contentColumn, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 
 // The back button, the avatar and a short name need this width.
 const MIN_IDENTITY_WIDTH = 210;
-const CHARACTER_WIDTHS = { latin: 6, thai: 6, lao: 6, burmese: 7, cjk: 11 };
+// From this text size on, the name takes the width of the avatar.
+const LARGE_FONT_SCALE = 1.3;
 
-export interface HeaderAction {
+export interface ChatAction {
   icon: IconName;
   label: string;
   isMuted?: boolean;
   onPress: () => unknown;
 }
 
-interface Props {
-  /** Undefined while the chat loads. */
-  peer?: UserSummary;
-  actions?: HeaderAction[];
-  onPressPeer?: () => void;
-}
-
-function estimateActionWidth({ label }: HeaderAction, fontScale: number): number {
-  const labelWidth = label.length * CHARACTER_WIDTHS[detectScript(label)] * fontScale;
-  return Math.max(touchTargets.min, labelWidth + spacing.sm);
-}
-
-export function ChatHeader({ peer, actions = [], onPressPeer }: Props) {
+export function ChatHeader({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const actionsWidth = actions.reduce(
-    (sum, action) => sum + estimateActionWidth(action, fontScale),
-    0,
-  );
-  const hasLabels = width - actionsWidth >= MIN_IDENTITY_WIDTH;
-
   return (
     <View
       style={[
@@ -64,28 +46,51 @@ export function ChatHeader({ peer, actions = [], onPressPeer }: Props) {
           label={t("common.back")}
           onPress={navigation.goBack}
         />
-        {peer && <PeerButton peer={peer} onPress={onPressPeer} />}
-        {actions.map(({ icon, label, isMuted, onPress }) => (
-          <Touchable key={icon} aria-label={label} onPress={() => onPress()} style={styles.action}>
-            <Icon name={icon} color={isMuted ? "textMuted" : "primary"} />
-            {hasLabels && (
-              <Text variant="tabLabel" color={isMuted ? "textMuted" : "primary"}>
-                {label}
-              </Text>
-            )}
-          </Touchable>
-        ))}
+        {children}
       </Row>
     </View>
   );
 }
 
-function PeerButton({ peer, onPress }: { peer: UserSummary; onPress?: () => void }) {
+/** Keeps only the icons where the labels would leave too little width for the name. */
+export function ChatActions({ actions }: { actions: ChatAction[] }) {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [labelledRow, setLabelledRow] = useState({ key: "", width: 0 });
+  // A new key shows the labels again and remounts the row, which measures it.
+  const key = [fontScale, ...actions.map(({ label }) => label)].join();
+  const hasLabels =
+    labelledRow.key !== key || windowWidth - labelledRow.width >= MIN_IDENTITY_WIDTH;
+
+  return (
+    <Row
+      key={key}
+      testID="chat-actions"
+      style={styles.actions}
+      onLayout={({ nativeEvent: { layout } }) =>
+        hasLabels && setLabelledRow({ key, width: layout.width })
+      }
+    >
+      {actions.map(({ icon, label, isMuted, onPress }) => (
+        <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.action}>
+          <Icon name={icon} color={isMuted ? "textMuted" : "primary"} />
+          {hasLabels && (
+            <Text variant="tabLabel" color={isMuted ? "textMuted" : "primary"}>
+              {label}
+            </Text>
+          )}
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+export function PeerButton({ peer, onPress }: { peer: UserSummary; onPress: () => void }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const name = getUserName(t, peer);
   return (
     <Touchable aria-label={t("chat.options", { name })} onPress={onPress} style={styles.peer}>
-      <Avatar user={peer} size={40} />
+      {fontScale < LARGE_FONT_SCALE && <Avatar user={peer} size={40} />}
       <Column isFlexible>
         <Row gap="xs">
           <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
@@ -122,6 +127,7 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.min,
   },
   subtitle: { gap: 2 },
+  actions: { gap: 0 },
   action: {
     alignItems: "center",
     justifyContent: "center",

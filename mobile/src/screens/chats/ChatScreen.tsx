@@ -1,22 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { isRetryable } from "../../adapters/apiErrors";
 import { type ChatDetail, type ChatSummary, useGetChatQuery } from "../../api/chats";
 import type { ApiError } from "../../api/types";
-import { collectOffers } from "../../domain/messageHistory";
 import type { ScreenProps } from "../../navigation/types";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { useTheme } from "../../theme/useTheme";
 import { useStartCall } from "../calls/useStartCall";
+import { ErrorView, isRefusal } from "../common/QueryView";
 import { OfferSheet } from "../offers/OfferSheet";
 import { ReportSheet } from "../safety/ReportSheet";
-import { ErrorView } from "../common/QueryView";
-import { ChatHeader, type HeaderAction } from "./ChatHeader";
+import { type ChatAction, ChatActions, ChatHeader, PeerButton } from "./ChatHeader";
 import { ChatOptionsSheet } from "./ChatOptionsSheet";
 import { Conversation, ConversationSkeleton } from "./Conversation";
 import { CATCH_UP_INTERVAL_MS } from "./useChatHistory";
@@ -31,7 +29,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
   // The list's copy opens the chat at once, and offline.
   const listedChat = useAppSelector((state) => selectListedChat(state, chatId));
   const error = query.error as ApiError | undefined;
-  const chat = error && !isRetryable(error) ? undefined : (query.currentData ?? listedChat);
+  const chat = isRefusal(error) ? undefined : (query.currentData ?? listedChat);
 
   return (
     <KeyboardAvoidingView
@@ -69,14 +67,12 @@ function LoadedChat({ chat, availability, onRefresh }: LoadedChatProps) {
   const { family } = useMe();
   const startCall = useStartCall();
   const [openSheet, setOpenSheet] = useState<"options" | "offer" | "report" | null>(null);
-  const messages = useAppSelector((state) => state.chat.histories[chat.id]);
-  const offers = useMemo(() => collectOffers(messages ?? []), [messages]);
   const { id: chatId, otherUser: peer, activeHireId } = chat;
   const isPaywalled = family?.entitlement === "paywalled";
   const isReachable = !isPaywalled && (availability === "open" || availability === "paywalled");
   const closeSheet = () => setOpenSheet(null);
 
-  const actions: HeaderAction[] = [];
+  const actions: ChatAction[] = [];
   if (isReachable) {
     const onPress = () => startCall({ chatId }, peer);
     actions.push({ icon: "videocam-outline", label: t("common.call"), onPress });
@@ -95,24 +91,21 @@ function LoadedChat({ chat, availability, onRefresh }: LoadedChatProps) {
 
   return (
     <>
-      <ChatHeader peer={peer} actions={actions} onPressPeer={() => setOpenSheet("options")} />
+      <ChatHeader>
+        <PeerButton peer={peer} onPress={() => setOpenSheet("options")} />
+        <ChatActions actions={actions} />
+      </ChatHeader>
       {isPaywalled ? (
         <ErrorView error={PAYWALL_ERROR} onRetry={onRefresh} />
       ) : (
         <Conversation
           chat={chat}
-          // "paywalled" is news only to the helper. A family's own state comes from its account.
-          availability={family && isReachable ? "open" : availability}
+          // "paywalled" applies to the helper's view. A family's entitlement comes from its account.
+          availability={family && availability === "paywalled" ? "open" : availability}
         />
       )}
       <ChatOptionsSheet isVisible={openSheet === "options"} chat={chat} onClose={closeSheet} />
-      <OfferSheet
-        isVisible={openSheet === "offer"}
-        chatId={chatId}
-        peer={peer}
-        offers={offers}
-        onClose={closeSheet}
-      />
+      {openSheet === "offer" && <OfferSheet chatId={chatId} peer={peer} onClose={closeSheet} />}
       <ReportSheet
         isVisible={openSheet === "report"}
         target={peer}

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { isRetryable } from "../../adapters/apiErrors";
 import type { ChatDetail, ChatSummary } from "../../api/chats";
 import { Avatar } from "../../components/Avatar";
 import { Notice } from "../../components/Notice";
@@ -12,13 +11,12 @@ import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { getUserName } from "../../i18n/labels";
 import { selectListedChat } from "../../realtime/chatUpdates";
-import { selectIsOffline } from "../../store/connectionSlice";
-import { useAppSelector, useAppStore } from "../../store/hooks";
+import { useAppStore } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { InterviewBar } from "../interviews/InterviewBar";
 import { OfflineBanner } from "../common/OfflineBanner";
-import { ErrorView } from "../common/QueryView";
+import { ErrorView, isRefusal } from "../common/QueryView";
 import { Composer } from "./Composer";
 import { Timeline } from "./Timeline";
 import { useChatHistory } from "./useChatHistory";
@@ -40,10 +38,7 @@ interface Props {
 /** Everything under the header of a chat that the user may read. */
 export function Conversation({ chat, availability }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const store = useAppStore();
-  const isOffline = useAppSelector(selectIsOffline);
   const [unreadAfter] = useState(() => {
     // The list stays current while the chat is closed; a cached detail may not.
     const { unreadCount, readSequenceNumber } = selectListedChat(store.getState(), chat.id) ?? chat;
@@ -51,10 +46,9 @@ export function Conversation({ chat, availability }: Props) {
   });
   const { messages, error, catchUp } = useChatHistory(chat.id);
   const outboxMessages = useOutboxMessages(chat.id);
-  const name = getUserName(t, chat.otherUser);
 
   function renderMessages() {
-    if (error && !isRetryable(error)) return <ErrorView error={error} onRetry={catchUp} />;
+    if (error && isRefusal(error)) return <ErrorView error={error} onRetry={catchUp} />;
     if (messages?.length || outboxMessages.length > 0) {
       return (
         <Timeline
@@ -69,7 +63,7 @@ export function Conversation({ chat, availability }: Props) {
       return (
         <StateView
           artwork={<Avatar user={chat.otherUser} size={96} />}
-          title={t("chat.emptyTitle", { name })}
+          title={t("chat.emptyTitle", { name: getUserName(t, chat.otherUser) })}
           message={t("chat.emptyMessage")}
         />
       );
@@ -80,36 +74,45 @@ export function Conversation({ chat, availability }: Props) {
   return (
     <>
       {availability === "open" && <InterviewBar chat={chat} />}
-      <View style={isOffline && styles.banner}>
-        <OfflineBanner isCompact />
-      </View>
+      <OfflineBanner isCompact />
       {renderMessages()}
-      <View
-        style={[
-          styles.footer,
-          {
-            backgroundColor: colors.surface,
-            borderColor: colors.border,
-            paddingBottom: insets.bottom,
-          },
-        ]}
-      >
-        <Column gap="sm" style={styles.footerContent}>
-          {availability === "paywalled" && (
-            <Notice
-              tone="neutral"
-              icon="hourglass-outline"
-              message={t("chat.familyPaywalled", { name })}
-            />
-          )}
-          {availability === "blocked" || availability === "unavailable" ? (
-            <Notice tone="neutral" icon="lock-closed-outline" message={t(`chat.${availability}`)} />
-          ) : (
-            <Composer chatId={chat.id} />
-          )}
-        </Column>
-      </View>
+      <ConversationFooter chat={chat} availability={availability} />
     </>
+  );
+}
+
+/** The composer, or the reason why the user cannot write. */
+function ConversationFooter({ chat, availability }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const name = getUserName(t, chat.otherUser);
+  return (
+    <View
+      style={[
+        styles.footer,
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      <Column gap="sm" style={styles.footerContent}>
+        {availability === "paywalled" && (
+          <Notice
+            tone="neutral"
+            icon="hourglass-outline"
+            message={t("chat.familyPaywalled", { name })}
+          />
+        )}
+        {availability === "blocked" || availability === "unavailable" ? (
+          <Notice tone="neutral" icon="lock-closed-outline" message={t(`chat.${availability}`)} />
+        ) : (
+          <Composer chatId={chat.id} />
+        )}
+      </Column>
+    </View>
   );
 }
 
@@ -128,7 +131,6 @@ export function ConversationSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingTop: spacing.md },
   footer: { borderTopWidth: 1 },
   footerContent: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   skeleton: { justifyContent: "flex-end", paddingBottom: spacing.md },

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import type { ChatSummary, Message } from "../../api/chats";
 import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -19,8 +20,8 @@ import { CallRow } from "../calls/CallRow";
 import { InterviewRow } from "../interviews/InterviewRow";
 import { OfferRow } from "../offers/OfferRow";
 import { MessageBubble } from "./MessageBubble";
-import { OlderMessagesStatus, useOlderMessages } from "./OlderMessagesStatus";
 import { OutboxBubble } from "./OutboxBubble";
+import { useOlderMessages } from "./useOlderMessages";
 import { useVoiceLanguages } from "./useVoiceLanguages";
 
 const INITIAL_ROW_COUNT = 14;
@@ -31,6 +32,7 @@ interface Props {
   chat: ChatSummary;
   messages: Message[];
   outboxMessages: OutboxMessage[];
+  /** The sequence number that the unread divider follows, or null for no divider. */
   unreadAfter: number | null;
 }
 
@@ -38,6 +40,7 @@ interface Props {
 export function Timeline({ chat, messages, outboxMessages, unreadAfter }: Props) {
   const { t } = useTranslation();
   const userId = useMe().id;
+  const peer = chat.otherUser;
   const voiceLanguages = useVoiceLanguages();
   const olderMessages = useOlderMessages(chat.id);
   const listRef = useRef<FlatList<TimelineRow>>(null);
@@ -77,24 +80,25 @@ export function Timeline({ chat, messages, outboxMessages, unreadAfter }: Props)
     if (row.type === "outbox") return <OutboxBubble item={row.item} isGrouped={row.isGrouped} />;
 
     const { message, isGrouped } = row;
-    if (message.kind === "call") return <CallRow message={message} peer={chat.otherUser} />;
-    if (message.interview) {
+    const { call, interview, offer } = message;
+    if (call) return <CallRow call={call} peer={peer} />;
+    if (interview) {
       return (
         <InterviewRow
           message={message}
-          interview={message.interview}
+          interview={interview}
           isLatestRow={latestInterviewRowIds.has(message.id)}
-          peer={chat.otherUser}
+          peer={peer}
         />
       );
     }
-    if (message.offer) return <OfferRow message={message} peer={chat.otherUser} offers={offers} />;
+    if (offer) return <OfferRow message={message} offer={offer} peer={peer} offers={offers} />;
     return (
       <MessageBubble
         message={message}
         isGrouped={isGrouped}
         isReadByPeer={message.sequenceNumber <= chat.otherReadSequenceNumber}
-        peerLanguage={chat.otherUser.chatLang}
+        peerLanguage={peer.chatLang}
         voiceLanguages={voiceLanguages}
       />
     );
@@ -127,7 +131,14 @@ export function Timeline({ chat, messages, outboxMessages, unreadAfter }: Props)
         onEndReached={() => hasOlderMessages(messages) && olderMessages.loadPage()}
         onEndReachedThreshold={1}
         ListFooterComponent={
-          hasOlderMessages(messages) ? <OlderMessagesStatus {...olderMessages} /> : null
+          hasOlderMessages(messages) ? (
+            <Button
+              variant="ghost"
+              label={t("chat.loadEarlier")}
+              isLoading={olderMessages.isLoading}
+              onPress={olderMessages.loadPage}
+            />
+          ) : null
         }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -39,18 +39,18 @@ export function useChatHistory(chatId: string) {
     };
   }, [isVisible, catchUp, socket]);
 
-  const isIncomplete = messages !== undefined && hasGap(messages);
+  const hasMissingMessages = messages !== undefined && hasGap(messages);
   useEffect(() => {
-    if (isIncomplete) void catchUp();
-  }, [isIncomplete, catchUp]);
+    if (hasMissingMessages) void catchUp();
+  }, [hasMissingMessages, catchUp]);
 
   const lastIncomingNumber = messages
     ?.filter(({ senderId }) => senderId !== userId)
     .at(-1)?.sequenceNumber;
   useEffect(() => {
-    if (!isVisible || isIncomplete || lastIncomingNumber === undefined) return;
+    if (!isVisible || hasMissingMessages || lastIncomingNumber === undefined) return;
     dispatch(markChatRead(chatId, userId, lastIncomingNumber));
-  }, [isVisible, isIncomplete, lastIncomingNumber, dispatch, chatId, userId]);
+  }, [isVisible, hasMissingMessages, lastIncomingNumber, dispatch, chatId, userId]);
 
   useEffect(() => () => void dispatch(chatClosed({ chatId })), [dispatch, chatId]);
 

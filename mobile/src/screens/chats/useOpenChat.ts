@@ -1,20 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 
 import { chatsApi, useOpenChatMutation } from "../../api/chats";
 import type { ApiError } from "../../api/types";
-import { useToast } from "../../components/Toast";
-import { getErrorMessage } from "../../i18n/labels";
 import { useAppStore } from "../../store/hooks";
+import { useErrorToast } from "../common/useErrorToast";
 
 type ChatTarget = { helperId: string; helperName?: string } | { jobPostId: string };
 
 /** Returns a function that opens the chat with a helper, or with the family of a job post. */
 export function useOpenChat() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [openChat] = useOpenChatMutation();
 
   function findListedChat(helperId: string) {
@@ -31,12 +28,11 @@ export function useOpenChat() {
     try {
       const chat = listedChat || (await openChat(target).unwrap());
       navigation.navigate("Chat", { chatId: chat.id }, { pop: true });
-    } catch (cause) {
-      const error = cause as ApiError;
-      if (error.code === "profile_view_required" && "helperId" in target) {
+    } catch (error) {
+      if ((error as ApiError).code === "profile_view_required" && "helperId" in target) {
         navigation.navigate("ProfileDetail", target);
-      } else if (error.status !== 402) {
-        showToast(getErrorMessage(t, error), "error");
+      } else {
+        showErrorToast(error);
       }
     }
   };

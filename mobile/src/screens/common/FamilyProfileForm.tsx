@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { meApi } from "../../api/me";
 import { Button } from "../../components/Button";
 import { DistrictField } from "../../components/DistrictField";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice } from "../../components/Notice";
 import { FormTextField } from "../../components/TextField";
 import { familyProfileSchema } from "../../domain/account";
-import { getErrorMessage } from "../../i18n/labels";
 import { useAppDispatch, useMe } from "../../store/hooks";
 import { meChanged } from "../../store/sessionSlice";
 
@@ -75,10 +74,9 @@ export function FamilyProfileFields({ form }: { form: FamilyProfileForm }) {
 
 /** The save button, with a failure beside it, where the keyboard cannot cover it. */
 export function FamilyProfileFooter({ form, label }: { form: FamilyProfileForm; label: string }) {
-  const { t } = useTranslation();
   return (
     <>
-      {form.error && <Notice tone="danger" message={getErrorMessage(t, form.error)} />}
+      <ErrorNotice error={form.error} />
       <Button size="large" label={label} onPress={form.submitForm} />
     </>
   );

@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/Button";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice } from "../../components/Notice";
 import { Sheet } from "../../components/Sheet";
-import { getErrorMessage } from "../../i18n/labels";
 import { DiscardSheet } from "./DiscardGuard";
 
 interface Props {
@@ -29,11 +27,10 @@ export function FormSheet({
   children,
   ...headerProps
 }: Props) {
-  const { t } = useTranslation();
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const footer = (
     <>
-      {error !== undefined && <Notice tone="danger" message={getErrorMessage(t, error)} />}
+      <ErrorNotice error={error} />
       <Button size="large" label={submitLabel} onPress={onSubmit} />
     </>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Notice } from "../../components/Notice";
 import { connectSocket } from "../../realtime/connection";
@@ -24,7 +24,7 @@ export function OfflineBanner({ message, isCompact = false }: Props) {
     ? { message: title }
     : { title, message: message ?? t("states.showingSaved") };
   return (
-    <View style={[contentColumn, { paddingHorizontal: spacing.lg, paddingBottom: spacing.md }]}>
+    <View style={[styles.banner, isCompact && styles.compact]}>
       <Notice
         icon="cloud-offline-outline"
         {...texts}
@@ -33,3 +33,8 @@ export function OfflineBanner({ message, isCompact = false }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  compact: { paddingTop: spacing.md },
+});

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { isRetryable } from "../../adapters/apiErrors";
 import { showPaywall } from "../../api/refusals";
 import type { ApiError } from "../../api/types";
+import { Notice } from "../../components/Notice";
 import { PortraitFan } from "../../components/PortraitFan";
 import { ListSkeleton } from "../../components/Skeleton";
 import { StateView } from "../../components/StateView";
@@ -22,12 +23,25 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Whether the server refused the request, so that cached data must no longer be shown. */
+export function isRefusal(error: unknown): boolean {
+  return error !== undefined && !isRetryable(error as ApiError);
+}
+
 /** Renders a query's data, or its loading, offline, paywalled or error state. */
 export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: Props<Data>) {
-  const error = query.error as ApiError | undefined;
-  const isRefused = error !== undefined && !isRetryable(error);
-  if (query.currentData !== undefined && !isRefused) return children(query.currentData);
-  return error ? <ErrorView error={error} onRetry={query.refetch} /> : skeleton;
+  const { currentData, error, refetch } = query;
+  if (currentData !== undefined && !isRefusal(error)) return children(currentData);
+  return error ? <ErrorView error={error as ApiError} onRetry={refetch} /> : skeleton;
+}
+
+/** A `QueryView` for one section of a screen, which loads and fails without hiding the rest. */
+export function InlineQueryView<Data>({ query, skeleton, children }: Required<Props<Data>>) {
+  const { t } = useTranslation();
+  if (query.currentData !== undefined) return children(query.currentData);
+  if (!query.error) return skeleton;
+  const action = { label: t("common.retry"), onPress: query.refetch };
+  return <Notice tone="neutral" message={getErrorMessage(t, query.error)} action={action} />;
 }
 
 export function ErrorView({ error, onRetry }: { error: ApiError; onRetry: () => unknown }) {

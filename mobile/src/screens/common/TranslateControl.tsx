@@ -65,7 +65,7 @@ export function TranslateButton({ translation: { status, onPress }, color }: Par
     <Touchable
       aria-expanded={status === "shown"}
       hitSlop={(touchTargets.min - BUTTON_HEIGHT) / 2}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       {icon ? (

@@ -1,15 +1,10 @@
-import { useTranslation } from "react-i18next";
-
 import { useAdapters } from "../../adapters";
-import { useToast } from "../../components/Toast";
+import { useErrorToast } from "./useErrorToast";
 
 /** Returns a function that opens one of the server's web pages in the in-app browser. */
 export function useOpenLegalPage() {
-  const { t } = useTranslation();
   const { apiUrl, openWebPage } = useAdapters();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   return (pageName: "terms" | "privacy" | "contact") =>
-    void openWebPage(`${apiUrl}/legal/${pageName}`).catch(() =>
-      showToast(t("errors.unknown"), "error"),
-    );
+    void openWebPage(`${apiUrl}/legal/${pageName}`).catch(showErrorToast);
 }

@@ -13,13 +13,14 @@ import {
   NOTE_TOPICS,
   noteFormSchema,
 } from "../../domain/guides";
-import { type EntryFormProps, EntrySheet } from "./EntrySheet";
+import { type EntryFormProps, EntrySheet, useSaveEntry } from "./EntrySheet";
 import { TOPIC_TILES } from "./guideLabels";
 
 export const ENTRY_FORMS = { child: ChildForm, contact: ContactForm, note: NoteForm };
 
 function ChildForm(props: EntryFormProps) {
   const { t } = useTranslation();
+  const { saveEntry, error } = useSaveEntry(props);
   const { name = "", ageYears, allergies = "", text = "" } = props.entry ?? {};
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(childFormSchema),
@@ -30,9 +31,8 @@ function ChildForm(props: EntryFormProps) {
       {...props}
       kind="child"
       hasChanges={formState.isDirty}
-      onSubmit={(saveEntry) =>
-        handleSubmit((fields) => saveEntry({ collection: "children", fields }))()
-      }
+      error={error}
+      onSubmit={handleSubmit((fields) => saveEntry({ collection: "children", fields }))}
     >
       <Row gap="md" isWrapping style={styles.nameRow}>
         <Column style={styles.name}>
@@ -67,6 +67,7 @@ function ChildForm(props: EntryFormProps) {
 
 function ContactForm(props: EntryFormProps) {
   const { t } = useTranslation();
+  const { saveEntry, error } = useSaveEntry(props);
   const { name = "", phoneNumber = "", text = "" } = props.entry ?? {};
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(contactFormSchema),
@@ -77,9 +78,8 @@ function ContactForm(props: EntryFormProps) {
       {...props}
       kind="contact"
       hasChanges={formState.isDirty}
-      onSubmit={(saveEntry) =>
-        handleSubmit((fields) => saveEntry({ collection: "contacts", fields }))()
-      }
+      error={error}
+      onSubmit={handleSubmit((fields) => saveEntry({ collection: "contacts", fields }))}
     >
       <FormTextField control={control} name="name" label={t("guide.contact.name")} />
       <FormTextField
@@ -100,6 +100,7 @@ function ContactForm(props: EntryFormProps) {
 
 function NoteForm(props: EntryFormProps) {
   const { t } = useTranslation();
+  const { saveEntry, error } = useSaveEntry(props);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { topic: props.entry?.topic ?? "rules", text: props.entry?.text ?? "" },
@@ -110,9 +111,8 @@ function NoteForm(props: EntryFormProps) {
       {...props}
       kind="note"
       hasChanges={formState.isDirty}
-      onSubmit={(saveEntry) =>
-        handleSubmit((fields) => saveEntry({ collection: "notes", fields }))()
-      }
+      error={error}
+      onSubmit={handleSubmit((fields) => saveEntry({ collection: "notes", fields }))}
     >
       <Field label={t("guide.note.topic")}>
         <Row isWrapping>

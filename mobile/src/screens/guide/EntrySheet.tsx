@@ -20,25 +20,16 @@ export interface EntryFormProps {
 interface Props extends EntryFormProps {
   kind: GuideEntryKind;
   hasChanges: boolean;
-  /** Validates the form, and calls `saveEntry` if it is valid. */
-  onSubmit: (saveEntry: (input: GuideEntryInput) => Promise<void>) => Promise<void>;
+  /** The error of the last submission. */
+  error: unknown;
+  onSubmit: () => Promise<void>;
   children: ReactNode;
 }
 
-/** Saves or deletes one entry of any kind. */
-export function EntrySheet({
-  hireId,
-  entry,
-  kind,
-  hasChanges,
-  onSubmit,
-  onClose,
-  children,
-}: Props) {
-  const { t } = useTranslation();
+/** Returns `saveEntry`, which closes the form on success, and its last error. */
+export function useSaveEntry({ hireId, entry, onClose }: EntryFormProps) {
   const dispatch = useAppDispatch();
   const [entryId] = useState(() => entry?.id ?? randomUUID());
-  const [isDeleting, setIsDeleting] = useState(false);
   const [saveGuideEntry, { error }] = useSaveGuideEntryMutation();
 
   async function saveEntry(input: GuideEntryInput) {
@@ -47,6 +38,23 @@ export function EntrySheet({
     dispatch(storeGuide(hireId, guide));
     onClose();
   }
+
+  return { saveEntry, error };
+}
+
+/** The sheet around the fields of an entry of any kind, with its delete button. */
+export function EntrySheet({
+  hireId,
+  entry,
+  kind,
+  hasChanges,
+  error,
+  onSubmit,
+  onClose,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   return (
     <FormSheet
@@ -57,7 +65,7 @@ export function EntrySheet({
       submitLabel={t("common.save")}
       hasChanges={hasChanges}
       error={error}
-      onSubmit={() => onSubmit(saveEntry)}
+      onSubmit={onSubmit}
       onClose={onClose}
     >
       {children}

@@ -2,23 +2,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Avatar } from "../../components/Avatar";
-import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
-import { IconTile } from "../../components/IconTile";
 import { ListGroup } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { type GuideEntry, type GuideEntryKind, removePhoneSeparators } from "../../domain/guides";
+import { type GuideEntry, type GuideEntryKind } from "../../domain/guides";
 import type { Hire } from "../../domain/hires";
 import { useMe } from "../../store/hooks";
-import { spacing } from "../../theme/spacing";
-import { useTheme } from "../../theme/useTheme";
-import { AMBULANCE_NUMBER, useDialNumber } from "../safety/hotlines";
-import { TranslateControl } from "../common/TranslateControl";
-import { getEntryName, TOPIC_TILES } from "./guideLabels";
+import { AMBULANCE_NUMBER } from "../safety/hotlines";
+import { AllergyCard, ChildCard, ContactRow, EntryText, NoteCard } from "./EntryViews";
+import { getEntryName } from "./guideLabels";
 
 interface Props {
   hire: Hire;
@@ -33,7 +27,8 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
   const { t } = useTranslation();
   const isFamily = useMe().role === "family";
   const filterEntries = (kind: GuideEntryKind) => entries.filter((entry) => entry.kind === kind);
-  const [children, notes] = [filterEntries("child"), filterEntries("note")];
+  const children = filterEntries("child");
+  const notes = filterEntries("note");
   const allergicChildren = children.filter(({ allergies }) => allergies !== "");
 
   function renderAction(entry: GuideEntry) {
@@ -53,21 +48,7 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
       {allergicChildren.length > 0 && <AllergyCard hire={hire} entries={allergicChildren} />}
       <Section kind="child" isEmpty={children.length === 0} onAdd={onAdd}>
         {children.map((child) => (
-          <Card key={child.id}>
-            <Row gap="md">
-              <Avatar user={{ displayName: child.name }} size={44} />
-              <Column isFlexible>
-                <Text variant="bodyStrong">{child.name}</Text>
-                <Text variant="caption" color="textMuted">
-                  {child.ageYears
-                    ? t("guide.child.ageYears", { count: child.ageYears })
-                    : t("guide.child.underOne")}
-                </Text>
-              </Column>
-              {renderAction(child)}
-            </Row>
-            <EntryText hire={hire} entry={child} field="text" />
-          </Card>
+          <ChildCard key={child.id} hire={hire} entry={child} action={renderAction(child)} />
         ))}
       </Section>
       <Section kind="contact" isEmpty={false} onAdd={onAdd}>
@@ -87,16 +68,7 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
       </Section>
       <Section kind="note" isEmpty={notes.length === 0} onAdd={onAdd}>
         {notes.map((note) => (
-          <Card key={note.id}>
-            <Row gap="md">
-              <IconTile {...TOPIC_TILES[note.topic ?? "other"]} />
-              <Column isFlexible>
-                <Text variant="bodyStrong">{getEntryName(t, note)}</Text>
-              </Column>
-              {renderAction(note)}
-            </Row>
-            <EntryText hire={hire} entry={note} field="text" />
-          </Card>
+          <NoteCard key={note.id} hire={hire} entry={note} action={renderAction(note)} />
         ))}
       </Section>
       <Notice
@@ -138,89 +110,4 @@ function Section({ kind, isEmpty, onAdd, children }: SectionProps) {
   );
 }
 
-function AllergyCard({ hire, entries }: Pick<Props, "hire" | "entries">) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <Card style={{ backgroundColor: colors.dangerMuted, borderColor: colors.danger }}>
-      <Row>
-        <Icon name="warning" color="danger" />
-        <Text role="heading" variant="h3" color="danger">
-          {t("guide.child.allergies")}
-        </Text>
-      </Row>
-      {entries.map((child) => (
-        <Column key={child.id}>
-          <Text variant="bodyStrong">{child.name}</Text>
-          <EntryText hire={hire} entry={child} field="allergies" />
-        </Column>
-      ))}
-    </Card>
-  );
-}
-
-interface ContactRowProps {
-  name: string;
-  phoneNumber: string;
-  /** Replaces the call button. */
-  action?: ReactNode;
-  children?: ReactNode;
-}
-
-function ContactRow({ name, phoneNumber, action, children }: ContactRowProps) {
-  const { t } = useTranslation();
-  const dialNumber = useDialNumber();
-  return (
-    <Row gap="md" style={styles.contact}>
-      <Column isFlexible>
-        <Row isWrapping style={styles.contactTitle}>
-          <Text variant="bodyStrong">{name}</Text>
-          <Text selectable color="textMuted">
-            {phoneNumber}
-          </Text>
-        </Row>
-        {children}
-      </Column>
-      {action ?? (
-        <IconButton
-          variant="primary"
-          icon="call"
-          label={t("guide.contact.call", { name })}
-          onPress={() => dialNumber(removePhoneSeparators(phoneNumber))}
-        />
-      )}
-    </Row>
-  );
-}
-
-interface EntryTextProps {
-  hire: Hire;
-  entry: GuideEntry;
-  field: "allergies" | "text";
-}
-
-/** The family's own words, and for the helper their translation below. */
-function EntryText({ hire, entry, field }: EntryTextProps) {
-  const { role, chatLang } = useMe();
-  if (entry[field] === "") return null;
-  return (
-    <Column gap="xs">
-      <Text selectable>{entry[field]}</Text>
-      {role === "helper" && (
-        <TranslateControl
-          sourceType={`guide_${field}`}
-          sourceId={entry.id}
-          text={entry[field]}
-          translations={entry[`${field}Translations`]}
-          isAutomatic={chatLang !== hire.otherUser.chatLang}
-        />
-      )}
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  heading: { justifyContent: "space-between" },
-  contact: { paddingVertical: spacing.md },
-  contactTitle: { rowGap: 0 },
-});
+const styles = StyleSheet.create({ heading: { justifyContent: "space-between" } });

@@ -1,12 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { createApiError } from "../../adapters/apiErrors";
 import { storeHire, useEndHireMutation, useGetHiresQuery } from "../../api/hires";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { Header } from "../../components/Header";
@@ -20,7 +20,7 @@ import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
-import { AgreementRow } from "../agreement/AgreementRow";
+import { AgreementCard } from "../agreement/AgreementCard";
 import { GuideLink } from "../guide/GuideLink";
 import { LabourRights } from "../offers/LabourLawNotices";
 import { TermsTable } from "../offers/TermsTable";
@@ -58,24 +58,12 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
         <GuideLink hire={hire} />
         <HireReferences hire={hire} />
         <TermsTable offer={hire.offer} title={t("hires.terms")} />
-        <AgreementRow hire={hire} />
+        <AgreementCard hire={hire} />
         <NegotiationTimeline hire={hire} />
         <Card>
           <LabourRights />
         </Card>
-        {pastHires.length > 0 && (
-          <ListGroup title={t("hires.pastHires")}>
-            {pastHires.map((pastHire) => (
-              <ListRow
-                key={pastHire.id}
-                leading={<Avatar user={pastHire.otherUser} size={40} />}
-                label={getUserName(t, pastHire.otherUser)}
-                description={formatHirePeriod(t, pastHire)}
-                onPress={() => navigation.push("Hire", { hireId: pastHire.id })}
-              />
-            ))}
-          </ListGroup>
-        )}
+        {pastHires.length > 0 && <PastHires hires={pastHires} />}
         {hire.status === "active" && <EndHireButton hire={hire} />}
       </ScrollBody>
     );
@@ -114,12 +102,11 @@ function HireSummary({ hire }: { hire: Hire }) {
           </Text>
         </Column>
       </Row>
-      <Row isWrapping>
+      <ButtonRow>
         <Button
           variant="tonal"
           icon="checkmark-circle-outline"
           label={t("tabs.Tasks")}
-          style={styles.action}
           onPress={() => openTasks(hire.id)}
         />
         {openChat && (
@@ -127,12 +114,29 @@ function HireSummary({ hire }: { hire: Hire }) {
             variant="secondary"
             icon="chatbubble-outline"
             label={t("common.message")}
-            style={styles.action}
             onPress={openChat}
           />
         )}
-      </Row>
+      </ButtonRow>
     </Card>
+  );
+}
+
+function PastHires({ hires }: { hires: Hire[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<"Hire">["navigation"]>();
+  return (
+    <ListGroup title={t("hires.pastHires")}>
+      {hires.map((hire) => (
+        <ListRow
+          key={hire.id}
+          leading={<Avatar user={hire.otherUser} size={40} />}
+          label={getUserName(t, hire.otherUser)}
+          description={formatHirePeriod(t, hire)}
+          onPress={() => navigation.push("Hire", { hireId: hire.id })}
+        />
+      ))}
+    </ListGroup>
   );
 }
 
@@ -160,5 +164,3 @@ function EndHireButton({ hire }: { hire: Hire }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -5,54 +5,42 @@ import { StyleSheet, View } from "react-native";
 import { useGetNegotiationQuery } from "../../api/hires";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
-import { Notice } from "../../components/Notice";
+import { SectionHeading } from "../../components/List";
 import { SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { Hire } from "../../domain/hires";
 import { mergeOffers } from "../../domain/offers";
 import { formatDateTime } from "../../i18n/dates";
-import { getErrorMessage } from "../../i18n/labels";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { InlineQueryView } from "../common/QueryView";
 import { getOfferTitle } from "../offers/offerLabels";
 import { OfferSummary } from "../offers/OfferSummary";
 
 /** Each version of the offer that led to the hire, oldest first. */
 export function NegotiationTimeline({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
-  const { currentData: page, error, refetch } = useGetNegotiationQuery(hire.id);
-
-  const placeholder = error ? (
-    <Notice
-      message={getErrorMessage(t, error)}
-      action={{ label: t("common.retry"), onPress: refetch }}
-    />
-  ) : (
-    <SkeletonBlock height={160} radius={radii.lg} />
-  );
-
+  const query = useGetNegotiationQuery(hire.id);
   return (
     <Column gap="sm">
-      <Text role="heading" variant="captionStrong" color="textMuted">
-        {t("hires.negotiation")}
-      </Text>
-      {page ? (
-        <Card style={styles.card}>
-          {mergeOffers(page.items).map((offer) => (
-            <TimelineEntry
-              key={offer.id}
-              title={getOfferTitle(t, offer, hire.otherUser)}
-              timestamp={offer.createdAt}
-            >
-              <OfferSummary offer={offer} salaryVariant="bodyStrong" />
-            </TimelineEntry>
-          ))}
-          <TimelineEntry isLast title={t("offers.status.accepted")} timestamp={hire.startedAt} />
-        </Card>
-      ) : (
-        placeholder
-      )}
+      <SectionHeading>{t("hires.negotiation")}</SectionHeading>
+      <InlineQueryView query={query} skeleton={<SkeletonBlock height={160} radius={radii.lg} />}>
+        {(page) => (
+          <Card style={styles.card}>
+            {mergeOffers(page.items).map((offer) => (
+              <TimelineEntry
+                key={offer.id}
+                title={getOfferTitle(t, offer, hire.otherUser)}
+                timestamp={offer.createdAt}
+              >
+                <OfferSummary offer={offer} salaryVariant="bodyStrong" />
+              </TimelineEntry>
+            ))}
+            <TimelineEntry isLast title={t("offers.status.accepted")} timestamp={hire.startedAt} />
+          </Card>
+        )}
+      </InlineQueryView>
     </Column>
   );
 }

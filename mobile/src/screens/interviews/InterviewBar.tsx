@@ -11,7 +11,7 @@ import { Touchable } from "../../components/Touchable";
 import { getInterviewPhase, isOpenPhase } from "../../domain/interviews";
 import { contentColumn, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { useCurrentMinute } from "../tasks/useCurrentMinute";
+import { useCurrentMinute } from "../common/useCurrentMinute";
 import { InterviewDetails } from "./InterviewDetails";
 import { InterviewFormSheet } from "./InterviewFormSheet";
 import { formatInterviewTime } from "./interviewLabels";

@@ -1,19 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { type InterviewAnswer, useAnswerInterviewMutation } from "../../api/interviews";
 import type { UserSummary } from "../../api/types";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { Icon, type IconName } from "../../components/Icon";
 import { ChoiceRow, ListGroup, ListRow } from "../../components/List";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getInterviewPhase, type Interview, listUpcomingTimes } from "../../domain/interviews";
 import { formatRelativeDay, formatTime } from "../../i18n/dates";
-import { getErrorMessage, getUserName } from "../../i18n/labels";
+import { getUserName } from "../../i18n/labels";
 import { useStartCall } from "../calls/useStartCall";
 import { formatInterviewTime } from "./interviewLabels";
 
@@ -59,16 +58,15 @@ function ReceivedProposal({ interview, peer, currentTime }: Props) {
           ))}
         </ListGroup>
       </Column>
-      {error !== undefined && <Notice tone="danger" message={getErrorMessage(t, error)} />}
-      <Row isWrapping>
+      <ErrorNotice error={error} />
+      <ButtonRow>
         <Button
           label={t("interviews.confirmTime")}
           isDisabled={scheduledAt === undefined}
-          style={styles.button}
           onPress={() => scheduledAt && sendAnswer({ action: "accept", scheduledAt })}
         />
         <RefusalButton interview={interview} peer={peer} action="decline" />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }
@@ -115,17 +113,16 @@ function ScheduledTime({
       {!isCallDue && (
         <Hint icon="information-circle-outline" text={t(`interviews.hints.${interview.mode}`)} />
       )}
-      <Row isWrapping>
+      <ButtonRow>
         {isCallDue && (
           <Button
             icon="videocam"
             label={t("interviews.callNow")}
-            style={styles.button}
             onPress={() => startCall({ chatId: interview.chatId }, peer)}
           />
         )}
         <RefusalButton interview={interview} peer={peer} action="cancel" />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }
@@ -143,7 +140,6 @@ function RefusalButton({
       <Button
         variant="secondary"
         label={t(`interviews.${action}.action`)}
-        style={styles.button}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmationSheet
@@ -176,5 +172,3 @@ function useInterviewAnswer({ id: interviewId, chatId }: Interview) {
   const sendAnswer = (answer: InterviewAnswer) => answerInterview({ chatId, interviewId, answer });
   return [sendAnswer, result] as const;
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -12,8 +12,8 @@ import { getInterviewPhase, type Interview, isOpenPhase } from "../../domain/int
 import { formatDateTime, formatTime } from "../../i18n/dates";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { EventRow } from "../offers/EventRow";
-import { useCurrentMinute } from "../tasks/useCurrentMinute";
+import { EventRow } from "../chats/EventRow";
+import { useCurrentMinute } from "../common/useCurrentMinute";
 import { InterviewDetails } from "./InterviewDetails";
 import { MODE_ICONS } from "./interviewLabels";
 

@@ -9,10 +9,9 @@ import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
-import { useToast } from "../../components/Toast";
-import { getErrorMessage } from "../../i18n/labels";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { PagedList } from "../common/PagedList";
+import { useErrorToast } from "../common/useErrorToast";
 import { NotificationPermissionCard } from "./NotificationPermissionCard";
 import { NotificationRow } from "./NotificationRow";
 import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
@@ -20,7 +19,7 @@ import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const query = useListNotificationsInfiniteQuery();
   const unreadCount = useUnreadNotificationCount();
   const [markInboxRead, { isLoading: isMarking }] = useMarkInboxReadMutation();
@@ -28,7 +27,7 @@ export function NotificationsScreen() {
 
   async function markAllRead() {
     const { error } = await markInboxRead();
-    if (error) showToast(getErrorMessage(t, error), "error");
+    if (error) showErrorToast(error);
   }
 
   return (

@@ -1,37 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
 
 import type { NotificationTarget } from "../../adapters/localNotifications";
 import type { RootStackParamList } from "../../navigation/types";
+import { useOpenTasks } from "../tasks/useOpenTasks";
 
+/** Returns a function that opens the screen that a notification is about. */
 export function useOpenTarget() {
   const navigation = useNavigation();
-  return useCallback(
-    (target: NotificationTarget) => {
-      const openTab = (tab: RootStackParamList["Tabs"]) =>
-        navigation.navigate("Tabs", tab, { pop: true });
+  const openTasks = useOpenTasks();
+  const openTab = (tab: RootStackParamList["Tabs"]) =>
+    navigation.navigate("Tabs", tab, { pop: true });
 
-      switch (target.screen) {
-        case "Chat":
-          return navigation.navigate("Chat", { chatId: target.chatId }, { pop: true });
-        case "Hire":
-          return navigation.navigate("Hire", { hireId: target.hireId });
-        case "Guide":
-          return navigation.navigate("Guide", { hireId: target.hireId });
-        case "Tasks":
-          return openTab({
-            screen: "TasksTab",
-            params: { screen: "Tasks", params: { hireId: target.hireId } },
-          });
-        case "MyProfile":
-          return openTab({ screen: "ProfileTab" });
-        case "Safety":
-          return openTab({ screen: "MoreTab", params: { screen: "Safety", initial: false } });
-        case "Call":
-          // The call screen already covers the navigator.
-          return;
-      }
-    },
-    [navigation],
-  );
+  return (target: NotificationTarget) => {
+    switch (target.screen) {
+      case "Chat":
+        return navigation.navigate("Chat", { chatId: target.chatId }, { pop: true });
+      case "Hire":
+        return navigation.navigate("Hire", { hireId: target.hireId });
+      case "Guide":
+        return navigation.navigate("Guide", { hireId: target.hireId });
+      case "Tasks":
+        return openTasks(target.hireId);
+      case "MyProfile":
+        return openTab({ screen: "ProfileTab" });
+      case "Safety":
+        return openTab({ screen: "MoreTab", params: { screen: "Safety", initial: false } });
+      case "Call":
+        // The call screen already covers the navigator.
+        return;
+    }
+  };
 }

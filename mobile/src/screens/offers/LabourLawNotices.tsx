@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "../../components/Icon";
+import { SectionHeading } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -47,9 +48,7 @@ export function LabourRights() {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <Text role="heading" variant="captionStrong" color="textMuted">
-        {t("offers.law.rightsTitle")}
-      </Text>
+      <SectionHeading>{t("offers.law.rightsTitle")}</SectionHeading>
       {LABOUR_RIGHTS.map(({ name, icon }) => (
         <Row key={name}>
           <Icon name={icon} size={18} color="textMuted" />

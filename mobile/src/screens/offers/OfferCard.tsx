@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useRefuseOfferMutation } from "../../api/offers";
 import type { UserSummary } from "../../api/types";
 import { Badge } from "../../components/Badge";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { Icon } from "../../components/Icon";
@@ -17,10 +17,10 @@ import type { Offer } from "../../domain/offers";
 import { getUserName } from "../../i18n/labels";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { EventRow } from "./EventRow";
+import { EventRow } from "../chats/EventRow";
 import { LabourWarnings } from "./LabourLawNotices";
 import { OfferFormSheet } from "./OfferFormSheet";
-import { getOfferTitle, TERM_SEPARATOR } from "./offerLabels";
+import { getOfferTitle } from "./offerLabels";
 import { OfferReviewSheet } from "./OfferReviewSheet";
 import { OfferNotes, OfferSummary } from "./OfferSummary";
 
@@ -46,7 +46,7 @@ export function OfferCard({ offer, peer }: Props) {
       ) : (
         <EventRow
           icon="document-text-outline"
-          label={[getOfferTitle(t, offer, peer), formatBaht(offer.salaryThb)].join(TERM_SEPARATOR)}
+          label={`${getOfferTitle(t, offer, peer)} · ${formatBaht(offer.salaryThb)}`}
           status={t(`offers.status.${offer.status}`)}
         />
       )}
@@ -82,7 +82,6 @@ function OpenOfferCard({
       <Button
         variant={action === "accept" ? "primary" : "secondary"}
         label={t(`offers.actions.${action}`)}
-        style={action !== "withdraw" && styles.answerButton}
         onPress={() => onAction(action)}
       />
     );
@@ -101,11 +100,11 @@ function OpenOfferCard({
       <OfferNotes offer={offer} />
       <LabourWarnings terms={offer} />
       {offer.fromId === peer.id ? (
-        <Row isWrapping>
+        <ButtonRow>
           {renderButton("accept")}
           {renderButton("counter")}
           {renderButton("decline")}
-        </Row>
+        </ButtonRow>
       ) : (
         <Row>
           <Icon name="hourglass-outline" size={18} color="textMuted" />
@@ -122,5 +121,4 @@ function OpenOfferCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   flexible: { flex: 1 },
-  answerButton: { flexGrow: 1 },
 });

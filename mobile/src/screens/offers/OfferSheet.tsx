@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import type { UserSummary } from "../../api/types";
 import { Sheet } from "../../components/Sheet";
-import { mergeOffers, type Offer } from "../../domain/offers";
+import { collectOffers } from "../../domain/messageHistory";
 import { getUserName } from "../../i18n/labels";
+import { useAppSelector } from "../../store/hooks";
 import { OfferFormSheet } from "./OfferFormSheet";
 import { getOfferTitle } from "./offerLabels";
 import { TermsTable } from "./TermsTable";
@@ -12,19 +13,15 @@ import { TermsTable } from "./TermsTable";
 interface Props {
   chatId: string;
   peer: UserSummary;
-  offers: Offer[];
   onClose: () => void;
 }
 
 /** The form of a new offer or a counter-offer, or the user's own offer while it is open. */
-export function OfferSheet({ isVisible, ...props }: Props & { isVisible: boolean }) {
-  return isVisible ? <VisibleOfferSheet {...props} /> : null;
-}
-
-function VisibleOfferSheet({ chatId, peer, offers, onClose }: Props) {
+export function OfferSheet({ chatId, peer, onClose }: Props) {
   const { t } = useTranslation();
+  const messages = useAppSelector((state) => state.chat.histories[chatId]);
   // Fixed at opening, so that an event never replaces a form that the user is filling in.
-  const [lastOffer] = useState(() => mergeOffers(offers).at(-1));
+  const [lastOffer] = useState(() => collectOffers(messages ?? []).at(-1));
 
   if (lastOffer?.status === "sent" && lastOffer.fromId !== peer.id) {
     return (

@@ -7,8 +7,6 @@ import type { Offer, OfferTerms } from "../../domain/offers";
 import { formatShortDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 
-export const TERM_SEPARATOR = " · ";
-
 /** Joins short terms so that a line breaks only between them. */
 export function joinTerms(labels: string[]): string {
   return labels.map((label) => label.replaceAll(" ", "\u00a0")).join("\u00a0· ");

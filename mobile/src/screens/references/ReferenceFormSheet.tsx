@@ -11,7 +11,7 @@ import type { Hire } from "../../domain/hires";
 import { referenceFormSchema } from "../../domain/references";
 import { getUserName } from "../../i18n/labels";
 import { FormSheet } from "../common/FormSheet";
-import { RatingField } from "./Stars";
+import { RatingField } from "./RatingField";
 
 export function ReferenceFormSheet({ hire, onClose }: { hire: Hire; onClose: () => void }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import {
 import type { Schemas, UserSummary } from "../../api/types";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { Header } from "../../components/Header";
@@ -24,7 +24,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { PagedList } from "../common/PagedList";
 
-interface PendingAction {
+interface RestrictionRemoval {
   kind: "unblock" | "unhide";
   user: UserSummary;
 }
@@ -34,9 +34,9 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) 
   const query = useListRestrictedUsersInfiniteQuery();
   const [deleteBlock] = useDeleteBlockMutation();
   const [unhideUser] = useUnhideUserMutation();
-  const [action, setAction] = useState<PendingAction | null>(null);
+  const [action, setAction] = useState<RestrictionRemoval | null>(null);
 
-  function applyAction({ kind, user }: PendingAction) {
+  function applyAction({ kind, user }: RestrictionRemoval) {
     const sendRequest = kind === "unblock" ? deleteBlock : unhideUser;
     return sendRequest({ userId: user.id }).unwrap();
   }
@@ -81,17 +81,16 @@ function RestrictedUserCard({
   onAction,
 }: {
   item: Schemas["RestrictedUser"];
-  onAction: (action: PendingAction) => void;
+  onAction: (action: RestrictionRemoval) => void;
 }) {
   const { t } = useTranslation();
 
-  function renderButton(kind: PendingAction["kind"]) {
+  function renderButton(kind: RestrictionRemoval["kind"]) {
     return (
       <Button
         variant="secondary"
         label={t(`restricted.${kind}`)}
         onPress={() => onAction({ kind, user })}
-        style={styles.button}
       />
     );
   }
@@ -113,15 +112,14 @@ function RestrictedUserCard({
           </Row>
         </Column>
       </Row>
-      <Row isWrapping>
+      <ButtonRow>
         {isBlocked && renderButton("unblock")}
         {isHidden && renderButton("unhide")}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { justifyContent: "space-between" },
-  button: { flexGrow: 1 },
 });

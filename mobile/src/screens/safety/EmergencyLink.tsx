@@ -4,7 +4,8 @@ import { StyleSheet } from "react-native";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { spacing } from "../../theme/spacing";
-import { POLICE_NUMBER, useDialNumber } from "./hotlines";
+import { POLICE_NUMBER } from "./hotlines";
+import { useDialNumber } from "./useDialNumber";
 
 /** "In danger? Call 191", for the inside of a warning `Notice`. */
 export function EmergencyLink() {

@@ -2,14 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { ChoiceRow, ListGroup } from "../../components/List";
 import { Column } from "../../components/Stack";
-import { REPORT_REASONS } from "../../domain/reports";
+import { REPORT_REASONS, type ReportReason } from "../../domain/reports";
 import { REASON_ICONS } from "./reasonIcons";
 
-type Reason = (typeof REPORT_REASONS)[number];
-
 interface Props {
-  value: Reason | undefined;
-  onChange: (reason: Reason) => void;
+  value: ReportReason | undefined;
+  onChange: (reason: ReportReason) => void;
 }
 
 export function ReasonChoices({ value, onChange }: Props) {

@@ -8,7 +8,8 @@ import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
 import type { ScreenProps } from "../../navigation/types";
 import { BlockSheet } from "./BlockSheet";
-import { POLICE_NUMBER, useDialNumber } from "./hotlines";
+import { POLICE_NUMBER } from "./hotlines";
+import { useDialNumber } from "./useDialNumber";
 
 export function ReportSentScreen({ navigation, route }: ScreenProps<"ReportSent">) {
   const { targetId, targetName: name } = route.params;

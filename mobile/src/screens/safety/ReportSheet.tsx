@@ -8,12 +8,12 @@ import { StyleSheet } from "react-native";
 
 import { useCreateReportMutation } from "../../api/safety";
 import { Button } from "../../components/Button";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice, Notice } from "../../components/Notice";
 import { Sheet } from "../../components/Sheet";
 import { Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
 import { reportFormSchema } from "../../domain/reports";
-import { getErrorMessage, getUserName } from "../../i18n/labels";
+import { getUserName } from "../../i18n/labels";
 import { DiscardSheet } from "../common/DiscardGuard";
 import { BlockSheet } from "./BlockSheet";
 import { EmergencyLink } from "./EmergencyLink";
@@ -63,7 +63,7 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
   const footer = (
     <>
       {fieldState.error && <Notice tone="danger" message={t("validation.reportReason")} />}
-      {error && <Notice tone="danger" message={getErrorMessage(t, error)} />}
+      <ErrorNotice error={error} />
       <Row isWrapping>
         <Button
           variant="dangerTonal"
@@ -76,7 +76,7 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
         <Button
           size="large"
           label={t("report.submit")}
-          onPress={() => submitReport()}
+          onPress={submitReport}
           style={styles.submitButton}
         />
       </Row>

@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -10,11 +11,14 @@ import { ListGroup, ListRow } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { LABOUR_LAW } from "../../domain/labourLaw";
 import { formatBaht } from "../../domain/numbers";
 import type { ScreenProps } from "../../navigation/types";
+import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { HOTLINES, POLICE_NUMBER, useDialNumber } from "./hotlines";
+import { HOTLINES, POLICE_NUMBER } from "./hotlines";
+import { useDialNumber } from "./useDialNumber";
 
 const RULES = [
   { name: "noFee", icon: "wallet" },
@@ -77,22 +81,8 @@ export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
         </Card>
 
         <ListGroup title={t("safety.hotlinesTitle")}>
-          {HOTLINES.map(({ name, number, icon, tone }) => (
-            <ListRow
-              key={name}
-              leading={<IconTile icon={icon} tone={tone} />}
-              label={t(`safety.hotlines.${name}`)}
-              trailing={
-                <Row gap="xs">
-                  <Icon name="call-outline" size={18} color="primary" />
-                  <Text variant="h3" color="primary">
-                    {number}
-                  </Text>
-                </Row>
-              }
-              hasChevron={false}
-              onPress={() => dialNumber(number)}
-            />
+          {HOTLINES.map((hotline) => (
+            <HotlineRow key={hotline.name} {...hotline} />
           ))}
         </ListGroup>
 
@@ -127,3 +117,25 @@ export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
     </Screen>
   );
 }
+
+/** The number is below the name, which then has the row's width at any text size. */
+function HotlineRow({ name, number, icon, tone }: (typeof HOTLINES)[number]) {
+  const { t } = useTranslation();
+  const dialNumber = useDialNumber();
+  return (
+    <Touchable onPress={() => dialNumber(number)}>
+      <Row gap="md" style={styles.hotline}>
+        <IconTile icon={icon} tone={tone} />
+        <Column isFlexible>
+          <Text>{t(`safety.hotlines.${name}`)}</Text>
+          <Text variant="h3" color="primary">
+            {number}
+          </Text>
+        </Column>
+        <Icon name="call-outline" color="primary" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ hotline: { paddingVertical: spacing.sm } });

@@ -21,6 +21,7 @@ import {
 import { formatRelativeDay } from "../../i18n/dates";
 import { getErrorMessage } from "../../i18n/labels";
 import { contentColumn, spacing } from "../../theme/spacing";
+import { useCurrentMinute } from "../common/useCurrentMinute";
 import { GuideLink } from "../guide/GuideLink";
 import { QueryView } from "../common/QueryView";
 import { AddTaskSheet } from "./AddTaskSheet";
@@ -29,7 +30,6 @@ import { PauseListingCard } from "./PauseListingCard";
 import { TaskDetailSheet } from "./TaskDetailSheet";
 import { TaskNotices } from "./TaskNotices";
 import { TaskRow, TaskRowsSkeleton } from "./TaskRow";
-import { useCurrentMinute } from "./useCurrentMinute";
 import { useEarlierOccurrences } from "./useEarlierOccurrences";
 import { TASK_VIEWS, type TaskView, useTaskLists } from "./useTaskLists";
 
@@ -112,7 +112,9 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
   );
   const earlierControls = (
     <Column gap="sm">
-      {earlier.error !== undefined && <Notice message={getErrorMessage(t, earlier.error)} />}
+      {earlier.error !== undefined && (
+        <Notice message={getErrorMessage(t, earlier.error)} />
+      )}
       <Button
         variant="ghost"
         label={t("tasks.showEarlier")}

@@ -1,19 +1,18 @@
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useAdapters } from "../../adapters";
 import { useSetListingPauseMutation } from "../../api/helperProfile";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Column, Row } from "../../components/Stack";
+import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import { addDays, getBangkokToday } from "../../domain/dates";
 import type { Hire } from "../../domain/hires";
-import { getErrorMessage } from "../../i18n/labels";
 import { createJsonStorage } from "../../offline/jsonStorage";
 import { useMe } from "../../store/hooks";
+import { useErrorToast } from "../common/useErrorToast";
 
 const PROMPT_PERIOD_DAYS = 7;
 
@@ -29,6 +28,7 @@ export function PauseListingCard({ hire }: { hire: Hire }) {
 function PausePrompt({ userId, storageName }: { userId: string; storageName: string }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const adapters = useAdapters();
   const storage = useMemo(() => createJsonStorage(adapters.storage, userId), [adapters, userId]);
   const [isVisible, setIsVisible] = useState(false);
@@ -45,7 +45,7 @@ function PausePrompt({ userId, storageName }: { userId: string; storageName: str
 
   async function pauseListing() {
     const { error } = await setListingPause({ isPaused: true });
-    if (error) return showToast(getErrorMessage(t, error), "error");
+    if (error) return showErrorToast(error);
     showToast(t("hires.pause.done"));
     dismissPrompt();
   }
@@ -61,23 +61,15 @@ function PausePrompt({ userId, storageName }: { userId: string; storageName: str
           {t("hires.pause.message")}
         </Text>
       </Column>
-      <Row isWrapping>
+      <ButtonRow>
         <Button
           variant="tonal"
           icon="pause"
           label={t("hires.pause.confirm")}
-          style={styles.action}
           onPress={pauseListing}
         />
-        <Button
-          variant="secondary"
-          label={t("hires.pause.dismiss")}
-          style={styles.action}
-          onPress={dismissPrompt}
-        />
-      </Row>
+        <Button variant="secondary" label={t("hires.pause.dismiss")} onPress={dismissPrompt} />
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,17 +1,15 @@
 import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { storeTaskChange, useDeleteTaskMutation } from "../../api/tasks";
 import type { ApiError } from "../../api/types";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { ConfirmationSheet } from "../../components/ConfirmationSheet";
 import { Field } from "../../components/Field";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { Sheet } from "../../components/Sheet";
-import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { hasWritableTasks, type Hire } from "../../domain/hires";
 import type { TaskSummary } from "../../domain/taskOccurrences";
@@ -46,21 +44,15 @@ export function TaskDetailSheet({ task, hire, onClose }: Props) {
   }
 
   const footer = hasWritableTasks(hire) && (
-    <Row isWrapping>
+    <ButtonRow>
       <Button
         variant="dangerTonal"
         icon="trash-outline"
         label={t("common.delete")}
-        style={styles.action}
         onPress={() => setAction("delete")}
       />
-      <Button
-        icon="create-outline"
-        label={t("common.edit")}
-        style={styles.action}
-        onPress={() => setAction("edit")}
-      />
-    </Row>
+      <Button icon="create-outline" label={t("common.edit")} onPress={() => setAction("edit")} />
+    </ButtonRow>
   );
   const author =
     task.createdBy === hire.otherUser.id
@@ -112,5 +104,3 @@ function formatDueDay(t: TFunction, { dueDate, weekday }: TaskSummary): string |
   if (dueDate !== null) return formatRelativeDay(t, dueDate);
   return weekday === null ? undefined : formatWeekday(t, weekday);
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -22,7 +22,6 @@ import { writeQueued } from "../../store/outboxSlice";
 import { categoryIcons, type ColorName } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { TERM_SEPARATOR } from "../offers/offerLabels";
 
 const CHECKBOX_SIZE = 26;
 const CHECKBOX_TARGET_WIDTH = 54;
@@ -73,7 +72,7 @@ export function TaskRow({ occurrence, hire, now, isTickable, onOpen }: Props) {
           />
         </View>
       )}
-      <Touchable style={styles.body} onPress={() => onOpen()}>
+      <Touchable style={styles.body} onPress={onOpen}>
         <Column isFlexible>
           <Text
             variant="bodyStrong"
@@ -115,7 +114,7 @@ function describeOccurrence(t: TFunction, occurrence: Occurrence, hire: Hire, no
   }
   const isPast = date < parseBangkokTime(now).toISODate();
   const schedule = isPast ? formatShortDate(t, date) : t(`tasks.recurrence.${task.recurrence}`);
-  return [formatTime(task.dueTime), schedule].join(TERM_SEPARATOR);
+  return `${formatTime(task.dueTime)} · ${schedule}`;
 }
 
 function Checkbox({ isChecked, isPending }: { isChecked: boolean; isPending: boolean }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-/** Returns the function that goes back to the tabs and shows one hire's tasks. */
-export function useOpenTasks(): (hireId: string) => void {
+/** Returns a function that returns to the tabs and shows the tasks of `hireId` or the first hire. */
+export function useOpenTasks(): (hireId?: string) => void {
   const navigation = useNavigation();
   return (hireId) =>
     navigation.navigate(

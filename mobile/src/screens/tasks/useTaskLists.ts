@@ -1,8 +1,6 @@
 import { useMemo } from "react";
 
-import { isRetryable } from "../../adapters/apiErrors";
 import { useGetTasksQuery } from "../../api/tasks";
-import type { ApiError } from "../../api/types";
 import {
   applyPendingTicks,
   listDoneOccurrences,
@@ -11,6 +9,7 @@ import {
 } from "../../domain/taskOccurrences";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { selectPendingTicks } from "../../store/taskSelectors";
+import { isRefusal } from "../common/QueryView";
 
 export const TASK_VIEWS = ["today", "upcoming", "done"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];
@@ -20,8 +19,7 @@ export function useTaskLists(hireId: string, today: string) {
   const { id: userId } = useMe();
   const query = useGetTasksQuery(hireId);
   const pendingTicks = useAppSelector(selectPendingTicks);
-  const isRefused = query.error !== undefined && !isRetryable(query.error as ApiError);
-  const page = isRefused ? undefined : query.currentData;
+  const page = isRefusal(query.error) ? undefined : query.currentData;
 
   const lists = useMemo(() => {
     if (!page) return undefined;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useGetHiresQuery } from "../../api/hires";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/Stack";
@@ -14,7 +14,7 @@ import { useOpenTasks } from "../tasks/useOpenTasks";
 import { OfferSummary } from "./OfferSummary";
 
 /** The chat's row for an accepted offer, which leads to its hire. */
-export function AgreementCard({ offer }: { offer: Offer }) {
+export function AcceptedOfferCard({ offer }: { offer: Offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openTasks = useOpenTasks();
@@ -31,22 +31,20 @@ export function AgreementCard({ offer }: { offer: Offer }) {
       </Row>
       <OfferSummary offer={{ ...offer, counteredOffer: null }} />
       {hire && (
-        <Row isWrapping>
+        <ButtonRow>
           {hire.status === "active" && (
             <Button
               variant="tonal"
               label={t("offers.accepted.openTasks")}
-              style={styles.button}
               onPress={() => openTasks(hire.id)}
             />
           )}
           <Button
             variant="secondary"
             label={t("hires.terms")}
-            style={styles.button}
             onPress={() => navigation.navigate("Hire", { hireId: hire.id })}
           />
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );
@@ -54,5 +52,4 @@ export function AgreementCard({ offer }: { offer: Offer }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
-  button: { flexGrow: 1 },
 });

@@ -12,7 +12,7 @@ interface Props {
   status: string;
 }
 
-/** A past step of a negotiation, as one line of the chat. */
+/** A past offer, hire or interview event, as one line of the timeline. */
 export function EventRow({ icon, label, status }: Props) {
   const { colors } = useTheme();
   return (

@@ -6,33 +6,32 @@ import { useGetAgreementQuery } from "../../api/agreements";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { parseBangkokTime } from "../../domain/dates";
 import type { Hire } from "../../domain/hires";
-import { getErrorMessage } from "../../i18n/labels";
 import { buildAgreementHtml, listAgreementLanguages } from "./agreementDocument";
 import { loadAgreementStyles } from "./agreementStyles";
 
 /** Makes the hire's agreement as a PDF and opens the share sheet. */
-export function AgreementRow({ hire }: { hire: Hire }) {
+export function AgreementCard({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const { readAssetBase64, sharePdf } = useAdapters();
   const { currentData: loadedAgreement, refetch } = useGetAgreementQuery(hire.id);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [shareError, setShareError] = useState<unknown>();
 
   async function shareAgreement() {
-    setErrorMessage(null);
+    setShareError(undefined);
     try {
-      // A language or the translation of the notes may have changed. Offline, the last copy serves.
+      // A language or the translation of the notes may have changed. Offline, `data` is cached.
       const { data: agreement, error } = await refetch();
       if (!agreement) throw error;
       const styles = await loadAgreementStyles(readAssetBase64);
       const fileName = `waijai-agreement-${parseBangkokTime(hire.startedAt).toISODate()}.pdf`;
       await sharePdf(fileName, buildAgreementHtml(hire, agreement, styles));
     } catch (error) {
-      setErrorMessage(getErrorMessage(t, error));
+      setShareError(error);
     }
   }
 
@@ -54,7 +53,7 @@ export function AgreementRow({ hire }: { hire: Hire }) {
       <Text variant="caption" color="textMuted">
         {t("agreement.description")}
       </Text>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice error={shareError} />
       <Button
         variant="tonal"
         icon="share-outline"
