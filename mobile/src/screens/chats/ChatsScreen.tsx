@@ -7,7 +7,7 @@ import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
 import { useMe } from "../../store/hooks";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { ChatListRow } from "./ChatListRow";
 
@@ -21,7 +21,7 @@ export function ChatsScreen() {
         title={t("tabs.Chats")}
         subtitle={unreadCount > 0 ? t("chats.unreadCount", { count: unreadCount }) : undefined}
       />
-      {query.currentData && <OfflineBanner message={t("chats.offline")} />}
+      {query.currentData && <OfflineNotice message={t("chats.offline")} />}
       <PagedList
         query={query}
         getKey={(chat) => chat.id}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -75,7 +75,7 @@ export function Composer({ chatId }: { chatId: string }) {
         onSelect={(reply) => setDraft(text === "" ? reply : `${text} ${reply}`)}
         onClose={() => setOpenSheet(null)}
       />
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={openSheet === "phoneWarning"}
         title={t("chat.phoneTitle")}
         message={t("chat.phoneMessage")}

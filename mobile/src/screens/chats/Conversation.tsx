@@ -15,7 +15,7 @@ import { useAppStore } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { InterviewBar } from "../interviews/InterviewBar";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { ErrorView, isRefusal } from "../common/QueryView";
 import { Composer } from "./Composer";
 import { Timeline } from "./Timeline";
@@ -74,7 +74,7 @@ export function Conversation({ chat, availability }: Props) {
   return (
     <>
       {availability === "open" && <InterviewBar chat={chat} />}
-      <OfflineBanner isCompact />
+      <OfflineNotice isCompact />
       {renderMessages()}
       <ConversationFooter chat={chat} availability={availability} />
     </>

@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from "@react-n
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 
 export function DiscardSheet(props: {
   isVisible: boolean;
@@ -11,7 +11,7 @@ export function DiscardSheet(props: {
 }) {
   const { t } = useTranslation();
   return (
-    <ConfirmationSheet
+    <ConfirmActionSheet
       {...props}
       isDestructive
       title={t("common.discardTitle")}

@@ -9,7 +9,7 @@ import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { RecommendationCard, RecommendationCardSkeleton } from "./RecommendationCard";
@@ -37,7 +37,7 @@ export function TopTenList() {
           />
         ) : (
           <>
-            <OfflineBanner />
+            <OfflineNotice />
             <ScrollBody onRefresh={query.refetch}>
               <Column gap="xs">
                 <Row isWrapping style={{ justifyContent: "space-between" }}>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { storeGuide, useDeleteGuideEntryMutation } from "../../api/guides";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import type { GuideEntry } from "../../domain/guides";
 import { useAppDispatch } from "../../store/hooks";
 import { getEntryName } from "./guideLabels";
@@ -24,7 +24,7 @@ export function DeleteEntrySheet({ hireId, entry, onDeleted, onClose }: Props) {
   }
 
   return (
-    <ConfirmationSheet
+    <ConfirmActionSheet
       isVisible
       isDestructive
       title={t("guide.deleteEntry", { name: getEntryName(t, entry) })}

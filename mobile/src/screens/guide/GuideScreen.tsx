@@ -14,7 +14,7 @@ import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { DeleteEntrySheet } from "./DeleteEntrySheet";
 import { ENTRY_FORMS } from "./EntryForms";
@@ -38,7 +38,7 @@ export function GuideScreen({ navigation, route }: ScreenProps<"Guide">) {
         subtitle={hire && t("guide.sharedWith", { name: getUserName(t, hire.otherUser) })}
         onBack={navigation.goBack}
       />
-      <OfflineBanner />
+      <OfflineNotice />
       <QueryView query={hiresQuery} skeleton={<GuideSkeleton />}>
         {renderGuide}
       </QueryView>

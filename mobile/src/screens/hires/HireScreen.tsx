@@ -8,7 +8,7 @@ import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { ListGroup, ListRow } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
@@ -25,7 +25,7 @@ import { GuideLink } from "../guide/GuideLink";
 import { LabourRights } from "../offers/LabourLawNotices";
 import { TermsTable } from "../offers/TermsTable";
 import { HireReferences } from "../references/HireReferences";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { ErrorView, QueryView } from "../common/QueryView";
 import { useOpenTasks } from "../tasks/useOpenTasks";
 import { formatHirePeriod } from "./hireLabels";
@@ -72,7 +72,7 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
   return (
     <Screen>
       <Header title={t("hires.title")} onBack={navigation.goBack} />
-      <OfflineBanner />
+      <OfflineNotice />
       <QueryView query={query} skeleton={skeleton}>
         {renderHire}
       </QueryView>
@@ -152,7 +152,7 @@ function EndHireButton({ hire }: { hire: Hire }) {
         label={t("hires.end.action")}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isConfirming}
         isDestructive
         title={t("hires.end.title", { name: getUserName(t, hire.otherUser) })}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type InterviewAnswer, useAnswerInterviewMutation } from "../../api/interviews";
 import type { UserSummary } from "../../api/types";
 import { Button, ButtonRow } from "../../components/Button";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Icon, type IconName } from "../../components/Icon";
 import { ChoiceRow, ListGroup, ListRow } from "../../components/List";
 import { ErrorNotice } from "../../components/Notice";
@@ -142,7 +142,7 @@ function RefusalButton({
         label={t(`interviews.${action}.action`)}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isConfirming}
         isDestructive
         title={t(`interviews.${action}.title`)}

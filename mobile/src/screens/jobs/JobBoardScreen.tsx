@@ -15,7 +15,7 @@ import { getDistrictName } from "../../domain/districts";
 import { countBoardFilters, isNewPost, NO_BOARD_FILTERS } from "../../domain/jobPosts";
 import { useMe } from "../../store/hooks";
 import { useOpenChat } from "../chats/useOpenChat";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { ApprovalNotice } from "./ApprovalNotice";
 import { JobBoardFilterSheet } from "./JobBoardFilterSheet";
@@ -62,7 +62,7 @@ export function JobBoardScreen() {
         />
       </Header>
       <QuickFilters filters={filters} onChange={setFilters} />
-      {query.currentData && <OfflineBanner />}
+      {query.currentData && <OfflineNotice />}
       <PagedList
         query={query}
         getKey={(post) => post.id}

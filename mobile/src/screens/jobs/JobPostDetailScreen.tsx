@@ -23,7 +23,7 @@ import { categoryIcons } from "../../theme/colors";
 import { useOpenChat } from "../chats/useOpenChat";
 import { RecentReferences } from "../references/RecentReferences";
 import { ReportSheet } from "../safety/ReportSheet";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { TranslateControl } from "../common/TranslateControl";
 import { ApprovalNotice } from "./ApprovalNotice";
@@ -60,7 +60,7 @@ export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostD
           />
         )}
       </Header>
-      {isAvailable && <OfflineBanner />}
+      {isAvailable && <OfflineNotice />}
       <QueryView query={query} skeleton={<JobPostListSkeleton />}>
         {(loadedPost) => (
           <ScrollBody onRefresh={query.refetch}>

@@ -7,14 +7,14 @@ import {
   useListJobPostsInfiniteQuery,
 } from "../../api/jobPosts";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { FreeTierNotice } from "./FreeTierNotice";
 import { JobPostListSkeleton } from "./JobPostSummary";
@@ -35,7 +35,7 @@ export function JobPostsScreen({ navigation }: ScreenProps<"JobPosts">) {
   return (
     <Screen>
       <Header title={t("more.JobPosts")} onBack={navigation.goBack} />
-      {hasPosts && <OfflineBanner />}
+      {hasPosts && <OfflineNotice />}
       <Column isFlexible>
         <PagedList
           query={query}
@@ -62,7 +62,7 @@ export function JobPostsScreen({ navigation }: ScreenProps<"JobPosts">) {
         {hasPosts && <FloatingButton {...createAction} />}
       </Column>
       {postToDelete && (
-        <ConfirmationSheet
+        <ConfirmActionSheet
           isVisible
           isDestructive
           title={t("jobs.deleteTitle")}

@@ -12,7 +12,7 @@ import { Text } from "../../components/Text";
 import { formatDateTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { AUDIT_TILES, getAuditActorName } from "./auditEntries";
 
@@ -23,7 +23,7 @@ export function AuditLogScreen({ navigation }: ScreenProps<"AuditLog">) {
   return (
     <Screen>
       <Header title={t("more.AuditLog")} onBack={navigation.goBack} />
-      <OfflineBanner />
+      <OfflineNotice />
       <PagedList
         query={query}
         getKey={(entry) => entry.id}

@@ -9,7 +9,7 @@ import {
 } from "../../api/moderation";
 import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
@@ -19,7 +19,7 @@ import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { QueryView } from "../common/QueryView";
 import { ReportCard } from "./ReportCard";
@@ -90,7 +90,7 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
   return (
     <Screen footer={footer}>
       <Header title={t("tabs.Reports")} onBack={navigation.goBack} />
-      <OfflineBanner />
+      <OfflineNotice />
       <QueryView query={accountQuery}>
         {(account) => (
           <PagedList
@@ -121,7 +121,7 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
         )}
       </QueryView>
       {pending && (
-        <ConfirmationSheet
+        <ConfirmActionSheet
           isVisible
           isDestructive={pending.decision === "suspend"}
           title={t(`moderation.${pending.decision}.title`, { name })}

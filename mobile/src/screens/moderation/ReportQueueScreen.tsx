@@ -14,7 +14,7 @@ import { formatTimeAgo } from "../../i18n/dates";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch } from "../../store/hooks";
 import { REASON_ICONS } from "../safety/reasonIcons";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { QueueSummary } from "./QueueSummary";
 import { QUEUE_POLLING_INTERVAL_MS } from "./useOpenReportCount";
@@ -41,7 +41,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
   return (
     <Screen>
       <Header title={t("tabs.Reports")} />
-      <OfflineBanner />
+      <OfflineNotice />
       <PagedList
         query={{ ...query, refetch }}
         header={<QueueSummary />}

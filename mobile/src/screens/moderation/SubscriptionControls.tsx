@@ -6,7 +6,7 @@ import {
   useGrantUserSubscriptionMutation,
 } from "../../api/moderation";
 import type { Schemas } from "../../api/types";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { DateTimeField } from "../../components/DateTimeField";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
@@ -57,7 +57,7 @@ export function SubscriptionControls({ userId, name, access }: Props) {
           />
         )}
       </ListGroup>
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={openSheet === "grant"}
         title={grantLabel}
         message={t("users.grantMessage", { name })}
@@ -73,8 +73,8 @@ export function SubscriptionControls({ userId, name, access }: Props) {
           minimumDate={getBangkokToday()}
           onChange={setEndsOn}
         />
-      </ConfirmationSheet>
-      <ConfirmationSheet
+      </ConfirmActionSheet>
+      <ConfirmActionSheet
         isVisible={openSheet === "end"}
         isDestructive
         title={t("users.endAccess")}

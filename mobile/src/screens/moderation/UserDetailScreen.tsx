@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useGetUserAccountQuery, useReinstateUserMutation } from "../../api/moderation";
 import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
@@ -13,7 +13,7 @@ import { ListSkeleton } from "../../components/Skeleton";
 import { formatDate, formatTimeAgo } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { SubscriptionControls } from "./SubscriptionControls";
 import { UserCard } from "./UserCard";
@@ -46,7 +46,7 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
   return (
     <Screen>
       <Header title={t("users.account")} onBack={navigation.goBack} />
-      <OfflineBanner />
+      <OfflineNotice />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {(account) => (
           <ScrollBody onRefresh={query.refetch}>
@@ -110,7 +110,7 @@ function AccountCard({ account }: { account: Schemas["AdminUserResponse"] }) {
           />
         </>
       )}
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isConfirming}
         title={t("users.reinstateTitle", { name: getUserName(t, user) })}
         message={t("users.reinstateMessage")}

@@ -11,7 +11,7 @@ import { StateView } from "../../components/StateView";
 import { TextField } from "../../components/TextField";
 import type { ScreenProps } from "../../navigation/types";
 import { contentColumn, spacing } from "../../theme/spacing";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { UserCard } from "./UserCard";
 
@@ -38,7 +38,7 @@ export function UsersScreen({ navigation }: ScreenProps<"Users">) {
   return (
     <Screen>
       <Header title={t("tabs.Users")} />
-      <OfflineBanner />
+      <OfflineNotice />
       <Column gap="md" style={styles.controls}>
         <TextField
           icon="search"

@@ -9,7 +9,7 @@ import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { useErrorToast } from "../common/useErrorToast";
 import { NotificationPermissionCard } from "./NotificationPermissionCard";
@@ -48,7 +48,7 @@ export function NotificationsScreen() {
           />
         )}
       </Header>
-      {query.currentData && <OfflineBanner />}
+      {query.currentData && <OfflineNotice />}
       <PagedList
         query={query}
         header={permissionCard}

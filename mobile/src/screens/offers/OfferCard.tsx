@@ -7,7 +7,7 @@ import type { UserSummary } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/Stack";
@@ -55,7 +55,7 @@ export function OfferCard({ offer, peer }: Props) {
         <OfferFormSheet chatId={offer.chatId} peer={peer} lastOffer={offer} onClose={closeSheet} />
       )}
       {(action === "decline" || action === "withdraw") && (
-        <ConfirmationSheet
+        <ConfirmActionSheet
           isVisible
           isDestructive
           title={t(`offers.${action}.title`)}

@@ -11,7 +11,7 @@ import { StateView } from "../../components/StateView";
 import { useToast } from "../../components/Toast";
 import { getErrorMessage } from "../../i18n/labels";
 import { useAppSelector, useMe } from "../../store/hooks";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { ProfilePreview } from "./ProfilePreview";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
@@ -29,7 +29,7 @@ export function MyProfileScreen() {
       <Header
         title={t(account?.verifyStatus === "draft" ? "ownProfile.title" : "verification.title")}
       />
-      <OfflineBanner />
+      <OfflineNotice />
       <QueryView query={query} skeleton={<VerificationSkeleton />}>
         {(profile) =>
           profile.submission ? (
@@ -95,7 +95,7 @@ function ListedProfile({ isPaused }: { isPaused: boolean }) {
           onPress={() => navigation.navigate("ProfileEditor")}
         />
       </Header>
-      <OfflineBanner />
+      <OfflineNotice />
       <ProfilePreview />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { ProfilePreview } from "./ProfilePreview";
 
 export function ProfilePreviewScreen({ navigation }: ScreenProps<"ProfilePreview">) {
@@ -15,7 +15,7 @@ export function ProfilePreviewScreen({ navigation }: ScreenProps<"ProfilePreview
         subtitle={t("ownProfile.previewHint")}
         onBack={navigation.goBack}
       />
-      <OfflineBanner />
+      <OfflineNotice />
       <ProfilePreview />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { RatingSummary } from "./RatingSummary";
 import { ReferenceCard } from "./ReferenceCard";
@@ -19,7 +19,7 @@ export function ReferencesScreen({ navigation, route }: ScreenProps<"References"
   return (
     <Screen>
       <Header title={t("references.title")} subtitle={name} onBack={navigation.goBack} />
-      <OfflineBanner />
+      <OfflineNotice />
       <PagedList
         query={query}
         getKey={({ id }) => id}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRemoveReferenceMutation } from "../../api/references";
 import { Button } from "../../components/Button";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import type { ReferencePart } from "../../domain/references";
 
 export function RemoveReferenceButton(target: { referenceId: string; part: ReferencePart }) {
@@ -19,7 +19,7 @@ export function RemoveReferenceButton(target: { referenceId: string; part: Refer
         label={label}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isConfirming}
         isDestructive
         title={label}

@@ -20,7 +20,7 @@ import {
   type RejectionValues,
 } from "../../domain/profileReview";
 import { getErrorMessage } from "../../i18n/labels";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { Checklist } from "./Checklist";
 import { RejectionSheet } from "./RejectionSheet";
 import { SubmissionDetails, SubmissionSummary } from "./SubmissionSummary";
@@ -104,7 +104,7 @@ export function ReviewForm({ review, onDecided }: Props) {
           {t("review.waitingCount", { total: review.pendingCount })}
         </Text>
       </Header>
-      <OfflineBanner />
+      <OfflineNotice />
       <ScrollBody>
         <SubmissionSummary review={review} />
         {isPending && <Checklist control={control} />}

@@ -14,7 +14,7 @@ import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 
 export function ReviewQueueScreen() {
@@ -31,7 +31,7 @@ export function ReviewQueueScreen() {
   return (
     <Screen>
       <Header title={t("tabs.Reviews")} subtitle={subtitle} />
-      <OfflineBanner />
+      <OfflineNotice />
       <PagedList
         query={query}
         getKey={(item) => item.helperId}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useCreateBlockMutation } from "../../api/safety";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { useToast } from "../../components/Toast";
 
 interface Props {
@@ -24,7 +24,7 @@ export function BlockSheet({ isVisible, userId, name, onBlocked, onClose }: Prop
   }
 
   return (
-    <ConfirmationSheet
+    <ConfirmActionSheet
       isVisible={isVisible}
       isDestructive
       title={t("block.title", { name })}

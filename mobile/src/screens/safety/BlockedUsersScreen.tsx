@@ -12,7 +12,7 @@ import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
@@ -21,7 +21,7 @@ import { Text } from "../../components/Text";
 import { formatShortDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 
 interface RestrictionRemoval {
@@ -44,7 +44,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) 
   return (
     <Screen>
       <Header title={t("restricted.title")} onBack={navigation.goBack} />
-      <OfflineBanner />
+      <OfflineNotice />
       <PagedList
         query={query}
         getKey={({ user }) => user.id}
@@ -63,7 +63,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) 
         }
       />
       {action && (
-        <ConfirmationSheet
+        <ConfirmActionSheet
           isVisible
           title={t(`restricted.${action.kind}Title`, { name: getUserName(t, action.user) })}
           message={t(`restricted.${action.kind}Message`)}

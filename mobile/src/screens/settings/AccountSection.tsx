@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useListRestrictedUsersInfiniteQuery } from "../../api/safety";
 import { useSession } from "../../auth/useSession";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { useAppSelector, useMe } from "../../store/hooks";
@@ -44,7 +44,7 @@ export function AccountSection() {
           onPress={() => navigation.navigate("DeleteAccount")}
         />
       </ListGroup>
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isSignOutOpen}
         title={t("settings.signOutTitle")}
         message={t("settings.signOutMessage")}
@@ -54,7 +54,7 @@ export function AccountSection() {
         onClose={() => setIsSignOutOpen(false)}
       >
         {unsentCount > 0 && <Notice message={t("settings.unsent", { count: unsentCount })} />}
-      </ConfirmationSheet>
+      </ConfirmActionSheet>
     </>
   );
 }

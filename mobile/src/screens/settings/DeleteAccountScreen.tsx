@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { meApi } from "../../api/me";
 import { useSession } from "../../auth/useSession";
 import { Button } from "../../components/Button";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { ListGroup } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
@@ -48,7 +48,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
           <ExportRow />
         </ListGroup>
       </ScrollBody>
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isConfirming}
         isDestructive
         title={t("deletion.confirmTitle")}

@@ -11,7 +11,7 @@ import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
 import { AppLogo } from "../common/AppLogo";
 import { LegalLinks } from "../common/LegalLinks";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { AccountSection } from "./AccountSection";
 import { DisplaySection } from "./DisplaySection";
 import { NotificationSection } from "./NotificationSection";
@@ -22,7 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   return (
     <Screen>
       <Header title={t("more.Settings")} onBack={navigation.goBack} />
-      <OfflineBanner />
+      <OfflineNotice />
       <ScrollBody>
         <DisplaySection />
         {role !== "admin" && <NotificationSection />}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { swipesApi } from "../../api/swipes";
 import type { Schemas } from "../../api/types";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { PortraitFan } from "../../components/PortraitFan";
 import { Screen } from "../../components/Screen";
@@ -14,7 +14,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { useOpenChat } from "../chats/useOpenChat";
 import { FreeViewsBadge } from "../discover/FreeViewsBadge";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { ShortlistCard, ShortlistCardSkeleton } from "./ShortlistCard";
 
@@ -52,7 +52,7 @@ export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
         title={t("tabs.Shortlist")}
         subtitle={count ? t("shortlist.count", { count }) : undefined}
       />
-      <OfflineBanner />
+      <OfflineNotice />
       <PagedList
         query={query}
         columnCount={2}
@@ -74,7 +74,7 @@ export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
         }
       />
       {helperToRemove && (
-        <ConfirmationSheet
+        <ConfirmActionSheet
           isVisible
           isDestructive
           title={t("shortlist.removeHelper", { name: helperToRemove.displayName })}

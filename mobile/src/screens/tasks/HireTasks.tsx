@@ -112,9 +112,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
   );
   const earlierControls = (
     <Column gap="sm">
-      {earlier.error !== undefined && (
-        <Notice message={getErrorMessage(t, earlier.error)} />
-      )}
+      {earlier.error !== undefined && <Notice message={getErrorMessage(t, earlier.error)} />}
       <Button
         variant="ghost"
         label={t("tasks.showEarlier")}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { storeTaskChange, useDeleteTaskMutation } from "../../api/tasks";
 import type { ApiError } from "../../api/types";
 import { Button, ButtonRow } from "../../components/Button";
-import { ConfirmationSheet } from "../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Field } from "../../components/Field";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
@@ -87,7 +87,7 @@ export function TaskDetailSheet({ task, hire, onClose }: Props) {
         </Field>
       )}
       {action === "edit" && <EditTaskSheet task={task} onClose={() => setAction(null)} />}
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={action === "delete"}
         isDestructive
         title={t("tasks.details.deleteTitle")}

@@ -9,7 +9,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii, touchTargets } from "../../theme/spacing";
 import { HireSwitcher } from "../hires/HireSwitcher";
-import { OfflineBanner } from "../common/OfflineBanner";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { HireTasks } from "./HireTasks";
 import { TaskRowsSkeleton } from "./TaskRow";
@@ -52,7 +52,7 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">) {
           />
         )}
       </Header>
-      <OfflineBanner message={t("tasks.offline")} />
+      <OfflineNotice message={t("tasks.offline")} />
       <QueryView query={query} skeleton={skeleton}>
         {() =>
           hire ? <HireTasks key={hire.id} hire={hire} onRefresh={query.refetch} /> : emptyState

@@ -6,7 +6,7 @@ import { useAdapters } from "../../../adapters";
 import type { MediaKind } from "../../../adapters/media";
 import type { OwnProfile } from "../../../api/helperProfile";
 import { Button } from "../../../components/Button";
-import { ConfirmationSheet } from "../../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../../components/ConfirmActionSheet";
 import { Header } from "../../../components/Header";
 import { Screen, ScrollBody } from "../../../components/Screen";
 import { Column } from "../../../components/Stack";
@@ -18,7 +18,7 @@ import {
   STEP_BY_REJECTION_REASON,
 } from "../../../domain/helperProfile";
 import type { EditorPosition } from "../../../store/profileDraftSlice";
-import { OfflineBanner } from "../../common/OfflineBanner";
+import { OfflineNotice } from "../../common/OfflineNotice";
 import { RejectionNotice } from "../RejectionNotice";
 import { CaptureView } from "./CaptureView";
 import { DocumentStep } from "./DocumentStep";
@@ -130,7 +130,7 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldS
           </Text>
         )}
       </Header>
-      <OfflineBanner message={t("editor.offline")} />
+      <OfflineNotice message={t("editor.offline")} />
       <ScrollBody key={step}>
         {!isRevising && step !== "summary" && <SectionProgress step={step} />}
         <Column gap="xs">
@@ -142,7 +142,7 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldS
         {isStepRejected && <RejectionNotice profile={profile} hasReason />}
         {renderStep()}
       </ScrollBody>
-      <ConfirmationSheet
+      <ConfirmActionSheet
         {...reviewConfirmation}
         title={t("editor.reviewAgainTitle")}
         message={t("editor.reviewAgainMessage")}

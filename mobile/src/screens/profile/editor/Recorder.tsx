@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import type { LocalMedia } from "../../../adapters/media";
 import { Button } from "../../../components/Button";
-import { ConfirmationSheet } from "../../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../../components/ConfirmActionSheet";
 import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
 import { VideoPlayer } from "../../../components/VideoPlayer";
@@ -59,7 +59,7 @@ export function Recorder({ onAccept, onClose }: Props) {
       ) : (
         <Viewfinder onRecorded={setVideo} onClose={onClose} />
       )}
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isDiscardVisible}
         isDestructive
         title={t("recorder.discardTitle")}

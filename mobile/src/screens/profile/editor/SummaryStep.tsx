@@ -3,7 +3,7 @@ import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
-import { ConfirmationSheet } from "../../../components/ConfirmationSheet";
+import { ConfirmActionSheet } from "../../../components/ConfirmActionSheet";
 import { ChoiceRow, ListGroup, ListRow } from "../../../components/List";
 import { Notice } from "../../../components/Notice";
 import { FIELD_STEPS, type FieldStep, profileSchema } from "../../../domain/helperProfile";
@@ -44,7 +44,7 @@ export function SummaryStep({ form, onOpenStep, onDiscard }: Props) {
       {onDiscard && hasChanges && (
         <Button variant="ghost" label={t("editor.discard")} onPress={() => setIsDiscarding(true)} />
       )}
-      <ConfirmationSheet
+      <ConfirmActionSheet
         isVisible={isDiscarding}
         isDestructive
         title={t("common.discardTitle")}

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Goes under the header of a screen that shows saved content while offline. */
-export function OfflineBanner({ message, isCompact = false }: Props) {
+export function OfflineNotice({ message, isCompact = false }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);

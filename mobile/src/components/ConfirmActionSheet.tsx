@@ -21,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ConfirmationSheet({
+export function ConfirmActionSheet({
   isVisible,
   title,
   message,
