@@ -1,0 +1,123 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { Schemas } from "../../../api/types";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import type { RecordedRequest } from "../../../test-utils/fakes/server";
+import { buildPage, setUpMondayClock } from "../../../test-utils/hires";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildFamily, buildHelper } from "../../../test-utils/users";
+
+const POST: Schemas["JobBoardPost"] = {
+  id: "post-1",
+  familyId: "family-1",
+  familyName: "Emma",
+  householdNote: "Twins and a dog",
+  title: "Nanny for twins",
+  tasks: ["childcare"],
+  schedule: "Weekdays",
+  salaryMin: 15_000,
+  salaryMax: 18_000,
+  district: "1039",
+  liveIn: "no",
+  startDate: "2027-02-01",
+  status: "open",
+  createdAt: "2027-01-01T00:00:00Z",
+};
+
+let adapters: FakeAdapters;
+
+setUpMondayClock();
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+});
+
+async function searchDistrict(query: string) {
+  await pressButton(/^District,/);
+  await typeText("District or neighbourhood", query);
+}
+
+test("a new post carries every field of the form", async () => {
+  adapters.server.setHandler("GET /job-posts", buildPage([POST]));
+  await renderApp(adapters, buildFamily());
+  await pressControl("tab", "More");
+  await pressButton("Job posts");
+  await pressButton("New post");
+
+  await typeText("Title", "Weekend cook");
+  await pressControl("checkbox", "Cooking");
+  await typeText("Schedule", "Saturdays");
+  await typeText("Lowest salary", "6,000");
+  await typeText("Highest salary", "8,000");
+  await searchDistrict("Sathon");
+  await pressControl("radio", "Sathon");
+  await pressControl("radio", "Live-in or out");
+  fireEvent(screen.UNSAFE_getByType(adapters.DateTimePicker), "change", "2027-03-06");
+  await pressButton("Post job");
+
+  expect(adapters.server.getRequests("POST /job-posts")[0]?.body).toEqual({
+    id: expect.any(String),
+    title: "Weekend cook",
+    tasks: ["cooking"],
+    schedule: "Saturdays",
+    salaryMin: 6_000,
+    salaryMax: 8_000,
+    district: "1028",
+    liveIn: "either",
+    startDate: "2027-03-06",
+  });
+});
+
+describe("a helper", () => {
+  beforeEach(async () => {
+    adapters.server.setHandler("GET /job-board", buildPage([POST]));
+    adapters.server.setHandler("GET /job-board/post-1", POST);
+    await renderApp(adapters, buildHelper());
+  });
+
+  test("filters the board by district, task and salary", async () => {
+    await pressButton("Filters");
+
+    await searchDistrict("Sathon");
+    await pressControl("checkbox", "Sathon");
+    await pressButton("Done");
+    await pressControl("checkbox", "Laundry");
+    await pressControl("checkbox", "฿18,000");
+    await pressButton("Show jobs");
+
+    expect(adapters.server.getRequests("GET /job-board").at(-1)?.params).toMatchObject({
+      districts: "1028",
+      tasks: "laundry",
+      salaryMin: 18_000,
+    });
+  });
+
+  test.each([
+    ["title", 0, "job_post_title post-1"],
+    ["schedule", 1, "job_post_schedule post-1"],
+    ["household note", 2, "household_note family-1"],
+  ])("translates the post's %s", async (_name, buttonIndex, expectedText) => {
+    adapters.server.setHandler("POST /translations", ({ body }: RecordedRequest) => ({
+      text: `${body.source} ${body.id}`,
+      language: "th",
+    }));
+    await pressButton(/Nanny for twins/);
+
+    fireEvent.press((await screen.findAllByRole("button", { name: "Translate" }))[buttonIndex]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("reports the family from its post", async () => {
+    await pressButton(/Nanny for twins/);
+
+    await pressButton("Report");
+    await pressControl("radio", "Fraud");
+    await pressButton("Submit report");
+
+    expect(adapters.server.getRequests("POST /users/family-1/reports")).toMatchObject([
+      { body: { jobPostId: "post-1" } },
+    ]);
+  });
+});

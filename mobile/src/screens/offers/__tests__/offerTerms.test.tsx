@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import type { Offer } from "../../../domain/offers";
+import { buildMessage, serveChat } from "../../../test-utils/chats";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
+import { createFakeAdapters } from "../../../test-utils/fakes";
+import { buildOffer, buildPage, setUpMondayClock } from "../../../test-utils/hires";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildFamily } from "../../../test-utils/users";
+
+setUpMondayClock();
+
+async function openChat(offers: Offer[]) {
+  const adapters = createFakeAdapters();
+  const messages = offers.map((offer) =>
+    buildMessage(offer.version, { kind: "offer", senderId: offer.fromId, offer }),
+  );
+  serveChat(adapters, messages);
+  adapters.server.setHandler("GET /chats/chat-1/offers", buildPage(offers));
+  await renderApp(adapters, buildFamily());
+  await pressControl("tab", /Chats/);
+  await pressButton(/Mali/);
+  return adapters;
+}
+
+test("an offer carries every term of the sheet", async () => {
+  const { server, DateTimePicker } = await openChat([]);
+  await pressButton("Send offer");
+
+  await typeText("Salary per month", "16,500");
+  await pressButton("Increase: Days per week");
+  await pressButton("Decrease: Hours per day");
+  await pressControl("switch", "Live-in");
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), "change", "2027-03-01");
+  await typeText("Notes", "Lunch is provided");
+  // The chat's header has a button with the same name.
+  const submitButton = screen.getAllByRole("button", { name: "Send offer" }).at(-1);
+  await act(async () => fireEvent.press(submitButton));
+
+  expect(server.getRequests("POST /chats/chat-1/offers")[0]?.body).toEqual({
+    id: expect.any(String),
+    salaryThb: 16_500,
+    daysPerWeek: 6,
+    hoursPerDay: 7,
+    liveIn: true,
+    startDate: "2027-03-01",
+    notes: "Lunch is provided",
+  });
+});
+
+test("the sender is offered no answer to its own offer", async () => {
+  await openChat([buildOffer()]);
+
+  await screen.findByText("Waiting for Mali");
+
+  expect(screen.queryAllByRole("button", { name: /^(Accept|Counter|Decline)$/ })).toEqual([]);
+});
+
+test("the sender withdraws its offer after a confirmation", async () => {
+  const { server } = await openChat([buildOffer()]);
+
+  await pressButton("Withdraw");
+  await pressButton("Withdraw offer");
+
+  expect(server.getRequests("POST /offers/offer-1/withdraw")).toHaveLength(1);
+});
+
+test("the notes of an offer can be translated", async () => {
+  const { server } = await openChat([buildOffer({ fromId: "helper-1", notes: "หยุดวันอาทิตย์" })]);
+  server.setHandler("POST /translations", { text: "Sundays off", language: "en" });
+
+  await pressButton("Translate");
+
+  expect(await screen.findByText("Sundays off")).toBeOnTheScreen();
+  expect(server.getRequests("POST /translations")).toMatchObject([
+    { body: { source: "offer_notes", id: "offer-1" } },
+  ]);
+});
