@@ -1,13 +1,15 @@
+import { speech } from "mobile/src/adapters/native/speech";
+import { createLocalPushGateway } from "mobile/src/adapters/pushGateway";
 import { i18n } from "mobile/src/i18n";
 
 import { DEV_SERVER_PORT, DevApp } from "../DevApp";
 import { accountAdapters } from "./account";
-import { callAdapters } from "./calls";
 import { documentAdapters } from "./documents";
-import { mediaAdapters } from "./media";
-import { notificationAdapters } from "./notifications";
+import { browserMediaCapture } from "./mediaCapture";
+import { browserMediaFiles } from "./mediaFiles";
+import { browserNotifications } from "./notifications";
 import { createPlatformAdapters } from "./platform";
-import { speechAdapters } from "./speech";
+import { browserWebRtc } from "./webRtc";
 
 const MAX_PHONE_WIDTH = 600;
 const FRAME_STYLE = {
@@ -22,11 +24,16 @@ const apiPort = Number(new URLSearchParams(location.search).get("apiPort") ?? DE
 const adapters = {
   ...createPlatformAdapters(`http://127.0.0.1:${apiPort}`),
   ...accountAdapters,
-  ...callAdapters,
   ...documentAdapters,
-  ...mediaAdapters,
-  ...notificationAdapters,
-  ...speechAdapters,
+  // The preview rings silently, and the browser chooses the speaker.
+  callAudio: { setMode: () => undefined },
+  localNotifications: browserNotifications,
+  mediaCapture: browserMediaCapture,
+  mediaFiles: browserMediaFiles,
+  pushGateway: createLocalPushGateway(browserNotifications, async () => null),
+  // expo-speech uses the browser's own voices.
+  speech,
+  webRtc: browserWebRtc,
 };
 const needsFrame = window.self === window.top && window.innerWidth > MAX_PHONE_WIDTH;
 

@@ -3,8 +3,6 @@ import type {
   NotificationContent,
   NotificationPress,
 } from "mobile/src/adapters/localNotifications";
-import { createLocalPushGateway } from "mobile/src/adapters/localPushGateway";
-import type { NotificationAdapters } from "mobile/src/adapters/notifications";
 
 // A longer delay overflows setTimeout.
 const MAX_REMINDER_DELAY_MS = 2 ** 31 - 1;
@@ -28,7 +26,7 @@ async function display({ id, title, body, target }: NotificationContent) {
   notificationsById.set(id, notification);
 }
 
-const localNotifications: LocalNotifications = {
+export const browserNotifications: LocalNotifications = {
   configure: async () => undefined,
   hasPermission,
   requestPermission: async () => (await Notification.requestPermission()) === "granted",
@@ -53,9 +51,4 @@ const localNotifications: LocalNotifications = {
     pressListeners.add(listener);
     return () => pressListeners.delete(listener);
   },
-};
-
-export const notificationAdapters: NotificationAdapters = {
-  localNotifications,
-  pushGateway: createLocalPushGateway(localNotifications, async () => null),
 };

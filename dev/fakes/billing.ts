@@ -1,4 +1,4 @@
-import type { BillingAdapters, CheckoutResult, Plan, Purchase } from "mobile/src/adapters/billing";
+import type { Billing, CheckoutResult, Plan, Purchase } from "mobile/src/adapters/billing";
 
 export type CheckoutChoice = Purchase["status"] | Exclude<CheckoutResult, Purchase> | "outage";
 
@@ -28,17 +28,15 @@ async function runCheckout(title: string, accountId: string): Promise<CheckoutRe
   return purchase;
 }
 
-export const billingAdapters: BillingAdapters = {
-  billing: {
-    getStatus: async (accountId) => ({
-      plan,
-      purchase: purchasesByAccountId.get(accountId) ?? null,
-    }),
-    purchase: (accountId) => runCheckout("Test checkout", accountId),
-    async restore(accountId) {
-      const result = await runCheckout("Test restore", accountId);
-      return typeof result === "string" ? null : result;
-    },
-    manage: async (accountId) => void (await runCheckout("Test subscription settings", accountId)),
+export const fakeBilling: Billing = {
+  getStatus: async (accountId) => ({
+    plan,
+    purchase: purchasesByAccountId.get(accountId) ?? null,
+  }),
+  purchase: (accountId) => runCheckout("Test checkout", accountId),
+  async restore(accountId) {
+    const result = await runCheckout("Test restore", accountId);
+    return typeof result === "string" ? null : result;
   },
+  manage: async (accountId) => void (await runCheckout("Test subscription settings", accountId)),
 };

@@ -29,7 +29,3 @@ export interface Billing {
   /** Opens the store's subscription settings, and resolves when the user returns. */
   manage(accountId: string): Promise<void>;
 }
-
-export interface BillingAdapters {
-  billing: Billing;
-}

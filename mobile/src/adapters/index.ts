@@ -1,22 +1,26 @@
 import { createContext, useContext } from "react";
 
 import type { AccountAdapters } from "./account";
-import type { BillingAdapters } from "./billing";
-import type { CallAdapters } from "./calls";
+import type { Billing } from "./billing";
+import type { CallAudio } from "./callAudio";
 import type { DocumentAdapters } from "./documents";
-import type { MediaAdapters } from "./media";
-import type { NotificationAdapters } from "./notifications";
+import type { LocalNotifications } from "./localNotifications";
+import type { MediaCapture, MediaFiles } from "./media";
 import type { PlatformAdapters } from "./platform";
-import type { SpeechAdapters } from "./speech";
+import type { PushGateway } from "./pushGateway";
+import type { SpeechSynthesizer } from "./speech";
+import type { WebRtc } from "./webRtc";
 
-export type Adapters = PlatformAdapters &
-  AccountAdapters &
-  BillingAdapters &
-  CallAdapters &
-  DocumentAdapters &
-  MediaAdapters &
-  NotificationAdapters &
-  SpeechAdapters;
+export interface Adapters extends PlatformAdapters, AccountAdapters, DocumentAdapters {
+  billing: Billing;
+  callAudio: CallAudio;
+  localNotifications: LocalNotifications;
+  mediaCapture: MediaCapture;
+  mediaFiles: MediaFiles;
+  pushGateway: PushGateway;
+  speech: SpeechSynthesizer;
+  webRtc: WebRtc;
+}
 
 export const AdaptersContext = createContext<Adapters | null>(null);
 

@@ -56,8 +56,3 @@ export interface MediaFiles {
     request: TransferOptions & { url: string; headers: Record<string, string> },
   ): Promise<{ status: number; body: string }>;
 }
-
-export interface MediaAdapters {
-  mediaCapture: MediaCapture;
-  mediaFiles: MediaFiles;
-}

@@ -5,7 +5,3 @@ export interface SpeechSynthesizer {
   speak(text: string, language: string): Promise<void>;
   stop(): Promise<void>;
 }
-
-export interface SpeechAdapters {
-  speech: SpeechSynthesizer;
-}

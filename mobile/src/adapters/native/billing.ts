@@ -1,11 +1,9 @@
-import type { BillingAdapters } from "../billing";
+import type { Billing } from "../billing";
 
 /** `Billing` without a vendor: it sells nothing, and an admin grants subscriptions. */
-export const billingAdapters: BillingAdapters = {
-  billing: {
-    getStatus: async () => ({ plan: null, purchase: null }),
-    purchase: async () => "unavailable",
-    restore: async () => null,
-    manage: async () => undefined,
-  },
+export const unavailableBilling: Billing = {
+  getStatus: async () => ({ plan: null, purchase: null }),
+  purchase: async () => "unavailable",
+  restore: async () => null,
+  manage: async () => undefined,
 };

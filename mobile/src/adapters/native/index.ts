@@ -1,22 +1,46 @@
-import type { Adapters } from "..";
-import { accountAdapters } from "./account";
-import { billingAdapters } from "./billing";
-import { callAdapters } from "./calls";
-import { documentAdapters } from "./documents";
-import { mediaAdapters } from "./media";
-import { notificationAdapters } from "./notifications";
-import { createPlatformAdapters } from "./platform";
-import { speechAdapters } from "./speech";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Linking } from "react-native";
 
+import type { Adapters } from "..";
+import { createLocalPushGateway } from "../pushGateway";
+import { accountAdapters } from "./account";
+import { unavailableBilling } from "./billing";
+import { createNativeCallAudio } from "./callAudio";
+import { DateTimePicker } from "./DateTimePicker";
+import { documentAdapters } from "./documents";
+import { createNativeLocalNotifications } from "./localNotifications";
+import { locator } from "./locator";
+import { clearMediaCache } from "./mediaCache";
+import { nativeMediaCapture } from "./mediaCapture";
+import { nativeMediaFiles } from "./mediaFiles";
+import { createNetworkMonitor } from "./network";
+import { getDevicePushToken } from "./pushToken";
+import { createServerAdapters } from "./server";
+import { speech } from "./speech";
+import { tokenStorage } from "./tokenStorage";
+import { nativeWebRtc } from "./webRtc";
+
+/** Call it as the entry point loads: a notification event can arrive before any screen renders. */
 export function createNativeAdapters(apiUrl: string): Adapters {
+  const localNotifications = createNativeLocalNotifications();
   return {
-    ...createPlatformAdapters(apiUrl),
+    ...createServerAdapters(apiUrl),
     ...accountAdapters,
-    ...billingAdapters,
-    ...callAdapters,
     ...documentAdapters,
-    ...mediaAdapters,
-    ...notificationAdapters,
-    ...speechAdapters,
+    billing: unavailableBilling,
+    callAudio: createNativeCallAudio(),
+    clearMediaCache,
+    DateTimePicker,
+    localNotifications,
+    locator,
+    mediaCapture: nativeMediaCapture,
+    mediaFiles: nativeMediaFiles,
+    network: createNetworkMonitor(apiUrl),
+    openSystemSettings: () => Linking.openSettings(),
+    pushGateway: createLocalPushGateway(localNotifications, getDevicePushToken),
+    speech,
+    storage: AsyncStorage,
+    tokenStorage,
+    webRtc: nativeWebRtc,
   };
 }

@@ -32,7 +32,7 @@ function NativeRecorderView({ ref, onReady, onError }: RecorderViewProps) {
     async recordVideo(maxSeconds) {
       const recording = await cameraRef.current?.recordAsync({ maxDuration: maxSeconds });
       if (!recording) throw new Error("recordAsync resolved without a file");
-      // Low storage or an incoming call ends a recording early, so the file is measured.
+      // The camera also resolves when the system interrupts it, so the file is measured.
       const { duration } = await getVideoMetaData(recording.uri);
       return { kind: "video", uri: recording.uri, durationSeconds: duration };
     },

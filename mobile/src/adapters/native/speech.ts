@@ -1,6 +1,6 @@
 import * as Speech from "expo-speech";
 
-import type { SpeechAdapters } from "../speech";
+import type { SpeechSynthesizer } from "../speech";
 
 // Android's engines report some languages by older or narrower codes.
 const LANGUAGE_ALIASES: Record<string, string> = { in: "id", iw: "he", cmn: "zh", tl: "fil" };
@@ -10,20 +10,18 @@ function getVoiceLanguage(voice: Speech.Voice): string {
   return LANGUAGE_ALIASES[code] ?? code;
 }
 
-export const speechAdapters: SpeechAdapters = {
-  speech: {
-    async listLanguages() {
-      // It rejects on a phone without a speech engine.
-      const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
-      return [...new Set(voices.map(getVoiceLanguage))];
-    },
-    async speak(text, language) {
-      await Speech.stop();
-      return new Promise((resolve) => {
-        const settle = () => resolve();
-        Speech.speak(text, { language, onDone: settle, onStopped: settle, onError: settle });
-      });
-    },
-    stop: Speech.stop,
+export const speech: SpeechSynthesizer = {
+  async listLanguages() {
+    // It rejects on a phone without a speech engine.
+    const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+    return [...new Set(voices.map(getVoiceLanguage))];
   },
+  async speak(text, language) {
+    await Speech.stop();
+    return new Promise((resolve) => {
+      const settle = () => resolve();
+      Speech.speak(text, { language, onDone: settle, onStopped: settle, onError: settle });
+    });
+  },
+  stop: Speech.stop,
 };

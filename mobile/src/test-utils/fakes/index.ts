@@ -1,13 +1,10 @@
 import type { Adapters } from "../../adapters";
 import type { KeyValueStorage, NetworkState, TokenStorage } from "../../adapters/platform";
-import { createFakeAccountAdapters } from "./account";
-import { createFakeBillingAdapters } from "./billing";
+import { createFakeBilling } from "./billing";
 import { createFakeCallAdapters } from "./calls";
-import { createFakeDocumentAdapters } from "./documents";
 import { createFakeMediaAdapters } from "./media";
 import { createFakeNotificationAdapters } from "./notifications";
 import { createFakeServer } from "./server";
-import { createFakeSpeechAdapters } from "./speech";
 
 function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -54,13 +51,20 @@ export function createFakeAdapters() {
     DateTimePicker: () => null,
     clearMediaCache: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),
-    ...createFakeAccountAdapters(),
-    ...createFakeBillingAdapters(),
+    googleSignIn: { requestIdToken: jest.fn(async (): Promise<string | null> => "id-token") },
+    shareJsonFile: jest.fn(async (_fileName: string, _content: string) => undefined),
+    openWebPage: jest.fn(async (_url: string) => undefined),
+    readAssetBase64: jest.fn(async (_assetId: number) => "Zm9udA=="),
+    sharePdf: jest.fn(async (_fileName: string, _html: string) => undefined),
+    speech: {
+      listLanguages: jest.fn(async (): Promise<string[]> => []),
+      speak: jest.fn(async (_text: string, _language: string): Promise<void> => undefined),
+      stop: jest.fn(async () => undefined),
+    },
+    billing: createFakeBilling(),
     ...createFakeCallAdapters(),
-    ...createFakeDocumentAdapters(),
     ...createFakeMediaAdapters(),
     ...createFakeNotificationAdapters(),
-    ...createFakeSpeechAdapters(),
   } satisfies Adapters;
   return { ...adapters, server };
 }

@@ -1,10 +1,9 @@
 import type {
   LocalNotification,
-  LocalNotifications,
   NotificationPress,
   Reminder,
 } from "../../adapters/localNotifications";
-import { createLocalPushGateway } from "../../adapters/localPushGateway";
+import { createLocalPushGateway } from "../../adapters/pushGateway";
 
 function createFakeLocalNotifications() {
   let pressListener: ((press: NotificationPress) => void) | null = null;
@@ -36,7 +35,7 @@ function createFakeLocalNotifications() {
       fake.displayed.clear();
       fake.reminders = [];
     },
-    subscribeToPresses(listener: Parameters<LocalNotifications["subscribeToPresses"]>[0]) {
+    subscribeToPresses(listener: (press: NotificationPress) => void) {
       pressListener = listener;
       return () => void (pressListener = null);
     },

@@ -1,14 +1,12 @@
 import * as Speech from "expo-speech";
 
-import { speechAdapters } from "../speech";
+import { speech } from "../speech";
 
 jest.mock("expo-speech", () => ({
   getAvailableVoicesAsync: jest.fn(),
   speak: jest.fn(),
   stop: jest.fn(async () => undefined),
 }));
-
-const { speech } = speechAdapters;
 
 test("voices are listed by language code", async () => {
   const tags = ["th-TH", "th_TH", "in-ID", "cmn-CN", "fil-PH"];

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { billingAdapters as productionAdapters } from "../../../adapters/native/billing";
+import { unavailableBilling } from "../../../adapters/native/billing";
 import type { Subscription } from "../../../api/subscriptions";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { ACTIVE_PURCHASE, MONTHLY_PLAN } from "../../../test-utils/fakes/billing";
@@ -96,7 +96,7 @@ test("the price loads on retry after a store outage", async () => {
 });
 
 test("the production adapter offers contact in place of a checkout", async () => {
-  Object.assign(adapters, productionAdapters);
+  Object.assign(adapters, { billing: unavailableBilling });
 
   await openSubscriptionScreen();
 
@@ -105,7 +105,7 @@ test("the production adapter offers contact in place of a checkout", async () =>
 });
 
 test("the production adapter yields no receipt", async () => {
-  const { billing } = productionAdapters;
+  const billing = unavailableBilling;
 
   expect(await billing.purchase("family-1")).toBe("unavailable");
   expect(await billing.restore("family-1")).toBeNull();
