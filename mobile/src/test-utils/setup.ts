@@ -1,5 +1,5 @@
 /** Replaces the libraries that need a phone, and removes the `Intl` APIs that Hermes lacks. */
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import { setUpTests } from "react-native-reanimated";
 
 for (const name of ["PluralRules", "RelativeTimeFormat", "Segmenter", "ListFormat"]) {
@@ -8,6 +8,8 @@ for (const name of ["PluralRules", "RelativeTimeFormat", "Segmenter", "ListForma
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+// The library's own hook yields first, which lets timers and responses update a screen outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -31,15 +31,11 @@ export function createFakeServer() {
   async function handleHttpRequest(config: InternalAxiosRequestConfig) {
     const response = { config, status: 200, statusText: "", headers: {} };
     const route = `${config.method?.toUpperCase()} ${config.url}`;
+    const request = { route, body: JSON.parse(config.data ?? "null"), params: config.params };
     try {
-      return {
-        ...response,
-        data: await handleRequest({
-          route,
-          body: JSON.parse(config.data ?? "null"),
-          params: config.params,
-        }),
-      };
+      const data = await handleRequest(request);
+      // axios reports an empty body as "".
+      return { ...response, data: data === undefined ? "" : data };
     } catch (cause) {
       const { status, ...error } = cause as ApiError;
       throw new AxiosError(
