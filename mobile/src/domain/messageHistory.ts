@@ -1,7 +1,7 @@
 /** A chat's loaded messages: ascending by sequence number, possibly with gaps. */
 import type { Message } from "../api/chats";
-import type { Schemas } from "../api/types";
 import { createRequiredTextField } from "./fields";
+import { mergeOffers, type Offer } from "./offers";
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const messageField = createRequiredTextField(MAX_MESSAGE_LENGTH);
@@ -37,13 +37,6 @@ export function hasOlderMessages(messages: Message[]): boolean {
 }
 
 /** Returns the latest state of each offer that `messages` embed, oldest first. */
-export function collectOffers(messages: Message[]): Schemas["OfferResponse"][] {
-  const offersById = new Map(messages.flatMap(({ offer }) => (offer ? [[offer.id, offer]] : [])));
-  const offers = [...offersById.values()].sort((first, second) => first.version - second.version);
-  // A counter-offer adds no row for the offer that it replaces.
-  return offers.map((offer, index) =>
-    offer.status === "sent" && index < offers.length - 1
-      ? { ...offer, status: "countered" }
-      : offer,
-  );
+export function collectOffers(messages: Message[]): Offer[] {
+  return mergeOffers(messages.flatMap(({ offer }) => offer ?? []));
 }

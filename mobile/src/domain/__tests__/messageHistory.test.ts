@@ -1,4 +1,5 @@
 import { buildMessage, buildMessages } from "../../test-utils/chats";
+import { buildOffer } from "../../test-utils/hires";
 import {
   collectOffers,
   getContiguousEnd,
@@ -7,9 +8,6 @@ import {
   messageField,
 } from "../messageHistory";
 import { chooseSpeechLanguage } from "../speechLanguage";
-
-const buildOfferMessage = (sequenceNumber: number, version: number, status: string) =>
-  buildMessage(sequenceNumber, { offer: { id: `offer-${version}`, version, status } });
 
 test("merging orders messages and removes duplicates", () => {
   const merged = mergeMessages(buildMessages(2, 3), [buildMessage(3), buildMessage(1)]);
@@ -35,11 +33,13 @@ test.each([
 
 test("each offer has its latest state", () => {
   const messages = [
-    buildOfferMessage(1, 1, "sent"),
+    buildMessage(1, { offer: buildOffer() }),
     buildMessage(2),
-    buildOfferMessage(3, 2, "sent"),
-    buildOfferMessage(4, 2, "declined"),
-    buildOfferMessage(5, 3, "sent"),
+    buildMessage(3, { offer: buildOffer({ version: 2, counteredOffer: buildOffer() }) }),
+    buildMessage(4, {
+      offer: buildOffer({ version: 2, counteredOffer: buildOffer(), status: "declined" }),
+    }),
+    buildMessage(5, { offer: buildOffer({ version: 3 }) }),
   ];
 
   expect(collectOffers(messages).map(({ status }) => status)).toEqual([
