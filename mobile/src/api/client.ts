@@ -89,6 +89,8 @@ export const api = createApi({
   keepUnusedDataFor: UNUSED_DATA_LIFETIME_SECONDS,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
+  // The default waits for every request in flight, such as a translation or one at the paywall.
+  invalidationBehavior: "immediately",
   endpoints: () => ({}),
 });
 

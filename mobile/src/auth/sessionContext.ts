@@ -12,5 +12,5 @@ export interface SessionContext {
   storage: JsonStorage;
 }
 
-/** Starts before the first signed-in screen renders, and returns the function that stops it. */
-export type SessionController = (context: SessionContext) => Unsubscribe | Promise<Unsubscribe>;
+/** Starts before the first signed-in screen renders, and returns the functions that stop it. */
+export type SessionController = (context: SessionContext) => Unsubscribe[] | Promise<Unsubscribe[]>;

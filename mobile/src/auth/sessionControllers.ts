@@ -1,9 +1,11 @@
+import type { Role } from "../api/types";
+import { startCallEffects } from "../calls/callEffects";
 import { startCalls } from "../calls/startCalls";
 import { startNotifications } from "../notifications/startNotifications";
 import { startReminders } from "../notifications/startReminders";
-import { persistFeedSettings } from "../offline/feedSettings";
+import { startMessageCache } from "../offline/messageCache";
 import { startOutbox } from "../offline/outbox";
-import { persistProfileDraft } from "../offline/profileDraft";
+import { persistUserState } from "../offline/persistState";
 import { startQueryCache } from "../offline/queryCache";
 import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
@@ -13,19 +15,23 @@ import { startInterviewSync } from "../realtime/interviewSync";
 import { startVisibilitySync } from "../realtime/visibilitySync";
 import type { SessionController } from "./sessionContext";
 
-/** Started in this order. The socket connects after the last one, so none misses an event. */
-export const SESSION_CONTROLLERS: SessionController[] = [
-  startQueryCache,
-  persistFeedSettings,
-  persistProfileDraft,
-  startChatSync,
-  startHireSync,
-  startHouseholdSync,
-  startInterviewSync,
-  startVisibilitySync,
-  startOutbox,
-  startCalls,
-  startNotifications,
-  startReminders,
-  startConnection,
-];
+/** Returns the controllers in their start order: those that restore stored state come first. */
+export function listSessionControllers(role: Role): SessionController[] {
+  if (role === "admin") return [startQueryCache, startOutbox, startConnection];
+  return [
+    startQueryCache,
+    startMessageCache,
+    persistUserState,
+    startChatSync,
+    startHireSync,
+    startHouseholdSync,
+    startInterviewSync,
+    startVisibilitySync,
+    startOutbox,
+    startCalls,
+    startCallEffects,
+    startNotifications,
+    startReminders,
+    startConnection,
+  ];
+}

@@ -19,7 +19,7 @@ import {
   sessionUnavailable,
   type SignOutReason,
 } from "../store/sessionSlice";
-import { SESSION_CONTROLLERS } from "./sessionControllers";
+import { listSessionControllers } from "./sessionControllers";
 
 const ME_STORAGE_NAME = "me";
 
@@ -45,11 +45,12 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
         (changedMe) => void deviceStorage.write(ME_STORAGE_NAME, changedMe),
       ),
     ];
-    for (const startController of SESSION_CONTROLLERS) {
-      stopFunctions.push(await startController(context));
+    for (const startController of listSessionControllers(me.role)) {
+      stopFunctions.push(...(await startController(context)));
       // A controller's first request may already have been refused with 401.
       if (store.getState().session.token !== token) return stopControllers();
     }
+    // After the last controller has subscribed, so that none misses an event.
     store.dispatch(connectSocket());
     store.dispatch(sessionStarted());
   }

@@ -3,8 +3,7 @@ import { AppState } from "react-native";
 
 import type { CallAudioMode } from "../adapters/callAudio";
 import type { NotificationContent } from "../adapters/localNotifications";
-import type { Unsubscribe } from "../adapters/platform";
-import type { SessionContext } from "../auth/sessionContext";
+import type { SessionController } from "../auth/sessionContext";
 import { i18n } from "../i18n";
 import { type CallPhase, selectCall } from "../store/callSlice";
 import { observeState } from "../store/observeState";
@@ -22,7 +21,8 @@ const AUDIO_MODES: Record<CallPhase, CallAudioMode> = {
   ended: "off",
 };
 
-export function observeCallEffects({ store, adapters }: SessionContext): Unsubscribe {
+/** Start it after `startCalls`, so that it also stops after it and sees the final hang-up. */
+export const startCallEffects: SessionController = ({ store, adapters }) => {
   const { callAudio, localNotifications } = adapters;
 
   function buildContent(id: string, body: string): NotificationContent {
@@ -45,7 +45,7 @@ export function observeCallEffects({ store, adapters }: SessionContext): Unsubsc
     else void localNotifications.stopOngoingCall();
   }
 
-  const unsubscribers = [
+  return [
     observeState(store, (state) => selectCall(state)?.phase ?? "ended", applyPhase),
     // Android refuses a microphone service until the microphone permission is granted.
     observeState(
@@ -54,5 +54,4 @@ export function observeCallEffects({ store, adapters }: SessionContext): Unsubsc
       applyMicrophoneUse,
     ),
   ];
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-}
+};

@@ -19,7 +19,6 @@ import {
   isShownOutcome,
 } from "../store/callSlice";
 import { observeState } from "../store/observeState";
-import { observeCallEffects } from "./callEffects";
 import { CallMachine } from "./CallMachine";
 import { createCallState } from "./callState";
 
@@ -39,10 +38,7 @@ function selectNetworkType({ connection }: RootState) {
   return connection.isCellular ? "cellular" : "wifi";
 }
 
-export const startCalls: SessionController = (context) => {
-  const { store, adapters, user } = context;
-  if (user.role === "admin") return () => undefined;
-  const { socket, webRtc } = adapters;
+export const startCalls: SessionController = ({ store, adapters: { socket, webRtc } }) => {
   let liveCall: CallMachine | null = null;
   let callWithPausedCamera: CallMachine | null = null;
 
@@ -103,7 +99,7 @@ export const startCalls: SessionController = (context) => {
   }
 
   const appStateSubscription = AppState.addEventListener("change", followAppState);
-  const unsubscribers = [
+  return [
     socket.subscribe("connected", syncAfterConnect),
     socket.subscribe("call.invite", receiveInvite),
     socket.subscribe("call.accept", ({ call }) => findCall(call.id)?.receiveRecord(call)),
@@ -125,12 +121,7 @@ export const startCalls: SessionController = (context) => {
       selectNetworkType,
       (networkType) => networkType !== "none" && liveCall?.restartIce(),
     ),
-    observeCallEffects(context),
+    () => appStateSubscription.remove(),
+    () => liveCall?.hangUp(),
   ];
-
-  return () => {
-    liveCall?.hangUp();
-    appStateSubscription.remove();
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-  };
 };

@@ -19,7 +19,6 @@ function buildLabels(): NotificationLabels {
 }
 
 export const startNotifications: SessionController = ({ store, adapters, user }) => {
-  if (user.role === "admin") return () => undefined;
   const { socket, localNotifications, pushGateway } = adapters;
   let isRunning = true;
 
@@ -45,16 +44,13 @@ export const startNotifications: SessionController = ({ store, adapters, user })
       },
     }),
   );
-  const unsubscribers = [
+  return [
     socket.subscribe("notification.new", refreshInbox),
     socket.subscribe("notification.read", refreshInbox),
-    socket.subscribe("visibility.updated", refreshInbox),
+    () => {
+      isRunning = false;
+      pushGateway.unregister();
+      i18n.off("languageChanged", configureLabels);
+    },
   ];
-
-  return () => {
-    isRunning = false;
-    pushGateway.unregister();
-    i18n.off("languageChanged", configureLabels);
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-  };
 };

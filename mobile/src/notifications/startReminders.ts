@@ -8,8 +8,6 @@ import { selectInterviewReminders } from "./interviewReminders";
 import { createTaskReminderSelector } from "./taskReminders";
 
 export const startReminders: SessionController = ({ store, user, adapters }) => {
-  if (user.role === "admin") return () => undefined;
-
   const selectReminders = createSelector(
     [createTaskReminderSelector(user.id), selectInterviewReminders],
     (taskReminders, interviewReminders) => [...taskReminders, ...interviewReminders],
@@ -24,5 +22,5 @@ export const startReminders: SessionController = ({ store, user, adapters }) => 
   }
 
   scheduleReminders(selectReminders(store.getState()));
-  return observeState(store, selectReminders, scheduleReminders);
+  return [observeState(store, selectReminders, scheduleReminders)];
 };

@@ -3,6 +3,9 @@ import type { Message } from "../api/chats";
 import type { SessionController } from "../auth/sessionContext";
 import { messagesReceived, RETAINED_MESSAGE_COUNT } from "../store/chatSlice";
 import { observeState } from "../store/observeState";
+import type { JsonStorage } from "./jsonStorage";
+
+type Histories = Record<string, Message[]>;
 
 const NAME_PREFIX = "cache:messages:";
 // Android's AsyncStorage holds 6 MB in all. These bounds use at most 3 MB, at 3 bytes a character.
@@ -20,30 +23,26 @@ function selectStoredMessages(messages: Message[]): Message[] {
   return storedMessages;
 }
 
-function getLastTimeMs(messages: Message[]): number {
-  const lastMessage = messages.at(-1);
-  return lastMessage ? Date.parse(lastMessage.sentAt) : 0;
+/** Returns the stored histories of the most recent chats, and removes the others. */
+async function loadHistories(storage: JsonStorage): Promise<[name: string, Message[]][]> {
+  const getLastTimeMs = (messages: Message[]) =>
+    Math.max(0, ...messages.map(({ sentAt }) => Date.parse(sentAt)));
+  const histories = await storage.readCache<Message[]>(NAME_PREFIX);
+  histories.sort(([, first], [, second]) => getLastTimeMs(second) - getLastTimeMs(first));
+  await storage.remove(histories.slice(MAX_STORED_CHAT_COUNT).map(([name]) => name));
+  return histories.slice(0, MAX_STORED_CHAT_COUNT);
 }
 
 export const startMessageCache: SessionController = async ({ store, storage }) => {
-  const names = await storage.listNames(NAME_PREFIX);
-  const entries = await Promise.all(
-    names.map(async (name) => ({ name, messages: (await storage.read<Message[]>(name)) ?? [] })),
-  );
-  entries.sort((first, second) => getLastTimeMs(second.messages) - getLastTimeMs(first.messages));
-  await storage.remove(entries.splice(MAX_STORED_CHAT_COUNT).map(({ name }) => name));
-  for (const { name, messages } of entries) {
-    store.dispatch(messagesReceived({ chatId: name.slice(NAME_PREFIX.length), messages }));
+  function storeChangedHistories(histories: Histories, previousHistories: Histories) {
+    for (const [chatId, messages] of Object.entries(histories)) {
+      if (messages === previousHistories[chatId]) continue;
+      storage.writeCache(NAME_PREFIX + chatId, selectStoredMessages(messages));
+    }
   }
 
-  return observeState(
-    store,
-    (state) => state.chat.histories,
-    (histories, previousHistories) => {
-      for (const [chatId, messages] of Object.entries(histories)) {
-        if (messages === previousHistories[chatId]) continue;
-        void storage.write(NAME_PREFIX + chatId, selectStoredMessages(messages));
-      }
-    },
-  );
+  for (const [name, messages] of await loadHistories(storage)) {
+    store.dispatch(messagesReceived({ chatId: name.slice(NAME_PREFIX.length), messages }));
+  }
+  return [observeState(store, (state) => state.chat.histories, storeChangedHistories)];
 };

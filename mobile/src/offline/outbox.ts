@@ -1,4 +1,4 @@
-/** Sends queued writes: stored before the first attempt, in order within a chat or hire. */
+/** Sends queued writes: stored before the first attempt, in order within each queue. */
 import { isRetryable } from "../adapters/apiErrors";
 import { checkSessionRefusal, showPaywall } from "../api/refusals";
 import type { ApiError } from "../api/types";
@@ -11,15 +11,21 @@ import {
   writeRemoved,
   writeRetried,
 } from "../store/outboxSlice";
-import { sendMessage } from "./sendMessage";
-import { sendTick } from "./sendTick";
+import { sendWrite } from "./sendWrite";
 
 const STORAGE_NAME = "outbox";
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 function getQueueId(item: OutboxItem): string {
-  return item.kind === "message" ? item.chatId : item.hireId;
+  switch (item.kind) {
+    case "message":
+      return item.chatId;
+    case "tick":
+      return item.hireId;
+    case "languages":
+      return "account";
+  }
 }
 
 export const startOutbox: SessionController = async (context) => {
@@ -48,7 +54,7 @@ export const startOutbox: SessionController = async (context) => {
     try {
       await storeOutbox();
       if (isStopped) return false;
-      await (item.kind === "message" ? sendMessage(context, item) : sendTick(context, item));
+      await sendWrite(context, item);
       failureCount = 0;
       store.dispatch(writeRemoved(item.id));
     } catch (cause) {
@@ -78,22 +84,20 @@ export const startOutbox: SessionController = async (context) => {
     for (const item of store.getState().outbox) void flushQueue(getQueueId(item));
   }
 
-  store.dispatch(outboxRestored((await storage.read<OutboxItem[]>(STORAGE_NAME)) ?? []));
-  const stopObserving = observeState(
-    store,
-    (state) => state.outbox,
-    () => {
-      void storeOutbox();
-      flushOutbox();
-    },
-  );
-  const stopListening = adapters.socket.subscribe("connected", flushOutbox);
-  flushOutbox();
+  function handleOutboxChange() {
+    // `sendItem` stores the outbox again, and shows a failure on its item.
+    storeOutbox().catch(() => undefined);
+    flushOutbox();
+  }
 
-  return () => {
-    isStopped = true;
-    clearTimeout(retryTimer);
-    stopObserving();
-    stopListening();
-  };
+  store.dispatch(outboxRestored((await storage.read<OutboxItem[]>(STORAGE_NAME)) ?? []));
+  flushOutbox();
+  return [
+    observeState(store, (state) => state.outbox, handleOutboxChange),
+    adapters.socket.subscribe("connected", flushOutbox),
+    () => {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  ];
 };

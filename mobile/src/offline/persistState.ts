@@ -1,8 +1,12 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 
 import type { Unsubscribe } from "../adapters/platform";
+import type { SessionController } from "../auth/sessionContext";
 import type { AppStore, RootState } from "../store";
+import { chatStateRestored } from "../store/chatSlice";
+import { feedSettingsChanged } from "../store/feedSlice";
 import { observeState } from "../store/observeState";
+import { draftChanged } from "../store/profileDraftSlice";
 import type { JsonStorage } from "./jsonStorage";
 
 /** Restores the value stored under `name`, then stores the selected value after each change. */
@@ -16,3 +20,10 @@ export async function persistState<Value>(
   if (storedValue !== null) store.dispatch(createRestoreAction(storedValue));
   return observeState(store, selectValue, (value) => void storage.write(name, value));
 }
+
+/** Keeps the user's drafts, chat settings and feed settings between launches. */
+export const persistUserState: SessionController = async (context) => [
+  await persistState(context, "chats", (state) => state.chat.stored, chatStateRestored),
+  await persistState(context, "feedSettings", (state) => state.feed.settings, feedSettingsChanged),
+  await persistState(context, "profileDraft", (state) => state.profileDraft, draftChanged),
+];

@@ -28,20 +28,14 @@ const upsertEntries = api.util.upsertQueryEntries as (entries: StoredQuery[]) =>
 
 /** Returns the most recently stored queries by name, and removes the others. */
 async function loadStoredQueries(storage: JsonStorage): Promise<Map<string, StoredQuery>> {
-  const names = await storage.listNames(NAME_PREFIX);
-  // Android cannot read a row above 2 MB, and that must not stop the session from starting.
-  const queries = await Promise.all(
-    names.map((name) => storage.read<StoredQuery>(name).catch(() => null)),
-  );
+  const entries = await storage.readCache<StoredQuery>(NAME_PREFIX);
   const retainedQueries = new Map(
-    queries
-      .flatMap((query, index) =>
-        query && endpoints[query.endpointName] ? [[names[index]!, query] as const] : [],
-      )
+    entries
+      .filter(([, query]) => query.endpointName in endpoints)
       .sort(([, first], [, second]) => second.storedAt - first.storedAt)
       .slice(0, MAX_STORED_QUERY_COUNT),
   );
-  await storage.remove(names.filter((name) => !retainedQueries.has(name)));
+  await storage.remove(entries.map(([name]) => name).filter((name) => !retainedQueries.has(name)));
   return retainedQueries;
 }
 
@@ -55,8 +49,7 @@ export const startQueryCache: SessionController = async ({ store, storage }) => 
   function storeQuery(name: string, query: Omit<StoredQuery, "storedAt">) {
     if (refusedNames.has(name) || query.value === storedValues.get(name)) return;
     storedValues.set(name, query.value);
-    // A full disk costs only the offline copy.
-    storage.write(name, { ...query, storedAt: Date.now() }).catch(() => undefined);
+    storage.writeCache(name, { ...query, storedAt: Date.now() });
   }
 
   function removeRefusedQuery(name: string) {
@@ -86,5 +79,5 @@ export const startQueryCache: SessionController = async ({ store, storage }) => 
 
   store.dispatch(upsertEntries([...restoredQueries.values()]));
   storeChangedQueries();
-  return observeState(store, (state) => state.api.queries, storeChangedQueries);
+  return [observeState(store, (state) => state.api.queries, storeChangedQueries)];
 };

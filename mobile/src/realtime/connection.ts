@@ -23,6 +23,18 @@ export function connectSocket(): AppThunk {
 export const startConnection: SessionController = ({ store, adapters: { socket } }) => {
   let isSocketConnected = false;
 
+  /** Refetches every query in use, except those that turn `refetchOnReconnect` off. */
+  function refetchQueries() {
+    // `onOnline` skips a request in flight, whose response may predate an event that was missed.
+    for (const request of store.dispatch(api.util.getRunningQueriesThunk())) {
+      void request.then(({ error }) => {
+        const isRefused = error !== undefined && !isRetryable(error as ApiError);
+        if (isSocketConnected && !isRefused) request.refetch();
+      });
+    }
+    store.dispatch(api.internalActions.onOnline());
+  }
+
   /** A handshake that stalls, or is closed without an error, takes Socket.IO 20 s to report. */
   function handleRequestError({ status }: ApiError) {
     if (status !== 0 || isSocketConnected) return;
@@ -35,12 +47,11 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     store.dispatch(connectSocket());
     store.dispatch(api.util.invalidateTags(["Me", "Persisted"]));
   });
-  const unsubscribers = [
+  return [
     socket.subscribe("connected", () => {
       isSocketConnected = true;
       store.dispatch(connectionChanged({ isServerReachable: true }));
-      // Refetches every query in use, except those that turn refetchOnReconnect off.
-      store.dispatch(api.internalActions.onOnline());
+      refetchQueries();
     }),
     socket.subscribe("disconnected", () => (isSocketConnected = false)),
     store.dispatch(
@@ -59,13 +70,12 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
       (state) => state.connection.isOnline,
       (isOnline) => isOnline && store.dispatch(connectSocket()),
     ),
+    meSubscription.unsubscribe,
+    () => {
+      isSocketConnected = false;
+      appStateSubscription.remove();
+      socket.disconnect();
+      store.dispatch(connectionChanged({ isServerReachable: true }));
+    },
   ];
-
-  return () => {
-    meSubscription.unsubscribe();
-    appStateSubscription.remove();
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-    socket.disconnect();
-    store.dispatch(connectionChanged({ isServerReachable: true }));
-  };
 };

@@ -7,9 +7,7 @@ import type { SessionController } from "../auth/sessionContext";
 import { observeState } from "../store/observeState";
 import { selectWritableHires } from "../store/taskSelectors";
 
-export const startHireSync: SessionController = ({ store, user, adapters: { socket } }) => {
-  if (user.role === "admin") return () => undefined;
-
+export const startHireSync: SessionController = ({ store, adapters: { socket } }) => {
   const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
 
   /** Loads each active hire's tasks, for reminders and for a first visit that is offline. */
@@ -20,20 +18,16 @@ export const startHireSync: SessionController = ({ store, user, adapters: { sock
     }
   }
 
-  const refreshHires = () => store.dispatch(api.util.invalidateTags(["Hires", "Tasks"]));
   const hiresSubscription = store.dispatch(hiresApi.endpoints.getHires.initiate());
   subscribeToTasks();
-  const unsubscribers = [
+  return [
     observeState(store, selectWritableHires, subscribeToTasks),
     socket.subscribe("offer.updated", ({ offer }) => store.dispatch(storeOffer(offer))),
     socket.subscribe("task.updated", (change) => store.dispatch(storeTaskChange(change))),
-    socket.subscribe("hire.updated", refreshHires),
-    socket.subscribe("visibility.updated", refreshHires),
+    socket.subscribe("hire.updated", () =>
+      store.dispatch(api.util.invalidateTags(["Hires", "Tasks"])),
+    ),
+    hiresSubscription.unsubscribe,
+    () => subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe()),
   ];
-
-  return () => {
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-    subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe());
-    hiresSubscription.unsubscribe();
-  };
 };

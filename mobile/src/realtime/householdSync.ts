@@ -11,8 +11,6 @@ const selectHiresQuery = hiresApi.endpoints.getHires.select();
 const selectHires = (state: RootState) => selectHiresQuery(state).data?.items;
 
 export const startHouseholdSync: SessionController = ({ store, user, adapters: { socket } }) => {
-  if (user.role === "admin") return () => undefined;
-
   const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
 
   /** Also unsubscribes, so that the guide is fetched again after an unblock. */
@@ -43,7 +41,7 @@ export const startHouseholdSync: SessionController = ({ store, user, adapters: {
     store.dispatch(api.util.invalidateTags(tags));
 
   syncGuides();
-  const unsubscribers = [
+  return [
     observeState(store, selectHires, syncGuides),
     // The server translates a guide into the language that the helper has when she fetches it.
     observeState(
@@ -58,10 +56,6 @@ export const startHouseholdSync: SessionController = ({ store, user, adapters: {
       invalidateTags({ type: "Guide", id: hireId }, "References"),
     ),
     socket.subscribe("reference.updated", () => invalidateTags("References")),
+    () => subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe()),
   ];
-
-  return () => {
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-    subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe());
-  };
 };

@@ -15,9 +15,7 @@ const isSettledWrite = isAnyOf(
   answerInterview.matchRejected,
 );
 
-export const startInterviewSync: SessionController = ({ store, user, adapters: { socket } }) => {
-  if (user.role === "admin") return () => undefined;
-
+export const startInterviewSync: SessionController = ({ store, adapters: { socket } }) => {
   /** Fetches rows that the socket did not deliver: it was down, or a block withheld them. */
   function catchUpChat(chatId: string) {
     if (!store.getState().chat.histories[chatId]) return;
@@ -25,21 +23,17 @@ export const startInterviewSync: SessionController = ({ store, user, adapters: {
     store.dispatch(catchUpHistory(chatId)).catch(() => undefined);
   }
 
-  const subscription = store.dispatch(getOpenInterviews.initiate());
-  const unsubscribeFromSocket = socket.subscribe("interview.updated", ({ chatId }) => {
-    store.dispatch(api.util.invalidateTags(["Interviews"]));
-    catchUpChat(chatId);
-  });
-  const removeWriteListener = store.dispatch(
-    addListener({
-      predicate: isSettledWrite,
-      effect: ({ meta }) => catchUpChat(meta.arg.originalArgs.chatId),
+  return [
+    store.dispatch(getOpenInterviews.initiate()).unsubscribe,
+    socket.subscribe("interview.updated", ({ chatId }) => {
+      store.dispatch(api.util.invalidateTags(["Interviews"]));
+      catchUpChat(chatId);
     }),
-  );
-
-  return () => {
-    removeWriteListener();
-    unsubscribeFromSocket();
-    subscription.unsubscribe();
-  };
+    store.dispatch(
+      addListener({
+        predicate: isSettledWrite,
+        effect: ({ meta }) => catchUpChat(meta.arg.originalArgs.chatId),
+      }),
+    ),
+  ];
 };

@@ -1,16 +1,15 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 
+import type { Me } from "../api/types";
+import type { Tick } from "../domain/taskOccurrences";
+
+type Languages = Partial<Pick<Me, "uiLang" | "chatLang">>;
+
 export type OutboxWrite =
   | { kind: "message"; chatId: string; text: string }
-  | {
-      kind: "tick";
-      hireId: string;
-      taskId: string;
-      date: string;
-      isDone: boolean;
-      tappedAt: string;
-    };
+  | ({ kind: "tick"; hireId: string } & Tick)
+  | { kind: "languages"; languages: Languages };
 
 export type OutboxItem = OutboxWrite & {
   /** The client id, by which the server recognizes a repeated attempt. */
@@ -45,10 +44,20 @@ export const outboxSlice = createSlice({
     writeRemoved: (items, { payload: id }: PayloadAction<string>) =>
       items.filter((item) => item.id !== id),
   },
+  selectors: {
+    /** The number of messages and ticks that a sign-out would discard. */
+    selectUnsentCount: (items) => items.filter(({ kind }) => kind !== "languages").length,
+    /** The chat language that the user chose last, until the server acknowledges it. */
+    selectPendingChatLanguage: (items) =>
+      items
+        .filter((item) => item.kind === "languages")
+        .findLast(({ languages }) => languages.chatLang)?.languages.chatLang,
+  },
 });
 
 export const { outboxRestored, writeQueued, writeFailed, writeRetried, writeRemoved } =
   outboxSlice.actions;
+export const { selectUnsentCount, selectPendingChatLanguage } = outboxSlice.selectors;
 
 export function filterChatMessages(items: OutboxItem[], chatId: string): OutboxMessage[] {
   return items.filter(

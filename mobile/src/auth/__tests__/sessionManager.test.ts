@@ -1,7 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
 import { api } from "../../api/client";
-import { meApi } from "../../api/me";
 import { paywallClosed } from "../../api/refusals";
 import { createJsonStorage } from "../../offline/jsonStorage";
 import { meChanged } from "../../store/sessionSlice";
@@ -19,8 +18,6 @@ const { getNotes, saveNote } = api.injectEndpoints({
 
 const refuseWith = (status, code) => () => Promise.reject(createRefusal(status, code));
 const selectNotes = (store) => getNotes.select(undefined)(store.getState()).data;
-const findNotesKey = async ({ storage }) =>
-  (await storage.getAllKeys()).find((key) => key.includes("getNotes"));
 
 async function startWithCachedNotes() {
   const adapters = createFakeAdapters();
@@ -36,9 +33,9 @@ test.each([
   [403, "account_suspended", "suspended"],
 ])("%i %s signs out as %s", async (status, code, reason) => {
   const { adapters, store } = await startWithCachedNotes();
-  adapters.server.setHandler("GET /me", refuseWith(status, code));
+  adapters.server.setHandler("GET /notes", refuseWith(status, code));
 
-  await store.dispatch(meApi.endpoints.getMe.initiate());
+  await store.dispatch(getNotes.initiate(undefined));
 
   expect(store.getState().session).toMatchObject({ status: "signedOut", signOutReason: reason });
 });
@@ -50,59 +47,6 @@ test("another 403 keeps the session", async () => {
   await store.dispatch(saveNote.initiate(undefined));
 
   expect(store.getState().session.status).toBe("signedIn");
-});
-
-test("a persisted query opens after a restart without a network", async () => {
-  const { adapters, stopApp } = await startWithCachedNotes();
-  stopApp();
-
-  const { store } = await startSession(adapters, buildFamily());
-
-  expect(selectNotes(store)).toEqual(["note"]);
-});
-
-test("a persisted query that the server refuses is not restored", async () => {
-  const { adapters, store, stopApp } = await startWithCachedNotes();
-  adapters.server.setHandler("GET /notes", refuseWith(404, "not_found"));
-  await store.dispatch(getNotes.initiate(undefined));
-  stopApp();
-
-  const restarted = await startSession(adapters, buildFamily());
-
-  expect(selectNotes(restarted.store)).toBeUndefined();
-});
-
-test("a refused query is not stored again by a later network error", async () => {
-  const { adapters, store, stopApp } = await startWithCachedNotes();
-  adapters.server.setHandler("GET /notes", refuseWith(404, "not_found"));
-  await store.dispatch(getNotes.initiate(undefined));
-  adapters.server.setHandler("GET /notes", refuseWith(0, "network"));
-  await store.dispatch(getNotes.initiate(undefined));
-  stopApp();
-
-  const restarted = await startSession(adapters, buildFamily());
-
-  expect(selectNotes(restarted.store)).toBeUndefined();
-});
-
-test("an unreadable stored query does not stop the session from starting", async () => {
-  const { adapters, stopApp } = await startWithCachedNotes();
-  stopApp();
-  await adapters.storage.setItem(await findNotesKey(adapters), "{truncated");
-
-  const { store } = await startSession(adapters, buildFamily());
-
-  expect(store.getState().session.status).toBe("signedIn");
-});
-
-test("a restart does not write an unchanged query again", async () => {
-  const { adapters, stopApp } = await startWithCachedNotes();
-  stopApp();
-  const setItem = jest.spyOn(adapters.storage, "setItem");
-
-  await startSession(adapters, buildFamily());
-
-  expect(setItem).not.toHaveBeenCalledWith(await findNotesKey(adapters), expect.anything());
 });
 
 test("a forced sign-out removes the cache and keeps the drafts", async () => {

@@ -1,13 +1,20 @@
 import { NETWORK_ERROR } from "../../adapters/apiErrors";
-import { paywallClosed, sessionRejected } from "../../api/refusals";
-import { selectListedChat } from "../../realtime/chatUpdates";
 import { chatsApi } from "../../api/chats";
+import { paywallClosed, sessionRejected } from "../../api/refusals";
+import { tasksApi } from "../../api/tasks";
+import { selectListedChat } from "../../realtime/chatUpdates";
 import { draftChanged, messagesReceived } from "../../store/chatSlice";
-import { writeQueued, writeRetried } from "../../store/outboxSlice";
+import {
+  selectPendingChatLanguage,
+  selectUnsentCount,
+  writeQueued,
+  writeRetried,
+} from "../../store/outboxSlice";
 import { meChanged } from "../../store/sessionSlice";
 import { buildMessage, disconnectChatServer, serveChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
 import { createRefusal } from "../../test-utils/fakes/server";
+import { buildTask, createHireAdapters } from "../../test-utils/hires";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily, buildHelper } from "../../test-utils/users";
 
@@ -201,3 +208,114 @@ test.each(["resolve", "reject"])(
     expect(adapters.server.getRequests("POST /messages")).toEqual([]);
   },
 );
+
+test("a message that cannot be stored on the phone is marked failed and not sent", async () => {
+  const { adapters, store, storedTexts, queueText } = await startFamilySession();
+  await advanceTime();
+  adapters.storage.setItem = () => Promise.reject(new Error("database or disk is full"));
+
+  queueText("First");
+  await advanceTime();
+
+  expect(store.getState().outbox).toMatchObject([{ text: "First", errorCode: "unknown" }]);
+  expect(storedTexts).toEqual([]);
+});
+
+describe("a tick", () => {
+  const TICKS_ROUTE = "POST /tasks/task-1/ticks";
+
+  async function sendTick(handler: unknown) {
+    const adapters = createHireAdapters();
+    adapters.server.setHandler(TICKS_ROUTE, handler);
+    const { store } = await startSession(adapters, buildHelper());
+    await advanceTime();
+    const tick = { date: "2027-01-11", isDone: true, tappedAt: "2027-01-11T02:00:00Z" };
+    store.dispatch(writeQueued({ kind: "tick", hireId: "hire-1", taskId: "task-1", ...tick }));
+    await advanceTime();
+    return { server: adapters.server, store };
+  }
+
+  test("stores the task that the server returns", async () => {
+    const { store } = await sendTick(buildTask({ revision: 2 }));
+
+    const { data } = tasksApi.endpoints.getTasks.select("hire-1")(store.getState());
+    expect(data.items).toMatchObject([{ revision: 2 }]);
+  });
+
+  test.each([
+    [0, "network", [{ errorCode: null }]],
+    [404, "not_found", []],
+    [409, "hire_ended", [{ errorCode: "hire_ended" }]],
+  ])("answered with %i %s leaves the outbox as %j", async (status, code, expectedOutbox) => {
+    const { store } = await sendTick(() => Promise.reject(createRefusal(status, code)));
+
+    expect(store.getState().outbox).toMatchObject(expectedOutbox);
+  });
+});
+
+describe("a language change", () => {
+  const queueLanguages = (store, languages) =>
+    store.dispatch(writeQueued({ kind: "languages", languages }));
+  const acceptChanges = ({ server }) =>
+    server.setHandler("PATCH /me", ({ body }) => {
+      const me = { ...buildFamily(), ...body };
+      server.setHandler("GET /me", me);
+      return me;
+    });
+
+  test("made offline reaches the account after a reconnect", async () => {
+    const { adapters, store } = await startFamilySession();
+    queueLanguages(store, { chatLang: "fr" });
+    await advanceTime();
+
+    acceptChanges(adapters);
+    adapters.server.sendEvent("connected");
+    await advanceTime();
+
+    expect(store.getState().session.me.chatLang).toBe("fr");
+  });
+
+  test("made offline is sent after a restart", async () => {
+    const { adapters, store, stopApp } = await startFamilySession();
+    queueLanguages(store, { uiLang: "lo" });
+    await advanceTime();
+    stopApp();
+
+    acceptChanges(adapters);
+    const restarted = await startSession(adapters, buildFamily());
+    await advanceTime();
+
+    expect(restarted.store.getState().session.me.uiLang).toBe("lo");
+  });
+
+  test("shows the latest chat language while it is pending", async () => {
+    const { store } = await startFamilySession();
+
+    queueLanguages(store, { chatLang: "fr" });
+    queueLanguages(store, { chatLang: "ja" });
+    queueLanguages(store, { uiLang: "lo" });
+
+    expect(selectPendingChatLanguage(store.getState())).toBe("ja");
+  });
+
+  test("is not counted among the writes that a sign-out warns of", async () => {
+    const { store, queueText } = await startFamilySession();
+
+    queueLanguages(store, { chatLang: "fr" });
+    queueText("Hello");
+
+    expect(selectUnsentCount(store.getState())).toBe(1);
+  });
+
+  test("that the server refuses is dropped", async () => {
+    const { adapters, store } = await startFamilySession();
+    adapters.server.setHandler("PATCH /me", () =>
+      Promise.reject(createRefusal(422, "invalid_input")),
+    );
+
+    queueLanguages(store, { chatLang: "fr" });
+    await advanceTime();
+
+    expect(store.getState().outbox).toEqual([]);
+  });
+});

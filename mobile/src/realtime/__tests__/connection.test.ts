@@ -1,14 +1,26 @@
 import { chatsApi } from "../../api/chats";
-import { selectIsOffline } from "../../store/connectionSlice";
+import { meApi } from "../../api/me";
+import { connectionChanged, selectIsOffline } from "../../store/connectionSlice";
+import { controlAppState } from "../../test-utils/calls";
+import { buildChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
 import { createRefusal } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
+const CHAT_ROUTE = "GET /chats/chat-1";
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask"] }));
+afterEach(() => jest.useRealTimers());
+
 async function startConnectedSession() {
   const adapters = createFakeAdapters();
-  const { store } = await startSession(adapters, buildFamily());
+  const { store, stopApp } = await startSession(adapters, buildFamily());
+  await jest.advanceTimersByTimeAsync(0);
   return {
+    store,
+    stopApp,
+    getChat: () => chatsApi.endpoints.getChat.select("chat-1")(store.getState()).data,
     server: adapters.server,
     isOffline: () => selectIsOffline(store.getState()),
     /** It fails with a network error unless the test sets a handler. */
@@ -33,12 +45,96 @@ test("a network error beside a connected socket leaves the app online", async ()
   expect(isOffline()).toBe(false);
 });
 
+test("a connection that fails with a server error shows the app as offline", async () => {
+  const { server, isOffline } = await startConnectedSession();
+
+  server.sendEvent("connectionFailed", createRefusal(503, "unknown"));
+
+  expect(isOffline()).toBe(true);
+});
+
 test("a reconnect shows the app as online", async () => {
   const { server, isOffline } = await startConnectedSession();
   server.sendEvent("connectionFailed", createRefusal(503, "unknown"));
-  expect(isOffline()).toBe(true);
 
   server.sendEvent("connected");
 
   expect(isOffline()).toBe(false);
+});
+
+test("a return to the network connects without waiting for the backoff", async () => {
+  const { server, store } = await startConnectedSession();
+  store.dispatch(connectionChanged({ isOnline: false }));
+
+  store.dispatch(connectionChanged({ isOnline: true }));
+
+  expect(server.socket.connect).toHaveBeenCalledTimes(2);
+});
+
+test("a return to the foreground refetches the account", async () => {
+  const setAppState = controlAppState();
+  const { server, store } = await startConnectedSession();
+  server.setHandler("GET /me", buildFamily({ displayName: "Emma B" }));
+
+  setAppState("active");
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(store.getState().session.me.family.displayName).toBe("Emma B");
+});
+
+test("an event refreshes the account while another request is in flight", async () => {
+  const { server, store } = await startConnectedSession();
+  server.setHandler("GET /me/export", () => new Promise(() => undefined));
+  store.dispatch(meApi.endpoints.exportAccount.initiate());
+  server.setHandler("GET /me", buildFamily({ displayName: "Emma B" }));
+
+  server.sendEvent("me.updated");
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(store.getState().session.me.family.displayName).toBe("Emma B");
+});
+
+describe("a request that is in flight when the socket connects", () => {
+  async function connectDuringRequest(respond: () => unknown) {
+    const session = await startConnectedSession();
+    session.server.setHandler(CHAT_ROUTE, async () => {
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      return respond();
+    });
+    session.fetchChat();
+    await jest.advanceTimersByTimeAsync(50);
+    session.server.setHandler(CHAT_ROUTE, buildChat({ unreadCount: 1 }));
+    session.server.sendEvent("connected");
+    return session;
+  }
+
+  test.each([
+    ["a response", () => buildChat({ unreadCount: 0 })],
+    ["a network error", () => Promise.reject(createRefusal(0, "network"))],
+  ])("is repeated after %s", async (_outcome, respond) => {
+    const { getChat } = await connectDuringRequest(respond);
+
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(getChat()?.unreadCount).toBe(1);
+  });
+
+  test("is not repeated after a refusal", async () => {
+    const { server } = await connectDuringRequest(() =>
+      Promise.reject(createRefusal(404, "not_found")),
+    );
+
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(server.getRequests(CHAT_ROUTE)).toHaveLength(1);
+  });
+
+  test("is not repeated after the session has stopped", async () => {
+    const { server, stopApp } = await connectDuringRequest(() => buildChat());
+
+    stopApp();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(server.getRequests(CHAT_ROUTE)).toHaveLength(1);
+  });
 });

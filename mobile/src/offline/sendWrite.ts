@@ -1,0 +1,78 @@
+import { isRetryable, NETWORK_ERROR } from "../adapters/apiErrors";
+import { chatsApi } from "../api/chats";
+import { api } from "../api/client";
+import { meApi } from "../api/me";
+import { storeTask, tasksApi } from "../api/tasks";
+import type { ApiError } from "../api/types";
+import type { SessionContext } from "../auth/sessionContext";
+import { receiveMessage } from "../realtime/chatUpdates";
+import type { OutboxItem, OutboxMessage } from "../store/outboxSlice";
+import { meChanged } from "../store/sessionSlice";
+
+/** Makes one attempt at `item` and stores the server's reply. Rejects with an `ApiError`. */
+export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {
+  switch (item.kind) {
+    case "message":
+      return sendMessage(context, item);
+    case "tick":
+      return sendTick(context, item);
+    case "languages":
+      return sendLanguages(context, item);
+  }
+}
+
+/** Sends over the socket, or over HTTP while the socket is down. The server stores it once. */
+async function sendMessage(
+  { store, adapters, user }: SessionContext,
+  { id: clientId, chatId, text }: OutboxMessage,
+): Promise<void> {
+  const input = { chatId, clientId, text };
+
+  /** Another account may have signed in while a request was pending. */
+  function requireSameUser() {
+    if (store.getState().session.me?.id !== user.id) throw NETWORK_ERROR;
+  }
+
+  const message = await adapters.socket.emit("message.send", input).catch((error: ApiError) => {
+    if (error.status !== 0) throw error;
+    requireSameUser();
+    return store
+      .dispatch(chatsApi.endpoints.sendMessage.initiate(input, { track: false }))
+      .unwrap();
+  });
+  requireSameUser();
+  store.dispatch(receiveMessage(message));
+}
+
+async function sendTick(
+  { store }: SessionContext,
+  { id, hireId, taskId, date, isDone, tappedAt }: OutboxItem & { kind: "tick" },
+): Promise<void> {
+  const request = tasksApi.endpoints.tickTask.initiate(
+    { taskId, tick: { clientId: id, date, isDone, tappedAt } },
+    { track: false },
+  );
+  try {
+    store.dispatch(storeTask(await store.dispatch(request).unwrap()));
+  } catch (cause) {
+    const error = cause as ApiError;
+    if (!isRetryable(error)) {
+      store.dispatch(api.util.invalidateTags(["Hires", { type: "Tasks", id: hireId }]));
+    }
+    // The tick of a deleted task has nothing left to change.
+    if (error.status !== 404) throw error;
+  }
+}
+
+async function sendLanguages(
+  { store }: SessionContext,
+  { languages }: OutboxItem & { kind: "languages" },
+): Promise<void> {
+  const request = meApi.endpoints.updatePreferences.initiate(languages, { track: false });
+  try {
+    store.dispatch(meChanged(await store.dispatch(request).unwrap()));
+  } catch (cause) {
+    // No screen offers to retry or discard a refused change, so it is dropped.
+    if (isRetryable(cause as ApiError)) throw cause;
+  }
+}
