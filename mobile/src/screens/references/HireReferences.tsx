@@ -25,8 +25,12 @@ export function HireReferences({ hire }: { hire: Hire }) {
   const [isWriting, setIsWriting] = useState(false);
   const name = getUserName(t, hire.otherUser);
 
-  function renderStatus({ status, opensAt, written, receivedHiddenUntil }: HireReferencesState) {
+  function renderStatus(state: HireReferencesState) {
+    const { status, opensAt, written, received, receivedHiddenUntil } = state;
     if (status === "published") return null;
+    if (status === "unavailable" && received) {
+      return <Notice tone="neutral" icon="time-outline" message={t("errors.reference_closed")} />;
+    }
     if (status !== "open") {
       const date = formatDate(t, written?.publishedAt ?? opensAt);
       const icon = status === "too_early" ? "time-outline" : "eye-off-outline";
