@@ -30,7 +30,7 @@ export interface NetworkMonitor {
   subscribe(listener: (state: NetworkState) => void): Unsubscribe;
 }
 
-export type ServerEvents = Schemas["ServerEvents"];
+type ServerEvents = Schemas["ServerEvents"];
 export type ClientEventPayloads = Schemas["ClientEventPayloads"];
 export type ClientEventReplies = Schemas["ClientEventReplies"];
 

@@ -8,14 +8,14 @@ interface Page {
 }
 
 type Result<Data> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
-type SendRequest = (request: {
+type PageRequester = (request: {
   url: string;
   params: object;
 }) => Partial<Result<unknown>> | PromiseLike<Partial<Result<unknown>>>;
 
 /** Loads a list that the app needs whole, as one page with the items of all. */
 export async function fetchAllPages<ListPage extends Page>(
-  sendRequest: SendRequest,
+  sendRequest: PageRequester,
   url: string,
 ): Promise<Result<ListPage>> {
   const items: ListPage["items"] = [];

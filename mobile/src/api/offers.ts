@@ -14,7 +14,7 @@ interface SendOfferArguments {
 }
 
 // A refusal invalidates the tags too, so after a 409 the chat shows the current offer.
-export const offersApi = api.injectEndpoints({
+const offersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getLatestOffers: build.query<Offer[], string>({
       query: (chatId) => ({

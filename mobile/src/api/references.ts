@@ -8,7 +8,7 @@ interface Target {
   referenceId: string;
 }
 
-export const referencesApi = api.injectEndpoints({
+const referencesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listReferences: build.infiniteQuery<Schemas["ReferencePage"], string, string | null>({
       infiniteQueryOptions: CURSOR_PAGINATION,

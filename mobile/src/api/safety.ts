@@ -25,7 +25,7 @@ interface Target {
 
 const getChangedTags = (_result: unknown, error: unknown) => (error ? [] : VISIBILITY_TAGS);
 
-export const safetyApi = api.injectEndpoints({
+const safetyApi = api.injectEndpoints({
   endpoints: (build) => ({
     createReport: build.mutation<void, Target & Schemas["ReportInput"]>({
       query: ({ userId, ...data }) => ({ method: "POST", url: `/users/${userId}/reports`, data }),

@@ -19,7 +19,7 @@ interface UploadOptions {
   onProgress: (progress: UploadProgress) => void;
 }
 
-function parseBody(body: string): unknown {
+function parseJsonOrNull(body: string): unknown {
   try {
     return JSON.parse(body);
   } catch {
@@ -64,7 +64,7 @@ export function uploadMedia(
       .catch(() => Promise.reject(NETWORK_ERROR));
     if (status === 200) return;
 
-    const error = status === 413 ? tooLargeError : createApiError(status, parseBody(body));
+    const error = status === 413 ? tooLargeError : createApiError(status, parseJsonOrNull(body));
     dispatch(checkSessionRefusal(error));
     throw error;
   };

@@ -77,7 +77,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
     await adapters.clearMediaCache().catch(() => undefined);
   }
 
-  async function fetchMe(token: string): Promise<Me> {
+  async function fetchAccount(token: string): Promise<Me> {
     store.dispatch(credentialsLoaded({ token, me: null }));
     return store.dispatch(meApi.endpoints.getMe.initiate(undefined, { subscribe: false })).unwrap();
   }
@@ -93,7 +93,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
         if (!token) return void store.dispatch(sessionEnded(null));
         await startSession(
           token,
-          (await deviceStorage.read<Me>(ME_STORAGE_NAME)) ?? (await fetchMe(token)),
+          (await deviceStorage.read<Me>(ME_STORAGE_NAME)) ?? (await fetchAccount(token)),
         );
       } catch {
         // A locked keychain or an unreachable server is not a sign-out.

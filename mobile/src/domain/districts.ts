@@ -2,7 +2,7 @@
 // Centres: centroids of the polygons in pcrete/gsvloader-demo (MIT).
 import districts from "./bangkokDistricts.json";
 
-export type District = (typeof districts)[number];
+type District = (typeof districts)[number];
 
 export interface Coordinates {
   latitude: number;

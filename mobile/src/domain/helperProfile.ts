@@ -24,7 +24,7 @@ export interface DraftMedia {
 }
 
 /** Returns the Gregorian year of a Gregorian or Buddhist-era year in any script. */
-export function parseBirthYear(text: string): number | null {
+function parseBirthYear(text: string): number | null {
   const year = parseLocalizedInteger(text);
   if (year === null) return null;
   return year >= MIN_BUDDHIST_ERA_YEAR ? year - BUDDHIST_ERA_OFFSET_YEARS : year;

@@ -6,7 +6,7 @@ import { addDays, parseBangkokTime } from "./dates";
 
 export type Interview = Schemas["InterviewResponse"];
 /** "due": scheduled, and from `DUE_LEAD_MINUTES` before its time until it expires. */
-export type InterviewPhase = Interview["status"] | "due" | "expired" | "finished";
+type InterviewPhase = Interview["status"] | "due" | "expired" | "finished";
 
 export const INTERVIEW_MODES = ["video", "in_person"] as const;
 export const MAX_PROPOSED_TIME_COUNT = 3;
@@ -42,7 +42,7 @@ export function collectLatestInterviewRowIds(messages: Message[]): Set<string> {
 }
 
 /** A Bangkok date as YYYY-MM-DD and a time as HH:mm. */
-export interface TimeSlot {
+interface TimeSlot {
   date: string;
   time: string;
 }

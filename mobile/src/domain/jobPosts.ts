@@ -29,7 +29,7 @@ export const jobPostSchema = z
     error: "validation.salaryRange",
   });
 
-export type JobPostFormValues = z.input<typeof jobPostSchema>;
+type JobPostFormValues = z.input<typeof jobPostSchema>;
 
 export function buildNewPostValues(district: string | null | undefined): JobPostFormValues {
   return {

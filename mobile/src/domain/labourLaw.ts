@@ -27,7 +27,7 @@ export interface WorkTerms {
 /** The terms of a form, whose salary may be missing or invalid. */
 export type DraftTerms = Omit<WorkTerms, "salaryThb"> & { salaryThb?: number };
 
-export interface LabourWarning {
+interface LabourWarning {
   field: keyof WorkTerms;
   code: "belowMinimumWage" | "noRestDay" | "overDailyHours" | "overWeeklyHours";
 }

@@ -8,7 +8,7 @@ const BURMESE_LETTER_WA = /\u101d/g;
 const INTEGER_PATTERN = /^(\d+|\d{1,3}([\s,.，．]\d{3})+)$/;
 
 /** Replaces the digits of other scripts with ASCII digits. */
-export function normalizeDigits(text: string): string {
+export function convertToAsciiDigits(text: string): string {
   return text.replace(/[\u0660-\uff19]/g, (character) => {
     const codePoint = character.charCodeAt(0);
     const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
@@ -18,7 +18,7 @@ export function normalizeDigits(text: string): string {
 
 /** Normalizes the digits of a field that holds only a number. */
 export function normalizeNumberField(text: string): string {
-  return normalizeDigits(text).replace(BURMESE_LETTER_WA, "0");
+  return convertToAsciiDigits(text).replace(BURMESE_LETTER_WA, "0");
 }
 
 /** Parses a whole number in any script, with optional thousands separators and baht sign. */

@@ -1,4 +1,4 @@
-import { normalizeDigits } from "./numbers";
+import { convertToAsciiDigits } from "./numbers";
 
 // Dates, ranges of clock times and amounts with thousands separators.
 const OTHER_NUMBER_PATTERNS = [
@@ -18,7 +18,7 @@ const PHONE_PATTERNS = [
 export function containsPhoneNumber(text: string): boolean {
   const remainingText = OTHER_NUMBER_PATTERNS.reduce(
     (currentText, pattern) => currentText.replace(pattern, "#"),
-    normalizeDigits(text),
+    convertToAsciiDigits(text),
   );
   return PHONE_PATTERNS.some((pattern) => pattern.test(remainingText));
 }

@@ -6,7 +6,7 @@ import type { AppStore, RootState } from "../store";
 import { chatStateRestored } from "../store/chatSlice";
 import { feedSettingsChanged } from "../store/feedSlice";
 import { observeState } from "../store/observeState";
-import { draftChanged } from "../store/profileDraftSlice";
+import { profileDraftChanged } from "../store/profileDraftSlice";
 import type { JsonStorage } from "./jsonStorage";
 
 /** Restores the value stored under `name`, then stores the selected value after each change. */
@@ -25,5 +25,5 @@ export async function persistState<Value>(
 export const persistUserState: SessionController = async (context) => [
   await persistState(context, "chats", (state) => state.chat.stored, chatStateRestored),
   await persistState(context, "feedSettings", (state) => state.feed.settings, feedSettingsChanged),
-  await persistState(context, "profileDraft", (state) => state.profileDraft, draftChanged),
+  await persistState(context, "profileDraft", (state) => state.profileDraft, profileDraftChanged),
 ];

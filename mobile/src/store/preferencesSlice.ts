@@ -4,7 +4,7 @@ import type { UiLanguage } from "../api/types";
 import type { ThemeMode } from "../theme/useTheme";
 
 /** Settings of this phone, kept across accounts. */
-export interface Preferences {
+interface Preferences {
   uiLang: UiLanguage;
   themeMode: ThemeMode;
   isDataSaverOn: boolean;

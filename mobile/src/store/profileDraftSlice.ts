@@ -19,8 +19,8 @@ export const profileDraftSlice = createSlice({
   name: "profileDraft",
   initialState: null as ProfileDraft | null,
   reducers: {
-    draftChanged: (_draft, { payload }: PayloadAction<ProfileDraft | null>) => payload,
+    profileDraftChanged: (_draft, { payload }: PayloadAction<ProfileDraft | null>) => payload,
   },
 });
 
-export const { draftChanged } = profileDraftSlice.actions;
+export const { profileDraftChanged } = profileDraftSlice.actions;

@@ -1,7 +1,9 @@
 import type { InboxNotification } from "../api/notifications";
 import { buildUserSummary } from "./users";
 
-export function buildNotification(overrides: Partial<InboxNotification> = {}): InboxNotification {
+export function buildInboxNotification(
+  overrides: Partial<InboxNotification> = {},
+): InboxNotification {
   return {
     id: "notification-1",
     kind: "message",

@@ -44,7 +44,13 @@ function escapeMarkup(text: string): string {
   return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;");
 }
 
-function buildNotification({ id, title, body, target, channel }: LocalNotification): Notification {
+function buildNotifeeNotification({
+  id,
+  title,
+  body,
+  target,
+  channel,
+}: LocalNotification): Notification {
   return {
     id,
     title: escapeMarkup(title),
@@ -106,7 +112,7 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   for (const reminder of upcomingReminders) {
     // Notifee throws for a past timestamp, and time passes in this loop.
     if (reminder.timestampMs <= Date.now()) continue;
-    await notifee.createTriggerNotification(buildNotification(reminder), {
+    await notifee.createTriggerNotification(buildNotifeeNotification(reminder), {
       type: TriggerType.TIMESTAMP,
       timestamp: reminder.timestampMs,
       // WorkManager, the default, is deferred by Doze. This alarm type needs no permission.
@@ -175,7 +181,7 @@ export function createNativeLocalNotifications(): LocalNotifications {
     display: (content) =>
       enqueue(async () => {
         if (!(await hasPermission())) return;
-        const notification = buildNotification(content);
+        const notification = buildNotifeeNotification(content);
         await notifee.displayNotification(
           content.hasCallActions && labels ? addCallActions(notification, labels) : notification,
         );
@@ -186,7 +192,7 @@ export function createNativeLocalNotifications(): LocalNotifications {
       enqueue(async () => {
         // iOS keeps the microphone open through the audio background mode.
         if (Platform.OS !== "android") return;
-        const notification = buildNotification({ ...content, channel: "ongoingCall" });
+        const notification = buildNotifeeNotification({ ...content, channel: "ongoingCall" });
         await notifee.displayNotification({
           ...notification,
           android: {

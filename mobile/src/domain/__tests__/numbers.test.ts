@@ -1,5 +1,5 @@
 import { salaryField } from "../fields";
-import { formatBaht, formatDuration, normalizeDigits } from "../numbers";
+import { formatBaht, formatDuration, convertToAsciiDigits } from "../numbers";
 
 test.each([
   "15,000",
@@ -22,7 +22,7 @@ test.each(["15,5", "", "99999999999", "0", "-5", "15k"])("salary '%s' is a field
 });
 
 test("normalizing digits leaves letters unchanged", () => {
-  expect(normalizeDigits("น้ำ ๑ ဝ")).toBe("น้ำ 1 ဝ");
+  expect(convertToAsciiDigits("น้ำ ๑ ဝ")).toBe("น้ำ 1 ဝ");
 });
 
 test("money has a baht sign and thousands separators", () => {

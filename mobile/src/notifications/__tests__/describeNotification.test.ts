@@ -1,6 +1,6 @@
 import type { InboxNotification } from "../../api/notifications";
 import { i18n } from "../../i18n";
-import { buildNotification } from "../../test-utils/notifications";
+import { buildInboxNotification } from "../../test-utils/notifications";
 import { describeNotification, KIND_STYLES } from "../describeNotification";
 
 const DATA = {
@@ -12,7 +12,7 @@ const DATA = {
 };
 
 function describeKind(kind: InboxNotification["kind"], overrides?: Partial<InboxNotification>) {
-  return describeNotification(i18n.t, buildNotification({ kind, data: DATA, ...overrides }));
+  return describeNotification(i18n.t, buildInboxNotification({ kind, data: DATA, ...overrides }));
 }
 
 test.each(Object.keys(KIND_STYLES) as InboxNotification["kind"][])("%s has a wording", (kind) => {

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { isRetryable } from "../../adapters/apiErrors";
-import { helpersApi } from "../../api/helpers";
+import { profileViewsApi } from "../../api/profileViews";
 import type { ApiError } from "../../api/types";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
@@ -34,7 +34,9 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   const isFocused = useIsFocused();
   const isInCall = useAppSelector(selectIsInCall);
   // A repeated 402 would open the paywall again.
-  const query = helpersApi.useOpenHelperProfileQuery(route.params, { refetchOnReconnect: false });
+  const query = profileViewsApi.useOpenHelperProfileQuery(route.params, {
+    refetchOnReconnect: false,
+  });
   const [isReportOpen, setIsReportOpen] = useState(false);
   const [isVideoInView, setIsVideoInView] = useState(true);
   const error = query.error as ApiError | undefined;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { helpersApi } from "../../api/helpers";
+import { profileViewsApi } from "../../api/profileViews";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { contentColumn, radii } from "../../theme/spacing";
 import { HelperProfileBody } from "../discover/HelperProfileBody";
@@ -17,7 +17,7 @@ export function ProfilePreview() {
     </Skeleton>
   );
   return (
-    <QueryView query={helpersApi.useGetProfilePreviewQuery()} skeleton={skeleton}>
+    <QueryView query={profileViewsApi.useGetProfilePreviewQuery()} skeleton={skeleton}>
       {(helper) => (
         <View style={styles.frame}>
           <HelperProfileBody helper={helper} />

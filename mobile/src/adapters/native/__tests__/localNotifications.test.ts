@@ -48,7 +48,7 @@ function setAuthorization(authorizationStatus: AuthorizationStatus) {
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
 }
 
-function buildReminder(offsetMinutes: number) {
+function buildReminderAfter(offsetMinutes: number) {
   return {
     ...MESSAGE,
     id: String(offsetMinutes),
@@ -137,14 +137,14 @@ test("a failed display does not stop the dismissal that follows it", async () =>
 });
 
 test("replaceReminders cancels the old reminders and skips past ones", async () => {
-  await createNativeLocalNotifications().replaceReminders([-5, 5].map(buildReminder));
+  await createNativeLocalNotifications().replaceReminders([-5, 5].map(buildReminderAfter));
 
   expect(notifee.cancelTriggerNotifications).toHaveBeenCalled();
   expect(getScheduledIds()).toEqual(["5"]);
 });
 
 test("replaceReminders keeps the earliest 50", async () => {
-  const reminders = Array.from({ length: 70 }, (_, index) => buildReminder(70 - index));
+  const reminders = Array.from({ length: 70 }, (_, index) => buildReminderAfter(70 - index));
 
   await createNativeLocalNotifications().replaceReminders(reminders);
 

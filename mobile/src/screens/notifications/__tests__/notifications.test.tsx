@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { controlAppState } from "../../../test-utils/calls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { buildNotification } from "../../../test-utils/notifications";
+import { buildInboxNotification } from "../../../test-utils/notifications";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
   setAppState = controlAppState();
   adapters = createFakeAdapters();
   adapters.server.setHandler("GET /notifications", {
-    items: [buildNotification()],
+    items: [buildInboxNotification()],
     nextCursor: null,
   });
   adapters.server.setHandler("GET /notifications/unread-count", { unreadCount: 1 });
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 function receivePush(userId = "helper-1") {
   return act(async () =>
-    adapters.server.sendEvent("push", { userId, notification: buildNotification() }),
+    adapters.server.sendEvent("push", { userId, notification: buildInboxNotification() }),
   );
 }
 
@@ -100,7 +100,7 @@ describe("the inbox", () => {
     adapters.server.setHandler("GET /notifications/unread-count", { unreadCount: 2 });
 
     await act(async () =>
-      adapters.server.sendEvent("notification.new", { notification: buildNotification() }),
+      adapters.server.sendEvent("notification.new", { notification: buildInboxNotification() }),
     );
 
     expect(await screen.findByText("2 unread")).toBeOnTheScreen();

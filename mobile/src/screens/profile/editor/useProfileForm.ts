@@ -16,7 +16,7 @@ import {
 } from "../../../domain/helperProfile";
 import { useAppDispatch, useAppStore, useMe } from "../../../store/hooks";
 import {
-  draftChanged,
+  profileDraftChanged,
   type EditorPosition,
   type ProfileDraft,
 } from "../../../store/profileDraftSlice";
@@ -83,7 +83,7 @@ export function useProfileForm(profile: OwnProfile, initialStep?: FieldStep) {
       // The store freezes what it receives, and the form mutates its own values.
       const values: ProfileValues = JSON.parse(serializedValues);
       const hasChanges = serializedValues !== JSON.stringify(baseDraft.values);
-      dispatch(draftChanged(hasChanges ? { ...baseDraft, values, position } : null));
+      dispatch(profileDraftChanged(hasChanges ? { ...baseDraft, values, position } : null));
     }
 
     saveDraft();

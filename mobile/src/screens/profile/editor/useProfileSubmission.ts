@@ -15,7 +15,7 @@ import {
 } from "../../../domain/helperProfile";
 import { getErrorMessage } from "../../../i18n/labels";
 import { useAppDispatch } from "../../../store/hooks";
-import { draftChanged } from "../../../store/profileDraftSlice";
+import { profileDraftChanged } from "../../../store/profileDraftSlice";
 import type { ProfileForm } from "./useProfileForm";
 
 const UPLOAD_STEPS = ["video", "document"] as const;
@@ -31,7 +31,7 @@ export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldSt
   const [isConfirmingReview, setIsConfirmingReview] = useState(false);
 
   function discardDraft() {
-    dispatch(draftChanged(null));
+    dispatch(profileDraftChanged(null));
     // Deletes the ID photo's local copies. Only the video cache can refuse, while in use.
     clearMediaCache().catch(() => undefined);
     navigation.goBack();

@@ -1,7 +1,7 @@
 import { api } from "./client";
 import type { Schemas } from "./types";
 
-export const helpersApi = api.injectEndpoints({
+export const profileViewsApi = api.injectEndpoints({
   endpoints: (build) => ({
     openHelperProfile: build.query<
       Schemas["ProfileViewResponse"],
