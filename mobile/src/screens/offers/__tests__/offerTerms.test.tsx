@@ -76,3 +76,21 @@ test("the notes of an offer can be translated", async () => {
     { body: { source: "offer_notes", id: "offer-1" } },
   ]);
 });
+
+describe("before an offer is accepted", () => {
+  beforeEach(async () => {
+    await openChat([buildOffer({ fromId: "helper-1" })]);
+    await pressButton("Accept");
+  });
+
+  test("the family reads that it pays the helper directly", () => {
+    expect(screen.getByText(/^The family pays the helper directly/)).toBeOnTheScreen();
+  });
+
+  test("the family reads the helper's statutory rights", () => {
+    expect(screen.getByText("A 1-hour break each day")).toBeOnTheScreen();
+    expect(screen.getByText("13 public holidays a year")).toBeOnTheScreen();
+    expect(screen.getByText("6 days of leave after one year")).toBeOnTheScreen();
+    expect(screen.getByText("Up to 30 paid sick days a year")).toBeOnTheScreen();
+  });
+});
