@@ -45,10 +45,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         "FOREGROUND_SERVICE_MICROPHONE",
         "VIBRATE",
       ],
+      // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera needs it before Android 10.
       blockedPermissions: [
         "ACCESS_FINE_LOCATION",
         "READ_EXTERNAL_STORAGE",
-        "WRITE_EXTERNAL_STORAGE",
         "SYSTEM_ALERT_WINDOW",
       ].map((name) => `android.permission.${name}`),
     },
