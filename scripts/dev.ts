@@ -29,7 +29,6 @@ const preparation = spawnSync(
 );
 if (preparation.status !== 0) process.exit(1);
 
-console.log("Browser preview: http://localhost:8081");
 concurrently(
   [
     {
