@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 
+import { CallOverlay } from "../screens/calls/CallOverlay";
 import { ChatScreen } from "../screens/chats/ChatScreen";
 import { ProfileDetailScreen } from "../screens/discover/ProfileDetailScreen";
 import { GuideScreen } from "../screens/guide/GuideScreen";
@@ -10,6 +11,7 @@ import { JobPostDetailScreen } from "../screens/jobs/JobPostDetailScreen";
 import { JobPostFormScreen } from "../screens/jobs/JobPostFormScreen";
 import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
 import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
+import { useNotificationNavigation } from "../screens/notifications/useNotificationNavigation";
 import { ProfileEditorScreen } from "../screens/profile/ProfileEditorScreen";
 import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
 import { ReferencesScreen } from "../screens/references/ReferencesScreen";
@@ -17,9 +19,7 @@ import { ReportSentScreen } from "../screens/safety/ReportSentScreen";
 import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
 import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
 import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
-import { CallOverlay } from "../screens/calls/CallOverlay";
-import { useNotificationNavigation } from "../screens/notifications/useNotificationNavigation";
-import { useAppSelector, useAppStore } from "../store/hooks";
+import { useAppSelector, useMe } from "../store/hooks";
 import { MainTabs } from "./MainTabs";
 import type { RootStackParamList } from "./types";
 
@@ -54,7 +54,7 @@ export function SignedInNavigator() {
 /** The bottom of the stack. It stays mounted, so it hosts the effects that open other screens. */
 function TabsScreen() {
   const navigation = useNavigation();
-  const store = useAppStore();
+  const needsProfile = useMe().helper?.verifyStatus === "draft";
   const isPaywallOpen = useAppSelector((state) => state.session.paywall !== null);
   useNotificationNavigation();
 
@@ -63,9 +63,8 @@ function TabsScreen() {
   }, [isPaywallOpen, navigation]);
 
   useEffect(() => {
-    if (store.getState().session.me?.helper?.verifyStatus === "draft")
-      navigation.navigate("ProfileEditor");
-  }, [store, navigation]);
+    if (needsProfile) navigation.navigate("ProfileEditor");
+  }, [needsProfile, navigation]);
 
   return <MainTabs />;
 }

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { EditorStep } from "../domain/helperProfile";
+
 /** Screens inside a tab's stack, above which the tab bar stays visible. */
 export type TabStackParamList = {
   Feed: undefined;
@@ -43,7 +45,7 @@ export type TabParamList = Record<
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProfileDetail: { helperId: string; helperName?: string };
-  ProfileEditor: { step?: string } | undefined;
+  ProfileEditor: { step?: EditorStep } | undefined;
   ProfilePreview: undefined;
   Subscription: undefined;
   JobPosts: undefined;

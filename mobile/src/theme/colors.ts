@@ -52,7 +52,6 @@ export const darkColors: Colors = {
 /** Colours over video, which are the same in both themes. */
 export const mediaColors = {
   text: "#FFFFFF",
-  textMuted: "#F1E6E2",
   background: "#1A1413",
   control: "rgba(26,20,19,0.76)",
   hangUp: "#D12F39",

@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 export const touchTargets = { min: 44, regular: 48, large: 56 };
 export const opacities = { pressed: 0.85, disabled: 0.55 };

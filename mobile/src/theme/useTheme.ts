@@ -22,7 +22,7 @@ export const themes = {
   dark: createTheme(true, darkColors),
 };
 
-export type Theme = typeof themes.light;
+type Theme = typeof themes.light;
 export type Tone = keyof Theme["tints"];
 
 /** Provide "dark" around controls that lie over video. */

@@ -2,23 +2,20 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroup } from "../../components/Chip";
 import { DistrictField } from "../../components/DistrictField";
 import { Field } from "../../components/Field";
 import { SegmentedControl } from "../../components/SegmentedControl";
-import { SKILL_ICONS, SKILLS } from "../../components/skills";
-import { Column, Row } from "../../components/Stack";
-import { FormTextField } from "../../components/TextField";
 import {
   buildFilterFormValues,
   type FeedFilters,
   feedFilterSchema,
   NO_FILTERS,
 } from "../../domain/feedFilters";
-import { LANGUAGES } from "../../domain/languages";
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { FilterSheet } from "../common/FilterSheet";
+import { SalaryRangeFields } from "../jobs/SalaryRangeFields";
+import { LanguagesField, SkillsField } from "../profile/ProfileChipFields";
 
 /** Mounted only while open, so that each opening starts from the applied filters. */
 export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
@@ -89,48 +86,19 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
           />
         )}
       />
-      <Row gap="md" style={{ alignItems: "flex-start" }}>
-        {(["salaryMin", "salaryMax"] as const).map((name) => (
-          <Column key={name} isFlexible>
-            <FormTextField
-              control={control}
-              name={name}
-              label={t(`jobs.${name}`)}
-              placeholder={t("common.any")}
-              prefix="฿"
-              keyboardType="number-pad"
-            />
-          </Column>
-        ))}
-      </Row>
+      <SalaryRangeFields control={control} placeholder={t("common.any")} />
       <Controller
         control={control}
         name="skills"
         render={({ field: { value, onChange } }) => (
-          <Field label={t("feedFilters.skills")}>
-            <ChipGroup
-              options={SKILLS.map((skill) => ({
-                value: skill,
-                label: t(`skills.${skill}`),
-                ...SKILL_ICONS[skill],
-              }))}
-              values={value}
-              onChange={onChange}
-            />
-          </Field>
+          <SkillsField label={t("feedFilters.skills")} values={value} onChange={onChange} />
         )}
       />
       <Controller
         control={control}
         name="languages"
         render={({ field: { value, onChange } }) => (
-          <Field label={t("feedFilters.languages")}>
-            <ChipGroup
-              options={LANGUAGES.map((code) => ({ value: code, label: t(`languages.${code}`) }))}
-              values={value}
-              onChange={onChange}
-            />
-          </Field>
+          <LanguagesField label={t("feedFilters.languages")} values={value} onChange={onChange} />
         )}
       />
     </FilterSheet>

@@ -24,11 +24,11 @@ import { DISCOVER_HEADER_HEIGHT } from "./DiscoverHeader";
 import { FeedActions } from "./FeedActions";
 import { FeedCaption } from "./FeedCaption";
 import { StatusBarScrim } from "./MediaScrim";
-import { SwipeCard, type SwipeCardHandle } from "./SwipeCard";
+import { type CardSlot, SwipeCard, type SwipeCardHandle } from "./SwipeCard";
 import type { FeedDeck } from "./useFeedDeck";
 import { useVideoPolicy } from "./useVideoPolicy";
 
-const SLOTS = ["previous", "current", "next"] as const;
+const SLOTS: CardSlot[] = ["previous", "current", "next"];
 
 /** The stacked cards and their controls. It decides which cards hold a player: at most two. */
 export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["HelperCard"] }) {
@@ -41,7 +41,7 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
   const canHoldPlayers = useIsFocused() && !isInCall;
   const [pausedHelperId, setPausedHelperId] = useState<string>();
   const [failedHelperId, setFailedHelperId] = useState<string>();
-  const currentCard = useRef<SwipeCardHandle>(null);
+  const currentCardRef = useRef<SwipeCardHandle>(null);
   const isRevealingPrevious = useSharedValue(false);
   const progress = useSharedValue(0);
   const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
@@ -65,22 +65,22 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
     navigation.navigate("ProfileDetail", { helperId: helper.id, helperName: helper.displayName });
   }
 
-  const performAction = (action: FeedAction) => currentCard.current?.performAction(action);
+  const animateExit = (action: FeedAction) => currentCardRef.current?.animateExit(action);
 
-  function renderCard(slot: (typeof SLOTS)[number], item: Schemas["FeedItem"]) {
+  function renderCard(slot: CardSlot, item: Schemas["FeedItem"]) {
     const isCurrent = slot === "current";
     const needsPlayer = isCurrent || (slot === "next" && canPreload);
     const hasPlayer = canHoldPlayers && needsPlayer && item.helper.id !== failedHelperId;
     return (
       <SwipeCard
         key={item.helper.id}
-        ref={isCurrent ? currentCard : undefined}
+        ref={isCurrent ? currentCardRef : undefined}
         slot={slot}
         hasPrevious={deck.previous !== undefined}
         hasNext={deck.next !== undefined}
         isRevealingPrevious={isRevealingPrevious}
         revertedDecision={isCurrent ? deck.revertedDecision : undefined}
-        onAction={deck.performAction}
+        onAction={deck.applyAction}
         onTap={openProfile}
       >
         <PosterVideo
@@ -111,7 +111,7 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
           style={styles.retry}
         />
       )}
-      <Column gap="sm" style={[styles.rail, { top: insets.top + DISCOVER_HEADER_HEIGHT }]}>
+      <Column gap="sm" style={[styles.sideControls, { top: insets.top + DISCOVER_HEADER_HEIGHT }]}>
         <IconButton
           variant="media"
           icon={isPlaying ? "pause" : "play"}
@@ -123,21 +123,21 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
           icon="chevron-down"
           label={t("feed.next")}
           isDisabled={!deck.next}
-          onPress={() => performAction("next")}
+          onPress={() => animateExit("next")}
         />
         {deck.previous && (
           <IconButton
             variant="media"
             icon="chevron-up"
             label={t("feed.previous")}
-            onPress={() => performAction("previous")}
+            onPress={() => animateExit("previous")}
           />
         )}
       </Column>
       <FeedActions
         canUndo={deck.canUndo}
         onUndo={deck.undoSwipe}
-        onDecide={performAction}
+        onDecide={animateExit}
         onOpenProfile={openProfile}
       />
       <Animated.View style={[styles.progress, progressStyle]} />
@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
   // A stacking context of its own keeps the cards' z-indexes below the controls.
   cards: { flex: 1, zIndex: 0, isolation: "isolate" },
   retry: { position: "absolute", top: "48%", alignSelf: "center", maxWidth: "90%" },
-  rail: { position: "absolute", right: spacing.lg },
+  sideControls: { position: "absolute", right: spacing.lg },
   progress: {
     position: "absolute",
     bottom: 0,

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import type { Schemas } from "../../api/types";
 import { Badge } from "../../components/Badge";
@@ -10,14 +10,13 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { VideoPlayer } from "../../components/VideoPlayer";
 import { getBangkokToday } from "../../domain/dates";
-import { getDistrictName } from "../../domain/districts";
-import { formatBaht } from "../../domain/numbers";
 import { formatShortDate } from "../../i18n/dates";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { RecentReferences } from "../references/RecentReferences";
 import { HelperChecksCard } from "./HelperChecksCard";
 import { HelperName } from "./HelperName";
+import { KeyFacts } from "./KeyFacts";
 import { useVideoPolicy } from "./useVideoPolicy";
 
 // Fractions of the window's height.
@@ -35,13 +34,12 @@ interface Props {
 
 /** A helper's profile as families see it. It scrolls, and its video reaches the screen's edges. */
 export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoScroll }: Props) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { getVideoUrl } = useVideoPolicy();
   const [hasPlayed, setHasPlayed] = useState(false);
   const videoHeight =
     useWindowDimensions().height * (hasPlayed ? VIDEO_HEIGHT_FRACTION : POSTER_HEIGHT_FRACTION);
-  const divider = <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 
   return (
     <ScrollView
@@ -61,13 +59,13 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
       />
       <Column gap="lg" style={[styles.content, { backgroundColor: colors.background }]}>
         <Column gap="xs">
-          <Row isWrapping style={styles.spread}>
+          <Row isWrapping style={styles.spaceBetween}>
             <HelperName helper={helper} />
             {helper.checks && (
               <Badge tone="success" icon="shield-checkmark" label={t("common.verified")} />
             )}
           </Row>
-          <Row isWrapping style={styles.spread}>
+          <Row isWrapping style={styles.spaceBetween}>
             <Text variant="caption" color="textMuted">
               {helper.lastActiveOn === getBangkokToday()
                 ? t("helperProfile.activeToday")
@@ -79,19 +77,7 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
             {children}
           </Row>
         </Column>
-        <Row style={styles.facts}>
-          <KeyFact value={formatBaht(helper.salaryThb)} label={t("common.perMonth")} />
-          {divider}
-          <KeyFact
-            value={t("common.years", { count: helper.experienceYears })}
-            label={t(`roleTypes.${helper.roleType}`)}
-          />
-          {divider}
-          <KeyFact
-            value={getDistrictName(helper.district, i18n.language)}
-            label={t(`liveIn.${helper.liveIn}`)}
-          />
-        </Row>
+        <KeyFacts helper={helper} />
         {helper.checks && <HelperChecksCard checks={helper.checks} />}
         <ChipSection title={t("helperProfile.skills")}>
           {helper.skills.map((skill) => (
@@ -106,19 +92,6 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
         <RecentReferences userId={helper.id} role="helper" name={helper.displayName} />
       </Column>
     </ScrollView>
-  );
-}
-
-function KeyFact({ value, label }: { value: string; label: string }) {
-  return (
-    <Column style={styles.fact}>
-      <Text variant="h3" align="center" maxFontSizeMultiplier={1.3}>
-        {value}
-      </Text>
-      <Text variant="footnote" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
-        {label}
-      </Text>
-    </Column>
   );
 }
 
@@ -141,8 +114,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
   },
-  spread: { justifyContent: "space-between" },
-  facts: { alignItems: "stretch" },
-  fact: { flex: 1, justifyContent: "center" },
-  divider: { width: 1 },
+  spaceBetween: { justifyContent: "space-between" },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { mediaColors } from "../../theme/colors";
 
-function addOpacity(opacity: number): string {
+function getScrimColor(opacity: number): string {
   const alphaByte = Math.round(opacity * 255);
   return mediaColors.background + alphaByte.toString(16).padStart(2, "0");
 }
@@ -13,11 +13,11 @@ export function StatusBarScrim() {
   return (
     <LinearGradient
       colors={[
-        addOpacity(0.7),
-        addOpacity(0.58),
-        addOpacity(0.28),
-        addOpacity(0.07),
-        addOpacity(0),
+        getScrimColor(0.7),
+        getScrimColor(0.58),
+        getScrimColor(0.28),
+        getScrimColor(0.07),
+        getScrimColor(0),
       ]}
       locations={[0, 0.3, 0.55, 0.8, 1]}
       style={styles.statusBar}
@@ -31,17 +31,17 @@ export function CaptionScrim() {
     <>
       <LinearGradient
         colors={[
-          addOpacity(0),
-          addOpacity(0.06),
-          addOpacity(0.22),
-          addOpacity(0.5),
-          addOpacity(0.68),
+          getScrimColor(0),
+          getScrimColor(0.06),
+          getScrimColor(0.22),
+          getScrimColor(0.5),
+          getScrimColor(0.68),
         ]}
         locations={[0, 0.24, 0.47, 0.76, 1]}
         style={styles.fade}
       />
       <LinearGradient
-        colors={[addOpacity(0.68), addOpacity(0.88), addOpacity(1)]}
+        colors={[getScrimColor(0.68), getScrimColor(0.88), getScrimColor(1)]}
         locations={[0, 0.32, 1]}
         style={StyleSheet.absoluteFill}
       />

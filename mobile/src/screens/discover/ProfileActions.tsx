@@ -3,26 +3,26 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { swipesApi } from "../../api/swipes";
-import type { ApiError, Schemas } from "../../api/types";
+import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Stack";
-import { useToast } from "../../components/Toast";
-import { getErrorMessage } from "../../i18n/labels";
 import { helperSwiped } from "../../store/feedSlice";
 import { useAppDispatch } from "../../store/hooks";
 import { useStartCall } from "../calls/useStartCall";
 import { useOpenChat } from "../chats/useOpenChat";
+import { useErrorToast } from "../common/useErrorToast";
 
-export function ProfileActions({ view }: { view: Schemas["ProfileViewResponse"] }) {
+export function ProfileActions({ profileView }: { profileView: Schemas["ProfileViewResponse"] }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const openChat = useOpenChat();
   const startCall = useStartCall();
   const [setSwipe, swipeRequest] = swipesApi.useSetSwipeMutation();
+  // Overrides `profileView.isLiked` from the first press on.
   const [isLikedLocally, setIsLikedLocally] = useState<boolean>();
-  const { helper } = view;
-  const isLiked = isLikedLocally ?? view.isLiked;
+  const { helper } = profileView;
+  const isLiked = isLikedLocally ?? profileView.isLiked;
 
   async function toggleLike() {
     if (swipeRequest.isLoading) return;
@@ -32,8 +32,7 @@ export function ProfileActions({ view }: { view: Schemas["ProfileViewResponse"] 
       dispatch(helperSwiped(helper.id));
     } catch (error) {
       setIsLikedLocally(isLiked);
-      // The paywall has already explained a 402.
-      if ((error as ApiError).status !== 402) showToast(getErrorMessage(t, error), "error");
+      showErrorToast(error);
     }
   }
 

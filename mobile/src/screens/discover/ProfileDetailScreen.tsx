@@ -18,8 +18,8 @@ import { selectIsInCall } from "../../store/callSlice";
 import { useAppSelector } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { ReportSheet } from "../safety/ReportSheet";
 import { ErrorView } from "../common/QueryView";
+import { ReportSheet } from "../safety/ReportSheet";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperProfileBody, POSTER_HEIGHT_FRACTION } from "./HelperProfileBody";
 import { StatusBarScrim } from "./MediaScrim";
@@ -40,28 +40,40 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   const [isReportOpen, setIsReportOpen] = useState(false);
   const [isVideoInView, setIsVideoInView] = useState(true);
   const error = query.error as ApiError | undefined;
-  const view = error && !isRetryable(error) ? undefined : query.currentData;
-  const displayName = view?.helper.displayName ?? route.params.helperName ?? null;
-  const isOverVideo = view !== undefined && isVideoInView;
+  const profileView = error && !isRetryable(error) ? undefined : query.currentData;
+  const displayName = profileView?.helper.displayName ?? route.params.helperName ?? null;
+  const isOverVideo = profileView !== undefined && isVideoInView;
   const buttonVariant = isOverVideo ? "media" : "neutral";
   const topBarBottom = insets.top + TOP_BAR_HEIGHT;
 
+  function renderBody() {
+    if (profileView) {
+      return (
+        <HelperProfileBody
+          helper={profileView.helper}
+          isVideoSuspended={isInCall}
+          onVideoScroll={(height) => setIsVideoInView(height > topBarBottom + radii.xl)}
+        >
+          <FreeViewsBadge />
+        </HelperProfileBody>
+      );
+    }
+    return error ? <ErrorView error={error} onRetry={query.refetch} /> : <ProfileSkeleton />;
+  }
+
   return (
-    <Screen footer={view && <ProfileActions key={view.helper.id} view={view} />}>
-      <View style={[styles.page, { marginTop: -insets.top, paddingTop: view ? 0 : topBarBottom }]}>
-        {view ? (
-          <HelperProfileBody
-            helper={view.helper}
-            isVideoSuspended={isInCall}
-            onVideoScroll={(height) => setIsVideoInView(height > topBarBottom + radii.xl)}
-          >
-            <FreeViewsBadge />
-          </HelperProfileBody>
-        ) : error ? (
-          <ErrorView error={error} onRetry={query.refetch} />
-        ) : (
-          <ProfileSkeleton />
-        )}
+    <Screen
+      footer={
+        profileView && <ProfileActions key={profileView.helper.id} profileView={profileView} />
+      }
+    >
+      <View
+        style={[
+          styles.page,
+          { marginTop: -insets.top, paddingTop: profileView ? 0 : topBarBottom },
+        ]}
+      >
+        {renderBody()}
         {isOverVideo && <StatusBarScrim />}
         {isOverVideo && isFocused && <StatusBar style="light" />}
         <View
@@ -78,7 +90,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
               label={t("common.back")}
               onPress={navigation.goBack}
             />
-            <Text variant="h2" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.page}>
+            <Text variant="h2" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
               {isOverVideo ? "" : displayName}
             </Text>
             <IconButton
@@ -115,6 +127,7 @@ function ProfileSkeleton() {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  title: { flex: 1 },
   topBar: { position: "absolute", top: 0, width: "100%" },
   topBarContent: { ...contentColumn, height: TOP_BAR_HEIGHT, paddingHorizontal: spacing.lg },
 });

@@ -21,7 +21,7 @@ import {
 } from "../../domain/feedGestures";
 import { mediaColors } from "../../theme/colors";
 import { radii } from "../../theme/spacing";
-import { DecisionStamp } from "./DecisionStamp";
+import { DecisionLabel } from "./DecisionLabel";
 
 const MAX_TILT_DEGREES = 10;
 const EXIT_DURATION_MS = 220;
@@ -36,8 +36,8 @@ const Z_INDEXES = { next: 0, previous: 1, current: 2 };
 export type CardSlot = keyof typeof Z_INDEXES;
 
 export interface SwipeCardHandle {
-  /** Animates the card away as the gesture would, then reports `action`. */
-  performAction: (action: FeedAction) => void;
+  /** Animates the card away as the gesture would, then calls `onAction(action)`. */
+  animateExit: (action: FeedAction) => void;
 }
 
 interface Props {
@@ -89,25 +89,29 @@ export function SwipeCard({
     isExiting.set(false);
   }, [isCurrent, offsetX, offsetY, isExiting, isRevealingPrevious]);
 
-  const canPerform = (action: FeedAction) => {
+  const isActionAvailable = (action: FeedAction) => {
     "worklet";
-    return action === "previous" ? hasPrevious : action !== "next" || hasNext;
+    if (action === "previous") return hasPrevious;
+    if (action === "next") return hasNext;
+    return true;
   };
 
-  const performAction = (action: FeedAction) => {
+  const animateExit = (action: FeedAction) => {
     "worklet";
     if (isExiting.get()) return;
     isExiting.set(true);
     isRevealingPrevious.set(action === "previous");
-    const isDecision = action === "like" || action === "pass";
-    const target = isDecision ? getExitX(action) : action === "next" ? -height : height;
-    (isDecision ? offsetX : offsetY).set(
-      withTiming(target, { duration: EXIT_DURATION_MS }, (isFinished) => {
-        if (isFinished) scheduleOnRN(onAction, action);
-      }),
-    );
+    const animateOffset = (offset: SharedValue<number>, target: number) =>
+      offset.set(
+        withTiming(target, { duration: EXIT_DURATION_MS }, (isFinished) => {
+          if (isFinished) scheduleOnRN(onAction, action);
+        }),
+      );
+    if (action === "next") animateOffset(offsetY, -height);
+    else if (action === "previous") animateOffset(offsetY, height);
+    else animateOffset(offsetX, getExitX(action));
   };
-  useImperativeHandle(ref, () => ({ performAction }));
+  useImperativeHandle(ref, () => ({ animateExit }));
 
   const dragGesture = Gesture.Pan()
     .enabled(isCurrent)
@@ -123,7 +127,7 @@ export function SwipeCard({
         dragAxis.set(Math.abs(translationX) > Math.abs(translationY) ? "horizontal" : "vertical");
       }
       if (dragAxis.get() === "vertical") {
-        const isAllowed = canPerform(translationY > 0 ? "previous" : "next");
+        const isAllowed = isActionAvailable(translationY > 0 ? "previous" : "next");
         isRevealingPrevious.set(translationY > 0);
         offsetY.set(translationY * (isAllowed ? 1 : OVERSCROLL_FACTOR));
         return;
@@ -141,7 +145,7 @@ export function SwipeCard({
         axis === "horizontal"
           ? resolveDragAction(axis, event.translationX, event.velocityX)
           : resolveDragAction(axis, event.translationY, event.velocityY);
-      if (isCompleted && action !== null && canPerform(action)) return performAction(action);
+      if (isCompleted && action !== null && isActionAvailable(action)) return animateExit(action);
       offsetX.set(withSpring(0));
       offsetY.set(withSpring(0));
     });
@@ -170,8 +174,8 @@ export function SwipeCard({
         style={[StyleSheet.absoluteFill, styles.card, { zIndex: Z_INDEXES[slot] }, animatedStyle]}
       >
         {children}
-        <DecisionStamp decision="like" offsetX={offsetX} />
-        <DecisionStamp decision="pass" offsetX={offsetX} />
+        <DecisionLabel decision="like" offsetX={offsetX} />
+        <DecisionLabel decision="pass" offsetX={offsetX} />
       </Animated.View>
     </GestureDetector>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { feedApi } from "../../api/feed";
@@ -11,6 +10,7 @@ import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
+import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { RecommendationCard, RecommendationCardSkeleton } from "./RecommendationCard";
 
@@ -18,11 +18,11 @@ const SKELETON_CARD_OPACITIES = [1, 0.75, 0.5, 0.25];
 
 export function TopTenList() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openJobPostForm = useOpenJobPostForm();
   const query = feedApi.useGetRecommendationsQuery();
   const postJobAction = {
     label: t("topTen.postJob"),
-    onPress: () => navigation.navigate("JobPostForm"),
+    onPress: () => openJobPostForm(),
   };
 
   return (

@@ -1,16 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { feedApi } from "../../api/feed";
 import { type SwipeDecision, swipesApi } from "../../api/swipes";
 import type { ApiError, Schemas } from "../../api/types";
-import { useToast } from "../../components/Toast";
 import type { FeedFilters } from "../../domain/feedFilters";
 import type { FeedAction } from "../../domain/feedGestures";
-import { getErrorMessage } from "../../i18n/labels";
 import { helperRestored, helperSwiped, swipesSynchronized } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useErrorToast } from "../common/useErrorToast";
 
 // The next page loads when fewer cards than this follow the current one.
 const MIN_UPCOMING_COUNT = 4;
@@ -42,16 +40,15 @@ export type FeedDeck = ReturnType<typeof useFeedDeck>;
 
 /** The feed's cards and the position among them, with optimistic swipes and undo. */
 export function useFeedDeck() {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const filters = useAppSelector((state) => state.feed.settings.filters);
   const swipedHelperIds = useAppSelector((state) => state.feed.swipedHelperIds);
   const query = feedApi.useGetFeedInfiniteQuery(filters, { pollingInterval: REFRESH_INTERVAL_MS });
   const [storedPosition, setPosition] = useState<Position>();
   const [lastSwipe, setLastSwipe] = useState<Swipe | null>(null);
-  const pendingWrite = useRef<Promise<unknown>>(Promise.resolve());
+  const lastWriteRef = useRef<Promise<unknown>>(Promise.resolve());
 
   const loadedItems = query.currentData?.pages.flatMap((page) => page.items) ?? [];
   const items = loadedItems.filter(({ helper }) => !swipedHelperIds.includes(helper.id));
@@ -72,8 +69,8 @@ export function useFeedDeck() {
 
   /** Sends writes one at a time, so that an undo cannot overtake its swipe. */
   function enqueueWrite(sendWrite: () => Promise<unknown>): Promise<unknown> {
-    const write = pendingWrite.current.then(sendWrite);
-    pendingWrite.current = write.catch(() => undefined);
+    const write = lastWriteRef.current.then(sendWrite);
+    lastWriteRef.current = write.catch(() => undefined);
     return write;
   }
 
@@ -94,15 +91,14 @@ export function useFeedDeck() {
       await enqueueWrite(() => dispatch(swipesApi.endpoints.setSwipe.initiate(swipe)).unwrap());
     } catch (error) {
       const { status } = error as ApiError;
-      const isHelperGone = status === 403 || status === 404;
+      const isHelperUnavailable = status === 403 || status === 404;
       setLastSwipe((latestSwipe) => (latestSwipe === swipe ? null : latestSwipe));
-      if (!isHelperGone) restoreCard(swipe);
-      // The paywall has already explained a 402.
-      if (status !== 402) showToast(getErrorMessage(t, error), "error");
+      if (!isHelperUnavailable) restoreCard(swipe);
+      showErrorToast(error);
     }
   }
 
-  function performAction(action: FeedAction) {
+  function applyAction(action: FeedAction) {
     if (!current) return;
     const target = action === "previous" ? previous : next;
     const fallbackIndex = index + INDEX_OFFSETS[action];
@@ -123,7 +119,7 @@ export function useFeedDeck() {
     } catch (error) {
       dispatch(helperSwiped(helperId));
       setLastSwipe((latestSwipe) => latestSwipe ?? lastSwipe);
-      showToast(getErrorMessage(t, error), "error");
+      showErrorToast(error);
     }
   }
 
@@ -135,7 +131,7 @@ export function useFeedDeck() {
       setLastSwipe(null);
       setPosition(undefined);
     } catch (error) {
-      showToast(getErrorMessage(t, error), "error");
+      showErrorToast(error);
     }
   }
 
@@ -150,7 +146,7 @@ export function useFeedDeck() {
     error: isFetching ? undefined : (query.error as ApiError | undefined),
     canUndo: lastSwipe !== null,
     refetch,
-    performAction,
+    applyAction,
     undoSwipe,
     restorePassedHelpers,
   };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "../../components/Notice";
 
-/** Takes the place of "Message family" for a helper who is not approved. */
+/** Replaces "Message family" for a helper who is not approved. */
 export function ApprovalNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -21,11 +21,11 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { categoryIcons } from "../../theme/colors";
 import { useOpenChat } from "../chats/useOpenChat";
-import { RecentReferences } from "../references/RecentReferences";
-import { ReportSheet } from "../safety/ReportSheet";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { TranslateControl } from "../common/TranslateControl";
+import { RecentReferences } from "../references/RecentReferences";
+import { ReportSheet } from "../safety/ReportSheet";
 import { ApprovalNotice } from "./ApprovalNotice";
 import { formatStartDate, JobPostListSkeleton, JobPostTile, SalaryRange } from "./JobPostSummary";
 

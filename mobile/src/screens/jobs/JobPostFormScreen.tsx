@@ -3,7 +3,6 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useListJobPostsInfiniteQuery, useSaveJobPostMutation } from "../../api/jobPosts";
 import { Button } from "../../components/Button";
@@ -12,7 +11,6 @@ import { DistrictField } from "../../components/DistrictField";
 import { Header } from "../../components/Header";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
-import { Column, Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
 import { useToast } from "../../components/Toast";
 import { getBangkokToday } from "../../domain/dates";
@@ -23,6 +21,7 @@ import { useMe } from "../../store/hooks";
 import { DiscardGuard } from "../common/DiscardGuard";
 import { FreeTierNotice } from "./FreeTierNotice";
 import { LiveInField, TasksField } from "./JobFields";
+import { SalaryRangeFields } from "./SalaryRangeFields";
 
 /** Creates a post, or edits the one of the loaded list that `jobPostId` names. */
 export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostForm">) {
@@ -40,7 +39,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
     defaultValues: post ? buildEditedPostValues(post) : buildNewPostValues(family?.district),
   });
 
-  // Leaves in an effect, so that the discard guard has been lifted by then.
+  // Navigates in an effect, after the render that disables `DiscardGuard`.
   useEffect(() => {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
@@ -57,11 +56,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
   const footer = (
     <>
       {error && <Notice tone="danger" message={getErrorMessage(t, error)} />}
-      <Button
-        size="large"
-        label={t(isNew ? "jobs.publish" : "common.save")}
-        onPress={() => submitForm()}
-      />
+      <Button size="large" label={t(isNew ? "jobs.publish" : "common.save")} onPress={submitForm} />
     </>
   );
   return (
@@ -89,20 +84,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
           label={t("jobs.schedule")}
           placeholder={t("jobs.scheduleExample")}
         />
-        <Row gap="md" style={styles.salaryRow}>
-          {(["salaryMin", "salaryMax"] as const).map((name) => (
-            <Column key={name} isFlexible>
-              <FormTextField
-                control={control}
-                name={name}
-                label={t(`jobs.${name}`)}
-                hint={t("common.perMonth")}
-                prefix="฿"
-                inputMode="numeric"
-              />
-            </Column>
-          ))}
-        </Row>
+        <SalaryRangeFields control={control} hint={t("common.perMonth")} />
         <Controller
           control={control}
           name="district"
@@ -138,5 +120,3 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ salaryRow: { alignItems: "flex-start" } });

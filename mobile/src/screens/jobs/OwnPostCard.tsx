@@ -7,11 +7,10 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
-import { useToast } from "../../components/Toast";
 import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
-import { getErrorMessage } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
+import { useErrorToast } from "../common/useErrorToast";
 import { JobPostSummary } from "./JobPostSummary";
 
 const STATE_BADGES = {
@@ -28,15 +27,15 @@ interface Props {
 
 export function OwnPostCard({ post, onEdit, onDelete }: Props) {
   const { t, i18n } = useTranslation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const isSubscriber = useMe().family?.entitlement === "subscriber";
   const [setStatus] = useSetJobPostStatusMutation();
   const isOpen = post.status === "open";
   const state = isOpen && !isSubscriber ? "hidden" : post.status;
 
-  async function changeStatus() {
+  async function toggleStatus() {
     const { error } = await setStatus({ id: post.id, status: isOpen ? "closed" : "open" });
-    if (error) showToast(getErrorMessage(t, error), "error");
+    if (error) showErrorToast(error);
   }
 
   return (
@@ -51,7 +50,7 @@ export function OwnPostCard({ post, onEdit, onDelete }: Props) {
         <Button
           variant="secondary"
           label={t(isOpen ? "jobs.close" : "jobs.reopen")}
-          onPress={changeStatus}
+          onPress={toggleStatus}
           style={styles.action}
         />
         <IconButton

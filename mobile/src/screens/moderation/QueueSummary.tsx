@@ -9,7 +9,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatTimeAgo } from "../../i18n/dates";
 
-/** The length and the oldest wait of both admin queues. */
+/** The length of each admin queue, and the age of its oldest entry. */
 export function QueueSummary() {
   const { t } = useTranslation();
   const { data } = useGetQueueStatsQuery();

@@ -46,7 +46,7 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
   const accountQuery = useGetUserAccountQuery(userId);
   const reportsQuery = useListUserReportsInfiniteQuery(userId);
   const [decideReports] = useDecideReportsMutation();
-  const [pending, setPending] = useState<PendingDecision | null>(null);
+  const [pendingDecision, setPendingDecision] = useState<PendingDecision | null>(null);
 
   const user = accountQuery.currentData?.user;
   const name = user ? getUserName(t, user) : "";
@@ -80,7 +80,7 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
           key={decision}
           variant={variant}
           label={t(`moderation.${decision}.action`)}
-          onPress={() => setPending({ decision, lastReport: newestOpenReport })}
+          onPress={() => setPendingDecision({ decision, lastReport: newestOpenReport })}
           style={styles.button}
         />
       ))}
@@ -120,17 +120,17 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
           />
         )}
       </QueryView>
-      {pending && (
+      {pendingDecision && (
         <ConfirmActionSheet
           isVisible
-          isDestructive={pending.decision === "suspend"}
-          title={t(`moderation.${pending.decision}.title`, { name })}
-          message={t(`moderation.${pending.decision}.message`, {
-            reason: t(`safety.reasons.${pending.lastReport.reason}`),
+          isDestructive={pendingDecision.decision === "suspend"}
+          title={t(`moderation.${pendingDecision.decision}.title`, { name })}
+          message={t(`moderation.${pendingDecision.decision}.message`, {
+            reason: t(`safety.reasons.${pendingDecision.lastReport.reason}`),
           })}
-          confirmLabel={t(`moderation.${pending.decision}.action`)}
-          onConfirm={() => applyDecision(pending)}
-          onClose={() => setPending(null)}
+          confirmLabel={t(`moderation.${pendingDecision.decision}.action`)}
+          onConfirm={() => applyDecision(pendingDecision)}
+          onClose={() => setPendingDecision(null)}
         />
       )}
     </Screen>

@@ -13,9 +13,9 @@ import { StateView } from "../../components/StateView";
 import { formatTimeAgo } from "../../i18n/dates";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch } from "../../store/hooks";
-import { REASON_ICONS } from "../safety/reasonIcons";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
+import { REASON_ICONS } from "../safety/reasonIcons";
 import { QueueSummary } from "./QueueSummary";
 import { QUEUE_POLLING_INTERVAL_MS } from "./useOpenReportCount";
 import { UserCard } from "./UserCard";
@@ -27,14 +27,14 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
     pollingInterval: QUEUE_POLLING_INTERVAL_MS,
   });
   // Refreshes the list together with the counts above it and the tab's badge.
-  const refreshQueue = useCallback(
+  const invalidateReports = useCallback(
     () => void dispatch(api.util.invalidateTags(["Reports"])),
     [dispatch],
   );
-  useFocusEffect(refreshQueue);
+  useFocusEffect(invalidateReports);
 
-  function refetch() {
-    refreshQueue();
+  function refreshQueue() {
+    invalidateReports();
     return query.refetch();
   }
 
@@ -43,7 +43,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
       <Header title={t("tabs.Reports")} />
       <OfflineNotice />
       <PagedList
-        query={{ ...query, refetch }}
+        query={{ ...query, refetch: refreshQueue }}
         header={<QueueSummary />}
         getKey={({ target }) => target.id}
         renderItem={(entry) => (
@@ -58,7 +58,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
             tone="success"
             title={t("moderation.emptyTitle")}
             message={t("moderation.emptyMessage")}
-            action={{ label: t("moderation.refresh"), icon: "refresh", onPress: refetch }}
+            action={{ label: t("moderation.refresh"), icon: "refresh", onPress: refreshQueue }}
           />
         }
       />

@@ -19,7 +19,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A member as admins see one: name, role and whether the account is suspended. */
+/** A user's name, role and suspension status, for admins. */
 export function UserCard({ user, status, description, isUrgent, onPress, children }: Props) {
   const { t } = useTranslation();
   return (

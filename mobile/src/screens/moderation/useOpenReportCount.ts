@@ -3,7 +3,7 @@ import { useMe } from "../../store/hooks";
 
 export const QUEUE_POLLING_INTERVAL_MS = 60_000;
 
-/** The number of users with open reports, or 0 for a member. */
+/** The number of users with open reports, or 0 for a non-admin. */
 export function useOpenReportCount(): number {
   const { data } = useGetQueueStatsQuery(undefined, {
     skip: useMe().role !== "admin",

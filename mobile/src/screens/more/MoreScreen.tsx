@@ -14,6 +14,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { useMe } from "../../store/hooks";
 import type { Tone } from "../../theme/useTheme";
+import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 import { useUnreadNotificationCount } from "../notifications/useUnreadNotificationCount";
 
 const MENU_ITEMS = [
@@ -30,6 +31,7 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const me = useMe();
   const unreadCount = useUnreadNotificationCount();
+  const menuItems = MENU_ITEMS.filter(({ roles }) => roles.some((role) => role === me.role));
 
   return (
     <Screen>
@@ -37,17 +39,15 @@ export function MoreScreen() {
       <ScrollBody>
         <AccountCard />
         <ListGroup>
-          {MENU_ITEMS.filter(({ roles }) => roles.some((role) => role === me.role)).map(
-            ({ route, icon, tone }) => (
-              <ListRow
-                key={route}
-                label={t(`more.${route}`)}
-                leading={<IconTile icon={icon} tone={tone} />}
-                trailing={route === "Notifications" && <CountBadge count={unreadCount} />}
-                onPress={() => navigation.navigate(route)}
-              />
-            ),
-          )}
+          {menuItems.map(({ route, icon, tone }) => (
+            <ListRow
+              key={route}
+              label={t(`more.${route}`)}
+              leading={<IconTile icon={icon} tone={tone} />}
+              trailing={route === "Notifications" && <CountBadge count={unreadCount} />}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
         </ListGroup>
       </ScrollBody>
     </Screen>
@@ -82,10 +82,7 @@ function AccountCard() {
           {me.family.entitlement === "subscriber" ? (
             <Badge tone="success" icon="checkmark-circle" label={t("more.subscriber")} />
           ) : (
-            <Badge
-              icon="eye-outline"
-              label={t("common.freeViewsLeft", { count: me.family.freeViewsLeft })}
-            />
+            <FreeViewsBadge />
           )}
         </Row>
       )}

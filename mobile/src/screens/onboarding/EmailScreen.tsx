@@ -40,7 +40,7 @@ function GoogleOption({ googleSignIn, signUp }: { googleSignIn: GoogleSignIn; si
     if (idToken) await signIn({ idToken, signUp });
   }
 
-  const rule = (
+  const divider = (
     <Column isFlexible>
       <Divider />
     </Column>
@@ -48,11 +48,11 @@ function GoogleOption({ googleSignIn, signUp }: { googleSignIn: GoogleSignIn; si
   return (
     <>
       <Row gap="md">
-        {rule}
+        {divider}
         <Text variant="caption" color="textMuted">
           {t("signIn.or")}
         </Text>
-        {rule}
+        {divider}
       </Row>
       <Button
         variant="secondary"

@@ -25,8 +25,8 @@ interface Props {
 export function OnboardingStep({ title, message, step, footer, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const number = step ? SIGN_UP_STEPS.indexOf(step) + 1 : 0;
-  const total = SIGN_UP_STEPS.length;
+  const stepNumber = step ? SIGN_UP_STEPS.indexOf(step) + 1 : 0;
+  const stepCount = SIGN_UP_STEPS.length;
   return (
     <Screen footer={footer}>
       <Row gap="lg" style={styles.header}>
@@ -34,8 +34,8 @@ export function OnboardingStep({ title, message, step, footer, children }: Props
         {step && (
           <Column isFlexible>
             <ProgressBar
-              fraction={number / total}
-              label={t("onboarding.progress", { number, total })}
+              fraction={stepNumber / stepCount}
+              label={t("onboarding.progress", { number: stepNumber, total: stepCount })}
             />
           </Column>
         )}

@@ -7,7 +7,7 @@ export interface Failure {
   retry: () => Promise<void>;
 }
 
-/** Runs one action at a time, and keeps the latest failure with the means to repeat it. */
+/** Runs one action at a time, and keeps the latest failure with a function that retries it. */
 export function useAttempt() {
   const [isPending, setIsPending] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);

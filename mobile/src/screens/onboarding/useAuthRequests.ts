@@ -6,7 +6,7 @@ import { useSession } from "../../auth/useSession";
 import type { AuthScreenProps } from "../../navigation/authTypes";
 import { useAppSelector } from "../../store/hooks";
 
-/** Returns a function that resolves once a valid code is on its way to `email`. */
+/** Returns a function that resolves once a valid code has been sent to `email`. */
 export function useRequestCode(purpose: CodePurpose) {
   const uiLang = useAppSelector((state) => state.preferences.uiLang);
   const [requestCode] = authApi.useRequestCodeMutation();

@@ -8,11 +8,10 @@ import { SwitchRow } from "../../components/List";
 import { PortraitFan } from "../../components/PortraitFan";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
-import { useToast } from "../../components/Toast";
-import { getErrorMessage } from "../../i18n/labels";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
+import { useErrorToast } from "../common/useErrorToast";
 import { ProfilePreview } from "./ProfilePreview";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
 
@@ -68,12 +67,12 @@ function ProfileInvitation() {
 function ListedProfile({ isPaused }: { isPaused: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [setListingPause] = useSetListingPauseMutation();
 
   async function setListed(isListed: boolean) {
     const { error } = await setListingPause({ isPaused: !isListed });
-    if (error) showToast(getErrorMessage(t, error), "error");
+    if (error) showErrorToast(error);
   }
 
   const listingSwitch = (

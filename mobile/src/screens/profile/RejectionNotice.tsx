@@ -11,21 +11,24 @@ import { TranslateControl } from "../common/TranslateControl";
 interface Props {
   profile: Pick<OwnProfile, "rejectionReason" | "reviewNote">;
   /** Titles the notice with the reason, where the screen does not already show it. */
-  hasReason?: boolean;
+  isReasonShown?: boolean;
 }
 
-export function RejectionNotice({ profile: { rejectionReason, reviewNote }, hasReason }: Props) {
+export function RejectionNotice({
+  profile: { rejectionReason, reviewNote },
+  isReasonShown,
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const me = useMe();
-  if (!rejectionReason || (!hasReason && !reviewNote)) return null;
+  if (!rejectionReason || (!isReasonShown && !reviewNote)) return null;
   return (
     <Column
       gap="xs"
       style={{ padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.dangerMuted }}
     >
       <Text variant="captionStrong" color="danger">
-        {t(hasReason ? `rejectionReasons.${rejectionReason}` : "verification.note")}
+        {t(isReasonShown ? `rejectionReasons.${rejectionReason}` : "verification.note")}
       </Text>
       {reviewNote !== null && (
         <>

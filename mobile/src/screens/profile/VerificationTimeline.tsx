@@ -78,11 +78,11 @@ function Stage({ icon, tone, title, description, isLast, children }: StageProps)
   const { colors } = useTheme();
   return (
     <Row gap="md" style={styles.stage}>
-      <Column style={styles.rail}>
+      <Column style={styles.indicator}>
         <IconTile icon={icon} tone={tone} size={36} isRound />
         {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
       </Column>
-      <Column gap="sm" isFlexible style={!isLast && styles.spaced}>
+      <Column gap="sm" isFlexible style={!isLast && styles.bottomPadding}>
         <Column>
           <Text variant="bodyStrong" color={tone === "neutral" ? "textMuted" : "text"}>
             {title}
@@ -100,7 +100,7 @@ function Stage({ icon, tone, title, description, isLast, children }: StageProps)
 const styles = StyleSheet.create({
   card: { gap: 0 },
   stage: { alignItems: "stretch" },
-  rail: { alignItems: "center" },
+  indicator: { alignItems: "center" },
   line: { flex: 1, width: 2 },
-  spaced: { paddingBottom: spacing.lg },
+  bottomPadding: { paddingBottom: spacing.lg },
 });

@@ -15,7 +15,7 @@ export function Checklist({ control }: { control: Control<ApprovalValues> }) {
   const checks = useController({ control, name: "checks" });
   const backgroundDate = useController({ control, name: "backgroundCheckedOn" });
   const permitDate = useController({ control, name: "workPermitExpiresOn" });
-  const tickedChecks = checks.field.value;
+  const completedChecks = checks.field.value;
 
   return (
     <Column gap="md">
@@ -24,7 +24,7 @@ export function Checklist({ control }: { control: Control<ApprovalValues> }) {
           {t("review.checklist")}
         </Text>
         <Text variant="caption" color={checks.fieldState.invalid ? "danger" : "textMuted"}>
-          {t("editor.progress", { step: tickedChecks.length, total: APPROVAL_CHECKS.length })}
+          {t("editor.progress", { step: completedChecks.length, total: APPROVAL_CHECKS.length })}
         </Text>
       </Row>
       <ListGroup>
@@ -33,8 +33,8 @@ export function Checklist({ control }: { control: Control<ApprovalValues> }) {
             key={check}
             isMultiple
             label={t(`review.checks.${check}`)}
-            isSelected={tickedChecks.includes(check)}
-            onPress={() => checks.field.onChange(toggleValue(tickedChecks, check))}
+            isSelected={completedChecks.includes(check)}
+            onPress={() => checks.field.onChange(toggleValue(completedChecks, check))}
           />
         ))}
       </ListGroup>

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { useGetProfileReviewQuery } from "../../api/reviews";
+import type { ApiError } from "../../api/types";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import type { ScreenProps } from "../../navigation/types";
 import { radii } from "../../theme/spacing";
-import { QueryView } from "../common/QueryView";
+import { ErrorView } from "../common/QueryView";
 import { ReviewForm } from "./ReviewForm";
 import { MEDIA_HEIGHT } from "./SubmissionSummary";
 
@@ -15,6 +16,7 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<"ReviewDet
   const { t } = useTranslation();
   const query = useGetProfileReviewQuery(route.params.helperId);
   const review = query.currentData;
+  const error = query.error as ApiError | undefined;
 
   function openNextReview(helperId: string | null) {
     if (helperId) navigation.setParams({ helperId });
@@ -29,9 +31,7 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<"ReviewDet
   return (
     <Screen>
       <Header title={t("review.title")} onBack={navigation.goBack} />
-      <QueryView query={query} skeleton={<ReviewSkeleton />}>
-        {() => null}
-      </QueryView>
+      {error ? <ErrorView error={error} onRetry={query.refetch} /> : <ReviewSkeleton />}
     </Screen>
   );
 }

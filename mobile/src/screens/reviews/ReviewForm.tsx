@@ -19,11 +19,12 @@ import {
   type ApprovalValues,
   type RejectionValues,
 } from "../../domain/profileReview";
-import { getErrorMessage } from "../../i18n/labels";
 import { OfflineNotice } from "../common/OfflineNotice";
+import { useErrorToast } from "../common/useErrorToast";
 import { Checklist } from "./Checklist";
 import { RejectionSheet } from "./RejectionSheet";
-import { SubmissionDetails, SubmissionSummary } from "./SubmissionSummary";
+import { SubmissionDetails } from "./SubmissionDetails";
+import { SubmissionSummary } from "./SubmissionSummary";
 
 interface Props {
   review: Schemas["ProfileReview"];
@@ -34,6 +35,7 @@ export function ReviewForm({ review, onDecided }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [approveProfile] = useApproveProfileMutation();
   const [rejectProfile] = useRejectProfileMutation();
   const [isRejecting, setIsRejecting] = useState(false);
@@ -60,7 +62,7 @@ export function ReviewForm({ review, onDecided }: Props) {
       backgroundCheckedOn,
       workPermitExpiresOn,
     });
-    if (error) return showToast(getErrorMessage(t, error), "error");
+    if (error) return showErrorToast(error);
     showToast(t("review.approved", { name }));
     onDecided(data.nextHelperId);
   }
@@ -75,7 +77,7 @@ export function ReviewForm({ review, onDecided }: Props) {
     const { data, error } = await rejectProfile({ helperId, submissionNumber, ...values });
     if (error && (error as ApiError).code !== "stale_submission") throw error;
     setIsRejecting(false);
-    if (error) return showToast(getErrorMessage(t, error), "error");
+    if (error) return showErrorToast(error);
     showToast(t("review.rejected", { name }));
     onDecided(data.nextHelperId);
   }

@@ -5,9 +5,8 @@ import { ActivityIndicator } from "react-native";
 import { useAdapters } from "../../adapters";
 import { meApi } from "../../api/me";
 import { ListRow } from "../../components/List";
-import { useToast } from "../../components/Toast";
-import { getErrorMessage } from "../../i18n/labels";
 import { useTheme } from "../../theme/useTheme";
+import { useErrorToast } from "../common/useErrorToast";
 
 const EXPORT_FILE_NAME = "waijai-data.json";
 
@@ -15,7 +14,7 @@ export function ExportRow() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { shareJsonFile } = useAdapters();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [exportAccount] = meApi.useExportAccountMutation();
   const [isExporting, setIsExporting] = useState(false);
 
@@ -26,7 +25,7 @@ export function ExportRow() {
       const accountExport = await exportAccount().unwrap();
       await shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(accountExport, null, 2));
     } catch (error) {
-      showToast(getErrorMessage(t, error), "error");
+      showErrorToast(error);
     }
     setIsExporting(false);
   }

@@ -18,7 +18,7 @@ export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">
   const showToast = useToast();
   const form = useFamilyProfileForm();
 
-  // Leaves after the render that turns the discard guard off.
+  // Navigates in an effect, after the render that disables `DiscardGuard`.
   useEffect(() => {
     if (!form.isSaved) return;
     showToast(t("familyProfile.saved"));

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { useAdapters } from "../../adapters";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Column } from "../../components/Stack";
@@ -10,6 +9,7 @@ import { Touchable } from "../../components/Touchable";
 import { getFirstRenewalDate, type SubscriptionSummary } from "../../domain/subscriptions";
 import { formatDate } from "../../i18n/dates";
 import { spacing, touchTargets } from "../../theme/spacing";
+import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import type { SubscriptionActions } from "./useSubscriptionActions";
 
 interface Props {
@@ -20,10 +20,9 @@ interface Props {
 
 export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
   const { t } = useTranslation();
-  const { apiUrl } = useAdapters();
+  const openLegalPage = useOpenLegalPage();
   const plan = actions.billingQuery.currentData?.plan;
   const hasVendor = plan !== null;
-  const openLegalPage = (pageName: string) => Linking.openURL(`${apiUrl}/legal/${pageName}`);
 
   function renderMainAction() {
     const buttonProps = { size: "large", isLoading: actions.isBusy } as const;
@@ -40,7 +39,11 @@ export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
     }
     if (summary?.state === "pastDue" || summary?.state === "unpaid") {
       return (
-        <Button {...buttonProps} label={t("subscription.updatePayment")} onPress={actions.manage} />
+        <Button
+          {...buttonProps}
+          label={t("subscription.updatePayment")}
+          onPress={actions.manageSubscription}
+        />
       );
     }
     if (isSubscriber) {
@@ -49,7 +52,7 @@ export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
           {...buttonProps}
           variant="secondary"
           label={t("subscription.manage")}
-          onPress={actions.manage}
+          onPress={actions.manageSubscription}
         />
       );
     }
@@ -59,7 +62,7 @@ export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
           {...buttonProps}
           label={t("subscription.subscribe")}
           isDisabled={!plan}
-          onPress={actions.subscribe}
+          onPress={actions.purchaseSubscription}
         />
         {plan && (
           <Text variant="footnote" color="textMuted" align="center">
@@ -81,7 +84,7 @@ export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
       </Column>
       <View style={styles.links}>
         {hasVendor && !isSubscriber && (
-          <FooterLink label={t("subscription.restore")} onPress={actions.restore} />
+          <FooterLink label={t("subscription.restore")} onPress={actions.restorePurchase} />
         )}
         <FooterLink label={t("subscription.terms")} onPress={() => openLegalPage("terms")} />
         <FooterLink label={t("subscription.privacy")} onPress={() => openLegalPage("privacy")} />

@@ -18,10 +18,11 @@ import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { BenefitList } from "./BenefitList";
 import { PlanCard } from "./PlanCard";
 import { StatusCard, StatusCardSkeleton } from "./StatusCard";
 import { SubscriptionFooter } from "./SubscriptionFooter";
-import { BenefitList, SubscriptionHero } from "./SubscriptionPitch";
+import { SubscriptionIntro } from "./SubscriptionIntro";
 import { useSubscriptionActions } from "./useSubscriptionActions";
 
 // In a shorter window, or with larger text, a pinned footer would leave little room to read.
@@ -59,7 +60,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">) 
     <Screen>
       <LinearGradient colors={[colors.primaryMuted, colors.background]} style={styles.gradient} />
       <ScrollBody>
-        <SubscriptionHero
+        <SubscriptionIntro
           helperName={paywall?.helperName}
           isSubscriber={isSubscriber}
           isCompact={height < MIN_FULL_ARTWORK_WINDOW_HEIGHT || (!isSubscriber && Boolean(summary))}

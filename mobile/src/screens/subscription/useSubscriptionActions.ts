@@ -42,7 +42,7 @@ export function useSubscriptionActions(onAccessGranted: () => void) {
     return hasAccess;
   }
 
-  async function subscribe() {
+  async function purchaseSubscription() {
     // A payment whose receipt never reached the server must not be charged again.
     const { purchase } = await billing.getStatus(me.id).catch(throwBillingOutage);
     if (purchase?.status === "active" && (await submitPurchase(purchase))) return;
@@ -53,13 +53,13 @@ export function useSubscriptionActions(onAccessGranted: () => void) {
     if (!(await submitPurchase(result))) setErrorMessage(t("subscription.noActivePurchase"));
   }
 
-  async function restore() {
+  async function restorePurchase() {
     const purchase = await billing.restore(me.id).catch(throwBillingOutage);
     const hasAccess = purchase !== null && (await submitPurchase(purchase));
     if (!hasAccess) setErrorMessage(t("subscription.noActivePurchase"));
   }
 
-  async function manage() {
+  async function manageSubscription() {
     await billing.manage(me.id).catch(throwBillingOutage);
     const { purchase } = await billing.getStatus(me.id).catch(throwBillingOutage);
     if (purchase) await submitPurchase(purchase);
@@ -78,9 +78,9 @@ export function useSubscriptionActions(onAccessGranted: () => void) {
     billingQuery,
     errorMessage,
     isBusy,
-    subscribe: () => runAction(subscribe),
-    restore: () => runAction(restore),
-    manage: () => runAction(manage),
+    purchaseSubscription: () => runAction(purchaseSubscription),
+    restorePurchase: () => runAction(restorePurchase),
+    manageSubscription: () => runAction(manageSubscription),
   };
 }
 

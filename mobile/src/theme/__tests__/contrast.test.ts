@@ -13,17 +13,31 @@ function getContrastRatio(colorPair) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-test.each(["light", "dark"])("every text colour of the %s theme has a contrast of 4.5", (name) => {
-  const { colors, tints } = themes[name];
-  const textColors = ["text", "textMuted", "textFaint", "primary", "success", "warning", "danger"];
-  const colorPairs = [
-    ...textColors.flatMap((text) =>
-      ["background", "surface", "surfaceAlt"].map((ground) => [colors[text], colors[ground]]),
-    ),
-    ...Object.values(tints).map(({ solid, muted }) => [solid, muted]),
-    [colors.onPrimary, colors.primary],
-    [colors.onDanger, colors.danger],
-  ];
+test.each(["light", "dark"])(
+  "every text colour of the %s theme has a contrast of at least 4.5",
+  (name) => {
+    const { colors, tints } = themes[name];
+    const textColors = [
+      "text",
+      "textMuted",
+      "textFaint",
+      "primary",
+      "success",
+      "warning",
+      "danger",
+    ];
+    const colorPairs = [
+      ...textColors.flatMap((text) =>
+        ["background", "surface", "surfaceAlt"].map((background) => [
+          colors[text],
+          colors[background],
+        ]),
+      ),
+      ...Object.values(tints).map(({ solid, muted }) => [solid, muted]),
+      [colors.onPrimary, colors.primary],
+      [colors.onDanger, colors.danger],
+    ];
 
-  expect(colorPairs.filter((pair) => getContrastRatio(pair) < 4.5)).toEqual([]);
-});
+    expect(colorPairs.filter((pair) => getContrastRatio(pair) < 4.5)).toEqual([]);
+  },
+);

@@ -10,7 +10,7 @@ import { Screen } from "../../../components/Screen";
 import { PermissionDeniedView, StateView } from "../../../components/StateView";
 import { Recorder } from "./Recorder";
 import { useBackHandler } from "./useBackHandler";
-import type { MediaUpload } from "./useMediaUpload";
+import type { MediaUpload } from "./useMediaUploads";
 
 interface Props {
   kind: MediaKind;
@@ -35,29 +35,33 @@ export function CaptureView({ kind, upload, onClose }: Props) {
     return () => subscription.remove();
   }, [kind, mediaCapture]);
 
-  function uploadAndClose(result: Promise<LocalMedia | null>) {
+  function acceptRecording(video: LocalMedia) {
     onClose();
-    void upload.uploadPickerResult(result);
+    upload.startUpload(video);
+  }
+
+  function openGallery() {
+    onClose();
+    void upload.uploadFromGallery();
   }
 
   async function requestPermission() {
     const isGranted = (await mediaCapture.requestPermission(kind)) === "granted";
     setPermission(isGranted ? "granted" : "denied");
-    if (isGranted && kind === "photo") uploadAndClose(mediaCapture.takePhoto());
+    if (isGranted && kind === "photo") {
+      onClose();
+      void upload.uploadFromSystemCamera();
+    }
   }
 
-  if (isRecorderOpen) {
-    return (
-      <Recorder onAccept={(video) => uploadAndClose(Promise.resolve(video))} onClose={onClose} />
-    );
-  }
+  if (isRecorderOpen) return <Recorder onAccept={acceptRecording} onClose={onClose} />;
 
   const galleryButton = (
     <Button
       variant="secondary"
       icon="images-outline"
       label={t("capture.gallery")}
-      onPress={() => uploadAndClose(mediaCapture.pickFromGallery(kind))}
+      onPress={openGallery}
     />
   );
   return (

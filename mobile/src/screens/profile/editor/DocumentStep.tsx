@@ -8,14 +8,15 @@ import { Column } from "../../../components/Stack";
 import { Text } from "../../../components/Text";
 import { radii } from "../../../theme/spacing";
 import { useTheme } from "../../../theme/useTheme";
+import { CaptureButtons } from "./CaptureButtons";
 import { MediaPlaceholder } from "./MediaPlaceholder";
 import { Tip } from "./Tip";
-import { CaptureButtons, type MediaStepProps } from "./UploadControls";
+import type { MediaStepProps } from "./UploadFooter";
 
-export function DocumentStep(props: MediaStepProps) {
+export function DocumentStep({ form, upload, onCapture }: MediaStepProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const document = useWatch({ control: props.form.control, name: "document" });
+  const document = useWatch({ control: form.control, name: "document" });
   return (
     <>
       {document?.localUri ? (
@@ -27,18 +28,14 @@ export function DocumentStep(props: MediaStepProps) {
           style={[styles.photo, { backgroundColor: colors.surfaceAlt }]}
         />
       ) : (
-        <MediaPlaceholder
-          label={t("capture.photo")}
-          onPress={props.onCapture}
-          style={styles.placeholder}
-        >
+        <MediaPlaceholder label={t("capture.photo")} onPress={onCapture} style={styles.placeholder}>
           <IconTile icon={document ? "lock-closed" : "id-card"} size={64} isRound />
           <Text variant="caption" color="textMuted" align="center">
             {t(document ? "capture.idStored" : "capture.tipCorners")}
           </Text>
         </MediaPlaceholder>
       )}
-      {document && <CaptureButtons {...props} isRetake />}
+      {document && <CaptureButtons upload={upload} onCapture={onCapture} isRetake />}
       <Column gap="md">
         <Tip icon="sunny" tone="cooking" message={t("capture.tipDaylight")} />
         <Tip icon="lock-closed" tone="laundry" message={t("capture.idPrivacy")} />

@@ -21,13 +21,14 @@ import type { EditorPosition } from "../../../store/profileDraftSlice";
 import { OfflineNotice } from "../../common/OfflineNotice";
 import { RejectionNotice } from "../RejectionNotice";
 import { CaptureView } from "./CaptureView";
+import { ConsentField } from "./ConsentField";
 import { DocumentStep } from "./DocumentStep";
 import { QuestionStep } from "./QuestionStep";
 import { SectionProgress } from "./SectionProgress";
-import { ConsentField, SummaryStep } from "./SummaryStep";
-import { UploadFooter } from "./UploadControls";
+import { SummaryStep } from "./SummaryStep";
+import { UploadFooter } from "./UploadFooter";
 import { useBackHandler } from "./useBackHandler";
-import { useMediaUploads } from "./useMediaUpload";
+import { useMediaUploads } from "./useMediaUploads";
 import { useProfileForm } from "./useProfileForm";
 import { useProfileSubmission } from "./useProfileSubmission";
 import { VideoStep } from "./VideoStep";
@@ -38,11 +39,15 @@ function getPreviousStep({ step, isRevising }: EditorPosition): EditorStep | nul
   return isRevising ? "summary" : (FIELD_STEPS[FIELD_STEPS.indexOf(step) - 1] ?? null);
 }
 
-export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldStep }) {
+function getNextStep(step: FieldStep, isRevising: boolean): EditorStep {
+  return isRevising ? "summary" : (FIELD_STEPS[FIELD_STEPS.indexOf(step) + 1] ?? "summary");
+}
+
+export function ProfileEditor(props: { profile: OwnProfile; initialStep?: EditorStep }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mediaCapture } = useAdapters();
-  // The editor keeps its wording while it closes after a submission.
+  // Frozen at mount, so that a submission does not change the labels while the editor closes.
   const [profile] = useState(props.profile);
   const { form, position, setPosition } = useProfileForm(profile, props.initialStep);
   const uploads = useMediaUploads(form);
@@ -59,23 +64,28 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldS
   }
 
   function goBack() {
-    if (captureKind) setCaptureKind(null);
-    else if (previousStep) openStep(previousStep);
+    if (previousStep) openStep(previousStep);
     else navigation.goBack();
   }
 
   async function completeStep() {
     if (step === "summary" || !(await form.trigger(step, { shouldFocus: true }))) return;
-    openStep(isRevising ? "summary" : (FIELD_STEPS[FIELD_STEPS.indexOf(step) + 1] ?? "summary"));
-  }
-
-  if (captureKind) {
-    return <CaptureView kind={captureKind} upload={uploads[captureKind]} onClose={goBack} />;
+    openStep(getNextStep(step, isRevising));
   }
 
   async function takePhoto() {
     if ((await mediaCapture.getPermission("photo")) !== "granted") return setCaptureKind("photo");
-    await uploads.photo.uploadPickerResult(mediaCapture.takePhoto());
+    await uploads.photo.uploadFromSystemCamera();
+  }
+
+  if (captureKind) {
+    return (
+      <CaptureView
+        kind={captureKind}
+        upload={uploads[captureKind]}
+        onClose={() => setCaptureKind(null)}
+      />
+    );
   }
 
   const mediaProps =
@@ -112,6 +122,7 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldS
     );
   }
 
+  const isProgressShown = !isRevising && step !== "summary";
   const isStepRejected =
     profile.rejectionReason !== null && STEP_BY_REJECTION_REASON[profile.rejectionReason] === step;
 
@@ -121,7 +132,7 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldS
         title={t(profile.submission ? "editor.editTitle" : "editor.createTitle")}
         onBack={goBack}
       >
-        {!isRevising && step !== "summary" && (
+        {isProgressShown && (
           <Text variant="caption" color="textMuted">
             {t("editor.progress", {
               step: FIELD_STEPS.indexOf(step) + 1,
@@ -132,14 +143,14 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: FieldS
       </Header>
       <OfflineNotice message={t("editor.offline")} />
       <ScrollBody key={step}>
-        {!isRevising && step !== "summary" && <SectionProgress step={step} />}
+        {isProgressShown && <SectionProgress step={step} />}
         <Column gap="xs">
           <Text role="heading" variant="h1">
             {t(`editorSteps.${step}.title`)}
           </Text>
           <Text color="textMuted">{t(`editorSteps.${step}.hint`)}</Text>
         </Column>
-        {isStepRejected && <RejectionNotice profile={profile} hasReason />}
+        {isStepRejected && <RejectionNotice profile={profile} isReasonShown />}
         {renderStep()}
       </ScrollBody>
       <ConfirmActionSheet

@@ -1,16 +1,14 @@
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroup } from "../../../components/Chip";
 import { DistrictField } from "../../../components/DistrictField";
 import { Field } from "../../../components/Field";
 import { IconTile } from "../../../components/IconTile";
 import { ChoiceRow, ListGroup } from "../../../components/List";
 import { Notice } from "../../../components/Notice";
-import { SKILL_ICONS, SKILLS } from "../../../components/skills";
 import { FormTextField } from "../../../components/TextField";
 import { birthYearField, computeAge, type FieldStep } from "../../../domain/helperProfile";
-import { LANGUAGES } from "../../../domain/languages";
+import { LanguagesField, SkillsField } from "../ProfileChipFields";
 import type { ProfileForm } from "./useProfileForm";
 
 const ROLE_TYPE_OPTIONS = [
@@ -99,26 +97,12 @@ export function QuestionStep({ form, step, onSubmit }: Props) {
       return renderChoices(ROLE_TYPE_OPTIONS, (value) => t(`roleTypes.${value}`));
     case "experienceYears":
       return <FormTextField {...textProps} icon="ribbon-outline" inputMode="numeric" />;
-    case "skills": {
-      const options = SKILLS.map((value) => ({
-        value,
-        label: t(`skills.${value}`),
-        ...SKILL_ICONS[value],
-      }));
+    case "skills":
+      return <SkillsField {...fieldProps} values={values.skills ?? []} onChange={field.onChange} />;
+    case "languages":
       return (
-        <Field {...fieldProps}>
-          <ChipGroup options={options} values={values.skills ?? []} onChange={field.onChange} />
-        </Field>
+        <LanguagesField {...fieldProps} values={values.languages ?? []} onChange={field.onChange} />
       );
-    }
-    case "languages": {
-      const options = LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }));
-      return (
-        <Field {...fieldProps}>
-          <ChipGroup options={options} values={values.languages ?? []} onChange={field.onChange} />
-        </Field>
-      );
-    }
     case "salaryThb":
       return <FormTextField {...textProps} prefix="฿" inputMode="numeric" />;
     case "liveIn":

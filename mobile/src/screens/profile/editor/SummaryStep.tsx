@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/Button";
 import { ConfirmActionSheet } from "../../../components/ConfirmActionSheet";
-import { ChoiceRow, ListGroup, ListRow } from "../../../components/List";
-import { Notice } from "../../../components/Notice";
+import { ListGroup, ListRow } from "../../../components/List";
 import { FIELD_STEPS, type FieldStep, profileSchema } from "../../../domain/helperProfile";
 import { useAppSelector } from "../../../store/hooks";
 import { FIELD_ICONS, useFieldFormatter } from "../../common/profileFields";
@@ -53,22 +52,6 @@ export function SummaryStep({ form, onOpenStep, onDiscard }: Props) {
         onConfirm={() => onDiscard?.()}
         onClose={() => setIsDiscarding(false)}
       />
-    </>
-  );
-}
-
-export function ConsentField({ form }: { form: ProfileForm }) {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name: "bgConsent" });
-  return (
-    <>
-      <ChoiceRow
-        isMultiple
-        label={t("editor.consent")}
-        isSelected={field.value}
-        onPress={() => field.onChange(!field.value)}
-      />
-      {fieldState.invalid && <Notice tone="danger" message={t("validation.consent")} />}
     </>
   );
 }

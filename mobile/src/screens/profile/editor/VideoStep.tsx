@@ -10,17 +10,18 @@ import { Text } from "../../../components/Text";
 import { VideoPlayer } from "../../../components/VideoPlayer";
 import type { DraftMedia } from "../../../domain/helperProfile";
 import { radii } from "../../../theme/spacing";
+import { CaptureButtons } from "./CaptureButtons";
 import { MediaPlaceholder } from "./MediaPlaceholder";
 import { Tip } from "./Tip";
-import { CaptureButtons, type MediaStepProps } from "./UploadControls";
+import type { MediaStepProps } from "./UploadFooter";
 
-export function VideoStep(props: MediaStepProps) {
+export function VideoStep({ form, upload, onCapture }: MediaStepProps) {
   const { t } = useTranslation();
-  const video = useWatch({ control: props.form.control, name: "video" });
+  const video = useWatch({ control: form.control, name: "video" });
   return (
     <>
       <Row gap="md" style={styles.row}>
-        <VideoPreview key={video?.id} video={video} onCapture={props.onCapture} />
+        <VideoPreview key={video?.id} video={video} onCapture={onCapture} />
         <Column gap="md" isFlexible style={styles.tips}>
           <Text role="heading" variant="bodyStrong">
             {t("capture.tips")}
@@ -31,7 +32,7 @@ export function VideoStep(props: MediaStepProps) {
           <Tip icon="lock-closed" tone="laundry" message={t("capture.tipPrivacy")} />
         </Column>
       </Row>
-      {video && <CaptureButtons {...props} isRetake />}
+      {video && <CaptureButtons upload={upload} onCapture={onCapture} isRetake />}
     </>
   );
 }

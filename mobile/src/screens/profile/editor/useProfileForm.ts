@@ -9,7 +9,7 @@ import {
   createEmptyValues,
   createSubmittedValues,
   type DraftMedia,
-  type FieldStep,
+  type EditorStep,
   profileSchema,
   type ProfileValues,
   type ValidProfile,
@@ -62,7 +62,7 @@ function restoreDraft(baseDraft: ProfileDraft, savedDraft: ProfileDraft | null):
 }
 
 /** The editor's form and current step, restored from the saved draft and saved on each change. */
-export function useProfileForm(profile: OwnProfile, initialStep?: FieldStep) {
+export function useProfileForm(profile: OwnProfile, initialStep?: EditorStep) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const { chatLang } = useMe();

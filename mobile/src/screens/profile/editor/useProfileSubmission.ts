@@ -13,9 +13,9 @@ import {
   profileSchema,
   type ProfileValues,
 } from "../../../domain/helperProfile";
-import { getErrorMessage } from "../../../i18n/labels";
 import { useAppDispatch } from "../../../store/hooks";
 import { profileDraftChanged } from "../../../store/profileDraftSlice";
+import { useErrorToast } from "../../common/useErrorToast";
 import type { ProfileForm } from "./useProfileForm";
 
 const UPLOAD_STEPS = ["video", "document"] as const;
@@ -26,6 +26,7 @@ export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldSt
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { clearMediaCache } = useAdapters();
   const [submitProfile] = useSubmitProfileMutation();
   const [isConfirmingReview, setIsConfirmingReview] = useState(false);
@@ -49,11 +50,11 @@ export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldSt
   function handleRefusal(error: ApiError) {
     if (error.code === "review_required") return setIsConfirmingReview(true);
     // The server erases an upload that stays unsubmitted, and refuses one it could not convert.
-    const lostStep = UPLOAD_STEPS.find((step) => error.details?.[`${step}Id`]);
-    if (!lostStep) return showToast(getErrorMessage(t, error), "error");
-    form.setValue(lostStep, null);
-    form.setError(lostStep, { message: `validation.${lostStep}` });
-    openStep(lostStep);
+    const refusedStep = UPLOAD_STEPS.find((step) => error.details?.[`${step}Id`]);
+    if (!refusedStep) return showErrorToast(error);
+    form.setValue(refusedStep, null);
+    form.setError(refusedStep, { message: `validation.${refusedStep}` });
+    openStep(refusedStep);
   }
 
   function openInvalidStep(errors: FieldErrors<ProfileValues>) {

@@ -49,6 +49,11 @@ export function useRecording(onRecorded: (video: LocalMedia) => void) {
     else enterPhase(phase === "countdown" ? "ready" : "countdown");
   }
 
+  const handleReady = useCallback(
+    () => setPhase((currentPhase) => (currentPhase === "opening" ? "ready" : currentPhase)),
+    [],
+  );
+
   return {
     recorderRef,
     phase,
@@ -56,7 +61,7 @@ export function useRecording(onRecorded: (video: LocalMedia) => void) {
     isTooShort,
     toggleRecording,
     reopenCamera: () => enterPhase("opening"),
-    handleReady: useCallback(() => setPhase((old) => (old === "opening" ? "ready" : old)), []),
+    handleReady,
     handleError: () => enterPhase("failed"),
   };
 }

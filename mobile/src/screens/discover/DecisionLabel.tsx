@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** The Like or Pass label, which fades in as the card nears that decision's threshold. */
-export function DecisionStamp({ decision, offsetX }: Props) {
+export function DecisionLabel({ decision, offsetX }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLike = decision === "like";
@@ -27,7 +27,7 @@ export function DecisionStamp({ decision, offsetX }: Props) {
     <Animated.View
       aria-hidden
       style={[
-        styles.stamp,
+        styles.label,
         styles[decision],
         { backgroundColor: isLike ? colors.primary : colors.text },
         opacityStyle,
@@ -42,7 +42,7 @@ export function DecisionStamp({ decision, offsetX }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stamp: {
+  label: {
     position: "absolute",
     top: "20%",
     flexDirection: "row",

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { useAdapters } from "../../../adapters";
 import type { UploadProgress } from "../../../api/uploads";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
@@ -14,7 +12,8 @@ import { Column, Row } from "../../../components/Stack";
 import { Text } from "../../../components/Text";
 import { BYTES_PER_MEGABYTE } from "../../../domain/mediaLimits";
 import { getErrorMessage } from "../../../i18n/labels";
-import type { MediaUpload } from "./useMediaUpload";
+import { CaptureButtons } from "./CaptureButtons";
+import type { MediaUpload } from "./useMediaUploads";
 import type { ProfileForm } from "./useProfileForm";
 
 export interface MediaStepProps {
@@ -23,12 +22,16 @@ export interface MediaStepProps {
   onCapture: () => unknown;
 }
 
-/** A media step's footer: the upload's state, then its next action. `children` ends the step. */
-export function UploadFooter({ children, ...props }: MediaStepProps & { children: ReactNode }) {
+interface Props extends MediaStepProps {
+  /** The button that completes the step. It shows once the file is uploaded. */
+  children: ReactNode;
+}
+
+/** A media step's footer: the upload's state, then its next action. */
+export function UploadFooter({ form: { control }, upload, onCapture, children }: Props) {
   const { t } = useTranslation();
-  const { control } = props.form;
-  const { fieldName: name, progress, errorCode, cancelUpload, retryUpload } = props.upload;
-  const { hasPreviousMedia, restorePreviousMedia } = props.upload;
+  const { fieldName: name, progress, errorCode, cancelUpload, retryUpload } = upload;
+  const { hasPreviousMedia, restorePreviousMedia } = upload;
   const media = useWatch({ control, name });
   const isInvalid = useFormState({ control, name }).errors[name] !== undefined;
   const errorMessage = errorCode && getErrorMessage(t, { code: errorCode });
@@ -60,36 +63,8 @@ export function UploadFooter({ children, ...props }: MediaStepProps & { children
   return (
     <>
       {renderNotice()}
-      {media ? children : <CaptureButtons {...props} />}
+      {media ? children : <CaptureButtons upload={upload} onCapture={onCapture} />}
     </>
-  );
-}
-
-export function CaptureButtons({
-  upload,
-  onCapture,
-  isRetake,
-}: MediaStepProps & { isRetake?: boolean }) {
-  const { t } = useTranslation();
-  const { mediaCapture } = useAdapters();
-  const { kind } = upload;
-  return (
-    <Row isWrapping style={styles.buttons}>
-      <Button
-        variant={isRetake ? "tonal" : "primary"}
-        icon={kind === "video" ? "videocam-outline" : "camera-outline"}
-        label={t(isRetake ? "capture.retake" : `capture.${kind}`)}
-        onPress={onCapture}
-        style={styles.button}
-      />
-      <Button
-        variant="secondary"
-        icon="images-outline"
-        label={t("capture.gallery")}
-        onPress={() => upload.uploadPickerResult(mediaCapture.pickFromGallery(kind))}
-        style={styles.button}
-      />
-    </Row>
   );
 }
 
@@ -131,8 +106,3 @@ function TransferProgress({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { alignItems: "stretch" },
-  button: { flexGrow: 1, minWidth: "45%" },
-});

@@ -16,6 +16,7 @@ export type MediaUpload = ReturnType<typeof useMediaUpload>;
 /** Uploads the form's video or ID photo. Leaving the editor cancels the transfer. */
 function useMediaUpload(form: ProfileForm, kind: MediaKind) {
   const dispatch = useAppDispatch();
+  const { mediaCapture } = useAdapters();
   const fieldName: "video" | "document" = kind === "video" ? "video" : "document";
   const [progress, setProgress] = useState<UploadProgress | null>(null);
   const [errorCode, setErrorCode] = useState<string | null>(null);
@@ -34,20 +35,24 @@ function useMediaUpload(form: ProfileForm, kind: MediaKind) {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     const draftMedia = { id, localUri: media.uri, durationSeconds: media.durationSeconds };
-    const onProgress = (update: UploadProgress) => signal.aborted || setProgress(update);
+    const onProgress = (update: UploadProgress) => {
+      if (!signal.aborted) setProgress(update);
+    };
     form.setValue(fieldName, { ...draftMedia, isUploaded: false });
     setErrorCode(null);
     setProgress({ fraction: 0, byteCount: null });
 
-    const error = await dispatch(uploadMedia(id, media, { signal, onProgress })).then(
-      () => null,
-      (cause: ApiError) => cause,
-    );
-    if (signal.aborted) return;
+    try {
+      await dispatch(uploadMedia(id, media, { signal, onProgress }));
+      if (signal.aborted) return;
+      form.setValue(fieldName, { ...draftMedia, isUploaded: true });
+    } catch (cause) {
+      if (signal.aborted) return;
+      const error = cause as ApiError;
+      setErrorCode(error.code);
+      if (!isRetryable(error)) form.setValue(fieldName, fallbackMedia);
+    }
     setProgress(null);
-    setErrorCode(error?.code ?? null);
-    if (error === null) form.setValue(fieldName, { ...draftMedia, isUploaded: true });
-    else if (!isRetryable(error)) form.setValue(fieldName, fallbackMedia);
   }
 
   function startUpload(media: LocalMedia) {
@@ -87,10 +92,12 @@ function useMediaUpload(form: ProfileForm, kind: MediaKind) {
     startUpload,
     retryUpload,
     cancelUpload,
-    uploadPickerResult,
+    uploadFromGallery: () => uploadPickerResult(mediaCapture.pickFromGallery(kind)),
+    uploadFromSystemCamera: () => uploadPickerResult(mediaCapture.takePhoto()),
   };
 }
 
+/** Both uploads. A file that was picked while Android killed the app is uploaded on mount. */
 export function useMediaUploads(form: ProfileForm): Record<MediaKind, MediaUpload> {
   const { mediaCapture } = useAdapters();
   const uploads = { video: useMediaUpload(form, "video"), photo: useMediaUpload(form, "photo") };
