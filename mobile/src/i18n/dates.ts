@@ -58,7 +58,7 @@ export function formatRelativeDay(t: TFunction, isoText: string): string {
   return formatWeekdayDate(t, isoText);
 }
 
-/** Just now, 5 min ago, 2 hours ago, 3 days ago. */
+/** just now, 5 min ago, 2 hours ago, 3 days ago. */
 export function formatTimeAgo(t: TFunction, isoText: string): string {
   const elapsed = getBangkokNow().diff(parseBangkokTime(isoText), ["days", "hours", "minutes"]);
   if (elapsed.days >= 1) return t("dates.daysAgo", { count: elapsed.days });

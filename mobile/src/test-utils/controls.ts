@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
 type ControlRole = "button" | "checkbox" | "radio" | "switch" | "tab";
 
@@ -10,6 +11,12 @@ export async function pressControl(role: ControlRole, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl("button", name);
+}
+
+/** Presses a button of the open sheet, where the screen behind has one of the same name. */
+export async function pressSheetButton(name: string | RegExp) {
+  const button = within(screen.UNSAFE_getByType(Modal)).getByRole("button", { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Replaces the text of the input that `label` names. */

@@ -28,3 +28,11 @@ test.each([
 test("Thai plurals work without the engine's Intl.PluralRules", () => {
   expect(formatTimeAgo(i18n.getFixedT("th"), "2027-01-10T17:00:00Z")).toBe("1 ชั่วโมงที่แล้ว");
 });
+
+test.each([
+  ["2027-01-10T17:59:30Z", "just now"],
+  ["2027-01-10T17:55:00Z", "5 min ago"],
+  ["2027-01-07T12:00:00Z", "3 days ago"],
+])("at 18:00 UTC on 10 January, %s is %s", (timestamp, text) => {
+  expect(formatTimeAgo(i18n.getFixedT("en"), timestamp)).toBe(text);
+});

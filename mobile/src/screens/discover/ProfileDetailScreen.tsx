@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { isRetryable } from "../../adapters/apiErrors";
 import { profileViewsApi } from "../../api/profileViews";
 import type { ApiError } from "../../api/types";
 import { IconButton } from "../../components/IconButton";
@@ -18,7 +17,7 @@ import { selectIsInCall } from "../../store/callSlice";
 import { useAppSelector } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { ErrorView } from "../common/QueryView";
+import { ErrorView, isRefusal } from "../common/QueryView";
 import { ReportSheet } from "../safety/ReportSheet";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperProfileBody, POSTER_HEIGHT_FRACTION } from "./HelperProfileBody";
@@ -40,7 +39,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   const [isReportOpen, setIsReportOpen] = useState(false);
   const [isVideoInView, setIsVideoInView] = useState(true);
   const error = query.error as ApiError | undefined;
-  const profileView = error && !isRetryable(error) ? undefined : query.currentData;
+  const profileView = isRefusal(error) ? undefined : query.currentData;
   const displayName = profileView?.helper.displayName ?? route.params.helperName ?? null;
   const isOverVideo = profileView !== undefined && isVideoInView;
   const buttonVariant = isOverVideo ? "media" : "neutral";

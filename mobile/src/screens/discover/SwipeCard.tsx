@@ -114,6 +114,7 @@ export function SwipeCard({
   useImperativeHandle(ref, () => ({ animateExit }));
 
   const dragGesture = Gesture.Pan()
+    .withTestId(`feed-drag-${slot}`)
     .enabled(isCurrent)
     .maxPointers(1)
     .onStart(() => {

@@ -9,13 +9,12 @@ import { Button } from "../../components/Button";
 import { DateTimeField } from "../../components/DateTimeField";
 import { DistrictField } from "../../components/DistrictField";
 import { Header } from "../../components/Header";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { FormTextField } from "../../components/TextField";
 import { useToast } from "../../components/Toast";
 import { getBangkokToday } from "../../domain/dates";
 import { buildEditedPostValues, buildNewPostValues, jobPostSchema } from "../../domain/jobPosts";
-import { getErrorMessage } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { DiscardGuard } from "../common/DiscardGuard";
@@ -55,7 +54,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
 
   const footer = (
     <>
-      {error && <Notice tone="danger" message={getErrorMessage(t, error)} />}
+      <ErrorNotice error={error} />
       <Button size="large" label={t(isNew ? "jobs.publish" : "common.save")} onPress={submitForm} />
     </>
   );

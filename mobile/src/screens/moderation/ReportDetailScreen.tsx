@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import {
   useDecideReportsMutation,
@@ -8,14 +7,14 @@ import {
   useListUserReportsInfiniteQuery,
 } from "../../api/moderation";
 import type { Schemas } from "../../api/types";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
+import { SectionHeading } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { Column, Row } from "../../components/Stack";
+import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
-import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
@@ -64,9 +63,9 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
     return (
       <Column gap="sm">
         {(report === newestOpenReport || report === newestClosedReport) && (
-          <Text role="heading" variant="captionStrong" color="textMuted">
+          <SectionHeading>
             {t(report.decision ? "moderation.closedReports" : "moderation.openReports")}
-          </Text>
+          </SectionHeading>
         )}
         <ReportCard report={report} targetName={name} />
       </Column>
@@ -74,17 +73,16 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
   }
 
   const footer = user && newestOpenReport && (
-    <Row isWrapping>
+    <ButtonRow>
       {DECISION_BUTTONS.map(({ decision, variant }) => (
         <Button
           key={decision}
           variant={variant}
           label={t(`moderation.${decision}.action`)}
           onPress={() => setPendingDecision({ decision, lastReport: newestOpenReport })}
-          style={styles.button}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 
   return (
@@ -136,5 +134,3 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

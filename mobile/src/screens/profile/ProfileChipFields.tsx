@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Language } from "../../api/types";
 import { ChipGroup } from "../../components/Chip";
 import { Field, type FieldProps } from "../../components/Field";
-import { type Skill, SKILL_ICONS, SKILLS } from "../../components/skills";
+import { SKILL_ICONS, SKILLS } from "../../components/skills";
 import { LANGUAGES } from "../../domain/languages";
 
 interface Props<Value> extends FieldProps {
@@ -12,7 +12,7 @@ interface Props<Value> extends FieldProps {
   onChange: (values: Value[]) => void;
 }
 
-export function SkillsField({ values, onChange, ...fieldProps }: Props<Skill>) {
+export function SkillsField({ values, onChange, ...fieldProps }: Props<(typeof SKILLS)[number]>) {
   const { t } = useTranslation();
   const options = SKILLS.map((skill) => ({
     value: skill,

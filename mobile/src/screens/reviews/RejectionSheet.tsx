@@ -4,7 +4,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/Button";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice } from "../../components/Notice";
 import { OptionSheet } from "../../components/OptionSheet";
 import { SelectField } from "../../components/SelectField";
 import { Sheet } from "../../components/Sheet";
@@ -14,7 +14,6 @@ import {
   rejectionSchema,
   type RejectionValues,
 } from "../../domain/profileReview";
-import { getErrorMessage } from "../../i18n/labels";
 
 interface Props {
   isVisible: boolean;
@@ -27,20 +26,21 @@ interface Props {
 export function RejectionSheet({ isVisible, helperName, onSubmit, onClose }: Props) {
   const { t } = useTranslation();
   const [isChoosingReason, setIsChoosingReason] = useState(false);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const [error, setError] = useState<unknown>();
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(rejectionSchema),
     defaultValues: { note: "" },
   });
   const reason = useController({ control, name: "reason" });
-  const errorMessage = formState.errors.root?.message;
 
-  const submitForm = handleSubmit((values) =>
-    onSubmit(values).catch((error) => setError("root", { message: getErrorMessage(t, error) })),
-  );
+  const submitForm = handleSubmit((values) => {
+    setError(undefined);
+    return onSubmit(values).catch(setError);
+  });
 
   const footer = (
     <>
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice error={error} />
       <Button variant="danger" label={t("review.sendRejection")} onPress={submitForm} />
     </>
   );

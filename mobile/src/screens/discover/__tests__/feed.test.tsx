@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { livePlayers } from "../../../test-utils/fakes/expoVideo";
 import { createRefusal, type RecordedRequest } from "../../../test-utils/fakes/server";
@@ -14,7 +17,18 @@ async function openFeed(adapters = createFakeAdapters(), feedHandler?: unknown) 
   return adapters;
 }
 
-const pressControl = (label: string) => fireEvent.press(screen.getByLabelText(label));
+/** Releases the current card at the given translation, in dp. */
+function dragCard(translation: { translationX: number; translationY: number }) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId("feed-drag-current"), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      translation,
+      { state: State.END, ...translation, velocityX: 0, velocityY: 0 },
+    ]),
+  );
+}
+
 const listPlayerSources = () =>
   [...livePlayers].map(({ uri }) => uri.replace("https://media.test/", "")).sort();
 
@@ -82,16 +96,24 @@ describe("players", () => {
   test("the sound button unmutes the video", async () => {
     await openFeed();
 
-    pressControl("Turn sound on");
+    await pressButton("Turn sound on");
 
     expect([...livePlayers][0]).toMatchObject({ muted: false });
+  });
+
+  test("the pause button pauses the video", async () => {
+    await openFeed();
+
+    await pressButton("Pause video");
+
+    expect([...livePlayers][0]).toMatchObject({ playing: false });
   });
 
   test("a failed video can be retried", async () => {
     await openFeed();
     act(() => [...livePlayers][0].setStatus("error"));
 
-    pressControl("The video didn’t load. Tap to retry.");
+    await pressButton("The video didn’t load. Tap to retry.");
 
     expect([...livePlayers].at(-1)).toMatchObject({
       uri: "https://media.test/mali/720p",
@@ -105,15 +127,15 @@ describe("swipes", () => {
     const { server } = await openFeed();
     server.setHandler("PUT /swipes/mali", () => new Promise(() => undefined));
 
-    pressControl("Like");
+    await pressButton("Like");
 
     expect(await screen.findByText("Bua")).toBeOnTheScreen();
   });
 
-  test("a failed swipe brings the card back and says why", async () => {
+  test("a failed swipe brings the card back and shows the error", async () => {
     await openFeed();
 
-    pressControl("Pass");
+    await pressButton("Pass");
 
     expect(await screen.findByText(/We can’t reach Waijai/)).toBeOnTheScreen();
     expect(screen.getByText("Mali")).toBeOnTheScreen();
@@ -123,7 +145,7 @@ describe("swipes", () => {
     const { server } = await openFeed();
     server.setHandler("PUT /swipes/mali", () => Promise.reject(createRefusal(404, "not_found")));
 
-    pressControl("Like");
+    await pressButton("Like");
 
     await screen.findByText("This is no longer available.");
     expect(screen.getByText("Bua")).toBeOnTheScreen();
@@ -131,17 +153,65 @@ describe("swipes", () => {
 
   test("an undo is sent only after its swipe is answered", async () => {
     const { server } = await openFeed();
-    let answerSwipe = () => {};
-    server.setHandler("PUT /swipes/mali", () => new Promise<void>((r) => (answerSwipe = r)));
+    let resolveSwipe = () => {};
+    server.setHandler(
+      "PUT /swipes/mali",
+      () => new Promise<void>((resolve) => (resolveSwipe = resolve)),
+    );
     server.setHandler("DELETE /swipes/mali", null);
-    pressControl("Pass");
+    await pressButton("Pass");
     await screen.findByText("Bua");
 
-    await act(async () => void pressControl("Undo last swipe"));
+    await pressButton("Undo last swipe");
     expect(server.getRequests("DELETE /swipes/mali")).toHaveLength(0);
-    await act(async () => answerSwipe());
+    await act(async () => resolveSwipe());
 
     await waitFor(() => expect(server.getRequests("DELETE /swipes/mali")).toHaveLength(1));
+  });
+
+  test("a skipped card can be shown again", async () => {
+    await openFeed();
+    await pressButton("Next helper");
+
+    await pressButton("Previous helper");
+
+    expect(await screen.findByText("Mali")).toBeOnTheScreen();
+  });
+
+  test("a failed undo removes the card again", async () => {
+    const { server } = await openFeed();
+    server.setHandler("PUT /swipes/mali", null);
+    await pressButton("Pass");
+    await screen.findByText("Bua");
+
+    await pressButton("Undo last swipe");
+
+    await screen.findByText(/We can’t reach Waijai/);
+    expect(screen.queryByText("Mali")).toBeNull();
+  });
+});
+
+describe("gestures", () => {
+  test.each([
+    [150, "like"],
+    [-150, "pass"],
+  ])("a horizontal drag of %i dp sends a %s", async (translationX, decision) => {
+    const { server } = await openFeed();
+    server.setHandler("PUT /swipes/mali", null);
+
+    dragCard({ translationX, translationY: 0 });
+
+    await screen.findByText("Bua");
+    expect(server.getRequests("PUT /swipes/mali")).toMatchObject([{ body: { decision } }]);
+  });
+
+  test("an upward drag shows the next card without a decision", async () => {
+    const { server } = await openFeed();
+
+    dragCard({ translationX: 0, translationY: -150 });
+
+    await screen.findByText("Bua");
+    expect(server.getRequests("PUT /swipes/mali")).toEqual([]);
   });
 });
 
@@ -176,9 +246,9 @@ test("the offline card replaces the video", async () => {
 
 test("filters are kept between launches", async () => {
   const adapters = await openFeed();
-  pressControl("Filters");
+  await pressButton("Filters");
   fireEvent.press(screen.getByText("Nanny"));
-  await act(async () => pressControl("Show helpers"));
+  await pressButton("Show helpers");
   screen.unmount();
   const requestCount = adapters.server.getRequests("GET /feed").length;
 
@@ -190,7 +260,7 @@ test("filters are kept between launches", async () => {
 
 test("a dismissed hint does not return at the next launch", async () => {
   const adapters = await openFeed();
-  await act(async () => pressControl("Got it"));
+  await pressButton("Got it");
   screen.unmount();
 
   await openFeed(adapters);

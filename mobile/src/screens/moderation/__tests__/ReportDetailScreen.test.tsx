@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Schemas } from "../../../api/types";
+import { pressButton, pressControl, pressSheetButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { createRefusal } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -33,22 +34,21 @@ async function openReports(reports: Schemas["ReportResponse"][]) {
   server.setHandler("GET /admin/users/helper-1", { user: target, status: "active", email: null });
   server.setHandler("GET /admin/users/helper-1/reports", { items: reports, nextCursor: null });
   await renderApp(adapters, buildAdmin());
-  fireEvent.press(await screen.findByRole("tab", { name: "Reports" }));
-  fireEvent.press(await screen.findByRole("button", { name: /Mali/ }));
+  await pressControl("tab", "Reports");
+  await pressButton(/Mali/);
   return server;
 }
 
-async function confirmWarning() {
-  fireEvent.press(await screen.findByRole("button", { name: "Warn" }));
-  await screen.findByText("Warn Mali?");
-  fireEvent.press(screen.getAllByRole("button", { name: "Warn" }).at(0));
+async function confirmDecision(label: string) {
+  await pressButton(label);
+  await pressSheetButton(label);
 }
 
 test("a decision names the newest report on screen", async () => {
   const server = await openReports([buildReport({ id: "newer" }), buildReport({ id: "older" })]);
   server.setHandler(DECISION_ROUTE, null);
 
-  await confirmWarning();
+  await confirmDecision("Warn");
 
   await screen.findByText("Warned");
   expect(server.getRequests(DECISION_ROUTE).map(({ body }) => body)).toEqual([
@@ -56,11 +56,22 @@ test("a decision names the newest report on screen", async () => {
   ]);
 });
 
-test("a decision that another admin preceded says so", async () => {
+test.each([
+  ["Dismiss", "dismiss"],
+  ["Suspend", "suspend"],
+])("“%s” sends decision=%s", async (label, decision) => {
+  const server = await openReports([buildReport({})]);
+
+  await confirmDecision(label);
+
+  expect(server.getRequests(DECISION_ROUTE)).toMatchObject([{ body: { decision } }]);
+});
+
+test("a decision refused with reports_changed shows the error", async () => {
   const server = await openReports([buildReport({})]);
   server.setHandler(DECISION_ROUTE, () => Promise.reject(createRefusal(409, "reports_changed")));
 
-  await confirmWarning();
+  await confirmDecision("Warn");
 
   expect(await screen.findByText(/Another admin has already decided/)).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ test("the button is disabled while it counts down", () => {
   expect(screen.getByRole("button", { name: "New code in 0:01" })).toBeDisabled();
 });
 
-test("time in the background counts", () => {
+test("the countdown includes time spent in the background", () => {
   jest.setSystemTime(Date.now() + 60_000);
   act(() => jest.advanceTimersByTime(1000));
 

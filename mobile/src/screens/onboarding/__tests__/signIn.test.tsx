@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createJsonStorage } from "../../../offline/jsonStorage";
+import { pressButton, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { createRefusal } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -18,24 +19,16 @@ beforeEach(async () => {
   await pressButton("I already have an account");
 });
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 function refuseRoute(route: string, ...refusal: Parameters<typeof createRefusal>) {
   adapters.server.setHandler(route, () => Promise.reject(createRefusal(...refusal)));
 }
 
 async function submitEmail() {
-  fireEvent.changeText(await screen.findByLabelText("Email address"), EMAIL);
+  await typeText("Email address", EMAIL);
   await pressButton("Email me a code");
 }
 
-async function typeCode(code: string) {
-  const input = await screen.findByLabelText("6-digit code");
-  await act(async () => fireEvent.changeText(input, code));
-}
+const typeCode = (code: string) => typeText("6-digit code", code);
 
 const getBodies = (route: string) => adapters.server.getRequests(route).map(({ body }) => body);
 
@@ -78,7 +71,7 @@ test("an email that the server refuses is marked in its field", async () => {
   expect(await screen.findByText(/Enter an email address like/)).toBeOnTheScreen();
 });
 
-test("a code sent moments ago still leads to the code field", async () => {
+test("resend_too_soon still opens the code field", async () => {
   refuseRoute("POST /auth/email/request", 429, "resend_too_soon");
 
   await submitEmail();

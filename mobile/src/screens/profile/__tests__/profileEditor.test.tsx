@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
-import { createFakeAdapters } from "../../../test-utils/fakes";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { createRefusal } from "../../../test-utils/fakes/server";
 import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -9,7 +10,7 @@ import { buildHelper } from "../../../test-utils/users";
 
 const SUBMIT_ROUTE = "PUT /me/helper-profile";
 
-let adapters;
+let adapters: FakeAdapters;
 
 beforeEach(() => {
   adapters = createFakeAdapters();
@@ -18,17 +19,12 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => void fireEvent.press(button));
-}
-
 async function openEditor() {
   await renderApp(adapters, buildHelper({ verifyStatus: "pending" }));
   await pressButton("Edit profile");
 }
 
-async function openStep(label) {
+async function openStep(label: string) {
   await openEditor();
   await pressButton(new RegExp(`^${label}`));
 }
@@ -39,12 +35,12 @@ async function saveProfile() {
   return adapters.server.getRequests(SUBMIT_ROUTE).at(-1).body;
 }
 
-function refuseUpload(status, code) {
+function refuseUpload(status: number, code: string) {
   const body = JSON.stringify({ error: { code, details: {} } });
   adapters.mediaFiles.uploadFile.mockResolvedValue({ status, body });
 }
 
-async function recordVideo(durationSeconds) {
+async function recordVideo(durationSeconds: number) {
   jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
   await pressButton("Start recording");
   await act(() => jest.advanceTimersByTimeAsync(3000));
@@ -64,7 +60,7 @@ test("an upload shows its progress", async () => {
   expect(await screen.findByText("6.0 of 12.0 MB")).toBeOnTheScreen();
 });
 
-test("cancelling aborts the upload and offers a retry", async () => {
+test("cancelling aborts the upload", async () => {
   adapters.mediaFiles.uploadFile.mockReturnValue(new Promise(() => undefined));
   await openStep("Video");
   await pressButton("Gallery");
@@ -72,7 +68,18 @@ test("cancelling aborts the upload and offers a retry", async () => {
   await pressButton("Cancel upload");
 
   expect(adapters.mediaFiles.uploadFile.mock.calls[0][1].signal.aborted).toBe(true);
-  expect(screen.getByText("Not uploaded yet")).toBeOnTheScreen();
+});
+
+test("a cancelled upload can be retried", async () => {
+  adapters.mediaFiles.uploadFile.mockReturnValueOnce(new Promise(() => undefined));
+  await openStep("Video");
+  await pressButton("Gallery");
+  await pressButton("Cancel upload");
+  await screen.findByText("Not uploaded yet");
+
+  await pressButton("Try again");
+
+  expect(await screen.findByRole("button", { name: "Done" })).toBeOnTheScreen();
 });
 
 test("the previous video can be kept after its replacement fails to upload", async () => {
@@ -111,13 +118,21 @@ test("a retry uploads to the same id", async () => {
   expect(firstUrl).toBe(`https://api.waijai.test/me/videos/${(await saveProfile()).videoId}`);
 });
 
-test("a refused video names the cause and keeps the previous one", async () => {
+test("a refused video names the cause", async () => {
   refuseUpload(422, "video_truncated");
   await openStep("Video");
 
   await pressButton("Gallery");
 
   expect(await screen.findByText(/^The end of this video is missing/)).toBeOnTheScreen();
+});
+
+test("a refused video leaves the previous one in the form", async () => {
+  refuseUpload(422, "video_truncated");
+  await openStep("Video");
+
+  await pressButton("Gallery");
+
   expect((await saveProfile()).videoId).toBe("video-1");
 });
 
@@ -219,7 +234,7 @@ test("a change that needs a review is sent again after a confirmation", async ()
     return buildOwnProfile({ submission: buildSubmission({ displayName: "Malee" }) });
   });
   await openStep("Name");
-  fireEvent.changeText(await screen.findByDisplayValue("Mali"), "Malee");
+  await typeText("Name", "Malee");
   await saveProfile();
 
   await pressButton("Send for review");
@@ -246,11 +261,136 @@ test("a failed submission keeps the draft across a restart", async () => {
     throw createRefusal(500, "internal_error");
   });
   await openStep("Monthly salary");
-  fireEvent.changeText(await screen.findByDisplayValue("15,000"), "๑๘๐๐๐");
+  await typeText("Monthly salary", "๑๘๐๐๐");
   await saveProfile();
 
   screen.unmount();
   await openEditor();
 
   expect(await screen.findByText("฿18,000")).toBeOnTheScreen();
+});
+
+test("discarding the changes restores the submitted values", async () => {
+  await openStep("Name");
+  await typeText("Name", "Malee");
+  await pressButton("Done");
+  await pressButton("Discard changes");
+
+  await pressButton("Discard");
+
+  await pressButton("Edit profile");
+  expect(await screen.findByText("Mali")).toBeOnTheScreen();
+});
+
+test("saving with an invalid answer opens its step", async () => {
+  await openStep("Name");
+  await typeText("Name", "");
+  await pressButton("Back");
+
+  await pressButton("Save changes");
+
+  expect(await screen.findByText("What’s your name?")).toBeOnTheScreen();
+});
+
+test("a picker that fails shows an error", async () => {
+  adapters.mediaCapture.pickFromGallery.mockRejectedValue(new Error("file not found"));
+  await openStep("Video");
+
+  await pressButton("Gallery");
+
+  expect(await screen.findByText(/Record one here instead/)).toBeOnTheScreen();
+});
+
+test("a denied camera still allows an upload from the gallery", async () => {
+  adapters.mediaCapture.getPermission.mockResolvedValue("denied");
+  await openStep("Video");
+  await pressButton("Retake");
+
+  await pressButton("Gallery");
+
+  expect(adapters.mediaFiles.uploadFile.mock.calls[0][0].uri).toBe("file:///picked");
+});
+
+describe("a first profile", () => {
+  beforeEach(async () => {
+    const profile = buildOwnProfile({ verifyStatus: "draft", submission: null });
+    adapters.server.setHandler("GET /me/helper-profile", profile);
+    await renderApp(adapters, buildHelper({ verifyStatus: "draft" }));
+  });
+
+  async function answerWithText(label: string, text: string) {
+    await typeText(label, text);
+    await pressButton("Next");
+  }
+
+  async function answerWithChoice(role: "checkbox" | "radio", name: string) {
+    await pressControl(role, name);
+    await pressButton("Next");
+  }
+
+  async function answerWithFile() {
+    await pressButton("Gallery");
+    await pressButton("Next");
+  }
+
+  async function answerEveryStep() {
+    await answerWithText("Name", "Nok");
+    await answerWithText("Year of birth", "2535");
+    await pressButton(/Choose a district/);
+    await answerWithChoice("radio", "Sathon");
+    await answerWithChoice("radio", "Maid");
+    await answerWithText("Years of experience", "3");
+    await answerWithChoice("checkbox", "First aid");
+    await answerWithChoice("checkbox", "English");
+    await answerWithText("Monthly salary", "14,000");
+    await answerWithChoice("radio", "Live-out");
+    await answerWithFile();
+    await answerWithFile();
+  }
+
+  test("an empty answer does not advance", async () => {
+    await pressButton("Next");
+
+    expect(await screen.findByText("Fill this in.")).toBeOnTheScreen();
+  });
+
+  test("going back keeps the previous answer", async () => {
+    await answerWithText("Name", "Nok");
+
+    await pressButton("Back");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Nok");
+  });
+
+  test("the submission needs consent", async () => {
+    await answerEveryStep();
+
+    await pressButton("Send for review");
+
+    expect(await screen.findByText(/^We need your consent/)).toBeOnTheScreen();
+    expect(adapters.server.getRequests(SUBMIT_ROUTE)).toEqual([]);
+  });
+
+  test("the submission contains every answer", async () => {
+    await answerEveryStep();
+    await pressControl("checkbox", /^I agree that Waijai checks/);
+
+    await pressButton("Send for review");
+
+    expect(adapters.server.getRequests(SUBMIT_ROUTE)[0].body).toEqual({
+      displayName: "Nok",
+      birthYear: 1992,
+      district: "1028",
+      roleType: "maid",
+      experienceYears: 3,
+      skills: ["first_aid"],
+      languages: ["th", "en"],
+      salaryThb: 14_000,
+      liveIn: "no",
+      videoId: expect.any(String),
+      documentId: expect.any(String),
+      bgConsent: true,
+      isReviewConfirmed: false,
+    });
+  });
 });

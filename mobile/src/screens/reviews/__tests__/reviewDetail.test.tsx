@@ -1,28 +1,36 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createFakeAdapters } from "../../../test-utils/fakes";
+import type { Submission } from "../../../domain/helperProfile";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { livePlayers } from "../../../test-utils/fakes/expoVideo";
 import { createRefusal } from "../../../test-utils/fakes/server";
 import { buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
 
 const APPROVAL_ROUTE = "POST /admin/reviews/mali/approval";
+const REJECTION_ROUTE = "POST /admin/reviews/mali/rejection";
 
-let server;
+let server: FakeAdapters["server"];
 
-function setReview(helperId, overrides) {
+function setReview(helperId: string, overrides: Partial<Submission> = {}) {
   const submission = buildSubmission(overrides);
   const review = { helperId, verifyStatus: "pending", submission, pendingCount: 2 };
   server.setHandler(`GET /admin/reviews/${helperId}`, review);
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function approveProfile() {
   for (const checkbox of await screen.findAllByRole("checkbox")) fireEvent.press(checkbox);
   await pressButton("Approve");
+}
+
+async function rejectProfile() {
+  await pressButton("Reject");
+  await pressButton(/Choose a reason/);
+  await pressControl("radio", "ID photo is hard to read");
+  await typeText("Note to the helper", "Too dark");
+  await pressButton("Reject and send note");
 }
 
 beforeEach(async () => {
@@ -64,13 +72,66 @@ test("a stale decision shows the new submission with an empty checklist", async 
   expect(screen.getByText("0 of 4")).toBeOnTheScreen();
 });
 
-test("a failed rejection keeps the note", async () => {
-  await pressButton("Reject");
-  await pressButton(/Choose a reason/);
-  fireEvent.press(await screen.findByRole("radio", { name: "ID photo is hard to read" }));
-  fireEvent.changeText(screen.getByLabelText("Note to the helper"), "Too dark");
+test("approving the last profile returns to the queue", async () => {
+  server.setHandler(APPROVAL_ROUTE, { nextHelperId: null });
 
-  await pressButton("Reject and send note");
+  await approveProfile();
+
+  expect(await screen.findByRole("heading", { name: "Reviews" })).toBeOnTheScreen();
+});
+
+test("a work permit needs an expiry after today", async () => {
+  await pressControl("switch", "A work permit applies");
+
+  await approveProfile();
+
+  expect(await screen.findAllByText("Choose a date after today.")).not.toEqual([]);
+  expect(server.getRequests(APPROVAL_ROUTE)).toEqual([]);
+});
+
+test("the submitted video plays on a press", async () => {
+  await pressButton("Play video");
+
+  expect([...livePlayers]).toMatchObject([
+    { uri: "https://api.waijai.test/media/video-1/720p", playing: true },
+  ]);
+});
+
+test("the ID photo is requested with the session token", async () => {
+  expect(await screen.findByLabelText("ID photo")).toHaveProp("source", {
+    uri: "https://api.waijai.test/admin/documents/document-1",
+    headers: { Authorization: "Bearer token-admin-1" },
+  });
+});
+
+test("an ID photo that failed to load can be retried", async () => {
+  fireEvent(await screen.findByLabelText("ID photo"), "error");
+  await screen.findByText("The ID didn’t load.");
+
+  await pressButton("Try again");
+
+  expect(screen.getByLabelText("ID photo")).toBeOnTheScreen();
+});
+
+test("the ID photo opens in the zoom viewer", async () => {
+  await pressButton("Enlarge");
+
+  expect(screen.getByRole("button", { name: "Zoom" })).toBeOnTheScreen();
+});
+
+test("a rejection sends the reason, the note and the submission number", async () => {
+  server.setHandler(REJECTION_ROUTE, { nextHelperId: null });
+
+  await rejectProfile();
+
+  await screen.findByText("Note sent to Mali");
+  expect(server.getRequests(REJECTION_ROUTE)).toMatchObject([
+    { body: { reason: "id_unreadable", note: "Too dark", submissionNumber: 1 } },
+  ]);
+});
+
+test("a failed rejection keeps the note", async () => {
+  await rejectProfile();
 
   expect(await screen.findByText(/^We can’t reach Waijai/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Too dark")).toBeOnTheScreen();

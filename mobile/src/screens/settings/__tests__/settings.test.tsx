@@ -1,20 +1,16 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createJsonStorage } from "../../../offline/jsonStorage";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
-
-async function pressControl(role: "button" | "tab" | "switch", name: string) {
-  const controls = await screen.findAllByRole(role, { name });
-  await act(async () => void fireEvent.press(controls.at(-1)));
-}
 
 /** Every route that a test does not handle is a network error. */
 async function openSettings(adapters = createFakeAdapters()) {
   await renderApp(adapters, buildFamily());
   await pressControl("tab", "More");
-  await pressControl("button", "Settings");
+  await pressButton("Settings");
   return adapters;
 }
 
@@ -23,8 +19,7 @@ test("the account card under More opens the family profile", async () => {
   await renderApp(createFakeAdapters(), family);
   await pressControl("tab", "More");
 
-  const email = await screen.findByText(family.email);
-  await act(async () => void fireEvent.press(email));
+  await pressButton(new RegExp(family.email));
 
   expect(await screen.findByLabelText("Your name")).toBeOnTheScreen();
 });
@@ -38,7 +33,19 @@ test("a toggle changes before the server answers", async () => {
   expect(screen.getByRole("switch", { name: "Task updates" })).not.toBeChecked();
 });
 
-test("a toggle that cannot be saved reverts and says so", async () => {
+test.each([
+  ["Messages", "notifyMessages"],
+  ["Task updates", "notifyTasks"],
+  ["Matches and offers", "notifyMatches"],
+])("turning “%s” off sends %s=false", async (label, fieldName) => {
+  const { server } = await openSettings();
+
+  await pressControl("switch", label);
+
+  expect(server.getRequests("PATCH /me").at(-1)?.body).toEqual({ [fieldName]: false });
+});
+
+test("a toggle that cannot be saved is reverted", async () => {
   await openSettings();
 
   await pressControl("switch", "Task updates");
@@ -73,30 +80,87 @@ test("sign-out warns about unsent writes", async () => {
   ]);
   await openSettings(adapters);
 
-  await pressControl("button", "Sign out");
+  await pressButton("Sign out");
 
   expect(await screen.findByText(/^1 message or task update is not sent/)).toBeOnTheScreen();
 });
 
 test("a failed profile save keeps the typed name", async () => {
   await openSettings();
-  await pressControl("button", "Family profile");
-  fireEvent.changeText(await screen.findByLabelText("Your name"), "Emily");
+  await pressButton("Family profile");
+  await typeText("Your name", "Emily");
 
-  await pressControl("button", "Save");
+  await pressButton("Save");
 
   expect(await screen.findByText(/We can’t reach Waijai/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Emily");
 });
 
-test("a failed deletion shows the error and reconnects the session", async () => {
+test("a failed deletion reconnects the session", async () => {
   const { socket, tokenStorage } = await openSettings();
-  await pressControl("button", "Delete account");
-  await pressControl("button", "Delete account");
+  await pressButton("Delete account");
+  await pressButton("Delete account");
   jest.mocked(socket.connect).mockClear();
 
-  await pressControl("button", "Delete for good");
+  await pressButton("Delete for good");
 
   expect(await screen.findByText(/We can’t reach Waijai/)).toBeOnTheScreen();
   expect(socket.connect).toHaveBeenCalledWith(await tokenStorage.readToken());
+});
+
+test("a confirmed deletion returns to the welcome screen", async () => {
+  const { server } = await openSettings();
+  server.setHandler("DELETE /me", null);
+  await pressButton("Delete account");
+  await pressButton("Delete account");
+
+  await pressButton("Delete for good");
+
+  expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+});
+
+test("a saved profile returns to the settings", async () => {
+  const { server } = await openSettings();
+  server.setHandler("PUT /me/family-profile", buildFamily({ displayName: "Emily" }));
+  await pressButton("Family profile");
+  await typeText("Your name", "Emily");
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Language and display")).toBeOnTheScreen();
+});
+
+test("the export is shared as a JSON file", async () => {
+  const { server, shareJsonFile } = await openSettings();
+  server.setHandler("GET /me/export", { messages: [] });
+
+  await pressButton("Export my data");
+
+  expect(shareJsonFile).toHaveBeenCalledWith("waijai-data.json", '{\n  "messages": []\n}');
+});
+
+test("a failed export shows the error", async () => {
+  await openSettings();
+
+  await pressButton("Export my data");
+
+  expect(await screen.findByText(/We can’t reach Waijai/)).toBeOnTheScreen();
+});
+
+test("a new chat language is sent to the server", async () => {
+  const { server } = await openSettings();
+  await pressButton(/^Chat language/);
+
+  await pressControl("radio", /Korean/);
+
+  expect(server.getRequests("PATCH /me").at(-1)?.body).toEqual({ chatLang: "ko" });
+});
+
+test("the theme row shows the chosen theme", async () => {
+  await openSettings();
+  await pressButton(/^Theme/);
+
+  await pressControl("radio", "Dark");
+
+  expect(screen.getByRole("button", { name: /^Theme/ })).toHaveTextContent(/Dark/);
 });

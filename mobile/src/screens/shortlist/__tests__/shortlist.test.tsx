@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { NETWORK_ERROR } from "../../../adapters/apiErrors";
+import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
+import { createRefusal } from "../../../test-utils/fakes/server";
 import { buildHelperCard } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -18,30 +20,30 @@ function createAdaptersWithShortlist() {
 
 async function openShortlist(adapters = createAdaptersWithShortlist()) {
   await renderApp(adapters, buildFamily());
-  fireEvent.press(await screen.findByText("Shortlist"));
+  await pressControl("tab", "Shortlist");
   await screen.findByText("Mali");
   return adapters;
 }
 
-function removeMali() {
-  fireEvent.press(screen.getByLabelText("Remove Mali"));
-  fireEvent.press(screen.getByLabelText("Remove"));
+async function removeMali() {
+  await pressButton("Remove Mali");
+  await pressButton("Remove");
 }
 
 test("removing a helper turns the like into a pass", async () => {
   const { server } = await openShortlist();
   server.setHandler("PUT /swipes/mali", null);
 
-  removeMali();
+  await removeMali();
 
   await screen.findByText("1 helper");
   expect(server.getRequests("PUT /swipes/mali")).toMatchObject([{ body: { decision: "pass" } }]);
 });
 
-test("a failed removal keeps the helper and says why", async () => {
+test("a failed removal keeps the helper", async () => {
   await openShortlist();
 
-  removeMali();
+  await removeMali();
 
   await screen.findByText(/We can’t reach Waijai/);
   expect(screen.getByText("Mali", { includeHiddenElements: true })).toBeOnTheScreen();
@@ -59,4 +61,41 @@ test("the shortlist opens offline, although its tab was never opened online", as
   await openShortlist(adapters);
 
   expect(screen.getByText("2 helpers, newest first")).toBeOnTheScreen();
+});
+
+test("a card opens the helper's profile", async () => {
+  const { server } = await openShortlist();
+
+  await pressButton(/^Mali/);
+
+  expect(server.getRequests("PUT /profile-views/mali")).toHaveLength(1);
+});
+
+test("the message button requests the helper's chat", async () => {
+  const { server } = await openShortlist();
+
+  await pressButton("Message Mali");
+
+  expect(server.getRequests("POST /chats")).toMatchObject([{ body: { helperId: "mali" } }]);
+});
+
+test("the message button opens the profile after profile_view_required", async () => {
+  const { server } = await openShortlist();
+  server.setHandler("POST /chats", () =>
+    Promise.reject(createRefusal(409, "profile_view_required")),
+  );
+
+  await pressButton("Message Mali");
+
+  await waitFor(() => expect(server.getRequests("PUT /profile-views/mali")).toHaveLength(1));
+});
+
+test("an empty shortlist explains how to add a helper", async () => {
+  const adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /shortlist", { items: [], nextCursor: null, totalCount: 0 });
+  await renderApp(adapters, buildFamily());
+
+  await pressControl("tab", "Shortlist");
+
+  expect(await screen.findByText("Swipe right on helpers you like.")).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { unavailableBilling } from "../../../adapters/native/billing";
 import type { Subscription } from "../../../api/subscriptions";
+import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { ACTIVE_PURCHASE, MONTHLY_PLAN } from "../../../test-utils/fakes/billing";
 import { createRefusal } from "../../../test-utils/fakes/server";
@@ -34,22 +35,27 @@ beforeEach(() => {
   });
 });
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
-}
-
-async function openSubscriptionScreen() {
-  await renderApp(adapters, buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 }));
-  fireEvent.press(await screen.findByRole("tab", { name: "More" }));
+async function openSubscriptionScreen(
+  family = buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 }),
+) {
+  await renderApp(adapters, family);
+  await pressControl("tab", "More");
   await pressButton("Subscription");
 }
 
-test("a purchase sends its receipt and shows the renewal date", async () => {
+test("a purchase shows the renewal date", async () => {
   await openSubscriptionScreen();
 
   await pressButton("Subscribe");
 
   expect(await screen.findByText("Renews on 11 Feb 2027.")).toBeOnTheScreen();
+});
+
+test("a purchase sends its receipt", async () => {
+  await openSubscriptionScreen();
+
+  await pressButton("Subscribe");
+
   expect(adapters.server.getRequests("PUT /subscription")).toMatchObject([
     { body: { receipt: "receipt-1" } },
   ]);
@@ -77,7 +83,56 @@ test("a receipt that the server refuses grants nothing", async () => {
   expect(screen.getByText("You’ve opened your 5 free profiles.")).toBeOnTheScreen();
 });
 
-test("restoring without a purchase says so", async () => {
+test("a declined payment shows the error", async () => {
+  adapters.billing.purchase.mockResolvedValue("refused");
+  await openSubscriptionScreen();
+
+  await pressButton("Subscribe");
+
+  expect(await screen.findByText(/^The payment was declined/)).toBeOnTheScreen();
+});
+
+test("a store outage during a purchase shows the error", async () => {
+  adapters.billing.purchase.mockRejectedValue(new Error("unreachable"));
+  await openSubscriptionScreen();
+
+  await pressButton("Subscribe");
+
+  expect(await screen.findByText(/can’t reach the store/)).toBeOnTheScreen();
+});
+
+test("the receipt is sent again after managing the subscription", async () => {
+  adapters.server.setHandler("GET /subscription", ACTIVE_SUBSCRIPTION);
+  adapters.billing.getStatus.mockResolvedValue({ plan: MONTHLY_PLAN, purchase: ACTIVE_PURCHASE });
+  await openSubscriptionScreen(buildFamily());
+
+  await pressButton("Manage subscription");
+
+  expect(adapters.server.getRequests("PUT /subscription")).toHaveLength(1);
+});
+
+test("an overdue payment can be updated in the store", async () => {
+  adapters.server.setHandler("GET /subscription", {
+    ...ACTIVE_SUBSCRIPTION,
+    status: "past_due",
+    gracePeriodEnd: "2027-02-14T00:00:00Z",
+  });
+  await openSubscriptionScreen(buildFamily());
+
+  await pressButton("Update payment");
+
+  expect(adapters.billing.manage).toHaveBeenCalledWith("family-1");
+});
+
+test("the terms open in the in-app browser", async () => {
+  await openSubscriptionScreen();
+
+  await pressButton("Terms");
+
+  expect(adapters.openWebPage).toHaveBeenCalledWith("https://api.waijai.test/legal/terms");
+});
+
+test("restoring without a purchase shows an error", async () => {
   await openSubscriptionScreen();
 
   await pressButton("Restore purchase");
@@ -95,7 +150,7 @@ test("the price loads on retry after a store outage", async () => {
   expect(await screen.findByText("฿990")).toBeOnTheScreen();
 });
 
-test("the production adapter offers contact in place of a checkout", async () => {
+test("the production adapter offers contact instead of a checkout", async () => {
   Object.assign(adapters, { billing: unavailableBilling });
 
   await openSubscriptionScreen();

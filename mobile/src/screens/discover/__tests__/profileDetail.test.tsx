@@ -1,0 +1,131 @@
+import { screen } from "@testing-library/react-native";
+
+import type { Schemas } from "../../../api/types";
+import { pressButton } from "../../../test-utils/controls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildFeedPage, buildHelperCard } from "../../../test-utils/helperCards";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildFamily } from "../../../test-utils/users";
+
+const VIEW_ROUTE = "PUT /profile-views/mali";
+const SWIPE_ROUTE = "PUT /swipes/mali";
+const CHECKS = {
+  reviewedAt: "2025-03-01T03:00:00Z",
+  backgroundCheckedOn: "2025-02-20",
+  workPermitExpiresOn: null,
+};
+
+let adapters: FakeAdapters;
+
+function setProfile(overrides: Partial<Schemas["HelperDetail"]> = {}, isLiked = false) {
+  const helper: Schemas["HelperDetail"] = {
+    ...buildHelperCard("Mali"),
+    skills: ["first_aid"],
+    languages: ["th"],
+    lastActiveOn: "2025-03-02",
+    checks: CHECKS,
+    ...overrides,
+  };
+  adapters.server.setHandler(VIEW_ROUTE, { helper, isLiked });
+}
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /feed", buildFeedPage(["Mali", "Bua"]));
+  setProfile();
+});
+
+async function openProfile(family = buildFamily()) {
+  await renderApp(adapters, family);
+  await pressButton("Open profile");
+}
+
+test("the background check shows its date", async () => {
+  await openProfile();
+
+  expect(await screen.findByText("20 Feb 2025")).toBeOnTheScreen();
+});
+
+test.each([
+  ["2025-01-01", "Work permit expired on"],
+  ["2999-01-01", "Work permit valid until"],
+])("workPermitExpiresOn=%s reads “%s”", async (workPermitExpiresOn, expectedLabel) => {
+  setProfile({ checks: { ...CHECKS, workPermitExpiresOn } });
+
+  await openProfile();
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("a paused listing is marked", async () => {
+  setProfile({ isPaused: true });
+
+  await openProfile();
+
+  expect(await screen.findByText("Not looking for work now")).toBeOnTheScreen();
+});
+
+test("a free-tier family sees its remaining views", async () => {
+  await openProfile(buildFamily({ entitlement: "free_tier", freeViewsLeft: 1 }));
+
+  await screen.findByText("What we checked");
+  expect(screen.getByText("1 free profile left")).toBeOnTheScreen();
+});
+
+test("a like shows before the server answers", async () => {
+  adapters.server.setHandler(SWIPE_ROUTE, () => new Promise(() => undefined));
+  await openProfile();
+
+  await pressButton("Like");
+
+  expect(screen.getByRole("button", { name: "Liked" })).toBeOnTheScreen();
+});
+
+test("a failed like is reverted", async () => {
+  await openProfile();
+
+  await pressButton("Like");
+
+  await screen.findByText(/We can’t reach Waijai/);
+  expect(screen.getByRole("button", { name: "Like" })).toBeOnTheScreen();
+});
+
+test("removing a like sends a pass", async () => {
+  setProfile({}, true);
+  adapters.server.setHandler(SWIPE_ROUTE, null);
+  await openProfile();
+
+  await pressButton("Liked");
+
+  expect(adapters.server.getRequests(SWIPE_ROUTE)).toMatchObject([{ body: { decision: "pass" } }]);
+});
+
+test("a liked helper leaves the feed", async () => {
+  adapters.server.setHandler(SWIPE_ROUTE, null);
+  await openProfile();
+  await pressButton("Like");
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Bua")).toBeOnTheScreen();
+});
+
+test("a 402 opens the paywall with the helper's name", async () => {
+  adapters.server.setHandler(VIEW_ROUTE, () =>
+    Promise.reject(createRefusal(402, "subscription_required")),
+  );
+
+  await openProfile(buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 }));
+
+  expect(await screen.findByText(/^Meet Mali, and every other/)).toBeOnTheScreen();
+});
+
+test("a helper who is no longer listed has no actions", async () => {
+  adapters.server.setHandler(VIEW_ROUTE, () => Promise.reject(createRefusal(404, "not_found")));
+
+  await openProfile();
+
+  await screen.findByText("Nothing here");
+  expect(screen.queryByRole("button", { name: "Message" })).toBeNull();
+});

@@ -1,0 +1,63 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton, pressControl } from "../../../test-utils/controls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { buildHelperCard } from "../../../test-utils/helperCards";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildFamily } from "../../../test-utils/users";
+
+const RECOMMENDATION = {
+  helper: buildHelperCard("Mali"),
+  match: { score: 68, isSameDistrict: true, isWithinBudget: false, sharedLanguages: ["en"] },
+};
+
+let adapters: FakeAdapters;
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /recommendations", { items: [RECOMMENDATION], hasBudget: false });
+});
+
+async function openTopTen() {
+  await renderApp(adapters, buildFamily());
+  await pressControl("radio", "Top 10");
+}
+
+test("a card lists only the criteria that match", async () => {
+  await openTopTen();
+
+  expect(await screen.findByText("Your district")).toBeOnTheScreen();
+  expect(screen.queryByText("In your budget")).toBeNull();
+});
+
+test("a card shows its reason", async () => {
+  adapters.server.setHandler("GET /recommendations/mali/reason", { reason: "Lives nearby." });
+
+  await openTopTen();
+
+  expect(await screen.findByText("Lives nearby.")).toBeOnTheScreen();
+});
+
+test("a card opens the helper's profile", async () => {
+  await openTopTen();
+
+  await pressButton(/68% match/);
+
+  expect(adapters.server.getRequests("PUT /profile-views/mali")).toHaveLength(1);
+});
+
+test("a family without a budget is offered the job post form", async () => {
+  await openTopTen();
+
+  await pressButton("Post a job");
+
+  expect(await screen.findByText("New job post")).toBeOnTheScreen();
+});
+
+test("no recommendations show the empty state", async () => {
+  adapters.server.setHandler("GET /recommendations", { items: [], hasBudget: true });
+
+  await openTopTen();
+
+  expect(await screen.findByText("You’ve seen everyone for now")).toBeOnTheScreen();
+});

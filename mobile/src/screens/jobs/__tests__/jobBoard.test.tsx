@@ -1,0 +1,98 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton, pressControl } from "../../../test-utils/controls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { createRefusal, type RecordedRequest } from "../../../test-utils/fakes/server";
+import { buildJobPost } from "../../../test-utils/jobPosts";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildHelper } from "../../../test-utils/users";
+
+let adapters: FakeAdapters;
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /job-board", ({ params }: RecordedRequest) => ({
+    items: params?.liveIn === "yes" ? [] : [buildJobPost()],
+    nextCursor: null,
+  }));
+  adapters.server.setHandler("GET /job-board/post-1", buildJobPost());
+});
+
+async function openJobBoard(helper = buildHelper()) {
+  await renderApp(adapters, helper);
+  await pressControl("tab", "Jobs");
+  await screen.findByText("Nanny for twins");
+}
+
+async function applySheetFilters() {
+  await pressButton("Filters");
+  await pressControl("checkbox", "Laundry");
+  await pressControl("checkbox", "฿15,000");
+  await pressButton("Show jobs");
+}
+
+const getLatestParameters = () => adapters.server.getRequests("GET /job-board").at(-1)?.params;
+
+test("“Message family” requests the post's chat", async () => {
+  await openJobBoard();
+
+  await pressButton("Message family");
+
+  expect(adapters.server.getRequests("POST /chats")).toMatchObject([
+    { body: { jobPostId: "post-1" } },
+  ]);
+});
+
+test("a pending helper gets a notice instead of “Message family”", async () => {
+  await openJobBoard(buildHelper({ verifyStatus: "pending" }));
+
+  expect(screen.getByText(/once your profile is approved/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Message family" })).toBeNull();
+});
+
+test("the sheet's filters are sent as parameters", async () => {
+  await openJobBoard();
+
+  await applySheetFilters();
+
+  expect(getLatestParameters()).toMatchObject({ tasks: "laundry", salaryMin: 15_000 });
+});
+
+test("the salary chip removes only the salary filter", async () => {
+  await openJobBoard();
+  await applySheetFilters();
+
+  await pressButton("฿15,000+");
+
+  expect(getLatestParameters()).toMatchObject({ tasks: "laundry", salaryMin: null });
+});
+
+test("filters that match no post can be reset", async () => {
+  await openJobBoard();
+  await pressControl("checkbox", "Live-in");
+  await screen.findByText("No jobs match your filters");
+
+  await pressButton("Reset filters");
+
+  expect(await screen.findByText("Nanny for twins")).toBeOnTheScreen();
+});
+
+test("a post's detail shows the household note", async () => {
+  await openJobBoard();
+
+  await pressButton(/Nanny for twins/);
+
+  expect(await screen.findByText("Two children and a cat.")).toBeOnTheScreen();
+});
+
+test("the detail of a post that has closed has no actions", async () => {
+  adapters.server.setHandler("GET /job-board/post-1", () =>
+    Promise.reject(createRefusal(404, "not_found")),
+  );
+  await openJobBoard();
+
+  await pressButton(/Nanny for twins/);
+
+  await screen.findByText("Nothing here");
+  expect(screen.queryByRole("button", { name: /^(Message family|Report)$/ })).toBeNull();
+});

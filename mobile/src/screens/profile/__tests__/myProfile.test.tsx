@@ -1,0 +1,75 @@
+import { screen } from "@testing-library/react-native";
+
+import type { OwnProfile } from "../../../api/helperProfile";
+import { pressButton, pressControl } from "../../../test-utils/controls";
+import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
+import { buildHelperCard } from "../../../test-utils/helperCards";
+import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildHelper } from "../../../test-utils/users";
+
+const PAUSE_ROUTE = "PUT /me/helper-profile/pause";
+
+let adapters: FakeAdapters;
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /me/profile-preview", {
+    ...buildHelperCard("Mali"),
+    skills: ["first_aid"],
+    languages: ["th"],
+    lastActiveOn: "2025-03-02",
+    checks: null,
+  });
+});
+
+async function openProfileTab(overrides: Partial<OwnProfile>) {
+  const profile = buildOwnProfile(overrides);
+  adapters.server.setHandler("GET /me/helper-profile", profile);
+  await renderApp(adapters, buildHelper({ verifyStatus: profile.verifyStatus }));
+  await pressControl("tab", "Profile");
+}
+
+test("a pending profile can be previewed", async () => {
+  await openProfileTab({ verifyStatus: "pending" });
+
+  await pressButton("Preview");
+
+  expect(await screen.findByText("First aid")).toBeOnTheScreen();
+});
+
+test("the preview is disabled while the video converts", async () => {
+  const video = { ...buildSubmission().video, status: "converting" as const };
+
+  await openProfileTab({ submission: buildSubmission({ video }) });
+
+  expect(await screen.findByRole("button", { name: "Preview" })).toBeDisabled();
+});
+
+test("a rejection shows the admin's note", async () => {
+  await openProfileTab({
+    verifyStatus: "rejected",
+    rejectionReason: "id_unreadable",
+    reviewNote: "Too dark",
+    reviewedAt: "2025-03-01T03:00:00Z",
+  });
+
+  expect(await screen.findByText("Too dark")).toBeOnTheScreen();
+});
+
+test("turning the listing off sends isPaused=true", async () => {
+  await openProfileTab({ verifyStatus: "approved" });
+
+  await pressControl("switch", "Show me to families");
+
+  expect(adapters.server.getRequests(PAUSE_ROUTE)).toMatchObject([{ body: { isPaused: true } }]);
+});
+
+test("a failed pause reverts the switch", async () => {
+  await openProfileTab({ verifyStatus: "approved" });
+
+  await pressControl("switch", "Show me to families");
+
+  await screen.findByText(/We can’t reach Waijai/);
+  expect(screen.getByRole("switch", { name: "Show me to families" })).toBeChecked();
+});
