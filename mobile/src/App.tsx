@@ -15,7 +15,7 @@ import { RootNavigator } from "./navigation/RootNavigator";
 import { createStore } from "./store";
 import { useAppSelector } from "./store/hooks";
 import { fontAssets } from "./theme/fonts";
-import { ThemeModeContext } from "./theme/useTheme";
+import { AppearanceContext } from "./theme/useTheme";
 
 interface Props {
   adapters: Adapters;
@@ -65,11 +65,11 @@ function AppContent({ signInFooter, children }: Omit<Props, "adapters">) {
 
   if (!isReady) return null;
   return (
-    <ThemeModeContext value={themeMode}>
+    <AppearanceContext value={themeMode}>
       <ToastProvider>
         <RootNavigator signInFooter={signInFooter} />
         {children}
       </ToastProvider>
-    </ThemeModeContext>
+    </AppearanceContext>
   );
 }

@@ -9,7 +9,7 @@ import { FamilySetupScreen } from "../screens/onboarding/FamilySetupScreen";
 import { ErrorView } from "../screens/common/QueryView";
 import { useAppSelector } from "../store/hooks";
 import { useTheme } from "../theme/useTheme";
-import { AuthNavigator } from "./AuthNavigator";
+import { SignedOutNavigator } from "./SignedOutNavigator";
 import { SignedInNavigator } from "./SignedInNavigator";
 
 export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
@@ -28,7 +28,7 @@ export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
         </Screen>
       );
     }
-    if (status !== "signedIn") return <AuthNavigator signInFooter={signInFooter} />;
+    if (status !== "signedIn") return <SignedOutNavigator signInFooter={signInFooter} />;
     return needsFamilyProfile ? <FamilySetupScreen /> : <SignedInNavigator />;
   }
 

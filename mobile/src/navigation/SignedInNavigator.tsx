@@ -20,7 +20,7 @@ import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
 import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
 import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
 import { useAppSelector, useMe } from "../store/hooks";
-import { MainTabs } from "./MainTabs";
+import { RoleTabNavigator } from "./RoleTabNavigator";
 import type { RootStackParamList } from "./types";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -66,5 +66,5 @@ function TabsScreen() {
     if (needsProfile) navigation.navigate("ProfileEditor");
   }, [needsProfile, navigation]);
 
-  return <MainTabs />;
+  return <RoleTabNavigator />;
 }

@@ -15,7 +15,7 @@ import { useOpenReportCount } from "../screens/moderation/useOpenReportCount";
 import { useUnreadNotificationCount } from "../screens/notifications/useUnreadNotificationCount";
 import { usePendingReviewCount } from "../screens/reviews/usePendingReviewCount";
 import { touchTargets } from "../theme/spacing";
-import { ThemeModeContext, useTheme } from "../theme/useTheme";
+import { AppearanceContext, useTheme } from "../theme/useTheme";
 import type { TabName } from "./types";
 
 const TAB_ICONS = {
@@ -33,13 +33,13 @@ const TAB_ICONS = {
 
 /** A screen over video makes the bar dark by setting its tab's `tabBarStyle` option. */
 export function TabBar(props: BottomTabBarProps) {
-  const themeMode = useContext(ThemeModeContext);
+  const themeMode = useContext(AppearanceContext);
   const focusedRoute = props.state.routes[props.state.index];
   const isOverVideo = focusedRoute && props.descriptors[focusedRoute.key]?.options.tabBarStyle;
   return (
-    <ThemeModeContext value={isOverVideo ? "dark" : themeMode}>
+    <AppearanceContext value={isOverVideo ? "dark" : themeMode}>
       <TabBarContent {...props} />
-    </ThemeModeContext>
+    </AppearanceContext>
   );
 }
 

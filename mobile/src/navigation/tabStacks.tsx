@@ -8,7 +8,7 @@ import { AuditLogScreen } from "../screens/moderation/AuditLogScreen";
 import { ReportDetailScreen } from "../screens/moderation/ReportDetailScreen";
 import { ReportQueueScreen } from "../screens/moderation/ReportQueueScreen";
 import { UsersScreen } from "../screens/moderation/UsersScreen";
-import { MoreScreen } from "../screens/more/MoreScreen";
+import { MoreMenuScreen } from "../screens/more/MoreMenuScreen";
 import { NotificationsScreen } from "../screens/notifications/NotificationsScreen";
 import { MyProfileScreen } from "../screens/profile/MyProfileScreen";
 import { ReviewDetailScreen } from "../screens/reviews/ReviewDetailScreen";
@@ -52,7 +52,7 @@ export const TAB_STACKS: Record<TabName, ComponentType> = {
   Reports: createTabStack({ ReportQueue: ReportQueueScreen, ReportDetail: ReportDetailScreen }),
   Users: createTabStack({ Users: UsersScreen }),
   More: createTabStack({
-    More: MoreScreen,
+    More: MoreMenuScreen,
     Notifications: NotificationsScreen,
     Safety: SafetyScreen,
     Settings: SettingsScreen,

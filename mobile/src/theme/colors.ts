@@ -1,4 +1,4 @@
-export const lightColors = {
+export const lightPalette = {
   background: "#FBF7F4",
   surface: "#FFFFFF",
   surfaceAlt: "#F5EDE9",
@@ -22,10 +22,10 @@ export const lightColors = {
   scrim: "rgba(28,18,19,0.45)",
 };
 
-export type Colors = typeof lightColors;
+export type Colors = typeof lightPalette;
 export type ColorName = keyof Colors;
 
-export const darkColors: Colors = {
+export const darkPalette: Colors = {
   background: "#1A1413",
   surface: "#261E1C",
   surfaceAlt: "#332926",

@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import { useColorScheme } from "react-native";
 
-import { categoryTints, type Colors, darkColors, lightColors, type Tint } from "./colors";
+import { categoryTints, type Colors, darkPalette, lightPalette, type Tint } from "./colors";
 
 export type ThemeMode = "system" | "light" | "dark";
 
@@ -18,18 +18,18 @@ function createTheme(isDark: boolean, colors: Colors) {
 }
 
 export const themes = {
-  light: createTheme(false, lightColors),
-  dark: createTheme(true, darkColors),
+  light: createTheme(false, lightPalette),
+  dark: createTheme(true, darkPalette),
 };
 
 type Theme = typeof themes.light;
 export type Tone = keyof Theme["tints"];
 
 /** Provide "dark" around controls that lie over video. */
-export const ThemeModeContext = createContext<ThemeMode>("system");
+export const AppearanceContext = createContext<ThemeMode>("system");
 
 export function useTheme(): Theme {
-  const mode = useContext(ThemeModeContext);
+  const mode = useContext(AppearanceContext);
   const systemScheme = useColorScheme();
   return (mode === "system" ? systemScheme : mode) === "dark" ? themes.dark : themes.light;
 }

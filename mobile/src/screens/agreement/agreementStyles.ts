@@ -1,5 +1,5 @@
 import { type DocumentAdapters, PDF_PAGE } from "../../adapters/documents";
-import { lightColors as colors } from "../../theme/colors";
+import { lightPalette as colors } from "../../theme/colors";
 import { fontAssets } from "../../theme/fonts";
 import type { Markup } from "./markup";
 

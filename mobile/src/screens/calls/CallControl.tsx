@@ -5,13 +5,13 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { type CallCommand, callCommandIssued } from "../../store/callSlice";
 import { useAppDispatch } from "../../store/hooks";
-import { darkColors, lightColors, mediaColors } from "../../theme/colors";
+import { darkPalette, lightPalette, mediaColors } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 
 const VARIANT_COLORS = {
-  neutral: { background: darkColors.border, foreground: mediaColors.text },
+  neutral: { background: darkPalette.border, foreground: mediaColors.text },
   inverted: { background: mediaColors.text, foreground: mediaColors.background },
-  answer: { background: lightColors.success, foreground: mediaColors.text },
+  answer: { background: lightPalette.success, foreground: mediaColors.text },
   hangUp: { background: mediaColors.hangUp, foreground: mediaColors.text },
 };
 

@@ -17,8 +17,8 @@ import {
   selectCall,
 } from "../../store/callSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { darkColors, mediaColors } from "../../theme/colors";
-import { ThemeModeContext } from "../../theme/useTheme";
+import { darkPalette, mediaColors } from "../../theme/colors";
+import { AppearanceContext } from "../../theme/useTheme";
 import { ReportSheet } from "../safety/ReportSheet";
 import { CallEndedScreen } from "./CallEndedScreen";
 import { LiveCallScreen } from "./LiveCallScreen";
@@ -69,10 +69,10 @@ function TopLayer({
       {/* Takes the initial focus, so that a key press meant for a text field declines no call. */}
       <LinearGradient
         tabIndex={-1}
-        colors={[darkColors.primaryMuted, mediaColors.background]}
+        colors={[darkPalette.primaryMuted, mediaColors.background]}
         style={styles.backdrop}
       />
-      <ThemeModeContext value="dark">{children}</ThemeModeContext>
+      <AppearanceContext value="dark">{children}</AppearanceContext>
     </GestureHandlerRootView>
   );
   // iOS presents no modal while another, such as a sheet, is open.

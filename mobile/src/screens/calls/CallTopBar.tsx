@@ -8,7 +8,7 @@ import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { darkColors, mediaColors } from "../../theme/colors";
+import { darkPalette, mediaColors } from "../../theme/colors";
 import { radii, spacing, touchTargets } from "../../theme/spacing";
 import { formatCallDuration } from "./describeCall";
 
@@ -32,7 +32,7 @@ export function CallTopBar({
 }: Props) {
   const { t } = useTranslation();
   const [isConfirmingReport, setIsConfirmingReport] = useState(false);
-  const statusColor = isReconnecting ? darkColors.warning : darkColors.success;
+  const statusColor = isReconnecting ? darkPalette.warning : darkPalette.success;
 
   return (
     <Column gap="sm">

@@ -10,7 +10,7 @@ import Animated, {
 
 import { Avatar } from "../../components/Avatar";
 import type { CallState } from "../../store/callSlice";
-import { darkColors } from "../../theme/colors";
+import { darkPalette } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 
 const AVATAR_SIZE = 120;
@@ -47,12 +47,12 @@ function Pulse() {
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: darkColors.accent },
+  halo: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: darkPalette.accent },
   pulse: {
     position: "absolute",
     inset: 0,
     borderRadius: radii.pill,
-    backgroundColor: darkColors.primary,
+    backgroundColor: darkPalette.primary,
   },
   badge: { position: "absolute", right: -spacing.xs, bottom: -spacing.xs },
 });

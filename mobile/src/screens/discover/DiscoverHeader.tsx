@@ -8,7 +8,7 @@ import { Touchable } from "../../components/Touchable";
 import { countFilters } from "../../domain/feedFilters";
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { lightColors, mediaColors } from "../../theme/colors";
+import { lightPalette, mediaColors } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 
@@ -48,7 +48,7 @@ export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters 
               variant="captionStrong"
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
-              style={{ color: option === view ? lightColors.text : labelColor }}
+              style={{ color: option === view ? lightPalette.text : labelColor }}
             >
               {t(`feed.${option}`)}
             </Text>
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
-  selectedSegment: { backgroundColor: lightColors.surface },
+  selectedSegment: { backgroundColor: lightPalette.surface },
 });

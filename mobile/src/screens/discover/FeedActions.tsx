@@ -5,7 +5,7 @@ import type { SwipeDecision } from "../../api/swipes";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
 import { touchTargets } from "../../theme/spacing";
-import { ThemeModeContext } from "../../theme/useTheme";
+import { AppearanceContext } from "../../theme/useTheme";
 
 export const FEED_ACTIONS_HEIGHT = 96;
 const DECISION_BUTTON_SIZE = 64;
@@ -28,7 +28,7 @@ export function FeedActions({ canUndo, onUndo, onDecide, onOpenProfile }: Props)
         isDisabled={!canUndo}
         onPress={onUndo}
       />
-      <ThemeModeContext value="light">
+      <AppearanceContext value="light">
         <IconButton
           icon="close"
           label={t("feed.pass")}
@@ -36,7 +36,7 @@ export function FeedActions({ canUndo, onUndo, onDecide, onOpenProfile }: Props)
           size={DECISION_BUTTON_SIZE}
           onPress={() => onDecide("pass")}
         />
-      </ThemeModeContext>
+      </AppearanceContext>
       <IconButton
         icon="heart"
         label={t("feed.like")}

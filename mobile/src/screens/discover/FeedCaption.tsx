@@ -10,7 +10,7 @@ import { getDistrictName } from "../../domain/districts";
 import { formatBaht } from "../../domain/numbers";
 import { useMe } from "../../store/hooks";
 import { contentColumn, spacing } from "../../theme/spacing";
-import { ThemeModeContext } from "../../theme/useTheme";
+import { AppearanceContext } from "../../theme/useTheme";
 import { FEED_ACTIONS_HEIGHT } from "./FeedActions";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperName } from "./HelperName";
@@ -31,9 +31,9 @@ export function FeedCaption({ item: { helper, isRecommended } }: { item: Schemas
         {isRecommended && !isPaywalled && (
           <Row>
             <View style={styles.badge}>
-              <ThemeModeContext value="light">
+              <AppearanceContext value="light">
                 <Badge icon="sparkles" label={t("feed.recommended")} />
-              </ThemeModeContext>
+              </AppearanceContext>
             </View>
             <RecommendationReason helperId={helper.id} color="text" />
           </Row>

@@ -15,7 +15,7 @@ import { selectIsOffline } from "../../store/connectionSlice";
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { mediaColors } from "../../theme/colors";
-import { ThemeModeContext } from "../../theme/useTheme";
+import { AppearanceContext } from "../../theme/useTheme";
 import { ErrorView } from "../common/QueryView";
 import { DiscoverHeader, type DiscoverView } from "./DiscoverHeader";
 import { EmptyFeed } from "./EmptyFeed";
@@ -86,7 +86,7 @@ export function FeedScreen({ navigation }: ScreenProps<"Feed">) {
   return (
     <>
       {isOverVideo ? (
-        <ThemeModeContext value="dark">
+        <AppearanceContext value="dark">
           <View style={styles.videoPage}>
             {isFocused && <StatusBar style="light" />}
             {helper ? <FeedStack deck={deck} helper={helper} /> : <FeedSkeleton />}
@@ -97,7 +97,7 @@ export function FeedScreen({ navigation }: ScreenProps<"Feed">) {
             )}
             <View style={[styles.floatingHeader, { top: insets.top }]}>{header}</View>
           </View>
-        </ThemeModeContext>
+        </AppearanceContext>
       ) : (
         <Screen>
           {header}

@@ -15,7 +15,7 @@ import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { UserCard } from "./UserCard";
 
-const SEARCH_DEBOUNCE_MS = 250;
+const PREFIX_DEBOUNCE_MS = 250;
 const GROUPS = ["all", "family", "helper", "suspended"] as const;
 
 export function UsersScreen({ navigation }: ScreenProps<"Users">) {
@@ -26,7 +26,7 @@ export function UsersScreen({ navigation }: ScreenProps<"Users">) {
   const query = useSearchUsersInfiniteQuery({ prefix, group });
 
   useEffect(() => {
-    const timer = setTimeout(() => setPrefix(searchText.trim()), SEARCH_DEBOUNCE_MS);
+    const timer = setTimeout(() => setPrefix(searchText.trim()), PREFIX_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [searchText]);
 

@@ -5,12 +5,12 @@ import type { Language } from "../../api/types";
 import { Button } from "../../components/Button";
 import { ChoiceRow, ListGroup, ListRow } from "../../components/List";
 import { LANGUAGES, UI_LANGUAGES } from "../../domain/languages";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppSelector } from "../../store/hooks";
 import { buildLanguageOption } from "../common/UiLanguageSheet";
 import { OnboardingStep } from "./OnboardingStep";
 
-export function ChatLanguageScreen({ navigation, route }: AuthScreenProps<"ChatLanguage">) {
+export function ChatLanguageScreen({ navigation, route }: SignedOutScreenProps<"ChatLanguage">) {
   const { t } = useTranslation();
   const uiLang = useAppSelector((state) => state.preferences.uiLang);
   const [chatLang, setChatLang] = useState<Language>(uiLang);

@@ -1,8 +1,8 @@
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { CodeStep } from "./CodeStep";
 import { useSignIn } from "./useAuthRequests";
 
-export function CodeScreen({ route: { params } }: AuthScreenProps<"Code">) {
+export function CodeScreen({ route: { params } }: SignedOutScreenProps<"Code">) {
   const signIn = useSignIn();
   return (
     <CodeStep

@@ -1,11 +1,11 @@
 import { useAdapters } from "../../adapters";
 import { authApi } from "../../api/auth";
 import { useSession } from "../../auth/useSession";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { createJsonStorage } from "../../offline/jsonStorage";
 import { CodeStep } from "./CodeStep";
 
-export function DeletionCodeScreen({ route }: AuthScreenProps<"DeletionCode">) {
+export function DeletionCodeScreen({ route }: SignedOutScreenProps<"DeletionCode">) {
   const { email } = route.params;
   const { storage } = useAdapters();
   const { endSession } = useSession();

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { DeletionEffects } from "../common/DeletionEffects";
 import { EmailStep } from "./EmailStep";
 
-export function DeletionRequestScreen({ navigation }: AuthScreenProps<"DeletionRequest">) {
+export function DeletionRequestScreen({ navigation }: SignedOutScreenProps<"DeletionRequest">) {
   const { t } = useTranslation();
   return (
     <EmailStep

@@ -7,13 +7,13 @@ import { Button } from "../../components/Button";
 import { Divider } from "../../components/List";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { EmailStep } from "./EmailStep";
 import { FailureNotice } from "./FailureNotice";
 import { useAttempt } from "./useAttempt";
 import { useSignIn } from "./useAuthRequests";
 
-export function EmailScreen({ navigation, route }: AuthScreenProps<"Email">) {
+export function EmailScreen({ navigation, route }: SignedOutScreenProps<"Email">) {
   const { t } = useTranslation();
   const { googleSignIn } = useAdapters();
   const { signUp } = route.params;

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import type { SignUp } from "../../api/auth";
 import { Button } from "../../components/Button";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { OnboardingStep } from "./OnboardingStep";
 import { RoleChoice } from "./RoleChoice";
 
 /** Continues as a sign-up, without a second code, when a sign-in finds no account. */
-export function NoAccountScreen({ navigation, route }: AuthScreenProps<"NoAccount">) {
+export function NoAccountScreen({ navigation, route }: SignedOutScreenProps<"NoAccount">) {
   const { t } = useTranslation();
   const [role, setRole] = useState<SignUp["role"]>("family");
   const footer = (

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppDispatch } from "../../store/hooks";
 import { signOutNoticeDismissed } from "../../store/sessionSlice";
 import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { WelcomeHeader } from "./WelcomeHeader";
 
-export function SuspendedScreen({ navigation }: AuthScreenProps<"Suspended">) {
+export function SuspendedScreen({ navigation }: SignedOutScreenProps<"Suspended">) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openLegalPage = useOpenLegalPage();

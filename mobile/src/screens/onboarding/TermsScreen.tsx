@@ -4,7 +4,7 @@ import type { SignUp } from "../../api/auth";
 import type { ApiError } from "../../api/types";
 import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppSelector } from "../../store/hooks";
 import { KeyPoints } from "../common/KeyPoints";
 import { LegalLinks } from "../common/LegalLinks";
@@ -27,7 +27,7 @@ const POINTS_BY_ROLE = {
   ],
 } as const;
 
-export function TermsScreen({ navigation, route }: AuthScreenProps<"Terms">) {
+export function TermsScreen({ navigation, route }: SignedOutScreenProps<"Terms">) {
   const { t } = useTranslation();
   const { role, chatLang, credentials } = route.params;
   const uiLang = useAppSelector((state) => state.preferences.uiLang);

@@ -11,7 +11,7 @@ import { PortraitFan } from "../../components/PortraitFan";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppSelector } from "../../store/hooks";
 import { radii, shadows, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -27,7 +27,7 @@ const CONTENT_HEIGHT = 630;
 export function WelcomeScreen({
   navigation,
   footer,
-}: AuthScreenProps<"Welcome"> & { footer?: ReactNode }) {
+}: SignedOutScreenProps<"Welcome"> & { footer?: ReactNode }) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const signOutReason = useAppSelector((state) => state.session.signOutReason);

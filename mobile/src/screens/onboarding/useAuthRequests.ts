@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { authApi, type CodePurpose, type Credentials } from "../../api/auth";
 import type { ApiError } from "../../api/types";
 import { useSession } from "../../auth/useSession";
-import type { AuthScreenProps } from "../../navigation/authTypes";
+import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppSelector } from "../../store/hooks";
 
 /** Returns a function that resolves once a valid code has been sent to `email`. */
@@ -18,7 +18,7 @@ export function useRequestCode(purpose: CodePurpose) {
 
 /** Returns a function that signs in, or opens the screen that collects what the server lacks. */
 export function useSignIn() {
-  const navigation = useNavigation<AuthScreenProps["navigation"]>();
+  const navigation = useNavigation<SignedOutScreenProps["navigation"]>();
   const { signIn } = useSession();
   const [createSession] = authApi.useCreateSessionMutation();
   const requestCode = useRequestCode("signIn");

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { mediaColors } from "../../theme/colors";
-import { ThemeModeContext } from "../../theme/useTheme";
+import { AppearanceContext } from "../../theme/useTheme";
 
 const BUTTON_SCALE = 2.5;
 const MAX_SCALE = 6;
@@ -63,7 +63,7 @@ export function ZoomViewer({ title, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <ThemeModeContext value="dark">
+      <AppearanceContext value="dark">
         <StatusBar style="light" />
         <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top }]}>
           <Header title={title} onBack={onClose}>
@@ -75,7 +75,7 @@ export function ZoomViewer({ title, onClose, children }: Props) {
             </View>
           </GestureDetector>
         </GestureHandlerRootView>
-      </ThemeModeContext>
+      </AppearanceContext>
     </Modal>
   );
 }

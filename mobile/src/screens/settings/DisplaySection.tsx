@@ -9,7 +9,7 @@ import { preferencesChanged } from "../../store/preferencesSlice";
 import { buildLanguageOption, UiLanguageSheet } from "../common/UiLanguageSheet";
 import { useAccountPreferences } from "./useAccountPreferences";
 
-const THEME_OPTIONS = [
+const THEME_MODE_CHOICES = [
   { value: "system", icon: "phone-portrait-outline" },
   { value: "light", icon: "sunny-outline" },
   { value: "dark", icon: "moon-outline" },
@@ -68,7 +68,7 @@ export function DisplaySection() {
       <OptionSheet
         isVisible={openSheet === "theme"}
         title={t("settings.theme")}
-        options={THEME_OPTIONS.map((option) => ({
+        options={THEME_MODE_CHOICES.map((option) => ({
           ...option,
           label: t(`settings.themes.${option.value}`),
         }))}

@@ -10,7 +10,7 @@ import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
 import { VideoPlayer } from "../../../components/VideoPlayer";
 import { radii, spacing } from "../../../theme/spacing";
-import { ThemeModeContext } from "../../../theme/useTheme";
+import { AppearanceContext } from "../../../theme/useTheme";
 import { useBackHandler } from "./useBackHandler";
 import { Viewfinder } from "./Viewfinder";
 
@@ -28,7 +28,7 @@ export function Recorder({ onAccept, onClose }: Props) {
   useBackHandler(true, goBack);
 
   return (
-    <ThemeModeContext value="dark">
+    <AppearanceContext value="dark">
       <StatusBar style="light" />
       {video ? (
         <Screen
@@ -68,7 +68,7 @@ export function Recorder({ onAccept, onClose }: Props) {
         onConfirm={onClose}
         onClose={() => setIsDiscardVisible(false)}
       />
-    </ThemeModeContext>
+    </AppearanceContext>
   );
 }
 

@@ -26,7 +26,7 @@ const MENU_ITEMS = [
   { route: "Settings", icon: "settings", tone: "neutral", roles: ["family", "helper", "admin"] },
 ] as const satisfies { route: string; icon: IconName; tone: Tone; roles: Role[] }[];
 
-export function MoreScreen() {
+export function MoreMenuScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();

@@ -11,11 +11,11 @@ import { SuspendedScreen } from "../screens/onboarding/SuspendedScreen";
 import { TermsScreen } from "../screens/onboarding/TermsScreen";
 import { WelcomeScreen } from "../screens/onboarding/WelcomeScreen";
 import { useAppSelector } from "../store/hooks";
-import type { AuthStackParamList } from "./authTypes";
+import type { SignedOutParamList } from "./signedOutTypes";
 
-const Stack = createNativeStackNavigator<AuthStackParamList>();
+const Stack = createNativeStackNavigator<SignedOutParamList>();
 
-export function AuthNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
+export function SignedOutNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
   const isSuspended = useAppSelector((state) => state.session.signOutReason === "suspended");
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

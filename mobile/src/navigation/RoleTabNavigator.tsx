@@ -14,7 +14,7 @@ const TABS_BY_ROLE: Record<Role, TabName[]> = {
   admin: ["Reviews", "Reports", "Users", "More"],
 };
 
-export function MainTabs() {
+export function RoleTabNavigator() {
   const me = useMe();
   const isAwaitingApproval = me.helper !== null && me.helper.verifyStatus !== "approved";
   return (

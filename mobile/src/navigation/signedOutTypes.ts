@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Credentials, SignUp } from "../api/auth";
 
 /** `credentials` is present when the user proved an identity that has no account yet. */
-export type AuthStackParamList = {
+export type SignedOutParamList = {
   Welcome: undefined;
   ChatLanguage: Pick<SignUp, "role"> & { credentials?: Credentials };
   Terms: Pick<SignUp, "role" | "chatLang"> & { credentials?: Credentials };
@@ -15,5 +15,5 @@ export type AuthStackParamList = {
   DeletionCode: { email: string };
 };
 
-export type AuthScreenProps<Name extends keyof AuthStackParamList = keyof AuthStackParamList> =
-  NativeStackScreenProps<AuthStackParamList, Name>;
+export type SignedOutScreenProps<Name extends keyof SignedOutParamList = keyof SignedOutParamList> =
+  NativeStackScreenProps<SignedOutParamList, Name>;
