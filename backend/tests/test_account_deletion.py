@@ -1,8 +1,8 @@
+from functools import partial
 from urllib.parse import urlsplit
-from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from tests.factories.hires import (
     build_offer_body,
@@ -12,9 +12,10 @@ from tests.factories.hires import (
 )
 from tests.factories.job_posts import create_job_post
 from tests.factories.media import create_helper_with_media
+from tests.factories.messages import build_message_body
 from tests.factories.pairs import create_block, create_hire, create_report, save_record
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_in_parallel, run_with_row_contention
 from tests.support.database import fetch_all, fetch_one, session, update_record
 from tests.support.media import list_stored_files, upload_document, upload_video
 from waijai.extensions import db
@@ -27,6 +28,7 @@ from waijai.models.offer import Offer
 from waijai.models.profile_view import ProfileView
 from waijai.models.report import Report
 from waijai.models.swipe import Swipe
+from waijai.models.user import User
 from waijai.services import media_uploads
 from waijai.services.account_deletion import ERASED_REFERENCES
 
@@ -68,11 +70,6 @@ def pair(sign_in):
 def dump_database():
     statements = (text(f'SELECT t::text FROM "{name}" t') for name in db.metadata.tables)
     return "\n".join(row for statement in statements for row in session.scalars(statement))
-
-
-def send_message(client, chat, message_text):
-    body = {"chatId": str(chat.id), "clientId": str(uuid4()), "text": message_text}
-    return client.post("/messages", json=body)
 
 
 def add_ticked_task(client, hire, title):
@@ -148,7 +145,7 @@ def test_family_keeps_its_tasks_when_the_helper_is_deleted(pair):
 
 
 def test_other_side_reads_the_messages_of_a_deleted_user(pair):
-    send_message(pair.helper_client, pair.chat, "Hello")
+    pair.helper_client.post("/messages", json=build_message_body(pair.chat, "Hello"))
 
     pair.helper_client.delete("/me")
 
@@ -215,6 +212,16 @@ def test_both_sides_can_be_deleted_at_once(pair):
     assert [response.status_code for response in responses] == [204, 204]
 
 
+def test_two_devices_can_delete_one_account_at_once(sign_in):
+    family = FamilyFactory()
+
+    responses = run_with_row_contention(
+        select(User), *(partial(sign_in(family).delete, "/me") for _ in range(2))
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]
+
+
 def test_no_file_remains(app, sign_in, run_pending_jobs):
     client = sign_in(create_helper_with_media(app))
     upload_video(client)
@@ -259,6 +266,49 @@ def test_deletion_during_an_upload_leaves_no_file(
     run_pending_jobs()
 
     assert (response.status_code, list_stored_files(app), fetch_all(MediaFile)) == (401, [], [])
+
+
+@pytest.fixture
+def delete_before_next_save(adapters, sign_in, run_job, monkeypatch):
+    """Delete the helper's account and erase her files just before the next file is saved."""
+    save_file = adapters.media_storage.save_file
+
+    def arrange(helper):
+        client = sign_in(helper)
+
+        def delete_and_erase():
+            client.delete("/me")
+            run_job("erase_expired_media")
+
+        def delete_then_save(key, path):
+            run_in_parallel(delete_and_erase)
+            save_file(key, path)
+
+        monkeypatch.setattr(adapters.media_storage, "save_file", delete_then_save)
+
+    return arrange
+
+
+@pytest.mark.parametrize("upload", [upload_video, upload_document])
+def test_upload_saved_after_the_erasure_is_removed(app, sign_in, delete_before_next_save, upload):
+    helper = HelperFactory()
+    delete_before_next_save(helper)
+
+    response = upload(sign_in(helper))
+
+    assert (response.status_code, list_stored_files(app)) == (401, [])
+
+
+def test_renditions_saved_after_the_erasure_are_removed(
+    app, sign_in, delete_before_next_save, run_pending_jobs
+):
+    helper = HelperFactory()
+    upload_video(sign_in(helper))
+    delete_before_next_save(helper)
+
+    run_pending_jobs()
+
+    assert list_stored_files(app) == []
 
 
 def test_deletion_concurrent_with_uploads_leaves_no_file(app, sign_in, run_pending_jobs):

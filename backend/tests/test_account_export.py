@@ -1,10 +1,9 @@
-from uuid import uuid4
-
 import pytest
 
 from tests.factories.hires import build_task_body, create_signed_in_pair
 from tests.factories.job_posts import create_job_post
 from tests.factories.media import create_helper_with_media
+from tests.factories.messages import build_message_body
 from tests.factories.pairs import create_block, create_hire, create_report, save_record
 from tests.factories.users import FamilyFactory
 from waijai.extensions import db
@@ -57,8 +56,7 @@ def test_helper_export_contains_the_submitted_profile(app, sign_in):
 
 def test_export_contains_only_the_users_own_messages(pair):
     for client, text in [(pair.family_client, "Question"), (pair.helper_client, "Answer")]:
-        body = {"chatId": str(pair.chat.id), "clientId": str(uuid4()), "text": text}
-        client.post("/messages", json=body)
+        client.post("/messages", json=build_message_body(pair.chat, text))
 
     messages = pair.family_client.get("/me/export").json["records"]["messages"]
 

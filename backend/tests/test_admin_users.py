@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory, SubscriberFactory
+from tests.support.clients import get_error
 from tests.support.database import fetch_all
 from waijai.clock import get_bangkok_date
 from waijai.models.audit_entry import AuditEntry
@@ -105,6 +106,10 @@ def test_grant_lasts_through_its_bangkok_date(admin_client):
 @pytest.mark.parametrize("day_count", [-1, 367])
 def test_grant_outside_the_next_year_returns_422(admin_client, day_count):
     assert put_grant(admin_client, FamilyFactory(), day_count).status_code == 422
+
+
+def test_grant_during_an_active_purchase_returns_409(admin_client):
+    assert get_error(put_grant(admin_client, SubscriberFactory())) == (409, "subscription_paid")
 
 
 def test_grant_to_a_helper_returns_404(admin_client):

@@ -4,11 +4,11 @@ import pytest
 
 from tests.factories.pairs import create_report
 from tests.factories.users import FamilyFactory, HelperFactory
+from tests.support.clients import get_error
 from tests.support.database import fetch_one, update_record
 from tests.support.sign_in import (
     EMAIL,
     HELPER_SIGN_UP,
-    get_error,
     get_latest_code,
     obtain_code,
     sign_up,

@@ -9,12 +9,12 @@ import pytest
 import time_machine
 
 from tests.factories.users import FamilyFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all, fetch_one
 from tests.support.sign_in import (
     EMAIL,
     build_wrong_code,
-    get_error,
     obtain_code,
     request_code,
     verify_code,

@@ -2,7 +2,9 @@ import pytest
 import time_machine
 
 from tests.factories.media import create_helper_with_media
+from tests.support.database import fetch_one
 from tests.support.media import resubmit_profile, upload_document, upload_video
+from waijai.models.helper_profile import HelperProfile
 
 UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
 DETAILS = {
@@ -43,6 +45,22 @@ def test_submission_makes_profile_pending(sign_in_helper):
 
     assert response.json["verifyStatus"] == "pending"
     assert response.json["submission"].items() >= DETAILS.items()
+
+
+def test_submission_stores_the_video_duration(sign_in_helper):
+    client = sign_in_helper("pending")
+
+    resubmit_profile(client, videoId=upload_video(client).json["id"])
+
+    assert fetch_one(HelperProfile).video_seconds == 15
+
+
+def test_submission_stores_the_background_check_consent(app, sign_in):
+    helper = create_helper_with_media(app, verify_status="rejected", bg_consent=False)
+
+    resubmit_profile(sign_in(helper))
+
+    assert fetch_one(HelperProfile).bg_consent is True
 
 
 @pytest.mark.parametrize("name", ["น้ำฝน", "မေသူ", "ນ້ອຍ", "เมย์", "𠮷田", "D'Arc"])

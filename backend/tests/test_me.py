@@ -1,7 +1,10 @@
+from typing import get_args
+
 import pytest
 
 from tests.factories.users import FamilyFactory, HelperFactory
 from tests.support.database import fetch_one
+from waijai.enums import Language
 from waijai.models.family_profile import FamilyProfile
 
 PROFILE = {"displayName": "Anna", "district": "1004", "householdNote": "Two children"}
@@ -23,6 +26,16 @@ def test_preferences_update_cannot_change_the_role(sign_in):
 
 def test_unsupported_interface_language_returns_422(sign_in):
     assert sign_in(HelperFactory()).patch("/me", json={"uiLang": "de"}).status_code == 422
+
+
+def test_at_least_25_chat_languages_are_accepted(sign_in):
+    client = sign_in(HelperFactory())
+
+    stored_languages = {
+        client.patch("/me", json={"chatLang": code}).json["chatLang"] for code in get_args(Language)
+    }
+
+    assert len(stored_languages) >= 25
 
 
 def test_preferences_update_reaches_other_devices(sign_in, connect_socket):

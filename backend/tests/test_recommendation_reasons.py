@@ -2,7 +2,7 @@ from unittest.mock import Mock
 
 import pytest
 
-from tests.factories.discovery import create_budget_post
+from tests.factories.job_posts import create_job_post
 from tests.factories.users import FamilyFactory, HelperFactory
 from tests.support.database import fetch_one, update_record
 from waijai.extensions import db
@@ -15,7 +15,7 @@ def request_reason(client, helper):
 
 def test_reason_names_what_matched(sign_in):
     family = FamilyFactory()
-    create_budget_post(family, 14000, 16000)
+    create_job_post(family, salary_min=14000, salary_max=16000)
     helper = HelperFactory(profile__district="1039", profile__languages=["en"])
 
     assert request_reason(sign_in(family), helper).json == {

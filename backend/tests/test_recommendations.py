@@ -3,7 +3,8 @@ from uuid import UUID
 
 import pytest
 
-from tests.factories.discovery import create_budget_post, create_swipe
+from tests.factories.discovery import create_swipe
+from tests.factories.job_posts import create_job_post
 from tests.factories.users import FamilyFactory, HelperFactory
 
 DISTRICT_MATCH = {"profile__district": "1039"}
@@ -30,7 +31,7 @@ def test_same_district_scores_40(sign_in, district, expected_score):
 )
 def test_salary_in_the_inclusive_post_range_scores_30(sign_in, salary_thb, expected_score):
     family = FamilyFactory()
-    create_budget_post(family, 14000, 16000)
+    create_job_post(family, salary_min=14000, salary_max=16000)
     HelperFactory(profile__salary_thb=salary_thb, profile__experience_years=0)
 
     assert fetch_only_score(sign_in(family)) == expected_score
@@ -38,15 +39,15 @@ def test_salary_in_the_inclusive_post_range_scores_30(sign_in, salary_thb, expec
 
 def test_only_the_latest_post_sets_the_budget(sign_in):
     family = FamilyFactory()
-    create_budget_post(family, 14000, 16000)
-    create_budget_post(family, 20000, 25000)
+    create_job_post(family, salary_min=14000, salary_max=16000)
+    create_job_post(family, salary_min=20000, salary_max=25000)
     HelperFactory(profile__salary_thb=15000, profile__experience_years=0)
 
     assert fetch_only_score(sign_in(family)) == 0
 
 
 def test_salary_scores_0_without_a_post(sign_in):
-    create_budget_post(FamilyFactory(), 14000, 16000)
+    create_job_post(FamilyFactory(), salary_min=14000, salary_max=16000)
     HelperFactory(profile__salary_thb=15000, profile__experience_years=0)
 
     body = sign_in(FamilyFactory()).get("/recommendations").json
@@ -72,7 +73,7 @@ def test_experience_scores_1_a_year_up_to_10(sign_in, years, expected_score):
 
 def test_recommendation_tells_what_matched(sign_in):
     family = FamilyFactory()
-    create_budget_post(family, 14000, 16000)
+    create_job_post(family, salary_min=14000, salary_max=16000)
     HelperFactory(**DISTRICT_MATCH, profile__languages=["th", "en"], profile__experience_years=12)
 
     assert fetch_recommendations(sign_in(family))[0]["match"] == {
@@ -100,7 +101,7 @@ def test_ties_go_to_experience_then_id(sign_in):
 
 def test_experienced_helper_elsewhere_wins_a_tie_with_ten_in_the_district(sign_in):
     family = FamilyFactory()
-    create_budget_post(family, 20000, 25000)
+    create_job_post(family, salary_min=20000, salary_max=25000)
     HelperFactory.create_batch(10, **DISTRICT_MATCH, profile__experience_years=0)
     helper = HelperFactory(profile__salary_thb=20000, profile__experience_years=10)
 
@@ -111,7 +112,7 @@ def test_experienced_helper_elsewhere_wins_a_tie_with_ten_in_the_district(sign_i
 def test_top_ten_equals_a_ranking_of_all_helpers(sign_in, seed):
     random = Random(seed)
     family = FamilyFactory()
-    create_budget_post(family, 20000, 25000)
+    create_job_post(family, salary_min=20000, salary_max=25000)
     rank_keys = []
     for _ in range(40):
         is_near, is_affordable, speaks_english = (random.random() < 0.25 for _ in range(3))

@@ -1,11 +1,13 @@
 from datetime import timedelta
 
+import jwt
 import time_machine
 
 from tests.factories.users import FamilyFactory
 from tests.support.clients import SocketClient
-from tests.support.database import fetch_all, update_record
+from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.clock import get_current_time
+from waijai.extensions import socketio
 from waijai.models.auth_session import AuthSession
 
 
@@ -19,6 +21,15 @@ def test_token_identifies_its_user(sign_in):
     family = FamilyFactory()
 
     assert sign_in(family).get("/me").json["id"] == str(family.id)
+
+
+def test_token_signed_with_another_key_returns_401(client, create_token):
+    create_token(FamilyFactory())
+    token = jwt.encode(
+        {"sid": str(fetch_one(AuthSession).id)}, jwt.Key.load("k" * 32, "HS256"), "HS256"
+    )
+
+    assert client.get("/me", headers={"Authorization": f"Bearer {token}"}).status_code == 401
 
 
 def test_session_expires_90_days_after_last_use(sign_in):
@@ -49,6 +60,13 @@ def test_suspended_user_gets_403(sign_in):
 
 def test_socket_with_invalid_token_is_refused(app):
     assert not SocketClient(app, "invalid").is_connected()
+
+
+def test_socket_accepts_the_token_in_the_auth_payload(app, create_token):
+    socket = socketio.test_client(app, auth={"token": create_token(FamilyFactory())})
+
+    assert socket.is_connected()
+    socket.disconnect()
 
 
 def test_sign_out_revokes_only_that_session(sign_in):

@@ -4,6 +4,7 @@ from unittest.mock import Mock
 import pytest
 
 from tests.factories.users import FamilyFactory, HelperFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all, fetch_one
 from tests.support.sign_in import (
@@ -11,7 +12,6 @@ from tests.support.sign_in import (
     FAMILY_SIGN_UP,
     HELPER_SIGN_UP,
     build_wrong_code,
-    get_error,
     get_latest_code,
     obtain_code,
     request_code,

@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from tests.factories.users import FamilyFactory, SubscriberFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.adapters.interfaces import VerifiedReceipt
@@ -75,6 +76,14 @@ def test_invalid_receipt_returns_422(sign_in):
     response = sign_in(FamilyFactory()).put("/subscription", json={"receipt": "forged"})
 
     assert (response.status_code, response.json["error"]["code"]) == (422, "invalid_receipt")
+
+
+def test_unavailable_store_returns_503(sign_in, replace_adapters):
+    replace_adapters(receipt_verifier=NoVendorReceiptVerifier())
+
+    response = submit_receipt(sign_in(FamilyFactory()), "active")
+
+    assert get_error(response) == (503, "billing_unavailable")
 
 
 def test_parallel_submissions_of_one_receipt_subscribe_one_family(sign_in):

@@ -31,12 +31,11 @@ def load_settings() -> Settings:
 
 
 def create_production_adapters(settings: Settings) -> Adapters:
+    s3, media_directory = settings.s3, settings.media_directory
     return Adapters(
         mailer=SmtpMailer(settings),
         google_token_verifier=GoogleAuthTokenVerifier(settings.google_client_ids),
-        media_storage=S3MediaStorage(settings.s3)
-        if settings.s3
-        else DiskMediaStorage(settings.media_directory),
+        media_storage=S3MediaStorage(s3) if s3 else DiskMediaStorage(media_directory),
         translator=ChatCompletionsTranslator(settings),
         receipt_verifier=NoVendorReceiptVerifier(),
         push_gateway=SocketPushGateway(),

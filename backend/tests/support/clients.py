@@ -13,6 +13,10 @@ def validate_against_schema(document, schema, value):
     Draft202012Validator({**schema, "components": document["components"]}).validate(value)
 
 
+def get_error(response):
+    return response.status_code, response.json["error"]["code"]
+
+
 class ApiClient(FlaskClient):
     def open(self, *arguments, **options):
         response = super().open(*arguments, **options)

@@ -32,7 +32,3 @@ def sign_up(client, email=EMAIL, details=FAMILY_SIGN_UP):
 
 def build_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"
-
-
-def get_error(response):
-    return response.status_code, response.json["error"]["code"]

@@ -20,7 +20,7 @@ from waijai.services.profile_reviews import (
     load_profile_review,
     lock_submitted_profile,
     reject_submission,
-    view_document,
+    serve_document,
 )
 
 blueprint = APIBlueprint("profile_reviews", __name__)
@@ -68,4 +68,4 @@ def reject_profile(
 @blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_id_document(admin: User, document_id: UUID) -> Response:
     """Each request is recorded in the audit log."""
-    return view_document(admin, document_id)
+    return serve_document(admin, document_id)

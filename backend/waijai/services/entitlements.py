@@ -41,10 +41,8 @@ ENTITLEMENT_STATEMENT = select(
 
 
 def get_entitlement(family_id: UUID) -> Entitlement:
-    row = db.session.execute(ENTITLEMENT_STATEMENT, {"family_id": family_id}).one_or_none()
-    if row is None:
-        return "paywalled"
-    is_subscriber, free_views_used = row
+    parameters = {"family_id": family_id}
+    is_subscriber, free_views_used = db.session.execute(ENTITLEMENT_STATEMENT, parameters).one()
     if is_subscriber:
         return "subscriber"
     return "free_tier" if free_views_used < FREE_VIEW_LIMIT else "paywalled"

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, all_, any_, bindparam, select
 
-from waijai.errors import InvalidInputError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
@@ -13,7 +12,7 @@ from waijai.schemas.base import PageQuery
 from waijai.schemas.feed import FeedItem, FeedPage, FeedQuery
 from waijai.services.entitlements import get_entitlement
 from waijai.services.helper_cards import CARD_COLUMNS, FEED_CONDITION, HelperRow, build_helper_card
-from waijai.services.pagination import fetch_page
+from waijai.services.pagination import MalformedCursorError, fetch_page
 from waijai.services.recommendations import find_recommended_helpers
 
 UUID_BYTE_COUNT = 16
@@ -31,16 +30,16 @@ FILTER_STATEMENT = select(HelperProfile.user_id).where(
 def load_feed_page(family: User, query: FeedQuery) -> FeedPage:
     filters = _build_filter_conditions(query)
     if query.cursor is not None:
-        return _load_other_helpers(family, filters, query.limit, *_decode_cursor(query.cursor))
+        keyset_cursor, recommended_ids = _decode_cursor(query.cursor)
+        return _load_other_helpers(family, filters, query.limit, keyset_cursor, recommended_ids)
 
     rows = _find_leading_rows(family, filters)
     recommended_ids = [row.user_id for row in rows]
-    if len(rows) < query.limit:
-        page = _load_other_helpers(family, filters, query.limit - len(rows), "", recommended_ids)
-    else:
-        page = FeedPage(items=[], next_cursor=_encode_cursor("", recommended_ids))
-    page.items[:0] = [FeedItem(helper=build_helper_card(row), is_recommended=True) for row in rows]
-    return page
+    items = [FeedItem(helper=build_helper_card(row), is_recommended=True) for row in rows]
+    if len(items) >= query.limit:
+        return FeedPage(items=items, next_cursor=_encode_cursor("", recommended_ids))
+    others = _load_other_helpers(family, filters, query.limit - len(items), "", recommended_ids)
+    return FeedPage(items=items + others.items, next_cursor=others.next_cursor)
 
 
 def _load_other_helpers(
@@ -109,6 +108,4 @@ def _decode_cursor(cursor: str) -> tuple[str, list[UUID]]:
             for offset in range(0, len(id_bytes), UUID_BYTE_COUNT)
         ]
     except ValueError as error:
-        raise InvalidInputError(
-            "invalid_input", "cursor is malformed", {"cursor": ["malformed"]}
-        ) from error
+        raise MalformedCursorError from error

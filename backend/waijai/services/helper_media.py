@@ -1,33 +1,18 @@
-"""Where helpers' videos and ID photos are stored, who may fetch them, and their erasure."""
+"""Where helpers' videos and ID photos are stored, and their erasure."""
 
-import hmac
+from pathlib import Path
 from uuid import UUID
 
-from flask import Response
-from sqlalchemy import ColumnElement, bindparam, or_, select, update
+from sqlalchemy import ColumnElement, or_, select, update
 
 from waijai.clock import get_current_time
 from waijai.context import get_adapters
 from waijai.enums import VideoRendition
-from waijai.errors import NotFoundError
 from waijai.events import enqueue_job
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.media_file import MediaFile
-from waijai.models.user import User
-from waijai.schemas.media import MediaQuery
-from waijai.services.media_urls import SECONDS_PER_DAY, compute_media_signature
 from waijai.services.video_files import RENDITION_FILE_NAMES
-
-PUBLISHED_VIDEO_STATEMENT = (
-    select(HelperProfile.video_id)
-    .join(User, User.id == HelperProfile.user_id)
-    .where(
-        HelperProfile.video_id == bindparam("video_id"),
-        HelperProfile.verify_status == "approved",
-        User.status == "active",
-    )
-)
 
 
 def build_rendition_key(video_id: UUID, rendition: VideoRendition) -> str:
@@ -47,27 +32,19 @@ def build_retained_condition() -> ColumnElement[bool]:
     return or_(MediaFile.erase_after.is_(None), MediaFile.erase_after > get_current_time())
 
 
-def build_file_response(key: str, mimetype: str, cache_control: str) -> Response:
-    try:
-        response = get_adapters().media_storage.build_response(key, mimetype)
-    except FileNotFoundError as error:
-        raise NotFoundError("the media file does not exist") from error
-    response.headers["Cache-Control"] = cache_control
-    return response
-
-
-def build_rendition_response(
-    video_id: UUID, rendition: VideoRendition, query: MediaQuery
-) -> Response:
-    if not _is_signature_valid(video_id, query):
-        raise NotFoundError("the signature is invalid or expired")
-    if not _is_video_available(video_id, query):
-        raise NotFoundError(f"video_id={video_id} is unavailable to audience={query.audience}")
-    # Returns the connection to the pool before the transfer.
-    db.session.rollback()
-    mimetype = "image/jpeg" if rendition == "poster" else "video/mp4"
-    key = build_rendition_key(video_id, rendition)
-    return build_file_response(key, mimetype, f"private, max-age={SECONDS_PER_DAY}")
+def save_files(file_id: UUID, paths_by_key: dict[str, Path]) -> None:
+    """Copy files of a committed `MediaFile` row to the store. No transaction may be open."""
+    storage = get_adapters().media_storage
+    for key, path in paths_by_key.items():
+        storage.save_file(key, path)
+    # The lock waits for a running erasure, which may have passed these keys already.
+    is_erased = (
+        db.session.scalar(select(MediaFile.id).filter_by(id=file_id).with_for_update()) is None
+    )
+    db.session.commit()
+    if is_erased:
+        for key in paths_by_key:
+            storage.delete_file(key)
 
 
 def schedule_erasure(*conditions: ColumnElement[bool]) -> None:
@@ -107,18 +84,3 @@ def _list_keys(media_file: MediaFile) -> list[str]:
         return [build_document_key(media_file.id)]
     rendition_keys = [build_rendition_key(media_file.id, name) for name in RENDITION_FILE_NAMES]
     return [build_source_key(media_file.id), *rendition_keys]
-
-
-def _is_signature_valid(video_id: UUID, query: MediaQuery) -> bool:
-    expected_signature = compute_media_signature(video_id, query.audience, query.expires)
-    return (
-        hmac.compare_digest(query.signature, expected_signature)
-        and query.expires > get_current_time().timestamp()
-    )
-
-
-def _is_video_available(video_id: UUID, query: MediaQuery) -> bool:
-    if query.audience == "family":
-        return db.session.scalar(PUBLISHED_VIDEO_STATEMENT, {"video_id": video_id}) is not None
-    statement = select(MediaFile.id).where(MediaFile.id == video_id, build_retained_condition())
-    return db.session.scalar(statement) is not None

@@ -19,7 +19,7 @@ from waijai.schemas.helper_profiles import (
 )
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.services.helper_media import build_document_key, schedule_erasure
-from waijai.services.media_uploads import build_review_video, find_own_file
+from waijai.services.media_uploads import build_review_video, lock_own_file
 
 # What an admin verified: a change returns an approved profile to the queue.
 REVIEWED_COLUMNS = {"display_name", "birth_year", "video_id", "id_doc_path"}
@@ -85,7 +85,7 @@ def _lock_profile(user: User) -> HelperProfile:
 
 
 def _retain_upload(user: User, file_id: UUID, kind: MediaKind) -> MediaFile:
-    media_file = find_own_file(user, file_id, kind)
+    media_file = lock_own_file(user, file_id, kind)
     if media_file is None or media_file.status in ("uploading", "failed"):
         message = f"{kind}_id={file_id} is not a usable upload"
         raise InvalidInputError("invalid_input", message, {f"{kind}Id": [message]})

@@ -9,11 +9,10 @@ from tempfile import TemporaryDirectory
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
-from waijai.context import get_adapters
 from waijai.errors import NotFoundError
 from waijai.events import enqueue_job
 from waijai.extensions import db
@@ -24,6 +23,7 @@ from waijai.services.helper_media import (
     build_document_key,
     build_retained_condition,
     build_source_key,
+    save_files,
 )
 from waijai.services.me import lock_existing_user
 from waijai.services.media_urls import build_media_url
@@ -40,12 +40,11 @@ UNSUBMITTED_UPLOAD_LIFETIME = timedelta(days=30)
 def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
     with _receive_upload(user, body) as source_path:
         duration_seconds = validate_video(source_path)
-        video = _lock_upload(user, video_id, "video")
-        if video.status == "uploading":
-            get_adapters().media_storage.save_file(build_source_key(video_id), source_path)
-            video.status = "converting"
-            video.duration_seconds = duration_seconds
-            enqueue_job("convert_video", str(video_id))
+        video = _save_upload(user, video_id, "video", build_source_key(video_id), source_path)
+    if video.status == "uploading":
+        video.status = "converting"
+        video.duration_seconds = duration_seconds
+        enqueue_job("convert_video", str(video_id))
     db.session.commit()
     return build_review_video(video)
 
@@ -54,29 +53,23 @@ def store_document(user: User, document_id: UUID, body: IO[bytes]) -> UploadedDo
     with _receive_upload(user, body) as source_path:
         cleaned_path = source_path.with_name("cleaned.jpg")
         clean_photo(source_path, cleaned_path)
-        document = _lock_upload(user, document_id, "document")
-        if document.status == "uploading":
-            get_adapters().media_storage.save_file(build_document_key(document_id), cleaned_path)
-            document.status = "ready"
+        key = build_document_key(document_id)
+        document = _save_upload(user, document_id, "document", key, cleaned_path)
+    document.status = "ready"
     db.session.commit()
     return UploadedDocument(id=document_id)
 
 
 def get_own_video(user: User, video_id: UUID) -> ReviewVideo:
-    video = find_own_file(user, video_id, "video")
+    video = db.session.scalar(_select_own_file(user, video_id, "video"))
     if video is None or video.status == "uploading":
         raise NotFoundError(f"video_id={video_id} does not exist")
     return build_review_video(video)
 
 
-def find_own_file(user: User, file_id: UUID, kind: MediaKind) -> MediaFile | None:
-    """Lock and return the user's file, unless it is due for erasure."""
-    return db.session.scalar(
-        select(MediaFile)
-        .filter_by(id=file_id, owner_id=user.id, kind=kind)
-        .where(build_retained_condition())
-        .with_for_update()
-    )
+def lock_own_file(user: User, file_id: UUID, kind: MediaKind) -> MediaFile | None:
+    statement = _select_own_file(user, file_id, kind).with_for_update()
+    return db.session.scalar(statement.execution_options(populate_existing=True))
 
 
 def build_review_video(video: MediaFile) -> ReviewVideo:
@@ -88,6 +81,14 @@ def build_review_video(video: MediaFile) -> ReviewVideo:
             "video_url": build_media_url(video.id, "720p", "review"),
             "poster_url": build_media_url(video.id, "poster", "review"),
         }
+    )
+
+
+def _select_own_file(user: User, file_id: UUID, kind: MediaKind) -> Select[MediaFile]:
+    return (
+        select(MediaFile)
+        .filter_by(id=file_id, owner_id=user.id, kind=kind)
+        .where(build_retained_condition())
     )
 
 
@@ -103,8 +104,8 @@ def _receive_upload(user: User, body: IO[bytes]) -> Iterator[Path]:
         yield source_path
 
 
-def _lock_upload(user: User, file_id: UUID, kind: MediaKind) -> MediaFile:
-    """Commit the row if it is new, then lock it. A retry finds the first attempt's row."""
+def _save_upload(user: User, file_id: UUID, kind: MediaKind, key: str, path: Path) -> MediaFile:
+    """Save `path` unless an earlier attempt with `file_id` finished, and return the locked row."""
     lock_existing_user(user)
     db.session.execute(
         insert(MediaFile)
@@ -117,8 +118,18 @@ def _lock_upload(user: User, file_id: UUID, kind: MediaKind) -> MediaFile:
         )
         .on_conflict_do_nothing()
     )
+    media_file = _lock_upload(user, file_id, kind)
+    if media_file.status != "uploading":
+        return media_file
     db.session.commit()
-    media_file = find_own_file(user, file_id, kind)
+    save_files(file_id, {key: path})
+    # The account may have been deleted, or a retry may have finished, in the meantime.
+    lock_existing_user(user)
+    return _lock_upload(user, file_id, kind)
+
+
+def _lock_upload(user: User, file_id: UUID, kind: MediaKind) -> MediaFile:
+    media_file = lock_own_file(user, file_id, kind)
     if media_file is None:
         raise NotFoundError(f"file_id={file_id} is not a {kind} of user_id={user.id}")
     return media_file

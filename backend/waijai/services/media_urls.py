@@ -1,21 +1,18 @@
 """Signed URLs of videos and posters."""
 
-import hmac
 from uuid import UUID
 
 from waijai.clock import get_current_time
 from waijai.context import get_settings
 from waijai.enums import VideoRendition
 from waijai.schemas.media import MediaAudience
+from waijai.services.keyed_hashes import compute_keyed_hash
 
 SECONDS_PER_DAY = 86_400
 
 
 def compute_media_signature(video_id: UUID, audience: MediaAudience, expires: int) -> str:
-    secret_key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.digest(
-        secret_key, f"media:{video_id}:{audience}:{expires}".encode(), "sha256"
-    ).hex()
+    return compute_keyed_hash("media", f"{video_id}:{audience}:{expires}")
 
 
 def build_media_url(

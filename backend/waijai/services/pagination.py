@@ -16,6 +16,11 @@ from waijai.schemas.base import PageQuery
 Int32 = Annotated[int, Field(ge=-(2**31), lt=2**31)]
 
 
+class MalformedCursorError(InvalidInputError):
+    def __init__(self) -> None:
+        super().__init__("invalid_input", "cursor is malformed", {"cursor": ["malformed"]})
+
+
 def fetch_page(
     statement: Select[*tuple[Any, ...]],
     sort_columns: Sequence[Any],
@@ -72,9 +77,7 @@ def _decode_cursor(cursor: str, sort_columns: Sequence[Any]) -> tuple[Any, ...]:
     try:
         return key_adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:
-        raise InvalidInputError(
-            "invalid_input", "cursor is malformed", {"cursor": ["malformed"]}
-        ) from error
+        raise MalformedCursorError from error
 
 
 @cache

@@ -24,8 +24,9 @@ from waijai.schemas.profile_reviews import (
     ReviewQueuePage,
 )
 from waijai.services.audit import record_audit_entry
-from waijai.services.helper_media import build_document_key, build_file_response
+from waijai.services.helper_media import build_document_key
 from waijai.services.helper_profiles import build_submission
+from waijai.services.media_serving import build_file_response
 from waijai.services.media_urls import build_media_url
 from waijai.services.notifications import create_notification
 from waijai.services.pagination import fetch_page
@@ -98,7 +99,7 @@ def load_profile_review(helper_id: UUID) -> ProfileReview:
     )
 
 
-def view_document(admin: User, document_id: UUID) -> Response:
+def serve_document(admin: User, document_id: UUID) -> Response:
     """Serve a submitted ID photo, and log the view."""
     owner_id = db.session.scalar(
         select(MediaFile.owner_id).filter_by(id=document_id, kind="document", erase_after=None)

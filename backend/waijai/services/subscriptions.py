@@ -80,8 +80,7 @@ def grant_subscription(family_id: UUID, period_end: datetime) -> None:
 
 def end_subscription(family_id: UUID) -> None:
     """End access now. A purchase can be restored afterwards, by any family. The caller commits."""
-    if db.session.get(Subscription, family_id) is not None:
-        _end_access(_lock_subscription(family_id))
+    _end_access(_lock_subscription(family_id))
 
 
 def end_expired_grants() -> None:

@@ -47,6 +47,7 @@ def record_swipe(family: User, helper_id: UUID, decision: SwipeDecision) -> None
     if decision == "like":
         require_entitlement(family)
     pair = {"family_id": family.id, "helper_id": helper_id}
+    # The session would run an INSERT with parameters as a slower ORM bulk insert.
     changed_id = db.session.connection().scalar(UPSERT_STATEMENT, pair | {"decision": decision})
     is_new_like = changed_id is not None and decision == "like"
     if is_new_like and not db.session.scalar(IS_NOTIFIED_STATEMENT, pair):

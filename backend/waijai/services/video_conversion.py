@@ -19,6 +19,7 @@ from waijai.services.helper_media import (
     build_rendition_key,
     build_retained_condition,
     build_source_key,
+    save_files,
 )
 from waijai.services.profile_reviews import record_rejection
 from waijai.services.video_files import RENDITION_FILE_NAMES, ConversionError, create_renditions
@@ -34,10 +35,9 @@ def convert_uploaded_video(video_id: UUID) -> None:
     video = _claim_conversion(video_id)
     if video is None:
         return
-    with TemporaryDirectory() as directory_name:
-        directory = Path(directory_name)
-        is_converted = _attempt_conversion(video, directory)
-        _finish_conversion(video, directory if is_converted else None)
+    is_converted = _attempt_conversion(video)
+    _record_result(video, is_converted)
+    get_adapters().media_storage.delete_file(build_source_key(video.id))
 
 
 def enqueue_unclaimed_conversions() -> None:
@@ -71,37 +71,40 @@ def _claim_conversion(video_id: UUID) -> MediaFile | None:
     return video
 
 
-def _attempt_conversion(video: MediaFile, output_directory: Path) -> bool:
+def _attempt_conversion(video: MediaFile) -> bool:
+    """Create and save the renditions, and return whether that succeeded."""
     if video.conversion_attempt_count > MAX_CONVERSION_ATTEMPTS:
         return False
     assert video.duration_seconds is not None
-    try:
-        with get_adapters().media_storage.open_local_path(build_source_key(video.id)) as path:
-            create_renditions(path, output_directory, video.duration_seconds)
-    except (ConversionError, FileNotFoundError):
-        logger.warning("conversion of video_id=%s failed", video.id, exc_info=True)
-        return False
+    with TemporaryDirectory() as directory_name:
+        output_directory = Path(directory_name)
+        try:
+            with get_adapters().media_storage.open_local_path(build_source_key(video.id)) as path:
+                create_renditions(path, output_directory, video.duration_seconds)
+        except (ConversionError, FileNotFoundError):
+            logger.warning("conversion of video_id=%s failed", video.id, exc_info=True)
+            return False
+        paths_by_key = {
+            build_rendition_key(video.id, rendition): output_directory / file_name
+            for rendition, file_name in RENDITION_FILE_NAMES.items()
+        }
+        save_files(video.id, paths_by_key)
     return True
 
 
-def _finish_conversion(video: MediaFile, rendition_directory: Path | None) -> None:
-    """Store the renditions, or record the failure if `rendition_directory` is None."""
+def _record_result(video: MediaFile, is_converted: bool) -> None:
     # A submission locks the profile before its files; the same order prevents a deadlock.
     profile = db.session.get_one(HelperProfile, video.owner_id, with_for_update=True)
-    statement = select(MediaFile.id).filter_by(id=video.id, status="converting").with_for_update()
-    if db.session.scalar(statement) is None:
-        return
-
-    storage = get_adapters().media_storage
-    if rendition_directory is None:
-        video.status = "failed"
-        if profile.video_id == video.id:
+    # It matches no row if the video was erased, or another worker finished it, in the meantime.
+    updated_id = db.session.scalar(
+        update(MediaFile)
+        .filter_by(id=video.id, status="converting")
+        .values(status="ready" if is_converted else "failed")
+        .returning(MediaFile.id)
+    )
+    if updated_id is not None:
+        if is_converted:
+            publish_event(video.owner_id, MeUpdatedEvent())
+        elif profile.video_id == video.id:
             record_rejection(profile, "video_unclear", None)
-    else:
-        for rendition, file_name in RENDITION_FILE_NAMES.items():
-            key = build_rendition_key(video.id, rendition)
-            storage.save_file(key, rendition_directory / file_name)
-        video.status = "ready"
-        publish_event(video.owner_id, MeUpdatedEvent())
     db.session.commit()
-    storage.delete_file(build_source_key(video.id))
