@@ -8,13 +8,13 @@ from uuid import uuid4
 import pytest
 from flask_migrate import upgrade
 from socketio import Manager
-from sqlalchemy import create_engine, event, make_url, text
+from sqlalchemy import create_engine, event, make_url
 
 from dev.app import create_dev_adapters
 from dev.databases import create_database_if_missing, disable_synchronous_commit, drop_database
 from dev.settings import DevSettings
 from tests.support.clients import ApiClient, SocketClient
-from tests.support.database import session
+from tests.support.database import delete_all_rows, session
 from tests.support.job_queue import RecordingJobQueue
 from waijai.app import create_app
 from waijai.extensions import db, limiter
@@ -50,19 +50,13 @@ def app():
     drop_database(database_url)
 
 
-@pytest.fixture(scope="session")
-def delete_all_statement():
-    tables = reversed(db.metadata.sorted_tables)
-    return text(";".join(f'DELETE FROM "{table.name}"' for table in tables))
-
-
 @pytest.fixture(autouse=True)
-def reset_state(app, delete_all_statement):
+def reset_state(app):
     """Empty the tables and the rate limits after each test."""
     yield
     limiter.reset()
     session.remove()
-    session.execute(delete_all_statement)
+    delete_all_rows()
     session.remove()
 
 

@@ -1,3 +1,5 @@
+"""Fixtures for tests that are parametrized by `name`, a key of OPERATIONS."""
+
 import pytest
 
 from tests.access.operations import OPERATIONS
@@ -6,23 +8,19 @@ from tests.access.scenario import create_scenario
 
 
 @pytest.fixture
-def prepare_scenario(app, connect_socket):
-    """Return a new scenario in which the operation's valid request succeeds."""
-
-    def prepare(name):
-        operation = OPERATIONS[name]
-        role = operation.roles[0] if operation.roles else None
-        setups = [operation.setup] if operation.setup else []
-        return create_scenario(app, connect_socket, role, *setups)
-
-    return prepare
+def scenario(name, app, connect_socket):
+    """A scenario in which the operation's valid request succeeds."""
+    operation = OPERATIONS[name]
+    role = operation.roles[0] if operation.roles else None
+    setups = [operation.setup] if operation.setup else []
+    return create_scenario(app, connect_socket, role, *setups)
 
 
 @pytest.fixture
-def create_client(client, sign_in):
+def create_client(name, scenario, client, sign_in):
     """Return the client that sends the operation as `user`, by default its rightful caller."""
 
-    def create(name, scenario, user=None):
+    def create(user=None):
         roles = OPERATIONS[name].roles
         if not roles:
             return client

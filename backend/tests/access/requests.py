@@ -46,17 +46,18 @@ HTTP_OPERATIONS = list_http_operations(DOCUMENT)
 SOCKET_EVENTS = list_socket_events(DOCUMENT)
 
 
-def build_request(name, scenario):
+def build_request(name, values):
+    """`values` fills the path parameters and the `$name` placeholders of the body."""
     body = OPERATIONS[name].body
     if callable(body):
         body = body()
     elif body is not None:
         fresh_values = {"new_id": uuid4(), "today": get_bangkok_date(), "now": get_current_time()}
-        body = json.loads(Template(json.dumps(body)).substitute(scenario.values | fresh_values))
+        body = json.loads(Template(json.dumps(body)).substitute(values | fresh_values))
     if name in SOCKET_EVENTS:
         return Request(name, None, None, body)
     operation = HTTP_OPERATIONS[name]
-    return Request(name, operation["method"], operation["path"].format(**scenario.values), body)
+    return Request(name, operation["method"], operation["path"].format_map(values), body)
 
 
 def send_request(client, request):

@@ -30,7 +30,7 @@ PRIVATE_TEXT = "The gate code is on the fridge"
 
 @dataclass
 class Scenario:
-    """`values` fills path parameters and the `$name` placeholders of request bodies."""
+    """`values` is the argument of `build_request`."""
 
     app: object
     connect_socket: object

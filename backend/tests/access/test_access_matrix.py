@@ -1,5 +1,8 @@
 """Every HTTP operation and socket event, as each kind of caller. The table is in operations.py."""
 
+from collections import defaultdict
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import delete
 
@@ -13,6 +16,7 @@ from tests.access.requests import (
 )
 from tests.access.scenario import PRIVATE_TEXT, USER_FACTORIES
 from tests.factories.reports import post_report
+from tests.factories.users import SubscriberFactory
 from tests.support.database import session, update_record
 from waijai.models.auth_session import AuthSession
 
@@ -27,16 +31,21 @@ WRONG_ROLE_CASES = [
 
 
 @pytest.fixture
-def scenario(name, prepare_scenario):
-    return prepare_scenario(name)
+def send_as(name, scenario, create_client):
+    def send(user=None):
+        return send_request(create_client(user), build_request(name, scenario.values))
+
+    return send
 
 
 @pytest.fixture
-def send_as(name, scenario, create_client):
-    def send(user=None):
-        return send_request(create_client(name, scenario, user), build_request(name, scenario))
+def connect_user(name, sign_in, connect_socket):
+    return connect_socket if name in SOCKET_EVENTS else sign_in
 
-    return send
+
+def send_with_unknown_ids(client, name):
+    """Authentication precedes every lookup, so its refusals must not depend on any record."""
+    return send_request(client, build_request(name, defaultdict(uuid4)))
 
 
 def get_outcome(reply):
@@ -57,31 +66,31 @@ def test_rightful_caller_succeeds(send_as):
 
 
 @pytest.mark.parametrize("name", PROTECTED_NAMES)
-def test_anonymous_caller_gets_401(name, scenario, client, create_client):
+def test_anonymous_caller_gets_401(name, client, connect_socket):
     if name in SOCKET_EVENTS:
         # A socket cannot connect without a token, so this one loses its session afterwards.
-        client = create_client(name, scenario)
+        client = connect_socket(SubscriberFactory())
         session.execute(delete(AuthSession))
 
-    reply = send_request(client, build_request(name, scenario))
+    reply = send_with_unknown_ids(client, name)
 
     assert (reply.status, reply.error_code) == (401, "invalid_token")
 
 
 @pytest.mark.parametrize(("name", "role"), WRONG_ROLE_CASES)
-def test_wrong_role_gets_403(scenario, send_as, role):
-    reply = send_as(scenario.get_user(role))
+def test_wrong_role_gets_403(name, connect_user, role):
+    reply = send_with_unknown_ids(connect_user(USER_FACTORIES[role]()), name)
 
     assert (reply.status, reply.error_code) == (403, "wrong_role")
 
 
 @pytest.mark.parametrize("name", PROTECTED_NAMES)
-def test_suspended_caller_gets_403(name, scenario, create_client):
-    user = scenario.get_user(OPERATIONS[name].roles[0])
-    client = create_client(name, scenario, user)
+def test_suspended_caller_gets_403(name, connect_user):
+    user = USER_FACTORIES[OPERATIONS[name].roles[0]]()
+    client = connect_user(user)
     update_record(user, status="suspended")
 
-    reply = send_request(client, build_request(name, scenario))
+    reply = send_with_unknown_ids(client, name)
 
     assert (reply.status, reply.error_code) == (403, "account_suspended")
 

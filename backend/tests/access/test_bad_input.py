@@ -11,6 +11,7 @@ from hypothesis import strategies as st
 from tests.access.bad_input import JSON_VALUES, list_boundary_values, list_fields, replace_field
 from tests.access.operations import OPERATIONS
 from tests.access.requests import HTTP_OPERATIONS, build_request, send_request
+from tests.support.database import restore_snapshot, take_snapshot
 from waijai.extensions import limiter
 
 NAMES_WITH_FIELDS = [name for name in OPERATIONS if list_fields(name)]
@@ -32,23 +33,19 @@ SEEDED_SETTINGS = settings(
 class Sender:
     """Sends variants of an operation's valid request, each to records that it has not changed."""
 
-    def __init__(self, name, prepare_scenario, create_client):
+    def __init__(self, name, scenario, client):
         self._name = name
-        self._prepare_scenario = prepare_scenario
-        self._create_client = create_client
-        self._reset()
+        self.scenario = scenario
+        self.client = client
+        self._snapshot = take_snapshot()
 
     def assert_no_server_error(self, modify_request):
-        request = modify_request(build_request(self._name, self.scenario))
+        request = modify_request(build_request(self._name, self.scenario.values))
         limiter.reset()
         reply = send_request(self.client, request)
         assert reply.status < 500, ascii(request)[:500]
         if reply.status < 300 and request.method != "GET":
-            self._reset()
-
-    def _reset(self):
-        self.scenario = self._prepare_scenario(self._name)
-        self.client = self._create_client(self._name, self.scenario)
+            restore_snapshot(self._snapshot)
 
 
 class EndlessStream(RawIOBase):
@@ -61,18 +58,27 @@ class EndlessStream(RawIOBase):
 
 
 @pytest.fixture
-def sender(name, prepare_scenario, create_client):
-    return Sender(name, prepare_scenario, create_client)
+def sender(name, scenario, create_client):
+    return Sender(name, scenario, create_client())
 
 
 def send_stream(sender, name, stream, environ):
-    request = build_request(name, sender.scenario)
+    request = build_request(name, sender.scenario.values)
     return sender.client.open(
         request.path,
         method=request.method,
         content_type="application/json",
         environ_overrides={"wsgi.input": stream, **environ},
     )
+
+
+@pytest.mark.parametrize("name", ["accept_offer", "call.accept", "delete_me", "sign_in_with_code"])
+def test_sender_undoes_a_successful_request(name, sender):
+    sender.assert_no_server_error(lambda request: request)
+
+    reply = send_request(sender.client, build_request(name, sender.scenario.values))
+
+    assert reply.status < 300
 
 
 @pytest.mark.parametrize("name", NAMES_WITH_FIELDS)
@@ -125,7 +131,7 @@ def test_chunked_body_returns_413_at_its_limit(name, sender, limit_bytes):
 
 @pytest.mark.parametrize("name", PAGED_NAMES)
 def test_page_size_over_100_returns_422(name, sender):
-    request = replace_field(build_request(name, sender.scenario), ("query", "limit"), 101)
+    request = replace_field(build_request(name, sender.scenario.values), ("query", "limit"), 101)
 
     reply = send_request(sender.client, request)
 

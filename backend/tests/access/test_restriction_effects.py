@@ -56,7 +56,7 @@ def get_all_events(socket):
 
 def send_publishing_operations(scenario, http_client, socket):
     for name in PUBLISHING_OPERATION_NAMES:
-        request = build_request(name, scenario)
+        request = build_request(name, scenario.values)
         if request.method is not None:
             send_request(http_client, request)
         elif socket.is_connected():
