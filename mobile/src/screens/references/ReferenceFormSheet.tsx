@@ -22,6 +22,7 @@ export function ReferenceFormSheet({ hire, onClose }: { hire: Hire; onClose: () 
     defaultValues: { rating: 0, text: "" },
   });
   const { field: rating, fieldState } = useController({ control, name: "rating" });
+  const name = getUserName(t, hire.otherUser);
   const submitReference = handleSubmit(async (values) => {
     const result = await createReference({ hireId: hire.id, id: referenceId, ...values });
     if (!result.error) onClose();
@@ -29,7 +30,7 @@ export function ReferenceFormSheet({ hire, onClose }: { hire: Hire; onClose: () 
 
   return (
     <FormSheet
-      title={t("references.formTitle", { name: getUserName(t, hire.otherUser) })}
+      title={t("references.formTitle", { name })}
       subtitle={t("references.formHint")}
       submitLabel={t("references.submit")}
       hasChanges={formState.isDirty}
@@ -49,7 +50,11 @@ export function ReferenceFormSheet({ hire, onClose }: { hire: Hire; onClose: () 
         label={t("references.text")}
         hint={t("references.maskingHint")}
       />
-      <Notice tone="neutral" icon="eye-off-outline" message={t("references.blindNotice")} />
+      <Notice
+        tone="neutral"
+        icon="eye-off-outline"
+        message={t("references.blindNotice", { name })}
+      />
     </FormSheet>
   );
 }

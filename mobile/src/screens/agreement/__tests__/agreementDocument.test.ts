@@ -20,7 +20,7 @@ test("html escapes strings and keeps nested markup", () => {
 test.each([
   "At least one rest day a week",
   "13 public holidays a year",
-  "The helper keeps her own passport",
+  "The helper keeps their own passport",
   "pays the salary directly to the helper",
 ])("the agreement states: %s", (statement) => {
   expect(renderAgreement()).toContain(statement);
