@@ -1,9 +1,10 @@
 import pytest
 
 from tests.factories.hires import create_signed_in_pair, revoke_entitlement
-from tests.factories.pairs import create_hire, create_report
+from tests.factories.pairs import create_hire, create_offer, create_report
 from tests.factories.users import AdminFactory, HelperFactory
-from tests.support.database import update_record
+from tests.support.database import fetch_one, update_record
+from waijai.models.hire import Hire
 
 
 @pytest.fixture
@@ -35,6 +36,49 @@ def test_party_gets_the_cached_translation_into_its_language(pair):
 
     assert agreement["family"]["notesTranslation"] is None
     assert agreement["helper"]["notesTranslation"] == "มื้อกลางวัน"
+
+
+def get_notes_translations(client, hire):
+    agreement = get_agreement(client, hire).json
+    return agreement["family"]["notesTranslation"], agreement["helper"]["notesTranslation"]
+
+
+def test_acceptance_translates_the_notes_for_both_parties(pair, run_pending_jobs):
+    update_record(pair.helper, ui_lang="lo")
+    offer = create_offer(pair.chat, notes="Lunch")
+
+    pair.helper_client.post(f"/offers/{offer.id}/accept")
+    run_pending_jobs()
+
+    translations = get_notes_translations(pair.family_client, fetch_one(Hire))
+    assert translations == ("[en] Lunch", "[lo] Lunch")
+
+
+def test_read_requests_only_the_missing_translation(pair, run_pending_jobs):
+    hire = create_hire(pair.chat)
+    update_record(pair.helper, ui_lang="my")
+    update_record(hire.offer, notes="Lunch", notes_translations={"en": "Lunch"})
+
+    get_agreement(pair.family_client, hire)
+    run_pending_jobs()
+
+    assert get_notes_translations(pair.family_client, hire) == ("Lunch", "[my] Lunch")
+
+
+def test_agreement_without_notes_requests_no_translation(pair, adapters):
+    get_agreement(pair.family_client, create_hire(pair.chat))
+
+    assert adapters.job_queue.pending_jobs == []
+
+
+def test_failed_translation_leaves_the_agreement_readable(pair, adapters, run_job):
+    hire = create_hire(pair.chat)
+    update_record(hire.offer, notes="Lunch")
+    adapters.translator.is_failing = True
+
+    run_job("translate_agreement", str(hire.id))
+
+    assert get_notes_translations(pair.family_client, hire) == (None, None)
 
 
 def test_unrelated_user_cannot_read_the_agreement(pair, sign_in):

@@ -6,9 +6,9 @@ from functools import partial
 import pytest
 import time_machine
 
-from tests.factories.hires import create_signed_in_pair, get_error
+from tests.factories.hires import create_signed_in_pair, get_error, revoke_entitlement
 from tests.factories.household import build_reference_body, create_reference, create_worked_hire
-from tests.factories.pairs import create_block
+from tests.factories.pairs import create_block, create_report
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.clock import get_bangkok_date, get_current_time
@@ -156,10 +156,92 @@ def test_author_cannot_reply(pair, hire):
     assert put_reply(pair.family_client, create_reference(hire, pair.family.id)).status_code == 404
 
 
-def test_block_closes_writing(pair, hire):
+def test_block_closes_writing_if_neither_side_has_written(pair, hire):
     create_block(pair.family, pair.helper)
 
     assert get_state(pair.helper_client, hire)["status"] == "unavailable"
+    assert get_error(post_reference(pair.helper_client, hire)) == (403, "blocked")
+
+
+def test_author_who_then_blocks_can_still_be_rated(pair, hire):
+    post_reference(pair.family_client, hire)
+    create_block(pair.family, pair.helper)
+
+    assert get_state(pair.helper_client, hire)["status"] == "open"
+    assert post_reference(pair.helper_client, hire).json["status"] == "published"
+
+
+def test_subject_who_reported_the_author_can_still_write(pair, hire):
+    post_reference(pair.family_client, hire)
+    create_report(pair.helper, pair.family)
+
+    assert post_reference(pair.helper_client, hire).status_code == 201
+
+
+def test_reference_written_after_a_block_does_not_notify_the_blocker(pair, hire):
+    post_reference(pair.family_client, hire)
+    create_block(pair.family, pair.helper)
+
+    post_reference(pair.helper_client, hire)
+
+    assert fetch_all(Notification, user_id=pair.family.id) == []
+
+
+def test_retry_after_a_block_succeeds(pair, hire):
+    post_reference(pair.family_client, hire)
+    create_block(pair.helper, pair.family)
+
+    assert post_reference(pair.family_client, hire, id=fetch_one(Reference).id).status_code == 201
+
+
+def test_paywalled_subject_cannot_write(pair, hire):
+    post_reference(pair.helper_client, hire)
+    revoke_entitlement(pair.family)
+
+    assert post_reference(pair.family_client, hire).status_code == 402
+
+
+@pytest.mark.parametrize(
+    ("day_count", "expected_status", "expected_code"), [(13, "open", 201), (14, "unavailable", 409)]
+)
+def test_writing_closes_once_the_received_reference_is_readable(
+    pair, hire, day_count, expected_status, expected_code
+):
+    post_reference(pair.family_client, hire)
+
+    with time_machine.travel(get_current_time() + timedelta(days=day_count)):
+        assert get_state(pair.helper_client, hire)["status"] == expected_status
+        assert post_reference(pair.helper_client, hire).status_code == expected_code
+
+
+def test_removal_of_the_received_reference_does_not_reopen_writing(pair, hire):
+    create_reference(hire, pair.family.id, is_removed=True)
+
+    assert get_error(post_reference(pair.helper_client, hire)) == (409, "reference_closed")
+
+
+def test_removed_reference_is_shown_to_neither_side(pair, hire):
+    create_reference(hire, pair.family.id, is_removed=True)
+
+    author_state = get_state(pair.family_client, hire)
+    assert (author_state["status"], author_state["written"]) == ("removed", None)
+    assert get_state(pair.helper_client, hire)["received"] is None
+
+
+def test_id_of_the_other_sides_reference_returns_409(pair, hire):
+    post_reference(pair.family_client, hire)
+
+    response = post_reference(pair.helper_client, hire, id=fetch_one(Reference).id)
+
+    assert get_error(response) == (409, "id_in_use")
+
+
+def test_reply_is_published_to_the_author(pair, hire, connect_socket):
+    socket = connect_socket(pair.family)
+
+    put_reply(pair.helper_client, create_reference(hire, pair.family.id))
+
+    assert socket.get_events("reference.updated") == [{"hireId": str(hire.id)}]
 
 
 def test_both_sides_export_a_published_reference(pair, hire):

@@ -45,3 +45,25 @@ def test_ordinary_text_is_unchanged(text):
 )
 def test_only_the_surname_is_masked(display_name, text, expected_text):
     assert mask_private_details(text, [display_name]) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("display_name", "text", "expected_text"),
+    [
+        ("田中由紀", "田中さんは親切です", "•••さんは親切です"),
+        ("田中由紀", "田中由紀さん", "•••さん"),
+        ("佐々木ゆき", "佐々木ゆきさん", "•••ゆきさん"),
+        ("林ゆき", "林さんは親切です", "•••さんは親切です"),
+        ("高小明", "高太太让我很高兴", "•••太太让我很高兴"),
+        ("김민수", "김민수 씨와 김 사장님의 김치", "••• 씨와 ••• 사장님의 김치"),
+        ("EmmaClarke", "Mrs Clarke, or EmmaClarke", "Mrs •••, or Emma•••"),
+        ("emma.clarke", "Mrs Clarke is kind", "Mrs ••• is kind"),
+    ],
+)
+def test_surname_in_a_name_without_spaces_is_masked(display_name, text, expected_text):
+    assert mask_private_details(text, [display_name]) == expected_text
+
+
+@pytest.mark.parametrize("display_name", ["Mali", "น้ำฝน", "မေသူ", "ゆき", ""])
+def test_single_name_is_not_masked(display_name):
+    assert mask_private_details(f"{display_name}!", [display_name]) == f"{display_name}!"

@@ -11,6 +11,7 @@ from celery import Celery, Task
 from flask import Flask
 
 from waijai.services.account_deletion import repeat_recent_erasures
+from waijai.services.agreements import translate_missing_notes
 from waijai.services.calls import end_expired_calls
 from waijai.services.email_codes import delete_expired_codes
 from waijai.services.guide_translations import translate_missing_texts
@@ -39,6 +40,10 @@ def translate_guide(hire_id: str) -> None:
     translate_missing_texts(UUID(hire_id))
 
 
+def translate_agreement(hire_id: str) -> None:
+    translate_missing_notes(UUID(hire_id))
+
+
 def delete_expired_credentials() -> None:
     delete_expired_codes()
     delete_expired_sessions()
@@ -53,6 +58,7 @@ def refresh_subscriptions() -> None:
 BACKGROUND_JOBS = {
     "convert_video": BackgroundJob(convert_video),
     "translate_guide": BackgroundJob(translate_guide),
+    "translate_agreement": BackgroundJob(translate_agreement),
     "expire_calls": BackgroundJob(end_expired_calls, timedelta(seconds=5)),
     "enqueue_pending_conversions": BackgroundJob(
         enqueue_unclaimed_conversions, timedelta(minutes=1)

@@ -4,7 +4,7 @@ from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
 from waijai.models.hire import Hire
 from waijai.models.user import User
 from waijai.schemas.agreements import AgreementResponse
-from waijai.services.agreements import build_agreement
+from waijai.services.agreements import read_agreement
 from waijai.services.hires import get_member_hire
 
 blueprint = APIBlueprint("agreements", __name__)
@@ -15,4 +15,4 @@ blueprint = APIBlueprint("agreements", __name__)
 @load_resource(get_member_hire)
 @blueprint.output(AgreementResponse)
 def get_agreement(_user: User, hire: Hire) -> AgreementResponse:
-    return build_agreement(hire)
+    return read_agreement(hire)

@@ -22,7 +22,7 @@ from waijai.schemas.references import (
     ReferenceResponse,
 )
 from waijai.services import reference_lists, reference_moderation, references
-from waijai.services.hires import LockedHire, get_member_hire, lock_writable_hire
+from waijai.services.hires import LockedHire, get_member_hire
 
 blueprint = APIBlueprint("references", __name__)
 
@@ -46,7 +46,7 @@ def get_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
 
 @blueprint.post("/hires/<uuid:hire_id>/references")
 @require_role(*MEMBER_ROLES)
-@load_resource(lock_writable_hire)
+@load_resource(references.lock_ratable_hire)
 @blueprint.input(ReferenceInput)
 @blueprint.output(HireReferencesResponse, status_code=201)
 def create_reference(

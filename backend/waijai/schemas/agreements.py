@@ -6,7 +6,7 @@ from waijai.schemas.user_summaries import UserSummary
 class AgreementParty(Schema):
     user: UserSummary
     ui_lang: UiLanguage
-    # The offer's notes in `ui_lang`, if either party has had them translated into it.
+    # The offer's notes in `ui_lang`, once a background job has translated them.
     notes_translation: str | None
 
 

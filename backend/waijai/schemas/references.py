@@ -9,7 +9,8 @@ from waijai.schemas.base import Page, Schema, ServerEvent
 from waijai.schemas.fields import CleanText, Note
 
 ReferenceText = Annotated[CleanText, Field(min_length=1, max_length=500)]
-# "unavailable": the hire ended too early, or the pair cannot reach each other.
+# "unavailable": the hire ended too early, the pair cannot reach each other and neither has
+# written, or the other side's reference is already readable.
 ReferenceStatus = Literal["too_early", "unavailable", "open", "hidden", "published", "removed"]
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import get_current_time
 from waijai.errors import NotFoundError
-from waijai.events import publish_event
+from waijai.events import enqueue_job, publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.hire import Hire
@@ -115,6 +115,8 @@ def create_hire(locked: LockedOffer) -> HireResponse:
         db.session.add(hire)
         close_offer(pair, offer, "accepted")
         _announce_hire(pair, hire, "hire_started")
+        if offer.notes:
+            enqueue_job("translate_agreement", str(hire.id))
     db.session.commit()
     return _serialize_hire(hire, load_user_summary(pair.other_user.id), pair.visibility)
 

@@ -3,7 +3,7 @@
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_current_time
 from waijai.errors import ConflictError, NotFoundError
@@ -19,28 +19,30 @@ from waijai.schemas.references import (
     ReferenceStatus,
     ReferenceUpdatedEvent,
 )
-from waijai.services.hires import LockedHire
+from waijai.services.entitlements import require_entitlement
+from waijai.services.hires import LockedHire, lock_member_hire
 from waijai.services.notifications import notify_other_member
 from waijai.services.pairs import publish_pair_event
 from waijai.services.reference_lists import IS_PUBLISHED
 from waijai.services.text_masking import mask_private_details
 from waijai.services.user_summaries import load_user_summaries
-from waijai.services.visibility import get_visibility
+from waijai.services.visibility import get_visibility, require_visible
 
 MIN_WORK_DURATION = timedelta(days=14)
 BLIND_PERIOD = timedelta(days=14)
 
 
 def build_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
-    statement = select(Reference, IS_PUBLISHED).filter_by(hire_id=hire.id)
+    rows = db.session.execute(select(Reference, IS_PUBLISHED).filter_by(hire_id=hire.id)).all()
+    received = next((row.Reference for row in rows if row.Reference.subject_id == user.id), None)
     response = HireReferencesResponse(
-        status=_get_writing_status(user, hire),
+        status=_get_writing_status(user, hire, received),
         opens_at=_get_work_start(hire) + MIN_WORK_DURATION,
         written=None,
         received=None,
         received_hidden_until=None,
     )
-    for reference, is_published in db.session.execute(statement):
+    for reference, is_published in rows:
         if reference.author_id == user.id and reference.is_removed:
             response.status = "removed"
         elif reference.author_id == user.id:
@@ -48,9 +50,18 @@ def build_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
             response.written = ReferenceResponse.model_validate(reference)
         elif is_published:
             response.received = ReferenceResponse.model_validate(reference)
-        elif reference.published_at > get_current_time():
+        elif _is_in_blind_period(reference):
             response.received_hidden_until = reference.published_at
     return response
+
+
+def lock_ratable_hire(user: User, hire_id: UUID) -> LockedHire:
+    """Once one side has written, a block or a report no longer stops the other from writing."""
+    locked = lock_member_hire(user, hire_id)
+    if not db.session.scalar(select(exists().where(Reference.hire_id == hire_id))):
+        require_visible(locked.pair.visibility, locked.pair.other_user.id)
+    require_entitlement(user)
+    return locked
 
 
 def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireReferencesResponse:
@@ -71,7 +82,11 @@ def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireRe
     now = get_current_time()
     other_reference = _find_reference(hire, subject_id)
     if other_reference:
-        other_reference.published_at = min(other_reference.published_at, now)
+        if not _is_in_blind_period(other_reference):
+            raise ConflictError(
+                "reference_closed", f"the blind period of hire_id={hire.id} is over"
+            )
+        other_reference.published_at = now
     db.session.add(
         Reference(
             id=reference_input.id,
@@ -124,7 +139,14 @@ def publish_reference_update(reference: Reference) -> None:
         publish_event(user_id, ReferenceUpdatedEvent(hire_id=reference.hire_id))
 
 
-def _get_writing_status(user: User, hire: Hire) -> ReferenceStatus:
+def _is_in_blind_period(reference: Reference) -> bool:
+    """Afterwards its subject can read it, and so may reply but no longer rate its author."""
+    return reference.published_at > get_current_time()
+
+
+def _get_writing_status(user: User, hire: Hire, received: Reference | None) -> ReferenceStatus:
+    if received is not None:
+        return "open" if _is_in_blind_period(received) else "unavailable"
     if get_visibility(user.id, hire.get_other_user_id(user.id)) != "visible":
         return "unavailable"
     if _get_work_duration(hire) >= MIN_WORK_DURATION:

@@ -18,25 +18,48 @@ CONTACT_PATTERN = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 HAN_CHARACTER = re.compile("[\u4e00-\u9fff]")
+# Han characters, their iteration mark and Hangul: scripts whose names start with the surname.
+SURNAME_FIRST_CHARACTERS = re.compile("[\u4e00-\u9fff\u3005\uac00-\ud7a3]+")
+SURNAME_TITLES = "先生|太太|夫人|女士|小姐|阿姨|一家|家|氏|様|さん|さま|씨|님|사장|사모|선생"
 NAME_PUNCTUATION = re.compile("[-,.()/]")
 KATAKANA_MIDDLE_DOT = "\u30fb"
+# A dot, an underscore, or the capital letter in "EmmaClarke".
+UNSPACED_SEPARATOR = re.compile("[._]|(?<=[a-z])(?=[A-Z])")
 GENERIC_NAME_WORDS = {"family", "and", "de", "et", "van"}
+# Thai, Lao, Burmese and CJK text has no spaces, so only Latin letters bound a word.
+WORD_START = "(?:(?<![a-z])|(?-i:(?<=[a-z])(?=[A-Z])))"
+WORD_END = "(?![a-z])"
 
 
 def mask_private_details(text: str, display_names: Iterable[str]) -> str:
     masked_text = CONTACT_PATTERN.sub(MASK, text)
     for display_name in display_names:
-        for surname in _list_surnames(display_name):
-            # Thai, Lao, Burmese and CJK text has no spaces, so only Latin letters bound a word.
-            pattern = rf"(?<![a-z]){re.escape(surname)}(?![a-z])"
+        for pattern in _build_surname_patterns(display_name):
             masked_text = re.sub(pattern, MASK, masked_text, flags=re.IGNORECASE)
     return masked_text
 
 
-def _list_surnames(display_name: str) -> list[str]:
-    """Return each word after the first, or the first word of a name in Han characters."""
+def _build_surname_patterns(display_name: str) -> list[str]:
     words = display_name.replace(KATAKANA_MIDDLE_DOT, " ").split()
-    if len(words) > 1 and HAN_CHARACTER.match(display_name):
+    if len(words) == 1:
+        if match := SURNAME_FIRST_CHARACTERS.match(display_name):
+            return _build_prefix_patterns(match.group())
+        words = UNSPACED_SEPARATOR.split(display_name)
+    return [WORD_START + re.escape(surname) + WORD_END for surname in _list_surnames(words)]
+
+
+def _build_prefix_patterns(name: str) -> list[str]:
+    """Match each prefix of `name`, the longest first, since its surname's length is unknown.
+
+    The first character alone is often an ordinary word, so it counts only before a title.
+    """
+    prefixes = [name[:length] for length in range(len(name), 1, -1)]
+    return [*prefixes, f"{name[0]}(?= ?(?:{SURNAME_TITLES}))"]
+
+
+def _list_surnames(words: list[str]) -> list[str]:
+    """Return each word after the first, or the first word of a name in Han characters."""
+    if len(words) > 1 and HAN_CHARACTER.match(words[0]):
         return words[:1]
     parts = [part for word in words[1:] for part in NAME_PUNCTUATION.split(word)]
     return [part for part in parts if len(part) > 1 and part.lower() not in GENERIC_NAME_WORDS]
