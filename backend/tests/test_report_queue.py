@@ -52,6 +52,41 @@ def test_family_with_three_reporters_leads_the_queue(admin_client, report):
     assert [entry["isUrgent"] for entry in page["items"]] == [True, False]
 
 
+def test_three_reports_from_two_reporters_are_not_urgent(admin_client):
+    family, helper = FamilyFactory(), HelperFactory()
+    for reporter in (family, family, FamilyFactory()):
+        create_report(reporter, helper)
+
+    (entry,) = admin_client.get("/admin/report-queue").json["items"]
+
+    assert entry["isUrgent"] is False
+
+
+def test_page_after_an_urgent_target_has_the_older_normal_one(admin_client, report):
+    family = FamilyFactory()
+    for helper in HelperFactory.create_batch(3):
+        create_report(helper, family)
+    cursor = admin_client.get("/admin/report-queue?limit=1").json["nextCursor"]
+
+    second_page = admin_client.get(f"/admin/report-queue?cursor={cursor}").json
+
+    assert get_target_ids(second_page) == [str(report.target_user_id)]
+
+
+def test_entry_has_the_status_of_its_target(admin_client):
+    create_report(FamilyFactory(), HelperFactory(status="suspended"))
+
+    (entry,) = admin_client.get("/admin/report-queue").json["items"]
+
+    assert entry["targetStatus"] == "suspended"
+
+
+def test_stats_omit_the_review_of_a_suspended_helper(admin_client):
+    HelperFactory(status="suspended", profile__verify_status="pending")
+
+    assert admin_client.get("/admin/queue-stats").json["reviews"] == {"count": 0, "oldestAt": None}
+
+
 def test_queue_pages_from_the_longest_wait(admin_client, report):
     newer_report = create_report(FamilyFactory(), HelperFactory())
 

@@ -953,7 +953,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_reports_open",
         "reports",
-        ["target_user_id"],
+        ["target_user_id", "created_at"],
         unique=False,
         postgresql_where="status = 'open'",
     )

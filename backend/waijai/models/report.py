@@ -14,7 +14,9 @@ class Report(Base):
     __table_args__ = (
         Index(None, "reporter_id", "target_user_id"),
         Index(None, "target_user_id", "created_at", "id"),
-        Index("ix_reports_open", "target_user_id", postgresql_where="status = 'open'"),
+        Index(
+            "ix_reports_open", "target_user_id", "created_at", postgresql_where="status = 'open'"
+        ),
     )
 
     id: Mapped[PrimaryId]

@@ -1,10 +1,10 @@
 """The admins' queue of open reports, and their decisions."""
 
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import Integer, ScalarSelect, SQLColumnExpression, case, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, case, func, select
 
-from waijai.enums import ReportDecision, UserStatus
+from waijai.enums import ReportDecision
 from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
@@ -30,30 +30,50 @@ from waijai.services.suspensions import lift_suspension, lock_user, suspend_user
 from waijai.services.user_summaries import load_user_summaries
 
 URGENT_RANK, NORMAL_RANK = 0, 1
+IS_OPEN = Report.status == "open"
 
-REPORT_QUEUE = (
+# Reads only the index ix_reports_open. The reports themselves are read for one page of targets.
+TARGETS = (
     select(
         Report.target_user_id,
         func.count().label("report_count"),
-        func.count(Report.reporter_id.distinct()).label("reporter_count"),
-        func.array_agg(Report.reason.distinct()).label("reasons"),
         func.min(Report.created_at).label("oldest_at"),
-        case((QUALIFYING_REPORTER_COUNT >= URGENT_REPORTER_COUNT, URGENT_RANK), else_=NORMAL_RANK)
-        .cast(Integer)
-        .label("rank"),
     )
-    .where(Report.status == "open")
+    .where(IS_OPEN)
     .group_by(Report.target_user_id)
     .subquery()
 )
 
 
+def _aggregate_target_reports(aggregate: ColumnElement[Any]) -> ScalarSelect[Any]:
+    is_on_target = Report.target_user_id == TARGETS.c.target_user_id
+    return select(aggregate).where(is_on_target, IS_OPEN).scalar_subquery()
+
+
+RANK = case(
+    # Spares most targets the subquery of the next branch.
+    (TARGETS.c.report_count < URGENT_REPORTER_COUNT, NORMAL_RANK),
+    (_aggregate_target_reports(QUALIFYING_REPORTER_COUNT) >= URGENT_REPORTER_COUNT, URGENT_RANK),
+    else_=NORMAL_RANK,
+).label("rank")
+QUEUE_STATEMENT = select(
+    TARGETS,
+    _aggregate_target_reports(func.count(Report.reporter_id.distinct())).label("reporter_count"),
+    _aggregate_target_reports(func.array_agg(Report.reason.distinct())).label("reasons"),
+    # A subquery, since PostgreSQL plans the equivalent join as a scan of all users.
+    select(User.status).where(User.id == TARGETS.c.target_user_id).label("status"),
+)
+REPORT_STAT_STATEMENT = select(func.count(), func.min(TARGETS.c.oldest_at))
+REVIEW_STAT_STATEMENT = select(func.count(), func.min(HelperProfile.submitted_at)).where(
+    HelperProfile.verify_status == "pending",
+    HelperProfile.user_id.not_in(select(User.id).where(User.status == "suspended")),
+)
+
+
 def fetch_report_queue_page(query: PageQuery) -> ReportQueuePage:
     """List the reported users: urgent ones first, then by the longest wait."""
-    columns = REPORT_QUEUE.c
-    statement = select(REPORT_QUEUE, _select_user_status(columns.target_user_id).label("status"))
-    sort_columns = [columns.rank, columns.oldest_at, columns.target_user_id]
-    rows, next_cursor = fetch_page(statement, sort_columns, query, is_descending=False)
+    sort_columns = [RANK, TARGETS.c.oldest_at, TARGETS.c.target_user_id]
+    rows, next_cursor = fetch_page(QUEUE_STATEMENT, sort_columns, query, is_descending=False)
     targets = load_user_summaries(row.target_user_id for row in rows)
     items = [
         ReportQueueEntry(
@@ -95,17 +115,8 @@ def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
 
 
 def compute_queue_stats() -> QueueStats:
-    review_count, oldest_review_at = db.session.execute(
-        select(func.count(), func.min(HelperProfile.submitted_at)).where(
-            HelperProfile.verify_status == "pending",
-            _select_user_status(HelperProfile.user_id) == "active",
-        )
-    ).one()
-    target_count, oldest_report_at = db.session.execute(
-        select(func.count(Report.target_user_id.distinct()), func.min(Report.created_at)).where(
-            Report.status == "open"
-        )
-    ).one()
+    review_count, oldest_review_at = db.session.execute(REVIEW_STAT_STATEMENT).one()
+    target_count, oldest_report_at = db.session.execute(REPORT_STAT_STATEMENT).one()
     return QueueStats(
         reviews=QueueStat(count=review_count, oldest_at=oldest_review_at),
         reports=QueueStat(count=target_count, oldest_at=oldest_report_at),
@@ -146,11 +157,6 @@ def _build_reported_reference(
         return None
     reference_id = reference.id if reference and reference.get_text(part) else None
     return ReportedReference(part=part, text=text, id=reference_id)
-
-
-def _select_user_status(user_id: SQLColumnExpression[UUID]) -> ScalarSelect[UserStatus]:
-    """A subquery, since PostgreSQL plans the equivalent join as a scan of all users."""
-    return select(User.status).where(User.id == user_id).scalar_subquery()
 
 
 def _apply_decision(admin: User, target: User, decision: ReportDecision, report: Report) -> None:
