@@ -25,11 +25,12 @@ from waijai.schemas.guides import (
 from waijai.services.chat_access import (
     lock_chat,
 )
-from waijai.services.hires import LockedHire, get_member_hire, lock_writable_hire
+from waijai.services.entitlements import require_entitlement
+from waijai.services.hires import LockedHire, get_member_hire, lock_member_hire
 from waijai.services.notifications import notify_other_member
 from waijai.services.pairs import load_pair, publish_pair_event
 from waijai.services.rate_limits import consume_rate_limit
-from waijai.services.visibility import build_blocked_condition
+from waijai.services.visibility import build_blocked_condition, require_visible
 
 MAX_ENTRY_COUNT = 50
 EDIT_RATE_LIMIT = "60/minute"
@@ -64,7 +65,11 @@ def get_readable_entry(user: User, entry_id: UUID) -> GuideEntry:
 
 
 def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
-    locked = lock_writable_hire(family, hire_id)
+    """A paywalled family adds no entry but may correct one, since the helper keeps reading it."""
+    locked = lock_member_hire(family, hire_id)
+    require_visible(locked.pair.visibility, locked.pair.other_user.id)
+    if not db.session.scalar(select(exists().where(GuideEntry.id == entry_id))):
+        require_entitlement(family)
     return EntryAddress(locked.pair, locked.hire, entry_id)
 
 
