@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import select
 
 from tests.factories.hires import build_offer_body, create_signed_in_pair, revoke_entitlement
 from tests.factories.pairs import (
@@ -9,9 +10,10 @@ from tests.factories.pairs import (
     create_report,
 )
 from tests.factories.users import HelperFactory
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.extensions import db
+from waijai.models.chat import Chat
 from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.notification import Notification
@@ -78,8 +80,8 @@ def test_ending_a_hire_informs_the_other_side(pair, connect_socket):
 def test_both_sides_ending_in_parallel_append_one_timeline_row(pair):
     path = f"/hires/{create_hire(pair.chat).id}/end"
 
-    responses = run_in_parallel(
-        lambda: pair.family_client.post(path), lambda: pair.helper_client.post(path)
+    responses = run_with_row_contention(
+        select(Chat), lambda: pair.family_client.post(path), lambda: pair.helper_client.post(path)
     )
 
     assert [response.json["status"] for response in responses] == ["ended", "ended"]
@@ -95,12 +97,29 @@ def test_rehire_is_a_new_hire(pair):
     assert sorted(hire.status for hire in fetch_all(Hire)) == ["active", "ended"]
 
 
-def test_paywalled_family_reads_the_terms_and_ends_the_hire(pair):
+def test_family_with_an_active_hire_hires_a_second_helper(pair, sign_in):
+    create_hire(pair.chat)
+    second_helper = HelperFactory()
+    path = f"/chats/{create_chat(pair.family, second_helper).id}/offers"
+    offer = pair.family_client.post(path, json=build_offer_body()).json
+
+    sign_in(second_helper).post(f"/offers/{offer['id']}/accept")
+
+    assert [hire.status for hire in fetch_all(Hire)] == ["active", "active"]
+
+
+def test_paywalled_family_reads_the_terms(pair):
     hire = create_hire(pair.chat)
     revoke_entitlement(pair.family)
 
     assert len(pair.family_client.get("/hires").json["items"]) == 1
     assert pair.family_client.get(f"/hires/{hire.id}/offers").status_code == 200
+
+
+def test_paywalled_family_ends_the_hire(pair):
+    hire = create_hire(pair.chat)
+    revoke_entitlement(pair.family)
+
     assert pair.family_client.post(f"/hires/{hire.id}/end").status_code == 200
 
 

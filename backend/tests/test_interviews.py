@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from tests.factories.hires import create_signed_in_pair, get_error
 from tests.factories.interviews import (
@@ -12,10 +13,11 @@ from tests.factories.interviews import (
 )
 from tests.factories.pairs import create_chat, create_report
 from tests.factories.users import HelperFactory
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.clock import get_current_time
 from waijai.extensions import db
+from waijai.models.chat import Chat
 from waijai.models.interview import Interview
 from waijai.models.message import Message
 from waijai.models.notification import Notification
@@ -100,7 +102,8 @@ def test_id_of_another_interview_is_refused(pair):
 
 
 def test_concurrent_proposals_open_one_interview(pair):
-    responses = run_in_parallel(
+    responses = run_with_row_contention(
+        select(Chat),
         lambda: post_proposal(pair.family_client, pair.chat),
         lambda: post_proposal(pair.helper_client, pair.chat),
     )
@@ -210,17 +213,14 @@ def test_list_omits_an_interview_with_a_reported_user(pair):
     assert list_interviews(pair.helper_client) == []
 
 
-def test_list_statement_count_is_independent_of_row_count(pair, record_statements):
-    create_interview(pair.chat)
-    list_interviews(pair.family_client)
-    with record_statements() as single_row_statements:
-        list_interviews(pair.family_client)
-    create_interview(create_chat(pair.family, HelperFactory()))
+def test_list_takes_three_statements(pair, record_statements):
+    for helper in HelperFactory.create_batch(3):
+        create_interview(create_chat(pair.family, helper))
 
     with record_statements() as statements:
-        list_interviews(pair.family_client)
+        items = list_interviews(pair.family_client)
 
-    assert len(statements) == len(single_row_statements)
+    assert (len(items), len(statements)) == (3, 3)
 
 
 def test_block_cancels_the_open_interview(pair):

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from tests.factories.hires import (
     build_offer_body,
@@ -10,9 +11,10 @@ from tests.factories.hires import (
 )
 from tests.factories.pairs import create_block, create_hire, create_offer, create_report
 from tests.factories.users import HelperFactory
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.extensions import db
+from waijai.models.chat import Chat
 from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.notification import Notification
@@ -202,7 +204,9 @@ def test_paywalled_family_cannot_send_an_offer(pair):
     [
         ("salaryThb", 0),
         ("salaryThb", 99_999_999_999),
+        ("daysPerWeek", 0),
         ("daysPerWeek", 8),
+        ("hoursPerDay", 0),
         ("hoursPerDay", 25),
         ("startDate", "0001-01-01"),
         ("notes", "x" * 1001),
@@ -229,37 +233,38 @@ def test_withdraw_user_offers_closes_a_received_offer(app, pair):
 
 
 @pytest.mark.parametrize(
-    ("rival_role", "rival_action", "rival_status"),
+    ("competing_role", "competing_action", "competing_status"),
     [("helper", "counter", "countered"), ("family", "withdraw", "withdrawn")],
 )
-@pytest.mark.parametrize("_repetition", range(5))
 def test_accept_racing_another_answer_leaves_one_outcome(
-    pair, sign_in, rival_role, rival_action, rival_status, _repetition
+    pair, sign_in, competing_role, competing_action, competing_status
 ):
     offer = create_offer(pair.chat)
-    rival_client = sign_in(getattr(pair, rival_role))
+    competing_client = sign_in(getattr(pair, competing_role))
 
-    acceptance, rival = run_in_parallel(
+    acceptance, competing_answer = run_with_row_contention(
+        select(Chat),
         lambda: pair.helper_client.post(f"/offers/{offer.id}/accept"),
-        lambda: rival_client.post(f"/offers/{offer.id}/{rival_action}", json=build_offer_body()),
+        lambda: competing_client.post(
+            f"/offers/{offer.id}/{competing_action}", json=build_offer_body()
+        ),
     )
 
     outcome = (
         acceptance.status_code == 409,
-        rival.status_code == 409,
+        competing_answer.status_code == 409,
         fetch_one(Offer, id=offer.id).status,
         len(fetch_all(Hire)),
     )
-    assert outcome in [(False, True, "accepted", 1), (True, False, rival_status, 0)]
+    assert outcome in [(False, True, "accepted", 1), (True, False, competing_status, 0)]
 
 
-@pytest.mark.parametrize("_repetition", range(5))
-def test_parallel_accepts_create_one_hire(pair, sign_in, _repetition):
+def test_parallel_accepts_create_one_hire(pair, sign_in):
     path = f"/offers/{create_offer(pair.chat).id}/accept"
     second_client = sign_in(pair.helper)
 
-    responses = run_in_parallel(
-        lambda: pair.helper_client.post(path), lambda: second_client.post(path)
+    responses = run_with_row_contention(
+        select(Chat), lambda: pair.helper_client.post(path), lambda: second_client.post(path)
     )
 
     assert [response.json["id"] for response in responses] == [str(fetch_one(Hire).id)] * 2

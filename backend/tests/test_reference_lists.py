@@ -144,6 +144,16 @@ def test_writer_cannot_report_their_own_text(pair, reference):
     assert get_error(report_reference(pair.family_client, reference)) == (403, "own_text")
 
 
+def test_report_on_a_missing_reply_returns_404(pair, hire, reader_client):
+    reference = create_reference(hire, pair.family.id)
+
+    assert report_reference(reader_client, reference, "reply").status_code == 404
+
+
+def test_removal_of_an_unknown_reference_returns_404(admin_client):
+    assert admin_client.delete(f"/admin/references/{uuid4()}").status_code == 404
+
+
 def test_report_keeps_its_copy_when_the_author_is_deleted(pair, reference, reader_client):
     report_reference(reader_client, reference)
 
@@ -152,11 +162,16 @@ def test_report_keeps_its_copy_when_the_author_is_deleted(pair, reference, reade
     assert fetch_one(Report).reference_text == "Kind and punctual"
 
 
-def test_removal_unlists_the_reference_and_is_logged_once(pair, reference, admin_client):
-    admin_client.delete(f"/admin/references/{reference.id}")
+def test_removal_unlists_the_reference(pair, reference, admin_client):
     admin_client.delete(f"/admin/references/{reference.id}")
 
     assert list_references(pair.helper_client, pair.helper).json["totalCount"] == 0
+
+
+def test_repeated_removal_is_logged_once(reference, admin_client):
+    admin_client.delete(f"/admin/references/{reference.id}")
+    admin_client.delete(f"/admin/references/{reference.id}")
+
     assert [entry.action for entry in fetch_all(AuditEntry)] == ["reference_removed"]
 
 

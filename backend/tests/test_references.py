@@ -5,13 +5,15 @@ from functools import partial
 
 import pytest
 import time_machine
+from sqlalchemy import select
 
 from tests.factories.hires import create_signed_in_pair, get_error, revoke_entitlement
 from tests.factories.household import build_reference_body, create_reference, create_worked_hire
 from tests.factories.pairs import create_block, create_report
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.clock import get_bangkok_date, get_current_time
+from waijai.models.chat import Chat
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.notification import Notification
 from waijai.models.reference import Reference
@@ -75,13 +77,17 @@ def test_first_reference_is_hidden_from_its_subject(pair, hire):
     assert get_state(pair.helper_client, hire)["receivedHiddenUntil"] is not None
 
 
-def test_hidden_reference_can_be_neither_translated_nor_answered(pair, hire):
+def test_hidden_reference_cannot_be_translated(pair, hire):
     post_reference(pair.family_client, hire)
-    reference = fetch_one(Reference)
-    body = {"source": "reference_text", "id": reference.id}
+    body = {"source": "reference_text", "id": fetch_one(Reference).id}
 
     assert pair.helper_client.post("/translations", json=body).status_code == 404
-    assert put_reply(pair.helper_client, reference).status_code == 404
+
+
+def test_hidden_reference_cannot_be_replied_to(pair, hire):
+    post_reference(pair.family_client, hire)
+
+    assert put_reply(pair.helper_client, fetch_one(Reference)).status_code == 404
 
 
 def test_second_reference_publishes_both(pair, hire):
@@ -96,7 +102,9 @@ def test_second_reference_publishes_both(pair, hire):
 def test_concurrent_references_publish_both(pair, hire):
     clients = [pair.family_client, pair.helper_client]
 
-    run_in_parallel(*(partial(post_reference, client, hire) for client in clients))
+    run_with_row_contention(
+        select(Chat), *(partial(post_reference, client, hire) for client in clients)
+    )
 
     assert [get_state(client, hire)["status"] for client in clients] == ["published"] * 2
 

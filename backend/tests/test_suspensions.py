@@ -106,7 +106,7 @@ def test_status_after_all_reports_are_closed(sign_in, suspension_source, decisio
     assert get_status(helper) == expected_status
 
 
-def test_automatic_suspension_stands_while_a_report_is_open(sign_in):
+def test_automatic_suspension_remains_while_a_report_is_open(sign_in):
     helper = HelperFactory(status="suspended", suspension_source="automatic")
     reports = create_family_reports(helper, 3)
 

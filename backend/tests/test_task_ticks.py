@@ -2,11 +2,13 @@ from datetime import datetime
 
 import pytest
 import time_machine
+from sqlalchemy import select
 
 from tests.factories.hires import build_task_body, build_tick_body, create_signed_in_pair
 from tests.factories.pairs import create_hire
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all
+from waijai.models.chat import Chat
 from waijai.models.notification import Notification
 from waijai.models.task import TaskCompletion
 
@@ -115,8 +117,10 @@ def test_delayed_tick_does_not_undo_a_later_days_untick_of_a_one_time_task(
 
 
 def test_parallel_ticks_store_and_notify_once(pair, task):
-    run_in_parallel(
-        lambda: post_tick(pair.family_client, task), lambda: post_tick(pair.helper_client, task)
+    run_with_row_contention(
+        select(Chat),
+        lambda: post_tick(pair.family_client, task),
+        lambda: post_tick(pair.helper_client, task),
     )
 
     assert len(fetch_all(TaskCompletion)) == 1

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from tests.factories.hires import (
     build_task_body,
@@ -11,11 +12,16 @@ from tests.factories.hires import (
 )
 from tests.factories.pairs import create_block, create_hire, create_report
 from tests.factories.users import HelperFactory
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one, update_record
-from waijai.clock import get_bangkok_date
+from waijai.models.chat import Chat
 from waijai.models.notification import Notification
 from waijai.models.task import Task
+
+
+@pytest.fixture(autouse=True)
+def fixed_date(time_machine):
+    time_machine.move_to("2027-01-11T09:00:00+07:00")
 
 
 @pytest.fixture
@@ -93,7 +99,7 @@ def test_id_of_a_task_in_another_hire_returns_409(task, sign_in):
 
 
 def test_one_time_task_is_due_today_by_default(post_task):
-    assert post_task(recurrence="once").json["dueDate"] == get_bangkok_date().isoformat()
+    assert post_task(recurrence="once").json["dueDate"] == "2027-01-11"
 
 
 def test_daily_task_drops_weekday_and_due_date(post_task):
@@ -109,6 +115,7 @@ def test_daily_task_drops_weekday_and_due_date(post_task):
         ({"dueTime": "24:00"}, "dueTime"),
         ({"dueTime": "๑๖:๐๐"}, "dueTime"),
         ({"recurrence": "weekly"}, "weekday"),
+        ({"recurrence": "weekly", "weekday": 0}, "weekday"),
         ({"recurrence": "weekly", "weekday": 8}, "weekday"),
     ],
 )
@@ -143,7 +150,8 @@ def test_edit_clears_the_cached_translations(pair, task, field):
 
 
 def test_parallel_edits_of_one_version_give_one_409(pair, task):
-    responses = run_in_parallel(
+    responses = run_with_row_contention(
+        select(Chat),
         lambda: put_task(pair.family_client, task, notes="Mild"),
         lambda: put_task(pair.helper_client, task, notes="Spicy"),
     )
@@ -168,7 +176,7 @@ def test_task_done_today_stays_done_when_made_one_time(pair, task):
 
     response = put_task(pair.family_client, task, recurrence="once")
 
-    assert response.json["completedOn"] == get_bangkok_date().isoformat()
+    assert response.json["completedOn"] == "2027-01-11"
 
 
 def test_deletion_is_published_without_a_task(pair, task, connect_socket):
@@ -180,6 +188,18 @@ def test_deletion_is_published_without_a_task(pair, task, connect_socket):
     expected_event = {"hireId": task["hireId"], "taskId": task["id"], "task": None}
     assert socket.get_events("task.updated") == [expected_event]
     assert fetch_all(Task) == []
+
+
+def test_concurrent_deletions_give_one_404(pair, task):
+    path = f"/tasks/{task['id']}"
+
+    responses = run_with_row_contention(
+        select(Chat),
+        lambda: pair.family_client.delete(path),
+        lambda: pair.helper_client.delete(path),
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 404]
 
 
 def test_ended_hire_makes_tasks_read_only(pair, hire, task):

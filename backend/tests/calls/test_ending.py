@@ -129,7 +129,7 @@ def test_accept_after_the_ring_timeout_finds_the_call_missed(pair, clock):
     assert pair.accept()["body"]["call"]["status"] == "missed"
 
 
-def test_accept_just_before_the_ring_timeout_survives_it(pair, clock, run_job):
+def test_accept_just_before_the_ring_timeout_keeps_the_call_active(pair, clock, run_job):
     pair.invite()
     clock.shift(29)
     pair.accept()
@@ -179,7 +179,7 @@ def test_call_fails_when_one_app_stops_its_heartbeat(pair, clock):
     assert get_outcome(pair.send_heartbeat(pair.family_socket)["body"]) == ("ended", "failed")
 
 
-def test_apps_that_die_mid_call_leave_nobody_busy(pair, clock, connect_socket):
+def test_call_without_heartbeats_releases_both_users(pair, clock, connect_socket):
     pair.connect_call()
     pair.family_socket.disconnect()
     pair.helper_socket.disconnect()
@@ -225,6 +225,17 @@ def test_end_user_calls_releases_both_users(app, pair):
 
     assert get_ended_outcomes(pair.family_socket) == [("ended", None)]
     assert fetch_all(CallParticipant) == []
+
+
+def test_end_user_calls_keeps_the_outcome_of_an_expired_call(app, pair, clock):
+    pair.invite()
+    clock.shift(30)
+
+    with app.app_context():
+        end_user_calls(pair.helper.id)
+        db.session.commit()
+
+    assert get_ended_outcomes(pair.family_socket) == [("missed", None)]
 
 
 def test_end_chat_calls_stops_the_ringing(app, pair):

@@ -79,7 +79,7 @@ def test_invite_to_the_chat_of_other_users_returns_404(pair, connect_socket):
     assert get_error(pair.invite(connect_socket(SubscriberFactory()))) == (404, "not_found")
 
 
-def test_reported_caller_hears_ringing_but_does_not_reach_the_reporter(pair):
+def test_reported_caller_gets_status_ringing_but_does_not_reach_the_reporter(pair):
     create_report(pair.helper, pair.family)
 
     reply = pair.invite()
@@ -121,7 +121,7 @@ def test_caller_in_another_call_gets_409(pair, connect_socket):
     assert get_error(reply) == (409, "already_in_call")
 
 
-def test_first_of_two_crossing_invites_stands(pair):
+def test_second_of_two_crossing_invites_is_refused(pair):
     pair.invite()
 
     reply = pair.invite(pair.helper_socket, str(uuid4()))
@@ -147,6 +147,7 @@ def test_simultaneous_invites_to_one_helper_ring_once(connect_socket):
     assert statuses == ["missed", "missed", "ringing"]
 
 
+@pytest.mark.usefixtures("clock")
 def test_eleventh_invite_in_a_minute_returns_429(pair):
     for _ in range(10):
         pair.invite()

@@ -23,6 +23,14 @@ def test_list_shows_last_message_and_unread_count(sign_in, family, helper, chat)
     assert (item["lastMessage"]["text"], item["unreadCount"]) == ("Second", 2)
 
 
+def test_pending_helper_has_no_poster(sign_in, family):
+    create_chat(family, HelperFactory(profile__verify_status="pending"))
+
+    (item,) = sign_in(family).get("/chats").json["items"]
+
+    assert (item["otherUser"]["posterUrl"], item["otherUser"]["isVerified"]) == (None, False)
+
+
 def test_chat_with_newest_message_is_first(sign_in, family, helper, chat):
     later_chat = create_chat(family, HelperFactory())
     sign_in(helper).post("/messages", json=build_message_body(chat))

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.hires import get_error
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_block, create_chat, create_report, save_record
 from tests.factories.users import FamilyFactory, HelperFactory
@@ -17,10 +18,6 @@ def open_helper_chat(client, helper):
 
 def open_job_post_chat(client, job_post):
     return client.post("/chats", json={"jobPostId": str(job_post.id)})
-
-
-def get_refusal(response):
-    return response.status_code, response.json["error"]["code"]
 
 
 def test_subscriber_opens_chat_without_viewing_profile(sign_in, family, helper):
@@ -50,7 +47,7 @@ def test_both_sides_opening_at_once_get_one_chat(sign_in, family, helper):
 def test_free_tier_family_must_view_profile_first(sign_in, helper):
     response = open_helper_chat(sign_in(FamilyFactory()), helper)
 
-    assert get_refusal(response) == (409, "profile_view_required")
+    assert get_error(response) == (409, "profile_view_required")
 
 
 def test_free_tier_family_opens_chat_with_viewed_helper(sign_in, helper):
@@ -86,7 +83,7 @@ def test_unknown_helper_returns_404(sign_in, family):
 def test_blocked_pair_gets_403(sign_in, family, helper):
     create_block(helper, family)
 
-    assert get_refusal(open_helper_chat(sign_in(family), helper)) == (403, "blocked")
+    assert get_error(open_helper_chat(sign_in(family), helper)) == (403, "blocked")
 
 
 def test_reported_helper_returns_404(sign_in, family, helper):
@@ -124,7 +121,7 @@ def test_pending_helper_cannot_start_chat(sign_in, family):
 
     response = open_job_post_chat(sign_in(helper), create_job_post(family))
 
-    assert get_refusal(response) == (403, "helper_not_approved")
+    assert get_error(response) == (403, "helper_not_approved")
 
 
 @pytest.mark.parametrize(("role", "field_name"), [("family", "helperId"), ("helper", "jobPostId")])

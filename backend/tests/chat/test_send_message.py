@@ -2,13 +2,14 @@ from functools import partial
 
 import pytest
 import time_machine
-from sqlalchemy import event
+from sqlalchemy import event, select
 from sqlalchemy.orm import Session
 
+from tests.factories.hires import get_error
 from tests.factories.messages import build_message_body
 from tests.factories.pairs import create_block, create_chat, create_report
 from tests.factories.users import FamilyFactory, HelperFactory
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.clock import get_current_time
 from waijai.models.chat import Chat
@@ -76,7 +77,7 @@ def test_concurrent_resends_store_one_message(sign_in, family, chat):
     body = build_message_body(chat)
     requests = [partial(sign_in(family).post, "/messages", json=body) for _ in range(4)]
 
-    responses = run_in_parallel(*requests)
+    responses = run_with_row_contention(select(Chat), *requests)
 
     assert [response.json["sequenceNumber"] for response in responses] == [1, 1, 1, 1]
     assert fetch_one(Chat).unread_helper == 1
@@ -88,7 +89,7 @@ def test_concurrent_messages_get_consecutive_sequence_numbers(sign_in, family, h
         for sender in (family, helper, family, helper)
     ]
 
-    responses = run_in_parallel(*requests)
+    responses = run_with_row_contention(select(Chat), *requests)
 
     assert sorted(response.json["sequenceNumber"] for response in responses) == [1, 2, 3, 4]
 
@@ -126,6 +127,14 @@ def test_blocked_sender_gets_403(connect_socket, family, helper, chat):
     acknowledgement = connect_socket(family).emit("message.send", build_message_body(chat))
 
     assert (acknowledgement["status"], acknowledgement["body"]["error"]["code"]) == (403, "blocked")
+
+
+def test_message_to_a_suspended_user_returns_403(sign_in, family):
+    chat = create_chat(family, HelperFactory(status="suspended"))
+
+    response = sign_in(family).post("/messages", json=build_message_body(chat))
+
+    assert get_error(response) == (403, "user_unavailable")
 
 
 def test_reported_sender_is_not_told_and_reaches_no_one(connect_socket, family, helper, chat):

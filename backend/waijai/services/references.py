@@ -140,7 +140,7 @@ def publish_reference_update(reference: Reference) -> None:
 
 
 def _is_in_blind_period(reference: Reference) -> bool:
-    """Afterwards its subject can read it, and so may reply but no longer rate its author."""
+    """After the blind period its subject can read it, and may no longer rate its author."""
     return reference.published_at > get_current_time()
 
 
