@@ -3,8 +3,8 @@ import { defineConfig } from "@playwright/test";
 import {
   API_PORT,
   API_URL,
+  APP_ORIGIN,
   APP_PORT,
-  APP_URL,
   findChromium,
   OUTPUT_DIRECTORY,
   ROOT_DIRECTORY,
@@ -24,6 +24,26 @@ const DISABLED_CHROMIUM_FEATURES = [
   "WebUIOmniboxPopup",
 ];
 
+const CHROMIUM_ARGUMENTS = [
+  "--disable-quic",
+  `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`,
+  "--use-fake-device-for-media-stream=fps=10",
+  "--autoplay-policy=no-user-gesture-required",
+  "--allow-loopback-in-peer-connection",
+];
+const CHROMIUM_NAMES = ["chromium", "chromium-browser"];
+
+// The headless shell needs a third less CPU time, but it cannot refuse a device to one context.
+const testLaunchOptions = {
+  executablePath: findChromium(["chromium-headless-shell", ...CHROMIUM_NAMES]),
+  args: [
+    ...CHROMIUM_ARGUMENTS,
+    "--use-fake-ui-for-media-stream",
+    // A test's page closes before V8's optimizing compilers repay their CPU time.
+    "--js-flags=--max-opt=1",
+  ],
+};
+
 const backendOptions = {
   cwd: `${ROOT_DIRECTORY}/backend`,
   env: SERVER_ENVIRONMENT,
@@ -39,7 +59,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   projects: [
-    { name: "tests", testDir: "tests" },
+    { name: "tests", testDir: "tests", use: { launchOptions: testLaunchOptions } },
     { name: "screenshots", testDir: "screenshots", fullyParallel: true },
     { name: "benchmarks", testDir: "benchmarks", workers: 1, timeout: 600_000 },
   ],
@@ -49,16 +69,7 @@ export default defineConfig({
     locale: "en-US",
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        "--disable-quic",
-        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`,
-        "--use-fake-device-for-media-stream",
-        "--autoplay-policy=no-user-gesture-required",
-        "--allow-loopback-in-peer-connection",
-      ],
-    },
+    launchOptions: { executablePath: findChromium(CHROMIUM_NAMES), args: CHROMIUM_ARGUMENTS },
   },
   webServer: [
     {
@@ -77,7 +88,7 @@ export default defineConfig({
       name: "app",
       cwd: ROOT_DIRECTORY,
       command: `python3 -m http.server ${APP_PORT} --bind 127.0.0.1 --directory dev/.expo/preview`,
-      url: APP_URL,
+      url: APP_ORIGIN,
       stderr: "ignore",
     },
   ],

@@ -1,35 +1,42 @@
-import { createFamily } from "../support/fixtures";
-import { pressButton, type Scenario, type ScenarioContext } from "../support/scenarios";
+import { createFamily } from "../support/api";
+import { openMoreItem, pressButton } from "../support/navigation";
+import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
 import {
   createEmail,
   enterEmailedCode,
   fillCode,
-  openSettings,
   openTerms,
   requestCode,
   signUpByApi,
 } from "../support/signIn";
 
-type Open = Scenario["open"];
-
-function buildGuestScenario(name: string, open: Open): Scenario {
+function buildGuestScenario(name: string, open: ScenarioStep): Scenario {
   return { name: `account-${name}`, role: "guest", user: null, open };
 }
 
-function buildSettingsScenario(name: string, role: "family" | "helper", open?: Open): Scenario {
+function buildSettingsScenario(
+  name: string,
+  role: "family" | "helper",
+  open?: ScenarioStep,
+): Scenario {
   return {
     name: `account-${name}`,
     role,
     user: role === "family" ? "emma" : "mali",
     async open(context) {
-      await openSettings(context);
+      await openMoreItem(context, "Settings");
       await open?.(context);
     },
   };
 }
 
 /** The server refuses the stored token at launch. */
-function buildRefusalScenario(name: string, status: number, code: string, open?: Open): Scenario {
+function buildRefusalScenario(
+  name: string,
+  status: number,
+  code: string,
+  open?: ScenarioStep,
+): Scenario {
   const json = { error: { code, message: "", details: {} } };
   return {
     name: `account-${name}`,

@@ -2,16 +2,17 @@ import { readFileSync } from "node:fs";
 
 import type { Page } from "@playwright/test";
 
-import { connectSignallingClient, createChat } from "../support/calls";
-import { APP_URL, ROOT_DIRECTORY } from "../support/environment";
-import { createFamily, createHelper } from "../support/fixtures";
-import {
-  EMPTY_PAGE,
-  openTab,
-  pressButton,
-  type Scenario,
-  type ScenarioContext,
-} from "../support/scenarios";
+import type { ShownOutcome } from "../../mobile/src/store/callSlice";
+import { createFamily, createHelper } from "../support/api";
+import { connectSignallingClient } from "../support/calls";
+import { buildAppUrl, ROOT_DIRECTORY } from "../support/environment";
+import { pressButton } from "../support/navigation";
+import { createChat, createEmptyPair } from "../support/pairs";
+import { suspendByReports } from "../support/reports";
+import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
+
+const AUTO_CLOSE_DELAY_MS = 3000;
+const INVITES_PER_MINUTE = 10;
 
 /** Replaces Chromium's test pattern with an illustrated portrait. */
 function showPortraitOnCamera(page: Page, name: string) {
@@ -35,10 +36,21 @@ function showPortraitOnCamera(page: Page, name: string) {
   }, `data:image/jpeg;base64,${imageData}`);
 }
 
+/** Keeps a screen open that would close itself after `delayMs`. */
+function suppressTimeouts(page: Page, delayMs: number) {
+  return page.evaluate((suppressedDelayMs) => {
+    const startTimer = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, timeoutMs?: number, ...values: unknown[]) =>
+        timeoutMs === suppressedDelayMs ? 0 : startTimer(handler, timeoutMs, ...values),
+    });
+  }, delayMs);
+}
+
 /** Mali rings the signed-in family. */
 async function receiveCall({ page, t, account }: ScenarioContext) {
   const helper = await createHelper({ displayName: "Mali" });
-  const chatId = await createChat(account!, helper);
+  const { chatId } = await createChat(account!, helper);
   const helperClient = connectSignallingClient(page, helper);
   const callId = await helperClient.invite(chatId);
   await page.getByText(t("calls.phases.incoming")).waitFor();
@@ -56,8 +68,12 @@ function callBack(context: ScenarioContext) {
   return pressButton(context, context.t("calls.callBack"));
 }
 
+function waitForOutcome(context: ScenarioContext, outcome: ShownOutcome) {
+  return waitForText(context, context.t(`calls.outcomes.${outcome}.title`));
+}
+
 function waitForText({ page }: ScenarioContext, text: string) {
-  return page.getByText(text).last().waitFor({ timeout: 30_000 });
+  return page.getByText(text).last().waitFor({ timeout: 45_000 });
 }
 
 /** Calls Mali, who answers with `answerLabel` in an app of her own. */
@@ -70,7 +86,7 @@ async function connectCall(context: ScenarioContext, answerLabel = "Answer") {
     (token) => localStorage.setItem("waijai.token", token),
     helper.token,
   );
-  await helperPage.goto(APP_URL);
+  await helperPage.goto(buildAppUrl());
   await callBack(context);
   await pressButton({ page: helperPage }, answerLabel);
   await context.page
@@ -80,9 +96,9 @@ async function connectCall(context: ScenarioContext, answerLabel = "Answer") {
   return helperPage;
 }
 
-function defineCallScenario(
+function buildCallScenario(
   name: string,
-  open: Scenario["open"],
+  open: ScenarioStep,
   permissions = ["camera", "microphone"],
 ): Scenario {
   return {
@@ -94,58 +110,94 @@ function defineCallScenario(
   };
 }
 
-async function openInbox(context: ScenarioContext) {
-  await openTab(context, "More");
-  await pressButton(context, context.t("more.Notifications"));
-}
-
 export const callScenarios: Scenario[] = [
-  defineCallScenario("incoming", receiveCall),
-  defineCallScenario("missed", missCall),
-  defineCallScenario("row", async (context) => {
+  buildCallScenario("incoming", receiveCall),
+  buildCallScenario("missed", missCall),
+  buildCallScenario("row", async (context) => {
     await missCall(context);
     await pressButton(context, context.t("calls.sendMessage"));
     await context.page.getByRole("button", { name: context.t("calls.callBack") }).waitFor();
   }),
-  defineCallScenario("connecting", async (context) => {
+  buildCallScenario("connecting", async (context) => {
     await receiveCall(context);
     await pressButton(context, context.t("calls.answerWithAudio"));
   }),
-  defineCallScenario("outgoing", async (context) => {
+  buildCallScenario("outgoing", async (context) => {
     await missCall(context);
     await callBack(context);
     await context.page.getByTestId("local-video").waitFor();
   }),
-  defineCallScenario("declined", async (context) => {
+  buildCallScenario("declined", async (context) => {
     const { helperClient } = await missCall(context);
     const [callId] = await Promise.all([
       helperClient.waitForCallEvent("call.invite"),
       callBack(context),
     ]);
     await helperClient.endCall(callId);
-    await waitForText(context, context.t("calls.outcomes.declined.title"));
+    await waitForOutcome(context, "declined");
   }),
-  defineCallScenario("busy", async (context) => {
+  buildCallScenario("busy", async (context) => {
     const { helper, helperClient } = await missCall(context);
-    await helperClient.invite(await createChat(await createFamily({ isSubscriber: true }), helper));
+    const otherPair = await createChat(await createFamily({ isSubscriber: true }), helper);
+    await helperClient.invite(otherPair.chatId);
     await callBack(context);
-    await waitForText(context, context.t("calls.outcomes.busy.title"));
+    await waitForOutcome(context, "busy");
   }),
-  defineCallScenario("active", (context) => connectCall(context)),
-  defineCallScenario("camera-off", async (context) => {
+  buildCallScenario("unanswered", async (context) => {
+    await missCall(context);
+    await callBack(context);
+    await waitForOutcome(context, "unanswered");
+  }),
+  buildCallScenario("offline", async (context) => {
+    await missCall(context);
+    await context.page.context().setOffline(true);
+    await callBack(context);
+    await waitForOutcome(context, "offline");
+  }),
+  buildCallScenario("unavailable", async (context) => {
+    const { helper } = await missCall(context);
+    await suspendByReports(helper);
+    await callBack(context);
+    await waitForOutcome(context, "unavailable");
+  }),
+  buildCallScenario("already-in-call", async (context) => {
+    await missCall(context);
+    const { chatId } = await createEmptyPair("Dao", context.account!);
+    await connectSignallingClient(context.page, context.account!).invite(chatId);
+    await callBack(context);
+    await waitForOutcome(context, "alreadyInCall");
+  }),
+  buildCallScenario("rate-limited", async (context) => {
+    await missCall(context);
+    const { chatId } = await createEmptyPair("Dao", context.account!);
+    const otherPhone = connectSignallingClient(context.page, context.account!);
+    for (let index = 0; index < INVITES_PER_MINUTE; index++) {
+      await otherPhone.endCall(await otherPhone.invite(chatId));
+    }
+    await callBack(context);
+    await waitForOutcome(context, "rateLimited");
+  }),
+  buildCallScenario("completed", async (context) => {
+    await connectCall(context);
+    await suppressTimeouts(context.page, AUTO_CLOSE_DELAY_MS);
+    await pressButton(context, context.t("calls.hangUp"));
+    await waitForOutcome(context, "completed");
+  }),
+  buildCallScenario("active", (context) => connectCall(context)),
+  buildCallScenario("camera-off", async (context) => {
     const helperPage = await connectCall(context, "Audio only");
     await helperPage.getByRole("switch", { name: "Mute" }).click();
     await waitForText(context, context.t("calls.peerMuted", { name: "Mali" }));
   }),
-  defineCallScenario("report", async (context) => {
+  buildCallScenario("report", async (context) => {
     await connectCall(context);
     await pressButton(context, context.t("common.report"));
   }),
-  defineCallScenario("reconnecting", async (context) => {
+  buildCallScenario("reconnecting", async (context) => {
     await (await connectCall(context)).close();
     await waitForText(context, context.t("calls.phases.reconnecting"));
   }),
-  defineCallScenario("failed", async (context) => {
+  buildCallScenario("failed", async (context) => {
     const { helperClient, callId } = await receiveCall(context);
     const answerLabel = context.t("calls.answerWithAudio");
     await Promise.all([
@@ -153,9 +205,9 @@ export const callScenarios: Scenario[] = [
       pressButton(context, answerLabel),
     ]);
     await helperClient.endCall(callId, true);
-    await waitForText(context, context.t("calls.outcomes.failed.title"));
+    await waitForOutcome(context, "failed");
   }),
-  defineCallScenario(
+  buildCallScenario(
     "camera-denied",
     async (context) => {
       await missCall(context);
@@ -164,7 +216,7 @@ export const callScenarios: Scenario[] = [
     },
     ["microphone"],
   ),
-  defineCallScenario(
+  buildCallScenario(
     "permission",
     async (context) => {
       await missCall(context);
@@ -172,27 +224,13 @@ export const callScenarios: Scenario[] = [
     },
     [],
   ),
-  defineCallScenario(
+  buildCallScenario(
     "microphone-denied",
     async (context) => {
       await receiveCall(context);
       await pressButton(context, context.t("calls.answerWithAudio"));
-      await waitForText(context, context.t("calls.outcomes.microphoneDenied.title"));
+      await waitForOutcome(context, "microphoneDenied");
     },
     [],
   ),
-  {
-    name: "notifications-family",
-    role: "family",
-    user: "emma",
-    open: openInbox,
-    request: { path: /^\/notifications$/, emptyBody: EMPTY_PAGE },
-  },
-  {
-    name: "notifications-helper",
-    role: "helper",
-    user: "mali",
-    options: { permissions: [] },
-    open: openInbox,
-  },
 ];

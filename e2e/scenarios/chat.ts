@@ -1,47 +1,37 @@
-import { createApiSwitch, createChatPair } from "../support/chats";
+import { setSubscriptionStatus } from "../support/api";
+import { getBubble, sendText } from "../support/chats";
 import { API_URL } from "../support/environment";
-import { callApi, createFamily, createHelper } from "../support/fixtures";
+import { expect, readLocalStorage } from "../support/fixtures";
+import { getVisibleText, openTab, pressButton } from "../support/navigation";
+import { createEmptyPair, createPairWithoutFreeViews, postMessage } from "../support/pairs";
+import { blockUser } from "../support/reports";
 import {
   EMPTY_PAGE,
-  openTab,
-  pressButton,
+  openPairChat,
   type Scenario,
   type ScenarioContext,
+  signInAs,
 } from "../support/scenarios";
 
 /** Opening a chat marks it read, so each scenario has a conversation of its own. */
 async function createConversation() {
-  const pair = await createChatPair();
-  const { family, helper, postMessage } = pair;
-  await postMessage(family, "Hello Mali! We loved your video.");
-  await postMessage(family, "Could you start on 1 February?");
-  await postMessage(helper, "ได้ค่ะ ขอเป็น 15,000 บาทได้ไหมคะ");
-  await postMessage(helper, "ทำอาหารเด็กได้ด้วยค่ะ");
-  await postMessage(helper, "โทร ๐๘๐-๐๐๐-๐๐๐๐ ค่ะ");
+  const pair = await createEmptyPair();
+  await postMessage(pair, "family", "Hello Noi! We loved your video.");
+  await postMessage(pair, "family", "Could you start on 1 February?");
+  await postMessage(pair, "helper", "ได้ค่ะ ขอเป็น 15,000 บาทได้ไหมคะ");
+  await postMessage(pair, "helper", "ทำอาหารเด็กได้ด้วยค่ะ");
+  await postMessage(pair, "helper", "โทร ๐๘๐-๐๐๐-๐๐๐๐ ค่ะ");
   return pair;
 }
 
-const createChattingFamily = async () => (await createConversation()).family;
-const createChattingHelper = async () => (await createConversation()).helper;
-
-async function openChat(context: ScenarioContext) {
-  await openTab(context, "Chats");
-  await pressButton(context, context.account?.me.role === "family" ? /^Mali/ : /^Anna/);
-}
-
-async function sendText(context: ScenarioContext, text: string) {
-  const { page, t } = context;
-  await page.getByRole("textbox", { name: t("common.message") }).fill(text);
-  await page.getByRole("button", { name: t("chat.send"), exact: true }).click();
-}
-
 function pressTranslate({ page, t }: ScenarioContext, text: string) {
-  const bubble = page.getByTestId("bubble").filter({ hasText: text });
-  return bubble.getByRole("button", { name: t("translation.hidden") }).click();
+  return getBubble(page, text)
+    .getByRole("button", { name: t("translation.hidden") })
+    .click();
 }
 
-const familyChat = { role: "family", user: createChattingFamily } as const;
-const helperChat = { role: "helper", user: createChattingHelper } as const;
+const AS_FAMILY = signInAs("family", createConversation);
+const AS_HELPER = signInAs("helper", createConversation);
 
 export const chatScenarios: Scenario[] = [
   {
@@ -57,14 +47,14 @@ export const chatScenarios: Scenario[] = [
     user: "mali",
     open: (context) => openTab(context, "Chats"),
   },
-  { name: "chat-helper", ...helperChat, open: openChat, request: { path: /\/messages$/ } },
+  { name: "chat-helper", ...AS_HELPER, open: openPairChat, request: { path: /\/messages$/ } },
   {
     name: "chat-translated",
-    ...familyChat,
+    ...AS_FAMILY,
     async open(context) {
       const translation = { text: "Yes. Could we make it ฿15,000?", language: "en" };
       const { page } = context;
-      await openChat(context);
+      await openPairChat(context);
       await page.route(`${API_URL}/translations`, (route) => route.fulfill({ json: translation }));
       await pressTranslate(context, "15,000");
       await page.getByText(translation.text).waitFor();
@@ -74,77 +64,64 @@ export const chatScenarios: Scenario[] = [
   },
   {
     name: "chat-new",
-    role: "family",
-    user: async () => (await createChatPair()).family,
-    open: openChat,
+    ...signInAs("family", createEmptyPair),
+    open: openPairChat,
   },
   {
     name: "chat-quick-replies",
-    ...helperChat,
+    ...AS_HELPER,
     async open(context) {
-      await openChat(context);
+      await openPairChat(context);
       await pressButton(context, context.t("chat.quickReplies"));
     },
   },
   {
     name: "chat-options",
-    ...helperChat,
+    ...AS_HELPER,
     async open(context) {
-      await openChat(context);
+      await openPairChat(context);
       await pressButton(context, context.t("chat.options", { name: "Anna" }));
     },
   },
   {
     name: "chat-phone-warning",
-    ...helperChat,
+    ...AS_HELPER,
     async open(context) {
-      await openChat(context);
+      await openPairChat(context);
       await sendText(context, "080 000 0000");
     },
   },
   {
     name: "chat-unsent",
-    ...familyChat,
+    ...AS_FAMILY,
     async open(context) {
       const { page, t } = context;
-      const apiSwitch = createApiSwitch();
-      await openChat(context);
-      await page.getByTestId("bubble").first().waitFor();
-      await apiSwitch.preparePage(page);
-      await apiSwitch.block();
+      await openPairChat(context);
+      await expect.poll(() => readLocalStorage(page)).toContain("Hello Noi");
+      await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+      await page.route(`${API_URL}/**`, (route) => route.abort());
       const refusal = { status: 403, json: { error: { code: "user_unavailable" } } };
       await page.route(`${API_URL}/messages`, (route) =>
         route.request().postData()?.includes("free") ? route.fulfill(refusal) : route.abort(),
       );
       await page.reload();
-      await openChat(context);
+      await openPairChat(context);
       await sendText(context, "Are you free on Saturday?");
       await page.getByText(t("errors.user_unavailable")).waitFor();
       await sendText(context, "Lovely. Shall we have a quick call?");
-      await page.getByText(t("states.offlineTitle")).filter({ visible: true }).waitFor();
+      await getVisibleText(page, t("states.offlineTitle")).waitFor();
     },
   },
   {
     name: "chat-blocked",
-    role: "helper",
-    async user() {
-      const { family, helper } = await createConversation();
-      await callApi(family, "PUT", `/blocks/${helper.me.id}`);
-      return helper;
-    },
-    open: openChat,
+    ...signInAs("helper", createConversation, ({ family, helper }) => blockUser(family, helper)),
+    open: openPairChat,
   },
   {
     name: "chat-paywalled",
-    role: "family",
-    async user() {
-      const family = await createFamily({ freeViewsUsed: 3 });
-      const { me } = await createHelper({ displayName: "Mali" });
-      await callApi(family, "PUT", `/profile-views/${me.id}`);
-      await callApi(family, "POST", "/chats", { helperId: me.id });
-      await callApi(family, "PUT", `/profile-views/${(await createHelper()).me.id}`);
-      return family;
-    },
-    open: openChat,
+    ...signInAs("family", createPairWithoutFreeViews, ({ family }) =>
+      setSubscriptionStatus(family, "none"),
+    ),
+    open: openPairChat,
   },
 ];

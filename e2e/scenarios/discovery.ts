@@ -1,14 +1,5 @@
-import {
-  EMPTY_PAGE,
-  openTab,
-  pressButton,
-  type Scenario,
-  type ScenarioContext,
-} from "../support/scenarios";
-
-function pressExactButton({ page }: ScenarioContext, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
+import { openTab, pressButton, pressExactButton } from "../support/navigation";
+import { EMPTY_PAGE, type Scenario, type ScenarioContext } from "../support/scenarios";
 
 const dismissHint = (context: ScenarioContext) =>
   pressButton(context, context.t("feed.hintDismiss"));
@@ -104,4 +95,5 @@ const familyScenarios: Omit<Scenario, "role">[] = [
 export const discoveryScenarios: Scenario[] = familyScenarios.map((scenario) => ({
   ...scenario,
   role: "family",
+  options: { feedSettings: {}, ...scenario.options },
 }));

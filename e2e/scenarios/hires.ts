@@ -1,36 +1,31 @@
-import { callApi } from "../support/fixtures";
-import { addTask, createHiredPair, createPair, resumeListing, sendOffer } from "../support/hires";
+import { randomUUID } from "node:crypto";
+
+import { callApi, setSubscriptionStatus } from "../support/api";
+import { addTask, createHiredPair, endHire, resumeListing, sendOffer } from "../support/hires";
+import { openHire, openTab, pressButton } from "../support/navigation";
+import { createPair, createPairWithoutFreeViews, type Pair } from "../support/pairs";
+import { blockUser } from "../support/reports";
 import {
   EMPTY_PAGE,
-  openTab,
-  pressButton,
+  openPairChat,
   type Scenario,
   type ScenarioContext,
+  signInAs,
 } from "../support/scenarios";
 
 const openTasks = (context: ScenarioContext) => openTab(context, "Tasks");
-
-async function openChat(context: ScenarioContext, name: RegExp) {
-  await openTab(context, "Chats");
-  await pressButton(context, name);
-}
 
 async function selectOption({ page }: ScenarioContext, name: string) {
   await page.getByRole("radio", { name, exact: true }).last().click();
 }
 
-async function openHire(context: ScenarioContext, name: string) {
-  await openTasks(context);
-  await pressButton(context, context.t("hires.openDetails", { name }));
-}
-
 async function openOfferAction(context: ScenarioContext, action: "accept" | "counter" | "decline") {
-  await openChat(context, /Anna/);
+  await openPairChat(context);
   await pressButton(context, context.t(`offers.actions.${action}`));
 }
 
 async function openNewOffer(context: ScenarioContext) {
-  await openChat(context, /Noi/);
+  await openPairChat(context);
   await pressButton(context, context.t("chat.sendOffer"));
 }
 
@@ -39,53 +34,42 @@ async function openDinnerTask(context: ScenarioContext) {
   await pressButton(context, RegExp(`${context.t("tasks.templates.cookDinner")}.*17:00`));
 }
 
-async function createHelperWithOffer() {
-  const pair = await createPair();
-  await sendOffer(pair, { salaryThb: 11_000, daysPerWeek: 6 });
-  return pair.helper;
-}
-
-async function createHelperWithTask() {
-  const pair = await createHiredPair();
-  await addTask(pair);
-  return pair.helper;
-}
-
 async function createFamilyWithPastHire() {
   const pastPair = await createHiredPair(await createPair("Dao"));
-  await callApi(pastPair.family, "POST", `/hires/${pastPair.hireId}/end`);
+  await endHire(pastPair);
   return (await createHiredPair(await createPair("Noi", pastPair.family))).family;
 }
+
+async function exchangeOffers(pair: Pair) {
+  const offer = await sendOffer(pair, { notes: "Lunch is included." });
+  const counterOffer = { ...offer, id: randomUUID(), salaryThb: 15_000, hoursPerDay: 7 };
+  await callApi(pair.helper, "POST", `/offers/${offer.id}/counter`, counterOffer);
+}
+
+const AS_HELPER_WITH_OFFER = signInAs("helper", createPair, (pair) =>
+  sendOffer(pair, { salaryThb: 11_000, daysPerWeek: 6 }),
+);
+const AS_HELPER_WITH_TASK = signInAs("helper", createHiredPair, addTask);
 
 const offerScenarios: Scenario[] = [
   {
     name: "offer-counter-card",
-    role: "family",
-    user: async () => {
-      const pair = await createPair();
-      const offer = await sendOffer(pair, { notes: "Lunch is included." });
-      const counter = { ...offer, id: crypto.randomUUID(), salaryThb: 15_000, hoursPerDay: 7 };
-      await callApi(pair.helper, "POST", `/offers/${offer.id}/counter`, counter);
-      return pair.family;
-    },
-    open: (context) => openChat(context, /Noi/),
+    ...signInAs("family", createPair, exchangeOffers),
+    open: openPairChat,
   },
   {
     name: "offer-received-card",
-    role: "helper",
-    user: createHelperWithOffer,
-    open: (context) => openChat(context, /Anna/),
+    ...AS_HELPER_WITH_OFFER,
+    open: openPairChat,
   },
   {
     name: "offer-sheet",
-    role: "family",
-    user: async () => (await createPair()).family,
+    ...signInAs("family", createPair),
     open: openNewOffer,
   },
   {
     name: "offer-counter-sheet",
-    role: "helper",
-    user: createHelperWithOffer,
+    ...AS_HELPER_WITH_OFFER,
     async open(context) {
       const { t } = context;
       await openOfferAction(context, "counter");
@@ -94,31 +78,23 @@ const offerScenarios: Scenario[] = [
   },
   {
     name: "offer-review",
-    role: "helper",
-    user: createHelperWithOffer,
+    ...AS_HELPER_WITH_OFFER,
     open: (context) => openOfferAction(context, "accept"),
   },
   {
     name: "offer-decline",
-    role: "helper",
-    user: createHelperWithOffer,
+    ...AS_HELPER_WITH_OFFER,
     open: (context) => openOfferAction(context, "decline"),
   },
   {
     name: "offer-sent-card",
-    role: "family",
-    user: async () => {
-      const pair = await createPair();
-      await sendOffer(pair);
-      return pair.family;
-    },
-    open: (context) => openChat(context, /Noi/),
+    ...signInAs("family", createPair, sendOffer),
+    open: openPairChat,
   },
   {
     name: "offer-accepted-card",
-    role: "helper",
-    user: createHelperWithTask,
-    open: (context) => openChat(context, /Anna/),
+    ...AS_HELPER_WITH_TASK,
+    open: openPairChat,
   },
 ];
 
@@ -131,8 +107,7 @@ const hireScreenScenarios: Scenario[] = [
   },
   {
     name: "hire-end",
-    role: "helper",
-    user: createHelperWithTask,
+    ...AS_HELPER_WITH_TASK,
     async open(context) {
       await openHire(context, "Anna");
       await pressButton(context, context.t("hires.end.action"));
@@ -169,12 +144,7 @@ const taskScenarios: Scenario[] = [
   },
   {
     name: "tasks-new-hire",
-    role: "helper",
-    user: async () => {
-      const pair = await createHiredPair();
-      await resumeListing(pair);
-      return pair.helper;
-    },
+    ...signInAs("helper", createHiredPair, resumeListing),
     open: openTasks,
     request: { path: /\/tasks$/ },
   },
@@ -189,8 +159,7 @@ const taskScenarios: Scenario[] = [
   })),
   {
     name: "tasks-pending",
-    role: "helper",
-    user: createHelperWithTask,
+    ...AS_HELPER_WITH_TASK,
     async open(context) {
       const checkbox = context.page.getByRole("checkbox");
       await openTasks(context);
@@ -201,29 +170,28 @@ const taskScenarios: Scenario[] = [
   },
   {
     name: "tasks-ended",
-    role: "helper",
-    user: async () => {
-      const pair = await createHiredPair();
-      await callApi(pair.family, "POST", `/hires/${pair.hireId}/end`);
-      return pair.helper;
-    },
+    ...signInAs("helper", createHiredPair, endHire),
     open: openTasks,
   },
   {
     name: "tasks-frozen",
-    role: "helper",
-    user: async () => {
-      const pair = await createHiredPair();
+    ...signInAs("helper", createHiredPair, async (pair) => {
       await addTask(pair);
-      await callApi(pair.family, "PUT", `/blocks/${pair.helper.me.id}`);
-      return pair.helper;
-    },
+      await blockUser(pair.family, pair.helper);
+    }),
+    open: openTasks,
+  },
+  {
+    name: "tasks-paywalled",
+    ...signInAs("family", createPairWithoutFreeViews, async (pair) => {
+      await createHiredPair(pair);
+      await setSubscriptionStatus(pair.family, "none");
+    }),
     open: openTasks,
   },
   {
     name: "tasks-delete",
-    role: "helper",
-    user: createHelperWithTask,
+    ...AS_HELPER_WITH_TASK,
     async open(context) {
       await openDinnerTask(context);
       await pressButton(context, context.t("common.delete"));
@@ -231,8 +199,7 @@ const taskScenarios: Scenario[] = [
   },
   {
     name: "tasks-add",
-    role: "helper",
-    user: createHelperWithTask,
+    ...AS_HELPER_WITH_TASK,
     async open(context) {
       const { page, t } = context;
       await openTasks(context);
@@ -243,18 +210,14 @@ const taskScenarios: Scenario[] = [
   },
   {
     name: "tasks-detail",
-    role: "family",
-    user: async () => {
-      const pair = await createHiredPair();
-      await addTask(pair, { notes: "Not spicy for the children, please." });
-      return pair.family;
-    },
+    ...signInAs("family", createHiredPair, (pair) =>
+      addTask(pair, { notes: "Not spicy for the children, please." }),
+    ),
     open: openDinnerTask,
   },
   {
     name: "tasks-edit",
-    role: "helper",
-    user: createHelperWithTask,
+    ...AS_HELPER_WITH_TASK,
     async open(context) {
       await openDinnerTask(context);
       await pressButton(context, context.t("common.edit"));

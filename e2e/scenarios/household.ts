@@ -1,24 +1,16 @@
-import { callApi } from "../support/fixtures";
+import { callApi } from "../support/api";
 import { createHiredPair } from "../support/hires";
 import { addChild, addReference, createRatedPair, createWorkedPair } from "../support/household";
 import { filterJobBoard } from "../support/jobPosts";
 import {
-  EMPTY_PAGE,
+  getVisibleText,
+  openAccount,
+  openGuide,
+  openHire,
   openTab,
   pressButton,
-  type Scenario,
-  type ScenarioContext,
-} from "../support/scenarios";
-
-async function openGuide(context: ScenarioContext) {
-  await openTab(context, "Tasks");
-  await pressButton(context, context.t("guide.title"));
-}
-
-async function openHire(context: ScenarioContext, name: string) {
-  await openTab(context, "Tasks");
-  await pressButton(context, context.t("hires.openDetails", { name }));
-}
+} from "../support/navigation";
+import { EMPTY_PAGE, type Scenario, type ScenarioContext, signInAs } from "../support/scenarios";
 
 async function openMaliProfile(context: ScenarioContext) {
   await openTab(context, "Shortlist");
@@ -31,16 +23,13 @@ async function openAllReferences(context: ScenarioContext) {
 }
 
 function scrollToText({ page }: ScenarioContext, text: string) {
-  return page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  return getVisibleText(page, text).last().scrollIntoViewIfNeeded();
 }
 
-async function createHelperWithHiddenReference() {
-  const pair = await createWorkedPair();
-  await addReference(pair.family, pair.hireId, "Wonderful with children.");
-  return pair.helper;
-}
-
-const createRatedHelper = async () => (await createRatedPair()).helper;
+const AS_HELPER_WITH_HIDDEN_REFERENCE = signInAs("helper", createWorkedPair, (pair) =>
+  addReference(pair.family, pair.hireId, "Wonderful with children."),
+);
+const AS_RATED_HELPER = signInAs("helper", createRatedPair);
 
 const guideScenarios: Scenario[] = [
   {
@@ -87,14 +76,10 @@ const guideScenarios: Scenario[] = [
   })),
   {
     name: "guide-closed",
-    role: "helper",
-    user: async () => {
-      const pair = await createHiredPair();
-      await addChild(pair);
-      return pair.helper;
-    },
+    ...signInAs("helper", createHiredPair, addChild),
     async open(context) {
       await openGuide(context);
+      await context.page.getByText("Peanuts", { exact: true }).waitFor();
       const { items } = await callApi<{ items: [{ id: string }] }>(
         context.account,
         "GET",
@@ -139,15 +124,13 @@ const referenceScenarios: Scenario[] = [
   },
   {
     name: "references-waiting",
-    role: "helper",
-    user: createHelperWithHiddenReference,
+    ...AS_HELPER_WITH_HIDDEN_REFERENCE,
     open: (context) => openHire(context, "Anna"),
     request: { path: /\/references$/ },
   },
   {
     name: "references-form",
-    role: "helper",
-    user: createHelperWithHiddenReference,
+    ...AS_HELPER_WITH_HIDDEN_REFERENCE,
     async open(context) {
       const { page, t } = context;
       await openHire(context, "Anna");
@@ -157,14 +140,12 @@ const referenceScenarios: Scenario[] = [
   },
   {
     name: "references-published",
-    role: "helper",
-    user: createRatedHelper,
+    ...AS_RATED_HELPER,
     open: (context) => openHire(context, "Anna"),
   },
   {
     name: "references-reply",
-    role: "helper",
-    user: createRatedHelper,
+    ...AS_RATED_HELPER,
     async open(context) {
       await openHire(context, "Anna");
       await pressButton(context, context.t("references.reply.action"));
@@ -175,9 +156,7 @@ const referenceScenarios: Scenario[] = [
     role: "admin",
     user: "admin",
     async open(context) {
-      await openTab(context, "Users");
-      await context.page.getByRole("textbox").or(context.page.getByRole("searchbox")).fill("mali@");
-      await pressButton(context, /mali@example\.com/);
+      await openAccount(context, "mali@example.com");
       await pressButton(context, context.t("references.title"));
     },
     request: {

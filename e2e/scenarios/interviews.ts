@@ -1,35 +1,19 @@
+import { callApi } from "../support/api";
 import { API_URL } from "../support/environment";
-import { callApi } from "../support/fixtures";
-import { createHiredPair, createPair, type Pair } from "../support/hires";
+import { createHiredPair } from "../support/hires";
 import { proposeInterview, scheduleDueInterview, scheduleInterview } from "../support/interviews";
-import { openTab, pressButton, type Scenario, type ScenarioContext } from "../support/scenarios";
-
-/** Opening a chat marks it read, so each scenario has a pair of its own. */
-function signInAs(role: "family" | "helper", prepare?: (pair: Pair) => Promise<unknown>) {
-  return {
-    role,
-    async user() {
-      const pair = await createPair();
-      await prepare?.(pair);
-      return pair[role];
-    },
-  };
-}
-
-async function openChat(context: ScenarioContext) {
-  await openTab(context, "Chats");
-  await pressButton(context, context.account?.me.role === "family" ? /^Noi/ : /^Anna/);
-}
+import { openHire, pressButton } from "../support/navigation";
+import { createPair, type Pair } from "../support/pairs";
+import { openPairChat, type Scenario, type ScenarioContext, signInAs } from "../support/scenarios";
 
 async function openForm(context: ScenarioContext) {
-  await openChat(context);
+  await openPairChat(context);
   await pressButton(context, context.t("interviews.propose"));
 }
 
 async function openAgreement(context: ScenarioContext) {
   const { page, t } = context;
-  await openTab(context, "Tasks");
-  await pressButton(context, t("hires.openDetails", { name: "Anna" }));
+  await openHire(context, "Anna");
   await page.getByRole("button", { name: t("agreement.share") }).scrollIntoViewIfNeeded();
 }
 
@@ -43,7 +27,7 @@ async function createClosedInterviews(pair: Pair) {
 export const interviewScenarios: Scenario[] = [
   {
     name: "interview-form",
-    ...signInAs("helper"),
+    ...signInAs("helper", createPair),
     async open(context) {
       await openForm(context);
       await pressButton(context, context.t("interviews.form.addTime"));
@@ -51,7 +35,7 @@ export const interviewScenarios: Scenario[] = [
   },
   {
     name: "interview-form-invalid",
-    ...signInAs("family"),
+    ...signInAs("family", createPair),
     async open(context) {
       const { page, t } = context;
       await openForm(context);
@@ -60,38 +44,50 @@ export const interviewScenarios: Scenario[] = [
       await pressButton(context, t("interviews.form.send"));
     },
   },
-  { name: "interview-sent", ...signInAs("family", proposeInterview), open: openChat },
+  {
+    name: "interview-sent",
+    ...signInAs("family", createPair, proposeInterview),
+    open: openPairChat,
+  },
   {
     name: "interview-received",
-    ...signInAs("helper", proposeInterview),
+    ...signInAs("helper", createPair, proposeInterview),
     async open(context) {
-      await openChat(context);
+      await openPairChat(context);
       await context.page.getByRole("radio").nth(1).click();
     },
   },
   {
     name: "interview-scheduled",
-    ...signInAs("helper", (pair) => scheduleInterview(pair, { mode: "in_person" })),
-    open: openChat,
+    ...signInAs("helper", createPair, (pair) => scheduleInterview(pair, { mode: "in_person" })),
+    open: openPairChat,
   },
-  { name: "interview-due", ...signInAs("family", scheduleDueInterview), open: openChat },
+  {
+    name: "interview-due",
+    ...signInAs("family", createPair, scheduleDueInterview),
+    open: openPairChat,
+  },
   {
     name: "interview-sheet",
-    ...signInAs("helper", scheduleInterview),
+    ...signInAs("helper", createPair, scheduleInterview),
     async open(context) {
-      await openChat(context);
+      await openPairChat(context);
       await pressButton(context, context.t("interviews.pinned", { time: "" }));
     },
   },
   {
     name: "interview-cancel",
-    ...signInAs("helper", scheduleInterview),
+    ...signInAs("helper", createPair, scheduleInterview),
     async open(context) {
-      await openChat(context);
+      await openPairChat(context);
       await pressButton(context, context.t("interviews.cancel.action"));
     },
   },
-  { name: "interview-closed", ...signInAs("helper", createClosedInterviews), open: openChat },
+  {
+    name: "interview-closed",
+    ...signInAs("helper", createPair, createClosedInterviews),
+    open: openPairChat,
+  },
   { name: "agreement-card", ...signInAs("helper", createHiredPair), open: openAgreement },
   {
     name: "agreement-failed",

@@ -1,64 +1,51 @@
-import { callApi, createFamily, signInSeededUser } from "../support/fixtures";
+import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
+import { callApi, createFamily, setSubscriptionStatus, signInSeededUser } from "../support/api";
 import { filterJobBoard } from "../support/jobPosts";
+import { openMoreItem, openTab, pressButton } from "../support/navigation";
 import {
   EMPTY_PAGE,
-  openTab,
-  pressButton,
   type Scenario,
   type ScenarioContext,
+  type ScenarioStep,
 } from "../support/scenarios";
 
-type Step = (context: ScenarioContext) => Promise<unknown>;
+const openJobs: ScenarioStep = (context) => openTab(context, "Jobs");
+const openJobPosts: ScenarioStep = (context) => openMoreItem(context, "JobPosts");
+const openSubscription: ScenarioStep = (context) => openMoreItem(context, "Subscription");
 
-function chainSteps(...steps: Step[]): Step {
-  return async (context) => {
-    for (const step of steps) await step(context);
-  };
+async function openCheckout(context: ScenarioContext) {
+  await openSubscription(context);
+  await pressButton(context, context.t("subscription.subscribe"));
 }
 
-function createPressStep(getLabel: (t: ScenarioContext["t"]) => string | RegExp): Step {
-  return (context) => pressButton(context, getLabel(context.t));
+async function openNewPost(context: ScenarioContext) {
+  await openJobPosts(context);
+  await pressButton(context, context.t("jobs.create"));
 }
 
-const openMore: Step = (context) => openTab(context, "More");
-const openJobs: Step = (context) => openTab(context, "Jobs");
-const openSubscription = chainSteps(
-  openMore,
-  createPressStep((t) => t("more.Subscription")),
-);
-const openCheckout = chainSteps(
-  openSubscription,
-  createPressStep((t) => t("subscription.subscribe")),
-);
-const openJobPosts = chainSteps(
-  openMore,
-  createPressStep((t) => t("more.JobPosts")),
-);
-const openNewPost = chainSteps(
-  openJobPosts,
-  createPressStep((t) => t("jobs.create")),
-);
-const openBoardFilters = chainSteps(
-  openJobs,
-  createPressStep((t) => t("common.filters")),
-);
+async function openBoardFilters(context: ScenarioContext) {
+  await openJobs(context);
+  await pressButton(context, context.t("common.filters"));
+}
 
 const createPaywalledFamily = () => createFamily({ freeViewsUsed: 5 });
 
 function buildCheckoutScenario(name: string, choice: RegExp): Scenario {
-  const open = chainSteps(
-    openCheckout,
-    createPressStep(() => choice),
-  );
-  return { name: `subscription-${name}`, role: "family", user: createPaywalledFamily, open };
+  return {
+    name: `subscription-${name}`,
+    role: "family",
+    user: createPaywalledFamily,
+    async open(context) {
+      await openCheckout(context);
+      await pressButton(context, choice);
+    },
+  };
 }
 
 function buildStatusScenario(status: string): Scenario {
   async function createFamilyWithStatus() {
     const family = await createPaywalledFamily();
-    await callApi(family, "PUT", "/subscription", {
-      receipt: `test-receipt:${status}:${family.me.id}`,
-    });
+    await setSubscriptionStatus(family, status);
     return family;
   }
   return {
@@ -71,7 +58,7 @@ function buildStatusScenario(status: string): Scenario {
 
 async function createFamilyWithGrant() {
   const family = await createFamily();
-  const endsOn = new Date(Date.now() + 30 * 86_400_000).toISOString().slice(0, 10);
+  const endsOn = addDays(getBangkokToday(), 30);
   const admin = await signInSeededUser("admin");
   await callApi(admin, "PUT", `/admin/users/${family.me.id}/subscription`, { endsOn });
   return family;
@@ -111,29 +98,29 @@ export const marketScenarios: Scenario[] = [
     name: "job-posts-delete",
     role: "family",
     user: "claire",
-    open: chainSteps(
-      openJobPosts,
-      createPressStep((t) => t("jobs.delete")),
-    ),
+    async open(context) {
+      await openJobPosts(context);
+      await pressButton(context, context.t("jobs.delete"));
+    },
   },
   { name: "job-form-new", role: "family", user: "emma", open: openNewPost },
   {
     name: "job-form-invalid",
     role: "family",
     user: "emma",
-    open: chainSteps(
-      openNewPost,
-      createPressStep((t) => t("jobs.publish")),
-    ),
+    async open(context) {
+      await openNewPost(context);
+      await pressButton(context, context.t("jobs.publish"));
+    },
   },
   {
     name: "job-form-edit",
     role: "family",
     user: "claire",
-    open: chainSteps(
-      openJobPosts,
-      createPressStep((t) => t("common.edit")),
-    ),
+    async open(context) {
+      await openJobPosts(context);
+      await pressButton(context, context.t("common.edit"));
+    },
   },
 
   {
@@ -149,20 +136,20 @@ export const marketScenarios: Scenario[] = [
     name: "job-board-no-match",
     role: "helper",
     user: "mali",
-    open: chainSteps(
-      openBoardFilters,
-      ({ page }) => page.getByRole("checkbox", { name: "฿25,000" }).click(),
-      createPressStep((t) => t("jobs.showJobs")),
-    ),
+    async open(context) {
+      await openBoardFilters(context);
+      await context.page.getByRole("checkbox", { name: "฿25,000" }).click();
+      await pressButton(context, context.t("jobs.showJobs"));
+    },
   },
   {
     name: "job-detail",
     role: "helper",
     user: "thida",
-    open: chainSteps(
-      (context) => filterJobBoard(context, "childcare"),
-      createPressStep(() => /^Nanny for two young children/),
-    ),
+    async open(context) {
+      await filterJobBoard(context, "childcare");
+      await pressButton(context, /^Nanny for two young children/);
+    },
     request: { path: /^\/job-board\/.+/ },
   },
 ];

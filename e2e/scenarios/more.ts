@@ -1,4 +1,5 @@
-import { openTab, type Scenario } from "../support/scenarios";
+import { openMoreItem, openTab } from "../support/navigation";
+import { EMPTY_PAGE, type Scenario } from "../support/scenarios";
 
 export const moreScenarios: Scenario[] = [
   {
@@ -14,4 +15,18 @@ export const moreScenarios: Scenario[] = [
     open: (context) => openTab(context, "More"),
   },
   { name: "more-admin", role: "admin", user: "admin", open: (context) => openTab(context, "More") },
+  {
+    name: "notifications-family",
+    role: "family",
+    user: "emma",
+    open: (context) => openMoreItem(context, "Notifications"),
+    request: { path: /^\/notifications$/, emptyBody: EMPTY_PAGE },
+  },
+  {
+    name: "notifications-helper",
+    role: "helper",
+    user: "mali",
+    options: { permissions: [] },
+    open: (context) => openMoreItem(context, "Notifications"),
+  },
 ];

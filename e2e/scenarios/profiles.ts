@@ -1,20 +1,19 @@
 import type { EditorStep, FieldStep } from "../../mobile/src/domain/helperProfile";
-import { createHelper } from "../support/fixtures";
-import { answerSteps, chooseFromGallery, SAMPLE_VIDEO_PATH } from "../support/profileEditor";
+import { createHelper } from "../support/api";
+import { openTab, pressButton } from "../support/navigation";
+import { answerSteps, chooseFromGallery, recordVideo } from "../support/profileEditor";
 import {
   EMPTY_PAGE,
-  openTab,
-  pressButton,
   type Scenario,
   type ScenarioContext,
+  type ScenarioStep,
 } from "../support/scenarios";
-
-type Action = (context: ScenarioContext) => Promise<unknown>;
+import { SAMPLE_VIDEO_PATH } from "../support/videos";
 
 const OWN_PROFILE_REQUEST = { path: /^\/me\/helper-profile$/ };
 const createNewHelper = () => createHelper({ verifyStatus: "draft" });
 
-function createEditorScenario(name: string, step: EditorStep, action?: Action): Scenario {
+function buildEditorScenario(name: string, step: EditorStep, action?: ScenarioStep): Scenario {
   return {
     name: `editor-${name}`,
     user: createNewHelper,
@@ -32,7 +31,7 @@ async function openEditor(context: ScenarioContext) {
 }
 
 /** Edits a step of an approved profile. Nothing is submitted, so the seeded profile stays. */
-function createRevisionScenario(name: string, step: FieldStep, action: Action): Scenario {
+function buildRevisionScenario(name: string, step: FieldStep, action: ScenarioStep): Scenario {
   return {
     name: `editor-${name}`,
     user: "mali",
@@ -45,7 +44,7 @@ function createRevisionScenario(name: string, step: FieldStep, action: Action): 
   };
 }
 
-function createReviewScenario(name: string, action?: Action): Scenario {
+function buildReviewScenario(name: string, action?: ScenarioStep): Scenario {
   return {
     name,
     user: "admin",
@@ -57,58 +56,64 @@ function createReviewScenario(name: string, action?: Action): Scenario {
   };
 }
 
-const pressRetake: Action = (context) => pressButton(context, context.t("capture.retake"));
-const openDistrictList: Action = (context) => pressButton(context, context.t("districts.choose"));
+const pressRetake: ScenarioStep = (context) => pressButton(context, context.t("capture.retake"));
+const openDistrictList: ScenarioStep = (context) =>
+  pressButton(context, context.t("districts.choose"));
 
 export const profileScenarios: Scenario[] = [
   {
-    ...createEditorScenario("name", "displayName"),
+    ...buildEditorScenario("name", "displayName"),
     open: async () => undefined,
     request: OWN_PROFILE_REQUEST,
   },
-  createEditorScenario("birth-year", "birthYear", ({ page }) =>
+  buildEditorScenario("birth-year", "birthYear", ({ page }) =>
     page.getByRole("textbox").fill("2535"),
   ),
-  createEditorScenario("underage", "birthYear", async (context) => {
+  buildEditorScenario("underage", "birthYear", async (context) => {
     await context.page.getByRole("textbox").fill("2020");
     await pressButton(context, context.t("common.next"));
   }),
-  createEditorScenario("district", "district"),
-  createEditorScenario("district-list", "district", openDistrictList),
-  createEditorScenario("district-no-match", "district", async (context) => {
+  buildEditorScenario("district", "district"),
+  buildEditorScenario("district-list", "district", openDistrictList),
+  buildEditorScenario("district-no-match", "district", async (context) => {
     await openDistrictList(context);
     await context.page.getByLabel(context.t("districts.search")).fill("Chiang Mai");
   }),
-  createEditorScenario("role", "roleType"),
-  createEditorScenario("experience", "experienceYears"),
-  createEditorScenario("skills", "skills"),
-  createEditorScenario("languages", "languages"),
-  createEditorScenario("salary", "salaryThb"),
-  createEditorScenario("live-in", "liveIn"),
-  createEditorScenario("video", "video"),
-  createEditorScenario("document", "document"),
-  createEditorScenario("summary", "summary"),
-  createRevisionScenario("uploading", "video", async (context) => {
+  buildEditorScenario("role", "roleType"),
+  buildEditorScenario("experience", "experienceYears"),
+  buildEditorScenario("skills", "skills"),
+  buildEditorScenario("languages", "languages"),
+  buildEditorScenario("salary", "salaryThb"),
+  buildEditorScenario("live-in", "liveIn"),
+  buildEditorScenario("video", "video"),
+  buildEditorScenario("document", "document"),
+  buildEditorScenario("summary", "summary"),
+  buildRevisionScenario("uploading", "video", async (context) => {
     await context.page.route("**/me/videos/*", () => undefined);
     await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
   }),
-  createRevisionScenario("upload-failed", "video", async (context) => {
+  buildRevisionScenario("upload-failed", "video", async (context) => {
     await context.page.route("**/me/videos/*", (route) => route.abort());
     await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
   }),
-  createRevisionScenario("recorder", "video", async (context) => {
+  buildRevisionScenario("recorder", "video", async (context) => {
     await pressRetake(context);
     await pressButton(context, context.t("recorder.start"));
   }),
+  buildRevisionScenario("playback", "video", async (context) => {
+    await pressRetake(context);
+    await recordVideo(context);
+    await context.page.getByRole("button", { name: context.t("recorder.use") }).waitFor();
+  }),
   {
-    ...createRevisionScenario("camera-permission", "video", pressRetake),
+    ...buildRevisionScenario("camera-permission", "video", pressRetake),
     options: { preparePage: (page) => page.context().clearPermissions() },
   },
   {
-    ...createRevisionScenario("camera-denied", "document", pressRetake),
+    ...buildRevisionScenario("camera-denied", "document", pressRetake),
     options: { permissions: ["notifications"] },
   },
-  createRevisionScenario("review-again", "displayName", async (context) => {
+  buildRevisionScenario("review-again", "displayName", async (context) => {
     await context.page.getByRole("textbox").fill("Malee");
     await pressButton(context, context.t("common.done"));
     await pressButton(context, context.t("editor.save"));
@@ -164,14 +169,14 @@ export const profileScenarios: Scenario[] = [
       emptyBody: { ...EMPTY_PAGE, pendingCount: 0, oldestSubmittedAt: null },
     },
   },
-  { ...createReviewScenario("review-detail"), request: { path: /^\/admin\/reviews\/.+/ } },
-  createReviewScenario("review-document", (context) =>
+  { ...buildReviewScenario("review-detail"), request: { path: /^\/admin\/reviews\/.+/ } },
+  buildReviewScenario("review-document", (context) =>
     pressButton(context, context.t("review.enlarge")),
   ),
-  createReviewScenario("review-rejection", (context) =>
+  buildReviewScenario("review-rejection", (context) =>
     pressButton(context, context.t("review.reject")),
   ),
-  createReviewScenario("review-reasons", async (context) => {
+  buildReviewScenario("review-reasons", async (context) => {
     await pressButton(context, context.t("review.reject"));
     await pressButton(context, context.t("review.chooseReason"));
   }),

@@ -3,23 +3,13 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { io } from "socket.io-client";
 
+import type { Account } from "./api";
 import { API_URL } from "./environment";
-import { type Account, callApi, createFamily, createHelper, expect } from "./fixtures";
+import { expect } from "./fixtures";
 
 declare global {
   var openedTracks: MediaStreamTrack[];
   var peerConnections: RTCPeerConnection[];
-}
-
-export async function createChat(family: Account, helper: Account): Promise<string> {
-  return (await callApi<{ id: string }>(family, "POST", "/chats", { helperId: helper.me.id })).id;
-}
-
-/** Creates Anna, a subscriber, and Mali, a helper, with a chat. */
-export async function createCallPair() {
-  const family = await createFamily({ isSubscriber: true });
-  const helper = await createHelper({ displayName: "Mali" });
-  return { family, helper, chatId: await createChat(family, helper) };
 }
 
 /** A phone without an app: it signals over the socket until `page` closes, and has no media. */

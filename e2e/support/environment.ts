@@ -8,7 +8,9 @@ export const OUTPUT_DIRECTORY = `${ROOT_DIRECTORY}/build/e2e`;
 export const API_PORT = Number(process.env.E2E_PORT ?? 5100);
 export const APP_PORT = API_PORT + 1;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
-export const APP_URL = `http://127.0.0.1:${APP_PORT}/?apiPort=${API_PORT}`;
+export const APP_ORIGIN = `http://127.0.0.1:${APP_PORT}`;
+
+export const buildAppUrl = (apiPort = API_PORT) => `${APP_ORIGIN}/?apiPort=${apiPort}`;
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? "postgresql:///");
 databaseUrl.pathname = `/waijai_e2e_${API_PORT}`;
@@ -17,15 +19,14 @@ export const SERVER_ENVIRONMENT = {
   DATABASE_URL: databaseUrl.href,
   REDIS_URL: process.env.TEST_REDIS_URL ?? "redis://127.0.0.1:6379/1",
   PUBLIC_URL: API_URL,
-  EXTRA_SOCKET_ORIGINS: JSON.stringify([new URL(APP_URL).origin]),
+  EXTRA_SOCKET_ORIGINS: JSON.stringify([APP_ORIGIN]),
   MEDIA_DIRECTORY: `${OUTPUT_DIRECTORY}/media`,
   TURN_URLS: JSON.stringify([`turn:127.0.0.1:${API_PORT + 4}`]),
   TURN_SECRET: "e2e-turn-secret",
 };
 
-export function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execSync("command -v chromium || command -v chromium-browser").toString().trim()
-  );
+/** Returns CHROMIUM_PATH, or else the first of `programNames` that is on PATH. */
+export function findChromium(programNames: string[]): string {
+  const command = programNames.map((name) => `command -v ${name}`).join(" || ");
+  return process.env.CHROMIUM_PATH ?? execSync(command).toString().trim();
 }

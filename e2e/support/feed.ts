@@ -1,17 +1,22 @@
+import { randomInt } from "node:crypto";
+
 import type { Page } from "@playwright/test";
 
+import { NO_FILTERS } from "../../mobile/src/domain/feedFilters";
 import type { FeedSettings } from "../../mobile/src/store/feedSlice";
-import type { Account } from "./fixtures";
 
 export const getCurrentCard = (page: Page) => page.getByTestId("feed-card-current");
 
-/** Stores feed settings for `account` before the app loads. */
-export function storeFeedSettings(page: Page, account: Account, settings: Partial<FeedSettings>) {
-  return page.addInitScript(
-    ([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
-    [`waijai:1:${account.me.id}:feedSettings`, JSON.stringify(settings)] as const,
-  );
+/** Returns a salary that no other test's helper asks for. */
+export const createUniqueSalary = () => randomInt(100_000, 900_000);
+
+/** Filters the feed to the helpers who ask for exactly `salaryThb`. */
+export function buildFeedSettings(salaryThb: number): Partial<FeedSettings> {
+  const filters = { ...NO_FILTERS, salaryMin: salaryThb, salaryMax: salaryThb };
+  return { filters, isHintDismissed: true };
 }
+
+export const EMPTY_FEED_SETTINGS = buildFeedSettings(99_999);
 
 /** Presses on the current card and drags it by the offset, without releasing. */
 export async function startDrag(page: Page, offsetX: number, offsetY: number) {

@@ -1,39 +1,24 @@
+import { setTimeout } from "node:timers/promises";
+
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from "@playwright/test";
 
-import type { Schemas, UiLanguage } from "../../mobile/src/api/types";
-import { API_URL, APP_URL } from "./environment";
+import type { UiLanguage } from "../../mobile/src/api/types";
+import { getBangkokNow } from "../../mobile/src/domain/dates";
+import type { FeedSettings } from "../../mobile/src/store/feedSlice";
+import type { Account } from "./api";
+import { API_PORT, APP_ORIGIN, buildAppUrl } from "./environment";
+import { EMPTY_FEED_SETTINGS } from "./feed";
 
-export type Account = Schemas["SignInResult"];
+const MIDNIGHT_MARGIN_MS = 60_000;
 
-/** Calls the real server, as `account` if given, and returns the JSON body. Throws on a refusal. */
-export async function callApi<Body>(
-  account: Account | null,
-  method: string,
-  path: string,
-  data?: object,
-): Promise<Body> {
-  const response = await fetch(API_URL + path, {
-    method,
-    headers: {
-      "Content-Type": "application/json",
-      ...(account && { Authorization: `Bearer ${account.token}` }),
-    },
-    body: data && JSON.stringify(data),
-  });
-  const text = await response.text();
-  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
-  return JSON.parse(text || "null");
-}
-
-export const signInSeededUser = (username: string) =>
-  callApi<Account>(null, "POST", "/dev/logins", { username });
-export const createFamily = (options: object = {}) =>
-  callApi<Account>(null, "POST", "/dev/families", options);
-export const createHelper = (options: object = {}) =>
-  callApi<Account>(null, "POST", "/dev/helpers", options);
+/** A list renders only the rows near its viewport. This one holds other tests' rows as well. */
+export const SHARED_LIST_OPTIONS = { viewport: { width: 390, height: 4000 } };
 
 export interface OpenAppOptions extends BrowserContextOptions {
   language?: UiLanguage;
+  /** By default the feed is empty, since a playing video costs more CPU than most tests. */
+  feedSettings?: Partial<FeedSettings>;
+  apiPort?: number;
   /** Runs before the app loads, to set routes, the clock or listeners. */
   preparePage?: (page: Page) => Promise<unknown>;
 }
@@ -41,25 +26,58 @@ export interface OpenAppOptions extends BrowserContextOptions {
 /** Opens the app on a phone of its own, signed in as `account` unless that is null. */
 export type OpenApp = (account: Account | null, options?: OpenAppOptions) => Promise<Page>;
 
-export const test = baseTest.extend<{ openApp: OpenApp }>({
+/** Fills the app's storage before its first load. `storageState` would load a page of its own. */
+function seedLocalStorage(page: Page, values: Record<string, string>) {
+  return page.addInitScript(
+    ([origin, items]) => {
+      if (location.origin === origin && localStorage.length === 0)
+        Object.assign(localStorage, items);
+    },
+    [APP_ORIGIN, values] as const,
+  );
+}
+
+/** The app persists its state with a delay, so a test polls this before a restart. */
+export function readLocalStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+export const test = baseTest.extend<{ openApp: OpenApp; constantBangkokDate: void }>({
+  // The server runs on the real clock, so a test that would span midnight starts after it.
+  constantBangkokDate: [
+    async ({}, use) => {
+      const remainingMs = getBangkokNow().endOf("day").diffNow().toMillis() + 1;
+      if (remainingMs < MIDNIGHT_MARGIN_MS) await setTimeout(remainingMs);
+      await use();
+    },
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
+  ],
+
   openApp: async ({ browser }, use) => {
     const pages: Page[] = [];
     const pageErrors: Error[] = [];
 
-    await use(async (account, { language = "en", preparePage, ...contextOptions } = {}) => {
-      const localStorage = [
-        { name: "waijai:1:device:preferences", value: JSON.stringify({ uiLang: language }) },
-        ...(account ? [{ name: "waijai.token", value: account.token }] : []),
-      ];
-      const storageState = {
-        cookies: [],
-        origins: [{ origin: new URL(APP_URL).origin, localStorage }],
-      };
-      const page = await (await browser.newContext({ storageState, ...contextOptions })).newPage();
+    await use(async (account, options = {}) => {
+      const {
+        language = "en",
+        feedSettings = EMPTY_FEED_SETTINGS,
+        apiPort = API_PORT,
+        preparePage,
+        ...contextOptions
+      } = options;
+      const context = await browser.newContext({ reducedMotion: "reduce", ...contextOptions });
+      const page = await context.newPage();
       pages.push(page);
       page.on("pageerror", (error) => pageErrors.push(error));
+      await seedLocalStorage(page, {
+        "waijai:1:device:preferences": JSON.stringify({ uiLang: language }),
+        ...(account && {
+          "waijai.token": account.token,
+          [`waijai:1:${account.me.id}:feedSettings`]: JSON.stringify(feedSettings),
+        }),
+      });
       await preparePage?.(page);
-      await page.goto(APP_URL);
+      await page.goto(buildAppUrl(apiPort));
       return page;
     });
 

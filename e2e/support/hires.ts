@@ -1,28 +1,12 @@
-/** Creates a family and a helper with a chat, an offer, a hire or tasks, through the real API. */
+/** Creates offers, hires and tasks through the real API. */
 import { randomUUID } from "node:crypto";
 
 import type { Schemas } from "../../mobile/src/api/types";
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
-import { type Account, callApi, createFamily, createHelper } from "./fixtures";
-
-export interface Pair {
-  family: Account;
-  helper: Account;
-  chatId: string;
-}
+import { callApi } from "./api";
+import { createPair, type Pair } from "./pairs";
 
 export type HiredPair = Pair & { hireId: string };
-
-/** Anna and, unless `helperName` says otherwise, Noi. The helper is not listed in any feed. */
-export async function createPair(helperName = "Noi", existingFamily?: Account): Promise<Pair> {
-  const family = existingFamily ?? (await createFamily({ isSubscriber: true }));
-  const helper = await createHelper({ displayName: helperName });
-  const chat = await callApi<{ id: string }>(family, "POST", "/chats", { helperId: helper.me.id });
-  await callApi(helper, "PUT", "/me/helper-profile/pause", { isPaused: true });
-  const message = { chatId: chat.id, clientId: randomUUID(), text: "🙏" };
-  await callApi(family, "POST", "/messages", message);
-  return { family, helper, chatId: chat.id };
-}
 
 export function sendOffer({ family, chatId }: Pair, terms: Partial<Schemas["OfferInput"]> = {}) {
   return callApi<Schemas["OfferResponse"]>(family, "POST", `/chats/${chatId}/offers`, {
@@ -41,6 +25,10 @@ export async function createHiredPair(existingPair?: Pair): Promise<HiredPair> {
   const offer = await sendOffer(pair, { startDate: getBangkokToday() });
   const hire = await callApi<{ id: string }>(pair.helper, "POST", `/offers/${offer.id}/accept`);
   return { ...pair, hireId: hire.id };
+}
+
+export function endHire({ family, hireId }: HiredPair) {
+  return callApi(family, "POST", `/hires/${hireId}/end`);
 }
 
 /** Adds a daily "Cook dinner" unless `fields` say otherwise. */

@@ -1,8 +1,11 @@
 /** Creates guide entries and references through the real API. */
 import { randomUUID } from "node:crypto";
 
-import { type Account, callApi } from "./fixtures";
-import { createHiredPair, type HiredPair, type Pair } from "./hires";
+import { type Account, callApi } from "./api";
+import { createHiredPair, type HiredPair } from "./hires";
+import type { Pair } from "./pairs";
+
+export const FAMILY_REFERENCE_TEXT = "เด็ก ๆ รักเธอมาก ตรงเวลาเสมอ";
 
 export function addChild({ family, hireId }: HiredPair) {
   const child = { name: "Leo", ageYears: 6, allergies: "Peanuts" };
@@ -23,7 +26,7 @@ export function addReference(author: Account, hireId: string, text: string, rati
 /** A hire whose two references are published. */
 export async function createRatedPair(existingPair?: Pair): Promise<HiredPair> {
   const pair = await createWorkedPair(existingPair);
-  await addReference(pair.family, pair.hireId, "เด็ก ๆ รักเธอมาก ตรงเวลาเสมอ");
+  await addReference(pair.family, pair.hireId, FAMILY_REFERENCE_TEXT);
   await addReference(pair.helper, pair.hireId, "จ่ายเงินเดือนตรงเวลาทุกเดือนค่ะ", 4);
   return pair;
 }

@@ -2,13 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import type { Schemas } from "../../mobile/src/api/types";
 import { getBangkokNow } from "../../mobile/src/domain/dates";
-import { callApi } from "./fixtures";
-import type { Pair } from "./hires";
+import { callApi } from "./api";
+import type { Pair } from "./pairs";
 
 type Interview = Schemas["InterviewResponse"];
 
 /** Returns the timestamp of a full Bangkok `hour`, `dayOffset` days from today. */
-export function buildInterviewTime(dayOffset: number, hour: number): string {
+function buildInterviewTime(dayOffset: number, hour: number): string {
   return getBangkokNow().startOf("day").plus({ days: dayOffset, hours: hour }).toISO();
 }
 

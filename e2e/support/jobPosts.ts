@@ -1,18 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
-
 import type { JobPost } from "../../mobile/src/api/jobPosts";
-import { type Account, callApi } from "./fixtures";
+import { type Account, callApi, createUniqueName } from "./api";
 import type { ScenarioContext } from "./scenarios";
-
-/** The job board is shared by all tests, so each post has a title of its own. */
-export const createUniqueTitle = () => `Cook ${randomUUID().slice(0, 8)}`;
 
 export function createJobPost(family: Account, values: Partial<JobPost> = {}) {
   return callApi<JobPost>(family, "POST", "/job-posts", {
     id: randomUUID(),
-    title: createUniqueTitle(),
+    title: createUniqueName("Cook"),
     tasks: ["cooking"],
     schedule: "Weekdays",
     salaryMin: 14_000,
@@ -24,9 +19,8 @@ export function createJobPost(family: Account, values: Partial<JobPost> = {}) {
   });
 }
 
-export async function openMoreItem(page: Page, name: string) {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name }).click();
+export function closeJobPost(family: Account, post: JobPost) {
+  return callApi(family, "PUT", `/job-posts/${post.id}/status`, { status: "closed" });
 }
 
 /** Hides the tests' cooking posts, which push the seeded ones out of the rendered rows. */

@@ -1,8 +1,9 @@
 import type { Request, Route } from "@playwright/test";
 
 import type { UiLanguage } from "../../mobile/src/api/types";
+import { signInSeededUser } from "./api";
 import { API_URL } from "./environment";
-import { type OpenApp, signInSeededUser } from "./fixtures";
+import type { OpenApp } from "./fixtures";
 import { waitUntilSettled } from "./layout";
 import type { Scenario } from "./scenarios";
 import { createTranslator } from "./translation";
@@ -21,7 +22,6 @@ export async function openScenario(
   const consoleErrors: string[] = [];
 
   const page = await openApp(account, {
-    reducedMotion: "reduce",
     ...options,
     language,
     async preparePage(newPage) {
@@ -48,7 +48,7 @@ export async function openScenario(
     },
   });
   await page.locator("#root [role]").first().waitFor({ state: "attached" });
-  await scenario.open({ page, t: await createTranslator(language), account });
+  await scenario.open({ page, t: createTranslator(language), account });
   const waitUntilDrawn = () => waitUntilSettled(page, () => pendingRequests.size);
   await waitUntilDrawn();
   return { page, consoleErrors, waitUntilDrawn };

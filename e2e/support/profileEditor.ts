@@ -1,65 +1,34 @@
-import { execFileSync } from "node:child_process";
-import { mkdirSync, readFileSync } from "node:fs";
-
 import type { Page } from "@playwright/test";
-import type { TFunction } from "i18next";
 
-import { FIELD_STEPS, type EditorStep } from "../../mobile/src/domain/helperProfile";
-import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from "./environment";
-import { expect, type OpenApp, signInSeededUser } from "./fixtures";
-import { pressButton } from "./scenarios";
+import { type EditorStep, FIELD_STEPS } from "../../mobile/src/domain/helperProfile";
+import { signInSeededUser } from "./api";
+import { expect, type OpenApp, SHARED_LIST_OPTIONS } from "./fixtures";
+import { pressButton, type UiContext } from "./navigation";
+import { translateToEnglish } from "./translation";
+import { SAMPLE_MEDIA_DIRECTORY, SAMPLE_VIDEO_PATH } from "./videos";
 
-const SAMPLE_DIRECTORY = `${ROOT_DIRECTORY}/backend/dev/sample_media/rendered/09`;
-export const SAMPLE_VIDEO_PATH = `${SAMPLE_DIRECTORY}/720p.mp4`;
-export const SAMPLE_DOCUMENT_PATH = `${SAMPLE_DIRECTORY}/document.jpg`;
-export const CONVERSION_TIMEOUT_MS = 90_000;
-
-// The display matrix of a rotation by 90 degrees, in 16.16 and 2.30 fixed point.
-const ROTATION_MATRIX = [0, 0x10000, 0, -0x10000, 0, 0, 0, 0, 0x40000000];
-const TRACK_HEADER_MATRIX_OFFSET = 44;
+export const SAMPLE_DOCUMENT_PATH = `${SAMPLE_MEDIA_DIRECTORY}/document.jpg`;
 
 type Upload = string | { name: string; mimeType: string; buffer: Buffer };
 
-interface EditorContext {
-  page: Page;
-  t: TFunction;
-}
-
-/** A 30 s MP4 as a phone writes it: sideways frames, a rotation of 90 degrees and a GPS tag. */
-export function createPhoneVideo(): Upload {
-  const path = `${OUTPUT_DIRECTORY}/phone-video-${process.pid}.mp4`;
-  const options =
-    "-f lavfi -i sine -t 30 -r 5 -vf transpose=2 -preset ultrafast -movflags +faststart " +
-    "-metadata location=+13.7317+100.5842/";
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const input = ["-stream_loop", "1", "-i", SAMPLE_VIDEO_PATH];
-  execFileSync("ffmpeg", ["-y", "-v", "error", ...input, ...options.split(" "), path]);
-
-  // ffmpeg's option for the rotation differs between its versions.
-  const buffer = readFileSync(path);
-  const matrixOffset = buffer.indexOf("tkhd") + TRACK_HEADER_MATRIX_OFFSET;
-  ROTATION_MATRIX.forEach((value, index) => buffer.writeInt32BE(value, matrixOffset + 4 * index));
-  return { name: "introduction.mp4", mimeType: "video/mp4", buffer };
-}
-
-export async function chooseFromGallery({ page, t }: EditorContext, file: Upload) {
+export async function chooseFromGallery({ page, t = translateToEnglish }: UiContext, file: Upload) {
   const fileChooser = page.waitForEvent("filechooser");
   await pressButton({ page }, t("capture.gallery"));
   await (await fileChooser).setFiles(file);
 }
 
-export async function uploadFromGallery(context: EditorContext, file: Upload) {
-  await chooseFromGallery(context, file);
-  await context.page.getByText(context.t("upload.done"), { exact: true }).waitFor();
+export async function uploadFromGallery({ page, t = translateToEnglish }: UiContext, file: Upload) {
+  await chooseFromGallery({ page, t }, file);
+  await page.getByText(t("upload.done"), { exact: true }).waitFor();
 }
 
 /** Answers the steps of a new profile up to, but not including, `lastStep`. */
 export async function answerSteps(
-  context: EditorContext,
+  context: UiContext,
   lastStep: EditorStep,
   { displayName = "Nok", salaryThb = "15,000", video = SAMPLE_VIDEO_PATH as Upload } = {},
 ) {
-  const { page, t } = context;
+  const { page, t = translateToEnglish } = context;
   const fillText = (text: string) => page.getByRole("textbox").fill(text);
   const answers = {
     displayName: () => fillText(displayName),
@@ -89,8 +58,15 @@ export async function answerSteps(
   await waitForStep(lastStep);
 }
 
+/** Records with the open viewfinder, two seconds past the minimum duration. */
+export async function recordVideo({ page, t = translateToEnglish }: UiContext) {
+  await pressButton({ page }, t("recorder.start"));
+  await page.getByText(/^0:(1[7-9]|[2-5]\d)$/).waitFor({ timeout: 40_000 });
+  await pressButton({ page }, t("recorder.stop"));
+}
+
 export async function openReview(openApp: OpenApp, helperName: string): Promise<Page> {
-  const page = await openApp(await signInSeededUser("admin"));
+  const page = await openApp(await signInSeededUser("admin"), SHARED_LIST_OPTIONS);
   await pressButton({ page }, helperName);
   await expect(page.getByRole("heading", { name: helperName })).toBeVisible();
   return page;

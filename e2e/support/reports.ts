@@ -1,28 +1,18 @@
 import { randomUUID } from "node:crypto";
 
-import type { Schemas } from "../../mobile/src/api/types";
-import { type Account, callApi, createFamily, createHelper } from "./fixtures";
+import { type Account, callApi, createFamily } from "./api";
 
-export const DEPOSIT_REQUEST = "Please send ฿5,000 first.";
-
-/** A subscriber and a helper whose chat holds the helper's `DEPOSIT_REQUEST`. */
-export async function createSuspiciousChat(helperName: string) {
-  const family = await createFamily({ isSubscriber: true });
-  const helper = await createHelper({ displayName: helperName });
-  const chat = await callApi<Schemas["ChatDetail"]>(family, "POST", "/chats", {
-    helperId: helper.me.id,
-  });
-  await callApi(helper, "POST", "/messages", {
-    chatId: chat.id,
-    clientId: randomUUID(),
-    text: DEPOSIT_REQUEST,
-  });
-  return { family, helper };
-}
+const SUSPENSION_REPORT_COUNT = 3;
 
 export function reportUser(reporter: Account, target: Account) {
   const report = { id: randomUUID(), reason: "fraud" };
   return callApi(reporter, "POST", `/users/${target.me.id}/reports`, report);
+}
+
+export async function suspendByReports(helper: Account) {
+  for (let index = 0; index < SUSPENSION_REPORT_COUNT; index++) {
+    await reportUser(await createFamily(), helper);
+  }
 }
 
 export function blockUser(blocker: Account, target: Account) {

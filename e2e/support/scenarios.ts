@@ -1,14 +1,18 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import type { TabName } from "../../mobile/src/navigation/types";
-import type { Account, OpenAppOptions } from "./fixtures";
+import type { Account } from "./api";
+import type { OpenAppOptions } from "./fixtures";
+import { openChat } from "./navigation";
+import { createPair, getPeerName, type Pair } from "./pairs";
 
 export interface ScenarioContext {
   page: Page;
   t: TFunction;
   account: Account | null;
 }
+
+export type ScenarioStep = (context: ScenarioContext) => Promise<unknown>;
 
 /** One screen or sheet in one state. It runs in every language, so it must not change seeded data. */
 export interface Scenario {
@@ -19,17 +23,28 @@ export interface Scenario {
   role: "family" | "helper" | "admin" | "guest";
   options?: OpenAppOptions;
   /** Navigates to the screen, without waiting for the data of `request`. */
-  open: (context: ScenarioContext) => Promise<unknown>;
+  open: ScenarioStep;
   /** The screen's main request. It adds the loading, error and offline states, and empty if given. */
   request?: { path: RegExp; emptyBody?: object };
 }
 
 export const EMPTY_PAGE = { items: [], nextCursor: null };
 
-export function openTab({ page, t }: Pick<ScenarioContext, "page" | "t">, name: TabName) {
-  return page.getByRole("tab", { name: t(`tabs.${name}`) }).click();
+/** Returns a scenario's `role` and `user`: one member of a new pair, after `prepare` has run. */
+export function signInAs<CreatedPair extends Pair>(
+  role: "family" | "helper",
+  createPair: () => Promise<CreatedPair>,
+  prepare?: (pair: CreatedPair) => Promise<unknown>,
+): Pick<Scenario, "role" | "user"> {
+  return {
+    role,
+    async user() {
+      const pair = await createPair();
+      await prepare?.(pair);
+      return pair[role];
+    },
+  };
 }
 
-export function pressButton({ page }: Pick<ScenarioContext, "page">, name: string | RegExp) {
-  return page.getByRole("button", { name }).filter({ visible: true }).last().click();
-}
+export const openPairChat: ScenarioStep = (context) =>
+  openChat(context, getPeerName(context.account!));

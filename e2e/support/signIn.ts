@@ -1,14 +1,13 @@
-/** Steps of onboarding and Settings that tests and scenarios share. */
+/** Steps of onboarding that tests and scenarios share. */
 import { randomUUID } from "node:crypto";
 
 import type { SignUp } from "../../mobile/src/api/auth";
-import { type Account, callApi } from "./fixtures";
-import { openTab, pressButton, type ScenarioContext } from "./scenarios";
-
-type Context = Pick<ScenarioContext, "page" | "t">;
+import { type Account, callApi } from "./api";
+import { pressButton, type UiContext } from "./navigation";
+import { translateToEnglish } from "./translation";
 
 export function createEmail(): string {
-  return `anna.${randomUUID().slice(0, 6)}@example.com`;
+  return `anna.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export async function fetchEmailedCode(email: string): Promise<string> {
@@ -24,29 +23,23 @@ export async function signUpByApi(email: string, role: SignUp["role"]): Promise<
   });
 }
 
-export async function openTerms(context: Context, role: SignUp["role"]) {
-  const { page, t } = context;
+export async function openTerms({ page, t = translateToEnglish }: UiContext, role: SignUp["role"]) {
   await page.getByRole("radio", { name: t(`welcome.${role}.title`) }).click();
-  await pressButton(context, t("common.continue"));
+  await pressButton({ page }, t("common.continue"));
   await page.getByText(t("onboarding.chatLanguageTitle")).waitFor();
-  await pressButton(context, t("common.continue"));
+  await pressButton({ page }, t("common.continue"));
 }
 
-export async function requestCode(context: Context, email: string) {
-  await context.page.getByRole("textbox", { name: context.t("signIn.email") }).fill(email);
-  await pressButton(context, context.t("signIn.sendCode"));
+export async function requestCode({ page, t = translateToEnglish }: UiContext, email: string) {
+  await page.getByRole("textbox", { name: t("signIn.email") }).fill(email);
+  await pressButton({ page }, t("signIn.sendCode"));
 }
 
-export function fillCode({ page, t }: Context, code: string) {
+export function fillCode({ page, t = translateToEnglish }: UiContext, code: string) {
   return page.getByRole("textbox", { name: t("code.label") }).fill(code);
 }
 
-export async function enterEmailedCode(context: Context, email: string) {
-  await context.page.getByText(context.t("code.title")).waitFor();
-  await fillCode(context, await fetchEmailedCode(email));
-}
-
-export async function openSettings(context: Context) {
-  await openTab(context, "More");
-  await pressButton(context, context.t("more.Settings"));
+export async function enterEmailedCode({ page, t = translateToEnglish }: UiContext, email: string) {
+  await page.getByText(t("code.title")).waitFor();
+  await fillCode({ page, t }, await fetchEmailedCode(email));
 }

@@ -1,14 +1,15 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 
+import { callApi } from "./api";
 import { API_PORT } from "./environment";
-import { callApi } from "./fixtures";
+import { test } from "./fixtures";
 
-const STUB_PORT = API_PORT + 6;
+const getStubPort = () => API_PORT + 2 + test.info().parallelIndex;
 
 /** Makes the server translate `text` with its production adapter, at the stub's address. */
 export function routeToTranslatorStub(text: string) {
-  return callApi(null, "POST", "/dev/translator-stubs", { text, port: STUB_PORT });
+  return callApi(null, "POST", "/dev/translator-stubs", { text, port: getStubPort() });
 }
 
 /** Starts a chat-completions server that answers `content`. Returns the function that stops it. */
@@ -18,6 +19,6 @@ export async function startTranslatorStub(content: string) {
     response.writeHead(request.url === "/v1/chat/completions" ? 200 : 404, { Connection: "close" });
     response.end(JSON.stringify({ choices: [{ finish_reason: "stop", message: { content } }] }));
   });
-  await once(server.listen(STUB_PORT, "127.0.0.1"), "listening");
+  await once(server.listen(getStubPort(), "127.0.0.1"), "listening");
   return () => once(server.close(), "close");
 }

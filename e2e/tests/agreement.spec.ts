@@ -1,17 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import type { Me, UiLanguage } from "../../mobile/src/api/types";
-import {
-  type Account,
-  callApi,
-  createFamily,
-  createHelper,
-  expect,
-  type OpenApp,
-  test,
-} from "../support/fixtures";
+import { type Account, callApi, createFamily, createHelper } from "../support/api";
+import { expect, type OpenApp, test } from "../support/fixtures";
 import { sendOffer } from "../support/hires";
-import { pressButton } from "../support/scenarios";
+import { openHire, pressButton } from "../support/navigation";
+import { createChat } from "../support/pairs";
 import { createTranslator } from "../support/translation";
 
 interface Party {
@@ -24,13 +18,12 @@ const THIDA: Party = { displayName: "သီတာ", language: "my" };
 const YUKI: Party = { displayName: "佐藤ゆき", language: "ja" };
 const CHAMPA: Party = { displayName: "ຈຳປາ", language: "lo" };
 
-async function createHire(familyParty: Party, helperParty: Party, notes: string) {
+async function createHireWithNotes(familyParty: Party, helperParty: Party, notes: string) {
   const family = await createFamily({ ...familyParty, isSubscriber: true });
   const helper = await createHelper({ ...helperParty, isPaused: true });
   await callApi(family, "PATCH", "/me", { uiLang: familyParty.language });
   await callApi(helper, "PATCH", "/me", { uiLang: helperParty.language });
-  const chat = await callApi<{ id: string }>(family, "POST", "/chats", { helperId: helper.me.id });
-  const offer = await sendOffer({ family, helper, chatId: chat.id }, { notes });
+  const offer = await sendOffer(await createChat(family, helper), { notes });
   await callApi(helper, "POST", `/offers/${offer.id}/accept`);
   return { family, helper };
 }
@@ -38,10 +31,9 @@ async function createHire(familyParty: Party, helperParty: Party, notes: string)
 /** Shares the agreement in the app, and returns a page with the document that went to print. */
 async function printAgreement(openApp: OpenApp, account: Account, other: Party): Promise<Page> {
   const { uiLang: language } = await callApi<Me>(account, "GET", "/me");
-  const t = await createTranslator(language);
+  const t = createTranslator(language);
   const page = await openApp(account, { language });
-  await page.getByRole("tab", { name: t("tabs.Tasks") }).click();
-  await pressButton({ page }, t("hires.openDetails", { name: other.displayName }));
+  await openHire({ page, t }, other.displayName);
   await pressButton({ page }, t("agreement.share"));
 
   const html = await page.locator("#print-frame").getAttribute("srcdoc");
@@ -58,12 +50,12 @@ for (const [familyParty, helperParty, notes] of [
   const languages = [familyParty.language, helperParty.language];
 
   test(`both parties get the same agreement in ${languages.join(" and ")}`, async ({ openApp }) => {
-    const { family, helper } = await createHire(familyParty, helperParty, notes);
+    const { family, helper } = await createHireWithNotes(familyParty, helperParty, notes);
 
     const familyCopy = await printAgreement(openApp, family, helperParty);
     const helperCopy = await printAgreement(openApp, helper, familyParty);
 
-    const translators = await Promise.all(languages.map(createTranslator));
+    const translators = languages.map(createTranslator);
     await expect(familyCopy.getByRole("heading", { level: 1 })).toHaveText(
       translators.map((t) => t("agreement.document.title")),
     );
@@ -77,7 +69,7 @@ for (const [familyParty, helperParty, notes] of [
 test("markup in a name or the notes prints as text", async ({ openApp }) => {
   const helperParty: Party = { displayName: "<i>Noi</i>", language: "th" };
   const notes = '<img src="x"> & <u>lunch</u>';
-  const { family } = await createHire(ANNA, helperParty, notes);
+  const { family } = await createHireWithNotes(ANNA, helperParty, notes);
 
   const copy = await printAgreement(openApp, family, helperParty);
 

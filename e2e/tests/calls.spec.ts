@@ -1,32 +1,25 @@
 import type { Page } from "@playwright/test";
 
+import { callApi, createFamily, createHelper } from "../support/api";
 import {
-  createCallPair,
   expectRemoteVideo,
   getConnectionStats,
   getLiveTrackKinds,
   instrumentWebRtc,
 } from "../support/calls";
+import { openAppAtChat } from "../support/chats";
 import { isCoturnInstalled, startCoturn } from "../support/coturn";
-import {
-  callApi,
-  createFamily,
-  createHelper,
-  expect,
-  type OpenApp,
-  test,
-} from "../support/fixtures";
-import { pressButton } from "../support/scenarios";
+import { expect, type OpenApp, test } from "../support/fixtures";
+import { getVisibleText, openTab, pressButton, pressExactButton } from "../support/navigation";
+import { createEmptyPair } from "../support/pairs";
 
-/** Anna taps Call in her chat with Mali, whose app is open on another screen. */
+/** Anna taps Call in her chat with Noi, whose app is open on another screen. */
 async function ringHelper(openApp: OpenApp, iceTransportPolicy?: RTCIceTransportPolicy) {
-  const { family, helper } = await createCallPair();
+  const { family, helper } = await createEmptyPair();
   const options = { preparePage: (page: Page) => instrumentWebRtc(page, iceTransportPolicy) };
   const callee = await openApp(helper, options);
-  const caller = await openApp(family, options);
-  await caller.getByRole("tab", { name: "Chats" }).click();
-  await pressButton({ page: caller }, /Mali/);
-  await pressButton({ page: caller }, /^Call$/);
+  const caller = await openAppAtChat(openApp, family, options);
+  await pressExactButton({ page: caller }, "Call");
   await expect(callee.getByText("Incoming video call")).toBeVisible();
   return { caller, callee };
 }
@@ -53,12 +46,7 @@ test("hanging up stops both phones' devices and leaves a row in the chat", async
 
   await pressButton({ page: callee }, "Hang up");
 
-  await expect(
-    caller
-      .getByText(/^Video call · /)
-      .filter({ visible: true })
-      .last(),
-  ).toBeVisible();
+  await expect(getVisibleText(caller, /^Video call · /).last()).toBeVisible();
   await expect.poll(() => getLiveTrackKinds(caller)).toEqual([]);
   await expect.poll(() => getLiveTrackKinds(callee)).toEqual([]);
 });
@@ -97,10 +85,10 @@ test("Call on Profile Detail rings a helper with whom there is no chat yet", asy
   await callApi(family, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
   const callee = await openApp(helper);
   const caller = await openApp(family);
-  await caller.getByRole("tab", { name: "Shortlist" }).click();
-  await caller.getByText(/^Mali/).filter({ visible: true }).last().click();
+  await openTab({ page: caller }, "Shortlist");
+  await getVisibleText(caller, /^Mali/).last().click();
 
-  await pressButton({ page: caller }, /^Call$/);
+  await pressExactButton({ page: caller }, "Call");
 
   await expect(callee.getByText("Incoming video call")).toBeVisible();
 });

@@ -1,30 +1,27 @@
-import { randomInt } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
-import { NO_FILTERS } from "../../mobile/src/domain/feedFilters";
-import { dragCard, getCurrentCard, startDrag, storeFeedSettings } from "../support/feed";
+import { callApi, createFamily, createHelper } from "../support/api";
 import {
-  callApi,
-  createFamily,
-  createHelper,
-  expect,
-  type OpenApp,
-  test,
-} from "../support/fixtures";
+  buildFeedSettings,
+  createUniqueSalary,
+  dragCard,
+  getCurrentCard,
+  startDrag,
+} from "../support/feed";
+import { expect, type OpenApp, test } from "../support/fixtures";
+import { getVisibleText, openTab, pressExactButton } from "../support/navigation";
 
 /** Opens a new family's feed, filtered by a unique salary to new helpers in the order of `names`. */
 async function openFeed(openApp: OpenApp, names: string[], familyOptions = {}) {
-  const salaryThb = randomInt(100_000, 900_000);
+  const salaryThb = createUniqueSalary();
   // The most recently approved helper leads the feed.
   for (const displayName of names.toReversed()) {
     await createHelper({ displayName, salaryThb, experienceYears: 0, district: "1050" });
   }
   const family = await createFamily(familyOptions);
-  const filters = { ...NO_FILTERS, salaryMin: salaryThb, salaryMax: salaryThb };
   const page = await openApp(family, {
-    preparePage: (newPage) =>
-      storeFeedSettings(newPage, family, { filters, isHintDismissed: true }),
+    feedSettings: buildFeedSettings(salaryThb),
+    reducedMotion: "no-preference",
   });
   await expectCurrentCard(page, names[0]!);
   return { page, family };
@@ -34,13 +31,6 @@ function expectCurrentCard(page: Page, name: string) {
   return expect(getCurrentCard(page).getByRole("heading")).toHaveText(name);
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-const getVisibleText = (page: Page, text: string) =>
-  page.getByText(text).filter({ visible: true }).last();
-
 test("acceptance 03: with 4 views used, the fifth profile opens and the sixth shows the paywall", async ({
   openApp,
 }) => {
@@ -49,8 +39,8 @@ test("acceptance 03: with 4 views used, the fifth profile opens and the sixth sh
 
   await getCurrentCard(page).click();
   await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
-  await expect(getVisibleText(page, "0 free profiles left")).toBeVisible();
-  await pressButton(page, "Back");
+  await expect(getVisibleText(page, "0 free profiles left").last()).toBeVisible();
+  await pressExactButton({ page }, "Back");
   await dragCard(page, "up");
   await expectCurrentCard(page, "Boon");
   await getCurrentCard(page).click();
@@ -75,7 +65,7 @@ test("acceptance 04: a right swipe shortlists A, a left swipe passes B, and neit
 
   await expectCurrentCard(page, "Chanda");
   await expect(page.getByTestId(/^feed-card-/)).toHaveCount(1);
-  await page.getByRole("tab", { name: "Shortlist" }).click();
+  await openTab({ page }, "Shortlist");
   await expect(page.getByTestId("shortlist-card")).toHaveText([/Anong/]);
 });
 
@@ -109,7 +99,7 @@ test("the next video is buffered before the swipe and plays after it", async ({ 
   await expect(nextVideo).toHaveJSProperty("paused", true);
   const videoElement = (await nextVideo.elementHandle())!;
 
-  await pressButton(page, "Pass");
+  await pressExactButton({ page }, "Pass");
 
   await expect
     .poll(() => videoElement.evaluate((video: HTMLVideoElement) => video.currentTime))
@@ -121,10 +111,10 @@ test("undo takes the last like off the shortlist and shows the helper again", as
 }) => {
   const { page, family } = await openFeed(openApp, ["Anong", "Boon"]);
   const fetchShortlist = () => callApi(family, "GET", "/shortlist");
-  await pressButton(page, "Like");
+  await pressExactButton({ page }, "Like");
   await expect.poll(fetchShortlist).toMatchObject({ totalCount: 1 });
 
-  await pressButton(page, "Undo last swipe");
+  await pressExactButton({ page }, "Undo last swipe");
 
   await expectCurrentCard(page, "Anong");
   await expect.poll(fetchShortlist).toMatchObject({ totalCount: 0 });
@@ -132,10 +122,10 @@ test("undo takes the last like off the shortlist and shows the helper again", as
 
 test("the empty feed shows passed helpers again", async ({ openApp }) => {
   const { page } = await openFeed(openApp, ["Anong"]);
-  await pressButton(page, "Pass");
+  await pressExactButton({ page }, "Pass");
   await expect(page.getByText("No more helpers match your filters")).toBeVisible();
 
-  await pressButton(page, "Show passed helpers again");
+  await pressExactButton({ page }, "Show passed helpers again");
 
   await expectCurrentCard(page, "Anong");
 });
@@ -144,14 +134,14 @@ test("a like on Profile Detail shortlists the helper and moves the feed on", asy
   openApp,
 }) => {
   const { page } = await openFeed(openApp, ["Anong", "Boon"]);
-  await pressButton(page, "Open profile");
+  await pressExactButton({ page }, "Open profile");
   await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
 
-  await pressButton(page, "Like");
-  await pressButton(page, "Back");
+  await pressExactButton({ page }, "Like");
+  await pressExactButton({ page }, "Back");
 
   await expectCurrentCard(page, "Boon");
-  await page.getByRole("tab", { name: "Shortlist" }).click();
+  await openTab({ page }, "Shortlist");
   await expect(page.getByTestId("shortlist-card")).toHaveText([/Anong/]);
 });
 
@@ -159,28 +149,28 @@ test("a like on Profile Detail does not return the feed to a skipped helper", as
   openApp,
 }) => {
   const { page } = await openFeed(openApp, ["Anong", "Boon", "Chanda"]);
-  await pressButton(page, "Next helper");
+  await pressExactButton({ page }, "Next helper");
   await expectCurrentCard(page, "Boon");
-  await pressButton(page, "Open profile");
+  await pressExactButton({ page }, "Open profile");
   await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
 
-  await pressButton(page, "Like");
-  await pressButton(page, "Back");
+  await pressExactButton({ page }, "Like");
+  await pressExactButton({ page }, "Back");
 
   await expectCurrentCard(page, "Chanda");
 });
 
 test("a paywalled family sees the paywall before the job post form", async ({ openApp }) => {
   const { page } = await openFeed(openApp, ["Anong"], { freeViewsUsed: 5 });
-  await pressButton(page, "Pass");
+  await pressExactButton({ page }, "Pass");
 
-  await pressButton(page, "Post a job instead");
+  await pressExactButton({ page }, "Post a job instead");
 
   await expect(page.getByRole("heading", { name: /^Meet every/ })).toBeVisible();
 });
 
 test("the Top 10 shows what matched and the reason", async ({ openApp }) => {
-  const page = await openApp(await createFamily());
+  const page = await openApp(await createFamily(), { feedSettings: {} });
 
   await page.getByRole("radio", { name: "Top 10" }).click();
 

@@ -1,37 +1,22 @@
-import type { Page } from "@playwright/test";
-
+import type { Account } from "../support/api";
 import { API_URL } from "../support/environment";
-import { type Account, callApi, expect, type OpenApp, test } from "../support/fixtures";
-import { createHiredPair } from "../support/hires";
+import { expect, type OpenApp, readLocalStorage, test } from "../support/fixtures";
+import { createHiredPair, endHire } from "../support/hires";
 import { addChild } from "../support/household";
-import { openTab, pressButton } from "../support/scenarios";
-import { createTranslator } from "../support/translation";
+import { openGuide, pressButton } from "../support/navigation";
 
-async function navigateToGuide(page: Page) {
-  await openTab({ page, t: await createTranslator("en") }, "Tasks");
-  await pressButton({ page }, "Household guide");
-}
-
-async function openGuide(openApp: OpenApp, account: Account) {
+async function openAppAtGuide(openApp: OpenApp, account: Account) {
   const page = await openApp(account);
-  await navigateToGuide(page);
+  await openGuide({ page });
   return page;
-}
-
-const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function createThaiReadingPair() {
-  const pair = await createHiredPair();
-  await callApi(pair.helper, "PATCH", "/me", { chatLang: "th" });
-  return pair;
 }
 
 test("a child's allergies reach the helper first, translated beside the original", async ({
   openApp,
 }) => {
-  const { family, helper } = await createThaiReadingPair();
-  const familyPage = await openGuide(openApp, family);
-  const helperPage = await openGuide(openApp, helper);
+  const { family, helper } = await createHiredPair();
+  const familyPage = await openAppAtGuide(openApp, family);
+  const helperPage = await openAppAtGuide(openApp, helper);
   await expect(helperPage.getByText("Nothing here yet")).toBeVisible();
 
   await pressButton({ page: familyPage }, "Add a child");
@@ -51,14 +36,14 @@ test("a child's allergies reach the helper first, translated beside the original
 });
 
 test("a guide that was never opened shows translated without the server", async ({ openApp }) => {
-  const pair = await createThaiReadingPair();
+  const pair = await createHiredPair();
   await addChild(pair);
   const page = await openApp(pair.helper);
-  await expect.poll(() => readStorage(page)).toContain("[th] Peanuts");
+  await expect.poll(() => readLocalStorage(page)).toContain("[th] Peanuts");
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
-  await navigateToGuide(page);
+  await openGuide({ page });
 
   await expect(page.getByText("[th] Peanuts")).toBeVisible();
 });
@@ -66,8 +51,8 @@ test("a guide that was never opened shows translated without the server", async 
 test("an entry that the family deletes leaves the helper's guide", async ({ openApp }) => {
   const pair = await createHiredPair();
   await addChild(pair);
-  const familyPage = await openGuide(openApp, pair.family);
-  const helperPage = await openGuide(openApp, pair.helper);
+  const familyPage = await openAppAtGuide(openApp, pair.family);
+  const helperPage = await openAppAtGuide(openApp, pair.helper);
   await expect(helperPage.getByText("Peanuts", { exact: true })).toBeVisible();
 
   await pressButton({ page: familyPage }, "Edit Leo");
@@ -83,11 +68,11 @@ test("ending the hire closes the guide and erases it from the helper's phone", a
 }) => {
   const pair = await createHiredPair();
   await addChild(pair);
-  const page = await openGuide(openApp, pair.helper);
-  await expect.poll(() => readStorage(page)).toContain("Peanuts");
+  const page = await openAppAtGuide(openApp, pair.helper);
+  await expect.poll(() => readLocalStorage(page)).toContain("Peanuts");
 
-  await callApi(pair.family, "POST", `/hires/${pair.hireId}/end`);
+  await endHire(pair);
 
   await expect(page.getByText("This guide is closed")).toBeVisible();
-  await expect.poll(() => readStorage(page)).not.toContain("Peanuts");
+  await expect.poll(() => readLocalStorage(page)).not.toContain("Peanuts");
 });

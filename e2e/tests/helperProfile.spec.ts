@@ -1,69 +1,53 @@
-import type { Schemas } from "../../mobile/src/api/types";
-import {
-  type Account,
-  callApi,
-  createHelper,
-  expect,
-  type OpenApp,
-  test,
-} from "../support/fixtures";
+import { createHelper, createUniqueName } from "../support/api";
+import { expect, test } from "../support/fixtures";
+import { openTab, pressButton } from "../support/navigation";
 import {
   answerSteps,
-  CONVERSION_TIMEOUT_MS,
   openReview,
+  recordVideo,
   SAMPLE_DOCUMENT_PATH,
   uploadFromGallery,
 } from "../support/profileEditor";
-import { pressButton } from "../support/scenarios";
-import { createTranslator } from "../support/translation";
-
-async function openAsHelper(openApp: OpenApp, helper: Account) {
-  return { page: await openApp(helper), t: await createTranslator("en") };
-}
-
-function getOwnProfile(helper: Account) {
-  return callApi<Schemas["OwnHelperProfile"]>(helper, "GET", "/me/helper-profile");
-}
+import { CONVERSION_TIMEOUT_MS, fetchOwnProfile } from "../support/videos";
 
 test("a draft survives a restart at the same step", async ({ openApp }) => {
-  const context = await openAsHelper(openApp, await createHelper({ verifyStatus: "draft" }));
-  const { page } = context;
-  await answerSteps(context, "roleType", { displayName: "น้ำฝน" });
+  const page = await openApp(await createHelper({ verifyStatus: "draft" }));
+  await answerSteps({ page }, "roleType", { displayName: "น้ำฝน" });
 
   await page.reload();
 
   await expect(page.getByRole("heading", { name: "What work do you do?" })).toBeVisible();
-  await pressButton(context, "Back");
-  await pressButton(context, "Back");
+  await pressButton({ page }, "Back");
+  await pressButton({ page }, "Back");
   await expect(page.getByText(/^You are \d\d this year$/)).toBeVisible();
-  await pressButton(context, "Back");
+  await pressButton({ page }, "Back");
   await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("น้ำฝน");
 });
 
 test("a recorded video is uploaded and converted", async ({ openApp }) => {
   const helper = await createHelper({ verifyStatus: "pending" });
-  const context = await openAsHelper(openApp, helper);
-  const { page } = context;
-  await pressButton(context, "Edit profile");
-  await pressButton(context, "Video");
-  await pressButton(context, "Retake");
+  const page = await openApp(helper);
+  await pressButton({ page }, "Edit profile");
+  await pressButton({ page }, "Video");
+  await pressButton({ page }, "Retake");
 
-  await pressButton(context, "Start recording");
-  await page.getByText("0:17").waitFor({ timeout: 40_000 });
-  await pressButton(context, "Stop recording");
-  await pressButton(context, "Use this video");
-  await pressButton(context, "Done");
-  await pressButton(context, "Save changes");
+  await recordVideo({ page });
+  await pressButton({ page }, "Use this video");
+  await pressButton({ page }, "Done");
+  await pressButton({ page }, "Save changes");
 
   await expect
-    .poll(async () => (await getOwnProfile(helper)).submission, { timeout: CONVERSION_TIMEOUT_MS })
+    .poll(async () => (await fetchOwnProfile(helper)).submission, {
+      timeout: CONVERSION_TIMEOUT_MS,
+    })
     .toMatchObject({ submissionNumber: 2, video: { status: "ready" } });
 });
 
 test("a rejected helper reads the note and resubmits her ID", async ({ openApp }) => {
-  const helper = await createHelper({ displayName: "Wanida", verifyStatus: "pending" });
-  const context = await openAsHelper(openApp, helper);
-  const adminPage = await openReview(openApp, "Wanida");
+  const displayName = createUniqueName("Wanida");
+  const helper = await createHelper({ displayName, verifyStatus: "pending" });
+  const page = await openApp(helper);
+  const adminPage = await openReview(openApp, displayName);
 
   await pressButton({ page: adminPage }, "Reject");
   await pressButton({ page: adminPage }, "Choose a reason");
@@ -71,22 +55,22 @@ test("a rejected helper reads the note and resubmits her ID", async ({ openApp }
   await adminPage.getByLabel("Note to the helper").fill("The photo is too dark.");
   await pressButton({ page: adminPage }, "Reject and send note");
 
-  await expect(context.page.getByText("The photo is too dark.")).toBeVisible();
-  await pressButton(context, "Translate");
-  await expect(context.page.getByText(/th.+The photo is too dark\./)).toBeVisible();
-  await pressButton(context, "Edit and resubmit");
-  await uploadFromGallery(context, SAMPLE_DOCUMENT_PATH);
-  await pressButton(context, "Done");
-  await pressButton(context, "Send for review");
-  await expect(context.page.getByText("Thank you, Wanida")).toBeVisible();
+  await expect(page.getByText("The photo is too dark.")).toBeVisible();
+  await pressButton({ page }, "Translate");
+  await expect(page.getByText("[th] The photo is too dark.")).toBeVisible();
+  await pressButton({ page }, "Edit and resubmit");
+  await uploadFromGallery({ page }, SAMPLE_DOCUMENT_PATH);
+  await pressButton({ page }, "Done");
+  await pressButton({ page }, "Send for review");
+  await expect(page.getByText(`Thank you, ${displayName}`)).toBeVisible();
 });
 
 test("an approved helper pauses her listing", async ({ openApp }) => {
   const helper = await createHelper();
   const page = await openApp(helper);
-  await page.getByRole("tab", { name: "Profile" }).click();
+  await openTab({ page }, "Profile");
 
   await page.getByRole("switch", { name: "Show me to families" }).click();
 
-  await expect.poll(async () => (await getOwnProfile(helper)).isPaused).toBe(true);
+  await expect.poll(async () => (await fetchOwnProfile(helper)).isPaused).toBe(true);
 });

@@ -1,16 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { type Account, callApi, expect, type OpenApp, test } from "../support/fixtures";
-import { createPair } from "../support/hires";
+import { openAppAtChat } from "../support/chats";
+import { expect, test } from "../support/fixtures";
 import { proposeInterview, scheduleDueInterview, scheduleInterview } from "../support/interviews";
-import { pressButton } from "../support/scenarios";
-
-async function openChat(openApp: OpenApp, account: Account): Promise<Page> {
-  const page = await openApp(account);
-  await page.getByRole("tab", { name: "Chats" }).click();
-  await pressButton({ page }, account.me.role === "family" ? /^Noi/ : /^Anna/);
-  return page;
-}
+import { pressButton } from "../support/navigation";
+import { createPair } from "../support/pairs";
+import { blockUser } from "../support/reports";
 
 const getCard = (page: Page) => page.getByTestId("interview-card");
 const getTimeline = (page: Page) => page.getByTestId("timeline");
@@ -19,8 +14,8 @@ test("the helper picks one of the family's times, and both see it confirmed", as
   openApp,
 }) => {
   const { family, helper } = await createPair();
-  const helperPage = await openChat(openApp, helper);
-  const familyPage = await openChat(openApp, family);
+  const helperPage = await openAppAtChat(openApp, helper);
+  const familyPage = await openAppAtChat(openApp, family);
   await pressButton({ page: familyPage }, "Suggest an interview");
   await pressButton({ page: familyPage }, "Add another time");
   await familyPage.locator("input[type=time]").last().fill("16:30");
@@ -36,8 +31,8 @@ test("the helper picks one of the family's times, and both see it confirmed", as
 test("the family sees that the helper declined", async ({ openApp }) => {
   const pair = await createPair();
   await proposeInterview(pair);
-  const familyPage = await openChat(openApp, pair.family);
-  const helperPage = await openChat(openApp, pair.helper);
+  const familyPage = await openAppAtChat(openApp, pair.family);
+  const helperPage = await openAppAtChat(openApp, pair.helper);
 
   await pressButton({ page: helperPage }, "Decline");
   await pressButton({ page: helperPage }, "Yes, decline it");
@@ -49,7 +44,7 @@ test("the family sees that the helper declined", async ({ openApp }) => {
 test("the pinned interview can be cancelled from its sheet", async ({ openApp }) => {
   const pair = await createPair();
   await scheduleInterview(pair);
-  const page = await openChat(openApp, pair.family);
+  const page = await openAppAtChat(openApp, pair.family);
 
   await pressButton({ page }, "Interview · Tomorrow, 10:00");
   await pressButton({ page }, "Cancel interview");
@@ -62,8 +57,8 @@ test("the pinned interview can be cancelled from its sheet", async ({ openApp })
 test("the call button of a due interview rings the helper", async ({ openApp }) => {
   const pair = await createPair();
   await scheduleDueInterview(pair);
-  const helperPage = await openChat(openApp, pair.helper);
-  const familyPage = await openChat(openApp, pair.family);
+  const helperPage = await openAppAtChat(openApp, pair.helper);
+  const familyPage = await openAppAtChat(openApp, pair.family);
 
   await pressButton({ page: familyPage }, "Call now");
 
@@ -73,10 +68,10 @@ test("the call button of a due interview rings the helper", async ({ openApp }) 
 test("a block cancels the interview in the blocked user's open chat", async ({ openApp }) => {
   const pair = await createPair();
   await scheduleInterview(pair);
-  const page = await openChat(openApp, pair.family);
+  const page = await openAppAtChat(openApp, pair.family);
   await expect(getCard(page)).toBeVisible();
 
-  await callApi(pair.helper, "PUT", `/blocks/${pair.family.me.id}`);
+  await blockUser(pair.helper, pair.family);
 
   await expect(getTimeline(page)).toContainText("Interview cancelled");
 });

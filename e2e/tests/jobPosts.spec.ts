@@ -1,24 +1,22 @@
 import type { Page } from "@playwright/test";
 
-import {
-  callApi,
-  createFamily,
-  createHelper,
-  expect,
-  type OpenApp,
-  test,
-} from "../support/fixtures";
-import { createJobPost, createUniqueTitle, openMoreItem } from "../support/jobPosts";
-import { pressButton } from "../support/scenarios";
+import { callApi, createFamily, createHelper, createUniqueName } from "../support/api";
+import { expect, type OpenApp, SHARED_LIST_OPTIONS, test } from "../support/fixtures";
+import { closeJobPost, createJobPost } from "../support/jobPosts";
+import { openMoreItem, pressButton } from "../support/navigation";
 
-const findBoardPost = (page: Page, title: string) =>
+const getBoardPost = (page: Page, title: string) =>
   page.getByTestId("board-job-post").filter({ hasText: title });
 
-async function openOwnPosts(openApp: OpenApp, isSubscriber = true) {
+async function openJobBoard(openApp: OpenApp) {
+  return openApp(await createHelper(), SHARED_LIST_OPTIONS);
+}
+
+async function openOwnPosts(openApp: OpenApp, { isSubscriber = true } = {}) {
   const family = await createFamily({ isSubscriber });
   await createJobPost(family);
   const page = await openApp(family);
-  await openMoreItem(page, "Job posts");
+  await openMoreItem({ page }, "JobPosts");
   return page;
 }
 
@@ -32,19 +30,19 @@ async function fillNewPost(page: Page, title: string) {
 }
 
 test("a subscriber's post reaches the job board", async ({ openApp }) => {
-  const title = createUniqueTitle();
+  const title = createUniqueName("Cook");
   const familyPage = await openOwnPosts(openApp);
   await fillNewPost(familyPage, title);
   await pressButton({ page: familyPage }, "Post job");
   await expect(familyPage.getByTestId("own-job-post").getByText(title)).toBeVisible();
 
-  const helperPage = await openApp(await createHelper());
+  const helperPage = await openJobBoard(openApp);
 
-  await expect(findBoardPost(helperPage, title)).toContainText("฿15,000–18,000");
+  await expect(getBoardPost(helperPage, title)).toContainText("฿15,000–18,000");
 });
 
 test("a free-tier family is told that its post is hidden", async ({ openApp }) => {
-  const page = await openOwnPosts(openApp, false);
+  const page = await openOwnPosts(openApp, { isSubscriber: false });
 
   await expect(
     page.getByText("Helpers see your posts only while you are subscribed."),
@@ -103,13 +101,13 @@ test("a filter narrows the job board", async ({ openApp }) => {
   const family = await createFamily({ isSubscriber: true });
   const liveInPost = await createJobPost(family, { liveIn: "yes" });
   const liveOutPost = await createJobPost(family, { liveIn: "no" });
-  const page = await openApp(await createHelper());
-  await expect(findBoardPost(page, liveOutPost.title)).toBeVisible();
+  const page = await openJobBoard(openApp);
+  await expect(getBoardPost(page, liveOutPost.title)).toBeVisible();
 
   await page.getByRole("checkbox", { name: "Live-in" }).click();
 
-  await expect(findBoardPost(page, liveOutPost.title)).toBeHidden();
-  await expect(findBoardPost(page, liveInPost.title)).toBeVisible();
+  await expect(getBoardPost(page, liveOutPost.title)).toBeHidden();
+  await expect(getBoardPost(page, liveInPost.title)).toBeVisible();
 });
 
 test("a post's detail shows the household note", async ({ openApp }) => {
@@ -117,7 +115,7 @@ test("a post's detail shows the household note", async ({ openApp }) => {
   const profile = { displayName: "Anna", district: "1039", householdNote: "Twins and a dog" };
   await callApi(family, "PUT", "/me/family-profile", profile);
   const post = await createJobPost(family);
-  const page = await openApp(await createHelper());
+  const page = await openJobBoard(openApp);
 
   await pressButton({ page }, post.title);
 
@@ -126,9 +124,9 @@ test("a post's detail shows the household note", async ({ openApp }) => {
 
 test("Message family opens a chat with the post's family", async ({ openApp }) => {
   const post = await createJobPost(await createFamily({ isSubscriber: true }));
-  const page = await openApp(await createHelper());
+  const page = await openJobBoard(openApp);
 
-  await findBoardPost(page, post.title).getByRole("button", { name: "Message family" }).click();
+  await getBoardPost(page, post.title).getByRole("button", { name: "Message family" }).click();
 
   await expect(page.getByRole("textbox")).toBeEditable();
 });
@@ -138,11 +136,11 @@ test("a post that has closed leaves the board when Message family is refused", a
 }) => {
   const family = await createFamily({ isSubscriber: true });
   const post = await createJobPost(family);
-  const page = await openApp(await createHelper());
-  await expect(findBoardPost(page, post.title)).toBeVisible();
-  await callApi(family, "PUT", `/job-posts/${post.id}/status`, { status: "closed" });
+  const page = await openJobBoard(openApp);
+  await expect(getBoardPost(page, post.title)).toBeVisible();
+  await closeJobPost(family, post);
 
-  await findBoardPost(page, post.title).getByRole("button", { name: "Message family" }).click();
+  await getBoardPost(page, post.title).getByRole("button", { name: "Message family" }).click();
 
-  await expect(findBoardPost(page, post.title)).toBeHidden();
+  await expect(getBoardPost(page, post.title)).toBeHidden();
 });

@@ -1,9 +1,9 @@
 import { catalogues } from "../../mobile/src/i18n/catalogues";
 import { SCENARIOS } from "../scenarios";
-import { createHelper, expect, test } from "../support/fixtures";
+import { createHelper } from "../support/api";
+import { expect, test } from "../support/fixtures";
+import { openMoreItem, pressButton } from "../support/navigation";
 import { openScenario } from "../support/openScenario";
-import { openTab, pressButton } from "../support/scenarios";
-import { createTranslator } from "../support/translation";
 
 function listEntries(node: object, prefix = ""): [key: string, text: string][] {
   return Object.entries(node).flatMap(([name, child]): [string, string][] =>
@@ -42,10 +42,8 @@ test.describe.configure({ mode: "parallel" });
 
 test("acceptance 12: a helper switches the interface to Lao", async ({ openApp }) => {
   const page = await openApp(await createHelper());
-  const context = { page, t: await createTranslator("en") };
-  await openTab(context, "More");
-  await pressButton(context, "Settings");
-  await pressButton(context, "App language");
+  await openMoreItem({ page }, "Settings");
+  await pressButton({ page }, "App language");
 
   await page.getByRole("radio", { name: "ລາວ" }).click();
 

@@ -1,14 +1,9 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
-import { createCallPair } from "../support/calls";
-import { type Account, callApi, expect, test } from "../support/fixtures";
-import { pressButton } from "../support/scenarios";
-
-function sendMessage(sender: Account, chatId: string, text: string) {
-  return callApi(sender, "POST", "/messages", { chatId, text, clientId: randomUUID() });
-}
+import { callApi } from "../support/api";
+import { expect, test } from "../support/fixtures";
+import { openMoreItem, pressButton } from "../support/navigation";
+import { createEmptyPair, postMessage } from "../support/pairs";
 
 function getPushBodies(page: Page): Promise<string[]> {
   return page.evaluate(() => recordedPushes.map(({ payload }) => payload.body));
@@ -24,31 +19,30 @@ function waitForSocket(page: Page): Promise<void> {
 }
 
 test("a message reaches the recipient's push gateway", async ({ openApp }) => {
-  const { family, helper, chatId } = await createCallPair();
+  const pair = await createEmptyPair();
   let socketConnected;
-  const page = await openApp(helper, {
+  const page = await openApp(pair.helper, {
     preparePage: async (newPage) => void (socketConnected = waitForSocket(newPage)),
   });
   await socketConnected;
   await page.getByRole("tab", { name: "More" }).waitFor();
 
-  await sendMessage(family, chatId, "Are you free today?");
+  await postMessage(pair, "family", "Are you free today?");
 
   await expect.poll(() => getPushBodies(page)).toEqual(["Are you free today?"]);
 });
 
 test("with notifications denied, the inbox still leads to the chat", async ({ openApp }) => {
-  const { family, helper, chatId } = await createCallPair();
-  const page = await openApp(helper, { permissions: [] });
-  await sendMessage(family, chatId, "Are you free today?");
-  await page.getByRole("tab", { name: "More" }).click();
-  await pressButton({ page }, /Notifications/);
+  const pair = await createEmptyPair();
+  const page = await openApp(pair.helper, { permissions: [] });
+  await postMessage(pair, "family", "Are you free today?");
+  await openMoreItem({ page }, "Notifications");
   await expect(page.getByText("1 unread")).toBeVisible();
 
   await pressButton({ page }, /Are you free today/);
 
   await expect(page.getByRole("button", { name: "Call", exact: true })).toBeVisible();
   await expect
-    .poll(() => callApi(helper, "GET", "/notifications/unread-count"))
+    .poll(() => callApi(pair.helper, "GET", "/notifications/unread-count"))
     .toEqual({ unreadCount: 0 });
 });

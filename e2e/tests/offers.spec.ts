@@ -1,36 +1,31 @@
 import type { Page } from "@playwright/test";
 
 import type { Schemas } from "../../mobile/src/api/types";
-import { type Account, callApi, expect, type OpenApp, test } from "../support/fixtures";
-import { createHiredPair, createPair, resumeListing, sendOffer } from "../support/hires";
-import { pressButton } from "../support/scenarios";
+import { callApi } from "../support/api";
+import { openAppAtChat } from "../support/chats";
+import { expect, test } from "../support/fixtures";
+import { createHiredPair, resumeListing, sendOffer } from "../support/hires";
+import { pressButton, pressExactButton } from "../support/navigation";
+import { createPair } from "../support/pairs";
 
-async function openChat(openApp: OpenApp, account: Account): Promise<Page> {
-  const page = await openApp(account);
-  await page.getByRole("tab", { name: "Chats" }).click();
-  await pressButton({ page }, account.me.role === "family" ? /Noi/ : /Anna/);
-  return page;
-}
-
-const pressExactButton = (page: Page, name: string) => pressButton({ page }, RegExp(`^${name}$`));
 const getSalaryField = (page: Page) => page.getByRole("textbox", { name: "Salary per month" });
 
 test("acceptance 07: an accepted counter-offer makes one hire with the version 2 terms", async ({
   openApp,
 }) => {
   const { family, helper } = await createPair();
-  const familyPage = await openChat(openApp, family);
-  const helperPage = await openChat(openApp, helper);
+  const familyPage = await openAppAtChat(openApp, family);
+  const helperPage = await openAppAtChat(openApp, helper);
 
   await pressButton({ page: familyPage }, "Send offer");
   await getSalaryField(familyPage).fill("14000");
   await pressButton({ page: familyPage }, "Send offer");
-  await pressExactButton(helperPage, "Counter");
+  await pressExactButton({ page: helperPage }, "Counter");
   await getSalaryField(helperPage).fill("๑๕๐๐๐");
   await pressButton({ page: helperPage }, "Send counter-offer");
   await expect(familyPage.getByRole("heading", { name: "Noi’s counter-offer" })).toBeVisible();
   await expect(familyPage.getByLabel("Was ฿14,000")).toBeVisible();
-  await pressExactButton(familyPage, "Accept");
+  await pressExactButton({ page: familyPage }, "Accept");
   await pressButton({ page: familyPage }, "Accept these terms");
 
   await expect(familyPage.getByText("Nothing for today")).toBeVisible();
@@ -41,7 +36,7 @@ test("acceptance 07: an accepted counter-offer makes one hire with the version 2
 
 test("terms below the labour law warn both sides and can still be sent", async ({ openApp }) => {
   const { family, helper } = await createPair();
-  const familyPage = await openChat(openApp, family);
+  const familyPage = await openAppAtChat(openApp, family);
   await pressButton({ page: familyPage }, "Send offer");
 
   await getSalaryField(familyPage).fill("9,000");
@@ -50,13 +45,13 @@ test("terms below the labour law warn both sides and can still be sent", async (
   await expect(familyPage.getByText(/Below Bangkok’s minimum wage/)).toBeVisible();
   await pressButton({ page: familyPage }, "Send offer");
 
-  const helperPage = await openChat(openApp, helper);
+  const helperPage = await openAppAtChat(openApp, helper);
   await expect(helperPage.getByText(/Below Bangkok’s minimum wage/)).toBeVisible();
   await expect(helperPage.getByText(/up to 8 working hours a day/)).toBeVisible();
 });
 
 test("a salary that is not a whole amount is a field error", async ({ openApp }) => {
-  const page = await openChat(openApp, (await createPair()).family);
+  const page = await openAppAtChat(openApp, (await createPair()).family);
   await pressButton({ page }, "Send offer");
 
   await getSalaryField(page).fill("15,5");
@@ -70,26 +65,26 @@ test("accepting an offer that was replaced meanwhile shows the current one", asy
 }) => {
   const pair = await createPair();
   const offer = await sendOffer(pair);
-  const page = await openChat(openApp, pair.helper);
-  await pressExactButton(page, "Accept");
+  const page = await openAppAtChat(openApp, pair.helper);
+  await pressExactButton({ page }, "Accept");
   await callApi(pair.family, "POST", `/offers/${offer.id}/withdraw`);
   await sendOffer(pair, { salaryThb: 16_000 });
 
   await pressButton({ page }, "Accept these terms");
 
   await expect(page.getByRole("alert")).toContainText("This offer has changed");
-  await pressExactButton(page, "Close");
+  await pressExactButton({ page }, "Close");
   await expect(page.getByText("฿16,000", { exact: true })).toBeVisible();
 });
 
 test("a decline closes the sender's card live", async ({ openApp }) => {
   const pair = await createPair();
   await sendOffer(pair);
-  const familyPage = await openChat(openApp, pair.family);
+  const familyPage = await openAppAtChat(openApp, pair.family);
   await expect(familyPage.getByText("Waiting for Noi")).toBeVisible();
-  const helperPage = await openChat(openApp, pair.helper);
+  const helperPage = await openAppAtChat(openApp, pair.helper);
 
-  await pressExactButton(helperPage, "Decline");
+  await pressExactButton({ page: helperPage }, "Decline");
   await pressButton({ page: helperPage }, "Decline offer");
 
   await expect(familyPage.getByText("Declined", { exact: true })).toBeVisible();
@@ -99,7 +94,7 @@ test("a decline closes the sender's card live", async ({ openApp }) => {
 test("a newly hired helper is offered to pause her listing", async ({ openApp }) => {
   const pair = await createHiredPair();
   await resumeListing(pair);
-  const page = await openChat(openApp, pair.helper);
+  const page = await openAppAtChat(openApp, pair.helper);
   await pressButton({ page }, "Open tasks");
 
   await pressButton({ page }, "Pause listing");

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
 import {
@@ -7,24 +5,18 @@ import {
   callApi,
   createFamily,
   createHelper,
-  expect,
-  type OpenApp,
+  createUniqueName,
   signInSeededUser,
-  test,
-} from "../support/fixtures";
-import { createPair } from "../support/hires";
-import { createRatedPair, createWorkedPair } from "../support/household";
+} from "../support/api";
+import { expect, type OpenApp, SHARED_LIST_OPTIONS, test } from "../support/fixtures";
+import { createRatedPair, createWorkedPair, FAMILY_REFERENCE_TEXT } from "../support/household";
 import { createJobPost } from "../support/jobPosts";
-import { openTab, pressButton } from "../support/scenarios";
-import { createTranslator } from "../support/translation";
+import { openHire, openReports, openTab, pressButton } from "../support/navigation";
+import { createPair, getPeerName } from "../support/pairs";
 
-const FAMILY_TEXT = "เด็ก ๆ รักเธอมาก ตรงเวลาเสมอ";
-
-async function openHire(openApp: OpenApp, account: Account, name: string) {
+async function openAppAtHire(openApp: OpenApp, account: Account) {
   const page = await openApp(account);
-  const t = await createTranslator("en");
-  await openTab({ page, t }, "Tasks");
-  await pressButton({ page }, t("hires.openDetails", { name }));
+  await openHire({ page }, getPeerName(account));
   return page;
 }
 
@@ -37,8 +29,8 @@ async function writeReference(page: Page, rating: number, text: string) {
 
 test("a reference stays hidden until the other side writes one", async ({ openApp }) => {
   const { family, helper } = await createWorkedPair();
-  const familyPage = await openHire(openApp, family, "Noi");
-  const helperPage = await openHire(openApp, helper, "Anna");
+  const familyPage = await openAppAtHire(openApp, family);
+  const helperPage = await openAppAtHire(openApp, helper);
 
   await writeReference(familyPage, 5, "Wonderful with children");
   await expect(helperPage.getByText(/Anna wrote you a reference\. Write yours/)).toBeVisible();
@@ -51,8 +43,8 @@ test("a reference stays hidden until the other side writes one", async ({ openAp
 
 test("the only reply reaches the author", async ({ openApp }) => {
   const { family, helper } = await createRatedPair();
-  const familyPage = await openHire(openApp, family, "Noi");
-  const helperPage = await openHire(openApp, helper, "Anna");
+  const familyPage = await openAppAtHire(openApp, family);
+  const helperPage = await openAppAtHire(openApp, helper);
 
   await pressButton({ page: helperPage }, "Write a reply");
   await helperPage.getByLabel("Your reply").fill("Thank you, Anna");
@@ -68,30 +60,28 @@ test("another family reads and translates a reference on Profile Detail", async 
   await callApi(reader, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
   const page = await openApp(reader);
 
-  await openTab({ page, t: await createTranslator("en") }, "Shortlist");
+  await openTab({ page }, "Shortlist");
   await page.getByRole("button", { name: /Noi/ }).first().click();
   await pressButton({ page }, "Translate");
 
-  await expect(page.getByText(`[en] ${FAMILY_TEXT}`)).toBeVisible();
+  await expect(page.getByText(`[en] ${FAMILY_REFERENCE_TEXT}`)).toBeVisible();
   await expect(page.getByText("Anna")).toHaveCount(0);
 });
 
 test("an admin removes a reference that a reader of a job post reported", async ({ openApp }) => {
-  const authorName = `Noi ${randomUUID().slice(0, 8)}`;
+  const authorName = createUniqueName("Noi");
   const { family } = await createRatedPair(await createPair(authorName));
   const post = await createJobPost(family);
-  const t = await createTranslator("en");
-  const readerPage = await openApp(await createHelper({ displayName: "Dao" }));
+  const readerPage = await openApp(await createHelper({ displayName: "Dao" }), SHARED_LIST_OPTIONS);
   await pressButton({ page: readerPage }, RegExp(`^${post.title}`));
   await pressButton({ page: readerPage }, "Report this reference");
-  await readerPage.getByRole("radio", { name: t("safety.reasons.other") }).click();
+  await readerPage.getByRole("radio", { name: "Other" }).click();
   await readerPage.getByLabel("Details").fill("This is not true.");
   await pressButton({ page: readerPage }, "Submit report");
   await expect(readerPage.getByText("Report sent")).toBeVisible();
 
-  const adminPage = await openApp(await signInSeededUser("admin"));
-  await openTab({ page: adminPage, t }, "Reports");
-  await pressButton({ page: adminPage }, RegExp(authorName));
+  const adminPage = await openApp(await signInSeededUser("admin"), SHARED_LIST_OPTIONS);
+  await openReports({ page: adminPage }, authorName);
   await pressButton({ page: adminPage }, "Remove reference");
   await expect(adminPage.getByRole("heading", { name: "Remove reference" })).toBeVisible();
   await pressButton({ page: adminPage }, "Remove reference");

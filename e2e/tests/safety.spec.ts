@@ -1,22 +1,38 @@
 import type { Page } from "@playwright/test";
 
-import { createFamily, createHelper, expect, signInSeededUser, test } from "../support/fixtures";
-import { blockUser, createSuspiciousChat, DEPOSIT_REQUEST, reportUser } from "../support/reports";
-import { pressButton } from "../support/scenarios";
+import { createFamily, createHelper, createUniqueName, signInSeededUser } from "../support/api";
+import { expect, type OpenApp, SHARED_LIST_OPTIONS, test } from "../support/fixtures";
+import {
+  getVisibleText,
+  openAccount,
+  openBlockedUsers,
+  openChat,
+  openMoreItem,
+  openReports,
+  openTab,
+  pressButton,
+  pressExactButton,
+} from "../support/navigation";
+import { createEmptyPair, postMessage } from "../support/pairs";
+import { blockUser, reportUser, suspendByReports } from "../support/reports";
 
-const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
-const getVisibleText = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
+const DEPOSIT_REQUEST = "Please send ฿5,000 first.";
 
-async function openChat(page: Page, name: RegExp) {
-  await openTab(page, "Chats");
-  await pressButton({ page }, name);
-  await expect(page.getByRole("button", { name: "Report", exact: true })).toBeVisible();
+/** A pair whose chat holds the helper's `DEPOSIT_REQUEST`. */
+async function createSuspiciousPair() {
+  const helperName = createUniqueName("Rattana");
+  const pair = await createEmptyPair(helperName);
+  await postMessage(pair, "helper", DEPOSIT_REQUEST);
+  return { ...pair, helperName };
 }
 
-async function openBlockedUsers(page: Page) {
-  await openTab(page, "More");
-  await pressButton({ page }, "Settings");
-  await pressButton({ page }, /^Blocked/);
+async function openAdminApp(openApp: OpenApp) {
+  return openApp(await signInSeededUser("admin"), SHARED_LIST_OPTIONS);
+}
+
+async function openReportSheet(page: Page, peerName: string) {
+  await openChat({ page }, peerName);
+  await pressExactButton({ page }, "Report");
 }
 
 /** Presses the button, then the one with the same label in the sheet that asks to confirm. */
@@ -26,20 +42,13 @@ async function pressAndConfirm(page: Page, name: string) {
   await sheet.getByRole("button", { name, exact: true }).click();
 }
 
-async function openAccount(page: Page, email: string | null) {
-  await openTab(page, "Users");
-  await page.getByLabel("Name or email").fill(String(email));
-  await pressButton({ page }, String(email));
-}
-
 test("acceptance 11: a reported user is hidden from the reporter and enters the queue", async ({
   openApp,
 }) => {
-  const { family } = await createSuspiciousChat("Rattana");
+  const { family, helperName } = await createSuspiciousPair();
   const page = await openApp(family);
-  await openChat(page, /Rattana/);
 
-  await pressButton({ page }, "Report");
+  await openReportSheet(page, helperName);
   await page.getByRole("radio", { name: "Fraud" }).click();
   await page.getByLabel("Details").fill("She asked for a deposit.");
   await pressButton({ page }, "Submit report");
@@ -47,24 +56,23 @@ test("acceptance 11: a reported user is hidden from the reporter and enters the 
   await expect(page.getByRole("heading", { name: "Report sent" })).toBeVisible();
   await pressButton({ page }, "Done");
   await expect(page.getByRole("heading", { name: "Chats", exact: true })).toBeVisible();
-  await expect(page.getByText("Rattana")).toHaveCount(0);
+  await expect(page.getByText(helperName)).toHaveCount(0);
 
-  const adminPage = await openApp(await signInSeededUser("admin"));
-  await openTab(adminPage, "Reports");
-  await pressButton({ page: adminPage }, /Rattana/);
+  const adminPage = await openAdminApp(openApp);
+  await openReports({ page: adminPage }, helperName);
   await expect(adminPage.getByText("She asked for a deposit.")).toBeVisible();
   await expect(adminPage.getByText(DEPOSIT_REQUEST)).toBeVisible();
 });
 
 test("a report that fails keeps its text and is retried under the same id", async ({ openApp }) => {
-  const page = await openApp((await createSuspiciousChat("Malai")).family);
+  const { family, helperName } = await createSuspiciousPair();
+  const page = await openApp(family);
   const reportIds: string[] = [];
   await page.route("**/users/*/reports", (route) => {
     reportIds.push(route.request().postDataJSON().id);
     return reportIds.length === 1 ? route.abort() : route.fulfill({ status: 204 });
   });
-  await openChat(page, /Malai/);
-  await pressButton({ page }, "Report");
+  await openReportSheet(page, helperName);
   await page.getByRole("radio", { name: "Other" }).click();
   await page.getByLabel("Details").fill("She shouted.");
 
@@ -78,9 +86,9 @@ test("a report that fails keeps its text and is retried under the same id", asyn
 });
 
 test("closing a report with details asks first", async ({ openApp }) => {
-  const page = await openApp((await createSuspiciousChat("Pranee")).family);
-  await openChat(page, /Pranee/);
-  await pressButton({ page }, "Report");
+  const { family, helperName } = await createSuspiciousPair();
+  const page = await openApp(family);
+  await openReportSheet(page, helperName);
   await page.getByLabel("Details").fill("She shouted.");
 
   await pressButton({ page }, "Close");
@@ -89,37 +97,36 @@ test("closing a report with details asks first", async ({ openApp }) => {
 });
 
 test("a block closes the other side's open chat", async ({ openApp }) => {
-  const { family, helper } = await createSuspiciousChat("Wanida");
+  const { family, helper, helperName } = await createSuspiciousPair();
   const [familyPage, helperPage] = [await openApp(family), await openApp(helper)];
-  await openChat(helperPage, /Anna/);
+  await openChat({ page: helperPage }, "Anna");
   await expect(helperPage.getByRole("textbox")).toBeVisible();
-  await openChat(familyPage, /Wanida/);
 
-  await pressButton({ page: familyPage }, "Report");
+  await openReportSheet(familyPage, helperName);
   await pressAndConfirm(familyPage, "Block");
 
-  await expect(familyPage.getByText("You blocked Wanida")).toBeVisible();
+  await expect(familyPage.getByText(`You blocked ${helperName}`)).toBeVisible();
   await expect(helperPage.getByRole("textbox")).toHaveCount(0);
 });
 
 test("showing a reported user again brings the chat back", async ({ openApp }) => {
-  const { family, helper } = await createSuspiciousChat("Sunisa");
+  const { family, helper, helperName } = await createSuspiciousPair();
   await reportUser(family, helper);
   const page = await openApp(family);
-  await openBlockedUsers(page);
+  await openBlockedUsers({ page });
 
   await pressAndConfirm(page, "Show again");
 
   await expect(page.getByText("Nobody is blocked")).toBeVisible();
-  await openTab(page, "Chats");
-  await expect(getVisibleText(page, "Sunisa")).toBeVisible();
+  await openTab({ page }, "Chats");
+  await expect(getVisibleText(page, helperName)).toBeVisible();
 });
 
 test("unblocking removes the user from the list", async ({ openApp }) => {
   const family = await createFamily();
   await blockUser(family, await createHelper());
   const page = await openApp(family);
-  await openBlockedUsers(page);
+  await openBlockedUsers({ page });
 
   await pressAndConfirm(page, "Unblock");
 
@@ -127,26 +134,26 @@ test("unblocking removes the user from the list", async ({ openApp }) => {
 });
 
 test("a suspension signs the user out and removes their queue entry", async ({ openApp }) => {
-  const { family, helper } = await createSuspiciousChat("Kanya");
+  const { family, helper, helperName } = await createSuspiciousPair();
   await reportUser(family, helper);
   const helperPage = await openApp(helper);
-  await openChat(helperPage, /Anna/);
-  const page = await openApp(await signInSeededUser("admin"));
-  await openTab(page, "Reports");
-  await pressButton({ page }, /Kanya/);
+  await openChat({ page: helperPage }, "Anna");
+  await expect(helperPage.getByRole("textbox")).toBeVisible();
+  const page = await openAdminApp(openApp);
+  await openReports({ page }, helperName);
 
   await pressAndConfirm(page, "Suspend");
 
   await expect(page.getByText("Reported users")).toBeVisible();
-  await expect(getVisibleText(page, "Kanya")).toHaveCount(0);
+  await expect(getVisibleText(page, helperName)).toHaveCount(0);
   await expect(helperPage.getByText(/suspended/i).first()).toBeVisible();
 });
 
 test("an admin reinstates an automatically suspended helper", async ({ openApp }) => {
   const helper = await createHelper();
-  for (let index = 0; index < 3; index += 1) await reportUser(await createFamily(), helper);
-  const page = await openApp(await signInSeededUser("admin"));
-  await openAccount(page, helper.me.email);
+  await suspendByReports(helper);
+  const page = await openAdminApp(openApp);
+  await openAccount({ page }, helper.me.email!);
 
   await pressAndConfirm(page, "Reinstate");
 
@@ -157,9 +164,9 @@ test("an admin reinstates an automatically suspended helper", async ({ openApp }
 test("a granted subscription reaches the family's open app", async ({ openApp }) => {
   const family = await createFamily({ freeViewsUsed: 5 });
   const familyPage = await openApp(family);
-  await openTab(familyPage, "More");
-  const page = await openApp(await signInSeededUser("admin"));
-  await openAccount(page, family.me.email);
+  await openTab({ page: familyPage }, "More");
+  const page = await openAdminApp(openApp);
+  await openAccount({ page }, family.me.email!);
 
   await pressButton({ page }, "Grant a subscription");
   await pressButton({ page }, "Save");
@@ -169,24 +176,26 @@ test("a granted subscription reaches the family's open app", async ({ openApp })
 });
 
 test("an ended subscription appears in the audit log", async ({ openApp }) => {
-  const family = await createFamily({ displayName: "Ingrid", isSubscriber: true });
-  const page = await openApp(await signInSeededUser("admin"));
-  await openAccount(page, family.me.email);
+  const displayName = createUniqueName("Ingrid");
+  const family = await createFamily({ displayName, isSubscriber: true });
+  const page = await openAdminApp(openApp);
+  await openAccount({ page }, family.me.email!);
 
   await pressAndConfirm(page, "End the subscription");
 
   await expect(page.getByText("No subscription")).toBeVisible();
   await pressButton({ page }, "Back");
-  await openTab(page, "More");
-  await pressButton({ page }, "Audit log");
-  await expect(page.getByRole("button", { name: /Subscription ended.*Ingrid/ })).toBeVisible();
+  await openMoreItem({ page }, "AuditLog");
+  await expect(
+    page.getByRole("button", { name: RegExp(`Subscription ended.*${displayName}`) }),
+  ).toBeVisible();
 });
 
 test("an account leads to its reports", async ({ openApp }) => {
-  const page = await openApp(await signInSeededUser("admin"));
-  await openAccount(page, "victor@example.com");
+  const page = await openAdminApp(openApp);
+  await openAccount({ page }, "victor@example.com");
 
-  await pressButton({ page }, /^Reports$/);
+  await pressExactButton({ page }, "Reports");
 
   await expect(page.getByRole("heading", { name: "Earlier reports" })).toBeVisible();
 });

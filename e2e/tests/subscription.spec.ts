@@ -1,17 +1,18 @@
 import type { Page } from "@playwright/test";
 
-import { callApi, createFamily, expect, type OpenApp, test } from "../support/fixtures";
-import { createJobPost, openMoreItem } from "../support/jobPosts";
-import { pressButton } from "../support/scenarios";
+import { createFamily, setSubscriptionStatus } from "../support/api";
+import { expect, type OpenApp, test } from "../support/fixtures";
+import { closeJobPost, createJobPost } from "../support/jobPosts";
+import { openMoreItem, pressButton, pressExactButton } from "../support/navigation";
 
 /** Opens the paywall by reopening a post after the subscription has lapsed. */
 async function openPaywallFromClosedPost(openApp: OpenApp): Promise<Page> {
   const family = await createFamily({ isSubscriber: true, freeViewsUsed: 5 });
   const post = await createJobPost(family);
-  await callApi(family, "PUT", `/job-posts/${post.id}/status`, { status: "closed" });
-  await callApi(family, "PUT", "/subscription", { receipt: `test-receipt:none:${family.me.id}` });
+  await closeJobPost(family, post);
+  await setSubscriptionStatus(family, "none");
   const page = await openApp(family);
-  await openMoreItem(page, "Job posts");
+  await openMoreItem({ page }, "JobPosts");
   await pressButton({ page }, "Reopen");
   await expect(page.getByText("You’ve opened your 5 free profiles.")).toBeVisible();
   return page;
@@ -53,7 +54,7 @@ for (const [choice, message] of [
 test("closing the paywall abandons the interrupted action", async ({ openApp }) => {
   const page = await openPaywallFromClosedPost(openApp);
 
-  await pressButton({ page }, /^Close$/);
+  await pressExactButton({ page }, "Close");
 
   await expect(page.getByText("This needs a subscription.")).toBeVisible();
   await expect(page.getByRole("button", { name: "Reopen" })).toBeVisible();
@@ -61,7 +62,7 @@ test("closing the paywall abandons the interrupted action", async ({ openApp }) 
 
 test("cancelling in the store shows when access ends", async ({ openApp }) => {
   const page = await openApp(await createFamily({ isSubscriber: true }));
-  await openMoreItem(page, "Subscription");
+  await openMoreItem({ page }, "Subscription");
 
   await pressButton({ page }, "Manage subscription");
   await pressButton({ page }, /^Cancelled/);
