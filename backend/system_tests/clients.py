@@ -6,13 +6,14 @@ from uuid import uuid4
 
 import jwt
 import requests
-import socketio
 
 from system_tests.processes import wait_until
+from system_tests.socket_client import SOCKET_ERRORS, SocketClient
 from tests.factories.pairs import save_record
 from waijai.models.auth_session import AuthSession
 
 TIMEOUT_SECONDS = 30
+RETRY_INTERVAL_SECONDS = 0.5
 
 
 class HttpClient(requests.Session):
@@ -41,7 +42,7 @@ def create_client(cluster, user, url=None):
     return HttpClient(cluster, jwt.encode({"sid": str(auth_session.id)}, key, "HS256"), url)
 
 
-def read_code(cluster, email):
+def read_sign_in_code(cluster, email):
     mail = [message for message in cluster.mailbox.messages if message["To"] == email][-1]
     return re.search(r"\d{6}", mail.get_body().get_content())[0]
 
@@ -50,7 +51,7 @@ def sign_in_by_mail(cluster, email, role=None):
     client = HttpClient(cluster)
     client.post("/auth/email/request", json={"email": email}).raise_for_status()
     sign_up = role and {"role": role, "uiLang": "en", "chatLang": "en", "hasAcceptedTerms": True}
-    body = {"email": email, "code": read_code(cluster, email), "signUp": sign_up}
+    body = {"email": email, "code": read_sign_in_code(cluster, email), "signUp": sign_up}
     return HttpClient(cluster, client.fetch_json("POST", "/auth/email/verify", json=body)["token"])
 
 
@@ -65,44 +66,41 @@ class ChatClient:
         self._socket = None
 
     def connect(self):
-        self.disconnect()
-        self._socket = socketio.Client(
-            reconnection=False,
-            handle_sigint=False,
-            http_session=self.http,
-            websocket_extra_options={"suppress_origin": True},
-        )
-        self._socket.on("message.new", lambda event: self._store_message(event["message"]))
-        self._socket.connect(
-            self.http.url,
-            auth={"token": self.http.token},
-            transports=["websocket"],
-            wait_timeout=TIMEOUT_SECONDS,
-        )
+        self._socket = SocketClient(self.http, self._handle_event, TIMEOUT_SECONDS)
 
     def disconnect(self):
         if self._socket is not None:
-            self._socket.disconnect()
-
-    def emit_message(self, payload, timeout_seconds=TIMEOUT_SECONDS):
-        return self._socket.call("message.send", payload, timeout=timeout_seconds)
+            self._socket.close()
+            self._socket = None
 
     def build_message(self, text):
         return {"chatId": self.chat_id, "clientId": str(uuid4()), "text": text}
+
+    def emit_message(self, payload):
+        if self._socket is None:
+            self.connect()
+        return self._socket.emit("message.send", payload)
 
     def send_message(self, text):
         payload = self.build_message(text)
 
         def attempt_send():
-            with contextlib.suppress(socketio.exceptions.SocketIOError):
-                if self._socket is None or not self._socket.connected:
-                    self.connect()
-                acknowledgement = self.emit_message(payload, timeout_seconds=10)
-                assert acknowledgement["status"] in (200, 429, 503), acknowledgement
-                return acknowledgement["status"] == 200 and acknowledgement["body"]
-            return None
+            try:
+                acknowledgement = self.emit_message(payload)
+            except SOCKET_ERRORS:
+                self.disconnect()
+                return None
+            assert acknowledgement["status"] in (200, 429, 503), acknowledgement
+            return acknowledgement["status"] == 200 and acknowledgement["body"]
 
-        self.acknowledged_messages.append(wait_until(attempt_send))
+        message = wait_until(attempt_send, interval_seconds=RETRY_INTERVAL_SECONDS)
+        self.acknowledged_messages.append(message)
+
+    def receive_message(self, sequence_number):
+        """Return the message once it has arrived over the socket."""
+        while sequence_number not in self.messages_by_number:
+            self._socket.receive_event()
+        return self.messages_by_number[sequence_number]
 
     def post_until_acknowledged(self, path, body):
         def attempt_post():
@@ -112,7 +110,7 @@ class ChatClient:
                 return response.ok
             return False
 
-        wait_until(attempt_post)
+        wait_until(attempt_post, interval_seconds=RETRY_INTERVAL_SECONDS)
 
     def catch_up(self):
         has_more = True
@@ -128,6 +126,10 @@ class ChatClient:
             for message in page["items"]:
                 self._store_message(message)
             has_more = page["hasMore"]
+
+    def _handle_event(self, event_name, payload):
+        if event_name == "message.new":
+            self._store_message(payload["message"])
 
     def _store_message(self, message):
         self.messages_by_number[message["sequenceNumber"]] = message

@@ -6,6 +6,7 @@ import shutil
 import signal
 import subprocess
 import sys
+from concurrent.futures import ThreadPoolExecutor
 from email import message_from_bytes, policy
 from pathlib import Path
 from string import Template
@@ -70,21 +71,7 @@ class Cluster:
 
         self._smtp = Controller(self.mailbox, hostname="127.0.0.1", port=smtp_port)
         self.postgres = self._create_postgres(postgres_port)
-        self.redis = ManagedProcess(
-            [
-                "redis-server",
-                "--bind",
-                "127.0.0.1",
-                "--port",
-                redis_port,
-                "--save",
-                "",
-                "--dir",
-                directory,
-            ],
-            directory / "redis.log",
-            lambda: is_port_open(redis_port),
-        )
+        self.redis = self._create_redis(redis_port)
         self.servers = [self.create_server(port) for port in self.server_ports]
         celery_command = ["celery", "--app", "waijai.worker:celery"]
         self.worker = self._create_python_process(
@@ -99,8 +86,9 @@ class Cluster:
         self.create_database("waijai")
         self.redis.start()
         self.run_flask_command("db", "upgrade")
-        for process in (self.worker, self.beat, *self.servers, self.nginx):
-            process.start()
+        with ThreadPoolExecutor() as executor:
+            list(executor.map(ManagedProcess.start, (self.worker, self.beat, *self.servers)))
+        self.nginx.start()
 
     def stop(self):
         for process in (self.nginx, *self.servers, self.beat, self.worker, self.redis):
@@ -142,6 +130,14 @@ class Cluster:
             env=self.environment | environment,
         )
 
+    def _create_redis(self, port):
+        return ManagedProcess(
+            ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", ""],
+            self.directory / "redis.log",
+            lambda: is_port_open(port),
+            cwd=self.directory,
+        )
+
     def _create_postgres(self, port):
         data_directory = self.directory / "postgres"
         data_directory.mkdir()
@@ -152,23 +148,15 @@ class Cluster:
             "--username=waijai",
             "--auth=trust",
             "--encoding=UTF8",
+            "--no-sync",
         ]
         subprocess.run(
             [*initdb_command, data_directory], check=True, capture_output=True, **options
         )
+        listen_options = ["-h", "127.0.0.1", "-p", port, "-k", ""]
         ready_command = ["pg_isready", "--quiet", "--dbname", f"{self.postgres_url}/postgres"]
         return ManagedProcess(
-            [
-                find_postgres_program("postgres"),
-                "-D",
-                data_directory,
-                "-h",
-                "127.0.0.1",
-                "-p",
-                port,
-                "-k",
-                "",
-            ],
+            [find_postgres_program("postgres"), "-D", data_directory, *listen_options],
             self.directory / "postgres.log",
             lambda: subprocess.run(ready_command).returncode == 0,
             **options,

@@ -1,4 +1,4 @@
-"""A helper's way from sign-in to approval, over the public API."""
+"""Submits and approves a helper's profile over the public API."""
 
 import subprocess
 from uuid import uuid4
@@ -7,36 +7,38 @@ from system_tests.processes import wait_until
 from waijai.clock import get_bangkok_date
 
 
+def render_media(source_filter, output_path, *output_options):
+    """Return the file that ffmpeg renders from `source_filter`."""
+    command = ["ffmpeg", "-y", "-f", "lavfi", "-i", source_filter, *output_options, output_path]
+    subprocess.run(command, check=True, capture_output=True)
+    return output_path.read_bytes()
+
+
 def upload_video(helper_client, directory):
-    video_id, video_path = uuid4(), directory / "introduction.mp4"
-    subprocess.run(
-        ["ffmpeg", "-y", "-f", "lavfi", "-i", "color=pink:360x640:r=5:d=16", video_path],
-        check=True,
-        capture_output=True,
-    )
-    helper_client.fetch_json("PUT", f"/me/videos/{video_id}", data=video_path.read_bytes())
+    video_id = uuid4()
+    video = render_media("color=pink:360x640:r=5:d=16", directory / "introduction.mp4")
+    helper_client.fetch_json("PUT", f"/me/videos/{video_id}", data=video)
     return video_id
+
+
+def upload_document(helper_client, directory):
+    document_id = uuid4()
+    photo = render_media("color=white:1200x800", directory / "document.jpg", "-frames:v", "1")
+    helper_client.fetch_json("PUT", f"/me/documents/{document_id}", data=photo)
+    return document_id
 
 
 def wait_until_converted(helper_client, video_id):
     wait_until(
         lambda: helper_client.fetch_json("GET", f"/me/videos/{video_id}")["status"] == "ready",
         timeout_seconds=240,
+        interval_seconds=0.5,
     )
 
 
 def submit_profile(helper_client, directory):
-    video_id, document_id, photo_path = (
-        upload_video(helper_client, directory),
-        uuid4(),
-        directory / "document.jpg",
-    )
-    subprocess.run(
-        ["ffmpeg", "-y", "-f", "lavfi", "-i", "color=white:1200x800", "-frames:v", "1", photo_path],
-        check=True,
-        capture_output=True,
-    )
-    helper_client.fetch_json("PUT", f"/me/documents/{document_id}", data=photo_path.read_bytes())
+    video_id = upload_video(helper_client, directory)
+    document_id = upload_document(helper_client, directory)
     wait_until_converted(helper_client, video_id)
     profile = {
         "displayName": "น้ำฝน",

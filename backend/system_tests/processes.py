@@ -1,3 +1,5 @@
+"""Starts processes on loopback and waits for them."""
+
 import contextlib
 import os
 import signal
@@ -5,7 +7,7 @@ import socket
 import subprocess
 import time
 
-START_TIMEOUT_SECONDS = 120
+DEFAULT_TIMEOUT_SECONDS = 120
 
 
 def find_free_port():
@@ -18,12 +20,12 @@ def is_port_open(port):
         return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
-def wait_until(predicate, timeout_seconds=START_TIMEOUT_SECONDS):
+def wait_until(predicate, timeout_seconds=DEFAULT_TIMEOUT_SECONDS, interval_seconds=0.1):
     deadline = time.monotonic() + timeout_seconds
     while not (result := predicate()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"{predicate} is still false after {timeout_seconds=}")
-        time.sleep(0.05)
+        time.sleep(interval_seconds)
     return result
 
 
@@ -52,7 +54,7 @@ class ManagedProcess:
     def stop(self, signal_number=signal.SIGTERM):
         """Signal the main process only, as a service manager does, and return its exit code."""
         self._process.send_signal(signal_number)
-        return self._process.wait(START_TIMEOUT_SECONDS)
+        return self._process.wait(DEFAULT_TIMEOUT_SECONDS)
 
     def kill(self):
         if self._process is not None:

@@ -1,12 +1,19 @@
 import json
 import subprocess
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack
 from types import SimpleNamespace
 
 import psycopg
 import pytest
 
-from system_tests.clients import ChatClient, HttpClient, create_client, read_code, sign_in_by_mail
+from system_tests.clients import (
+    ChatClient,
+    HttpClient,
+    create_client,
+    read_sign_in_code,
+    sign_in_by_mail,
+)
 from system_tests.onboarding import approve_profile, submit_profile
 from system_tests.processes import find_free_port, wait_until
 from tests.factories.pairs import create_chat
@@ -23,6 +30,21 @@ def onboarding(cluster):
     document_id = submit_profile(helper, cluster.directory)
     approve_profile(admin, helper.fetch_json("GET", "/me")["id"])
     return SimpleNamespace(admin=admin, helper=helper, document_id=document_id)
+
+
+@pytest.fixture
+def start_extra_server(cluster):
+    """Start a server that nginx does not know, and return it with its URL."""
+    with ExitStack() as exit_stack:
+
+        def start_server(**environment):
+            port = find_free_port()
+            server = cluster.create_server(port, **environment)
+            exit_stack.callback(server.kill)
+            server.start()
+            return server, f"http://127.0.0.1:{port}"
+
+        yield start_server
 
 
 def test_helper_signs_in_by_smtp_uploads_and_is_approved(onboarding):
@@ -44,7 +66,7 @@ def test_message_reaches_a_user_on_another_server(cluster):
 
     sender.send_message("สวัสดี")
 
-    assert wait_until(lambda: recipient.messages_by_number)[1]["text"] == "สวัสดี"
+    assert recipient.receive_message(sequence_number=1)["text"] == "สวัสดี"
     sender.disconnect()
     recipient.disconnect()
 
@@ -52,7 +74,11 @@ def test_message_reaches_a_user_on_another_server(cluster):
 def test_logs_hold_no_email_code_or_token(cluster, onboarding):
     logs = "".join(path.read_text() for path in cluster.directory.glob("*.log"))
 
-    private_values = [HELPER_EMAIL, f'"{read_code(cluster, HELPER_EMAIL)}', onboarding.helper.token]
+    private_values = [
+        HELPER_EMAIL,
+        f'"{read_sign_in_code(cluster, HELPER_EMAIL)}',
+        onboarding.helper.token,
+    ]
     assert [value for value in private_values if value in logs] == []
 
 
@@ -99,11 +125,9 @@ def test_proxy_refuses_an_oversized_body_with_the_api_error(cluster):
     assert (response.status_code, response.json()["error"]["code"]) == (413, "payload_too_large")
 
 
-def test_request_in_progress_finishes_during_shutdown(cluster):
-    port = find_free_port()
-    server = cluster.create_server(port)
-    server.start()
-    client = create_client(cluster, SubscriberFactory(), f"http://127.0.0.1:{port}")
+def test_request_in_progress_finishes_during_shutdown(cluster, start_extra_server):
+    server, url = start_extra_server()
+    client = create_client(cluster, SubscriberFactory(), url)
 
     with (
         ThreadPoolExecutor() as executor,
@@ -119,8 +143,10 @@ def test_request_in_progress_finishes_during_shutdown(cluster):
         assert (response.result().status_code, exit_code.result()) == (200, 0)
 
 
-def test_restored_backup_serves_the_same_data_and_media(cluster, onboarding, tmp_path):
-    restored_url, port = f"{cluster.postgres_url}/restored", find_free_port()
+def test_restored_backup_serves_the_same_data_and_media(
+    cluster, onboarding, start_extra_server, tmp_path
+):
+    restored_url = f"{cluster.postgres_url}/restored"
     cluster.create_database("restored")
     (tmp_path / "media").mkdir()
     for command in (
@@ -137,8 +163,8 @@ def test_restored_backup_serves_the_same_data_and_media(cluster, onboarding, tmp
         ["tar", "-xf", "media.tar", "-C", "media"],
     ):
         subprocess.run(command, cwd=tmp_path, check=True)
-    server = cluster.create_server(
-        port, DATABASE_URL=restored_url, MEDIA_DIRECTORY=str(tmp_path / "media")
+    _, restored_server_url = start_extra_server(
+        DATABASE_URL=restored_url, MEDIA_DIRECTORY=str(tmp_path / "media")
     )
 
     def read_contents(url):
@@ -152,8 +178,4 @@ def test_restored_backup_serves_the_same_data_and_media(cluster, onboarding, tmp
         assert (video.status_code, document.status_code) == (200, 200)
         return profile, video.content, document.content
 
-    server.start()
-    try:
-        assert read_contents(f"http://127.0.0.1:{port}") == read_contents(cluster.url)
-    finally:
-        server.kill()
+    assert read_contents(restored_server_url) == read_contents(cluster.url)

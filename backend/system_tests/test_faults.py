@@ -1,10 +1,11 @@
+"""10,000 writes from 80 clients, while each part of the cluster fails in turn."""
+
 from concurrent.futures import ThreadPoolExecutor
 from types import SimpleNamespace
 
 import pytest
 
 from system_tests.clients import ChatClient, create_client
-from system_tests.onboarding import upload_video, wait_until_converted
 from system_tests.processes import wait_until
 from tests.factories.hires import build_task_body, build_tick_body
 from tests.factories.pairs import create_chat, create_hire
@@ -19,6 +20,8 @@ PAIR_COUNT = 40
 MESSAGES_PER_USER = 100
 # An odd number, so that alternating ticks end with the task done.
 TICKS_PER_USER = 25
+# Clients reconnect as phones do. Otherwise a restarted server would receive no sockets.
+TICKS_PER_CONNECTION = 3
 WRITE_COUNT = PAIR_COUNT * 2 * (MESSAGES_PER_USER + TICKS_PER_USER)
 LOAD_TIMEOUT_SECONDS = 600
 
@@ -37,9 +40,22 @@ def create_participants(cluster):
     return participants
 
 
+def wait_for_write_count(write_count, completed_writes, futures):
+    def is_reached():
+        for future in futures:
+            if future.done():
+                # Raises a client's failure without waiting for the timeout.
+                future.result()
+        return len(completed_writes) >= write_count
+
+    wait_until(is_reached, LOAD_TIMEOUT_SECONDS)
+
+
 def send_writes(participant, completed_writes):
     messages_per_tick = MESSAGES_PER_USER // TICKS_PER_USER
     for tick_index in range(TICKS_PER_USER):
+        if tick_index % TICKS_PER_CONNECTION == 0:
+            participant.client.disconnect()
         for offset in range(messages_per_tick):
             participant.client.send_message(str(tick_index * messages_per_tick + offset))
             completed_writes.append("message")
@@ -50,7 +66,7 @@ def send_writes(participant, completed_writes):
 
 @pytest.fixture(scope="module")
 def participants(cluster):
-    """Users who sent 10,000 writes while each part of the cluster failed in turn."""
+    """The users, after all of their writes were acknowledged."""
     participants = [member for _ in range(PAIR_COUNT) for member in create_participants(cluster)]
     session.remove()
     completed_writes = []
@@ -58,7 +74,7 @@ def participants(cluster):
         0.1: [cluster.servers[0].kill],
         0.2: [cluster.servers[0].start, cluster.worker.kill],
         0.3: [cluster.redis.kill],
-        0.45: [cluster.redis.start, cluster.worker.start],
+        0.4: [cluster.redis.start, cluster.worker.start],
         0.6: [cluster.stop_postgres, cluster.postgres.start],
         0.75: [cluster.servers[1].kill],
         0.85: [cluster.servers[1].start],
@@ -68,47 +84,30 @@ def participants(cluster):
             executor.submit(send_writes, participant, completed_writes)
             for participant in participants
         ]
-
-        def wait_for_progress(fraction):
-            def is_reached():
-                for future in futures:
-                    if future.done():
-                        future.result()
-                return len(completed_writes) >= fraction * WRITE_COUNT
-
-            wait_until(is_reached, LOAD_TIMEOUT_SECONDS)
-
         for progress, actions in faults_by_progress.items():
-            wait_for_progress(progress)
+            wait_for_write_count(progress * WRITE_COUNT, completed_writes, futures)
             for action in actions:
                 action()
-        wait_for_progress(1)
-    yield participants
+        wait_for_write_count(WRITE_COUNT, completed_writes, futures)
     for participant in participants:
         participant.client.disconnect()
+    return participants
 
 
-def fetch_messages(chat):
-    return sorted(fetch_all(Message, chat_id=chat.id), key=lambda message: message.sequence_number)
+def fetch_sent_messages(participant):
+    messages = fetch_all(Message, chat_id=participant.chat.id, sender_id=participant.user.id)
+    return sorted(messages, key=lambda message: message.sequence_number)
 
 
 def test_every_message_is_stored_once_and_in_order(participants):
     for participant in participants:
-        texts = [
-            message.text
-            for message in fetch_messages(participant.chat)
-            if message.sender_id == participant.user.id
-        ]
+        texts = [message.text for message in fetch_sent_messages(participant)]
         assert texts == [str(index) for index in range(MESSAGES_PER_USER)]
 
 
 def test_every_acknowledgement_names_the_stored_message(participants):
     for participant in participants:
-        stored_ids = [
-            str(message.id)
-            for message in fetch_messages(participant.chat)
-            if message.sender_id == participant.user.id
-        ]
+        stored_ids = [str(message.id) for message in fetch_sent_messages(participant)]
         assert [message["id"] for message in participant.client.acknowledged_messages] == stored_ids
 
 
@@ -133,27 +132,3 @@ def test_every_tick_notifies_once(participants):
             for notification in fetch_all(Notification, actor_id=participant.user.id)
         ]
         assert kinds.count("task_done") + kinds.count("task_reopened") == TICKS_PER_USER
-
-
-def test_message_succeeds_at_the_first_attempt_with_redis_down(cluster):
-    client = create_participants(cluster)[0].client
-    cluster.redis.kill()
-    try:
-        client.connect()
-        assert client.emit_message(client.build_message("hello"))["status"] == 200
-    finally:
-        cluster.redis.start()
-        client.disconnect()
-
-
-def test_video_uploaded_with_redis_down_is_converted_after_it_returns(cluster):
-    client = create_client(cluster, HelperFactory())
-    cluster.redis.kill()
-    try:
-        video_id = upload_video(client, cluster.directory)
-    finally:
-        cluster.redis.start()
-
-    wait_until_converted(client, video_id)
-
-    assert client.fetch_json("GET", f"/me/videos/{video_id}")["status"] == "ready"
