@@ -3,7 +3,6 @@ import { randomInt } from "node:crypto";
 
 import type { Schemas } from "../../mobile/src/api/types";
 import { API_URL } from "./environment";
-import { test } from "./fixtures";
 
 export type Account = Schemas["SignInResult"];
 

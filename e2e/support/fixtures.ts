@@ -37,23 +37,22 @@ function seedLocalStorage(page: Page, values: Record<string, string>) {
   );
 }
 
-/** The app persists its state with a delay, so a test polls this before a restart. */
+/** The app persists its state asynchronously, so a test polls this before a restart. */
 export function readLocalStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
-export const test = baseTest.extend<{ openApp: OpenApp; constantBangkokDate: void }>({
-  // The server runs on the real clock, so a test that would span midnight starts after it.
-  constantBangkokDate: [
-    async ({}, use) => {
-      const remainingMs = getBangkokNow().endOf("day").diffNow().toMillis() + 1;
-      if (remainingMs < MIDNIGHT_MARGIN_MS) await setTimeout(remainingMs);
-      await use();
-    },
-    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
-  ],
+/** The server runs on the real clock, so a test that could span Bangkok's midnight starts after it. */
+async function waitForImminentMidnight() {
+  const remainingMs = getBangkokNow().endOf("day").diffNow().toMillis() + 1;
+  if (remainingMs > MIDNIGHT_MARGIN_MS) return;
+  baseTest.setTimeout(baseTest.info().timeout + remainingMs);
+  await setTimeout(remainingMs);
+}
 
+export const test = baseTest.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, use) => {
+    await waitForImminentMidnight();
     const pages: Page[] = [];
     const pageErrors: Error[] = [];
 

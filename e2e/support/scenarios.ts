@@ -4,7 +4,7 @@ import type { TFunction } from "i18next";
 import type { Account } from "./api";
 import type { OpenAppOptions } from "./fixtures";
 import { openChat } from "./navigation";
-import { createPair, getPeerName, type Pair } from "./pairs";
+import { getPeerName, type Pair } from "./pairs";
 
 export interface ScenarioContext {
   page: Page;
