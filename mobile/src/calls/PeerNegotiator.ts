@@ -93,8 +93,7 @@ export class PeerNegotiator {
     this.isRestartQueued = false;
     this.answerTimer = setTimeout(() => this.settleOffer(), ANSWER_TIMEOUT_MS);
     this.enqueue(async () => {
-      const { sdp = "" } = await this.connection.createOffer({ iceRestart });
-      await this.sendDescription({ type: "offer", sdp });
+      await this.sendDescription("offer", await this.connection.createOffer({ iceRestart }));
     });
   }
 
@@ -106,11 +105,12 @@ export class PeerNegotiator {
 
   private async sendAnswer(): Promise<void> {
     await this.attachLocalTracks();
-    const { sdp = "" } = await this.connection.createAnswer();
-    await this.sendDescription({ type: "answer", sdp });
+    await this.sendDescription("answer", await this.connection.createAnswer());
   }
 
-  private async sendDescription(description: SessionDescription): Promise<void> {
+  private async sendDescription(type: SessionDescription["type"], { sdp }: { sdp?: string }) {
+    if (!sdp) throw new Error(`the description of type=${type} has no sdp`);
+    const description = { type, sdp };
     await this.connection.setLocalDescription(description);
     this.options.sendSignal(description);
   }

@@ -31,5 +31,6 @@ export function createIntegerField(minimum: number, maximum: number, errorKey: s
 export const displayNameField = createRequiredTextField(MAX_NAME_LENGTH);
 export const titleField = createRequiredTextField(MAX_TITLE_LENGTH);
 export const noteField = createOptionalTextField(MAX_NOTE_LENGTH);
+export const requiredNoteField = createRequiredTextField(MAX_NOTE_LENGTH);
 export const salaryField = createIntegerField(1, MAX_SALARY_THB, "validation.salary");
 export const districtField = z.string("validation.district").min(1, "validation.district");

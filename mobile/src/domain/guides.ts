@@ -2,7 +2,13 @@
 import { z } from "zod";
 
 import type { Role, Schemas } from "../api/types";
-import { createIntegerField, createOptionalTextField, displayNameField, noteField } from "./fields";
+import {
+  createIntegerField,
+  createOptionalTextField,
+  displayNameField,
+  noteField,
+  requiredNoteField,
+} from "./fields";
 import type { Hire } from "./hires";
 import { normalizeNumberField } from "./numbers";
 
@@ -31,7 +37,7 @@ export const childFormSchema = z.object({
 
 export const noteFormSchema = z.object({
   topic: z.enum(NOTE_TOPICS),
-  text: noteField.refine((text) => text !== "", "validation.required"),
+  text: requiredNoteField,
 });
 
 export const contactFormSchema = z.object({

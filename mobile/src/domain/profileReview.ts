@@ -2,7 +2,7 @@
 import { z } from "zod";
 
 import { addDays, getBangkokToday } from "./dates";
-import { noteField } from "./fields";
+import { requiredNoteField } from "./fields";
 import { type RejectionReason, STEP_BY_REJECTION_REASON } from "./helperProfile";
 
 // The same limit as the server's schemas/profile_reviews.py.
@@ -35,7 +35,7 @@ export type ApprovalValues = z.infer<typeof approvalSchema>;
 
 export const rejectionSchema = z.object({
   reason: z.enum(REJECTION_REASONS, "validation.chooseOne"),
-  note: noteField.refine((note) => note !== "", "validation.required"),
+  note: requiredNoteField,
 });
 
 export type RejectionValues = z.infer<typeof rejectionSchema>;

@@ -90,9 +90,9 @@ export function flushPendingReads(): AppThunk {
   return (dispatch, getState, { socket }) => {
     for (const [chatId, sequenceNumber] of Object.entries(getState().chat.stored.pendingReads)) {
       const settleRead = () => dispatch(readSettled({ chatId, sequenceNumber }));
-      socket
-        .emit("read", { chatId, sequenceNumber })
-        .then(settleRead, (error: ApiError) => isRetryable(error) || settleRead());
+      socket.emit("read", { chatId, sequenceNumber }).then(settleRead, (error: ApiError) => {
+        if (!isRetryable(error)) settleRead();
+      });
     }
   };
 }

@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus } from "react-native";
 import type { CallRecord, CallSignal } from "../calls/callState";
 import { type CallCommand, callCommandIssued, callRequested, selectCall } from "../store/callSlice";
 import { createFakeAdapters, type FakeAdapters } from "./fakes";
-import type { RecordedRequest } from "./fakes/server";
+import { createRefusal, type RecordedRequest } from "./fakes/server";
 import { startSession } from "./startSession";
 import { buildFamily, buildUserSummary } from "./users";
 
@@ -77,10 +77,8 @@ export async function startPhone() {
         .map(({ body }) => (body as { signal: CallSignal }).signal)
         .filter((signal) => signal.type === type),
     setAppState: (appState: AppStateStatus) => runStep(() => setAppState(appState)),
-    dial: () =>
-      runStep(() =>
-        session.store.dispatch(callRequested({ chatId: "chat-1", peer: buildUserSummary() })),
-      ),
+    dial: (peer = buildUserSummary()) =>
+      runStep(() => session.store.dispatch(callRequested({ chatId: "chat-1", peer }))),
     issueCommand: (command: CallCommand) =>
       runStep(() => session.store.dispatch(callCommandIssued(command))),
     receiveInvite: (overrides?: Partial<CallRecord>) =>
@@ -95,6 +93,13 @@ export async function startPhone() {
       runStep(() => server.sendEvent("call.signal", { callId: getCall()!.id, signal })),
     setConnectionState: (state: string) =>
       runStep(() => getConnection().listeners.onConnectionStateChange(state)),
+    async answerCall() {
+      await phone.receiveInvite();
+      await phone.issueCommand("answerWithVideo");
+    },
+    refuseEvent(eventName: string, status: number, code: string) {
+      server.setHandler(eventName, () => Promise.reject(createRefusal(status, code)));
+    },
     async connectAsCaller() {
       await phone.dial();
       await phone.receiveEvent("call.accept", ACTIVE);

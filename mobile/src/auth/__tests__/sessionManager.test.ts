@@ -80,6 +80,14 @@ test("sign-out leaves no token or data on the phone, even offline", async () => 
   ]);
 });
 
+test("sign-out deletes the cached media", async () => {
+  const { adapters, sessionManager } = await startWithCachedNotes();
+
+  await sessionManager.signOut();
+
+  expect(adapters.clearMediaCache).toHaveBeenCalledTimes(1);
+});
+
 test("a locked keychain is not a sign-out", async () => {
   const { adapters, store, sessionManager } = await startWithCachedNotes();
   adapters.tokenStorage.readToken = () => Promise.reject(new Error("locked"));

@@ -1,5 +1,4 @@
 import { ACTIVE, buildCall, type Phone, startPhone } from "../../test-utils/calls";
-import { createRefusal } from "../../test-utils/fakes/server";
 import type { CallRecord } from "../callState";
 
 let phone: Phone;
@@ -9,23 +8,14 @@ beforeEach(async () => {
   phone = await startPhone();
 });
 
-function refuseEvent(eventName: string, status: number, code: string) {
-  phone.server.setHandler(eventName, () => Promise.reject(createRefusal(status, code)));
-}
-
 function dialWithRefusal(status: number, code: string) {
-  refuseEvent("call.invite", status, code);
+  phone.refuseEvent("call.invite", status, code);
   return phone.dial();
 }
 
 async function dialUntilEnd(ending: Partial<CallRecord>) {
   await phone.dial();
   await phone.receiveEvent("call.end", ending);
-}
-
-async function answerCall() {
-  await phone.receiveInvite();
-  await phone.issueCommand("answerWithVideo");
 }
 
 /** Each exit, the outcome on screen (undefined for no screen), and the steps that lead to it. */
@@ -79,7 +69,7 @@ const EXITS: [string, string | undefined, () => Promise<unknown>][] = [
     "failed",
     async () => {
       await phone.connectAsCaller();
-      refuseEvent("call.heartbeat", 0, "network");
+      phone.refuseEvent("call.heartbeat", 0, "network");
       await jest.advanceTimersByTimeAsync(30_000);
     },
   ],
@@ -91,15 +81,15 @@ const EXITS: [string, string | undefined, () => Promise<unknown>][] = [
         call: buildCall({ status: "missed" }),
         iceServers: [],
       });
-      return answerCall();
+      return phone.answerCall();
     },
   ],
   [
     "an accept that loses to another device",
     undefined,
     () => {
-      refuseEvent("call.accept", 409, "call_on_other_device");
-      return answerCall();
+      phone.refuseEvent("call.accept", 409, "call_on_other_device");
+      return phone.answerCall();
     },
   ],
   [
@@ -165,4 +155,59 @@ test("the end of another call changes nothing", async () => {
   await phone.receiveEvent("call.end", { id: "call-2", status: "missed" });
 
   expect(phone.getCall()?.phase).toBe("active");
+});
+
+test("a call that the callee declined on another device shows no screen", async () => {
+  await phone.receiveInvite();
+
+  await phone.receiveEvent("call.end", { status: "ended", endReason: "declined" });
+
+  expect(phone.getCall()).toBeNull();
+});
+
+test("a command after the end of the call opens no device", async () => {
+  await dialUntilEnd({ status: "missed" });
+
+  await phone.issueCommand("toggleCamera");
+
+  expect(phone.getOpenTrackIds()).toEqual([]);
+});
+
+test("hanging up while the microphone is opening tells the server once", async () => {
+  const { openMicrophone, openTrack } = phone.webRtc;
+  openMicrophone.mockReturnValue(
+    new Promise((resolve) => setTimeout(() => resolve(openTrack("microphone")), 1000)),
+  );
+  await phone.dial();
+
+  await phone.issueCommand("hangUp");
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(phone.server.getRequests("call.end")).toHaveLength(1);
+});
+
+test("a negotiation step that the hang-up aborts logs no warning", async () => {
+  const warn = jest.spyOn(console, "warn");
+  await phone.connectAsCaller();
+  jest
+    .spyOn(phone.getConnection(), "createOffer")
+    .mockReturnValue(new Promise((_resolve, reject) => setTimeout(reject, 1000)));
+  await phone.receiveSignal({ type: "restart_request" });
+
+  await phone.issueCommand("hangUp");
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(warn).not.toHaveBeenCalled();
+});
+
+test("a negotiation step that is queued at the hang-up does not run", async () => {
+  await phone.connectAsCaller();
+  const createOffer = jest.spyOn(phone.getConnection(), "createOffer");
+
+  await Promise.all([
+    phone.receiveSignal({ type: "restart_request" }),
+    phone.issueCommand("hangUp"),
+  ]);
+
+  expect(createOffer).not.toHaveBeenCalled();
 });

@@ -16,16 +16,57 @@ beforeEach(async () => {
   phone = await startPhone();
 });
 
-async function answerCall() {
-  await phone.receiveInvite();
-  await phone.issueCommand("answerWithVideo");
-}
-
 function getSentTrackIds() {
   return phone.getConnection().transceivers.map(({ sender }) => sender.track?.id);
 }
 
 describe("negotiation", () => {
+  test("the connection uses exactly the ICE servers of the server's reply", async () => {
+    const iceServers = [{ urls: ["turn:turn.waijai.test"], username: "user", credential: "hmac" }];
+    phone.server.setHandler("call.accept", { call: buildCall(ACTIVE), iceServers });
+
+    await phone.answerCall();
+
+    expect(phone.getConnection().iceServers).toEqual(iceServers);
+  });
+
+  test("a description without SDP is not sent", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    await phone.answerCall();
+    jest.spyOn(phone.getConnection(), "createAnswer").mockResolvedValue({});
+
+    await phone.receiveSignal(OFFER);
+
+    expect(phone.getSentSignals("answer")).toEqual([]);
+  });
+
+  test("a camera that is turned off before the offer arrives is not sent", async () => {
+    await phone.answerCall();
+    await phone.issueCommand("toggleCamera");
+
+    await phone.receiveSignal(OFFER);
+
+    expect(getSentTrackIds()).toEqual(["microphone", undefined]);
+  });
+
+  test("an answer without a video track leaves the peer's video empty", async () => {
+    await phone.dial();
+    await phone.receiveEvent("call.accept", ACTIVE);
+    phone.getConnection().transceivers[1].receiver.track = null;
+
+    await phone.receiveSignal({ type: "answer", sdp: "answer-sdp" });
+
+    expect(phone.getCall()?.remoteVideoTrackId).toBeNull();
+  });
+
+  test("a connection that fails before any media stays in the connecting phase", async () => {
+    await phone.answerCall();
+
+    await phone.setConnectionState("failed");
+
+    expect(phone.getCall()?.phase).toBe("connecting");
+  });
+
   test("the caller offers once the call is accepted", async () => {
     await phone.dial();
 
@@ -35,7 +76,7 @@ describe("negotiation", () => {
   });
 
   test("the callee answers an offer with its tracks attached", async () => {
-    await answerCall();
+    await phone.answerCall();
 
     await phone.receiveSignal(OFFER);
 
@@ -44,7 +85,7 @@ describe("negotiation", () => {
   });
 
   test("a candidate that precedes the description is added after it", async () => {
-    await answerCall();
+    await phone.answerCall();
     await phone.receiveSignal(CANDIDATE);
 
     await phone.receiveSignal(OFFER);
@@ -58,7 +99,7 @@ describe("negotiation", () => {
       return { call: buildCall(ACTIVE), iceServers: [] };
     });
 
-    await answerCall();
+    await phone.answerCall();
 
     expect(phone.getSentSignals("answer")).toHaveLength(1);
   });
@@ -112,6 +153,14 @@ describe("ICE restart", () => {
     expect(phone.getSentSignals("offer").at(-1)).toMatchObject({ sdp: "restart-offer-sdp" });
   });
 
+  test("does not follow the connecting state", async () => {
+    await phone.connectAsCaller();
+
+    await phone.setConnectionState("connecting");
+
+    expect(phone.getSentSignals("offer")).toEqual([OFFER]);
+  });
+
   test("makes one offer for simultaneous triggers", async () => {
     await phone.connectAsCaller();
 
@@ -142,7 +191,7 @@ describe("ICE restart", () => {
   });
 
   test("is requested by a callee whose offer was lost", async () => {
-    await answerCall();
+    await phone.answerCall();
 
     await jest.advanceTimersByTimeAsync(10_000);
 
@@ -177,6 +226,34 @@ describe("controls", () => {
 
     expect(phone.getOpenTrackIds()).toEqual(["microphone"]);
     expect(phone.getSentSignals("media_state").at(-1)).toMatchObject({ isCameraOn: false });
+  });
+
+  test("turning the camera on again sends it", async () => {
+    await phone.issueCommand("toggleCamera");
+
+    await phone.issueCommand("toggleCamera");
+
+    expect(getSentTrackIds()).toEqual(["microphone", "user-camera"]);
+  });
+
+  test("a second flip returns to the front camera", async () => {
+    await phone.issueCommand("flipCamera");
+
+    await phone.issueCommand("flipCamera");
+
+    expect(getSentTrackIds()).toEqual(["microphone", "user-camera"]);
+  });
+
+  test("the peer's mute and camera state is shown", async () => {
+    await phone.receiveSignal({ type: "media_state", isCameraOn: true, isMuted: true });
+
+    expect(phone.getCall()).toMatchObject({ isPeerCameraOn: true, isPeerMuted: true });
+  });
+
+  test("the inactive state keeps the camera open", async () => {
+    await phone.setAppState("inactive");
+
+    expect(phone.getOpenTrackIds()).toEqual(["microphone", "user-camera"]);
   });
 
   test("flip sends the back camera and closes the front one", async () => {

@@ -3,6 +3,7 @@ import {
   childFormSchema,
   contactFormSchema,
   isGuideClosed,
+  noteFormSchema,
   removePhoneSeparators,
 } from "../guides";
 
@@ -42,4 +43,10 @@ test.each([
   ["family", { status: "ended" }, false],
 ])("for a %s, a hire with %j has isGuideClosed=%s", (role, overrides, isClosed) => {
   expect(isGuideClosed(buildHire(overrides), role)).toBe(isClosed);
+});
+
+test("a note needs a text", () => {
+  const { error } = noteFormSchema.safeParse({ topic: "food", text: " " });
+
+  expect(error.issues).toMatchObject([{ path: ["text"], message: "validation.required" }]);
 });

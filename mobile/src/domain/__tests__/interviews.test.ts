@@ -6,6 +6,7 @@ import {
   collectLatestInterviewRowIds,
   getInterviewPhase,
   interviewFormSchema,
+  isOpenPhase,
   listUpcomingTimes,
 } from "../interviews";
 
@@ -64,4 +65,10 @@ test.each([
   const { error } = interviewFormSchema.safeParse({ mode: "video", slots });
 
   expect(error.issues).toMatchObject([{ path: ["slots", 1], message }]);
+});
+
+test("only a proposed, scheduled or due interview is open", () => {
+  const phases = ["proposed", "scheduled", "due", "declined", "cancelled", "expired", "finished"];
+
+  expect(phases.filter(isOpenPhase)).toEqual(["proposed", "scheduled", "due"]);
 });

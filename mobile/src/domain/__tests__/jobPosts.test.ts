@@ -1,4 +1,5 @@
 import {
+  buildEditedPostValues,
   buildNewPostValues,
   countBoardFilters,
   formatSalaryRange,
@@ -58,4 +59,10 @@ test("several districts count as one filter", () => {
   const filters = { ...NO_BOARD_FILTERS, districts: ["1004", "1039"], salaryMin: 15000 };
 
   expect(countBoardFilters(filters)).toBe(2);
+});
+
+test("a post survives a round trip through its form", () => {
+  const post = jobPostSchema.parse({ ...VALID_VALUES, salaryMax: "18000" });
+
+  expect(jobPostSchema.parse(buildEditedPostValues(post))).toEqual(post);
 });

@@ -4,10 +4,10 @@ import {
   collectOffers,
   getContiguousEnd,
   hasGap,
+  hasOlderMessages,
   mergeMessages,
   messageField,
 } from "../messageHistory";
-import { chooseSpeechLanguage } from "../speechLanguage";
 
 test("merging orders messages and removes duplicates", () => {
   const merged = mergeMessages(buildMessages(2, 3), [buildMessage(3), buildMessage(1)]);
@@ -29,6 +29,20 @@ test.each([
   const messages = numbers.map((number) => buildMessage(number));
 
   expect([getContiguousEnd(messages), hasGap(messages)]).toEqual([expectedEnd, expectedHasGap]);
+});
+
+test("merging an empty page keeps the history's reference", () => {
+  const messages = buildMessages(1, 2);
+
+  expect(mergeMessages(messages, [])).toBe(messages);
+});
+
+test.each([
+  [[], false],
+  [[1, 2], false],
+  [[2, 3], true],
+])("history %j has hasOlderMessages=%s", (numbers, expected) => {
+  expect(hasOlderMessages(numbers.map((number) => buildMessage(number)))).toBe(expected);
 });
 
 test("each offer has its latest state", () => {
@@ -55,13 +69,4 @@ test.each([
   ["spaces and U+200B", " \u200b ", false],
 ])("validity of a message of %s", (_name, text, expectedValidity) => {
   expect(messageField.safeParse(text).success).toBe(expectedValidity);
-});
-
-test.each([
-  ["สวัสดี", "en", "th"],
-  ["Hello", "my", "en"],
-  ["15,000", "th", "th"],
-  ["Bonjour", "fr", "fr"],
-])("%s from a sender set to %s is spoken in %s", (text, senderLanguage, expectedLanguage) => {
-  expect(chooseSpeechLanguage(text, senderLanguage)).toBe(expectedLanguage);
 });

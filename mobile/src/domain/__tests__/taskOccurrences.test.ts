@@ -67,6 +67,16 @@ describe("properties", () => {
     );
   });
 
+  test("a weekly task is in Today on its weekday and on no other day", () => {
+    checkProperty(
+      fc.property(anyDate, anyWeekday, (today, weekday) => {
+        const task = buildTask({ recurrence: "weekly", weekday });
+        const isItsWeekday = (new Date(today).getUTCDay() || 7) === weekday;
+        expect(listTodayOccurrences([task], today)).toHaveLength(isItsWeekday ? 1 : 0);
+      }),
+    );
+  });
+
   test("an open one-time task is in Today from its due date on, and Upcoming before", () => {
     checkProperty(
       fc.property(anyDate, anyDate, (today, dueDate) => {

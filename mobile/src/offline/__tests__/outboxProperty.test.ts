@@ -63,13 +63,13 @@ function createUnreliableServer(attempts: { outcome: string; latencyMs: number }
 async function launchApp(storage, handleSend) {
   const adapters = createFakeAdapters();
   let isKilled = false;
-  const unlessKilled =
+  const suspendAfterKill =
     (operation) =>
     (...parameters) =>
       isKilled ? new Promise(() => undefined) : operation(...parameters);
-  adapters.storage = { ...storage, setItem: unlessKilled(storage.setItem) };
-  adapters.server.setHandler("message.send", unlessKilled(handleSend));
-  adapters.server.setHandler("POST /messages", unlessKilled(handleSend));
+  adapters.storage = { ...storage, setItem: suspendAfterKill(storage.setItem) };
+  adapters.server.setHandler("message.send", suspendAfterKill(handleSend));
+  adapters.server.setHandler("POST /messages", suspendAfterKill(handleSend));
   const { store, stopApp } = await startSession(adapters, buildFamily());
   return {
     store,

@@ -46,6 +46,14 @@ test("a written token is read back", async () => {
   expect(await tokenStorage.readToken()).toBe("token");
 });
 
+test("a token that release 1.0.0 stored is read", async () => {
+  mockKeychain.set("waijai.token", "stored-token");
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem("waijai.installed", "true");
+
+  expect(await tokenStorage.readToken()).toBe("stored-token");
+});
+
 test("a keychain token from an earlier install is ignored", async () => {
   await tokenStorage.writeToken("token");
   await AsyncStorage.clear();

@@ -81,3 +81,63 @@ test("a socket that the server closed connects again", () => {
 
   expect(librarySocket.connect).toHaveBeenCalledTimes(1);
 });
+
+test("the socket uses only WebSocket, and its backoff is capped at 10 s", () => {
+  createSocketPair({ connected: false });
+
+  expect(io).toHaveBeenLastCalledWith("https://api.waijai.test", {
+    autoConnect: false,
+    transports: ["websocket"],
+    reconnectionDelayMax: 10_000,
+  });
+});
+
+test("an accepted event resolves with the acknowledgement's body", async () => {
+  const { librarySocket, socket } = createSocketPair({ connected: true });
+  librarySocket.emitWithAck.mockResolvedValue({ status: 200, body: { id: "message-1" } });
+
+  expect(await socket.emit("message.send", {})).toEqual({ id: "message-1" });
+});
+
+test("a server event reaches only its own subscribers", () => {
+  const { librarySocket, socket } = createSocketPair({ connected: true });
+  const listener = jest.fn();
+  socket.subscribe("read", listener);
+  const [[receiveEvent]] = librarySocket.onAny.mock.calls;
+
+  receiveEvent("read", { chatId: "chat-1" });
+  receiveEvent("me.updated", {});
+
+  expect(listener.mock.calls).toEqual([[{ chatId: "chat-1" }]]);
+});
+
+describe("a refused handshake", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  function refuseHandshake(status) {
+    const pair = createSocketPair({ connected: false });
+    pair.librarySocket.emit("connect_error", { data: { status, body: null } });
+    return pair;
+  }
+
+  test.each([
+    [503, 1],
+    [401, 0],
+  ])("with status %i is retried %i times", (status, expectedCount) => {
+    const { librarySocket } = refuseHandshake(status);
+
+    jest.advanceTimersByTime(10_000);
+
+    expect(librarySocket.connect).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test("is not retried after a disconnect", () => {
+    const { librarySocket, socket } = refuseHandshake(503);
+
+    socket.disconnect();
+    jest.advanceTimersByTime(10_000);
+
+    expect(librarySocket.connect).not.toHaveBeenCalled();
+  });
+});

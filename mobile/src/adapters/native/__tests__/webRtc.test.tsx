@@ -93,3 +93,11 @@ test("the connection state is reported", () => {
 
   expect(listeners.onConnectionStateChange).toHaveBeenCalledWith("connected");
 });
+
+test("the connection gets exactly the given ICE servers", () => {
+  const iceServers = [{ urls: ["turn:turn.waijai.test"], username: "user", credential: "hmac" }];
+
+  nativeWebRtc.createPeerConnection(iceServers, {});
+
+  expect(RTCPeerConnection).toHaveBeenLastCalledWith({ iceServers, bundlePolicy: "max-bundle" });
+});
