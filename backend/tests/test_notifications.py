@@ -125,9 +125,9 @@ def test_reading_the_inbox_tells_the_other_devices(notify, sign_in, connect_sock
     assert socket.get_events("notification.read") == [{}]
 
 
-def test_reading_a_chat_reads_only_its_messages_and_missed_calls(app, notify):
+def test_reading_a_chat_reads_only_the_notifications_of_its_timeline(app, notify):
     helper, family = HelperFactory(), FamilyFactory()
-    for kind in ("message", "missed_call", "task_added"):
+    for kind in ("message", "missed_call", "offer_received", "interview_proposed", "task_added"):
         notify(helper, kind, family)
 
     with app.app_context():

@@ -113,6 +113,12 @@ def test_non_member_cannot_mark_read(connect_socket, chat):
     assert mark_read(connect_socket(HelperFactory()), chat, 1)["status"] == 404
 
 
+def test_reporter_cannot_mark_read(connect_socket, family, helper, chat):
+    create_report(helper, family)
+
+    assert mark_read(connect_socket(helper), chat, 1)["status"] == 404
+
+
 def test_read_marks_message_notification_read(connect_socket, send_messages, family, helper, chat):
     send_messages(family)
 

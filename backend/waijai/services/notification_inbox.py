@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Uuid, bindparam, delete, func, select, type_coerce, update
 
 from waijai.clock import get_current_time
+from waijai.enums import NotificationKind
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.auth_session import AuthSession
@@ -23,6 +24,11 @@ from waijai.services.visibility import build_blocked_condition, build_hidden_con
 # The badge shows "99+" from here on, so counting further is wasted work.
 MAX_UNREAD_COUNT = 100
 RETENTION_PERIOD = timedelta(days=90)
+# The kinds that announce a row of a chat's timeline and open that chat.
+CHAT_KINDS: tuple[NotificationKind, ...] = (
+    "message", "missed_call", "offer_received", "offer_declined", "offer_withdrawn",
+    "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
+)  # fmt: skip
 
 # A null actor matches no report and no block.
 ACTOR_ID = type_coerce(Notification.actor_id, Uuid())
@@ -74,12 +80,8 @@ def mark_inbox_read(user_id: UUID) -> None:
 
 
 def mark_chat_notifications_read(user_id: UUID, other_user_id: UUID) -> None:
-    """Mark the messages and missed calls from `other_user_id` as read. The caller commits."""
-    _mark_read(
-        user_id,
-        Notification.actor_id == other_user_id,
-        Notification.kind.in_(["message", "missed_call"]),
-    )
+    """Mark the `CHAT_KINDS` from `other_user_id` as read. The caller commits."""
+    _mark_read(user_id, Notification.actor_id == other_user_id, Notification.kind.in_(CHAT_KINDS))
 
 
 def delete_notifications_past_retention() -> None:
