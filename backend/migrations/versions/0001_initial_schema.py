@@ -918,6 +918,12 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("details", sa.Text(), nullable=False),
+        sa.Column(
+            "details_translations",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
         sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("job_post_text", sa.Text(), nullable=True),
         sa.Column("reference_id", sa.Uuid(), nullable=True),

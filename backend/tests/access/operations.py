@@ -162,7 +162,9 @@ OPERATIONS = {
     "send_message": Operation(MEMBERS, PAIR_WRITE, MESSAGE),
     "message.send": Operation(MEMBERS, PAIR_WRITE, MESSAGE),
     "read": Operation(MEMBERS, PAIR_READ, {"chatId": "$chat_id", "sequenceNumber": 1}),
-    "create_translation": Operation(MEMBERS, PAIR_READ, {"source": "message", "id": "$message_id"}),
+    "create_translation": Operation(
+        EVERY_ROLE, PAIR_READ, {"source": "message", "id": "$message_id"}
+    ),
     # Interviews
     "list_open_interviews": Operation(MEMBERS, setup=add_interview),
     "create_interview": Operation(MEMBERS, PAIR_WRITE, build_interview_body(id="$new_id")),

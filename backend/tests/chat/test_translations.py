@@ -7,8 +7,8 @@ import time_machine
 
 from tests.factories.job_posts import create_job_post
 from tests.factories.messages import create_text_message
-from tests.factories.pairs import create_chat, create_hire, create_offer, save_record
-from tests.factories.users import FamilyFactory, HelperFactory
+from tests.factories.pairs import create_chat, create_hire, create_offer, create_report, save_record
+from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
 from tests.support.database import fetch_one, update_record
 from waijai.clock import get_current_time
 from waijai.extensions import db
@@ -89,6 +89,27 @@ def test_another_family_gets_404(sign_in, create_source, family, source):
     create_job_post(family)
 
     assert translate(sign_in(FamilyFactory()), source, create_source(source)).status_code == 404
+
+
+@pytest.mark.parametrize("source", [*SOURCES_WITH_PAIR_ACCESS, "job_post_title"])
+def test_admin_gets_404_for_the_text_of_a_member(sign_in, create_source, family, source):
+    create_job_post(family)
+
+    assert translate(sign_in(AdminFactory()), source, create_source(source)).status_code == 404
+
+
+def test_admin_translates_the_details_of_a_report(sign_in, family, helper):
+    report = create_report(helper, family, details="ไม่จ่ายเงิน")
+
+    response = translate(sign_in(AdminFactory()), "report_details", report.id)
+
+    assert response.json["text"] == "[en] ไม่จ่ายเงิน"
+
+
+def test_target_cannot_translate_the_details_of_a_report(sign_in, family, helper):
+    report = create_report(helper, family, details="Rude")
+
+    assert translate(sign_in(family), "report_details", report.id).status_code == 404
 
 
 def test_household_note_is_readable_from_job_board(sign_in, create_source, family):

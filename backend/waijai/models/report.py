@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import ReferencePart, ReportDecision, ReportReason, ReportStatus
 from waijai.extensions import Base
-from waijai.models.columns import CreationTime, PrimaryId, UserId
+from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
 
 
 class Report(Base):
@@ -25,6 +25,7 @@ class Report(Base):
     chat_id: Mapped[UUID | None] = mapped_column(ForeignKey("chats.id"))
     reason: Mapped[ReportReason]
     details: Mapped[str] = mapped_column(default="")
+    details_translations: Mapped[Translations]
     # Copies, taken at the time of the report, of the chat's last messages and of the job post.
     evidence: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     job_post_text: Mapped[str | None]

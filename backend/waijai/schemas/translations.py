@@ -7,7 +7,7 @@ from waijai.schemas.base import Schema
 TranslationSource = Literal[
     "message", "offer_notes", "task_title", "task_notes", "job_post_title", "job_post_schedule",
     "household_note", "review_note", "guide_allergies", "guide_text", "reference_text",
-    "reference_reply",
+    "reference_reply", "report_details",
 ]  # fmt: skip
 
 

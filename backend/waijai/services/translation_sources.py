@@ -17,6 +17,7 @@ from waijai.models.job_post import JobPost
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.reference import Reference
+from waijai.models.report import Report
 from waijai.models.task import Task
 from waijai.models.user import User
 from waijai.schemas.translations import TranslationSource
@@ -79,6 +80,12 @@ def _load_own_helper_profile(user: User, helper_id: UUID) -> HelperProfile:
     return _get_record(HelperProfile, helper_id)
 
 
+def _load_report(user: User, report_id: UUID) -> Report:
+    if user.role != "admin":
+        raise NotFoundError(f"report_id={report_id} is readable only by admins")
+    return _get_record(Report, report_id)
+
+
 def _get_record(model: type[Record], record_id: UUID) -> Record:
     record = db.session.get(model, record_id)
     if record is None:
@@ -117,4 +124,5 @@ TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
     "reference_reply": TranslatableColumn(
         Reference.reply, Reference.reply_translations, get_readable_reference
     ),
+    "report_details": TranslatableColumn(Report.details, Report.details_translations, _load_report),
 }
