@@ -8,6 +8,7 @@ import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { useAppSelector, useMe } from "../../store/hooks";
+import { selectUnsentCount } from "../../store/outboxSlice";
 import { ExportRow } from "./ExportRow";
 
 export function AccountSection() {
@@ -15,7 +16,7 @@ export function AccountSection() {
   const navigation = useNavigation();
   const { email, role } = useMe();
   const { signOut } = useSession();
-  const unsentCount = useAppSelector((state) => state.outbox.length);
+  const unsentCount = useAppSelector(selectUnsentCount);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   return (

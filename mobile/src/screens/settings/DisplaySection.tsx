@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Me } from "../../api/types";
 import { ListGroup, ListRow, SwitchRow } from "../../components/List";
 import { OptionSheet } from "../../components/OptionSheet";
 import { LANGUAGE_AUTONYMS, LANGUAGES } from "../../domain/languages";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
+import { selectPendingChatLanguage, writeQueued } from "../../store/outboxSlice";
 import { preferencesChanged } from "../../store/preferencesSlice";
 import { buildLanguageOption, UiLanguageSheet } from "../common/UiLanguageSheet";
-import { useAccountPreferences } from "./useAccountPreferences";
 
 const THEME_MODE_CHOICES = [
   { value: "system", icon: "phone-portrait-outline" },
@@ -19,9 +20,14 @@ export function DisplaySection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { uiLang, themeMode, isDataSaverOn } = useAppSelector((state) => state.preferences);
-  const { preferences, savePreferences } = useAccountPreferences();
+  const me = useMe();
+  const chatLang = useAppSelector(selectPendingChatLanguage) ?? me.chatLang;
   const [openSheet, setOpenSheet] = useState<"uiLang" | "chatLang" | "theme" | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  function saveLanguages(languages: Partial<Pick<Me, "uiLang" | "chatLang">>) {
+    dispatch(writeQueued({ kind: "languages", languages }));
+  }
 
   return (
     <>
@@ -35,7 +41,7 @@ export function DisplaySection() {
         <ListRow
           icon="language-outline"
           label={t("settings.chatLanguage")}
-          value={LANGUAGE_AUTONYMS[preferences.chatLang]}
+          value={LANGUAGE_AUTONYMS[chatLang]}
           onPress={() => setOpenSheet("chatLang")}
         />
         <ListRow
@@ -54,15 +60,15 @@ export function DisplaySection() {
       </ListGroup>
       <UiLanguageSheet
         isVisible={openSheet === "uiLang"}
-        onChange={(value) => savePreferences({ uiLang: value })}
+        onChange={(value) => saveLanguages({ uiLang: value })}
         onClose={closeSheet}
       />
       <OptionSheet
         isVisible={openSheet === "chatLang"}
         title={t("settings.chatLanguage")}
         options={LANGUAGES.map((language) => buildLanguageOption(t, language))}
-        value={preferences.chatLang}
-        onChange={(value) => savePreferences({ chatLang: value })}
+        value={chatLang}
+        onChange={(value) => saveLanguages({ chatLang: value })}
         onClose={closeSheet}
       />
       <OptionSheet

@@ -1,8 +1,12 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { meApi } from "../../api/me";
 import { ListGroup, SwitchRow } from "../../components/List";
+import { useAppDispatch, useMe } from "../../store/hooks";
+import { meChanged } from "../../store/sessionSlice";
+import { useErrorToast } from "../common/useErrorToast";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
-import { useAccountPreferences } from "./useAccountPreferences";
 
 const TOGGLES = [
   { name: "notifyMessages", icon: "chatbubble-outline" },
@@ -10,9 +14,28 @@ const TOGGLES = [
   { name: "notifyMatches", icon: "heart-outline" },
 ] as const;
 
+interface ToggleChange {
+  name: (typeof TOGGLES)[number]["name"];
+  value: boolean;
+}
+
+/** A toggle changes at once, and reverts if its request fails. */
 export function NotificationSection() {
   const { t } = useTranslation();
-  const { preferences, savePreferences } = useAccountPreferences();
+  const dispatch = useAppDispatch();
+  const showErrorToast = useErrorToast();
+  const me = useMe();
+  const [updatePreferences] = meApi.useUpdatePreferencesMutation();
+  const [pendingChanges, setPendingChanges] = useState<ToggleChange[]>([]);
+
+  async function saveChange(change: ToggleChange) {
+    setPendingChanges((changes) => [...changes, change]);
+    const { data, error } = await updatePreferences({ [change.name]: change.value });
+    if (data) dispatch(meChanged(data));
+    else showErrorToast(error);
+    setPendingChanges((changes) => changes.filter((other) => other !== change));
+  }
+
   return (
     <>
       <ListGroup title={t("more.Notifications")}>
@@ -21,8 +44,8 @@ export function NotificationSection() {
             key={name}
             icon={icon}
             label={t(`settings.${name}`)}
-            value={preferences[name]}
-            onChange={(value) => savePreferences({ [name]: value })}
+            value={pendingChanges.findLast((change) => change.name === name)?.value ?? me[name]}
+            onChange={(value) => saveChange({ name, value })}
           />
         ))}
       </ListGroup>
