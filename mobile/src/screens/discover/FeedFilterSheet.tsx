@@ -49,7 +49,7 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
                 { value: "any", label: t("common.any") },
                 { value: "nanny", label: t("roleTypes.nanny") },
                 { value: "maid", label: t("roleTypes.maid") },
-                { value: "both", label: t("feedFilters.both") },
+                { value: "both", label: t("roleTypes.both") },
               ]}
               value={value}
               onChange={onChange}

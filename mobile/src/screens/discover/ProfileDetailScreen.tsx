@@ -14,7 +14,7 @@ import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/types";
 import { selectIsInCall } from "../../store/callSlice";
-import { useAppSelector } from "../../store/hooks";
+import { useAppSelector, useMe } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { ErrorView, isRefusal } from "../common/QueryView";
@@ -32,6 +32,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isInCall = useAppSelector(selectIsInCall);
+  const isFreeTier = useMe().family?.entitlement === "free_tier";
   // A repeated 402 would open the paywall again.
   const query = profileViewsApi.useOpenHelperProfileQuery(route.params, {
     refetchOnReconnect: false,
@@ -54,6 +55,11 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
           onVideoScroll={(height) => setIsVideoInView(height > topBarBottom + radii.xl)}
         >
           <FreeViewsBadge />
+          {isFreeTier && (
+            <Text variant="footnote" color="textMuted">
+              {t("helperProfile.freeTierLimit")}
+            </Text>
+          )}
         </HelperProfileBody>
       );
     }

@@ -17,6 +17,7 @@ import { useMe } from "../../store/hooks";
 import { useOpenChat } from "../chats/useOpenChat";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
+import { useRefetchOnFocus } from "../common/useRefetchOnFocus";
 import { ApprovalNotice } from "./ApprovalNotice";
 import { JobBoardFilterSheet } from "./JobBoardFilterSheet";
 import { JobPostListSkeleton, JobPostSummary } from "./JobPostSummary";
@@ -28,6 +29,7 @@ export function JobBoardScreen() {
   const [filters, setFilters] = useState(NO_BOARD_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const query = useListJobBoardInfiniteQuery(filters);
+  useRefetchOnFocus(query);
   const filterCount = countBoardFilters(filters);
 
   const emptyView =

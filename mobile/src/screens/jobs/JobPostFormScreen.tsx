@@ -11,6 +11,8 @@ import { DistrictField } from "../../components/DistrictField";
 import { Header } from "../../components/Header";
 import { ErrorNotice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
+import { Column } from "../../components/Stack";
+import { Text } from "../../components/Text";
 import { FormTextField } from "../../components/TextField";
 import { useToast } from "../../components/Toast";
 import { getBangkokToday } from "../../domain/dates";
@@ -18,8 +20,10 @@ import { buildEditedPostValues, buildNewPostValues, jobPostSchema } from "../../
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { DiscardGuard } from "../common/DiscardGuard";
+import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
 import { FreeTierNotice } from "./FreeTierNotice";
 import { LiveInField, TasksField } from "./JobFields";
+import { formatSalaryHint } from "./salaryHint";
 import { SalaryRangeFields } from "./SalaryRangeFields";
 
 /** Creates a post, or edits the one of the loaded list that `jobPostId` names. */
@@ -70,6 +74,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
           placeholder={t("jobs.titleExample")}
           hint={t("jobs.titleHint")}
         />
+        <PhoneNumberNotice control={control} name="title" />
         <Controller
           control={control}
           name="tasks"
@@ -83,7 +88,13 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
           label={t("jobs.schedule")}
           placeholder={t("jobs.scheduleExample")}
         />
-        <SalaryRangeFields control={control} hint={t("common.perMonth")} />
+        <PhoneNumberNotice control={control} name="schedule" />
+        <Column gap="xs">
+          <SalaryRangeFields control={control} />
+          <Text variant="caption" color="textMuted">
+            {formatSalaryHint(t)}
+          </Text>
+        </Column>
         <Controller
           control={control}
           name="district"

@@ -10,7 +10,6 @@ type SalaryRangeValues = FieldValues & Record<(typeof FIELD_NAMES)[number], stri
 
 interface Props<Values extends SalaryRangeValues, Output> {
   control: Control<Values, unknown, Output>;
-  hint?: string;
   placeholder?: string;
 }
 

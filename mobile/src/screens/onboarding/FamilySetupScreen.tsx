@@ -12,6 +12,7 @@ import {
   FamilyProfileFooter,
   useFamilyProfileForm,
 } from "../common/FamilyProfileForm";
+import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
 import { StepHeading } from "./OnboardingStep";
 
 /** Shown instead of the tabs until a family has a name and a district. */
@@ -33,6 +34,7 @@ export function FamilySetupScreen() {
           />
         </Column>
         <FamilyProfileFields form={form} />
+        <PhoneNumberNotice control={form.control} name="householdNote" />
       </ScrollBody>
     </Screen>
   );

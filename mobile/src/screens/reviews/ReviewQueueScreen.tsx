@@ -16,10 +16,12 @@ import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
+import { useRefetchOnFocus } from "../common/useRefetchOnFocus";
 
 export function ReviewQueueScreen() {
   const { t } = useTranslation();
   const query = useListReviewQueueInfiniteQuery();
+  useRefetchOnFocus(query);
   const totals = query.data?.pages[0];
   const subtitle = totals?.oldestSubmittedAt
     ? t("reviewQueue.summary", {

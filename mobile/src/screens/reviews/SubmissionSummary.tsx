@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Schemas } from "../../api/types";
+import { Badge } from "../../components/Badge";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { VideoPlayer } from "../../components/VideoPlayer";
 import { formatTimeAgo } from "../../i18n/dates";
-import { radii } from "../../theme/spacing";
+import { radii, spacing } from "../../theme/spacing";
 import { VerifyStatusBadge } from "../common/VerifyStatusBadge";
 import { DocumentPanel } from "./DocumentPanel";
 
@@ -30,6 +31,11 @@ export function SubmissionSummary({ review }: { review: Schemas["ProfileReview"]
           {t("review.born", { year: submission.birthYear, age: submission.age })} ·{" "}
           {t("review.sent", { timeAgo: formatTimeAgo(t, submission.submittedAt) })}
         </Text>
+        {submission.submissionNumber > 1 && (
+          <Row style={styles.resubmitted}>
+            <Badge tone="neutral" icon="refresh" label={t("reviewQueue.resubmitted")} />
+          </Row>
+        )}
       </Column>
       <Row gap="md" style={styles.media}>
         <VideoPlayer
@@ -46,6 +52,7 @@ export function SubmissionSummary({ review }: { review: Schemas["ProfileReview"]
 
 const styles = StyleSheet.create({
   heading: { justifyContent: "space-between" },
+  resubmitted: { marginTop: spacing.xs },
   media: { alignItems: "stretch", minHeight: MEDIA_HEIGHT },
   video: { width: "42%", borderRadius: radii.lg },
 });

@@ -12,6 +12,7 @@ import {
   FamilyProfileFooter,
   useFamilyProfileForm,
 } from "../common/FamilyProfileForm";
+import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
 
 export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">) {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">
       <ScrollBody>
         <Text color="textMuted">{t("familyProfile.audience")}</Text>
         <FamilyProfileFields form={form} />
+        <PhoneNumberNotice control={form.control} name="householdNote" />
       </ScrollBody>
       <DiscardGuard hasChanges={form.isDirty && !form.isSaved} />
     </Screen>

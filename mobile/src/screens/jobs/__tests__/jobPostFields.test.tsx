@@ -1,29 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import type { Schemas } from "../../../api/types";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import type { RecordedRequest } from "../../../test-utils/fakes/server";
 import { buildPage, setUpMondayClock } from "../../../test-utils/hires";
+import { buildJobPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildHelper } from "../../../test-utils/users";
 
-const POST: Schemas["JobBoardPost"] = {
-  id: "post-1",
-  familyId: "family-1",
-  familyName: "Emma",
-  householdNote: "Twins and a dog",
-  title: "Nanny for twins",
-  tasks: ["childcare"],
-  schedule: "Weekdays",
-  salaryMin: 15_000,
-  salaryMax: 18_000,
-  district: "1039",
-  liveIn: "no",
-  startDate: "2027-02-01",
-  status: "open",
-  createdAt: "2027-01-01T00:00:00Z",
-};
+const POST = buildJobPost();
 
 let adapters: FakeAdapters;
 

@@ -74,6 +74,23 @@ describe("the form", () => {
     expect(await screen.findByText("This is below the lowest salary.")).toBeOnTheScreen();
   });
 
+  test.each(["Title", "Schedule"])("a phone number in “%s” shows a warning", async (label) => {
+    await openJobPosts([]);
+    await pressButton("New post");
+
+    await typeText(label, "Call 081 234 5678");
+
+    expect(screen.getByText(/^This looks like a phone number/)).toBeOnTheScreen();
+  });
+
+  test("the salary hint states the full-time minimum", async () => {
+    await openJobPosts([]);
+
+    await pressButton("New post");
+
+    expect(await screen.findByText(/at least ฿12,000/)).toBeOnTheScreen();
+  });
+
   test("leaving with changes asks for a confirmation", async () => {
     await fillNewPost();
 

@@ -199,6 +199,14 @@ test("Android's back button asks before it discards a recording", async () => {
   expect(screen.getByText("Discard this video?")).toBeOnTheScreen();
 });
 
+test("the ID step names the accepted documents", async () => {
+  await openStep("ID photo");
+
+  expect(
+    screen.getByText(/Thai ID card, passport, certificate of identity .* pink card/),
+  ).toBeOnTheScreen();
+});
+
 test("the camera permission is explained before the system asks", async () => {
   adapters.mediaCapture.getPermission.mockResolvedValue("undetermined");
   await openStep("ID photo");

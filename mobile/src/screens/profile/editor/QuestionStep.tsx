@@ -8,6 +8,7 @@ import { ChoiceRow, ListGroup } from "../../../components/List";
 import { Notice } from "../../../components/Notice";
 import { FormTextField } from "../../../components/TextField";
 import { birthYearField, computeAge, type FieldStep } from "../../../domain/helperProfile";
+import { formatSalaryHint } from "../../jobs/salaryHint";
 import { LanguagesField, SkillsField } from "../ProfileChipFields";
 import type { ProfileForm } from "./useProfileForm";
 
@@ -104,7 +105,9 @@ export function QuestionStep({ form, step, onSubmit }: Props) {
         <LanguagesField {...fieldProps} values={values.languages ?? []} onChange={field.onChange} />
       );
     case "salaryThb":
-      return <FormTextField {...textProps} prefix="฿" inputMode="numeric" />;
+      return (
+        <FormTextField {...textProps} prefix="฿" hint={formatSalaryHint(t)} inputMode="numeric" />
+      );
     case "liveIn":
       return renderChoices(LIVE_IN_OPTIONS, (value) => t(`liveIn.${value}`));
   }

@@ -80,6 +80,23 @@ test("approving the last profile returns to the queue", async () => {
   expect(await screen.findByRole("heading", { name: "Reviews" })).toBeOnTheScreen();
 });
 
+test("returning to the queue refetches it", async () => {
+  server.setHandler("GET /admin/reviews", { items: [], nextCursor: null, pendingCount: 0 });
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("All caught up")).toBeOnTheScreen();
+});
+
+test("a second submission is marked as resubmitted", async () => {
+  await pressButton("Back");
+  setReview("mali", { submissionNumber: 2 });
+
+  await pressButton(/Mali/);
+
+  expect(await screen.findByText("Resubmitted")).toBeOnTheScreen();
+});
+
 test("a work permit needs an expiry after today", async () => {
   await pressControl("switch", "A work permit applies");
 

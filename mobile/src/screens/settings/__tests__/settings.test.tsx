@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createJsonStorage } from "../../../offline/jsonStorage";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
@@ -154,6 +154,31 @@ test("a new chat language is sent to the server", async () => {
   await pressControl("radio", /Korean/);
 
   expect(server.getRequests("PATCH /me").at(-1)?.body).toEqual({ chatLang: "ko" });
+});
+
+test("a language chosen offline is sent after reconnecting", async () => {
+  const { server } = await openSettings();
+  await pressButton(/^Chat language/);
+  await pressControl("radio", /Korean/);
+  const handleUpdate = jest.fn(() => ({ ...buildFamily(), chatLang: "ko" }));
+  server.setHandler("PATCH /me", handleUpdate);
+
+  await act(async () => server.sendEvent("connected"));
+
+  await waitFor(() =>
+    expect(handleUpdate).toHaveBeenCalledWith(
+      expect.objectContaining({ body: { chatLang: "ko" } }),
+    ),
+  );
+});
+
+test("a phone number in the household note shows a warning", async () => {
+  await openSettings();
+  await pressButton("Family profile");
+
+  await typeText("About your household (optional)", "Call 081 234 5678");
+
+  expect(screen.getByText(/^This looks like a phone number/)).toBeOnTheScreen();
 });
 
 test("the theme row shows the chosen theme", async () => {

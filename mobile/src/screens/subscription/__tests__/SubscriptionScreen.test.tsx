@@ -43,6 +43,18 @@ async function openSubscriptionScreen(
   await pressButton("Subscription");
 }
 
+test.each([
+  "Unlimited profiles",
+  "Translated chat and video calls",
+  "Job posts and offers",
+  "Shared daily tasks",
+  "Pays for the platform only.",
+])("the offer states “%s”", async (text) => {
+  await openSubscriptionScreen();
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
 test("a purchase shows the renewal date", async () => {
   await openSubscriptionScreen();
 
