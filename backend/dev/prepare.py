@@ -10,7 +10,7 @@ from flask_migrate import upgrade
 from sqlalchemy import select
 
 from dev.app import create_dev_app
-from dev.databases import create_database_if_missing, drop_database
+from dev.databases import create_database_if_missing, disable_synchronous_commit, drop_database
 from dev.seed import seed_database
 from dev.settings import DevSettings
 from waijai.extensions import db
@@ -31,6 +31,7 @@ def prepare_database(reset: bool) -> None:
             drop_database(settings.database_url)
             shutil.rmtree(settings.media_directory, ignore_errors=True)
         create_database_if_missing(settings.database_url)
+        disable_synchronous_commit(settings.database_url)
     except redis.ConnectionError:
         sys.exit("Redis is unreachable: start it or set REDIS_URL.")
     except psycopg.Error as error:
