@@ -43,7 +43,6 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
         OPENAPI_VERSION="3.1.0",
-        AUTO_OPERATION_ID=True,
         AUTO_SERVERS=False,
         AUTO_404_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,

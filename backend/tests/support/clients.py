@@ -1,11 +1,10 @@
 """HTTP and socket clients that validate everything they receive against the OpenAPI document."""
 
-import re
-
 from flask.testing import FlaskClient
 from jsonschema import Draft202012Validator
 from werkzeug.exceptions import HTTPException
 
+from waijai.api.openapi import convert_rule_to_path
 from waijai.extensions import socketio
 
 
@@ -33,7 +32,7 @@ class ApiClient(FlaskClient):
         except HTTPException:
             return
         document = self.application.extensions["openapi_document"]
-        path = re.sub(r"<(?:[^<>]+:)?(\w+)>", r"{\1}", rule.rule)
+        path = convert_rule_to_path(rule.rule)
         if path not in document["paths"]:
             return
         responses = document["paths"][path][request.method.lower()]["responses"]

@@ -2,6 +2,7 @@
 
 import json
 import re
+from collections.abc import Callable
 from typing import Any
 
 from flask import current_app
@@ -28,19 +29,23 @@ def complete_document(generated_document: Any) -> Document:
         schema = model.model_json_schema(ref_template=SCHEMA_PREFIX + "{model}")
         components["schemas"] |= schema.pop("$defs", {}) | {model.__name__: schema}
 
-    views = {view.__name__: view for view in current_app.view_functions.values()}
-    for path_item in document["paths"].values():
-        for operation in path_item.values():
-            _complete_operation(operation, views)
+    for rule in current_app.url_map.iter_rules():
+        path_item = document["paths"].get(convert_rule_to_path(rule.rule), {})
+        for method, operation in path_item.items():
+            if method.upper() in (rule.methods or ()):
+                _complete_operation(operation, current_app.view_functions[rule.endpoint])
     return document
 
 
-def _complete_operation(operation: Document, views: dict[str, Any]) -> None:
-    # APIFlask's id is "<method>_<blueprint>_<view>"; view names are unique on their own.
-    view_name = max((name for name in views if operation["operationId"].endswith(name)), key=len)
-    operation["operationId"] = view_name
+def convert_rule_to_path(rule: str) -> str:
+    """Convert Flask's "/hires/<uuid:hire_id>" to OpenAPI's "/hires/{hire_id}"."""
+    return re.sub(r"<(?:[^<>]+:)?(\w+)>", r"{\1}", rule)
+
+
+def _complete_operation(operation: Document, view: Callable[..., Any]) -> None:
+    operation["operationId"] = view.__name__
     operation["responses"]["default"] = ERROR_RESPONSE
-    if roles := getattr(views[view_name], "required_roles", None):
+    if roles := getattr(view, "required_roles", None):
         operation["security"] = [{"bearer": list(roles)}]
 
 

@@ -42,7 +42,7 @@ def socket_event(event_name: str, *roles: Role) -> Callable[[Handler], Handler]:
                 g.auth_session = authenticate_token(session["token"], roles)
                 payload = _parse_payload(client_event.payload_schema, raw_payload)
                 reply = handler(g.auth_session.user, payload)
-                body, status = reply.model_dump(mode="json") if reply else None, 200
+                body, status = (reply.model_dump(mode="json") if reply else None), 200
             except Exception as error:
                 body, status = build_error_reply(error)
             log_request("SOCKET", event_name, status)
