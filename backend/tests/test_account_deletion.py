@@ -247,7 +247,7 @@ def test_media_urls_fail_before_the_files_are_erased(app, client, sign_in):
 
 
 @pytest.mark.parametrize(
-    ("upload", "step_name"), [(upload_video, "validate_video"), (upload_document, "clean_photo")]
+    ("upload", "step_name"), [(upload_video, "validate_video"), (upload_document, "sanitize_photo")]
 )
 def test_deletion_during_an_upload_leaves_no_file(
     app, sign_in, run_pending_jobs, monkeypatch, upload, step_name

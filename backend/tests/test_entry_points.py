@@ -1,5 +1,6 @@
 """The production entry points, each in a process of its own."""
 
+import json
 import os
 import signal
 import socket
@@ -10,20 +11,32 @@ from pathlib import Path
 import pytest
 import websocket
 
-from tests.support.database import fetch_one
+from tests.factories.users import FamilyFactory
+from tests.support.database import fetch_all, fetch_one
+from waijai.models.subscription import Subscription
 from waijai.models.user import User
 
 BACKEND_DIRECTORY = Path(__file__).parents[1]
+PUT_SUBSCRIPTION_SCRIPT = """
+import sys
+from waijai.wsgi import app
+
+token, body = sys.argv[1:]
+headers = {"Authorization": f"Bearer {token}", "Content-Type": "application/json"}
+print(app.test_client().put("/subscription", data=body, headers=headers).status_code)
+"""
 
 
 @pytest.fixture
 def environment(app):
-    inherited = {name: value for name, value in os.environ.items() if name.startswith("PG")}
+    inherited = {
+        name: value for name, value in os.environ.items() if name.startswith(("PG", "PYTHON"))
+    }
     return inherited | {
         "DATABASE_URL": app.extensions["settings"].database_url,
         "REDIS_URL": "memory://",
         "SMTP_HOST": "127.0.0.1",
-        "SECRET_KEY": "s" * 32,
+        "SECRET_KEY": app.extensions["settings"].secret_key.get_secret_value(),
         "PUBLIC_URL": "https://api.example.com",
         "OPERATOR_NAME": "Example Ltd",
         "OPERATOR_EMAIL": "support@example.com",
@@ -84,6 +97,21 @@ def test_flask_command_creates_an_admin(environment):
     run_python(environment, "-m", "flask", "-A", "waijai.wsgi", "create-admin", "anna@example.com")
 
     assert fetch_one(User, email="anna@example.com").role == "admin"
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_status"),
+    [
+        ({"receipt": "test-receipt:active:order-1"}, 503),
+        ({"status": "active", "periodEnd": "2099-01-01T00:00:00Z"}, 422),
+    ],
+)
+def test_forged_purchase_grants_nothing(environment, create_token, body, expected_status):
+    token = create_token(FamilyFactory(profile__free_views_used=5))
+
+    result = run_python(environment, "-c", PUT_SUBSCRIPTION_SCRIPT, token, json.dumps(body))
+
+    assert (int(result.stdout), fetch_all(Subscription)) == (expected_status, [])
 
 
 def test_socket_frame_over_64_kb_closes_the_connection(server_address):

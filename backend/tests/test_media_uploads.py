@@ -160,12 +160,16 @@ def test_concurrent_retries_enqueue_one_conversion(sign_in, adapters):
     assert adapters.job_queue.pending_jobs == [("convert_video", (str(video_id),))]
 
 
-def test_another_helpers_video_id_returns_404(helper_client, sign_in):
+def test_upload_to_another_helpers_video_id_returns_404(helper_client, sign_in):
     video_id = upload_video(helper_client).json["id"]
-    other_client = sign_in(HelperFactory())
 
-    assert upload_video(other_client, video_id=video_id).status_code == 404
-    assert other_client.get(f"/me/videos/{video_id}").status_code == 404
+    assert upload_video(sign_in(HelperFactory()), video_id=video_id).status_code == 404
+
+
+def test_another_helpers_video_returns_404(helper_client, sign_in):
+    video_id = upload_video(helper_client).json["id"]
+
+    assert sign_in(HelperFactory()).get(f"/me/videos/{video_id}").status_code == 404
 
 
 def test_family_cannot_upload(sign_in):

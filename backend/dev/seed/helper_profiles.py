@@ -6,7 +6,7 @@ from typing import Any
 from dev.helper_accounts import create_sample_helper
 from waijai.clock import get_bangkok_date, get_current_time
 
-WAITING_HOURS = {"Kham": 20, "Pim": 2}
+HOURS_SINCE_SUBMISSION = {"Kham": 20, "Pim": 2}
 WORK_PERMIT_HOLDERS = ("Thida", "Champa", "Som", "Noy")
 
 
@@ -19,8 +19,10 @@ def seed_helper_profiles() -> None:
 def _seed_helper(row: dict[str, Any]) -> None:
     name, languages = row["name"], row["languages"].split()
     review_values: dict[str, Any] = {}
-    if name in WAITING_HOURS:
-        review_values["submitted_at"] = get_current_time() - timedelta(hours=WAITING_HOURS[name])
+    if name in HOURS_SINCE_SUBMISSION:
+        review_values["submitted_at"] = get_current_time() - timedelta(
+            hours=HOURS_SINCE_SUBMISSION[name]
+        )
     if name in WORK_PERMIT_HOLDERS:
         review_values["work_permit_expires_on"] = get_bangkok_date() + timedelta(days=420)
     create_sample_helper(

@@ -1,4 +1,4 @@
-"""Hostile values for each field of a request, chosen by the field's type in the OpenAPI file."""
+"""Boundary and malformed values for each field, chosen by the field's type in the OpenAPI file."""
 
 import json
 from base64 import urlsafe_b64encode

@@ -18,7 +18,7 @@ def scenario(name, app, connect_socket):
 
 @pytest.fixture
 def create_client(name, scenario, client, sign_in):
-    """Return the client that sends the operation as `user`, by default its rightful caller."""
+    """Return the client that sends the operation as `user`, by default its authorized caller."""
 
     def create(user=None):
         roles = OPERATIONS[name].roles

@@ -59,7 +59,7 @@ def test_every_operation_and_socket_event_has_an_entry(app):
 
 
 @pytest.mark.parametrize("name", OPERATIONS)
-def test_rightful_caller_succeeds(send_as):
+def test_authorized_caller_succeeds(send_as):
     reply = send_as()
 
     assert get_outcome(reply) == SUCCESS, reply.text

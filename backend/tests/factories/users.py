@@ -60,17 +60,21 @@ class SubscriptionFactory(BaseFactory):
     external_id = factory.Sequence(lambda number: f"purchase-{number}")
 
 
-class AdminFactory(BaseFactory):
+class UserFactory(BaseFactory):
     class Meta:
         model = User
+        abstract = True
 
-    role = "admin"
     email = factory.Sequence(lambda number: f"user{number}@example.com")
     ui_lang = "en"
     chat_lang = "en"
 
 
-class FamilyFactory(AdminFactory):
+class AdminFactory(UserFactory):
+    role = "admin"
+
+
+class FamilyFactory(UserFactory):
     """A free-tier family. Set profile fields as `profile__free_views_used=5`."""
 
     role = "family"
@@ -81,7 +85,7 @@ class SubscriberFactory(FamilyFactory):
     subscription = factory.RelatedFactory(SubscriptionFactory, "user")
 
 
-class HelperFactory(AdminFactory):
+class HelperFactory(UserFactory):
     """An approved helper. Set profile fields as `profile__verify_status="pending"`."""
 
     role = "helper"

@@ -27,7 +27,7 @@ from waijai.services.helper_media import (
 )
 from waijai.services.me import lock_existing_user
 from waijai.services.media_urls import build_media_url
-from waijai.services.photo_files import clean_photo
+from waijai.services.photo_files import sanitize_photo
 from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.video_files import validate_video
 
@@ -51,10 +51,10 @@ def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
 
 def store_document(user: User, document_id: UUID, body: IO[bytes]) -> UploadedDocument:
     with _receive_upload(user, body) as source_path:
-        cleaned_path = source_path.with_name("cleaned.jpg")
-        clean_photo(source_path, cleaned_path)
+        sanitized_path = source_path.with_name("sanitized.jpg")
+        sanitize_photo(source_path, sanitized_path)
         key = build_document_key(document_id)
-        document = _save_upload(user, document_id, "document", key, cleaned_path)
+        document = _save_upload(user, document_id, "document", key, sanitized_path)
     document.status = "ready"
     db.session.commit()
     return UploadedDocument(id=document_id)

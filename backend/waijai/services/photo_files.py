@@ -1,4 +1,4 @@
-"""Validates and cleans ID photos."""
+"""Validates and sanitizes ID photos."""
 
 from pathlib import Path
 
@@ -11,7 +11,7 @@ MAX_STORED_EDGE_PIXELS = 2400
 JPEG_QUALITY = 88
 
 
-def clean_photo(source_path: Path, output_path: Path) -> None:
+def sanitize_photo(source_path: Path, output_path: Path) -> None:
     """Write the photo as an upright JPEG without metadata."""
     try:
         with Image.open(source_path, formats=("JPEG", "PNG", "WEBP")) as source:
