@@ -43,7 +43,7 @@ export function App({ adapters, ...contentProps }: Props) {
           <Provider store={store}>
             <AdaptersContext value={adapters}>
               <SessionManagerContext value={sessionManager}>
-                <AppContent {...contentProps} />
+                <LoadedApp {...contentProps} />
               </SessionManagerContext>
             </AdaptersContext>
           </Provider>
@@ -53,7 +53,7 @@ export function App({ adapters, ...contentProps }: Props) {
   );
 }
 
-function AppContent({ signInFooter, children }: Omit<Props, "adapters">) {
+function LoadedApp({ signInFooter, children }: Omit<Props, "adapters">) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const themeMode = useAppSelector((state) => state.preferences.themeMode);
   const isStarting = useAppSelector((state) => state.session.status === "starting");

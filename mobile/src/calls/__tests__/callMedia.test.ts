@@ -30,6 +30,24 @@ describe("negotiation", () => {
     expect(phone.getConnection().iceServers).toEqual(iceServers);
   });
 
+  test("a heartbeat of an active call opens no second connection", async () => {
+    await phone.connectAsCaller();
+    phone.server.setHandler("call.heartbeat", buildCall(ACTIVE));
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(phone.webRtc.connections).toHaveLength(1);
+  });
+
+  test("a lost signal does not end the call", async () => {
+    await phone.connectAsCaller();
+    phone.refuseEvent("call.signal", 0, "network");
+
+    await phone.issueCommand("toggleMute");
+
+    expect(phone.getCall()?.phase).toBe("active");
+  });
+
   test("a description without SDP is not sent", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
     await phone.answerCall();

@@ -126,6 +126,15 @@ describe("an incoming call", () => {
     expect(phone.getOpenTrackIds()).toEqual(["microphone"]);
   });
 
+  test("is not accepted when the microphone is denied", async () => {
+    phone.webRtc.openMicrophone.mockRejectedValue(new Error("Permission denied"));
+
+    await phone.answerCall();
+
+    expect(phone.getCall()?.outcome).toBe("microphoneDenied");
+    expect(phone.server.getRequests("call.accept")).toEqual([]);
+  });
+
   test("accepts once for a double tap", async () => {
     await phone.receiveInvite();
 

@@ -1,9 +1,9 @@
 import { buildFilterFormValues, countFilters, feedFilterSchema, NO_FILTERS } from "../feedFilters";
 
-const EMPTY_FORM = buildFilterFormValues(NO_FILTERS);
+const UNFILTERED_VALUES = buildFilterFormValues(NO_FILTERS);
 
 test("an untouched form has no filters", () => {
-  expect(countFilters(feedFilterSchema.parse(EMPTY_FORM))).toBe(0);
+  expect(countFilters(feedFilterSchema.parse(UNFILTERED_VALUES))).toBe(0);
 });
 
 test("each value and each list item counts as one filter", () => {
@@ -17,14 +17,16 @@ test("filters survive a round trip through the form", () => {
 });
 
 test("a salary in Thai digits is accepted", () => {
-  expect(feedFilterSchema.parse({ ...EMPTY_FORM, salaryMax: "๑๕๐๐๐" }).salaryMax).toBe(15_000);
+  expect(feedFilterSchema.parse({ ...UNFILTERED_VALUES, salaryMax: "๑๕๐๐๐" }).salaryMax).toBe(
+    15_000,
+  );
 });
 
 test.each([
   [{ salaryMin: "15,5" }, "salaryMin", "validation.salary"],
   [{ salaryMin: "20000", salaryMax: "15000" }, "salaryMax", "validation.salaryRange"],
 ])("%j is an error on %s", (values, fieldName, message) => {
-  const { error } = feedFilterSchema.safeParse({ ...EMPTY_FORM, ...values });
+  const { error } = feedFilterSchema.safeParse({ ...UNFILTERED_VALUES, ...values });
 
   expect(error?.issues).toMatchObject([{ path: [fieldName], message }]);
 });

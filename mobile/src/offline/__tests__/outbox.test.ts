@@ -142,6 +142,20 @@ test("a paywalled message is sent after the purchase", async () => {
   expect(storedTexts).toEqual(["First"]);
 });
 
+test("a paywalled message stays failed when the paywall is dismissed", async () => {
+  const { store, queueText } = await startFamilySession({
+    First: [createRefusal(402, "subscription_required")],
+  });
+  queueText("First");
+  await advanceTime();
+
+  store.dispatch(meChanged(buildFamily({ entitlement: "paywalled" })));
+  store.dispatch(paywallClosed());
+  await advanceTime();
+
+  expect(store.getState().outbox).toMatchObject([{ errorCode: "subscription_required" }]);
+});
+
 test("a message refused with 401 is sent after the same user signs in again", async () => {
   const { sessionManager, storedTexts, queueText } = await startFamilySession({
     First: [createRefusal(401, "invalid_token")],

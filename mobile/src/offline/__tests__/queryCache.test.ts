@@ -111,3 +111,13 @@ test("a query still loads when the disk is full", async () => {
 
   expect(selectNotes(store)).toEqual(["new note"]);
 });
+
+test("a query whose first request is refused is not stored", async () => {
+  const adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /notes", refuseWith(404, "not_found"));
+  const { store } = await startSession(adapters, buildFamily());
+
+  await store.dispatch(getNotes.initiate(undefined));
+
+  expect(await findNotesKey(adapters)).toBeUndefined();
+});
