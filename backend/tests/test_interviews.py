@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from tests.factories.hires import create_signed_in_pair, get_error
+from tests.factories.hires import create_signed_in_pair
 from tests.factories.interviews import (
     ACCEPTANCE_BODY,
     INTERVIEW_TIME,
@@ -13,6 +13,7 @@ from tests.factories.interviews import (
 )
 from tests.factories.pairs import create_chat, create_report
 from tests.factories.users import HelperFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.clock import get_current_time

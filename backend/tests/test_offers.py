@@ -3,14 +3,10 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from tests.factories.hires import (
-    build_offer_body,
-    create_signed_in_pair,
-    get_error,
-    revoke_entitlement,
-)
+from tests.factories.hires import build_offer_body, create_signed_in_pair, revoke_entitlement
 from tests.factories.pairs import create_block, create_hire, create_offer, create_report
 from tests.factories.users import HelperFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.extensions import db

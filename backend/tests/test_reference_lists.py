@@ -4,12 +4,13 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.hires import create_signed_in_pair, get_error
+from tests.factories.hires import create_signed_in_pair
 from tests.factories.household import build_reference_body, create_reference, create_worked_hire
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_block, create_chat
 from tests.factories.reports import post_report
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
+from tests.support.clients import get_error
 from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.models.audit_entry import AuditEntry
 from waijai.models.report import Report

@@ -7,9 +7,10 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from tests.factories.hires import create_signed_in_pair, get_error, revoke_entitlement
+from tests.factories.hires import create_signed_in_pair, revoke_entitlement
 from tests.factories.household import build_reference_body, create_reference, create_worked_hire
 from tests.factories.pairs import create_block, create_report
+from tests.support.clients import get_error
 from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.clock import get_bangkok_date, get_current_time

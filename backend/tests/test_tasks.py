@@ -7,11 +7,11 @@ from tests.factories.hires import (
     build_task_body,
     build_tick_body,
     create_signed_in_pair,
-    get_error,
     revoke_entitlement,
 )
 from tests.factories.pairs import create_block, create_hire, create_report
 from tests.factories.users import HelperFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.models.chat import Chat

@@ -2,10 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.hires import get_error
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_block, create_chat, create_report, save_record
 from tests.factories.users import FamilyFactory, HelperFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all
 from waijai.models.chat import Chat

@@ -5,10 +5,10 @@ import time_machine
 from sqlalchemy import event, select
 from sqlalchemy.orm import Session
 
-from tests.factories.hires import get_error
 from tests.factories.messages import build_message_body
 from tests.factories.pairs import create_block, create_chat, create_report
 from tests.factories.users import FamilyFactory, HelperFactory
+from tests.support.clients import get_error
 from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
 from waijai.clock import get_current_time

@@ -62,7 +62,3 @@ def build_tick_body(**values):
         "isDone": True,
         "tappedAt": get_current_time().isoformat(),
     } | values
-
-
-def get_error(response):
-    return response.status_code, response.json["error"]["code"]

@@ -5,8 +5,8 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.reports import QueueStats, ReportDecisionInput, ReportPage, ReportQueuePage
 from waijai.services.admin_users import get_member
+from waijai.services.report_decisions import close_reports
 from waijai.services.report_queue import (
-    close_reports,
     compute_queue_stats,
     fetch_report_page,
     fetch_report_queue_page,

@@ -1,11 +1,9 @@
-"""The admins' queue of open reports, and their decisions."""
+"""The admins' queue of open reports."""
 
 from typing import Any
 
 from sqlalchemy import ColumnElement, ScalarSelect, case, func, select
 
-from waijai.enums import ReportDecision
-from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.reference import Reference
@@ -15,18 +13,14 @@ from waijai.schemas.base import PageQuery
 from waijai.schemas.reports import (
     QueueStat,
     QueueStats,
-    ReportDecisionInput,
     ReportedReference,
     ReportPage,
     ReportQueueEntry,
     ReportQueuePage,
     ReportResponse,
 )
-from waijai.services.audit import record_audit_entry
-from waijai.services.notifications import create_notification
 from waijai.services.pagination import fetch_page
 from waijai.services.reports import QUALIFYING_REPORTER_COUNT, URGENT_REPORTER_COUNT
-from waijai.services.suspensions import lift_suspension, lock_user, suspend_user
 from waijai.services.user_summaries import load_user_summaries
 
 URGENT_RANK, NORMAL_RANK = 0, 1
@@ -123,32 +117,6 @@ def compute_queue_stats() -> QueueStats:
     )
 
 
-def close_reports(admin: User, target: User, decision_input: ReportDecisionInput) -> None:
-    """Apply the decision to the open reports on `target` up to `last_report_id`."""
-    decision = decision_input.decision
-    lock_user(target)
-    last_report = db.session.get(Report, decision_input.last_report_id)
-    if last_report is None or last_report.target_user_id != target.id:
-        raise ConflictError("reports_changed", f"last_report_id is not about user_id={target.id}")
-    if last_report.decision == decision:
-        return
-    if last_report.status != "open":
-        raise ConflictError("reports_changed", f"report_id={last_report.id} is already closed")
-
-    open_reports = db.session.scalars(
-        select(Report).filter_by(target_user_id=target.id, status="open")
-    ).all()
-    seen_reports = [item for item in open_reports if item.created_at <= last_report.created_at]
-    for report in seen_reports:
-        report.status = "dismissed" if decision == "dismiss" else "actioned"
-        report.decision = decision
-
-    _apply_decision(admin, target, decision, last_report)
-    if target.suspension_source == "automatic" and len(seen_reports) == len(open_reports):
-        lift_suspension(target, admin=None)
-    db.session.commit()
-
-
 def _build_reported_reference(
     report: Report, reference: Reference | None
 ) -> ReportedReference | None:
@@ -157,14 +125,3 @@ def _build_reported_reference(
         return None
     reference_id = reference.id if reference and reference.get_text(part) else None
     return ReportedReference(part=part, text=text, id=reference_id)
-
-
-def _apply_decision(admin: User, target: User, decision: ReportDecision, report: Report) -> None:
-    if decision == "suspend":
-        suspend_user(target, admin)
-    elif decision == "warn":
-        record_audit_entry(admin, "user_warned", target.id)
-        if target.status != "deleted":
-            create_notification(target.id, "warning", data={"reason": report.reason})
-    else:
-        record_audit_entry(admin, "reports_dismissed", target.id)
