@@ -24,7 +24,12 @@ async function createHireWithNotes(familyParty: Party, helperParty: Party, notes
   await callApi(family, "PATCH", "/me", { uiLang: familyParty.language });
   await callApi(helper, "PATCH", "/me", { uiLang: helperParty.language });
   const offer = await sendOffer(await createChat(family, helper), { notes });
-  await callApi(helper, "POST", `/offers/${offer.id}/accept`);
+  const hire = await callApi<{ id: string }>(helper, "POST", `/offers/${offer.id}/accept`);
+  // A background job translates the notes.
+  const translatedParty = { notesTranslation: expect.any(String) };
+  await expect
+    .poll(() => callApi(family, "GET", `/hires/${hire.id}/agreement`))
+    .toMatchObject({ family: translatedParty, helper: translatedParty });
   return { family, helper };
 }
 
@@ -73,6 +78,6 @@ test("markup in a name or the notes prints as text", async ({ openApp }) => {
 
   const copy = await printAgreement(openApp, family, helperParty);
 
-  await expect(copy.getByText(notes)).toBeVisible();
+  await expect(copy.getByText(notes, { exact: true })).toBeVisible();
   await expect(copy.locator("i, u, img")).toHaveCount(0);
 });
