@@ -25,6 +25,7 @@ export function SelfView({ trackId, isMirrored }: { trackId: string; isMirrored:
   }));
 
   const dragGesture = Gesture.Pan()
+    .withTestId("self-view-drag")
     .onChange(({ changeX, changeY }) => {
       offsetX.set(offsetX.get() + changeX);
       offsetY.set(offsetY.get() + changeY);
@@ -42,7 +43,7 @@ export function SelfView({ trackId, isMirrored }: { trackId: string; isMirrored:
       }
     >
       <GestureDetector gesture={dragGesture}>
-        <Animated.View style={[styles.frame, offsetStyle]}>
+        <Animated.View testID="self-view" style={[styles.frame, offsetStyle]}>
           <CallVideo
             testID="local-video"
             trackId={trackId}

@@ -1,25 +1,15 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { buildMessage, buildMessages, serveChat } from "../../../test-utils/chats";
+import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { createRefusal } from "../../../test-utils/fakes/server";
-import { renderApp } from "../../../test-utils/renderApp";
-import { buildFamily, buildUserSummary } from "../../../test-utils/users";
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
+import { setUpMondayClock } from "../../../test-utils/hires";
+import { openChat } from "../../../test-utils/openChat";
+import { buildFamily, buildHelper, buildUserSummary } from "../../../test-utils/users";
 
 const findInput = () => screen.findByPlaceholderText(/^Write in/);
-
-async function openChat(adapters, me = buildFamily(), rowName = /Mali/) {
-  const app = await renderApp(adapters, me);
-  fireEvent.press(await screen.findByRole("tab", { name: /Chats/ }));
-  await pressButton(rowName);
-  await screen.findByRole("button", { name: /Chat options/ });
-  return app;
-}
 
 function createChatAdapters(messages = [buildMessage(1, { text: "สวัสดีค่ะ" })], overrides = {}) {
   const adapters = createFakeAdapters();
@@ -75,15 +65,22 @@ describe("composer", () => {
     expect(screen.getByDisplayValue("Half a thought")).toBeOnTheScreen();
   });
 
-  test("a phone number is sent only after a warning, and its bubble is marked", async () => {
+  test("a phone number is not sent before its warning is answered", async () => {
     const adapters = createChatAdapters();
     await openChat(adapters);
 
     await sendText("โทร๐๘๐-๐๐๐-๐๐๐๐ค่ะ");
-    const requestsBeforeConfirming = adapters.server.getRequests("message.send");
+
+    expect(screen.getByText("Share a phone number?")).toBeOnTheScreen();
+    expect(adapters.server.getRequests("message.send")).toEqual([]);
+  });
+
+  test("a phone number that is sent anyway has a marked bubble", async () => {
+    await openChat(createChatAdapters());
+    await sendText("โทร๐๘๐-๐๐๐-๐๐๐๐ค่ะ");
+
     await pressButton("Send anyway");
 
-    expect(requestsBeforeConfirming).toEqual([]);
     expect(await screen.findByText(/Sent$/)).toBeOnTheScreen();
     expect(screen.getByText("May contain a phone number")).toBeOnTheScreen();
   });
@@ -105,17 +102,74 @@ describe("composer", () => {
 
     expect(screen.getByDisplayValue("Merci beaucoup.")).toBeOnTheScreen();
   });
+});
 
-  test("a refused message shows its reason and can be discarded", async () => {
+describe("a refused message", () => {
+  async function sendRefusedMessage() {
     const adapters = createChatAdapters();
     adapters.server.setHandler("message.send", () => Promise.reject(createRefusal(403, "blocked")));
     await openChat(adapters);
     await sendText("Are you there?");
-    await screen.findByText("You can’t contact this person.");
+    return adapters;
+  }
+
+  test("shows its reason", async () => {
+    await sendRefusedMessage();
+
+    expect(await screen.findByText("You can’t contact this person.")).toBeOnTheScreen();
+  });
+
+  test("can be discarded", async () => {
+    await sendRefusedMessage();
 
     await pressButton("Discard");
 
     expect(screen.queryByText("Are you there?")).toBeNull();
+  });
+
+  test("can be sent again", async () => {
+    const adapters = await sendRefusedMessage();
+    serveChat(adapters, [buildMessage(1)]);
+
+    await pressButton("Try again");
+
+    expect(await screen.findByText(/Sent$/)).toBeOnTheScreen();
+  });
+});
+
+describe("header", () => {
+  const defaultWindow = Dimensions.get("window");
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test.each([
+    { actionsWidth: 180, expectedCount: 1 },
+    { actionsWidth: 181, expectedCount: 0 },
+  ])(
+    "at 390 wide, actions of $actionsWidth show $expectedCount Send offer label",
+    async ({ actionsWidth, expectedCount }) => {
+      Dimensions.set({ window: { ...defaultWindow, width: 390 } });
+      await openChat(createChatAdapters());
+
+      fireEvent(screen.getByTestId("chat-actions"), "layout", {
+        nativeEvent: { layout: { width: actionsWidth } },
+      });
+
+      expect(screen.queryAllByText("Send offer")).toHaveLength(expectedCount);
+    },
+  );
+
+  test.each([
+    { fontScale: 1, expectedCount: 1 },
+    { fontScale: 2, expectedCount: 0 },
+  ])("fontScale $fontScale shows $expectedCount avatar", async ({ fontScale, expectedCount }) => {
+    Dimensions.set({ window: { ...defaultWindow, fontScale } });
+
+    await openChat(createChatAdapters());
+
+    const peerButton = within(screen.getByRole("button", { name: /Chat options/ }));
+    expect(peerButton.queryAllByText("M", { includeHiddenElements: true })).toHaveLength(
+      expectedCount,
+    );
   });
 });
 
@@ -128,6 +182,14 @@ describe("translation and speech", () => {
 
     expect(await screen.findByText("Cached")).toBeOnTheScreen();
     expect(adapters.server.getRequests("POST /translations")).toEqual([]);
+  });
+
+  test("the user's own message can be translated", async () => {
+    await openChat(createChatAdapters([buildMessage(1, { senderId: "family-1" })]));
+
+    await pressButton("Translate");
+
+    expect(await screen.findByText("Hello")).toBeOnTheScreen();
   });
 
   test("the automatic switch translates only incoming messages", async () => {
@@ -146,22 +208,26 @@ describe("translation and speech", () => {
     ]);
   });
 
-  test("read aloud speaks the original, then the shown translation", async () => {
+  test("read aloud speaks the original in its language", async () => {
     const adapters = createChatAdapters();
     adapters.speech.listLanguages.mockResolvedValue(["th", "en"]);
     await openChat(adapters);
 
     await pressButton("Read aloud");
+
+    expect(adapters.speech.speak.mock.calls).toEqual([["สวัสดีค่ะ", "th"]]);
+  });
+
+  test("read aloud speaks the translation while it is shown", async () => {
+    const adapters = createChatAdapters();
+    adapters.speech.listLanguages.mockResolvedValue(["th", "en"]);
+    await openChat(adapters);
     await pressButton("Translate");
     await screen.findByText("Hello");
+
     await pressButton("Read aloud");
 
-    await waitFor(() =>
-      expect(adapters.speech.speak.mock.calls).toEqual([
-        ["สวัสดีค่ะ", "th"],
-        ["Hello", "en"],
-      ]),
-    );
+    expect(adapters.speech.speak.mock.calls).toEqual([["Hello", "en"]]);
   });
 
   test("read aloud is absent without a voice for the language", async () => {
@@ -175,7 +241,9 @@ describe("translation and speech", () => {
   });
 });
 
-describe("states", () => {
+describe("history", () => {
+  setUpMondayClock();
+
   test("a gap in the sequence numbers is filled at once", async () => {
     const messages = [buildMessage(1)];
     const adapters = createChatAdapters(messages);
@@ -185,6 +253,40 @@ describe("states", () => {
     await act(async () => adapters.server.sendEvent("message.new", { message: buildMessage(3) }));
 
     expect(await screen.findByText("Message 2")).toBeOnTheScreen();
+  });
+
+  test("a message without an event is fetched within 30 s", async () => {
+    const messages = [buildMessage(1)];
+    await openChat(createChatAdapters(messages));
+    await screen.findByText("Message 1");
+    messages.push(buildMessage(2));
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(screen.getByText("Message 2")).toBeOnTheScreen();
+  });
+
+  test("Load earlier messages requests the page before the oldest loaded one", async () => {
+    const adapters = createChatAdapters(buildMessages(1, 60));
+    await openChat(adapters);
+
+    await pressButton("Load earlier messages");
+
+    expect(adapters.server.getRequests("GET /chats/chat-1/messages").at(-1).params).toMatchObject({
+      before: 11,
+    });
+  });
+});
+
+describe("states", () => {
+  test("a helper can still write to a paywalled family, and is told that it cannot reply", async () => {
+    const otherUser = buildUserSummary({ id: "family-1", role: "family", displayName: "Emma" });
+    const adapters = createChatAdapters([], { otherUser, availability: "paywalled" });
+
+    await openChat(adapters, buildHelper(), /Emma/);
+
+    expect(await screen.findByText(/Emma can’t reply for now/)).toBeOnTheScreen();
+    expect(await findInput()).toBeOnTheScreen();
   });
 
   test("a paywalled chat hides its messages and still offers Report", async () => {

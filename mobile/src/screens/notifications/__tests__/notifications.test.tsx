@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { controlAppState } from "../../../test-utils/calls";
+import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildInboxNotification } from "../../../test-utils/notifications";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -109,7 +110,7 @@ describe("the inbox", () => {
   test("reports a failure to mark all as read", async () => {
     await openInbox();
 
-    fireEvent.press(screen.getByRole("button", { name: "Mark all as read" }));
+    await pressButton("Mark all as read");
 
     expect(await screen.findByText(/can’t reach Waijai/)).toBeOnTheScreen();
   });
@@ -118,18 +119,17 @@ describe("the inbox", () => {
     adapters.localNotifications.isPermitted = false;
     await openInbox();
 
-    fireEvent.press(await screen.findByRole("button", { name: "Turn on" }));
+    await pressButton("Turn on");
 
     expect(await screen.findByRole("button", { name: "Open phone settings" })).toBeOnTheScreen();
   });
 
-  test("drops the permission card once permission is granted", async () => {
+  test("hides the permission card once permission is granted", async () => {
     adapters.localNotifications.isPermitted = false;
     adapters.localNotifications.requestPermission.mockResolvedValue(true);
     await openInbox();
-    const button = await screen.findByRole("button", { name: "Turn on" });
 
-    await act(async () => fireEvent.press(button));
+    await pressButton("Turn on");
 
     expect(screen.queryByText("Turn on notifications")).toBeNull();
   });

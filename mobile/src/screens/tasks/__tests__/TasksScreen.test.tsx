@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
+import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createRefusal } from "../../../test-utils/fakes/server";
 import {
   buildCompletion,
@@ -21,14 +22,12 @@ setUpMondayClock();
 
 async function openTasks(adapters = createHireAdapters(), me = buildHelper()) {
   await renderApp(adapters, me);
-  fireEvent.press(await screen.findByRole("tab", { name: "Tasks" }));
+  await pressControl("tab", "Tasks");
   return adapters.server;
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const tickDinner = async () =>
-  fireEvent.press(await screen.findByRole("checkbox", { name: "Cook dinner" }));
-const refuseWith = (status, code, details?) => () =>
+const tickDinner = () => pressControl("checkbox", "Cook dinner");
+const createRefusingHandler = (status, code, details?) => () =>
   Promise.reject(createRefusal(status, code, details));
 
 async function openEditForm() {
@@ -47,7 +46,7 @@ test("a tick shows as pending until the server has it", async () => {
 
 test("a refused tick is undone and explained", async () => {
   const server = await openTasks();
-  server.setHandler(TICK_ROUTE, refuseWith(403, "blocked"));
+  server.setHandler(TICK_ROUTE, createRefusingHandler(403, "blocked"));
 
   await tickDinner();
 
@@ -55,10 +54,10 @@ test("a refused tick is undone and explained", async () => {
   expect(screen.getByRole("checkbox", { name: "Cook dinner" })).not.toBeChecked();
 });
 
-test("the tick of a deleted task is dropped with the task", async () => {
+test("the tick of a deleted task is removed with the task", async () => {
   const server = await openTasks();
   await screen.findByText("Cook dinner");
-  server.setHandler(TICK_ROUTE, refuseWith(404, "not_found"));
+  server.setHandler(TICK_ROUTE, createRefusingHandler(404, "not_found"));
   server.setHandler("GET /hires/hire-1/tasks", buildTaskPage([]));
 
   await tickDinner();
@@ -67,7 +66,7 @@ test("the tick of a deleted task is dropped with the task", async () => {
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
-test("Today starts afresh at midnight in Bangkok", async () => {
+test("Today resets at midnight in Bangkok", async () => {
   jest.setSystemTime(new Date("2027-01-11T23:59:00+07:00"));
   await openTasks(createHireAdapters([buildTask({ completions: [buildCompletion()] })]));
   await screen.findByText("Done by Emma · 8:25");
@@ -88,7 +87,7 @@ test("an edit keeps the stored title of a template, whatever its language", asyn
 
 test("after a stale edit the form keeps its text and saves over the current version", async () => {
   const server = await openTasks();
-  server.setHandler(EDIT_ROUTE, refuseWith(409, "task_changed", { currentVersion: 4 }));
+  server.setHandler(EDIT_ROUTE, createRefusingHandler(409, "task_changed", { currentVersion: 4 }));
   await openEditForm();
   fireEvent.changeText(screen.getByLabelText("Notes"), "No chilli");
   await pressButton("Save");
@@ -110,7 +109,7 @@ test("saving after a stale edit keeps the other side's change to another field",
   fireEvent.changeText(screen.getByLabelText("Notes"), "No chilli");
   const changedTask = buildTask({ recurrence: "weekly", weekday: 1, version: 2, revision: 2 });
   server.setHandler("GET /hires/hire-1/tasks", buildTaskPage([changedTask]));
-  server.setHandler(EDIT_ROUTE, refuseWith(409, "task_changed", { currentVersion: 2 }));
+  server.setHandler(EDIT_ROUTE, createRefusingHandler(409, "task_changed", { currentVersion: 2 }));
   await pressButton("Save");
   await screen.findByRole("radio", { name: "Weekly", checked: true });
 
@@ -177,7 +176,10 @@ test("an ended hire has no Upcoming list", async () => {
 
 test("a paywalled family still reaches the hire's terms", async () => {
   const adapters = createHireAdapters();
-  adapters.server.setHandler("GET /hires/hire-1/tasks", refuseWith(402, "subscription_required"));
+  adapters.server.setHandler(
+    "GET /hires/hire-1/tasks",
+    createRefusingHandler(402, "subscription_required"),
+  );
   await openTasks(adapters, buildFamily({ entitlement: "paywalled" }));
   await screen.findByText("Subscribe to continue");
 

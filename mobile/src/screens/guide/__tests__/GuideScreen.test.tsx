@@ -1,0 +1,154 @@
+import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import type { GuideEntry } from "../../../domain/guides";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
+import { createRefusal } from "../../../test-utils/fakes/server";
+import { createHireAdapters, setUpMondayClock } from "../../../test-utils/hires";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildFamily, buildHelper } from "../../../test-utils/users";
+
+function buildEntry(overrides: Partial<GuideEntry>): GuideEntry {
+  return {
+    id: "entry-1",
+    kind: "child",
+    name: "",
+    ageYears: null,
+    allergies: "",
+    allergiesTranslations: {},
+    phoneNumber: "",
+    text: "",
+    textTranslations: {},
+    topic: null,
+    ...overrides,
+  };
+}
+
+const CHILD = buildEntry({
+  name: "Leo",
+  ageYears: 4,
+  allergies: "Peanuts",
+  allergiesTranslations: { my: "မြေပဲ" },
+});
+const CONTACT = buildEntry({ kind: "contact", name: "Dr Anan", phoneNumber: "080 000 0000" });
+const NOTE = buildEntry({ kind: "note", topic: "pets", text: "Feed the cat" });
+
+setUpMondayClock();
+
+async function openGuide(guideHandler: unknown, me = buildFamily()) {
+  const adapters = createHireAdapters();
+  adapters.server.setHandler("GET /hires/hire-1/guide", guideHandler);
+  await renderApp(adapters, me);
+  await pressControl("tab", "Tasks");
+  await pressButton(/Household guide/);
+  return adapters.server;
+}
+
+describe("the family", () => {
+  test.each([
+    {
+      entry: CHILD,
+      name: "Leo",
+      collection: "children",
+      label: "Age",
+      text: "5",
+      expected: { name: "Leo", ageYears: 5 },
+    },
+    {
+      entry: CONTACT,
+      name: "Dr Anan",
+      collection: "contacts",
+      label: "Who is this?",
+      text: "Doctor",
+      expected: { text: "Doctor" },
+    },
+    {
+      entry: NOTE,
+      name: "Pets",
+      collection: "notes",
+      label: "Note",
+      text: "Walk the dog",
+      expected: { topic: "pets", text: "Walk the dog" },
+    },
+  ])(
+    "edits an entry of $collection",
+    async ({ entry, name, collection, label, text, expected }) => {
+      const server = await openGuide({ entries: [entry] });
+      await pressButton(`Edit ${name}`);
+      await typeText(label, text);
+
+      await pressButton("Save");
+
+      expect(server.getRequests(`PUT /hires/hire-1/guide/${collection}/entry-1`)).toMatchObject([
+        { body: expected },
+      ]);
+    },
+  );
+
+  test("sees the saved entry at once", async () => {
+    const server = await openGuide({ entries: [NOTE] });
+    server.setHandler("PUT /hires/hire-1/guide/notes/entry-1", {
+      entries: [{ ...NOTE, text: "Walk the dog" }],
+    });
+    await pressButton("Edit Pets");
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Walk the dog")).toBeOnTheScreen();
+  });
+
+  test("keeps the typed text after a failed save", async () => {
+    await openGuide({ entries: [] });
+    await pressButton("Add a house note");
+    await typeText("Note", "Shoes off");
+
+    await pressButton("Save");
+
+    expect(await screen.findByText(/can’t reach Waijai/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Shoes off")).toBeOnTheScreen();
+  });
+
+  test("cannot save a child of 18", async () => {
+    await openGuide({ entries: [] });
+    await pressButton("Add a child");
+    await typeText("Age", "18");
+
+    await pressButton("Save");
+
+    expect(screen.getByText("Enter 0 to 17.")).toBeOnTheScreen();
+  });
+
+  test("deletes an entry after a confirmation", async () => {
+    const server = await openGuide({ entries: [NOTE] });
+    server.setHandler("DELETE /hires/hire-1/guide/entries/entry-1", { entries: [] });
+    await pressButton("Edit Pets");
+    await pressButton("Delete");
+
+    await pressButton("Delete");
+
+    expect(await screen.findByText("Tell your helper about your home")).toBeOnTheScreen();
+  });
+});
+
+describe("the helper", () => {
+  test("reads an allergy in her language without a tap", async () => {
+    await openGuide({ entries: [CHILD] }, { ...buildHelper(), chatLang: "my" });
+
+    expect(await screen.findByText("မြေပဲ")).toBeOnTheScreen();
+  });
+
+  test("dials a contact's number without its separators", async () => {
+    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await openGuide({ entries: [CONTACT] }, buildHelper());
+
+    await pressButton("Call Dr Anan");
+
+    expect(openUrl).toHaveBeenLastCalledWith("tel:0800000000");
+  });
+
+  test("is told that the guide is closed", async () => {
+    await openGuide(() => Promise.reject(createRefusal(403, "guide_closed")), buildHelper());
+
+    expect(await screen.findByText("This guide is closed")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,78 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton } from "../../../test-utils/controls";
+import {
+  buildHire,
+  buildOffer,
+  buildPage,
+  createHireAdapters,
+  setUpMondayClock,
+} from "../../../test-utils/hires";
+import { openHire } from "../../../test-utils/openHire";
+import { buildUserSummary } from "../../../test-utils/users";
+
+const ENDED_HIRE = buildHire({ status: "ended", endedAt: "2027-01-11T02:00:00Z" });
+
+setUpMondayClock();
+
+test("a hire ends after a confirmation", async () => {
+  const adapters = createHireAdapters();
+  adapters.server.setHandler("POST /hires/hire-1/end", () => {
+    adapters.server.setHandler("GET /hires", buildPage([ENDED_HIRE]));
+    return ENDED_HIRE;
+  });
+  await openHire(adapters);
+  await pressButton("End hire");
+
+  await pressButton("Yes, end the hire");
+
+  expect(await screen.findByText("Ended on 11 Jan 2027")).toBeOnTheScreen();
+});
+
+test("the negotiation lists each version of the offer, oldest first", async () => {
+  const adapters = createHireAdapters();
+  const counterOffer = buildOffer({ version: 2, fromId: "helper-1", counteredOffer: buildOffer() });
+  adapters.server.setHandler("GET /hires/hire-1/offers", buildPage([counterOffer, buildOffer()]));
+
+  await openHire(adapters);
+
+  const titles = await screen.findAllByText(/offer$/);
+  expect(titles.map(({ props }) => props.children)).toEqual(["Emma’s offer", "Your counter-offer"]);
+});
+
+test("a past hire opens from the current one", async () => {
+  const adapters = createHireAdapters();
+  const otherUser = buildUserSummary({ id: "family-2", role: "family", displayName: "Yuki" });
+  const pastHire = {
+    ...ENDED_HIRE,
+    id: "hire-2",
+    otherUser,
+    offer: buildOffer({ salaryThb: 13_000 }),
+  };
+  adapters.server.setHandler("GET /hires", buildPage([buildHire(), pastHire]));
+  await openHire(adapters);
+
+  await pressButton(/Yuki/);
+
+  expect(await screen.findByText("฿13,000")).toBeOnTheScreen();
+});
+
+test("a hire with a reported user has no link to the chat", async () => {
+  await openHire(createHireAdapters([], buildHire({ visibility: "hidden" })));
+
+  expect(screen.queryByRole("button", { name: "Message" })).toBeNull();
+});
+
+test("the agreement is shared as a PDF named for the hire's date", async () => {
+  const adapters = createHireAdapters();
+  const party = { user: buildUserSummary(), uiLang: "en", notesTranslation: null };
+  adapters.server.setHandler("GET /hires/hire-1/agreement", { family: party, helper: party });
+  await openHire(adapters);
+
+  await pressButton("Share or print");
+
+  expect(adapters.sharePdf).toHaveBeenCalledWith(
+    "waijai-agreement-2027-01-01.pdf",
+    expect.stringContaining("฿14,000"),
+  );
+});

@@ -1,0 +1,160 @@
+import { screen } from "@testing-library/react-native";
+
+import type { Message } from "../../../api/chats";
+import type { Offer } from "../../../domain/offers";
+import { buildMessage, serveChat } from "../../../test-utils/chats";
+import { pressButton, typeText } from "../../../test-utils/controls";
+import { createRefusal } from "../../../test-utils/fakes/server";
+import {
+  buildHire,
+  buildOffer,
+  buildPage,
+  createHireAdapters,
+  setUpMondayClock,
+} from "../../../test-utils/hires";
+import { openChat } from "../../../test-utils/openChat";
+
+const RECEIVED_OFFER = buildOffer({ fromId: "helper-1" });
+
+setUpMondayClock();
+
+async function openChatWithOffer(offer: Offer, kind: Message["kind"] = "offer") {
+  const adapters = createHireAdapters();
+  serveChat(adapters, [buildMessage(1, { kind, offer })]);
+  adapters.server.setHandler("GET /chats/chat-1/offers", buildPage([offer]));
+  await openChat(adapters);
+  return adapters.server;
+}
+
+describe("a received offer", () => {
+  test("leads to the hire's tasks once its terms are accepted", async () => {
+    const server = await openChatWithOffer(RECEIVED_OFFER);
+    server.setHandler("POST /offers/offer-1/accept", buildHire());
+    await pressButton("Accept");
+
+    await pressButton("Accept these terms");
+
+    expect(await screen.findByText("Cook dinner")).toBeOnTheScreen();
+  });
+
+  test("is declined after a confirmation", async () => {
+    const server = await openChatWithOffer(RECEIVED_OFFER);
+    await pressButton("Decline");
+
+    await pressButton("Decline offer");
+
+    expect(server.getRequests("POST /offers/offer-1/decline")).toHaveLength(1);
+  });
+
+  test("is countered with the changed salary", async () => {
+    const server = await openChatWithOffer(RECEIVED_OFFER);
+    await pressButton("Counter");
+    await pressButton("Increase: Salary per month");
+
+    await pressButton("Send counter-offer");
+
+    expect(server.getRequests("POST /offers/offer-1/counter")).toMatchObject([
+      { body: { salaryThb: 14_500, daysPerWeek: 5 } },
+    ]);
+  });
+
+  test("shows its current status when the acceptance is stale", async () => {
+    const server = await openChatWithOffer(RECEIVED_OFFER);
+    await pressButton("Accept");
+    server.setHandler("POST /offers/offer-1/accept", () =>
+      Promise.reject(createRefusal(409, "offer_not_open")),
+    );
+    server.setHandler(
+      "GET /chats/chat-1/offers",
+      buildPage([{ ...RECEIVED_OFFER, status: "withdrawn" }]),
+    );
+
+    await pressButton("Accept these terms");
+
+    expect(await screen.findByText("Withdrawn", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test("shows the previous value of each term that it changed", async () => {
+    const counteredOffer = buildOffer();
+
+    await openChatWithOffer({
+      ...RECEIVED_OFFER,
+      salaryThb: 15_000,
+      daysPerWeek: 6,
+      counteredOffer,
+    });
+
+    const previousValues = await screen.findAllByLabelText(/^Was /);
+    expect(previousValues.map(({ props }) => props["aria-label"])).toEqual([
+      "Was ฿14,000",
+      "Was 5 days a week",
+    ]);
+  });
+});
+
+describe("the offer form", () => {
+  async function openForm() {
+    const server = await openChatWithOffer(RECEIVED_OFFER);
+    await pressButton("Counter");
+    return server;
+  }
+
+  test("warns about a salary below the minimum wage", async () => {
+    await openForm();
+
+    await typeText("Salary per month", "9000");
+
+    expect(screen.getByText(/Below Bangkok’s minimum wage.*฿12,000 a month/)).toBeOnTheScreen();
+  });
+
+  test("does not send an invalid salary", async () => {
+    const server = await openForm();
+    await typeText("Salary per month", "15,5");
+
+    await pressButton("Send counter-offer");
+
+    expect(screen.getByText("Enter whole baht, such as 15,000.")).toBeOnTheScreen();
+    expect(server.getRequests("POST /offers/offer-1/counter")).toEqual([]);
+  });
+
+  test("asks before it discards a change", async () => {
+    await openForm();
+    await typeText("Notes", "Sundays off");
+
+    await pressButton("Close");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
+
+test("Send offer shows the user's open offer instead of a form", async () => {
+  await openChatWithOffer(buildOffer());
+  await screen.findByText("Waiting for Mali");
+
+  await pressButton("Send offer");
+
+  expect(screen.getByText("Housing")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Salary per month")).toBeNull();
+});
+
+test.each([
+  ["offer_answer", "declined", "Offer declined"],
+  ["offer_answer", "withdrawn", "Offer withdrawn"],
+  ["offer_answer", "accepted", "You have an agreement"],
+  ["hire_ended", "accepted", "The hire has ended"],
+] as const)(
+  "a row of kind %s with an offer that is %s reads %s",
+  async (kind, status, expected) => {
+    await openChatWithOffer(buildOffer({ status }), kind);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
+
+test("an accepted offer links to the hire's terms", async () => {
+  await openChatWithOffer(buildOffer({ status: "accepted" }), "offer_answer");
+
+  await pressButton("Agreed terms");
+
+  expect(await screen.findByRole("button", { name: "End hire" })).toBeOnTheScreen();
+});
