@@ -103,7 +103,7 @@ export function PeerButton({ peer, onPress }: { peer: UserSummary; onPress: () =
             <Text
               variant="footnote"
               color="textMuted"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={1.5}
             >
               {t("chat.writesIn", { language: t(`languages.${peer.chatLang}`) })}
@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
     minHeight: touchTargets.min,
+    paddingVertical: spacing.xs,
   },
   subtitle: { gap: 2 },
   actions: { gap: 0 },

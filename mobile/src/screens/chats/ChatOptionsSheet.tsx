@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { ChatSummary } from "../../api/chats";
+import { useGetJobBoardPostQuery, useListJobPostsInfiniteQuery } from "../../api/jobPosts";
 import { ListGroup, ListRow, SwitchRow } from "../../components/List";
 import { Sheet } from "../../components/Sheet";
 import { getUserName } from "../../i18n/labels";
@@ -14,7 +15,11 @@ interface Props {
   onClose: () => void;
 }
 
-export function ChatOptionsSheet({ isVisible, chat: { id: chatId, otherUser }, onClose }: Props) {
+export function ChatOptionsSheet({
+  isVisible,
+  chat: { id: chatId, otherUser, jobPostId },
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -40,7 +45,33 @@ export function ChatOptionsSheet({ isVisible, chat: { id: chatId, otherUser }, o
         {otherUser.isVerified && (
           <ListRow icon="person-outline" label={t("chat.viewProfile")} onPress={openProfile} />
         )}
+        {jobPostId !== null && <JobPostRow jobPostId={jobPostId} onOpen={onClose} />}
       </ListGroup>
     </Sheet>
+  );
+}
+
+/** The post from which the helper started the chat. */
+function JobPostRow({ jobPostId, onOpen }: { jobPostId: string; onOpen: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFamily = useMe().role === "family";
+  const { data: boardPost } = useGetJobBoardPostQuery(jobPostId, { skip: isFamily });
+  const { data: ownPosts } = useListJobPostsInfiniteQuery(undefined, { skip: !isFamily });
+  const ownPost = ownPosts?.pages.flatMap(({ items }) => items).find(({ id }) => id === jobPostId);
+
+  function openPost() {
+    onOpen();
+    if (isFamily) navigation.navigate("JobPosts");
+    else navigation.navigate("JobPostDetail", { jobPostId }, { pop: true });
+  }
+
+  return (
+    <ListRow
+      icon="briefcase-outline"
+      label={t("jobs.detailTitle")}
+      description={(ownPost ?? boardPost)?.title}
+      onPress={openPost}
+    />
   );
 }

@@ -2,14 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isRetryable } from "../../adapters/apiErrors";
-import { showPaywall } from "../../api/refusals";
 import type { ApiError } from "../../api/types";
 import { Notice } from "../../components/Notice";
-import { PortraitFan } from "../../components/PortraitFan";
 import { ListSkeleton } from "../../components/Skeleton";
 import { StateView } from "../../components/StateView";
 import { getErrorMessage } from "../../i18n/labels";
-import { useAppDispatch } from "../../store/hooks";
+import { PaywalledView } from "./PaywalledView";
 
 export interface QueryResult<Data> {
   currentData?: Data;
@@ -46,22 +44,9 @@ export function InlineQueryView<Data>({ query, skeleton, children }: Required<Pr
 
 export function ErrorView({ error, onRetry }: { error: ApiError; onRetry: () => unknown }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const retryAction = { label: t("common.retry"), icon: "refresh" as const, onPress: onRetry };
 
-  if (error.status === 402) {
-    return (
-      <StateView
-        artwork={<PortraitFan set="paywall" />}
-        title={t("states.paywalledTitle")}
-        message={t("states.paywalledMessage")}
-        action={{
-          label: t("states.paywalledAction"),
-          onPress: async () => (await dispatch(showPaywall())) && onRetry(),
-        }}
-      />
-    );
-  }
+  if (error.status === 402) return <PaywalledView onSubscribed={onRetry} />;
   if (error.status === 0) {
     return (
       <StateView

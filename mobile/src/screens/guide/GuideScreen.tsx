@@ -16,6 +16,7 @@ import { useMe } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
+import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { DeleteEntrySheet } from "./DeleteEntrySheet";
 import { ENTRY_FORMS } from "./EntryForms";
 import { GuideSections } from "./GuideSections";
@@ -25,6 +26,7 @@ export function GuideScreen({ navigation, route }: ScreenProps<"Guide">) {
   const { role } = useMe();
   const hiresQuery = useGetHiresQuery();
   const hire = hiresQuery.currentData?.items.find(({ id }) => id === route.params.hireId);
+  useReadScreenNotifications("Guide", route.params.hireId);
 
   function renderGuide() {
     if (!hire && hiresQuery.isFetching) return <GuideSkeleton />;

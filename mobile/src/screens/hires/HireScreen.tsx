@@ -22,6 +22,7 @@ import { useAppDispatch } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
 import { AgreementCard } from "../agreement/AgreementCard";
 import { GuideLink } from "../guide/GuideLink";
+import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { LabourRights } from "../offers/LabourLawNotices";
 import { TermsTable } from "../offers/TermsTable";
 import { HireReferences } from "../references/HireReferences";
@@ -30,6 +31,7 @@ import { ErrorView, QueryView } from "../common/QueryView";
 import { useOpenTasks } from "../tasks/useOpenTasks";
 import { formatHirePeriod } from "./hireLabels";
 import { NegotiationTimeline } from "./NegotiationTimeline";
+import { ResumeListingNotice } from "./ResumeListingNotice";
 import { useOpenHireChat } from "./useOpenHireChat";
 
 const NOT_FOUND_ERROR = createApiError(404, null);
@@ -38,6 +40,7 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
   const { t } = useTranslation();
   const query = useGetHiresQuery();
   const { hireId } = route.params;
+  useReadScreenNotifications("Hire", hireId);
   const skeleton = (
     <Skeleton>
       <SkeletonBlock height={148} radius={radii.lg} />
@@ -53,8 +56,10 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
     }
     const pastHires = hires.filter(({ id, status }) => status === "ended" && id !== hireId);
     return (
-      <ScrollBody key={hire.id} onRefresh={query.refetch}>
+      // A new key returns to the top, which shows that the hire has ended.
+      <ScrollBody key={`${hire.id}:${hire.status}`} onRefresh={query.refetch}>
         <HireSummary hire={hire} />
+        <ResumeListingNotice hire={hire} />
         <GuideLink hire={hire} />
         <HireReferences hire={hire} />
         <TermsTable offer={hire.offer} title={t("hires.terms")} />

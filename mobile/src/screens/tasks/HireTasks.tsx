@@ -24,6 +24,8 @@ import { contentColumn, spacing } from "../../theme/spacing";
 import { useCurrentMinute } from "../common/useCurrentMinute";
 import { GuideLink } from "../guide/GuideLink";
 import { QueryView } from "../common/QueryView";
+import { ResumeListingNotice } from "../hires/ResumeListingNotice";
+import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { AddTaskSheet } from "./AddTaskSheet";
 import { HireCard } from "./HireCard";
 import { PauseListingCard } from "./PauseListingCard";
@@ -48,6 +50,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
   );
   const [isAdding, setIsAdding] = useState(false);
   const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
+  useReadScreenNotifications("Tasks", hire.id);
 
   const views = TASK_VIEWS.filter((value) => value !== "upcoming" || hire.status === "active");
   const view = views.includes(selectedView) ? selectedView : "done";
@@ -90,6 +93,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
       {hire.status === "active" && <GuideLink hire={hire} />}
       <TaskNotices hire={hire} />
       <PauseListingCard hire={hire} />
+      <ResumeListingNotice hire={hire} />
       {lists && (
         <SegmentedControl
           options={views.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}

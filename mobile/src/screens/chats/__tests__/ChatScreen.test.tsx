@@ -5,7 +5,7 @@ import { buildMessage, buildMessages, serveChat } from "../../../test-utils/chat
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { createRefusal } from "../../../test-utils/fakes/server";
-import { setUpMondayClock } from "../../../test-utils/hires";
+import { buildPage, setUpMondayClock } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
 import { buildFamily, buildHelper, buildUserSummary } from "../../../test-utils/users";
 
@@ -139,7 +139,7 @@ describe("a refused message", () => {
 
 describe("header", () => {
   const defaultWindow = Dimensions.get("window");
-  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+  afterEach(() => act(async () => Dimensions.set({ window: defaultWindow })));
 
   test.each([
     { actionsWidth: 180, expectedCount: 1 },
@@ -238,6 +238,31 @@ describe("translation and speech", () => {
 
     await screen.findByTestId("bubble");
     expect(screen.queryByRole("button", { name: "Read aloud" })).toBeNull();
+  });
+});
+
+describe("the options of a chat that started from a job post", () => {
+  test("name the family's own post", async () => {
+    const adapters = createChatAdapters([], { jobPostId: "post-2" });
+    const posts = [
+      { id: "post-1", title: "Weekend maid" },
+      { id: "post-2", title: "Nanny for twins" },
+    ];
+    adapters.server.setHandler("GET /job-posts", buildPage(posts));
+    await openChat(adapters);
+
+    await pressButton(/Chat options/);
+
+    expect(await screen.findByText("Nanny for twins")).toBeOnTheScreen();
+  });
+
+  test("lead the helper to the post", async () => {
+    await openChat(createChatAdapters([], { jobPostId: "post-2" }), buildHelper());
+    await pressButton(/Chat options/);
+
+    await pressButton("Job post");
+
+    expect(await screen.findByRole("heading", { name: "Job post" })).toBeOnTheScreen();
   });
 });
 

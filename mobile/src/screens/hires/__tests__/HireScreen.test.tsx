@@ -9,7 +9,7 @@ import {
   setUpMondayClock,
 } from "../../../test-utils/hires";
 import { openHire } from "../../../test-utils/openHire";
-import { buildUserSummary } from "../../../test-utils/users";
+import { buildHelper, buildUserSummary } from "../../../test-utils/users";
 
 const ENDED_HIRE = buildHire({ status: "ended", endedAt: "2027-01-11T02:00:00Z" });
 
@@ -27,6 +27,17 @@ test("a hire ends after a confirmation", async () => {
   await pressButton("Yes, end the hire");
 
   expect(await screen.findByText("Ended on 11 Jan 2027")).toBeOnTheScreen();
+});
+
+test("a helper can resume her paused listing from an ended hire", async () => {
+  const adapters = createHireAdapters([], ENDED_HIRE);
+  await openHire(adapters, buildHelper({ isPaused: true }));
+
+  await pressButton("Turn it on");
+
+  expect(adapters.server.getRequests("PUT /me/helper-profile/pause")).toMatchObject([
+    { body: { isPaused: false } },
+  ]);
 });
 
 test("the negotiation lists each version of the offer, oldest first", async () => {

@@ -72,6 +72,14 @@ test("a reference is sent with its rating and text", async () => {
   ]);
 });
 
+test("the form says that the other party learns the author", async () => {
+  await openReferences();
+
+  await pressButton("Write a reference");
+
+  expect(screen.getByText(/Emma sees that it is from you/)).toBeOnTheScreen();
+});
+
 test("a reference needs a rating", async () => {
   await openReferences();
   await pressButton("Write a reference");

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { serveChat } from "../../../test-utils/chats";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
@@ -67,7 +67,8 @@ test.each([
   await pressButton(/Blocked/);
   await pressButton(label);
 
-  await pressButton(label);
+  // The card and the sheet above it have buttons with the same name.
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: label }).at(-1)));
 
   expect(adapters.server.getRequests(route)).toHaveLength(1);
 });

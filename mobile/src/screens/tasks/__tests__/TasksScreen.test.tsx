@@ -12,6 +12,7 @@ import {
   createHireAdapters,
   setUpMondayClock,
 } from "../../../test-utils/hires";
+import { buildInboxNotification } from "../../../test-utils/notifications";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildHelper } from "../../../test-utils/users";
 
@@ -186,6 +187,46 @@ test("a paywalled family still reaches the hire's terms", async () => {
   await pressButton(/Terms of the hire/);
 
   expect(await screen.findByText("฿14,000")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Subscription ended", { status: "cancelled", gracePeriodEnd: null }],
+  ["Payment failed", { status: "past_due", gracePeriodEnd: "2027-01-08T00:00:00Z" }],
+])("a former subscriber reads %s instead of the tasks", async (expected, subscription) => {
+  const adapters = createHireAdapters();
+  adapters.server.setHandler(
+    "GET /hires/hire-1/tasks",
+    createRefusingHandler(402, "subscription_required"),
+  );
+  adapters.server.setHandler("GET /subscription", {
+    ...subscription,
+    entitlement: "paywalled",
+    periodEnd: "2027-01-05T00:00:00Z",
+    isGrant: false,
+  });
+
+  await openTasks(adapters, buildFamily({ entitlement: "paywalled" }));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test("the list marks only its own hire's task notifications as read", async () => {
+  const adapters = createHireAdapters();
+  const notifications = [
+    buildInboxNotification({ id: "own-task", kind: "task_added", data: { hireId: "hire-1" } }),
+    buildInboxNotification({ id: "other-task", kind: "task_added", data: { hireId: "hire-2" } }),
+    buildInboxNotification({ id: "guide", kind: "guide_updated", data: { hireId: "hire-1" } }),
+  ];
+  adapters.server.setHandler("GET /notifications", buildPage(notifications));
+  adapters.server.setHandler("GET /notifications/unread-count", { unreadCount: 3 });
+
+  const server = await openTasks(adapters);
+
+  await waitFor(() =>
+    expect(server.getRequests("POST /notifications/read")).toMatchObject([
+      { body: { notificationIds: ["own-task"] } },
+    ]),
+  );
 });
 
 test("Done loads earlier completions on request", async () => {

@@ -1,0 +1,36 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import {
+  useListNotificationsInfiniteQuery,
+  useMarkNotificationsReadMutation,
+} from "../../api/notifications";
+import { useIsForeground } from "../../components/useIsForeground";
+import { KIND_STYLES } from "../../notifications/describeNotification";
+import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
+
+/** While the calling screen is visible, marks the recent notifications that lead to it as read. */
+export function useReadScreenNotifications(
+  screen: "Tasks" | "Hire" | "Guide" | "MyProfile",
+  hireId?: string,
+): void {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const unreadCount = useUnreadNotificationCount();
+  const { currentData } = useListNotificationsInfiniteQuery(undefined, {
+    skip: !isFocused || !isForeground || unreadCount === 0,
+  });
+  const [markRead] = useMarkNotificationsReadMutation();
+  // A string, so that a refetch with the same ids, as after a failure, repeats no request.
+  const joinedIds = currentData?.pages[0]?.items
+    .filter(
+      ({ isRead, kind, data }) =>
+        !isRead && KIND_STYLES[kind].screen === screen && data.hireId === hireId,
+    )
+    .map(({ id }) => id)
+    .join();
+
+  useEffect(() => {
+    if (joinedIds) void markRead({ notificationIds: joinedIds.split(",") });
+  }, [joinedIds, markRead]);
+}
