@@ -14,7 +14,13 @@ import { useTheme } from "../../theme/useTheme";
 import { describeCall } from "./describeCall";
 import { useStartCall } from "./useStartCall";
 
-export function CallRow({ call, peer }: { call: CallRecord; peer: UserSummary }) {
+interface Props {
+  call: CallRecord;
+  peer: UserSummary;
+  isPeerReachable: boolean;
+}
+
+export function CallRow({ call, peer, isPeerReachable }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const me = useMe();
@@ -36,7 +42,7 @@ export function CallRow({ call, peer }: { call: CallRecord; peer: UserSummary })
           {describeCall(t, call, me.id)}
         </Text>
       </Column>
-      {isMissed && !peer.isDeleted && (
+      {isMissed && isPeerReachable && (
         <Touchable onPress={() => startCall({ chatId: call.chatId }, peer)} style={styles.callBack}>
           <Text variant="captionStrong" color="primary">
             {t("calls.callBack")}

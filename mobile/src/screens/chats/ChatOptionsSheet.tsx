@@ -12,12 +12,14 @@ import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 interface Props {
   isVisible: boolean;
   chat: ChatSummary;
+  jobPostId: string | null;
   onClose: () => void;
 }
 
 export function ChatOptionsSheet({
   isVisible,
-  chat: { id: chatId, otherUser, jobPostId },
+  chat: { id: chatId, otherUser },
+  jobPostId,
   onClose,
 }: Props) {
   const { t } = useTranslation();

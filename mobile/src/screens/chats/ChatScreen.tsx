@@ -16,7 +16,7 @@ import { OfferSheet } from "../offers/OfferSheet";
 import { ReportSheet } from "../safety/ReportSheet";
 import { type ChatAction, ChatActions, ChatHeader, PeerButton } from "./ChatHeader";
 import { ChatOptionsSheet } from "./ChatOptionsSheet";
-import { Conversation, ConversationSkeleton } from "./Conversation";
+import { Conversation, ConversationSkeleton, isReachable } from "./Conversation";
 import { CATCH_UP_INTERVAL_MS } from "./useChatHistory";
 
 const PAYWALL_ERROR: ApiError = { status: 402, code: "subscription_required", details: {} };
@@ -39,12 +39,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
       style={{ flex: 1, backgroundColor: colors.background }}
     >
       {chat ? (
-        <LoadedChat
-          key={chatId}
-          chat={chat}
-          availability={query.currentData?.availability ?? "open"}
-          onRefresh={query.refetch}
-        />
+        <LoadedChat key={chatId} chat={chat} onRefresh={query.refetch} />
       ) : (
         <>
           <ChatHeader />
@@ -56,31 +51,37 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
 }
 
 interface LoadedChatProps {
-  chat: ChatSummary;
-  availability: ChatDetail["availability"];
+  /** The list's copy lacks the fields of the detail. */
+  chat: ChatSummary & Partial<ChatDetail>;
   onRefresh: () => unknown;
 }
 
-function LoadedChat({ chat, availability, onRefresh }: LoadedChatProps) {
+function LoadedChat({ chat, onRefresh }: LoadedChatProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { family } = useMe();
   const startCall = useStartCall();
   const [openSheet, setOpenSheet] = useState<"options" | "offer" | "report" | null>(null);
-  const { id: chatId, otherUser: peer, activeHireId } = chat;
+  const {
+    id: chatId,
+    otherUser: peer,
+    activeHireId,
+    availability = "open",
+    jobPostId = null,
+  } = chat;
   const isPaywalled = family?.entitlement === "paywalled";
-  const isReachable = !isPaywalled && (availability === "open" || availability === "paywalled");
+  const canContact = !isPaywalled && isReachable(availability);
   const closeSheet = () => setOpenSheet(null);
 
   const actions: ChatAction[] = [];
-  if (isReachable) {
+  if (canContact) {
     const onPress = () => startCall({ chatId }, peer);
     actions.push({ icon: "videocam-outline", label: t("common.call"), onPress });
   }
   if (activeHireId) {
     const onPress = () => navigation.navigate("Hire", { hireId: activeHireId });
     actions.push({ icon: "briefcase-outline", label: t("chat.hireTerms"), onPress });
-  } else if (family && isReachable) {
+  } else if (family && canContact) {
     const onPress = () => setOpenSheet("offer");
     actions.push({ icon: "document-text-outline", label: t("chat.sendOffer"), onPress });
   }
@@ -104,7 +105,12 @@ function LoadedChat({ chat, availability, onRefresh }: LoadedChatProps) {
           availability={family && availability === "paywalled" ? "open" : availability}
         />
       )}
-      <ChatOptionsSheet isVisible={openSheet === "options"} chat={chat} onClose={closeSheet} />
+      <ChatOptionsSheet
+        isVisible={openSheet === "options"}
+        chat={chat}
+        jobPostId={jobPostId}
+        onClose={closeSheet}
+      />
       {openSheet === "offer" && <OfferSheet chatId={chatId} peer={peer} onClose={closeSheet} />}
       <ReportSheet
         isVisible={openSheet === "report"}

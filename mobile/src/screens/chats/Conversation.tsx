@@ -35,6 +35,11 @@ interface Props {
   availability: ChatDetail["availability"];
 }
 
+/** A helper can still reach a paywalled family. */
+export function isReachable(availability: Props["availability"]) {
+  return availability === "open" || availability === "paywalled";
+}
+
 /** Everything under the header of a chat that the user may read. */
 export function Conversation({ chat, availability }: Props) {
   const { t } = useTranslation();
@@ -56,6 +61,7 @@ export function Conversation({ chat, availability }: Props) {
           messages={messages ?? []}
           outboxMessages={outboxMessages}
           unreadAfter={unreadAfter}
+          isPeerReachable={isReachable(availability)}
         />
       );
     }
@@ -106,10 +112,10 @@ function ConversationFooter({ chat, availability }: Props) {
             message={t("chat.familyPaywalled", { name })}
           />
         )}
-        {availability === "blocked" || availability === "unavailable" ? (
-          <Notice tone="neutral" icon="lock-closed-outline" message={t(`chat.${availability}`)} />
-        ) : (
+        {isReachable(availability) ? (
           <Composer chatId={chat.id} />
+        ) : (
+          <Notice tone="neutral" icon="lock-closed-outline" message={t(`chat.${availability}`)} />
         )}
       </Column>
     </View>

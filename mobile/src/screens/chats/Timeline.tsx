@@ -34,10 +34,11 @@ interface Props {
   outboxMessages: OutboxMessage[];
   /** The sequence number that the unread divider follows, or null for no divider. */
   unreadAfter: number | null;
+  isPeerReachable: boolean;
 }
 
 /** The list is inverted: index 0 is the newest row, so older pages and the keyboard move nothing. */
-export function Timeline({ chat, messages, outboxMessages, unreadAfter }: Props) {
+export function Timeline({ chat, messages, outboxMessages, unreadAfter, isPeerReachable }: Props) {
   const { t } = useTranslation();
   const userId = useMe().id;
   const peer = chat.otherUser;
@@ -81,7 +82,7 @@ export function Timeline({ chat, messages, outboxMessages, unreadAfter }: Props)
 
     const { message, isGrouped } = row;
     const { call, interview, offer } = message;
-    if (call) return <CallRow call={call} peer={peer} />;
+    if (call) return <CallRow call={call} peer={peer} isPeerReachable={isPeerReachable} />;
     if (interview) {
       return (
         <InterviewRow

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { showPaywall } from "../../api/refusals";
 import { useGetSubscriptionQuery } from "../../api/subscriptions";
@@ -8,9 +9,12 @@ import { summarizeSubscription } from "../../domain/subscriptions";
 import { formatDate } from "../../i18n/dates";
 import { useAppDispatch } from "../../store/hooks";
 
+const MIN_ARTWORK_WINDOW_WIDTH = 360;
+
 /** Replaces content that needs a subscription, and says why the family has no access. */
 export function PaywalledView({ onSubscribed }: { onSubscribed: () => unknown }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const { data: subscription, isLoading } = useGetSubscriptionQuery();
   const summary = subscription && summarizeSubscription(subscription);
@@ -34,7 +38,8 @@ export function PaywalledView({ onSubscribed }: { onSubscribed: () => unknown })
   return (
     <StateView
       {...getTexts()}
-      artwork={<PortraitFan set="paywall" />}
+      icon="lock-closed"
+      artwork={width >= MIN_ARTWORK_WINDOW_WIDTH ? <PortraitFan set="paywall" /> : undefined}
       action={{ label: t("states.paywalledAction"), onPress: openPaywall }}
     />
   );

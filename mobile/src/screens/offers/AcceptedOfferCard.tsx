@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useGetHiresQuery } from "../../api/hires";
+import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
@@ -20,19 +21,21 @@ export function AcceptedOfferCard({ offer }: { offer: Offer }) {
   const openTasks = useOpenTasks();
   const { data: hires } = useGetHiresQuery(undefined, { refetchOnMountOrArgChange: false });
   const hire = hires?.items.find((item) => item.offer.id === offer.id);
+  const hasEnded = hire?.status === "ended";
 
   return (
     <Card style={styles.card}>
       <Row>
-        <IconTile icon="checkmark-circle" tone="success" size={32} />
+        <IconTile icon="checkmark-circle" tone={hasEnded ? "neutral" : "success"} size={32} />
         <Text role="heading" variant="bodyStrong">
-          {t("offers.accepted.event")}
+          {t(hasEnded ? "offers.status.accepted" : "offers.accepted.event")}
         </Text>
+        {hasEnded && <Badge tone="neutral" label={t("hires.status.ended")} />}
       </Row>
       <OfferSummary offer={{ ...offer, counteredOffer: null }} />
       {hire && (
         <ButtonRow>
-          {hire.status === "active" && (
+          {!hasEnded && (
             <Button
               variant="tonal"
               label={t("offers.accepted.openTasks")}

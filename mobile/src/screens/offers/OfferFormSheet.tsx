@@ -70,6 +70,9 @@ export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
     >
       <Column gap="xs">
         <SalaryField control={control} schedule={schedule} />
+        <Text variant="footnote" color="textFaint">
+          {t("offers.law.disclaimer")}
+        </Text>
         <Stepper
           label={t("offers.terms.daysPerWeek")}
           value={days.value}
@@ -105,9 +108,6 @@ export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
         label={t("offers.terms.notes")}
         placeholder={t("offers.sheet.notesPlaceholder")}
       />
-      <Text variant="footnote" color="textFaint">
-        {t("offers.law.disclaimer")}
-      </Text>
     </FormSheet>
   );
 }

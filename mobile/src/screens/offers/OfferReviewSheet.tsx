@@ -6,6 +6,7 @@ import { Notice } from "../../components/Notice";
 import type { Offer } from "../../domain/offers";
 import { useAppDispatch } from "../../store/hooks";
 import { FormSheet } from "../common/FormSheet";
+import { useErrorToast } from "../common/useErrorToast";
 import { useOpenTasks } from "../tasks/useOpenTasks";
 import { LabourRights } from "./LabourLawNotices";
 import { TermsTable } from "./TermsTable";
@@ -15,14 +16,20 @@ export function OfferReviewSheet({ offer, onClose }: { offer: Offer; onClose: ()
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openTasks = useOpenTasks();
+  const showErrorToast = useErrorToast();
   const [acceptOffer, { error }] = useAcceptOfferMutation();
 
   async function confirmAcceptance() {
-    const { data: hire } = await acceptOffer(offer.id);
-    if (!hire) return;
-    dispatch(storeHire(hire));
-    onClose();
-    openTasks(hire.id);
+    const { data: hire, error: refusal } = await acceptOffer(offer.id);
+    if (hire) {
+      dispatch(storeHire(hire));
+      onClose();
+      openTasks(hire.id);
+    } else if (refusal?.code === "offer_not_open") {
+      // A retry cannot succeed, and the chat behind the sheet shows the current offer.
+      onClose();
+      showErrorToast(refusal);
+    }
   }
 
   return (

@@ -10,12 +10,13 @@ import { setUpMondayClock } from "../../../test-utils/hires";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper, buildUserSummary } from "../../../test-utils/users";
 
+const OFFER_SIGNAL = { type: "offer", sdp: "offer-sdp" } as const;
+
 let adapters: FakeAdapters;
 
 setUpMondayClock();
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const getConnectionListeners = () => adapters.webRtc.connections[0].listeners;
 
 async function receiveCall(displayName: string | null = "Emma") {
   adapters = createCallAdapters();
@@ -26,7 +27,7 @@ async function receiveCall(displayName: string | null = "Emma") {
 }
 
 function setConnectionState(state: string) {
-  return act(async () => getConnectionListeners().onConnectionStateChange(state));
+  return act(async () => adapters.webRtc.connections[0].listeners.onConnectionStateChange(state));
 }
 
 async function connectCall(answerLabel = "Answer") {
@@ -38,7 +39,7 @@ async function connectCall(answerLabel = "Answer") {
 function receiveMediaState({ isCameraOn = true, isMuted = false } = {}) {
   const signal = { type: "media_state", isCameraOn, isMuted } as const;
   return act(async () => {
-    getConnectionListeners().onRemoteVideoTrack("peer-camera");
+    adapters.server.sendEvent("call.signal", { callId: "call-1", signal: OFFER_SIGNAL });
     adapters.server.sendEvent("call.signal", { callId: "call-1", signal });
   });
 }

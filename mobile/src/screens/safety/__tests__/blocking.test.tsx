@@ -1,7 +1,12 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { serveChat } from "../../../test-utils/chats";
-import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
+import {
+  pressButton,
+  pressControl,
+  pressSheetButton,
+  typeText,
+} from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildPage } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
@@ -67,8 +72,7 @@ test.each([
   await pressButton(/Blocked/);
   await pressButton(label);
 
-  // The card and the sheet above it have buttons with the same name.
-  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: label }).at(-1)));
+  await pressSheetButton(label);
 
   expect(adapters.server.getRequests(route)).toHaveLength(1);
 });
