@@ -1,4 +1,4 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { Message } from "../../../api/chats";
 import { buildMessage, buildMessages, serveChat } from "../../../test-utils/chats";
