@@ -23,12 +23,13 @@ module.exports = {
   testMatch: ["**/*.test.ts?(x)"],
   testTimeout: 60_000,
   maxWorkers: "100%",
-  collectCoverageFrom: ["src/{calls,domain,offline}/*.{ts,tsx}"],
+  collectCoverageFrom: ["src/{calls,domain,offline,screens/calls}/*.{ts,tsx}"],
   coverageReporters: [["text", { skipFull: true }]],
   coverageThreshold: {
     [`${__dirname}/src/calls/`]: MINIMUM_COVERAGE,
     [`${__dirname}/src/domain/`]: MINIMUM_COVERAGE,
     [`${__dirname}/src/offline/`]: MINIMUM_COVERAGE,
+    [`${__dirname}/src/screens/calls/`]: MINIMUM_COVERAGE,
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES.join("|")}))`,
