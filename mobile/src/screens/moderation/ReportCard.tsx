@@ -9,6 +9,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatDateTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
+import { TranslateControl } from "../common/TranslateControl";
 import { ReportedReference } from "../references/ReportedReference";
 import { REASON_ICONS } from "../safety/reasonIcons";
 import { EvidenceTranscript } from "./EvidenceTranscript";
@@ -42,7 +43,12 @@ export function ReportCard({ report, targetName }: Props) {
           </Text>
         </Column>
       </Row>
-      {details !== "" && <Text selectable>{details}</Text>}
+      {details !== "" && (
+        <Column>
+          <Text selectable>{details}</Text>
+          <TranslateControl sourceType="report_details" sourceId={report.id} text={details} />
+        </Column>
+      )}
       {jobPostText !== null && (
         <Notice
           tone="neutral"

@@ -76,6 +76,18 @@ test("a decision refused with reports_changed shows the error", async () => {
   expect(await screen.findByText(/Another admin has already decided/)).toBeOnTheScreen();
 });
 
+test("a report's details can be translated", async () => {
+  const server = await openReports([buildReport({ details: "เธอขอเงิน" })]);
+  server.setHandler("POST /translations", { text: "She asked for money", language: "en" });
+
+  await pressButton("Translate");
+
+  await screen.findByText("She asked for money");
+  expect(server.getRequests("POST /translations")).toMatchObject([
+    { body: { source: "report_details", id: "report-1" } },
+  ]);
+});
+
 test("closed reports offer no decision", async () => {
   await openReports([buildReport({ decision: "dismiss" })]);
 

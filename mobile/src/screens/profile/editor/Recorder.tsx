@@ -53,6 +53,7 @@ export function Recorder({ onAccept, onClose }: Props) {
           <VideoPlayer
             videoUrl={video.uri}
             durationSeconds={video.durationSeconds}
+            contentFit="cover"
             style={styles.playback}
           />
         </Screen>
