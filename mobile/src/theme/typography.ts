@@ -2,7 +2,7 @@ import type { TextStyle } from "react-native";
 
 import type { Script } from "../domain/scripts";
 
-const typeScale = {
+export const typeScale = {
   amountLarge: { fontSize: 44, lineHeight: 52, fontWeight: "700" },
   display: { fontSize: 32, lineHeight: 38, fontWeight: "700" },
   h1: { fontSize: 28, lineHeight: 34, fontWeight: "700" },
