@@ -5,7 +5,6 @@ const ESM_PACKAGES = [
   "@expo",
   "@react-navigation",
   "standard-navigation",
-  "@shopify/flash-list",
   "@formatjs",
   "@notifee",
   "@reduxjs",

@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { contentColumn, spacing } from "../../theme/spacing";
@@ -32,7 +31,7 @@ export function PagedList<Item>({
   empty,
   skeleton,
   header,
-  columnCount,
+  columnCount = 1,
   bottomPadding = spacing.lg,
 }: Props<Item>) {
   const { colors } = useTheme();
@@ -44,18 +43,18 @@ export function PagedList<Item>({
         if (items.length === 0) return empty;
         return (
           <View style={styles.container}>
-            <FlashList
+            <FlatList
               {...refreshProps}
               data={items}
               numColumns={columnCount}
               keyExtractor={getKey}
               renderItem={({ item, index }) => (
-                <View style={styles.item}>{renderItem(item, index)}</View>
+                <View style={[styles.item, { width: `${100 / columnCount}%` }]}>
+                  {renderItem(item, index)}
+                </View>
               )}
               onEndReached={() => query.hasNextPage && query.fetchNextPage()}
               keyboardShouldPersistTaps="handled"
-              // New items arrive at the top and must show there.
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={{
                 paddingHorizontal: spacing.lg - ITEM_MARGIN,
                 paddingBottom: bottomPadding,
@@ -74,5 +73,5 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   container: { ...contentColumn, flex: 1 },
-  item: { flexGrow: 1, paddingHorizontal: ITEM_MARGIN, paddingBottom: spacing.md },
+  item: { paddingHorizontal: ITEM_MARGIN, paddingBottom: spacing.md },
 });

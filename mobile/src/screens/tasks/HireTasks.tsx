@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { Button, FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
 import { Notice } from "../../components/Notice";
@@ -128,12 +127,11 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <FlatList
         {...refreshProps}
         data={occurrences}
         keyExtractor={({ task, date }) => `${task.id}:${date}`}
         renderItem={renderOccurrence}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
