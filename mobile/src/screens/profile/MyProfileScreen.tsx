@@ -12,6 +12,7 @@ import { useAppSelector, useMe } from "../../store/hooks";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useErrorToast } from "../common/useErrorToast";
+import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { ProfilePreview } from "./ProfilePreview";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
 
@@ -20,6 +21,7 @@ export function MyProfileScreen() {
   const { t } = useTranslation();
   const query = useGetOwnProfileQuery();
   const { helper } = useMe();
+  useReadScreenNotifications("MyProfile");
   const account = query.data ?? helper;
   if (account?.verifyStatus === "approved") return <ListedProfile isPaused={account.isPaused} />;
 

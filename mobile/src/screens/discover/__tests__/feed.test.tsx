@@ -205,6 +205,20 @@ describe("gestures", () => {
     expect(server.getRequests("PUT /swipes/mali")).toMatchObject([{ body: { decision } }]);
   });
 
+  test.each([
+    ["a short drag", { translationX: 40, translationY: 0 }],
+    ["a downward drag on the first card", { translationX: 0, translationY: 150 }],
+  ])("%s does not block the next decision", async (_description, translation) => {
+    const { server } = await openFeed();
+    server.setHandler("PUT /swipes/mali", null);
+    dragCard(translation);
+
+    await pressButton("Pass");
+
+    await screen.findByText("Bua");
+    expect(server.getRequests("PUT /swipes/mali")).toMatchObject([{ body: { decision: "pass" } }]);
+  });
+
   test("an upward drag shows the next card without a decision", async () => {
     const { server } = await openFeed();
 

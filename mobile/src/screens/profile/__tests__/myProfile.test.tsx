@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { OwnProfile } from "../../../api/helperProfile";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildHelperCard } from "../../../test-utils/helperCards";
+import { buildInboxNotification } from "../../../test-utils/notifications";
 import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
@@ -61,4 +62,18 @@ test("a failed pause reverts the switch", async () => {
 
   await screen.findByText(/We can’t reach Waijai/);
   expect(screen.getByRole("switch", { name: "Show me to families" })).toBeChecked();
+});
+
+test("the tab marks a review decision's notification as read", async () => {
+  const items = [buildInboxNotification({ kind: "profile_approved", data: {} })];
+  adapters.server.setHandler("GET /notifications", { items, nextCursor: null });
+  adapters.server.setHandler("GET /notifications/unread-count", { unreadCount: 1 });
+
+  await openProfileTab({ verifyStatus: "approved" });
+
+  await waitFor(() =>
+    expect(adapters.server.getRequests("POST /notifications/read")).toMatchObject([
+      { body: { notificationIds: ["notification-1"] } },
+    ]),
+  );
 });
