@@ -91,6 +91,15 @@ describe("the form", () => {
     expect(await screen.findByText(/at least ฿12,000/)).toBeOnTheScreen();
   });
 
+  test("a post without tasks is a field error", async () => {
+    await fillNewPost();
+    await pressControl("checkbox", "Cooking");
+
+    await pressButton("Post job");
+
+    expect(await screen.findByText("Choose at least one.")).toBeOnTheScreen();
+  });
+
   test("leaving with changes asks for a confirmation", async () => {
     await fillNewPost();
 

@@ -88,6 +88,21 @@ test("a report's details can be translated", async () => {
   ]);
 });
 
+test("a report on a job post shows the post's text", async () => {
+  await openReports([buildReport({ jobPostText: "Pay a deposit first" })]);
+
+  expect(await screen.findByText("Pay a deposit first")).toBeOnTheScreen();
+});
+
+test("a transcript names the sender and the kind of a non-text message", async () => {
+  const evidence = [{ kind: "offer" as const, isFromTarget: false, text: "", sentAt: TIME }];
+
+  await openReports([buildReport({ evidence })]);
+
+  expect(await screen.findByText("Sent an offer")).toBeOnTheScreen();
+  expect(screen.getByText(/^Emma · /)).toBeOnTheScreen();
+});
+
 test("closed reports offer no decision", async () => {
   await openReports([buildReport({ decision: "dismiss" })]);
 

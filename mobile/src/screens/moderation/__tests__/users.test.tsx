@@ -140,6 +140,23 @@ describe("an account", () => {
   });
 });
 
+test("the report queue summarizes both queues", async () => {
+  const entry = { target: FAMILY, reportCount: 3, reporterCount: 3, reasons: ["fraud"] };
+  adapters.server.setHandler("GET /admin/report-queue", {
+    items: [{ ...entry, targetStatus: "active", isUrgent: true, oldestAt: ACCOUNT.createdAt }],
+    nextCursor: null,
+  });
+  adapters.server.setHandler("GET /admin/queue-stats", {
+    reports: { count: 1, oldestAt: ACCOUNT.createdAt },
+    reviews: { count: 0, oldestAt: null },
+  });
+
+  await pressControl("tab", /Reports/);
+
+  expect(await screen.findByText(/^Oldest: \d+ days ago$/)).toBeOnTheScreen();
+  expect(screen.getByText("None waiting")).toBeOnTheScreen();
+});
+
 test.each([
   [{ isAutomatic: true, adminEmail: null }, "Automatic"],
   [{ isAutomatic: false, adminEmail: "admin@example.com" }, "admin@example.com"],

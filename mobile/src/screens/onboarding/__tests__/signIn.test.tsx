@@ -79,6 +79,23 @@ test("resend_too_soon still opens the code field", async () => {
   expect(await screen.findByLabelText("6-digit code")).toBeOnTheScreen();
 });
 
+test("a rate-limited code request offers no retry", async () => {
+  refuseRoute("POST /auth/email/request", 429, "too_many_requests");
+
+  await submitEmail();
+
+  await screen.findByText("Too many tries. Wait a little and try again.");
+  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+});
+
+test("a Google sign-in that throws offers a retry", async () => {
+  adapters.googleSignIn.requestIdToken.mockRejectedValue(new Error("browser unavailable"));
+
+  await pressButton("Continue with Google");
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
 test("a cancelled Google sign-in sends nothing", async () => {
   adapters.googleSignIn.requestIdToken.mockResolvedValue(null);
 

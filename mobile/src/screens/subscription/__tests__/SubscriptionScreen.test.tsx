@@ -95,6 +95,15 @@ test("a receipt that the server refuses grants nothing", async () => {
   expect(screen.getByText("You’ve opened your 5 free profiles.")).toBeOnTheScreen();
 });
 
+test("restoring an active purchase grants access", async () => {
+  adapters.billing.restore.mockResolvedValue(ACTIVE_PURCHASE);
+  await openSubscriptionScreen();
+
+  await pressButton("Restore purchase");
+
+  expect(await screen.findByText("You have full access")).toBeOnTheScreen();
+});
+
 test("a declined payment shows the error", async () => {
   adapters.billing.purchase.mockResolvedValue("refused");
   await openSubscriptionScreen();
