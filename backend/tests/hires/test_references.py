@@ -7,7 +7,7 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from tests.factories.hires import create_signed_in_pair, revoke_entitlement
+from tests.factories.hires import revoke_entitlement
 from tests.factories.household import build_reference_body, create_reference, create_worked_hire
 from tests.factories.pairs import create_block, create_report
 from tests.support.clients import get_error
@@ -18,11 +18,6 @@ from waijai.models.chat import Chat
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.notification import Notification
 from waijai.models.reference import Reference
-
-
-@pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.hires import create_signed_in_pair, revoke_entitlement
+from tests.factories.hires import revoke_entitlement
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, create_guide_entry
 from tests.factories.pairs import create_block, create_chat, create_hire, create_report
 from tests.factories.users import FamilyFactory, HelperFactory
@@ -11,11 +11,6 @@ from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.models.guide_entry import GuideEntry
 from waijai.models.notification import Notification
 from waijai.services import guides
-
-
-@pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
 
 
 @pytest.fixture

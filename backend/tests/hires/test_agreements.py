@@ -1,15 +1,10 @@
 import pytest
 
-from tests.factories.hires import create_signed_in_pair, revoke_entitlement
+from tests.factories.hires import revoke_entitlement
 from tests.factories.pairs import create_hire, create_offer, create_report
 from tests.factories.users import AdminFactory, HelperFactory
 from tests.support.database import fetch_one, update_record
 from waijai.models.hire import Hire
-
-
-@pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
 
 
 def get_agreement(client, hire):

@@ -25,11 +25,6 @@ def fixed_date(time_machine):
 
 
 @pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
-
-
-@pytest.fixture
 def hire(pair):
     return create_hire(pair.chat)
 

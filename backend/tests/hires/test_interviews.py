@@ -4,7 +4,6 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from tests.factories.hires import create_signed_in_pair
 from tests.factories.interviews import (
     ACCEPTANCE_BODY,
     INTERVIEW_TIME,
@@ -28,11 +27,6 @@ from waijai.services.suspensions import suspend_user
 DAY = timedelta(days=1)
 PAST_TIME = get_current_time().replace(microsecond=0) - DAY
 SCHEDULED = {"status": "scheduled", "scheduled_at": INTERVIEW_TIME}
-
-
-@pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
 
 
 def post_proposal(client, chat, **values):

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from tests.factories.hires import build_offer_body, create_signed_in_pair, revoke_entitlement
+from tests.factories.hires import build_offer_body, revoke_entitlement
 from tests.factories.pairs import (
     create_block,
     create_chat,
@@ -18,11 +18,6 @@ from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.services.hires import end_user_hires
-
-
-@pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
 
 
 def test_acceptance_notifies_the_sender(pair):

@@ -18,11 +18,6 @@ from waijai.models.offer import Offer
 from waijai.services.offers import withdraw_user_offers
 
 
-@pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
-
-
 def post_offer(pair, **values):
     return pair.family_client.post(f"/chats/{pair.chat.id}/offers", json=build_offer_body(**values))
 

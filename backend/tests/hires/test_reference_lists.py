@@ -4,7 +4,6 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.hires import create_signed_in_pair
 from tests.factories.household import build_reference_body, create_reference, create_worked_hire
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_block, create_chat
@@ -15,11 +14,6 @@ from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.models.audit_entry import AuditEntry
 from waijai.models.report import Report
 from waijai.models.user import User
-
-
-@pytest.fixture
-def pair(sign_in):
-    return create_signed_in_pair(sign_in)
 
 
 @pytest.fixture
