@@ -24,11 +24,12 @@ module.exports = {
   maxWorkers: "100%",
   collectCoverageFrom: ["src/{calls,domain,offline,screens/calls}/*.{ts,tsx}"],
   coverageReporters: [["text", { skipFull: true }]],
+  // Jest resolves these paths from the working directory, the root of the repository.
   coverageThreshold: {
-    [`${__dirname}/src/calls/`]: MINIMUM_COVERAGE,
-    [`${__dirname}/src/domain/`]: MINIMUM_COVERAGE,
-    [`${__dirname}/src/offline/`]: MINIMUM_COVERAGE,
-    [`${__dirname}/src/screens/calls/`]: MINIMUM_COVERAGE,
+    "./mobile/src/calls/": MINIMUM_COVERAGE,
+    "./mobile/src/domain/": MINIMUM_COVERAGE,
+    "./mobile/src/offline/": MINIMUM_COVERAGE,
+    "./mobile/src/screens/calls/": MINIMUM_COVERAGE,
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES.join("|")}))`,
