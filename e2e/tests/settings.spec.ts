@@ -14,7 +14,7 @@ async function openAppAtSettings(openApp: OpenApp, account: Account) {
   return page;
 }
 
-const fetchMe = (account: Account) => callApi(account, "GET", "/me");
+const getOwnAccount = (account: Account) => callApi(account, "GET", "/me");
 
 test("the interface language changes at once and survives a restart", async ({ openApp }) => {
   const helper = await createHelper();
@@ -24,7 +24,7 @@ test("the interface language changes at once and survives a restart", async ({ o
   await page.getByRole("radio", { name: "ລາວ" }).click();
 
   await expect(page.getByRole("heading", { name: "ການຕັ້ງຄ່າ" })).toBeVisible();
-  await expect.poll(() => fetchMe(helper)).toMatchObject({ uiLang: "lo" });
+  await expect.poll(() => getOwnAccount(helper)).toMatchObject({ uiLang: "lo" });
   await page.reload();
   const t = createTranslator("lo");
   await expect(page.getByRole("tab", { name: t("tabs.More") })).toBeVisible();
@@ -37,7 +37,7 @@ test("the chat language reaches the server", async ({ openApp }) => {
   await pressButton({ page }, "Chat language");
   await page.getByRole("radio", { name: "Deutsch" }).click();
 
-  await expect.poll(() => fetchMe(family)).toMatchObject({ chatLang: "de" });
+  await expect.poll(() => getOwnAccount(family)).toMatchObject({ chatLang: "de" });
 });
 
 test("a notification toggle reaches the server", async ({ openApp }) => {
@@ -46,7 +46,7 @@ test("a notification toggle reaches the server", async ({ openApp }) => {
 
   await page.getByRole("switch", { name: "Task updates" }).click();
 
-  await expect.poll(() => fetchMe(family)).toMatchObject({ notifyTasks: false });
+  await expect.poll(() => getOwnAccount(family)).toMatchObject({ notifyTasks: false });
 });
 
 test("an edited family name shows under More", async ({ openApp }) => {
@@ -80,7 +80,7 @@ test("sign-out revokes the session and returns to Welcome", async ({ openApp }) 
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
 
   await expect(page.getByRole("button", { name: "I already have an account" })).toBeVisible();
-  await expect.poll(() => fetchMe(family).catch(String)).toContain("returned 401");
+  await expect.poll(() => getOwnAccount(family).catch(String)).toContain("returned 401");
 });
 
 test("after deletion the other side sees Deleted user", async ({ openApp }) => {
@@ -111,5 +111,5 @@ test("the web page deletes an account by emailed code", async ({ page }) => {
   await pressButton({ page }, "Delete my account");
 
   await expect(page.getByRole("heading", { name: "Your account is deleted" })).toBeVisible();
-  await expect(fetchMe(family)).rejects.toThrow("returned 401");
+  await expect(getOwnAccount(family)).rejects.toThrow("returned 401");
 });
