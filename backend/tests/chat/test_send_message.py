@@ -1,4 +1,5 @@
 from functools import partial
+from threading import Barrier
 
 import pytest
 import time_machine
@@ -9,12 +10,17 @@ from tests.factories.messages import build_message_body
 from tests.factories.pairs import create_block, create_chat, create_report
 from tests.factories.users import FamilyFactory, HelperFactory
 from tests.support.clients import get_error
-from tests.support.concurrency import run_with_row_contention
+from tests.support.concurrency import (
+    LOCK_WAIT_TIMEOUT_SECONDS,
+    run_in_parallel,
+    run_with_row_contention,
+)
 from tests.support.database import fetch_all, fetch_one
 from waijai.clock import get_current_time
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.models.notification import Notification
+from waijai.services import messages
 
 
 @pytest.fixture
@@ -108,6 +114,22 @@ def test_client_id_of_another_chat_returns_409(connect_socket, family, chat):
     other_chat = create_chat(family, HelperFactory())
 
     assert socket.emit("message.send", body | {"chatId": str(other_chat.id)})["status"] == 409
+
+
+def test_one_client_id_in_two_chats_at_once_gives_one_409(sign_in, family, chat, monkeypatch):
+    body = build_message_body(chat)
+    other_body = body | {"chatId": str(create_chat(family, HelperFactory()).id)}
+    # Holds both requests between their lookup of the client id and their insert.
+    barrier = Barrier(2, timeout=LOCK_WAIT_TIMEOUT_SECONDS)
+    monkeypatch.setattr(messages, "consume_rate_limit", lambda *_arguments: barrier.wait())
+
+    responses = run_in_parallel(
+        partial(sign_in(family).post, "/messages", json=body),
+        partial(sign_in(family).post, "/messages", json=other_body),
+    )
+
+    refusals = [get_error(response) for response in responses if response.status_code >= 400]
+    assert refusals == [(409, "client_id_reused")]
 
 
 @pytest.mark.usefixtures("failing_commit")

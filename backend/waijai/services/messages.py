@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.exc import IntegrityError
 
 from waijai.errors import ConflictError, NotFoundError
 from waijai.extensions import db
@@ -58,7 +59,11 @@ def send_message(user: User, message_input: MessageInput) -> MessageResponse:
     text = convert_zawgyi(message_input.text)
     zawgyi_text = None if text == message_input.text else message_input.text
     message = Message(client_id=message_input.client_id, text=text, zawgyi_text=zawgyi_text)
-    response = append_message(pair, message)
+    try:
+        response = append_message(pair, message)
+    except IntegrityError as error:
+        # The lock orders one chat's messages, so a request for another chat took the client id.
+        raise _build_reuse_conflict(message_input.client_id) from error
     data = {"chatId": str(pair.chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]}
     notify_other_member(pair, "message", data)
     db.session.commit()
@@ -109,10 +114,14 @@ def _find_sent_message(user: User, message_input: MessageInput) -> Message | Non
     parameters = {"sender_id": user.id, "client_id": message_input.client_id}
     message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
     if message is not None and message.chat_id != message_input.chat_id:
-        raise ConflictError(
-            "client_id_reused", f"client_id={message.client_id} names a message in another chat"
-        )
+        raise _build_reuse_conflict(message_input.client_id)
     return message
+
+
+def _build_reuse_conflict(client_id: UUID) -> ConflictError:
+    return ConflictError(
+        "client_id_reused", f"client_id={client_id} names a message in another chat"
+    )
 
 
 def _count_unread_messages(chat: Chat, user_id: UUID, after: int) -> int:
