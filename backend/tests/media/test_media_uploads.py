@@ -160,6 +160,30 @@ def test_concurrent_retries_enqueue_one_conversion(sign_in, adapters):
     assert adapters.job_queue.pending_jobs == [("convert_video", (str(video_id),))]
 
 
+def test_source_saved_after_a_retry_was_converted_is_removed(
+    app, sign_in, adapters, run_pending_jobs, monkeypatch
+):
+    helper, video_id = HelperFactory(), uuid4()
+    retry_client, storage = sign_in(helper), adapters.media_storage
+    save_file = storage.save_file
+
+    def retry_and_convert():
+        upload_video(retry_client, video_id=video_id)
+        run_pending_jobs()
+
+    def save_after_retry(key, path):
+        monkeypatch.setattr(storage, "save_file", save_file)
+        run_in_parallel(retry_and_convert)
+        save_file(key, path)
+
+    monkeypatch.setattr(storage, "save_file", save_after_retry)
+
+    response = upload_video(sign_in(helper), video_id=video_id)
+
+    assert response.json["status"] == "ready"
+    assert f"sources/{video_id}" not in list_stored_files(app)
+
+
 def test_upload_to_another_helpers_video_id_returns_404(helper_client, sign_in):
     video_id = upload_video(helper_client).json["id"]
 

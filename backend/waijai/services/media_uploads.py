@@ -13,6 +13,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
+from waijai.context import get_adapters
 from waijai.errors import NotFoundError
 from waijai.events import enqueue_job
 from waijai.extensions import db
@@ -46,6 +47,9 @@ def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
         video.duration_seconds = duration_seconds
         enqueue_job("convert_video", str(video_id))
     db.session.commit()
+    if video.status in ("ready", "failed"):
+        # A concurrent attempt's conversion may have deleted the source before this one saved it.
+        get_adapters().media_storage.delete_file(build_source_key(video_id))
     return build_review_video(video)
 
 
