@@ -40,6 +40,8 @@ def test_ordinary_text_is_unchanged(text):
         ("Emma Lee-Jones", "Mrs Jones is kind", "Mrs ••• is kind"),
         ("Emma (Lee)", "Mrs Lee is kind", "Mrs ••• is kind"),
         ("エマ・スミス", "スミスさんは親切です", "•••さんは親切です"),
+        ("김 민수", "김 민수 씨와 김 사장님의 김치", "••• 씨와 ••• 사장님의 김치"),
+        ("엠마 스미스", "엠마 스미스 씨", "엠마 ••• 씨"),
         ("The Lee Family", "A kind family", "A kind family"),
     ],
 )

@@ -20,6 +20,8 @@ CONTACT_PATTERN = re.compile(
 HAN_CHARACTER = re.compile("[\u4e00-\u9fff]")
 # Han characters, their iteration mark and Hangul: scripts whose names start with the surname.
 SURNAME_FIRST_CHARACTERS = re.compile("[\u4e00-\u9fff\u3005\uac00-\ud7a3]+")
+# The space in "김 민수". A longer first word is a foreign given name, as in "엠마 스미스".
+SPACE_AFTER_KOREAN_SURNAME = re.compile("(?<=^[\uac00-\ud7a3]) ")
 SURNAME_TITLES = "先生|太太|夫人|女士|小姐|阿姨|一家|家|氏|様|さん|さま|씨|님|사장|사모|선생"
 NAME_PUNCTUATION = re.compile("[-,.()/]")
 KATAKANA_MIDDLE_DOT = "\u30fb"
@@ -40,6 +42,7 @@ def mask_private_details(text: str, display_names: Iterable[str]) -> str:
 
 
 def _build_surname_patterns(display_name: str) -> list[str]:
+    display_name = SPACE_AFTER_KOREAN_SURNAME.sub("", display_name)
     words = display_name.replace(KATAKANA_MIDDLE_DOT, " ").split()
     if len(words) == 1:
         if match := SURNAME_FIRST_CHARACTERS.match(display_name):
@@ -53,7 +56,7 @@ def _build_prefix_patterns(name: str) -> list[str]:
 
     The first character alone is often an ordinary word, so it counts only before a title.
     """
-    prefixes = [name[:length] for length in range(len(name), 1, -1)]
+    prefixes = [f"{name[0]} ?{name[1:length]}" for length in range(len(name), 1, -1)]
     return [*prefixes, f"{name[0]}(?= ?(?:{SURNAME_TITLES}))"]
 
 
