@@ -54,6 +54,8 @@ export function PagedList<Item>({
                 </View>
               )}
               onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+              // In screen heights. Without it, the next page loads only 2 px from the end.
+              onEndReachedThreshold={0.5}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{
                 paddingHorizontal: spacing.lg - ITEM_MARGIN,

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { FlatList, ScrollView } from "react-native";
 
 import { NETWORK_ERROR } from "../../../adapters/apiErrors";
 import { pressButton, pressControl } from "../../../test-utils/controls";
@@ -61,6 +62,24 @@ test("the shortlist opens offline, although its tab was never opened online", as
   await openShortlist(adapters);
 
   expect(screen.getByText("2 helpers, newest first")).toBeOnTheScreen();
+});
+
+test("the next page loads before the end of the list is visible", async () => {
+  const adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /shortlist", ({ params }) =>
+    params.cursor
+      ? { items: [buildHelperCard("Bua")], nextCursor: null, totalCount: 2 }
+      : { items: [buildHelperCard("Mali")], nextCursor: "cursor-1", totalCount: 2 },
+  );
+  await openShortlist(adapters);
+  const list = screen.UNSAFE_getByType(FlatList).findByType(ScrollView);
+
+  await act(async () => {
+    fireEvent(list, "layout", { nativeEvent: { layout: { width: 390, height: 800 } } });
+    fireEvent(list, "contentSizeChange", 390, 1100);
+  });
+
+  expect(await screen.findByText("Bua")).toBeOnTheScreen();
 });
 
 test("a card opens the helper's profile", async () => {
