@@ -14,6 +14,7 @@ import { QueryView } from "../common/QueryView";
 import { useErrorToast } from "../common/useErrorToast";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { ProfilePreview } from "./ProfilePreview";
+import { UnsavedChangesNotice } from "./UnsavedChangesNotice";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
 
 /** The helper's Profile tab: an invitation, her verification status, or her listed profile. */
@@ -31,6 +32,7 @@ export function MyProfileScreen() {
         title={t(account?.verifyStatus === "draft" ? "ownProfile.title" : "verification.title")}
       />
       <OfflineNotice />
+      <UnsavedChangesNotice />
       <QueryView query={query} skeleton={<VerificationSkeleton />}>
         {(profile) =>
           profile.submission ? (
@@ -97,6 +99,7 @@ function ListedProfile({ isPaused }: { isPaused: boolean }) {
         />
       </Header>
       <OfflineNotice />
+      <UnsavedChangesNotice />
       <ProfilePreview />
     </Screen>
   );

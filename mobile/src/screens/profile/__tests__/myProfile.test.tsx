@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import type { OwnProfile } from "../../../api/helperProfile";
-import { pressButton, pressControl } from "../../../test-utils/controls";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildHelperCard } from "../../../test-utils/helperCards";
 import { buildInboxNotification } from "../../../test-utils/notifications";
@@ -76,4 +76,46 @@ test("the tab marks a review decision's notification as read", async () => {
       { body: { notificationIds: ["notification-1"] } },
     ]),
   );
+});
+
+describe("the unsaved changes notice", () => {
+  const NOTICE_TEXT = "Your changes aren’t saved yet.";
+
+  async function editNameWithoutSaving() {
+    await pressButton("Edit profile");
+    await pressButton(/^Name/);
+    await typeText("Name", "Malee");
+    await pressButton("Done");
+    await pressButton("Back");
+  }
+
+  test.each(["approved", "pending"] as const)(
+    "appears after leaving the editor with verifyStatus=%s",
+    async (verifyStatus) => {
+      await openProfileTab({ verifyStatus });
+
+      await editNameWithoutSaving();
+
+      expect(await screen.findByText(NOTICE_TEXT)).toBeOnTheScreen();
+    },
+  );
+
+  test("opens the draft in the editor", async () => {
+    await openProfileTab({ verifyStatus: "approved" });
+    await editNameWithoutSaving();
+
+    await pressButton("Continue");
+
+    expect(await screen.findByText("Malee")).toBeOnTheScreen();
+  });
+
+  test("is absent after leaving the editor without a change", async () => {
+    await openProfileTab({ verifyStatus: "approved" });
+    await pressButton("Edit profile");
+
+    await pressButton("Back");
+
+    await screen.findByText("This is what families see");
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
 });
