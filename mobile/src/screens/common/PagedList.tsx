@@ -10,6 +10,7 @@ const ITEM_MARGIN = spacing.md / 2;
 
 interface Props<Item> {
   query: QueryResult<{ pages: { items: Item[] }[] }> & {
+    originalArgs?: unknown;
     hasNextPage: boolean;
     isFetchingNextPage: boolean;
     fetchNextPage: () => unknown;
@@ -44,6 +45,8 @@ export function PagedList<Item>({
         return (
           <View style={styles.container}>
             <FlatList
+              // Resets the scroll offset when the query's arguments change.
+              key={JSON.stringify(query.originalArgs)}
               {...refreshProps}
               data={items}
               numColumns={columnCount}

@@ -99,3 +99,14 @@ test("the detail of a post that has closed has no actions", async () => {
   await screen.findByText("Nothing here");
   expect(screen.queryByRole("button", { name: /^(Message family|Report)$/ })).toBeNull();
 });
+
+test("switching to cached filters remounts the list, which resets its scroll offset", async () => {
+  await openJobBoard();
+  await pressControl("checkbox", "Live-out");
+  const filteredRow = await screen.findByText("Nanny for twins");
+
+  await pressControl("checkbox", "Live-out");
+
+  expect(await screen.findByText("Nanny for twins")).toBeOnTheScreen();
+  expect(filteredRow).not.toBeOnTheScreen();
+});
