@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useState } from "react";
 import { AppState } from "react-native";
 
 import { useAdapters } from "../../adapters";
@@ -15,17 +16,20 @@ export function useNotificationPermission() {
   // Assumed until known, so that the card never flashes.
   const [state, setState] = useState({ isGranted: true, answer: null as PromptAnswer });
 
-  useEffect(() => {
-    async function loadState() {
-      const answer = await deviceStorage.read<PromptAnswer>(STORAGE_NAME);
-      const isGranted = await localNotifications.hasPermission();
-      setState((current) => (current.isGranted && isGranted ? current : { isGranted, answer }));
-    }
-    void loadState();
-    // The user may come back from the phone's settings.
-    const subscription = AppState.addEventListener("change", () => void loadState());
-    return () => subscription.remove();
-  }, [deviceStorage, localNotifications]);
+  // Tabs stay mounted, and the user may have answered on another screen.
+  useFocusEffect(
+    useCallback(() => {
+      async function loadState() {
+        const answer = await deviceStorage.read<PromptAnswer>(STORAGE_NAME);
+        const isGranted = await localNotifications.hasPermission();
+        setState((current) => (current.isGranted && isGranted ? current : { isGranted, answer }));
+      }
+      void loadState();
+      // The user may come back from the phone's settings.
+      const subscription = AppState.addEventListener("change", () => void loadState());
+      return () => subscription.remove();
+    }, [deviceStorage, localNotifications]),
+  );
 
   async function saveAnswer(answer: PromptAnswer, isGranted: boolean) {
     setState({ isGranted, answer });

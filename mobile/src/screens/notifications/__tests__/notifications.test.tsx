@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { controlAppState } from "../../../test-utils/calls";
-import { pressButton } from "../../../test-utils/controls";
+import { buildChat } from "../../../test-utils/chats";
+import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildInboxNotification } from "../../../test-utils/notifications";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -133,4 +134,17 @@ describe("the inbox", () => {
 
     expect(screen.queryByText("Turn on notifications")).toBeNull();
   });
+});
+
+test("the Chats tab hides its permission card after an answer in the inbox", async () => {
+  adapters.localNotifications.isPermitted = false;
+  adapters.server.setHandler("GET /chats", { items: [buildChat()], nextCursor: null });
+  await pressControl("tab", /Chats/);
+  await screen.findByRole("button", { name: "Not now" });
+  await openInbox();
+  await pressButton("Turn on");
+
+  await pressControl("tab", /Chats/);
+
+  expect(screen.queryByRole("button", { name: "Not now" })).toBeNull();
 });
