@@ -14,7 +14,7 @@ async function openPaywallFromClosedPost(openApp: OpenApp): Promise<Page> {
   const page = await openApp(family);
   await openMoreItem({ page }, "JobPosts");
   await pressButton({ page }, "Reopen");
-  await expect(page.getByText("You’ve opened your 5 free profiles.")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Restore purchase" })).toBeVisible();
   return page;
 }
 
@@ -47,7 +47,7 @@ for (const [choice, message] of [
     await pressButton({ page }, choice);
 
     await expect(page.getByRole("alert")).toContainText(message);
-    await expect(page.getByText("You’ve opened your 5 free profiles.")).toBeVisible();
+    await expect(page.getByRole("button", { name: "Restore purchase" })).toBeVisible();
   });
 }
 
@@ -56,7 +56,7 @@ test("closing the paywall abandons the interrupted action", async ({ openApp }) 
 
   await pressExactButton({ page }, "Close");
 
-  await expect(page.getByText("You’ve opened your 5 free profiles.")).toBeHidden();
+  await expect(page.getByRole("button", { name: "Restore purchase" })).toBeHidden();
   await expect(page.getByRole("button", { name: "Reopen" })).toBeVisible();
 });
 

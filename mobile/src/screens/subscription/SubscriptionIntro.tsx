@@ -11,11 +11,13 @@ import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 interface Props {
   helperName?: string;
   isSubscriber: boolean;
+  /** Whether a status card follows, which states why the family has or lacks access. */
+  hasStatus: boolean;
   /** Leaves room for the status card, or fits a short window. */
   isCompact: boolean;
 }
 
-export function SubscriptionIntro({ helperName, isSubscriber, isCompact }: Props) {
+export function SubscriptionIntro({ helperName, isSubscriber, hasStatus, isCompact }: Props) {
   const { t } = useTranslation();
   const freeViewsLeft = useMe().family?.freeViewsLeft ?? 0;
   const offerTitle = helperName
@@ -30,7 +32,7 @@ export function SubscriptionIntro({ helperName, isSubscriber, isCompact }: Props
       <Text role="heading" variant="h1" align="center" style={styles.title}>
         {isSubscriber ? t("subscription.subscriberTitle") : offerTitle}
       </Text>
-      {!isSubscriber && (
+      {!isSubscriber && !hasStatus && (
         <Text color="textMuted" align="center">
           {offerReason}
         </Text>

@@ -63,6 +63,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">) 
         <SubscriptionIntro
           helperName={paywall?.helperName}
           isSubscriber={isSubscriber}
+          hasStatus={Boolean(summary)}
           isCompact={height < MIN_FULL_ARTWORK_WINDOW_HEIGHT || (!isSubscriber && Boolean(summary))}
         />
         {summary && <StatusCard summary={summary} />}

@@ -55,6 +55,18 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+test("an ended subscription replaces the free profiles as the reason", async () => {
+  adapters.server.setHandler("GET /subscription", {
+    ...NO_SUBSCRIPTION,
+    periodEnd: "2027-01-05T00:00:00Z",
+  });
+
+  await openSubscriptionScreen();
+
+  await screen.findByText("Subscription ended");
+  expect(screen.queryByText("You’ve opened your 5 free profiles.")).toBeNull();
+});
+
 test("a purchase shows the renewal date", async () => {
   await openSubscriptionScreen();
 
