@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
 import { usePullToRefresh } from "../../components/usePullToRefresh";
@@ -37,6 +37,14 @@ export function PagedList<Item>({
 }: Props<Item>) {
   const { colors } = useTheme();
   const refreshProps = usePullToRefresh(query.refetch);
+  const listRef = useRef<FlatList<Item>>(null);
+  const serializedArguments = JSON.stringify(query.originalArgs);
+
+  // Remounting the list instead would cancel a press that is in progress.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [serializedArguments]);
+
   return (
     <QueryView query={query} skeleton={skeleton}>
       {({ pages }) => {
@@ -45,8 +53,7 @@ export function PagedList<Item>({
         return (
           <View style={styles.container}>
             <FlatList
-              // Resets the scroll offset when the query's arguments change.
-              key={JSON.stringify(query.originalArgs)}
+              ref={listRef}
               {...refreshProps}
               data={items}
               numColumns={columnCount}

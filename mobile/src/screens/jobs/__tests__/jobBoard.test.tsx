@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
@@ -100,13 +101,23 @@ test("the detail of a post that has closed has no actions", async () => {
   expect(screen.queryByRole("button", { name: /^(Message family|Report)$/ })).toBeNull();
 });
 
-test("switching to cached filters remounts the list, which resets its scroll offset", async () => {
+test("switching to cached filters resets the scroll offset", async () => {
+  await openJobBoard();
+  await pressControl("checkbox", "Live-out");
+  await screen.findByText("Nanny for twins");
+  const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset");
+
+  await pressControl("checkbox", "Live-out");
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
+});
+
+test("switching to cached filters keeps a row mounted, so that a press on it completes", async () => {
   await openJobBoard();
   await pressControl("checkbox", "Live-out");
   const filteredRow = await screen.findByText("Nanny for twins");
 
   await pressControl("checkbox", "Live-out");
 
-  expect(await screen.findByText("Nanny for twins")).toBeOnTheScreen();
-  expect(filteredRow).not.toBeOnTheScreen();
+  expect(filteredRow).toBeOnTheScreen();
 });
