@@ -75,7 +75,8 @@ export default defineConfig({
     {
       ...backendOptions,
       name: "server",
-      command: `poetry run python -m dev.prepare --reset && poetry run gunicorn --worker-class gevent --graceful-timeout 1 --log-level warning --bind 127.0.0.1:${API_PORT} dev.wsgi:app`,
+      // With the default keep-alive of 2 s, gunicorn can close a connection as fetch reuses it.
+      command: `poetry run python -m dev.prepare --reset && poetry run gunicorn --worker-class gevent --keep-alive 75 --graceful-timeout 1 --log-level warning --bind 127.0.0.1:${API_PORT} dev.wsgi:app`,
       url: `${API_URL}/health/ready`,
     },
     {

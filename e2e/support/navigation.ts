@@ -1,5 +1,5 @@
 /** Steps that tests and scenarios share. Each finds its controls in the language of `t`. */
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { TabName } from "../../mobile/src/navigation/types";
@@ -65,5 +65,7 @@ export async function openReports(context: UiContext, name: string) {
 export async function openAccount({ page, t = translateToEnglish }: UiContext, email: string) {
   await openTab({ page, t }, "Users");
   await page.getByLabel(t("users.search")).fill(email);
+  // The row moves when the search results replace the full list.
+  await expect(page.getByRole("button", { name: "@" })).toHaveCount(1);
   await pressButton({ page }, email);
 }
