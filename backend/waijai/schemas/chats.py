@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Literal
+from typing import ClassVar, Literal
 from uuid import UUID
 
-from waijai.schemas.base import Page, Schema
+from waijai.schemas.base import Page, Schema, ServerEvent
 from waijai.schemas.messages import MessageResponse
 from waijai.schemas.user_summaries import UserSummary
 
@@ -21,7 +21,9 @@ class ChatInput(Schema):
 class ChatSummary(Schema):
     id: UUID
     other_user: UserSummary
+    # Null for a chat without messages, and while `is_last_message_withheld`.
     last_message: MessageResponse | None
+    is_last_message_withheld: bool = False
     last_message_at: datetime
     unread_count: int
     read_sequence_number: int
@@ -40,3 +42,11 @@ class ChatPage(Page):
     items: list[ChatSummary]
     # The sum over all of the user's chats, not only this page.
     total_unread_count: int
+
+
+class ChatUpdatedEvent(ServerEvent):
+    """Tells a paywalled family that a chat changed, in place of an event with its content."""
+
+    event_name: ClassVar[str] = "chat.updated"
+
+    chat_id: UUID

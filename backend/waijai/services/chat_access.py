@@ -37,8 +37,16 @@ def lock_member_pair(user: User, lock_statement: Select[Chat], record_id: UUID) 
 
 
 def require_writable(pair: Pair) -> None:
+    """Check a write to the chat. A reported actor passes, since the reporter cannot open it."""
     require_visible(pair.visibility, pair.other_user.id)
-    require_entitlement(pair.actor)
+    if pair.is_family_paywalled:
+        require_entitlement(pair.actor)
+
+
+def require_shared_writable(pair: Pair) -> None:
+    """Check a write to a record that a reporter still reads. A report freezes it for both."""
+    require_visible(pair.shared_visibility, pair.other_user.id)
+    require_writable(pair)
 
 
 def lock_writable_chat(user: User, chat_id: UUID) -> Pair:

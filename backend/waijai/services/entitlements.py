@@ -35,6 +35,15 @@ def build_subscriber_condition(family_id: SQLColumnExpression[UUID]) -> ColumnEl
     return func.coalesce(lookup, False)
 
 
+def build_paywalled_condition(family_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Build the SQL condition that `get_entitlement(family_id)` is "paywalled"."""
+    lookup = select(
+        (FamilyProfile.free_views_used >= FREE_VIEW_LIMIT)
+        & ~build_subscriber_condition(FamilyProfile.user_id)
+    ).where(FamilyProfile.user_id == family_id)
+    return func.coalesce(lookup.scalar_subquery(), False)
+
+
 ENTITLEMENT_STATEMENT = select(
     build_subscriber_condition(FamilyProfile.user_id), FamilyProfile.free_views_used
 ).where(FamilyProfile.user_id == bindparam("family_id"))
@@ -48,7 +57,11 @@ def get_entitlement(family_id: UUID) -> Entitlement:
     return "free_tier" if free_views_used < FREE_VIEW_LIMIT else "paywalled"
 
 
+def is_paywalled(user: User) -> bool:
+    return user.role == "family" and get_entitlement(user.id) == "paywalled"
+
+
 def require_entitlement(user: User) -> None:
     """Refuse a paywalled family. Other roles never get 402."""
-    if user.role == "family" and get_entitlement(user.id) == "paywalled":
+    if is_paywalled(user):
         raise PaymentRequiredError(f"family_id={user.id} has used all free profile views")

@@ -59,6 +59,16 @@ def build_visibility(viewer_id: UserIdExpression, other: type[User]) -> ColumnEl
     )
 
 
+def combine_visibilities(visibility: Visibility, reverse_visibility: Visibility) -> Visibility:
+    """Return the viewer's access to what both users change, given the view of each.
+
+    The other user's report reads as "unavailable", as a suspension does, so it gives no reason.
+    """
+    if visibility == "visible" and reverse_visibility == "hidden":
+        return "unavailable"
+    return visibility
+
+
 VISIBILITY_STATEMENT = select(build_visibility(bindparam("viewer_id"), User)).where(
     User.id == bindparam("other_id")
 )
