@@ -9,10 +9,12 @@ from dev.fakes.push import FakePushGateway
 from dev.fakes.receipts import FakeReceiptVerifier
 from dev.fakes.translator import FakeTranslator
 from dev.routes import BLUEPRINTS
+from waijai.adapters.celery_queue import CeleryJobQueue
 from waijai.adapters.disk_storage import DiskMediaStorage
 from waijai.adapters.interfaces import Adapters
-from waijai.adapters.redis_messaging import CeleryJobQueue, create_socket_manager
+from waijai.adapters.redis_messaging import RedisSocketManager
 from waijai.app import create_app
+from waijai.jobs import QUEUES_BY_JOB_NAME
 from waijai.settings import Settings
 
 
@@ -24,8 +26,8 @@ def create_dev_adapters(settings: Settings) -> Adapters:
         translator=FakeTranslator(),
         receipt_verifier=FakeReceiptVerifier(),
         push_gateway=FakePushGateway(),
-        job_queue=CeleryJobQueue(settings.redis_url),
-        socket_manager=create_socket_manager(settings.redis_url),
+        job_queue=CeleryJobQueue(settings.redis_url, QUEUES_BY_JOB_NAME),
+        socket_manager=RedisSocketManager(settings.redis_url),
     )
 
 

@@ -1,3 +1,5 @@
+from sqlalchemy import select
+
 from tests.factories.users import FamilyFactory
 from waijai.events import enqueue_job, publish_event, run_after_commit
 from waijai.extensions import db
@@ -43,3 +45,24 @@ def test_failing_callback_does_not_stop_later_ones(app, adapters):
         db.session.commit()
 
     assert adapters.job_queue.pending_jobs == [("example_job", ("argument",))]
+
+
+def test_callback_runs_after_the_connection_is_released(app):
+    connection_counts = []
+
+    with app.app_context():
+        db.session.execute(select(1))
+        run_after_commit(lambda: connection_counts.append(db.engine.pool.checkedout()))
+        db.session.commit()
+
+    assert connection_counts == [0]
+
+
+def test_rollback_after_an_earlier_commit_enqueues_nothing(app, adapters):
+    with app.app_context():
+        db.session.execute(select(1))
+        db.session.commit()
+        enqueue_job("example_job")
+        db.session.rollback()
+
+    assert adapters.job_queue.pending_jobs == []

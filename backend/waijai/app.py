@@ -14,9 +14,11 @@ from waijai.api.error_handlers import register_error_handlers
 from waijai.api.openapi import complete_document
 from waijai.api.request_logging import register_request_logging
 from waijai.api.size_limited_request import SizeLimitedRequest
+from waijai.database import ENGINE_OPTIONS, register_pool_metrics
 from waijai.extensions import db, limiter, socketio
+from waijai.redis_guard import REDIS_TIMEOUT_OPTIONS
 from waijai.routes import BLUEPRINTS
-from waijai.settings import REDIS_TIMEOUT_SECONDS, Settings
+from waijai.settings import Settings
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -31,17 +33,9 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
             drivername="postgresql+psycopg"
         ),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": 10,
-            "hide_parameters": True,
-            # JIT compilation adds 30 ms to a list query whose cost PostgreSQL overestimates.
-            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
-        },
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        },
+        RATELIMIT_STORAGE_OPTIONS=dict(REDIS_TIMEOUT_OPTIONS),
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
         AUTO_404_RESPONSE=False,
@@ -54,6 +48,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         app.register_blueprint(blueprint)
 
     db.init_app(app)
+    with app.app_context():
+        register_pool_metrics(db.engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)
     socketio.init_app(

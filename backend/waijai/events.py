@@ -14,6 +14,7 @@ from waijai.schemas.base import ServerEvent
 logger = logging.getLogger(__name__)
 
 CALLBACKS_KEY = "after_commit_callbacks"
+IS_COMMITTED_KEY = "is_committed"
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
@@ -35,18 +36,22 @@ def enqueue_job(job_name: str, *arguments: str) -> None:
 
 
 @event.listens_for(Session, "after_commit")
-def _run_callbacks(session: Session) -> None:
-    if session.in_nested_transaction():
+def _mark_committed(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info[IS_COMMITTED_KEY] = True
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _run_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    """Unlike in "after_commit", the connection is back in the pool while a callback waits."""
+    if transaction.parent is not None:
         return
-    for callback in session.info.pop(CALLBACKS_KEY, []):
+    callbacks = session.info.pop(CALLBACKS_KEY, [])
+    if not session.info.pop(IS_COMMITTED_KEY, False):
+        return
+    for callback in callbacks:
         try:
             callback()
         except Exception:
             # The write is durable. Clients catch up and periodic jobs enqueue pending work again.
             logger.exception("after-commit callback failed")
-
-
-@event.listens_for(Session, "after_transaction_end")
-def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        session.info.pop(CALLBACKS_KEY, None)

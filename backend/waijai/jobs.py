@@ -2,14 +2,17 @@
 
 import logging
 from collections.abc import Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any
+from typing import Any, Literal
 from uuid import UUID
 
 from celery import Celery, Task
 from flask import Flask
+from redis import RedisError
 
+from waijai.context import get_adapters
 from waijai.services.account_deletion import repeat_recent_erasures
 from waijai.services.agreements import translate_missing_notes
 from waijai.services.calls import end_expired_calls
@@ -23,6 +26,9 @@ from waijai.services.video_conversion import convert_uploaded_video, enqueue_unc
 
 logger = logging.getLogger(__name__)
 
+# Short jobs stay on "celery", Celery's default queue.
+QueueName = Literal["celery", "media", "translation"]
+
 
 @dataclass(frozen=True)
 class BackgroundJob:
@@ -30,6 +36,7 @@ class BackgroundJob:
 
     function: Callable[..., None]
     interval: timedelta | None = None
+    queue: QueueName = "celery"
 
 
 def convert_video(video_id: str) -> None:
@@ -56,9 +63,9 @@ def refresh_subscriptions() -> None:
 
 # Keyed by the name that `enqueue_job` takes.
 BACKGROUND_JOBS = {
-    "convert_video": BackgroundJob(convert_video),
-    "translate_guide": BackgroundJob(translate_guide),
-    "translate_agreement": BackgroundJob(translate_agreement),
+    "convert_video": BackgroundJob(convert_video, queue="media"),
+    "translate_guide": BackgroundJob(translate_guide, queue="translation"),
+    "translate_agreement": BackgroundJob(translate_agreement, queue="translation"),
     "expire_calls": BackgroundJob(end_expired_calls, timedelta(seconds=5)),
     "enqueue_pending_conversions": BackgroundJob(
         enqueue_unclaimed_conversions, timedelta(minutes=1)
@@ -71,12 +78,16 @@ BACKGROUND_JOBS = {
         delete_notifications_past_retention, timedelta(days=1)
     ),
 }
+QUEUES_BY_JOB_NAME = {name: job.queue for name, job in BACKGROUND_JOBS.items()}
 
 
 def create_celery(app: Flask) -> "Celery[Any]":
     class AppContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *arguments: Any, **keyword_arguments: Any) -> None:
             with app.app_context():
+                # A change made from now on needs another run. The marker also expires by itself.
+                with suppress(RedisError):
+                    get_adapters().job_queue.mark_started(self.name, arguments)
                 try:
                     self.run(*arguments, **keyword_arguments)
                 except Exception:
@@ -84,7 +95,14 @@ def create_celery(app: Flask) -> "Celery[Any]":
                     logger.exception("job=%s failed", self.name)
 
     celery = Celery("waijai", broker=app.extensions["settings"].redis_url, task_cls=AppContextTask)
-    celery.conf.update(task_ignore_result=True, task_acks_late=True, worker_prefetch_multiplier=1)
+    celery.conf.update(
+        task_ignore_result=True,
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        # A worker that is started without --queues consumes all of these in turn.
+        task_queues={queue: {"routing_key": queue} for queue in QUEUES_BY_JOB_NAME.values()},
+        task_routes={name: {"queue": queue} for name, queue in QUEUES_BY_JOB_NAME.items()},
+    )
     for name, job in BACKGROUND_JOBS.items():
         celery_task = celery.task(name=name)(job.function)
         if job.interval is not None:

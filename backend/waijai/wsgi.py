@@ -4,18 +4,20 @@ import sys
 
 from pydantic import ValidationError
 
+from waijai.adapters.celery_queue import CeleryJobQueue
 from waijai.adapters.chat_completions import ChatCompletionsTranslator
 from waijai.adapters.disk_storage import DiskMediaStorage
 from waijai.adapters.google_tokens import GoogleAuthTokenVerifier
 from waijai.adapters.interfaces import Adapters
 from waijai.adapters.no_vendor_receipts import NoVendorReceiptVerifier
-from waijai.adapters.redis_messaging import CeleryJobQueue, create_socket_manager
+from waijai.adapters.redis_messaging import RedisSocketManager
 from waijai.adapters.s3_storage import S3MediaStorage
 from waijai.adapters.smtp_mailer import SmtpMailer
 from waijai.adapters.socket_push import SocketPushGateway
 from waijai.api.request_logging import configure_json_logging
 from waijai.app import create_app
 from waijai.cli import create_admin
+from waijai.jobs import QUEUES_BY_JOB_NAME
 from waijai.settings import Settings
 
 
@@ -39,8 +41,8 @@ def create_production_adapters(settings: Settings) -> Adapters:
         translator=ChatCompletionsTranslator(settings),
         receipt_verifier=NoVendorReceiptVerifier(),
         push_gateway=SocketPushGateway(),
-        job_queue=CeleryJobQueue(settings.redis_url),
-        socket_manager=create_socket_manager(settings.redis_url),
+        job_queue=CeleryJobQueue(settings.redis_url, QUEUES_BY_JOB_NAME),
+        socket_manager=RedisSocketManager(settings.redis_url),
     )
 
 

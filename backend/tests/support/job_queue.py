@@ -4,3 +4,12 @@ class RecordingJobQueue:
 
     def enqueue(self, job_name, arguments):
         self.pending_jobs.append((job_name, arguments))
+
+    def mark_started(self, job_name, arguments):
+        pass
+
+    def fetch_adapter_failure_counts(self):
+        return {}
+
+    def fetch_queue_states(self):
+        return []

@@ -69,8 +69,25 @@ class PushGateway(Protocol):
     def send(self, user_id: UUID, payload: dict[str, Any]) -> None: ...
 
 
+@dataclass(frozen=True)
+class QueueState:
+    name: str
+    job_count: int
+    oldest_job_age_seconds: float
+
+
 class JobQueue(Protocol):
-    def enqueue(self, job_name: str, arguments: tuple[str, ...]) -> None: ...
+    def enqueue(self, job_name: str, arguments: tuple[str, ...]) -> None:
+        """Add the job, unless one with the same name and `arguments` has yet to start."""
+
+    def mark_started(self, job_name: str, arguments: tuple[str, ...]) -> None: ...
+
+    def record_adapter_failure(self, adapter_name: str) -> None:
+        """Count a failure in a worker, which has no metrics endpoint of its own."""
+
+    def fetch_adapter_failure_counts(self) -> dict[str, int]: ...
+
+    def fetch_queue_states(self) -> list[QueueState]: ...
 
 
 @dataclass(frozen=True)

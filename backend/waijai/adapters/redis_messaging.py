@@ -1,30 +1,56 @@
-"""Background jobs and socket events between processes, over Redis."""
+"""Socket events between processes, over Redis."""
 
+import logging
+import time
+from collections.abc import Iterator
+from contextlib import suppress
+from functools import cached_property
+from typing import Any
 from urllib.parse import urlsplit
 
-from celery import Celery
-from socketio import RedisManager
+from redis import Redis, RedisError
+from socketio import PubSubManager
 
-from waijai.settings import REDIS_TIMEOUT_SECONDS
+from waijai.redis_guard import REDIS_TIMEOUT_OPTIONS, REDIS_TIMEOUT_SECONDS, redis_breaker
+
+logger = logging.getLogger(__name__)
+
+RESUBSCRIBE_INTERVAL_SECONDS = 1
 
 
-class CeleryJobQueue:
+class RedisSocketManager(PubSubManager):  # type: ignore[misc]
+    """Unlike `socketio.RedisManager`, publishes with a read timeout and listens without one."""
+
     def __init__(self, redis_url: str) -> None:
-        self._celery = Celery(broker=redis_url, set_as_current=False)
-        self._celery.conf.broker_transport_options = {
-            "max_retries": 0,
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        }
+        # Redis channels ignore the database index, so the channel name includes it.
+        super().__init__(channel=f"waijai{urlsplit(redis_url).path}")
+        self._redis_url = redis_url
 
-    def enqueue(self, job_name: str, arguments: tuple[str, ...]) -> None:
-        self._celery.send_task(job_name, arguments, retry=False, ignore_result=True)
+    @cached_property
+    def _publisher(self) -> Redis:
+        return Redis.from_url(self._redis_url, **REDIS_TIMEOUT_OPTIONS)
 
+    def _publish(self, data: dict[str, Any]) -> None:
+        # This process's own sockets already have the event, and other apps catch up.
+        with suppress(RedisError), redis_breaker.guard_call():
+            self._publisher.publish(self.channel, self.json.dumps(data))
 
-def create_socket_manager(redis_url: str) -> RedisManager:
-    # Redis channels ignore the database index, so the channel name includes it.
-    return RedisManager(
-        redis_url,
-        channel=f"waijai{urlsplit(redis_url).path}",
-        redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
-    )
+    def _listen(self) -> Iterator[bytes]:
+        while True:
+            try:
+                yield from self._receive_messages()
+            except Exception as error:
+                logger.error("the Redis subscription failed with %s", type(error).__name__)
+                time.sleep(RESUBSCRIBE_INTERVAL_SECONDS)
+
+    def _receive_messages(self) -> Iterator[bytes]:
+        client = Redis.from_url(
+            self._redis_url,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_timeout=None,
+            socket_keepalive=True,
+        )
+        with client, client.pubsub(ignore_subscribe_messages=True) as subscription:
+            subscription.subscribe(self.channel)
+            for message in subscription.listen():
+                yield message["data"]

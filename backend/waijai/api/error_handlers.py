@@ -5,10 +5,12 @@ from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from waijai.errors import ApiError
 from waijai.extensions import db
+from waijai.metrics import POOL_TIMEOUTS
 
 logger = logging.getLogger(__name__)
 
@@ -33,7 +35,9 @@ def build_error_reply(error: Exception) -> ErrorReply:
         return _build_reply(400, "bad_request", "the body is nested too deeply", {})
 
     logger.error("unhandled exception", exc_info=error)
-    if isinstance(error, OperationalError):
+    if isinstance(error, PoolTimeoutError):
+        POOL_TIMEOUTS.inc()
+    if isinstance(error, OperationalError | PoolTimeoutError):
         return _build_reply(503, "service_unavailable", "the database is unavailable", {})
     return _build_reply(500, "internal_error", "unexpected server error", {})
 

@@ -5,12 +5,14 @@ from redis import RedisError
 
 from waijai.errors import RateLimitError
 from waijai.extensions import limiter
+from waijai.redis_guard import redis_breaker
 
 
 def consume_rate_limit(limit: str, *identifiers: str) -> None:
     """Count one use of `limit`, such as "120/minute", and raise once it is exhausted."""
     try:
-        is_allowed = limiter.limiter.hit(parse(limit), *identifiers)
+        with redis_breaker.guard_call():
+            is_allowed = limiter.limiter.hit(parse(limit), *identifiers)
     except RedisError:
         # A Redis outage must not fail writes.
         return
