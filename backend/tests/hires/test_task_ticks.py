@@ -116,6 +116,52 @@ def test_delayed_tick_does_not_undo_a_later_days_untick_of_a_one_time_task(
     assert post_tick(pair.helper_client, task, **delayed_tick).json["completedOn"] is None
 
 
+@pytest.mark.parametrize("recurrence", ["once", "daily"])
+def test_repeated_tick_at_1010_beats_an_untick_from_1005_that_arrives_later(
+    pair, create_task, set_time, recurrence
+):
+    task = create_task(recurrence=recurrence)
+    set_time("2027-01-11T11:00")
+    post_tick(pair.helper_client, task, tappedAt="2027-01-11T10:00:00+07:00")
+    post_tick(pair.family_client, task, tappedAt="2027-01-11T10:10:00+07:00")
+
+    response = post_tick(
+        pair.helper_client, task, isDone=False, tappedAt="2027-01-11T10:05:00+07:00"
+    )
+
+    assert response.json["doneDates"] == ["2027-01-11"]
+
+
+def test_repeated_tick_keeps_who_ticked_first(pair, task):
+    post_tick(pair.helper_client, task)
+
+    response = post_tick(pair.family_client, task)
+
+    assert response.json["completions"][0]["changedBy"] == str(pair.helper.id)
+
+
+@pytest.mark.parametrize("recurrence", ["once", "daily"])
+def test_done_task_moved_to_a_later_date_is_open_again(pair, create_task, recurrence):
+    task = create_task(recurrence=recurrence)
+    post_tick(pair.helper_client, task)
+    edit = build_task_body(recurrence="once", dueDate="2027-01-15", version=1)
+
+    response = pair.family_client.put(f"/tasks/{task['id']}", json=edit)
+
+    assert response.json["completedOn"] is None
+    assert response.json["doneDates"] == []
+
+
+def test_task_done_early_stays_done_when_its_notes_change(pair, create_task):
+    task = create_task(recurrence="once", dueDate="2027-01-15")
+    post_tick(pair.helper_client, task)
+    edit = build_task_body(recurrence="once", dueDate="2027-01-15", notes="Thanks", version=1)
+
+    response = pair.family_client.put(f"/tasks/{task['id']}", json=edit)
+
+    assert response.json["completedOn"] == "2027-01-11"
+
+
 def test_parallel_ticks_store_and_notify_once(pair, task):
     run_with_row_contention(
         select(Chat),

@@ -51,5 +51,7 @@ class TaskCompletion(Base):
     is_done: Mapped[bool]
     changed_by: Mapped[UserId]
     changed_at: Mapped[datetime]
+    # The time of the latest tap that repeated the state. An earlier opposite tap loses to it.
+    repeated_at: Mapped[datetime | None]
     # The client ids of the latest ticks received, to recognize a replay.
     client_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")

@@ -1,7 +1,7 @@
 """Writes to a hire's shared task list."""
 
 from dataclasses import dataclass
-from datetime import datetime, time
+from datetime import date, datetime, time
 from typing import Any
 from uuid import UUID
 
@@ -105,6 +105,8 @@ def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
         task.notes_translations = {}
     if "recurrence" in changes:
         _update_completed_on(task, db.session.get(TaskCompletion, (task.id, get_bangkok_date())))
+    if changes.get("due_date") is not None:
+        _reopen_postponed_task(task, changes["due_date"], locked.pair.actor.id)
     task.version += 1
     task.revision += 1
     return _commit_change(locked.pair, task, "task_edited")
@@ -144,24 +146,42 @@ def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
         return build_task_response(task)
 
     completion.client_ids = [*completion.client_ids, tick.client_id][-MAX_STORED_CLIENT_IDS:]
-    if tick.is_done == completion.is_done or tapped_at < _get_last_change_time(task, completion):
+    is_latest_tap = tapped_at >= _get_last_tap_time(task, completion)
+    if not is_latest_tap or tick.is_done == completion.is_done:
+        if is_latest_tap:
+            completion.repeated_at = tapped_at
         response = build_task_response(task)
         db.session.commit()
         return response
 
-    completion.is_done = tick.is_done
-    completion.changed_by = actor_id
-    completion.changed_at = tapped_at
-    _update_completed_on(task, completion)
+    _change_completion(task, completion, tick.is_done, actor_id, tapped_at)
     task.revision += 1
     return _commit_change(locked.pair, task, "task_done" if tick.is_done else "task_reopened")
 
 
-def _get_last_change_time(task: Task, completion: TaskCompletion) -> datetime:
+def _reopen_postponed_task(task: Task, due_date: date, actor_id: UUID) -> None:
+    """Untick a one-time task whose new `due_date` is after its completion."""
+    if task.completed_on is not None and task.completed_on < due_date:
+        completion = db.session.get_one(TaskCompletion, (task.id, task.completed_on))
+        _change_completion(task, completion, False, actor_id, get_current_time())
+
+
+def _change_completion(
+    task: Task, completion: TaskCompletion, is_done: bool, actor_id: UUID, changed_at: datetime
+) -> None:
+    completion.is_done = is_done
+    completion.changed_by = actor_id
+    completion.changed_at = changed_at
+    completion.repeated_at = None
+    _update_completed_on(task, completion)
+
+
+def _get_last_tap_time(task: Task, completion: TaskCompletion) -> datetime:
     """A one-time task's single occurrence has a row for each date on which it was ticked."""
     if task.recurrence != "once":
-        return completion.changed_at
-    statement = select(func.max(TaskCompletion.changed_at)).filter_by(task_id=task.id)
+        return completion.repeated_at or completion.changed_at
+    tap_time = func.coalesce(TaskCompletion.repeated_at, TaskCompletion.changed_at)
+    statement = select(func.max(tap_time)).where(TaskCompletion.task_id == task.id)
     return db.session.scalars(statement).one()
 
 

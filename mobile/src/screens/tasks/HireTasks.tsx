@@ -1,8 +1,10 @@
+import { selectionAsync } from "expo-haptics";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { Button, FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
+import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Notice } from "../../components/Notice";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Column } from "../../components/Stack";
@@ -12,13 +14,18 @@ import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { parseBangkokTime } from "../../domain/dates";
 import { hasWritableTasks, type Hire } from "../../domain/hires";
 import {
+  createTick,
+  isDone,
   listTodayOccurrences,
   type Occurrence,
   type Task,
   type TaskSummary,
 } from "../../domain/taskOccurrences";
-import { formatRelativeDay } from "../../i18n/dates";
+import { formatRelativeDay, formatShortDate } from "../../i18n/dates";
 import { getErrorMessage } from "../../i18n/labels";
+import { getTaskTitle } from "../../i18n/tasks";
+import { useAppDispatch } from "../../store/hooks";
+import { writeQueued } from "../../store/outboxSlice";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useCurrentMinute } from "../common/useCurrentMinute";
 import { GuideLink } from "../guide/GuideLink";
@@ -39,6 +46,7 @@ const EMPTY_ICONS = { today: "sunny", upcoming: "calendar", done: "checkmark-don
 /** One hire's card and its Today, Upcoming and Done lists. */
 export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => unknown }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const now = useCurrentMinute();
   const today = parseBangkokTime(now).toISODate();
   const { query, lists } = useTaskLists(hire.id, today);
@@ -49,6 +57,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
   );
   const [isAdding, setIsAdding] = useState(false);
   const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
+  const [occurrenceToUntick, setOccurrenceToUntick] = useState<Occurrence | null>(null);
   useReadScreenNotifications("Tasks", hire.id);
 
   const views = TASK_VIEWS.filter((value) => value !== "upcoming" || hire.status === "active");
@@ -61,6 +70,19 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
   function showAddedTask(task: Task) {
     setIsAdding(false);
     setSelectedView(listTodayOccurrences([task], today).length > 0 ? "today" : "upcoming");
+  }
+
+  function queueTick(occurrence: Occurrence) {
+    void selectionAsync();
+    const tick = createTick(occurrence, new Date().toISOString());
+    dispatch(writeQueued({ kind: "tick", hireId: hire.id, ...tick }));
+  }
+
+  /** An earlier day's tick cannot be made again, so its removal asks first. */
+  function toggleOccurrence(occurrence: Occurrence) {
+    const isEarlierTick = view === "done" && isDone(occurrence) && occurrence.date < today;
+    if (isEarlierTick) setOccurrenceToUntick(occurrence);
+    else queueTick(occurrence);
   }
 
   function renderOccurrence({ item, index }: { item: Occurrence; index: number }) {
@@ -80,6 +102,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
           hire={hire}
           now={now}
           isTickable={isWritable && isRecent && !isEarly}
+          onToggle={() => toggleOccurrence(item)}
           onOpen={() => setOpenedTask(item.task)}
         />
       </Column>
@@ -142,6 +165,20 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
       )}
       {isAdding && (
         <AddTaskSheet hire={hire} onAdded={showAddedTask} onClose={() => setIsAdding(false)} />
+      )}
+      {occurrenceToUntick && (
+        <ConfirmActionSheet
+          isVisible
+          isDestructive
+          title={t("tasks.untick.title")}
+          message={t("tasks.untick.message", {
+            title: getTaskTitle(t, occurrenceToUntick.task),
+            date: formatShortDate(t, occurrenceToUntick.date),
+          })}
+          confirmLabel={t("tasks.untick.confirm")}
+          onConfirm={() => queueTick(occurrenceToUntick)}
+          onClose={() => setOccurrenceToUntick(null)}
+        />
       )}
       {openedTask && (
         <TaskDetailSheet

@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,12 +12,10 @@ import { Touchable } from "../../components/Touchable";
 import { parseBangkokTime } from "../../domain/dates";
 import type { Hire } from "../../domain/hires";
 import { detectScript } from "../../domain/scripts";
-import { createTick, isDone, isOverdue, type Occurrence } from "../../domain/taskOccurrences";
+import { isDone, isOverdue, type Occurrence } from "../../domain/taskOccurrences";
 import { formatShortDate, formatTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
-import { useAppDispatch } from "../../store/hooks";
-import { writeQueued } from "../../store/outboxSlice";
 import { categoryIcons, type ColorName } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -33,24 +30,18 @@ interface Props {
   hire: Hire;
   now: string;
   isTickable: boolean;
+  onToggle: () => void;
   onOpen: () => void;
 }
 
-export function TaskRow({ occurrence, hire, now, isTickable, onOpen }: Props) {
+export function TaskRow({ occurrence, hire, now, isTickable, onToggle, onOpen }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { task, completion } = occurrence;
   const title = getTaskTitle(t, task);
   const isChecked = isDone(occurrence);
   const isPending = completion?.isPending === true;
   // A line through stacked marks makes them unreadable.
   const isStruckThrough = isChecked && detectScript(title) === "latin";
-
-  function toggleDone() {
-    void selectionAsync();
-    const tick = createTick(occurrence, new Date().toISOString());
-    dispatch(writeQueued({ kind: "tick", hireId: hire.id, ...tick }));
-  }
 
   return (
     <Card style={styles.card}>
@@ -60,7 +51,7 @@ export function TaskRow({ occurrence, hire, now, isTickable, onOpen }: Props) {
           aria-label={title}
           aria-checked={isChecked}
           style={styles.checkboxTarget}
-          onPress={toggleDone}
+          onPress={onToggle}
         >
           <Checkbox isChecked={isChecked} isPending={isPending} />
         </Touchable>

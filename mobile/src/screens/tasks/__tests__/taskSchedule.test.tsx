@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import {
@@ -61,5 +61,36 @@ describe("on a Monday", () => {
 
     const titles = screen.getAllByText(/^Task of/).map(({ children }) => children[0]);
     expect(titles.sort()).toEqual(expectedTitles);
+  });
+});
+
+describe("a tap on yesterday's tick", () => {
+  async function tapYesterdaysTick() {
+    const task = buildTask({ completions: [buildCompletion({ date: "2027-01-10" })] });
+    const { server } = await openTasks([task]);
+    await pressControl("radio", "Done");
+    await pressControl("checkbox", "Cook dinner");
+    return server;
+  }
+
+  test("changes nothing unless it is confirmed", async () => {
+    const server = await tapYesterdaysTick();
+
+    await pressButton("Cancel");
+
+    expect(server.getRequests("POST /tasks/task-1/ticks")).toEqual([]);
+  });
+
+  test("removes that day's tick once it is confirmed", async () => {
+    const server = await tapYesterdaysTick();
+
+    await pressButton("Remove tick");
+
+    await waitFor(() =>
+      expect(server.getRequests("POST /tasks/task-1/ticks")[0].body).toMatchObject({
+        date: "2027-01-10",
+        isDone: false,
+      }),
+    );
   });
 });
