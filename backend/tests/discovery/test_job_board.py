@@ -1,9 +1,12 @@
 import pytest
+from sqlalchemy import delete
 
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_block, create_report
 from tests.factories.users import FamilyFactory, HelperFactory, SubscriberFactory
+from tests.support.concurrency import run_during_transaction
 from waijai.clock import get_current_time
+from waijai.models.job_post import JobPost
 
 
 def fetch_board_titles(client, query_string=""):
@@ -133,3 +136,25 @@ def test_block_hides_only_that_familys_post(sign_in):
     create_block(helper, blocked_family)
 
     assert fetch_board_titles(sign_in(helper)) == ["Cook"]
+
+
+def test_opening_a_chat_from_a_post_that_is_being_deleted_returns_404(sign_in):
+    post = create_job_post(SubscriberFactory())
+    client = sign_in(HelperFactory())
+
+    (response,) = run_during_transaction(
+        delete(JobPost), lambda: client.post("/chats", json={"jobPostId": str(post.id)})
+    )
+
+    assert response.status_code == 404
+
+
+def test_translating_a_post_that_is_being_deleted_returns_404(sign_in):
+    body = {"source": "job_post_title", "id": str(create_job_post(SubscriberFactory()).id)}
+    client = sign_in(HelperFactory())
+
+    (response,) = run_during_transaction(
+        delete(JobPost), lambda: client.post("/translations", json=body)
+    )
+
+    assert response.status_code == 404

@@ -27,13 +27,18 @@ def run_in_parallel(*functions):
 
 def run_with_row_contention(row_statement, *functions):
     """Hold the row's lock until every function waits for it, so that their transactions overlap."""
+    return run_during_transaction(row_statement.with_for_update(key_share=True), *functions)
+
+
+def run_during_transaction(statement, *functions):
+    """Execute `statement`, and commit it once every function waits for its locks."""
     engine = session.get_bind()
     with ThreadPoolExecutor(len(functions)) as executor:
-        # Closing the connection rolls its transaction back, which releases the lock.
         with engine.connect().execution_options(isolation_level="READ COMMITTED") as connection:
-            connection.execute(row_statement.with_for_update(key_share=True))
+            connection.execute(statement)
             futures = [executor.submit(function) for function in functions]
             _wait_until_blocked(engine, len(functions))
+            connection.commit()
         return [future.result() for future in futures]
 
 
