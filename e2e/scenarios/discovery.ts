@@ -56,7 +56,7 @@ const familyScenarios: Omit<Scenario, "role">[] = [
     name: "feed-top-ten",
     user: "claire",
     open: openTopTen,
-    request: { path: /^\/recommendations$/, emptyBody: { items: [], hasBudget: true } },
+    request: { path: /^\/recommendations$/, emptyBody: { items: [], referencePost: null } },
   },
   { name: "feed-top-ten-paywalled", user: "wei", open: openTopTen },
   {

@@ -2,6 +2,7 @@ from apiflask import APIBlueprint
 
 from waijai.api.authorization import load_resource, refuse_paywalled, require_role
 from waijai.models.user import User
+from waijai.schemas.feed import FeedFilters
 from waijai.schemas.recommendations import RecommendationList, RecommendationReasonResponse
 from waijai.services.helper_cards import HelperRow, get_approved_helper
 from waijai.services.recommendation_reasons import get_recommendation_reason
@@ -13,10 +14,11 @@ blueprint = APIBlueprint("recommendations", __name__)
 @blueprint.get("/recommendations")
 @require_role("family")
 @refuse_paywalled
+@blueprint.input(FeedFilters, location="query")
 @blueprint.output(RecommendationList)
-def get_recommendations(user: User) -> RecommendationList:
-    """The ten best matches among the helpers whom the feed may show."""
-    return list_recommendations(user)
+def get_recommendations(user: User, query_data: FeedFilters) -> RecommendationList:
+    """The ten best matches among the helpers whom the feed may show with these filters."""
+    return list_recommendations(user, query_data)
 
 
 @blueprint.get("/recommendations/<uuid:helper_id>/reason")

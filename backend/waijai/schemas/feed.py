@@ -8,7 +8,7 @@ from waijai.schemas.fields import COMMA_SEPARATED, DistrictCode, SalaryThb
 from waijai.schemas.helper_cards import HelperCard
 
 
-class FeedQuery(PageQuery):
+class FeedFilters(Schema):
     role_type: RoleType | None = None
     live_in: Literal["yes", "no"] | None = None
     salary_min: SalaryThb | None = None
@@ -17,6 +17,10 @@ class FeedQuery(PageQuery):
     districts: Annotated[list[DistrictCode], Field(max_length=50), COMMA_SEPARATED] | None = None
     languages: Annotated[list[Language], Field(max_length=50), COMMA_SEPARATED] | None = None
     skills: Annotated[list[Skill], Field(max_length=50), COMMA_SEPARATED] | None = None
+
+
+class FeedQuery(FeedFilters, PageQuery):
+    pass
 
 
 class FeedItem(Schema):

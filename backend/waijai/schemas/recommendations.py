@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from waijai.enums import Language
 from waijai.schemas.base import Schema
 from waijai.schemas.helper_cards import HelperCard
@@ -15,12 +17,19 @@ class Recommendation(Schema):
     match: RecommendationMatch
 
 
+class ReferencePost(Schema):
+    """The job post whose district and salary range the helpers were scored against."""
+
+    id: UUID
+    title: str
+
+
 class RecommendationList(Schema):
     """Best first."""
 
     items: list[Recommendation]
-    # False until the family posts a job, whose salary range is the budget.
-    has_budget: bool
+    # Null until the family posts a job.
+    reference_post: ReferencePost | None
 
 
 class RecommendationReasonResponse(Schema):

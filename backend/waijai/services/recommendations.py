@@ -19,7 +19,14 @@ from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.job_post import JobPost
 from waijai.models.user import User
-from waijai.schemas.recommendations import Recommendation, RecommendationList, RecommendationMatch
+from waijai.schemas.feed import FeedFilters
+from waijai.schemas.recommendations import (
+    Recommendation,
+    RecommendationList,
+    RecommendationMatch,
+    ReferencePost,
+)
+from waijai.services.feed_filters import build_filter_conditions
 from waijai.services.helper_cards import (
     CARD_COLUMNS,
     FAMILY_ID,
@@ -55,29 +62,31 @@ SCORED_HELPERS = select(
 )
 MATCH_STATEMENT = SCORED_HELPERS.where(HelperProfile.user_id == bindparam("helper_id"))
 
-_LATEST_POST = (
-    select(JobPost.salary_min, JobPost.salary_max)
+# The latest open post, or the latest one if none is open.
+REFERENCE_POST = (
+    select(JobPost.id, JobPost.title, JobPost.district, JobPost.salary_min, JobPost.salary_max)
     .where(JobPost.family_id == FAMILY_ID)
-    .order_by(JobPost.created_at.desc())
+    .order_by((JobPost.status == "open").desc(), JobPost.created_at.desc())
     .limit(1)
     .subquery()
 )
 PREFERENCES_STATEMENT = (
-    select(FamilyProfile.district, _LATEST_POST.c.salary_min, _LATEST_POST.c.salary_max)
-    .outerjoin(_LATEST_POST, true())
+    select(REFERENCE_POST, FamilyProfile.district.label("family_district"))
+    .outerjoin_from(FamilyProfile, REFERENCE_POST, true())
     .where(FamilyProfile.user_id == FAMILY_ID)
 )
 
 
 @dataclass(frozen=True)
 class Preferences:
-    """The parameters of the scoring statements."""
+    """The parameters of the scoring statements, and the post that they come from."""
 
     family_id: UUID
     district: str | None
     salary_min: int | None
     salary_max: int | None
     languages: list[Language]
+    reference_post: ReferencePost | None
 
 
 @dataclass(frozen=True)
@@ -103,20 +112,20 @@ TIERS = sorted(
 )
 
 
-def list_recommendations(family: User) -> RecommendationList:
+def list_recommendations(family: User, filters: FeedFilters) -> RecommendationList:
     preferences = _load_preferences(family)
     return RecommendationList(
         items=[
             Recommendation(helper=build_helper_card(row), match=_build_match(row, preferences))
-            for row in _find_top_rows(preferences)
+            for row in _find_top_rows(preferences, filters)
         ],
-        has_budget=preferences.salary_min is not None,
+        reference_post=preferences.reference_post,
     )
 
 
-def find_recommended_helpers(family: User) -> list[HelperRow]:
+def find_recommended_helpers(family: User, filters: FeedFilters) -> list[HelperRow]:
     """Return the top ten, best first, as rows that have CARD_COLUMNS."""
-    return _find_top_rows(_load_preferences(family))
+    return _find_top_rows(_load_preferences(family), filters)
 
 
 def compute_match(family: User, helper_id: UUID) -> RecommendationMatch:
@@ -127,18 +136,26 @@ def compute_match(family: User, helper_id: UUID) -> RecommendationMatch:
 
 def _load_preferences(family: User) -> Preferences:
     row = db.session.execute(PREFERENCES_STATEMENT, {"family_id": family.id}).one()
-    languages: list[Language] = [family.chat_lang, family.ui_lang]
-    return Preferences(family.id, row.district, row.salary_min, row.salary_max, languages)
+    return Preferences(
+        family_id=family.id,
+        district=row.district or row.family_district,
+        salary_min=row.salary_min,
+        salary_max=row.salary_max,
+        languages=[family.chat_lang, family.ui_lang],
+        reference_post=ReferencePost(id=row.id, title=row.title) if row.id else None,
+    )
 
 
-def _find_top_rows(preferences: Preferences) -> list[HelperRow]:
+def _find_top_rows(preferences: Preferences, filters: FeedFilters) -> list[HelperRow]:
+    conditions = build_filter_conditions(filters)
     top_rows: list[HelperRow] = []
     for tier in TIERS:
         if len(top_rows) == RECOMMENDATION_COUNT and top_rows[-1].score > tier.max_score:
             break
         if tier.needs_budget and preferences.salary_min is None:
             continue
-        tier_rows = db.session.execute(_build_tier_statement(tier), vars(preferences))
+        statement = _build_tier_statement(tier).where(*conditions)
+        tier_rows = db.session.execute(statement, vars(preferences))
         rows_by_id = {row.user_id: row for row in (*top_rows, *tier_rows)}
         top_rows = sorted(rows_by_id.values(), key=_get_rank_key)[:RECOMMENDATION_COUNT]
     return top_rows

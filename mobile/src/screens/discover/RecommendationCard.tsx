@@ -50,12 +50,7 @@ export function RecommendationCard({ recommendation: { helper, match }, rank }: 
           <CountBadge count={rank} style={[styles.rank, { borderColor: colors.surface }]} />
         </View>
         <Column isFlexible>
-          <Row isWrapping style={styles.title}>
-            <Text variant="h3">{helper.displayName}</Text>
-            <Text variant="captionStrong" color="primary">
-              {t("topTen.score", { score: match.score })}
-            </Text>
-          </Row>
+          <Text variant="h3">{helper.displayName}</Text>
           <Text variant="caption" color="textMuted">
             {formatHelperSummary(t, i18n.language, helper)}
           </Text>
@@ -98,6 +93,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   poster: { ...POSTER_SIZE, borderRadius: radii.md },
   rank: { position: "absolute", top: -6, left: -6, minWidth: 26, minHeight: 26, borderWidth: 2 },
-  title: { justifyContent: "space-between", rowGap: 0 },
   salary: { alignItems: "baseline", marginTop: spacing.xs, rowGap: 0 },
 });

@@ -27,7 +27,7 @@ export function TopTenList() {
 
   return (
     <QueryView query={query} skeleton={<TopTenSkeleton />}>
-      {({ items, hasBudget }) =>
+      {({ items, referencePost }) =>
         items.length === 0 ? (
           <StateView
             artwork={<PortraitFan set="empty" />}
@@ -49,8 +49,13 @@ export function TopTenList() {
                 <Text variant="caption" color="textMuted">
                   {t("topTen.subtitle")}
                 </Text>
+                {referencePost && (
+                  <Text variant="captionStrong" color="primary" numberOfLines={2}>
+                    {t("topTen.referencePost", { title: referencePost.title })}
+                  </Text>
+                )}
               </Column>
-              {!hasBudget && (
+              {!referencePost && (
                 <Notice
                   tone="primary"
                   icon="sparkles"

@@ -15,7 +15,10 @@ let adapters: FakeAdapters;
 
 beforeEach(() => {
   adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /recommendations", { items: [RECOMMENDATION], hasBudget: false });
+  adapters.server.setHandler("GET /recommendations", {
+    items: [RECOMMENDATION],
+    referencePost: null,
+  });
 });
 
 async function openTopTen() {
@@ -41,7 +44,7 @@ test("a card shows its reason", async () => {
 test("a card opens the helper's profile", async () => {
   await openTopTen();
 
-  await pressButton(/68% match/);
+  await pressButton(/Your district/);
 
   expect(adapters.server.getRequests("PUT /profile-views/mali")).toHaveLength(1);
 });
@@ -54,8 +57,17 @@ test("a family without a budget is offered the job post form", async () => {
   expect(await screen.findByText("New job post")).toBeOnTheScreen();
 });
 
+test("the list names the post that it is ranked for", async () => {
+  const referencePost = { id: "post", title: "Nanny for twins" };
+  adapters.server.setHandler("GET /recommendations", { items: [RECOMMENDATION], referencePost });
+
+  await openTopTen();
+
+  expect(await screen.findByText("For your post “Nanny for twins”")).toBeOnTheScreen();
+});
+
 test("no recommendations show the empty state", async () => {
-  adapters.server.setHandler("GET /recommendations", { items: [], hasBudget: true });
+  adapters.server.setHandler("GET /recommendations", { items: [], referencePost: null });
 
   await openTopTen();
 
