@@ -1,5 +1,9 @@
 """gunicorn settings. The address and WEB_CONCURRENCY come from the command and environment."""
 
+import os
+import shutil
+import tempfile
+
 wsgi_app = "waijai.wsgi:app"
 # gevent must patch the standard library before psycopg is imported, so the app is not preloaded.
 worker_class = "gevent"
@@ -8,3 +12,25 @@ worker_connections = 10_000
 keepalive = 75
 # Requests get this long to finish on SIGTERM. Open sockets are then closed and reconnect.
 graceful_timeout = 10
+
+
+def on_starting(_arbiter):
+    """Give this server's workers a directory of their own in which to share metrics."""
+    os.environ["PROMETHEUS_MULTIPROC_DIR"] = tempfile.mkdtemp(prefix="waijai-metrics-")
+
+
+def post_worker_init(worker):
+    from waijai.call_expiry import start_call_expiry
+
+    start_call_expiry(worker.wsgi)
+
+
+def child_exit(_arbiter, worker):
+    # prometheus_client reads PROMETHEUS_MULTIPROC_DIR on import, so on_starting must run first.
+    from prometheus_client.multiprocess import mark_process_dead
+
+    mark_process_dead(worker.pid)
+
+
+def on_exit(_arbiter):
+    shutil.rmtree(os.environ["PROMETHEUS_MULTIPROC_DIR"], ignore_errors=True)

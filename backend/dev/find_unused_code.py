@@ -8,6 +8,7 @@ SOURCE_DIRECTORIES = ["waijai", "dev", "benchmarks"]
 # Decorators that hand the function to Flask, Celery, SQLAlchemy or pydantic, which call it.
 REGISTERING_DECORATORS = [
     "@app.*",
+    "@before_task_publish.connect",
     "@blueprint.*",
     "@event.listens_for",
     "@field_validator",
@@ -15,11 +16,15 @@ REGISTERING_DECORATORS = [
     "@socketio.*",
     "@socket_event",
 ]
+# Methods that a library calls, and the function that deploy/gunicorn.conf.py calls.
+EXTERNALLY_CALLED_NAMES = ["_listen", "_publish", "collect", "formatException", "start_call_expiry"]
 
 
 def find_unused_code() -> list[str]:
     """Ignore attributes and fields, which SQLAlchemy and pydantic read by reflection."""
-    vulture = Vulture(ignore_decorators=REGISTERING_DECORATORS, ignore_names=["formatException"])
+    vulture = Vulture(
+        ignore_decorators=REGISTERING_DECORATORS, ignore_names=EXTERNALLY_CALLED_NAMES
+    )
     vulture.scavenge(SOURCE_DIRECTORIES)
     return [
         item.get_report()

@@ -5,7 +5,7 @@ from prometheus_client import Counter, Gauge, Histogram
 REQUEST_DURATION = Histogram(
     "waijai_request_duration_seconds",
     "Duration of HTTP requests and socket events",
-    ["method", "endpoint", "status"],
+    ["endpoint", "status"],
     buckets=(0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 5, 10, 30),
 )
 ADAPTER_FAILURES = Counter(

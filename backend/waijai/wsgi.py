@@ -7,6 +7,7 @@ from pydantic import ValidationError
 from waijai.adapters.celery_queue import CeleryJobQueue
 from waijai.adapters.chat_completions import ChatCompletionsTranslator
 from waijai.adapters.disk_storage import DiskMediaStorage
+from waijai.adapters.failure_counting import add_failure_counting
 from waijai.adapters.google_tokens import GoogleAuthTokenVerifier
 from waijai.adapters.interfaces import Adapters
 from waijai.adapters.no_vendor_receipts import NoVendorReceiptVerifier
@@ -48,5 +49,5 @@ def create_production_adapters(settings: Settings) -> Adapters:
 
 configure_json_logging()
 settings = load_settings()
-app = create_app(settings, create_production_adapters(settings))
+app = create_app(settings, add_failure_counting(create_production_adapters(settings)))
 app.cli.add_command(create_admin)

@@ -10,6 +10,8 @@ from uuid import uuid4
 from flask import Flask, Response, g, has_app_context, request
 from pythonjsonlogger.json import JsonFormatter
 
+from waijai.metrics import REQUEST_DURATION
+
 logger = logging.getLogger("waijai.requests")
 
 REQUEST_ID_HEADER = "X-Request-ID"
@@ -49,7 +51,9 @@ def start_request(request_id: str | None = None) -> None:
 
 
 def log_request(method: str, endpoint: str | None, status: int) -> None:
-    duration_ms = round((time.perf_counter() - g.start_time) * 1000, 1)
+    duration_seconds = time.perf_counter() - g.start_time
+    REQUEST_DURATION.labels(endpoint or "unmatched", status).observe(duration_seconds)
+    duration_ms = round(duration_seconds * 1000, 1)
     details = {"method": method, "endpoint": endpoint, "status": status, "duration_ms": duration_ms}
     logger.info("request", extra=details)
 
