@@ -49,6 +49,7 @@ def _add_call(helper_username: str, caller_username: str, duration: timedelta | 
         status="ended" if duration else "missed",
         started_at=started_at,
         answered_at=started_at + RING_DURATION if duration else None,
+        connected_at=started_at + RING_DURATION if duration else None,
     )
     chat.last_message_at = call.ended_at = started_at + RING_DURATION + (duration or timedelta())
     chat.last_sequence_number += 1

@@ -30,11 +30,14 @@ class CallPair:
         self.invite()
         self.accept()
 
-    def end(self, socket, has_failed=False):
-        return socket.emit("call.end", {"callId": self.call_id, "hasFailed": has_failed})
+    def end(self, socket, has_failed=False, has_connected=False):
+        payload = {"callId": self.call_id, "hasFailed": has_failed, "hasConnected": has_connected}
+        return socket.emit("call.end", payload)
 
-    def send_heartbeat(self, socket):
-        return socket.emit("call.heartbeat", {"callId": self.call_id})
+    def send_heartbeat(self, socket, has_connected=False):
+        return socket.emit(
+            "call.heartbeat", {"callId": self.call_id, "hasConnected": has_connected}
+        )
 
     def send_signal(self, socket, signal):
         return socket.emit("call.signal", {"callId": self.call_id, "signal": signal})

@@ -17,6 +17,7 @@ class CallResponse(Schema):
     end_reason: CallEndReason | None
     started_at: datetime
     answered_at: datetime | None
+    connected_at: datetime | None
     ended_at: datetime | None
 
 
@@ -30,7 +31,13 @@ class CallInviteInput(CallReference):
     chat_id: UUID
 
 
-class CallEndInput(CallReference):
+class CallHeartbeatInput(CallReference):
+    """`has_connected` is true once media has flowed between the two devices."""
+
+    has_connected: bool = False
+
+
+class CallEndInput(CallHeartbeatInput):
     has_failed: bool
 
 

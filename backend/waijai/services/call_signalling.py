@@ -16,6 +16,8 @@ from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.calls import (
     CallAcceptEvent,
+    CallEndInput,
+    CallHeartbeatInput,
     CallInviteEvent,
     CallResponse,
     CallSetup,
@@ -41,11 +43,12 @@ def start_call(device: AuthSession, call_id: UUID, chat_id: UUID) -> CallSetup:
     callee_id = get_member_chat(caller, chat_id).get_other_user_id(caller.id)
     end_expired_calls(CallParticipant.user_id.in_([caller.id, callee_id]))
     pair = lock_writable_chat(caller, chat_id)
+    call = db.session.get(CallSession, call_id)
+    if call is None and caller.role == "helper" and get_entitlement(callee_id) != "subscriber":
+        _record_unavailable_call(call_id, pair)
     _require_subscriber(caller, pair.chat)
 
-    call = db.session.get(CallSession, call_id)
     if call is None:
-        consume_rate_limit(INVITE_RATE_LIMIT, "call_invites", str(caller.id))
         call = _create_call(device, call_id, pair)
     elif (call.caller_id, call.chat_id) != (caller.id, chat_id):
         raise ConflictError("call_id_taken", f"call_id={call_id} names another call")
@@ -69,26 +72,28 @@ def accept_call(device: AuthSession, call_id: UUID) -> CallSetup:
     return _build_setup(call, callee.id)
 
 
-def hang_up_call(device: AuthSession, call_id: UUID, *, has_failed: bool) -> CallResponse:
+def hang_up_call(device: AuthSession, payload: CallEndInput) -> CallResponse:
     """Cancel, decline or hang up, according to the call's status and the device's side."""
-    call, chat = _lock_member_call(device.user_id, call_id)
+    call, chat = _lock_member_call(device.user_id, payload.call_id)
     if call.is_live:
         _require_device(device, call)
+        _record_connection(call, payload)
         if call.status == "active":
-            finish_call(chat, call, "ended", "failed" if has_failed else None)
+            finish_call(chat, call, "ended", "failed" if payload.has_failed else None)
         elif call.caller_id == device.user_id:
             finish_call(chat, call, "missed", "cancelled")
         else:
-            finish_call(chat, call, "ended", "failed" if has_failed else "declined")
+            finish_call(chat, call, "ended", "failed" if payload.has_failed else "declined")
     db.session.commit()
     return CallResponse.model_validate(call)
 
 
-def record_heartbeat(device: AuthSession, call_id: UUID) -> CallResponse:
+def record_heartbeat(device: AuthSession, payload: CallHeartbeatInput) -> CallResponse:
     """Keep the call alive and return its state, which makes up for a lost event."""
-    call, _chat = _lock_member_call(device.user_id, call_id)
+    call, _chat = _lock_member_call(device.user_id, payload.call_id)
     if call.is_live:
         _require_device(device, call).last_heartbeat_at = get_current_time()
+        _record_connection(call, payload)
     db.session.commit()
     return CallResponse.model_validate(call)
 
@@ -119,11 +124,28 @@ def relay_signal(device: AuthSession, payload: CallSignalInput) -> None:
     db.session.commit()
 
 
-def _create_call(device: AuthSession, call_id: UUID, pair: Pair) -> CallSession:
-    chat, caller_id, callee_id = pair.chat, pair.actor.id, pair.other_user.id
-    call = CallSession(id=call_id, chat_id=chat.id, caller_id=caller_id)
+def _insert_call(call_id: UUID, pair: Pair) -> CallSession:
+    consume_rate_limit(INVITE_RATE_LIMIT, "call_invites", str(pair.actor.id))
+    call = CallSession(id=call_id, chat_id=pair.chat.id, caller_id=pair.actor.id)
     db.session.add(call)
     db.session.flush()
+    return call
+
+
+def _record_unavailable_call(call_id: UUID, pair: Pair) -> None:
+    """Commit a missed call, so that a family without a subscription learns of the attempt."""
+    finish_call(pair.chat, _insert_call(call_id, pair), "missed", "failed")
+    db.session.commit()
+
+
+def _record_connection(call: CallSession, payload: CallHeartbeatInput) -> None:
+    if payload.has_connected and call.status == "active" and call.connected_at is None:
+        call.connected_at = get_current_time()
+
+
+def _create_call(device: AuthSession, call_id: UUID, pair: Pair) -> CallSession:
+    chat, caller_id, callee_id = pair.chat, pair.actor.id, pair.other_user.id
+    call = _insert_call(call_id, pair)
 
     session_ids: dict[UUID, UUID | None] = {caller_id: device.id}
     # A reported caller is not told: the call times out without reaching or occupying the callee.

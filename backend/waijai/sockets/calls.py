@@ -3,6 +3,7 @@ from waijai.api.socket_events import socket_event
 from waijai.models.user import User
 from waijai.schemas.calls import (
     CallEndInput,
+    CallHeartbeatInput,
     CallInviteInput,
     CallReference,
     CallResponse,
@@ -25,14 +26,12 @@ def handle_call_accept(_user: User, payload: CallReference) -> CallSetup:
 
 @socket_event("call.end", *MEMBER_ROLES)
 def handle_call_end(_user: User, payload: CallEndInput) -> CallResponse:
-    return call_signalling.hang_up_call(
-        get_current_session(), payload.call_id, has_failed=payload.has_failed
-    )
+    return call_signalling.hang_up_call(get_current_session(), payload)
 
 
 @socket_event("call.heartbeat", *MEMBER_ROLES)
-def handle_call_heartbeat(_user: User, payload: CallReference) -> CallResponse:
-    return call_signalling.record_heartbeat(get_current_session(), payload.call_id)
+def handle_call_heartbeat(_user: User, payload: CallHeartbeatInput) -> CallResponse:
+    return call_signalling.record_heartbeat(get_current_session(), payload)
 
 
 @socket_event("call.sync", *MEMBER_ROLES)

@@ -18,6 +18,7 @@ export function buildCall(overrides: Partial<CallRecord> = {}): CallRecord {
     endReason: null,
     startedAt: "2027-01-10T09:00:00Z",
     answeredAt: null,
+    connectedAt: null,
     endedAt: null,
     ...overrides,
   };

@@ -6,6 +6,7 @@ import type { ChatSummary, Message } from "../../api/chats";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
+import { SheetHost } from "../../components/Sheet";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { collectLatestInterviewRowIds } from "../../domain/interviews";
@@ -107,44 +108,46 @@ export function Timeline({ chat, messages, outboxMessages, unreadAfter, isPeerRe
 
   return (
     <View style={styles.container}>
-      <FlatList
-        ref={listRef}
-        testID="timeline"
-        inverted
-        data={rows}
-        renderItem={({ item }) => (
-          <View style={"isGrouped" in item && item.isGrouped ? styles.groupedRow : styles.row}>
-            {renderRow(item)}
-          </View>
-        )}
-        initialNumToRender={Math.max(INITIAL_ROW_COUNT, dividerIndex + 1)}
-        maintainVisibleContentPosition={{
-          minIndexForVisible: 0,
-          autoscrollToTopThreshold: FOLLOW_DISTANCE,
-        }}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
-        }
-        scrollEventThrottle={100}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
-        }
-        onEndReached={() => hasOlderMessages(messages) && olderMessages.loadPage()}
-        onEndReachedThreshold={1}
-        ListFooterComponent={
-          hasOlderMessages(messages) ? (
-            <Button
-              variant="ghost"
-              label={t("chat.loadEarlier")}
-              isLoading={olderMessages.isLoading}
-              onPress={olderMessages.loadPage}
-            />
-          ) : null
-        }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-      />
+      <SheetHost>
+        <FlatList
+          ref={listRef}
+          testID="timeline"
+          inverted
+          data={rows}
+          renderItem={({ item }) => (
+            <View style={"isGrouped" in item && item.isGrouped ? styles.groupedRow : styles.row}>
+              {renderRow(item)}
+            </View>
+          )}
+          initialNumToRender={Math.max(INITIAL_ROW_COUNT, dividerIndex + 1)}
+          maintainVisibleContentPosition={{
+            minIndexForVisible: 0,
+            autoscrollToTopThreshold: FOLLOW_DISTANCE,
+          }}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+          }
+          scrollEventThrottle={100}
+          onScrollToIndexFailed={({ index, averageItemLength }) =>
+            listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+          }
+          onEndReached={() => hasOlderMessages(messages) && olderMessages.loadPage()}
+          onEndReachedThreshold={1}
+          ListFooterComponent={
+            hasOlderMessages(messages) ? (
+              <Button
+                variant="ghost"
+                label={t("chat.loadEarlier")}
+                isLoading={olderMessages.isLoading}
+                onPress={olderMessages.loadPage}
+              />
+            ) : null
+          }
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+      </SheetHost>
       {isScrolledBack && (
         <View style={styles.jumpButton}>
           <IconButton

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
+import { SheetHost } from "../../components/Sheet";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -52,30 +53,32 @@ export function PagedList<Item>({
         if (items.length === 0) return empty;
         return (
           <View style={styles.container}>
-            <FlatList
-              ref={listRef}
-              {...refreshProps}
-              data={items}
-              numColumns={columnCount}
-              keyExtractor={getKey}
-              renderItem={({ item, index }) => (
-                <View style={[styles.item, { width: `${100 / columnCount}%` }]}>
-                  {renderItem(item, index)}
-                </View>
-              )}
-              onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-              // In screen heights. Without it, the next page loads only 2 px from the end.
-              onEndReachedThreshold={0.5}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{
-                paddingHorizontal: spacing.lg - ITEM_MARGIN,
-                paddingBottom: bottomPadding,
-              }}
-              ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
-              ListFooterComponent={
-                query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} /> : null
-              }
-            />
+            <SheetHost>
+              <FlatList
+                ref={listRef}
+                {...refreshProps}
+                data={items}
+                numColumns={columnCount}
+                keyExtractor={getKey}
+                renderItem={({ item, index }) => (
+                  <View style={[styles.item, { width: `${100 / columnCount}%` }]}>
+                    {renderItem(item, index)}
+                  </View>
+                )}
+                onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+                // In screen heights. Without it, the next page loads only 2 px from the end.
+                onEndReachedThreshold={0.5}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{
+                  paddingHorizontal: spacing.lg - ITEM_MARGIN,
+                  paddingBottom: bottomPadding,
+                }}
+                ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+                ListFooterComponent={
+                  query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} /> : null
+                }
+              />
+            </SheetHost>
           </View>
         );
       }}
