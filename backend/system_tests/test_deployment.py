@@ -3,6 +3,7 @@ import subprocess
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 from types import SimpleNamespace
+from unittest.mock import Mock
 
 import psycopg
 import pytest
@@ -16,6 +17,7 @@ from system_tests.clients import (
 )
 from system_tests.onboarding import approve_profile, submit_profile
 from system_tests.processes import find_free_port, wait_until
+from system_tests.socket_client import SocketClient
 from tests.factories.pairs import create_chat
 from tests.factories.users import HelperFactory, SubscriberFactory
 
@@ -69,6 +71,21 @@ def test_message_reaches_a_user_on_another_server(cluster):
     assert recipient.receive_message(sequence_number=1)["text"] == "สวัสดี"
     sender.disconnect()
     recipient.disconnect()
+
+
+def test_sign_out_ends_the_sockets_of_the_session_on_every_server(cluster):
+    client = create_client(cluster, HelperFactory())
+    sockets = [
+        # The timeout is below the interval of the periodic check, which would also end them.
+        SocketClient(HttpClient(cluster, client.token, f"http://127.0.0.1:{port}"), Mock(), 5)
+        for port in cluster.server_ports
+    ]
+
+    client.delete("/auth/session")
+
+    for socket in sockets:
+        with pytest.raises(ConnectionError, match="the server closed the socket"):
+            socket.receive_event()
 
 
 def test_logs_hold_no_email_code_or_token(cluster, onboarding):

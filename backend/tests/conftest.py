@@ -7,7 +7,6 @@ from uuid import uuid4
 
 import pytest
 from flask_migrate import upgrade
-from socketio import Manager
 from sqlalchemy import create_engine, event, make_url
 
 from dev.app import create_dev_adapters
@@ -16,6 +15,7 @@ from dev.settings import DevSettings
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.database import delete_all_rows, session
 from tests.support.job_queue import RecordingJobQueue
+from waijai.adapters.room_disconnection import RoomDisconnectingManager
 from waijai.app import create_app
 from waijai.extensions import db, limiter
 from waijai.jobs import BACKGROUND_JOBS
@@ -28,7 +28,9 @@ MIN_BCRYPT_ROUNDS = 4
 
 def create_test_adapters(settings):
     adapters = create_dev_adapters(settings)
-    return dataclasses.replace(adapters, job_queue=RecordingJobQueue(), socket_manager=Manager())
+    return dataclasses.replace(
+        adapters, job_queue=RecordingJobQueue(), socket_manager=RoomDisconnectingManager()
+    )
 
 
 @pytest.fixture(scope="session")

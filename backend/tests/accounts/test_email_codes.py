@@ -46,6 +46,13 @@ def request_codes(client, clock, ip_addresses):
     return status_codes
 
 
+def exhaust_new_code(client, email=EMAIL):
+    code = obtain_code(client, email)
+    for _ in range(5):
+        verify_code(client, build_wrong_code(code), email)
+    return code
+
+
 def test_response_is_the_same_for_known_and_unknown_addresses(client):
     known, unknown = request_code(client), request_code(client, "unknown@example.com")
 
@@ -143,6 +150,27 @@ def test_code_allows_five_attempts(client, failure_count, expected_status):
     assert verify_code(client, code).status_code == expected_status
 
 
+def test_fifth_wrong_code_reports_that_attempts_ran_out(client):
+    wrong_code = build_wrong_code(obtain_code(client))
+
+    error_codes = [get_error(verify_code(client, wrong_code))[1] for _ in range(5)]
+
+    assert error_codes == ["invalid_code"] * 4 + ["code_attempts_exhausted"]
+
+
+@pytest.mark.parametrize("email", [EMAIL, "unknown@example.com"])
+def test_correct_code_without_attempts_left_names_the_cause_for_any_address(client, email):
+    code = exhaust_new_code(client, email)
+
+    assert get_error(verify_code(client, code, email)) == (401, "code_attempts_exhausted")
+
+
+def test_exhausted_code_can_be_replaced_at_once(client):
+    exhaust_new_code(client)
+
+    assert verify_code(client, obtain_code(client)).status_code == 200
+
+
 def test_concurrent_guesses_do_not_exceed_five_attempts(app, client):
     wrong_code = build_wrong_code(obtain_code(client))
 
@@ -190,6 +218,31 @@ def test_twenty_first_code_for_one_email_returns_429(client, clock):
     status_codes = request_codes(client, clock, [f"192.0.2.{index}" for index in range(21)])
 
     assert status_codes == [204] * 20 + [429]
+
+
+def test_early_resend_states_the_remaining_time(client, clock):
+    request_code(client)
+    clock.shift(12)
+
+    assert request_code(client).json["error"]["details"] == {"retryAfterSeconds": 18}
+
+
+@pytest.mark.parametrize("email", [EMAIL, "unknown@example.com"])
+def test_send_limit_states_the_remaining_time_for_any_address(client, clock, email):
+    for _ in range(5):
+        request_code(client, email)
+        clock.shift(60)
+
+    error = request_code(client, email).json["error"]
+
+    assert (error["code"], error["details"]) == ("too_many_codes", {"retryAfterSeconds": 3300})
+
+
+def test_limit_per_ip_address_states_its_window(client, monkeypatch):
+    monkeypatch.setattr(email_codes, "SEND_LIMIT_PER_IP_ADDRESS", "1/hour")
+    request_code(client, "other@example.com")
+
+    assert request_code(client).json["error"]["details"] == {"retryAfterSeconds": 3600}
 
 
 def test_send_limit_resets_after_an_hour(client, clock):

@@ -64,7 +64,10 @@ def test_family_name_is_stored_unchanged(sign_in, name):
     assert response.json["family"]["displayName"] == name
 
 
-@pytest.mark.parametrize(("field", "value"), [("displayName", " \u200b"), ("district", "1051")])
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [("displayName", " \u200b"), ("displayName", "\u3164"), ("district", "1051")],
+)
 def test_invalid_family_profile_names_the_field(sign_in, field, value):
     response = sign_in(FamilyFactory()).put("/me/family-profile", json=PROFILE | {field: value})
 

@@ -46,9 +46,18 @@ def test_unstorable_character_is_removed(send_text, text):
     assert (status, message["text"]) == (200, "ab")
 
 
-@pytest.mark.parametrize("text", ["", "  \u200b \u200b", "\x00"], ids=["empty", "spaces", "nul"])
+@pytest.mark.parametrize(
+    "text",
+    ["", "  \u200b \u200b", "\x00", "\u3164", "\u2800\u2800", "\u200e\u2003\ufe0f", "\x07\u00ad"],
+    ids=ascii,
+)
 def test_blank_text_returns_422(send_text, text):
     assert send_text(text)[0] == 422
+
+
+@pytest.mark.parametrize("text", ["\u2764\ufe0f", "\U0001f469\u200d\U0001f37c", "."], ids=ascii)
+def test_one_visible_character_keeps_its_invisible_modifiers(send_text, text):
+    assert send_text(text)[1]["text"] == text
 
 
 def test_zawgyi_is_shown_as_unicode(send_text):

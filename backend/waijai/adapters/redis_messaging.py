@@ -11,6 +11,7 @@ from urllib.parse import urlsplit
 from redis import Redis, RedisError
 from socketio import PubSubManager
 
+from waijai.adapters.room_disconnection import RoomDisconnectingManager
 from waijai.redis_guard import REDIS_TIMEOUT_OPTIONS, REDIS_TIMEOUT_SECONDS, redis_breaker
 
 logger = logging.getLogger(__name__)
@@ -18,7 +19,7 @@ logger = logging.getLogger(__name__)
 RESUBSCRIBE_INTERVAL_SECONDS = 1
 
 
-class RedisSocketManager(PubSubManager):  # type: ignore[misc]
+class RedisSocketManager(PubSubManager, RoomDisconnectingManager):  # type: ignore[misc]
     """Unlike `socketio.RedisManager`, publishes with a read timeout and listens without one."""
 
     def __init__(self, redis_url: str) -> None:

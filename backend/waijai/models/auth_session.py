@@ -12,7 +12,6 @@ class AuthSession(Base):
 
     id: Mapped[PrimaryId]
     user_id: Mapped[UserId] = mapped_column(index=True)
-    socket_id: Mapped[str | None]
     push_token: Mapped[str | None]
     last_used_at: Mapped[CreationTime]
 

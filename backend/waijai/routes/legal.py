@@ -9,15 +9,18 @@ from pydantic import ValidationError
 
 from waijai.context import get_settings
 from waijai.enums import UiLanguage
-from waijai.errors import ApiError, UnauthorizedError
+from waijai.errors import ApiError
 from waijai.schemas.auth import CodeInput, CodeRequestInput
 from waijai.services.account_deletion import delete_account_by_code
-from waijai.services.email_codes import ResendTooSoonError, send_code
+from waijai.services.email_codes import send_code
 
 blueprint = APIBlueprint("legal", __name__, url_prefix="/legal", enable_openapi=False)
 
-SEND_ERROR_TEXTS = {
-    "too_many_requests": "Too many codes were sent. Please try again in an hour.",
+ERROR_TEXTS = {
+    "invalid_code": "That code is wrong or has expired.",
+    "code_attempts_exhausted": "That code was tried too many times. Get a new one.",
+    "last_admin": "This is the only admin account. Create another admin first.",
+    "too_many_codes": "Too many codes were sent. Please try again in an hour.",
     "mail_unavailable": "We couldn’t send the email. Please try again.",
 }
 
@@ -51,12 +54,11 @@ def submit_deletion_email() -> tuple[str, int]:
         send_code(email, "deletion", cast(UiLanguage, language), get_remote_address())
     except ValidationError:
         return _render_deletion_form(is_code_sent=False, error="Enter a valid email address."), 422
-    except ResendTooSoonError:
-        # The form was submitted twice, and the first code is valid.
-        pass
     except ApiError as error:
-        text = SEND_ERROR_TEXTS[error.code]
-        return _render_deletion_form(is_code_sent=False, error=text), error.status
+        # After resend_too_soon, the code of the form's first submission is valid.
+        if error.code != "resend_too_soon":
+            text = ERROR_TEXTS[error.code]
+            return _render_deletion_form(is_code_sent=False, error=text), error.status
     return _render_deletion_form(is_code_sent=True), 200
 
 
@@ -65,9 +67,10 @@ def submit_deletion_code() -> tuple[str, int]:
     try:
         credentials = CodeInput.model_validate(request.form.to_dict())
         delete_account_by_code(credentials.email, credentials.code)
-    except (ValidationError, UnauthorizedError):
-        text = "That code is wrong or has expired."
-        return _render_deletion_form(is_code_sent=True, error=text), 422
+    except ValidationError:
+        return _render_deletion_form(is_code_sent=True, error=ERROR_TEXTS["invalid_code"]), 422
+    except ApiError as error:
+        return _render_deletion_form(is_code_sent=True, error=ERROR_TEXTS[error.code]), 422
     return render_template("legal/account_deleted.html", email=credentials.email), 200
 
 

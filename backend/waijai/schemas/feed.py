@@ -4,15 +4,15 @@ from pydantic import Field
 
 from waijai.enums import Language, RoleType, Skill
 from waijai.schemas.base import Page, PageQuery, Schema
-from waijai.schemas.fields import COMMA_SEPARATED, DistrictCode, SalaryThb
+from waijai.schemas.fields import COMMA_SEPARATED, DistrictCode, SalaryBoundThb
 from waijai.schemas.helper_cards import HelperCard
 
 
 class FeedFilters(Schema):
     role_type: RoleType | None = None
     live_in: Literal["yes", "no"] | None = None
-    salary_min: SalaryThb | None = None
-    salary_max: SalaryThb | None = None
+    salary_min: SalaryBoundThb | None = None
+    salary_max: SalaryBoundThb | None = None
     # A helper must match any of the districts, any of the languages and all of the skills.
     districts: Annotated[list[DistrictCode], Field(max_length=50), COMMA_SEPARATED] | None = None
     languages: Annotated[list[Language], Field(max_length=50), COMMA_SEPARATED] | None = None

@@ -6,7 +6,14 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from waijai.enums import JobPostStatus, LiveIn, TaskCategory
 from waijai.schemas.base import Page, PageQuery, Schema
-from waijai.schemas.fields import COMMA_SEPARATED, CleanText, DistrictCode, SalaryThb, Title
+from waijai.schemas.fields import (
+    COMMA_SEPARATED,
+    CleanText,
+    DistrictCode,
+    SalaryBoundThb,
+    SalaryThb,
+    Title,
+)
 
 
 class JobPostInput(Schema):
@@ -70,7 +77,7 @@ class JobBoardQuery(PageQuery):
         default_factory=list
     )
     live_in: LiveIn = "either"
-    salary_min: SalaryThb | None = None
+    salary_min: SalaryBoundThb | None = None
 
 
 class JobBoardPost(JobPostResponse):

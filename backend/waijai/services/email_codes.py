@@ -4,6 +4,7 @@ The per-address limits count database rows, so they hold during a Redis outage.
 """
 
 import logging
+import math
 import secrets
 from datetime import timedelta
 
@@ -36,14 +37,23 @@ SEND_LIMIT_PER_IP_ADDRESS = "600/hour"
 BCRYPT_ROUNDS = 10
 
 
-class ResendTooSoonError(ApiError):
+class SendLimitError(ApiError):
+    """No code was sent. `details` states when the next request can succeed."""
+
     status = 429
+
+    def __init__(self, code: str, message: str, retry_delay: timedelta) -> None:
+        details = {"retryAfterSeconds": math.ceil(retry_delay.total_seconds())}
+        super().__init__(code, message, details)
 
 
 def send_code(email: str, purpose: CodePurpose, language: UiLanguage, ip_address: str) -> None:
     """Mail a new code, whether or not `email` has an account. Earlier codes stay valid."""
     ip_address_hash = compute_keyed_hash("ip_address", ip_address)
-    consume_rate_limit(SEND_LIMIT_PER_IP_ADDRESS, "code_requests", ip_address_hash)
+    try:
+        consume_rate_limit(SEND_LIMIT_PER_IP_ADDRESS, "code_requests", ip_address_hash)
+    except RateLimitError as error:
+        raise SendLimitError("too_many_codes", error.message, SEND_LIMIT_WINDOW) from error
     code = f"{secrets.randbelow(1_000_000):06}"
     email_code = EmailCode(
         email_hash=compute_keyed_hash("email", email),
@@ -82,7 +92,7 @@ def consume_code(email: str, purpose: CodePurpose, code: str) -> None:
     db.session.commit()
     code_id = next((row.id for row in candidates if _verify_code(code, row.code_hash)), None)
     if code_id is None:
-        raise UnauthorizedError("invalid_code", "code is wrong, expired or used")
+        raise _build_code_refusal(is_live)
 
     # A correct code is not a failed attempt.
     db.session.execute(
@@ -110,27 +120,41 @@ def delete_expired_codes() -> None:
 def _check_send_limits(new_code: EmailCode) -> None:
     now = get_current_time()
     recent_codes = db.session.scalars(
-        select(EmailCode).where(
+        select(EmailCode)
+        .where(
             EmailCode.email_hash == new_code.email_hash,
             EmailCode.created_at > now - SEND_LIMIT_WINDOW,
         )
+        .order_by(EmailCode.created_at.desc())
     ).all()
-    if any(
-        code.purpose == new_code.purpose
-        and not code.is_used
-        and now - code.created_at < RESEND_INTERVAL
-        for code in recent_codes
+    for code in recent_codes:
+        is_usable = not code.is_used and code.attempt_count < MAX_ATTEMPTS
+        retry_delay = code.created_at + RESEND_INTERVAL - now
+        if code.purpose == new_code.purpose and is_usable and retry_delay > timedelta():
+            message = f"a usable code was sent within RESEND_INTERVAL={RESEND_INTERVAL}"
+            raise SendLimitError("resend_too_soon", message, retry_delay)
+
+    same_origin_codes = [
+        code for code in recent_codes if code.ip_address_hash == new_code.ip_address_hash
+    ]
+    # The limit on the subset comes first, since it never clears before the other.
+    for codes, limit in (
+        (same_origin_codes, MAX_SENDS_PER_EMAIL_AND_IP_ADDRESS),
+        (recent_codes, MAX_SENDS_PER_EMAIL),
     ):
-        raise ResendTooSoonError(
-            "resend_too_soon", f"a code was sent within RESEND_INTERVAL={RESEND_INTERVAL}"
-        )
-    if len(recent_codes) >= MAX_SENDS_PER_EMAIL:
-        raise RateLimitError(f"email reached MAX_SENDS_PER_EMAIL={MAX_SENDS_PER_EMAIL}")
-    send_count = sum(code.ip_address_hash == new_code.ip_address_hash for code in recent_codes)
-    if send_count >= MAX_SENDS_PER_EMAIL_AND_IP_ADDRESS:
-        raise RateLimitError(
-            f"email reached MAX_SENDS_PER_EMAIL_AND_IP_ADDRESS={MAX_SENDS_PER_EMAIL_AND_IP_ADDRESS}"
-        )
+        if len(codes) >= limit:
+            retry_delay = codes[limit - 1].created_at + SEND_LIMIT_WINDOW - now
+            raise SendLimitError("too_many_codes", f"email reached limit={limit}", retry_delay)
+
+
+def _build_code_refusal(is_live: ColumnElement[bool]) -> UnauthorizedError:
+    lowest_attempt_count = db.session.scalar(
+        select(func.min(EmailCode.attempt_count)).where(is_live)
+    )
+    if lowest_attempt_count == MAX_ATTEMPTS:
+        message = f"every live code reached MAX_ATTEMPTS={MAX_ATTEMPTS}"
+        return UnauthorizedError("code_attempts_exhausted", message)
+    return UnauthorizedError("invalid_code", "code is wrong, expired or used")
 
 
 def _build_live_condition(email: str, purpose: CodePurpose) -> ColumnElement[bool]:

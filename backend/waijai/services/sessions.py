@@ -1,11 +1,12 @@
 """Session tokens. A token names a revocable `AuthSession` row."""
 
+from collections.abc import Iterable
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import any_, bindparam, delete, select, update
 
 from waijai.clock import get_current_time
 from waijai.context import get_settings
@@ -45,13 +46,22 @@ def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
         raise ForbiddenError("wrong_role", f"role={user.role} is not one of {roles}")
 
     if now - auth_session.last_used_at > ACTIVITY_UPDATE_INTERVAL:
-        auth_session.last_used_at = user.last_active_at = now
-        db.session.commit()
+        # The user's row comes first, which is also the lock order of an account deletion.
+        db.session.execute(update(User).filter_by(id=user.id).values(last_active_at=now))
+        update_session(auth_session, last_used_at=now)
     return auth_session
 
 
+def update_session(auth_session: AuthSession, **values: object) -> None:
+    """Store `values` and commit, or raise if a concurrent request revoked the session."""
+    statement = update(AuthSession).filter_by(id=auth_session.id).values(values)
+    if db.session.scalar(statement.returning(AuthSession.id)) is None:
+        raise UnauthorizedError("invalid_token", "the session was revoked during the request")
+    db.session.commit()
+
+
 def revoke_session(auth_session: AuthSession) -> None:
-    disconnect_session(auth_session)
+    _disconnect_room(auth_session.id)
     db.session.execute(delete(AuthSession).filter_by(id=auth_session.id))
     db.session.commit()
 
@@ -62,22 +72,24 @@ def delete_expired_sessions() -> None:
     db.session.commit()
 
 
-def attach_socket(auth_session: AuthSession, socket_id: str) -> None:
-    auth_session.socket_id = socket_id
-    db.session.commit()
-
-
-def disconnect_session(auth_session: AuthSession) -> None:
-    """Close the session's socket, on whichever server holds it, after the caller commits."""
-    if auth_session.socket_id is not None:
-        run_after_commit(partial(socketio.server.disconnect, auth_session.socket_id))
+def filter_active_session_ids(session_ids: Iterable[UUID]) -> set[UUID]:
+    """Return those of `session_ids` that exist and belong to an active user."""
+    statement = (
+        select(AuthSession.id)
+        .join(User)
+        .where(AuthSession.id == any_(bindparam("session_ids")), User.status == "active")
+    )
+    return set(db.session.scalars(statement, {"session_ids": list(session_ids)}))
 
 
 def disconnect_user(user_id: UUID) -> None:
-    """Close all of the user's sockets after the caller commits."""
-    run_after_commit(partial(socketio.close_room, str(user_id)))
-    for auth_session in db.session.scalars(select(AuthSession).filter_by(user_id=user_id)):
-        disconnect_session(auth_session)
+    """End all of the user's sockets, on every server, after the caller commits."""
+    _disconnect_room(user_id)
+
+
+def _disconnect_room(room_id: UUID) -> None:
+    # RoomDisconnectingManager ends each socket of a closed room.
+    run_after_commit(partial(socketio.close_room, str(room_id), namespace="/"))
 
 
 def _decode_session_id(token: str) -> UUID:

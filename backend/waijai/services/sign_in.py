@@ -1,6 +1,6 @@
 """Exchanges an emailed code or a Google ID token for a session."""
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from waijai.adapters.interfaces import AdapterUnavailableError, GoogleIdentity
 from waijai.context import get_adapters
@@ -12,7 +12,7 @@ from waijai.schemas.me import SignInResult
 from waijai.services.email_codes import consume_code, lock_email
 from waijai.services.me import build_me
 from waijai.services.sessions import create_session_token
-from waijai.services.sign_up import create_member, find_user_by_email
+from waijai.services.sign_up import create_member
 
 
 def authenticate_with_code(credentials: EmailSignInInput) -> SignInResult:
@@ -61,11 +61,16 @@ def _is_google_authoritative(identity: GoogleIdentity) -> bool:
 
 
 def _find_google_user(identity: GoogleIdentity) -> User | None:
-    return db.session.scalar(select(User).filter_by(google_subject=identity.subject))
+    return _lock_matching_user(User.google_subject == identity.subject)
+
+
+def _lock_matching_user(condition: ColumnElement[bool]) -> User | None:
+    """Wait for a concurrent deletion, after which `condition` matches no row."""
+    return db.session.scalar(select(User).where(condition).with_for_update(key_share=True))
 
 
 def _find_or_create_user(email: str, sign_up: SignUpInput | None) -> User:
-    if (user := find_user_by_email(email)) is not None:
+    if (user := _lock_matching_user(User.email == email)) is not None:
         return user
     if sign_up is None:
         raise ConflictError("sign_up_required", "the email has no account: repeat with signUp")

@@ -33,15 +33,31 @@ export function getDistrictName(code: string, language: string): string {
   return district?.[language === "th" ? "th" : "en"] ?? code;
 }
 
-/** Returns the districts whose own name or whose neighbourhood's name contains `query`. */
+const MATCHERS_BY_RANK = [
+  (name: string, query: string) => name === query,
+  (name: string, query: string) => name.startsWith(query),
+  (name: string, query: string) => name.includes(query),
+];
+
+function normalizeName(text: string): string {
+  return text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[\s\u200b-]/g, "")
+    .replace(/^(เขต|khet)|district$/g, "");
+}
+
+/** Returns exact matches of a district or its neighbourhoods, then prefixes, then other matches. */
 export function searchDistricts(query: string): District[] {
-  const normalize = (text: string) => text.toLowerCase().replace(/[\s-]|^เขต/g, "");
-  const isMatch = ({ en, th }: { en: string; th: string }) =>
-    [en, th].some((name) => normalize(name).includes(normalize(query)));
-  const neighbourhoodCodes = NEIGHBOURHOODS.filter(isMatch).flatMap(({ codes }) => codes);
-  return districts.filter(
-    (district) => isMatch(district) || neighbourhoodCodes.includes(district.code),
+  const normalizedQuery = normalizeName(query);
+  const matches = MATCHERS_BY_RANK.flatMap((matchesQuery) =>
+    districts.filter((district) =>
+      [district, ...NEIGHBOURHOODS.filter(({ codes }) => codes.includes(district.code))]
+        .flatMap(({ en, th }) => [en, th])
+        .some((name) => matchesQuery(normalizeName(name), normalizedQuery)),
+    ),
   );
+  return [...new Set(matches)];
 }
 
 export function findNearestDistrict({ latitude, longitude }: Coordinates): District {

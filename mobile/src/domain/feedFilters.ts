@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { QueryOf } from "../api/types";
-import { salaryField } from "./fields";
+import { createIntegerField, MAX_SALARY_THB } from "./fields";
 
 type FeedQuery = QueryOf<"get_feed">;
 type FilterValue<Name extends keyof FeedQuery> = NonNullable<FeedQuery[Name]>;
@@ -25,17 +25,19 @@ export function countFilters(filters: FeedFilters): number {
     .filter((value) => value !== undefined).length;
 }
 
-const optionalSalaryField = z
+/** An empty field and 0 both mean no limit. */
+const salaryBoundField = z
   .string()
-  .transform((text) => text.trim() || undefined)
-  .pipe(salaryField.optional());
+  .transform((text) => text.trim() || "0")
+  .pipe(createIntegerField(0, MAX_SALARY_THB, "validation.salary"))
+  .transform((salaryThb) => salaryThb || undefined);
 
 export const feedFilterSchema = z
   .object({
     roleType: z.enum(["any", "nanny", "maid", "both"]),
     liveIn: z.enum(["any", "yes", "no"]),
-    salaryMin: optionalSalaryField,
-    salaryMax: optionalSalaryField,
+    salaryMin: salaryBoundField,
+    salaryMax: salaryBoundField,
     districts: z.array(z.string()),
     skills: z.custom<FeedFilters["skills"]>(),
     languages: z.custom<FeedFilters["languages"]>(),

@@ -17,8 +17,13 @@ export function getInitial(name: string): string {
   return firstCharacter.toUpperCase();
 }
 
-/** Removes surrounding white space, zero-width characters included, as the server does. */
+// Matches the server's VISIBLE_CHARACTER in schemas/fields.py.
+const VISIBLE_CHARACTER =
+  /[^\p{White_Space}\p{Control}\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]/u;
+
+/** Trims as the server does: a text without a visible character becomes empty. */
 export function trimText(text: string): string {
+  if (!VISIBLE_CHARACTER.test(text)) return "";
   return text.replace(/^[\s\u200b\u2060]+|[\s\u200b\u2060]+$/g, "");
 }
 

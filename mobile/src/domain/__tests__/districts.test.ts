@@ -29,6 +29,17 @@ test.each([
   expect(searchDistricts(query).map(({ code }) => code)).toEqual(expect.arrayContaining(codes));
 });
 
+test.each(["Watthana", "วัฒนา", " เขตวัฒนา", "Ｗａｔｔｈａｎａ", "Watthana District"])(
+  "searching for %s lists the exact match first",
+  (query) => {
+    expect(searchDistricts(query).map(({ en }) => en)).toEqual(["Watthana", "Thawi Watthana"]);
+  },
+);
+
+test("a prefix match precedes a match inside a name", () => {
+  expect(searchDistricts("watt").map(({ en }) => en)).toEqual(["Watthana", "Thawi Watthana"]);
+});
+
 test("an empty search lists all 50 districts", () => {
   expect(searchDistricts("")).toHaveLength(50);
 });

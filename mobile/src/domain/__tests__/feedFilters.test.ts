@@ -16,6 +16,10 @@ test("filters survive a round trip through the form", () => {
   expect(feedFilterSchema.parse(buildFilterFormValues(filters))).toEqual(filters);
 });
 
+test.each(["0", "๐"])("a lowest salary of %s is no limit", (salaryMin) => {
+  expect(feedFilterSchema.parse({ ...UNFILTERED_VALUES, salaryMin })).toEqual(NO_FILTERS);
+});
+
 test("a salary in Thai digits is accepted", () => {
   expect(feedFilterSchema.parse({ ...UNFILTERED_VALUES, salaryMax: "๑๕๐๐๐" }).salaryMax).toBe(
     15_000,

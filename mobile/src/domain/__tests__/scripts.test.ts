@@ -9,10 +9,17 @@ test.each(["น้ำฝน", "မေသူ", "ນ້ອຍ", "เมย์", "�
   },
 );
 
-test("a name of only spaces and zero-width spaces is refused", () => {
-  expect(displayNameField.safeParse(" \u200b ").error.issues[0].message).toBe(
-    "validation.required",
-  );
+test.each([
+  ["spaces and zero-width spaces", " \u200b "],
+  ["a Hangul filler", "\u3164"],
+  ["blank Braille cells", "\u2800\u2800"],
+  ["a direction mark and a variation selector", "\u200e\ufe0f"],
+])("a name of only %s is refused as empty", (_description, name) => {
+  expect(displayNameField.safeParse(name).error.issues[0].message).toBe("validation.required");
+});
+
+test("an emoji keeps its variation selector", () => {
+  expect(displayNameField.parse("\u2764\ufe0f")).toBe("\u2764\ufe0f");
 });
 
 test("name length counts code points", () => {
