@@ -1,10 +1,11 @@
 import { api } from "./client";
-import type { Schemas } from "./types";
+import { sendRequest } from "./request";
 
 const agreementsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getAgreement: build.query<Schemas["AgreementResponse"], string>({
-      query: (hireId) => ({ url: `/hires/${hireId}/agreement` }),
+    getAgreement: build.query({
+      queryFn: (hireId: string, context) =>
+        sendRequest(context, "GET /hires/{hire_id}/agreement", { path: { hire_id: hireId } }),
     }),
   }),
 });

@@ -1,4 +1,5 @@
 import { api } from "./client";
+import { sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 export type SignUp = Schemas["SignUpInput"];
@@ -8,22 +9,24 @@ export type CodePurpose = "signIn" | "deletion";
 
 export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
-    requestCode: build.mutation<void, Schemas["CodeRequestInput"] & { purpose: CodePurpose }>({
-      query: ({ purpose, ...data }) => ({
-        method: "POST",
-        url: purpose === "signIn" ? "/auth/email/request" : "/auth/deletion/request",
-        data,
-      }),
+    requestCode: build.mutation({
+      queryFn: (
+        { purpose, ...body }: Schemas["CodeRequestInput"] & { purpose: CodePurpose },
+        context,
+      ) =>
+        purpose === "signIn"
+          ? sendRequest(context, "POST /auth/email/request", { body })
+          : sendRequest(context, "POST /auth/deletion/request", { body }),
     }),
-    createSession: build.mutation<Schemas["SignInResult"], Credentials>({
-      query: (data) => ({
-        method: "POST",
-        url: "code" in data ? "/auth/email/verify" : "/auth/google",
-        data,
-      }),
+    createSession: build.mutation({
+      queryFn: (body: Credentials, context) =>
+        "code" in body
+          ? sendRequest(context, "POST /auth/email/verify", { body })
+          : sendRequest(context, "POST /auth/google", { body }),
     }),
-    confirmDeletion: build.mutation<Schemas["DeletionResult"], Schemas["CodeInput"]>({
-      query: (data) => ({ method: "POST", url: "/auth/deletion/confirm", data }),
+    confirmDeletion: build.mutation({
+      queryFn: (body: Schemas["CodeInput"], context) =>
+        sendRequest(context, "POST /auth/deletion/confirm", { body }),
     }),
   }),
 });

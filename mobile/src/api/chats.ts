@@ -1,4 +1,6 @@
-import { api, CURSOR_PAGINATION } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
+import { getChatTags } from "./tags";
 import type { QueryOf, Schemas } from "./types";
 
 export type ChatSummary = Schemas["ChatSummary"];
@@ -7,38 +9,35 @@ export type Message = Schemas["MessageResponse"];
 
 export const chatsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listChats: build.infiniteQuery<Schemas["ChatPage"], void, string | null>({
+    listChats: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: "/chats", params: { cursor: pageParam } }),
-      providesTags: ["Chats", "Persisted"],
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /chats", { query: { cursor: pageParam } }),
+      providesTags: ["ChatList"],
     }),
-    getChat: build.query<ChatDetail, string>({
-      query: (chatId) => ({ url: `/chats/${chatId}` }),
-      providesTags: ["Chats"],
+    getChat: build.query({
+      queryFn: (chatId: string, context) =>
+        sendRequest(context, "GET /chats/{chat_id}", { path: { chat_id: chatId } }),
+      providesTags: (_chat, _error, chatId) => [{ type: "Chat", id: chatId }],
     }),
-    openChat: build.mutation<ChatDetail, Schemas["ChatInput"] & { helperName?: string }>({
-      query: ({ helperName, ...data }) => ({
-        method: "POST",
-        url: "/chats",
-        data,
-        paywall: { helperName },
-      }),
-      // A refusal may mean that the job post has left the board.
-      invalidatesTags: (chat) => (chat ? ["Chats"] : ["JobBoard"]),
+    openChat: build.mutation({
+      queryFn: ({ helperName, ...body }: Schemas["ChatInput"] & { helperName?: string }, context) =>
+        sendRequest(context, "POST /chats", { body, paywall: { helperName } }),
+      // An error may mean that the job post has left the board.
+      invalidatesTags: (chat) => (chat ? getChatTags(chat.id) : ["JobBoard"]),
     }),
     // A mutation, so that pages bypass the query cache: they are merged into the chat slice.
-    fetchMessages: build.mutation<
-      Schemas["MessagePage"],
-      { chatId: string } & QueryOf<"list_messages">
-    >({
-      query: ({ chatId, ...params }) => ({
-        url: `/chats/${chatId}/messages`,
-        params,
-        paywall: false,
-      }),
+    fetchMessages: build.mutation({
+      queryFn: ({ chatId, ...query }: { chatId: string } & QueryOf<"list_messages">, context) =>
+        sendRequest(context, "GET /chats/{chat_id}/messages", {
+          path: { chat_id: chatId },
+          query,
+          paywall: false,
+        }),
     }),
-    sendMessage: build.mutation<Message, Schemas["MessageInput"]>({
-      query: (data) => ({ method: "POST", url: "/messages", data, paywall: false }),
+    sendMessage: build.mutation({
+      queryFn: (body: Schemas["MessageInput"], context) =>
+        sendRequest(context, "POST /messages", { body, paywall: false }),
     }),
   }),
 });

@@ -1,32 +1,50 @@
 import type { FeedFilters } from "../domain/feedFilters";
-import { api, CURSOR_PAGINATION } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
+import { getHelperCardTags } from "./tags";
 import type { Schemas } from "./types";
 
 const FEED_PAGE_SIZE = 10;
 
+function listHelpers({ items }: { items: { helper: Schemas["HelperCard"] }[] }) {
+  return items.map(({ helper }) => helper);
+}
+
 // The latest job post's salary range is part of the score, so both lists depend on "JobPosts".
 export const feedApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getFeed: build.infiniteQuery<Schemas["FeedPage"], FeedFilters, string | null>({
+    getFeed: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg, pageParam }) => ({
-        url: "/feed",
-        params: { ...queryArg, cursor: pageParam, limit: FEED_PAGE_SIZE },
-      }),
-      providesTags: ["Feed", "JobPosts"],
+      queryFn: ({ queryArg, pageParam }: PageArguments<FeedFilters>, context) =>
+        sendRequest(context, "GET /feed", {
+          query: { ...queryArg, cursor: pageParam, limit: FEED_PAGE_SIZE },
+        }),
+      providesTags: (feed) => [
+        "Feed",
+        "JobPosts",
+        ...getHelperCardTags(feed?.pages.flatMap(listHelpers)),
+      ],
       keepUnusedDataFor: 0,
     }),
-    getRecommendations: build.query<Schemas["RecommendationList"], void>({
-      query: () => ({ url: "/recommendations" }),
-      providesTags: ["Recommendations", "JobPosts"],
+    getRecommendations: build.query({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /recommendations"),
+      providesTags: (list) => [
+        "Recommendations",
+        "JobPosts",
+        ...getHelperCardTags(list && listHelpers(list)),
+      ],
     }),
     // The server writes in the account's interface language; `language` only keys the cache.
-    getRecommendationReason: build.query<
-      Schemas["RecommendationReasonResponse"],
-      { helperId: string; language: string }
-    >({
-      query: ({ helperId }) => ({ url: `/recommendations/${helperId}/reason` }),
-      providesTags: ["JobPosts"],
+    getRecommendationReason: build.query({
+      queryFn: ({ helperId }: { helperId: string; language: string }, context) =>
+        sendRequest(context, "GET /recommendations/{helper_id}/reason", {
+          path: { helper_id: helperId },
+        }),
+      providesTags: (_reason, _error, { helperId }) => [
+        "Feed",
+        "JobPosts",
+        { type: "HelperCard", id: helperId },
+      ],
     }),
   }),
 });

@@ -1,6 +1,7 @@
 import type { Guide } from "../domain/guides";
 import type { AppThunk } from "../store";
-import { api } from "./client";
+import { api, storeResponse } from "./client";
+import { sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 export type GuideEntryInput =
@@ -8,7 +9,7 @@ export type GuideEntryInput =
   | { collection: "notes"; fields: Schemas["GuideNoteInput"] }
   | { collection: "contacts"; fields: Schemas["GuideContactInput"] };
 
-interface EntryAddress {
+interface EntryIds {
   hireId: string;
   entryId: string;
 }
@@ -17,25 +18,31 @@ export const guidesApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Null once the guide is closed. As data, it replaces the copy that the phone stores. */
     getGuide: build.query<Guide | null, string>({
-      async queryFn(hireId, _queryApi, _options, sendRequest) {
-        const { data, error } = await sendRequest({ url: `/hires/${hireId}/guide` });
-        if (error?.code === "guide_closed" || error?.status === 404) return { data: null };
-        return error ? { error } : { data: data as Guide };
+      async queryFn(hireId, context) {
+        const result = await sendRequest(context, "GET /hires/{hire_id}/guide", {
+          path: { hire_id: hireId },
+        });
+        const isClosed = result.error?.code === "guide_closed" || result.error?.status === 404;
+        return isClosed ? { data: null } : result;
       },
-      providesTags: (_guide, _error, hireId) => [{ type: "Guide", id: hireId }, "Persisted"],
+      providesTags: (_guide, _error, hireId) => [{ type: "Guide", id: hireId }],
     }),
-    saveGuideEntry: build.mutation<Guide, EntryAddress & GuideEntryInput>({
-      query: ({ hireId, entryId, collection, fields }) => ({
-        method: "PUT",
-        url: `/hires/${hireId}/guide/${collection}/${entryId}`,
-        data: fields,
-      }),
+    saveGuideEntry: build.mutation({
+      queryFn: ({ hireId, entryId, collection, fields }: EntryIds & GuideEntryInput, context) =>
+        sendRequest(context, `PUT /hires/{hire_id}/guide/${collection}/{entry_id}`, {
+          path: { hire_id: hireId, entry_id: entryId },
+          body: fields,
+        }),
+      onQueryStarted: ({ hireId }, lifecycle) =>
+        storeResponse(lifecycle, (guide) => storeGuide(hireId, guide)),
     }),
-    deleteGuideEntry: build.mutation<Guide, EntryAddress>({
-      query: ({ hireId, entryId }) => ({
-        method: "DELETE",
-        url: `/hires/${hireId}/guide/entries/${entryId}`,
-      }),
+    deleteGuideEntry: build.mutation({
+      queryFn: ({ hireId, entryId }: EntryIds, context) =>
+        sendRequest(context, "DELETE /hires/{hire_id}/guide/entries/{entry_id}", {
+          path: { hire_id: hireId, entry_id: entryId },
+        }),
+      onQueryStarted: ({ hireId }, lifecycle) =>
+        storeResponse(lifecycle, (guide) => storeGuide(hireId, guide)),
     }),
   }),
 });

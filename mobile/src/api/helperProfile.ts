@@ -1,34 +1,36 @@
-import { api } from "./client";
+import type { AppThunk } from "../store";
+import { api, storeResponse } from "./client";
+import { sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 export type OwnProfile = Schemas["OwnHelperProfile"];
 
 // The server announces a decision or a finished conversion with "me.updated", which invalidates
 // the "Me" tag.
-const helperProfileApi = api.injectEndpoints({
+export const helperProfileApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getOwnProfile: build.query<OwnProfile, void>({
-      query: () => ({ url: "/me/helper-profile" }),
-      providesTags: ["Me", "Persisted"],
-    }),
-    getUploadedVideo: build.query<Schemas["ReviewVideo"], string>({
-      query: (videoId) => ({ url: `/me/videos/${videoId}` }),
+    getOwnProfile: build.query({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /me/helper-profile"),
       providesTags: ["Me"],
     }),
-    submitProfile: build.mutation<OwnProfile, Schemas["HelperProfileInput"]>({
-      query: (data) => ({ method: "PUT", url: "/me/helper-profile", data }),
-      async onQueryStarted(_input, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result) dispatch(updateOwnProfile(result.data));
-      },
-      invalidatesTags: (profile) => (profile ? ["Me", "HelperProfile"] : []),
+    getUploadedVideo: build.query({
+      queryFn: (videoId: string, context) =>
+        sendRequest(context, "GET /me/videos/{video_id}", { path: { video_id: videoId } }),
+      providesTags: ["Me"],
     }),
-    setListingPause: build.mutation<OwnProfile, Schemas["ListingPauseInput"]>({
-      query: (data) => ({ method: "PUT", url: "/me/helper-profile/pause", data }),
+    submitProfile: build.mutation({
+      queryFn: (body: Schemas["HelperProfileInput"], context) =>
+        sendRequest(context, "PUT /me/helper-profile", { body }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeOwnProfile),
+      invalidatesTags: (profile) => (profile ? ["Me"] : []),
+    }),
+    setListingPause: build.mutation({
+      queryFn: (body: Schemas["ListingPauseInput"], context) =>
+        sendRequest(context, "PUT /me/helper-profile/pause", { body }),
       async onQueryStarted(changes, { dispatch, queryFulfilled }) {
         await queryFulfilled.catch(dispatch(updateOwnProfile(changes)).undo);
       },
-      invalidatesTags: (profile) => (profile ? ["Me", "HelperProfile"] : []),
+      invalidatesTags: (profile) => (profile ? ["Me"] : []),
     }),
   }),
 });
@@ -37,6 +39,10 @@ function updateOwnProfile(changes: Partial<OwnProfile>) {
   return helperProfileApi.util.updateQueryData("getOwnProfile", undefined, (profile) => {
     Object.assign(profile, changes);
   });
+}
+
+function storeOwnProfile(profile: OwnProfile): AppThunk {
+  return (dispatch) => void dispatch(updateOwnProfile(profile));
 }
 
 export const {

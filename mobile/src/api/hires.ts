@@ -1,23 +1,24 @@
 import type { Hire } from "../domain/hires";
 import type { AppThunk } from "../store";
-import { fetchAllPages } from "./allPages";
-import { api } from "./client";
-import type { Schemas } from "./types";
+import { api, storeResponse } from "./client";
+import { fetchAllPages, sendRequest } from "./request";
+import { getChatTags } from "./tags";
 
 export const hiresApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getHires: build.query<Schemas["HirePage"], void>({
-      queryFn: (_argument, _queryApi, _options, sendRequest) =>
-        fetchAllPages<Schemas["HirePage"]>(sendRequest, "/hires"),
-      providesTags: ["Hires", "Persisted"],
+    getHires: build.query({
+      queryFn: (_argument: void, context) => fetchAllPages(context, "GET /hires"),
+      providesTags: ["Hires"],
     }),
-    getNegotiation: build.query<Schemas["OfferPage"], string>({
-      queryFn: (hireId, _queryApi, _options, sendRequest) =>
-        fetchAllPages<Schemas["OfferPage"]>(sendRequest, `/hires/${hireId}/offers`),
+    getNegotiation: build.query({
+      queryFn: (hireId: string, context) =>
+        fetchAllPages(context, "GET /hires/{hire_id}/offers", { path: { hire_id: hireId } }),
     }),
-    endHire: build.mutation<Hire, string>({
-      query: (hireId) => ({ method: "POST", url: `/hires/${hireId}/end` }),
-      invalidatesTags: ["Hires", "Chats"],
+    endHire: build.mutation({
+      queryFn: (hireId: string, context) =>
+        sendRequest(context, "POST /hires/{hire_id}/end", { path: { hire_id: hireId } }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeHire),
+      invalidatesTags: (hire) => ["Hires", ...getChatTags(hire?.offer.chatId)],
     }),
   }),
 });

@@ -1,6 +1,6 @@
-import type { Interview } from "../domain/interviews";
-import { fetchAllPages } from "./allPages";
 import { api } from "./client";
+import { fetchAllPages, sendRequest } from "./request";
+import { getChatTags } from "./tags";
 import type { Schemas } from "./types";
 
 interface ProposalArguments {
@@ -19,26 +19,29 @@ interface AnswerArguments {
 
 export const interviewsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getOpenInterviews: build.query<Schemas["OpenInterviewPage"], void>({
-      queryFn: (_argument, _queryApi, _options, sendRequest) =>
-        fetchAllPages<Schemas["OpenInterviewPage"]>(sendRequest, "/interviews"),
-      providesTags: ["Interviews", "Persisted"],
+    getOpenInterviews: build.query({
+      queryFn: (_argument: void, context) => fetchAllPages(context, "GET /interviews"),
+      providesTags: ["Interviews"],
     }),
-    proposeInterview: build.mutation<Interview, ProposalArguments>({
-      query: ({ chatId, proposal }) => ({
-        method: "POST",
-        url: `/chats/${chatId}/interviews`,
-        data: proposal,
-      }),
-      invalidatesTags: ["Interviews", "Chats"],
+    proposeInterview: build.mutation({
+      queryFn: ({ chatId, proposal }: ProposalArguments, context) =>
+        sendRequest(context, "POST /chats/{chat_id}/interviews", {
+          path: { chat_id: chatId },
+          body: proposal,
+        }),
+      invalidatesTags: (_interview, _error, { chatId }) => ["Interviews", ...getChatTags(chatId)],
     }),
-    answerInterview: build.mutation<Interview, AnswerArguments>({
-      query: ({ interviewId, answer: { action, ...data } }) => ({
-        method: "POST",
-        url: `/interviews/${interviewId}/${action}`,
-        data,
-      }),
-      invalidatesTags: ["Interviews", "Chats"],
+    answerInterview: build.mutation({
+      queryFn: ({ interviewId, answer }: AnswerArguments, context) => {
+        const path = { interview_id: interviewId };
+        return answer.action === "accept"
+          ? sendRequest(context, "POST /interviews/{interview_id}/accept", {
+              path,
+              body: { scheduledAt: answer.scheduledAt },
+            })
+          : sendRequest(context, `POST /interviews/{interview_id}/${answer.action}`, { path });
+      },
+      invalidatesTags: (_interview, _error, { chatId }) => ["Interviews", ...getChatTags(chatId)],
     }),
   }),
 });

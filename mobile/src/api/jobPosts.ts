@@ -1,4 +1,5 @@
-import { api, CURSOR_PAGINATION } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
 import type { QueryOf, Schemas } from "./types";
 
 export type JobPost = Schemas["JobPostResponse"];
@@ -6,9 +7,6 @@ export type JobBoardPost = Schemas["JobBoardPost"];
 export type JobBoardFilters = Required<
   Pick<QueryOf<"list_job_board">, "districts" | "tasks" | "liveIn" | "salaryMin">
 >;
-
-// The latest post's salary range is part of the recommendation score.
-const POST_TAGS = ["JobPosts", "Recommendations"] as const;
 
 export const {
   useListJobPostsInfiniteQuery,
@@ -19,40 +17,47 @@ export const {
   useGetJobBoardPostQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    listJobPosts: build.infiniteQuery<Schemas["JobPostPage"], void, string | null>({
+    listJobPosts: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: "/job-posts", params: { cursor: pageParam } }),
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /job-posts", { query: { cursor: pageParam } }),
       providesTags: ["JobPosts"],
     }),
-    saveJobPost: build.mutation<JobPost, Schemas["NewJobPostInput"] & { isNew: boolean }>({
-      query: ({ isNew, id, ...values }) =>
+    saveJobPost: build.mutation({
+      queryFn: (
+        { isNew, id, ...values }: Schemas["NewJobPostInput"] & { isNew: boolean },
+        context,
+      ) =>
         isNew
-          ? { method: "POST", url: "/job-posts", data: { id, ...values } }
-          : { method: "PUT", url: `/job-posts/${id}`, data: values },
-      invalidatesTags: POST_TAGS,
+          ? sendRequest(context, "POST /job-posts", { body: { id, ...values } })
+          : sendRequest(context, "PUT /job-posts/{job_post_id}", {
+              path: { job_post_id: id },
+              body: values,
+            }),
+      invalidatesTags: ["JobPosts"],
     }),
-    setJobPostStatus: build.mutation<JobPost, Pick<JobPost, "id" | "status">>({
-      query: ({ id, status }) => ({
-        method: "PUT",
-        url: `/job-posts/${id}/status`,
-        data: { status },
-      }),
-      invalidatesTags: POST_TAGS,
+    setJobPostStatus: build.mutation({
+      queryFn: ({ id, status }: Pick<JobPost, "id" | "status">, context) =>
+        sendRequest(context, "PUT /job-posts/{job_post_id}/status", {
+          path: { job_post_id: id },
+          body: { status },
+        }),
+      invalidatesTags: ["JobPosts"],
     }),
-    deleteJobPost: build.mutation<void, string>({
-      query: (id) => ({ method: "DELETE", url: `/job-posts/${id}` }),
-      invalidatesTags: POST_TAGS,
+    deleteJobPost: build.mutation({
+      queryFn: (id: string, context) =>
+        sendRequest(context, "DELETE /job-posts/{job_post_id}", { path: { job_post_id: id } }),
+      invalidatesTags: ["JobPosts"],
     }),
-    listJobBoard: build.infiniteQuery<Schemas["JobBoardPage"], JobBoardFilters, string | null>({
+    listJobBoard: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg, pageParam }) => ({
-        url: "/job-board",
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      queryFn: ({ queryArg, pageParam }: PageArguments<JobBoardFilters>, context) =>
+        sendRequest(context, "GET /job-board", { query: { ...queryArg, cursor: pageParam } }),
       providesTags: ["JobBoard"],
     }),
-    getJobBoardPost: build.query<JobBoardPost, string>({
-      query: (id) => ({ url: `/job-board/${id}` }),
+    getJobBoardPost: build.query({
+      queryFn: (id: string, context) =>
+        sendRequest(context, "GET /job-board/{job_post_id}", { path: { job_post_id: id } }),
       providesTags: ["JobBoard"],
     }),
   }),

@@ -1,33 +1,38 @@
 import { api } from "./client";
+import { sendRequest } from "./request";
 import type { Me, Schemas } from "./types";
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
+// The session slice stores each response that is a `Me`.
 export const meApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getMe: build.query<Me, void>({
-      query: () => ({ url: "/me" }),
+    getMe: build.query({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /me"),
       providesTags: ["Me"],
     }),
-    updatePreferences: build.mutation<Me, Schemas["PreferencesInput"]>({
-      query: (data) => ({ method: "PATCH", url: "/me", data }),
+    updatePreferences: build.mutation({
+      queryFn: (body: Schemas["PreferencesInput"], context) =>
+        sendRequest(context, "PATCH /me", { body }),
       // Recommendations are scored by, and explained in, the user's languages.
       invalidatesTags: (me, _error, { uiLang, chatLang }) =>
         me && (uiLang || chatLang) ? ["Recommendations"] : [],
     }),
-    updateFamilyProfile: build.mutation<Me, Schemas["FamilyProfileInput"]>({
-      query: (data) => ({ method: "PUT", url: "/me/family-profile", data }),
+    updateFamilyProfile: build.mutation({
+      queryFn: (body: Schemas["FamilyProfileInput"], context) =>
+        sendRequest(context, "PUT /me/family-profile", { body }),
       invalidatesTags: (me) => (me ? ["Recommendations"] : []),
     }),
     // A mutation, so that the export is never cached.
-    exportAccount: build.mutation<Schemas["AccountExport"], void>({
-      query: () => ({ url: "/me/export" }),
+    exportAccount: build.mutation({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /me/export"),
     }),
-    deleteMe: build.mutation<void, void>({
-      query: () => ({ method: "DELETE", url: "/me" }),
+    deleteMe: build.mutation({
+      queryFn: (_argument: void, context) => sendRequest(context, "DELETE /me"),
     }),
-    deleteSession: build.mutation<void, void>({
-      query: () => ({ method: "DELETE", url: "/auth/session", timeout: SIGN_OUT_TIMEOUT_MS }),
+    deleteSession: build.mutation({
+      queryFn: (_argument: void, context) =>
+        sendRequest(context, "DELETE /auth/session", { timeout: SIGN_OUT_TIMEOUT_MS }),
     }),
   }),
 });

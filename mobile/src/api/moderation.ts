@@ -1,82 +1,92 @@
-import { api, CURSOR_PAGINATION } from "./client";
+import { api, CURSOR_PAGINATION, invalidateTags, type PageArguments } from "./client";
+import { sendRequest } from "./request";
 import type { QueryOf, Schemas } from "./types";
-
-type Cursor = string | null;
 
 const MODERATION_TAGS = ["Reports", "Users", "AuditLog"] as const;
 
 const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getQueueStats: build.query<Schemas["QueueStats"], void>({
-      query: () => ({ url: "/admin/queue-stats" }),
+    getQueueStats: build.query({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /admin/queue-stats"),
       providesTags: ["Reports", "Reviews"],
     }),
-    listReportQueue: build.infiniteQuery<Schemas["ReportQueuePage"], void, Cursor>({
+    listReportQueue: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: "/admin/report-queue", params: { cursor: pageParam } }),
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /admin/report-queue", { query: { cursor: pageParam } }),
       providesTags: ["Reports"],
     }),
-    listUserReports: build.infiniteQuery<Schemas["ReportPage"], string, Cursor>({
+    listUserReports: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: userId, pageParam }) => ({
-        url: `/admin/users/${userId}/reports`,
-        params: { cursor: pageParam },
-      }),
+      queryFn: ({ queryArg: userId, pageParam }: PageArguments<string>, context) =>
+        sendRequest(context, "GET /admin/users/{user_id}/reports", {
+          path: { user_id: userId },
+          query: { cursor: pageParam },
+        }),
       providesTags: ["Reports"],
     }),
-    decideReports: build.mutation<void, { userId: string } & Schemas["ReportDecisionInput"]>({
-      query: ({ userId, ...data }) => ({
-        method: "POST",
-        url: `/admin/users/${userId}/report-decisions`,
-        data,
-      }),
+    decideReports: build.mutation({
+      queryFn: (
+        { userId, ...body }: { userId: string } & Schemas["ReportDecisionInput"],
+        context,
+      ) =>
+        sendRequest(context, "POST /admin/users/{user_id}/report-decisions", {
+          path: { user_id: userId },
+          body,
+        }),
       invalidatesTags: MODERATION_TAGS,
     }),
-    searchUsers: build.infiniteQuery<Schemas["UserSearchPage"], QueryOf<"search_users">, Cursor>({
+    searchUsers: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg, pageParam }) => ({
-        url: "/admin/users",
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      queryFn: ({ queryArg, pageParam }: PageArguments<QueryOf<"search_users">>, context) =>
+        sendRequest(context, "GET /admin/users", { query: { ...queryArg, cursor: pageParam } }),
       providesTags: ["Users"],
     }),
-    getUserAccount: build.query<Schemas["AdminUserResponse"], string>({
-      query: (userId) => ({ url: `/admin/users/${userId}` }),
+    getUserAccount: build.query({
+      queryFn: (userId: string, context) =>
+        sendRequest(context, "GET /admin/users/{user_id}", { path: { user_id: userId } }),
       providesTags: ["Users"],
     }),
-    reinstateUser: build.mutation<void, string>({
-      query: (userId) => ({ method: "DELETE", url: `/admin/users/${userId}/suspension` }),
+    reinstateUser: build.mutation({
+      queryFn: (userId: string, context) =>
+        sendRequest(context, "DELETE /admin/users/{user_id}/suspension", {
+          path: { user_id: userId },
+        }),
       invalidatesTags: MODERATION_TAGS,
     }),
-    grantUserSubscription: build.mutation<
-      void,
-      { userId: string } & Schemas["SubscriptionGrantInput"]
-    >({
-      query: ({ userId, ...data }) => ({
-        method: "PUT",
-        url: `/admin/users/${userId}/subscription`,
-        data,
-      }),
+    grantUserSubscription: build.mutation({
+      queryFn: (
+        { userId, ...body }: { userId: string } & Schemas["SubscriptionGrantInput"],
+        context,
+      ) =>
+        sendRequest(context, "PUT /admin/users/{user_id}/subscription", {
+          path: { user_id: userId },
+          body,
+        }),
       invalidatesTags: MODERATION_TAGS,
     }),
-    endUserSubscription: build.mutation<void, string>({
-      query: (userId) => ({ method: "DELETE", url: `/admin/users/${userId}/subscription` }),
+    endUserSubscription: build.mutation({
+      queryFn: (userId: string, context) =>
+        sendRequest(context, "DELETE /admin/users/{user_id}/subscription", {
+          path: { user_id: userId },
+        }),
       invalidatesTags: MODERATION_TAGS,
     }),
-    listAuditEntries: build.infiniteQuery<
-      Schemas["AuditEntryPage"],
-      QueryOf<"list_audit_entries">,
-      Cursor
-    >({
+    listAuditEntries: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg, pageParam }) => ({
-        url: "/admin/audit-entries",
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      queryFn: ({ queryArg, pageParam }: PageArguments<QueryOf<"list_audit_entries">>, context) =>
+        sendRequest(context, "GET /admin/audit-entries", {
+          query: { ...queryArg, cursor: pageParam },
+        }),
       providesTags: ["AuditLog"],
     }),
   }),
 });
+
+/** Refetches the queue together with its counts and the tab's badge. */
+export function refreshReports() {
+  return invalidateTags(["Reports"]);
+}
 
 export const {
   useDecideReportsMutation,

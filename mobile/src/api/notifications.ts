@@ -1,29 +1,34 @@
-import { api, CURSOR_PAGINATION } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 export type InboxNotification = Schemas["NotificationResponse"];
 
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listNotifications: build.infiniteQuery<Schemas["NotificationPage"], void, string | null>({
+    listNotifications: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: "/notifications", params: { cursor: pageParam } }),
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /notifications", { query: { cursor: pageParam } }),
       providesTags: ["Notifications"],
     }),
-    getUnreadNotificationCount: build.query<Schemas["UnreadNotificationCount"], void>({
-      query: () => ({ url: "/notifications/unread-count" }),
+    getUnreadNotificationCount: build.query({
+      queryFn: (_argument: void, context) =>
+        sendRequest(context, "GET /notifications/unread-count"),
       providesTags: ["Notifications"],
     }),
-    markNotificationsRead: build.mutation<void, Schemas["NotificationReadInput"]>({
-      query: (data) => ({ method: "POST", url: "/notifications/read", data }),
+    markNotificationsRead: build.mutation({
+      queryFn: (body: Schemas["NotificationReadInput"], context) =>
+        sendRequest(context, "POST /notifications/read", { body }),
       invalidatesTags: ["Notifications"],
     }),
-    markInboxRead: build.mutation<void, void>({
-      query: () => ({ method: "POST", url: "/notifications/read-all" }),
+    markInboxRead: build.mutation({
+      queryFn: (_argument: void, context) => sendRequest(context, "POST /notifications/read-all"),
       invalidatesTags: ["Notifications"],
     }),
-    registerPushToken: build.mutation<void, Schemas["PushTokenInput"]>({
-      query: (data) => ({ method: "PUT", url: "/me/push-token", data }),
+    registerPushToken: build.mutation({
+      queryFn: (body: Schemas["PushTokenInput"], context) =>
+        sendRequest(context, "PUT /me/push-token", { body }),
     }),
   }),
 });

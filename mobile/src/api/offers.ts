@@ -1,7 +1,9 @@
-import type { Hire } from "../domain/hires";
 import { mergeOffers, type Offer } from "../domain/offers";
 import type { AppThunk } from "../store";
-import { api } from "./client";
+import { api, storeResponse } from "./client";
+import { storeHire } from "./hires";
+import { sendRequest } from "./request";
+import { getChatTags, type Tag } from "./tags";
 import type { Schemas } from "./types";
 
 // An open offer and the one that it counters.
@@ -13,32 +15,49 @@ interface SendOfferArguments {
   offer: Schemas["OfferInput"];
 }
 
-// A refusal invalidates the tags too, so after a 409 the chat shows the current offer.
+function getOfferTags(chatId: string | undefined): Tag[] {
+  return [{ type: "Offers", id: chatId }, ...getChatTags(chatId)];
+}
+
+// An error invalidates the tags too, so after a 409 the chat shows the current offer.
 const offersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getLatestOffers: build.query<Offer[], string>({
-      query: (chatId) => ({
-        url: `/chats/${chatId}/offers`,
-        params: { limit: LATEST_OFFER_COUNT },
-      }),
-      transformResponse: (page: Schemas["OfferPage"]) => page.items,
-      providesTags: ["Offers"],
+      async queryFn(chatId, context) {
+        const { data, error } = await sendRequest(context, "GET /chats/{chat_id}/offers", {
+          path: { chat_id: chatId },
+          query: { limit: LATEST_OFFER_COUNT },
+        });
+        return error ? { error } : { data: data.items };
+      },
+      providesTags: (_offers, _error, chatId) => [{ type: "Offers", id: chatId }],
     }),
-    sendOffer: build.mutation<Offer, SendOfferArguments>({
-      query: ({ chatId, counteredOfferId, offer }) => ({
-        method: "POST",
-        url: counteredOfferId ? `/offers/${counteredOfferId}/counter` : `/chats/${chatId}/offers`,
-        data: offer,
-      }),
-      invalidatesTags: ["Offers", "Chats"],
+    sendOffer: build.mutation({
+      queryFn: ({ chatId, counteredOfferId, offer }: SendOfferArguments, context) =>
+        counteredOfferId
+          ? sendRequest(context, "POST /offers/{offer_id}/counter", {
+              path: { offer_id: counteredOfferId },
+              body: offer,
+            })
+          : sendRequest(context, "POST /chats/{chat_id}/offers", {
+              path: { chat_id: chatId },
+              body: offer,
+            }),
+      invalidatesTags: (_offer, _error, { chatId }) => getOfferTags(chatId),
     }),
-    refuseOffer: build.mutation<Offer, { offerId: string; action: "decline" | "withdraw" }>({
-      query: ({ offerId, action }) => ({ method: "POST", url: `/offers/${offerId}/${action}` }),
-      invalidatesTags: ["Offers", "Chats"],
+    refuseOffer: build.mutation({
+      queryFn: (
+        { offerId, action }: { offerId: string; action: "decline" | "withdraw" },
+        context,
+      ) =>
+        sendRequest(context, `POST /offers/{offer_id}/${action}`, { path: { offer_id: offerId } }),
+      invalidatesTags: (offer) => getOfferTags(offer?.chatId),
     }),
-    acceptOffer: build.mutation<Hire, string>({
-      query: (offerId) => ({ method: "POST", url: `/offers/${offerId}/accept` }),
-      invalidatesTags: ["Offers", "Chats", "Hires"],
+    acceptOffer: build.mutation({
+      queryFn: (offerId: string, context) =>
+        sendRequest(context, "POST /offers/{offer_id}/accept", { path: { offer_id: offerId } }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeHire),
+      invalidatesTags: (hire) => ["Hires", ...getOfferTags(hire?.offer.chatId)],
     }),
   }),
 });

@@ -1,27 +1,26 @@
-import { api } from "./client";
-import type { Schemas } from "./types";
+import { api, invalidateTags } from "./client";
+import { sendRequest } from "./request";
 
 export const profileViewsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    openHelperProfile: build.query<
-      Schemas["ProfileViewResponse"],
-      { helperId: string; helperName?: string }
-    >({
-      query: ({ helperId, helperName }) => ({
-        method: "PUT",
-        url: `/profile-views/${helperId}`,
-        paywall: { helperName },
-      }),
-      providesTags: ["Helper"],
+    openHelperProfile: build.query({
+      queryFn: ({ helperId, helperName }: { helperId: string; helperName?: string }, context) =>
+        sendRequest(context, "PUT /profile-views/{helper_id}", {
+          path: { helper_id: helperId },
+          paywall: { helperName },
+        }),
+      // A refetch after 402 would open the paywall again.
+      providesTags: (_view, error, { helperId }) =>
+        error?.status === 402 ? [] : [{ type: "Helper", id: helperId }],
       async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
         // The open may have used a free view.
         await Promise.allSettled([queryFulfilled]);
-        dispatch(api.util.invalidateTags(["Me"]));
+        dispatch(invalidateTags(["Me"]));
       },
     }),
-    getProfilePreview: build.query<Schemas["HelperDetail"], void>({
-      query: () => ({ url: "/me/profile-preview" }),
-      providesTags: ["HelperProfile", "Persisted"],
+    getProfilePreview: build.query({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /me/profile-preview"),
+      providesTags: ["Me"],
     }),
   }),
 });

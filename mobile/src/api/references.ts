@@ -1,5 +1,6 @@
-import type { Reference, ReferencePart } from "../domain/references";
-import { api, CURSOR_PAGINATION } from "./client";
+import type { ReferencePart } from "../domain/references";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 export type HireReferences = Schemas["HireReferencesResponse"];
@@ -10,48 +11,55 @@ interface Target {
 
 const referencesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listReferences: build.infiniteQuery<Schemas["ReferencePage"], string, string | null>({
+    listReferences: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: userId, pageParam: cursor }) => ({
-        url: `/users/${userId}/references`,
-        params: { cursor },
-      }),
-      providesTags: ["References"],
-    }),
-    getHireReferences: build.query<HireReferences, string>({
-      query: (hireId) => ({ url: `/hires/${hireId}/references` }),
-      providesTags: ["References"],
-    }),
-    createReference: build.mutation<HireReferences, { hireId: string } & Schemas["ReferenceInput"]>(
-      {
-        query: ({ hireId, ...data }) => ({
-          method: "POST",
-          url: `/hires/${hireId}/references`,
-          data,
+      queryFn: ({ queryArg: userId, pageParam }: PageArguments<string>, context) =>
+        sendRequest(context, "GET /users/{user_id}/references", {
+          path: { user_id: userId },
+          query: { cursor: pageParam },
         }),
-        invalidatesTags: ["References"],
-      },
-    ),
-    replyToReference: build.mutation<Reference, Target & Schemas["ReferenceReplyInput"]>({
-      query: ({ referenceId, ...data }) => ({
-        method: "PUT",
-        url: `/references/${referenceId}/reply`,
-        data,
-      }),
-      invalidatesTags: ["References"],
+      providesTags: ["References"],
     }),
-    reportReference: build.mutation<void, Target & Schemas["ReferenceReportInput"]>({
-      query: ({ referenceId, ...data }) => ({
-        method: "POST",
-        url: `/references/${referenceId}/reports`,
-        data,
-      }),
+    getHireReferences: build.query({
+      queryFn: (hireId: string, context) =>
+        sendRequest(context, "GET /hires/{hire_id}/references", { path: { hire_id: hireId } }),
+      providesTags: (_references, _error, hireId) => [{ type: "HireReferences", id: hireId }],
     }),
-    removeReference: build.mutation<void, Target & { part: ReferencePart }>({
-      query: ({ referenceId, part }) => ({
-        method: "DELETE",
-        url: `/admin/references/${referenceId}${part === "reply" ? "/reply" : ""}`,
-      }),
+    createReference: build.mutation({
+      queryFn: ({ hireId, ...body }: { hireId: string } & Schemas["ReferenceInput"], context) =>
+        sendRequest(context, "POST /hires/{hire_id}/references", {
+          path: { hire_id: hireId },
+          body,
+        }),
+      invalidatesTags: (_references, _error, { hireId }) => [
+        "References",
+        { type: "HireReferences", id: hireId },
+      ],
+    }),
+    replyToReference: build.mutation({
+      queryFn: ({ referenceId, ...body }: Target & Schemas["ReferenceReplyInput"], context) =>
+        sendRequest(context, "PUT /references/{reference_id}/reply", {
+          path: { reference_id: referenceId },
+          body,
+        }),
+      invalidatesTags: ["References", "HireReferences"],
+    }),
+    reportReference: build.mutation({
+      queryFn: ({ referenceId, ...body }: Target & Schemas["ReferenceReportInput"], context) =>
+        sendRequest(context, "POST /references/{reference_id}/reports", {
+          path: { reference_id: referenceId },
+          body,
+        }),
+    }),
+    removeReference: build.mutation({
+      queryFn: ({ referenceId, part }: Target & { part: ReferencePart }, context) =>
+        sendRequest(
+          context,
+          part === "reply"
+            ? "DELETE /admin/references/{reference_id}/reply"
+            : "DELETE /admin/references/{reference_id}",
+          { path: { reference_id: referenceId } },
+        ),
       invalidatesTags: ["References", "Reports", "AuditLog"],
     }),
   }),

@@ -1,37 +1,39 @@
-import { api, CURSOR_PAGINATION } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 type Decision<Input> = Input & { helperId: string };
-type DecisionResult = Schemas["ReviewDecisionResult"];
 
 const DECISION_TAGS = ["Reviews", "Users", "AuditLog"] as const;
 
 const reviewsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listReviewQueue: build.infiniteQuery<Schemas["ReviewQueuePage"], void, string | null>({
+    listReviewQueue: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: "/admin/reviews", params: { cursor: pageParam } }),
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /admin/reviews", { query: { cursor: pageParam } }),
       providesTags: ["Reviews"],
     }),
-    getProfileReview: build.query<Schemas["ProfileReview"], string>({
-      query: (helperId) => ({ url: `/admin/reviews/${helperId}` }),
+    getProfileReview: build.query({
+      queryFn: (helperId: string, context) =>
+        sendRequest(context, "GET /admin/reviews/{helper_id}", { path: { helper_id: helperId } }),
       providesTags: ["Reviews"],
       keepUnusedDataFor: 0,
     }),
-    approveProfile: build.mutation<DecisionResult, Decision<Schemas["ApprovalInput"]>>({
-      query: ({ helperId, ...data }) => ({
-        method: "POST",
-        url: `/admin/reviews/${helperId}/approval`,
-        data,
-      }),
+    approveProfile: build.mutation({
+      queryFn: ({ helperId, ...body }: Decision<Schemas["ApprovalInput"]>, context) =>
+        sendRequest(context, "POST /admin/reviews/{helper_id}/approval", {
+          path: { helper_id: helperId },
+          body,
+        }),
       invalidatesTags: DECISION_TAGS,
     }),
-    rejectProfile: build.mutation<DecisionResult, Decision<Schemas["RejectionInput"]>>({
-      query: ({ helperId, ...data }) => ({
-        method: "POST",
-        url: `/admin/reviews/${helperId}/rejection`,
-        data,
-      }),
+    rejectProfile: build.mutation({
+      queryFn: ({ helperId, ...body }: Decision<Schemas["RejectionInput"]>, context) =>
+        sendRequest(context, "POST /admin/reviews/{helper_id}/rejection", {
+          path: { helper_id: helperId },
+          body,
+        }),
       invalidatesTags: DECISION_TAGS,
     }),
   }),

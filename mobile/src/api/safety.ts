@@ -1,51 +1,41 @@
-import { api, CURSOR_PAGINATION } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
+import { ALL_TAGS } from "./tags";
 import type { Schemas } from "./types";
-
-/** The tags of every list and record that a block or a report can change. */
-export const VISIBILITY_TAGS = [
-  "Blocks",
-  "Chats",
-  "Feed",
-  "Guide",
-  "Helper",
-  "Hires",
-  "Interviews",
-  "JobBoard",
-  "Notifications",
-  "Offers",
-  "Recommendations",
-  "References",
-  "Shortlist",
-  "Tasks",
-] as const;
 
 interface Target {
   userId: string;
 }
 
-const getChangedTags = (_result: unknown, error: unknown) => (error ? [] : VISIBILITY_TAGS);
+// Any query may show or omit the other user.
+const getChangedTags = (_result: unknown, error: unknown) => (error ? [] : ALL_TAGS);
 
 const safetyApi = api.injectEndpoints({
   endpoints: (build) => ({
-    createReport: build.mutation<void, Target & Schemas["ReportInput"]>({
-      query: ({ userId, ...data }) => ({ method: "POST", url: `/users/${userId}/reports`, data }),
+    createReport: build.mutation({
+      queryFn: ({ userId, ...body }: Target & Schemas["ReportInput"], context) =>
+        sendRequest(context, "POST /users/{user_id}/reports", { path: { user_id: userId }, body }),
       invalidatesTags: getChangedTags,
     }),
-    unhideUser: build.mutation<void, Target>({
-      query: ({ userId }) => ({ method: "DELETE", url: `/hidden-users/${userId}` }),
+    unhideUser: build.mutation({
+      queryFn: ({ userId }: Target, context) =>
+        sendRequest(context, "DELETE /hidden-users/{user_id}", { path: { user_id: userId } }),
       invalidatesTags: getChangedTags,
     }),
-    createBlock: build.mutation<void, Target>({
-      query: ({ userId }) => ({ method: "PUT", url: `/blocks/${userId}` }),
+    createBlock: build.mutation({
+      queryFn: ({ userId }: Target, context) =>
+        sendRequest(context, "PUT /blocks/{user_id}", { path: { user_id: userId } }),
       invalidatesTags: getChangedTags,
     }),
-    deleteBlock: build.mutation<void, Target>({
-      query: ({ userId }) => ({ method: "DELETE", url: `/blocks/${userId}` }),
+    deleteBlock: build.mutation({
+      queryFn: ({ userId }: Target, context) =>
+        sendRequest(context, "DELETE /blocks/{user_id}", { path: { user_id: userId } }),
       invalidatesTags: getChangedTags,
     }),
-    listRestrictedUsers: build.infiniteQuery<Schemas["RestrictedUserPage"], void, string | null>({
+    listRestrictedUsers: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: "/restricted-users", params: { cursor: pageParam } }),
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /restricted-users", { query: { cursor: pageParam } }),
       providesTags: ["Blocks"],
     }),
   }),

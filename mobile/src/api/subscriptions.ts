@@ -1,6 +1,9 @@
 import type { Adapters } from "../adapters";
 import type { BillingStatus } from "../adapters/billing";
-import { api, TAG_TYPES } from "./client";
+import type { AppThunk } from "../store";
+import { api, storeResponse } from "./client";
+import { sendRequest } from "./request";
+import { ALL_TAGS } from "./tags";
 import type { ApiError, Schemas } from "./types";
 
 export type Subscription = Schemas["SubscriptionResponse"];
@@ -9,9 +12,9 @@ export const BILLING_OUTAGE: ApiError = { status: 503, code: "billing_unavailabl
 
 export const subscriptionsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getSubscription: build.query<Subscription, void>({
-      query: () => ({ url: "/subscription" }),
-      providesTags: ["Subscription", "Me"],
+    getSubscription: build.query({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /subscription"),
+      providesTags: ["Me"],
     }),
     getBillingStatus: build.query<BillingStatus, string>({
       queryFn: (accountId, { extra }) =>
@@ -20,12 +23,22 @@ export const subscriptionsApi = api.injectEndpoints({
           () => ({ error: BILLING_OUTAGE }),
         ),
     }),
-    submitReceipt: build.mutation<Subscription, string>({
-      query: (receipt) => ({ method: "PUT", url: "/subscription", data: { receipt } }),
-      invalidatesTags: (subscription) => (subscription ? TAG_TYPES : []),
+    submitReceipt: build.mutation({
+      queryFn: (receipt: string, context) =>
+        sendRequest(context, "PUT /subscription", { body: { receipt } }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeSubscription),
+      invalidatesTags: (subscription) => (subscription ? ALL_TAGS : []),
     }),
   }),
 });
+
+function storeSubscription(subscription: Subscription): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      subscriptionsApi.util.updateQueryData("getSubscription", undefined, () => subscription),
+    );
+  };
+}
 
 export const { useGetSubscriptionQuery, useGetBillingStatusQuery, useSubmitReceiptMutation } =
   subscriptionsApi;

@@ -1,4 +1,7 @@
-import { api, CURSOR_PAGINATION } from "./client";
+import type { AppThunk } from "../store";
+import { api, CURSOR_PAGINATION, type PageArguments, storeResponse } from "./client";
+import { sendRequest } from "./request";
+import { getHelperCardTags } from "./tags";
 import type { Schemas } from "./types";
 
 export type SwipeDecision = Schemas["SwipeInput"]["decision"];
@@ -8,56 +11,59 @@ interface SwipeRequest {
   decision: SwipeDecision;
 }
 
-const shortlistApi = api.injectEndpoints({
+export const swipesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getShortlist: build.infiniteQuery<Schemas["ShortlistPage"], void, string | null>({
+    getShortlist: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: "/shortlist", params: { cursor: pageParam } }),
-      providesTags: ["Shortlist", "Persisted"],
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /shortlist", { query: { cursor: pageParam } }),
+      providesTags: (list) => [
+        "Shortlist",
+        ...getHelperCardTags(list?.pages.flatMap(({ items }) => items)),
+      ],
     }),
-  }),
-});
-
-function removeFromShortlist(helperId: string) {
-  return shortlistApi.util.updateQueryData("getShortlist", undefined, ({ pages }) => {
-    if (!pages.some(({ items }) => items.some(({ id }) => id === helperId))) return;
-    for (const page of pages) {
-      page.items = page.items.filter(({ id }) => id !== helperId);
-      page.totalCount -= 1;
-    }
-  });
-}
-
-export const swipesApi = shortlistApi.injectEndpoints({
-  endpoints: (build) => ({
-    setSwipe: build.mutation<void, SwipeRequest>({
-      query: ({ helper, decision }) => ({
-        method: "PUT",
-        url: `/swipes/${helper.id}`,
-        data: { decision },
-        paywall: { helperName: helper.displayName },
-      }),
+    setSwipe: build.mutation({
+      queryFn: ({ helper, decision }: SwipeRequest, context) =>
+        sendRequest(context, "PUT /swipes/{helper_id}", {
+          path: { helper_id: helper.id },
+          body: { decision },
+          paywall: { helperName: helper.displayName },
+        }),
       invalidatesTags: (_result, _error, { decision }) => [
         "Recommendations",
-        ...(decision === "like" ? (["Shortlist"] as const) : []),
+        decision === "like" ? "Shortlist" : "Passes",
       ],
-      async onQueryStarted({ helper, decision }, { dispatch, queryFulfilled }) {
-        const [{ status }] = await Promise.allSettled([queryFulfilled]);
-        if (status === "fulfilled" && decision === "pass") dispatch(removeFromShortlist(helper.id));
+      async onQueryStarted({ helper, decision }, lifecycle) {
+        if (decision === "pass")
+          await storeResponse(lifecycle, () => removeFromShortlist(helper.id));
       },
     }),
-    undoSwipe: build.mutation<void, string>({
-      query: (helperId) => ({ method: "DELETE", url: `/swipes/${helperId}` }),
-      invalidatesTags: ["Recommendations", "Shortlist"],
+    undoSwipe: build.mutation({
+      queryFn: (helperId: string, context) =>
+        sendRequest(context, "DELETE /swipes/{helper_id}", { path: { helper_id: helperId } }),
+      invalidatesTags: ["Recommendations", "Shortlist", "Passes"],
     }),
-    // Whatever changes the recommendations also changes the number of passes.
-    getPassSummary: build.query<Schemas["PassSummary"], void>({
-      query: () => ({ url: "/passes" }),
-      providesTags: ["Recommendations"],
+    getPassSummary: build.query({
+      queryFn: (_argument: void, context) => sendRequest(context, "GET /passes"),
+      providesTags: ["Passes"],
     }),
-    clearPasses: build.mutation<void, void>({
-      query: () => ({ method: "DELETE", url: "/passes" }),
-      invalidatesTags: ["Recommendations"],
+    clearPasses: build.mutation({
+      queryFn: (_argument: void, context) => sendRequest(context, "DELETE /passes"),
+      invalidatesTags: ["Recommendations", "Passes"],
     }),
   }),
 });
+
+function removeFromShortlist(helperId: string): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      swipesApi.util.updateQueryData("getShortlist", undefined, ({ pages }) => {
+        if (!pages.some(({ items }) => items.some(({ id }) => id === helperId))) return;
+        for (const page of pages) {
+          page.items = page.items.filter(({ id }) => id !== helperId);
+          page.totalCount -= 1;
+        }
+      }),
+    );
+  };
+}

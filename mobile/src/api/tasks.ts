@@ -1,6 +1,13 @@
+import { isRetryable } from "../adapters/apiErrors";
 import type { AppThunk } from "../store";
-import { fetchAllPages } from "./allPages";
-import { api, CURSOR_PAGINATION } from "./client";
+import {
+  api,
+  CURSOR_PAGINATION,
+  invalidateTags,
+  type PageArguments,
+  storeResponse,
+} from "./client";
+import { fetchAllPages, sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 type TaskPage = Schemas["TaskPage"];
@@ -9,46 +16,67 @@ type TaskResponse = Schemas["TaskResponse"];
 export const tasksApi = api.injectEndpoints({
   endpoints: (build) => ({
     getTasks: build.query<TaskPage, string>({
-      queryFn: (hireId, _queryApi, _options, sendRequest) =>
-        fetchAllPages<TaskPage>(sendRequest, `/hires/${hireId}/tasks`),
+      queryFn: (hireId, context) =>
+        fetchAllPages(context, "GET /hires/{hire_id}/tasks", { path: { hire_id: hireId } }),
       // On reconnect, the list races the outbox's ticks and may be the older state.
       merge: (cachedPage, page) => ({
         ...page,
         items: page.items.map((task) => pickLatestRevision(cachedPage.items, task)),
       }),
-      providesTags: (_page, _error, hireId) => [{ type: "Tasks", id: hireId }, "Persisted"],
+      providesTags: (_page, _error, hireId) => [{ type: "Tasks", id: hireId }],
     }),
-    getEarlierCompletions: build.infiniteQuery<
-      Schemas["CompletedOccurrencePage"],
-      { hireId: string; beforeDate: string },
-      string | null
-    >({
+    getEarlierCompletions: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: { hireId, beforeDate }, pageParam: cursor }) => ({
-        url: `/hires/${hireId}/completions`,
-        params: { beforeDate, cursor },
-      }),
+      queryFn: (
+        { queryArg, pageParam }: PageArguments<{ hireId: string; beforeDate: string }>,
+        context,
+      ) =>
+        sendRequest(context, "GET /hires/{hire_id}/completions", {
+          path: { hire_id: queryArg.hireId },
+          query: { beforeDate: queryArg.beforeDate, cursor: pageParam },
+        }),
       providesTags: (_pages, _error, { hireId }) => [{ type: "Tasks", id: hireId }],
     }),
-    createTask: build.mutation<TaskResponse, { hireId: string; task: Schemas["TaskInput"] }>({
-      query: ({ hireId, task }) => ({ method: "POST", url: `/hires/${hireId}/tasks`, data: task }),
+    createTask: build.mutation({
+      queryFn: ({ hireId, task }: { hireId: string; task: Schemas["TaskInput"] }, context) =>
+        sendRequest(context, "POST /hires/{hire_id}/tasks", {
+          path: { hire_id: hireId },
+          body: task,
+        }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeTask),
     }),
-    updateTask: build.mutation<TaskResponse, { taskId: string; edit: Schemas["TaskEditInput"] }>({
-      query: ({ taskId, edit }) => ({ method: "PUT", url: `/tasks/${taskId}`, data: edit }),
+    updateTask: build.mutation({
+      queryFn: ({ taskId, edit }: { taskId: string; edit: Schemas["TaskEditInput"] }, context) =>
+        sendRequest(context, "PUT /tasks/{task_id}", { path: { task_id: taskId }, body: edit }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeTask),
       invalidatesTags: (_task, error) => (error?.status === 409 ? ["Tasks"] : []),
     }),
-    deleteTask: build.mutation<void, { hireId: string; taskId: string }>({
-      query: ({ taskId }) => ({ method: "DELETE", url: `/tasks/${taskId}` }),
+    deleteTask: build.mutation<unknown, { hireId: string; taskId: string }>({
+      async queryFn({ taskId }, context) {
+        const result = await sendRequest(context, "DELETE /tasks/{task_id}", {
+          path: { task_id: taskId },
+        });
+        // After 404 the task is already deleted, by the other user or by an earlier attempt.
+        return result.error?.status === 404 ? { data: null } : result;
+      },
+      onQueryStarted: (ids, lifecycle) =>
+        storeResponse(lifecycle, () => storeTaskChange({ ...ids, task: null })),
       invalidatesTags: (_result, _error, { hireId }) => [{ type: "Tasks", id: hireId }],
     }),
-    tickTask: build.mutation<TaskResponse, { taskId: string; tick: Schemas["TickInput"] }>({
-      query: ({ taskId, tick }) => ({
-        method: "POST",
-        url: `/tasks/${taskId}/ticks`,
-        data: tick,
-        // The outbox shows the paywall itself.
-        paywall: false,
-      }),
+    tickTask: build.mutation({
+      queryFn: (
+        { taskId, tick }: { hireId: string; taskId: string; tick: Schemas["TickInput"] },
+        context,
+      ) =>
+        sendRequest(context, "POST /tasks/{task_id}/ticks", {
+          path: { task_id: taskId },
+          body: tick,
+          // The outbox shows the paywall itself.
+          paywall: false,
+        }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeTask),
+      invalidatesTags: (_task, error, { hireId }) =>
+        error && !isRetryable(error) ? ["Hires", { type: "Tasks", id: hireId }] : [],
     }),
   }),
 });
@@ -68,12 +96,12 @@ export function storeTaskChange({ hireId, taskId, task }: Schemas["TaskUpdatedEv
     );
     // A list that is being fetched may have been read before this change.
     if (tasksApi.endpoints.getTasks.select(hireId)(getState()).isLoading) {
-      dispatch(api.util.invalidateTags([{ type: "Tasks", id: hireId }]));
+      dispatch(invalidateTags([{ type: "Tasks", id: hireId }]));
     }
   };
 }
 
-export function storeTask(task: TaskResponse): AppThunk {
+function storeTask(task: TaskResponse): AppThunk {
   return storeTaskChange({ hireId: task.hireId, taskId: task.id, task });
 }
 

@@ -1,4 +1,5 @@
 import { api } from "./client";
+import { sendRequest } from "./request";
 import type { Language, Schemas } from "./types";
 
 // Longer than the server waits for the translator.
@@ -11,13 +12,12 @@ type TranslationQuery = Schemas["TranslationInput"] & { text: string; language: 
 
 export const translationsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getTranslation: build.query<Schemas["TranslationResponse"], TranslationQuery>({
-      query: ({ source, id }) => ({
-        method: "POST",
-        url: "/translations",
-        data: { source, id },
-        timeout: TRANSLATION_TIMEOUT_MS,
-      }),
+    getTranslation: build.query({
+      queryFn: ({ source, id }: TranslationQuery, context) =>
+        sendRequest(context, "POST /translations", {
+          body: { source, id },
+          timeout: TRANSLATION_TIMEOUT_MS,
+        }),
     }),
   }),
 });

@@ -4,9 +4,13 @@ import type { LocalMedia } from "../adapters/media";
 import { MAX_UPLOAD_BYTES } from "../domain/mediaLimits";
 import type { AppThunk } from "../store";
 import { checkSessionRefusal } from "./refusals";
+import type { paths } from "./schema";
 import type { ApiError } from "./types";
 
-const UPLOAD_PATHS = { video: "/me/videos", photo: "/me/documents" };
+const UPLOAD_PATHS = {
+  video: "/me/videos/{video_id}",
+  photo: "/me/documents/{document_id}",
+} satisfies Record<string, keyof paths>;
 
 export interface UploadProgress {
   fraction: number;
@@ -53,7 +57,7 @@ export function uploadMedia(
     onProgress({ fraction: 0, byteCount: file.byteCount });
     const { status, body } = await mediaFiles
       .uploadFile(file, {
-        url: `${apiUrl}${UPLOAD_PATHS[media.kind]}/${mediaId}`,
+        url: apiUrl + UPLOAD_PATHS[media.kind].replace(/\{\w+\}/, mediaId),
         headers: {
           Authorization: `Bearer ${getState().session.token}`,
           "Content-Type": "application/octet-stream",

@@ -9,24 +9,25 @@ import { persistUserState } from "../offline/persistState";
 import { startQueryCache } from "../offline/queryCache";
 import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
+import { startEventInvalidation } from "../realtime/eventTags";
+import { startGuideSync } from "../realtime/guideSync";
 import { startHireSync } from "../realtime/hireSync";
-import { startHouseholdSync } from "../realtime/householdSync";
 import { startInterviewSync } from "../realtime/interviewSync";
-import { startVisibilitySync } from "../realtime/visibilitySync";
 import type { SessionController } from "./sessionContext";
 
 /** Returns the controllers in their start order: those that restore stored state come first. */
 export function listSessionControllers(role: Role): SessionController[] {
-  if (role === "admin") return [startQueryCache, startOutbox, startConnection];
+  if (role === "admin")
+    return [startQueryCache, startEventInvalidation, startOutbox, startConnection];
   return [
     startQueryCache,
     startMessageCache,
     persistUserState,
+    startEventInvalidation,
     startChatSync,
     startHireSync,
-    startHouseholdSync,
+    startGuideSync,
     startInterviewSync,
-    startVisibilitySync,
     startOutbox,
     startCalls,
     startCallEffects,

@@ -1,6 +1,6 @@
+import { toApiError } from "../adapters/apiErrors";
 import type { RealtimeSocket } from "../adapters/platform";
 import type { CameraFacing, IceServer, WebRtc } from "../adapters/webRtc";
-import type { ApiError } from "../api/types";
 import type { CallOutcome, CallState } from "../store/callSlice";
 import { type CallRecord, type CallSignal, getErrorOutcome, getRecordOutcome } from "./callState";
 import { LocalMedia } from "./LocalMedia";
@@ -138,7 +138,7 @@ export class CallMachine {
       this.iceServers = iceServers;
       this.receiveRecord(call);
     } catch (error) {
-      this.leave(getErrorOutcome((error as ApiError).code), true);
+      this.leave(getErrorOutcome(toApiError(error)?.code ?? "unknown"), true);
     }
   }
 
@@ -191,7 +191,7 @@ export class CallMachine {
       this.receiveRecord(await this.dependencies.socket.emit("call.heartbeat", { callId }));
       this.lastHeartbeatTimeMs = Date.now();
     } catch (error) {
-      if ((error as ApiError).code === "call_on_other_device") this.finish("dismissed");
+      if (toApiError(error)?.code === "call_on_other_device") this.finish("dismissed");
       else if (Date.now() - this.lastHeartbeatTimeMs >= CONNECTION_TIMEOUT_MS) {
         this.leave(this.state.phase === "incoming" ? "missed" : "failed", true);
       }

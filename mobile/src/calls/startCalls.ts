@@ -3,7 +3,7 @@ import { addListener } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 import { AppState, type AppStateStatus } from "react-native";
 
-import { api } from "../api/client";
+import { invalidateTags } from "../api/client";
 import { showPaywall } from "../api/refusals";
 import type { Schemas } from "../api/types";
 import type { SessionController } from "../auth/sessionContext";
@@ -55,7 +55,7 @@ export const startCalls: SessionController = ({ store, adapters: { socket, webRt
   }
 
   async function redialAfterPaywall({ chatId, peer }: CallParties) {
-    store.dispatch(api.util.invalidateTags(["Me"]));
+    store.dispatch(invalidateTags(["Me"]));
     const helperName = peer.displayName ?? undefined;
     if (await store.dispatch(showPaywall({ helperName }))) startCall({ chatId, peer });
   }

@@ -1,10 +1,11 @@
 import type { TFunction } from "i18next";
 
-import type { ApiError, UserSummary } from "../api/types";
+import { toApiError } from "../adapters/apiErrors";
+import type { UserSummary } from "../api/types";
 
 /** Words any thrown value or query error for the user, by its error code. */
 export function getErrorMessage(t: TFunction, error: unknown): string {
-  const code = (error as Partial<ApiError> | undefined)?.code;
+  const code = toApiError(error)?.code;
   return t(`errors.${code}`, { defaultValue: t("errors.unknown") });
 }
 

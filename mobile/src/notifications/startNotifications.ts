@@ -1,8 +1,7 @@
-/** Registers the device for pushes and keeps the inbox current. */
+/** Registers the device for pushes. */
 import { addListener } from "@reduxjs/toolkit";
 
 import type { NotificationLabels } from "../adapters/localNotifications";
-import { api } from "../api/client";
 import { notificationsApi } from "../api/notifications";
 import type { SessionController } from "../auth/sessionContext";
 import { i18n } from "../i18n";
@@ -19,11 +18,10 @@ function buildLabels(): NotificationLabels {
 }
 
 export const startNotifications: SessionController = ({ store, adapters, user }) => {
-  const { socket, localNotifications, pushGateway } = adapters;
+  const { localNotifications, pushGateway } = adapters;
   let isRunning = true;
 
   const configureLabels = () => void localNotifications.configure(buildLabels());
-  const refreshInbox = () => store.dispatch(api.util.invalidateTags(["Notifications"]));
 
   configureLabels();
   i18n.on("languageChanged", configureLabels);
@@ -45,8 +43,6 @@ export const startNotifications: SessionController = ({ store, adapters, user })
     }),
   );
   return [
-    socket.subscribe("notification.new", refreshInbox),
-    socket.subscribe("notification.read", refreshInbox),
     () => {
       isRunning = false;
       pushGateway.unregister();

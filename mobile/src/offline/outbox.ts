@@ -1,7 +1,6 @@
 /** Sends queued writes: stored before the first attempt, in order within each queue. */
-import { isRetryable } from "../adapters/apiErrors";
+import { createApiError, isRetryable, toApiError } from "../adapters/apiErrors";
 import { checkSessionRefusal, showPaywall } from "../api/refusals";
-import type { ApiError } from "../api/types";
 import type { SessionController } from "../auth/sessionContext";
 import { observeState } from "../store/observeState";
 import {
@@ -16,6 +15,8 @@ import { sendWrite } from "./sendWrite";
 const STORAGE_NAME = "outbox";
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+// An item that cannot be stored fails like one that the server refuses.
+const STORAGE_ERROR = createApiError(400, null);
 
 function getQueueId(item: OutboxItem): string {
   switch (item.kind) {
@@ -59,14 +60,14 @@ export const startOutbox: SessionController = async (context) => {
       store.dispatch(writeRemoved(item.id));
     } catch (cause) {
       if (isStopped) return false;
-      const error = cause as ApiError;
+      const error = toApiError(cause) ?? STORAGE_ERROR;
       store.dispatch(checkSessionRefusal(error));
       if (error.status === 401 || error.code === "account_suspended") return false;
       if (isRetryable(error)) {
         scheduleRetry();
         return false;
       }
-      store.dispatch(writeFailed({ id: item.id, errorCode: error.code ?? "unknown" }));
+      store.dispatch(writeFailed({ id: item.id, errorCode: error.code }));
       if (error.status === 402) void retryAfterPurchase(item);
     }
     return !isStopped;

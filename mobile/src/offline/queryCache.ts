@@ -1,9 +1,9 @@
-/** Stores the results of queries that provide the "Persisted" tag, and restores them at launch. */
+/** Stores the results of `PERSISTED_ENDPOINTS`, and restores them at launch. */
 import type { UnknownAction } from "@reduxjs/toolkit";
 
 import { isRetryable } from "../adapters/apiErrors";
 import { api } from "../api/client";
-import type { ApiError } from "../api/types";
+import { PERSISTED_ENDPOINTS } from "../api/persistedEndpoints";
 import type { SessionController } from "../auth/sessionContext";
 import type { AppThunk } from "../store";
 import { observeState } from "../store/observeState";
@@ -19,11 +19,10 @@ interface StoredQuery {
   storedAt: number;
 }
 
-// Resource modules inject their endpoints, so `api` does not know them by type.
-const endpoints = api.endpoints as Record<
-  string,
-  { initiate(arg: unknown, options: object): AppThunk } | undefined
->;
+// The endpoints differ in argument and result, which a stored query does not carry as types.
+const endpoints = new Map<string, { initiate(arg: unknown, options: object): AppThunk<unknown> }>(
+  PERSISTED_ENDPOINTS.map((endpoint) => [endpoint.name, endpoint]),
+);
 const upsertEntries = api.util.upsertQueryEntries as (entries: StoredQuery[]) => UnknownAction;
 
 /** Returns the most recently stored queries by name, and removes the others. */
@@ -31,7 +30,7 @@ async function loadStoredQueries(storage: JsonStorage): Promise<Map<string, Stor
   const entries = await storage.readCache<StoredQuery>(NAME_PREFIX);
   const retainedQueries = new Map(
     entries
-      .filter(([, query]) => query.endpointName in endpoints)
+      .filter(([, query]) => endpoints.has(query.endpointName))
       .sort(([, first], [, second]) => second.storedAt - first.storedAt)
       .slice(0, MAX_STORED_QUERY_COUNT),
   );
@@ -58,22 +57,22 @@ export const startQueryCache: SessionController = async ({ store, storage }) => 
   }
 
   function storeChangedQueries() {
-    const state = store.getState();
-    const entries = api.util.selectInvalidatedBy(state, ["Persisted"]);
-    for (const { endpointName, originalArgs: arg, queryCacheKey } of entries) {
-      const name = NAME_PREFIX + queryCacheKey;
-      const { status, error, data } = state.api.queries[queryCacheKey]!;
+    const entries = Object.entries(store.getState().api.queries).flatMap(([key, entry]) =>
+      entry?.endpointName && endpoints.has(entry.endpointName)
+        ? [{ ...entry, endpointName: entry.endpointName, name: NAME_PREFIX + key }]
+        : [],
+    );
+    for (const { name, endpointName, originalArgs: arg, status, error, data } of entries) {
       if (status === "fulfilled") refusedNames.delete(name);
-      if (status === "rejected" && !isRetryable(error as ApiError)) removeRefusedQuery(name);
+      if (status === "rejected" && !isRetryable(error)) removeRefusedQuery(name);
       storeQuery(name, { endpointName, arg, value: data });
     }
 
     // Without a subscriber, an invalidation would drop the entry instead of refreshing it.
-    for (const { endpointName, originalArgs, queryCacheKey } of entries) {
-      const name = NAME_PREFIX + queryCacheKey;
+    for (const { endpointName, originalArgs, name } of entries) {
       if (subscribedNames.has(name) || !storedValues.has(name)) continue;
       subscribedNames.add(name);
-      store.dispatch(endpoints[endpointName]!.initiate(originalArgs, { forceRefetch: false }));
+      store.dispatch(endpoints.get(endpointName)!.initiate(originalArgs, { forceRefetch: false }));
     }
   }
 

@@ -1,13 +1,11 @@
-import { isRetryable, NETWORK_ERROR } from "../adapters/apiErrors";
+import { isRetryable, NETWORK_ERROR, toApiError } from "../adapters/apiErrors";
 import { chatsApi } from "../api/chats";
-import { api } from "../api/client";
 import { meApi } from "../api/me";
-import { storeTask, tasksApi } from "../api/tasks";
+import { tasksApi } from "../api/tasks";
 import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
 import { receiveMessage } from "../realtime/chatUpdates";
 import type { OutboxItem, OutboxMessage } from "../store/outboxSlice";
-import { meChanged } from "../store/sessionSlice";
 
 /** Makes one attempt at `item` and stores the server's reply. Rejects with an `ApiError`. */
 export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {
@@ -49,19 +47,12 @@ async function sendTick(
   { id, hireId, taskId, date, isDone, tappedAt }: OutboxItem & { kind: "tick" },
 ): Promise<void> {
   const request = tasksApi.endpoints.tickTask.initiate(
-    { taskId, tick: { clientId: id, date, isDone, tappedAt } },
+    { hireId, taskId, tick: { clientId: id, date, isDone, tappedAt } },
     { track: false },
   );
-  try {
-    store.dispatch(storeTask(await store.dispatch(request).unwrap()));
-  } catch (cause) {
-    const error = cause as ApiError;
-    if (!isRetryable(error)) {
-      store.dispatch(api.util.invalidateTags(["Hires", { type: "Tasks", id: hireId }]));
-    }
-    // The tick of a deleted task has nothing left to change.
-    if (error.status !== 404) throw error;
-  }
+  const { error } = await store.dispatch(request);
+  // The tick of a deleted task has nothing left to change.
+  if (error && toApiError(error)?.status !== 404) throw error;
 }
 
 async function sendLanguages(
@@ -69,10 +60,7 @@ async function sendLanguages(
   { languages }: OutboxItem & { kind: "languages" },
 ): Promise<void> {
   const request = meApi.endpoints.updatePreferences.initiate(languages, { track: false });
-  try {
-    store.dispatch(meChanged(await store.dispatch(request).unwrap()));
-  } catch (cause) {
-    // No screen offers to retry or discard a refused change, so it is dropped.
-    if (isRetryable(cause as ApiError)) throw cause;
-  }
+  const { error } = await store.dispatch(request);
+  // No screen offers to retry or discard a refused change, so it is dropped.
+  if (isRetryable(error)) throw error;
 }

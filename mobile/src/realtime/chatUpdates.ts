@@ -1,6 +1,8 @@
 /** Applies new messages and read positions to the store, from the socket or from this phone. */
 import { isRetryable } from "../adapters/apiErrors";
 import { chatsApi, type ChatSummary, type Message } from "../api/chats";
+import { invalidateTags } from "../api/client";
+import { getChatTags } from "../api/tags";
 import type { ApiError, Schemas } from "../api/types";
 import { getLastSequenceNumber, getMessageChanges, getReadChanges } from "../domain/chatSummaries";
 import type { AppThunk, RootState } from "../store";
@@ -51,7 +53,7 @@ function refetchChatsUnless(isUpdateSufficient: boolean, chatId: string): AppThu
       chatsApi.endpoints.getChat.select(chatId)(getState()),
     ];
     if (isUpdateSufficient && queries.every(({ status }) => status !== "pending")) return;
-    dispatch(chatsApi.util.invalidateTags(["Chats"]));
+    dispatch(invalidateTags(getChatTags(chatId)));
   };
 }
 

@@ -2,11 +2,11 @@
 import { addListener, isRejectedWithValue } from "@reduxjs/toolkit";
 import { AppState } from "react-native";
 
-import { isRetryable } from "../adapters/apiErrors";
-import { api } from "../api/client";
+import { isRetryable, toApiError } from "../adapters/apiErrors";
+import { api, invalidateTags } from "../api/client";
 import { meApi } from "../api/me";
 import { checkSessionRefusal } from "../api/refusals";
-import type { ApiError } from "../api/types";
+import { ALL_TAGS } from "../api/tags";
 import type { SessionController } from "../auth/sessionContext";
 import type { AppThunk } from "../store";
 import { connectionChanged } from "../store/connectionSlice";
@@ -28,7 +28,7 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     // `onOnline` skips a request in flight, whose response may predate an event that was missed.
     for (const request of store.dispatch(api.util.getRunningQueriesThunk())) {
       void request.then(({ error }) => {
-        const isRefused = error !== undefined && !isRetryable(error as ApiError);
+        const isRefused = error !== undefined && !isRetryable(error);
         if (isSocketConnected && !isRefused) request.refetch();
       });
     }
@@ -36,8 +36,8 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
   }
 
   /** A handshake that stalls, or is closed without an error, takes Socket.IO 20 s to report. */
-  function handleRequestError({ status }: ApiError) {
-    if (status !== 0 || isSocketConnected) return;
+  function handleRequestError(error: unknown) {
+    if (toApiError(error)?.status !== 0 || isSocketConnected) return;
     store.dispatch(connectionChanged({ isServerReachable: false }));
   }
 
@@ -45,7 +45,7 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     if (appState !== "active") return;
     store.dispatch(connectSocket());
-    store.dispatch(api.util.invalidateTags(["Me", "Persisted"]));
+    store.dispatch(invalidateTags(ALL_TAGS));
   });
   return [
     socket.subscribe("connected", () => {
@@ -57,14 +57,13 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     store.dispatch(
       addListener({
         predicate: (action) => isRejectedWithValue(action),
-        effect: ({ payload }) => handleRequestError(payload as ApiError),
+        effect: ({ payload }) => handleRequestError(payload),
       }),
     ),
     socket.subscribe("connectionFailed", (error) => {
       store.dispatch(connectionChanged({ isServerReachable: !isRetryable(error) }));
       store.dispatch(checkSessionRefusal(error));
     }),
-    socket.subscribe("me.updated", () => store.dispatch(api.util.invalidateTags(["Me"]))),
     observeState(
       store,
       (state) => state.connection.isOnline,

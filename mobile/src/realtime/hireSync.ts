@@ -1,5 +1,4 @@
 /** Keeps offers, hires and tasks current, whichever screen is open. */
-import { api } from "../api/client";
 import { hiresApi } from "../api/hires";
 import { storeOffer } from "../api/offers";
 import { storeTaskChange, tasksApi } from "../api/tasks";
@@ -24,9 +23,6 @@ export const startHireSync: SessionController = ({ store, adapters: { socket } }
     observeState(store, selectWritableHires, subscribeToTasks),
     socket.subscribe("offer.updated", ({ offer }) => store.dispatch(storeOffer(offer))),
     socket.subscribe("task.updated", (change) => store.dispatch(storeTaskChange(change))),
-    socket.subscribe("hire.updated", () =>
-      store.dispatch(api.util.invalidateTags(["Hires", "Tasks"])),
-    ),
     hiresSubscription.unsubscribe,
     () => subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe()),
   ];

@@ -1,7 +1,6 @@
 /** Keeps the open interviews current, whichever screen is open. */
 import { addListener, isAnyOf } from "@reduxjs/toolkit";
 
-import { api } from "../api/client";
 import { interviewsApi } from "../api/interviews";
 import type { SessionController } from "../auth/sessionContext";
 import { catchUpHistory } from "./chatHistory";
@@ -25,10 +24,7 @@ export const startInterviewSync: SessionController = ({ store, adapters: { socke
 
   return [
     store.dispatch(getOpenInterviews.initiate()).unsubscribe,
-    socket.subscribe("interview.updated", ({ chatId }) => {
-      store.dispatch(api.util.invalidateTags(["Interviews"]));
-      catchUpChat(chatId);
-    }),
+    socket.subscribe("interview.updated", ({ chatId }) => catchUpChat(chatId)),
     store.dispatch(
       addListener({
         predicate: isSettledWrite,

@@ -1,7 +1,8 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 
 import { meApi } from "../api/me";
 import { paywallClosed, type PaywallContext, paywallOpened } from "../api/refusals";
+import { subscriptionsApi } from "../api/subscriptions";
 import type { Me } from "../api/types";
 
 export type SignOutReason = "requested" | "expired" | "suspended" | "deleted";
@@ -22,6 +23,12 @@ const initialState: SessionState = {
   signOutReason: null,
   paywall: null,
 };
+
+const isMeResponse = isAnyOf(
+  meApi.endpoints.getMe.matchFulfilled,
+  meApi.endpoints.updateFamilyProfile.matchFulfilled,
+  meApi.endpoints.updatePreferences.matchFulfilled,
+);
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -57,8 +64,12 @@ export const sessionSlice = createSlice({
       .addCase(paywallClosed, (state) => {
         state.paywall = null;
       })
-      .addMatcher(meApi.endpoints.getMe.matchFulfilled, (state, { payload }) => {
+      .addMatcher(isMeResponse, (state, { payload }) => {
         state.me = payload;
+      })
+      // The request that the paywall interrupted resumes before the account is fetched again.
+      .addMatcher(subscriptionsApi.endpoints.submitReceipt.matchFulfilled, (state, { payload }) => {
+        if (state.me?.family) state.me.family.entitlement = payload.entitlement;
       }),
 });
 

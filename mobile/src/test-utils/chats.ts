@@ -2,7 +2,7 @@ import { NETWORK_ERROR } from "../adapters/apiErrors";
 import type { ChatDetail, Message } from "../api/chats";
 import type { Schemas } from "../api/types";
 import type { FakeAdapters } from "./fakes";
-import type { RecordedRequest } from "./fakes/server";
+import type { FakeRoute, RecordedRequest } from "./fakes/server";
 import { buildUserSummary } from "./users";
 
 /** A text from the helper in "chat-1". */
@@ -74,13 +74,13 @@ export function serveChat(
   server.setHandler("message.send", ({ body }: RecordedRequest) => {
     const input = body as Schemas["MessageInput"];
     messages.push(buildMessage(messages.length + 1, { ...input, senderId: "family-1" }));
-    return messages.at(-1);
+    return messages.at(-1)!;
   });
 }
 
 /** Makes every request of `serveChat` a network error. */
 export function disconnectChatServer({ server }: FakeAdapters) {
-  const routes = [
+  const routes: FakeRoute[] = [
     "GET /chats",
     "GET /chats/chat-1",
     "GET /chats/chat-1/messages",

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { api } from "../../api/client";
+import { notificationsApi } from "../../api/notifications";
+import { profileViewsApi } from "../../api/profileViews";
 import { paywallClosed } from "../../api/refusals";
 import { createJsonStorage } from "../../offline/jsonStorage";
 import { meChanged } from "../../store/sessionSlice";
@@ -9,22 +10,18 @@ import { createRefusal } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily, buildHelper } from "../../test-utils/users";
 
-const { getNotes, saveNote } = api.injectEndpoints({
-  endpoints: (build) => ({
-    getNotes: build.query({ query: () => ({ url: "/notes" }), providesTags: ["Persisted"] }),
-    saveNote: build.mutation({ query: () => ({ method: "POST", url: "/notes" }) }),
-  }),
-}).endpoints;
+const { getProfilePreview } = profileViewsApi.endpoints;
+const { markInboxRead } = notificationsApi.endpoints;
 
 const refuseWith = (status, code) => () => Promise.reject(createRefusal(status, code));
-const selectNotes = (store) => getNotes.select(undefined)(store.getState()).data;
+const selectPreview = (store) => getProfilePreview.select(undefined)(store.getState()).data;
 
-async function startWithCachedNotes() {
+async function startWithCachedPreview() {
   const adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /notes", ["note"]);
+  adapters.server.setHandler("GET /me/profile-preview", { bio: "Stored" });
   const session = await startSession(adapters, buildFamily());
-  await session.store.dispatch(getNotes.initiate(undefined));
-  adapters.server.setHandler("GET /notes", refuseWith(0, "network"));
+  await session.store.dispatch(getProfilePreview.initiate(undefined));
+  adapters.server.setHandler("GET /me/profile-preview", refuseWith(0, "network"));
   return { adapters, ...session };
 }
 
@@ -32,25 +29,25 @@ test.each([
   [401, "invalid_token", "expired"],
   [403, "account_suspended", "suspended"],
 ])("%i %s signs out as %s", async (status, code, reason) => {
-  const { adapters, store } = await startWithCachedNotes();
-  adapters.server.setHandler("GET /notes", refuseWith(status, code));
+  const { adapters, store } = await startWithCachedPreview();
+  adapters.server.setHandler("GET /me/profile-preview", refuseWith(status, code));
 
-  await store.dispatch(getNotes.initiate(undefined));
+  await store.dispatch(getProfilePreview.initiate(undefined));
 
   expect(store.getState().session).toMatchObject({ status: "signedOut", signOutReason: reason });
 });
 
 test("another 403 keeps the session", async () => {
-  const { adapters, store } = await startWithCachedNotes();
-  adapters.server.setHandler("POST /notes", refuseWith(403, "blocked"));
+  const { adapters, store } = await startWithCachedPreview();
+  adapters.server.setHandler("POST /notifications/read-all", refuseWith(403, "blocked"));
 
-  await store.dispatch(saveNote.initiate(undefined));
+  await store.dispatch(markInboxRead.initiate(undefined));
 
   expect(store.getState().session.status).toBe("signedIn");
 });
 
 test("a forced sign-out removes the cache and keeps the drafts", async () => {
-  const { adapters, sessionManager } = await startWithCachedNotes();
+  const { adapters, sessionManager } = await startWithCachedPreview();
   const storage = createJsonStorage(adapters.storage, buildFamily().id);
   await storage.write("draft", "Hello");
 
@@ -61,16 +58,16 @@ test("a forced sign-out removes the cache and keeps the drafts", async () => {
 });
 
 test("a second account does not see the first one's queries", async () => {
-  const { adapters, stopApp } = await startWithCachedNotes();
+  const { adapters, stopApp } = await startWithCachedPreview();
   stopApp();
 
   const { store } = await startSession(adapters, buildHelper());
 
-  expect(selectNotes(store)).toBeUndefined();
+  expect(selectPreview(store)).toBeUndefined();
 });
 
 test("sign-out leaves no token or data on the phone, even offline", async () => {
-  const { adapters, sessionManager } = await startWithCachedNotes();
+  const { adapters, sessionManager } = await startWithCachedPreview();
 
   await sessionManager.signOut();
 
@@ -81,7 +78,7 @@ test("sign-out leaves no token or data on the phone, even offline", async () => 
 });
 
 test("sign-out deletes the cached media", async () => {
-  const { adapters, sessionManager } = await startWithCachedNotes();
+  const { adapters, sessionManager } = await startWithCachedPreview();
 
   await sessionManager.signOut();
 
@@ -89,7 +86,7 @@ test("sign-out deletes the cached media", async () => {
 });
 
 test("a locked keychain is not a sign-out", async () => {
-  const { adapters, store, sessionManager } = await startWithCachedNotes();
+  const { adapters, store, sessionManager } = await startWithCachedPreview();
   adapters.tokenStorage.readToken = () => Promise.reject(new Error("locked"));
 
   await sessionManager.restoreSession();
@@ -103,15 +100,18 @@ test.each([
 ])(
   "after the paywall closes on a %s family, a refused write has %i attempts",
   async (entitlement, attemptCount) => {
-    const { adapters, store } = await startWithCachedNotes();
-    adapters.server.setHandler("POST /notes", refuseWith(402, "subscription_required"));
-    const request = store.dispatch(saveNote.initiate(undefined));
+    const { adapters, store } = await startWithCachedPreview();
+    adapters.server.setHandler(
+      "POST /notifications/read-all",
+      refuseWith(402, "subscription_required"),
+    );
+    const request = store.dispatch(markInboxRead.initiate(undefined));
     await waitFor(() => expect(store.getState().session.paywall).toEqual({}));
 
     store.dispatch(meChanged(buildFamily({ entitlement })));
     store.dispatch(paywallClosed());
     await request;
 
-    expect(adapters.server.getRequests("POST /notes")).toHaveLength(attemptCount);
+    expect(adapters.server.getRequests("POST /notifications/read-all")).toHaveLength(attemptCount);
   },
 );

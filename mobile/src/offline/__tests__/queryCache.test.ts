@@ -1,5 +1,5 @@
 import { chatsApi } from "../../api/chats";
-import { api } from "../../api/client";
+import { profileViewsApi } from "../../api/profileViews";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { buildMessages, disconnectChatServer, serveChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
@@ -7,63 +7,59 @@ import { createRefusal } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
-const { getNotes } = api.injectEndpoints({
-  endpoints: (build) => ({
-    getNotes: build.query({ query: () => ({ url: "/notes" }), providesTags: ["Persisted"] }),
-  }),
-}).endpoints;
+const { getProfilePreview } = profileViewsApi.endpoints;
 
 const refuseWith = (status, code) => () => Promise.reject(createRefusal(status, code));
-const selectNotes = (store) => getNotes.select(undefined)(store.getState()).data;
-const findNotesKey = async ({ storage }) =>
-  (await storage.getAllKeys()).find((key) => key.includes("getNotes"));
+const selectPreview = (store) => getProfilePreview.select(undefined)(store.getState()).data;
+const findPreviewKey = async ({ storage }) =>
+  (await storage.getAllKeys()).find((key) => key.includes("getProfilePreview"));
 
-async function startWithCachedNotes() {
+async function startWithCachedPreview() {
   const adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /notes", ["note"]);
+  adapters.server.setHandler("GET /me/profile-preview", { bio: "Stored" });
   const session = await startSession(adapters, buildFamily());
-  await session.store.dispatch(getNotes.initiate(undefined));
-  adapters.server.setHandler("GET /notes", refuseWith(0, "network"));
+  await session.store.dispatch(getProfilePreview.initiate(undefined));
+  adapters.server.setHandler("GET /me/profile-preview", refuseWith(0, "network"));
   return { adapters, ...session };
 }
 
 test("a persisted query opens after a restart without a network", async () => {
-  const { adapters, stopApp } = await startWithCachedNotes();
+  const { adapters, stopApp } = await startWithCachedPreview();
   stopApp();
 
   const { store } = await startSession(adapters, buildFamily());
 
-  expect(selectNotes(store)).toEqual(["note"]);
+  expect(selectPreview(store)).toEqual({ bio: "Stored" });
 });
 
 test("a persisted query that the server refuses is not restored", async () => {
-  const { adapters, store, stopApp } = await startWithCachedNotes();
-  adapters.server.setHandler("GET /notes", refuseWith(404, "not_found"));
-  await store.dispatch(getNotes.initiate(undefined));
+  const { adapters, store, stopApp } = await startWithCachedPreview();
+  adapters.server.setHandler("GET /me/profile-preview", refuseWith(404, "not_found"));
+  await store.dispatch(getProfilePreview.initiate(undefined));
   stopApp();
 
   const restarted = await startSession(adapters, buildFamily());
 
-  expect(selectNotes(restarted.store)).toBeUndefined();
+  expect(selectPreview(restarted.store)).toBeUndefined();
 });
 
 test("a refused query is not stored again by a later network error", async () => {
-  const { adapters, store, stopApp } = await startWithCachedNotes();
-  adapters.server.setHandler("GET /notes", refuseWith(404, "not_found"));
-  await store.dispatch(getNotes.initiate(undefined));
-  adapters.server.setHandler("GET /notes", refuseWith(0, "network"));
-  await store.dispatch(getNotes.initiate(undefined));
+  const { adapters, store, stopApp } = await startWithCachedPreview();
+  adapters.server.setHandler("GET /me/profile-preview", refuseWith(404, "not_found"));
+  await store.dispatch(getProfilePreview.initiate(undefined));
+  adapters.server.setHandler("GET /me/profile-preview", refuseWith(0, "network"));
+  await store.dispatch(getProfilePreview.initiate(undefined));
   stopApp();
 
   const restarted = await startSession(adapters, buildFamily());
 
-  expect(selectNotes(restarted.store)).toBeUndefined();
+  expect(selectPreview(restarted.store)).toBeUndefined();
 });
 
 test("an unreadable stored query does not stop the session from starting", async () => {
-  const { adapters, stopApp } = await startWithCachedNotes();
+  const { adapters, stopApp } = await startWithCachedPreview();
   stopApp();
-  await adapters.storage.setItem(await findNotesKey(adapters), "{truncated");
+  await adapters.storage.setItem(await findPreviewKey(adapters), "{truncated");
 
   const { store } = await startSession(adapters, buildFamily());
 
@@ -71,17 +67,17 @@ test("an unreadable stored query does not stop the session from starting", async
 });
 
 test("a restart does not write an unchanged query again", async () => {
-  const { adapters, stopApp } = await startWithCachedNotes();
+  const { adapters, stopApp } = await startWithCachedPreview();
   stopApp();
   const setItem = jest.spyOn(adapters.storage, "setItem");
 
   await startSession(adapters, buildFamily());
 
-  expect(setItem).not.toHaveBeenCalledWith(await findNotesKey(adapters), expect.anything());
+  expect(setItem).not.toHaveBeenCalledWith(await findPreviewKey(adapters), expect.anything());
 });
 
 test("the list of chats opens after a restart without a network", async () => {
-  const { adapters, store, stopApp } = await startWithCachedNotes();
+  const { adapters, store, stopApp } = await startWithCachedPreview();
   serveChat(adapters, buildMessages(1, 3));
   await store.dispatch(chatsApi.endpoints.listChats.initiate());
   stopApp();
@@ -103,21 +99,21 @@ test("a stored query of an endpoint that no longer exists is removed", async () 
 });
 
 test("a query still loads when the disk is full", async () => {
-  const { adapters, store } = await startWithCachedNotes();
+  const { adapters, store } = await startWithCachedPreview();
   adapters.storage.setItem = () => Promise.reject(new Error("database or disk is full"));
-  adapters.server.setHandler("GET /notes", ["new note"]);
+  adapters.server.setHandler("GET /me/profile-preview", { bio: "Changed" });
 
-  await store.dispatch(getNotes.initiate(undefined));
+  await store.dispatch(getProfilePreview.initiate(undefined));
 
-  expect(selectNotes(store)).toEqual(["new note"]);
+  expect(selectPreview(store)).toEqual({ bio: "Changed" });
 });
 
 test("a query whose first request is refused is not stored", async () => {
   const adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /notes", refuseWith(404, "not_found"));
+  adapters.server.setHandler("GET /me/profile-preview", refuseWith(404, "not_found"));
   const { store } = await startSession(adapters, buildFamily());
 
-  await store.dispatch(getNotes.initiate(undefined));
+  await store.dispatch(getProfilePreview.initiate(undefined));
 
-  expect(await findNotesKey(adapters)).toBeUndefined();
+  expect(await findPreviewKey(adapters)).toBeUndefined();
 });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { type ChatDetail, type ChatSummary, useGetChatQuery } from "../../api/chats";
 import type { ApiError } from "../../api/types";
 import type { ScreenProps } from "../../navigation/types";
@@ -28,7 +29,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
   const query = useGetChatQuery(chatId, { pollingInterval: CATCH_UP_INTERVAL_MS });
   // The list's copy opens the chat at once, and offline.
   const listedChat = useAppSelector((state) => selectListedChat(state, chatId));
-  const error = query.error as ApiError | undefined;
+  const error = toApiError(query.error);
   const chat = isRefusal(error) ? undefined : (query.currentData ?? listedChat);
 
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { chatsApi, useOpenChatMutation } from "../../api/chats";
-import type { ApiError } from "../../api/types";
 import { useAppStore } from "../../store/hooks";
 import { useErrorToast } from "../common/useErrorToast";
 
@@ -29,7 +29,7 @@ export function useOpenChat() {
       const chat = listedChat || (await openChat(target).unwrap());
       navigation.navigate("Chat", { chatId: chat.id }, { pop: true });
     } catch (error) {
-      if ((error as ApiError).code === "profile_view_required" && "helperId" in target) {
+      if (toApiError(error)?.code === "profile_view_required" && "helperId" in target) {
         navigation.navigate("ProfileDetail", target);
       } else {
         showErrorToast(error);

@@ -8,15 +8,13 @@ import { DistrictField } from "../../components/DistrictField";
 import { ErrorNotice } from "../../components/Notice";
 import { FormTextField } from "../../components/TextField";
 import { familyProfileSchema } from "../../domain/account";
-import { useAppDispatch, useMe } from "../../store/hooks";
-import { meChanged } from "../../store/sessionSlice";
+import { useMe } from "../../store/hooks";
 
 const NOTE_MIN_HEIGHT = 136;
 
 type FamilyProfileForm = ReturnType<typeof useFamilyProfileForm>;
 
 export function useFamilyProfileForm() {
-  const dispatch = useAppDispatch();
   const { family } = useMe();
   const [updateFamilyProfile, { error, isSuccess }] = meApi.useUpdateFamilyProfileMutation();
   const { control, handleSubmit, formState } = useForm({
@@ -27,10 +25,7 @@ export function useFamilyProfileForm() {
       householdNote: family?.householdNote ?? "",
     },
   });
-  const submitForm = handleSubmit(async (values) => {
-    const { data } = await updateFamilyProfile(values);
-    if (data) dispatch(meChanged(data));
-  });
+  const submitForm = handleSubmit((values) => updateFamilyProfile(values));
   return { control, submitForm, error, isSaved: isSuccess, isDirty: formState.isDirty };
 }
 

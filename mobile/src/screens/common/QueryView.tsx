@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isRetryable } from "../../adapters/apiErrors";
-import type { ApiError } from "../../api/types";
+import { isRetryable, toApiError } from "../../adapters/apiErrors";
 import { Notice } from "../../components/Notice";
 import { ListSkeleton } from "../../components/Skeleton";
 import { StateView } from "../../components/StateView";
@@ -23,14 +22,14 @@ interface Props<Data> {
 
 /** Whether the server refused the request, so that cached data must no longer be shown. */
 export function isRefusal(error: unknown): boolean {
-  return error !== undefined && !isRetryable(error as ApiError);
+  return error !== undefined && !isRetryable(error);
 }
 
 /** Renders a query's data, or its loading, offline, paywalled or error state. */
 export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: Props<Data>) {
   const { currentData, error, refetch } = query;
   if (currentData !== undefined && !isRefusal(error)) return children(currentData);
-  return error ? <ErrorView error={error as ApiError} onRetry={refetch} /> : skeleton;
+  return error ? <ErrorView error={error} onRetry={refetch} /> : skeleton;
 }
 
 /** A `QueryView` for one section of a screen, which loads and fails without hiding the rest. */
@@ -42,12 +41,13 @@ export function InlineQueryView<Data>({ query, skeleton, children }: Required<Pr
   return <Notice tone="neutral" message={getErrorMessage(t, query.error)} action={action} />;
 }
 
-export function ErrorView({ error, onRetry }: { error: ApiError; onRetry: () => unknown }) {
+export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const retryAction = { label: t("common.retry"), icon: "refresh" as const, onPress: onRetry };
+  const status = toApiError(error)?.status;
 
-  if (error.status === 402) return <PaywalledView onSubscribed={onRetry} />;
-  if (error.status === 0) {
+  if (status === 402) return <PaywalledView onSubscribed={onRetry} />;
+  if (status === 0) {
     return (
       <StateView
         icon="cloud-offline-outline"
@@ -58,7 +58,7 @@ export function ErrorView({ error, onRetry }: { error: ApiError; onRetry: () => 
       />
     );
   }
-  if (error.status === 404) {
+  if (status === 404) {
     return (
       <StateView
         icon="eye-off-outline"

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import type { ApiError } from "../../api/types";
+import { toApiError } from "../../adapters/apiErrors";
 import { useToast } from "../../components/Toast";
 import { getErrorMessage } from "../../i18n/labels";
 
@@ -9,7 +9,7 @@ export function useErrorToast() {
   const { t } = useTranslation();
   const showToast = useToast();
   return (error: unknown): void => {
-    if ((error as Partial<ApiError> | undefined)?.status === 402) return;
+    if (toApiError(error)?.status === 402) return;
     showToast(getErrorMessage(t, error), "error");
   };
 }

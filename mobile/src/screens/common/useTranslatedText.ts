@@ -1,6 +1,6 @@
+import { toApiError } from "../../adapters/apiErrors";
 import { showPaywall } from "../../api/refusals";
 import { type TranslationSource, useGetTranslationQuery } from "../../api/translations";
-import type { ApiError } from "../../api/types";
 import { translationVisibilityChanged } from "../../store/chatSlice";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 
@@ -58,7 +58,7 @@ export function useTranslatedText({
       return;
     }
     const isPaywalled =
-      family?.entitlement === "paywalled" || (query.error as ApiError | undefined)?.status === 402;
+      family?.entitlement === "paywalled" || toApiError(query.error)?.status === 402;
     if (isPaywalled && !(await dispatch(showPaywall()))) return;
     if (status === "failed") void query.refetch();
     else dispatch(translationVisibilityChanged({ key, isShown: true }));

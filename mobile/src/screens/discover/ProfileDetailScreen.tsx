@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { profileViewsApi } from "../../api/profileViews";
-import type { ApiError } from "../../api/types";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
@@ -39,7 +39,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   });
   const [isReportOpen, setIsReportOpen] = useState(false);
   const [isVideoInView, setIsVideoInView] = useState(true);
-  const error = query.error as ApiError | undefined;
+  const error = toApiError(query.error);
   const profileView = isRefusal(error) ? undefined : query.currentData;
   const displayName = profileView?.helper.displayName ?? route.params.helperName ?? null;
   const isOverVideo = profileView !== undefined && isVideoInView;

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { feedApi } from "../../api/feed";
 import { type SwipeDecision, swipesApi } from "../../api/swipes";
-import type { ApiError, Schemas } from "../../api/types";
+import type { Schemas } from "../../api/types";
 import type { FeedFilters } from "../../domain/feedFilters";
 import type { FeedAction } from "../../domain/feedGestures";
 import { helperRestored, helperSwiped, swipesSynchronized } from "../../store/feedSlice";
@@ -90,7 +91,7 @@ export function useFeedDeck() {
     try {
       await enqueueWrite(() => dispatch(swipesApi.endpoints.setSwipe.initiate(swipe)).unwrap());
     } catch (error) {
-      const { status } = error as ApiError;
+      const status = toApiError(error)?.status;
       const isHelperUnavailable = status === 403 || status === 404;
       setLastSwipe((latestSwipe) => (latestSwipe === swipe ? null : latestSwipe));
       if (!isHelperUnavailable) restoreCard(swipe);
@@ -143,7 +144,7 @@ export function useFeedDeck() {
     revertedDecision:
       position?.helperId === current?.helper.id ? position?.revertedDecision : undefined,
     isEmpty,
-    error: isFetching ? undefined : (query.error as ApiError | undefined),
+    error: isFetching ? undefined : toApiError(query.error),
     canUndo: lastSwipe !== null,
     refetch,
     applyAction,

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { storeGuide, useDeleteGuideEntryMutation } from "../../api/guides";
+import { useDeleteGuideEntryMutation } from "../../api/guides";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import type { GuideEntry } from "../../domain/guides";
-import { useAppDispatch } from "../../store/hooks";
 import { getEntryName } from "./guideLabels";
 
 interface Props {
@@ -15,11 +14,10 @@ interface Props {
 
 export function DeleteEntrySheet({ hireId, entry, onDeleted, onClose }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [deleteEntry] = useDeleteGuideEntryMutation();
 
   async function confirmDeletion() {
-    dispatch(storeGuide(hireId, await deleteEntry({ hireId, entryId: entry.id }).unwrap()));
+    await deleteEntry({ hireId, entryId: entry.id }).unwrap();
     onDeleted?.();
   }
 

@@ -2,10 +2,9 @@ import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type GuideEntryInput, storeGuide, useSaveGuideEntryMutation } from "../../api/guides";
+import { type GuideEntryInput, useSaveGuideEntryMutation } from "../../api/guides";
 import { Button } from "../../components/Button";
 import type { GuideEntry, GuideEntryKind } from "../../domain/guides";
-import { useAppDispatch } from "../../store/hooks";
 import { FormSheet } from "../common/FormSheet";
 import { DeleteEntrySheet } from "./DeleteEntrySheet";
 import { getEntryName } from "./guideLabels";
@@ -28,15 +27,12 @@ interface Props extends EntryFormProps {
 
 /** Returns `saveEntry`, which closes the form on success, and its last error. */
 export function useSaveEntry({ hireId, entry, onClose }: EntryFormProps) {
-  const dispatch = useAppDispatch();
   const [entryId] = useState(() => entry?.id ?? randomUUID());
   const [saveGuideEntry, { error }] = useSaveGuideEntryMutation();
 
   async function saveEntry(input: GuideEntryInput) {
     const { data: guide } = await saveGuideEntry({ hireId, entryId, ...input });
-    if (!guide) return;
-    dispatch(storeGuide(hireId, guide));
-    onClose();
+    if (guide) onClose();
   }
 
   return { saveEntry, error };

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createApiError } from "../../adapters/apiErrors";
-import { storeHire, useEndHireMutation, useGetHiresQuery } from "../../api/hires";
+import { useEndHireMutation, useGetHiresQuery } from "../../api/hires";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
@@ -18,7 +18,6 @@ import { Text } from "../../components/Text";
 import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
-import { useAppDispatch } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
 import { AgreementCard } from "../agreement/AgreementCard";
 import { GuideLink } from "../guide/GuideLink";
@@ -147,7 +146,6 @@ function PastHires({ hires }: { hires: Hire[] }) {
 
 function EndHireButton({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const [endHire] = useEndHireMutation();
   return (
@@ -163,7 +161,7 @@ function EndHireButton({ hire }: { hire: Hire }) {
         title={t("hires.end.title", { name: getUserName(t, hire.otherUser) })}
         message={t("hires.end.message")}
         confirmLabel={t("hires.end.confirm")}
-        onConfirm={async () => dispatch(storeHire(await endHire(hire.id).unwrap()))}
+        onConfirm={() => endHire(hire.id).unwrap()}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { type JobBoardPost, useGetJobBoardPostQuery } from "../../api/jobPosts";
-import type { ApiError } from "../../api/types";
 import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -37,7 +37,7 @@ export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostD
   const isApproved = useMe().helper?.verifyStatus === "approved";
   const [isReportOpen, setIsReportOpen] = useState(false);
   const post = query.currentData;
-  const isAvailable = post !== undefined && (query.error as ApiError | undefined)?.status !== 404;
+  const isAvailable = post !== undefined && toApiError(query.error)?.status !== 404;
 
   const footer = isApproved ? (
     <Button

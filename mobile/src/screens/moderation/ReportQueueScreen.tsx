@@ -2,8 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { api } from "../../api/client";
-import { useListReportQueueInfiniteQuery } from "../../api/moderation";
+import { refreshReports, useListReportQueueInfiniteQuery } from "../../api/moderation";
 import type { Schemas } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Header } from "../../components/Header";
@@ -26,11 +25,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
   const query = useListReportQueueInfiniteQuery(undefined, {
     pollingInterval: QUEUE_POLLING_INTERVAL_MS,
   });
-  // Refreshes the list together with the counts above it and the tab's badge.
-  const invalidateReports = useCallback(
-    () => void dispatch(api.util.invalidateTags(["Reports"])),
-    [dispatch],
-  );
+  const invalidateReports = useCallback(() => void dispatch(refreshReports()), [dispatch]);
   useFocusEffect(invalidateReports);
 
   function refreshQueue() {

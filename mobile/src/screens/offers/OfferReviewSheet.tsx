@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { storeHire } from "../../api/hires";
 import { useAcceptOfferMutation } from "../../api/offers";
 import { Notice } from "../../components/Notice";
 import type { Offer } from "../../domain/offers";
-import { useAppDispatch } from "../../store/hooks";
 import { FormSheet } from "../common/FormSheet";
 import { useErrorToast } from "../common/useErrorToast";
 import { useOpenTasks } from "../tasks/useOpenTasks";
@@ -14,7 +12,6 @@ import { TermsTable } from "./TermsTable";
 /** The step between Accept and the hire. It leads to the hire's tasks. */
 export function OfferReviewSheet({ offer, onClose }: { offer: Offer; onClose: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const openTasks = useOpenTasks();
   const showErrorToast = useErrorToast();
   const [acceptOffer, { error }] = useAcceptOfferMutation();
@@ -22,7 +19,6 @@ export function OfferReviewSheet({ offer, onClose }: { offer: Offer; onClose: ()
   async function confirmAcceptance() {
     const { data: hire, error: refusal } = await acceptOffer(offer.id);
     if (hire) {
-      dispatch(storeHire(hire));
       onClose();
       openTasks(hire.id);
     } else if (refusal?.code === "offer_not_open") {

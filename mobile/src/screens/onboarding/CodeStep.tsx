@@ -25,7 +25,7 @@ export function CodeStep({ purpose, email, step, onSubmit }: Props) {
   const { runAttempt, isPending, failure, clearFailure } = useAttempt();
   const [code, setCode] = useState("");
   const isDeletion = purpose === "deletion";
-  const isCodeWrong = failure?.error.code === "invalid_code";
+  const isCodeWrong = failure?.error?.code === "invalid_code";
   const submitCode = (fullCode: string) => runAttempt(() => onSubmit(fullCode));
 
   function changeCode(newCode: string) {

@@ -3,8 +3,8 @@ import type { ComponentProps, ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { toApiError } from "../../adapters/apiErrors";
 import type { CodePurpose } from "../../api/auth";
-import type { ApiError } from "../../api/types";
 import { Button } from "../../components/Button";
 import { FormTextField } from "../../components/TextField";
 import { emailFormSchema } from "../../domain/account";
@@ -34,7 +34,7 @@ export function EmailStep({ purpose, onCodeSent, children, ...stepProps }: Props
       await requestCode(email);
       onCodeSent(email);
     } catch (error) {
-      if ((error as ApiError).status !== 422) throw error;
+      if (toApiError(error)?.status !== 422) throw error;
       setError("email", { message: "validation.email" });
     }
   }

@@ -8,7 +8,7 @@ import type { Failure } from "./useAttempt";
 export function FailureNotice({ failure }: { failure: Failure | null }) {
   const { t } = useTranslation();
   if (!failure) return null;
-  const { status = 0, code } = failure.error;
+  const { status = 0, code } = failure.error ?? {};
   const isRefusal = status >= 400 && status < 500;
   return (
     <Notice

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { toApiError } from "../../adapters/apiErrors";
 import type { SignUp } from "../../api/auth";
-import type { ApiError } from "../../api/types";
 import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
 import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
@@ -40,7 +40,7 @@ export function TermsScreen({ navigation, route }: SignedOutScreenProps<"Terms">
     try {
       await signIn({ ...credentials, signUp });
     } catch (error) {
-      if ((error as ApiError).status !== 401) throw error;
+      if (toApiError(error)?.status !== 401) throw error;
       // The code or token expired while the user was reading.
       navigation.navigate("Email", { signUp });
     }

@@ -1,9 +1,10 @@
 import { useRef, useState } from "react";
 
+import { toApiError } from "../../adapters/apiErrors";
 import type { ApiError } from "../../api/types";
 
 export interface Failure {
-  error: Partial<ApiError>;
+  error: ApiError | undefined;
   retry: () => Promise<void>;
 }
 
@@ -22,7 +23,7 @@ export function useAttempt() {
     try {
       await action();
     } catch (error) {
-      setFailure({ error: error as Partial<ApiError>, retry: () => runAttempt(action) });
+      setFailure({ error: toApiError(error), retry: () => runAttempt(action) });
     }
     isPendingRef.current = false;
     setIsPending(false);

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { authApi, type CodePurpose, type Credentials } from "../../api/auth";
-import type { ApiError } from "../../api/types";
 import { useSession } from "../../auth/useSession";
 import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppSelector } from "../../store/hooks";
@@ -29,7 +29,7 @@ export function useSignIn() {
     if (error.code === "sign_up_required") return navigation.navigate("NoAccount", { credentials });
     if (error.code !== "email_confirmation_required" || !("idToken" in credentials)) throw error;
 
-    const email = String((error as ApiError).details.email);
+    const email = String(toApiError(error)?.details.email);
     await requestCode(email);
     navigation.navigate("Code", {
       email,

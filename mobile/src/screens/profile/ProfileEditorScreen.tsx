@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { useGetOwnProfileQuery } from "../../api/helperProfile";
-import type { ApiError } from "../../api/types";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
@@ -19,7 +19,7 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<"ProfileE
   if (query.data) {
     return <ProfileEditor profile={query.data} initialStep={route.params?.step} />;
   }
-  const error = query.error as ApiError | undefined;
+  const error = toApiError(query.error);
   return (
     <Screen>
       <Header

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { useGetProfileReviewQuery } from "../../api/reviews";
-import type { ApiError } from "../../api/types";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
@@ -16,7 +16,7 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<"ReviewDet
   const { t } = useTranslation();
   const query = useGetProfileReviewQuery(route.params.helperId);
   const review = query.currentData;
-  const error = query.error as ApiError | undefined;
+  const error = toApiError(query.error);
 
   function openNextReview(helperId: string | null) {
     if (helperId) navigation.setParams({ helperId });

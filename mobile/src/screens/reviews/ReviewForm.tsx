@@ -5,8 +5,9 @@ import { type FieldErrors, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { useApproveProfileMutation, useRejectProfileMutation } from "../../api/reviews";
-import type { ApiError, Schemas } from "../../api/types";
+import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Screen, ScrollBody } from "../../components/Screen";
@@ -75,7 +76,7 @@ export function ReviewForm({ review, onDecided }: Props) {
   /** Throws a failure that the sheet should show beside the admin's note. */
   async function sendRejection(values: RejectionValues) {
     const { data, error } = await rejectProfile({ helperId, submissionNumber, ...values });
-    if (error && (error as ApiError).code !== "stale_submission") throw error;
+    if (error && toApiError(error)?.code !== "stale_submission") throw error;
     setIsRejecting(false);
     if (error) return showErrorToast(error);
     showToast(t("review.rejected", { name }));

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { meApi } from "../../api/me";
 import { ListGroup, SwitchRow } from "../../components/List";
-import { useAppDispatch, useMe } from "../../store/hooks";
-import { meChanged } from "../../store/sessionSlice";
+import { useMe } from "../../store/hooks";
 import { useErrorToast } from "../common/useErrorToast";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 
@@ -22,7 +21,6 @@ interface ToggleChange {
 /** A toggle changes at once, and reverts if its request fails. */
 export function NotificationSection() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const showErrorToast = useErrorToast();
   const me = useMe();
   const [updatePreferences] = meApi.useUpdatePreferencesMutation();
@@ -30,9 +28,8 @@ export function NotificationSection() {
 
   async function saveChange(change: ToggleChange) {
     setPendingChanges((changes) => [...changes, change]);
-    const { data, error } = await updatePreferences({ [change.name]: change.value });
-    if (data) dispatch(meChanged(data));
-    else showErrorToast(error);
+    const { error } = await updatePreferences({ [change.name]: change.value });
+    if (error) showErrorToast(error);
     setPendingChanges((changes) => changes.filter((other) => other !== change));
   }
 

@@ -11,7 +11,6 @@ import {
 } from "../../api/subscriptions";
 import { getErrorMessage } from "../../i18n/labels";
 import { useAppDispatch, useMe } from "../../store/hooks";
-import { meChanged } from "../../store/sessionSlice";
 
 export type SubscriptionActions = ReturnType<typeof useSubscriptionActions>;
 
@@ -28,15 +27,7 @@ export function useSubscriptionActions(onAccessGranted: () => void) {
 
   /** Resolves with whether the family has access afterwards. */
   async function submitPurchase({ receipt }: Purchase): Promise<boolean> {
-    const subscription = await submitReceipt(receipt).unwrap();
-    const { entitlement } = subscription;
-    // Written directly, since refetches wait for the request that the paywall interrupted.
-    dispatch(
-      subscriptionsApi.util.upsertQueryEntries([
-        { endpointName: "getSubscription", arg: undefined, value: subscription },
-      ]),
-    );
-    dispatch(meChanged({ ...me, family: me.family && { ...me.family, entitlement } }));
+    const { entitlement } = await submitReceipt(receipt).unwrap();
     const hasAccess = entitlement === "subscriber";
     if (hasAccess && me.family?.entitlement !== "subscriber") onAccessGranted();
     return hasAccess;

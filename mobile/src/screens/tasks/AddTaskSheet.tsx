@@ -5,7 +5,7 @@ import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { storeTask, useCreateTaskMutation } from "../../api/tasks";
+import { useCreateTaskMutation } from "../../api/tasks";
 import { Chip } from "../../components/Chip";
 import { Column } from "../../components/Stack";
 import { getBangkokNow } from "../../domain/dates";
@@ -15,7 +15,6 @@ import { buildTaskFormValues, type TaskFormOutput, taskFormSchema } from "../../
 import type { Task } from "../../domain/taskOccurrences";
 import { TASK_TEMPLATES, type TaskTemplate } from "../../domain/taskTemplates";
 import { getUserName } from "../../i18n/labels";
-import { useAppDispatch } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
 import { FormSheet } from "../common/FormSheet";
 import { CategoryPicker } from "./CategoryPicker";
@@ -29,7 +28,6 @@ interface Props {
 
 export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [taskId] = useState(randomUUID);
   const [templateCategory, setTemplateCategory] = useState<Task["category"] | null>(null);
   const [createTask, { error }] = useCreateTaskMutation();
@@ -65,9 +63,7 @@ export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
       hireId: hire.id,
       task: { ...values, id: taskId, templateKey: selectedTemplate?.key ?? null },
     });
-    if (!task) return;
-    dispatch(storeTask(task));
-    onAdded(task);
+    if (task) onAdded(task);
   }
 
   return (

@@ -3,20 +3,18 @@ import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { storeTask, useUpdateTaskMutation } from "../../api/tasks";
-import type { ApiError } from "../../api/types";
+import { toApiError } from "../../adapters/apiErrors";
+import { useUpdateTaskMutation } from "../../api/tasks";
 import { getBangkokNow } from "../../domain/dates";
 import { buildTaskFormValues, type TaskFormOutput, taskFormSchema } from "../../domain/taskForm";
 import type { TaskSummary } from "../../domain/taskOccurrences";
 import { getTaskTitle } from "../../i18n/tasks";
-import { useAppDispatch } from "../../store/hooks";
 import { FormSheet } from "../common/FormSheet";
 import { CategoryPicker } from "./CategoryPicker";
 import { TaskFormFields } from "./TaskFormFields";
 
 export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   // Fixed at opening, so that the server refuses an edit that would hide the other side's.
   const [version, setVersion] = useState(task.version);
   const [updateTask, { error }] = useUpdateTaskMutation();
@@ -34,11 +32,10 @@ export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: (
     const title = values.title === shownTitle ? task.title : values.title;
     const result = await updateTask({ taskId: task.id, edit: { ...values, title, version } });
     if (result.data) {
-      dispatch(storeTask(result.data));
       onClose();
       return;
     }
-    const currentVersion = (result.error as Partial<ApiError>).details?.currentVersion;
+    const currentVersion = toApiError(result.error)?.details.currentVersion;
     if (typeof currentVersion === "number") setVersion(currentVersion);
   }
 

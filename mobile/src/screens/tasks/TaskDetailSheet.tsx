@@ -2,8 +2,7 @@ import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { storeTaskChange, useDeleteTaskMutation } from "../../api/tasks";
-import type { ApiError } from "../../api/types";
+import { useDeleteTaskMutation } from "../../api/tasks";
 import { Button, ButtonRow } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Field } from "../../components/Field";
@@ -16,7 +15,6 @@ import type { TaskSummary } from "../../domain/taskOccurrences";
 import { formatRelativeDay, formatTime, formatWeekday } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
-import { useAppDispatch } from "../../store/hooks";
 import { categoryIcons } from "../../theme/colors";
 import { TranslateControl } from "../common/TranslateControl";
 import { EditTaskSheet } from "./EditTaskSheet";
@@ -29,17 +27,12 @@ interface Props {
 
 export function TaskDetailSheet({ task, hire, onClose }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [action, setAction] = useState<"edit" | "delete" | null>(null);
   const [deleteTask] = useDeleteTaskMutation();
   const title = getTaskTitle(t, task);
 
   async function confirmDeletion() {
-    const ids = { hireId: hire.id, taskId: task.id };
-    const { error } = await deleteTask(ids);
-    // After 404 the task is already deleted, by the other side or by an earlier attempt.
-    if (error && (error as ApiError).status !== 404) throw error;
-    dispatch(storeTaskChange({ ...ids, task: null }));
+    await deleteTask({ hireId: hire.id, taskId: task.id }).unwrap();
     onClose();
   }
 

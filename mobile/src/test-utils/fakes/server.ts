@@ -1,7 +1,8 @@
 import { AxiosError, create, type InternalAxiosRequestConfig } from "axios";
 
-import { NETWORK_ERROR } from "../../adapters/apiErrors";
-import type { RealtimeSocket, SocketEvents } from "../../adapters/platform";
+import { NETWORK_ERROR, toApiError } from "../../adapters/apiErrors";
+import type { ClientEventReplies, RealtimeSocket, SocketEvents } from "../../adapters/platform";
+import type { ResponseOf, Route } from "../../api/operations";
 import type { ApiError } from "../../api/types";
 
 export interface RecordedRequest {
@@ -10,6 +11,30 @@ export interface RecordedRequest {
   body: unknown;
   params?: Record<string, unknown>;
 }
+
+/** "GET /chats/{chat_id}" becomes `GET /chats/${string}`. */
+type UrlPattern<Template> = Template extends `${infer Start}{${string}}${infer End}`
+  ? `${Start}${string}${UrlPattern<End>}`
+  : Template & string;
+
+/** The operation that `Request` names. A path parameter cannot contain a slash. */
+type MatchingRoute<Request> = {
+  [Name in Route]: Request extends `${UrlPattern<Name>}/${string}`
+    ? never
+    : Request extends UrlPattern<Name>
+      ? Name
+      : never;
+}[Route];
+
+export type FakeRoute = UrlPattern<Route> | keyof ClientEventReplies;
+
+type Reply<Request> = Request extends keyof ClientEventReplies
+  ? ClientEventReplies[Request]
+  : ResponseOf<MatchingRoute<Request>>;
+
+/** The response body, or a function that returns it or throws an `ApiError`. */
+type Handler<Request> =
+  Reply<Request> | ((request: RecordedRequest) => Reply<Request> | Promise<Reply<Request>>);
 
 export function createRefusal(status: number, code: string, details = {}): ApiError {
   return { status, code, details };
@@ -37,7 +62,7 @@ export function createFakeServer() {
       // axios reports an empty body as "".
       return { ...response, data: data === undefined ? "" : data };
     } catch (cause) {
-      const { status, ...error } = cause as ApiError;
+      const { status, ...error } = toApiError(cause) ?? NETWORK_ERROR;
       throw new AxiosError(
         route,
         undefined,
@@ -72,8 +97,8 @@ export function createFakeServer() {
     httpClient: create({ adapter: handleHttpRequest }),
     socket,
     sendEvent,
-    /** `handler` is the response body, or a function that returns it or throws a refusal. */
-    setHandler: (route: string, handler: unknown) => void handlers.set(route, handler),
-    getRequests: (route: string) => requests.filter((request) => request.route === route),
+    setHandler: <Request extends string>(route: Request, handler: Handler<NoInfer<Request>>) =>
+      void handlers.set(route, handler),
+    getRequests: (route: FakeRoute) => requests.filter((request) => request.route === route),
   };
 }

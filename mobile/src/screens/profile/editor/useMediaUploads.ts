@@ -2,9 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useAdapters } from "../../../adapters";
-import { isRetryable } from "../../../adapters/apiErrors";
+import { isRetryable, toApiError } from "../../../adapters/apiErrors";
 import type { LocalMedia, MediaKind } from "../../../adapters/media";
-import type { ApiError } from "../../../api/types";
 import { uploadMedia, type UploadProgress } from "../../../api/uploads";
 import type { DraftMedia } from "../../../domain/helperProfile";
 import { findDurationError } from "../../../domain/mediaLimits";
@@ -48,9 +47,8 @@ function useMediaUpload(form: ProfileForm, kind: MediaKind) {
       form.setValue(fieldName, { ...draftMedia, isUploaded: true });
     } catch (cause) {
       if (signal.aborted) return;
-      const error = cause as ApiError;
-      setErrorCode(error.code);
-      if (!isRetryable(error)) form.setValue(fieldName, fallbackMedia);
+      setErrorCode(toApiError(cause)?.code ?? "unknown");
+      if (!isRetryable(cause)) form.setValue(fieldName, fallbackMedia);
     }
     setProgress(null);
   }

@@ -4,6 +4,7 @@ import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../../adapters";
+import { toApiError } from "../../../adapters/apiErrors";
 import { useSubmitProfileMutation } from "../../../api/helperProfile";
 import type { ApiError } from "../../../api/types";
 import { useToast } from "../../../components/Toast";
@@ -42,15 +43,15 @@ export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldSt
     const { video, document, ...details } = profileSchema.parse(form.getValues());
     const input = { ...details, videoId: video, documentId: document, isReviewConfirmed };
     const { data, error } = await submitProfile(input);
-    if (error) return handleRefusal(error as ApiError);
+    if (error) return handleRefusal(toApiError(error));
     showToast(t(data.verifyStatus === "approved" ? "editor.saved" : "verification.submitted"));
     discardDraft();
   }
 
-  function handleRefusal(error: ApiError) {
-    if (error.code === "review_required") return setIsConfirmingReview(true);
+  function handleRefusal(error: ApiError | undefined) {
+    if (error?.code === "review_required") return setIsConfirmingReview(true);
     // The server erases an upload that stays unsubmitted, and refuses one it could not convert.
-    const refusedStep = UPLOAD_STEPS.find((step) => error.details?.[`${step}Id`]);
+    const refusedStep = UPLOAD_STEPS.find((step) => error?.details[`${step}Id`]);
     if (!refusedStep) return showErrorToast(error);
     form.setValue(refusedStep, null);
     form.setError(refusedStep, { message: `validation.${refusedStep}` });

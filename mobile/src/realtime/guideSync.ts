@@ -1,5 +1,5 @@
-/** Keeps each open guide on the phone, erases closed ones, and refreshes references. */
-import { api } from "../api/client";
+/** Keeps each open guide on the phone, and erases closed ones. */
+import { invalidateTags } from "../api/client";
 import { guidesApi, storeGuide } from "../api/guides";
 import { hiresApi } from "../api/hires";
 import type { SessionController } from "../auth/sessionContext";
@@ -10,7 +10,7 @@ import { observeState } from "../store/observeState";
 const selectHiresQuery = hiresApi.endpoints.getHires.select();
 const selectHires = (state: RootState) => selectHiresQuery(state).data?.items;
 
-export const startHouseholdSync: SessionController = ({ store, user, adapters: { socket } }) => {
+export const startGuideSync: SessionController = ({ store, user }) => {
   const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
 
   /** Also unsubscribes, so that the guide is fetched again after an unblock. */
@@ -37,9 +37,6 @@ export const startHouseholdSync: SessionController = ({ store, user, adapters: {
     }
   }
 
-  const invalidateTags = (...tags: Parameters<typeof api.util.invalidateTags>[0]) =>
-    store.dispatch(api.util.invalidateTags(tags));
-
   syncGuides();
   return [
     observeState(store, selectHires, syncGuides),
@@ -47,15 +44,8 @@ export const startHouseholdSync: SessionController = ({ store, user, adapters: {
     observeState(
       store,
       (state) => state.session.me?.chatLang,
-      () => invalidateTags("Guide"),
+      () => store.dispatch(invalidateTags(["Guide"])),
     ),
-    socket.subscribe("guide.updated", ({ hireId }) =>
-      invalidateTags({ type: "Guide", id: hireId }),
-    ),
-    socket.subscribe("hire.updated", ({ hireId }) =>
-      invalidateTags({ type: "Guide", id: hireId }, "References"),
-    ),
-    socket.subscribe("reference.updated", () => invalidateTags("References")),
     () => subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe()),
   ];
 };

@@ -1,0 +1,48 @@
+/** Maps each server event to the cache tags that it outdates. */
+import { invalidateTags } from "../api/client";
+import { ALL_TAGS, getChatTags, type Tag } from "../api/tags";
+import type { Schemas } from "../api/types";
+import type { SessionController } from "../auth/sessionContext";
+
+type ServerEvents = Schemas["ServerEvents"];
+type EventName = keyof ServerEvents;
+
+/** An event has null if it outdates no query, or if its controller stores the record it carries. */
+const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonly Tag[]) | null } =
+  {
+    "call.accept": null,
+    "call.end": null,
+    "call.invite": null,
+    "call.signal": null,
+    "chat.updated": ({ chatId }) => getChatTags(chatId),
+    "guide.updated": ({ hireId }) => [{ type: "Guide", id: hireId }],
+    "hire.updated": ({ hireId }) => [
+      "Hires",
+      { type: "Tasks", id: hireId },
+      { type: "Guide", id: hireId },
+      { type: "HireReferences", id: hireId },
+    ],
+    "interview.updated": () => ["Interviews"],
+    "me.updated": () => ["Me"],
+    "message.new": null,
+    "notification.new": () => ["Notifications"],
+    "notification.read": () => ["Notifications"],
+    "offer.updated": null,
+    push: null,
+    read: null,
+    "reference.updated": ({ hireId }) => ["References", { type: "HireReferences", id: hireId }],
+    "task.updated": null,
+    // Any query may show or omit the other user.
+    "visibility.updated": () => ALL_TAGS,
+  };
+
+export const startEventInvalidation: SessionController = ({ store, adapters: { socket } }) => {
+  function subscribeToEvent<Name extends EventName>(eventName: Name) {
+    const getTags = EVENT_TAGS[eventName];
+    return socket.subscribe(eventName, (event) => {
+      if (getTags) store.dispatch(invalidateTags(getTags(event)));
+    });
+  }
+
+  return (Object.keys(EVENT_TAGS) as EventName[]).map(subscribeToEvent);
+};
