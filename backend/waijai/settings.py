@@ -3,11 +3,8 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import BaseModel, Field, SecretStr
+from pydantic import BaseModel, Field, JsonValue, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
-
-# Short, since a request waits for each Redis call during an outage.
-REDIS_TIMEOUT_SECONDS = 1
 
 
 class S3Settings(BaseModel):
@@ -48,6 +45,8 @@ class Settings(BaseSettings):
     translator_base_url: str | None = None
     translator_model: str | None = None
     translator_api_key: SecretStr | None = None
+    # Merged into each request's body. A null value deletes that field.
+    translator_extra_body: dict[str, JsonValue] = {}
 
     turn_urls: list[str] = []
     turn_secret: SecretStr | None = None
