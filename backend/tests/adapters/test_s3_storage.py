@@ -4,6 +4,7 @@ import pytest
 from botocore.exceptions import ClientError
 from werkzeug.exceptions import RequestedRangeNotSatisfiable
 
+from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.adapters.s3_storage import S3MediaStorage
 from waijai.settings import S3Settings
 
@@ -39,6 +40,38 @@ def test_saved_file_is_put_in_the_bucket(storage, httpserver, tmp_path):
     storage.save_file(KEY, tmp_path / "video")
 
     assert [request.data for request, _ in httpserver.log] == [b"content"]
+
+
+def list_checksum_headers(httpserver):
+    names = [name.lower() for request, _ in httpserver.log for name, _ in request.headers]
+    return [name for name in names if "checksum" in name or name == "x-amz-trailer"]
+
+
+@pytest.mark.parametrize("byte_count", [7, 9 * 1024 * 1024])
+def test_save_sends_no_checksum(storage, httpserver, tmp_path, byte_count):
+    httpserver.expect_request(OBJECT_PATH, "PUT").respond_with_data("")
+    (tmp_path / "video").write_bytes(bytes(byte_count))
+
+    storage.save_file(KEY, tmp_path / "video")
+
+    assert list_checksum_headers(httpserver) == []
+
+
+def test_read_requests_no_checksum(fetch_object, httpserver):
+    httpserver.expect_request(OBJECT_PATH).respond_with_data("content")
+
+    fetch_object()
+
+    assert list_checksum_headers(httpserver) == []
+
+
+def test_save_over_the_quota_reports_the_store_as_unavailable(storage, httpserver, tmp_path):
+    body = "<Error><Code>QuotaExceeded</Code></Error>"
+    httpserver.expect_request(OBJECT_PATH, "PUT").respond_with_data(body, status=403)
+    (tmp_path / "video").write_bytes(b"content")
+
+    with pytest.raises(AdapterUnavailableError):
+        storage.save_file(KEY, tmp_path / "video")
 
 
 def test_deleted_file_is_removed_from_the_bucket(storage, httpserver):

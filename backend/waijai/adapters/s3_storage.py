@@ -8,10 +8,11 @@ from typing import Any
 
 import boto3
 from botocore.config import Config
-from botocore.exceptions import ClientError
+from botocore.exceptions import BotoCoreError, ClientError
 from flask import Response, request
 from werkzeug.exceptions import RequestedRangeNotSatisfiable
 
+from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.settings import S3Settings
 
 CHUNK_BYTES = 64 * 1024
@@ -26,11 +27,23 @@ class S3MediaStorage:
             region_name=settings.region,
             aws_access_key_id=settings.access_key_id,
             aws_secret_access_key=settings.secret_access_key.get_secret_value(),
-            config=Config(connect_timeout=5, read_timeout=30, s3={"addressing_style": "path"}),
+            config=Config(
+                connect_timeout=5,
+                read_timeout=30,
+                s3={"addressing_style": "path"},
+                # Several S3-compatible stores refuse the CRC32 checksums that are sent by default.
+                request_checksum_calculation="when_required",
+                response_checksum_validation="when_required",
+            ),
         )
 
     def save_file(self, key: str, source_path: Path) -> None:
-        self._client.upload_file(str(source_path), self._bucket, key)
+        # A single request stores all or nothing. An interrupted multipart upload leaves its parts.
+        try:
+            with source_path.open("rb") as source_file:
+                self._client.put_object(Bucket=self._bucket, Key=key, Body=source_file)
+        except (BotoCoreError, ClientError) as error:
+            raise AdapterUnavailableError(f"saving {key=} failed") from error
 
     @contextmanager
     def open_local_path(self, key: str) -> Iterator[Path]:
