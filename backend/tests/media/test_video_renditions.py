@@ -3,7 +3,7 @@
 import pytest
 
 from tests.support.media import build_phone_video, build_video, probe_video
-from waijai.services.video_files import ConversionError, create_renditions
+from waijai.services.video_files import UndecodableVideoError, create_renditions
 
 
 def convert_video(content, directory, duration_seconds):
@@ -40,5 +40,5 @@ def test_data_saver_video_is_at_most_a_third_of_720p(renditions):
 
 
 def test_video_without_a_frame_for_the_poster_is_not_converted(tmp_path):
-    with pytest.raises(ConversionError, match="no frame"):
+    with pytest.raises(UndecodableVideoError, match="no frame"):
         convert_video(build_video(0.2, frame_rate=5), tmp_path, 1)

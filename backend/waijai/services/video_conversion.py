@@ -22,20 +22,32 @@ from waijai.services.helper_media import (
     save_files,
 )
 from waijai.services.profile_reviews import record_rejection
-from waijai.services.video_files import RENDITION_FILE_NAMES, ConversionError, create_renditions
+from waijai.services.video_files import (
+    RENDITION_FILE_NAMES,
+    UndecodableVideoError,
+    create_renditions,
+)
 
 logger = logging.getLogger(__name__)
 
 # After this long a started conversion counts as lost, and another worker may claim it.
 CONVERSION_LEASE = timedelta(minutes=15)
-MAX_CONVERSION_ATTEMPTS = 3
+# After this many attempts, a failed one keeps its lease, which spaces out the later ones.
+MAX_PROMPT_ATTEMPTS = 5
 
 
 def convert_uploaded_video(video_id: UUID) -> None:
+    """Only a fault of the file fails the video. Any other keeps the source for a retry."""
     video = _claim_conversion(video_id)
     if video is None:
         return
-    is_converted = _attempt_conversion(video)
+    try:
+        is_converted = _attempt_conversion(video)
+    except Exception:
+        logger.exception("conversion of video_id=%s will be retried", video_id)
+        if video.conversion_attempt_count < MAX_PROMPT_ATTEMPTS:
+            _release_conversion(video)
+        return
     _record_result(video, is_converted)
     get_adapters().media_storage.delete_file(build_source_key(video.id))
 
@@ -71,17 +83,25 @@ def _claim_conversion(video_id: UUID) -> MediaFile | None:
     return video
 
 
+def _release_conversion(video: MediaFile) -> None:
+    """End this attempt's lease, so that the periodic job enqueues the video again."""
+    db.session.execute(
+        update(MediaFile)
+        .filter_by(id=video.id, conversion_attempt_count=video.conversion_attempt_count)
+        .values(conversion_started_at=None)
+    )
+    db.session.commit()
+
+
 def _attempt_conversion(video: MediaFile) -> bool:
-    """Create and save the renditions, and return whether that succeeded."""
-    if video.conversion_attempt_count > MAX_CONVERSION_ATTEMPTS:
-        return False
+    """Create and save the renditions. Return False if the file cannot be decoded."""
     assert video.duration_seconds is not None
     with TemporaryDirectory() as directory_name:
         output_directory = Path(directory_name)
         try:
             with get_adapters().media_storage.open_local_path(build_source_key(video.id)) as path:
                 create_renditions(path, output_directory, video.duration_seconds)
-        except (ConversionError, FileNotFoundError):
+        except UndecodableVideoError:
             logger.warning("conversion of video_id=%s failed", video.id, exc_info=True)
             return False
         paths_by_key = {
