@@ -136,4 +136,4 @@ def test_guide_statement_count(pair, record_statements):
     with record_statements() as statements:
         response = pair.helper_client.get(f"/hires/{hire.id}/guide")
 
-    assert (response.status_code, len(statements)) == (200, 4)
+    assert (response.status_code, len(statements)) == (200, 5)

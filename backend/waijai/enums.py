@@ -44,7 +44,10 @@ GuideEntryKind = Literal["child", "note", "contact"]
 GuideNoteTopic = Literal["rules", "food", "cleaning", "appliances", "pets", "other"]
 ReferencePart = Literal["text", "reply"]
 
-ReportReason = Literal["harassment", "fraud", "unsafe_behaviour", "fake_profile", "other"]
+ReportReason = Literal[
+    "harassment", "fraud", "unsafe_behaviour", "fake_profile", "unpaid_wages",
+    "withheld_documents", "other",
+]  # fmt: skip
 ReportStatus = Literal["open", "dismissed", "actioned"]
 ReportDecision = Literal["dismiss", "warn", "suspend"]
 AuditAction = Literal[

@@ -116,7 +116,7 @@ def test_family_deletes_an_entry_after_the_hire_ended(pair, hire):
 
     response = pair.family_client.delete(f"/hires/{hire.id}/guide/entries/{entry.id}")
 
-    assert response.json == {"entries": []}
+    assert response.json == {"entries": [], "isPartial": False}
 
 
 def test_entry_of_another_hire_is_not_replaced(pair, save_entry):

@@ -139,11 +139,11 @@ def test_report_hides_an_ended_hire_from_the_reporter(pair):
     assert pair.helper_client.get(f"/hires/{hire.id}/offers").status_code == 404
 
 
-def test_report_is_invisible_to_its_target(pair):
+def test_target_of_a_report_sees_the_reporter_as_unavailable(pair):
     create_hire(pair.chat)
     create_report(pair.helper, pair.family)
 
-    assert pair.family_client.get("/hires").json["items"][0]["visibility"] == "visible"
+    assert pair.family_client.get("/hires").json["items"][0]["visibility"] == "unavailable"
 
 
 def test_hire_of_another_pair_returns_404(pair, sign_in):

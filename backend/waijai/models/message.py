@@ -33,6 +33,8 @@ class Message(Base):
     offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
     call_id: Mapped[UUID | None] = mapped_column(ForeignKey("call_sessions.id"))
     interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"))
+    # True for a cancellation that a block, report, suspension or deletion caused.
+    is_automatic: Mapped[bool] = mapped_column(default=False, server_default="false")
     sent_at: Mapped[CreationTime]
 
     offer: Mapped[Offer | None] = relationship(lazy="selectin")

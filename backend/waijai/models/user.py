@@ -16,6 +16,7 @@ class User(Base):
         Index("ix_users_email_prefix", "email", postgresql_ops={"email": "text_pattern_ops"}),
         Index("ix_users_suspended", "created_at", "id", postgresql_where="status = 'suspended'"),
         Index(None, "deleted_at", postgresql_where="deleted_at IS NOT NULL"),
+        Index("ix_users_status_mail_due", "id", postgresql_where="is_status_mail_due"),
     )
 
     id: Mapped[PrimaryId]
@@ -23,9 +24,11 @@ class User(Base):
     status: Mapped[UserStatus] = mapped_column(default="active")
     email: Mapped[str | None] = mapped_column(unique=True)
     google_subject: Mapped[str | None] = mapped_column(unique=True)
-    # Set at deletion, to carry a suspension, open reports or used free views to a new account.
+    # Set at deletion, to carry a suspension, reports or used free views to a new account.
     email_hash: Mapped[str | None] = mapped_column(index=True)
     suspension_source: Mapped[Literal["automatic", "admin"] | None]
+    # Set by a suspension or a reinstatement, until the mail about the new status is sent.
+    is_status_mail_due: Mapped[bool] = mapped_column(default=False, server_default="false")
     ui_lang: Mapped[UiLanguage]
     chat_lang: Mapped[Language]
     push_enabled: Mapped[bool] = mapped_column(default=True)

@@ -19,7 +19,7 @@ blueprint = APIBlueprint("notifications", __name__)
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(NotificationPage)
 def list_notifications(user: User, query_data: PageQuery) -> NotificationPage:
-    return notification_inbox.fetch_notification_page(user.id, query_data)
+    return notification_inbox.fetch_notification_page(user, query_data)
 
 
 @blueprint.get("/notifications/unread-count")

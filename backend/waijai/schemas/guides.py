@@ -61,6 +61,8 @@ class GuideEntryResponse(Schema):
 
 class GuideResponse(Schema):
     entries: list[GuideEntryResponse]
+    # True if `entries` holds only the allergies and the emergency contacts.
+    is_partial: bool = False
 
 
 class GuideUpdatedEvent(ServerEvent):

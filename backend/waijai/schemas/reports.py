@@ -53,6 +53,8 @@ class ReportDecisionInput(Schema):
     decision: ReportDecision
     # The newest report that the admin saw. Reports filed after it stay open.
     last_report_id: UUID
+    # The reason that a warning gives; by default that of `last_report_id`.
+    warning_reason: ReportReason | None = None
 
 
 class ReportQueueEntry(Schema):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
@@ -21,6 +21,7 @@ from waijai.models.job_post import JobPost
 from waijai.models.notification import Notification
 from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
+from waijai.models.report import Report
 from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
 from waijai.models.task import Task
@@ -128,6 +129,7 @@ def _reset_profile(user: User) -> None:
 
 def _erase_records(user: User) -> None:
     erase_helper_media(user.id)
+    db.session.execute(update(Report).filter_by(target_user_id=user.id).values(target_name=None))
     for column in ERASED_REFERENCES:
         db.session.execute(delete(column.class_).where(column == user.id))
     # Every task of a family's hires describes its household, whoever added it.

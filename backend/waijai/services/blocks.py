@@ -18,8 +18,8 @@ from waijai.services.chat_access import lock_pair_chat
 from waijai.services.interviews import cancel_open_interview
 from waijai.services.offers import withdraw_open_offer
 from waijai.services.pagination import fetch_page
-from waijai.services.pairs import load_pair
-from waijai.services.user_summaries import load_user_summaries
+from waijai.services.pairs import Pair, load_pair
+from waijai.services.reported_names import load_summaries_for_viewer
 
 
 def get_counterpart(user: User, user_id: UUID) -> User:
@@ -30,16 +30,20 @@ def get_counterpart(user: User, user_id: UUID) -> User:
     return counterpart
 
 
+def close_open_requests(pair: Pair) -> None:
+    """End the pair's open offer, interview and call, with no reason given. The caller commits."""
+    withdraw_open_offer(pair)
+    cancel_open_interview(pair)
+    end_chat_calls(pair.chat)
+
+
 def block_user(blocker: User, target: User) -> None:
     chat = lock_pair_chat(blocker.id, target.id)
     db.session.execute(
         insert(Block).values(blocker_id=blocker.id, blocked_id=target.id).on_conflict_do_nothing()
     )
     if chat is not None:
-        pair = load_pair(chat, blocker.id)
-        withdraw_open_offer(pair)
-        cancel_open_interview(pair)
-        end_chat_calls(chat)
+        close_open_requests(load_pair(chat, blocker.id))
     _publish_visibility_updates(blocker, target)
     db.session.commit()
 
@@ -76,7 +80,7 @@ def fetch_restricted_user_page(user: User, query: PageQuery) -> RestrictedUserPa
     )
     sort_columns = [restricted_users.c.restricted_at, restricted_users.c.user_id]
     rows, next_cursor = fetch_page(select(restricted_users), sort_columns, query)
-    summaries = load_user_summaries(row.user_id for row in rows)
+    summaries = load_summaries_for_viewer(user.id, {row.user_id: row.is_hidden for row in rows})
     items = [
         RestrictedUser(
             user=summaries[user_id],

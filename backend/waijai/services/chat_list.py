@@ -16,8 +16,7 @@ from waijai.models.offer import Offer
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.chats import ChatAvailability, ChatDetail, ChatPage, ChatSummary
-from waijai.schemas.messages import MessageResponse
-from waijai.services.entitlements import get_entitlement
+from waijai.services.entitlements import get_entitlement, is_paywalled
 from waijai.services.pagination import fetch_page
 from waijai.services.user_summaries import load_user_summaries
 from waijai.services.visibility import build_hidden_condition, get_visibility
@@ -88,6 +87,7 @@ def _build_list_statements(role: Role) -> ListStatements:
 
 def _build_summaries(user: User, rows: Sequence[Row[*tuple[Any, ...]]]) -> list[ChatSummary]:
     other_users = load_user_summaries(row.Chat.get_other_user_id(user.id) for row in rows)
+    is_withheld = is_paywalled(user)
     summaries = []
     for chat, last_message, open_offer_from_id, active_hire_id, *_sort_key in rows:
         other_id = chat.get_other_user_id(user.id)
@@ -95,7 +95,8 @@ def _build_summaries(user: User, rows: Sequence[Row[*tuple[Any, ...]]]) -> list[
             ChatSummary(
                 id=chat.id,
                 other_user=other_users[other_id],
-                last_message=last_message and MessageResponse.model_validate(last_message),
+                last_message=None if is_withheld else last_message,
+                is_last_message_withheld=is_withheld and last_message is not None,
                 last_message_at=chat.last_message_at,
                 unread_count=chat.get_unread_count(user.id),
                 read_sequence_number=chat.get_read_sequence_number(user.id),

@@ -22,15 +22,17 @@ from waijai.schemas.guides import (
     GuideResponse,
     GuideUpdatedEvent,
 )
-from waijai.services.chat_access import (
-    lock_chat,
-)
+from waijai.services.chat_access import lock_chat
 from waijai.services.entitlements import require_entitlement
 from waijai.services.hires import LockedHire, get_member_hire, lock_member_hire
 from waijai.services.notifications import notify_other_member
-from waijai.services.pairs import load_pair, publish_pair_event
+from waijai.services.pairs import Pair, load_pair, publish_pair_event
 from waijai.services.rate_limits import consume_rate_limit
-from waijai.services.visibility import build_blocked_condition, require_visible
+from waijai.services.visibility import (
+    build_blocked_condition,
+    build_hidden_condition,
+    require_visible,
+)
 
 MAX_ENTRY_COUNT = 50
 EDIT_RATE_LIMIT = "60/minute"
@@ -64,19 +66,30 @@ def get_readable_entry(user: User, entry_id: UUID) -> GuideEntry:
     return entry
 
 
+def get_fully_readable_entry(user: User, entry_id: UUID) -> GuideEntry:
+    """`get_readable_entry`, for an entry whose `text` the user may read too."""
+    entry = get_readable_entry(user, entry_id)
+    if entry.kind != "contact" and _is_partial_for(user, db.session.get_one(Hire, entry.hire_id)):
+        raise NotFoundError(f"the text of entry_id={entry_id} is withheld")
+    return entry
+
+
 def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
-    """A paywalled family adds no entry but may correct one, since the helper keeps reading it."""
+    """The helper keeps reading after the family's lapse or report, so the family may correct."""
     locked = lock_member_hire(family, hire_id)
-    require_visible(locked.pair.visibility, locked.pair.other_user.id)
+    _require_correctable(locked.pair)
     if not db.session.scalar(select(exists().where(GuideEntry.id == entry_id))):
         require_entitlement(family)
     return EntryAddress(locked.pair, locked.hire, entry_id)
 
 
 def lock_removable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
-    """A family erases its own data whatever its entitlement and the state of the hire."""
+    """A family erases its own data at any time, except under a helper who reported it."""
     hire = get_member_hire(family, hire_id)
-    return EntryAddress(load_pair(lock_chat(hire.offer.chat_id), family.id), hire, entry_id)
+    pair = load_pair(lock_chat(hire.offer.chat_id), family.id)
+    if hire.status == "active" and pair.reverse_visibility == "hidden":
+        _require_correctable(pair)
+    return EntryAddress(pair, hire, entry_id)
 
 
 def fetch_entries(hire_id: UUID) -> Sequence[GuideEntry]:
@@ -87,7 +100,8 @@ def fetch_entries(hire_id: UUID) -> Sequence[GuideEntry]:
 def read_guide(user: User, hire: Hire) -> GuideResponse:
     """Return the guide, and request the translations that the helper still lacks."""
     entries = fetch_entries(hire.id)
-    response = _serialize_guide(entries)
+    is_partial = _is_partial_for(user, hire)
+    response = _serialize_partial_guide(entries) if is_partial else _serialize_guide(entries)
     if user.id == hire.helper_id and not all(
         _is_translated(entry, user.chat_lang) for entry in entries
     ):
@@ -117,7 +131,8 @@ def save_entry(address: EntryAddress, fields: GuideEntryInput) -> GuideResponse:
         publish_pair_event(address.pair, GuideUpdatedEvent(hire_id=hire.id))
         enqueue_job("translate_guide", str(hire.id))
         has_allergy_change = "allergies" in changes
-        if has_allergy_change or not _has_recent_notification(hire):
+        is_readable = address.pair.visibility != "hidden" or entry.kind == "contact"
+        if has_allergy_change or (is_readable and not _has_recent_notification(hire)):
             notify_other_member(address.pair, "guide_updated", {"hireId": str(hire.id)})
     return _commit_guide(hire)
 
@@ -127,6 +142,23 @@ def remove_entry(address: EntryAddress) -> GuideResponse:
     db.session.execute(delete(GuideEntry).filter_by(id=address.entry_id, hire_id=hire.id))
     publish_pair_event(address.pair, GuideUpdatedEvent(hire_id=hire.id))
     return _commit_guide(hire)
+
+
+def _is_partial_for(user: User, hire: Hire) -> bool:
+    """A helper whom the family reported keeps only what an emergency needs."""
+    return user.id == hire.helper_id and bool(
+        db.session.scalar(select(build_hidden_condition(hire.family_id, user.id)))
+    )
+
+
+def _require_correctable(pair: Pair) -> None:
+    """Apply every restriction of the pair except the family's own report."""
+    visibility = pair.shared_visibility
+    if visibility == "hidden":
+        visibility = (
+            "unavailable" if pair.reverse_visibility == "hidden" else pair.reverse_visibility
+        )
+    require_visible(visibility, pair.other_user.id)
 
 
 def _get_or_add_entry(address: EntryAddress, kind: GuideEntryKind) -> GuideEntry:
@@ -175,3 +207,13 @@ def _commit_guide(hire: Hire) -> GuideResponse:
 
 def _serialize_guide(entries: Sequence[GuideEntry]) -> GuideResponse:
     return GuideResponse(entries=[GuideEntryResponse.model_validate(entry) for entry in entries])
+
+
+def _serialize_partial_guide(entries: Sequence[GuideEntry]) -> GuideResponse:
+    withheld_values: dict[str, object] = {"age_years": None, "text": "", "text_translations": {}}
+    emergency_entries = [
+        entry if entry.kind == "contact" else entry.model_copy(update=withheld_values)
+        for entry in _serialize_guide(entries).entries
+        if entry.kind == "contact" or entry.allergies
+    ]
+    return GuideResponse(entries=emergency_entries, is_partial=True)

@@ -25,16 +25,18 @@ from waijai.services.chat_access import (
     LOCK_STATEMENT,
     lock_chat,
     lock_member_pair,
-    require_writable,
+    require_shared_writable,
 )
 from waijai.services.notifications import notify_other_member
 from waijai.services.offers import LockedOffer, close_offer, fetch_offer_page, require_open_offer
 from waijai.services.pagination import fetch_page
 from waijai.services.pairs import Pair, load_pair
+from waijai.services.reported_names import load_summaries_for_viewer
 from waijai.services.timeline import append_message
-from waijai.services.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.visibility import (
+    build_hidden_condition,
     build_visibility,
+    combine_visibilities,
     get_visibility,
 )
 
@@ -69,7 +71,7 @@ def lock_member_hire(user: User, hire_id: UUID) -> LockedHire:
 
 def lock_writable_hire(user: User, hire_id: UUID) -> LockedHire:
     locked = lock_member_hire(user, hire_id)
-    require_writable(locked.pair)
+    require_shared_writable(locked.pair)
     return locked
 
 
@@ -77,14 +79,24 @@ def list_hires(user: User, query: PageQuery) -> HirePage:
     """Return active hires before ended ones, each group newest first."""
     other_id = Hire.helper_id if user.role == "family" else Hire.family_id
     visibility = build_visibility(user.id, User)
+    is_reported = build_hidden_condition(User.id, user.id).label("is_reported")
     statement = (
-        select(Hire, User.id.label("other_id"), visibility.label("visibility"))
+        select(Hire, User.id.label("other_id"), visibility.label("visibility"), is_reported)
         .join(User, User.id == other_id)
         .where(Hire.build_member_condition(user.id), or_(IS_ACTIVE, visibility != "hidden"))
     )
     rows, next_cursor = fetch_page(statement, [IS_ACTIVE, Hire.started_at, Hire.id], query)
-    summaries = load_user_summaries(row.other_id for row in rows)
-    items = [_serialize_hire(row.Hire, summaries[row.other_id], row.visibility) for row in rows]
+    summaries = load_summaries_for_viewer(
+        user.id, {row.other_id: row.visibility == "hidden" for row in rows}
+    )
+    items = [
+        _serialize_hire(
+            row.Hire,
+            summaries[row.other_id],
+            combine_visibilities(row.visibility, is_reported=row.is_reported),
+        )
+        for row in rows
+    ]
     return HirePage(items=items, next_cursor=next_cursor)
 
 
@@ -118,7 +130,7 @@ def create_hire(locked: LockedOffer) -> HireResponse:
         if offer.notes:
             enqueue_job("translate_agreement", str(hire.id))
     db.session.commit()
-    return _serialize_hire(hire, load_user_summary(pair.other_user.id), pair.visibility)
+    return _serialize_pair_hire(pair, hire)
 
 
 def end_member_hire(user: User, hire: Hire) -> HireResponse:
@@ -126,7 +138,7 @@ def end_member_hire(user: User, hire: Hire) -> HireResponse:
     pair = load_pair(lock_chat(hire.offer.chat_id), user.id)
     _end_hire(pair, hire)
     db.session.commit()
-    return _serialize_hire(hire, load_user_summary(pair.other_user.id), pair.visibility)
+    return _serialize_pair_hire(pair, hire)
 
 
 def end_user_hires(user_id: UUID) -> None:
@@ -134,6 +146,13 @@ def end_user_hires(user_id: UUID) -> None:
     statement = select(Hire).where(Hire.build_member_condition(user_id), IS_ACTIVE)
     for hire in db.session.scalars(statement.order_by(Hire.id)).all():
         _end_hire(load_pair(lock_chat(hire.offer.chat_id), user_id), hire)
+
+
+def publish_hire_updates(*member_ids: UUID) -> None:
+    """Make both apps refetch each active hire of all `member_ids`, which froze or unfroze."""
+    conditions = map(Hire.build_member_condition, member_ids)
+    for hire in db.session.scalars(select(Hire).where(IS_ACTIVE, *conditions)):
+        _publish_hire(hire)
 
 
 def _end_hire(pair: Pair, hire: Hire) -> None:
@@ -148,10 +167,20 @@ def _end_hire(pair: Pair, hire: Hire) -> None:
 
 
 def _announce_hire(pair: Pair, hire: Hire, kind: Literal["hire_started", "hire_ended"]) -> None:
+    _publish_hire(hire)
+    notify_other_member(pair, kind, {"hireId": str(hire.id), "chatId": str(pair.chat.id)})
+
+
+def _publish_hire(hire: Hire) -> None:
     # Sent despite a block or a report: the helper's phone must cancel its reminders.
     for member_id in (hire.family_id, hire.helper_id):
         publish_event(member_id, HireUpdatedEvent(hire_id=hire.id, status=hire.status))
-    notify_other_member(pair, kind, {"hireId": str(hire.id), "chatId": str(pair.chat.id)})
+
+
+def _serialize_pair_hire(pair: Pair, hire: Hire) -> HireResponse:
+    other_id = pair.other_user.id
+    summaries = load_summaries_for_viewer(pair.actor.id, {other_id: pair.visibility == "hidden"})
+    return _serialize_hire(hire, summaries[other_id], pair.shared_visibility)
 
 
 def _serialize_hire(hire: Hire, other_user: UserSummary, visibility: Visibility) -> HireResponse:

@@ -29,9 +29,9 @@ from waijai.services.chat_access import (
     lock_user_pairs,
     require_writable,
 )
-from waijai.services.notifications import notify_other_member
+from waijai.services.notifications import create_notification, notify_other_member
 from waijai.services.pagination import fetch_page
-from waijai.services.pairs import Pair
+from waijai.services.pairs import Pair, publish_pair_event
 from waijai.services.timeline import append_message
 from waijai.services.user_summaries import load_user_summaries
 from waijai.services.visibility import build_visible_condition
@@ -156,15 +156,29 @@ def cancel_interview(locked: LockedInterview) -> InterviewResponse:
 
 
 def cancel_open_interview(pair: Pair) -> None:
-    """Cancel the chat's open interview, if any. The caller holds the chat's lock and commits."""
-    if interview := _find_open_interview(pair.chat):
-        _record_status(pair, interview, "cancelled")
+    """Cancel the chat's open interview in nobody's name. The caller holds the lock and commits."""
+    interview = _find_open_interview(pair.chat)
+    if interview is None:
+        return
+    interview.status = "cancelled"
+    append_message(pair, Message(kind="interview_answer", interview=interview, is_automatic=True))
+    # Sent despite a block or a report: both phones must cancel their reminders.
+    for member in (pair.actor, pair.other_user):
+        publish_event(member.id, InterviewUpdatedEvent(chat_id=pair.chat.id))
+    if pair.reverse_visibility != "hidden":
+        notify_of_cancellation(pair.other_user.id, pair.chat)
 
 
-def cancel_user_interviews(user_id: UUID) -> None:
-    """Cancel the open interview in each of the user's chats. The caller commits."""
-    for pair in lock_user_pairs(user_id, Interview.chat_id == Chat.id, _build_open_condition()):
+def cancel_user_interviews(user_id: UUID) -> list[Pair]:
+    """Cancel the user's open interviews and return their pairs. The caller commits."""
+    pairs = lock_user_pairs(user_id, Interview.chat_id == Chat.id, _build_open_condition())
+    for pair in pairs:
         cancel_open_interview(pair)
+    return pairs
+
+
+def notify_of_cancellation(user_id: UUID, chat: Chat) -> None:
+    create_notification(user_id, "interview_cancelled", data={"chatId": str(chat.id)})
 
 
 def _build_open_condition() -> ColumnElement[bool]:
@@ -198,7 +212,5 @@ def _record_status(pair: Pair, interview: Interview, status: InterviewStatus) ->
     interview.status = status
     kind = "interview" if status == "proposed" else "interview_answer"
     append_message(pair, Message(kind=kind, interview=interview))
-    # Sent despite a block or a report: both phones must cancel their reminders.
-    for member in (pair.actor, pair.other_user):
-        publish_event(member.id, InterviewUpdatedEvent(chat_id=pair.chat.id))
+    publish_pair_event(pair, InterviewUpdatedEvent(chat_id=pair.chat.id))
     notify_other_member(pair, NOTIFICATION_KINDS[status], {"chatId": str(pair.chat.id)})

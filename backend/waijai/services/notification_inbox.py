@@ -11,13 +11,17 @@ from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.auth_session import AuthSession
 from waijai.models.notification import Notification
+from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.notifications import (
     NotificationPage,
     NotificationResponse,
     NotificationsReadEvent,
 )
+from waijai.services.entitlements import is_paywalled
+from waijai.services.notifications import remove_paywalled_data
 from waijai.services.pagination import fetch_page
+from waijai.services.sessions import update_session
 from waijai.services.user_summaries import load_user_summaries
 from waijai.services.visibility import build_blocked_condition, build_hidden_condition
 
@@ -42,21 +46,22 @@ UNREAD_COUNT_STATEMENT = select(func.count()).select_from(
 )
 
 
-def fetch_notification_page(user_id: UUID, query: PageQuery) -> NotificationPage:
+def fetch_notification_page(user: User, query: PageQuery) -> NotificationPage:
     rows, next_cursor = fetch_page(
         INBOX_STATEMENT,
         [Notification.created_at, Notification.id],
         query,
-        parameters={"viewer_id": user_id},
+        parameters={"viewer_id": user.id},
     )
     notifications = [row.Notification for row in rows]
     actors = load_user_summaries({item.actor_id for item in notifications if item.actor_id})
+    is_withheld = is_paywalled(user)
     items = [
         NotificationResponse(
             id=item.id,
             kind=item.kind,
             actor=actors.get(item.actor_id),
-            data=item.data,
+            data=remove_paywalled_data(item.data) if is_withheld else item.data,
             is_read=item.is_read,
             created_at=item.created_at,
         )
@@ -92,8 +97,7 @@ def delete_notifications_past_retention() -> None:
 
 def save_push_token(auth_session: AuthSession, token: str) -> None:
     """Store the token on the session, so that signing out discards it."""
-    auth_session.push_token = token
-    db.session.commit()
+    update_session(auth_session, push_token=token)
 
 
 def _mark_read(user_id: UUID, *conditions: ColumnElement[bool]) -> None:

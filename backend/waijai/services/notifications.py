@@ -16,6 +16,9 @@ from waijai.services.pairs import Pair
 from waijai.services.user_summaries import load_user_summary
 from waijai.services.visibility import get_visibility
 
+# The text of a message or a task. It is stored, and withheld while the family is paywalled.
+PAYWALLED_DATA_KEYS = ("text", "title", "templateKey")
+
 INSERT_STATEMENT = insert(Notification)
 UPSERT_STATEMENT = INSERT_STATEMENT.on_conflict_do_update(
     index_elements=["user_id", "actor_id"],
@@ -41,11 +44,21 @@ def create_notification(
 def notify_other_member(pair: Pair, kind: NotificationKind, data: dict[str, str]) -> None:
     """`create_notification` for a pair that is already loaded."""
     if pair.is_actor_visible:
-        _send_notification(pair.other_user, kind, pair.actor.id, data)
+        is_paywalled = pair.is_paywalled(pair.other_user)
+        _send_notification(pair.other_user, kind, pair.actor.id, data, is_paywalled=is_paywalled)
+
+
+def remove_paywalled_data(data: dict[str, str]) -> dict[str, str]:
+    return {key: value for key, value in data.items() if key not in PAYWALLED_DATA_KEYS}
 
 
 def _send_notification(
-    user: User, kind: NotificationKind, actor_id: UUID | None, data: dict[str, str]
+    user: User,
+    kind: NotificationKind,
+    actor_id: UUID | None,
+    data: dict[str, str],
+    *,
+    is_paywalled: bool = False,
 ) -> None:
     user_id = user.id
     response = NotificationResponse(
@@ -59,6 +72,8 @@ def _send_notification(
     values = response.model_dump(by_alias=False, exclude={"actor"})
     db.session.execute(UPSERT_STATEMENT, values | {"user_id": user_id, "actor_id": actor_id})
 
+    if is_paywalled:
+        response.data = remove_paywalled_data(data)
     publish_event(user_id, NotificationNewEvent(notification=response))
     if _is_push_enabled(user, kind):
         payload = PushEvent(user_id=user_id, notification=response).model_dump(mode="json")
@@ -70,6 +85,6 @@ def _is_push_enabled(user: User, kind: NotificationKind) -> bool:
         return False
     if kind in ("message", "missed_call"):
         return user.notify_messages
-    if kind.startswith(("task_", "guide_")):
+    if kind.startswith(("task", "guide_")):
         return user.notify_tasks
     return kind == "warning" or user.notify_matches

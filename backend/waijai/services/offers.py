@@ -117,7 +117,7 @@ def withdraw_open_offer(pair: Pair) -> None:
     """Withdraw the open offer, whoever sent it. The caller holds the chat's lock and commits."""
     offer = _find_latest_offer(pair.chat)
     if offer is not None and offer.status == "sent":
-        close_offer(pair, offer, "withdrawn")
+        close_offer(pair, offer, "withdrawn", is_automatic=True)
 
 
 def withdraw_user_offers(user_id: UUID) -> None:
@@ -132,9 +132,11 @@ def require_open_offer(locked: LockedOffer) -> None:
         raise _build_conflict("offer_not_open", current_offer)
 
 
-def close_offer(pair: Pair, offer: Offer, status: OfferStatus) -> None:
+def close_offer(
+    pair: Pair, offer: Offer, status: OfferStatus, *, is_automatic: bool = False
+) -> None:
     offer.status = status
-    append_message(pair, Message(kind="offer_answer", offer=offer))
+    append_message(pair, Message(kind="offer_answer", offer=offer, is_automatic=is_automatic))
     _publish_offer(pair, offer)
 
 

@@ -54,7 +54,8 @@ class Pair:
     @property
     def shared_visibility(self) -> Visibility:
         """The actor's access to records that both members read, such as tasks."""
-        return combine_visibilities(self.visibility, self.reverse_visibility)
+        is_reported = self.reverse_visibility == "hidden"
+        return combine_visibilities(self.visibility, is_reported=is_reported)
 
     def is_paywalled(self, member: User) -> bool:
         return self.is_family_paywalled and member.id == self.chat.family_id

@@ -2,14 +2,12 @@
 
 from sqlalchemy import select
 
-from waijai.enums import ReportDecision
+from waijai.enums import ReportDecision, ReportReason
 from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.report import Report
 from waijai.models.user import User
-from waijai.schemas.reports import (
-    ReportDecisionInput,
-)
+from waijai.schemas.reports import ReportDecisionInput
 from waijai.services.audit import record_audit_entry
 from waijai.services.notifications import create_notification
 from waijai.services.suspensions import lift_suspension, lock_user, suspend_user
@@ -35,18 +33,20 @@ def close_reports(admin: User, target: User, decision_input: ReportDecisionInput
         report.status = "dismissed" if decision == "dismiss" else "actioned"
         report.decision = decision
 
-    _apply_decision(admin, target, decision, last_report)
+    _apply_decision(admin, target, decision, decision_input.warning_reason or last_report.reason)
     if target.suspension_source == "automatic" and len(seen_reports) == len(open_reports):
         lift_suspension(target, admin=None)
     db.session.commit()
 
 
-def _apply_decision(admin: User, target: User, decision: ReportDecision, report: Report) -> None:
+def _apply_decision(
+    admin: User, target: User, decision: ReportDecision, reason: ReportReason
+) -> None:
     if decision == "suspend":
         suspend_user(target, admin)
     elif decision == "warn":
         record_audit_entry(admin, "user_warned", target.id)
         if target.status != "deleted":
-            create_notification(target.id, "warning", data={"reason": report.reason})
+            create_notification(target.id, "warning", data={"reason": reason})
     else:
         record_audit_entry(admin, "reports_dismissed", target.id)

@@ -16,10 +16,13 @@ from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.blocks import VisibilityUpdatedEvent
 from waijai.schemas.reports import EvidenceMessage, ReportInput
-from waijai.services.calls import end_chat_calls
+from waijai.services.blocks import close_open_requests
 from waijai.services.chat_access import lock_pair_chat
+from waijai.services.hires import publish_hire_updates
+from waijai.services.pairs import load_pair
 from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.suspensions import lock_user, suspend_user
+from waijai.services.user_summaries import load_user_summary
 
 REPORT_RATE_LIMIT = "20/day"
 EVIDENCE_MESSAGE_COUNT = 50
@@ -56,12 +59,14 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
             details=report_input.details,
             evidence=_copy_last_messages(chat, target) if chat else [],
             job_post_text=_copy_job_post_text(report_input.job_post_id, target),
+            target_name=load_user_summary(target.id).display_name,
         )
     )
     reporter_count = _count_qualifying_reporters(target)
 
     if chat is not None:
-        end_chat_calls(chat)
+        close_open_requests(load_pair(chat, reporter.id))
+        publish_hire_updates(reporter.id, target.id)
     publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
     # Only a new reporter suspends, so that a repeated report cannot undo an admin's reinstatement.
     is_urgent = reporter_count > previous_reporter_count and reporter_count >= URGENT_REPORTER_COUNT
@@ -77,6 +82,7 @@ def unhide_target(reporter: User, target: User) -> None:
         .filter_by(reporter_id=reporter.id, target_user_id=target.id)
         .values(is_hiding_target=False)
     )
+    publish_hire_updates(reporter.id, target.id)
     publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
     db.session.commit()
 
@@ -101,7 +107,7 @@ def _count_qualifying_reporters(target: User) -> int:
 def _copy_last_messages(chat: Chat, target: User) -> list[dict[str, Any]]:
     messages = db.session.scalars(
         select(Message)
-        .filter_by(chat_id=chat.id)
+        .filter_by(chat_id=chat.id, is_automatic=False)
         .order_by(Message.sequence_number.desc())
         .limit(EVIDENCE_MESSAGE_COUNT)
     ).all()

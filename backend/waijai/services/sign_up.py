@@ -1,17 +1,16 @@
 """Creates accounts."""
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select
 
 from waijai.clock import get_current_time
 from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
-from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.auth import SignUpInput
+from waijai.services.carry_over import carry_over_deleted_accounts
 from waijai.services.email_codes import lock_email
-from waijai.services.keyed_hashes import compute_keyed_hash
 
 
 def find_user_by_email(email: str) -> User | None:
@@ -30,15 +29,9 @@ def create_member(email: str, sign_up: SignUpInput) -> User:
     db.session.add(user)
     db.session.flush()
 
-    email_hash = compute_keyed_hash("email", email)
-    if user.role == "family":
-        db.session.add(
-            FamilyProfile(user_id=user.id, free_views_used=_count_used_free_views(email_hash))
-        )
-    else:
-        db.session.add(HelperProfile(user_id=user.id))
-    for deleted_user in db.session.scalars(select(User).filter_by(email_hash=email_hash)).all():
-        _transfer_moderation_state(deleted_user, user)
+    profile_model = FamilyProfile if user.role == "family" else HelperProfile
+    db.session.add(profile_model(user_id=user.id))
+    carry_over_deleted_accounts(user, email)
     return user
 
 
@@ -48,23 +41,3 @@ def create_admin_user(email: str) -> None:
         raise ConflictError("email_taken", f"email={email} already has a {user.role} account")
     db.session.add(User(email=email, role="admin", ui_lang="en", chat_lang="en"))
     db.session.commit()
-
-
-def _count_used_free_views(email_hash: str) -> int:
-    statement = select(func.max(FamilyProfile.free_views_used)).join(User)
-    return db.session.scalar(statement.where(User.email_hash == email_hash)) or 0
-
-
-def _transfer_moderation_state(deleted_user: User, new_user: User) -> None:
-    """Move open reports and a suspension, so that deleting an account does not clear them."""
-    open_report_ids = db.session.scalars(
-        update(Report)
-        .filter_by(target_user_id=deleted_user.id, status="open")
-        .values(target_user_id=new_user.id)
-        .returning(Report.id)
-    ).all()
-    source = deleted_user.suspension_source
-    if source == "admin" or (source == "automatic" and open_report_ids):
-        new_user.status = "suspended"
-        new_user.suspension_source = source
-    deleted_user.suspension_source = None

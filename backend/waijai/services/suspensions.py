@@ -4,7 +4,8 @@ from waijai.extensions import db
 from waijai.models.user import User
 from waijai.services.audit import record_audit_entry
 from waijai.services.calls import end_user_calls
-from waijai.services.interviews import cancel_user_interviews
+from waijai.services.hires import publish_hire_updates
+from waijai.services.interviews import cancel_user_interviews, notify_of_cancellation
 from waijai.services.sessions import disconnect_user
 
 
@@ -22,9 +23,12 @@ def suspend_user(user: User, admin: User | None) -> None:
     user.suspension_source = "admin" if admin else "automatic"
     record_audit_entry(admin, "user_suspended", user.id)
     if user.status == "active":
-        # Precedes the status change, which would suppress the other members' notifications.
-        cancel_user_interviews(user.id)
+        # Precedes the status change, which would suppress the other members' events.
+        for pair in cancel_user_interviews(user.id):
+            notify_of_cancellation(user.id, pair.chat)
         user.status = "suspended"
+        user.is_status_mail_due = True
+        publish_hire_updates(user.id)
         end_user_calls(user.id)
         disconnect_user(user.id)
 
@@ -35,3 +39,5 @@ def lift_suspension(user: User, admin: User | None) -> None:
     record_audit_entry(admin, "user_reinstated", user.id)
     if user.status == "suspended":
         user.status = "active"
+        user.is_status_mail_due = True
+        publish_hire_updates(user.id)

@@ -26,7 +26,7 @@ from waijai.schemas.tasks import (
 from waijai.services.chat_access import (
     LOCK_STATEMENT,
     lock_member_pair,
-    require_writable,
+    require_shared_writable,
 )
 from waijai.services.hires import IS_IN_CHAT, LockedHire
 from waijai.services.notifications import notify_other_member
@@ -55,7 +55,7 @@ class LockedTask(LockedHire):
 
 def lock_writable_task(user: User, task_id: UUID) -> LockedTask:
     pair = lock_member_pair(user, TASK_LOCK_STATEMENT, task_id)
-    require_writable(pair)
+    require_shared_writable(pair)
     row = db.session.execute(TASK_WITH_HIRE_STATEMENT, {"task_id": task_id}).first()
     if row is None:
         raise NotFoundError(f"task_id={task_id} was deleted while the chat was locked")

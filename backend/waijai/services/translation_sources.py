@@ -23,10 +23,11 @@ from waijai.models.user import User
 from waijai.schemas.translations import TranslationSource
 from waijai.services.chat_access import get_member_chat
 from waijai.services.chats import find_pair_chat
-from waijai.services.guides import get_readable_entry
+from waijai.services.guides import get_fully_readable_entry, get_readable_entry
 from waijai.services.hires import get_member_hire
 from waijai.services.job_posts import get_visible_job_post
 from waijai.services.reference_lists import get_readable_reference
+from waijai.services.visibility import require_reachable
 
 Record = TypeVar("Record", bound=Base)
 
@@ -62,8 +63,8 @@ def _load_family_profile(user: User, family_id: UUID) -> FamilyProfile:
     profile = _get_record(FamilyProfile, family_id)
     if user.id == family_id:
         return profile
-    if chat := find_pair_chat(family_id, user.id):
-        get_member_chat(user, chat.id)
+    if find_pair_chat(family_id, user.id) is not None:
+        require_reachable(user.id, family_id)
         return profile
     open_post_id = db.session.scalar(
         select(JobPost.id).filter_by(family_id=family_id, status="open").limit(1)
@@ -116,7 +117,7 @@ TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
         GuideEntry.allergies, GuideEntry.allergies_translations, get_readable_entry
     ),
     "guide_text": TranslatableColumn(
-        GuideEntry.text, GuideEntry.text_translations, get_readable_entry
+        GuideEntry.text, GuideEntry.text_translations, get_fully_readable_entry
     ),
     "reference_text": TranslatableColumn(
         Reference.text, Reference.text_translations, get_readable_reference

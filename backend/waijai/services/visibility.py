@@ -59,14 +59,12 @@ def build_visibility(viewer_id: UserIdExpression, other: type[User]) -> ColumnEl
     )
 
 
-def combine_visibilities(visibility: Visibility, reverse_visibility: Visibility) -> Visibility:
-    """Return the viewer's access to what both users change, given the view of each.
+def combine_visibilities(visibility: Visibility, *, is_reported: bool) -> Visibility:
+    """Return the viewer's access to the records that both users change.
 
-    The other user's report reads as "unavailable", as a suspension does, so it gives no reason.
+    `is_reported` by the other user reads as "unavailable", like a suspension, to give no reason.
     """
-    if visibility == "visible" and reverse_visibility == "hidden":
-        return "unavailable"
-    return visibility
+    return "unavailable" if visibility == "visible" and is_reported else visibility
 
 
 VISIBILITY_STATEMENT = select(build_visibility(bindparam("viewer_id"), User)).where(

@@ -7,6 +7,8 @@ export const REPORT_REASONS = [
   "fraud",
   "unsafe_behaviour",
   "fake_profile",
+  "unpaid_wages",
+  "withheld_documents",
   "other",
 ] as const;
 

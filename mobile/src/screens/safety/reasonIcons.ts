@@ -6,5 +6,7 @@ export const REASON_ICONS: Record<ReportReason, IconName> = {
   fraud: "cash-outline",
   unsafe_behaviour: "warning-outline",
   fake_profile: "person-outline",
+  unpaid_wages: "wallet-outline",
+  withheld_documents: "id-card-outline",
   other: "ellipsis-horizontal",
 };

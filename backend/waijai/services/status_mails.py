@@ -1,0 +1,79 @@
+"""The mail about a suspension or a reinstatement. A suspended user gets no push."""
+
+import logging
+
+from sqlalchemy import select, update
+
+from waijai.adapters.interfaces import AdapterUnavailableError
+from waijai.context import get_adapters, get_settings
+from waijai.enums import UiLanguage, UserStatus
+from waijai.extensions import db
+from waijai.models.user import User
+
+logger = logging.getLogger(__name__)
+
+# The subject and the body.
+SUSPENSION_TEXTS: dict[UiLanguage, tuple[str, str]] = {
+    "en": (
+        "Your Waijai account is suspended",
+        "Any interviews that you had planned are cancelled.\nTo appeal, write to {email}.",
+    ),
+    "th": (
+        "บัญชี Waijai ของคุณถูกระงับ",
+        "นัดสัมภาษณ์ที่คุณมีอยู่ถูกยกเลิกแล้ว\nหากต้องการอุทธรณ์ โปรดเขียนถึง {email}",
+    ),
+    "ja": (
+        "Waijaiアカウントが停止されました",
+        "予定されていた面談はキャンセルされました。\n異議がある場合は {email} までご連絡ください。",
+    ),
+    "zh": ("您的 Waijai 账号已被暂停", "您已安排的面试均已取消。\n如需申诉，请写信至 {email}。"),
+    "fr": (
+        "Votre compte Waijai est suspendu",
+        "Vos entretiens prévus sont annulés.\nPour contester, écrivez à {email}.",
+    ),
+    "my": (
+        "သင့် Waijai အကောင့်ကို ဆိုင်းငံ့ထားပါသည်",
+        "စီစဉ်ထားသော အင်တာဗျူးများကို ပယ်ဖျက်လိုက်ပါပြီ။\nအယူခံရန် {email} သို့ စာရေးပါ။",
+    ),
+    "lo": (
+        "ບັນຊີ Waijai ຂອງທ່ານຖືກລະງັບ",
+        "ນັດສຳພາດທີ່ທ່ານມີຢູ່ຖືກຍົກເລີກແລ້ວ.\nຖ້າຕ້ອງການອຸທອນ ກະລຸນາຂຽນຫາ {email}.",
+    ),
+}
+REINSTATEMENT_TEXTS: dict[UiLanguage, tuple[str, str]] = {
+    "en": ("Your Waijai account is active again", "Open Waijai and sign in to continue."),
+    "th": ("บัญชี Waijai ของคุณใช้งานได้อีกครั้งแล้ว", "เปิด Waijai แล้วเข้าสู่ระบบเพื่อใช้งานต่อ"),
+    "ja": ("Waijaiアカウントの停止が解除されました", "Waijaiを開いてログインしてください。"),
+    "zh": ("您的 Waijai 账号已恢复", "请打开 Waijai 并登录以继续使用。"),
+    "fr": ("Votre compte Waijai est de nouveau actif", "Ouvrez Waijai et connectez-vous."),
+    "my": ("သင့် Waijai အကောင့်ကို ပြန်သုံးနိုင်ပါပြီ", "Waijai ကို ဖွင့်ပြီး အကောင့်ဝင်ပါ။"),
+    "lo": ("ບັນຊີ Waijai ຂອງທ່ານໃຊ້ງານໄດ້ອີກແລ້ວ", "ເປີດ Waijai ແລ້ວເຂົ້າສູ່ລະບົບເພື່ອໃຊ້ງານຕໍ່."),
+}
+TEXTS_BY_STATUS: dict[UserStatus, dict[UiLanguage, tuple[str, str]]] = {
+    "suspended": SUSPENSION_TEXTS,
+    "active": REINSTATEMENT_TEXTS,
+}
+
+
+def send_due_status_mails() -> None:
+    """Mail each user whose status changed. A mail that fails stays due for the next run."""
+    recipients = db.session.execute(
+        select(User.id, User.email, User.status, User.ui_lang).where(
+            User.is_status_mail_due, User.status != "deleted"
+        )
+    ).all()
+    # Ends the transaction, which releases its connection while the mail server works.
+    db.session.commit()
+    for user_id, email, status, language in recipients:
+        subject, body = TEXTS_BY_STATUS[status][language]
+        body = body.format(email=get_settings().operator_email)
+        try:
+            get_adapters().mailer.send_mail(email, subject, body)
+        except AdapterUnavailableError as error:
+            logger.warning("status mail for user_id=%s failed: %s", user_id, error)
+            continue
+        # A status that changed during the send keeps its own mail due.
+        db.session.execute(
+            update(User).filter_by(id=user_id, status=status).values(is_status_mail_due=False)
+        )
+        db.session.commit()
