@@ -48,9 +48,6 @@ class InvalidInputError(ApiError):
 class RateLimitError(ApiError):
     status = 429
 
-    def __init__(self, message: str) -> None:
-        super().__init__("too_many_requests", message)
-
 
 class BadGatewayError(ApiError):
     status = 502

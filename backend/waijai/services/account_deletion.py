@@ -79,6 +79,7 @@ def delete_account(user: User) -> None:
     user.deleted_at = get_current_time()
     user.email_hash = compute_keyed_hash("email", user.email)
     user.email = user.google_subject = user.terms_accepted_at = None
+    user.is_status_mail_due = False
     user.ui_lang = user.chat_lang = "en"
     for chat in chats:
         publish_event(chat.get_other_user_id(user.id), VisibilityUpdatedEvent(user_id=user.id))

@@ -15,7 +15,10 @@ from waijai.schemas.chats import ChatDetail, ChatInput
 from waijai.services.chat_list import build_chat_detail
 from waijai.services.entitlements import get_entitlement, require_entitlement
 from waijai.services.job_posts import get_visible_job_post
+from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.visibility import require_reachable
+
+NEW_CHAT_RATE_LIMIT = "50/day"
 
 
 def open_chat(user: User, chat_input: ChatInput) -> ChatDetail:
@@ -64,6 +67,8 @@ def _open_job_post_chat(helper: User, job_post_id: UUID) -> Chat:
 
 def _insert_chat(**values: UUID) -> Chat:
     """Insert the chat, or return the one that a concurrent request inserted for the pair."""
+    creator_id = str(values["created_by"])
+    consume_rate_limit(NEW_CHAT_RATE_LIMIT, "new_chats", creator_id, error_code="daily_chat_limit")
     return db.session.scalars(
         insert(Chat)
         .values(values)

@@ -32,12 +32,15 @@ from waijai.services.chat_access import (
 from waijai.services.notifications import create_notification, notify_other_member
 from waijai.services.pagination import fetch_page
 from waijai.services.pairs import Pair, publish_pair_event
+from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.timeline import append_message
 from waijai.services.user_summaries import load_user_summaries
 from waijai.services.visibility import build_visible_condition
 
 INTERVIEW_DURATION = timedelta(hours=1)
 MAX_LEAD_TIME = timedelta(days=90)
+# For each member of each chat.
+PROPOSAL_RATE_LIMIT = "10/day"
 OPEN_STATUSES: tuple[InterviewStatus, ...] = ("proposed", "scheduled")
 NOTIFICATION_KINDS: dict[InterviewStatus, NotificationKind] = {
     "proposed": "interview_proposed",
@@ -108,6 +111,8 @@ def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewR
         _require_upcoming_time(time)
     if open_interview := _find_open_interview(chat):
         raise ConflictError("interview_already_open", f"interview_id={open_interview.id} is open")
+    identifiers = ("interviews", str(chat.id), str(pair.actor.id))
+    consume_rate_limit(PROPOSAL_RATE_LIMIT, *identifiers, error_code="daily_interview_limit")
 
     interview = Interview(
         id=interview_input.id,

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.enums import JobPostStatus
-from waijai.errors import NotFoundError
+from waijai.errors import ConflictError, NotFoundError
 from waijai.extensions import db
 from waijai.models.job_post import JobPost
 from waijai.models.user import User
@@ -15,6 +15,11 @@ from waijai.schemas.job_posts import JobPostInput, JobPostPage, JobPostResponse,
 from waijai.services.entitlements import require_entitlement
 from waijai.services.job_board import get_board_post
 from waijai.services.pagination import fetch_page
+from waijai.services.rate_limits import consume_rate_limit
+
+MAX_OPEN_POST_COUNT = 10
+# Bounds deleting and posting again, which would keep a post at the top of the job board.
+NEW_POST_RATE_LIMIT = "20/day"
 
 
 def get_visible_job_post(user: User, job_post_id: UUID) -> JobPost:
@@ -54,7 +59,10 @@ def fetch_own_job_posts(user: User, query: PageQuery) -> JobPostPage:
 def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
     """Create the post. A retry with the same id applies its values to the existing post."""
     values = post_input.model_dump(by_alias=False)
-    db.session.execute(insert(JobPost).values(family_id=user.id, **values).on_conflict_do_nothing())
+    statement = insert(JobPost).values(family_id=user.id, **values).on_conflict_do_nothing()
+    if db.session.scalar(statement.returning(JobPost.id)) is not None:
+        _require_open_post_capacity(user, post_input.id)
+        consume_rate_limit(NEW_POST_RATE_LIMIT, "job_posts", str(user.id), error_code="daily_post_limit")
     return edit_job_post(lock_own_job_post(user, post_input.id), post_input)
 
 
@@ -73,6 +81,8 @@ def change_job_post_status(user: User, job_post: JobPost, status: JobPostStatus)
     """Close or reopen the post. Closing is always free."""
     if status == "open":
         require_entitlement(user)
+        if job_post.status != "open":
+            _require_open_post_capacity(user, job_post.id)
     job_post.status = status
     db.session.commit()
     return job_post
@@ -81,3 +91,14 @@ def change_job_post_status(user: User, job_post: JobPost, status: JobPostStatus)
 def remove_job_post(job_post: JobPost) -> None:
     db.session.delete(job_post)
     db.session.commit()
+
+
+def _require_open_post_capacity(family: User, job_post_id: UUID) -> None:
+    """Check that `job_post_id` may open. The lock orders the family's concurrent requests."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"job_posts:{family.id}"))))
+    statement = select(func.count()).where(
+        JobPost.family_id == family.id, JobPost.status == "open", JobPost.id != job_post_id
+    )
+    if db.session.execute(statement).scalar_one() >= MAX_OPEN_POST_COUNT:
+        message = f"the family has MAX_OPEN_POST_COUNT={MAX_OPEN_POST_COUNT} open posts"
+        raise ConflictError("open_post_limit", message)

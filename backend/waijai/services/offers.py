@@ -25,8 +25,11 @@ from waijai.services.chat_access import (
 from waijai.services.notifications import notify_other_member
 from waijai.services.pagination import fetch_page
 from waijai.services.pairs import Pair, publish_pair_event
+from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.timeline import append_message
 
+# For each member of each chat. Counter-offers count too.
+OFFER_RATE_LIMIT = "20/day"
 REFUSAL_NOTIFICATIONS: dict[OfferStatus, NotificationKind] = {
     "declined": "offer_declined",
     "withdrawn": "offer_withdrawn",
@@ -164,6 +167,8 @@ def _find_latest_offer(chat: Chat) -> Offer | None:
 
 
 def _store_offer(pair: Pair, offer: Offer) -> OfferResponse:
+    identifiers = ("offers", str(pair.chat.id), str(pair.actor.id))
+    consume_rate_limit(OFFER_RATE_LIMIT, *identifiers, error_code="daily_offer_limit")
     offer.chat_id = pair.chat.id
     offer.from_id = pair.actor.id
     db.session.add(offer)

@@ -8,7 +8,7 @@ from waijai.extensions import limiter
 from waijai.redis_guard import redis_breaker
 
 
-def consume_rate_limit(limit: str, *identifiers: str) -> None:
+def consume_rate_limit(limit: str, *identifiers: str, error_code: str = "too_many_requests") -> None:
     """Count one use of `limit`, such as "120/minute", and raise once it is exhausted."""
     try:
         with redis_breaker.guard_call():
@@ -17,4 +17,4 @@ def consume_rate_limit(limit: str, *identifiers: str) -> None:
         # A Redis outage must not fail writes.
         return
     if not is_allowed:
-        raise RateLimitError(f"{identifiers[0]} exceeds limit={limit}")
+        raise RateLimitError(error_code, f"{identifiers[0]} exceeds limit={limit}")

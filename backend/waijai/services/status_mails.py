@@ -58,13 +58,13 @@ TEXTS_BY_STATUS: dict[UserStatus, dict[UiLanguage, tuple[str, str]]] = {
 def send_due_status_mails() -> None:
     """Mail each user whose status changed. A mail that fails stays due for the next run."""
     recipients = db.session.execute(
-        select(User.id, User.email, User.status, User.ui_lang).where(
-            User.is_status_mail_due, User.status != "deleted"
-        )
+        select(User.id, User.email, User.status, User.ui_lang).where(User.is_status_mail_due)
     ).all()
     # Ends the transaction, which releases its connection while the mail server works.
     db.session.commit()
     for user_id, email, status, language in recipients:
+        if email is None:
+            continue
         subject, body = TEXTS_BY_STATUS[status][language]
         body = body.format(email=get_settings().operator_email)
         try:

@@ -34,6 +34,8 @@ from waijai.services.pairs import Pair, publish_pair_event
 from waijai.services.task_lists import build_task_response, get_latest_tick_date
 
 MAX_STORED_CLIENT_IDS = 50
+# Recurring tasks and unfinished one-time tasks of one hire.
+MAX_OPEN_TASK_COUNT = 200
 
 TASK_LOCK_STATEMENT = (
     LOCK_STATEMENT.join(Hire, IS_IN_CHAT)
@@ -71,6 +73,7 @@ def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
         return build_task_response(stored_task)
 
     _require_active_hire(hire)
+    _require_task_capacity(hire)
     task = Task(
         id=task_input.id,
         hire_id=hire.id,
@@ -188,6 +191,13 @@ def _get_last_tap_time(task: Task, completion: TaskCompletion) -> datetime:
 def _require_active_hire(hire: Hire) -> None:
     if hire.status == "ended":
         raise ConflictError("hire_ended", f"hire_id={hire.id} has ended; its tasks are read-only")
+
+
+def _require_task_capacity(hire: Hire) -> None:
+    statement = select(func.count()).where(Task.hire_id == hire.id, Task.completed_on.is_(None))
+    if db.session.execute(statement).scalar_one() >= MAX_OPEN_TASK_COUNT:
+        message = f"hire_id={hire.id} has MAX_OPEN_TASK_COUNT={MAX_OPEN_TASK_COUNT} open tasks"
+        raise ConflictError("open_task_limit", message)
 
 
 def _build_column_values(fields: TaskFields) -> dict[str, Any]:
