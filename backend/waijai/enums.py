@@ -62,4 +62,5 @@ NotificationKind = Literal[
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened",
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
     "guide_updated", "reference_received", "warning",
+    "tasks_changed", "interview_auto_cancelled", "reinstated",
 ]  # fmt: skip

@@ -183,7 +183,7 @@ def cancel_user_interviews(user_id: UUID) -> list[Pair]:
 
 
 def notify_of_cancellation(user_id: UUID, chat: Chat) -> None:
-    create_notification(user_id, "interview_cancelled", data={"chatId": str(chat.id)})
+    create_notification(user_id, "interview_auto_cancelled", data={"chatId": str(chat.id)})
 
 
 def _build_open_condition() -> ColumnElement[bool]:

@@ -62,7 +62,9 @@ def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
     statement = insert(JobPost).values(family_id=user.id, **values).on_conflict_do_nothing()
     if db.session.scalar(statement.returning(JobPost.id)) is not None:
         _require_open_post_capacity(user, post_input.id)
-        consume_rate_limit(NEW_POST_RATE_LIMIT, "job_posts", str(user.id), error_code="daily_post_limit")
+        consume_rate_limit(
+            NEW_POST_RATE_LIMIT, "job_posts", str(user.id), error_code="daily_post_limit"
+        )
     return edit_job_post(lock_own_job_post(user, post_input.id), post_input)
 
 

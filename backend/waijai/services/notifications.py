@@ -87,4 +87,4 @@ def _is_push_enabled(user: User, kind: NotificationKind) -> bool:
         return user.notify_messages
     if kind.startswith(("task", "guide_")):
         return user.notify_tasks
-    return kind == "warning" or user.notify_matches
+    return kind in ("warning", "reinstated") or user.notify_matches

@@ -8,7 +8,9 @@ from waijai.extensions import limiter
 from waijai.redis_guard import redis_breaker
 
 
-def consume_rate_limit(limit: str, *identifiers: str, error_code: str = "too_many_requests") -> None:
+def consume_rate_limit(
+    limit: str, *identifiers: str, error_code: str = "too_many_requests"
+) -> None:
     """Count one use of `limit`, such as "120/minute", and raise once it is exhausted."""
     try:
         with redis_breaker.guard_call():

@@ -6,6 +6,7 @@ from waijai.services.audit import record_audit_entry
 from waijai.services.calls import end_user_calls
 from waijai.services.hires import publish_hire_updates
 from waijai.services.interviews import cancel_user_interviews, notify_of_cancellation
+from waijai.services.notifications import create_notification
 from waijai.services.sessions import disconnect_user
 
 
@@ -41,3 +42,4 @@ def lift_suspension(user: User, admin: User | None) -> None:
         user.status = "active"
         user.is_status_mail_due = True
         publish_hire_updates(user.id)
+        create_notification(user.id, "reinstated")

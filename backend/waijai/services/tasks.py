@@ -29,9 +29,9 @@ from waijai.services.chat_access import (
     require_shared_writable,
 )
 from waijai.services.hires import IS_IN_CHAT, LockedHire
-from waijai.services.notifications import notify_other_member
 from waijai.services.pairs import Pair, publish_pair_event
 from waijai.services.task_lists import build_task_response, get_latest_tick_date
+from waijai.services.task_notifications import notify_of_task_change
 
 MAX_STORED_CLIENT_IDS = 50
 # Recurring tasks and unfinished one-time tasks of one hire.
@@ -238,4 +238,4 @@ def _announce_change(
     data = {"hireId": str(task.hire_id), "taskId": str(task.id), "title": task.title}
     if task.template_key is not None:
         data["templateKey"] = task.template_key
-    notify_other_member(pair, kind, data)
+    notify_of_task_change(pair, kind, data)

@@ -43,10 +43,13 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   task_deleted: { ...TASK, icon: "trash", tone: "neutral" },
   task_done: { ...TASK, icon: "checkmark-circle", tone: "success" },
   task_reopened: { ...TASK, icon: "refresh-circle", tone: "warning" },
+  tasks_changed: { ...TASK, icon: "list", tone: "cleaning" },
   interview_proposed: { ...INTERVIEW, tone: "primary" },
   interview_scheduled: { ...INTERVIEW, tone: "success" },
   interview_declined: { ...INTERVIEW, tone: "neutral" },
   interview_cancelled: { ...INTERVIEW, tone: "neutral" },
+  interview_auto_cancelled: { ...INTERVIEW, tone: "neutral" },
+  reinstated: { screen: "Safety", channel: "updates", icon: "checkmark-circle", tone: "success" },
   warning: { screen: "Safety", channel: "updates", icon: "warning", tone: "danger" },
 };
 
@@ -72,8 +75,10 @@ export function describeNotification(
 }
 
 function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
-  const { text = "", title = "", templateKey, reason = "" } = data;
-  if (kind === "message") return text;
+  const { text, title = "", templateKey, reason = "" } = data;
+  // The server withholds `text` and `title` from a paywalled family.
+  if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
+  if (kind.startsWith("task_") && title === "") return t("notifications.bodies.tasks_changed");
   return t(`notifications.bodies.${kind}`, {
     task: getTaskTitle(t, { title, templateKey }),
     reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
