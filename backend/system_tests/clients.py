@@ -9,7 +9,9 @@ import requests
 
 from system_tests.processes import wait_until
 from system_tests.socket_client import SOCKET_ERRORS, SocketClient
-from tests.factories.pairs import save_record
+from tests.factories.pairs import create_chat, save_record
+from tests.factories.users import HelperFactory, SubscriberFactory
+from tests.support.metrics import parse_metric
 from waijai.models.auth_session import AuthSession
 
 TIMEOUT_SECONDS = 30
@@ -42,8 +44,13 @@ def create_client(cluster, user, url=None):
     return HttpClient(cluster, jwt.encode({"sid": str(auth_session.id)}, key, "HS256"), url)
 
 
+def fetch_metric(server_url, name, **labels):
+    exposition_text = requests.get(f"{server_url}/metrics", timeout=TIMEOUT_SECONDS).text
+    return parse_metric(exposition_text, name, **labels)
+
+
 def read_sign_in_code(cluster, email):
-    mail = [message for message in cluster.mailbox.messages if message["To"] == email][-1]
+    mail = [message for message in cluster.smtp.messages if message["To"] == email][-1]
     return re.search(r"\d{6}", mail.get_body().get_content())[0]
 
 
@@ -76,10 +83,13 @@ class ChatClient:
     def build_message(self, text):
         return {"chatId": self.chat_id, "clientId": str(uuid4()), "text": text}
 
-    def emit_message(self, payload):
+    def emit_event(self, event_name, payload):
         if self._socket is None:
             self.connect()
-        return self._socket.emit("message.send", payload)
+        return self._socket.emit(event_name, payload)
+
+    def emit_message(self, payload):
+        return self.emit_event("message.send", payload)
 
     def send_message(self, text):
         payload = self.build_message(text)
@@ -133,3 +143,21 @@ class ChatClient:
 
     def _store_message(self, message):
         self.messages_by_number[message["sequenceNumber"]] = message
+
+
+@contextlib.contextmanager
+def connect_pair(cluster, family_url, helper_url):
+    """Provide the connected chat clients of a new family and a new helper."""
+    family, helper = SubscriberFactory(), HelperFactory()
+    chat = create_chat(family, helper)
+    clients = (
+        ChatClient(create_client(cluster, family, family_url), chat),
+        ChatClient(create_client(cluster, helper, helper_url), chat),
+    )
+    try:
+        for client in clients:
+            client.connect()
+        yield clients
+    finally:
+        for client in clients:
+            client.disconnect()

@@ -7,17 +7,21 @@ import signal
 import subprocess
 import sys
 from concurrent.futures import ThreadPoolExecutor
-from email import message_from_bytes, policy
+from contextlib import contextmanager
 from pathlib import Path
 from string import Template
 
+import psycopg
 import requests
-from aiosmtpd.controller import Controller
 
-from system_tests.processes import ManagedProcess, find_free_port, is_port_open
+from system_tests.outside_services import MailServer, ModelServer
+from system_tests.processes import ManagedProcess, find_free_port, is_port_open, suspend_processes
+from waijai.adapters.celery_queue import CeleryJobQueue
+from waijai.jobs import QUEUES_BY_JOB_NAME
 
 BACKEND_DIRECTORY = Path(__file__).parents[1]
 DEPLOY_DIRECTORY = BACKEND_DIRECTORY.parent / "deploy"
+CELERY_COMMAND = ["celery", "--app", "waijai.worker:celery"]
 # PostgreSQL refuses to run as root.
 POSTGRES_USER = "postgres" if os.geteuid() == 0 else None
 
@@ -33,22 +37,19 @@ def is_server_ready(port):
     )
 
 
-class Mailbox:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 class Cluster:
     def __init__(self, directory):
         self.directory = directory
         self.certificate_path = str(directory / "certificate.pem")
-        self.mailbox = Mailbox()
         self.server_ports = [find_free_port(), find_free_port()]
-        postgres_port, redis_port, smtp_port, nginx_port = (find_free_port() for _ in range(4))
+        self.server_urls = [f"http://127.0.0.1:{port}" for port in self.server_ports]
+        postgres_port, redis_port, smtp_port, model_port, nginx_port = (
+            find_free_port() for _ in range(5)
+        )
+        self.media_directory = directory / "media"
+        self.worker_temporary_directory = directory / "worker-tmp"
+        self.media_directory.mkdir()
+        self.worker_temporary_directory.mkdir()
         self.url = f"https://127.0.0.1:{nginx_port}"
         self.postgres_url = f"postgresql://waijai@127.0.0.1:{postgres_port}"
         self.environment = {
@@ -58,30 +59,31 @@ class Cluster:
             "SECRET_KEY": secrets.token_hex(32),
             "PUBLIC_URL": self.url,
             "TRUSTED_PROXY_COUNT": "1",
-            "MEDIA_DIRECTORY": str(directory / "media"),
+            "MEDIA_DIRECTORY": str(self.media_directory),
             "OPERATOR_NAME": "Waijai Co., Ltd.",
             "OPERATOR_EMAIL": "support@example.com",
             "MAIL_SENDER": "no-reply@example.com",
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(smtp_port),
             "SMTP_SECURITY": "none",
+            "TRANSLATOR_BASE_URL": f"http://127.0.0.1:{model_port}/v1",
+            "TRANSLATOR_MODEL": "test-model",
         }
         for name in ("waijai", "migrations"):
             shutil.copytree(BACKEND_DIRECTORY / name, directory / "backend" / name)
 
-        self._smtp = Controller(self.mailbox, hostname="127.0.0.1", port=smtp_port)
+        self.smtp = MailServer(smtp_port)
+        self.translator = ModelServer(model_port)
         self.postgres = self._create_postgres(postgres_port)
         self.redis = self._create_redis(redis_port)
         self.servers = [self.create_server(port) for port in self.server_ports]
-        celery_command = ["celery", "--app", "waijai.worker:celery"]
-        self.worker = self._create_python_process(
-            "worker", [*celery_command, "worker", "--concurrency", "1"]
-        )
-        self.beat = self._create_python_process("beat", [*celery_command, "beat"])
+        self.worker = self.create_worker()
+        self.beat = self._create_python_process("beat", [*CELERY_COMMAND, "beat"])
         self.nginx = self._create_nginx(nginx_port)
 
     def start(self):
-        self._smtp.start()
+        self.smtp.server.start()
+        self.translator.server.start()
         self.postgres.start()
         self.create_database("waijai")
         self.redis.start()
@@ -94,11 +96,23 @@ class Cluster:
         for process in (self.nginx, *self.servers, self.beat, self.worker, self.redis):
             process.kill()
         self.stop_postgres()
-        self._smtp.stop()
+        self.smtp.server.stop()
+        self.translator.server.stop()
 
     def stop_postgres(self):
         """Stop without a checkpoint, so that the next start runs crash recovery."""
         self.postgres.stop(signal.SIGQUIT)
+
+    @contextmanager
+    def hang_postgres(self):
+        """Suspend the postmaster and its children, which have process groups of their own."""
+        with (
+            psycopg.connect(self.environment["DATABASE_URL"], autocommit=True) as connection,
+            self.postgres.hang(),
+        ):
+            rows = connection.execute("SELECT pid FROM pg_stat_activity").fetchall()
+            with suspend_processes([process_id for (process_id,) in rows]):
+                yield
 
     def create_database(self, name):
         subprocess.run(
@@ -108,6 +122,10 @@ class Cluster:
     def run_flask_command(self, *arguments):
         command = [sys.executable, "-m", "flask", "--app", "waijai.wsgi", *arguments]
         subprocess.run(command, cwd=self.directory / "backend", env=self.environment, check=True)
+
+    def enqueue_job(self, job_name):
+        """Run a periodic job now, instead of at beat's next interval."""
+        CeleryJobQueue(self.environment["REDIS_URL"], QUEUES_BY_JOB_NAME).enqueue(job_name, ())
 
     def create_server(self, port, **environment):
         command = [
@@ -121,13 +139,21 @@ class Cluster:
             f"server-{port}", command, lambda: is_server_ready(port), **environment
         )
 
+    def create_worker(self, *options):
+        return self._create_python_process(
+            "worker",
+            [*CELERY_COMMAND, "worker", "--concurrency", "1", *options],
+            TMPDIR=str(self.worker_temporary_directory),
+        )
+
     def _create_python_process(self, name, command, is_ready=lambda: True, **environment):
         return ManagedProcess(
             [sys.executable, "-m", *command],
             self.directory / f"{name}.log",
             is_ready,
             cwd=self.directory / "backend",
-            env=self.environment | environment,
+            # TMPDIR receives the metrics directory that a killed server leaves behind.
+            env=self.environment | {"TMPDIR": str(self.directory)} | environment,
         )
 
     def _create_redis(self, port):

@@ -1,10 +1,12 @@
 import tempfile
+from contextlib import ExitStack
 from pathlib import Path
 
 import pytest
 from sqlalchemy import NullPool, create_engine
 
 from system_tests.cluster import Cluster
+from system_tests.processes import find_free_port
 from tests.support.database import session
 
 
@@ -24,3 +26,18 @@ def cluster():
         finally:
             session.remove()
             cluster.stop()
+
+
+@pytest.fixture
+def start_extra_server(cluster):
+    """Start a server that nginx does not know, and return it with its URL."""
+    with ExitStack() as exit_stack:
+
+        def start_server(**environment):
+            port = find_free_port()
+            server = cluster.create_server(port, **environment)
+            exit_stack.callback(server.kill)
+            server.start()
+            return server, f"http://127.0.0.1:{port}"
+
+        yield start_server

@@ -28,12 +28,26 @@ def upload_document(helper_client, directory):
     return document_id
 
 
+def fetch_video_status(helper_client, video_id):
+    return helper_client.fetch_json("GET", f"/me/videos/{video_id}")["status"]
+
+
 def wait_until_converted(helper_client, video_id):
     wait_until(
-        lambda: helper_client.fetch_json("GET", f"/me/videos/{video_id}")["status"] == "ready",
+        lambda: fetch_video_status(helper_client, video_id) == "ready",
         timeout_seconds=240,
         interval_seconds=0.5,
     )
+
+
+def wait_until_retry_converts(cluster, helper_client, video_id):
+    """Run the job that retries conversions more often than beat's once a minute."""
+
+    def retry_and_check():
+        cluster.enqueue_job("enqueue_pending_conversions")
+        return fetch_video_status(helper_client, video_id) == "ready"
+
+    wait_until(retry_and_check, timeout_seconds=240, interval_seconds=0.5)
 
 
 def submit_profile(helper_client, directory):

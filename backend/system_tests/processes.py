@@ -29,6 +29,22 @@ def wait_until(predicate, timeout_seconds=DEFAULT_TIMEOUT_SECONDS, interval_seco
     return result
 
 
+@contextlib.contextmanager
+def suspend_processes(process_ids):
+    """A negative id names a process group. The kernel still accepts their connections."""
+
+    def send_signal(signal_number):
+        for process_id in process_ids:
+            with contextlib.suppress(ProcessLookupError):
+                os.kill(process_id, signal_number)
+
+    send_signal(signal.SIGSTOP)
+    try:
+        yield
+    finally:
+        send_signal(signal.SIGCONT)
+
+
 class ManagedProcess:
     """A command in its own process group, which can be stopped and started again."""
 
@@ -53,8 +69,14 @@ class ManagedProcess:
 
     def stop(self, signal_number=signal.SIGTERM):
         """Signal the main process only, as a service manager does, and return its exit code."""
-        self._process.send_signal(signal_number)
+        self.send_signal(signal_number)
         return self._process.wait(DEFAULT_TIMEOUT_SECONDS)
+
+    def send_signal(self, signal_number):
+        self._process.send_signal(signal_number)
+
+    def hang(self):
+        return suspend_processes([-self._process.pid])
 
     def kill(self):
         if self._process is not None:

@@ -1,7 +1,6 @@
 import json
 import subprocess
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import ExitStack
 from types import SimpleNamespace
 from unittest.mock import Mock
 
@@ -9,16 +8,15 @@ import psycopg
 import pytest
 
 from system_tests.clients import (
-    ChatClient,
     HttpClient,
+    connect_pair,
     create_client,
     read_sign_in_code,
     sign_in_by_mail,
 )
 from system_tests.onboarding import approve_profile, submit_profile
-from system_tests.processes import find_free_port, wait_until
+from system_tests.processes import wait_until
 from system_tests.socket_client import SocketClient
-from tests.factories.pairs import create_chat
 from tests.factories.users import HelperFactory, SubscriberFactory
 
 HELPER_EMAIL = "namfon@example.com"
@@ -34,21 +32,6 @@ def onboarding(cluster):
     return SimpleNamespace(admin=admin, helper=helper, document_id=document_id)
 
 
-@pytest.fixture
-def start_extra_server(cluster):
-    """Start a server that nginx does not know, and return it with its URL."""
-    with ExitStack() as exit_stack:
-
-        def start_server(**environment):
-            port = find_free_port()
-            server = cluster.create_server(port, **environment)
-            exit_stack.callback(server.kill)
-            server.start()
-            return server, f"http://127.0.0.1:{port}"
-
-        yield start_server
-
-
 def test_helper_signs_in_by_smtp_uploads_and_is_approved(onboarding):
     assert onboarding.helper.fetch_json("GET", "/me")["helper"]["verifyStatus"] == "approved"
 
@@ -58,19 +41,10 @@ def test_dev_routes_are_absent(cluster):
 
 
 def test_message_reaches_a_user_on_another_server(cluster):
-    users = SubscriberFactory(), HelperFactory()
-    chat = create_chat(*users)
-    sender, recipient = (
-        ChatClient(create_client(cluster, user, f"http://127.0.0.1:{port}"), chat)
-        for user, port in zip(users, cluster.server_ports, strict=True)
-    )
-    recipient.connect()
+    with connect_pair(cluster, *cluster.server_urls) as (sender, recipient):
+        sender.send_message("สวัสดี")
 
-    sender.send_message("สวัสดี")
-
-    assert recipient.receive_message(sequence_number=1)["text"] == "สวัสดี"
-    sender.disconnect()
-    recipient.disconnect()
+        assert recipient.receive_message(sequence_number=1)["text"] == "สวัสดี"
 
 
 def test_sign_out_ends_the_sockets_of_the_session_on_every_server(cluster):

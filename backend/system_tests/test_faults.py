@@ -1,11 +1,12 @@
-"""10,000 writes from 80 clients, while each part of the cluster fails in turn."""
+"""10,000 writes from 80 clients, while each part of the cluster fails or hangs in turn."""
 
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack
 from types import SimpleNamespace
 
 import pytest
 
-from system_tests.clients import ChatClient, create_client
+from system_tests.clients import ChatClient, create_client, fetch_metric
 from system_tests.processes import wait_until
 from tests.factories.hires import build_task_body, build_tick_body
 from tests.factories.pairs import create_chat, create_hire
@@ -64,22 +65,36 @@ def send_writes(participant, completed_writes):
         completed_writes.append("tick")
 
 
+def hang_postgres_until_a_pool_timeout(cluster):
+    def count_pool_timeouts():
+        name = "waijai_database_pool_timeouts_total"
+        return sum(fetch_metric(url, name) for url in cluster.server_urls)
+
+    initial_count = count_pool_timeouts()
+    with cluster.hang_postgres():
+        wait_until(lambda: count_pool_timeouts() > initial_count, interval_seconds=0.5)
+
+
 @pytest.fixture(scope="module")
 def participants(cluster):
     """The users, after all of their writes were acknowledged."""
     participants = [member for _ in range(PAIR_COUNT) for member in create_participants(cluster)]
     session.remove()
     completed_writes = []
+    redis_hang = ExitStack()
     faults_by_progress = {
         0.1: [cluster.servers[0].kill],
         0.2: [cluster.servers[0].start, cluster.worker.kill],
         0.3: [cluster.redis.kill],
         0.4: [cluster.redis.start, cluster.worker.start],
+        0.45: [lambda: redis_hang.enter_context(cluster.redis.hang())],
+        0.55: [redis_hang.close],
         0.6: [cluster.stop_postgres, cluster.postgres.start],
+        0.68: [lambda: hang_postgres_until_a_pool_timeout(cluster)],
         0.75: [cluster.servers[1].kill],
         0.85: [cluster.servers[1].start],
     }
-    with ThreadPoolExecutor(len(participants)) as executor:
+    with ThreadPoolExecutor(len(participants)) as executor, redis_hang:
         futures = [
             executor.submit(send_writes, participant, completed_writes)
             for participant in participants

@@ -1,15 +1,19 @@
 """Responses while PostgreSQL or Redis fails. system_tests/ stops the real servers."""
 
+import errno
 from unittest.mock import Mock
 
+import pytest
 from redis import RedisError
 from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from tests.factories.users import FamilyFactory
+from tests.factories.users import FamilyFactory, HelperFactory
 from tests.support.clients import get_error
 from tests.support.database import session
+from tests.support.media import upload_document
+from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.extensions import db, limiter
 
 TERMINATION_TIMEOUT_MS = 30_000
@@ -43,3 +47,17 @@ def test_request_succeeds_after_postgres_closed_the_idle_connections(app, client
     statuses = {client.get("/health/ready").status_code for _ in range(idle_connection_count)}
 
     assert statuses == {204}
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_status"),
+    [
+        (AdapterUnavailableError(), 503),
+        (OSError(errno.ENOSPC, "No space left on device"), 503),
+        (OSError(errno.EINVAL, "Invalid argument"), 500),
+    ],
+)
+def test_status_of_a_failed_media_save(sign_in, adapters, monkeypatch, error, expected_status):
+    monkeypatch.setattr(adapters.media_storage, "save_file", Mock(side_effect=error))
+
+    assert upload_document(sign_in(HelperFactory())).status_code == expected_status

@@ -1,5 +1,6 @@
 """Converts every exception to the one error body, for HTTP and for socket acknowledgements."""
 
+import errno
 import logging
 from typing import Any
 
@@ -8,6 +9,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
+from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.errors import ApiError
 from waijai.extensions import db
 from waijai.metrics import POOL_TIMEOUTS
@@ -17,6 +19,7 @@ logger = logging.getLogger(__name__)
 ErrorReply = tuple[dict[str, Any], int]
 
 HTTP_ERROR_CODES = {404: "not_found", 413: "payload_too_large", 429: "too_many_requests"}
+DISK_FULL_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT)
 
 
 def build_error_reply(error: Exception) -> ErrorReply:
@@ -39,6 +42,10 @@ def build_error_reply(error: Exception) -> ErrorReply:
         POOL_TIMEOUTS.inc()
     if isinstance(error, OperationalError | PoolTimeoutError):
         return _build_reply(503, "service_unavailable", "the database is unavailable", {})
+    if isinstance(error, AdapterUnavailableError):
+        return _build_reply(503, "service_unavailable", "an outside service is unavailable", {})
+    if isinstance(error, OSError) and error.errno in DISK_FULL_ERROR_NUMBERS:
+        return _build_reply(503, "service_unavailable", "the disk is full", {})
     return _build_reply(500, "internal_error", "unexpected server error", {})
 
 
