@@ -50,6 +50,16 @@ def test_socket_event_is_counted_by_name(connect_socket, assert_increase):
         connect_socket(FamilyFactory()).emit("message.send", {})
 
 
+def test_connected_socket_is_counted(connect_socket, assert_increase):
+    with assert_increase(1, "waijai_sockets"):
+        connect_socket(FamilyFactory())
+
+
+def test_disconnected_socket_is_not_counted(connect_socket, assert_increase):
+    with assert_increase(0, "waijai_sockets"):
+        connect_socket(FamilyFactory()).disconnect()
+
+
 def test_pool_gauge_counts_a_connection_in_use(app, fetch_metric):
     with app.app_context():
         engine = db.engine

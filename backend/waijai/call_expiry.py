@@ -1,26 +1,12 @@
 """Ends expired calls from each server process, so that a busy job queue cannot delay them."""
 
-import logging
-
 from flask import Flask
 
-from waijai.extensions import socketio
+from waijai.api.periodic_checks import start_periodic_check
 from waijai.services.calls import end_expired_calls
-
-logger = logging.getLogger(__name__)
 
 CALL_EXPIRY_INTERVAL_SECONDS = 1
 
 
 def start_call_expiry(app: Flask) -> None:
-    socketio.start_background_task(_expire_calls_forever, app)
-
-
-def _expire_calls_forever(app: Flask) -> None:
-    while True:
-        socketio.sleep(CALL_EXPIRY_INTERVAL_SECONDS)
-        try:
-            with app.app_context():
-                end_expired_calls()
-        except Exception as error:
-            logger.error("call expiry failed with %s", type(error).__name__)
+    start_periodic_check(app, end_expired_calls, CALL_EXPIRY_INTERVAL_SECONDS)

@@ -9,7 +9,7 @@ from waijai.api.error_handlers import build_error_reply
 from waijai.api.request_logging import log_request, start_request
 from waijai.extensions import db, socketio
 from waijai.services.sessions import authenticate_token
-from waijai.sockets.revocation import watch_socket
+from waijai.sockets.revocation import unwatch_socket, watch_socket
 
 
 @socketio.on("connect")
@@ -31,3 +31,8 @@ def connect_socket(auth: Any = None) -> None:
     session["token"] = token
     watch_socket(current_app._get_current_object(), request.sid, auth_session.id)  # type: ignore[attr-defined]
     log_request("SOCKET", "connect", 200)
+
+
+@socketio.on("disconnect")
+def handle_disconnect(_reason: str) -> None:
+    unwatch_socket(request.sid)  # type: ignore[attr-defined]

@@ -3,16 +3,15 @@
 That order is published once, so a server misses it while Redis is unreachable.
 """
 
-import logging
 from functools import cache
 from uuid import UUID
 
 from flask import Flask
 
+from waijai.api.periodic_checks import start_periodic_check
 from waijai.extensions import socketio
+from waijai.metrics import OPEN_SOCKETS
 from waijai.services.sessions import filter_active_session_ids
-
-logger = logging.getLogger(__name__)
 
 CHECK_INTERVAL_SECONDS = 10
 
@@ -21,7 +20,13 @@ _session_ids_by_socket_id: dict[str, UUID] = {}
 
 def watch_socket(app: Flask, socket_id: str, session_id: UUID) -> None:
     _session_ids_by_socket_id[socket_id] = session_id
-    _start_periodic_check(app)
+    OPEN_SOCKETS.set(len(_session_ids_by_socket_id))
+    _start_check_once(app)
+
+
+def unwatch_socket(socket_id: str) -> None:
+    _session_ids_by_socket_id.pop(socket_id, None)
+    OPEN_SOCKETS.set(len(_session_ids_by_socket_id))
 
 
 def disconnect_revoked_sockets() -> None:
@@ -33,19 +38,9 @@ def disconnect_revoked_sockets() -> None:
         if session_id not in active_session_ids:
             socketio.server.disconnect(socket_id, ignore_queue=True)
         if not socketio.server.manager.is_connected(socket_id, "/"):
-            del _session_ids_by_socket_id[socket_id]
+            unwatch_socket(socket_id)
 
 
 @cache
-def _start_periodic_check(app: Flask) -> None:
-    socketio.start_background_task(_check_periodically, app)
-
-
-def _check_periodically(app: Flask) -> None:
-    while True:
-        socketio.sleep(CHECK_INTERVAL_SECONDS)
-        try:
-            with app.app_context():
-                disconnect_revoked_sockets()
-        except Exception:
-            logger.exception("the check for revoked sockets failed")
+def _start_check_once(app: Flask) -> None:
+    start_periodic_check(app, disconnect_revoked_sockets, CHECK_INTERVAL_SECONDS)
