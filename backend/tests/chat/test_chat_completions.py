@@ -1,25 +1,25 @@
 import socket
 from typing import get_args
+from unittest.mock import Mock
 
 import pytest
 
-from dev.settings import DevSettings
 from tests.factories.messages import create_text_message
-from waijai.adapters.chat_completions import LANGUAGE_NAMES, ChatCompletionsTranslator
+from tests.support.database import fetch_one
+from tests.support.model_servers import (
+    COMPLETIONS_PATH,
+    build_completion,
+    create_translator,
+    respond_as_llama_cpp,
+    respond_as_ollama,
+    respond_as_vllm,
+    respond_as_vllm_0_15,
+)
+from waijai.adapters import chat_completions
+from waijai.adapters.chat_completions import LANGUAGE_NAMES
 from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.enums import Language
-
-COMPLETIONS_PATH = "/v1/chat/completions"
-
-
-def build_completion(content, finish_reason="stop", **message_fields):
-    message = {"role": "assistant", "content": content, **message_fields}
-    return {"choices": [{"finish_reason": finish_reason, "message": message}]}
-
-
-def create_translator(base_url, read_timeout_seconds=5, **settings):
-    settings = {"translator_base_url": base_url, "translator_model": "test-model"} | settings
-    return ChatCompletionsTranslator(DevSettings(**settings), read_timeout_seconds)
+from waijai.models.message import Message
 
 
 @pytest.fixture
@@ -53,9 +53,91 @@ def test_request_follows_protocol(httpserver, endpoint, translator):
 
     body = httpserver.log[0][0].json
     instruction, user_message = body.pop("messages")
-    assert body == {"model": "test-model", "temperature": 0, "stream": False, "max_tokens": 1054}
+    assert body == {
+        "model": "test-model",
+        "temperature": 0,
+        "stream": False,
+        "max_tokens": 1054,
+        "reasoning_effort": "none",
+        "chat_template_kwargs": {"enable_thinking": False},
+    }
     assert "into Lao." in instruction["content"]
     assert user_message == {"role": "user", "content": "Hello"}
+
+
+@pytest.mark.parametrize(
+    "respond", [respond_as_llama_cpp, respond_as_ollama, respond_as_vllm, respond_as_vllm_0_15]
+)
+@pytest.mark.parametrize(
+    "text", ["Hello", "word " * 400, "မေ" * 1000, "😀" * 2000], ids=["short", "en", "my", "emoji"]
+)
+def test_default_request_works_with_a_4096_token_context(endpoint, translator, respond, text):
+    endpoint.respond_with_handler(respond)
+
+    assert translator.translate_text(text, "th").startswith("แปลแล้ว")
+
+
+def test_long_text_keeps_its_order_and_paragraphs(httpserver, translator):
+    for reply in ("หนึ่ง", "สอง"):
+        request = httpserver.expect_ordered_request(COMPLETIONS_PATH)
+        request.respond_with_json(build_completion(reply))
+
+    translation = translator.translate_text("one " * 149 + "one\n\n" + "two " * 150, "th")
+
+    assert translation == "หนึ่ง\n\nสอง"
+
+
+def test_segments_share_one_timeout(httpserver, endpoint, translator, monkeypatch):
+    endpoint.respond_with_json(build_completion("หนึ่ง"))
+    monkeypatch.setattr(chat_completions, "monotonic", Mock(side_effect=[0, 0, 6]))
+
+    with pytest.raises(AdapterUnavailableError, match="exceeded timeout"):
+        translator.translate_text("word " * 400, "th")
+
+
+def test_extra_body_adds_replaces_and_deletes_fields(httpserver, endpoint, monkeypatch):
+    endpoint.respond_with_json(build_completion("Bonjour"))
+    extra_body = '{"top_k": 1, "reasoning_effort": "low", "temperature": null}'
+    monkeypatch.setenv("TRANSLATOR_EXTRA_BODY", extra_body)
+
+    create_translator(httpserver.url_for("/v1")).translate_text("Hello", "fr")
+
+    body = httpserver.log[0][0].json
+    assert (body["top_k"], body["reasoning_effort"]) == (1, "low")
+    assert "temperature" not in body
+
+
+def test_text_parts_are_joined(endpoint, translator):
+    parts = [
+        {"type": "thinking", "thinking": [{"type": "text", "text": "The user greets."}]},
+        {"type": "text", "text": "Bon"},
+        {"type": "text", "text": "jour"},
+    ]
+    endpoint.respond_with_json(build_completion(parts))
+
+    assert translator.translate_text("Hello", "fr") == "Bonjour"
+
+
+def test_echo_returns_502_and_is_not_cached(
+    replace_adapters, sign_in, endpoint, translator, family, helper, chat
+):
+    endpoint.respond_with_json(build_completion("Please come at nine"))
+    replace_adapters(translator=translator)
+    message = create_text_message(chat, family.id, "Please come at nine")
+
+    response = sign_in(helper).post(
+        "/translations", json={"source": "message", "id": str(message.id)}
+    )
+
+    assert response.status_code == 502
+    assert fetch_one(Message).translations == {}
+
+
+def test_reason_in_another_script_fails(endpoint, translator):
+    endpoint.respond_with_json(build_completion("She lives nearby."))
+
+    with pytest.raises(AdapterUnavailableError, match="not in the script"):
+        translator.generate_recommendation_reason(["near you"], "th")
 
 
 def test_api_key_is_sent_as_bearer_token(httpserver, endpoint):

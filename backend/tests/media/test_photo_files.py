@@ -105,7 +105,8 @@ def test_truncated_pixel_data_is_refused(sanitize, image_format):
 
 
 @pytest.mark.parametrize(
-    ("script", "expected_message"), [("kill -KILL $$", "returncode=-9"), ("exec sleep 9", "exceeded")]
+    ("script", "expected_message"),
+    [("kill -KILL $$", "returncode=-9"), ("exec sleep 9", "exceeded")],
 )
 def test_decoder_failure_is_retryable(sanitize, monkeypatch, script, expected_message):
     monkeypatch.setattr(photo_files, "DECODER_COMMAND", ("sh", "-c", script))

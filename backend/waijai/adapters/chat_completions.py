@@ -1,19 +1,35 @@
 """`Translator` over the chat-completions protocol, as llama.cpp, vLLM and Ollama serve it."""
 
 import re
+from time import monotonic
+from typing import Any
 
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
 from waijai.adapters.interfaces import AdapterUnavailableError
+from waijai.adapters.reply_scripts import is_in_target_script
+from waijai.adapters.text_segments import split_text
 from waijai.enums import Language
 from waijai.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+# For all requests of one text together. The app waits 35 s.
 READ_TIMEOUT_SECONDS = 25
+
+# vLLM refuses a request whose prompt and max_tokens together exceed the context. No tokenizer
+# needs more than one token for a byte of UTF-8, so a byte count bounds the prompt.
+CONTEXT_TOKENS = 4096
+CHAT_TEMPLATE_TOKENS = 200
+MAX_SEGMENT_BYTES = 900
 # Lao and Burmese take several tokens per character, and a reasoning model thinks first.
 BASE_MAX_TOKENS = 1024
 MAX_TOKENS_PER_CHARACTER = 6
+# Ollama obeys the first field; older releases of llama.cpp and vLLM obey only the second.
+NO_REASONING_FIELDS = {
+    "reasoning_effort": "none",
+    "chat_template_kwargs": {"enable_thinking": False},
+}
 # Some chat templates put the opening <think> in the prompt, so only the closing tag is returned.
 REASONING_PREFIX = re.compile(r"\A.*</think>", re.DOTALL)
 
@@ -38,8 +54,18 @@ RECOMMENDATION_INSTRUCTION = (
 )
 
 
+class ContentPart(BaseModel):
+    type: str
+    text: str = ""
+
+
 class CompletionMessage(BaseModel):
-    content: str
+    content: str | list[ContentPart]
+
+    def get_text(self) -> str:
+        if isinstance(self.content, str):
+            return self.content
+        return "".join(part.text for part in self.content if part.type == "text")
 
 
 class CompletionChoice(BaseModel):
@@ -57,43 +83,71 @@ class ChatCompletionsTranslator:
     ) -> None:
         self._base_url = settings.translator_base_url
         self._model = settings.translator_model
-        self._timeout = (CONNECT_TIMEOUT_SECONDS, read_timeout_seconds)
+        self._extra_body = settings.translator_extra_body
+        self._read_timeout_seconds = read_timeout_seconds
         api_key = settings.translator_api_key
         self._headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
 
     def translate_text(self, text: str, target_language: Language) -> str:
         instruction = TRANSLATION_INSTRUCTION.format(language=LANGUAGE_NAMES[target_language])
-        return _extract_answer(self._request_completion(instruction, text))
+        deadline = monotonic() + self._read_timeout_seconds
+        translation = ""
+        for segment in split_text(text, MAX_SEGMENT_BYTES):
+            if segment.strip():
+                translation += self._fetch_answer(instruction, segment, target_language, deadline)
+            translation += segment[len(segment.rstrip()) :] or " "
+        return translation.strip()
 
     def generate_recommendation_reason(self, facts: list[str], language: Language) -> str:
         instruction = RECOMMENDATION_INSTRUCTION.format(language=LANGUAGE_NAMES[language])
-        return _extract_answer(self._request_completion(instruction, "\n".join(facts)))
+        deadline = monotonic() + self._read_timeout_seconds
+        return self._fetch_answer(instruction, "\n".join(facts), language, deadline)
 
-    def _request_completion(self, instruction: str, text: str) -> bytes:
+    def _fetch_answer(
+        self, instruction: str, text: str, language: Language, deadline: float
+    ) -> str:
+        prompt_tokens = CHAT_TEMPLATE_TOKENS + len((instruction + text).encode())
+        body = {
+            "model": self._model,
+            "messages": [
+                {"role": "system", "content": instruction},
+                {"role": "user", "content": text},
+            ],
+            "temperature": 0,
+            "stream": False,
+            "max_tokens": min(
+                BASE_MAX_TOKENS + MAX_TOKENS_PER_CHARACTER * len(text),
+                CONTEXT_TOKENS - prompt_tokens,
+            ),
+        }
+        response = self._post_body(body | NO_REASONING_FIELDS, deadline)
+        if response.status_code in (400, 422):
+            # vLLM 0.15 refuses "none", and a strict server refuses any field that it does not know.
+            response = self._post_body(body, deadline)
+        if response.status_code != 200:
+            raise AdapterUnavailableError(f"status_code={response.status_code}, expected 200")
+        answer = _extract_answer(response.content)
+        if not is_in_target_script(answer, text, language):
+            raise AdapterUnavailableError(f"content is not in the script of {language=}")
+        return answer
+
+    def _post_body(self, body: dict[str, Any], deadline: float) -> requests.Response:
         if not self._base_url or not self._model:
             raise AdapterUnavailableError("TRANSLATOR_BASE_URL or TRANSLATOR_MODEL is unset")
+        remaining_seconds = deadline - monotonic()
+        if remaining_seconds <= 0:
+            raise AdapterUnavailableError(f"exceeded timeout={self._read_timeout_seconds} s")
+        merged_body = body | self._extra_body
         try:
-            response = requests.post(
+            return requests.post(
                 f"{self._base_url.rstrip('/')}/chat/completions",
-                json={
-                    "model": self._model,
-                    "messages": [
-                        {"role": "system", "content": instruction},
-                        {"role": "user", "content": text},
-                    ],
-                    "temperature": 0,
-                    "stream": False,
-                    "max_tokens": BASE_MAX_TOKENS + MAX_TOKENS_PER_CHARACTER * len(text),
-                },
+                json={name: value for name, value in merged_body.items() if value is not None},
                 headers=self._headers,
-                timeout=self._timeout,
+                timeout=(CONNECT_TIMEOUT_SECONDS, remaining_seconds),
                 allow_redirects=False,
             )
         except requests.RequestException as error:
             raise AdapterUnavailableError(f"request failed: {type(error).__name__}") from error
-        if response.status_code != 200:
-            raise AdapterUnavailableError(f"status_code={response.status_code}, expected 200")
-        return response.content
 
 
 def _extract_answer(response_body: bytes) -> str:
@@ -104,7 +158,7 @@ def _extract_answer(response_body: bytes) -> str:
         raise AdapterUnavailableError("the response is not a chat completion") from None
     if choice.finish_reason != "stop":
         raise AdapterUnavailableError(f"finish_reason={choice.finish_reason}, expected stop")
-    answer = REASONING_PREFIX.sub("", choice.message.content).strip()
+    answer = REASONING_PREFIX.sub("", choice.message.get_text()).strip()
     if not answer or "<think>" in answer:
         raise AdapterUnavailableError("content is blank or is an unclosed <think> block")
     return answer
