@@ -17,6 +17,8 @@ Skill = Literal[
     "international_cooking", "cleaning", "laundry", "shopping", "pet_care", "driving",
 ]  # fmt: skip
 VerifyStatus = Literal["draft", "pending", "approved", "rejected"]
+# "superseded": the helper changed or withdrew it before a decision.
+SubmissionStatus = Literal["pending", "approved", "rejected", "superseded"]
 RejectionReason = Literal[
     "name_mismatch", "birth_year_mismatch", "video_unclear", "video_contact_details",
     "face_mismatch", "id_unreadable", "id_not_accepted", "work_permit_missing",
@@ -58,6 +60,7 @@ AuditAction = Literal[
 
 NotificationKind = Literal[
     "message", "missed_call", "liked", "profile_approved", "profile_rejected",
+    "work_permit_expiring",
     "offer_received", "offer_declined", "offer_withdrawn", "hire_started", "hire_ended",
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened",
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",

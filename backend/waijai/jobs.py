@@ -23,6 +23,7 @@ from waijai.services.notification_inbox import delete_notifications_past_retenti
 from waijai.services.sessions import delete_expired_sessions
 from waijai.services.subscriptions import end_expired_grants, reverify_due_purchases
 from waijai.services.video_conversion import convert_uploaded_video, enqueue_unclaimed_conversions
+from waijai.services.work_permits import send_permit_reminders
 
 logger = logging.getLogger(__name__)
 
@@ -74,6 +75,7 @@ BACKGROUND_JOBS = {
     "erase_expired_media": BackgroundJob(erase_due_files, timedelta(minutes=10)),
     "delete_expired_credentials": BackgroundJob(delete_expired_credentials, timedelta(minutes=15)),
     "refresh_subscriptions": BackgroundJob(refresh_subscriptions, timedelta(hours=1)),
+    "send_permit_reminders": BackgroundJob(send_permit_reminders, timedelta(hours=1)),
     "delete_old_notifications": BackgroundJob(
         delete_notifications_past_retention, timedelta(days=1)
     ),

@@ -1,5 +1,6 @@
 """Creates a new helper for a browser test."""
 
+from datetime import date
 from uuid import uuid4
 
 from apiflask import APIBlueprint
@@ -30,6 +31,7 @@ class SampleHelperInput(Schema):
     live_in: LiveIn | None = None
     district: str | None = None
     is_paused: bool | None = None
+    work_permit_expires_on: date | None = None
 
 
 @blueprint.post("/helpers")

@@ -16,6 +16,7 @@ from tests.support.database import fetch_one, session, update_record
 from tests.support.sign_in import get_latest_code, obtain_code
 from waijai.models.chat import Chat
 from waijai.models.helper_profile import HelperProfile
+from waijai.models.helper_submission import HelperSubmission
 from waijai.models.media_file import MediaFile
 from waijai.models.notification import Notification
 from waijai.models.profile_view import ProfileView
@@ -71,8 +72,8 @@ def create_scenario(app, connect_socket, role, *setups):
         "message_id": create_text_message(chat, helper.id, PRIVATE_TEXT).id,
         "job_post_id": create_job_post(family).id,
         "notification_id": notification.id,
-        "video_id": fetch_one(MediaFile, owner_id=helper.id, kind="video").id,
-        "document_id": fetch_one(MediaFile, owner_id=helper.id, kind="document").id,
+        "video_id": fetch_one(MediaFile, owner_id=helper.id, purpose="profile_video").id,
+        "document_id": fetch_one(MediaFile, owner_id=helper.id, purpose="profile_document").id,
     }
     for setup in setups:
         setup(scenario)
@@ -143,6 +144,7 @@ def add_recommendation(scenario):
 
 def add_pending_review(scenario):
     update_record(fetch_one(HelperProfile, user_id=scenario.helper.id), verify_status="pending")
+    update_record(fetch_one(HelperSubmission, helper_id=scenario.helper.id), status="pending")
 
 
 def add_report(scenario):

@@ -56,6 +56,8 @@ OTHER_REFERENCES = {
     "kept for moderation": {
         "audit_entries.admin_id",
         "audit_entries.target_user_id",
+        "failed_background_checks.user_id",
+        "helper_submissions.admin_id",
         "reports.reporter_id",
         "reports.target_user_id",
     },

@@ -3,7 +3,9 @@ from uuid import uuid4
 
 import factory
 
+from dev.helper_accounts import build_sample_submission
 from tests.factories.base import BaseFactory
+from tests.support.database import session
 from waijai.clock import get_current_time
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
@@ -44,9 +46,14 @@ class HelperProfileFactory(BaseFactory):
     bg_consent = True
     verify_status = "approved"
     submission_number = 1
-    submitted_at = factory.LazyFunction(get_current_time)
     reviewed_at = factory.LazyFunction(get_current_time)
     background_checked_on = date(2027, 1, 6)
+
+    @factory.post_generation
+    def submitted_at(self, _is_created, submitted_at):
+        if self.verify_status != "draft":
+            session.add(build_sample_submission(self, submitted_at))
+            session.commit()
 
 
 class SubscriptionFactory(BaseFactory):

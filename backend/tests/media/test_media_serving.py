@@ -4,9 +4,10 @@ import pytest
 import time_machine
 
 from tests.factories.media import create_helper_with_media
-from tests.factories.users import HelperFactory
+from tests.factories.users import AdminFactory, HelperFactory
 from tests.support.database import fetch_one, update_record
 from tests.support.media import resubmit_profile, upload_video
+from tests.support.reviews import approve_helper
 from waijai.clock import get_current_time
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
@@ -88,11 +89,14 @@ def test_review_url_serves_pending_profile(app, client, build_url):
 
 
 @pytest.mark.parametrize("audience", ["family", "review"])
-def test_replaced_video_is_not_served(client, sign_in, helper, build_url, audience):
+def test_replaced_video_is_not_served(app, client, sign_in, build_url, run_pending_jobs, audience):
+    helper = create_helper_with_media(app)
     url, helper_client = build_url(helper, audience=audience), sign_in(helper)
 
     video_id = upload_video(helper_client).json["id"]
     resubmit_profile(helper_client, videoId=video_id, isReviewConfirmed=True)
+    run_pending_jobs()
+    approve_helper(sign_in(AdminFactory()), helper, submissionNumber=2)
 
     assert client.get(url).status_code == 404
 

@@ -7,7 +7,8 @@ import pytest
 from tests.factories.discovery import create_swipe
 from tests.factories.users import FamilyFactory, HelperFactory
 
-PRIVATE_VALUES = re.compile(r"(?<![\w-])1987(?![\w-])|private@example\.com|private-passport")
+DOCUMENT_ID = "00000000-0000-4000-8000-00000000d0c5"
+PRIVATE_VALUES = re.compile(rf"(?<![\w-])1987(?![\w-])|private@example\.com|{DOCUMENT_ID}")
 PRIVATE_FIELD_NAMES = re.compile("birth|email|doc", re.IGNORECASE)
 # These describe the signed-in user, who may see their own data.
 OWN_ACCOUNT_PATHS = {"/me", "/me/export"}
@@ -62,7 +63,7 @@ def test_response_contains_no_private_value(sign_in, method, path):
         HelperFactory(
             email=f"{number}.private@example.com",
             profile__birth_year=1987,
-            profile__id_doc_path="documents/private-passport.jpg",
+            profile__id_doc_path=f"documents/{DOCUMENT_ID}.jpg",
         )
         for number in range(2)
     )

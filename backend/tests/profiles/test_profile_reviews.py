@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import pytest
 
@@ -7,16 +7,9 @@ from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all
 from tests.support.media import resubmit_profile, upload_document, upload_video
-from waijai.clock import get_bangkok_date
+from tests.support.reviews import CHECKS, approve_helper, format_day, reject_helper
 from waijai.models.audit_entry import AuditEntry
 from waijai.models.notification import Notification
-
-CHECKS = ("isIdentityMatched", "isAdult", "isVideoFreeOfContacts", "isBackgroundClear")
-
-
-@pytest.fixture
-def admin_client(sign_in):
-    return sign_in(AdminFactory())
 
 
 @pytest.fixture
@@ -29,25 +22,6 @@ def create_pending_helper(day, **options):
     return HelperFactory(
         profile__verify_status="pending", profile__submitted_at=submitted_at, **options
     )
-
-
-def format_day(offset_days):
-    return (get_bangkok_date() + timedelta(days=offset_days)).isoformat()
-
-
-def approve_helper(client, helper, **changes):
-    body = {
-        "submissionNumber": 1,
-        **dict.fromkeys(CHECKS, True),
-        "backgroundCheckedOn": format_day(0),
-        "workPermitExpiresOn": None,
-    }
-    return client.post(f"/admin/reviews/{helper.id}/approval", json=body | changes)
-
-
-def reject_helper(client, helper, **changes):
-    body = {"submissionNumber": 1, "reason": "id_unreadable", "note": "Too dark"}
-    return client.post(f"/admin/reviews/{helper.id}/rejection", json=body | changes)
 
 
 def get_document_path(admin_client, helper):
@@ -220,3 +194,40 @@ def test_unsubmitted_document_is_not_served(admin_client, sign_in, helper):
     document_id = upload_document(sign_in(helper)).json["id"]
 
     assert admin_client.get(f"/admin/documents/{document_id}").status_code == 404
+
+
+@pytest.mark.parametrize("decide", [approve_helper, reject_helper])
+def test_same_decision_by_a_second_admin_returns_409(admin_client, sign_in, helper, decide):
+    decide(admin_client, helper)
+
+    assert decide(sign_in(AdminFactory()), helper).status_code == 409
+
+
+def test_repeated_rejection_with_another_note_returns_409(admin_client, helper):
+    reject_helper(admin_client, helper)
+
+    assert reject_helper(admin_client, helper, note="Also blurred").status_code == 409
+
+
+def test_repeated_approval_with_another_date_returns_409(admin_client, helper):
+    approve_helper(admin_client, helper)
+
+    assert approve_helper(admin_client, helper, workPermitExpiresOn="2090-01-31").status_code == 409
+
+
+@pytest.mark.parametrize("changes", [{}, {"salaryThb": 21_000}])
+def test_save_that_has_not_seen_the_rejection_returns_409(admin_client, sign_in, helper, changes):
+    reject_helper(admin_client, helper)
+
+    assert resubmit_profile(sign_in(helper), version=0, **changes).status_code == 409
+
+
+@pytest.mark.parametrize(("is_paused", "expected_outcome"), [(False, "listed"), (True, "paused")])
+def test_approval_notification_says_whether_she_is_listed(
+    app, admin_client, is_paused, expected_outcome
+):
+    helper = create_helper_with_media(app, verify_status="pending", is_paused=is_paused)
+
+    approve_helper(admin_client, helper)
+
+    assert [row.data for row in fetch_all(Notification)] == [{"outcome": expected_outcome}]

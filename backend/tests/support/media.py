@@ -89,10 +89,10 @@ def list_stored_files(app):
 
 def resubmit_profile(client, **changes):
     """Submit the helper's current profile with `changes`."""
-    submission = client.get("/me/helper-profile").json["submission"]
+    profile = client.get("/me/helper-profile").json
     body = {
-        **submission,
-        "videoId": submission["video"]["id"],
+        **profile["submission"],
+        "version": profile["version"],
         "bgConsent": True,
         "isReviewConfirmed": False,
         **changes,

@@ -11,6 +11,7 @@ from waijai.models import (  # noqa: F401
     family_profile,
     guide_entry,
     helper_profile,
+    helper_submission,
     hire,
     interview,
     job_post,

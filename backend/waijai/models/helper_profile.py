@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Index, Text, func, text
+from sqlalchemy import Index, Text, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,12 +11,12 @@ from waijai.models.columns import Translations, UserId
 
 
 class HelperProfile(Base):
-    """Exists from sign-up. The profile fields are null only while verify_status is "draft"."""
+    """Exists from sign-up. The profile fields are null only while verify_status is "draft".
+
+    An approved profile stays approved while a later `HelperSubmission` is pending or rejected.
+    """
 
     __tablename__ = "helper_profiles"
-    __table_args__ = (
-        Index(None, "submitted_at", "user_id", postgresql_where=text("verify_status = 'pending'")),
-    )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     display_name: Mapped[str | None]
@@ -35,15 +35,19 @@ class HelperProfile(Base):
     is_paused: Mapped[bool] = mapped_column(default=False)
 
     verify_status: Mapped[VerifyStatus] = mapped_column(default="draft")
-    # Incremented by each submission, so that a decision names the one that the admin saw.
+    # Incremented by each save and decision, so that a save names the state that the helper saw.
+    version: Mapped[int] = mapped_column(default=0, server_default="0")
+    # The `HelperSubmission.number` that the helper's editor and the admins' review show.
     submission_number: Mapped[int] = mapped_column(default=0)
-    submitted_at: Mapped[datetime | None]
     reviewed_at: Mapped[datetime | None]
+    # Set while the current submission is rejected.
     rejection_reason: Mapped[RejectionReason | None]
     review_note: Mapped[str | None]
     review_note_translations: Mapped[Translations]
     background_checked_on: Mapped[date | None]
     work_permit_expires_on: Mapped[date | None]
+    # The expiry date that the last reminder named.
+    permit_reminder_expires_on: Mapped[date | None]
 
 
 # Serves the admins' user search.

@@ -7,11 +7,12 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waijai.extensions import Base
 from waijai.models.columns import PrimaryId, UserId
 
-MediaKind = Literal["video", "document"]
+# services/media_purposes.py has the rules of each.
+MediaPurpose = Literal["profile_video", "profile_document"]
 
 
 class MediaFile(Base):
-    """An uploaded video or ID photo.
+    """An uploaded file.
 
     The row is committed before the first stored byte and deleted after the last one, so the
     media store holds nothing that a row does not account for.
@@ -25,10 +26,10 @@ class MediaFile(Base):
 
     id: Mapped[PrimaryId]
     owner_id: Mapped[UserId] = mapped_column(index=True)
-    kind: Mapped[MediaKind]
+    purpose: Mapped[MediaPurpose]
     status: Mapped[Literal["uploading", "converting", "ready", "failed"]]
     duration_seconds: Mapped[int | None]
     conversion_started_at: Mapped[datetime | None]
     conversion_attempt_count: Mapped[int] = mapped_column(default=0)
-    # Null while the owner's submitted profile uses the file.
+    # Null while a record uses the file.
     erase_after: Mapped[datetime | None]

@@ -8,13 +8,8 @@ from waijai.models.user import User
 from waijai.schemas.helper_profiles import HelperProfileInput, ListingPauseInput, OwnHelperProfile
 from waijai.schemas.media import ReviewVideo, UploadedDocument
 from waijai.services.helper_profiles import get_own_profile, set_profile_paused, submit_profile
-from waijai.services.media_uploads import (
-    MAX_PHOTO_BYTES,
-    MAX_VIDEO_BYTES,
-    get_own_video,
-    store_document,
-    store_video,
-)
+from waijai.services.media_purposes import MEDIA_POLICIES
+from waijai.services.media_uploads import get_own_video, store_document, store_video
 
 blueprint = APIBlueprint("helper_profiles", __name__)
 
@@ -47,7 +42,7 @@ def set_listing_pause(user: User, json_data: ListingPauseInput) -> OwnHelperProf
 @blueprint.output(ReviewVideo)
 def upload_video(user: User, video_id: UUID) -> ReviewVideo:
     """The body is the MP4, MOV or WebM file, of at most 50 MB. The client chooses the id."""
-    request.max_content_length = MAX_VIDEO_BYTES
+    request.max_content_length = MEDIA_POLICIES["profile_video"].max_bytes
     return store_video(user, video_id, request.stream)
 
 
@@ -62,6 +57,9 @@ def get_uploaded_video(user: User, video_id: UUID) -> ReviewVideo:
 @require_role("helper")
 @blueprint.output(UploadedDocument)
 def upload_document(user: User, document_id: UUID) -> UploadedDocument:
-    """The body is the JPEG, PNG or WebP file, of at most 15 MB. The client chooses the id."""
-    request.max_content_length = MAX_PHOTO_BYTES
+    """The body is an ID or work permit as JPEG, PNG or WebP, of at most 15 MB.
+
+    The client chooses the id.
+    """
+    request.max_content_length = MEDIA_POLICIES["profile_document"].max_bytes
     return store_document(user, document_id, request.stream)

@@ -15,12 +15,14 @@ from waijai.schemas.profile_reviews import (
     ReviewQueuePage,
 )
 from waijai.services.profile_reviews import (
-    approve_submission,
     list_queued_profiles,
     load_profile_review,
+    serve_document,
+)
+from waijai.services.review_decisions import (
+    approve_submission,
     lock_submitted_profile,
     reject_submission,
-    serve_document,
 )
 
 blueprint = APIBlueprint("profile_reviews", __name__)

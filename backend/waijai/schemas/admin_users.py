@@ -37,6 +37,7 @@ class AdminUserResponse(UserSearchResult):
     created_at: datetime
     last_active_at: datetime
     verify_status: VerifyStatus | None
+    work_permit_expires_on: date | None
     access: FamilyAccess | None
 
 

@@ -7,7 +7,15 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from waijai.clock import get_bangkok_date
-from waijai.enums import Language, LiveIn, RejectionReason, RoleType, Skill, VerifyStatus
+from waijai.enums import (
+    Language,
+    LiveIn,
+    RejectionReason,
+    RoleType,
+    Skill,
+    SubmissionStatus,
+    VerifyStatus,
+)
 from waijai.schemas.base import Schema
 from waijai.schemas.fields import DisplayName, DistrictCode, SalaryThb
 from waijai.schemas.media import ReviewVideo
@@ -29,7 +37,13 @@ class HelperDetails(Schema):
     district: str
 
 
-class HelperProfileInput(HelperDetails):
+class ProfileValues(HelperDetails):
+    video_id: UUID
+    document_id: UUID
+    work_permit_id: UUID | None
+
+
+class HelperProfileInput(ProfileValues):
     display_name: DisplayName
     birth_year: int = Field(ge=1900, le=2200, description="In the Gregorian calendar.")
     skills: list[Skill] = Field(min_length=1, max_length=len(get_args(Skill)))
@@ -37,11 +51,13 @@ class HelperProfileInput(HelperDetails):
     experience_years: int = Field(ge=0, le=MAX_EXPERIENCE_YEARS)
     salary_thb: SalaryThb
     district: DistrictCode
-    video_id: UUID
-    document_id: UUID
+    work_permit_id: UUID | None = None
+    version: int = Field(
+        default=0, ge=0, le=1_000_000, description="The version of the profile that was edited."
+    )
     bg_consent: Literal[True]
     is_review_confirmed: bool = Field(
-        description="Required to change an approved profile's name, birth year, video or ID."
+        description="Required to change an approved profile's name, birth year, video or documents."
     )
 
     @field_validator("birth_year")
@@ -62,19 +78,22 @@ class ListingPauseInput(Schema):
     is_paused: bool
 
 
-class ProfileSubmission(HelperDetails):
+class ProfileSubmission(ProfileValues):
+    status: SubmissionStatus
     submission_number: int
     submitted_at: datetime
     age: int
     video: ReviewVideo
-    document_id: UUID
 
 
 class OwnHelperProfile(Schema):
+    version: int
     verify_status: VerifyStatus
     is_paused: bool
     # Null while verify_status is "draft".
     submission: ProfileSubmission | None
+    # What families see. Saving these values withdraws a pending or rejected change.
+    approved_values: ProfileValues | None
     reviewed_at: datetime | None
     rejection_reason: RejectionReason | None
     review_note: str | None

@@ -26,6 +26,8 @@ class OfferInput(OfferTerms):
 
 
 class OfferResponse(OfferTerms):
+    # Release 1.0.0 stored salaries below the minimum of `SalaryThb`.
+    salary_thb: int
     id: UUID
     chat_id: UUID
     version: int

@@ -2,15 +2,12 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field
 
-from waijai.clock import get_bangkok_date
-from waijai.enums import RejectionReason, RoleType, VerifyStatus
+from waijai.enums import RejectionReason, RoleType, SubmissionStatus, VerifyStatus
 from waijai.schemas.base import Page, Schema
 from waijai.schemas.fields import Note
-from waijai.schemas.helper_profiles import ProfileSubmission
-
-MAX_BACKGROUND_CHECK_AGE_DAYS = 365
+from waijai.schemas.helper_profiles import ProfileSubmission, ProfileValues
 
 
 class ReviewQueueItem(Schema):
@@ -29,10 +26,31 @@ class ReviewQueuePage(Page):
     oldest_submitted_at: datetime | None
 
 
+class ReviewDecision(Schema):
+    submission_number: int
+    status: SubmissionStatus
+    decided_at: datetime
+    # Null for an automatic rejection, or if the admin's account is deleted.
+    admin_email: str | None
+    rejection_reason: RejectionReason | None
+    note: str | None
+    background_checked_on: date | None
+    work_permit_expires_on: date | None
+
+
 class ProfileReview(Schema):
     helper_id: UUID
     verify_status: VerifyStatus
     submission: ProfileSubmission
+    # The last earlier submission that was approved or, without one, rejected.
+    previous_values: ProfileValues | None
+    # Newest first.
+    decisions: list[ReviewDecision]
+    # The last failure that no clear check followed, also of a deleted account with this email.
+    background_check_failed_at: datetime | None
+    # The dates that families see now.
+    background_checked_on: date | None
+    work_permit_expires_on: date | None
     pending_count: int
 
 
@@ -46,22 +64,10 @@ class ApprovalInput(ReviewDecisionInput):
     is_video_free_of_contacts: Literal[True]
     is_background_clear: Literal[True]
     background_checked_on: date
-    work_permit_expires_on: date | None
-
-    @field_validator("background_checked_on")
-    @classmethod
-    def validate_check_date(cls, checked_on: date) -> date:
-        age_days = (get_bangkok_date() - checked_on).days
-        if not 0 <= age_days <= MAX_BACKGROUND_CHECK_AGE_DAYS:
-            raise ValueError(f"{age_days=} is outside 0 to {MAX_BACKGROUND_CHECK_AGE_DAYS}")
-        return checked_on
-
-    @field_validator("work_permit_expires_on")
-    @classmethod
-    def validate_permit_expiry(cls, expires_on: date | None) -> date | None:
-        if expires_on is not None and expires_on < get_bangkok_date():
-            raise ValueError(f"expires_on={expires_on} is in the past")
-        return expires_on
+    work_permit_expires_on: date | None = Field(description="Null keeps the recorded expiry.")
+    is_work_permit_waived: bool = Field(
+        default=False, description="No work permit applies: clears the recorded expiry."
+    )
 
 
 class RejectionInput(ReviewDecisionInput):

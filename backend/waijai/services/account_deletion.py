@@ -16,6 +16,7 @@ from waijai.models.chat import Chat
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.guide_entry import GuideEntry
 from waijai.models.helper_profile import HelperProfile
+from waijai.models.helper_submission import HelperSubmission
 from waijai.models.hire import Hire
 from waijai.models.job_post import JobPost
 from waijai.models.notification import Notification
@@ -44,6 +45,7 @@ ERASED_REFERENCES = (
     Block.blocker_id,
     Block.blocked_id,
     GuideEntry.family_id,
+    HelperSubmission.helper_id,
     JobPost.family_id,
     Notification.user_id,
     ProfileView.family_id,

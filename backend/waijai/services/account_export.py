@@ -13,6 +13,7 @@ from waijai.models.block import Block
 from waijai.models.call_session import CallSession
 from waijai.models.chat import Chat
 from waijai.models.guide_entry import GuideEntry
+from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
 from waijai.models.hire import Hire
 from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
@@ -52,7 +53,14 @@ HIRE_IDS = select(Hire.id).where(IS_HIRE_MEMBER)
 
 EXPORTED_TABLES = (
     ExportedTable(AuthSession, AuthSession.user_id == USER_ID, "last_used_at"),
-    ExportedTable(MediaFile, MediaFile.owner_id == USER_ID, "id kind status erase_after"),
+    ExportedTable(MediaFile, MediaFile.owner_id == USER_ID, "id purpose status erase_after"),
+    ExportedTable(
+        HelperSubmission,
+        HelperSubmission.helper_id == USER_ID,
+        "number details submitted_at status decided_at rejection_reason note background_checked_on "
+        "work_permit_expires_on",
+    ),
+    ExportedTable(FailedBackgroundCheck, FailedBackgroundCheck.user_id == USER_ID, "failed_at"),
     ExportedTable(Subscription, Subscription.family_id == USER_ID, "status period_end"),
     ExportedTable(Swipe, Swipe.family_id == USER_ID, "helper_id decision at"),
     ExportedTable(ProfileView, ProfileView.family_id == USER_ID, "helper_id viewed_at"),

@@ -54,7 +54,7 @@ def fetch_user_search_page(query: UserSearchQuery) -> UserSearchPage:
     if query.prefix:
         statement = statement.where(_build_prefix_condition(query.prefix.lower()))
     rows, next_cursor = fetch_page(statement, [User.created_at, User.id], query)
-    summaries = load_user_summaries(row.id for row in rows)
+    summaries = load_user_summaries((row.id for row in rows), is_admin_view=True)
     items = [
         UserSearchResult(user=summaries[row.id], email=row.email, status=row.status) for row in rows
     ]
@@ -63,16 +63,16 @@ def fetch_user_search_page(query: UserSearchQuery) -> UserSearchPage:
 
 def build_admin_user(member: User) -> AdminUserResponse:
     is_existing_family = member.role == "family" and member.status != "deleted"
+    profile = db.session.get(HelperProfile, member.id)
     return AdminUserResponse(
-        user=load_user_summary(member.id),
+        user=load_user_summary(member.id, is_admin_view=True),
         email=member.email,
         status=member.status,
         suspension_source=member.suspension_source,
         created_at=member.created_at,
         last_active_at=member.last_active_at,
-        verify_status=db.session.scalar(
-            select(HelperProfile.verify_status).filter_by(user_id=member.id)
-        ),
+        verify_status=profile.verify_status if profile else None,
+        work_permit_expires_on=profile.work_permit_expires_on if profile else None,
         access=_build_family_access(member) if is_existing_family else None,
     )
 

@@ -24,7 +24,9 @@ def fetch_audit_page(query: AuditQuery) -> AuditEntryPage:
     if query.target_user_id is not None:
         statement = statement.where(AuditEntry.target_user_id == query.target_user_id)
     rows, next_cursor = fetch_page(statement, [AuditEntry.created_at, AuditEntry.id], query)
-    targets = load_user_summaries(row.AuditEntry.target_user_id for row in rows)
+    targets = load_user_summaries(
+        (row.AuditEntry.target_user_id for row in rows), is_admin_view=True
+    )
     items = [
         AuditEntryResponse(
             id=entry.id,

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, select, update
 
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
+from waijai.models.helper_submission import FailedBackgroundCheck
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.services.keyed_hashes import compute_keyed_hash
@@ -14,6 +15,7 @@ def carry_over_deleted_accounts(new_user: User, email: str) -> None:
     email_hash = compute_keyed_hash("email", email)
     for deleted_user in db.session.scalars(select(User).filter_by(email_hash=email_hash)).all():
         _carry_free_views(deleted_user, new_user)
+        _carry_failed_check(deleted_user, new_user)
         _carry_filed_reports(deleted_user, new_user)
         _carry_received_reports(deleted_user, new_user)
 
@@ -23,6 +25,11 @@ def _carry_free_views(deleted_user: User, new_user: User) -> None:
         old_profile = db.session.get_one(FamilyProfile, deleted_user.id)
         new_profile = db.session.get_one(FamilyProfile, new_user.id)
         new_profile.free_views_used = max(new_profile.free_views_used, old_profile.free_views_used)
+
+
+def _carry_failed_check(deleted_user: User, new_user: User) -> None:
+    statement = update(FailedBackgroundCheck).filter_by(user_id=deleted_user.id)
+    db.session.execute(statement.values(user_id=new_user.id))
 
 
 def _carry_filed_reports(deleted_user: User, new_user: User) -> None:

@@ -1,4 +1,4 @@
-"""Where helpers' videos and ID photos are stored, and their erasure."""
+"""Saves and erases the files of `MediaFile` rows."""
 
 from pathlib import Path
 from uuid import UUID
@@ -7,24 +7,11 @@ from sqlalchemy import ColumnElement, or_, select, update
 
 from waijai.clock import get_current_time
 from waijai.context import get_adapters
-from waijai.enums import VideoRendition
 from waijai.events import enqueue_job
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.media_file import MediaFile
-from waijai.services.video_files import RENDITION_FILE_NAMES
-
-
-def build_rendition_key(video_id: UUID, rendition: VideoRendition) -> str:
-    return f"videos/{video_id}-{RENDITION_FILE_NAMES[rendition]}"
-
-
-def build_source_key(video_id: UUID) -> str:
-    return f"sources/{video_id}"
-
-
-def build_document_key(document_id: UUID) -> str:
-    return f"documents/{document_id}.jpg"
+from waijai.services.media_purposes import MEDIA_POLICIES
 
 
 def build_retained_condition() -> ColumnElement[bool]:
@@ -73,14 +60,7 @@ def erase_due_files() -> None:
         .with_for_update(skip_locked=True)
     )
     while media_file := db.session.scalar(statement):
-        for key in _list_keys(media_file):
+        for key in MEDIA_POLICIES[media_file.purpose].list_keys(media_file.id):
             get_adapters().media_storage.delete_file(key)
         db.session.delete(media_file)
         db.session.commit()
-
-
-def _list_keys(media_file: MediaFile) -> list[str]:
-    if media_file.kind == "document":
-        return [build_document_key(media_file.id)]
-    rendition_keys = [build_rendition_key(media_file.id, name) for name in RENDITION_FILE_NAMES]
-    return [build_source_key(media_file.id), *rendition_keys]

@@ -15,7 +15,8 @@ from waijai.models.helper_profile import HelperProfile
 from waijai.models.media_file import MediaFile
 from waijai.models.user import User
 from waijai.schemas.media import MediaQuery
-from waijai.services.helper_media import build_rendition_key, build_retained_condition
+from waijai.services.helper_media import build_retained_condition
+from waijai.services.media_purposes import build_rendition_key, list_readable_purposes
 from waijai.services.media_urls import SECONDS_PER_DAY, compute_media_signature
 
 PUBLISHED_VIDEO_STATEMENT = (
@@ -63,5 +64,9 @@ def _is_signature_valid(video_id: UUID, query: MediaQuery) -> bool:
 def _is_video_available(video_id: UUID, query: MediaQuery) -> bool:
     if query.audience == "family":
         return db.session.scalar(PUBLISHED_VIDEO_STATEMENT, {"video_id": video_id}) is not None
-    statement = select(MediaFile.id).where(MediaFile.id == video_id, build_retained_condition())
+    statement = select(MediaFile.id).where(
+        MediaFile.id == video_id,
+        MediaFile.purpose.in_(list_readable_purposes(query.audience)),
+        build_retained_condition(),
+    )
     return db.session.scalar(statement) is not None

@@ -1,58 +1,47 @@
-"""The admins' queue of submitted profiles, and their decisions."""
+"""The admins' queue of submissions, and what they see of each."""
 
 from uuid import UUID
 
 from flask import Response
 from sqlalchemy import and_, exists, func, literal_column, select
 
-from waijai.clock import get_current_time
-from waijai.enums import NotificationKind, RejectionReason, VerifyStatus
-from waijai.errors import ConflictError, NotFoundError
-from waijai.events import publish_event
+from waijai.errors import NotFoundError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
+from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
 from waijai.models.media_file import MediaFile
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
-from waijai.schemas.me import MeUpdatedEvent
+from waijai.schemas.helper_profiles import ProfileValues
 from waijai.schemas.profile_reviews import (
-    ApprovalInput,
     ProfileReview,
-    RejectionInput,
-    ReviewDecisionResult,
+    ReviewDecision,
     ReviewQueueItem,
     ReviewQueuePage,
 )
 from waijai.services.audit import record_audit_entry
-from waijai.services.helper_media import build_document_key
-from waijai.services.helper_profiles import build_submission
+from waijai.services.helper_submissions import build_current_submission, build_submitted_values
+from waijai.services.media_purposes import build_document_key, list_readable_purposes
 from waijai.services.media_serving import build_file_response
 from waijai.services.media_urls import build_media_url
-from waijai.services.notifications import create_notification
 from waijai.services.pagination import fetch_page
 
 # A submission joins the queue once its video can be played.
 QUEUED_CONDITION = and_(
-    HelperProfile.verify_status == "pending",
+    HelperSubmission.status == "pending",
     # The literal lets the planner use the partial index of suspended users.
-    ~exists().where(User.id == HelperProfile.user_id, User.status == literal_column("'suspended'")),
-    ~exists().where(MediaFile.id == HelperProfile.video_id, MediaFile.status == "converting"),
+    ~exists().where(
+        User.id == HelperSubmission.helper_id, User.status == literal_column("'suspended'")
+    ),
+    ~exists().where(MediaFile.id == HelperSubmission.video_id, MediaFile.status == "converting"),
 )
-QUEUE_ORDER = (HelperProfile.submitted_at, HelperProfile.user_id)
-QUEUE_STATEMENT = select(
-    HelperProfile.user_id.label("helper_id"),
-    HelperProfile.display_name,
-    HelperProfile.role_type,
-    HelperProfile.district,
-    HelperProfile.video_id,
-    HelperProfile.submission_number,
-    HelperProfile.submitted_at.label("queued_at"),
-).where(QUEUED_CONDITION)
-TOTALS_STATEMENT = select(func.count(), func.min(HelperProfile.submitted_at)).where(
+QUEUE_ORDER = (HelperSubmission.submitted_at, HelperSubmission.helper_id)
+QUEUE_STATEMENT = select(HelperSubmission).where(QUEUED_CONDITION)
+TOTALS_STATEMENT = select(func.count(), func.min(HelperSubmission.submitted_at)).where(
     QUEUED_CONDITION
 )
 OLDEST_STATEMENT = (
-    select(HelperProfile.user_id).where(QUEUED_CONDITION).order_by(*QUEUE_ORDER).limit(1)
+    select(HelperSubmission.helper_id).where(QUEUED_CONDITION).order_by(*QUEUE_ORDER).limit(1)
 )
 
 
@@ -61,15 +50,15 @@ def list_queued_profiles(query: PageQuery) -> ReviewQueuePage:
     pending_count, oldest_submitted_at = db.session.execute(TOTALS_STATEMENT).one()
     items = [
         ReviewQueueItem(
-            helper_id=row.helper_id,
-            display_name=row.display_name,
-            role_type=row.role_type,
-            district=row.district,
-            poster_url=build_media_url(row.video_id, "poster", "review"),
-            submission_number=row.submission_number,
-            submitted_at=row.queued_at,
+            helper_id=submission.helper_id,
+            display_name=submission.details["display_name"],
+            role_type=submission.details["role_type"],
+            district=submission.details["district"],
+            poster_url=build_media_url(submission.video_id, "poster", "review"),
+            submission_number=submission.number,
+            submitted_at=submission.submitted_at,
         )
-        for row in rows
+        for submission, *_ in rows
     ]
     return ReviewQueuePage(
         items=items,
@@ -79,30 +68,39 @@ def list_queued_profiles(query: PageQuery) -> ReviewQueuePage:
     )
 
 
-def lock_submitted_profile(_admin: User, helper_id: UUID) -> HelperProfile:
-    profile = db.session.get(HelperProfile, helper_id, with_for_update=True)
-    if profile is None or profile.video_id is None:
-        raise NotFoundError(f"helper_id={helper_id} has no submitted profile")
-    return profile
-
-
 def load_profile_review(helper_id: UUID) -> ProfileReview:
     profile = db.session.get(HelperProfile, helper_id)
-    submission = build_submission(profile) if profile else None
+    submission = build_current_submission(profile) if profile else None
     if profile is None or submission is None:
         raise NotFoundError(f"helper_id={helper_id} has no submitted profile")
+    rows = db.session.execute(
+        select(HelperSubmission, User.email)
+        .outerjoin(User, User.id == HelperSubmission.admin_id)
+        .where(HelperSubmission.helper_id == helper_id, HelperSubmission.decided_at.is_not(None))
+        .order_by(HelperSubmission.number.desc())
+    ).all()
+    decided_submissions = [decided for decided, _ in rows]
     return ProfileReview(
         helper_id=helper_id,
         verify_status=profile.verify_status,
         submission=submission,
+        previous_values=_find_previous_values(decided_submissions, submission.submission_number),
+        decisions=[_build_decision(decided, admin_email) for decided, admin_email in rows],
+        background_check_failed_at=db.session.scalar(
+            select(FailedBackgroundCheck.failed_at).filter_by(user_id=helper_id)
+        ),
+        background_checked_on=profile.background_checked_on,
+        work_permit_expires_on=profile.work_permit_expires_on,
         pending_count=db.session.execute(TOTALS_STATEMENT).one()[0],
     )
 
 
 def serve_document(admin: User, document_id: UUID) -> Response:
-    """Serve a submitted ID photo, and log the view."""
+    """Serve a submitted ID or work permit, and log the view."""
     owner_id = db.session.scalar(
-        select(MediaFile.owner_id).filter_by(id=document_id, kind="document", erase_after=None)
+        select(MediaFile.owner_id)
+        .filter_by(id=document_id, erase_after=None)
+        .where(MediaFile.purpose.in_(list_readable_purposes("admin")))
     )
     if owner_id is None:
         raise NotFoundError(f"document_id={document_id} is not part of a submitted profile")
@@ -111,57 +109,23 @@ def serve_document(admin: User, document_id: UUID) -> Response:
     return build_file_response(build_document_key(document_id), "image/jpeg", "no-store")
 
 
-def approve_submission(
-    admin: User, profile: HelperProfile, approval: ApprovalInput
-) -> ReviewDecisionResult:
-    if not _is_repeated_decision(profile, approval.submission_number, "approved"):
-        _require_queued(profile, approval.submission_number)
-        profile.background_checked_on = approval.background_checked_on
-        profile.work_permit_expires_on = approval.work_permit_expires_on
-        _record_decision(profile, "approved", "profile_approved")
-        record_audit_entry(admin, "profile_approved", profile.user_id)
-    return _commit_decision()
+def _find_previous_values(
+    decided_submissions: list[HelperSubmission], current_number: int
+) -> ProfileValues | None:
+    earlier = [item for item in decided_submissions if item.number < current_number]
+    previous = max(earlier, key=lambda item: (item.status == "approved", item.number), default=None)
+    return build_submitted_values(previous) if previous else None
 
 
-def reject_submission(
-    admin: User, profile: HelperProfile, rejection: RejectionInput
-) -> ReviewDecisionResult:
-    if not _is_repeated_decision(profile, rejection.submission_number, "rejected"):
-        _require_queued(profile, rejection.submission_number)
-        record_rejection(profile, rejection.reason, rejection.note)
-        record_audit_entry(admin, "profile_rejected", profile.user_id)
-    return _commit_decision()
-
-
-def record_rejection(profile: HelperProfile, reason: RejectionReason, note: str | None) -> None:
-    """Reject the locked profile and notify its owner. The caller commits."""
-    profile.rejection_reason = reason
-    profile.review_note = note
-    _record_decision(profile, "rejected", "profile_rejected")
-
-
-def _is_repeated_decision(
-    profile: HelperProfile, submission_number: int, status: VerifyStatus
-) -> bool:
-    return profile.submission_number == submission_number and profile.verify_status == status
-
-
-def _require_queued(profile: HelperProfile, submission_number: int) -> None:
-    statement = select(HelperProfile.user_id).where(
-        HelperProfile.user_id == profile.user_id, QUEUED_CONDITION
+def _build_decision(submission: HelperSubmission, admin_email: str | None) -> ReviewDecision:
+    assert submission.decided_at is not None
+    return ReviewDecision(
+        submission_number=submission.number,
+        status=submission.status,
+        decided_at=submission.decided_at,
+        admin_email=admin_email,
+        rejection_reason=submission.rejection_reason,
+        note=submission.note,
+        background_checked_on=submission.background_checked_on,
+        work_permit_expires_on=submission.work_permit_expires_on,
     )
-    if profile.submission_number != submission_number or db.session.scalar(statement) is None:
-        raise ConflictError("stale_submission", f"{submission_number=} is not awaiting review")
-
-
-def _record_decision(profile: HelperProfile, status: VerifyStatus, kind: NotificationKind) -> None:
-    profile.verify_status = status
-    profile.reviewed_at = get_current_time()
-    create_notification(profile.user_id, kind)
-    publish_event(profile.user_id, MeUpdatedEvent())
-
-
-def _commit_decision() -> ReviewDecisionResult:
-    next_helper_id = db.session.scalar(OLDEST_STATEMENT)
-    db.session.commit()
-    return ReviewDecisionResult(next_helper_id=next_helper_id)

@@ -1,7 +1,5 @@
 """Opening a helper's profile, and the limit of free views."""
 
-from uuid import UUID
-
 from sqlalchemy import Uuid, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -28,7 +26,7 @@ INSERT_STATEMENT = insert(ProfileView).on_conflict_do_nothing().returning(Profil
 
 
 def record_profile_view(family: User, helper: HelperRow) -> ProfileViewResponse:
-    """Return the profile. Only a non-subscriber's first view of it counts toward the limit."""
+    """Return the profile. Only a non-subscriber's first view of an unpaused one is counted."""
     pair = {"family_id": family.id, "helper_id": helper.user_id}
     is_viewed, is_liked = db.session.execute(HISTORY_STATEMENT, pair).one()
     if not is_viewed:
@@ -37,15 +35,15 @@ def record_profile_view(family: User, helper: HelperRow) -> ProfileViewResponse:
             FamilyProfile, family.id, with_for_update={"key_share": True}, populate_existing=True
         )
         if db.session.connection().scalar(INSERT_STATEMENT, pair) is not None:
-            _count_first_view(profile, helper.user_id)
+            _count_first_view(profile, helper)
         db.session.commit()
     return ProfileViewResponse(helper=build_helper_detail(helper), is_liked=is_liked)
 
 
-def _count_first_view(profile: FamilyProfile, helper_id: UUID) -> None:
+def _count_first_view(profile: FamilyProfile, helper: HelperRow) -> None:
     entitlement = get_entitlement(profile.user_id)
     if entitlement == "paywalled":
-        raise PaymentRequiredError(f"no free view is left for helper_id={helper_id}")
-    if entitlement == "free_tier":
+        raise PaymentRequiredError(f"no free view is left for helper_id={helper.user_id}")
+    if entitlement == "free_tier" and not helper.is_paused:
         profile.free_views_used += 1
         publish_event(profile.user_id, MeUpdatedEvent())

@@ -5,7 +5,6 @@ from typing import Any
 from sqlalchemy import ColumnElement, ScalarSelect, case, func, select
 
 from waijai.extensions import db
-from waijai.models.helper_profile import HelperProfile
 from waijai.models.reference import Reference
 from waijai.models.report import Report
 from waijai.models.user import User
@@ -19,6 +18,7 @@ from waijai.schemas.reports import (
     ReportQueuePage,
     ReportResponse,
 )
+from waijai.services import profile_reviews
 from waijai.services.pagination import fetch_page
 from waijai.services.reports import QUALIFYING_REPORTER_COUNT, URGENT_REPORTER_COUNT
 from waijai.services.user_summaries import load_user_summaries
@@ -58,17 +58,13 @@ QUEUE_STATEMENT = select(
     select(User.status).where(User.id == TARGETS.c.target_user_id).label("status"),
 )
 REPORT_STAT_STATEMENT = select(func.count(), func.min(TARGETS.c.oldest_at))
-REVIEW_STAT_STATEMENT = select(func.count(), func.min(HelperProfile.submitted_at)).where(
-    HelperProfile.verify_status == "pending",
-    HelperProfile.user_id.not_in(select(User.id).where(User.status == "suspended")),
-)
 
 
 def fetch_report_queue_page(query: PageQuery) -> ReportQueuePage:
     """List the reported users: urgent ones first, then by the longest wait."""
     sort_columns = [RANK, TARGETS.c.oldest_at, TARGETS.c.target_user_id]
     rows, next_cursor = fetch_page(QUEUE_STATEMENT, sort_columns, query, is_descending=False)
-    targets = load_user_summaries(row.target_user_id for row in rows)
+    targets = load_user_summaries((row.target_user_id for row in rows), is_admin_view=True)
     items = [
         ReportQueueEntry(
             target=targets[row.target_user_id],
@@ -90,7 +86,7 @@ def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
         select(Report, Reference).outerjoin(Reference).where(Report.target_user_id == target.id)
     )
     rows, next_cursor = fetch_page(statement, [Report.created_at, Report.id], query)
-    reporters = load_user_summaries(row.Report.reporter_id for row in rows)
+    reporters = load_user_summaries((row.Report.reporter_id for row in rows), is_admin_view=True)
     items = [
         ReportResponse(
             id=report.id,
@@ -109,7 +105,7 @@ def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
 
 
 def compute_queue_stats() -> QueueStats:
-    review_count, oldest_review_at = db.session.execute(REVIEW_STAT_STATEMENT).one()
+    review_count, oldest_review_at = db.session.execute(profile_reviews.TOTALS_STATEMENT).one()
     target_count, oldest_report_at = db.session.execute(REPORT_STAT_STATEMENT).one()
     return QueueStats(
         reviews=QueueStat(count=review_count, oldest_at=oldest_review_at),

@@ -26,16 +26,22 @@ SUMMARY_STATEMENT = (
 )
 
 
-def load_user_summaries(user_ids: Iterable[UUID]) -> dict[UUID, UserSummary]:
-    """Load the summaries of all `user_ids` in one statement."""
+def load_user_summaries(
+    user_ids: Iterable[UUID], *, is_admin_view: bool = False
+) -> dict[UUID, UserSummary]:
+    """Load the summaries of all `user_ids` in one statement.
+
+    Only an admin's view has the name of a helper who is not approved.
+    """
     summaries = {}
     for row in db.session.execute(SUMMARY_STATEMENT, {"user_ids": list(user_ids)}):
         is_verified = row.verify_status == "approved" and row.status == "active"
         has_poster = is_verified and row.video_id is not None
+        is_name_shown = is_admin_view or row.role != "helper" or row.verify_status == "approved"
         summaries[row.id] = UserSummary(
             id=row.id,
             role=row.role,
-            display_name=row.display_name,
+            display_name=row.display_name if is_name_shown else None,
             poster_url=build_media_url(row.video_id, "poster") if has_poster else None,
             chat_lang=row.chat_lang,
             is_verified=is_verified,
@@ -44,5 +50,5 @@ def load_user_summaries(user_ids: Iterable[UUID]) -> dict[UUID, UserSummary]:
     return summaries
 
 
-def load_user_summary(user_id: UUID) -> UserSummary:
-    return load_user_summaries([user_id])[user_id]
+def load_user_summary(user_id: UUID, *, is_admin_view: bool = False) -> UserSummary:
+    return load_user_summaries([user_id], is_admin_view=is_admin_view)[user_id]

@@ -16,12 +16,11 @@ from waijai.models.helper_profile import HelperProfile
 from waijai.models.media_file import MediaFile
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.services.helper_media import (
-    build_rendition_key,
     build_retained_condition,
-    build_source_key,
     save_files,
 )
-from waijai.services.profile_reviews import record_rejection
+from waijai.services.media_purposes import build_rendition_key, build_source_key
+from waijai.services.review_decisions import reject_failed_video
 from waijai.services.video_files import (
     RENDITION_FILE_NAMES,
     UndecodableVideoError,
@@ -123,8 +122,7 @@ def _record_result(video: MediaFile, is_converted: bool) -> None:
         .returning(MediaFile.id)
     )
     if updated_id is not None:
-        if is_converted:
-            publish_event(video.owner_id, MeUpdatedEvent())
-        elif profile.video_id == video.id:
-            record_rejection(profile, "video_unclear", None)
+        publish_event(video.owner_id, MeUpdatedEvent())
+        if not is_converted:
+            reject_failed_video(profile, video.id)
     db.session.commit()

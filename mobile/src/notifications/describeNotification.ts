@@ -8,6 +8,7 @@ import type {
 } from "../adapters/localNotifications";
 import type { InboxNotification } from "../api/notifications";
 import type { IconName } from "../components/Icon";
+import { formatDate } from "../i18n/dates";
 import { getUserName } from "../i18n/labels";
 import { getTaskTitle } from "../i18n/tasks";
 import type { Tone } from "../theme/useTheme";
@@ -31,6 +32,7 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   liked: { ...PROFILE, icon: "heart", tone: "primary" },
   profile_approved: { ...PROFILE, icon: "shield-checkmark", tone: "success" },
   profile_rejected: { ...PROFILE, icon: "create", tone: "warning" },
+  work_permit_expiring: { ...PROFILE, icon: "document-text", tone: "warning" },
   reference_received: { ...HIRE, icon: "ribbon", tone: "success" },
   offer_received: { ...OFFER, tone: "primary" },
   offer_declined: { ...OFFER, tone: "neutral" },
@@ -75,11 +77,16 @@ export function describeNotification(
 }
 
 function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
-  const { text, title = "", templateKey, reason = "" } = data;
+  const { text, title = "", templateKey, outcome, expiresOn, reason = "" } = data;
   // The server withholds `text` and `title` from a paywalled family.
   if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
   if (kind.startsWith("task_") && title === "") return t("notifications.bodies.tasks_changed");
+  if (data.rejectionReason === "background_check_failed") return t("reviewOutcomes.checkFailed");
+  if (outcome === "paused" || outcome === "updated" || outcome === "unchanged") {
+    return t(`reviewOutcomes.${outcome}`);
+  }
   return t(`notifications.bodies.${kind}`, {
+    date: expiresOn && formatDate(t, expiresOn),
     task: getTaskTitle(t, { title, templateKey }),
     reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
   });

@@ -16,7 +16,10 @@ export function buildSubmission(
     district: "1039",
     submissionNumber: 1,
     submittedAt: "2027-01-07T11:20:00Z",
+    status: "pending",
+    videoId: "video-1",
     documentId: "document-1",
+    workPermitId: null,
     video: {
       id: "video-1",
       status: "ready",
@@ -32,9 +35,11 @@ export function buildOwnProfile(
   overrides: Partial<Schemas["OwnHelperProfile"]> = {},
 ): Schemas["OwnHelperProfile"] {
   return {
+    version: 1,
     verifyStatus: "pending",
     isPaused: false,
     submission: buildSubmission(),
+    approvedValues: null,
     reviewedAt: null,
     rejectionReason: null,
     reviewNote: null,
