@@ -28,6 +28,17 @@ export function isGuideClosed(hire: Hire, role: Role): boolean {
   return role === "helper" && (hire.status === "ended" || hire.visibility === "blocked");
 }
 
+/** A family that reported its helper can still correct what she keeps reading. */
+export function isGuideEditable(hire: Hire, role: Role): boolean {
+  const isReachable = hire.visibility === "visible" || hire.visibility === "hidden";
+  return role === "family" && hire.status === "active" && isReachable;
+}
+
+/** While the helper of an active hire is unavailable, the family cannot even delete an entry. */
+export function isGuideFrozen(hire: Hire): boolean {
+  return hire.status === "active" && hire.visibility === "unavailable";
+}
+
 export const childFormSchema = z.object({
   name: displayNameField,
   ageYears: createIntegerField(0, MAX_CHILD_AGE_YEARS, "validation.childAge"),

@@ -44,3 +44,10 @@ test("a notification without an actor comes from the app", () => {
 test("messages of one chat replace each other", () => {
   expect(describeKind("message", { id: "a" }).id).toBe(describeKind("message", { id: "b" }).id);
 });
+
+test.each([
+  ["message", "Sent you a message. Subscribe to read it."],
+  ["task_added", "Updated the task list"],
+] as const)("%s without its text reads “%s”", (kind, expected) => {
+  expect(describeKind(kind, { data: {} }).body).toBe(expected);
+});

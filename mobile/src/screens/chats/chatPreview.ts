@@ -37,6 +37,9 @@ export function getChatPreview(
   }
   const pendingMessage = outboxMessages.at(-1);
   if (pendingMessage) return { text: pendingMessage.text, icon: DELIVERY_ICONS.pending };
+  if (chat.isLastMessageWithheld) {
+    return { text: t("chats.withheldMessage"), icon: "lock-closed-outline" };
+  }
   return chat.lastMessage
     ? describeMessage(t, chat, userId, chat.lastMessage)
     : { text: t("chats.noMessages") };

@@ -5,11 +5,19 @@ import { useGetGuideQuery } from "../../api/guides";
 import { useGetHiresQuery } from "../../api/hires";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
+import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { StateView } from "../../components/StateView";
-import { type GuideEntry, type GuideEntryKind, isGuideClosed } from "../../domain/guides";
-import { hasWritableTasks, type Hire } from "../../domain/hires";
+import {
+  type Guide,
+  type GuideEntry,
+  type GuideEntryKind,
+  isGuideClosed,
+  isGuideEditable,
+  isGuideFrozen,
+} from "../../domain/guides";
+import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
@@ -49,24 +57,26 @@ export function GuideScreen({ navigation, route }: ScreenProps<"Guide">) {
 }
 
 function OpenGuide({ hire }: { hire: Hire }) {
-  const isFamily = useMe().role === "family";
+  const { role } = useMe();
   const query = useGetGuideQuery(hire.id);
   const [form, setForm] = useState<{ kind: GuideEntryKind; entry?: GuideEntry } | null>(null);
   const [entryToDelete, setEntryToDelete] = useState<GuideEntry | null>(null);
-  const isEditable = isFamily && hasWritableTasks(hire);
+  const isEditable = isGuideEditable(hire, role);
+  const isDeletable = role === "family" && !isEditable && !isGuideFrozen(hire);
   const openNewEntry = isEditable ? (kind: GuideEntryKind) => setForm({ kind }) : undefined;
   const EntryForm = form && ENTRY_FORMS[form.kind];
 
-  function renderEntries(entries: GuideEntry[]) {
-    if (entries.length === 0) return <EmptyGuide onAdd={openNewEntry} />;
+  function renderEntries({ entries, isPartial = false }: Guide) {
+    if (entries.length === 0 && !isPartial) return <EmptyGuide onAdd={openNewEntry} />;
     return (
       <ScrollBody onRefresh={query.refetch}>
+        <RestrictionNotice hire={hire} isPartial={isPartial} />
         <GuideSections
           hire={hire}
           entries={entries}
           onAdd={openNewEntry}
           onEdit={isEditable ? (entry) => setForm({ kind: entry.kind, entry }) : undefined}
-          onDelete={isFamily && !isEditable ? setEntryToDelete : undefined}
+          onDelete={isDeletable ? setEntryToDelete : undefined}
         />
       </ScrollBody>
     );
@@ -75,7 +85,7 @@ function OpenGuide({ hire }: { hire: Hire }) {
   return (
     <>
       <QueryView query={query} skeleton={<GuideSkeleton />}>
-        {(guide) => (guide ? renderEntries(guide.entries) : <ClosedGuide />)}
+        {(guide) => (guide ? renderEntries(guide) : <ClosedGuide />)}
       </QueryView>
       {EntryForm && <EntryForm hireId={hire.id} entry={form.entry} onClose={() => setForm(null)} />}
       {entryToDelete && (
@@ -86,6 +96,22 @@ function OpenGuide({ hire }: { hire: Hire }) {
         />
       )}
     </>
+  );
+}
+
+function RestrictionNotice({ hire, isPartial }: { hire: Hire; isPartial: boolean }) {
+  const { t } = useTranslation();
+  const isFamily = useMe().role === "family";
+  const name = getUserName(t, hire.otherUser);
+  if (isPartial) return <Notice icon="lock-closed-outline" message={t("guide.partial")} />;
+  if (!isFamily) return null;
+  if (hire.status === "active" && hire.visibility === "hidden") {
+    return <Notice icon="eye-off-outline" message={t("guide.partialForHelper", { name })} />;
+  }
+  return (
+    isGuideFrozen(hire) && (
+      <Notice icon="lock-closed-outline" message={t("guide.frozen", { name })} />
+    )
   );
 }
 

@@ -27,9 +27,10 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
   const { t } = useTranslation();
   const isFamily = useMe().role === "family";
   const filterEntries = (kind: GuideEntryKind) => entries.filter((entry) => entry.kind === kind);
-  const children = filterEntries("child");
+  // A partial guide gives a child's allergies and no age.
+  const children = filterEntries("child").filter(({ ageYears }) => ageYears !== null);
   const notes = filterEntries("note");
-  const allergicChildren = children.filter(({ allergies }) => allergies !== "");
+  const allergicChildren = entries.filter(({ allergies }) => allergies !== "");
 
   function renderAction(entry: GuideEntry) {
     const name = getEntryName(t, entry);

@@ -3,12 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createApiError } from "../../adapters/apiErrors";
-import { useEndHireMutation, useGetHiresQuery } from "../../api/hires";
+import { useGetHiresQuery } from "../../api/hires";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { ListGroup, ListRow } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
@@ -28,6 +27,7 @@ import { HireReferences } from "../references/HireReferences";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { ErrorView, QueryView } from "../common/QueryView";
 import { useOpenTasks } from "../tasks/useOpenTasks";
+import { EndHireSheet } from "./EndHireSheet";
 import { formatHirePeriod } from "./hireLabels";
 import { NegotiationTimeline } from "./NegotiationTimeline";
 import { ResumeListingNotice } from "./ResumeListingNotice";
@@ -147,7 +147,6 @@ function PastHires({ hires }: { hires: Hire[] }) {
 function EndHireButton({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [endHire] = useEndHireMutation();
   return (
     <>
       <Button
@@ -155,15 +154,7 @@ function EndHireButton({ hire }: { hire: Hire }) {
         label={t("hires.end.action")}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmActionSheet
-        isVisible={isConfirming}
-        isDestructive
-        title={t("hires.end.title", { name: getUserName(t, hire.otherUser) })}
-        message={t("hires.end.message")}
-        confirmLabel={t("hires.end.confirm")}
-        onConfirm={() => endHire(hire.id).unwrap()}
-        onClose={() => setIsConfirming(false)}
-      />
+      <EndHireSheet isVisible={isConfirming} hire={hire} onClose={() => setIsConfirming(false)} />
     </>
   );
 }

@@ -16,6 +16,7 @@ import { Screen } from "../../components/Screen";
 import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { useToast } from "../../components/Toast";
+import type { ReportReason } from "../../domain/reports";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { OfflineNotice } from "../common/OfflineNotice";
@@ -23,6 +24,7 @@ import { PagedList } from "../common/PagedList";
 import { QueryView } from "../common/QueryView";
 import { ReportCard } from "./ReportCard";
 import { UserCard } from "./UserCard";
+import { WarningSheet } from "./WarningSheet";
 
 type Report = Schemas["ReportResponse"];
 
@@ -53,8 +55,11 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
   const newestOpenReport = reports.find((report) => report.decision === null);
   const newestClosedReport = reports.find((report) => report.decision !== null);
 
-  async function applyDecision({ decision, lastReport }: PendingDecision) {
-    await decideReports({ userId, decision, lastReportId: lastReport.id }).unwrap();
+  async function applyDecision(
+    { decision, lastReport }: PendingDecision,
+    warningReason?: ReportReason,
+  ) {
+    await decideReports({ userId, decision, lastReportId: lastReport.id, warningReason }).unwrap();
     showToast(t(`moderation.${decision}.result`));
     navigation.goBack();
   }
@@ -118,14 +123,20 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
           />
         )}
       </QueryView>
-      {pendingDecision && (
+      {pendingDecision?.decision === "warn" && (
+        <WarningSheet
+          name={name}
+          initialReason={pendingDecision.lastReport.reason}
+          onConfirm={(reason) => applyDecision(pendingDecision, reason)}
+          onClose={() => setPendingDecision(null)}
+        />
+      )}
+      {pendingDecision && pendingDecision.decision !== "warn" && (
         <ConfirmActionSheet
           isVisible
           isDestructive={pendingDecision.decision === "suspend"}
           title={t(`moderation.${pendingDecision.decision}.title`, { name })}
-          message={t(`moderation.${pendingDecision.decision}.message`, {
-            reason: t(`safety.reasons.${pendingDecision.lastReport.reason}`),
-          })}
+          message={t(`moderation.${pendingDecision.decision}.message`)}
           confirmLabel={t(`moderation.${pendingDecision.decision}.action`)}
           onConfirm={() => applyDecision(pendingDecision)}
           onClose={() => setPendingDecision(null)}

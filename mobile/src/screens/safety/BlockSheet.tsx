@@ -8,7 +8,7 @@ interface Props {
   isVisible: boolean;
   userId: string;
   name: string;
-  onBlocked: () => void;
+  onBlocked?: () => void;
   onClose: () => void;
 }
 
@@ -20,7 +20,7 @@ export function BlockSheet({ isVisible, userId, name, onBlocked, onClose }: Prop
   async function blockUser() {
     await createBlock({ userId }).unwrap();
     showToast(t("block.done", { name }));
-    onBlocked();
+    onBlocked?.();
   }
 
   return (

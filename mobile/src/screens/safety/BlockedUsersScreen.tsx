@@ -23,9 +23,10 @@ import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
+import { BlockSheet } from "./BlockSheet";
 
-interface RestrictionRemoval {
-  kind: "unblock" | "unhide";
+interface RestrictionChange {
+  kind: "block" | "unblock" | "unhide";
   user: UserSummary;
 }
 
@@ -34,9 +35,9 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) 
   const query = useListRestrictedUsersInfiniteQuery();
   const [deleteBlock] = useDeleteBlockMutation();
   const [unhideUser] = useUnhideUserMutation();
-  const [action, setAction] = useState<RestrictionRemoval | null>(null);
+  const [action, setAction] = useState<RestrictionChange | null>(null);
 
-  function applyAction({ kind, user }: RestrictionRemoval) {
+  function removeRestriction({ kind, user }: RestrictionChange) {
     const sendRequest = kind === "unblock" ? deleteBlock : unhideUser;
     return sendRequest({ userId: user.id }).unwrap();
   }
@@ -62,13 +63,21 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) 
           />
         }
       />
-      {action && (
+      {action?.kind === "block" && (
+        <BlockSheet
+          isVisible
+          userId={action.user.id}
+          name={getUserName(t, action.user)}
+          onClose={() => setAction(null)}
+        />
+      )}
+      {action && action.kind !== "block" && (
         <ConfirmActionSheet
           isVisible
           title={t(`restricted.${action.kind}Title`, { name: getUserName(t, action.user) })}
           message={t(`restricted.${action.kind}Message`)}
           confirmLabel={t(`restricted.${action.kind}`)}
-          onConfirm={() => applyAction(action)}
+          onConfirm={() => removeRestriction(action)}
           onClose={() => setAction(null)}
         />
       )}
@@ -81,15 +90,15 @@ function RestrictedUserCard({
   onAction,
 }: {
   item: Schemas["RestrictedUser"];
-  onAction: (action: RestrictionRemoval) => void;
+  onAction: (action: RestrictionChange) => void;
 }) {
   const { t } = useTranslation();
 
-  function renderButton(kind: RestrictionRemoval["kind"]) {
+  function renderButton(kind: RestrictionChange["kind"]) {
     return (
       <Button
         variant="secondary"
-        label={t(`restricted.${kind}`)}
+        label={t(kind === "block" ? "block.action" : `restricted.${kind}`)}
         onPress={() => onAction({ kind, user })}
       />
     );
@@ -113,7 +122,7 @@ function RestrictedUserCard({
         </Column>
       </Row>
       <ButtonRow>
-        {isBlocked && renderButton("unblock")}
+        {renderButton(isBlocked ? "unblock" : "block")}
         {isHidden && renderButton("unhide")}
       </ButtonRow>
     </Card>

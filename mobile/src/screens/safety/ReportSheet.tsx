@@ -15,6 +15,7 @@ import { FormTextField } from "../../components/TextField";
 import { reportFormSchema } from "../../domain/reports";
 import { getUserName } from "../../i18n/labels";
 import { DiscardSheet } from "../common/DiscardGuard";
+import { ActiveHireNotice } from "./ActiveHireNotice";
 import { BlockSheet } from "./BlockSheet";
 import { EmergencyLink } from "./EmergencyLink";
 import { ReasonChoices } from "./ReasonChoices";
@@ -91,6 +92,7 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
       footer={footer}
       onClose={() => (getValues("details").trim() ? setNestedSheet("discard") : onClose())}
     >
+      <ActiveHireNotice userId={target.id} />
       <ReasonChoices value={reasonField.value} onChange={reasonField.onChange} />
       <FormTextField
         control={control}

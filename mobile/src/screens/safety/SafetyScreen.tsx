@@ -18,11 +18,17 @@ import type { ScreenProps } from "../../navigation/types";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { HOTLINES, POLICE_NUMBER } from "./hotlines";
+import { REASON_ICONS } from "./reasonIcons";
 import { useDialNumber } from "./useDialNumber";
 
+/** One rule for each reason that a warning can give. */
 const RULES = [
-  { name: "noFee", icon: "wallet" },
-  { name: "ownDocuments", icon: "id-card" },
+  { name: "respect", icon: REASON_ICONS.harassment },
+  { name: "noHarm", icon: REASON_ICONS.unsafe_behaviour },
+  { name: "honesty", icon: REASON_ICONS.fake_profile },
+  { name: "fullPay", icon: REASON_ICONS.unpaid_wages },
+  { name: "noFee", icon: REASON_ICONS.fraud },
+  { name: "ownDocuments", icon: REASON_ICONS.withheld_documents },
 ] as const;
 
 const MEETING_TIPS = [

@@ -46,3 +46,9 @@ test.each([
 
   expect(row.getByText(expected)).toBeOnTheScreen();
 });
+
+test("a row whose last message is withheld says how to read it", async () => {
+  const row = await findChatRow({}, { lastMessage: null, isLastMessageWithheld: true });
+
+  expect(row.getByText("Subscribe to read this chat")).toBeOnTheScreen();
+});

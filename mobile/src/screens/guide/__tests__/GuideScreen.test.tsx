@@ -4,7 +4,12 @@ import { Linking } from "react-native";
 import type { GuideEntry } from "../../../domain/guides";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createRefusal } from "../../../test-utils/fakes/server";
-import { createHireAdapters, setUpMondayClock } from "../../../test-utils/hires";
+import {
+  buildHire,
+  buildPage,
+  createHireAdapters,
+  setUpMondayClock,
+} from "../../../test-utils/hires";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildHelper } from "../../../test-utils/users";
 
@@ -35,8 +40,9 @@ const NOTE = buildEntry({ kind: "note", topic: "pets", text: "Feed the cat" });
 
 setUpMondayClock();
 
-async function openGuide(guideHandler: unknown, me = buildFamily()) {
+async function openGuide(guideHandler: unknown, me = buildFamily(), hire = buildHire()) {
   const adapters = createHireAdapters();
+  adapters.server.setHandler("GET /hires", buildPage([hire]));
   adapters.server.setHandler("GET /hires/hire-1/guide", guideHandler);
   await renderApp(adapters, me);
   await pressControl("tab", "Tasks");
@@ -150,5 +156,27 @@ describe("the helper", () => {
     await openGuide(() => Promise.reject(createRefusal(403, "guide_closed")), buildHelper());
 
     expect(await screen.findByText("This guide is closed")).toBeOnTheScreen();
+  });
+});
+
+describe("after a report", () => {
+  test("the reporting family can still edit a child", async () => {
+    await openGuide({ entries: [CHILD] }, buildFamily(), buildHire({ visibility: "hidden" }));
+
+    expect(await screen.findByRole("button", { name: "Edit Leo" })).toBeOnTheScreen();
+  });
+
+  test("the reported family can neither edit nor delete", async () => {
+    await openGuide({ entries: [CHILD] }, buildFamily(), buildHire({ visibility: "unavailable" }));
+
+    await screen.findByText(/The guide can’t be changed/);
+    expect(screen.queryByRole("button", { name: /(Edit|Delete) Leo/ })).toBeNull();
+  });
+
+  test("the reported helper reads the allergies without the children's section", async () => {
+    await openGuide({ entries: [{ ...CHILD, ageYears: null }], isPartial: true }, buildHelper());
+
+    await screen.findByText("Peanuts");
+    expect(screen.queryByText("Children")).toBeNull();
   });
 });

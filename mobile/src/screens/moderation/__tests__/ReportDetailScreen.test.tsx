@@ -52,7 +52,19 @@ test("a decision names the newest report on screen", async () => {
 
   await screen.findByText("Warned");
   expect(server.getRequests(DECISION_ROUTE).map(({ body }) => body)).toEqual([
-    { decision: "warn", lastReportId: "newer" },
+    { decision: "warn", lastReportId: "newer", warningReason: "fraud" },
+  ]);
+});
+
+test("a warning carries the reason that the admin chose", async () => {
+  const server = await openReports([buildReport({})]);
+  await pressButton("Warn");
+  await pressControl("radio", "Unpaid wages");
+
+  await pressSheetButton("Warn");
+
+  expect(server.getRequests(DECISION_ROUTE)).toMatchObject([
+    { body: { warningReason: "unpaid_wages" } },
   ]);
 });
 

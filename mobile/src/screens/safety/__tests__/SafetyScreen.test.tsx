@@ -36,3 +36,16 @@ test("a device without a dialler shows the number", async () => {
 
   expect(await screen.findByText(/Dial 191 on a phone/)).toBeOnTheScreen();
 });
+
+test.each([
+  "No harassment or threats",
+  "Nobody is put in danger",
+  "Be who you say you are",
+  "Pay in full and on time",
+  "A helper never pays a fee",
+  "A helper keeps their own documents",
+])("the rules that a warning links to include “%s”", async (rule) => {
+  await openSafetyScreen();
+
+  expect(await screen.findByText(rule)).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import {
   typeText,
 } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { buildPage } from "../../../test-utils/hires";
+import { buildHire, buildPage } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildUserSummary } from "../../../test-utils/users";
@@ -35,6 +35,16 @@ describe("the report sheet", () => {
     expect(await screen.findByText("You blocked Mali")).toBeOnTheScreen();
   });
 
+  test("says that a block cancels the interview", async () => {
+    await pressButton("Block");
+
+    expect(screen.getByText(/an interview is cancelled/)).toBeOnTheScreen();
+  });
+
+  test("mentions no hire when there is none", () => {
+    expect(screen.queryByText("Mali will notice")).toBeNull();
+  });
+
   test("offers a block after the report", async () => {
     adapters.server.setHandler("POST /users/helper-1/reports", null);
     await pressControl("radio", /Harassment/);
@@ -55,13 +65,43 @@ describe("the report sheet", () => {
   });
 });
 
+describe("the report sheet during a hire", () => {
+  const hire = buildHire({ otherUser: buildUserSummary() });
+
+  beforeEach(async () => {
+    serveChat(adapters, []);
+    adapters.server.setHandler("GET /hires", buildPage([hire]));
+    await openChat(adapters);
+    await pressButton("Report");
+  });
+
+  test("says that the other side will notice", async () => {
+    expect(await screen.findByText("Mali will notice")).toBeOnTheScreen();
+  });
+
+  test("opens the contact page", async () => {
+    await pressButton("Write to support");
+
+    expect(adapters.openWebPage).toHaveBeenCalledWith(expect.stringMatching(/\/legal\/contact$/));
+  });
+
+  test("ends the hire after a confirmation", async () => {
+    await pressButton("End hire");
+
+    await pressButton("Yes, end the hire");
+
+    expect(adapters.server.getRequests("POST /hires/hire-1/end")).toHaveLength(1);
+  });
+});
+
 test.each([
-  ["Unblock", "DELETE /blocks/helper-1"],
-  ["Show again", "DELETE /hidden-users/helper-1"],
-])("%s sends %s after a confirmation", async (label, route) => {
+  ["Unblock", "DELETE /blocks/helper-1", true],
+  ["Show again", "DELETE /hidden-users/helper-1", true],
+  ["Block", "PUT /blocks/helper-1", false],
+])("%s on a reported user sends %s after a confirmation", async (label, route, isBlocked) => {
   const restriction = {
     user: buildUserSummary(),
-    isBlocked: true,
+    isBlocked,
     isHidden: true,
     restrictedAt: "2027-01-10T02:00:00Z",
   };

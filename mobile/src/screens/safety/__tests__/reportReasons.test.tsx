@@ -9,6 +9,8 @@ test.each([
   ["Fraud", "fraud"],
   ["Unsafe behaviour", "unsafe_behaviour"],
   ["Fake profile", "fake_profile"],
+  ["Unpaid wages", "unpaid_wages"],
+  ["Withheld documents", "withheld_documents"],
   ["Other", "other"],
 ])("%s is reported as reason=%s, with its details", async (label, reason) => {
   const adapters = createFakeAdapters();
