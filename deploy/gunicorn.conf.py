@@ -16,7 +16,12 @@ graceful_timeout = 10
 
 def on_starting(_arbiter):
     """Give this server's workers a directory of their own in which to share metrics."""
-    os.environ["PROMETHEUS_MULTIPROC_DIR"] = tempfile.mkdtemp(prefix="waijai-metrics-")
+    # The files are memory-mapped, so on a disk that uploads can fill, a write would raise SIGBUS.
+    default_directory = "/dev/shm" if os.access("/dev/shm", os.W_OK) else None
+    os.environ["PROMETHEUS_MULTIPROC_DIR"] = tempfile.mkdtemp(
+        prefix="waijai-metrics-",
+        dir=os.environ.get("METRICS_DIRECTORY", default_directory),
+    )
 
 
 def post_worker_init(worker):

@@ -161,3 +161,10 @@ def connect_pair(cluster, family_url, helper_url):
     finally:
         for client in clients:
             client.disconnect()
+
+
+def assert_chat_works(sender, recipient):
+    """A message is acknowledged at the first attempt, and arrives over the socket."""
+    acknowledgement = sender.emit_message(sender.build_message("hello"))
+    assert acknowledgement["status"] == 200
+    assert recipient.receive_message(acknowledgement["body"]["sequenceNumber"])["text"] == "hello"

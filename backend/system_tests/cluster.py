@@ -60,6 +60,7 @@ class Cluster:
             "PUBLIC_URL": self.url,
             "TRUSTED_PROXY_COUNT": "1",
             "MEDIA_DIRECTORY": str(self.media_directory),
+            "METRICS_DIRECTORY": str(directory),
             "OPERATOR_NAME": "Waijai Co., Ltd.",
             "OPERATOR_EMAIL": "support@example.com",
             "MAIL_SENDER": "no-reply@example.com",
@@ -152,8 +153,7 @@ class Cluster:
             self.directory / f"{name}.log",
             is_ready,
             cwd=self.directory / "backend",
-            # TMPDIR receives the metrics directory that a killed server leaves behind.
-            env=self.environment | {"TMPDIR": str(self.directory)} | environment,
+            env=self.environment | environment,
         )
 
     def _create_redis(self, port):

@@ -4,7 +4,13 @@ from concurrent.futures import ThreadPoolExecutor, as_completed
 
 import pytest
 
-from system_tests.clients import HttpClient, connect_pair, create_client, fetch_metric
+from system_tests.clients import (
+    HttpClient,
+    assert_chat_works,
+    connect_pair,
+    create_client,
+    fetch_metric,
+)
 from system_tests.onboarding import upload_video, wait_until_retry_converts
 from system_tests.processes import wait_until
 from tests.factories.users import HelperFactory
@@ -22,13 +28,6 @@ def server_url(cluster):
 def pair(cluster, server_url):
     with connect_pair(cluster, server_url, server_url) as clients:
         yield clients
-
-
-def assert_chat_works(sender, recipient):
-    """A message is acknowledged at the first attempt, and arrives over the socket."""
-    acknowledgement = sender.emit_message(sender.build_message("hello"))
-    assert acknowledgement["status"] == 200
-    assert recipient.receive_message(acknowledgement["body"]["sequenceNumber"])["text"] == "hello"
 
 
 def test_chat_works_while_redis_hangs(cluster, pair):

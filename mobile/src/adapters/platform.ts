@@ -37,6 +37,8 @@ export type ClientEventReplies = Schemas["ClientEventReplies"];
 export interface SocketEvents extends ServerEvents {
   connected: undefined;
   disconnected: undefined;
+  /** Precedes a `connected` that the backoff, and not a call of `connect`, brought about. */
+  reconnecting: undefined;
   /** A connection attempt failed, with the server's refusal or a network error. */
   connectionFailed: ApiError;
 }

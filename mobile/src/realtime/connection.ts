@@ -12,6 +12,9 @@ import type { AppThunk } from "../store";
 import { connectionChanged } from "../store/connectionSlice";
 import { observeState } from "../store/observeState";
 
+/** Spreads the refetches of the apps that lost the same server. An open chat catches up at once. */
+const MAX_REFETCH_DELAY_MS = 5000;
+
 /** Connects now, without waiting for the backoff. */
 export function connectSocket(): AppThunk {
   return (_dispatch, getState, { socket }) => {
@@ -22,6 +25,8 @@ export function connectSocket(): AppThunk {
 
 export const startConnection: SessionController = ({ store, adapters: { socket } }) => {
   let isSocketConnected = false;
+  let isAutomaticReconnect = false;
+  let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Refetches every query in use, except those that turn `refetchOnReconnect` off. */
   function refetchQueries() {
@@ -33,6 +38,18 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
       });
     }
     store.dispatch(api.internalActions.onOnline());
+  }
+
+  function handleConnect() {
+    isSocketConnected = true;
+    store.dispatch(connectionChanged({ isServerReachable: true }));
+    clearTimeout(refetchTimer);
+    if (isAutomaticReconnect) {
+      refetchTimer = setTimeout(refetchQueries, MAX_REFETCH_DELAY_MS * Math.random());
+    } else {
+      refetchQueries();
+    }
+    isAutomaticReconnect = false;
   }
 
   /** A handshake that stalls, or is closed without an error, takes Socket.IO 20 s to report. */
@@ -48,11 +65,8 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     store.dispatch(invalidateTags(ALL_TAGS));
   });
   return [
-    socket.subscribe("connected", () => {
-      isSocketConnected = true;
-      store.dispatch(connectionChanged({ isServerReachable: true }));
-      refetchQueries();
-    }),
+    socket.subscribe("reconnecting", () => (isAutomaticReconnect = true)),
+    socket.subscribe("connected", handleConnect),
     socket.subscribe("disconnected", () => (isSocketConnected = false)),
     store.dispatch(
       addListener({
@@ -72,6 +86,7 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     meSubscription.unsubscribe,
     () => {
       isSocketConnected = false;
+      clearTimeout(refetchTimer);
       appStateSubscription.remove();
       socket.disconnect();
       store.dispatch(connectionChanged({ isServerReachable: true }));

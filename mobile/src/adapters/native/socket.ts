@@ -4,6 +4,8 @@ import { createApiError, isRetryable, NETWORK_ERROR } from "../apiErrors";
 import type { ClientEventReplies, RealtimeSocket, SocketEvents } from "../platform";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+/** The first retry is uniform from 0 to twice this, since a server drops all its sockets at once. */
+const MEAN_RECONNECTION_DELAY_MS = 3000;
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 interface Acknowledgement<Body = unknown> {
@@ -15,7 +17,9 @@ export function createSocket(apiUrl: string): RealtimeSocket {
   const socket = io(apiUrl, {
     autoConnect: false,
     transports: ["websocket"],
+    reconnectionDelay: MEAN_RECONNECTION_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+    randomizationFactor: 1,
   });
   const subscriptions = new Set<{ eventName: string; listener: (payload: never) => void }>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -32,6 +36,7 @@ export function createSocket(apiUrl: string): RealtimeSocket {
   }
 
   socket.onAny(notifyListeners);
+  socket.io.on("reconnect", () => notifyListeners("reconnecting"));
   socket.on("connect", () => notifyListeners("connected"));
   socket.on("disconnect", (reason) => {
     notifyListeners("disconnected");

@@ -138,3 +138,50 @@ describe("a request that is in flight when the socket connects", () => {
     expect(server.getRequests(CHAT_ROUTE)).toHaveLength(1);
   });
 });
+
+describe("after an automatic reconnect", () => {
+  beforeEach(() => jest.spyOn(Math, "random").mockReturnValue(0.5));
+  afterEach(() => Math.random.mockRestore());
+
+  async function startReconnectedSession() {
+    const session = await startConnectedSession();
+    const handleRequest = jest.fn(() => buildFamily());
+    session.server.setHandler("GET /me", handleRequest);
+    for (const eventName of ["disconnected", "reconnecting", "connected"]) {
+      session.server.sendEvent(eventName);
+    }
+    return { ...session, handleRequest };
+  }
+
+  test.each([
+    [2499, 0],
+    [2500, 1],
+  ])(
+    "%i ms into a random delay of 2,500 ms, %i refetches ran",
+    async (elapsedMs, expectedCount) => {
+      const { handleRequest } = await startReconnectedSession();
+
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(handleRequest).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  test("a connection that the app requested refetches at once", async () => {
+    const { server, handleRequest } = await startReconnectedSession();
+
+    server.sendEvent("connected");
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(handleRequest).toHaveBeenCalledTimes(1);
+  });
+
+  test("the end of the session cancels the refetch", async () => {
+    const { stopApp, handleRequest } = await startReconnectedSession();
+
+    stopApp();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(handleRequest).not.toHaveBeenCalled();
+  });
+});

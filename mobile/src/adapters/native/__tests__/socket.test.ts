@@ -10,7 +10,7 @@ function createSocketPair({ connected }) {
   const librarySocket = Object.assign(new EventEmitter(), {
     connected,
     id: "connection-1",
-    io: { opts: {} },
+    io: Object.assign(new EventEmitter(), { opts: {} }),
     onAny: jest.fn(),
     connect: jest.fn(),
     disconnect: () => librarySocket,
@@ -82,14 +82,26 @@ test("a socket that the server closed connects again", () => {
   expect(librarySocket.connect).toHaveBeenCalledTimes(1);
 });
 
-test("the socket uses only WebSocket, and its backoff is capped at 10 s", () => {
+test("the socket uses only WebSocket, and its backoff is fully jittered and capped at 10 s", () => {
   createSocketPair({ connected: false });
 
   expect(io).toHaveBeenLastCalledWith("https://api.waijai.test", {
     autoConnect: false,
     transports: ["websocket"],
+    reconnectionDelay: 3000,
     reconnectionDelayMax: 10_000,
+    randomizationFactor: 1,
   });
+});
+
+test("a connection that the backoff opens is reported", () => {
+  const { librarySocket, socket } = createSocketPair({ connected: false });
+  const listener = jest.fn();
+  socket.subscribe("reconnecting", listener);
+
+  librarySocket.io.emit("reconnect");
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test("an accepted event resolves with the acknowledgement's body", async () => {
