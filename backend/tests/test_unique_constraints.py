@@ -34,7 +34,9 @@ def test_pair_has_one_active_hire(chat):
     offer = create_offer(chat, version=2, status="accepted")
 
     with pytest.raises(IntegrityError, match="uq_hires_active_per_pair"):
-        save_record(Hire(family_id=chat.family_id, helper_id=chat.helper_id, offer=offer))
+        save_record(
+            Hire(chat_id=chat.id, family_id=chat.family_id, helper_id=chat.helper_id, offer=offer)
+        )
 
 
 def test_sender_has_one_message_per_client_id(chat):

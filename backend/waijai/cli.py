@@ -6,6 +6,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from waijai.errors import ConflictError
 from waijai.schemas.auth import EmailAddress
+from waijai.services import reference_texts
 from waijai.services.sign_up import create_admin_user
 
 
@@ -22,3 +23,10 @@ def create_admin(email: str) -> None:
     except ConflictError as error:
         raise click.ClickException(error.message) from error
     click.echo(f"Created the admin {address}.")
+
+
+@click.command("remask-references")
+@with_appcontext
+def remask_references() -> None:
+    """Apply the current mask to the original text of every reference and reply."""
+    click.echo(f"Changed {reference_texts.remask_references()} references.")

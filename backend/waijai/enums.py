@@ -64,6 +64,6 @@ NotificationKind = Literal[
     "offer_received", "offer_declined", "offer_withdrawn", "hire_started", "hire_ended",
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened",
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
-    "guide_updated", "reference_received", "warning",
+    "guide_updated", "reference_received", "reference_reply", "warning",
     "tasks_changed", "interview_auto_cancelled", "reinstated",
 ]  # fmt: skip

@@ -17,7 +17,7 @@ from waijai.adapters.smtp_mailer import SmtpMailer
 from waijai.adapters.socket_push import SocketPushGateway
 from waijai.api.request_logging import configure_json_logging
 from waijai.app import create_app
-from waijai.cli import create_admin
+from waijai.cli import create_admin, remask_references
 from waijai.jobs import QUEUES_BY_JOB_NAME
 from waijai.settings import Settings
 
@@ -51,3 +51,4 @@ configure_json_logging()
 settings = load_settings()
 app = create_app(settings, add_failure_counting(create_production_adapters(settings)))
 app.cli.add_command(create_admin)
+app.cli.add_command(remask_references)

@@ -14,6 +14,7 @@ from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.task import Task, TaskCompletion
+from waijai.services.hire_terms import append_terms
 
 HIRE_AGE = timedelta(days=9)
 REPLY_DELAY = timedelta(minutes=8)
@@ -30,12 +31,15 @@ def seed_hires() -> None:
     offer = _create_negotiation(chat, now - HIRE_AGE, today - timedelta(days=7), 15_000, 16_000)
     offer.status = "accepted"
     hire = Hire(
+        chat_id=chat.id,
         family_id=chat.family_id,
         helper_id=chat.helper_id,
         offer=offer,
         started_at=offer.created_at + REPLY_DELAY,
     )
     db.session.add(hire)
+    db.session.flush()
+    append_terms(hire, offer, hire.started_at)
     _insert_message(chat, "offer_answer", offer, sender_id=chat.family_id, sent_at=hire.started_at)
     _create_tasks(hire, today)
 

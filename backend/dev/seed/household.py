@@ -13,6 +13,7 @@ from waijai.models.guide_entry import GuideEntry
 from waijai.models.hire import Hire
 from waijai.models.offer import Offer
 from waijai.models.reference import Reference
+from waijai.services.hire_terms import append_terms
 
 # Each text is (the original, its model-written Lao translation).
 GUIDE_ENTRIES: list[dict[str, Any]] = [
@@ -118,6 +119,7 @@ def _create_past_hire(
         created_at=started_at,
     )
     hire = Hire(
+        chat_id=chat.id,
         family_id=family_id,
         helper_id=helper_id,
         offer=offer,
@@ -127,6 +129,7 @@ def _create_past_hire(
     )
     db.session.add(hire)
     db.session.flush()
+    append_terms(hire, offer, hire.started_at)
     return hire
 
 
@@ -142,6 +145,8 @@ def _add_reference(
             subject_id=hire.get_other_user_id(author_id),
             rating=rating,
             worked_day_count=(written_at - hire.started_at).days,
+            original_text=text,
+            original_reply=reply,
             text=text,
             reply=reply,
             replied_at=written_at if reply else None,

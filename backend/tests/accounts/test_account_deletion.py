@@ -37,6 +37,7 @@ OTHER_REFERENCES = {
     "reset": {"family_profiles.user_id", "helper_profiles.user_id"},
     "erased by a dedicated step": {
         "call_participants.user_id",
+        "hire_references.author_id",
         "media_files.owner_id",
         "notifications.actor_id",
         "tasks.created_by",

@@ -36,7 +36,9 @@ def create_reference(hire, author_id, **values):
         "text": "Kind and punctual",
         "published_at": get_current_time() - timedelta(minutes=1),
     }
-    return save_record(Reference(hire_id=hire.id, author_id=author_id, **defaults | values))
+    values = defaults | values
+    originals = {"original_text": values["text"], "original_reply": values.get("reply", "")}
+    return save_record(Reference(hire_id=hire.id, author_id=author_id, **originals | values))
 
 
 def build_reference_body(**values):

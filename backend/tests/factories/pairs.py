@@ -6,6 +6,7 @@ from tests.support.database import session
 from waijai.models.block import Block
 from waijai.models.chat import Chat
 from waijai.models.hire import Hire
+from waijai.models.hire_terms import HireTerms
 from waijai.models.offer import Offer
 from waijai.models.report import Report
 
@@ -35,9 +36,22 @@ def create_offer(chat, **values):
 
 def create_hire(chat, **values):
     offer = create_offer(chat, status="accepted")
-    return save_record(
-        Hire(family_id=chat.family_id, helper_id=chat.helper_id, offer=offer, **values)
+    members = {"family_id": chat.family_id, "helper_id": chat.helper_id}
+    hire = save_record(Hire(chat_id=chat.id, offer=offer, **members, **values))
+    save_record(
+        HireTerms(
+            hire_id=hire.id,
+            offer_id=offer.id,
+            effective_date=offer.start_date,
+            salary_thb=offer.salary_thb,
+            days_per_week=offer.days_per_week,
+            hours_per_day=offer.hours_per_day,
+            live_in=offer.live_in,
+            family_lang="en",
+            helper_lang="th",
+        )
     )
+    return hire
 
 
 def create_block(blocker, blocked):

@@ -78,7 +78,7 @@ def test_new_task_is_published_to_the_helper(pair, post_task, connect_socket):
 
 
 def test_retried_creation_stores_and_notifies_once(post_task, task):
-    response = post_task(id=task["id"])
+    response = post_task(id=task["id"], templateKey="cookDinner")
 
     assert response.status_code == 201
     assert (len(fetch_all(Task)), len(fetch_all(Notification))) == (1, 1)

@@ -1,71 +1,105 @@
 import pytest
 
-from waijai.services.text_masking import mask_private_details
+from waijai.services.text_masking import (
+    contains_contact_details,
+    mask_contact_details,
+    mask_display_name,
+)
 
 
 @pytest.mark.parametrize(
     ("text", "expected_text"),
     [
         ("Call 080-000-0000 now", "Call ••• now"),
+        ("call0800000000", "call•••"),
         ("โทร๐๘๐-๐๐๐-๐๐๐๐ค่ะ", "โทร•••ค่ะ"),
         ("+66 (80) 000 0000", "•••"),
+        ("66800000000", "•••"),
+        ("0 8 0 0 0 0 0 0 0 0", "•••"),
         ("080\u2013000\u20130000", "•••"),
+        ("080\u2011000\u20110000", "•••"),
         ("電話は080\uff0d000\uff0d0000です", "電話は•••です"),
+        ("090\u30fc1234\u30fc5678", "•••"),
         ("080\u200b000\u200b0000", "•••"),
+        ("၀၉ ၇၉၁ ၂၃၄ ၅၆၇", "•••"),
+        ("020 5555 1234", "•••"),
+        ("(415) 555-0100", "•••"),
+        ("06.39.98.12.34", "•••"),
+        ("+49 151 23456789", "•••"),
+        ("15000 baht, 0800000000 or 0810000000", "15000 baht, ••• or •••"),
+    ],
+)
+def test_phone_number_is_masked(text, expected_text):
+    assert mask_contact_details(text) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
         ("Write to mali@example.com.", "Write to •••."),
+        ("mali@example.de", "•••"),
         ("See https://example.com/mali", "See •••"),
         ("example.com/mali", "•••"),
-        ("LINE ID mali_92", "•••"),
-        ("ไลน์: mali92 ค่ะ", "••• ค่ะ"),
+        ("www.example.de.", "•••."),
+        ("ดูที่example.comค่ะ", "ดูที่•••ค่ะ"),
+    ],
+)
+def test_address_is_masked(text, expected_text):
+    assert mask_contact_details(text) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("LINE ID mali_92", "LINE ID •••"),
+        ("ไลน์: mali92 ค่ะ", "ไลน์: ••• ค่ะ"),
+        ("ไอดีไลน์ mali_2533", "ไอดีไลน์ •••"),
+        ("WhatsApp: mali_2533", "WhatsApp: •••"),
+        ("Her Line: malisuk", "Her Line: •••"),
+        ("my line is mali2533", "my line is •••"),
+        ("Facebook Messenger: malisuk", "Facebook Messenger: •••"),
+        ("微信号\uff1amalisuk", "微信号\uff1a•••"),
         ("Find @mali92", "Find •••"),
     ],
 )
-def test_contact_detail_is_masked(text, expected_text):
-    assert mask_private_details(text, []) == expected_text
+def test_messaging_id_is_masked(text, expected_text):
+    assert mask_contact_details(text) == expected_text
 
 
 @pytest.mark.parametrize(
-    "text", ["15,000 บาท 2027-02-01", "From 2024-2026, 8:00-17:00", "Her online ideas helped"]
+    "text",
+    [
+        "Thida is wonderful, for 15000-16000 baht. Bottom line: hire her",
+        "15,000 บาท 2027-02-01",
+        "01-12-2027",
+        "20 500 - 25 500",
+        "18000 20000 22000",
+        "From 2024-2026, 8:00-17:00",
+        "Her online ideas helped",
+        "She answers on WhatsApp every day",
+        "She is kind.It was easy.To be fair",
+        "Always there @8am",
+    ],
 )
 def test_ordinary_text_is_unchanged(text):
-    assert mask_private_details(text, []) == text
+    assert mask_contact_details(text) == text
+
+
+@pytest.mark.parametrize(("text", "is_expected"), [("LINE 0800000000", True), ("Emma", False)])
+def test_contact_details_are_detected(text, is_expected):
+    assert contains_contact_details(text) is is_expected
 
 
 @pytest.mark.parametrize(
     ("display_name", "text", "expected_text"),
     [
-        ("Emma Lee", "Emma LEE let me sleep", "Emma ••• let me sleep"),
-        ("มะลิ ศรีสุข", "คุณมะลิศรีสุขใจดี", "คุณมะลิ•••ใจดี"),
-        ("田中 由紀", "田中さんは親切です", "•••さんは親切です"),
-        ("Emma Lee-Jones", "Mrs Jones is kind", "Mrs ••• is kind"),
-        ("Emma (Lee)", "Mrs Lee is kind", "Mrs ••• is kind"),
-        ("エマ・スミス", "スミスさんは親切です", "•••さんは親切です"),
-        ("김 민수", "김 민수 씨와 김 사장님의 김치", "••• 씨와 ••• 사장님의 김치"),
-        ("엠마 스미스", "엠마 스미스 씨", "엠마 ••• 씨"),
-        ("The Lee Family", "A kind family", "A kind family"),
+        ("Emma Lee", "Thank you, EMMA LEE", "Thank you, •••"),
+        ("Emma Lee", "Emma let me sleep", "Emma let me sleep"),
+        ("Ann", "Ann was not annoying", "••• was not annoying"),
+        ("มะลิ ศรีสุข", "คุณมะลิศรีสุขใจดี", "คุณ•••ใจดี"),
+        ("田中 由紀", "田中由紀さん", "•••さん"),
+        ("", "Thank you", "Thank you"),
     ],
 )
-def test_only_the_surname_is_masked(display_name, text, expected_text):
-    assert mask_private_details(text, [display_name]) == expected_text
-
-
-@pytest.mark.parametrize(
-    ("display_name", "text", "expected_text"),
-    [
-        ("田中由紀", "田中さんは親切です", "•••さんは親切です"),
-        ("田中由紀", "田中由紀さん", "•••さん"),
-        ("佐々木ゆき", "佐々木ゆきさん", "•••ゆきさん"),
-        ("林ゆき", "林さんは親切です", "•••さんは親切です"),
-        ("高小明", "高太太让我很高兴", "•••太太让我很高兴"),
-        ("김민수", "김민수 씨와 김 사장님의 김치", "••• 씨와 ••• 사장님의 김치"),
-        ("EmmaClarke", "Mrs Clarke, or EmmaClarke", "Mrs •••, or Emma•••"),
-        ("emma.clarke", "Mrs Clarke is kind", "Mrs ••• is kind"),
-    ],
-)
-def test_surname_in_a_name_without_spaces_is_masked(display_name, text, expected_text):
-    assert mask_private_details(text, [display_name]) == expected_text
-
-
-@pytest.mark.parametrize("display_name", ["Mali", "น้ำฝน", "မေသူ", "ゆき", ""])
-def test_single_name_is_not_masked(display_name):
-    assert mask_private_details(f"{display_name}!", [display_name]) == f"{display_name}!"
+def test_only_the_whole_display_name_is_masked(display_name, text, expected_text):
+    assert mask_display_name(text, display_name) == expected_text

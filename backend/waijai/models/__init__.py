@@ -13,6 +13,7 @@ from waijai.models import (  # noqa: F401
     helper_profile,
     helper_submission,
     hire,
+    hire_terms,
     interview,
     job_post,
     media_file,

@@ -26,6 +26,8 @@ class Hire(PairRecord, Base):
     )
 
     id: Mapped[PrimaryId]
+    chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id"), index=True)
+    # The offer that started the hire.
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"), unique=True)
     status: Mapped[HireStatus] = mapped_column(default="active")
     started_at: Mapped[CreationTime]

@@ -27,7 +27,11 @@ class Reference(Base):
     rating: Mapped[int]
     # How long the hire had lasted when the reference was written.
     worked_day_count: Mapped[int]
-    # Both texts are stored with surnames and contact details masked.
+    # What the writers typed. Readers get `text` and `reply`, which are masked.
+    original_text: Mapped[str] = mapped_column(server_default="")
+    original_reply: Mapped[str] = mapped_column(server_default="")
+    # The author's display name at the time of the reply, in which it is masked.
+    author_name: Mapped[str] = mapped_column(server_default="")
     text: Mapped[str]
     text_translations: Mapped[Translations]
     reply: Mapped[str] = mapped_column(default="")

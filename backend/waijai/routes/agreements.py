@@ -3,16 +3,25 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
 from waijai.models.hire import Hire
 from waijai.models.user import User
-from waijai.schemas.agreements import AgreementResponse
-from waijai.services.agreements import read_agreement
-from waijai.services.hires import get_member_hire
+from waijai.schemas.agreements import AgreementPage, AgreementResponse
+from waijai.schemas.base import PageQuery
+from waijai.services import agreements
+from waijai.services.hires import get_party_hire
 
 blueprint = APIBlueprint("agreements", __name__)
 
 
+@blueprint.get("/agreements")
+@require_role(*MEMBER_ROLES)
+@blueprint.input(PageQuery, location="query")
+@blueprint.output(AgreementPage)
+def list_agreements(user: User, query_data: PageQuery) -> AgreementPage:
+    return agreements.list_agreements(user, query_data)
+
+
 @blueprint.get("/hires/<uuid:hire_id>/agreement")
 @require_role(*MEMBER_ROLES)
-@load_resource(get_member_hire)
+@load_resource(get_party_hire)
 @blueprint.output(AgreementResponse)
 def get_agreement(_user: User, hire: Hire) -> AgreementResponse:
-    return read_agreement(hire)
+    return agreements.read_agreement(hire)

@@ -42,6 +42,15 @@ def create_counter_offer(_user: User, locked: LockedOffer, json_data: OfferInput
     return offers.send_counter_offer(locked, json_data)
 
 
+@blueprint.post("/offers/<uuid:offer_id>/revise")
+@require_role(*MEMBER_ROLES)
+@load_resource(lock_sent_offer)
+@blueprint.input(OfferInput)
+@blueprint.output(OfferResponse, status_code=201)
+def revise_offer(_user: User, locked: LockedOffer, json_data: OfferInput) -> OfferResponse:
+    return offers.send_counter_offer(locked, json_data)
+
+
 @blueprint.post("/offers/<uuid:offer_id>/accept")
 @require_role(*MEMBER_ROLES)
 @load_resource(lock_received_offer)

@@ -2,13 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import (
-    ALL_ROLES,
-    MEMBER_ROLES,
-    load_resource,
-    refuse_paywalled,
-    require_role,
-)
+from waijai.api.authorization import ALL_ROLES, MEMBER_ROLES, load_resource, require_role
 from waijai.models.hire import Hire
 from waijai.models.reference import Reference
 from waijai.models.user import User
@@ -58,13 +52,12 @@ def create_reference(
 @blueprint.put("/references/<uuid:reference_id>/reply")
 @require_role(*MEMBER_ROLES)
 @load_resource(references.lock_received_reference)
-@refuse_paywalled
 @blueprint.input(ReferenceReplyInput)
 @blueprint.output(ReferenceResponse)
 def reply_to_reference(
     _user: User, reference: Reference, json_data: ReferenceReplyInput
 ) -> ReferenceResponse:
-    return ReferenceResponse.model_validate(references.add_reply(reference, json_data.text))
+    return ReferenceResponse.model_validate(references.add_reply(reference, json_data))
 
 
 @blueprint.post("/references/<uuid:reference_id>/reports")

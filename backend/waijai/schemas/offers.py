@@ -25,6 +25,12 @@ class OfferInput(OfferTerms):
     notes: Note = ""
 
 
+class CounteredOffer(OfferTerms):
+    id: UUID
+    from_id: UUID
+    notes: str
+
+
 class OfferResponse(OfferTerms):
     # Release 1.0.0 stored salaries below the minimum of `SalaryThb`.
     salary_thb: int
@@ -34,7 +40,7 @@ class OfferResponse(OfferTerms):
     from_id: UUID
     notes: str
     status: OfferStatus
-    countered_offer: OfferTerms | None
+    countered_offer: CounteredOffer | None
     created_at: datetime
 
 

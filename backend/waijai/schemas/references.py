@@ -14,15 +14,18 @@ ReferenceText = Annotated[CleanText, Field(min_length=1, max_length=500)]
 ReferenceStatus = Literal["too_early", "unavailable", "open", "hidden", "published", "removed"]
 
 
-class ReferenceInput(Schema):
+class ReferenceReplyInput(Schema):
+    text: ReferenceText
+    # What the writer was shown. If masking yields another text, the response is a 409 with it.
+    expected_text: CleanText | None = None
+
+
+class ReferenceInput(ReferenceReplyInput):
     # Made by the client, so that a retry is not refused as a second reference.
     id: UUID
     rating: int = Field(ge=1, le=5)
-    text: ReferenceText
-
-
-class ReferenceReplyInput(Schema):
-    text: ReferenceText
+    # Replaces the reference with this `id`, which is possible only while it is hidden.
+    is_correction: bool = False
 
 
 class ReferenceReportInput(Schema):

@@ -35,6 +35,7 @@ from waijai.services.hires import end_user_hires
 from waijai.services.interviews import cancel_user_interviews
 from waijai.services.keyed_hashes import compute_keyed_hash
 from waijai.services.offers import withdraw_user_offers
+from waijai.services.reference_texts import erase_author_details
 from waijai.services.sessions import disconnect_user
 from waijai.services.sign_up import find_user_by_email
 from waijai.services.suspensions import lock_user
@@ -50,7 +51,6 @@ ERASED_REFERENCES = (
     Notification.user_id,
     ProfileView.family_id,
     ProfileView.helper_id,
-    Reference.author_id,
     Reference.subject_id,
     Subscription.family_id,
     Swipe.family_id,
@@ -132,6 +132,7 @@ def _reset_profile(user: User) -> None:
 
 def _erase_records(user: User) -> None:
     erase_helper_media(user.id)
+    erase_author_details(user)
     db.session.execute(update(Report).filter_by(target_user_id=user.id).values(target_name=None))
     for column in ERASED_REFERENCES:
         db.session.execute(delete(column.class_).where(column == user.id))

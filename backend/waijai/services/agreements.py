@@ -1,53 +1,80 @@
-"""The parties of a hire's bilingual agreement. The app makes the document."""
+"""The content of a hire's bilingual agreement. The app makes the document.
+
+Both parties keep it after a report, a block, a lapse or a deletion. It is built from the stored
+terms alone, so nothing that a party writes later reaches the other through it.
+"""
 
 from contextlib import suppress
 from uuid import UUID
+
+from sqlalchemy import select
 
 from waijai.enums import UiLanguage
 from waijai.errors import BadGatewayError
 from waijai.events import enqueue_job
 from waijai.extensions import db
 from waijai.models.hire import Hire
-from waijai.models.offer import Offer
+from waijai.models.hire_terms import HireTerms
 from waijai.models.user import User
-from waijai.schemas.agreements import AgreementParty, AgreementResponse
-from waijai.services.translation_sources import TRANSLATABLE_COLUMNS
+from waijai.schemas.agreements import (
+    AgreedTerms,
+    AgreementPage,
+    AgreementParty,
+    AgreementResponse,
+    AgreementUser,
+)
+from waijai.schemas.base import PageQuery
+from waijai.services.hire_terms import get_latest_terms
+from waijai.services.hires import get_party_hire
+from waijai.services.pagination import fetch_page
+from waijai.services.translation_sources import TranslatableColumn
 from waijai.services.translations import translate_and_cache
-from waijai.services.user_summaries import load_user_summaries
+
+
+def list_agreements(user: User, query: PageQuery) -> AgreementPage:
+    statement = select(HireTerms, Hire).join(Hire).where(Hire.build_member_condition(user.id))
+    rows, next_cursor = fetch_page(statement, [HireTerms.accepted_at, HireTerms.id], query)
+    items = [_serialize_agreement(row.Hire, row.HireTerms) for row in rows]
+    return AgreementPage(items=items, next_cursor=next_cursor)
 
 
 def read_agreement(hire: Hire) -> AgreementResponse:
     """Return the agreement, and request the translations of its notes that are missing."""
-    parties = _load_parties(hire)
-    summaries = load_user_summaries(user.id for user in parties)
-    family, helper = (
-        AgreementParty(
-            user=summaries[user.id],
-            ui_lang=user.ui_lang,
-            notes_translation=hire.offer.notes_translations.get(user.ui_lang),
-        )
-        for user in parties
-    )
-    if _find_missing_languages(hire.offer, parties):
+    terms = get_latest_terms(hire.id)
+    if _find_missing_languages(terms):
         enqueue_job("translate_agreement", str(hire.id))
         db.session.commit()
-    return AgreementResponse(family=family, helper=helper)
+    return _serialize_agreement(hire, terms)
 
 
 def translate_missing_notes(hire_id: UUID) -> None:
     """Stop at the translator's first failure. The next read requests the rest."""
-    hire = db.session.get_one(Hire, hire_id)
-    offer, column = hire.offer, TRANSLATABLE_COLUMNS["offer_notes"]
+    terms = get_latest_terms(hire_id)
+    column = TranslatableColumn(HireTerms.notes, HireTerms.notes_translations, get_party_hire)
     with suppress(BadGatewayError):
-        for language in _find_missing_languages(offer, _load_parties(hire)):
-            translate_and_cache(column, offer.id, offer.notes, language)
+        for language in _find_missing_languages(terms):
+            translate_and_cache(column, terms.id, terms.notes, language)
 
 
-def _load_parties(hire: Hire) -> list[User]:
-    return [db.session.get_one(User, user_id) for user_id in (hire.family_id, hire.helper_id)]
-
-
-def _find_missing_languages(offer: Offer, parties: list[User]) -> set[UiLanguage]:
-    if not offer.notes:
+def _find_missing_languages(terms: HireTerms) -> set[UiLanguage]:
+    if not terms.notes:
         return set()
-    return {user.ui_lang for user in parties if user.ui_lang not in offer.notes_translations}
+    languages = (terms.family_lang, terms.helper_lang)
+    return {language for language in languages if language not in terms.notes_translations}
+
+
+def _serialize_agreement(hire: Hire, terms: HireTerms) -> AgreementResponse:
+    def build_party(user_id: UUID, name: str | None, language: UiLanguage) -> AgreementParty:
+        return AgreementParty(
+            user=AgreementUser(id=user_id, display_name=name),
+            ui_lang=language,
+            notes_translation=terms.notes_translations.get(language),
+        )
+
+    return AgreementResponse(
+        hire_id=hire.id,
+        ended_at=hire.ended_at,
+        terms=AgreedTerms.model_validate(terms),
+        family=build_party(hire.family_id, terms.family_name, terms.family_lang),
+        helper=build_party(hire.helper_id, terms.helper_name, terms.helper_lang),
+    )

@@ -37,6 +37,6 @@ def translate_missing_texts(hire_id: UUID) -> None:
             translate_and_cache(column, entry_id, text, language)
             translated_count += 1
     if translated_count > 0:
-        pair = load_pair(db.session.get_one(Chat, hire.offer.chat_id), hire.family_id)
+        pair = load_pair(db.session.get_one(Chat, hire.chat_id), hire.family_id)
         publish_pair_event(pair, GuideUpdatedEvent(hire_id=hire_id))
         db.session.commit()

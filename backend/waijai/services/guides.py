@@ -86,7 +86,7 @@ def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAdd
 def lock_removable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
     """A family erases its own data at any time, except under a helper who reported it."""
     hire = get_member_hire(family, hire_id)
-    pair = load_pair(lock_chat(hire.offer.chat_id), family.id)
+    pair = load_pair(lock_chat(hire.chat_id), family.id)
     if hire.status == "active" and pair.reverse_visibility == "hidden":
         _require_correctable(pair)
     return EntryAddress(pair, hire, entry_id)

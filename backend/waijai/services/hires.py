@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Boolean, and_, bindparam, func, or_, select, type_coerce
+from sqlalchemy import Boolean, bindparam, func, or_, select, type_coerce
 from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import get_current_time
@@ -27,6 +27,7 @@ from waijai.services.chat_access import (
     lock_member_pair,
     require_shared_writable,
 )
+from waijai.services.hire_terms import append_terms
 from waijai.services.notifications import notify_other_member
 from waijai.services.offers import LockedOffer, close_offer, fetch_offer_page, require_open_offer
 from waijai.services.pagination import fetch_page
@@ -41,7 +42,7 @@ from waijai.services.visibility import (
 )
 
 IS_ACTIVE = type_coerce(Hire.status == "active", Boolean)
-IS_IN_CHAT = and_(Hire.family_id == Chat.family_id, Hire.helper_id == Chat.helper_id)
+IS_IN_CHAT = Hire.chat_id == Chat.id
 HIRE_LOCK_STATEMENT = LOCK_STATEMENT.join(Hire, IS_IN_CHAT).where(Hire.id == bindparam("id"))
 
 
@@ -53,11 +54,17 @@ class LockedHire:
     hire: Hire
 
 
-def get_member_hire(user: User, hire_id: UUID) -> Hire:
-    """Return the user's hire. A report hides an ended hire; an active one stays, to be ended."""
+def get_party_hire(user: User, hire_id: UUID) -> Hire:
+    """Return the user's hire, whatever the pair's visibility."""
     hire = db.session.get(Hire, hire_id)
     if hire is None or not hire.has_member(user.id):
         raise NotFoundError(f"hire_id={hire_id} does not exist")
+    return hire
+
+
+def get_member_hire(user: User, hire_id: UUID) -> Hire:
+    """Return the user's hire. A report hides an ended hire; an active one stays, to be ended."""
+    hire = get_party_hire(user, hire_id)
     other_id = hire.get_other_user_id(user.id)
     if hire.status == "ended" and get_visibility(user.id, other_id) == "hidden":
         raise NotFoundError(f"hire_id={hire_id} is hidden by a report")
@@ -102,7 +109,7 @@ def list_hires(user: User, query: PageQuery) -> HirePage:
 
 def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
     """Return the accepted offer and the chain of offers that it countered."""
-    chat_id, last_version = hire.offer.chat_id, hire.offer.version
+    chat_id, last_version = hire.chat_id, hire.offer.version
     opening_offer = aliased(Offer)
     first_version = select(func.max(opening_offer.version)).where(
         opening_offer.chat_id == chat_id,
@@ -123,8 +130,13 @@ def create_hire(locked: LockedOffer) -> HireResponse:
         hire = db.session.scalars(select(Hire).filter_by(offer_id=offer.id)).one()
     else:
         require_open_offer(locked)
-        hire = Hire(family_id=pair.chat.family_id, helper_id=pair.chat.helper_id, offer=offer)
+        chat = pair.chat
+        hire = Hire(
+            chat_id=chat.id, family_id=chat.family_id, helper_id=chat.helper_id, offer=offer
+        )
         db.session.add(hire)
+        db.session.flush()
+        append_terms(hire, offer, hire.started_at)
         close_offer(pair, offer, "accepted")
         _announce_hire(pair, hire, "hire_started")
         if offer.notes:
@@ -135,7 +147,7 @@ def create_hire(locked: LockedOffer) -> HireResponse:
 
 def end_member_hire(user: User, hire: Hire) -> HireResponse:
     """End the hire, whatever the entitlement and despite a block or a report."""
-    pair = load_pair(lock_chat(hire.offer.chat_id), user.id)
+    pair = load_pair(lock_chat(hire.chat_id), user.id)
     _end_hire(pair, hire)
     db.session.commit()
     return _serialize_pair_hire(pair, hire)
@@ -145,7 +157,7 @@ def end_user_hires(user_id: UUID) -> None:
     """End each active hire of the user. The caller commits."""
     statement = select(Hire).where(Hire.build_member_condition(user_id), IS_ACTIVE)
     for hire in db.session.scalars(statement.order_by(Hire.id)).all():
-        _end_hire(load_pair(lock_chat(hire.offer.chat_id), user_id), hire)
+        _end_hire(load_pair(lock_chat(hire.chat_id), user_id), hire)
 
 
 def publish_hire_updates(*member_ids: UUID) -> None:

@@ -33,6 +33,7 @@ from waijai.services.notifications import create_notification, notify_other_memb
 from waijai.services.pagination import fetch_page
 from waijai.services.pairs import Pair, publish_pair_event
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.retries import require_identical_retry
 from waijai.services.timeline import append_message
 from waijai.services.user_summaries import load_user_summaries
 from waijai.services.visibility import build_visible_condition
@@ -99,14 +100,13 @@ def list_open_interviews(user: User, query: PageQuery) -> OpenInterviewPage:
 
 def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewResponse:
     chat = pair.chat
+    proposed_times = sorted(set(interview_input.proposed_times))
+    scope = {"chat_id": chat.id, "proposer_id": pair.actor.id}
+    values = {"mode": interview_input.mode, "proposed_times": proposed_times}
     if stored_interview := db.session.get(Interview, interview_input.id):
-        if (stored_interview.chat_id, stored_interview.proposer_id) != (chat.id, pair.actor.id):
-            raise ConflictError(
-                "id_in_use", f"id={interview_input.id} belongs to another interview"
-            )
+        require_identical_retry(interview_input.id, stored_interview, scope, values)
         return InterviewResponse.model_validate(stored_interview)
 
-    proposed_times = sorted(set(interview_input.proposed_times))
     for time in proposed_times:
         _require_upcoming_time(time)
     if open_interview := _find_open_interview(chat):
@@ -114,14 +114,7 @@ def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewR
     identifiers = ("interviews", str(chat.id), str(pair.actor.id))
     consume_rate_limit(PROPOSAL_RATE_LIMIT, *identifiers, error_code="daily_interview_limit")
 
-    interview = Interview(
-        id=interview_input.id,
-        chat_id=chat.id,
-        proposer_id=pair.actor.id,
-        mode=interview_input.mode,
-        proposed_times=proposed_times,
-        expires_at=proposed_times[-1],
-    )
+    interview = Interview(id=interview_input.id, expires_at=proposed_times[-1], **scope, **values)
     db.session.add(interview)
     _record_status(pair, interview, "proposed")
     db.session.commit()

@@ -16,6 +16,7 @@ from waijai.services.entitlements import require_entitlement
 from waijai.services.job_board import get_board_post
 from waijai.services.pagination import fetch_page
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.retries import require_identical_retry
 
 MAX_OPEN_POST_COUNT = 10
 # Bounds deleting and posting again, which would keep a post at the top of the job board.
@@ -57,7 +58,6 @@ def fetch_own_job_posts(user: User, query: PageQuery) -> JobPostPage:
 
 
 def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
-    """Create the post. A retry with the same id applies its values to the existing post."""
     values = post_input.model_dump(by_alias=False)
     statement = insert(JobPost).values(family_id=user.id, **values).on_conflict_do_nothing()
     if db.session.scalar(statement.returning(JobPost.id)) is not None:
@@ -65,7 +65,10 @@ def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
         consume_rate_limit(
             NEW_POST_RATE_LIMIT, "job_posts", str(user.id), error_code="daily_post_limit"
         )
-    return edit_job_post(lock_own_job_post(user, post_input.id), post_input)
+    job_post = get_own_job_post(user, post_input.id)
+    require_identical_retry(post_input.id, job_post, {"family_id": user.id}, values)
+    db.session.commit()
+    return job_post
 
 
 def edit_job_post(job_post: JobPost, post_input: JobPostInput) -> JobPost:

@@ -28,6 +28,7 @@ from waijai.services.notification_inbox import mark_chat_notifications_read
 from waijai.services.notifications import notify_other_member
 from waijai.services.pairs import publish_pair_event
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.retries import require_identical_retry
 from waijai.services.timeline import append_message
 from waijai.services.zawgyi import convert_zawgyi
 
@@ -113,8 +114,12 @@ def mark_chat_read(user: User, read_input: ReadInput) -> None:
 def _find_sent_message(user: User, message_input: MessageInput) -> Message | None:
     parameters = {"sender_id": user.id, "client_id": message_input.client_id}
     message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
-    if message is not None and message.chat_id != message_input.chat_id:
+    if message is None:
+        return None
+    if message.chat_id != message_input.chat_id:
         raise _build_reuse_conflict(message_input.client_id)
+    values = {"text": convert_zawgyi(message_input.text)}
+    require_identical_retry(message_input.client_id, message, {"sender_id": user.id}, values)
     return message
 
 

@@ -26,6 +26,7 @@ from waijai.services.notifications import notify_other_member
 from waijai.services.pagination import fetch_page
 from waijai.services.pairs import Pair, publish_pair_event
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.retries import require_identical_retry
 from waijai.services.timeline import append_message
 
 # For each member of each chat. Counter-offers count too.
@@ -55,7 +56,7 @@ def lock_received_offer(user: User, offer_id: UUID) -> LockedOffer:
 def lock_sent_offer(user: User, offer_id: UUID) -> LockedOffer:
     locked = _lock_offer(user, offer_id)
     if locked.offer.from_id != user.id:
-        raise ForbiddenError("forbidden", f"only the sender may withdraw offer_id={offer_id}")
+        raise ForbiddenError("forbidden", f"only the sender may change offer_id={offer_id}")
     return locked
 
 
@@ -72,7 +73,7 @@ def list_offers(chat: Chat, query: PageQuery) -> OfferPage:
 
 def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
     chat = pair.chat
-    if stored_offer := _find_retried_offer(pair, offer_input.id):
+    if stored_offer := _find_retried_offer(pair, offer_input):
         return OfferResponse.model_validate(stored_offer)
 
     active_hire_id = db.session.scalar(
@@ -91,8 +92,9 @@ def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
 
 
 def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferResponse:
+    """Replace the open offer with a new version, from its recipient or from its sender."""
     pair, countered_offer = locked.pair, locked.offer
-    if stored_offer := _find_retried_offer(pair, offer_input.id):
+    if stored_offer := _find_retried_offer(pair, offer_input):
         return OfferResponse.model_validate(stored_offer)
 
     require_open_offer(locked)
@@ -149,10 +151,11 @@ def _lock_offer(user: User, offer_id: UUID) -> LockedOffer:
     return LockedOffer(pair, db.session.get_one(Offer, offer_id))
 
 
-def _find_retried_offer(pair: Pair, offer_id: UUID) -> Offer | None:
-    offer = db.session.get(Offer, offer_id)
-    if offer is not None and (offer.chat_id, offer.from_id) != (pair.chat.id, pair.actor.id):
-        raise ConflictError("id_in_use", f"id={offer_id} belongs to another offer")
+def _find_retried_offer(pair: Pair, offer_input: OfferInput) -> Offer | None:
+    offer = db.session.get(Offer, offer_input.id)
+    if offer is not None:
+        scope = {"chat_id": pair.chat.id, "from_id": pair.actor.id}
+        require_identical_retry(offer.id, offer, scope, dict(offer_input))
     return offer
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, exists, func, select
 
 from waijai.clock import get_current_time
 from waijai.errors import NotFoundError
@@ -21,11 +21,13 @@ from waijai.services.pagination import fetch_page
 from waijai.services.visibility import require_reachable
 
 NOW = bindparam(None, callable_=get_current_time, type_=Reference.published_at.type)
+# A deleted user keeps `suspension_source`, so a deletion does not republish a reference.
+IS_SUSPENDED = (User.status == "suspended") | User.suspension_source.is_not(None)
 # A block between author and subject leaves it published, or a block would erase a low rating.
 IS_PUBLISHED = and_(
     Reference.published_at <= NOW,
     ~Reference.is_removed,
-    select(User.status).where(User.id == Reference.author_id).scalar_subquery() == "active",
+    ~exists().where(User.id == Reference.author_id, IS_SUSPENDED).correlate(Reference),
 )
 LIST_STATEMENT = select(Reference).where(
     Reference.subject_id == bindparam("subject_id"), IS_PUBLISHED

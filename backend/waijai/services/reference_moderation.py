@@ -15,6 +15,7 @@ from waijai.services.audit import record_audit_entry
 from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.references import publish_reference_update
 from waijai.services.reports import REPORT_RATE_LIMIT
+from waijai.services.retries import require_identical_retry
 
 
 def file_reference_report(
@@ -27,19 +28,24 @@ def file_reference_report(
         raise NotFoundError(f"reference_id={reference.id} has no reply")
     if writer_id == reporter.id:
         raise ForbiddenError("own_text", f"the caller wrote part={report_input.part}")
+    scope = {"reporter_id": reporter.id, "reference_id": reference.id}
+    values = {
+        "reference_part": report_input.part,
+        "reason": report_input.reason,
+        "details": report_input.details,
+    }
     consume_rate_limit(REPORT_RATE_LIMIT, "reports", str(reporter.id))
     statement = insert(Report).values(
         id=report_input.id,
-        reporter_id=reporter.id,
         target_user_id=writer_id,
-        reason=report_input.reason,
-        details=report_input.details,
-        reference_id=reference.id,
-        reference_part=report_input.part,
         reference_text=text,
         is_hiding_target=False,
+        **scope,
+        **values,
     )
     db.session.execute(statement.on_conflict_do_nothing())
+    stored_report = db.session.get_one(Report, report_input.id)
+    require_identical_retry(report_input.id, stored_report, scope, values)
     db.session.commit()
 
 
@@ -54,9 +60,9 @@ def remove_reference_part(admin: User, reference: Reference, part: ReferencePart
     """Erase the reply, or the whole reference. A repeated removal changes nothing."""
     if not reference.get_text(part):
         return
-    reference.reply, reference.reply_translations = "", {}
+    reference.original_reply, reference.reply, reference.reply_translations = "", "", {}
     if part == "text":
-        reference.text, reference.text_translations = "", {}
+        reference.original_text, reference.text, reference.text_translations = "", "", {}
         reference.is_removed = True
     record_audit_entry(admin, "reference_removed", reference.get_writer_id(part))
     publish_reference_update(reference)

@@ -15,17 +15,19 @@ from waijai.models.user import User
 from waijai.schemas.references import (
     HireReferencesResponse,
     ReferenceInput,
+    ReferenceReplyInput,
     ReferenceResponse,
     ReferenceStatus,
     ReferenceUpdatedEvent,
 )
-from waijai.services.entitlements import require_entitlement
 from waijai.services.hires import LockedHire, lock_member_hire
-from waijai.services.notifications import notify_other_member
+from waijai.services.notifications import create_notification, notify_other_member
 from waijai.services.pairs import publish_pair_event
 from waijai.services.reference_lists import IS_PUBLISHED
-from waijai.services.text_masking import mask_private_details
-from waijai.services.user_summaries import load_user_summaries
+from waijai.services.reference_texts import mask_reply, require_expected_text
+from waijai.services.retries import require_identical_retry
+from waijai.services.text_masking import mask_contact_details
+from waijai.services.user_summaries import load_user_summary
 from waijai.services.visibility import get_visibility, require_visible
 
 MIN_WORK_DURATION = timedelta(days=14)
@@ -60,7 +62,6 @@ def lock_ratable_hire(user: User, hire_id: UUID) -> LockedHire:
     locked = lock_member_hire(user, hire_id)
     if not db.session.scalar(select(exists().where(Reference.hire_id == hire_id))):
         require_visible(locked.pair.visibility, locked.pair.other_user.id)
-    require_entitlement(user)
     return locked
 
 
@@ -68,12 +69,16 @@ def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireRe
     """Store the author's only reference. The second one of a hire publishes both."""
     pair, hire = locked.pair, locked.hire
     author, subject_id = pair.actor, pair.other_user.id
-    if stored_reference := _find_reference(hire, author.id):
-        if stored_reference.id != reference_input.id:
-            raise ConflictError("reference_exists", f"hire_id={hire.id} is already rated")
+    scope = {"hire_id": hire.id, "author_id": author.id}
+    values = {"rating": reference_input.rating, "original_text": reference_input.text}
+    if stored_reference := db.session.get(Reference, reference_input.id):
+        if reference_input.is_correction and stored_reference.author_id == author.id:
+            _correct_reference(stored_reference, reference_input)
+        require_identical_retry(reference_input.id, stored_reference, scope, values)
+        db.session.commit()
         return build_hire_references(author, hire)
-    if db.session.get(Reference, reference_input.id):
-        raise ConflictError("id_in_use", f"id={reference_input.id} belongs to another reference")
+    if _find_reference(hire, author.id):
+        raise ConflictError("reference_exists", f"hire_id={hire.id} is already rated")
     work_duration = _get_work_duration(hire)
     if work_duration < MIN_WORK_DURATION:
         message = f"work_duration={work_duration} is below MIN_WORK_DURATION={MIN_WORK_DURATION}"
@@ -81,22 +86,21 @@ def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireRe
 
     now = get_current_time()
     other_reference = _find_reference(hire, subject_id)
+    if other_reference and not _is_answerable(other_reference):
+        raise ConflictError("reference_closed", f"the blind period of hire_id={hire.id} is over")
+    text = mask_contact_details(reference_input.text)
+    require_expected_text(text, reference_input.expected_text)
     if other_reference:
-        if not _is_in_blind_period(other_reference):
-            raise ConflictError(
-                "reference_closed", f"the blind period of hire_id={hire.id} is over"
-            )
         other_reference.published_at = now
     db.session.add(
         Reference(
             id=reference_input.id,
-            hire_id=hire.id,
-            author_id=author.id,
             subject_id=subject_id,
-            rating=reference_input.rating,
             worked_day_count=work_duration.days,
-            text=_mask_text(reference_input.text, [author.id, subject_id]),
+            text=text,
             published_at=now if other_reference else now + BLIND_PERIOD,
+            **scope,
+            **values,
         )
     )
     publish_pair_event(pair, ReferenceUpdatedEvent(hire_id=hire.id))
@@ -118,16 +122,23 @@ def lock_received_reference(user: User, reference_id: UUID) -> Reference:
     return reference
 
 
-def add_reply(reference: Reference, text: str) -> Reference:
+def add_reply(reference: Reference, reply_input: ReferenceReplyInput) -> Reference:
     """Store the subject's only reply. A retry with the same `text` succeeds."""
-    reply = _mask_text(text, [reference.author_id, reference.subject_id])
     if reference.replied_at is not None:
-        if reference.reply != reply:
+        if reference.original_reply != reply_input.text:
             raise ConflictError("reply_exists", f"reference_id={reference.id} has a reply")
         return reference
 
-    reference.reply = reply
+    author = load_user_summary(reference.author_id)
+    author_name = author.display_name or ""
+    reply = mask_reply(reply_input.text, author_name)
+    require_expected_text(reply, reply_input.expected_text)
+    reference.original_reply, reference.reply = reply_input.text, reply
+    reference.author_name = author_name
     reference.replied_at = get_current_time()
+    if not author.is_deleted:
+        data = {"hireId": str(reference.hire_id)}
+        create_notification(author.id, "reference_reply", actor_id=reference.subject_id, data=data)
     publish_reference_update(reference)
     db.session.commit()
     return reference
@@ -139,14 +150,29 @@ def publish_reference_update(reference: Reference) -> None:
         publish_event(user_id, ReferenceUpdatedEvent(hire_id=reference.hire_id))
 
 
+def _correct_reference(reference: Reference, reference_input: ReferenceInput) -> None:
+    if not _is_in_blind_period(reference) or reference.is_removed:
+        raise ConflictError("reference_exists", f"reference_id={reference.id} is no longer hidden")
+    text = mask_contact_details(reference_input.text)
+    require_expected_text(text, reference_input.expected_text)
+    reference.rating = reference_input.rating
+    reference.original_text, reference.text = reference_input.text, text
+
+
 def _is_in_blind_period(reference: Reference) -> bool:
     """After the blind period its subject can read it, and may no longer rate its author."""
     return reference.published_at > get_current_time()
 
 
+def _is_answerable(received: Reference) -> bool:
+    """Return whether the subject of `received` may still rate its author."""
+    author = db.session.get_one(User, received.author_id)
+    return _is_in_blind_period(received) and author.status != "deleted"
+
+
 def _get_writing_status(user: User, hire: Hire, received: Reference | None) -> ReferenceStatus:
     if received is not None:
-        return "open" if _is_in_blind_period(received) else "unavailable"
+        return "open" if _is_answerable(received) else "unavailable"
     if get_visibility(user.id, hire.get_other_user_id(user.id)) != "visible":
         return "unavailable"
     if _get_work_duration(hire) >= MIN_WORK_DURATION:
@@ -165,8 +191,3 @@ def _get_work_duration(hire: Hire) -> timedelta:
 
 def _find_reference(hire: Hire, author_id: UUID) -> Reference | None:
     return db.session.scalar(select(Reference).filter_by(hire_id=hire.id, author_id=author_id))
-
-
-def _mask_text(text: str, user_ids: list[UUID]) -> str:
-    summaries = load_user_summaries(user_ids).values()
-    return mask_private_details(text, (summary.display_name or "" for summary in summaries))

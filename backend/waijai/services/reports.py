@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import exists, func, select, update
 from sqlalchemy.orm import aliased
 
-from waijai.errors import ConflictError
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
@@ -21,6 +20,7 @@ from waijai.services.chat_access import lock_pair_chat
 from waijai.services.hires import publish_hire_updates
 from waijai.services.pairs import load_pair
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.retries import require_identical_retry
 from waijai.services.suspensions import lock_user, suspend_user
 from waijai.services.user_summaries import load_user_summary
 
@@ -43,7 +43,7 @@ QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
 
 def file_report(reporter: User, target: User, report_input: ReportInput) -> None:
     lock_user(target)
-    if _is_retry(reporter, target, report_input.id):
+    if _is_retry(reporter, target, report_input):
         return
     consume_rate_limit(REPORT_RATE_LIMIT, "reports", str(reporter.id))
     chat = lock_pair_chat(reporter.id, target.id)
@@ -87,12 +87,13 @@ def unhide_target(reporter: User, target: User) -> None:
     db.session.commit()
 
 
-def _is_retry(reporter: User, target: User, report_id: UUID) -> bool:
-    report = db.session.get(Report, report_id)
+def _is_retry(reporter: User, target: User, report_input: ReportInput) -> bool:
+    report = db.session.get(Report, report_input.id)
     if report is None:
         return False
-    if (report.reporter_id, report.target_user_id) != (reporter.id, target.id):
-        raise ConflictError("id_in_use", f"report id={report_id} is already in use")
+    scope = {"reporter_id": reporter.id, "target_user_id": target.id}
+    values = {"reason": report_input.reason, "details": report_input.details}
+    require_identical_retry(report.id, report, scope, values)
     return True
 
 

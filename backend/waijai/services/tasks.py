@@ -30,6 +30,7 @@ from waijai.services.chat_access import (
 )
 from waijai.services.hires import IS_IN_CHAT, LockedHire
 from waijai.services.pairs import Pair, publish_pair_event
+from waijai.services.retries import require_identical_retry
 from waijai.services.task_lists import build_task_response, get_latest_tick_date
 from waijai.services.task_notifications import notify_of_task_change
 
@@ -66,21 +67,15 @@ def lock_writable_task(user: User, task_id: UUID) -> LockedTask:
 
 def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
     pair, hire = locked.pair, locked.hire
-    values = _build_column_values(task_input)
+    scope = {"hire_id": hire.id, "created_by": pair.actor.id}
+    values = _build_column_values(task_input) | {"template_key": task_input.template_key}
     if stored_task := db.session.get(Task, task_input.id):
-        if stored_task.hire_id != hire.id:
-            raise ConflictError("id_in_use", f"id={task_input.id} belongs to another task")
+        require_identical_retry(task_input.id, stored_task, scope, values)
         return build_task_response(stored_task)
 
     _require_active_hire(hire)
     _require_task_capacity(hire)
-    task = Task(
-        id=task_input.id,
-        hire_id=hire.id,
-        template_key=task_input.template_key,
-        created_by=pair.actor.id,
-        **values,
-    )
+    task = Task(id=task_input.id, **scope, **values)
     db.session.add(task)
     return _commit_change(pair, task, "task_added")
 

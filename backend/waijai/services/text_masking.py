@@ -1,68 +1,139 @@
-"""Masks contact details and surnames in text that is shown to strangers."""
+"""Finds and masks contact details in text that is shown to strangers."""
 
 import re
-from collections.abc import Iterable
+import unicodedata
+from collections.abc import Iterator
+
+from linkify_it import LinkifyIt
+from phonenumbers import Leniency, PhoneNumberMatch, PhoneNumberMatcher, is_valid_number
+
+Span = tuple[int, int]
 
 MASK = "•••"
-CONTACT_PATTERN = re.compile(
-    r"""
-    (?:https?://|www\.)[!-~]+                                    # a URL
-    | [a-z0-9._+-]*@[a-z0-9._-]*[a-z0-9]                         # an email address or a handle
-    | [a-z0-9.-]+\.(?:com|net|org|me|th|ee)(?![a-z])(?:/[!-~]*)? # a bare domain
-    | (?:(?<![a-z])(?:line|wechat|telegram|facebook|fb|ig)|ไลน์)  # an id on a messaging service
-      \s*(?:(?:id|ไอดี)(?![a-z])\s*[:\uff1a]?|[:\uff1a])\s*@?[a-z0-9._-]*[a-z0-9]
-    | [+(]?\d(?:                                                 # a phone number, in any script,
-      [\s().\u200b\u2010-\u2015\u2212\u30fc\uff08\uff09\uff0d-]{0,2}  # with any keyboard's dashes
-      \d){8,}
+
+# A number without a country code is parsed in each of these regions.
+PHONE_REGIONS = ("TH", "MM", "LA", "KH", "PH", "JP", "CN", "FR", "GB", "US")
+# A date has at most eight digits.
+MIN_PHONE_DIGIT_COUNT = 9
+# A list or a range of amounts, as in "15000-16000".
+AMOUNTS = re.compile(r"(?:[1-9]\d?[ .]?\d\d0(?:[ /-]+|$)){2,}")
+# Japanese keyboards type the first for a hyphen and the second for a space.
+SEPARATOR_ALIASES = {"\u30fc": "-", "\u30fb": " ", "\u2212": "-", "\u00b7": " "}
+
+# The library's default includes every country's domain, which makes "kind.It was" a link.
+TOP_LEVEL_DOMAINS = [
+    "com", "net", "org", "info", "biz", "app", "xyz", "co", "io", "me", "ee", "ly", "gl",
+    "th", "mm", "la", "kh", "ph", "jp", "cn", "fr", "uk",
+]  # fmt: skip
+NON_ASCII_CHARACTER = re.compile(r"[^\x00-\x7f]")
+WWW_ADDRESS_OR_HANDLE = re.compile(
+    r"www\.[\w./-]*\w | [\w.+-]*@(?=[\w.-]*[a-z])[\w.-]{3,}\w", re.IGNORECASE | re.VERBOSE
+)
+
+ID_LABEL = r"(?:id(?![a-z])|ไอดี|ໄອດີ|账号|号|アイディー)"
+MESSAGING_ID = re.compile(
+    rf"""
+    (?P<label_before>{ID_LABEL}\s*)?
+    (?P<service>
+        (?<![a-z])(?:line|whatsapp|wechat|telegram|viber|kakao(?:talk)?|skype|messenger
+                    |facebook|fb|instagram|ig|tiktok)(?![a-z])
+        | (?<!ออน)ไลน์ | เฟ[ซส](?:บุ๊[กค])? | ไอจี | ໄລນ໌ | လိုင်း | (?<!オン)ライン | 微信
+    )
+    (?P<label_after>\s*(?:の\s*)?{ID_LABEL})?
+    \s*(?:(?P<colon>[:=])|is\s|est\s|คือ|ແມ່ນ|は|是)?\s*
+    (?P<id>[a-z][a-z0-9._-]{{2,}}[a-z0-9])
     """,
     re.IGNORECASE | re.VERBOSE,
 )
-HAN_CHARACTER = re.compile("[\u4e00-\u9fff]")
-# Han characters, their iteration mark and Hangul: scripts whose names start with the surname.
-SURNAME_FIRST_CHARACTERS = re.compile("[\u4e00-\u9fff\u3005\uac00-\ud7a3]+")
-# The space in "김 민수". A longer first word is a foreign given name, as in "엠마 스미스".
-SPACE_AFTER_KOREAN_SURNAME = re.compile("(?<=^[\uac00-\ud7a3]) ")
-SURNAME_TITLES = "先生|太太|夫人|女士|小姐|阿姨|一家|家|氏|様|さん|さま|씨|님|사장|사모|선생"
-NAME_PUNCTUATION = re.compile("[-,.()/]")
-KATAKANA_MIDDLE_DOT = "\u30fb"
-# A dot, an underscore, or the capital letter in "EmmaClarke".
-UNSPACED_SEPARATOR = re.compile("[._]|(?<=[a-z])(?=[A-Z])")
-GENERIC_NAME_WORDS = {"family", "and", "de", "et", "van"}
-# Thai, Lao, Burmese and CJK text has no spaces, so only Latin letters bound a word.
-WORD_START = "(?:(?<![a-z])|(?-i:(?<=[a-z])(?=[A-Z])))"
-WORD_END = "(?![a-z])"
+NON_WORD_CHARACTER = re.compile(r"[\d_]")
+# "Bottom line:" or "Bottom Line:", as opposed to "her Line:" or "Line:".
+NOUN_PHRASE_BEFORE_LINE = re.compile(
+    r"\b(?!(?i:my|her|his|our|their|on|via|by|add) )[A-Za-z]+ [Ll]ine$"
+)
+# Thai, Lao, Burmese and CJK text has no spaces, so only Latin letters bound a name.
+LATIN_LETTER = "[a-z\u00c0-\u024f]"
+
+link_finder = LinkifyIt(options={"fuzzy_link": True}).tlds(TOP_LEVEL_DOMAINS)
 
 
-def mask_private_details(text: str, display_names: Iterable[str]) -> str:
-    masked_text = CONTACT_PATTERN.sub(MASK, text)
-    for display_name in display_names:
-        for pattern in _build_surname_patterns(display_name):
-            masked_text = re.sub(pattern, MASK, masked_text, flags=re.IGNORECASE)
-    return masked_text
+def contains_contact_details(text: str) -> bool:
+    return any(_find_contact_spans(text))
 
 
-def _build_surname_patterns(display_name: str) -> list[str]:
-    display_name = SPACE_AFTER_KOREAN_SURNAME.sub("", display_name)
-    words = display_name.replace(KATAKANA_MIDDLE_DOT, " ").split()
-    if len(words) == 1:
-        if match := SURNAME_FIRST_CHARACTERS.match(display_name):
-            return _build_prefix_patterns(match.group())
-        words = UNSPACED_SEPARATOR.split(display_name)
-    return [WORD_START + re.escape(surname) + WORD_END for surname in _list_surnames(words)]
+def mask_contact_details(text: str) -> str:
+    """Replace phone numbers, email and web addresses, and messaging ids with `MASK`."""
+    masked_text, end_index = "", 0
+    for start, end in sorted(_find_contact_spans(text)):
+        if start >= end_index:
+            masked_text += text[end_index:start] + MASK
+        end_index = max(end_index, end)
+    return masked_text + text[end_index:]
 
 
-def _build_prefix_patterns(name: str) -> list[str]:
-    """Match each prefix of `name`, the longest first, since its surname's length is unknown.
+def mask_display_name(text: str, display_name: str) -> str:
+    """Replace each occurrence of the whole `display_name`, in any case and spacing."""
+    if not (words := display_name.split()):
+        return text
+    name_pattern = r"\s*".join(map(re.escape, words))
+    pattern = f"(?<!{LATIN_LETTER}){name_pattern}(?!{LATIN_LETTER})"
+    return re.sub(pattern, MASK, text, flags=re.IGNORECASE)
 
-    The first character alone is often an ordinary word, so it counts only before a title.
-    """
-    prefixes = [f"{name[0]} ?{name[1:length]}" for length in range(len(name), 1, -1)]
-    return [*prefixes, f"{name[0]}(?= ?(?:{SURNAME_TITLES}))"]
+
+def _find_contact_spans(text: str) -> Iterator[Span]:
+    normalized_text = "".join(map(_normalize_character, text))
+    yield from _find_phone_spans(normalized_text)
+    yield from _find_address_spans(normalized_text)
+    yield from _find_messaging_id_spans(normalized_text)
 
 
-def _list_surnames(words: list[str]) -> list[str]:
-    """Return each word after the first, or the first word of a name in Han characters."""
-    if len(words) > 1 and HAN_CHARACTER.match(words[0]):
-        return words[:1]
-    parts = [part for word in words[1:] for part in NAME_PUNCTUATION.split(word)]
-    return [part for part in parts if len(part) > 1 and part.lower() not in GENERIC_NAME_WORDS]
+def _normalize_character(character: str) -> str:
+    """Return the ASCII form of a digit, separator or full-width character. Indexes are kept."""
+    category = unicodedata.category(character)
+    if category == "Nd":
+        return str(unicodedata.decimal(character))
+    if category == "Pd":
+        return "-"
+    if category in ("Zs", "Cf"):
+        return " "
+    compatible_form = unicodedata.normalize("NFKC", character)
+    return compatible_form if len(compatible_form) == 1 else character
+
+
+def _find_phone_spans(text: str) -> Iterator[Span]:
+    text = text.translate(str.maketrans(SEPARATOR_ALIASES))
+    for region in PHONE_REGIONS:
+        for match in PhoneNumberMatcher(text, region, Leniency.POSSIBLE):
+            if _is_phone_number(match):
+                yield match.start, match.end
+
+
+def _is_phone_number(match: PhoneNumberMatch) -> bool:
+    if match.raw_string.startswith("+"):
+        return True
+    return (
+        sum(map(str.isdigit, match.raw_string)) >= MIN_PHONE_DIGIT_COUNT
+        and is_valid_number(match.number)
+        and not AMOUNTS.fullmatch(match.raw_string)
+    )
+
+
+def _find_address_spans(text: str) -> Iterator[Span]:
+    # In a script without spaces, the adjacent words would count as part of the address.
+    ascii_text = NON_ASCII_CHARACTER.sub(" ", text)
+    for link in link_finder.match(ascii_text) or []:
+        yield link.index, link.last_index
+    for match in WWW_ADDRESS_OR_HANDLE.finditer(ascii_text):
+        yield match.span()
+
+
+def _find_messaging_id_spans(text: str) -> Iterator[Span]:
+    """An id that could be an ordinary word counts only after an explicit label."""
+    start_index = 0
+    while match := MESSAGING_ID.search(text, start_index):
+        is_ordinary_noun = NOUN_PHRASE_BEFORE_LINE.search(text, 0, match.end("service"))
+        has_label = match["label_before"] or match["label_after"]
+        has_colon = match["colon"] and not is_ordinary_noun
+        if has_label or has_colon or NON_WORD_CHARACTER.search(match["id"]):
+            yield match.span("id")
+        # The candidate may itself name a service, as in "Facebook Messenger: mali".
+        start_index = match.start("id")

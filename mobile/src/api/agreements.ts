@@ -1,8 +1,17 @@
-import { api } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
 import { sendRequest } from "./request";
+import type { Schemas } from "./types";
 
-const agreementsApi = api.injectEndpoints({
+export type Agreement = Schemas["AgreementResponse"];
+
+export const agreementsApi = api.injectEndpoints({
   endpoints: (build) => ({
+    listAgreements: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /agreements", { query: { cursor: pageParam } }),
+      providesTags: ["Hires"],
+    }),
     getAgreement: build.query({
       queryFn: (hireId: string, context) =>
         sendRequest(context, "GET /hires/{hire_id}/agreement", { path: { hire_id: hireId } }),
@@ -10,4 +19,5 @@ const agreementsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetAgreementQuery } = agreementsApi;
+export const { useListAgreementsInfiniteQuery, useGetAgreementQuery, useLazyGetAgreementQuery } =
+  agreementsApi;

@@ -15,6 +15,11 @@ interface SendOfferArguments {
   offer: Schemas["OfferInput"];
 }
 
+interface ReviseOfferArguments {
+  offerId: string;
+  offer: Schemas["OfferInput"];
+}
+
 function getOfferTags(chatId: string | undefined): Tag[] {
   return [{ type: "Offers", id: chatId }, ...getChatTags(chatId)];
 }
@@ -44,6 +49,14 @@ const offersApi = api.injectEndpoints({
               body: offer,
             }),
       invalidatesTags: (_offer, _error, { chatId }) => getOfferTags(chatId),
+    }),
+    reviseOffer: build.mutation({
+      queryFn: ({ offerId, offer }: ReviseOfferArguments, context) =>
+        sendRequest(context, "POST /offers/{offer_id}/revise", {
+          path: { offer_id: offerId },
+          body: offer,
+        }),
+      invalidatesTags: (offer) => getOfferTags(offer?.chatId),
     }),
     refuseOffer: build.mutation({
       queryFn: (
@@ -75,6 +88,7 @@ export function storeOffer(offer: Offer): AppThunk {
 export const {
   useGetLatestOffersQuery,
   useSendOfferMutation,
+  useReviseOfferMutation,
   useRefuseOfferMutation,
   useAcceptOfferMutation,
 } = offersApi;

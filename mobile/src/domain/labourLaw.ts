@@ -27,7 +27,7 @@ export interface WorkTerms {
 /** The terms of a form, whose salary may be missing or invalid. */
 export type DraftTerms = Omit<WorkTerms, "salaryThb"> & { salaryThb?: number };
 
-interface LabourWarning {
+export interface LabourWarning {
   field: keyof WorkTerms;
   code: "belowMinimumWage" | "noRestDay" | "overDailyHours" | "overWeeklyHours";
 }

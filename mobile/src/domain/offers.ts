@@ -6,7 +6,7 @@ import { noteField, salaryField } from "./fields";
 import { formatBaht } from "./numbers";
 
 export type Offer = Schemas["OfferResponse"];
-export type OfferTerms = Schemas["OfferTerms"];
+export type OfferTerms = Omit<Schemas["OfferInput"], "id" | "notes">;
 
 export const MAX_DAYS_PER_WEEK = 7;
 export const MAX_HOURS_PER_DAY = 24;
@@ -24,6 +24,11 @@ export const offerFormSchema = z.object({
 
 export type OfferFormValues = z.input<typeof offerFormSchema>;
 export type OfferFormOutput = z.output<typeof offerFormSchema>;
+
+/** A sender's correction of their own offer also has a `counteredOffer`, but is no counter-offer. */
+export function isCounterOffer({ fromId, counteredOffer }: Offer): boolean {
+  return counteredOffer !== null && counteredOffer.fromId !== fromId;
+}
 
 /** Starts from the chat's last offer, without a start date that has passed. */
 export function buildOfferFormValues(lastOffer: Offer | undefined, today: string): OfferFormValues {

@@ -20,3 +20,5 @@ export const reportFormSchema = z
     path: ["details"],
     error: "validation.reportDetails",
   });
+
+export type ReportFormValues = z.output<typeof reportFormSchema>;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 
 import { CallOverlay } from "../screens/calls/CallOverlay";
+import { AgreementsScreen } from "../screens/agreement/AgreementsScreen";
 import { ChatScreen } from "../screens/chats/ChatScreen";
 import { ProfileDetailScreen } from "../screens/discover/ProfileDetailScreen";
 import { GuideScreen } from "../screens/guide/GuideScreen";
@@ -39,6 +40,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Hire" component={HireScreen} />
+        <Stack.Screen name="Agreements" component={AgreementsScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="References" component={ReferencesScreen} />
         <Stack.Screen name="FamilyProfile" component={FamilyProfileScreen} />

@@ -53,6 +53,7 @@ export type RootStackParamList = {
   JobPostDetail: { jobPostId: string };
   Chat: { chatId: string };
   Hire: { hireId: string };
+  Agreements: undefined;
   Guide: { hireId: string };
   References: { userId: string; role: "family" | "helper"; name?: string };
   FamilyProfile: undefined;

@@ -34,6 +34,7 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   profile_rejected: { ...PROFILE, icon: "create", tone: "warning" },
   work_permit_expiring: { ...PROFILE, icon: "document-text", tone: "warning" },
   reference_received: { ...HIRE, icon: "ribbon", tone: "success" },
+  reference_reply: { ...HIRE, icon: "arrow-undo", tone: "success" },
   offer_received: { ...OFFER, tone: "primary" },
   offer_declined: { ...OFFER, tone: "neutral" },
   offer_withdrawn: { ...OFFER, tone: "neutral" },

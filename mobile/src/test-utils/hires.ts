@@ -1,3 +1,4 @@
+import type { Agreement } from "../api/agreements";
 import type { Schemas } from "../api/types";
 import type { Hire } from "../domain/hires";
 import type { Offer } from "../domain/offers";
@@ -37,6 +38,38 @@ export function buildHire(overrides: Partial<Hire> = {}): Hire {
     startedAt: "2027-01-01T04:00:00Z",
     endedAt: null,
     ...overrides,
+  };
+}
+
+export function buildAgreement(
+  terms: Partial<Agreement["terms"]> = {},
+  helper: Partial<Agreement["helper"]> = {},
+): Agreement {
+  return {
+    hireId: "hire-1",
+    endedAt: null,
+    terms: {
+      id: "terms-1",
+      acceptedAt: "2027-01-01T04:00:00Z",
+      effectiveDate: "2027-01-04",
+      salaryThb: 14_000,
+      daysPerWeek: 5,
+      hoursPerDay: 8,
+      liveIn: false,
+      notes: "",
+      ...terms,
+    },
+    family: {
+      user: { id: "family-1", displayName: "Emma" },
+      uiLang: "en",
+      notesTranslation: terms.notes ?? null,
+    },
+    helper: {
+      user: { id: "helper-1", displayName: "Mali" },
+      uiLang: "th",
+      notesTranslation: null,
+      ...helper,
+    },
   };
 }
 

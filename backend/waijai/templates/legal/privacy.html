@@ -26,8 +26,10 @@
 
 <h2>How long we keep it</h2>
 <p>We keep your data while you have an account. Notifications are erased after 90 days, and uploads that you never submit after 30 days.</p>
-<p>Deleting your account erases your email address, profile, video, documents, job posts, likes, household guides, references and the tasks you added. These remain:</p>
+<p>Deleting your account erases your email address, profile, video, documents, job posts, likes, household guides, the references about you and the tasks you added. These remain:</p>
 <ul>
+  <li>A family’s reference about a helper, without the family’s name.</li>
+  <li>The agreement of each hire, with both names as they were when it was accepted.</li>
   <li>Messages and offers that you sent, and the dates of hires, interviews and calls. The other person sees them from “Deleted user”.</li>
   <li>Reports, their evidence, and the log of our admins’ actions.</li>
   <li>A one-way fingerprint of your email address. It only carries a suspension, open reports or used free profiles to a new account with the same address.</li>

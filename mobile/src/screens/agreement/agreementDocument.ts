@@ -1,16 +1,15 @@
 /** A hire's agreement as HTML, with one column for each party's interface language. */
 import type { TFunction } from "i18next";
 
-import type { Schemas, UiLanguage } from "../../api/types";
-import type { Hire } from "../../domain/hires";
-import { LABOUR_LAW } from "../../domain/labourLaw";
+import type { Agreement } from "../../api/agreements";
+import type { UiLanguage } from "../../api/types";
+import { LABOUR_LAW, validateLabourTerms } from "../../domain/labourLaw";
 import { formatBaht } from "../../domain/numbers";
 import { i18n } from "../../i18n";
 import { formatDate } from "../../i18n/dates";
-import { getUserName } from "../../i18n/labels";
+import { formatLabourWarning } from "../offers/offerLabels";
 import { html, type Markup } from "./markup";
 
-type Agreement = Schemas["AgreementResponse"];
 type CellRenderer = (t: TFunction, language: UiLanguage) => Markup;
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
@@ -29,7 +28,16 @@ export function listAgreementLanguages({ family, helper }: Agreement): UiLanguag
   return [...new Set([family.uiLang, helper.uiLang])];
 }
 
-export function buildAgreementHtml(hire: Hire, agreement: Agreement, styles: Markup): string {
+export function isTranslationMissing({ terms, family, helper }: Agreement): boolean {
+  return terms.notes !== "" && [family, helper].some((party) => party.notesTranslation === null);
+}
+
+export function getPartyName(t: TFunction, { user }: Agreement["family"]): string {
+  return user.displayName ?? t("common.unnamedUser");
+}
+
+export function buildAgreementHtml(agreement: Agreement, styles: Markup): string {
+  const { terms } = agreement;
   const languages = listAgreementLanguages(agreement);
 
   function renderRow(renderCell: CellRenderer): Markup {
@@ -45,19 +53,24 @@ export function buildAgreementHtml(hire: Hire, agreement: Agreement, styles: Mar
   }
 
   function renderNotes(): Markup[] {
-    if (hire.offer.notes === "") return [];
-    const hasTranslation = languages.some((language) => findTranslation(hire, agreement, language));
+    if (terms.notes === "") return [];
+    const hasTranslationRow = languages.some(
+      (language) => getTranslation(agreement, language) !== terms.notes,
+    );
     const translationRow = renderRow((t, language) => {
-      const translation = findTranslation(hire, agreement, language);
-      if (!translation) return html``;
+      const translation = getTranslation(agreement, language);
+      if (translation === terms.notes) return html``;
+      if (translation === null) {
+        return html`<p class="warning">${t("agreement.untranslated.title")}</p>`;
+      }
       return html`<small>${t("agreement.document.machineTranslation")}</small>
         <p class="notes">${translation}</p>`;
     });
     return [
       html`<section>
         ${renderHeading("notes")}
-        <p class="notes" dir="auto">${hire.offer.notes}</p>
-        ${hasTranslation ? translationRow : []}
+        <p class="notes" dir="auto">${terms.notes}</p>
+        ${hasTranslationRow ? translationRow : []}
       </section>`,
     ];
   }
@@ -73,10 +86,11 @@ export function buildAgreementHtml(hire: Hire, agreement: Agreement, styles: Mar
       </head>
       <body>
         <p class="brand">${i18n.t("common.appName")}</p>
-        ${renderRow((t) => renderTitle(t, hire))}
+        ${renderRow((t) => renderTitle(t, agreement))}
         <section>
           ${renderHeading("terms")}
-          ${[...listPartyCells(agreement), ...listTermCells(hire)].map(renderRow)}
+          ${[...listPartyCells(agreement), ...listTermCells(agreement)].map(renderRow)}
+          ${listWarningCells(agreement).map(renderRow)}
         </section>
         ${renderNotes()}
         <section>
@@ -95,14 +109,13 @@ export function buildAgreementHtml(hire: Hire, agreement: Agreement, styles: Mar
     </html>`.source;
 }
 
-/** Returns the translation of the notes into `language`, unless they are already written in it. */
-function findTranslation(hire: Hire, { family, helper }: Agreement, language: UiLanguage) {
-  const { notesTranslation } = family.uiLang === language ? family : helper;
-  return notesTranslation === hire.offer.notes ? null : notesTranslation;
+/** The result equals the notes if they are written in `language`, and is null until it exists. */
+function getTranslation({ family, helper }: Agreement, language: UiLanguage): string | null {
+  return (family.uiLang === language ? family : helper).notesTranslation;
 }
 
-function renderTitle(t: TFunction, { startedAt, endedAt }: Hire): Markup {
-  const dates = [t("hires.agreedOn", { date: formatDate(t, startedAt) })];
+function renderTitle(t: TFunction, { terms, endedAt }: Agreement): Markup {
+  const dates = [t("hires.agreedOn", { date: formatDate(t, terms.acceptedAt) })];
   if (endedAt) dates.push(t("hires.endedOn", { date: formatDate(t, endedAt) }));
   return html`<h1>${t("agreement.document.title")}</h1>
     <small>${dates.join(" · ")}</small>`;
@@ -114,28 +127,36 @@ function renderTerm(label: string, value: string | number): Markup {
 
 function listPartyCells({ family, helper }: Agreement): CellRenderer[] {
   return [
-    (t) => renderTerm(t("agreement.document.family"), getUserName(t, family.user)),
-    (t) => renderTerm(t("agreement.document.helper"), getUserName(t, helper.user)),
+    (t) => renderTerm(t("agreement.document.family"), getPartyName(t, family)),
+    (t) => renderTerm(t("agreement.document.helper"), getPartyName(t, helper)),
   ];
 }
 
-function listTermCells({ offer }: Hire): CellRenderer[] {
+function listTermCells({ terms }: Agreement): CellRenderer[] {
   return [
-    (t) => renderTerm(t("offers.terms.salary"), formatBaht(offer.salaryThb)),
-    (t) => renderTerm(t("offers.terms.daysPerWeek"), offer.daysPerWeek),
-    (t) => renderTerm(t("offers.terms.hoursPerDay"), offer.hoursPerDay),
-    (t) => renderTerm(t("offers.terms.living"), t(offer.liveIn ? "liveIn.yes" : "liveIn.no")),
-    (t) => renderTerm(t("offers.terms.startDate"), formatDate(t, offer.startDate)),
+    (t) => renderTerm(t("offers.terms.salary"), formatBaht(terms.salaryThb)),
+    (t) => renderTerm(t("offers.terms.daysPerWeek"), terms.daysPerWeek),
+    (t) => renderTerm(t("offers.terms.hoursPerDay"), terms.hoursPerDay),
+    (t) => renderTerm(t("offers.terms.living"), t(terms.liveIn ? "liveIn.yes" : "liveIn.no")),
+    (t) => renderTerm(t("offers.terms.startDate"), formatDate(t, terms.effectiveDate)),
   ];
+}
+
+function listWarningCells({ terms }: Agreement): CellRenderer[] {
+  return validateLabourTerms(terms).map(
+    ({ code }) =>
+      (t) =>
+        html`<p class="warning">${formatLabourWarning(t, code, terms)}</p>`,
+  );
 }
 
 /** One line for each party, captioned in that party's language. */
 function renderSignatures(agreement: Agreement): Markup {
   const lines = (["family", "helper"] as const).map((role) => {
-    const { user, uiLang } = agreement[role];
+    const { uiLang } = agreement[role];
     const t = i18n.getFixedT(uiLang);
     return html`<div lang="${uiLang}">
-      <b dir="auto">${getUserName(t, user)}</b>
+      <b dir="auto">${getPartyName(t, agreement[role])}</b>
       <small>${t(`agreement.document.${role}`)} · ${t("agreement.document.signature")}</small>
     </div>`;
   });

@@ -31,6 +31,7 @@ const LAYOUT_RULES = `
   .term span { flex: none; max-width: 55%; margin-right: 10pt; color: ${colors.textMuted}; }
   .term b { text-align: right; }
   .notes { padding: 2pt 0; white-space: pre-wrap; line-height: 1.75; }
+  .warning { padding-left: 5pt; border-left: 2pt solid ${colors.danger}; font-weight: 700; }
   .signatures .row { align-items: flex-start; }
   .signatures .row > div { margin-top: 36pt; border-top: 0.75pt solid ${colors.text}; }
   footer { margin-top: 4pt; }

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "../../components/Icon";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 
@@ -10,12 +11,13 @@ interface Props {
   icon: IconName;
   label: string;
   status: string;
+  onPress?: () => void;
 }
 
 /** A past offer, hire or interview event, as one line of the timeline. */
-export function EventRow({ icon, label, status }: Props) {
+export function EventRow({ icon, label, status, onPress }: Props) {
   const { colors } = useTheme();
-  return (
+  const row = (
     <Row style={[styles.row, { backgroundColor: colors.surfaceAlt }]}>
       <Icon name={icon} size={18} color="textMuted" />
       <Text variant="caption" color="textMuted" style={styles.label}>
@@ -24,8 +26,10 @@ export function EventRow({ icon, label, status }: Props) {
       <Text variant="footnote" color="textMuted" align="right" style={styles.status}>
         {status}
       </Text>
+      {onPress && <Icon name="chevron-forward" size={16} color="textMuted" />}
     </Row>
   );
+  return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
 }
 
 const styles = StyleSheet.create({

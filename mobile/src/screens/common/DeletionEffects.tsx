@@ -7,6 +7,7 @@ const EFFECTS = [
   { name: "profile", icon: "person-remove", tone: "danger" },
   { name: "hires", icon: "briefcase", tone: "cooking" },
   { name: "messages", icon: "chatbubbles", tone: "laundry" },
+  { name: "agreements", icon: "document-text", tone: "neutral" },
 ] as const;
 
 export function DeletionEffects({ hasSubscriptionWarning }: { hasSubscriptionWarning: boolean }) {

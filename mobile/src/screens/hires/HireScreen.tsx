@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createApiError } from "../../adapters/apiErrors";
 import { useGetHiresQuery } from "../../api/hires";
 import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
@@ -13,6 +12,7 @@ import { ListGroup, ListRow } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
@@ -25,15 +25,13 @@ import { LabourRights } from "../offers/LabourLawNotices";
 import { TermsTable } from "../offers/TermsTable";
 import { HireReferences } from "../references/HireReferences";
 import { OfflineNotice } from "../common/OfflineNotice";
-import { ErrorView, QueryView } from "../common/QueryView";
+import { QueryView } from "../common/QueryView";
 import { useOpenTasks } from "../tasks/useOpenTasks";
 import { EndHireSheet } from "./EndHireSheet";
 import { formatHirePeriod } from "./hireLabels";
 import { NegotiationTimeline } from "./NegotiationTimeline";
 import { ResumeListingNotice } from "./ResumeListingNotice";
 import { useOpenHireChat } from "./useOpenHireChat";
-
-const NOT_FOUND_ERROR = createApiError(404, null);
 
 export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
   const { t } = useTranslation();
@@ -51,7 +49,15 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
     const hire = hires.find(({ id }) => id === hireId);
     if (!hire) {
       if (query.isFetching) return skeleton;
-      return <ErrorView error={NOT_FOUND_ERROR} onRetry={query.refetch} />;
+      // The user's report hides an ended hire, but not its agreement.
+      return (
+        <StateView
+          icon="document-text"
+          title={t("errors.not_found")}
+          message={t("agreement.keptForGood")}
+          action={{ label: t("more.Agreements"), onPress: () => navigation.replace("Agreements") }}
+        />
+      );
     }
     const pastHires = hires.filter(({ id, status }) => status === "ended" && id !== hireId);
     return (

@@ -16,7 +16,8 @@ import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { InlineQueryView } from "../common/QueryView";
 import { getOfferTitle } from "../offers/offerLabels";
-import { OfferSummary } from "../offers/OfferSummary";
+import { NotesChangeNotice } from "../offers/OfferNotices";
+import { OfferNotes, OfferSummary } from "../offers/OfferSummary";
 
 /** Each version of the offer that led to the hire, oldest first. */
 export function NegotiationTimeline({ hire }: { hire: Hire }) {
@@ -35,6 +36,8 @@ export function NegotiationTimeline({ hire }: { hire: Hire }) {
                 timestamp={offer.createdAt}
               >
                 <OfferSummary offer={offer} salaryVariant="bodyStrong" />
+                <OfferNotes offer={offer} />
+                <NotesChangeNotice offer={offer} />
               </TimelineEntry>
             ))}
             <TimelineEntry isLast title={t("offers.status.accepted")} timestamp={hire.startedAt} />

@@ -1,11 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 import { type Control, useController, useFieldArray, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useProposeInterviewMutation } from "../../api/interviews";
+import { useAnswerInterviewMutation, useProposeInterviewMutation } from "../../api/interviews";
 import type { UserSummary } from "../../api/types";
 import { Button } from "../../components/Button";
 import { DateTimeField } from "../../components/DateTimeField";
@@ -24,6 +22,7 @@ import {
 } from "../../domain/interviews";
 import { getUserName } from "../../i18n/labels";
 import { FormSheet } from "../common/FormSheet";
+import { useCreateRecord } from "../common/useCreateRecord";
 
 interface Props {
   chatId: string;
@@ -33,8 +32,8 @@ interface Props {
 
 export function InterviewFormSheet({ chatId, peer, onClose }: Props) {
   const { t } = useTranslation();
-  const [interviewId] = useState(randomUUID);
-  const [proposeInterview, { error }] = useProposeInterviewMutation();
+  const [proposeInterview] = useProposeInterviewMutation();
+  const [answerInterview] = useAnswerInterviewMutation();
   const { control, handleSubmit, formState, getValues } = useForm({
     resolver: zodResolver(interviewFormSchema),
     defaultValues: { mode: "video" as const, slots: [buildNextSlot(getBangkokToday())] },
@@ -47,19 +46,29 @@ export function InterviewFormSheet({ chatId, peer, onClose }: Props) {
     append(buildNextSlot(date, time));
   }
 
-  async function submitProposal(values: InterviewFormOutput) {
-    const result = await proposeInterview({ chatId, proposal: { ...values, id: interviewId } });
-    if (result.data) onClose();
+  function sendProposal(values: InterviewFormOutput, id: string) {
+    return proposeInterview({ chatId, proposal: { ...values, id } }).unwrap();
   }
+
+  const { submitValues, error, isCorrecting } = useCreateRecord({
+    createRecord: sendProposal,
+    async correctRecord(values, interviewId, newId) {
+      const result = await answerInterview({ chatId, interviewId, answer: { action: "cancel" } });
+      // A declined interview needs no cancellation.
+      if (result.error && result.error.code !== "interview_not_open") throw result.error;
+      return sendProposal(values, newId);
+    },
+    onSaved: () => onClose(),
+  });
 
   return (
     <FormSheet
       title={t("interviews.propose")}
       subtitle={t("interviews.form.subtitle", { name: getUserName(t, peer) })}
-      submitLabel={t("interviews.form.send")}
+      submitLabel={t(isCorrecting ? "common.replaceFirstTry" : "interviews.form.send")}
       hasChanges={formState.isDirty}
       error={error}
-      onSubmit={handleSubmit(submitProposal)}
+      onSubmit={handleSubmit(submitValues)}
       onClose={onClose}
     >
       <SegmentedControl

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { randomUUID } from "expo-crypto";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useListJobPostsInfiniteQuery, useSaveJobPostMutation } from "../../api/jobPosts";
+import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
 import { DateTimeField } from "../../components/DateTimeField";
 import { DistrictField } from "../../components/DistrictField";
@@ -21,6 +21,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { DiscardGuard } from "../common/DiscardGuard";
 import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
+import { useCreateRecord } from "../common/useCreateRecord";
 import { FreeTierNotice } from "./FreeTierNotice";
 import { LiveInField, TasksField } from "./JobFields";
 import { formatSalaryHint } from "./salaryHint";
@@ -33,10 +34,9 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
   const { family } = useMe();
   const editedId = route.params?.jobPostId;
   const isNew = editedId === undefined;
-  const [id] = useState(() => editedId ?? randomUUID());
   const { data } = useListJobPostsInfiniteQuery(undefined, { skip: isNew });
-  const post = data?.pages.flatMap((page) => page.items).find((item) => item.id === id);
-  const [saveJobPost, { error, isSuccess }] = useSaveJobPostMutation();
+  const post = data?.pages.flatMap((page) => page.items).find((item) => item.id === editedId);
+  const [saveJobPost, { isSuccess }] = useSaveJobPostMutation();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(jobPostSchema),
     defaultValues: post ? buildEditedPostValues(post) : buildNewPostValues(family?.district),
@@ -47,11 +47,15 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
 
+  const { submitValues, error, isCorrecting } = useCreateRecord({
+    createRecord: (values: Schemas["JobPostInput"], id) =>
+      saveJobPost({ ...values, id: editedId ?? id, isNew }).unwrap(),
+    correctRecord: (values, id) => saveJobPost({ ...values, id, isNew: false }).unwrap(),
+    onSaved: () => showToast(t("jobs.saved")),
+  });
+  const saveLabelKey = isNew ? "jobs.publish" : "common.save";
   const submitForm = handleSubmit(
-    async (values) => {
-      const result = await saveJobPost({ ...values, id, isNew });
-      if (result.data) showToast(t("jobs.saved"));
-    },
+    submitValues,
     // Chips take no focus, so the field above them brings their error into view.
     (errors) => errors.tasks && setFocus("title"),
   );
@@ -59,7 +63,11 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
   const footer = (
     <>
       <ErrorNotice error={error} />
-      <Button size="large" label={t(isNew ? "jobs.publish" : "common.save")} onPress={submitForm} />
+      <Button
+        size="large"
+        label={t(isCorrecting ? "common.replaceFirstTry" : saveLabelKey)}
+        onPress={submitForm}
+      />
     </>
   );
   return (

@@ -20,6 +20,7 @@ import { useUnreadNotificationCount } from "../notifications/useUnreadNotificati
 const MENU_ITEMS = [
   { route: "Notifications", icon: "notifications", tone: "cooking", roles: ["family", "helper"] },
   { route: "JobPosts", icon: "briefcase", tone: "cleaning", roles: ["family"] },
+  { route: "Agreements", icon: "document-text", tone: "laundry", roles: ["family", "helper"] },
   { route: "Subscription", icon: "sparkles", tone: "primary", roles: ["family"] },
   { route: "Safety", icon: "shield-checkmark", tone: "success", roles: ["family", "helper"] },
   { route: "AuditLog", icon: "reader", tone: "laundry", roles: ["admin"] },

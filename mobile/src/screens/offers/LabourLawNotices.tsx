@@ -5,14 +5,9 @@ import { SectionHeading } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import {
-  calculateMinimumSalary,
-  type DraftTerms,
-  LABOUR_LAW,
-  validateLabourTerms,
-} from "../../domain/labourLaw";
-import { formatBaht } from "../../domain/numbers";
+import { type DraftTerms, LABOUR_LAW, validateLabourTerms } from "../../domain/labourLaw";
 import { spacing } from "../../theme/spacing";
+import { formatLabourWarning } from "./offerLabels";
 
 const LABOUR_RIGHTS = [
   { name: "dailyBreak", icon: "cafe-outline" },
@@ -29,16 +24,10 @@ export function LabourWarnings({ terms, field }: { terms: DraftTerms; field?: ke
   );
   if (warnings.length === 0) return null;
 
-  const values = {
-    ...LABOUR_LAW,
-    minimumWage: formatBaht(LABOUR_LAW.minimumDailyWageThb),
-    minimumSalary: formatBaht(calculateMinimumSalary(terms.daysPerWeek)),
-    weeklyHours: terms.daysPerWeek * terms.hoursPerDay,
-  };
   return (
     <Column aria-live="polite" gap="sm" style={field && { marginBottom: spacing.sm }}>
       {warnings.map(({ code }) => (
-        <Notice key={code} icon="warning-outline" message={t(`offers.law.${code}`, values)} />
+        <Notice key={code} icon="warning-outline" message={formatLabourWarning(t, code, terms)} />
       ))}
     </Column>
   );

@@ -10,6 +10,7 @@ import { Card } from "../../components/Card";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
+import { Sheet } from "../../components/Sheet";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatBaht } from "../../domain/numbers";
@@ -21,8 +22,10 @@ import { EventRow } from "../chats/EventRow";
 import { LabourWarnings } from "./LabourLawNotices";
 import { OfferFormSheet } from "./OfferFormSheet";
 import { getOfferTitle } from "./offerLabels";
+import { NotesChangeNotice, PastStartNotice } from "./OfferNotices";
 import { OfferReviewSheet } from "./OfferReviewSheet";
 import { OfferNotes, OfferSummary } from "./OfferSummary";
+import { TermsTable } from "./TermsTable";
 
 type OfferAction = "accept" | "counter" | "decline" | "withdraw";
 
@@ -31,10 +34,10 @@ interface Props {
   peer: UserSummary;
 }
 
-/** An open offer with its answers, or a closed one as a single line. */
+/** An open offer with its answers, or a closed one as a single line that opens its terms. */
 export function OfferCard({ offer, peer }: Props) {
   const { t } = useTranslation();
-  const [action, setAction] = useState<OfferAction | null>(null);
+  const [action, setAction] = useState<OfferAction | "read" | null>(null);
   const [refuseOffer] = useRefuseOfferMutation();
   const closeSheet = () => setAction(null);
 
@@ -48,7 +51,19 @@ export function OfferCard({ offer, peer }: Props) {
           icon="document-text-outline"
           label={`${getOfferTitle(t, offer, peer)} · ${formatBaht(offer.salaryThb)}`}
           status={t(`offers.status.${offer.status}`)}
+          onPress={() => setAction("read")}
         />
+      )}
+      {action === "read" && offer.status !== "sent" && (
+        <Sheet
+          isVisible
+          title={getOfferTitle(t, offer, peer)}
+          subtitle={`${t("offers.card.version", { version: offer.version })} · ${t(`offers.status.${offer.status}`)}`}
+          onClose={closeSheet}
+        >
+          <TermsTable offer={offer} />
+          <NotesChangeNotice offer={offer} />
+        </Sheet>
       )}
       {action === "accept" && <OfferReviewSheet offer={offer} onClose={closeSheet} />}
       {action === "counter" && (
@@ -98,6 +113,8 @@ function OpenOfferCard({
       </Row>
       <OfferSummary offer={offer} />
       <OfferNotes offer={offer} />
+      <NotesChangeNotice offer={offer} />
+      <PastStartNotice offer={offer} />
       <LabourWarnings terms={offer} />
       {offer.fromId === peer.id ? (
         <ButtonRow>

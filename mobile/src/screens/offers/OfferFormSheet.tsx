@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useSendOfferMutation } from "../../api/offers";
+import { useReviseOfferMutation, useSendOfferMutation } from "../../api/offers";
 import type { UserSummary } from "../../api/types";
 import { DateTimeField } from "../../components/DateTimeField";
 import { Divider, SwitchRow } from "../../components/List";
@@ -23,6 +22,7 @@ import {
 } from "../../domain/offers";
 import { getUserName } from "../../i18n/labels";
 import { FormSheet } from "../common/FormSheet";
+import { useCreateRecord } from "../common/useCreateRecord";
 import { LabourWarnings } from "./LabourLawNotices";
 import { SalaryField } from "./SalaryField";
 
@@ -36,10 +36,10 @@ interface Props {
 
 export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
   const { t } = useTranslation();
-  const [offerId] = useState(randomUUID);
   // Fixed at opening, so that the server refuses a counter to an offer that changed meanwhile.
   const [counteredOfferId] = useState(lastOffer?.status === "sent" ? lastOffer.id : undefined);
-  const [sendOffer, { error }] = useSendOfferMutation();
+  const [sendOffer] = useSendOfferMutation();
+  const [reviseOffer] = useReviseOfferMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(offerFormSchema),
     defaultValues: buildOfferFormValues(lastOffer, getBangkokToday()),
@@ -50,10 +50,14 @@ export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
   const { field: startDate } = useController({ control, name: "startDate" });
   const schedule = { daysPerWeek: days.value, hoursPerDay: hours.value };
 
-  async function submitOffer(values: OfferFormOutput) {
-    const result = await sendOffer({ chatId, counteredOfferId, offer: { ...values, id: offerId } });
-    if (result.data) onClose();
-  }
+  const { submitValues, error, isCorrecting } = useCreateRecord({
+    createRecord: (values: OfferFormOutput, id) =>
+      sendOffer({ chatId, counteredOfferId, offer: { ...values, id } }).unwrap(),
+    correctRecord: (values, offerId, id) =>
+      reviseOffer({ offerId, offer: { ...values, id } }).unwrap(),
+    onSaved: () => onClose(),
+  });
+  const sendLabelKey = counteredOfferId ? "offers.sheet.sendCounter" : "offers.sheet.send";
 
   return (
     <FormSheet
@@ -62,10 +66,10 @@ export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
           ? t("offers.card.ownCounter")
           : t("offers.sheet.title", { name: getUserName(t, peer) })
       }
-      submitLabel={t(counteredOfferId ? "offers.sheet.sendCounter" : "offers.sheet.send")}
+      submitLabel={t(isCorrecting ? "common.replaceFirstTry" : sendLabelKey)}
       hasChanges={formState.isDirty}
       error={error}
-      onSubmit={handleSubmit(submitOffer)}
+      onSubmit={handleSubmit(submitValues)}
       onClose={onClose}
     >
       <Column gap="xs">

@@ -7,6 +7,7 @@ import { FormSheet } from "../common/FormSheet";
 import { useErrorToast } from "../common/useErrorToast";
 import { useOpenTasks } from "../tasks/useOpenTasks";
 import { LabourRights } from "./LabourLawNotices";
+import { NotesChangeNotice, PastStartNotice } from "./OfferNotices";
 import { TermsTable } from "./TermsTable";
 
 /** The step between Accept and the hire. It leads to the hire's tasks. */
@@ -38,6 +39,8 @@ export function OfferReviewSheet({ offer, onClose }: { offer: Offer; onClose: ()
       onSubmit={confirmAcceptance}
       onClose={onClose}
     >
+      <PastStartNotice offer={offer} />
+      <NotesChangeNotice offer={offer} />
       <TermsTable offer={offer} />
       <Notice tone="neutral" icon="wallet-outline" message={t("offers.review.payment")} />
       <LabourRights />

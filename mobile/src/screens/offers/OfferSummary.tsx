@@ -5,14 +5,14 @@ import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatBaht } from "../../domain/numbers";
-import type { Offer } from "../../domain/offers";
+import type { Offer, OfferTerms } from "../../domain/offers";
 import { detectScript } from "../../domain/scripts";
 import type { TextVariant } from "../../theme/typography";
 import { TranslateControl } from "../common/TranslateControl";
 import { formatScheduleTerms, joinTerms } from "./offerLabels";
 
 interface Props {
-  offer: Offer;
+  offer: OfferTerms & Pick<Offer, "counteredOffer">;
   salaryVariant?: TextVariant;
 }
 
@@ -70,7 +70,7 @@ function PreviousValue({ value }: { value: string }) {
   );
 }
 
-export function OfferNotes({ offer }: { offer: Offer }) {
+export function OfferNotes({ offer }: { offer: Pick<Offer, "id" | "notes"> }) {
   if (offer.notes === "") return null;
   return (
     <Column>

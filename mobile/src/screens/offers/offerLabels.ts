@@ -1,9 +1,16 @@
 import type { TFunction } from "i18next";
 
 import type { UserSummary } from "../../api/types";
-import { calculateWages, type WorkTerms } from "../../domain/labourLaw";
+import {
+  calculateMinimumSalary,
+  calculateWages,
+  type DraftTerms,
+  LABOUR_LAW,
+  type LabourWarning,
+  type WorkTerms,
+} from "../../domain/labourLaw";
 import { formatBaht } from "../../domain/numbers";
-import type { Offer, OfferTerms } from "../../domain/offers";
+import { isCounterOffer, type Offer, type OfferTerms } from "../../domain/offers";
 import { formatShortDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 
@@ -13,11 +20,12 @@ export function joinTerms(labels: string[]): string {
 }
 
 export function getOfferTitle(t: TFunction, offer: Offer, peer: UserSummary): string {
+  const isCounter = isCounterOffer(offer);
   if (offer.fromId !== peer.id) {
-    return t(offer.counteredOffer ? "offers.card.ownCounter" : "offers.card.ownOffer");
+    return t(isCounter ? "offers.card.ownCounter" : "offers.card.ownOffer");
   }
   const name = getUserName(t, peer);
-  return t(offer.counteredOffer ? "offers.card.otherCounter" : "offers.card.otherOffer", { name });
+  return t(isCounter ? "offers.card.otherCounter" : "offers.card.otherOffer", { name });
 }
 
 /** Words the days, hours, accommodation and start date, in that order. */
@@ -38,5 +46,18 @@ export function formatWageEquivalents(t: TFunction, terms: WorkTerms): string {
   return t("offers.terms.equivalents", {
     daily: formatBaht(dailyThb),
     hourly: formatBaht(hourlyThb),
+  });
+}
+
+export function formatLabourWarning(
+  t: TFunction,
+  code: LabourWarning["code"],
+  terms: DraftTerms,
+): string {
+  return t(`offers.law.${code}`, {
+    ...LABOUR_LAW,
+    minimumWage: formatBaht(LABOUR_LAW.minimumDailyWageThb),
+    minimumSalary: formatBaht(calculateMinimumSalary(terms.daysPerWeek)),
+    weeklyHours: terms.daysPerWeek * terms.hoursPerDay,
   });
 }

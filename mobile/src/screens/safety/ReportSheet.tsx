@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,9 +11,10 @@ import { ErrorNotice, Notice } from "../../components/Notice";
 import { Sheet } from "../../components/Sheet";
 import { Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
-import { reportFormSchema } from "../../domain/reports";
+import { reportFormSchema, type ReportFormValues } from "../../domain/reports";
 import { getUserName } from "../../i18n/labels";
 import { DiscardSheet } from "../common/DiscardGuard";
+import { useCreateRecord } from "../common/useCreateRecord";
 import { ActiveHireNotice } from "./ActiveHireNotice";
 import { BlockSheet } from "./BlockSheet";
 import { EmergencyLink } from "./EmergencyLink";
@@ -38,9 +38,8 @@ export function ReportSheet({ isVisible, ...formProps }: Props) {
 function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVisible">) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [reportId] = useState(randomUUID);
   const [nestedSheet, setNestedSheet] = useState<"block" | "discard" | null>(null);
-  const [createReport, { error }] = useCreateReportMutation();
+  const [createReport] = useCreateReportMutation();
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { details: "" },
@@ -53,12 +52,17 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
     onHidden?.();
   }
 
-  const submitReport = handleSubmit(async (values) => {
-    const result = await createReport({ userId: target.id, id: reportId, jobPostId, ...values });
-    if (result.error) return;
-    closeAfterHiding();
-    // A screen of its own, since the one that hosts this sheet closes or loses its data.
-    navigation.navigate("ReportSent", { targetId: target.id, targetName: name });
+  const sendReport = (values: ReportFormValues, id: string) =>
+    createReport({ userId: target.id, id, jobPostId, ...values }).unwrap();
+  const { submitValues, error, isCorrecting } = useCreateRecord({
+    createRecord: sendReport,
+    // A filed report is never edited, so a correction is a second report.
+    correctRecord: (values, _createdId, newId) => sendReport(values, newId),
+    onSaved() {
+      closeAfterHiding();
+      // A screen of its own, since the one that hosts this sheet closes or loses its data.
+      navigation.navigate("ReportSent", { targetId: target.id, targetName: name });
+    },
   });
 
   const footer = (
@@ -76,8 +80,8 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
         />
         <Button
           size="large"
-          label={t("report.submit")}
-          onPress={submitReport}
+          label={t(isCorrecting ? "report.submitAddition" : "report.submit")}
+          onPress={handleSubmit(submitValues)}
           style={styles.submitButton}
         />
       </Row>

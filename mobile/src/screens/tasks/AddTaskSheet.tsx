@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { useCreateTaskMutation } from "../../api/tasks";
+import { toApiError } from "../../adapters/apiErrors";
+import { useCreateTaskMutation, useUpdateTaskMutation } from "../../api/tasks";
 import { Chip } from "../../components/Chip";
 import { Column } from "../../components/Stack";
 import { getBangkokNow } from "../../domain/dates";
@@ -17,8 +17,11 @@ import { TASK_TEMPLATES, type TaskTemplate } from "../../domain/taskTemplates";
 import { getUserName } from "../../i18n/labels";
 import { spacing } from "../../theme/spacing";
 import { FormSheet } from "../common/FormSheet";
+import { useCreateRecord } from "../common/useCreateRecord";
 import { CategoryPicker } from "./CategoryPicker";
 import { TaskFormFields } from "./TaskFormFields";
+
+const FIRST_VERSION = 1;
 
 interface Props {
   hire: Hire;
@@ -28,9 +31,9 @@ interface Props {
 
 export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
   const { t } = useTranslation();
-  const [taskId] = useState(randomUUID);
   const [templateCategory, setTemplateCategory] = useState<Task["category"] | null>(null);
-  const [createTask, { error }] = useCreateTaskMutation();
+  const [createTask] = useCreateTaskMutation();
+  const [updateTask, { error: updateError }] = useUpdateTaskMutation();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(taskFormSchema),
     defaultValues: buildTaskFormValues(getBangkokNow()),
@@ -58,26 +61,32 @@ export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
     setValue("dueTime", template.dueTime);
   }
 
-  async function submitTask(values: TaskFormOutput) {
-    const { data: task } = await createTask({
-      hireId: hire.id,
-      task: { ...values, id: taskId, templateKey: selectedTemplate?.key ?? null },
-    });
-    if (task) onAdded(task);
-  }
+  const { submitValues, error, isCorrecting } = useCreateRecord({
+    createRecord: (values: TaskFormOutput, id) =>
+      createTask({
+        hireId: hire.id,
+        task: { ...values, id, templateKey: selectedTemplate?.key ?? null },
+      }).unwrap(),
+    correctRecord(values, taskId) {
+      // If the other user has edited the task, the first correction is refused with its version.
+      const version = Number(toApiError(updateError)?.details.currentVersion ?? FIRST_VERSION);
+      return updateTask({ taskId, edit: { ...values, version } }).unwrap();
+    },
+    onSaved: onAdded,
+  });
+  const addLabel =
+    hire.otherUser.role === "helper"
+      ? t("tasks.form.addForHelper", { name: getUserName(t, hire.otherUser) })
+      : t("tasks.form.addForSelf");
 
   return (
     <FormSheet
       title={t("tasks.add")}
       subtitle={t("tasks.form.subtitle")}
-      submitLabel={
-        hire.otherUser.role === "helper"
-          ? t("tasks.form.addForHelper", { name: getUserName(t, hire.otherUser) })
-          : t("tasks.form.addForSelf")
-      }
+      submitLabel={isCorrecting ? t("common.replaceFirstTry") : addLabel}
       hasChanges={notes !== "" || (title !== "" && !selectedTemplate)}
       error={error}
-      onSubmit={handleSubmit(submitTask)}
+      onSubmit={handleSubmit(submitValues)}
       onClose={onClose}
     >
       <Column gap="sm">

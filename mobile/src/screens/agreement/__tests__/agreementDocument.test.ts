@@ -1,15 +1,8 @@
-import { buildHire, buildOffer } from "../../../test-utils/hires";
-import { buildUserSummary } from "../../../test-utils/users";
+import { buildAgreement } from "../../../test-utils/hires";
 import { buildAgreementHtml } from "../agreementDocument";
 import { html } from "../markup";
 
-function renderAgreement({ hire = buildHire(), helper = {} } = {}) {
-  const party = { user: buildUserSummary(), uiLang: "en", notesTranslation: null };
-  const agreement = { family: party, helper: { ...party, uiLang: "th", ...helper } };
-  return buildAgreementHtml(hire, agreement, html``);
-}
-
-const buildHireWithNotes = (notes: string) => buildHire({ offer: buildOffer({ notes }) });
+const renderAgreement = (agreement = buildAgreement()) => buildAgreementHtml(agreement, html``);
 
 test("html escapes strings and keeps nested markup", () => {
   const { source } = html`<b title="${`"'`}">${"<&>"}${[html`<br />`]}</b>`;
@@ -27,27 +20,37 @@ test.each([
 });
 
 test("parties with the same language get one column", () => {
-  expect(renderAgreement({ helper: { uiLang: "en" } }).match(/<h1>/g)).toHaveLength(1);
+  expect(renderAgreement(buildAgreement({}, { uiLang: "en" })).match(/<h1>/g)).toHaveLength(1);
 });
 
 test("an ended hire shows its end date", () => {
-  const hire = buildHire({ status: "ended", endedAt: "2027-03-01T03:00:00Z" });
+  const agreement = { ...buildAgreement(), endedAt: "2027-03-01T03:00:00Z" };
 
-  expect(renderAgreement({ hire })).toContain("Ended on 1 Mar 2027");
+  expect(renderAgreement(agreement)).toContain("Ended on 1 Mar 2027");
 });
 
 test("a translation of the notes is escaped and labelled", () => {
-  const helper = { notesTranslation: "<u>ข้าว</u>" };
+  const agreement = buildAgreement({ notes: "Lunch" }, { notesTranslation: "<u>ข้าว</u>" });
 
-  expect(renderAgreement({ hire: buildHireWithNotes("Lunch"), helper })).toMatch(
-    /แปลโดยระบบอัตโนมัติ.*&lt;u&gt;ข้าว/s,
-  );
+  expect(renderAgreement(agreement)).toMatch(/แปลโดยระบบอัตโนมัติ.*&lt;u&gt;ข้าว/s);
 });
 
 test("a translation that equals the notes is omitted", () => {
-  const helper = { notesTranslation: "BTS" };
+  const agreement = buildAgreement({ notes: "BTS" }, { notesTranslation: "BTS" });
 
-  expect(renderAgreement({ hire: buildHireWithNotes("BTS"), helper }).match(/>BTS</g)).toHaveLength(
-    1,
-  );
+  expect(renderAgreement(agreement).match(/>BTS</g)).toHaveLength(1);
+});
+
+test("a missing translation is stated in the language that lacks it", () => {
+  expect(renderAgreement(buildAgreement({ notes: "Lunch" }))).toContain("ยังไม่ได้แปลหมายเหตุ");
+});
+
+test("terms above the weekly limit carry a warning", () => {
+  const agreement = buildAgreement({ daysPerWeek: 6, hoursPerDay: 9 });
+
+  expect(renderAgreement(agreement)).toContain("That is 54 hours a week.");
+});
+
+test("lawful terms carry no warning", () => {
+  expect(renderAgreement()).not.toContain('class="warning"');
 });

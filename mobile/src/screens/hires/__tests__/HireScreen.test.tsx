@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../../test-utils/controls";
 import {
+  buildAgreement,
   buildHire,
   buildOffer,
   buildPage,
@@ -51,6 +52,32 @@ test("the negotiation lists each version of the offer, oldest first", async () =
   expect(titles.map(({ props }) => props.children)).toEqual(["Emma’s offer", "Your counter-offer"]);
 });
 
+test("the negotiation shows the notes of an earlier version", async () => {
+  const adapters = createHireAdapters();
+  const firstOffer = buildOffer({ notes: "13th-month bonus" });
+  adapters.server.setHandler("GET /hires/hire-1/offers", buildPage([firstOffer]));
+
+  await openHire(adapters);
+
+  expect(await screen.findByText("13th-month bonus")).toBeOnTheScreen();
+});
+
+test("ending a hire with a reported user leads to its agreement", async () => {
+  const adapters = createHireAdapters([], buildHire({ visibility: "hidden" }));
+  adapters.server.setHandler("GET /agreements", buildPage([buildAgreement()]));
+  adapters.server.setHandler("POST /hires/hire-1/end", () => {
+    adapters.server.setHandler("GET /hires", buildPage([]));
+    return { ...ENDED_HIRE, visibility: "hidden" };
+  });
+  await openHire(adapters);
+  await pressButton("End hire");
+  await pressButton("Yes, end the hire");
+
+  await pressButton("Agreements");
+
+  expect(await screen.findByRole("heading", { name: "Emma" })).toBeOnTheScreen();
+});
+
 test("a past hire opens from the current one", async () => {
   const adapters = createHireAdapters();
   const otherUser = buildUserSummary({ id: "family-2", role: "family", displayName: "Yuki" });
@@ -76,8 +103,7 @@ test("a hire with a reported user has no link to the chat", async () => {
 
 test("the agreement is shared as a PDF named for the hire's date", async () => {
   const adapters = createHireAdapters();
-  const party = { user: buildUserSummary(), uiLang: "en", notesTranslation: null };
-  adapters.server.setHandler("GET /hires/hire-1/agreement", { family: party, helper: party });
+  adapters.server.setHandler("GET /hires/hire-1/agreement", buildAgreement());
   await openHire(adapters);
 
   await pressButton("Share or print");

@@ -172,3 +172,52 @@ test("an accepted offer whose hire has ended claims no agreement", async () => {
   expect(await screen.findByText("Ended")).toBeOnTheScreen();
   expect(screen.queryByText("You have an agreement")).toBeNull();
 });
+
+describe("a counter-offer's notes", () => {
+  function buildCounterOffer(previousNotes: string, notes: string) {
+    const counteredOffer = buildOffer({ notes: previousNotes });
+    return buildOffer({ version: 2, fromId: "helper-1", notes, counteredOffer });
+  }
+
+  test.each([
+    ["Lunch. 13th-month bonus", "Lunch.", "The notes changed. Before:"],
+    ["13th-month bonus", "", "These notes were removed:"],
+    ["", "Lunch.", "The notes are new."],
+  ])("are marked when %j becomes %j", async (previousNotes, notes, expected) => {
+    await openChatWithOffer(buildCounterOffer(previousNotes, notes));
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test("come with the earlier notes in full", async () => {
+    await openChatWithOffer(buildCounterOffer("Lunch. 13th-month bonus", "Lunch."));
+
+    expect(await screen.findByText("Lunch. 13th-month bonus")).toBeOnTheScreen();
+  });
+
+  test("are not marked when they are unchanged", async () => {
+    await openChatWithOffer(buildCounterOffer("Lunch.", "Lunch."));
+
+    expect(await screen.findAllByText("Lunch.")).toHaveLength(1);
+  });
+});
+
+test("a closed offer opens with its notes", async () => {
+  await openChatWithOffer(buildOffer({ status: "countered", notes: "13th-month bonus" }));
+
+  await pressButton(/Your offer · ฿14,000/);
+
+  expect(screen.getByText("13th-month bonus")).toBeOnTheScreen();
+});
+
+test.each([
+  ["2027-01-10", 2],
+  ["2027-01-11", 0],
+])("an offer from %s has %i past-start notices on acceptance", async (startDate, expectedCount) => {
+  await openChatWithOffer({ ...RECEIVED_OFFER, startDate });
+
+  await pressButton("Accept");
+
+  const notices = screen.queryAllByText(/has passed/, { includeHiddenElements: true });
+  expect(notices).toHaveLength(expectedCount);
+});

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { HireReferences } from "../../../api/references";
 import type { Reference } from "../../../domain/references";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
+import { createRefusal } from "../../../test-utils/fakes/server";
 import { buildHire, createHireAdapters, setUpMondayClock } from "../../../test-utils/hires";
 import { openHire } from "../../../test-utils/openHire";
 
@@ -70,6 +71,43 @@ test("a reference is sent with its rating and text", async () => {
   expect(server.getRequests("POST /hires/hire-1/references")).toMatchObject([
     { body: { rating: 5, text: "A fair family that pays on time." } },
   ]);
+});
+
+async function sendMaskedReference() {
+  const server = await openReferences();
+  server.setHandler("POST /hires/hire-1/references", () => {
+    throw createRefusal(409, "text_masked", { publishedText: "Call •••" });
+  });
+  await pressButton("Write a reference");
+  await pressControl("radio", "5 out of 5");
+  await typeText("What should others know?", "Call 0800000000");
+  await pressButton("Send reference");
+  return server;
+}
+
+test("the writer sees the masked text before it is published", async () => {
+  await sendMaskedReference();
+
+  expect(await screen.findByText("Call •••")).toBeOnTheScreen();
+});
+
+test("confirming the preview sends the original and the masked text", async () => {
+  const server = await sendMaskedReference();
+
+  await pressButton("Send it like this");
+
+  expect(server.getRequests("POST /hires/hire-1/references")).toMatchObject([
+    { body: { text: "Call 0800000000", expectedText: "Call 0800000000" } },
+    { body: { text: "Call 0800000000", expectedText: "Call •••" } },
+  ]);
+});
+
+test("leaving the preview keeps the typed text", async () => {
+  await sendMaskedReference();
+
+  await pressButton("Edit");
+
+  expect(screen.getByDisplayValue("Call 0800000000")).toBeOnTheScreen();
 });
 
 test("the form says that the other party learns the author", async () => {

@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+
+import { type Agreement, useListAgreementsInfiniteQuery } from "../../api/agreements";
+import { Badge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { Header } from "../../components/Header";
+import { IconTile } from "../../components/IconTile";
+import { Screen } from "../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { Column, Row } from "../../components/Stack";
+import { StateView } from "../../components/StateView";
+import { Text } from "../../components/Text";
+import type { ScreenProps } from "../../navigation/types";
+import { useMe } from "../../store/hooks";
+import { radii } from "../../theme/spacing";
+import { OfflineNotice } from "../common/OfflineNotice";
+import { PagedList } from "../common/PagedList";
+import { formatHirePeriod } from "../hires/hireLabels";
+import { OfferSummary } from "../offers/OfferSummary";
+import { getPartyName } from "./agreementDocument";
+import { ShareAgreementButton } from "./ShareAgreementButton";
+
+const CARD_HEIGHT = 210;
+
+/** Every agreement of the user, also those of hires that a report hides elsewhere. */
+export function AgreementsScreen({ navigation }: ScreenProps<"Agreements">) {
+  const { t } = useTranslation();
+  const query = useListAgreementsInfiniteQuery();
+  return (
+    <Screen>
+      <Header title={t("more.Agreements")} onBack={navigation.goBack} />
+      <OfflineNotice />
+      <PagedList
+        query={query}
+        getKey={({ terms }) => terms.id}
+        header={
+          <Text variant="caption" color="textMuted">
+            {t("agreement.keptForGood")}
+          </Text>
+        }
+        renderItem={(agreement) => <AgreementSummary agreement={agreement} />}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={CARD_HEIGHT} radius={radii.lg} />
+            <SkeletonBlock height={CARD_HEIGHT} radius={radii.lg} />
+          </Skeleton>
+        }
+        empty={
+          <StateView
+            icon="document-text"
+            title={t("agreement.emptyTitle")}
+            message={t("agreement.emptyMessage")}
+            action={{
+              label: t("tabs.Chats"),
+              onPress: () => navigation.navigate("Tabs", { screen: "ChatsTab" }, { pop: true }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function AgreementSummary({ agreement }: { agreement: Agreement }) {
+  const { t } = useTranslation();
+  const { hireId, terms, endedAt, family, helper } = agreement;
+  const otherParty = useMe().id === family.user.id ? helper : family;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon="document-text" tone={endedAt ? "neutral" : "primary"} size={44} />
+        <Column isFlexible>
+          <Row isWrapping>
+            <Text role="heading" variant="h3">
+              {getPartyName(t, otherParty)}
+            </Text>
+            <Badge
+              tone={endedAt ? "neutral" : "success"}
+              label={t(endedAt ? "hires.status.ended" : "hires.status.active")}
+            />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {formatHirePeriod(t, { startedAt: terms.acceptedAt, endedAt })}
+          </Text>
+        </Column>
+      </Row>
+      <OfferSummary offer={{ ...terms, startDate: terms.effectiveDate, counteredOffer: null }} />
+      {terms.notes !== "" && <Text variant="caption">{terms.notes}</Text>}
+      <ShareAgreementButton hireId={hireId} cachedAgreement={agreement} />
+    </Card>
+  );
+}
