@@ -121,6 +121,38 @@ def test_clearing_passes_keeps_likes_and_other_families_passes(sign_in):
     }
 
 
+def test_pass_count_applies_the_filters(sign_in):
+    family = FamilyFactory()
+    create_swipe(family, HelperFactory(profile__district="1039"), "pass")
+    create_swipe(family, HelperFactory(profile__district="1004"), "pass")
+
+    assert sign_in(family).get("/passes?districts=1039").json == {"passCount": 1}
+
+
+@pytest.mark.parametrize("fields", [{"profile__is_paused": True}, {"status": "suspended"}])
+def test_pass_count_omits_a_helper_whom_the_feed_cannot_show(sign_in, fields):
+    family = FamilyFactory()
+    create_swipe(family, HelperFactory(**fields), "pass")
+
+    assert sign_in(family).get("/passes").json == {"passCount": 0}
+
+
+def test_clearing_passes_keeps_those_outside_the_filters(sign_in):
+    family, other_helper = FamilyFactory(), HelperFactory(profile__district="1004")
+    create_swipe(family, HelperFactory(profile__district="1039"), "pass")
+    create_swipe(family, other_helper, "pass")
+
+    sign_in(family).delete("/passes?districts=1039")
+
+    assert fetch_one(Swipe).helper_id == other_helper.id
+
+
+def test_lowest_salary_of_zero_is_no_lower_bound(sign_in):
+    HelperFactory()
+
+    assert len(sign_in(FamilyFactory()).get("/feed?salaryMin=0").json["items"]) == 1
+
+
 def test_swipe_on_an_unknown_helper_returns_404(sign_in):
     response = sign_in(FamilyFactory()).put(f"/swipes/{uuid4()}", json={"decision": "like"})
 

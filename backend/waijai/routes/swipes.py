@@ -5,6 +5,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import load_resource, require_role
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
+from waijai.schemas.feed import FeedFilters
 from waijai.schemas.swipes import PassSummary, ShortlistPage, SwipeInput
 from waijai.services import swipes
 from waijai.services.helper_cards import HelperRow, get_approved_helper
@@ -34,17 +35,20 @@ def undo_swipe(user: User, helper_id: UUID) -> str:
 
 @blueprint.get("/passes")
 @require_role("family")
+@blueprint.input(FeedFilters, location="query")
 @blueprint.output(PassSummary)
-def get_pass_summary(user: User) -> PassSummary:
-    return PassSummary(pass_count=swipes.count_passes(user))
+def get_pass_summary(user: User, query_data: FeedFilters) -> PassSummary:
+    """Count the passed helpers whom the feed could show again with these filters."""
+    return PassSummary(pass_count=swipes.count_passes(user, query_data))
 
 
 @blueprint.delete("/passes")
 @require_role("family")
+@blueprint.input(FeedFilters, location="query")
 @blueprint.output({}, status_code=204)
-def clear_passes(user: User) -> str:
-    """Return every passed helper to the feed."""
-    swipes.delete_passes(user)
+def clear_passes(user: User, query_data: FeedFilters) -> str:
+    """Return to the feed the passed helpers who fit these filters."""
+    swipes.delete_passes(user, query_data)
     return ""
 
 

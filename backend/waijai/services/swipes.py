@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.enums import SwipeDecision
@@ -12,8 +12,10 @@ from waijai.models.notification import Notification
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
+from waijai.schemas.feed import FeedFilters
 from waijai.schemas.swipes import ShortlistPage
 from waijai.services.entitlements import require_entitlement
+from waijai.services.feed_filters import build_filter_conditions
 from waijai.services.helper_cards import CARD_COLUMNS, FAMILY_ID, build_helper_card
 from waijai.services.notifications import create_notification
 from waijai.services.pagination import fetch_page
@@ -60,14 +62,27 @@ def delete_swipe(family: User, helper_id: UUID) -> None:
     db.session.commit()
 
 
-def count_passes(family: User) -> int:
-    statement = select(func.count()).where(Swipe.family_id == family.id, Swipe.decision == "pass")
-    return db.session.execute(statement).scalar_one()
+def count_passes(family: User, filters: FeedFilters) -> int:
+    statement = select(func.count()).where(*_build_restorable_conditions(filters))
+    return db.session.execute(statement, {"family_id": family.id}).scalar_one()
 
 
-def delete_passes(family: User) -> None:
-    db.session.execute(delete(Swipe).filter_by(family_id=family.id, decision="pass"))
+def delete_passes(family: User, filters: FeedFilters) -> None:
+    statement = delete(Swipe).where(*_build_restorable_conditions(filters))
+    db.session.connection().execute(statement, {"family_id": family.id})
     db.session.commit()
+
+
+def _build_restorable_conditions(filters: FeedFilters) -> list[ColumnElement[bool]]:
+    """Select FAMILY_ID's passes on the helpers whom the feed would show with `filters`."""
+    return [
+        Swipe.family_id == FAMILY_ID,
+        Swipe.decision == "pass",
+        Swipe.helper_id == HelperProfile.user_id,
+        build_approved_helper_condition(FAMILY_ID),
+        ~HelperProfile.is_paused,
+        *build_filter_conditions(filters),
+    ]
 
 
 def load_shortlist_page(family: User, query: PageQuery) -> ShortlistPage:

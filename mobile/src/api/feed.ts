@@ -2,6 +2,7 @@ import type { FeedFilters } from "../domain/feedFilters";
 import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
 import { sendRequest } from "./request";
 import { getHelperCardTags } from "./tags";
+import { TRANSLATION_TIMEOUT_MS } from "./translations";
 import type { Schemas } from "./types";
 
 const FEED_PAGE_SIZE = 10;
@@ -10,7 +11,7 @@ function listHelpers({ items }: { items: { helper: Schemas["HelperCard"] }[] }) 
   return items.map(({ helper }) => helper);
 }
 
-// The latest job post's salary range is part of the score, so both lists depend on "JobPosts".
+// The family's reference post is part of the score, so both lists depend on "JobPosts".
 export const feedApi = api.injectEndpoints({
   endpoints: (build) => ({
     getFeed: build.infiniteQuery({
@@ -27,7 +28,8 @@ export const feedApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     getRecommendations: build.query({
-      queryFn: (_argument: void, context) => sendRequest(context, "GET /recommendations"),
+      queryFn: (query: FeedFilters, context) =>
+        sendRequest(context, "GET /recommendations", { query }),
       providesTags: (list) => [
         "Recommendations",
         "JobPosts",
@@ -39,6 +41,7 @@ export const feedApi = api.injectEndpoints({
       queryFn: ({ helperId }: { helperId: string; language: string }, context) =>
         sendRequest(context, "GET /recommendations/{helper_id}/reason", {
           path: { helper_id: helperId },
+          timeout: TRANSLATION_TIMEOUT_MS,
         }),
       providesTags: (_reason, _error, { helperId }) => [
         "Feed",

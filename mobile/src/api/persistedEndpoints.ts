@@ -5,8 +5,9 @@ import { hiresApi } from "./hires";
 import { interviewsApi } from "./interviews";
 import { notificationsApi } from "./notifications";
 import { profileViewsApi } from "./profileViews";
-import { swipesApi } from "./swipes";
+import { shortlistApi } from "./shortlist";
 import { tasksApi } from "./tasks";
+import { type TranslationQuery, translationsApi } from "./translations";
 
 /** The queries that are stored on the phone, restored at launch and kept current. */
 export const PERSISTED_ENDPOINTS = [
@@ -15,8 +16,20 @@ export const PERSISTED_ENDPOINTS = [
   helperProfileApi.endpoints.getOwnProfile,
   hiresApi.endpoints.getHires,
   interviewsApi.endpoints.getOpenInterviews,
+  notificationsApi.endpoints.getUnreadNotificationCount,
   notificationsApi.endpoints.listNotifications,
   profileViewsApi.endpoints.getProfilePreview,
-  swipesApi.endpoints.getShortlist,
+  shortlistApi.endpoints.getShortlist,
   tasksApi.endpoints.getTasks,
 ];
+
+/**
+ * Whether a query is stored on the phone as a fallback: it is shown if its request cannot reach the
+ * server, and is never refetched in the background. Messages and guides store their own translations.
+ */
+export function isFallbackQuery(endpointName: string, arg: unknown): boolean {
+  if (endpointName === translationsApi.endpoints.getTranslation.name) {
+    return (arg as TranslationQuery).source.startsWith("task_");
+  }
+  return endpointName === profileViewsApi.endpoints.openHelperProfile.name;
+}

@@ -1,4 +1,5 @@
 import { api, invalidateTags } from "./client";
+import { invalidateOutdatedCards, isHelperUnavailable } from "./helperCards";
 import { sendRequest } from "./request";
 
 export const profileViewsApi = api.injectEndpoints({
@@ -12,10 +13,16 @@ export const profileViewsApi = api.injectEndpoints({
       // A refetch after 402 would open the paywall again.
       providesTags: (_view, error, { helperId }) =>
         error?.status === 402 ? [] : [{ type: "Helper", id: helperId }],
-      async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
+      serializeQueryArgs: ({ queryArgs }) => ({ helperId: queryArgs.helperId }),
+      async onQueryStarted({ helperId }, { dispatch, queryFulfilled }) {
+        const [result] = await Promise.allSettled([queryFulfilled]);
         // The open may have used a free view.
-        await Promise.allSettled([queryFulfilled]);
         dispatch(invalidateTags(["Me"]));
+        if (result.status === "fulfilled") {
+          dispatch(invalidateOutdatedCards(helperId, result.value.data.helper));
+        } else if (isHelperUnavailable(result.reason.error)) {
+          dispatch(invalidateOutdatedCards(helperId, null));
+        }
       },
     }),
     getProfilePreview: build.query({

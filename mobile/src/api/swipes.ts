@@ -1,68 +1,69 @@
+import { isRetryable, toApiError } from "../adapters/apiErrors";
+import type { FeedFilters } from "../domain/feedFilters";
 import type { AppThunk } from "../store";
-import { api, CURSOR_PAGINATION, type PageArguments, storeResponse } from "./client";
+import { api, storeResponse } from "./client";
+import { profileViewsApi } from "./profileViews";
 import { sendRequest } from "./request";
-import { getHelperCardTags } from "./tags";
+import { removeFromShortlist } from "./shortlist";
+import type { Tag } from "./tags";
 import type { Schemas } from "./types";
 
 export type SwipeDecision = Schemas["SwipeInput"]["decision"];
 
-interface SwipeRequest {
-  helper: Pick<Schemas["HelperCard"], "id" | "displayName">;
-  decision: SwipeDecision;
+export interface Swipe {
+  helperId: string;
+  helperName: string;
+  /** Null leaves the helper undecided, which returns her to the feed. */
+  decision: SwipeDecision | null;
+}
+
+/** Whether the server refused the swipe itself, so that no later attempt can succeed. */
+export function isSwipeRefusal(error: unknown): boolean {
+  const apiError = toApiError(error);
+  const isSessionError = apiError?.status === 401 || apiError?.code === "account_suspended";
+  return !isSessionError && !isRetryable(error);
+}
+
+function getSwipeTags({ decision }: Swipe): Tag[] {
+  if (decision === null) return ["Feed", "Passes", "Recommendations"];
+  return ["Passes", "Recommendations", ...(decision === "like" ? ["Shortlist" as const] : [])];
 }
 
 export const swipesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getShortlist: build.infiniteQuery({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      queryFn: ({ pageParam }: PageArguments, context) =>
-        sendRequest(context, "GET /shortlist", { query: { cursor: pageParam } }),
-      providesTags: (list) => [
-        "Shortlist",
-        ...getHelperCardTags(list?.pages.flatMap(({ items }) => items)),
-      ],
-    }),
+    /** Only the outbox calls this; screens call `queueSwipe`. */
     setSwipe: build.mutation({
-      queryFn: ({ helper, decision }: SwipeRequest, context) =>
-        sendRequest(context, "PUT /swipes/{helper_id}", {
-          path: { helper_id: helper.id },
-          body: { decision },
-          paywall: { helperName: helper.displayName },
-        }),
-      invalidatesTags: (_result, _error, { decision }) => [
-        "Recommendations",
-        decision === "like" ? "Shortlist" : "Passes",
-      ],
-      async onQueryStarted({ helper, decision }, lifecycle) {
-        if (decision === "pass")
-          await storeResponse(lifecycle, () => removeFromShortlist(helper.id));
+      queryFn: ({ helperId, helperName, decision }: Swipe, context) => {
+        const path = { helper_id: helperId };
+        return decision === null
+          ? sendRequest(context, "DELETE /swipes/{helper_id}", { path })
+          : sendRequest(context, "PUT /swipes/{helper_id}", {
+              path,
+              body: { decision },
+              paywall: { helperName },
+            });
       },
-    }),
-    undoSwipe: build.mutation({
-      queryFn: (helperId: string, context) =>
-        sendRequest(context, "DELETE /swipes/{helper_id}", { path: { helper_id: helperId } }),
-      invalidatesTags: ["Recommendations", "Shortlist", "Passes"],
+      onQueryStarted: (swipe, lifecycle) => storeResponse(lifecycle, () => storeSwipe(swipe)),
+      invalidatesTags: (_result, error, swipe) => (error ? [] : getSwipeTags(swipe)),
     }),
     getPassSummary: build.query({
-      queryFn: (_argument: void, context) => sendRequest(context, "GET /passes"),
+      queryFn: (query: FeedFilters, context) => sendRequest(context, "GET /passes", { query }),
       providesTags: ["Passes"],
     }),
     clearPasses: build.mutation({
-      queryFn: (_argument: void, context) => sendRequest(context, "DELETE /passes"),
-      invalidatesTags: ["Recommendations", "Passes"],
+      queryFn: (query: FeedFilters, context) => sendRequest(context, "DELETE /passes", { query }),
+      invalidatesTags: ["Passes", "Recommendations"],
     }),
   }),
 });
 
-function removeFromShortlist(helperId: string): AppThunk {
+function storeSwipe({ helperId, decision }: Swipe): AppThunk {
   return (dispatch) => {
+    const isLiked = decision === "like";
+    if (!isLiked) dispatch(removeFromShortlist(helperId));
     dispatch(
-      swipesApi.util.updateQueryData("getShortlist", undefined, ({ pages }) => {
-        if (!pages.some(({ items }) => items.some(({ id }) => id === helperId))) return;
-        for (const page of pages) {
-          page.items = page.items.filter(({ id }) => id !== helperId);
-          page.totalCount -= 1;
-        }
+      profileViewsApi.util.updateQueryData("openHelperProfile", { helperId }, (profileView) => {
+        profileView.isLiked = isLiked;
       }),
     );
   };

@@ -7,6 +7,7 @@ import { startMessageCache } from "../offline/messageCache";
 import { startOutbox } from "../offline/outbox";
 import { persistUserState } from "../offline/persistState";
 import { startQueryCache } from "../offline/queryCache";
+import { startAccountSync } from "../realtime/accountSync";
 import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
 import { startEventInvalidation } from "../realtime/eventTags";
@@ -24,6 +25,7 @@ export function listSessionControllers(role: Role): SessionController[] {
     startMessageCache,
     persistUserState,
     startEventInvalidation,
+    startAccountSync,
     startChatSync,
     startHireSync,
     startGuideSync,

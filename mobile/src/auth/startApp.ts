@@ -7,6 +7,7 @@ import { chooseUiLanguage } from "../domain/languages";
 import { i18n } from "../i18n";
 import { createJsonStorage } from "../offline/jsonStorage";
 import { persistState } from "../offline/persistState";
+import { migrateStorage } from "../offline/storageMigrations";
 import type { AppStore } from "../store";
 import { connectionChanged } from "../store/connectionSlice";
 import { observeState } from "../store/observeState";
@@ -21,6 +22,7 @@ export async function startApp(
 ): Promise<Unsubscribe> {
   const uiLang = chooseUiLanguage(getLocales().map(({ languageCode }) => languageCode));
   store.dispatch(preferencesChanged({ uiLang }));
+  await migrateStorage(adapters.storage);
   const storage = createJsonStorage(adapters.storage, "device");
   const stopFunctions = [
     await persistState(

@@ -25,3 +25,10 @@ export function getFirstRenewalDate({ period }: Plan): string {
     .plus({ [period]: 1 })
     .toISODate();
 }
+
+/** Returns when the current access ends by itself, or null if there is none or it renews. */
+export function getAccessEnd(subscription: Subscription): string | null {
+  const summary = summarizeSubscription(subscription);
+  const isEnding = subscription.entitlement === "subscriber" && summary?.state !== "active";
+  return summary && isEnding ? summary.date : null;
+}

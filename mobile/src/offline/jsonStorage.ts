@@ -1,7 +1,6 @@
 import type { KeyValueStorage } from "../adapters/platform";
 
-// Changing a stored shape needs a new version here and a migration from the last one.
-// __tests__/storedFormat.test.ts opens what each release stored.
+// The prefix never changes; storageMigrations.ts versions the values.
 const KEY_PREFIX = "waijai:1:";
 
 export type JsonStorage = ReturnType<typeof createJsonStorage>;
@@ -29,21 +28,11 @@ export function createJsonStorage(storage: KeyValueStorage, scope: string) {
       .map((key) => key.slice(scopePrefix.length));
   }
 
-  /** Removes and omits unreadable values, such as a row above Android's limit of 2 MB. */
-  async function readCache<Value>(namePrefix: string): Promise<[name: string, Value][]> {
-    const entries: [string, Value][] = [];
-    for (const name of await listNames(namePrefix)) {
-      const value = await read<Value>(name).catch(() => null);
-      if (value === null) await remove([name]);
-      else entries.push([name, value]);
-    }
-    return entries;
-  }
+  return { read, write, remove, listNames };
+}
 
-  /** Ignores a failure: a full disk costs only the offline copy. */
-  function writeCache(name: string, value: unknown): void {
-    write(name, value).catch(() => undefined);
-  }
-
-  return { read, write, remove, listNames, readCache, writeCache };
+/** Lists the scopes that have stored a value. */
+export async function listScopes(storage: KeyValueStorage): Promise<string[]> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  return [...new Set(keys.map((key) => key.slice(KEY_PREFIX.length).split(":")[0]!))];
 }

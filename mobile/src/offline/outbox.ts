@@ -24,6 +24,8 @@ function getQueueId(item: OutboxItem): string {
       return item.chatId;
     case "tick":
       return item.hireId;
+    case "swipe":
+      return "swipes";
     case "languages":
       return "account";
   }

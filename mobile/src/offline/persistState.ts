@@ -17,7 +17,10 @@ export async function persistState<Value>(
   createRestoreAction: (value: Value) => UnknownAction,
 ): Promise<Unsubscribe> {
   const storedValue = await storage.read<Value>(name);
-  if (storedValue !== null) store.dispatch(createRestoreAction(storedValue));
+  // A field that a later release added keeps its initial value.
+  const initialValue = selectValue(store.getState());
+  if (storedValue !== null)
+    store.dispatch(createRestoreAction({ ...initialValue, ...storedValue }));
   return observeState(store, selectValue, (value) => void storage.write(name, value));
 }
 

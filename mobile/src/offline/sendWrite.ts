@@ -1,6 +1,7 @@
 import { isRetryable, NETWORK_ERROR, toApiError } from "../adapters/apiErrors";
 import { chatsApi } from "../api/chats";
 import { meApi } from "../api/me";
+import { isSwipeRefusal, type Swipe, swipesApi } from "../api/swipes";
 import { tasksApi } from "../api/tasks";
 import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
@@ -14,6 +15,8 @@ export function sendWrite(context: SessionContext, item: OutboxItem): Promise<vo
       return sendMessage(context, item);
     case "tick":
       return sendTick(context, item);
+    case "swipe":
+      return sendSwipe(context, item);
     case "languages":
       return sendLanguages(context, item);
   }
@@ -53,6 +56,13 @@ async function sendTick(
   const { error } = await store.dispatch(request);
   // The tick of a deleted task has nothing left to change.
   if (error && toApiError(error)?.status !== 404) throw error;
+}
+
+async function sendSwipe({ store }: SessionContext, swipe: Swipe): Promise<void> {
+  const request = swipesApi.endpoints.setSwipe.initiate(swipe, { track: false });
+  const { error } = await store.dispatch(request);
+  // A refused swipe is dropped: the feed reports it and shows the card again.
+  if (error && !isSwipeRefusal(error)) throw error;
 }
 
 async function sendLanguages(

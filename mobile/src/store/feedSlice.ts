@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { isHelperUnavailable } from "../api/helperCards";
+import { isSwipeRefusal, type Swipe, type SwipeDecision, swipesApi } from "../api/swipes";
 import { type FeedFilters, NO_FILTERS } from "../domain/feedFilters";
 
 /** Kept between launches. */
@@ -11,14 +13,19 @@ export interface FeedSettings {
 
 interface FeedState {
   settings: FeedSettings;
-  /** Swiped since launch. Loaded pages still contain them, and so may a response in flight. */
+  /** Acknowledged since launch. Loaded pages still contain them, and so may a response in flight. */
   swipedHelperIds: string[];
+  /** The swipe that Undo takes back. */
+  lastSwipe: (Swipe & { decision: SwipeDecision }) | null;
 }
 
 const initialState: FeedState = {
   settings: { filters: NO_FILTERS, isMuted: true, isHintDismissed: false },
   swipedHelperIds: [],
+  lastSwipe: null,
 };
+
+const { setSwipe } = swipesApi.endpoints;
 
 export const feedSlice = createSlice({
   name: "feed",
@@ -26,18 +33,30 @@ export const feedSlice = createSlice({
   reducers: {
     feedSettingsChanged(state, { payload }: PayloadAction<Partial<FeedSettings>>) {
       Object.assign(state.settings, payload);
+      // The new filters may hide the card that Undo would return.
+      if (payload.filters) state.lastSwipe = null;
     },
-    helperSwiped(state, { payload: helperId }: PayloadAction<string>) {
-      state.swipedHelperIds.push(helperId);
-    },
-    helperRestored(state, { payload: helperId }: PayloadAction<string>) {
-      state.swipedHelperIds = state.swipedHelperIds.filter((id) => id !== helperId);
+    lastSwipeChanged(state, { payload }: PayloadAction<FeedState["lastSwipe"]>) {
+      state.lastSwipe = payload;
     },
     swipesSynchronized(state) {
       state.swipedHelperIds = [];
+      state.lastSwipe = null;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(setSwipe.matchFulfilled, (state, { meta }) => {
+        const { helperId, decision } = meta.arg.originalArgs;
+        state.swipedHelperIds = state.swipedHelperIds.filter((id) => id !== helperId);
+        if (decision) state.swipedHelperIds.push(helperId);
+      })
+      .addMatcher(setSwipe.matchRejected, (state, { meta, payload: error }) => {
+        const { helperId } = meta.arg.originalArgs;
+        if (!isSwipeRefusal(error)) return;
+        if (isHelperUnavailable(error)) state.swipedHelperIds.push(helperId);
+        if (state.lastSwipe?.helperId === helperId) state.lastSwipe = null;
+      }),
 });
 
-export const { feedSettingsChanged, helperSwiped, helperRestored, swipesSynchronized } =
-  feedSlice.actions;
+export const { feedSettingsChanged, lastSwipeChanged, swipesSynchronized } = feedSlice.actions;

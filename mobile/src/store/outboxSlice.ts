@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 
+import type { Swipe } from "../api/swipes";
 import type { Me } from "../api/types";
 import type { Tick } from "../domain/taskOccurrences";
 
@@ -9,6 +10,7 @@ type Languages = Partial<Pick<Me, "uiLang" | "chatLang">>;
 export type OutboxWrite =
   | { kind: "message"; chatId: string; text: string }
   | ({ kind: "tick"; hireId: string } & Tick)
+  | ({ kind: "swipe" } & Swipe)
   | { kind: "languages"; languages: Languages };
 
 export type OutboxItem = OutboxWrite & {
@@ -45,7 +47,7 @@ export const outboxSlice = createSlice({
       items.filter((item) => item.id !== id),
   },
   selectors: {
-    /** The number of messages and ticks that a sign-out would discard. */
+    /** The number of messages, ticks and swipes that a sign-out would discard. */
     selectUnsentCount: (items) => items.filter(({ kind }) => kind !== "languages").length,
     /** The chat language that the user chose last, until the server acknowledges it. */
     selectPendingChatLanguage: (items) =>

@@ -8,16 +8,26 @@ import { createFakeAdapters } from "../../test-utils/fakes";
 import { createRefusal, type RecordedRequest } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
+import { queueSwipe } from "../queueSwipe";
 
 const SEED = 20270110;
 const RUN_COUNT = 150;
 const CHAT_IDS = ["chat-1", "chat-2"];
+const HELPER_IDS = ["mali", "bua"];
 const MAX_RETRY_DELAY_MS = 30_000;
 
 const stepArbitrary = fc.oneof(
   {
     weight: 4,
     arbitrary: fc.record({ type: fc.constant("send"), chatId: fc.constantFrom(...CHAT_IDS) }),
+  },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      type: fc.constant("swipe"),
+      helperId: fc.constantFrom(...HELPER_IDS),
+      decision: fc.constantFrom("like", "pass", null),
+    }),
   },
   { weight: 3, arbitrary: fc.record({ type: fc.constant("wait"), durationMs: fc.nat(4000) }) },
   { weight: 1, arbitrary: fc.record({ type: fc.constantFrom("restart", "reconnect") }) },
@@ -42,6 +52,7 @@ const ERRORS_BEFORE_STORING = {
 /** A server that deduplicates by client id. It follows `attempts`, then accepts everything. */
 function createUnreliableServer(attempts: { outcome: string; latencyMs: number }[]) {
   const messages: Message[] = [];
+  const swipes = [];
 
   async function handleSend({ body }: RecordedRequest) {
     const { outcome, latencyMs } = attempts.shift() ?? { outcome: "accepted", latencyMs: 0 };
@@ -56,11 +67,21 @@ function createUnreliableServer(attempts: { outcome: string; latencyMs: number }
     return message;
   }
 
-  return { messages, handleSend };
+  /** Records every attempt that arrives, and refuses none. */
+  async function handleSwipe(helperId: string, decision: string | null) {
+    const { outcome, latencyMs } = attempts.shift() ?? { outcome: "accepted", latencyMs: 0 };
+    const error = ERRORS_BEFORE_STORING[outcome];
+    if (!error) swipes.push({ helperId, decision });
+
+    await new Promise((resolve) => setTimeout(resolve, latencyMs));
+    if (error || outcome === "lostAcknowledgement") throw error ?? NETWORK_ERROR;
+  }
+
+  return { messages, swipes, handleSend, handleSwipe };
 }
 
 /** Starts the app on `storage`. Once killed, it can neither send nor write, like an ended process. */
-async function launchApp(storage, handleSend) {
+async function launchApp(storage, { handleSend, handleSwipe }) {
   const adapters = createFakeAdapters();
   let isKilled = false;
   const suspendAfterKill =
@@ -70,6 +91,16 @@ async function launchApp(storage, handleSend) {
   adapters.storage = { ...storage, setItem: suspendAfterKill(storage.setItem) };
   adapters.server.setHandler("message.send", suspendAfterKill(handleSend));
   adapters.server.setHandler("POST /messages", suspendAfterKill(handleSend));
+  for (const helperId of HELPER_IDS) {
+    adapters.server.setHandler(
+      `PUT /swipes/${helperId}`,
+      suspendAfterKill(({ body }) => handleSwipe(helperId, body.decision)),
+    );
+    adapters.server.setHandler(
+      `DELETE /swipes/${helperId}`,
+      suspendAfterKill(() => handleSwipe(helperId, null)),
+    );
+  }
   const { store, stopApp } = await startSession(adapters, buildFamily());
   return {
     store,
@@ -85,7 +116,7 @@ async function runSteps(steps, attempts) {
   const server = createUnreliableServer([...attempts]);
   const { storage } = createFakeAdapters();
   const sentWrites = [];
-  let app = await launchApp(storage, server.handleSend);
+  let app = await launchApp(storage, server);
 
   for (const step of steps) {
     if (step.type === "send") {
@@ -93,11 +124,15 @@ async function runSteps(steps, attempts) {
       sentWrites.push(write);
       app.store.dispatch(writeQueued(write));
     }
+    if (step.type === "swipe") {
+      const { helperId, decision } = step;
+      app.store.dispatch(queueSwipe({ helperId, helperName: helperId, decision }));
+    }
     if (step.type === "wait") await jest.advanceTimersByTimeAsync(step.durationMs);
     if (step.type === "reconnect") app.reconnect();
     if (step.type === "restart") {
       app.kill();
-      app = await launchApp(storage, server.handleSend);
+      app = await launchApp(storage, server);
     }
   }
   await jest.advanceTimersByTimeAsync((attempts.length + 2) * MAX_RETRY_DELAY_MS);
@@ -105,7 +140,7 @@ async function runSteps(steps, attempts) {
   const { outbox } = app.store.getState();
   app.kill();
   jest.clearAllTimers();
-  return { sentWrites, storedMessages: server.messages, outbox };
+  return { sentWrites, storedMessages: server.messages, storedSwipes: server.swipes, outbox };
 }
 
 beforeEach(() => {
@@ -139,6 +174,28 @@ test("every message arrives once and in order, or is visibly failed", async () =
         const expectedTexts = listTexts(sentWrites).filter((text) => !failedTexts.includes(text));
         expect(listTexts(storedMessages)).toEqual(expectedTexts);
       }
+    },
+  );
+
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+}, 180_000);
+
+/** Collapses consecutive equal swipes, since a retry repeats the last one. */
+function listDecisionChanges(swipes): string[] {
+  return swipes
+    .map(({ helperId, decision }) => `${helperId}:${decision}`)
+    .filter((swipe, index, allSwipes) => swipe !== allSwipes[index - 1]);
+}
+
+test("every swipe arrives in order, and no retry overwrites a later one", async () => {
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 25, size: "max" }),
+    fc.array(attemptArbitrary, { maxLength: 25, size: "max" }),
+    async (steps, attempts) => {
+      const { storedSwipes } = await runSteps(steps, attempts);
+
+      const queuedSwipes = steps.filter(({ type }) => type === "swipe");
+      expect(listDecisionChanges(storedSwipes)).toEqual(listDecisionChanges(queuedSwipes));
     },
   );
 

@@ -1,9 +1,11 @@
 import { chatsApi } from "../../api/chats";
+import { notificationsApi } from "../../api/notifications";
 import { profileViewsApi } from "../../api/profileViews";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { buildMessages, disconnectChatServer, serveChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
 import { createRefusal } from "../../test-utils/fakes/server";
+import { buildHelperCard } from "../../test-utils/helperCards";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
@@ -116,4 +118,71 @@ test("a query whose first request is refused is not stored", async () => {
   await store.dispatch(getProfilePreview.initiate(undefined));
 
   expect(await findPreviewKey(adapters)).toBeUndefined();
+});
+
+test("the inbox opens after a restart without a network", async () => {
+  const { listNotifications } = notificationsApi.endpoints;
+  const { adapters, store, stopApp } = await startWithCachedPreview();
+  adapters.server.setHandler("GET /notifications", { items: [{ id: "n-1" }], nextCursor: null });
+  await store.dispatch(listNotifications.initiate());
+  stopApp();
+  adapters.server.setHandler("GET /notifications", refuseWith(0, "network"));
+
+  const restarted = await startSession(adapters, buildFamily());
+
+  expect(listNotifications.select()(restarted.store.getState()).data.pages[0].items).toEqual([
+    { id: "n-1" },
+  ]);
+});
+
+test("a long list is stored up to the last page that fits", async () => {
+  const { listNotifications } = notificationsApi.endpoints;
+  const { adapters, store, stopApp } = await startWithCachedPreview();
+  adapters.server.setHandler("GET /notifications", {
+    items: ["x".repeat(40_000)],
+    nextCursor: "next",
+  });
+  await store.dispatch(listNotifications.initiate());
+  await store.dispatch(listNotifications.initiate(undefined, { direction: "forward" }));
+  await store.dispatch(listNotifications.initiate(undefined, { direction: "forward" }));
+  stopApp();
+  adapters.server.setHandler("GET /notifications", refuseWith(0, "network"));
+
+  const restarted = await startSession(adapters, buildFamily());
+
+  expect(listNotifications.select()(restarted.store.getState()).data.pages).toHaveLength(2);
+});
+
+describe("a fallback query", () => {
+  const { openHelperProfile } = profileViewsApi.endpoints;
+  const openProfile = (store) => store.dispatch(openHelperProfile.initiate({ helperId: "mali" }));
+
+  async function storeProfile() {
+    const { adapters, store, stopApp } = await startWithCachedPreview();
+    adapters.server.setHandler("PUT /profile-views/mali", {
+      helper: buildHelperCard("Mali"),
+      isLiked: false,
+    });
+    await openProfile(store);
+    stopApp();
+    return adapters;
+  }
+
+  test("is not requested in the background", async () => {
+    const adapters = await storeProfile();
+
+    await startSession(adapters, buildFamily());
+
+    expect(adapters.server.getRequests("PUT /profile-views/mali")).toHaveLength(1);
+  });
+
+  test("is deleted from the phone once the server refuses it", async () => {
+    const adapters = await storeProfile();
+    const { store } = await startSession(adapters, buildFamily());
+    adapters.server.setHandler("PUT /profile-views/mali", refuseWith(404, "not_found"));
+
+    await openProfile(store);
+
+    expect(await adapters.storage.getAllKeys()).not.toContainEqual(expect.stringContaining("mali"));
+  });
 });

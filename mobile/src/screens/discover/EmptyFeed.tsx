@@ -8,6 +8,7 @@ import { StateView } from "../../components/StateView";
 import { countFilters, type FeedFilters, NO_FILTERS } from "../../domain/feedFilters";
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectPendingDecisions } from "../../store/swipeSelectors";
 import { spacing } from "../../theme/spacing";
 import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { ActiveFilterChips } from "./ActiveFilterChips";
@@ -18,7 +19,9 @@ export function EmptyFeed({ deck }: { deck: FeedDeck }) {
   const dispatch = useAppDispatch();
   const openJobPostForm = useOpenJobPostForm();
   const filters = useAppSelector((state) => state.feed.settings.filters);
-  const hasPasses = Boolean(swipesApi.useGetPassSummaryQuery().data?.passCount);
+  const passCount = swipesApi.useGetPassSummaryQuery(filters).currentData?.passCount ?? 0;
+  // A pass in the outbox would reach the server after the request that deletes the passes.
+  const hasPasses = useAppSelector(selectPendingDecisions).size === 0 && passCount > 0;
   const hasFilters = countFilters(filters) > 0;
   const setFilters = (value: FeedFilters) => dispatch(feedSettingsChanged({ filters: value }));
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { swipesApi } from "../../api/swipes";
+import { shortlistApi } from "../../api/shortlist";
 import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
@@ -33,7 +33,7 @@ export function FeedScreen({ navigation }: ScreenProps<"Feed">) {
   const isFocused = useIsFocused();
   const deck = useFeedDeck();
   // Stores the shortlist for offline use, even if its tab is never opened.
-  swipesApi.useGetShortlistInfiniteQuery(undefined, { selectFromResult: () => ({}) });
+  shortlistApi.useGetShortlistInfiniteQuery(undefined, { selectFromResult: () => ({}) });
   const [view, setView] = useState<DiscoverView>("forYou");
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const isHintDismissed = useAppSelector((state) => state.feed.settings.isHintDismissed);

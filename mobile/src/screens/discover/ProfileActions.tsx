@@ -1,39 +1,27 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { swipesApi } from "../../api/swipes";
 import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Stack";
-import { helperSwiped } from "../../store/feedSlice";
-import { useAppDispatch } from "../../store/hooks";
+import { queueSwipe } from "../../offline/queueSwipe";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectPendingDecisions } from "../../store/swipeSelectors";
 import { useStartCall } from "../calls/useStartCall";
 import { useOpenChat } from "../chats/useOpenChat";
-import { useErrorToast } from "../common/useErrorToast";
 
 export function ProfileActions({ profileView }: { profileView: Schemas["ProfileViewResponse"] }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showErrorToast = useErrorToast();
   const openChat = useOpenChat();
   const startCall = useStartCall();
-  const [setSwipe, swipeRequest] = swipesApi.useSetSwipeMutation();
-  // Overrides `profileView.isLiked` from the first press on.
-  const [isLikedLocally, setIsLikedLocally] = useState<boolean>();
   const { helper } = profileView;
-  const isLiked = isLikedLocally ?? profileView.isLiked;
+  const pendingDecision = useAppSelector(selectPendingDecisions).get(helper.id);
+  const isLiked = pendingDecision === undefined ? profileView.isLiked : pendingDecision === "like";
 
-  async function toggleLike() {
-    if (swipeRequest.isLoading) return;
-    setIsLikedLocally(!isLiked);
-    try {
-      await setSwipe({ helper, decision: isLiked ? "pass" : "like" }).unwrap();
-      dispatch(helperSwiped(helper.id));
-    } catch (error) {
-      setIsLikedLocally(isLiked);
-      showErrorToast(error);
-    }
+  function toggleLike() {
+    const decision = isLiked ? null : "like";
+    dispatch(queueSwipe({ helperId: helper.id, helperName: helper.displayName, decision }));
   }
 
   return (
@@ -42,7 +30,7 @@ export function ProfileActions({ profileView }: { profileView: Schemas["ProfileV
         variant={isLiked ? "tonal" : "secondary"}
         icon={isLiked ? "heart" : "heart-outline"}
         label={t(isLiked ? "helperProfile.liked" : "feed.like")}
-        onPress={() => void toggleLike()}
+        onPress={toggleLike}
         style={styles.secondary}
       />
       <Button

@@ -8,12 +8,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toApiError } from "../../adapters/apiErrors";
 import { profileViewsApi } from "../../api/profileViews";
 import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/types";
 import { selectIsInCall } from "../../store/callSlice";
+import { selectIsOffline } from "../../store/connectionSlice";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -32,10 +34,12 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isInCall = useAppSelector(selectIsInCall);
+  const isOffline = useAppSelector(selectIsOffline);
   const isFreeTier = useMe().family?.entitlement === "free_tier";
-  // A repeated 402 would open the paywall again.
+  const lastError = profileViewsApi.endpoints.openHelperProfile.useQueryState(route.params).error;
   const query = profileViewsApi.useOpenHelperProfileQuery(route.params, {
-    refetchOnReconnect: false,
+    // A repeated 402 would open the paywall again.
+    refetchOnReconnect: toApiError(lastError)?.status !== 402,
   });
   const [isReportOpen, setIsReportOpen] = useState(false);
   const [isVideoInView, setIsVideoInView] = useState(true);
@@ -54,6 +58,13 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
           isVideoSuspended={isInCall}
           onVideoScroll={(height) => setIsVideoInView(height > topBarBottom + radii.xl)}
         >
+          {isOffline && (
+            <Notice
+              icon="cloud-offline-outline"
+              title={t("states.offlineTitle")}
+              message={t("states.showingSaved")}
+            />
+          )}
           <FreeViewsBadge />
           {isFreeTier && (
             <Text variant="footnote" color="textMuted">

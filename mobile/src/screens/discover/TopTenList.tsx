@@ -8,6 +8,9 @@ import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
+import { countFilters, NO_FILTERS } from "../../domain/feedFilters";
+import { feedSettingsChanged } from "../../store/feedSlice";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
@@ -19,7 +22,15 @@ const SKELETON_CARD_OPACITIES = [1, 0.75, 0.5, 0.25];
 export function TopTenList() {
   const { t } = useTranslation();
   const openJobPostForm = useOpenJobPostForm();
-  const query = feedApi.useGetRecommendationsQuery();
+  const dispatch = useAppDispatch();
+  const filters = useAppSelector((state) => state.feed.settings.filters);
+  const query = feedApi.useGetRecommendationsQuery(filters);
+  const hasFilters = countFilters(filters) > 0;
+  const resetFiltersAction = {
+    label: t("common.resetFilters"),
+    icon: "refresh" as const,
+    onPress: () => dispatch(feedSettingsChanged({ filters: NO_FILTERS })),
+  };
   const postJobAction = {
     label: t("topTen.postJob"),
     onPress: () => openJobPostForm(),
@@ -31,9 +42,9 @@ export function TopTenList() {
         items.length === 0 ? (
           <StateView
             artwork={<PortraitFan set="empty" />}
-            title={t("feed.seenAllTitle")}
-            message={t("feed.seenAllMessage")}
-            action={postJobAction}
+            title={t(hasFilters ? "feed.emptyTitle" : "feed.seenAllTitle")}
+            message={t(hasFilters ? "feed.emptyMessage" : "feed.seenAllMessage")}
+            action={hasFilters ? resetFiltersAction : postJobAction}
           />
         ) : (
           <>

@@ -1,14 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { addListener } from "@reduxjs/toolkit";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { toApiError } from "../../adapters/apiErrors";
 import { feedApi } from "../../api/feed";
-import { type SwipeDecision, swipesApi } from "../../api/swipes";
+import { isHelperUnavailable } from "../../api/helperCards";
+import { isSwipeRefusal, type Swipe, type SwipeDecision, swipesApi } from "../../api/swipes";
 import type { Schemas } from "../../api/types";
 import type { FeedFilters } from "../../domain/feedFilters";
 import type { FeedAction } from "../../domain/feedGestures";
-import { helperRestored, helperSwiped, swipesSynchronized } from "../../store/feedSlice";
+import { queueSwipe } from "../../offline/queueSwipe";
+import { swipesSynchronized } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectSwipedHelperIds } from "../../store/swipeSelectors";
 import { useErrorToast } from "../common/useErrorToast";
 
 // The next page loads when fewer cards than this follow the current one.
@@ -17,11 +21,6 @@ const MIN_UPCOMING_COUNT = 4;
 const REFRESH_INTERVAL_MS = 6 * 3600 * 1000;
 // A decided card leaves the feed, so its successor takes its index.
 const INDEX_OFFSETS = { previous: -1, next: 1, like: 0, pass: 0 };
-
-interface Swipe {
-  helper: Schemas["HelperCard"];
-  decision: SwipeDecision;
-}
 
 interface Position {
   /** A position holds only for the filters under which it was set. */
@@ -45,14 +44,13 @@ export function useFeedDeck() {
   const navigation = useNavigation();
   const showErrorToast = useErrorToast();
   const filters = useAppSelector((state) => state.feed.settings.filters);
-  const swipedHelperIds = useAppSelector((state) => state.feed.swipedHelperIds);
+  const swipedHelperIds = useAppSelector(selectSwipedHelperIds);
+  const lastSwipe = useAppSelector((state) => state.feed.lastSwipe);
   const query = feedApi.useGetFeedInfiniteQuery(filters, { pollingInterval: REFRESH_INTERVAL_MS });
   const [storedPosition, setPosition] = useState<Position>();
-  const [lastSwipe, setLastSwipe] = useState<Swipe | null>(null);
-  const lastWriteRef = useRef<Promise<unknown>>(Promise.resolve());
 
   const loadedItems = query.currentData?.pages.flatMap((page) => page.items) ?? [];
-  const items = loadedItems.filter(({ helper }) => !swipedHelperIds.includes(helper.id));
+  const items = loadedItems.filter(({ helper }) => !swipedHelperIds.has(helper.id));
   const position = storedPosition?.filters === filters ? storedPosition : undefined;
   const index = position ? findPositionIndex(items, position) : 0;
   const [previous, current, next] = [items[index - 1], items[index], items[index + 1]];
@@ -68,36 +66,31 @@ export function useFeedDeck() {
     if (isEmpty) return navigation.addListener("focus", () => void refetch());
   }, [isEmpty, navigation, refetch]);
 
-  /** Sends writes one at a time, so that an undo cannot overtake its swipe. */
-  function enqueueWrite(sendWrite: () => Promise<unknown>): Promise<unknown> {
-    const write = lastWriteRef.current.then(sendWrite);
-    lastWriteRef.current = write.catch(() => undefined);
-    return write;
-  }
-
-  function restoreCard(swipe: Swipe) {
-    dispatch(helperRestored(swipe.helper.id));
+  function showRevertedCard({ helperId, decision }: Swipe) {
     setPosition({
       filters,
-      helperId: swipe.helper.id,
+      helperId,
       fallbackIndex: index,
-      revertedDecision: swipe.decision,
+      revertedDecision: decision ?? undefined,
     });
   }
 
-  async function sendSwipe(swipe: Swipe) {
-    dispatch(helperSwiped(swipe.helper.id));
-    setLastSwipe(swipe);
-    try {
-      await enqueueWrite(() => dispatch(swipesApi.endpoints.setSwipe.initiate(swipe)).unwrap());
-    } catch (error) {
-      const status = toApiError(error)?.status;
-      const isHelperUnavailable = status === 403 || status === 404;
-      setLastSwipe((latestSwipe) => (latestSwipe === swipe ? null : latestSwipe));
-      if (!isHelperUnavailable) restoreCard(swipe);
-      showErrorToast(error);
-    }
-  }
+  const handleSwipeRefusal = useEffectEvent((swipe: Swipe, error: unknown) => {
+    if (swipe.decision && !isHelperUnavailable(error)) showRevertedCard(swipe);
+    showErrorToast(error);
+  });
+  useEffect(
+    () =>
+      dispatch(
+        addListener({
+          predicate: swipesApi.endpoints.setSwipe.matchRejected,
+          effect: ({ meta, payload: error }) => {
+            if (isSwipeRefusal(error)) handleSwipeRefusal(meta.arg.originalArgs, error);
+          },
+        }),
+      ),
+    [dispatch],
+  );
 
   function applyAction(action: FeedAction) {
     if (!current) return;
@@ -105,31 +98,22 @@ export function useFeedDeck() {
     const fallbackIndex = index + INDEX_OFFSETS[action];
     setPosition(target && { filters, helperId: target.helper.id, fallbackIndex });
     if (action === "like" || action === "pass") {
-      void sendSwipe({ helper: current.helper, decision: action });
+      const { id: helperId, displayName: helperName } = current.helper;
+      dispatch(queueSwipe({ helperId, helperName, decision: action }));
     }
   }
 
-  async function undoSwipe() {
+  function undoSwipe() {
     if (!lastSwipe) return;
-    const helperId = lastSwipe.helper.id;
-    setLastSwipe(null);
-    restoreCard(lastSwipe);
-    try {
-      await enqueueWrite(() => dispatch(swipesApi.endpoints.undoSwipe.initiate(helperId)).unwrap());
-      if (!loadedItems.some(({ helper }) => helper.id === helperId)) void refetch();
-    } catch (error) {
-      dispatch(helperSwiped(helperId));
-      setLastSwipe((latestSwipe) => latestSwipe ?? lastSwipe);
-      showErrorToast(error);
-    }
+    dispatch(queueSwipe({ ...lastSwipe, decision: null }));
+    showRevertedCard(lastSwipe);
   }
 
   async function restorePassedHelpers() {
     try {
-      await enqueueWrite(() => dispatch(swipesApi.endpoints.clearPasses.initiate()).unwrap());
+      await dispatch(swipesApi.endpoints.clearPasses.initiate(filters)).unwrap();
       await refetch().unwrap();
       dispatch(swipesSynchronized());
-      setLastSwipe(null);
       setPosition(undefined);
     } catch (error) {
       showErrorToast(error);

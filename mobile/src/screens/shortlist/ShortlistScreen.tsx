@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { swipesApi } from "../../api/swipes";
 import type { Schemas } from "../../api/types";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
@@ -11,12 +10,14 @@ import { Skeleton } from "../../components/Skeleton";
 import { Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import type { ScreenProps } from "../../navigation/types";
-import { useMe } from "../../store/hooks";
+import { queueSwipe } from "../../offline/queueSwipe";
+import { useAppDispatch, useMe } from "../../store/hooks";
 import { useOpenChat } from "../chats/useOpenChat";
 import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { ShortlistCard, ShortlistCardSkeleton } from "./ShortlistCard";
+import { useShortlist } from "./useShortlist";
 
 const SKELETON_ROW_OPACITIES = [1, 0.7, 0.4];
 
@@ -24,10 +25,15 @@ export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
   const { t } = useTranslation();
   const openChat = useOpenChat();
   const isSubscriber = useMe().family?.entitlement === "subscriber";
-  const query = swipesApi.useGetShortlistInfiniteQuery();
-  const [setSwipe] = swipesApi.useSetSwipeMutation();
+  const dispatch = useAppDispatch();
+  const query = useShortlist();
   const [helperToRemove, setHelperToRemove] = useState<Schemas["HelperCard"] | null>(null);
   const count = query.currentData?.pages[0]?.totalCount;
+
+  function removeHelper({ id: helperId, displayName: helperName }: Schemas["HelperCard"]) {
+    // Undo would leave her undecided instead of restoring the like.
+    dispatch(queueSwipe({ helperId, helperName, decision: "pass" }, { isUndoable: false }));
+  }
 
   function renderCard(helper: Schemas["HelperCard"]) {
     const target = { helperId: helper.id, helperName: helper.displayName };
@@ -80,7 +86,7 @@ export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
           title={t("shortlist.removeHelper", { name: helperToRemove.displayName })}
           message={t("shortlist.removeMessage")}
           confirmLabel={t("shortlist.remove")}
-          onConfirm={() => setSwipe({ helper: helperToRemove, decision: "pass" }).unwrap()}
+          onConfirm={() => removeHelper(helperToRemove)}
           onClose={() => setHelperToRemove(null)}
         />
       )}

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
@@ -34,6 +34,23 @@ describe("with filters that match nobody", () => {
       expect(screen.getByRole("button", { name })).toBeOnTheScreen();
     },
   );
+
+  test("passes are counted within the filters", () => {
+    expect(adapters.server.getRequests("GET /passes").at(-1)?.params).toMatchObject({
+      skills: "first_aid",
+    });
+  });
+
+  test("only the passes within the filters are cleared", async () => {
+    adapters.server.setHandler("GET /passes", { passCount: 1 });
+    await act(async () => adapters.server.sendEvent("connected"));
+
+    await pressButton("Show passed helpers again");
+
+    expect(adapters.server.getRequests("DELETE /passes")).toMatchObject([
+      { params: { skills: "first_aid" } },
+    ]);
+  });
 
   test("a chip removes only its own filter", async () => {
     await pressButton("First aid");

@@ -132,13 +132,43 @@ describe("swipes", () => {
     expect(await screen.findByText("Bua")).toBeOnTheScreen();
   });
 
-  test("a failed swipe brings the card back and shows the error", async () => {
-    await openFeed();
+  test("a refused swipe brings the card back", async () => {
+    const { server } = await openFeed();
+    server.setHandler("PUT /swipes/mali", () => Promise.reject(createRefusal(422, "unknown")));
 
     await pressButton("Pass");
 
-    expect(await screen.findByText(/We can’t reach Waijai/)).toBeOnTheScreen();
-    expect(screen.getByText("Mali")).toBeOnTheScreen();
+    await screen.findByText(/Something went wrong/);
+    expect(await screen.findByText("Mali")).toBeOnTheScreen();
+  });
+
+  test("a like on a stalled connection is sent at the next launch", async () => {
+    const adapters = await openFeed();
+    adapters.server.setHandler("PUT /swipes/mali", () => new Promise(() => undefined));
+    await pressButton("Like");
+    await screen.findByText("Bua");
+    screen.unmount();
+
+    await renderApp(adapters, buildFamily());
+
+    await screen.findByText("Bua");
+    expect(adapters.server.getRequests("PUT /swipes/mali")).toMatchObject([
+      { body: { decision: "like" } },
+      { body: { decision: "like" } },
+    ]);
+  });
+
+  test("a change of filters ends the offer to undo", async () => {
+    await openFeed();
+    await pressButton("Like");
+    await screen.findByText("Bua");
+
+    await pressButton("Filters");
+    fireEvent.press(screen.getByText("Nanny"));
+    await pressButton("Show helpers");
+
+    await screen.findByText("Bua");
+    expect(screen.queryByRole("button", { name: "Undo last swipe", disabled: false })).toBeNull();
   });
 
   test("a helper who is no longer available does not come back", async () => {
@@ -178,7 +208,7 @@ describe("swipes", () => {
     expect(await screen.findByText("Mali")).toBeOnTheScreen();
   });
 
-  test("a failed undo removes the card again", async () => {
+  test("an undo without a network shows the card", async () => {
     const { server } = await openFeed();
     server.setHandler("PUT /swipes/mali", null);
     await pressButton("Pass");
@@ -186,8 +216,7 @@ describe("swipes", () => {
 
     await pressButton("Undo last swipe");
 
-    await screen.findByText(/We can’t reach Waijai/);
-    expect(screen.queryByText("Mali")).toBeNull();
+    expect(await screen.findByText("Mali")).toBeOnTheScreen();
   });
 });
 

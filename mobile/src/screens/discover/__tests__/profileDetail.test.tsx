@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { NETWORK_ERROR } from "../../../adapters/apiErrors";
 import type { Schemas } from "../../../api/types";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
@@ -82,23 +83,89 @@ test("a like shows before the server answers", async () => {
   expect(screen.getByRole("button", { name: "Liked" })).toBeOnTheScreen();
 });
 
-test("a failed like is reverted", async () => {
+test("a refused like is reverted", async () => {
+  adapters.server.setHandler(SWIPE_ROUTE, () => Promise.reject(createRefusal(422, "unknown")));
   await openProfile();
 
   await pressButton("Like");
 
-  await screen.findByText(/We can’t reach Waijai/);
-  expect(screen.getByRole("button", { name: "Like" })).toBeOnTheScreen();
+  await screen.findByText(/Something went wrong/);
+  expect(await screen.findByRole("button", { name: "Like" })).toBeOnTheScreen();
 });
 
-test("removing a like sends a pass", async () => {
-  setProfile({}, true);
+test("an acknowledged like stays shown", async () => {
   adapters.server.setHandler(SWIPE_ROUTE, null);
+  await openProfile();
+
+  await pressButton("Like");
+
+  await waitFor(() =>
+    expect(adapters.server.getRequests("GET /shortlist").length).toBeGreaterThan(1),
+  );
+  expect(screen.getByRole("button", { name: "Liked" })).toBeOnTheScreen();
+});
+
+test("taking back a like leaves the helper undecided", async () => {
+  setProfile({}, true);
   await openProfile();
 
   await pressButton("Liked");
 
-  expect(adapters.server.getRequests(SWIPE_ROUTE)).toMatchObject([{ body: { decision: "pass" } }]);
+  await waitFor(() => expect(adapters.server.getRequests("DELETE /swipes/mali")).toHaveLength(1));
+  expect(adapters.server.getRequests(SWIPE_ROUTE)).toEqual([]);
+});
+
+test("undo takes back a like made on the profile, not the earlier one in the feed", async () => {
+  adapters.server.setHandler("GET /feed", buildFeedPage(["Bua", "Mali", "Dao"]));
+  adapters.server.setHandler("PUT /swipes/bua", null);
+  adapters.server.setHandler(SWIPE_ROUTE, null);
+  await renderApp(adapters, buildFamily());
+  await pressButton("Like");
+  await screen.findByText("Mali");
+  await pressButton("Open profile");
+  await screen.findByText("What we checked");
+  await pressButton("Like");
+  await pressButton("Back");
+
+  await pressButton("Undo last swipe");
+
+  await waitFor(() => expect(adapters.server.getRequests("DELETE /swipes/mali")).toHaveLength(1));
+  expect(adapters.server.getRequests("DELETE /swipes/bua")).toEqual([]);
+});
+
+test("a profile opened offline loads after reconnecting", async () => {
+  adapters.server.setHandler(VIEW_ROUTE, () => Promise.reject(NETWORK_ERROR));
+  await openProfile();
+  await screen.findByText(/We can’t reach Waijai/);
+  setProfile();
+
+  act(() => adapters.server.sendEvent("connected"));
+
+  expect(await screen.findByText("What we checked")).toBeOnTheScreen();
+});
+
+test("a profile seen before opens offline after a restart", async () => {
+  await openProfile();
+  await screen.findByText("What we checked");
+  screen.unmount();
+  adapters.server.setHandler(VIEW_ROUTE, () => Promise.reject(NETWORK_ERROR));
+
+  await openProfile();
+
+  expect(await screen.findByText("What we checked")).toBeOnTheScreen();
+});
+
+test("reconnecting does not request a paywalled profile again", async () => {
+  adapters.server.setHandler(VIEW_ROUTE, () =>
+    Promise.reject(createRefusal(402, "subscription_required")),
+  );
+  await openProfile(buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 }));
+  await pressButton("Close");
+  await screen.findByRole("button", { name: "Back" });
+
+  await act(async () => adapters.server.sendEvent("connected"));
+
+  expect(adapters.server.getRequests(VIEW_ROUTE)).toHaveLength(1);
 });
 
 test("a liked helper leaves the feed", async () => {

@@ -73,3 +73,19 @@ test("no recommendations show the empty state", async () => {
 
   expect(await screen.findByText("You’ve seen everyone for now")).toBeOnTheScreen();
 });
+
+test("a list that the feed's filters empty offers to reset them", async () => {
+  adapters.server.setHandler("GET /recommendations", ({ params }) => ({
+    items: params.roleType === "nanny" ? [] : [RECOMMENDATION],
+    referencePost: null,
+  }));
+  await openTopTen();
+  await pressButton("Filters");
+  await pressControl("radio", "Nanny");
+  await pressButton("Show helpers");
+  await screen.findByText("No more helpers match your filters");
+
+  await pressButton("Reset filters");
+
+  expect(await screen.findByText("Your district")).toBeOnTheScreen();
+});

@@ -41,13 +41,22 @@ test("removing a helper turns the like into a pass", async () => {
   expect(server.getRequests("PUT /swipes/mali")).toMatchObject([{ body: { decision: "pass" } }]);
 });
 
-test("a failed removal keeps the helper", async () => {
+test("a removal without a network shows at once", async () => {
   await openShortlist();
 
   await removeMali();
 
-  await screen.findByText(/We can’t reach Waijai/);
-  expect(screen.getByText("Mali", { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(await screen.findByText("1 helper")).toBeOnTheScreen();
+});
+
+test("a refused removal keeps the helper", async () => {
+  const { server } = await openShortlist();
+  server.setHandler("PUT /swipes/mali", () => Promise.reject(createRefusal(422, "unknown")));
+
+  await removeMali();
+
+  await screen.findByText(/Something went wrong/);
+  expect(await screen.findByText("2 helpers, newest first")).toBeOnTheScreen();
 });
 
 test("the shortlist opens offline, although its tab was never opened online", async () => {

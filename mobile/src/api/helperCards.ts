@@ -1,0 +1,53 @@
+/** Reads the helper cards in the cached feed, top ten and shortlist. */
+import { toApiError } from "../adapters/apiErrors";
+import type { AppThunk, RootState } from "../store";
+import { invalidateTags } from "./client";
+import { feedApi } from "./feed";
+import { shortlistApi } from "./shortlist";
+import type { Schemas } from "./types";
+
+type HelperCard = Schemas["HelperCard"];
+
+/** Whether a request about a helper failed because the family can no longer reach her. */
+export function isHelperUnavailable(error: unknown): boolean {
+  const status = toApiError(error)?.status;
+  return status === 403 || status === 404;
+}
+
+export function listFeedCards(state: RootState): HelperCard[] {
+  return feedApi.util
+    .selectCachedArgsForQuery(state, "getFeed")
+    .flatMap((filters) => feedApi.endpoints.getFeed.select(filters)(state).data?.pages ?? [])
+    .flatMap(({ items }) => items.map(({ helper }) => helper));
+}
+
+function listCachedCards(state: RootState): HelperCard[] {
+  const recommendedCards = feedApi.util
+    .selectCachedArgsForQuery(state, "getRecommendations")
+    .flatMap(
+      (filters) => feedApi.endpoints.getRecommendations.select(filters)(state).data?.items ?? [],
+    )
+    .map(({ helper }) => helper);
+  const shortlistPages =
+    shortlistApi.endpoints.getShortlist.select(undefined)(state).data?.pages ?? [];
+  return [
+    ...listFeedCards(state),
+    ...recommendedCards,
+    ...shortlistPages.flatMap(({ items }) => items),
+  ];
+}
+
+/** Ignores the media URLs, whose signatures change with time. */
+function hasSameFacts(card: HelperCard, profile: HelperCard): boolean {
+  const names = Object.keys(card) as (keyof HelperCard)[];
+  return names.every((name) => name.endsWith("Url") || card[name] === profile[name]);
+}
+
+/** Refetches the lists whose card contradicts `profile`, which is null if she is unavailable. */
+export function invalidateOutdatedCards(helperId: string, profile: HelperCard | null): AppThunk {
+  return (dispatch, getState) => {
+    const cards = listCachedCards(getState()).filter(({ id }) => id === helperId);
+    if (cards.every((card) => profile && hasSameFacts(card, profile))) return;
+    dispatch(invalidateTags([{ type: "HelperCard", id: helperId }]));
+  };
+}

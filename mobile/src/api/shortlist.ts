@@ -1,0 +1,32 @@
+import type { AppThunk } from "../store";
+import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
+import { sendRequest } from "./request";
+import { getHelperCardTags } from "./tags";
+
+export const shortlistApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getShortlist: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /shortlist", { query: { cursor: pageParam } }),
+      providesTags: (list) => [
+        "Shortlist",
+        ...getHelperCardTags(list?.pages.flatMap(({ items }) => items)),
+      ],
+    }),
+  }),
+});
+
+export function removeFromShortlist(helperId: string): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      shortlistApi.util.updateQueryData("getShortlist", undefined, ({ pages }) => {
+        if (!pages.some(({ items }) => items.some(({ id }) => id === helperId))) return;
+        for (const page of pages) {
+          page.items = page.items.filter(({ id }) => id !== helperId);
+          page.totalCount -= 1;
+        }
+      }),
+    );
+  };
+}

@@ -1,0 +1,18 @@
+import { listFeedCards } from "../api/helperCards";
+import type { Swipe } from "../api/swipes";
+import type { AppThunk } from "../store";
+import { lastSwipeChanged } from "../store/feedSlice";
+import { writeQueued } from "../store/outboxSlice";
+
+/**
+ * Queues `swipe` in the outbox. It replaces the swipe that the feed offers to undo, and can be
+ * undone itself only if the feed holds the card that would return.
+ */
+export function queueSwipe(swipe: Swipe, { isUndoable = true } = {}): AppThunk {
+  return (dispatch, getState) => {
+    const { helperId, decision } = swipe;
+    const isInFeed = listFeedCards(getState()).some(({ id }) => id === helperId);
+    dispatch(writeQueued({ kind: "swipe", ...swipe }));
+    dispatch(lastSwipeChanged(decision && isUndoable && isInFeed ? { ...swipe, decision } : null));
+  };
+}
