@@ -21,6 +21,7 @@ from waijai.services.guide_translations import translate_missing_texts
 from waijai.services.helper_media import erase_due_files
 from waijai.services.notification_inbox import delete_notifications_past_retention
 from waijai.services.sessions import delete_expired_sessions
+from waijai.services.status_mails import send_due_status_mails
 from waijai.services.subscriptions import end_expired_grants, reverify_due_purchases
 from waijai.services.video_conversion import convert_uploaded_video, enqueue_unclaimed_conversions
 from waijai.services.work_permits import send_permit_reminders
@@ -71,6 +72,7 @@ BACKGROUND_JOBS = {
     "enqueue_pending_conversions": BackgroundJob(
         enqueue_unclaimed_conversions, timedelta(minutes=1)
     ),
+    "send_status_mails": BackgroundJob(send_due_status_mails, timedelta(minutes=1)),
     "erase_deleted_accounts": BackgroundJob(repeat_recent_erasures, timedelta(minutes=10)),
     "erase_expired_media": BackgroundJob(erase_due_files, timedelta(minutes=10)),
     "delete_expired_credentials": BackgroundJob(delete_expired_credentials, timedelta(minutes=15)),

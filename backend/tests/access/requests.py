@@ -44,6 +44,7 @@ def list_socket_events(document):
 
 HTTP_OPERATIONS = list_http_operations(DOCUMENT)
 SOCKET_EVENTS = list_socket_events(DOCUMENT)
+SERVER_EVENT_NAMES = list(DOCUMENT["components"]["schemas"]["ServerEvents"]["properties"])
 
 
 def build_request(name, values):

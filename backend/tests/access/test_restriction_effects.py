@@ -5,7 +5,7 @@ from functools import partial
 
 import pytest
 
-from tests.access.requests import DOCUMENT, build_request, send_request
+from tests.access.requests import SERVER_EVENT_NAMES, build_request, send_request
 from tests.access.scenario import add_active_call, add_hire, add_recommendation, create_scenario
 from tests.factories.messages import build_message_body
 from tests.factories.pairs import create_report
@@ -17,7 +17,6 @@ from waijai.models.block import Block
 from waijai.models.call_session import CallSession
 from waijai.models.message import Message
 
-SERVER_EVENT_NAMES = list(DOCUMENT["components"]["schemas"]["ServerEvents"]["properties"])
 PUBLISHING_OPERATION_NAMES = [
     "message.send", "send_message", "read", "call.signal", "call.heartbeat", "call.invite",
     "create_task", "update_task", "tick_task", "delete_task", "create_offer", "set_swipe",

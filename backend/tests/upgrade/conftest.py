@@ -25,15 +25,19 @@ def execute_script(script):
     session.connection().connection.driver_connection.execute(script)
 
 
-@pytest.fixture(scope="session")
-def upgraded_snapshot(app):
-    """Rebuild the test database from the release's revision, and return its rows."""
+def upgrade_release_rows(app, extra_script=""):
+    """Rebuild the test database from the release's rows, changed by `extra_script`."""
     execute_script("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
     with app.app_context():
         upgrade(revision=RELEASE_REVISION)
-        execute_script(RELEASE_ROWS_PATH.read_text())
+        execute_script(RELEASE_ROWS_PATH.read_text() + extra_script)
         upgrade()
         db.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def upgraded_snapshot(app):
+    upgrade_release_rows(app)
     snapshot = take_snapshot()
     delete_all_rows()
     return snapshot
