@@ -32,7 +32,14 @@ SwipeDecision = Literal["like", "pass"]
 JobPostStatus = Literal["open", "closed"]
 
 MessageKind = Literal[
-    "text", "offer", "offer_answer", "hire_ended", "call", "interview", "interview_answer"
+    "text",
+    "offer",
+    "offer_answer",
+    "hire_ended",
+    "call",
+    "interview",
+    "interview_answer",
+    "job_post",
 ]
 OfferStatus = Literal["sent", "countered", "accepted", "declined", "withdrawn"]
 HireStatus = Literal["active", "ended"]

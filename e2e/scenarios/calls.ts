@@ -11,7 +11,8 @@ import { createChat, createEmptyPair } from "../support/pairs";
 import { suspendByReports } from "../support/reports";
 import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
 
-const AUTO_CLOSE_DELAY_MS = 3000;
+const COMPLETED_CLOSE_DELAY_MS = 3000;
+const MISSED_CLOSE_DELAY_MS = 8000;
 const INVITES_PER_MINUTE = 10;
 
 /** Replaces Chromium's test pattern with an illustrated portrait. */
@@ -59,6 +60,7 @@ async function receiveCall({ page, t, account }: ScenarioContext) {
 
 async function missCall(context: ScenarioContext) {
   const call = await receiveCall(context);
+  await suppressTimeouts(context.page, MISSED_CLOSE_DELAY_MS);
   await call.helperClient.endCall(call.callId);
   await waitForText(context, context.t("calls.outcomes.missed.message", { name: "Mali" }));
   return call;
@@ -179,7 +181,7 @@ export const callScenarios: Scenario[] = [
   }),
   buildCallScenario("completed", async (context) => {
     await connectCall(context);
-    await suppressTimeouts(context.page, AUTO_CLOSE_DELAY_MS);
+    await suppressTimeouts(context.page, COMPLETED_CLOSE_DELAY_MS);
     await pressButton(context, context.t("calls.hangUp"));
     await waitForOutcome(context, "completed");
   }),
@@ -198,6 +200,19 @@ export const callScenarios: Scenario[] = [
     await waitForText(context, context.t("calls.phases.reconnecting"));
   }),
   buildCallScenario("failed", async (context) => {
+    await (await connectCall(context)).close();
+    await waitForOutcome(context, "failed");
+  }),
+  buildCallScenario("answer-failed", async (context) => {
+    const { helperClient } = await missCall(context);
+    const [callId] = await Promise.all([
+      helperClient.waitForCallEvent("call.invite"),
+      callBack(context),
+    ]);
+    await helperClient.endCall(callId, true);
+    await waitForOutcome(context, "answerFailed");
+  }),
+  buildCallScenario("not-connected", async (context) => {
     const { helperClient, callId } = await receiveCall(context);
     const answerLabel = context.t("calls.answerWithAudio");
     await Promise.all([
@@ -205,7 +220,7 @@ export const callScenarios: Scenario[] = [
       pressButton(context, answerLabel),
     ]);
     await helperClient.endCall(callId, true);
-    await waitForOutcome(context, "failed");
+    await waitForOutcome(context, "notConnected");
   }),
   buildCallScenario(
     "camera-denied",

@@ -1,9 +1,18 @@
-import { setSubscriptionStatus } from "../support/api";
+import type { Page } from "@playwright/test";
+
+import { callApi, setSubscriptionStatus } from "../support/api";
 import { getBubble, sendText } from "../support/chats";
 import { API_URL } from "../support/environment";
 import { expect, readLocalStorage } from "../support/fixtures";
+import { closeJobPost, createJobPost } from "../support/jobPosts";
 import { getVisibleText, openTab, pressButton } from "../support/navigation";
-import { createEmptyPair, createPairWithoutFreeViews, postMessage } from "../support/pairs";
+import {
+  createEmptyPair,
+  createPairWithoutFreeViews,
+  type Pair,
+  postMessage,
+  postNumberedMessages,
+} from "../support/pairs";
 import { blockUser } from "../support/reports";
 import {
   EMPTY_PAGE,
@@ -22,6 +31,27 @@ async function createConversation() {
   await postMessage(pair, "helper", "ทำอาหารเด็กได้ด้วยค่ะ");
   await postMessage(pair, "helper", "โทร ๐๘๐-๐๐๐-๐๐๐๐ ค่ะ");
   return pair;
+}
+
+async function answerTwoPosts(pair: Pair) {
+  const answers = { "Weekend cook": "ทำอาหารไทยได้ค่ะ", "Nanny for twins": "เคยเลี้ยงเด็กแฝดด้วยค่ะ" };
+  for (const [title, answer] of Object.entries(answers)) {
+    const post = await createJobPost(pair.family, { title });
+    await callApi(pair.helper, "POST", "/chats", { jobPostId: post.id });
+    await postMessage(pair, "helper", answer);
+    await closeJobPost(pair.family, post);
+  }
+}
+
+/** Serves the first page without its third and fourth message, and fails every later page. */
+function withholdTwoMessages(page: Page) {
+  return page.route(`${API_URL}/chats/*/messages*`, async (route) => {
+    if (new URL(route.request().url()).searchParams.get("after") !== "0") return route.abort();
+    const response = await route.fetch();
+    const { items } = await response.json();
+    items.splice(2, 2);
+    await route.fulfill({ response, json: { items, hasMore: false } });
+  });
 }
 
 function pressTranslate({ page, t }: ScenarioContext, text: string) {
@@ -60,6 +90,28 @@ export const chatScenarios: Scenario[] = [
       await page.getByText(translation.text).waitFor();
       await page.route(`${API_URL}/translations`, (route) => route.abort());
       await pressTranslate(context, "ทำอาหาร");
+    },
+  },
+  {
+    name: "chat-job-posts",
+    ...signInAs("helper", createEmptyPair, answerTwoPosts),
+    open: openPairChat,
+  },
+  {
+    name: "chat-unread",
+    ...signInAs("family", createConversation, (pair) => postNumberedMessages(pair, 12)),
+    async open(context) {
+      await openPairChat(context);
+      await context.page.getByRole("button", { name: context.t("chat.jumpToLatest") }).waitFor();
+    },
+  },
+  {
+    name: "chat-gap",
+    ...AS_FAMILY,
+    options: { preparePage: withholdTwoMessages },
+    async open(context) {
+      await openPairChat(context);
+      await context.page.getByRole("button", { name: context.t("common.retry") }).waitFor();
     },
   },
   {

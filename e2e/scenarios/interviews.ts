@@ -1,4 +1,5 @@
-import { callApi } from "../support/api";
+import { callApi, createFamily, setSubscriptionStatus } from "../support/api";
+import { connectSignallingClient } from "../support/calls";
 import { API_URL } from "../support/environment";
 import { createHiredPair } from "../support/hires";
 import { proposeInterview, scheduleDueInterview, scheduleInterview } from "../support/interviews";
@@ -24,7 +25,30 @@ async function createClosedInterviews(pair: Pair) {
   await callApi(pair.family, "POST", `/interviews/${cancelledInterview.id}/cancel`);
 }
 
+function endSubscription({ family }: Pair) {
+  return setSubscriptionStatus(family, "none");
+}
+
 export const interviewScenarios: Scenario[] = [
+  {
+    name: "interview-form-free",
+    ...signInAs("family", createPair, endSubscription),
+    open: openForm,
+  },
+  {
+    name: "interview-missed-free",
+    role: "family",
+    user: () => createFamily({ isSubscriber: true }),
+    options: { timezoneId: "Asia/Tokyo" },
+    async open(context) {
+      const pair = await createPair("Noi", context.account!);
+      await scheduleInterview(pair);
+      await endSubscription(pair);
+      await connectSignallingClient(context.page, pair.helper).invite(pair.chatId);
+      await openPairChat(context);
+      await context.page.getByText(context.t("calls.rows.needsSubscription")).waitFor();
+    },
+  },
   {
     name: "interview-form",
     ...signInAs("helper", createPair),

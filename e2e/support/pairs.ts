@@ -41,3 +41,10 @@ export async function createPair(helperName?: string, existingFamily?: Account):
 export async function createPairWithoutFreeViews(): Promise<Pair> {
   return createPair("Noi", await createFamily({ isSubscriber: true, freeViewsUsed: 5 }));
 }
+
+/** The helper sends "Message 1." to "Message <count>.". */
+export async function postNumberedMessages(pair: Pair, count: number) {
+  for (let number = 1; number <= count; number++) {
+    await postMessage(pair, "helper", `Message ${number}.`);
+  }
+}

@@ -1,10 +1,18 @@
 import type { Page } from "@playwright/test";
 
+import type { ChatSummary } from "../../mobile/src/api/chats";
+import { callApi } from "../support/api";
 import { type ApiProxy, startApiProxy } from "../support/apiProxy";
 import { getBubble, openAppAtChat, sendText } from "../support/chats";
 import { expect, readLocalStorage, test } from "../support/fixtures";
-import { getVisibleText, openChat } from "../support/navigation";
-import { createEmptyPair, postMessage } from "../support/pairs";
+import { getVisibleText, openChat, openTab } from "../support/navigation";
+import {
+  createEmptyPair,
+  createPair,
+  type Pair,
+  postMessage,
+  postNumberedMessages,
+} from "../support/pairs";
 import { routeToTranslatorStub, startTranslatorStub } from "../support/translatorStub";
 
 let stopStub: (() => Promise<unknown>) | undefined;
@@ -129,20 +137,60 @@ chatTest("messages missed while offline arrive after reconnecting", async ({ pai
   await expect(getBubble(familyPage, "ถึงแล้วค่ะ")).toBeVisible({ timeout: RECONNECTION_TIMEOUT_MS });
 });
 
-test("a long chat opens at its first unread message and pages back to its start", async ({
+async function fetchUnreadCount({ family, chatId }: Pair) {
+  return (await callApi<ChatSummary>(family, "GET", `/chats/${chatId}`)).unreadCount;
+}
+
+test("a chat with 70 unread opens at the first, and reads them as they are shown", async ({
   openApp,
 }) => {
   const pair = await createEmptyPair();
-  for (let number = 1; number <= 70; number++)
-    await postMessage(pair, "helper", `Message ${number}.`);
-  const page = await openAppAtChat(openApp, pair.family);
-  await expect(page.getByText("New messages")).toBeInViewport();
+  await postNumberedMessages(pair, 70);
 
+  const page = await openAppAtChat(openApp, pair.family);
+
+  await expect(page.getByText("New messages")).toBeInViewport();
+  await expect(getBubble(page, "Message 1.")).toBeInViewport();
+  await expect.poll(() => fetchUnreadCount(pair)).toBeLessThan(70);
+  expect(await fetchUnreadCount(pair)).toBeGreaterThan(55);
+  await page.getByRole("button", { name: "Go to the latest message" }).click();
+  await expect(getBubble(page, "Message 70.")).toBeInViewport();
+  await expect.poll(() => fetchUnreadCount(pair)).toBe(0);
+});
+
+test("a long chat pages back to its start, and a message that arrives there stays unread", async ({
+  openApp,
+}) => {
+  const pair = await createEmptyPair();
+  await postNumberedMessages(pair, 70);
+  const page = await openAppAtChat(openApp, pair.helper);
   await expect(async () => {
     await page.getByTestId("timeline").evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(getBubble(page, "Message 1.")).toBeInViewport({ timeout: 1000 });
   }).toPass();
-  await page.getByRole("button", { name: "Go to the latest message" }).click();
 
-  await expect(getBubble(page, "Message 70.")).toBeInViewport();
+  await postMessage(pair, "family", "Are you there?");
+
+  await page.getByRole("button", { name: "Go to the latest message, 1 unread message" }).click();
+  await expect(getBubble(page, "Are you there?")).toBeInViewport();
+});
+
+test("messages fetched by a reconnect on the chat list open offline", async ({ openApp }) => {
+  const pair = await createPair();
+  const apiProxy = await startApiProxy();
+  const page = await openApp(pair.family, { apiPort: apiProxy.port });
+  await openTab({ page }, "Chats");
+  await expect(getVisibleText(page, "🙏")).toBeVisible();
+  apiProxy.block();
+  await postNumberedMessages(pair, 3);
+  apiProxy.unblock();
+  await expect
+    .poll(() => readLocalStorage(page), { timeout: RECONNECTION_TIMEOUT_MS })
+    .toContain("Message 2.");
+  apiProxy.block();
+
+  await openChat({ page }, "Noi");
+
+  await expect(page.getByTestId("bubble")).toHaveCount(4);
+  await apiProxy.stop();
 });

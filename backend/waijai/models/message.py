@@ -12,7 +12,7 @@ from waijai.models.offer import Offer
 
 
 class Message(Base):
-    """A row of a chat's timeline: a text, or an event of an offer, hire, call or interview."""
+    """A row of a chat's timeline: a text, a job post, or an event of another record."""
 
     __tablename__ = "messages"
     __table_args__ = (
@@ -33,6 +33,8 @@ class Message(Base):
     offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
     call_id: Mapped[UUID | None] = mapped_column(ForeignKey("call_sessions.id"))
     interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"))
+    # No foreign key: the row outlives its post, and adding it must not wait for a deletion.
+    job_post_id: Mapped[UUID | None]
     # True for a cancellation that a block, report, suspension or deletion caused.
     is_automatic: Mapped[bool] = mapped_column(default=False, server_default="false")
     sent_at: Mapped[CreationTime]
@@ -43,5 +45,5 @@ class Message(Base):
 
     @property
     def counts_as_unread(self) -> bool:
-        """False for the row of a call that its recipient answered or declined."""
-        return self.call is None or self.call.status == "missed"
+        """False for a job post's row, and for a call that its recipient answered or declined."""
+        return self.call.status == "missed" if self.call else self.kind != "job_post"

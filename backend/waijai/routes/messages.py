@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import MEMBER_ROLES, load_resource, refuse_paywalled, require_role
 from waijai.models.chat import Chat
 from waijai.models.user import User
-from waijai.schemas.messages import MessageInput, MessagePage, MessageQuery, MessageResponse
+from waijai.schemas.messages import MessageInput, MessagePage, MessageQuery, TextMessage
 from waijai.services import messages
 from waijai.services.chat_access import get_member_chat
 
@@ -23,7 +23,7 @@ def list_messages(_user: User, chat: Chat, query_data: MessageQuery) -> MessageP
 @blueprint.post("/messages")
 @require_role(*MEMBER_ROLES)
 @blueprint.input(MessageInput)
-@blueprint.output(MessageResponse)
-def send_message(user: User, json_data: MessageInput) -> MessageResponse:
+@blueprint.output(TextMessage)
+def send_message(user: User, json_data: MessageInput) -> TextMessage:
     """The HTTP equivalent of the `message.send` event, for an app whose socket is down."""
     return messages.send_message(user, json_data)

@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Annotated, ClassVar
+from typing import Annotated, ClassVar, Literal
 from uuid import UUID
 
 from pydantic import Field
+from pydantic.json_schema import SkipJsonSchema
 
-from waijai.enums import MessageKind
 from waijai.schemas.base import MAX_PAGE_SIZE, Schema, ServerEvent
 from waijai.schemas.calls import CallResponse
 from waijai.schemas.fields import CleanText
@@ -36,19 +36,53 @@ class ReadInput(Schema):
     sequence_number: SequenceNumber
 
 
-class MessageResponse(Schema):
+class MessageFields(Schema):
+    """What every row of a timeline has. `text` is empty in the row of an event."""
+
     id: UUID
     chat_id: UUID
     sequence_number: int
     sender_id: UUID
     client_id: UUID | None
-    kind: MessageKind
     text: str
     translations: dict[str, str]
-    offer: OfferResponse | None
-    call: CallResponse | None
-    interview: InterviewResponse | None
     sent_at: datetime
+    # Release 1.0.0 of the app expects these as null in the rows of every other kind.
+    offer: SkipJsonSchema[OfferResponse | None]
+    call: SkipJsonSchema[CallResponse | None]
+    interview: SkipJsonSchema[InterviewResponse | None]
+
+
+class TextMessage(MessageFields):
+    kind: Literal["text"]
+
+
+class JobPostMessage(MessageFields):
+    """The helper answers a post. `text` is the title that the post had at that time."""
+
+    kind: Literal["job_post"]
+    job_post_id: UUID
+
+
+class OfferMessage(MessageFields):
+    kind: Literal["offer", "offer_answer", "hire_ended"]
+    offer: OfferResponse
+
+
+class CallMessage(MessageFields):
+    kind: Literal["call"]
+    call: CallResponse
+
+
+class InterviewMessage(MessageFields):
+    kind: Literal["interview", "interview_answer"]
+    interview: InterviewResponse
+
+
+MessageResponse = Annotated[
+    TextMessage | JobPostMessage | OfferMessage | CallMessage | InterviewMessage,
+    Field(discriminator="kind"),
+]
 
 
 class MessagePage(Schema):

@@ -9,16 +9,21 @@ from waijai.errors import ConflictError, ForbiddenError, InvalidInputError, NotF
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.helper_profile import HelperProfile
+from waijai.models.message import Message
 from waijai.models.profile_view import ProfileView
 from waijai.models.user import User
 from waijai.schemas.chats import ChatDetail, ChatInput
+from waijai.services.chat_access import lock_writable_chat
 from waijai.services.chat_list import build_chat_detail
 from waijai.services.entitlements import get_entitlement, require_entitlement
 from waijai.services.job_posts import get_visible_job_post
+from waijai.services.pairs import Pair
 from waijai.services.rate_limits import consume_rate_limit
+from waijai.services.timeline import append_job_post
 from waijai.services.visibility import require_reachable
 
 NEW_CHAT_RATE_LIMIT = "50/day"
+JOB_POST_ROW_RATE_LIMIT = "20/minute"
 
 
 def open_chat(user: User, chat_input: ChatInput) -> ChatDetail:
@@ -54,6 +59,7 @@ def _open_helper_chat(family: User, helper_id: UUID) -> Chat:
 def _open_job_post_chat(helper: User, job_post_id: UUID) -> Chat:
     job_post = get_visible_job_post(helper, job_post_id)
     if chat := find_pair_chat(job_post.family_id, helper.id):
+        _switch_job_post(lock_writable_chat(helper, chat.id), job_post.id)
         return chat
     if not _is_approved(helper.id):
         raise ForbiddenError("helper_not_approved", f"helper_id={helper.id} is not approved")
@@ -63,6 +69,21 @@ def _open_job_post_chat(helper: User, job_post_id: UUID) -> Chat:
         job_post_id=job_post.id,
         created_by=helper.id,
     )
+
+
+def _switch_job_post(pair: Pair, job_post_id: UUID) -> None:
+    """Make `job_post_id` the chat's subject, and add its row unless it is the latest one shown."""
+    chat = pair.chat
+    chat.job_post_id = job_post_id
+    shown_job_post_id = db.session.scalar(
+        select(Message.job_post_id)
+        .filter_by(chat_id=chat.id, kind="job_post")
+        .order_by(Message.sequence_number.desc())
+        .limit(1)
+    )
+    if chat.last_sequence_number > 0 and shown_job_post_id != job_post_id:
+        consume_rate_limit(JOB_POST_ROW_RATE_LIMIT, "job_post_rows", str(pair.actor.id))
+        append_job_post(pair)
 
 
 def _insert_chat(**values: UUID) -> Chat:

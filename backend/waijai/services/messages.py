@@ -14,9 +14,9 @@ from waijai.schemas.messages import (
     MessageInput,
     MessagePage,
     MessageQuery,
-    MessageResponse,
     ReadEvent,
     ReadInput,
+    TextMessage,
 )
 from waijai.services.chat_access import (
     CHAT_LOCK_STATEMENT,
@@ -49,11 +49,11 @@ RANGE_STATEMENT = (
 )
 
 
-def send_message(user: User, message_input: MessageInput) -> MessageResponse:
+def send_message(user: User, message_input: MessageInput) -> TextMessage:
     """Store the message once. A resend returns the stored one, even if the chat has since ended."""
     pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, message_input.chat_id)
     if stored_message := _find_sent_message(user, message_input):
-        return MessageResponse.model_validate(stored_message)
+        return TextMessage.model_validate(stored_message)
     require_writable(pair)
     consume_rate_limit(MESSAGE_RATE_LIMIT, "messages", str(user.id))
 
@@ -61,14 +61,14 @@ def send_message(user: User, message_input: MessageInput) -> MessageResponse:
     zawgyi_text = None if text == message_input.text else message_input.text
     message = Message(client_id=message_input.client_id, text=text, zawgyi_text=zawgyi_text)
     try:
-        response = append_message(pair, message)
+        append_message(pair, message)
     except IntegrityError as error:
         # The lock orders one chat's messages, so a request for another chat took the client id.
         raise _build_reuse_conflict(message_input.client_id) from error
     data = {"chatId": str(pair.chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]}
     notify_other_member(pair, "message", data)
     db.session.commit()
-    return response
+    return TextMessage.model_validate(message)
 
 
 def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
@@ -85,7 +85,7 @@ def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
 
     parameters = {"chat_id": chat.id, "after": after, "through": through}
     messages = db.session.scalars(RANGE_STATEMENT, parameters)
-    return MessagePage(items=list(map(MessageResponse.model_validate, messages)), has_more=has_more)
+    return MessagePage(items=list(messages), has_more=has_more)
 
 
 def mark_chat_read(user: User, read_input: ReadInput) -> None:
@@ -107,7 +107,8 @@ def mark_chat_read(user: User, read_input: ReadInput) -> None:
             unread_count=unread_count,
         )
         publish_pair_event(pair, read_event)
-        mark_chat_notifications_read(user.id, pair.other_user.id)
+        if unread_count == 0:
+            mark_chat_notifications_read(user.id, pair.other_user.id)
     db.session.commit()
 
 

@@ -2,13 +2,30 @@
 
 from waijai.clock import get_current_time
 from waijai.extensions import db
+from waijai.models.job_post import JobPost
 from waijai.models.message import Message
-from waijai.schemas.messages import MessageNewEvent, MessageResponse
+from waijai.schemas.messages import MessageNewEvent
 from waijai.services.pairs import Pair, publish_pair_event
 
 
-def append_message(pair: Pair, message: Message) -> MessageResponse:
+def append_message(pair: Pair, message: Message) -> None:
     """Number, store and publish the actor's `message`. The caller holds the lock and commits."""
+    # An empty chat is hidden from the family, so its post waits for the helper's first row.
+    if pair.chat.last_sequence_number == 0 and pair.actor.role == "helper":
+        append_job_post(pair)
+    _insert_message(pair, message)
+
+
+def append_job_post(pair: Pair) -> None:
+    """Add the row of `Chat.job_post_id`, if it is set. The caller holds the lock and commits."""
+    if pair.chat.job_post_id is not None:
+        job_post = db.session.get_one(JobPost, pair.chat.job_post_id)
+        _insert_message(
+            pair, Message(kind="job_post", job_post_id=job_post.id, text=job_post.title)
+        )
+
+
+def _insert_message(pair: Pair, message: Message) -> None:
     chat = pair.chat
     chat.last_sequence_number += 1
     chat.last_message_at = get_current_time()
@@ -25,6 +42,4 @@ def append_message(pair: Pair, message: Message) -> MessageResponse:
     db.session.add(message)
     db.session.flush()
 
-    response = MessageResponse.model_validate(message)
-    publish_pair_event(pair, MessageNewEvent(message=response))
-    return response
+    publish_pair_event(pair, MessageNewEvent(message=message))

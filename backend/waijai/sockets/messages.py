@@ -1,12 +1,12 @@
 from waijai.api.authorization import MEMBER_ROLES
 from waijai.api.socket_events import socket_event
 from waijai.models.user import User
-from waijai.schemas.messages import MessageInput, MessageResponse, ReadInput
+from waijai.schemas.messages import MessageInput, ReadInput, TextMessage
 from waijai.services.messages import mark_chat_read, send_message
 
 
 @socket_event("message.send", *MEMBER_ROLES)
-def handle_message_send(user: User, payload: MessageInput) -> MessageResponse:
+def handle_message_send(user: User, payload: MessageInput) -> TextMessage:
     return send_message(user, payload)
 
 

@@ -5,7 +5,7 @@ import type { QueryOf, Schemas } from "./types";
 
 export type ChatSummary = Schemas["ChatSummary"];
 export type ChatDetail = Schemas["ChatDetail"];
-export type Message = Schemas["MessageResponse"];
+export type Message = Schemas["MessagePage"]["items"][number];
 
 export const chatsApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -2,7 +2,13 @@ import { toApiError } from "../adapters/apiErrors";
 import type { RealtimeSocket } from "../adapters/platform";
 import type { CameraFacing, IceServer, WebRtc } from "../adapters/webRtc";
 import type { CallOutcome, CallState } from "../store/callSlice";
-import { type CallRecord, type CallSignal, getErrorOutcome, getRecordOutcome } from "./callState";
+import {
+  type CallEnd,
+  type CallRecord,
+  type CallSignal,
+  getErrorOutcome,
+  getRecordOutcome,
+} from "./callState";
 import { LocalMedia } from "./LocalMedia";
 import { PeerNegotiator } from "./PeerNegotiator";
 
@@ -14,6 +20,7 @@ const CONNECTION_TIMEOUT_MS = 30_000;
 interface CallDependencies {
   webRtc: WebRtc;
   socket: RealtimeSocket;
+  sendEnd(callEnd: CallEnd): void;
   onStateChange(state: CallState): void;
 }
 
@@ -96,7 +103,7 @@ export class CallMachine {
   /** Applies the server's record of the call, from an event or an acknowledgement. */
   receiveRecord(call: CallRecord): void {
     if (call.status === "ended" || call.status === "missed") {
-      this.finish(getRecordOutcome(call, this.state.isCaller));
+      this.finish(getRecordOutcome(call, this.state));
     } else if (call.status === "active") {
       if (this.state.phase === "incoming") this.finish("dismissed");
       else this.startNegotiation();
@@ -160,7 +167,10 @@ export class CallMachine {
   private handleConnectionState(connectionState: string): void {
     if (connectionState === "connected") {
       this.clearMediaTimers();
-      this.update({ phase: "active", connectedAtMs: this.state.connectedAtMs ?? Date.now() });
+      const { connectedAtMs } = this.state;
+      this.update({ phase: "active", connectedAtMs: connectedAtMs ?? Date.now() });
+      // The server counts the call's duration from the first heartbeat that reports media.
+      if (connectedAtMs === null) void this.sendHeartbeat();
     } else if (["disconnected", "failed"].includes(connectionState)) {
       if (this.state.phase === "active") this.waitForMedia("reconnecting");
       this.restartIce();
@@ -170,7 +180,7 @@ export class CallMachine {
   private waitForMedia(phase: "connecting" | "reconnecting"): void {
     this.update({ phase });
     this.iceRestartTimer = setInterval(() => this.restartIce(), ICE_RESTART_INTERVAL_MS);
-    this.mediaTimeoutTimer = setTimeout(() => this.leave("failed", true), CONNECTION_TIMEOUT_MS);
+    this.mediaTimeoutTimer = setTimeout(() => this.leaveAfterTimeout(), CONNECTION_TIMEOUT_MS);
   }
 
   private clearMediaTimers(): void {
@@ -187,15 +197,18 @@ export class CallMachine {
   /** The reply carries the ring timeout and any transition whose event was lost. */
   private async sendHeartbeat(): Promise<void> {
     try {
-      const callId = this.state.id;
-      this.receiveRecord(await this.dependencies.socket.emit("call.heartbeat", { callId }));
+      this.receiveRecord(await this.dependencies.socket.emit("call.heartbeat", this.buildReport()));
       this.lastHeartbeatTimeMs = Date.now();
     } catch (error) {
       if (toApiError(error)?.code === "call_on_other_device") this.finish("dismissed");
       else if (Date.now() - this.lastHeartbeatTimeMs >= CONNECTION_TIMEOUT_MS) {
-        this.leave(this.state.phase === "incoming" ? "missed" : "failed", true);
+        this.leaveAfterTimeout();
       }
     }
+  }
+
+  private buildReport() {
+    return { callId: this.state.id, hasConnected: this.state.connectedAtMs !== null };
   }
 
   private sendMediaState(): void {
@@ -211,13 +224,15 @@ export class CallMachine {
       .catch(() => undefined);
   }
 
+  private leaveAfterTimeout(): void {
+    if (this.state.phase === "incoming") this.leave("missed", true);
+    else this.leave(this.state.connectedAtMs === null ? "notConnected" : "failed", true);
+  }
+
   private leave(outcome: CallOutcome, hasFailed: boolean): void {
     if (this.hasEnded()) return;
     this.finish(outcome);
-    // If this is lost, the server ends the call at the next `call.sync` or by its timeouts.
-    this.dependencies.socket
-      .emit("call.end", { callId: this.state.id, hasFailed })
-      .catch(() => undefined);
+    this.dependencies.sendEnd({ ...this.buildReport(), hasFailed });
   }
 
   private finish(outcome: CallOutcome): void {

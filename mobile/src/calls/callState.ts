@@ -2,6 +2,7 @@ import type { Schemas } from "../api/types";
 import type { CallOutcome, CallParties, CallState } from "../store/callSlice";
 
 export type CallRecord = Schemas["CallResponse"];
+export type CallEnd = Schemas["CallEndInput"];
 export type CallSignal = Schemas["CallSignalInput"]["signal"];
 
 export function createCallState(id: string, parties: CallParties, isCaller: boolean): CallState {
@@ -25,10 +26,13 @@ export function createCallState(id: string, parties: CallParties, isCaller: bool
 }
 
 /** Returns what the user is told about a call that the server has ended. */
-export function getRecordOutcome(call: CallRecord, isCaller: boolean): CallOutcome {
-  if (call.answeredAt !== null) return call.endReason === "failed" ? "failed" : "completed";
-  if (!isCaller) return call.status === "missed" ? "missed" : "dismissed";
+export function getRecordOutcome(call: CallRecord, state: CallState): CallOutcome {
+  if (state.connectedAtMs !== null) return call.endReason === "failed" ? "failed" : "completed";
+  if (call.answeredAt !== null) return state.phase === "incoming" ? "dismissed" : "notConnected";
+  if (!state.isCaller) return call.status === "missed" ? "missed" : "dismissed";
   if (call.endReason === "cancelled" || call.endReason === null) return "unanswered";
+  // Before an answer, only the callee's phone ends a call as failed, as when it has no microphone.
+  if (call.endReason === "failed") return call.status === "ended" ? "answerFailed" : "notConnected";
   return call.endReason;
 }
 
@@ -45,5 +49,5 @@ const OUTCOMES_BY_ERROR_CODE: Partial<Record<string, CallOutcome>> = {
 
 /** Returns what the user is told about a refused invite or accept. */
 export function getErrorOutcome(errorCode: string): CallOutcome {
-  return OUTCOMES_BY_ERROR_CODE[errorCode] ?? "failed";
+  return OUTCOMES_BY_ERROR_CODE[errorCode] ?? "notConnected";
 }

@@ -3,6 +3,7 @@ import { addListener } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 import { AppState, type AppStateStatus } from "react-native";
 
+import { isRetryable } from "../adapters/apiErrors";
 import { invalidateTags } from "../api/client";
 import { showPaywall } from "../api/refusals";
 import type { Schemas } from "../api/types";
@@ -20,7 +21,7 @@ import {
 } from "../store/callSlice";
 import { observeState } from "../store/observeState";
 import { CallMachine } from "./CallMachine";
-import { createCallState } from "./callState";
+import { type CallEnd, createCallState } from "./callState";
 
 const COMMAND_HANDLERS: Record<CallCommand, (call: CallMachine) => unknown> = {
   dial: (call) => call.state.phase === "permission" && call.dial(),
@@ -41,10 +42,22 @@ function selectNetworkType({ connection }: RootState) {
 export const startCalls: SessionController = ({ store, adapters: { socket, webRtc } }) => {
   let liveCall: CallMachine | null = null;
   let callWithPausedCamera: CallMachine | null = null;
+  /** The `call.end` events that the server has not acknowledged, by call id. */
+  const pendingEnds = new Map<string, CallEnd>();
 
   function createCall(state: CallState): CallMachine {
-    liveCall = new CallMachine(state, { socket, webRtc, onStateChange: publishState });
+    liveCall = new CallMachine(state, { socket, webRtc, sendEnd, onStateChange: publishState });
     return liveCall;
+  }
+
+  async function sendEnd(callEnd: CallEnd) {
+    pendingEnds.set(callEnd.callId, callEnd);
+    try {
+      await socket.emit("call.end", callEnd);
+    } catch (error) {
+      if (isRetryable(error)) return;
+    }
+    pendingEnds.delete(callEnd.callId);
   }
 
   function publishState(state: CallState) {
@@ -65,7 +78,7 @@ export const startCalls: SessionController = ({ store, adapters: { socket, webRt
   }
 
   function receiveInvite({ call, caller }: Schemas["CallInviteEvent"]) {
-    if (findCall(call.id)) return;
+    if (findCall(call.id) || pendingEnds.has(call.id)) return;
     // The server admits one call per user, so it has refused or ended the one that is held here.
     const isCrossing =
       liveCall?.state.phase === "outgoing" && liveCall.state.chatId === call.chatId;
@@ -81,7 +94,9 @@ export const startCalls: SessionController = ({ store, adapters: { socket, webRt
     return liveCall?.state.id === callId ? liveCall : null;
   }
 
-  function syncAfterConnect() {
+  async function syncAfterConnect() {
+    // `call.sync` would repeat the invite of a call that was declined offline.
+    for (const callEnd of [...pendingEnds.values()]) await sendEnd(callEnd);
     // The next connect repeats a sync that fails.
     socket.emit("call.sync", { callId: liveCall?.state.id ?? null }).catch(() => undefined);
     liveCall?.restartIce();

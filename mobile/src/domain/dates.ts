@@ -24,3 +24,8 @@ export function getBangkokToday(): string {
 export function addDays(isoDate: string, dayCount: number): string {
   return parseBangkokTime(isoDate).plus({ days: dayCount }).toISODate();
 }
+
+/** Whether the phone's clock shows Bangkok time at `timestamp`. */
+export function isPhoneOnBangkokTime(timestamp: string): boolean {
+  return DateTime.fromISO(timestamp).offset === parseBangkokTime(timestamp).offset;
+}

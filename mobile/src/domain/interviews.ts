@@ -35,8 +35,10 @@ export function listUpcomingTimes({ proposedTimes }: Interview, currentTime: str
 
 /** Returns the ids of the last message of each interview, which embeds its latest state. */
 export function collectLatestInterviewRowIds(messages: Message[]): Set<string> {
-  const entries = messages.flatMap(({ id, interview }) =>
-    interview ? [[interview.id, id] as const] : [],
+  const entries = messages.flatMap((message) =>
+    message.kind === "interview" || message.kind === "interview_answer"
+      ? [[message.interview.id, message.id] as const]
+      : [],
   );
   return new Set(new Map(entries).values());
 }

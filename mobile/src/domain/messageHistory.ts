@@ -1,5 +1,6 @@
 /** A chat's loaded messages: ascending by sequence number, possibly with gaps. */
 import type { Message } from "../api/chats";
+import type { Schemas } from "../api/types";
 import { createRequiredTextField } from "./fields";
 import { mergeOffers, type Offer } from "./offers";
 
@@ -20,12 +21,18 @@ export function mergeMessages(messages: Message[], incomingMessages: Message[]):
   );
 }
 
+/** Returns the highest sequence number up to which every message that follows `after` is loaded. */
+export function getLoadedEnd(messages: Message[], after: number): number {
+  let end = after;
+  for (const { sequenceNumber } of messages) {
+    if (sequenceNumber === end + 1) end = sequenceNumber;
+  }
+  return end;
+}
+
 /** Returns the highest sequence number before the first gap, or 0 without messages. */
 export function getContiguousEnd(messages: Message[]): number {
-  const lastMessage = messages.find(
-    ({ sequenceNumber }, index) => messages[index + 1]?.sequenceNumber !== sequenceNumber + 1,
-  );
-  return lastMessage?.sequenceNumber ?? 0;
+  return getLoadedEnd(messages, messages[0]?.sequenceNumber ?? 0);
 }
 
 export function hasGap(messages: Message[]): boolean {
@@ -36,7 +43,13 @@ export function hasOlderMessages(messages: Message[]): boolean {
   return (messages[0]?.sequenceNumber ?? 1) > 1;
 }
 
+function isOfferMessage(message: Message): message is Schemas["OfferMessage"] {
+  return (
+    message.kind === "offer" || message.kind === "offer_answer" || message.kind === "hire_ended"
+  );
+}
+
 /** Returns the latest state of each offer that `messages` embed, oldest first. */
 export function collectOffers(messages: Message[]): Offer[] {
-  return mergeOffers(messages.flatMap(({ offer }) => offer ?? []));
+  return mergeOffers(messages.flatMap((message) => (isOfferMessage(message) ? message.offer : [])));
 }

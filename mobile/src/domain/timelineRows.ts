@@ -8,6 +8,7 @@ const GROUP_INTERVAL_MS = 5 * 60_000;
 export type TimelineRow = { key: string } & (
   | { type: "day"; date: string }
   | { type: "unreadDivider" }
+  | { type: "gap"; messageCount: number }
   | { type: "message"; message: Message; isGrouped: boolean }
   | { type: "outbox"; item: OutboxMessage; isGrouped: boolean }
 );
@@ -16,7 +17,9 @@ interface TimelineInput {
   messages: Message[];
   outboxMessages: OutboxMessage[];
   userId: string;
-  /** The read position when the chat was opened, or null if nothing was unread. */
+  /** The chat's newest sequence number, which `messages` may not reach. */
+  lastSequenceNumber: number;
+  /** The read position that the unread divider marks, or null for no divider. */
   unreadAfter: number | null;
 }
 
@@ -25,6 +28,7 @@ export function buildTimelineRows({
   messages,
   outboxMessages,
   userId,
+  lastSequenceNumber,
   unreadAfter,
 }: TimelineInput): TimelineRow[] {
   const rows: TimelineRow[] = [];
@@ -36,6 +40,13 @@ export function buildTimelineRows({
     if (date <= currentDate) return;
     rows.push({ type: "day", key: date, date });
     currentDate = date;
+    previousText = null;
+  }
+
+  /** Marks the messages that are missing between the sequence numbers `after` and `before`. */
+  function addGapRow(after: number | undefined, before: number) {
+    if (after === undefined || before <= after + 1) return;
+    rows.push({ type: "gap", key: `gap-${after}`, messageCount: before - after - 1 });
     previousText = null;
   }
 
@@ -52,13 +63,16 @@ export function buildTimelineRows({
     ({ senderId, sequenceNumber }) =>
       senderId !== userId && sequenceNumber > (unreadAfter ?? Infinity),
   );
-  for (const message of messages) {
+  for (const [index, message] of messages.entries()) {
+    addGapRow(messages[index - 1]?.sequenceNumber, message.sequenceNumber);
     addDayRow(message.sentAt);
-    if (message === firstUnreadMessage) rows.push({ type: "unreadDivider", key: "unread" });
+    if (message === firstUnreadMessage)
+      rows.push({ type: "unreadDivider", key: `unread-${unreadAfter}` });
     if (message === firstUnreadMessage || message.kind !== "text") previousText = null;
     const isGrouped = message.kind === "text" && extendGroup(message.senderId, message.sentAt);
     rows.push({ type: "message", key: message.id, message, isGrouped });
   }
+  addGapRow(messages.at(-1)?.sequenceNumber, lastSequenceNumber + 1);
 
   // The server's copy may arrive before its acknowledgement does.
   const storedClientIds = new Set(messages.map(({ clientId }) => clientId));

@@ -1,11 +1,16 @@
 /** Loads a chat's messages by sequence number. Each thunk rejects with an `ApiError`. */
-import { chatsApi } from "../api/chats";
+import { chatsApi, type ChatSummary } from "../api/chats";
 import type { QueryOf, Schemas } from "../api/types";
-import { getContiguousEnd, hasOlderMessages } from "../domain/messageHistory";
+import { findMissingUnreadNumber, getLastSequenceNumber } from "../domain/chatSummaries";
+import { getContiguousEnd, getLoadedEnd, hasOlderMessages } from "../domain/messageHistory";
 import type { AppThunk } from "../store";
 import { latestPageReceived, messagesReceived } from "../store/chatSlice";
+import { selectChatSummary, selectListedChats } from "./chatUpdates";
 
 const PAGE_SIZE = 50;
+const UNREAD_PAGE_SIZE = 100;
+/** The number of read messages that are loaded above the first unread one. */
+const READ_CONTEXT_COUNT = 20;
 
 function fetchPage(
   chatId: string,
@@ -16,11 +21,19 @@ function fetchPage(
     dispatch(chatsApi.endpoints.fetchMessages.initiate(query, { track: false })).unwrap();
 }
 
+/** Brings the history up to the chat's newest message, in at most two requests. */
+export function catchUpHistory(chatId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const chat = selectChatSummary(getState(), chatId);
+    return dispatch(chat?.unreadCount ? loadUnreadMessages(chat) : loadLatestMessages(chatId));
+  };
+}
+
 /**
  * Fetches what follows the highest contiguous sequence number. A history that is more than a page
- * behind, or shorter than one, restarts from the latest page, so this takes at most two requests.
+ * behind, or shorter than one, restarts from the latest page.
  */
-export function catchUpHistory(chatId: string): AppThunk<Promise<void>> {
+function loadLatestMessages(chatId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const messages = getState().chat.histories[chatId] ?? [];
     const isPartialPage = messages.length < PAGE_SIZE && hasOlderMessages(messages);
@@ -30,6 +43,36 @@ export function catchUpHistory(chatId: string): AppThunk<Promise<void>> {
     }
     const latestPage = await dispatch(fetchPage(chatId));
     dispatch(latestPageReceived({ chatId, messages: latestPage.items }));
+  };
+}
+
+/** Fetches from just before the read position. More than a page leaves a gap for the next call. */
+function loadUnreadMessages(chat: ChatSummary): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const chatId = chat.id;
+    const history = getState().chat.histories[chatId] ?? [];
+    const start = Math.max(0, chat.readSequenceNumber - READ_CONTEXT_COUNT);
+    const after = getLoadedEnd(history, start);
+    const page = await dispatch(fetchPage(chatId, { after, limit: UNREAD_PAGE_SIZE }));
+    const hasLatestMessage = history.at(-1)?.sequenceNumber === getLastSequenceNumber(chat);
+    const latestPage = page.hasMore && !hasLatestMessage ? await dispatch(fetchPage(chatId)) : null;
+    const payload = { chatId, messages: [...page.items, ...(latestPage?.items ?? [])] };
+    const hasEarlierGap = getContiguousEnd(history) < start;
+    dispatch(
+      hasEarlierGap && after === start ? latestPageReceived(payload) : messagesReceived(payload),
+    );
+  };
+}
+
+/** Fetches the unread messages that each listed chat lacks, so that they open offline. */
+export function catchUpUnreadChats(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const chat of selectListedChats(getState())) {
+      const history = getState().chat.histories[chat.id] ?? [];
+      if (findMissingUnreadNumber(chat, history) === null) continue;
+      // The next refetch of the list, or opening the chat, repeats a request that fails.
+      await dispatch(catchUpHistory(chat.id)).catch(() => undefined);
+    }
   };
 }
 

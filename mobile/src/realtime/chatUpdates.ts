@@ -4,16 +4,42 @@ import { chatsApi, type ChatSummary, type Message } from "../api/chats";
 import { invalidateTags } from "../api/client";
 import { getChatTags } from "../api/tags";
 import type { ApiError, Schemas } from "../api/types";
-import { getLastSequenceNumber, getMessageChanges, getReadChanges } from "../domain/chatSummaries";
+import {
+  countUnreadAfter,
+  getLastSequenceNumber,
+  getMessageChanges,
+  getReadChanges,
+} from "../domain/chatSummaries";
 import type { AppThunk, RootState } from "../store";
 import { messagesReceived, readQueued, readSettled } from "../store/chatSlice";
 
 const selectChatList = chatsApi.endpoints.listChats.select(undefined);
 
+export function selectListedChats(state: RootState): ChatSummary[] {
+  return selectChatList(state).data?.pages.flatMap(({ items }) => items) ?? [];
+}
+
 export function selectListedChat(state: RootState, chatId: string): ChatSummary | undefined {
-  return selectChatList(state)
-    .data?.pages.flatMap(({ items }) => items)
-    .find(({ id }) => id === chatId);
+  return selectListedChats(state).find(({ id }) => id === chatId);
+}
+
+/** Prefers the list's copy, which stays current while the chat is closed. */
+export function selectChatSummary(state: RootState, chatId: string): ChatSummary | undefined {
+  return selectListedChat(state, chatId) ?? chatsApi.endpoints.getChat.select(chatId)(state).data;
+}
+
+/** Fetches the list's next page if the loaded chats hold only part of the unread total. */
+export function listRemainingUnreadChats(): AppThunk {
+  return (dispatch, getState) => {
+    const { data, hasNextPage } = selectChatList(getState());
+    const listedCount = selectListedChats(getState()).reduce(
+      (sum, chat) => sum + chat.unreadCount,
+      0,
+    );
+    if (!hasNextPage || listedCount >= (data?.pages[0]?.totalUnreadCount ?? 0)) return;
+    const options = { direction: "forward", subscribe: false } as const;
+    void dispatch(chatsApi.endpoints.listChats.initiate(undefined, options));
+  };
 }
 
 /** Changes the chat in both cached queries, and keeps the list's order and total. */
@@ -77,11 +103,14 @@ export function receiveRead(readEvent: Schemas["ReadEvent"]): AppThunk {
   };
 }
 
-/** Clears the chat's unread count at once, and tells the server when it can be reached. */
+/** Lowers the chat's unread count at once, and tells the server when it can be reached. */
 export function markChatRead(chatId: string, readerId: string, sequenceNumber: number): AppThunk {
   return (dispatch, getState) => {
-    if (sequenceNumber <= (selectListedChat(getState(), chatId)?.readSequenceNumber ?? 0)) return;
-    const readEvent = { chatId, readerId, sequenceNumber, unreadCount: 0 };
+    const summary = selectChatSummary(getState(), chatId);
+    if (!summary || sequenceNumber <= summary.readSequenceNumber) return;
+    const history = getState().chat.histories[chatId] ?? [];
+    const unreadCount = countUnreadAfter(summary, history, sequenceNumber);
+    const readEvent = { chatId, readerId, sequenceNumber, unreadCount };
     dispatch(updateChat(chatId, (chat) => getReadChanges(chat, readEvent)));
     dispatch(readQueued({ chatId, sequenceNumber }));
     dispatch(flushPendingReads());

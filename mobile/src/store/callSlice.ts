@@ -13,6 +13,8 @@ export type ShownOutcome =
   | "unanswered"
   | "missed"
   | "failed"
+  | "notConnected"
+  | "answerFailed"
   | "offline"
   | "unavailable"
   | "alreadyInCall"

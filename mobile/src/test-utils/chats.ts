@@ -16,12 +16,9 @@ export function buildMessage(sequenceNumber: number, overrides: Partial<Message>
     kind: "text",
     text: `Message ${sequenceNumber}`,
     translations: {},
-    offer: null,
-    call: null,
-    interview: null,
     sentAt: "2027-01-10T02:00:00Z",
     ...overrides,
-  };
+  } as Message;
 }
 
 export function buildMessages(firstNumber: number, lastNumber: number): Message[] {
@@ -73,8 +70,9 @@ export function serveChat(
   server.setHandler("read", null);
   server.setHandler("message.send", ({ body }: RecordedRequest) => {
     const input = body as Schemas["MessageInput"];
-    messages.push(buildMessage(messages.length + 1, { ...input, senderId: "family-1" }));
-    return messages.at(-1)!;
+    const message = { ...buildMessage(messages.length + 1), ...input, senderId: "family-1" };
+    messages.push(message);
+    return { ...message, kind: "text" as const };
   });
 }
 

@@ -22,7 +22,11 @@ test("a scheduled interview has reminders a day and 15 minutes before", async ()
 
   const target = { screen: "Chat", chatId: "chat-1" };
   expect(localNotifications.reminders).toMatchObject([
-    { body: "Tomorrow at 10:00 with Mali", timestampMs: Date.parse("2027-01-12T03:00Z"), target },
+    {
+      body: "Tomorrow at 10:00 Bangkok time, with Mali",
+      timestampMs: Date.parse("2027-01-12T03:00Z"),
+      target,
+    },
     { title: "Video interview", timestampMs: Date.parse("2027-01-13T02:45Z"), target },
   ]);
 });

@@ -18,7 +18,11 @@ import { useOpenTarget } from "../notifications/useOpenTarget";
 import { formatCallDuration } from "./describeCall";
 import { PeerPortrait } from "./PeerPortrait";
 
-const AUTO_CLOSE_DELAY_MS = 3000;
+/** The outcomes that need no answer. Their row in the chat remains after the screen closes. */
+const AUTO_CLOSE_DELAYS_MS: Partial<Record<ShownOutcome, number>> = {
+  completed: 3000,
+  missed: 8000,
+};
 
 type NextStep = "callAgain" | "callBack" | "sendMessage" | "openSettings";
 
@@ -29,6 +33,8 @@ const OUTCOME_VIEWS: Record<ShownOutcome, { icon: IconName; tone: Tone; steps: N
   unanswered: { icon: "time", tone: "warning", steps: ["sendMessage", "callAgain"] },
   missed: { icon: "videocam", tone: "danger", steps: ["callBack", "sendMessage"] },
   failed: { icon: "cloud-offline", tone: "danger", steps: ["callAgain", "sendMessage"] },
+  notConnected: { icon: "videocam-off", tone: "warning", steps: ["callAgain", "sendMessage"] },
+  answerFailed: { icon: "mic-off", tone: "warning", steps: ["sendMessage", "callAgain"] },
   offline: { icon: "cloud-offline", tone: "warning", steps: ["callAgain"] },
   unavailable: { icon: "videocam-off", tone: "neutral", steps: [] },
   alreadyInCall: { icon: "call", tone: "warning", steps: ["callAgain"] },
@@ -52,8 +58,9 @@ export function CallEndedScreen({ call, outcome, peerName }: Props) {
   const duration = formatCallDuration(connectedAtMs && endedAtMs ? endedAtMs - connectedAtMs : 0);
 
   useEffect(() => {
-    if (outcome !== "completed") return;
-    const timer = setTimeout(() => dispatch(callClosed()), AUTO_CLOSE_DELAY_MS);
+    const delayMs = AUTO_CLOSE_DELAYS_MS[outcome];
+    if (delayMs === undefined) return;
+    const timer = setTimeout(() => dispatch(callClosed()), delayMs);
     return () => clearTimeout(timer);
   }, [dispatch, outcome]);
 

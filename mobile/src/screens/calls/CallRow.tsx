@@ -12,7 +12,7 @@ import { useMe } from "../../store/hooks";
 import { radii, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { describeCall } from "./describeCall";
-import { useStartCall } from "./useStartCall";
+import { useNeedsCallSubscription, useStartCall } from "./useStartCall";
 
 interface Props {
   call: CallRecord;
@@ -25,22 +25,28 @@ export function CallRow({ call, peer, isPeerReachable }: Props) {
   const { colors } = useTheme();
   const me = useMe();
   const startCall = useStartCall();
+  const needsSubscription = useNeedsCallSubscription();
   const isMissed = call.status === "missed" && call.callerId !== me.id;
 
   return (
     <Row style={[styles.row, { backgroundColor: colors.surfaceAlt }]}>
       <Icon
-        name={call.answeredAt ? "videocam-outline" : "videocam-off-outline"}
+        name={call.connectedAt ? "videocam-outline" : "videocam-off-outline"}
         size={20}
         color={isMissed ? "danger" : "textMuted"}
       />
-      <Column isFlexible>
+      <Column isFlexible style={styles.labels}>
         <Text
           variant={isMissed ? "captionStrong" : "caption"}
           color={isMissed ? "danger" : "textMuted"}
         >
           {describeCall(t, call, me.id)}
         </Text>
+        {isMissed && needsSubscription && (
+          <Text variant="footnote" color="textMuted">
+            {t("calls.rows.needsSubscription")}
+          </Text>
+        )}
       </Column>
       {isMissed && isPeerReachable && (
         <Touchable onPress={() => startCall({ chatId: call.chatId }, peer)} style={styles.callBack}>
@@ -58,6 +64,7 @@ export function CallRow({ call, peer, isPeerReachable }: Props) {
 
 const styles = StyleSheet.create({
   row: { minHeight: touchTargets.min, paddingHorizontal: spacing.md, borderRadius: radii.md },
+  labels: { paddingVertical: spacing.sm },
   callBack: {
     justifyContent: "center",
     minHeight: touchTargets.min,

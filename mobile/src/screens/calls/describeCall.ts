@@ -11,14 +11,15 @@ export function formatCallDuration(durationMs: number): string {
 
 /** Words a finished call for its chat row and the chat list, from the side of `userId`. */
 export function describeCall(t: TFunction, call: CallRecord, userId: string): string {
-  const { answeredAt, endedAt, status, endReason } = call;
-  if (answeredAt && endedAt) {
-    const seconds = Math.round((Date.parse(endedAt) - Date.parse(answeredAt)) / 1000);
+  const { answeredAt, connectedAt, endedAt, status, endReason } = call;
+  if (connectedAt && endedAt) {
+    const seconds = Math.round((Date.parse(endedAt) - Date.parse(connectedAt)) / 1000);
     return seconds < 60
       ? t("calls.rows.seconds", { seconds })
       : t("calls.rows.minutes", { minutes: Math.round(seconds / 60) });
   }
   if (status === "missed" && call.callerId !== userId) return t("calls.outcomes.missed.title");
+  if (answeredAt || endReason === "failed") return t("calls.outcomes.notConnected.title");
   if (endReason === "cancelled") return t("calls.rows.cancelled");
   return t(`calls.outcomes.${endReason ?? "unanswered"}.title`);
 }

@@ -6,15 +6,20 @@ import { useErrorToast } from "../common/useErrorToast";
 
 type CallTarget = { chatId: string } | { helperId: string };
 
+export function useNeedsCallSubscription(): boolean {
+  const { family } = useMe();
+  return family !== null && family.entitlement !== "subscriber";
+}
+
 /** Returns a function that calls `peer`, after the paywall if the family has no subscription. */
 export function useStartCall() {
   const dispatch = useAppDispatch();
   const showErrorToast = useErrorToast();
-  const { family } = useMe();
+  const needsSubscription = useNeedsCallSubscription();
   const [openChat] = useOpenChatMutation();
 
   return async (target: CallTarget, peer: CallParties["peer"]) => {
-    if (family && family.entitlement !== "subscriber") {
+    if (needsSubscription) {
       const helperName = peer.displayName ?? undefined;
       if (!(await dispatch(showPaywall({ helperName })))) return;
     }

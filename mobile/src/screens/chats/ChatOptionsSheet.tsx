@@ -8,6 +8,7 @@ import { Sheet } from "../../components/Sheet";
 import { getUserName } from "../../i18n/labels";
 import { autoTranslationChanged } from "../../store/chatSlice";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
+import { useOpenJobPost } from "./useOpenJobPost";
 
 interface Props {
   isVisible: boolean;
@@ -53,10 +54,10 @@ export function ChatOptionsSheet({
   );
 }
 
-/** The post from which the helper started the chat. */
+/** The post that the helper answered last. */
 function JobPostRow({ jobPostId, onOpen }: { jobPostId: string; onOpen: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openJobPost = useOpenJobPost();
   const isFamily = useMe().role === "family";
   const { data: boardPost } = useGetJobBoardPostQuery(jobPostId, { skip: isFamily });
   const { data: ownPosts } = useListJobPostsInfiniteQuery(undefined, { skip: !isFamily });
@@ -64,8 +65,7 @@ function JobPostRow({ jobPostId, onOpen }: { jobPostId: string; onOpen: () => vo
 
   function openPost() {
     onOpen();
-    if (isFamily) navigation.navigate("JobPosts");
-    else navigation.navigate("JobPostDetail", { jobPostId }, { pop: true });
+    openJobPost(jobPostId);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,8 +9,8 @@ import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { getUserName } from "../../i18n/labels";
-import { selectListedChat } from "../../realtime/chatUpdates";
-import { useAppStore } from "../../store/hooks";
+import { selectChatSummary } from "../../realtime/chatUpdates";
+import { useAppSelector } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { InterviewBar } from "../interviews/InterviewBar";
@@ -43,13 +42,8 @@ export function isReachable(availability: Props["availability"]) {
 /** Everything under the header of a chat that the user may read. */
 export function Conversation({ chat, availability }: Props) {
   const { t } = useTranslation();
-  const store = useAppStore();
-  const [unreadAfter] = useState(() => {
-    // The list stays current while the chat is closed; a cached detail may not.
-    const { unreadCount, readSequenceNumber } = selectListedChat(store.getState(), chat.id) ?? chat;
-    return unreadCount > 0 ? readSequenceNumber : null;
-  });
-  const { messages, error, catchUp } = useChatHistory(chat.id);
+  const summary = useAppSelector((state) => selectChatSummary(state, chat.id)) ?? chat;
+  const { messages, error, catchUp } = useChatHistory(summary);
   const outboxMessages = useOutboxMessages(chat.id);
 
   function renderMessages() {
@@ -57,11 +51,11 @@ export function Conversation({ chat, availability }: Props) {
     if (messages?.length || outboxMessages.length > 0) {
       return (
         <Timeline
-          chat={chat}
+          chat={summary}
           messages={messages ?? []}
           outboxMessages={outboxMessages}
-          unreadAfter={unreadAfter}
           isPeerReachable={isReachable(availability)}
+          onRetry={error && catchUp}
         />
       );
     }

@@ -1,7 +1,6 @@
 import { memo } from "react";
 
-import type { Message } from "../../api/chats";
-import type { Language } from "../../api/types";
+import type { Language, Schemas } from "../../api/types";
 import { Text } from "../../components/Text";
 import { chooseSpeechLanguage } from "../../domain/speechLanguage";
 import { formatTime } from "../../i18n/dates";
@@ -13,8 +12,9 @@ import { DeliveryMark } from "./DeliveryMark";
 import { ReadAloudButton } from "./ReadAloudButton";
 
 interface Props {
-  message: Message;
+  message: Schemas["TextMessage"];
   isGrouped: boolean;
+  isInViewport: boolean;
   isReadByPeer: boolean;
   peerLanguage: Language;
   voiceLanguages: string[];
@@ -23,6 +23,7 @@ interface Props {
 export const MessageBubble = memo(function MessageBubble({
   message: { id, chatId, senderId, text, translations, sentAt },
   isGrouped,
+  isInViewport,
   isReadByPeer,
   peerLanguage,
   voiceLanguages,
@@ -35,7 +36,8 @@ export const MessageBubble = memo(function MessageBubble({
     sourceId: id,
     text,
     translations,
-    isAutomatic: !isOwn && isAutoTranslated,
+    // Requests are rate-limited, so a row outside the viewport shows only a stored translation.
+    isAutomatic: !isOwn && isAutoTranslated && (isInViewport || me.chatLang in translations),
   });
   const color = isOwn ? "onPrimary" : undefined;
   const speech =

@@ -51,20 +51,29 @@ function describeMessage(
   userId: string,
   message: Message,
 ): ChatPreview {
-  const { kind, offer, call, interview, text } = message;
-  if (kind === "hire_ended") return { text: t("chats.hireEnded"), icon: "briefcase-outline" };
-  if (call) return { text: describeCall(t, call, userId), icon: "videocam-outline" };
-  if (interview) {
-    return { text: t(`interviews.events.${interview.status}`), icon: "calendar-outline" };
+  switch (message.kind) {
+    case "text": {
+      if (message.senderId !== userId) return { text: message.text };
+      const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
+      return { text: message.text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
+    }
+    case "job_post":
+      return { text: t("chats.jobPost", { title: message.text }), icon: "briefcase-outline" };
+    case "call":
+      return { text: describeCall(t, message.call, userId), icon: "videocam-outline" };
+    case "interview":
+    case "interview_answer":
+      return { text: t(`interviews.events.${message.interview.status}`), icon: "calendar-outline" };
+    case "offer":
+    case "offer_answer": {
+      const { kind, offer } = message;
+      const openLabel = offer.counteredOffer ? "countered" : "sent";
+      const label = kind === "offer" ? openLabel : offer.status;
+      return { text: t(`chats.offers.${label}`, { salary: formatBaht(offer.salaryThb) }) };
+    }
+    case "hire_ended":
+      return { text: t("chats.hireEnded"), icon: "briefcase-outline" };
   }
-  if (offer) {
-    const openLabel = offer.counteredOffer ? "countered" : "sent";
-    const label = kind === "offer" ? openLabel : offer.status;
-    return { text: t(`chats.offers.${label}`, { salary: formatBaht(offer.salaryThb) }) };
-  }
-  if (message.senderId !== userId) return { text };
-  const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
-  return { text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
 }
 
 /** 9:38, Yesterday, Fri or 5 Jan. */

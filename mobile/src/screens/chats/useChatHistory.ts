@@ -2,21 +2,27 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
 import { useAdapters } from "../../adapters";
+import type { ChatSummary, Message } from "../../api/chats";
 import type { ApiError } from "../../api/types";
 import { useIsForeground } from "../../components/useIsForeground";
-import { hasGap } from "../../domain/messageHistory";
+import { findMissingUnreadNumber } from "../../domain/chatSummaries";
+import { getContiguousEnd, hasGap } from "../../domain/messageHistory";
 import { catchUpHistory } from "../../realtime/chatHistory";
-import { markChatRead } from "../../realtime/chatUpdates";
 import { chatClosed } from "../../store/chatSlice";
-import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
 
 export const CATCH_UP_INTERVAL_MS = 30_000;
 
-/** Returns the chat's messages. While the user can see them, it catches up and marks them read. */
-export function useChatHistory(chatId: string) {
+function findFirstMissingNumber(chat: ChatSummary, messages: Message[]): number | null {
+  if (hasGap(messages)) return getContiguousEnd(messages) + 1;
+  return findMissingUnreadNumber(chat, messages);
+}
+
+/** Returns the chat's messages. It catches up while the chat is open, and fills any gap. */
+export function useChatHistory(chat: ChatSummary) {
   const dispatch = useAppDispatch();
   const { socket } = useAdapters();
-  const userId = useMe().id;
+  const chatId = chat.id;
   const messages = useAppSelector((state) => state.chat.histories[chatId]);
   const [error, setError] = useState<ApiError>();
   const isFocused = useIsFocused();
@@ -39,18 +45,11 @@ export function useChatHistory(chatId: string) {
     };
   }, [isVisible, catchUp, socket]);
 
-  const hasMissingMessages = messages !== undefined && hasGap(messages);
+  // Each page moves `firstMissingNumber`, which requests the next one.
+  const firstMissingNumber = messages && findFirstMissingNumber(chat, messages);
   useEffect(() => {
-    if (hasMissingMessages) void catchUp();
-  }, [hasMissingMessages, catchUp]);
-
-  const lastIncomingNumber = messages
-    ?.filter(({ senderId }) => senderId !== userId)
-    .at(-1)?.sequenceNumber;
-  useEffect(() => {
-    if (!isVisible || hasMissingMessages || lastIncomingNumber === undefined) return;
-    dispatch(markChatRead(chatId, userId, lastIncomingNumber));
-  }, [isVisible, hasMissingMessages, lastIncomingNumber, dispatch, chatId, userId]);
+    if (firstMissingNumber) void catchUp();
+  }, [firstMissingNumber, catchUp]);
 
   useEffect(() => () => void dispatch(chatClosed({ chatId })), [dispatch, chatId]);
 

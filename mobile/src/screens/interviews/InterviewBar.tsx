@@ -14,7 +14,7 @@ import { useTheme } from "../../theme/useTheme";
 import { useCurrentMinute } from "../common/useCurrentMinute";
 import { InterviewDetails } from "./InterviewDetails";
 import { InterviewFormSheet } from "./InterviewFormSheet";
-import { formatInterviewTime } from "./interviewLabels";
+import { formatZonedInterviewTime } from "./interviewLabels";
 
 /** Pinned under a chat's header: the open interview or, before a hire, the way to propose one. */
 export function InterviewBar({ chat }: { chat: ChatSummary }) {
@@ -32,7 +32,7 @@ export function InterviewBar({ chat }: { chat: ChatSummary }) {
   function getLabel() {
     if (!interview) return t("interviews.propose");
     if (!interview.scheduledAt) return t("interviews.events.proposed");
-    return t("interviews.pinned", { time: formatInterviewTime(t, interview.scheduledAt) });
+    return t("interviews.pinned", { time: formatZonedInterviewTime(t, interview.scheduledAt) });
   }
 
   const backgroundColor = interview?.scheduledAt ? colors.primaryMuted : colors.surface;

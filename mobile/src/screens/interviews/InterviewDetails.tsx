@@ -13,8 +13,9 @@ import { Text } from "../../components/Text";
 import { getInterviewPhase, type Interview, listUpcomingTimes } from "../../domain/interviews";
 import { formatRelativeDay, formatTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
+import { CallSubscriptionNotice } from "../calls/CallSubscriptionNotice";
 import { useStartCall } from "../calls/useStartCall";
-import { formatInterviewTime } from "./interviewLabels";
+import { formatInterviewTime, formatZonedInterviewTime } from "./interviewLabels";
 
 interface Props {
   interview: Interview;
@@ -25,12 +26,16 @@ interface Props {
 /** The times of an open interview, and what the user can do about it. */
 export function InterviewDetails(props: Props) {
   const { interview, peer } = props;
-  if (interview.scheduledAt)
-    return <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />;
-  return interview.proposerId === peer.id ? (
-    <ReceivedProposal {...props} />
-  ) : (
-    <SentProposal {...props} />
+  const Proposal = interview.proposerId === peer.id ? ReceivedProposal : SentProposal;
+  return (
+    <Column gap="md">
+      {interview.mode === "video" && <CallSubscriptionNotice peer={peer} />}
+      {interview.scheduledAt ? (
+        <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />
+      ) : (
+        <Proposal {...props} />
+      )}
+    </Column>
   );
 }
 
@@ -77,7 +82,7 @@ function SentProposal({ interview, peer, currentTime }: Props) {
     <Column gap="md">
       <ListGroup>
         {listUpcomingTimes(interview, currentTime).map((time) => (
-          <ListRow key={time} icon="time-outline" label={formatInterviewTime(t, time)} />
+          <ListRow key={time} icon="time-outline" label={formatZonedInterviewTime(t, time)} />
         ))}
       </ListGroup>
       <Hint

@@ -21,6 +21,7 @@ import {
   MAX_PROPOSED_TIME_COUNT,
 } from "../../domain/interviews";
 import { getUserName } from "../../i18n/labels";
+import { CallSubscriptionNotice } from "../calls/CallSubscriptionNotice";
 import { FormSheet } from "../common/FormSheet";
 import { useCreateRecord } from "../common/useCreateRecord";
 
@@ -76,6 +77,7 @@ export function InterviewFormSheet({ chatId, peer, onClose }: Props) {
         value={mode.value}
         onChange={mode.onChange}
       />
+      {mode.value === "video" && <CallSubscriptionNotice peer={peer} />}
       {slots.map(({ id }, index) => (
         <SlotFields
           key={id}

@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { Message } from "../../api/chats";
-import type { UserSummary } from "../../api/types";
+import type { Schemas, UserSummary } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { getInterviewPhase, type Interview, isOpenPhase } from "../../domain/interviews";
+import { getInterviewPhase, isOpenPhase } from "../../domain/interviews";
 import { formatDateTime, formatTime } from "../../i18n/dates";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -18,18 +17,18 @@ import { InterviewDetails } from "./InterviewDetails";
 import { MODE_ICONS } from "./interviewLabels";
 
 interface Props {
-  message: Message;
-  interview: Interview;
-  /** Whether `message` is the last row of `interview`. */
+  message: Schemas["InterviewMessage"];
+  /** Whether `message` is the last row of its interview. */
   isLatestRow: boolean;
   peer: UserSummary;
 }
 
 /** A timeline row of an interview: a card while it is open, and otherwise one line. */
-export function InterviewRow({ message, interview, isLatestRow, peer }: Props) {
+export function InterviewRow({ message, isLatestRow, peer }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const currentTime = useCurrentMinute();
+  const { interview } = message;
   const phase = getInterviewPhase(interview, currentTime);
   const title = t(`interviews.titles.${interview.mode}`);
 

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { IconName } from "../../components/Icon";
+import { isPhoneOnBangkokTime } from "../../domain/dates";
 import type { Interview } from "../../domain/interviews";
 import { formatRelativeDay, formatTime } from "../../i18n/dates";
 
@@ -15,4 +16,10 @@ export function formatInterviewTime(t: TFunction, timestamp: string): string {
     date: formatRelativeDay(t, timestamp),
     time: formatTime(timestamp),
   });
+}
+
+/** `formatInterviewTime`, followed by "(Bangkok time)" on a phone in another zone. */
+export function formatZonedInterviewTime(t: TFunction, timestamp: string): string {
+  const time = formatInterviewTime(t, timestamp);
+  return isPhoneOnBangkokTime(timestamp) ? time : t("dates.bangkokTime", { time });
 }

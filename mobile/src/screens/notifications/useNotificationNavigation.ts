@@ -5,23 +5,23 @@ import { useTranslation } from "react-i18next";
 import { useAdapters } from "../../adapters";
 import type { NotificationPress } from "../../adapters/localNotifications";
 import type { Schemas } from "../../api/types";
-import { useIsForeground } from "../../components/useIsForeground";
 import type { RootStackParamList } from "../../navigation/types";
 import {
   describeNotification,
   getChatNotificationId,
 } from "../../notifications/describeNotification";
-import { callCommandIssued, selectCall } from "../../store/callSlice";
+import { callClosed, callCommandIssued, selectCall } from "../../store/callSlice";
 import { useAppStore } from "../../store/hooks";
+import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { useOpenTarget } from "./useOpenTarget";
 
-/** Returns the id of the chat on screen, which is none while the app is in the background. */
+/** Returns the id of the chat on screen, which is none while something covers it. */
 function useVisibleChatId(): string | null {
   const openChatId = useNavigationState(({ routes, index }) => {
     const route = routes[index];
     return route?.name === "Chat" ? (route.params as RootStackParamList["Chat"]).chatId : null;
   });
-  return useIsForeground() ? openChatId : null;
+  return useIsScreenUncovered() ? openChatId : null;
 }
 
 /** Displays pushes, except for the chat on screen, and opens the screen of a tapped one. */
@@ -38,8 +38,12 @@ export function useNotificationNavigation(): void {
   });
 
   const handlePress = useEffectEvent(({ target, action }: NotificationPress) => {
-    if (action === null) openTarget(target);
-    else if (selectCall(store.getState())?.phase === "incoming") {
+    const callPhase = selectCall(store.getState())?.phase;
+    if (action === null) {
+      // The screen of an ended call would cover the target.
+      if (callPhase === "ended") store.dispatch(callClosed());
+      openTarget(target);
+    } else if (callPhase === "incoming") {
       store.dispatch(callCommandIssued(action === "answer" ? "answerWithVideo" : "hangUp"));
     }
   });

@@ -5,8 +5,8 @@ import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from "../../api/notifications";
-import { useIsForeground } from "../../components/useIsForeground";
 import { KIND_STYLES } from "../../notifications/describeNotification";
+import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
 
 /** While the calling screen is visible, marks the recent notifications that lead to it as read. */
@@ -15,10 +15,10 @@ export function useReadScreenNotifications(
   hireId?: string,
 ): void {
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isUncovered = useIsScreenUncovered();
   const unreadCount = useUnreadNotificationCount();
   const { currentData } = useListNotificationsInfiniteQuery(undefined, {
-    skip: !isFocused || !isForeground || unreadCount === 0,
+    skip: !isFocused || !isUncovered || unreadCount === 0,
   });
   const [markRead] = useMarkNotificationsReadMutation();
   // A string, so that a refetch with the same ids, as after a failure, repeats no request.

@@ -1,7 +1,7 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Message } from "../../api/chats";
-import type { UserSummary } from "../../api/types";
+import type { Schemas, UserSummary } from "../../api/types";
 import { Column } from "../../components/Stack";
 import type { Offer } from "../../domain/offers";
 import { formatTime } from "../../i18n/dates";
@@ -11,29 +11,32 @@ import { OfferCard } from "./OfferCard";
 import { useChatOffers } from "./useChatOffers";
 
 interface Props {
-  message: Message;
-  offer: Offer;
+  message: Schemas["OfferMessage"];
   peer: UserSummary;
   /** The offers of the chat's loaded rows. */
   offers: Offer[];
 }
 
-/** A timeline row of the kind offer, offer_answer or hire_ended. */
-export function OfferRow({ message: { kind, sentAt }, offer, peer, offers }: Props) {
+export function OfferRow({ message: { kind, offer, sentAt }, peer, offers }: Props): ReactElement {
   const { t } = useTranslation();
-  if (kind === "offer") return <OfferVersions offer={offer} peer={peer} offers={offers} />;
-
   const time = formatTime(sentAt);
-  if (kind === "hire_ended") {
-    return <EventRow icon="flag-outline" label={t("hires.end.event")} status={time} />;
+  switch (kind) {
+    case "offer":
+      return <OfferVersions offer={offer} peer={peer} offers={offers} />;
+    case "hire_ended":
+      return <EventRow icon="flag-outline" label={t("hires.end.event")} status={time} />;
+    case "offer_answer": {
+      if (offer.status === "accepted") return <AcceptedOfferCard offer={offer} />;
+      const label = t(
+        offer.status === "declined" ? "offers.decline.event" : "offers.withdraw.event",
+      );
+      return <EventRow icon="close-circle-outline" label={label} status={time} />;
+    }
   }
-  if (offer.status === "accepted") return <AcceptedOfferCard offer={offer} />;
-  const label = t(offer.status === "declined" ? "offers.decline.event" : "offers.withdraw.event");
-  return <EventRow icon="close-circle-outline" label={label} status={time} />;
 }
 
 /** The row's offer, followed by any later version whose own row has not arrived yet. */
-function OfferVersions({ offer, peer, offers }: Omit<Props, "message">) {
+function OfferVersions({ offer, peer, offers }: Omit<Props, "message"> & { offer: Offer }) {
   const currentOffers = useChatOffers(offer.chatId, [offer, ...offers]);
   const isLastLoaded = offers.every(({ version }) => version <= offer.version);
   const shownOffers = currentOffers.filter(

@@ -234,7 +234,30 @@ describe("an ended call", () => {
     expect(screen.queryByText("Call ended")).toBeNull();
   });
 
-  test("stays on screen if it was missed", async () => {
+  test("closes after 8 s if it was missed", async () => {
+    await receiveCall();
+    await receiveCallEnd({ status: "missed" });
+
+    await advanceTime(8000);
+
+    expect(screen.queryByText("Missed call")).toBeNull();
+  });
+
+  test("closes when a notification is tapped", async () => {
+    await receiveCall();
+    await receiveCallEnd({ status: "missed" });
+
+    await act(async () =>
+      adapters.localNotifications.press({
+        target: { screen: "Chat", chatId: "chat-1" },
+        action: null,
+      }),
+    );
+
+    expect(screen.queryByText("Missed call")).toBeNull();
+  });
+
+  test("stays on screen for more than 3 s if it was missed", async () => {
     await receiveCall();
     await receiveCallEnd({ status: "missed" });
 

@@ -3,10 +3,14 @@ import { buildCall } from "../../../test-utils/calls";
 import { describeCall, formatCallDuration } from "../describeCall";
 
 const ANSWERED = { status: "ended", answeredAt: "2027-01-10T09:00:00Z" } as const;
+const CONNECTED = { ...ANSWERED, connectedAt: "2027-01-10T09:00:03Z" } as const;
 
 test.each([
-  [{ ...ANSWERED, endedAt: "2027-01-10T09:00:45Z" }, "caller", "Video call · 45 sec"],
-  [{ ...ANSWERED, endedAt: "2027-01-10T09:12:10Z" }, "callee", "Video call · 12 min"],
+  [{ ...CONNECTED, endedAt: "2027-01-10T09:00:48Z" }, "caller", "Video call · 45 sec"],
+  [{ ...CONNECTED, endedAt: "2027-01-10T09:12:10Z" }, "callee", "Video call · 12 min"],
+  [{ ...ANSWERED, endedAt: "2027-01-10T09:00:30Z" }, "caller", "Call didn’t connect"],
+  [{ status: "ended", endReason: "failed" }, "caller", "Call didn’t connect"],
+  [{ status: "missed", endReason: "failed" }, "callee", "Missed call"],
   [{ status: "missed" }, "caller", "No answer"],
   [{ status: "missed" }, "callee", "Missed call"],
   [{ status: "missed", endReason: "busy" }, "caller", "Busy"],

@@ -7,6 +7,7 @@ import { createFakeAdapters } from "../../../test-utils/fakes";
 import { createRefusal } from "../../../test-utils/fakes/server";
 import { buildPage } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
+import { showTimelineRows } from "../../../test-utils/timeline";
 import { buildFamily, buildHelper, buildUserSummary } from "../../../test-utils/users";
 
 const findInput = () => screen.findByPlaceholderText(/^Write in/);
@@ -198,6 +199,7 @@ describe("translation and speech", () => {
       buildMessage(2, { senderId: "family-1" }),
     ]);
     await openChat(adapters);
+    await showTimelineRows(["message-1", "message-2"], 0);
 
     await pressButton(/Chat options/);
     fireEvent.press(screen.getByRole("switch", { name: "Translate automatically" }));
@@ -205,6 +207,20 @@ describe("translation and speech", () => {
     expect(await screen.findByText("Hello")).toBeOnTheScreen();
     expect(adapters.server.getRequests("POST /translations")).toMatchObject([
       { body: { source: "message", id: "message-1" } },
+    ]);
+  });
+
+  test("the automatic switch translates no row outside the viewport", async () => {
+    const adapters = createChatAdapters(buildMessages(1, 10));
+    await openChat(adapters);
+    await showTimelineRows(["message-4"], 500);
+
+    await pressButton(/Chat options/);
+    fireEvent.press(screen.getByRole("switch", { name: "Translate automatically" }));
+
+    expect(await screen.findByText("Hello")).toBeOnTheScreen();
+    expect(adapters.server.getRequests("POST /translations")).toMatchObject([
+      { body: { id: "message-4" } },
     ]);
   });
 
@@ -264,6 +280,15 @@ describe("the options of a chat that started from a job post", () => {
 
     expect(await screen.findByRole("heading", { name: "Job post" })).toBeOnTheScreen();
   });
+});
+
+test("a job post's row leads the helper to the post", async () => {
+  const row = buildMessage(1, { kind: "job_post", jobPostId: "post-2", text: "Nanny for twins" });
+  await openChat(createChatAdapters([row]), buildHelper());
+
+  await pressButton("Nanny for twins");
+
+  expect(await screen.findByRole("heading", { name: "Job post" })).toBeOnTheScreen();
 });
 
 describe("states", () => {

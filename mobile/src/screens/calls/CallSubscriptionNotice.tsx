@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+
+import { showPaywall } from "../../api/refusals";
+import type { UserSummary } from "../../api/types";
+import { Notice } from "../../components/Notice";
+import { getUserName } from "../../i18n/labels";
+import { useAppDispatch } from "../../store/hooks";
+import { useNeedsCallSubscription } from "./useStartCall";
+
+/** Tells a family without a subscription that `peer` cannot call it. Others see nothing. */
+export function CallSubscriptionNotice({ peer }: { peer: UserSummary }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  if (!useNeedsCallSubscription()) return null;
+  const openPaywall = () => dispatch(showPaywall({ helperName: peer.displayName ?? undefined }));
+  return (
+    <Notice
+      icon="videocam-off-outline"
+      message={t("calls.subscriptionNotice", { name: getUserName(t, peer) })}
+      action={{ label: t("subscription.subscribe"), onPress: openPaywall }}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { type RefObject, useRef, useState } from "react";
+import type { FlatList, LayoutChangeEvent } from "react-native";
+
+import type { TimelineRow } from "../../domain/timelineRows";
+
+const INITIAL_ROW_COUNT = 14;
+
+/** Scrolls to each new unread divider once. Spread `listProps` on the list. */
+export function useDividerScroll(
+  listRef: RefObject<FlatList<TimelineRow> | null>,
+  rows: TimelineRow[],
+  viewableKeys: string[],
+) {
+  const dividerIndex = rows.findIndex(({ type }) => type === "unreadDivider");
+  const dividerKey = rows[dividerIndex]?.key;
+  const [reachedDivider, setReachedDivider] = useState({ key: "", index: 0 });
+  const heightsRef = useRef({ list: 0, content: 0 });
+  const isScrollPending = dividerKey !== undefined && dividerKey !== reachedDivider.key;
+
+  function finishScroll() {
+    if (isScrollPending) setReachedDivider({ key: dividerKey, index: dividerIndex });
+  }
+  if (isScrollPending && viewableKeys.includes(dividerKey)) finishScroll();
+
+  function scrollToDivider() {
+    if (!isScrollPending) return;
+    // The list records the row's position after the divider's layout event.
+    requestAnimationFrame(() => {
+      // A list that cannot scroll sends no viewability event for a prepended row.
+      if (heightsRef.current.content <= heightsRef.current.list) finishScroll();
+      else
+        listRef.current?.scrollToIndex({ index: dividerIndex, viewPosition: 0.9, animated: false });
+    });
+  }
+
+  return {
+    /** While true, the rows on screen are not the ones that the user will see. */
+    isScrollPending,
+    scrollToDivider,
+    finishScroll,
+    listProps: {
+      // `scrollToIndex` needs the layout of every row up to the divider.
+      initialNumToRender: Math.max(
+        INITIAL_ROW_COUNT,
+        1 + (isScrollPending ? dividerIndex : reachedDivider.index),
+      ),
+      onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
+        void (heightsRef.current.list = nativeEvent.layout.height),
+      onContentSizeChange: (_width: number, height: number) =>
+        void (heightsRef.current.content = height),
+      onScrollBeginDrag: finishScroll,
+      onScrollToIndexFailed: (failure: { index: number; averageItemLength: number }) =>
+        listRef.current?.scrollToOffset({
+          offset: failure.index * failure.averageItemLength,
+          animated: false,
+        }),
+    },
+  };
+}
