@@ -64,7 +64,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       [
         "expo-build-properties",
-        { android: { extraMavenRepos: [join(notifeeDirectory, "android/libs")] } },
+        {
+          android: { extraMavenRepos: [join(notifeeDirectory, "android/libs")] },
+          // An app that is built with Xcode 27 crashes at launch without a scene manifest.
+          ios: { enableSceneSupport: true },
+        },
       ],
       ["expo-camera", { barcodeScannerEnabled: false }],
       "expo-image-picker",
@@ -74,13 +78,15 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // expo-location links CoreMotion, so the App Store requires this text (ITMS-90683).
+          motionUsagePermission: englishLocale.ios.NSMotionUsageDescription,
         },
       ],
       ["expo-notifications", { icon: `${assetDirectory}/monochrome-icon.png`, color: "#83384A" }],
       ["expo-secure-store", { faceIDPermission: false }],
       "@config-plugins/react-native-webrtc",
       require.resolve("./plugins/withCallService"),
+      require.resolve("./plugins/withReleaseSigning"),
       "react-native-compressor",
     ],
   };
