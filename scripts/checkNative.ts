@@ -26,21 +26,22 @@ function checkBundleSources(platform: string) {
 }
 
 function checkBundles() {
-// The Hermes compiler has no build for Linux on Arm.
-const bytecodeOptions =
-  process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
-runExpo(
-"mobile",  "export",
-  "--platform",
-  "android",
-  "--platform",
-  "ios",
-  "--source-maps",
-  "--output-dir",
-  OUTPUT_DIRECTORY,
-  ...bytecodeOptions,
-);
-["android", "ios"].forEach(checkBundleSources);
+  // The Hermes compiler has no build for Linux on Arm.
+  const bytecodeOptions =
+    process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
+  runExpo(
+    "mobile",
+    "export",
+    "--platform",
+    "android",
+    "--platform",
+    "ios",
+    "--source-maps",
+    "--output-dir",
+    OUTPUT_DIRECTORY,
+    ...bytecodeOptions,
+  );
+  ["android", "ios"].forEach(checkBundleSources);
 }
 
 void checkNativeProjects().then(checkBundles);

@@ -3,6 +3,7 @@ import subprocess
 from concurrent.futures import ThreadPoolExecutor
 from types import SimpleNamespace
 from unittest.mock import Mock
+from uuid import uuid4
 
 import psycopg
 import pytest
@@ -18,6 +19,7 @@ from system_tests.onboarding import approve_profile, submit_profile
 from system_tests.processes import wait_until
 from system_tests.socket_client import SocketClient
 from tests.factories.users import HelperFactory, SubscriberFactory
+from tests.support.media import build_video, pad_mp4
 
 HELPER_EMAIL = "namfon@example.com"
 
@@ -114,6 +116,17 @@ def test_proxy_refuses_an_oversized_body_with_the_api_error(cluster):
     response = HttpClient(cluster).post("/messages", data=b"x" * 70_000)
 
     assert (response.status_code, response.json()["error"]["code"]) == (413, "payload_too_large")
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
+def test_video_size_limit_is_inclusive(cluster, is_chunked, excess_bytes, expected_status):
+    client = create_client(cluster, HelperFactory())
+    content = pad_mp4(build_video(), 50 * 1024 * 1024 + excess_bytes)
+
+    response = client.put(f"/me/videos/{uuid4()}", data=iter([content]) if is_chunked else content)
+
+    assert response.status_code == expected_status
 
 
 def test_request_in_progress_finishes_during_shutdown(cluster, start_extra_server):

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.users import HelperFactory
-from tests.support.media import build_photo, build_video
+from tests.support.media import build_photo, build_video, pad_mp4
 
 MEBIBYTE = 1024 * 1024
 FRAMINGS = {"content length": {}, "chunked": {"HTTP_TRANSFER_ENCODING": "chunked"}}
@@ -18,11 +18,6 @@ def put_body(request, sign_in):
     return lambda path, body: client.put(
         path, data=body, content_type="application/json", environ_overrides=environ
     )
-
-
-def pad_mp4(content, byte_count):
-    free_box_size = byte_count - len(content)
-    return (content + free_box_size.to_bytes(4) + b"free").ljust(byte_count, b"\0")
 
 
 @pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])

@@ -50,6 +50,11 @@ def rotate_mp4(content):
     return content[:matrix_offset] + matrix_bytes + content[matrix_offset + len(matrix_bytes) :]
 
 
+def pad_mp4(content, byte_count):
+    free_box_size = byte_count - len(content)
+    return (content + free_box_size.to_bytes(4) + b"free").ljust(byte_count, b"\0")
+
+
 def probe_video(content):
     with TemporaryDirectory() as directory:
         path = Path(directory, "video")
