@@ -46,7 +46,7 @@ def write_spatial_audio_video(path, *other_audio_options):
     path.write_bytes(path.read_bytes().replace(b"alac", b"apac"))
 
 
-def write_trimmed_video(path, start_seconds, duration_seconds):
+def write_trimmed_video(path, start_seconds, duration_seconds, header_seconds=None):
     """65 s of frames, of which an edit list plays a part, as a phone's lossless trim writes."""
     content = bytearray(build_video(65, "64x36", ".mov", frame_rate=5))
 
@@ -54,8 +54,8 @@ def write_trimmed_video(path, start_seconds, duration_seconds):
         index = content.rindex(box_type) + offset
         content[index : index + 4] = value.to_bytes(4)
 
-    for box_type, offset in ((b"mvhd", 20), (b"tkhd", 24), (b"elst", 12)):
-        write_field(box_type, offset, duration_seconds * 1000)
+    write_field(b"elst", 12, duration_seconds * 1000)
+    write_field(b"mvhd", 20, (header_seconds or duration_seconds) * 1000)
     timescale_index = content.rindex(b"mdhd") + 16
     timescale = int.from_bytes(content[timescale_index : timescale_index + 4])
     write_field(b"elst", 16, start_seconds * timescale)
@@ -95,6 +95,33 @@ def test_duration_follows_the_edit_list(source_path, start_seconds):
     write_trimmed_video(source_path, start_seconds, 60)
 
     assert validate_video(source_path) == 60
+
+
+def test_edit_list_overrides_the_header(source_path):
+    write_trimmed_video(source_path, 0, 60, header_seconds=65)
+
+    assert validate_video(source_path) == 60
+
+
+def test_duration_starts_at_the_first_frame(source_path):
+    options = (*H264_OPTIONS, "-output_ts_offset", "100")
+    source_path.write_bytes(build_video(20, suffix=".mkv", options=options))
+
+    assert validate_video(source_path) == 20
+
+
+def test_duration_includes_sound_after_the_last_frame(source_path):
+    options = ("-f", "lavfi", "-i", "sine=d=20", *H264_OPTIONS)
+    source_path.write_bytes(build_video(10, options=options))
+
+    assert validate_video(source_path) == 20
+
+
+def test_sound_without_video_is_refused(source_path):
+    run_ffmpeg("-f", "lavfi", "-i", "sine=d=15", source_path)
+
+    with pytest.raises(InvalidInputError, match="no MP4, MOV or WebM video stream"):
+        validate_video(source_path)
 
 
 def test_video_trimmed_below_the_minimum_is_too_short(source_path):

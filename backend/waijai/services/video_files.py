@@ -10,7 +10,6 @@ from waijai.services.video_probe import (
     INPUT_OPTIONS,
     VideoStream,
     build_video_error,
-    find_decodable_audio_index,
     is_host_fault,
     probe_video_stream,
 )
@@ -90,7 +89,6 @@ def create_renditions(source_path: Path, output_directory: Path, duration_second
     """
     try:
         stream = probe_video_stream(source_path)
-        audio_index = find_decodable_audio_index(source_path)
     except InvalidInputError as error:
         raise UndecodableVideoError(error.code) from error
 
@@ -99,7 +97,7 @@ def create_renditions(source_path: Path, output_directory: Path, duration_second
         video_path = _retag_color_matrix(source_path, stream, output_directory)
     if needs_color_table(stream):
         write_color_table(stream, output_directory / COLOR_TABLE_FILE_NAME)
-    audio_options = () if audio_index is None else ("-map", f"1:{audio_index}")
+    audio_options = () if stream.audio_index is None else ("-map", f"1:{stream.audio_index}")
     _run_ffmpeg(
         output_directory,
         *_build_input(video_path), *_build_input(source_path), "-map", "0:V:0", *audio_options,

@@ -25,6 +25,13 @@ HOST_FAULT_MESSAGES = (
     "Stale file handle",
 )
 FFPROBE_REFUSAL_STATUS = 1
+PROBED_ENTRIES = (
+    "format=format_name,duration"
+    ":stream=index,codec_type,codec_name,sample_fmt,width,height"
+    ",color_space,color_primaries,color_transfer"
+    ":stream_disposition=attached_pic"
+    ":packet=stream_index,pts_time,duration_time,flags"
+)
 
 
 @dataclass(frozen=True)
@@ -38,25 +45,32 @@ class VideoStream:
     color_primaries: str
     color_transfer: str
     duration_seconds: float
+    # The index of the first audio stream that can be decoded.
+    audio_index: int | None
     is_matroska: bool
 
 
 def probe_video_stream(path: Path) -> VideoStream:
-    probe = _run_ffprobe(
-        path,
-        "V:0",
-        "format=format_name,duration:packet=pts_time,flags"
-        ":stream=codec_name,width,height,color_space,color_primaries,color_transfer",
-    )
-    # The flag D marks a packet that an edit list excludes from playback.
-    packet_times = [
-        float(packet.get("pts_time", 0))
-        for packet in probe.get("packets", [])
-        if "D" not in packet["flags"]
+    probe = _run_ffprobe(path)
+    streams = probe.get("streams", [])
+    video_streams = [
+        stream
+        for stream in streams
+        if stream.get("codec_type") == "video" and not stream["disposition"]["attached_pic"]
     ]
-    if not packet_times:
+    # The flag D marks a packet that an edit list excludes from playback.
+    packets = [packet for packet in probe.get("packets", []) if "D" not in packet["flags"]]
+    if not video_streams or all(
+        packet["stream_index"] != video_streams[0]["index"] for packet in packets
+    ):
         raise build_video_error("video_unreadable", "the file has no MP4, MOV or WebM video stream")
-    stream, container = probe["streams"][0], probe["format"]
+
+    stream, container = video_streams[0], probe["format"]
+    # Only a stream that ffmpeg has a decoder for reports a sample format.
+    audio_index = next((item["index"] for item in streams if "sample_fmt" in item), None)
+    played_packets = [
+        packet for packet in packets if packet["stream_index"] in (stream["index"], audio_index)
+    ]
     return VideoStream(
         codec=stream.get("codec_name", "unknown"),
         width=stream.get("width", 0),
@@ -64,17 +78,24 @@ def probe_video_stream(path: Path) -> VideoStream:
         color_matrix=stream.get("color_space", "unknown"),
         color_primaries=stream.get("color_primaries", "unknown"),
         color_transfer=stream.get("color_transfer", "unknown"),
-        # A recorder that streams its output writes no duration into the header.
-        duration_seconds=max(float(container.get("duration", 0)), *packet_times),
+        duration_seconds=_compute_duration(played_packets, container),
+        audio_index=audio_index,
         is_matroska="matroska" in container["format_name"],
     )
 
 
-def find_decodable_audio_index(path: Path) -> int | None:
-    """Return the index of the first audio stream that this build of ffmpeg has a decoder for."""
-    streams = _run_ffprobe(path, "a", "stream=index,sample_fmt").get("streams", [])
-    # Only a decoder reports a sample format.
-    return next((stream["index"] for stream in streams if "sample_fmt" in stream), None)
+def _compute_duration(packets: list[dict[str, Any]], container: dict[str, Any]) -> float:
+    """Return the header's duration, limited to the time in which the last packet plays.
+
+    A streaming recorder's header has no duration, and an editor's may include trimmed parts.
+    """
+    start_times = [float(packet.get("pts_time", 0)) for packet in packets]
+    end_time = max(
+        start_time + float(packet.get("duration_time", 0))
+        for start_time, packet in zip(start_times, packets, strict=True)
+    )
+    min_seconds, max_seconds = max(start_times) - min(start_times), end_time - min(start_times)
+    return min(max(float(container.get("duration", max_seconds)), min_seconds), max_seconds)
 
 
 def is_host_fault(error_output: str) -> bool:
@@ -85,11 +106,11 @@ def build_video_error(code: str, message: str) -> InvalidInputError:
     return InvalidInputError(code, message, {"video": [code]})
 
 
-def _run_ffprobe(path: Path, stream_specifier: str, entries: str) -> dict[str, Any]:
+def _run_ffprobe(path: Path) -> dict[str, Any]:
     """Return ffprobe's output, which is empty for a file that is not MP4, MOV or WebM."""
     command = [
-        "ffprobe", "-v", "error", *INPUT_OPTIONS, "-select_streams", stream_specifier,
-        "-of", "json=compact=1", "-show_entries", entries, str(path),
+        "ffprobe", "-v", "error", *INPUT_OPTIONS, "-of", "json=compact=1",
+        "-show_entries", PROBED_ENTRIES, str(path),
     ]  # fmt: skip
     try:
         result = subprocess.run(
