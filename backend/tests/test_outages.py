@@ -29,7 +29,7 @@ def test_database_outage_returns_503(client, monkeypatch):
 def test_rate_limited_request_succeeds_during_a_redis_outage(sign_in, monkeypatch):
     monkeypatch.setattr(limiter.limiter, "hit", Mock(side_effect=RedisError))
 
-    assert sign_in(FamilyFactory()).get("/me/export").status_code == 200
+    assert sign_in(FamilyFactory()).post("/me/export").status_code == 202
 
 
 def test_pool_timeout_returns_503(client, monkeypatch):

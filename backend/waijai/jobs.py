@@ -14,6 +14,11 @@ from redis import RedisError
 
 from waijai.context import get_adapters
 from waijai.services.account_deletion import repeat_recent_erasures
+from waijai.services.account_export import (
+    build_pending_export,
+    erase_expired_exports,
+    resume_pending_exports,
+)
 from waijai.services.agreements import translate_missing_notes
 from waijai.services.calls import end_expired_calls
 from waijai.services.email_codes import delete_expired_codes
@@ -53,6 +58,10 @@ def translate_agreement(hire_id: str) -> None:
     translate_missing_notes(UUID(hire_id))
 
 
+def build_account_export(export_id: str) -> None:
+    build_pending_export(UUID(export_id))
+
+
 def delete_expired_credentials() -> None:
     delete_expired_codes()
     delete_expired_sessions()
@@ -66,6 +75,7 @@ def refresh_subscriptions() -> None:
 # Keyed by the name that `enqueue_job` takes.
 BACKGROUND_JOBS = {
     "convert_video": BackgroundJob(convert_video, queue="media"),
+    "build_account_export": BackgroundJob(build_account_export, queue="media"),
     "translate_guide": BackgroundJob(translate_guide, queue="translation"),
     "translate_agreement": BackgroundJob(translate_agreement, queue="translation"),
     "expire_calls": BackgroundJob(end_expired_calls, timedelta(seconds=5)),
@@ -74,6 +84,8 @@ BACKGROUND_JOBS = {
     ),
     "send_status_mails": BackgroundJob(send_due_status_mails, timedelta(minutes=1)),
     "erase_deleted_accounts": BackgroundJob(repeat_recent_erasures, timedelta(minutes=10)),
+    "resume_pending_exports": BackgroundJob(resume_pending_exports, timedelta(minutes=1)),
+    "erase_expired_exports": BackgroundJob(erase_expired_exports, timedelta(minutes=10)),
     "erase_expired_media": BackgroundJob(erase_due_files, timedelta(minutes=10)),
     "delete_expired_credentials": BackgroundJob(delete_expired_credentials, timedelta(minutes=15)),
     "refresh_subscriptions": BackgroundJob(refresh_subscriptions, timedelta(hours=1)),

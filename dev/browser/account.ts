@@ -7,9 +7,11 @@ export const accountAdapters: AccountAdapters = {
       return email ? `test-google:${email}` : null;
     },
   },
-  async shareJsonFile(fileName, content) {
+  async shareArchive(fileName, url, headers) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`url=${url} returned status=${response.status}`);
     const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([content], { type: "application/json" }));
+    link.href = URL.createObjectURL(await response.blob());
     link.download = fileName;
     link.click();
     URL.revokeObjectURL(link.href);

@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+
 import { createFamily } from "../support/api";
 import { openMoreItem, pressButton } from "../support/navigation";
 import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
@@ -9,6 +11,8 @@ import {
   requestCode,
   signUpByApi,
 } from "../support/signIn";
+
+const EXPORT_LIFETIME_MS = 3 * 24 * 60 * 60 * 1000;
 
 function buildGuestScenario(name: string, open: ScenarioStep): Scenario {
   return { name: `account-${name}`, role: "guest", user: null, open };
@@ -30,6 +34,21 @@ function buildSettingsScenario(
   };
 }
 
+function buildExportScenario(name: string, role: "family" | "helper", status: string | null) {
+  const expiresAt = new Date(Date.now() + EXPORT_LIFETIME_MS).toISOString();
+  const json = { export: status && { status, sizeBytes: 6_400_000, expiresAt } };
+  return buildSettingsScenario(name, role, async (context) => {
+    await context.page.route("**/me/export", (route) => route.fulfill({ json }));
+    await pressButton(context, context.t("settings.export"));
+    await context.page.getByText(context.t("export.private.title")).waitFor();
+  });
+}
+
+function refuseRoute(page: Page, url: string, status: number, code: string, details = {}) {
+  const json = { error: { code, message: "", details } };
+  return page.route(url, (route) => route.fulfill({ status, json }));
+}
+
 /** The server refuses the stored token at launch. */
 function buildRefusalScenario(
   name: string,
@@ -37,13 +56,12 @@ function buildRefusalScenario(
   code: string,
   open?: ScenarioStep,
 ): Scenario {
-  const json = { error: { code, message: "", details: {} } };
   return {
     name: `account-${name}`,
     role: "guest",
     user: createFamily,
     options: {
-      preparePage: (page) => page.route("**/me", (route) => route.fulfill({ status, json })),
+      preparePage: (page) => refuseRoute(page, "**/me", status, code),
     },
     open: async (context) => open?.(context),
   };
@@ -91,6 +109,30 @@ export const accountScenarios: Scenario[] = [
     await openCode(context);
     await fillCode(context, "042917");
   }),
+  buildGuestScenario("code-restored", async (context) => {
+    await openCode(context);
+    await context.page.getByText(context.t("code.title")).waitFor();
+    await context.page.reload();
+    await context.page.getByText(context.t("code.title")).waitFor();
+  }),
+  buildGuestScenario("code-exhausted", async (context) => {
+    await refuseRoute(context.page, "**/auth/email/verify", 401, "code_attempts_exhausted");
+    await openCode(context);
+    await fillCode(context, "042917");
+  }),
+  buildGuestScenario("email-limit", async (context) => {
+    const details = { retryAfterSeconds: 3300 };
+    await refuseRoute(context.page, "**/auth/email/request", 429, "too_many_codes", details);
+    await openCode(context);
+  }),
+  buildGuestScenario("existing", async (context) => {
+    const email = String((await createFamily()).me.email);
+    await openTerms(context, "helper");
+    await pressButton(context, context.t("terms.accept"));
+    await requestCode(context, email);
+    await enterEmailedCode(context, email);
+    await context.page.getByText(context.t("existingAccount.title")).waitFor();
+  }),
   buildGuestScenario("not-found", async (context) =>
     enterEmailedCode(context, await openCode(context)),
   ),
@@ -129,6 +171,17 @@ export const accountScenarios: Scenario[] = [
     await pressButton(context, context.t("familyProfile.title"));
     await pressButton(context, context.t("common.save"));
   }),
+  buildSettingsScenario("family-profile-name", "family", async (context) => {
+    const { page, t } = context;
+    await pressButton(context, t("familyProfile.title"));
+    await page.getByRole("textbox", { name: t("familyProfile.name") }).fill("Emma 0812345678");
+    await pressButton(context, t("common.save"));
+    await page.getByText(t("errors.name_has_contact_details")).waitFor();
+  }),
+  buildExportScenario("export", "helper", null),
+  buildExportScenario("export-pending", "family", "pending"),
+  buildExportScenario("export-ready", "helper", "ready"),
+  buildExportScenario("export-failed", "family", "failed"),
   buildSettingsScenario("deletion", "family", openDeletion),
   buildSettingsScenario("deletion-confirm", "helper", async (context) => {
     await openDeletion(context);

@@ -50,6 +50,20 @@ test("a helper signs up in Lao with Burmese as her chat language", async ({ open
   await expect(page.getByText(t("code.title"))).toBeHidden();
 });
 
+test("a sign-up continues after a restart on the code screen", async ({ openApp }) => {
+  const page = await openApp(null);
+  const email = createEmail();
+  await openTerms({ page }, "helper");
+  await pressButton({ page }, "Agree and continue");
+  await requestCode({ page }, email);
+  await page.getByText("Check your email").waitFor();
+
+  await page.reload();
+  await enterEmailedCode({ page }, email);
+
+  await expect(page.getByText("What’s your name?")).toBeVisible();
+});
+
 test("a wrong code shows an error, and the right one then signs in", async ({ openApp }) => {
   const email = String((await createHelper()).me.email);
   const page = await openApp(null);

@@ -30,6 +30,19 @@ test("the interface language changes at once and survives a restart", async ({ o
   await expect(page.getByRole("tab", { name: t("tabs.More") })).toBeVisible();
 });
 
+test("the interface language reaches a second signed-in phone", async ({ openApp }) => {
+  const helper = await createHelper();
+  const secondPage = await openApp(helper);
+  await secondPage.getByRole("tab", { name: "More" }).waitFor();
+  const page = await openAppAtSettings(openApp, helper);
+
+  await pressButton({ page }, "App language");
+  await page.getByRole("radio", { name: "ລາວ" }).click();
+
+  const tabName = createTranslator("lo")("tabs.More");
+  await expect(secondPage.getByRole("tab", { name: tabName })).toBeVisible();
+});
+
 test("the chat language reaches the server", async ({ openApp }) => {
   const family = await createFamily();
   const page = await openAppAtSettings(openApp, family);
@@ -67,9 +80,11 @@ test("the export is a file with the account's data", async ({ openApp }) => {
   const download = page.waitForEvent("download");
 
   await pressButton({ page }, "Export my data");
+  await pressButton({ page }, "Prepare my file");
+  await pressButton({ page }, "Download");
 
-  const content = JSON.parse(await readFile(await (await download).path(), "utf8"));
-  expect(content.account.email).toBe(family.me.email);
+  // A ZIP file stores the names of its entries uncompressed.
+  expect(await readFile(await (await download).path(), "latin1")).toContain("messages.json");
 });
 
 test("sign-out revokes the session and returns to Welcome", async ({ openApp }) => {

@@ -13,6 +13,7 @@ from tests.factories.messages import create_text_message
 from tests.factories.pairs import create_chat, create_hire, create_offer, create_report, save_record
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory, SubscriberFactory
 from tests.support.database import fetch_one, session, update_record
+from tests.support.exports import create_ready_export
 from tests.support.sign_in import get_latest_code, obtain_code
 from waijai.models.chat import Chat
 from waijai.models.helper_profile import HelperProfile
@@ -78,6 +79,11 @@ def create_scenario(app, connect_socket, role, *setups):
     for setup in setups:
         setup(scenario)
     return scenario
+
+
+def add_export(scenario):
+    for user in (scenario.family, scenario.helper):
+        create_ready_export(scenario.app, user)
 
 
 def add_interview(scenario):

@@ -46,6 +46,41 @@ def test_search_finds_members(admin_client, query, expected_names):
     assert [item["user"]["displayName"] for item in items] == expected_names
 
 
+@pytest.mark.parametrize(
+    ("display_name", "search_text"),
+    [
+        ("Emma Clarke", "clar"),
+        ("Emma Clarke", "Clarke Emma"),
+        ("Emma Clarke", "Emma\u3000Clarke"),
+        ("Emma Clarke", "Ｃｌａｒｋｅ"),
+        ("Anne-Marie D'Arc", "marie d'arc"),
+        ("น้ำฝน ใจดี", "ใจดี"),
+        ("မေသူ အောင်", "အောင်"),
+        ("山田 花子", "山田\u3000花子"),
+        ("山田\u3000花子", "花子"),
+        ("山田\u3000花子", "山田花子"),
+        ("山田花子", "山田\u3000花子"),
+        ("エマ・スミス", "スミス"),
+    ],
+)
+def test_search_finds_any_word_in_any_spacing(admin_client, display_name, search_text):
+    HelperFactory(profile__display_name=display_name)
+    FamilyFactory(profile__display_name="Emma Stone")
+
+    items = admin_client.get("/admin/users", query_string={"prefix": search_text}).json["items"]
+
+    assert [item["user"]["displayName"] for item in items] == [display_name]
+
+
+@pytest.mark.parametrize("search_text", ["'", "\\", "a & !b:*", "-", "\ufdfa" * 254], ids=len)
+def test_search_treats_query_syntax_as_text(admin_client, search_text):
+    FamilyFactory(profile__display_name="\ufdfa" * 60)
+
+    response = admin_client.get("/admin/users", query_string={"prefix": search_text})
+
+    assert response.status_code == 200
+
+
 def test_prefix_finds_names_and_emails_together(admin_client):
     FamilyFactory(email="martin@example.com", profile__display_name="Emma")
     FamilyFactory(profile__display_name="Maria")

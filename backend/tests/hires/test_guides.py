@@ -8,6 +8,7 @@ from tests.factories.pairs import create_block, create_chat, create_hire, create
 from tests.factories.users import FamilyFactory, HelperFactory
 from tests.support.clients import get_error
 from tests.support.database import fetch_all, fetch_one, update_record
+from tests.support.exports import export_text
 from waijai.models.guide_entry import GuideEntry
 from waijai.models.notification import Notification
 from waijai.services import guides
@@ -222,8 +223,8 @@ def test_failed_translation_publishes_no_event(pair, hire, adapters, connect_soc
 def test_only_the_family_exports_the_guide(pair, hire):
     create_guide_entry(hire)
 
-    assert "Peanuts" in pair.family_client.get("/me/export").text
-    assert "Peanuts" not in pair.helper_client.get("/me/export").text
+    assert "Peanuts" in export_text(pair.family_client)
+    assert "Peanuts" not in export_text(pair.helper_client)
 
 
 def test_deleting_the_family_erases_the_guide(pair, hire):

@@ -15,6 +15,7 @@ from tests.factories.users import HelperFactory
 from tests.support.clients import get_error
 from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one
+from tests.support.exports import export_text
 from waijai.clock import get_current_time
 from waijai.extensions import db
 from waijai.models.chat import Chat
@@ -256,4 +257,4 @@ def test_deletion_cancels_open_interviews(pair):
 def test_export_lists_the_interviews(pair):
     create_interview(pair.chat, mode="in_person")
 
-    assert "in_person" in pair.helper_client.get("/me/export").text
+    assert "in_person" in export_text(pair.helper_client)

@@ -13,6 +13,7 @@ from tests.factories.pairs import create_block, create_report
 from tests.support.clients import get_error
 from tests.support.concurrency import run_with_row_contention
 from tests.support.database import fetch_all, fetch_one, update_record
+from tests.support.exports import export_records, export_text
 from waijai.clock import get_bangkok_date, get_current_time
 from waijai.models.chat import Chat
 from waijai.models.notification import Notification
@@ -66,9 +67,9 @@ def test_first_reference_is_hidden_from_its_subject(pair, hire):
         f"/hires/{hire.id}/references",
         f"/users/{pair.helper.id}/references",
         "/notifications",
-        "/me/export",
     ]
     assert [path for path in paths if "Secret" in pair.helper_client.get(path).text] == []
+    assert "Secret" not in export_text(pair.helper_client)
     assert get_state(pair.helper_client, hire)["receivedHiddenUntil"] is not None
 
 
@@ -261,7 +262,7 @@ def test_both_sides_export_a_published_reference(pair, hire):
     create_reference(hire, pair.family.id)
 
     for client in (pair.family_client, pair.helper_client):
-        assert len(client.get("/me/export").json["records"]["hireReferences"]) == 1
+        assert len(export_records(client)["hireReferences"]) == 1
 
 
 def test_reply_notifies_the_author(pair, hire):

@@ -97,7 +97,9 @@ ALWAYS_FREE = [
     ("PATCH /me", {"uiLang": "th"}),
     ("PUT /me/family-profile", {"displayName": "Emma", "district": "1039"}),
     ("PUT /me/push-token", {"token": "device-1"}),
+    ("POST /me/export", None),
     ("GET /me/export", None),
+    ("GET /me/export/archive", None),
     ("DELETE /me", None),
     ("DELETE /auth/session", None),
 ]

@@ -17,6 +17,7 @@ from tests.paywall.operations import (
     NEEDS_SUBSCRIPTION,
 )
 from tests.support.database import update_record
+from tests.support.exports import create_ready_export
 from waijai.api.socket_events import CLIENT_EVENTS
 from waijai.clock import get_bangkok_date, get_current_time
 from waijai.models.message import Message
@@ -112,7 +113,7 @@ def create_placeholder_value(name, family):
 
 
 @pytest.fixture
-def get_status(sign_in, connect_socket):
+def get_status(app, sign_in, connect_socket):
     """Send a row of operations.py as a new family in `state`, and return the status code."""
 
     def send_operation(state, request_line, body):
@@ -124,6 +125,8 @@ def get_status(sign_in, connect_socket):
             )
         )
         method, target = request_line.split()
+        if target == "/me/export/archive":
+            create_ready_export(app, family)
         if method == "EMIT":
             return connect_socket(family).emit(target, body)["status"]
         return sign_in(family).open(target, method=method, json=body).status_code
@@ -155,7 +158,7 @@ def test_paywalled_family_gets_402(get_status, state, request_line, body):
 
 @parametrize_operations(ALWAYS_FREE)
 def test_paywalled_family_keeps_the_always_free_operations(get_status, request_line, body):
-    assert get_status("paywalled", request_line, body) in (200, 201, 204)
+    assert get_status("paywalled", request_line, body) in (200, 201, 202, 204)
 
 
 def test_tables_list_every_operation_open_to_a_family(app):

@@ -10,8 +10,8 @@ from tests.factories.users import FamilyFactory, HelperFactory
 DOCUMENT_ID = "00000000-0000-4000-8000-00000000d0c5"
 PRIVATE_VALUES = re.compile(rf"(?<![\w-])1987(?![\w-])|private@example\.com|{DOCUMENT_ID}")
 PRIVATE_FIELD_NAMES = re.compile("birth|email|doc", re.IGNORECASE)
-# These describe the signed-in user, who may see their own data.
-OWN_ACCOUNT_PATHS = {"/me", "/me/export"}
+# This describes the signed-in user, who may see their own data.
+OWN_ACCOUNT_PATHS = {"/me"}
 
 
 def collect_property_names(node, schemas, visited_names):

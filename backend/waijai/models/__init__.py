@@ -1,6 +1,7 @@
 """Database tables. Importing any of them completes the metadata, which foreign keys need."""
 
 from waijai.models import (  # noqa: F401
+    account_export,
     audit_entry,
     auth_session,
     block,

@@ -19,7 +19,7 @@ class FamilyProfile(Base):
 
 
 Index(
-    "ix_family_profiles_name_prefix",
-    func.lower(FamilyProfile.display_name).label("name"),
-    postgresql_ops={"name": "text_pattern_ops"},
+    "ix_family_profiles_name_words",
+    func.split_name_words(FamilyProfile.display_name),
+    postgresql_using="gin",
 )

@@ -52,9 +52,9 @@ class HelperProfile(Base):
 
 # Serves the admins' user search.
 Index(
-    "ix_helper_profiles_name_prefix",
-    func.lower(HelperProfile.display_name).label("name"),
-    postgresql_ops={"name": "text_pattern_ops"},
+    "ix_helper_profiles_name_words",
+    func.split_name_words(HelperProfile.display_name),
+    postgresql_using="gin",
 )
 
 # The remaining indexes serve the feed and the recommendations.

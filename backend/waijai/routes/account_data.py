@@ -1,24 +1,44 @@
 """Export and deletion of the user's own data."""
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, FileSchema
+from flask import Response
 from flask_limiter.util import get_remote_address
 
 from waijai.api.authorization import ALL_ROLES, require_role
 from waijai.models.user import User
-from waijai.schemas.account_export import AccountExport
+from waijai.schemas.account_export import CurrentExport
 from waijai.schemas.auth import CodeInput, CodeRequestInput, DeletionResult
 from waijai.services.account_deletion import delete_account, delete_account_by_code
-from waijai.services.account_export import build_account_export
+from waijai.services.account_export import (
+    build_archive_response,
+    get_current_export,
+    request_export,
+)
 from waijai.services.email_codes import send_code
 
 blueprint = APIBlueprint("account_data", __name__)
 
 
+@blueprint.post("/me/export")
+@require_role(*ALL_ROLES)
+@blueprint.output(CurrentExport, status_code=202)
+def start_export(user: User) -> CurrentExport:
+    """Start building an archive of the user's data, unless one is being built."""
+    return request_export(user)
+
+
 @blueprint.get("/me/export")
 @require_role(*ALL_ROLES)
-@blueprint.output(AccountExport)
-def export_account(user: User) -> AccountExport:
-    return build_account_export(user)
+@blueprint.output(CurrentExport)
+def get_export(user: User) -> CurrentExport:
+    return get_current_export(user)
+
+
+@blueprint.get("/me/export/archive")
+@require_role(*ALL_ROLES)
+@blueprint.output(FileSchema(), content_type="application/zip")
+def download_export(user: User) -> Response:
+    return build_archive_response(user)
 
 
 @blueprint.delete("/me")

@@ -1,14 +1,17 @@
 from datetime import datetime
-from typing import Any
+from typing import Literal
 
 from waijai.schemas.base import Schema
-from waijai.schemas.helper_profiles import OwnHelperProfile
-from waijai.schemas.me import Me
 
 
-class AccountExport(Schema):
-    exported_at: datetime
-    account: Me
-    helper_profile: OwnHelperProfile | None
-    # The user's rows, by camelCase table name.
-    records: dict[str, list[dict[str, Any]]]
+class ExportResponse(Schema):
+    status: Literal["pending", "ready", "failed"]
+    requested_at: datetime
+    # Null until the archive is ready.
+    size_bytes: int | None
+    expires_at: datetime
+
+
+class CurrentExport(Schema):
+    # Null if the user requested none, or it expired.
+    export: ExportResponse | None

@@ -10,7 +10,7 @@ from waijai.schemas.user_summaries import UserSummary
 
 
 class UserSearchQuery(PageQuery):
-    # The start of a display name or an email address, in any case.
+    # The start of an email address or of words of a display name, in any case and width.
     prefix: Annotated[CleanText, Field(max_length=254)] = ""
     group: Literal["all", "family", "helper", "suspended"] = "all"
 

@@ -8,6 +8,7 @@ from sqlalchemy import delete, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
+from waijai.errors import ConflictError
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.auth_session import AuthSession
@@ -28,6 +29,7 @@ from waijai.models.swipe import Swipe
 from waijai.models.task import Task
 from waijai.models.user import User
 from waijai.schemas.blocks import VisibilityUpdatedEvent
+from waijai.services.account_export import expire_exports
 from waijai.services.calls import end_user_calls
 from waijai.services.email_codes import consume_code
 from waijai.services.helper_media import erase_helper_media
@@ -61,6 +63,8 @@ REPEAT_ERASURE_WINDOW = timedelta(hours=6)
 
 
 def delete_account(user: User) -> None:
+    if user.role == "admin":
+        _require_another_admin(user)
     lock_user(user)
     if user.email is None:
         # A concurrent request deleted the account.
@@ -106,6 +110,18 @@ def repeat_recent_erasures() -> None:
         db.session.commit()
 
 
+def _require_another_admin(admin: User) -> None:
+    """Lock every admin's row, so that two admins cannot both count on the other one."""
+    admin_ids = db.session.scalars(
+        select(User.id)
+        .filter_by(role="admin", status="active")
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+    ).all()
+    if admin_ids == [admin.id]:
+        raise ConflictError("last_admin", f"user_id={admin.id} is the only admin")
+
+
 def _lock_chats(user: User) -> Sequence[Chat]:
     """Wait for the writes of each pair. Later ones find the user unavailable."""
     return db.session.scalars(
@@ -132,6 +148,7 @@ def _reset_profile(user: User) -> None:
 
 def _erase_records(user: User) -> None:
     erase_helper_media(user.id)
+    expire_exports(user.id)
     erase_author_details(user)
     db.session.execute(update(Report).filter_by(target_user_id=user.id).values(target_name=None))
     for column in ERASED_REFERENCES:

@@ -1,140 +1,155 @@
-"""A copy of a user's own data. It reveals nobody else's messages, reports, blocks or views."""
+"""The life of an export: requested, built by a background job, downloaded, erased."""
 
-from dataclasses import dataclass
-from typing import Any
+from datetime import timedelta
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from uuid import UUID
 
-from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, bindparam, or_, select
+from flask import Response
+from sqlalchemy import ColumnElement, or_, select, update
 
 from waijai.clock import get_current_time
-from waijai.extensions import Base, db
-from waijai.models.auth_session import AuthSession
-from waijai.models.block import Block
-from waijai.models.call_session import CallSession
-from waijai.models.chat import Chat
-from waijai.models.guide_entry import GuideEntry
-from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
-from waijai.models.hire import Hire
-from waijai.models.interview import Interview
-from waijai.models.job_post import JobPost
-from waijai.models.media_file import MediaFile
-from waijai.models.message import Message
-from waijai.models.notification import Notification
-from waijai.models.offer import Offer
-from waijai.models.profile_view import ProfileView
-from waijai.models.reference import Reference
-from waijai.models.report import Report
-from waijai.models.subscription import Subscription
-from waijai.models.swipe import Swipe
-from waijai.models.task import Task, TaskCompletion
+from waijai.context import get_adapters
+from waijai.errors import NotFoundError
+from waijai.events import enqueue_job
+from waijai.extensions import db
+from waijai.models.account_export import AccountExport
 from waijai.models.user import User
-from waijai.schemas.account_export import AccountExport
-from waijai.services.helper_profiles import get_own_profile
-from waijai.services.me import build_me
+from waijai.schemas.account_export import CurrentExport
+from waijai.services.export_archive import write_archive
+from waijai.services.me import lock_existing_user
+from waijai.services.media_serving import build_file_response
 from waijai.services.rate_limits import consume_rate_limit
-from waijai.services.reference_lists import IS_PUBLISHED
 
 EXPORT_RATE_LIMIT = "10/hour"
+EXPORT_LIFETIME = timedelta(days=3)
+# After this time another worker takes over, since the first has probably crashed.
+BUILD_TIMEOUT = timedelta(minutes=15)
+PENDING_TIMEOUT = timedelta(hours=1)
 
 
-@dataclass(frozen=True)
-class ExportedTable:
-    model: type[Base]
-    condition: ColumnElement[bool]
-    # Space-separated. An allowlist, so that a new column is private until it is named here.
-    column_names: str
+def get_current_export(user: User) -> CurrentExport:
+    return CurrentExport.model_validate({"export": _find_export(user)})
 
 
-USER_ID = bindparam("user_id", type_=User.id.type)
-IS_CHAT_MEMBER = or_(Chat.family_id == USER_ID, Chat.helper_id == USER_ID)
-CHAT_IDS = select(Chat.id).where(IS_CHAT_MEMBER)
-IS_HIRE_MEMBER = or_(Hire.family_id == USER_ID, Hire.helper_id == USER_ID)
-HIRE_IDS = select(Hire.id).where(IS_HIRE_MEMBER)
-
-EXPORTED_TABLES = (
-    ExportedTable(AuthSession, AuthSession.user_id == USER_ID, "last_used_at"),
-    ExportedTable(MediaFile, MediaFile.owner_id == USER_ID, "id purpose status erase_after"),
-    ExportedTable(
-        HelperSubmission,
-        HelperSubmission.helper_id == USER_ID,
-        "number details submitted_at status decided_at rejection_reason note background_checked_on "
-        "work_permit_expires_on",
-    ),
-    ExportedTable(FailedBackgroundCheck, FailedBackgroundCheck.user_id == USER_ID, "failed_at"),
-    ExportedTable(Subscription, Subscription.family_id == USER_ID, "status period_end"),
-    ExportedTable(Swipe, Swipe.family_id == USER_ID, "helper_id decision at"),
-    ExportedTable(ProfileView, ProfileView.family_id == USER_ID, "helper_id viewed_at"),
-    ExportedTable(
-        JobPost,
-        JobPost.family_id == USER_ID,
-        "id title tasks schedule salary_min salary_max district live_in start_date status "
-        "created_at",
-    ),
-    ExportedTable(Chat, IS_CHAT_MEMBER, "id family_id helper_id"),
-    ExportedTable(Message, Message.sender_id == USER_ID, "chat_id kind text sent_at"),
-    ExportedTable(
-        Offer,
-        Offer.chat_id.in_(CHAT_IDS),
-        "id chat_id version from_id salary_thb days_per_week hours_per_day live_in start_date "
-        "notes status created_at",
-    ),
-    ExportedTable(
-        Hire, IS_HIRE_MEMBER, "id family_id helper_id offer_id status started_at ended_at"
-    ),
-    ExportedTable(
-        Task,
-        Task.hire_id.in_(HIRE_IDS),
-        "id hire_id title category recurrence weekday due_date due_time notes created_by",
-    ),
-    ExportedTable(
-        TaskCompletion,
-        TaskCompletion.hire_id.in_(HIRE_IDS),
-        "task_id date is_done changed_by changed_at",
-    ),
-    ExportedTable(
-        CallSession,
-        CallSession.chat_id.in_(CHAT_IDS),
-        "chat_id caller_id status started_at ended_at",
-    ),
-    ExportedTable(
-        Interview,
-        Interview.chat_id.in_(CHAT_IDS),
-        "chat_id proposer_id mode proposed_times scheduled_at status",
-    ),
-    ExportedTable(
-        GuideEntry,
-        GuideEntry.family_id == USER_ID,
-        "hire_id kind name age_years allergies topic text phone_number",
-    ),
-    ExportedTable(
-        Reference,
-        or_(Reference.author_id == USER_ID, (Reference.subject_id == USER_ID) & IS_PUBLISHED),
-        "hire_id author_id subject_id rating text reply created_at is_removed",
-    ),
-    ExportedTable(Notification, Notification.user_id == USER_ID, "kind is_read created_at"),
-    ExportedTable(
-        Report, Report.reporter_id == USER_ID, "target_user_id reason details created_at"
-    ),
-    ExportedTable(Block, Block.blocker_id == USER_ID, "blocked_id created_at"),
-)
+def request_export(user: User) -> CurrentExport:
+    """Replace the user's archive with a new one. While one is pending, this changes nothing."""
+    lock_existing_user(user)
+    export = _find_export(user)
+    if export is None or export.status != "pending":
+        consume_rate_limit(EXPORT_RATE_LIMIT, "exports", str(user.id))
+        expire_exports(user.id)
+        export = AccountExport(user_id=user.id, expires_at=get_current_time() + EXPORT_LIFETIME)
+        db.session.add(export)
+        db.session.flush()
+        enqueue_job("build_account_export", str(export.id))
+    db.session.commit()
+    return CurrentExport.model_validate({"export": export})
 
 
-def build_account_export(user: User) -> AccountExport:
-    consume_rate_limit(EXPORT_RATE_LIMIT, "exports", str(user.id))
-    return AccountExport(
-        exported_at=get_current_time(),
-        account=build_me(user),
-        helper_profile=get_own_profile(user) if user.role == "helper" else None,
-        records={
-            to_camel(table.model.__tablename__): _fetch_rows(table, user)
-            for table in EXPORTED_TABLES
-        },
+def build_archive_response(user: User) -> Response:
+    export = _find_export(user)
+    if export is None or export.status != "ready":
+        raise NotFoundError(f"user_id={user.id} has no ready export")
+    key = _build_archive_key(export.id)
+    # Returns the connection to the pool before the transfer.
+    db.session.rollback()
+    response = build_file_response(key, "application/zip", "no-store")
+    response.headers["Content-Disposition"] = "attachment; filename=waijai-data.zip"
+    return response
+
+
+def build_pending_export(export_id: UUID) -> None:
+    user_id = db.session.scalar(
+        update(AccountExport)
+        .where(AccountExport.id == export_id, _build_claimable_condition())
+        .values(started_at=get_current_time())
+        .returning(AccountExport.user_id)
+    )
+    db.session.commit()
+    if user_id is None:
+        return
+    try:
+        size_bytes = _store_archive(export_id, user_id)
+    except Exception:
+        db.session.rollback()
+        _finish_export(export_id, status="failed")
+        raise
+    _finish_export(export_id, status="ready", size_bytes=size_bytes)
+
+
+def expire_exports(user_id: UUID) -> None:
+    """Make the user's archives unavailable, and erase them after the caller commits."""
+    statement = update(AccountExport).filter_by(user_id=user_id)
+    expired_ids = db.session.scalars(
+        statement.values(expires_at=get_current_time()).returning(AccountExport.id)
+    )
+    if expired_ids.all():
+        enqueue_job("erase_expired_exports")
+
+
+def resume_pending_exports() -> None:
+    """Enqueue the exports whose job was lost, and give up on those that keep failing."""
+    is_overdue = AccountExport.requested_at < get_current_time() - PENDING_TIMEOUT
+    db.session.execute(
+        update(AccountExport)
+        .where(_build_claimable_condition(), is_overdue)
+        .values(status="failed")
+    )
+    for export_id in db.session.scalars(
+        select(AccountExport.id).where(_build_claimable_condition())
+    ):
+        enqueue_job("build_account_export", str(export_id))
+    db.session.commit()
+
+
+def erase_expired_exports() -> None:
+    statement = (
+        select(AccountExport)
+        .where(AccountExport.expires_at <= get_current_time())
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    while export := db.session.scalar(statement):
+        get_adapters().media_storage.delete_file(_build_archive_key(export.id))
+        db.session.delete(export)
+        db.session.commit()
+
+
+def _find_export(user: User) -> AccountExport | None:
+    return db.session.scalar(
+        select(AccountExport)
+        .where(AccountExport.user_id == user.id, AccountExport.expires_at > get_current_time())
+        .order_by(AccountExport.requested_at.desc())
+        .limit(1)
     )
 
 
-def _fetch_rows(table: ExportedTable, user: User) -> list[dict[str, Any]]:
-    columns = (
-        getattr(table.model, name).label(to_camel(name)) for name in table.column_names.split()
+def _build_archive_key(export_id: UUID) -> str:
+    return f"exports/{export_id}.zip"
+
+
+def _build_claimable_condition() -> ColumnElement[bool]:
+    now = get_current_time()
+    is_unclaimed = or_(
+        AccountExport.started_at.is_(None), AccountExport.started_at < now - BUILD_TIMEOUT
     )
-    rows = db.session.execute(select(*columns).where(table.condition), {"user_id": user.id})
-    return [dict(row) for row in rows.mappings()]
+    return (AccountExport.status == "pending") & (AccountExport.expires_at > now) & is_unclaimed
+
+
+def _store_archive(export_id: UUID, user_id: UUID) -> int:
+    """Return the archive's size in bytes."""
+    with TemporaryDirectory() as directory:
+        archive_path = Path(directory) / "archive.zip"
+        write_archive(user_id, archive_path)
+        get_adapters().media_storage.save_file(_build_archive_key(export_id), archive_path)
+        return archive_path.stat().st_size
+
+
+def _finish_export(export_id: UUID, **values: object) -> None:
+    statement = update(AccountExport).filter_by(id=export_id).values(values)
+    # The update waits for a running erasure, which may have preceded the file.
+    is_erased = db.session.scalar(statement.returning(AccountExport.id)) is None
+    db.session.commit()
+    if is_erased:
+        get_adapters().media_storage.delete_file(_build_archive_key(export_id))

@@ -3,12 +3,11 @@
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, func, select, union_all
+from sqlalchemy import select
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date
 from waijai.errors import InvalidInputError, NotFoundError
 from waijai.extensions import db
-from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.subscription import Subscription
 from waijai.models.user import User
@@ -24,6 +23,7 @@ from waijai.services.entitlements import get_entitlement
 from waijai.services.pagination import fetch_page
 from waijai.services.subscriptions import end_subscription, grant_subscription
 from waijai.services.suspensions import lift_suspension, lock_user
+from waijai.services.user_search import build_search_condition
 from waijai.services.user_summaries import load_user_summaries, load_user_summary
 
 MAX_GRANT_DURATION = timedelta(days=366)
@@ -52,7 +52,7 @@ def fetch_user_search_page(query: UserSearchQuery) -> UserSearchPage:
     elif query.group != "all":
         statement = statement.where(User.role == query.group)
     if query.prefix:
-        statement = statement.where(_build_prefix_condition(query.prefix.lower()))
+        statement = statement.where(build_search_condition(query.prefix))
     rows, next_cursor = fetch_page(statement, [User.created_at, User.id], query)
     summaries = load_user_summaries((row.id for row in rows), is_admin_view=True)
     items = [
@@ -99,21 +99,6 @@ def end_family_access(admin: User, family: User) -> None:
         end_subscription(family.id)
         record_audit_entry(admin, "subscription_ended", family.id)
     db.session.commit()
-
-
-def _build_prefix_condition(prefix: str) -> ColumnElement[bool]:
-    """Match the start of the email or the display name, each through its prefix index."""
-    name_matches = (
-        select(profile.user_id).where(
-            func.lower(profile.display_name).startswith(prefix, autoescape=True)
-        )
-        for profile in (FamilyProfile, HelperProfile)
-    )
-    email_matches = (
-        select(User.id).where(User.email.startswith(prefix, autoescape=True)).correlate(None)
-    )
-    # As an array, the matches are found first; as a join, PostgreSQL may scan every user.
-    return User.id == any_(func.array(union_all(email_matches, *name_matches).scalar_subquery()))
 
 
 def _build_family_access(family: User) -> FamilyAccess:

@@ -14,6 +14,7 @@ from waijai.schemas.me import (
     MeUpdatedEvent,
     PreferencesInput,
 )
+from waijai.services.display_names import require_acceptable_name
 from waijai.services.entitlements import FREE_VIEW_LIMIT, get_entitlement
 from waijai.services.user_summaries import load_user_summary
 
@@ -45,6 +46,7 @@ def save_preferences(user: User, preferences: PreferencesInput) -> Me:
 
 
 def save_family_profile(user: User, values: FamilyProfileInput) -> Me:
+    require_acceptable_name(values.display_name)
     lock_existing_user(user)
     profile = db.session.get_one(FamilyProfile, user.id)
     profile.display_name = values.display_name

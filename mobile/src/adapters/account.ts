@@ -6,6 +6,7 @@ export interface GoogleSignIn {
 export interface AccountAdapters {
   /** Null in a build without a Google client id. */
   googleSignIn: GoogleSignIn | null;
-  shareJsonFile: (fileName: string, content: string) => Promise<void>;
+  /** Downloads a ZIP file to disk and opens the share sheet. */
+  shareArchive: (fileName: string, url: string, headers: Record<string, string>) => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
 }

@@ -1,4 +1,5 @@
-import { api } from "./client";
+import type { AppThunk } from "../store";
+import { api, storeResponse } from "./client";
 import { sendRequest } from "./request";
 import type { Me, Schemas } from "./types";
 
@@ -23,9 +24,12 @@ export const meApi = api.injectEndpoints({
         sendRequest(context, "PUT /me/family-profile", { body }),
       invalidatesTags: (me) => (me ? ["Recommendations"] : []),
     }),
-    // A mutation, so that the export is never cached.
-    exportAccount: build.mutation({
+    getExport: build.query({
       queryFn: (_argument: void, context) => sendRequest(context, "GET /me/export"),
+    }),
+    requestExport: build.mutation({
+      queryFn: (_argument: void, context) => sendRequest(context, "POST /me/export"),
+      onQueryStarted: (_argument, lifecycle) => storeResponse(lifecycle, storeExport),
     }),
     deleteMe: build.mutation({
       queryFn: (_argument: void, context) => sendRequest(context, "DELETE /me"),
@@ -36,3 +40,8 @@ export const meApi = api.injectEndpoints({
     }),
   }),
 });
+
+function storeExport(currentExport: Schemas["CurrentExport"]): AppThunk {
+  return (dispatch) =>
+    void dispatch(meApi.util.upsertQueryData("getExport", undefined, currentExport));
+}

@@ -11,6 +11,7 @@ import { createJsonStorage } from "../offline/jsonStorage";
 import { connectSocket } from "../realtime/connection";
 import type { AppStore } from "../store";
 import { observeState } from "../store/observeState";
+import { writeQueued } from "../store/outboxSlice";
 import { preferencesChanged } from "../store/preferencesSlice";
 import {
   credentialsLoaded,
@@ -20,6 +21,7 @@ import {
   type SignOutReason,
 } from "../store/sessionSlice";
 import { listSessionControllers } from "./sessionControllers";
+import { followAccountUiLanguage } from "./uiLanguage";
 
 const ME_STORAGE_NAME = "me";
 
@@ -39,6 +41,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
       storage: createJsonStorage(adapters.storage, me.id),
     };
     stopFunctions = [
+      followAccountUiLanguage(store),
       observeState(
         store,
         (state) => state.session.me,
@@ -103,8 +106,17 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
     },
     async signIn({ token, me }: Schemas["SignInResult"]) {
       await adapters.tokenStorage.writeToken(token);
-      store.dispatch(preferencesChanged({ uiLang: me.uiLang }));
+      const uiLang = store.getState().signIn.chosenUiLang ?? me.uiLang;
+      store.dispatch(preferencesChanged({ uiLang }));
       await startSession(token, me);
+      if (uiLang !== me.uiLang && store.getState().session.token === token) {
+        store.dispatch(writeQueued({ kind: "languages", languages: { uiLang } }));
+      }
+    },
+    /** Revokes a token that no session uses. If the server cannot be told, it expires unused. */
+    async revokeToken(token: string) {
+      const headers = { Authorization: `Bearer ${token}` };
+      await adapters.httpClient.delete("/auth/session", { headers }).catch(() => undefined);
     },
     /** Signs out on this phone even if the server cannot be told. */
     async signOut() {

@@ -12,6 +12,7 @@ import type { AppStore } from "../store";
 import { connectionChanged } from "../store/connectionSlice";
 import { observeState } from "../store/observeState";
 import { preferencesChanged } from "../store/preferencesSlice";
+import { signInChanged } from "../store/signInSlice";
 import type { SessionManager } from "./sessionManager";
 
 /** Restores the phone's preferences and session, and follows its language and network. */
@@ -31,6 +32,7 @@ export async function startApp(
       (state) => state.preferences,
       preferencesChanged,
     ),
+    await persistState({ store, storage }, "signIn", (state) => state.signIn, signInChanged),
     observeState(
       store,
       (state) => state.preferences.uiLang,

@@ -5,8 +5,9 @@ import type { UserSummary } from "../api/types";
 
 /** Words any thrown value or query error for the user, by its error code. */
 export function getErrorMessage(t: TFunction, error: unknown): string {
-  const code = toApiError(error)?.code;
-  return t(`errors.${code}`, { defaultValue: t("errors.unknown") });
+  const { code, details } = toApiError(error) ?? {};
+  const minutes = Math.ceil(Number(details?.retryAfterSeconds) / 60);
+  return t(`errors.${code}`, { minutes, defaultValue: t("errors.unknown") });
 }
 
 export function getUserName(

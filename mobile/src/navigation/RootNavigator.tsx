@@ -11,11 +11,13 @@ import { useAppSelector } from "../store/hooks";
 import { useTheme } from "../theme/useTheme";
 import { SignedOutNavigator } from "./SignedOutNavigator";
 import { SignedInNavigator } from "./SignedInNavigator";
+import { buildSignedOutState } from "./signedOutState";
 
 export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
   const { colors, isDark } = useTheme();
   const { restoreSession } = useSession();
   const status = useAppSelector((state) => state.session.status);
+  const signIn = useAppSelector((state) => state.signIn);
   const needsFamilyProfile = useAppSelector(
     (state) => state.session.me?.family?.displayName === null,
   );
@@ -43,6 +45,7 @@ export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
   return (
     <NavigationContainer
       key={status}
+      initialState={status === "signedOut" ? buildSignedOutState(signIn) : undefined}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, dark: isDark, colors: navigationColors }}
     >

@@ -18,6 +18,7 @@ import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
 import { ReferencesScreen } from "../screens/references/ReferencesScreen";
 import { ReportSentScreen } from "../screens/safety/ReportSentScreen";
 import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
+import { ExportScreen } from "../screens/settings/ExportScreen";
 import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
 import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
 import { useAppSelector, useMe } from "../store/hooks";
@@ -44,6 +45,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="References" component={ReferencesScreen} />
         <Stack.Screen name="FamilyProfile" component={FamilyProfileScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="UserDetail" component={UserDetailScreen} />
         <Stack.Screen name="ReportSent" component={ReportSentScreen} />

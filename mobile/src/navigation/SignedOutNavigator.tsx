@@ -6,6 +6,7 @@ import { CodeScreen } from "../screens/onboarding/CodeScreen";
 import { DeletionCodeScreen } from "../screens/onboarding/DeletionCodeScreen";
 import { DeletionRequestScreen } from "../screens/onboarding/DeletionRequestScreen";
 import { EmailScreen } from "../screens/onboarding/EmailScreen";
+import { ExistingAccountScreen } from "../screens/onboarding/ExistingAccountScreen";
 import { NoAccountScreen } from "../screens/onboarding/NoAccountScreen";
 import { SuspendedScreen } from "../screens/onboarding/SuspendedScreen";
 import { TermsScreen } from "../screens/onboarding/TermsScreen";
@@ -35,6 +36,7 @@ export function SignedOutNavigator({ signInFooter }: { signInFooter?: ReactNode 
           <Stack.Screen name="Email" component={EmailScreen} />
           <Stack.Screen name="Code" component={CodeScreen} />
           <Stack.Screen name="NoAccount" component={NoAccountScreen} />
+          <Stack.Screen name="ExistingAccount" component={ExistingAccountScreen} />
         </>
       )}
     </Stack.Navigator>

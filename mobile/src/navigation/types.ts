@@ -57,6 +57,7 @@ export type RootStackParamList = {
   Guide: { hireId: string };
   References: { userId: string; role: "family" | "helper"; name?: string };
   FamilyProfile: undefined;
+  Export: undefined;
   DeleteAccount: undefined;
   ReportSent: { targetId: string; targetName: string };
   UserDetail: { userId: string };

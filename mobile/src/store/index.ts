@@ -16,6 +16,7 @@ import { outboxSlice } from "./outboxSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { profileDraftSlice } from "./profileDraftSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
+import { signInSlice } from "./signInSlice";
 
 const combinedReducer = combineSlices(
   api,
@@ -27,6 +28,7 @@ const combinedReducer = combineSlices(
   preferencesSlice,
   profileDraftSlice,
   sessionSlice,
+  signInSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;
@@ -35,7 +37,7 @@ export type RootState = ReturnType<typeof combinedReducer>;
 function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
   const retainedState =
     state && sessionEnded.match(action)
-      ? { preferences: state.preferences, connection: state.connection }
+      ? { preferences: state.preferences, connection: state.connection, signIn: state.signIn }
       : state;
   return combinedReducer(retainedState, action);
 }

@@ -13,12 +13,11 @@ const googleClientId = Platform.select({
 
 export const accountAdapters: AccountAdapters = {
   googleSignIn: googleClientId ? createGoogleSignIn(googleClientId) : null,
-  async shareJsonFile(fileName, content) {
+  async shareArchive(fileName, url, headers) {
     // The receiving app may read the file after the sheet closes, so it stays until sign-out.
     const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(content);
-    await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    await shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive" });
   },
   async openWebPage(url) {
     await openBrowserAsync(url);

@@ -4,7 +4,7 @@ import { clearVideoCacheAsync } from "expo-video";
 
 // Where the camera, picker, image converter and printer write inside the cache directory.
 const MEDIA_DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator", "Print"];
-const MEDIA_FILE_PATTERN = /\.(mp4|mov|jpe?g|pdf|json)$/i;
+const MEDIA_FILE_PATTERN = /\.(mp4|mov|jpe?g|pdf|json|zip)$/i;
 
 export async function clearMediaCache(): Promise<void> {
   Paths.cache

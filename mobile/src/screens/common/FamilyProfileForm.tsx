@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { toApiError } from "../../adapters/apiErrors";
 import { meApi } from "../../api/me";
 import { Button } from "../../components/Button";
 import { DistrictField } from "../../components/DistrictField";
@@ -11,13 +12,18 @@ import { familyProfileSchema } from "../../domain/account";
 import { useMe } from "../../store/hooks";
 
 const NOTE_MIN_HEIGHT = 136;
+const NAME_ERROR_CODES = ["name_reserved", "name_has_contact_details"];
 
 type FamilyProfileForm = ReturnType<typeof useFamilyProfileForm>;
+
+function findNameErrorCode(error: unknown): string | undefined {
+  return NAME_ERROR_CODES.find((code) => code === toApiError(error)?.code);
+}
 
 export function useFamilyProfileForm() {
   const { family } = useMe();
   const [updateFamilyProfile, { error, isSuccess }] = meApi.useUpdateFamilyProfileMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(familyProfileSchema),
     defaultValues: {
       displayName: family?.displayName ?? "",
@@ -25,8 +31,13 @@ export function useFamilyProfileForm() {
       householdNote: family?.householdNote ?? "",
     },
   });
-  const submitForm = handleSubmit((values) => updateFamilyProfile(values));
-  return { control, submitForm, error, isSaved: isSuccess, isDirty: formState.isDirty };
+  const submitForm = handleSubmit(async (values) => {
+    const errorCode = findNameErrorCode((await updateFamilyProfile(values)).error);
+    if (!errorCode) return;
+    setError("displayName", { message: `errors.${errorCode}` }, { shouldFocus: true });
+  });
+  const formError = findNameErrorCode(error) ? undefined : error;
+  return { control, submitForm, error: formError, isSaved: isSuccess, isDirty: formState.isDirty };
 }
 
 export function FamilyProfileFields({ form }: { form: FamilyProfileForm }) {

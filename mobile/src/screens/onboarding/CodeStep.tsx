@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import type { CodePurpose } from "../../api/auth";
 import { Button } from "../../components/Button";
+import { useToast } from "../../components/Toast";
 import { CODE_LENGTH } from "../../domain/account";
+import type { SentCode } from "../../navigation/signedOutTypes";
 import { CodeField } from "./CodeField";
 import { FailureNotice } from "./FailureNotice";
 import { OnboardingStep } from "./OnboardingStep";
@@ -11,21 +13,26 @@ import { ResendButton } from "./ResendButton";
 import { useAttempt } from "./useAttempt";
 import { useRequestCode } from "./useAuthRequests";
 
+const FIELD_ERROR_CODES = ["invalid_code", "code_attempts_exhausted"];
+
 interface Props {
   purpose: CodePurpose;
-  email: string;
+  sentCode: SentCode;
   step?: "code";
+  onResent: (sentCode: SentCode) => void;
   onSubmit: (code: string) => Promise<void>;
 }
 
-/** Asks for the code that was sent to `email`. */
-export function CodeStep({ purpose, email, step, onSubmit }: Props) {
+/** Asks for the code that was sent. */
+export function CodeStep({ purpose, sentCode, step, onResent, onSubmit }: Props) {
   const { t } = useTranslation();
+  const showToast = useToast();
+  const { email, sentTimeMs, isNew } = sentCode;
   const requestCode = useRequestCode(purpose);
   const { runAttempt, isPending, failure, clearFailure } = useAttempt();
   const [code, setCode] = useState("");
   const isDeletion = purpose === "deletion";
-  const isCodeWrong = failure?.error?.code === "invalid_code";
+  const fieldError = FIELD_ERROR_CODES.find((errorCode) => errorCode === failure?.error?.code);
   const submitCode = (fullCode: string) => runAttempt(() => onSubmit(fullCode));
 
   function changeCode(newCode: string) {
@@ -36,11 +43,20 @@ export function CodeStep({ purpose, email, step, onSubmit }: Props) {
     if (newCode.length === CODE_LENGTH && !isDeletion) void submitCode(newCode);
   }
 
+  async function resendCode() {
+    const latestCode = await requestCode(email);
+    onResent(latestCode);
+    if (!latestCode.isNew) return;
+    setCode("");
+    clearFailure();
+    showToast(t("code.resent"));
+  }
+
   return (
     <OnboardingStep
       step={step}
       title={t("code.title")}
-      message={t("code.message", { email })}
+      message={t(isNew ? "code.message" : "code.earlierMessage", { email })}
       footer={
         <Button
           size="large"
@@ -55,12 +71,12 @@ export function CodeStep({ purpose, email, step, onSubmit }: Props) {
       <CodeField
         label={t("code.label")}
         hint={t("code.hint")}
-        error={isCodeWrong ? "errors.invalid_code" : undefined}
+        error={fieldError && `errors.${fieldError}`}
         value={code}
         onChange={changeCode}
       />
-      {!isCodeWrong && <FailureNotice failure={failure} />}
-      <ResendButton onResend={() => requestCode(email)} />
+      {!fieldError && <FailureNotice failure={failure} />}
+      <ResendButton sentTimeMs={sentTimeMs} onResend={resendCode} />
     </OnboardingStep>
   );
 }

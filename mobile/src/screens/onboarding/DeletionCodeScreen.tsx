@@ -5,14 +5,14 @@ import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { createJsonStorage } from "../../offline/jsonStorage";
 import { CodeStep } from "./CodeStep";
 
-export function DeletionCodeScreen({ route }: SignedOutScreenProps<"DeletionCode">) {
-  const { email } = route.params;
+export function DeletionCodeScreen({ navigation, route }: SignedOutScreenProps<"DeletionCode">) {
+  const { sentCode } = route.params;
   const { storage } = useAdapters();
   const { endSession } = useSession();
   const [confirmDeletion] = authApi.useConfirmDeletionMutation();
 
   async function deleteAccount(code: string) {
-    const { userId } = await confirmDeletion({ email, code }).unwrap();
+    const { userId } = await confirmDeletion({ email: sentCode.email, code }).unwrap();
     if (userId) {
       // The forced sign-out kept this user's outbox and drafts.
       const userStorage = createJsonStorage(storage, userId);
@@ -21,5 +21,12 @@ export function DeletionCodeScreen({ route }: SignedOutScreenProps<"DeletionCode
     await endSession("deleted");
   }
 
-  return <CodeStep purpose="deletion" email={email} onSubmit={deleteAccount} />;
+  return (
+    <CodeStep
+      purpose="deletion"
+      sentCode={sentCode}
+      onResent={(newCode) => navigation.setParams({ sentCode: newCode })}
+      onSubmit={deleteAccount}
+    />
+  );
 }

@@ -11,7 +11,7 @@ export function DeletionRequestScreen({ navigation }: SignedOutScreenProps<"Dele
       purpose="deletion"
       title={t("deletion.title")}
       message={t("deletion.byCode")}
-      onCodeSent={(email) => navigation.navigate("DeletionCode", { email })}
+      onCodeSent={(sentCode) => navigation.navigate("DeletionCode", { sentCode })}
     >
       <DeletionEffects hasSubscriptionWarning />
     </EmailStep>

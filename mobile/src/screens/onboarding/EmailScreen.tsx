@@ -16,14 +16,15 @@ import { useSignIn } from "./useAuthRequests";
 export function EmailScreen({ navigation, route }: SignedOutScreenProps<"Email">) {
   const { t } = useTranslation();
   const { googleSignIn } = useAdapters();
-  const { signUp } = route.params;
+  const { email, signUp } = route.params;
   return (
     <EmailStep
       purpose="signIn"
       step={signUp && "email"}
       title={t(signUp ? "signIn.signUpTitle" : "signIn.title")}
       message={t("signIn.message")}
-      onCodeSent={(email) => navigation.navigate("Code", { email, signUp })}
+      initialEmail={email}
+      onCodeSent={(sentCode) => navigation.navigate("Code", { sentCode, signUp })}
     >
       {googleSignIn && <GoogleOption googleSignIn={googleSignIn} signUp={signUp} />}
     </EmailStep>

@@ -8,6 +8,7 @@ import type { CodePurpose } from "../../api/auth";
 import { Button } from "../../components/Button";
 import { FormTextField } from "../../components/TextField";
 import { emailFormSchema } from "../../domain/account";
+import type { SentCode } from "../../navigation/signedOutTypes";
 import { FailureNotice } from "./FailureNotice";
 import { OnboardingStep } from "./OnboardingStep";
 import { useAttempt } from "./useAttempt";
@@ -15,24 +16,30 @@ import { useRequestCode } from "./useAuthRequests";
 
 interface Props extends Pick<ComponentProps<typeof OnboardingStep>, "title" | "message" | "step"> {
   purpose: CodePurpose;
-  onCodeSent: (email: string) => void;
+  initialEmail?: string;
+  onCodeSent: (sentCode: SentCode) => void;
   children?: ReactNode;
 }
 
 /** Asks for an email address and sends a code to it. */
-export function EmailStep({ purpose, onCodeSent, children, ...stepProps }: Props) {
+export function EmailStep({
+  purpose,
+  initialEmail = "",
+  onCodeSent,
+  children,
+  ...stepProps
+}: Props) {
   const { t } = useTranslation();
   const requestCode = useRequestCode(purpose);
   const { runAttempt, isPending, failure } = useAttempt();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: "" },
+    defaultValues: { email: initialEmail },
   });
 
   async function sendCode({ email }: { email: string }) {
     try {
-      await requestCode(email);
-      onCodeSent(email);
+      onCodeSent(await requestCode(email));
     } catch (error) {
       if (toApiError(error)?.status !== 422) throw error;
       setError("email", { message: "validation.email" });

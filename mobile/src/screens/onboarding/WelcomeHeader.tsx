@@ -7,7 +7,8 @@ import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { LANGUAGE_AUTONYMS } from "../../domain/languages";
-import { useAppSelector } from "../../store/hooks";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { signInChanged } from "../../store/signInSlice";
 import { contentColumn, radii, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { AppLogo } from "../common/AppLogo";
@@ -17,6 +18,7 @@ import { UiLanguageSheet } from "../common/UiLanguageSheet";
 export function WelcomeHeader() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const dispatch = useAppDispatch();
   const autonym = useAppSelector((state) => LANGUAGE_AUTONYMS[state.preferences.uiLang]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -37,7 +39,11 @@ export function WelcomeHeader() {
           <Icon name="chevron-down" size={16} />
         </Row>
       </Touchable>
-      <UiLanguageSheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <UiLanguageSheet
+        isVisible={isSheetOpen}
+        onChange={(chosenUiLang) => dispatch(signInChanged({ chosenUiLang }))}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </Row>
   );
 }

@@ -3,16 +3,21 @@ import { useNavigation } from "@react-navigation/native";
 import { toApiError } from "../../adapters/apiErrors";
 import { authApi, type CodePurpose, type Credentials } from "../../api/auth";
 import { useSession } from "../../auth/useSession";
-import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
+import { RESEND_INTERVAL_SECONDS } from "../../domain/account";
+import type { SentCode, SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppSelector } from "../../store/hooks";
 
-/** Returns a function that resolves once a valid code has been sent to `email`. */
+/** Returns a function that resolves once `email` has a valid code, new or sent a moment ago. */
 export function useRequestCode(purpose: CodePurpose) {
   const uiLang = useAppSelector((state) => state.preferences.uiLang);
   const [requestCode] = authApi.useRequestCodeMutation();
-  return async (email: string) => {
+  return async (email: string): Promise<SentCode> => {
     const { error } = await requestCode({ purpose, email, uiLang });
-    if (error && error.code !== "resend_too_soon") throw error;
+    if (!error) return { email, sentTimeMs: Date.now(), isNew: true };
+    if (error.code !== "resend_too_soon") throw error;
+    const remainingSeconds = Number(toApiError(error)?.details.retryAfterSeconds);
+    const ageMs = (RESEND_INTERVAL_SECONDS - remainingSeconds) * 1000;
+    return { email, sentTimeMs: Date.now() - ageMs, isNew: false };
   };
 }
 
@@ -25,16 +30,21 @@ export function useSignIn() {
 
   return async (credentials: Credentials) => {
     const { data, error } = await createSession(credentials);
-    if (data) return signIn(data);
+    const signUp = credentials.signUp ?? undefined;
+    if (data) {
+      if (!signUp || signUp.role === data.me.role) return signIn(data);
+      // The code is used, so the stack leaves out its screen.
+      return navigation.reset({
+        routes: [
+          { name: "Welcome" },
+          { name: "ExistingAccount", params: { result: data, signUp } },
+        ],
+      });
+    }
     if (error.code === "sign_up_required") return navigation.navigate("NoAccount", { credentials });
     if (error.code !== "email_confirmation_required" || !("idToken" in credentials)) throw error;
 
-    const email = String(toApiError(error)?.details.email);
-    await requestCode(email);
-    navigation.navigate("Code", {
-      email,
-      signUp: credentials.signUp ?? undefined,
-      googleIdToken: credentials.idToken,
-    });
+    const sentCode = await requestCode(String(toApiError(error)?.details.email));
+    navigation.navigate("Code", { sentCode, signUp, googleIdToken: credentials.idToken });
   };
 }

@@ -52,7 +52,7 @@ export function createFakeAdapters() {
     clearMediaCache: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),
     googleSignIn: { requestIdToken: jest.fn(async (): Promise<string | null> => "id-token") },
-    shareJsonFile: jest.fn(async (_fileName: string, _content: string) => undefined),
+    shareArchive: jest.fn(async (_fileName: string, _url: string, _headers: object) => undefined),
     openWebPage: jest.fn(async (_url: string) => undefined),
     readAssetBase64: jest.fn(async (_assetId: number) => "Zm9udA=="),
     sharePdf: jest.fn(async (_fileName: string, _html: string) => undefined),

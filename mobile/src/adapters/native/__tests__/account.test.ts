@@ -1,4 +1,5 @@
 import { AuthRequest, exchangeCodeAsync } from "expo-auth-session";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { openBrowserAsync } from "expo-web-browser";
 
@@ -6,7 +7,6 @@ import { accountAdapters } from "../account";
 import { createGoogleSignIn } from "../googleSignIn";
 
 const mockPrompt = jest.fn();
-const mockWrite = jest.fn();
 
 jest.mock("expo-application", () => ({ applicationId: "app.waijai" }));
 jest.mock("expo-auth-session", () => ({
@@ -17,11 +17,10 @@ jest.mock("expo-auth-session", () => ({
 jest.mock("expo-auth-session/providers/google", () => ({ discovery: {} }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
-  File: jest.fn((directory, name) => ({
-    uri: `${directory}/${name}`,
-    create: jest.fn(),
-    write: mockWrite,
-  })),
+  File: Object.assign(
+    jest.fn((directory, name) => ({ uri: `${directory}/${name}` })),
+    { downloadFileAsync: jest.fn() },
+  ),
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
@@ -69,13 +68,19 @@ test("a token response without an ID token rejects", async () => {
   await expect(googleSignIn.requestIdToken()).rejects.toThrow("id_token");
 });
 
-test("a JSON file is written to the cache and shared", async () => {
-  await accountAdapters.shareJsonFile("data.json", "{}");
+test("an archive is downloaded to the cache and shared", async () => {
+  const headers = { Authorization: "Bearer token" };
 
-  expect(mockWrite).toHaveBeenCalledWith("{}");
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/data.json", {
-    mimeType: "application/json",
-    UTI: "public.json",
+  await accountAdapters.shareArchive("data.zip", "https://example.com/archive", headers);
+
+  expect(File.downloadFileAsync).toHaveBeenCalledWith(
+    "https://example.com/archive",
+    { uri: "file:///cache/data.zip" },
+    { headers, idempotent: true },
+  );
+  expect(shareAsync).toHaveBeenCalledWith("file:///cache/data.zip", {
+    mimeType: "application/zip",
+    UTI: "public.zip-archive",
   });
 });
 

@@ -8,7 +8,7 @@ const onResend = jest.fn(async () => undefined);
 
 beforeEach(() => {
   jest.useFakeTimers();
-  render(<ResendButton onResend={onResend} />);
+  render(<ResendButton sentTimeMs={Date.now()} onResend={onResend} />);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -26,11 +26,18 @@ test("the countdown includes time spent in the background", () => {
   expect(screen.getByRole("button", { name: "Send a new code" })).toBeEnabled();
 });
 
-test("a resend restarts the countdown", async () => {
+test("a press after the countdown resends", async () => {
   act(() => jest.advanceTimersByTime(30_000));
 
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Send a new code" })));
 
   expect(onResend).toHaveBeenCalledTimes(1);
+});
+
+test("a newer code restarts the countdown", () => {
+  act(() => jest.advanceTimersByTime(90_000));
+
+  screen.rerender(<ResendButton sentTimeMs={Date.now()} onResend={onResend} />);
+
   expect(screen.getByRole("button", { name: "New code in 0:30" })).toBeDisabled();
 });

@@ -71,20 +71,53 @@ test("an email that the server refuses is marked in its field", async () => {
   expect(await screen.findByText(/Enter an email address like/)).toBeOnTheScreen();
 });
 
-test("resend_too_soon still opens the code field", async () => {
-  refuseRoute("POST /auth/email/request", 429, "resend_too_soon");
+describe("a request that sends no code, because one was just sent", () => {
+  async function submitWithRetryDelay(retryAfterSeconds: number) {
+    refuseRoute("POST /auth/email/request", 429, "resend_too_soon", { retryAfterSeconds });
+    await submitEmail();
+  }
 
-  await submitEmail();
+  test("asks for the earlier code", async () => {
+    await submitWithRetryDelay(20);
 
-  expect(await screen.findByLabelText("6-digit code")).toBeOnTheScreen();
+    expect(
+      await screen.findByText(`Use the code that we already sent to ${EMAIL}`),
+    ).toBeOnTheScreen();
+  });
+
+  test("is not announced as a new code after a resend", async () => {
+    await submitWithRetryDelay(0);
+
+    await pressButton("Send a new code");
+
+    expect(screen.queryByText("We sent a new code.")).toBeNull();
+  });
+
+  test("can be followed by a new code", async () => {
+    await submitWithRetryDelay(0);
+    adapters.server.setHandler("POST /auth/email/request", "");
+
+    await pressButton("Send a new code");
+
+    expect(await screen.findByText("We sent a new code.")).toBeOnTheScreen();
+  });
 });
 
-test("a rate-limited code request offers no retry", async () => {
-  refuseRoute("POST /auth/email/request", 429, "too_many_requests");
+test("a code without attempts left is not called wrong", async () => {
+  refuseRoute("POST /auth/email/verify", 401, "code_attempts_exhausted");
+  await submitEmail();
+
+  await typeCode("042917");
+
+  expect(await screen.findByText(/^That code was tried too many times/)).toBeOnTheScreen();
+});
+
+test("a rate-limited code request states the delay and offers no retry", async () => {
+  refuseRoute("POST /auth/email/request", 429, "too_many_codes", { retryAfterSeconds: 3290 });
 
   await submitEmail();
 
-  await screen.findByText("Too many tries. Wait a little and try again.");
+  await screen.findByText("No code was sent: you asked for too many. Try again in 55 min.");
   expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
 });
 

@@ -90,6 +90,102 @@ describe("a sign-in that finds no account", () => {
   });
 });
 
+async function openHelperCodeScreen() {
+  await pressControl("radio", /I’m looking for work/);
+  await pressButton("Continue");
+  await pressButton("Continue");
+  await pressButton("Agree and continue");
+  await typeText("Email address", "anna@example.com");
+  await pressButton("Email me a code");
+}
+
+describe("a restart on the code screen", () => {
+  beforeEach(async () => {
+    await renderApp(adapters);
+    await openHelperCodeScreen();
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  async function restartApp() {
+    screen.unmount();
+    await renderApp(adapters);
+  }
+
+  test("keeps the address, the role and the accepted terms", async () => {
+    await restartApp();
+
+    await typeText("6-digit code", "042917");
+
+    expect(getVerifyBody()).toMatchObject({
+      email: "anna@example.com",
+      signUp: { role: "helper", hasAcceptedTerms: true },
+    });
+  });
+
+  test("leads back to the typed address", async () => {
+    await restartApp();
+
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Email address")).toHaveDisplayValue("anna@example.com");
+  });
+
+  test("opens Welcome if the user had left that screen", async () => {
+    await pressButton("Back");
+
+    await restartApp();
+
+    expect(
+      await screen.findByRole("button", { name: "I already have an account" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("opens Welcome two hours later", async () => {
+    const laterTimeMs = Date.now() + 2 * 3_600_000;
+    jest.spyOn(Date, "now").mockReturnValue(laterTimeMs);
+
+    await restartApp();
+
+    expect(
+      await screen.findByRole("button", { name: "I already have an account" }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("a helper's sign-up with a family's address", () => {
+  beforeEach(async () => {
+    adapters.server.setHandler(VERIFY_ROUTE, { token: "token", me: buildFamily() });
+    await renderApp(adapters);
+    await openHelperCodeScreen();
+    await typeText("6-digit code", "042917");
+  });
+
+  test("is explained before any sign-in", async () => {
+    expect(await screen.findByText("This email already has an account")).toBeOnTheScreen();
+    expect(await adapters.tokenStorage.readToken()).toBeNull();
+  });
+
+  test("can open the family's account", async () => {
+    await pressButton("Open this account");
+
+    expect(await screen.findByRole("tab", { name: "Discover" })).toBeOnTheScreen();
+    expect(adapters.server.getRequests("DELETE /auth/session")).toEqual([]);
+  });
+
+  test("can continue with another address", async () => {
+    await pressButton("Use another email");
+
+    expect(await screen.findByText("What’s your email?")).toBeOnTheScreen();
+  });
+
+  test("revokes the unused session when the user leaves", async () => {
+    await pressButton("Use another email");
+
+    expect(adapters.server.getRequests("DELETE /auth/session")).toHaveLength(1);
+  });
+});
+
 test("a new family reaches the tabs after saving its name", async () => {
   adapters.server.setHandler("PUT /me/family-profile", buildFamily());
   await renderApp(adapters, buildFamily({ displayName: null }));

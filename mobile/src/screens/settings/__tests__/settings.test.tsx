@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { createJsonStorage } from "../../../offline/jsonStorage";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
+import { createRefusal } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
@@ -82,7 +83,7 @@ test("sign-out warns about unsent writes", async () => {
 
   await pressButton("Sign out");
 
-  expect(await screen.findByText(/^1 message or task update is not sent/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 message or change is not sent/)).toBeOnTheScreen();
 });
 
 test("a failed profile save keeps the typed name", async () => {
@@ -130,21 +131,18 @@ test("a saved profile returns to the settings", async () => {
   expect(await screen.findByText("Language and display")).toBeOnTheScreen();
 });
 
-test("the export is shared as a JSON file", async () => {
-  const { server, shareJsonFile } = await openSettings();
-  server.setHandler("GET /me/export", { messages: [] });
+test.each([
+  ["name_reserved", "Choose another name. This one could be mistaken for a Waijai label."],
+  ["name_has_contact_details", "Leave phone numbers, links and chat ids out of your name."],
+])("a name refused as %s is marked in its field", async (code, message) => {
+  const { server } = await openSettings();
+  server.setHandler("PUT /me/family-profile", () => Promise.reject(createRefusal(422, code)));
+  await pressButton("Family profile");
 
-  await pressButton("Export my data");
+  await pressButton("Save");
 
-  expect(shareJsonFile).toHaveBeenCalledWith("waijai-data.json", '{\n  "messages": []\n}');
-});
-
-test("a failed export shows the error", async () => {
-  await openSettings();
-
-  await pressButton("Export my data");
-
-  expect(await screen.findByText(/We can’t reach Waijai/)).toBeOnTheScreen();
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.queryByText("A first name or nickname is enough.")).toBeNull();
 });
 
 test("a new chat language is sent to the server", async () => {

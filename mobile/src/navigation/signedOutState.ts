@@ -1,0 +1,22 @@
+import type { InitialState } from "@react-navigation/native";
+
+import type { RootState } from "../store";
+
+// Longer than a code lasts, since the restored screen can send a new one.
+const MAX_CODE_REQUEST_AGE_MS = 60 * 60 * 1000;
+
+/** Returns the stack that reopens the code screen if the app closed on it, otherwise undefined. */
+export function buildSignedOutState({
+  codeRequest,
+}: RootState["signIn"]): InitialState | undefined {
+  if (!codeRequest || Date.now() - codeRequest.sentTimeMs > MAX_CODE_REQUEST_AGE_MS)
+    return undefined;
+  const { email, signUp, sentTimeMs } = codeRequest;
+  return {
+    routes: [
+      { name: "Welcome" },
+      { name: "Email", params: { email, signUp } },
+      { name: "Code", params: { sentCode: { email, sentTimeMs, isNew: false }, signUp } },
+    ],
+  };
+}

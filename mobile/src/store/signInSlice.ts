@@ -1,0 +1,32 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { SignUp } from "../api/auth";
+import type { UiLanguage } from "../api/types";
+import { sessionEnded, sessionStarted } from "./sessionSlice";
+
+/** What the user has entered before signing in. It is stored, so that it survives a restart. */
+interface SignInState {
+  /** Set while the code screen is open. */
+  codeRequest: { email: string; signUp?: SignUp; sentTimeMs: number } | null;
+  /** A language chosen while signed out. It replaces the account's at sign-in. */
+  chosenUiLang: UiLanguage | null;
+}
+
+const initialState: SignInState = { codeRequest: null, chosenUiLang: null };
+
+export const signInSlice = createSlice({
+  name: "signIn",
+  initialState,
+  reducers: {
+    signInChanged(state, { payload }: PayloadAction<Partial<SignInState>>) {
+      Object.assign(state, payload);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionStarted, () => initialState)
+      // A launch without a token also ends the session, with no reason.
+      .addCase(sessionEnded, (state, { payload: reason }) => (reason ? initialState : state)),
+});
+
+export const { signInChanged } = signInSlice.actions;
