@@ -17,6 +17,7 @@ const APP_LAYERS = [
 ];
 const TEST_FILES = ["**/__tests__/**", "**/test-utils/**"];
 const TEXT_PROP_PATTERN = "/^(title|subtitle|message|placeholder|hint|description|.*[lL]abel)$/";
+const CACHE_WRITE_MESSAGE = "The endpoint writes and invalidates the cache, not a screen.";
 
 const layerConfigs = APP_LAYERS.map((directories, index) => {
   const higherLayers = APP_LAYERS.slice(0, index).flat();
@@ -84,6 +85,22 @@ module.exports = defineConfig([
           selector: `${parent} > Literal.value[value=/^[A-Z]|[a-z] [a-z]/]`,
           message: "Text that users see comes from the catalogues.",
         })),
+      ],
+    },
+  },
+  {
+    files: ["mobile/src/screens/**", "mobile/src/navigation/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "/api/(client|tags)$", message: CACHE_WRITE_MESSAGE }] },
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...["invalidateTags", "updateQueryData", "upsertQueryData", "upsertQueryEntries"].map(
+          (property) => ({ property, message: CACHE_WRITE_MESSAGE }),
+        ),
       ],
     },
   },

@@ -15,6 +15,7 @@ logger = logging.getLogger(__name__)
 
 CALLBACKS_KEY = "after_commit_callbacks"
 IS_COMMITTED_KEY = "is_committed"
+FAMILIES_ROOM = "families"
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
@@ -25,8 +26,8 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     session.info.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
-def publish_event(room_id: UUID, server_event: ServerEvent) -> None:
-    """Send to `room_id`: a user id reaches all of that user's devices, a session id one."""
+def publish_event(room_id: UUID | str, server_event: ServerEvent) -> None:
+    """Send to `room_id`: a user id (all of the user's devices), a session id or FAMILIES_ROOM."""
     payload = server_event.model_dump(mode="json")
     run_after_commit(lambda: socketio.emit(server_event.event_name, payload, to=str(room_id)))
 

@@ -1,4 +1,4 @@
-import { openTab, pressButton, pressExactButton } from "../support/navigation";
+import { getVisibleText, openTab, pressButton, pressExactButton } from "../support/navigation";
 import { EMPTY_PAGE, type Scenario, type ScenarioContext } from "../support/scenarios";
 
 const dismissHint = (context: ScenarioContext) =>
@@ -58,12 +58,31 @@ const familyScenarios: Omit<Scenario, "role">[] = [
     open: openTopTen,
     request: { path: /^\/recommendations$/, emptyBody: { items: [], referencePost: null } },
   },
+  {
+    name: "feed-top-ten-no-match",
+    user: "emma",
+    async open(context) {
+      await openTopTen(context);
+      await applySalaryFilter(context, "900000", "950000");
+    },
+  },
   { name: "feed-top-ten-paywalled", user: "wei", open: openTopTen },
   {
     name: "feed-profile-detail",
     user: "claire",
     open: openShortlistedProfile,
     request: { path: /^\/profile-views\// },
+  },
+  {
+    name: "feed-profile-detail-saved",
+    user: "emma",
+    async open(context) {
+      const { page, t } = context;
+      await openShortlistedProfile(context);
+      await page.getByRole("heading", { name: t("helperProfile.languages") }).waitFor();
+      await page.context().setOffline(true);
+      await getVisibleText(page, t("states.offlineTitle")).last().waitFor();
+    },
   },
   {
     name: "feed-profile-detail-scrolled",

@@ -15,8 +15,11 @@ import { getVisibleText, openTab, pressExactButton } from "../support/navigation
 async function openFeed(openApp: OpenApp, names: string[], familyOptions = {}) {
   const salaryThb = createUniqueSalary();
   // The most recently approved helper leads the feed.
+  const helpers = [];
   for (const displayName of names.toReversed()) {
-    await createHelper({ displayName, salaryThb, experienceYears: 0, district: "1050" });
+    helpers.unshift(
+      await createHelper({ displayName, salaryThb, experienceYears: 0, district: "1050" }),
+    );
   }
   const family = await createFamily(familyOptions);
   const page = await openApp(family, {
@@ -24,7 +27,7 @@ async function openFeed(openApp: OpenApp, names: string[], familyOptions = {}) {
     reducedMotion: "no-preference",
   });
   await expectCurrentCard(page, names[0]!);
-  return { page, family };
+  return { page, family, helpers };
 }
 
 function expectCurrentCard(page: Page, name: string) {
@@ -118,6 +121,42 @@ test("undo takes the last like off the shortlist and shows the helper again", as
 
   await expectCurrentCard(page, "Anong");
   await expect.poll(fetchShortlist).toMatchObject({ totalCount: 0 });
+});
+
+test("a like on a stalled connection reaches the shortlist after a restart", async ({
+  openApp,
+}) => {
+  const { page, family } = await openFeed(openApp, ["Anong", "Boon"]);
+  await page.route("**/swipes/*", () => undefined, { times: 1 });
+  await pressExactButton({ page }, "Like");
+  await expectCurrentCard(page, "Boon");
+
+  await page.reload();
+
+  await expect.poll(() => callApi(family, "GET", "/shortlist")).toMatchObject({ totalCount: 1 });
+});
+
+test("a helper who pauses her listing leaves the open feed", async ({ openApp }) => {
+  const { page, helpers } = await openFeed(openApp, ["Anong", "Boon"]);
+
+  await callApi(helpers[0]!, "PUT", "/me/helper-profile/pause", { isPaused: true });
+
+  await expectCurrentCard(page, "Boon");
+});
+
+test("taking back a like on Profile Detail keeps the helper in the feed", async ({ openApp }) => {
+  const { page, family } = await openFeed(openApp, ["Anong", "Boon"]);
+  const fetchShortlist = () => callApi(family, "GET", "/shortlist");
+  await pressExactButton({ page }, "Open profile");
+  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+  await pressExactButton({ page }, "Like");
+  await expect.poll(fetchShortlist).toMatchObject({ totalCount: 1 });
+
+  await pressExactButton({ page }, "Liked");
+  await expect.poll(fetchShortlist).toMatchObject({ totalCount: 0 });
+  await pressExactButton({ page }, "Back");
+
+  await expectCurrentCard(page, "Anong");
 });
 
 test("the empty feed shows passed helpers again", async ({ openApp }) => {

@@ -1,10 +1,11 @@
 """A helper as families see her. No schema here has a birth year, an email or a document."""
 
 from datetime import date, datetime
+from typing import ClassVar
 from uuid import UUID
 
 from waijai.enums import Language, LiveIn, RoleType, Skill
-from waijai.schemas.base import Schema
+from waijai.schemas.base import Schema, ServerEvent
 
 
 class HelperCard(Schema):
@@ -41,3 +42,11 @@ class HelperDetail(HelperCard):
 class ProfileViewResponse(Schema):
     helper: HelperDetail
     is_liked: bool
+
+
+class HelperUpdatedEvent(ServerEvent):
+    """A listing changed or ended. Every family receives it, so it carries only the id."""
+
+    event_name: ClassVar[str] = "helper.updated"
+
+    helper_id: UUID

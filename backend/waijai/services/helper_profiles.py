@@ -30,6 +30,7 @@ from waijai.services.helper_submissions import (
     find_approved_submission,
     find_current_submission,
 )
+from waijai.services.listing_events import publish_listing_change
 from waijai.services.media_uploads import lock_own_file
 
 MIN_WORKING_AGE = 14
@@ -72,12 +73,15 @@ def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
     profile.review_note_translations = {}
     profile.version += 1
     erase_superseded_files(profile)
+    publish_listing_change(user.id)
     return _commit_profile(profile)
 
 
 def set_profile_paused(user: User, is_paused: bool) -> OwnHelperProfile:
     profile = _lock_profile(user)
-    profile.is_paused = is_paused
+    if profile.is_paused != is_paused:
+        profile.is_paused = is_paused
+        publish_listing_change(user.id)
     return _commit_profile(profile)
 
 

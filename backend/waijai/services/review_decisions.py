@@ -23,6 +23,7 @@ from waijai.services.helper_submissions import (
     find_approved_submission,
     find_current_submission,
 )
+from waijai.services.listing_events import publish_listing_change
 from waijai.services.notifications import create_notification
 from waijai.services.profile_reviews import OLDEST_STATEMENT, QUEUED_CONDITION
 
@@ -61,6 +62,7 @@ def approve_submission(
     db.session.execute(delete(FailedBackgroundCheck).filter_by(user_id=profile.user_id))
     erase_superseded_files(profile)
     create_notification(profile.user_id, "profile_approved", data={"outcome": outcome})
+    publish_listing_change(profile.user_id)
     record_audit_entry(admin, "profile_approved", profile.user_id)
     return _commit_decision()
 

@@ -6,6 +6,7 @@ from waijai.services.audit import record_audit_entry
 from waijai.services.calls import end_user_calls
 from waijai.services.hires import publish_hire_updates
 from waijai.services.interviews import cancel_user_interviews, notify_of_cancellation
+from waijai.services.listing_events import publish_listing_change
 from waijai.services.notifications import create_notification
 from waijai.services.sessions import disconnect_user
 
@@ -30,6 +31,7 @@ def suspend_user(user: User, admin: User | None) -> None:
         user.status = "suspended"
         user.is_status_mail_due = True
         publish_hire_updates(user.id)
+        publish_listing_change(user.id)
         end_user_calls(user.id)
         disconnect_user(user.id)
 
@@ -42,4 +44,5 @@ def lift_suspension(user: User, admin: User | None) -> None:
         user.status = "active"
         user.is_status_mail_due = True
         publish_hire_updates(user.id)
+        publish_listing_change(user.id)
         create_notification(user.id, "reinstated")

@@ -7,6 +7,7 @@ from flask_socketio import join_room
 from waijai.api.authorization import ALL_ROLES, read_bearer_token
 from waijai.api.error_handlers import build_error_reply
 from waijai.api.request_logging import log_request, start_request
+from waijai.events import FAMILIES_ROOM
 from waijai.extensions import db, socketio
 from waijai.services.sessions import authenticate_token
 from waijai.sockets.revocation import unwatch_socket, watch_socket
@@ -21,6 +22,8 @@ def connect_socket(auth: Any = None) -> None:
         auth_session = authenticate_token(token, ALL_ROLES)
         join_room(str(auth_session.user_id))
         join_room(str(auth_session.id))
+        if auth_session.user.role == "family":
+            join_room(FAMILIES_ROOM)
         # A revocation that closed these rooms before the socket joined them has committed by now.
         db.session.expire_all()
         authenticate_token(token, ALL_ROLES)

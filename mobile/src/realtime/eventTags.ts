@@ -16,6 +16,10 @@ const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonl
     "call.signal": null,
     "chat.updated": ({ chatId }) => getChatTags(chatId),
     "guide.updated": ({ hireId }) => [{ type: "Guide", id: hireId }],
+    "helper.updated": ({ helperId }) => [
+      { type: "Helper", id: helperId },
+      { type: "HelperCard", id: helperId },
+    ],
     "hire.updated": ({ hireId }) => [
       "Hires",
       { type: "Tasks", id: hireId },

@@ -1,5 +1,6 @@
 import { AppState, type AppStateStatus } from "react-native";
 
+import type { ClientEventReplies } from "../adapters/platform";
 import type { CallRecord, CallSignal } from "../calls/callState";
 import { type CallCommand, callCommandIssued, callRequested, selectCall } from "../store/callSlice";
 import { createFakeAdapters, type FakeAdapters } from "./fakes";
@@ -98,7 +99,7 @@ export async function startPhone() {
       await phone.receiveInvite();
       await phone.issueCommand("answerWithVideo");
     },
-    refuseEvent(eventName: string, status: number, code: string) {
+    refuseEvent(eventName: keyof ClientEventReplies, status: number, code: string) {
       server.setHandler(eventName, () => Promise.reject(createRefusal(status, code)));
     },
     async connectAsCaller() {

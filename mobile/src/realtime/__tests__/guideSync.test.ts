@@ -1,4 +1,5 @@
 import { guidesApi } from "../../api/guides";
+import { translationsApi } from "../../api/translations";
 import { createRefusal } from "../../test-utils/fakes/server";
 import { buildHire, buildPage, createHireAdapters, setUpMondayClock } from "../../test-utils/hires";
 import { startSession } from "../../test-utils/startSession";
@@ -80,4 +81,28 @@ test("the guide is stored again after an unblock", async () => {
 
   expect(guidesApi.endpoints.getGuide.select("hire-1")(store.getState()).data).toEqual(GUIDE);
   stopApp();
+});
+
+test("a translation fetched by a retry is available after a restart without a network", async () => {
+  const adapters = createHireAdapters();
+  const entry = { id: "entry-1", allergies: "Peanuts", allergiesTranslations: {} };
+  adapters.server.setHandler(GUIDE_ROUTE, { entries: [entry] });
+  adapters.server.setHandler("POST /translations", { language: "th", text: "ถั่วลิสง" });
+  const { store, stopApp } = await startSession(adapters, buildHelper());
+  await jest.advanceTimersByTimeAsync(100);
+  store.dispatch(
+    translationsApi.endpoints.getTranslation.initiate({
+      source: "guide_allergies",
+      id: "entry-1",
+      text: "Peanuts",
+      language: "th",
+    }),
+  );
+  await jest.advanceTimersByTimeAsync(100);
+  stopApp();
+  failRoutes(adapters, "GET /hires", GUIDE_ROUTE);
+
+  const guide = await runSession(adapters);
+
+  expect(guide.entries[0].allergiesTranslations).toEqual({ th: "ถั่วลิสง" });
 });

@@ -56,15 +56,13 @@ export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters 
         ))}
       </Row>
       <Row>
-        {view === "forYou" && (
-          <IconButton
-            variant={isOverVideo ? "media" : "neutral"}
-            icon="options-outline"
-            label={t("common.filters")}
-            badgeCount={countFilters(filters)}
-            onPress={onOpenFilters}
-          />
-        )}
+        <IconButton
+          variant={isOverVideo ? "media" : "neutral"}
+          icon="options-outline"
+          label={t("common.filters")}
+          badgeCount={countFilters(filters)}
+          onPress={onOpenFilters}
+        />
         {isOverVideo && (
           <IconButton
             variant="media"

@@ -97,7 +97,7 @@ export function createFakeServer() {
     httpClient: create({ adapter: handleHttpRequest }),
     socket,
     sendEvent,
-    setHandler: <Request extends string>(route: Request, handler: Handler<NoInfer<Request>>) =>
+    setHandler: <Request extends FakeRoute>(route: Request, handler: Handler<NoInfer<Request>>) =>
       void handlers.set(route, handler),
     getRequests: (route: FakeRoute) => requests.filter((request) => request.route === route),
   };

@@ -1,0 +1,84 @@
+import pytest
+
+from tests.factories.media import create_helper_with_media
+from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
+from tests.support.media import resubmit_profile
+from tests.support.reviews import approve_helper
+from waijai.extensions import db
+from waijai.models.user import User
+from waijai.services.suspensions import suspend_user
+
+
+@pytest.fixture
+def family_socket(connect_socket):
+    return connect_socket(FamilyFactory())
+
+
+def pause_listing(client, is_paused=True):
+    return client.put("/me/helper-profile/pause", json={"isPaused": is_paused})
+
+
+def run_suspension(app, user):
+    with app.app_context():
+        suspend_user(db.session.get_one(User, user.id), admin=None)
+        db.session.commit()
+
+
+def test_salary_change_reaches_families(app, sign_in, family_socket):
+    helper = create_helper_with_media(app, verify_status="approved")
+
+    resubmit_profile(sign_in(helper), salaryThb=21_000)
+
+    assert family_socket.get_events("helper.updated") == [{"helperId": str(helper.id)}]
+
+
+def test_pause_reaches_families(app, sign_in, family_socket):
+    helper = create_helper_with_media(app, verify_status="approved")
+
+    pause_listing(sign_in(helper))
+
+    assert family_socket.get_events("helper.updated") == [{"helperId": str(helper.id)}]
+
+
+def test_unchanged_pause_publishes_nothing(app, sign_in, family_socket):
+    pause_listing(sign_in(create_helper_with_media(app, verify_status="approved")), False)
+
+    assert family_socket.get_events("helper.updated") == []
+
+
+def test_approval_reaches_families(app, sign_in, family_socket):
+    helper = create_helper_with_media(app, verify_status="pending")
+
+    approve_helper(sign_in(AdminFactory()), helper)
+
+    assert family_socket.get_events("helper.updated") == [{"helperId": str(helper.id)}]
+
+
+def test_suspension_reaches_families(app, family_socket):
+    helper = HelperFactory()
+
+    run_suspension(app, helper)
+
+    assert family_socket.get_events("helper.updated") == [{"helperId": str(helper.id)}]
+
+
+def test_suspension_of_a_family_publishes_nothing(app, family_socket):
+    run_suspension(app, FamilyFactory())
+
+    assert family_socket.get_events("helper.updated") == []
+
+
+def test_unapproved_helper_stays_unknown_to_families(app, sign_in, family_socket):
+    helper = create_helper_with_media(app, verify_status="pending")
+
+    resubmit_profile(sign_in(helper), salaryThb=21_000)
+
+    assert family_socket.get_events("helper.updated") == []
+
+
+def test_other_helpers_receive_nothing(app, sign_in, connect_socket):
+    other_socket = connect_socket(HelperFactory())
+
+    pause_listing(sign_in(create_helper_with_media(app, verify_status="approved")))
+
+    assert other_socket.get_events("helper.updated") == []
