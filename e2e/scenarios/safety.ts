@@ -1,14 +1,19 @@
-import { createFamily, createHelper } from "../support/api";
+import { createFamily, createHelper, setSubscriptionStatus } from "../support/api";
+import { addTask, createHiredPair } from "../support/hires";
+import { addChild, addReference, createWorkedPair } from "../support/household";
+import { proposeInterview } from "../support/interviews";
 import {
   openAccount,
   openBlockedUsers,
+  openGuide,
+  openHire,
   openMoreItem,
   openReports,
   openTab,
   pressButton,
   pressExactButton,
 } from "../support/navigation";
-import { createPair } from "../support/pairs";
+import { createPair, createPairWithoutFreeViews, postMessage } from "../support/pairs";
 import { blockUser, reportUser } from "../support/reports";
 import {
   EMPTY_PAGE,
@@ -27,6 +32,7 @@ async function createHelperWithRestrictions() {
   const helper = await createHelper();
   const reportedFamily = await createFamily({ displayName: "Daniel" });
   await blockUser(helper, await createFamily({ displayName: "Somchai" }));
+  await reportUser(helper, await createFamily({ displayName: "Marc" }));
   await reportUser(helper, reportedFamily);
   await blockUser(helper, reportedFamily);
   return helper;
@@ -36,7 +42,70 @@ const AS_HELPER = { role: "helper", user: "mali" } as const;
 const AS_CHATTING_HELPER = signInAs("helper", createPair);
 const AS_ADMIN = { role: "admin", user: "admin" } as const;
 
+const hireScenarios: Scenario[] = [
+  ...(["helper", "family"] as const).map((role) => ({
+    name: `safety-hire-report-${role}`,
+    ...signInAs(role, createHiredPair),
+    open: openReportSheet,
+  })),
+  ...(
+    [
+      ["partial", "helper", "family", "helper"],
+      ["reporter", "family", "family", "helper"],
+      ["frozen", "family", "helper", "family"],
+    ] as const
+  ).map(([name, role, reporter, target]) => ({
+    name: `safety-hire-guide-${name}`,
+    ...signInAs(role, createHiredPair, async (pair) => {
+      await addChild(pair);
+      await reportUser(pair[reporter], pair[target]);
+    }),
+    open: openGuide,
+  })),
+  {
+    name: "safety-hire-reference-withheld",
+    ...signInAs("helper", createWorkedPair, async ({ family, helper, hireId }) => {
+      await addReference(helper, hireId, "Paid late.", 2);
+      await reportUser(helper, family);
+      await addReference(family, hireId, "Unreliable.", 1);
+    }),
+    async open(context) {
+      await openHire(context, "Anna");
+      await context.page.getByText(context.t("references.withheld")).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "safety-hire-notifications",
+    ...signInAs("helper", createHiredPair, async (pair) => {
+      await addTask(pair);
+      await addTask(pair);
+      await proposeInterview(pair);
+      await reportUser(pair.family, pair.helper);
+    }),
+    open: (context) => openMoreItem(context, "Notifications"),
+  },
+];
+
 export const safetyScenarios: Scenario[] = [
+  ...hireScenarios,
+  {
+    name: "safety-paywalled-chats",
+    ...signInAs("family", createPairWithoutFreeViews, async (pair) => {
+      await setSubscriptionStatus(pair.family, "none");
+      await postMessage(pair, "helper", "Hello");
+    }),
+    open: (context) => openTab(context, "Chats"),
+  },
+  {
+    name: "safety-rules",
+    ...AS_HELPER,
+    async open(context) {
+      await openMoreItem(context, "Safety");
+      await context.page
+        .getByText(context.t("safety.rules.fullPay.title"))
+        .scrollIntoViewIfNeeded();
+    },
+  },
   { name: "safety-numbers", ...AS_HELPER, open: (context) => openMoreItem(context, "Safety") },
   {
     name: "safety-rights",

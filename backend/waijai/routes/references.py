@@ -17,6 +17,7 @@ from waijai.schemas.references import (
 )
 from waijai.services import reference_lists, reference_moderation, references
 from waijai.services.hires import LockedHire, get_member_hire
+from waijai.services.reported_references import serialize_reference
 
 blueprint = APIBlueprint("references", __name__)
 
@@ -26,8 +27,8 @@ blueprint = APIBlueprint("references", __name__)
 @load_resource(reference_lists.get_readable_subject_id)
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(ReferencePage)
-def list_references(_user: User, subject_id: UUID, query_data: PageQuery) -> ReferencePage:
-    return reference_lists.fetch_reference_page(subject_id, query_data)
+def list_references(user: User, subject_id: UUID, query_data: PageQuery) -> ReferencePage:
+    return reference_lists.fetch_reference_page(user, subject_id, query_data)
 
 
 @blueprint.get("/hires/<uuid:hire_id>/references")
@@ -55,9 +56,9 @@ def create_reference(
 @blueprint.input(ReferenceReplyInput)
 @blueprint.output(ReferenceResponse)
 def reply_to_reference(
-    _user: User, reference: Reference, json_data: ReferenceReplyInput
+    user: User, reference: Reference, json_data: ReferenceReplyInput
 ) -> ReferenceResponse:
-    return ReferenceResponse.model_validate(references.add_reply(reference, json_data))
+    return serialize_reference(user.id, references.add_reply(reference, json_data))
 
 
 @blueprint.post("/references/<uuid:reference_id>/reports")

@@ -48,6 +48,8 @@ class ReferenceResponse(Schema):
     replied_at: datetime | None
     created_at: datetime
     published_at: datetime
+    # The part that is empty because the reader had reported its writer.
+    withheld_part: ReferencePart | None = None
 
 
 class ReferencePage(Page):

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, exists, func, select
 
 from waijai.clock import get_current_time
+from waijai.enums import ReferencePart
 from waijai.errors import NotFoundError
 from waijai.extensions import db
 from waijai.models.job_post import JobPost
@@ -12,12 +13,13 @@ from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
-from waijai.schemas.references import ReferencePage, ReferenceResponse
+from waijai.schemas.references import ReferencePage
 from waijai.services.chats import find_pair_chat
 from waijai.services.entitlements import require_entitlement
 from waijai.services.helper_cards import get_approved_helper
 from waijai.services.job_board import BOARD_STATEMENT
 from waijai.services.pagination import fetch_page
+from waijai.services.reported_references import serialize_reference, serialize_references
 from waijai.services.visibility import require_reachable
 
 NOW = bindparam(None, callable_=get_current_time, type_=Reference.published_at.type)
@@ -63,14 +65,22 @@ def get_readable_reference(viewer: User, reference_id: UUID) -> Reference:
     return reference
 
 
-def fetch_reference_page(subject_id: UUID, query: PageQuery) -> ReferencePage:
+def get_readable_part(part: ReferencePart, viewer: User, reference_id: UUID) -> Reference:
+    """`get_readable_reference`, for a reference whose `part` is not withheld from `viewer`."""
+    reference = get_readable_reference(viewer, reference_id)
+    if serialize_reference(viewer.id, reference).withheld_part == part:
+        raise NotFoundError(f"part={part} of reference_id={reference_id} is hidden by a report")
+    return reference
+
+
+def fetch_reference_page(viewer: User, subject_id: UUID, query: PageQuery) -> ReferencePage:
     parameters = {"subject_id": subject_id}
     rows, next_cursor = fetch_page(
         LIST_STATEMENT, [Reference.published_at, Reference.id], query, parameters=parameters
     )
     total_count, average_rating = db.session.execute(SUMMARY_STATEMENT, parameters).one()
     return ReferencePage(
-        items=[ReferenceResponse.model_validate(row.Reference) for row in rows],
+        items=serialize_references(viewer.id, [row.Reference for row in rows]),
         next_cursor=next_cursor,
         total_count=total_count,
         average_rating=average_rating,

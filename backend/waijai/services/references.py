@@ -16,7 +16,6 @@ from waijai.schemas.references import (
     HireReferencesResponse,
     ReferenceInput,
     ReferenceReplyInput,
-    ReferenceResponse,
     ReferenceStatus,
     ReferenceUpdatedEvent,
 )
@@ -25,6 +24,7 @@ from waijai.services.notifications import create_notification, notify_other_memb
 from waijai.services.pairs import publish_pair_event
 from waijai.services.reference_lists import IS_PUBLISHED
 from waijai.services.reference_texts import mask_reply, require_expected_text
+from waijai.services.reported_references import serialize_reference
 from waijai.services.retries import require_identical_retry
 from waijai.services.text_masking import mask_contact_details
 from waijai.services.user_summaries import load_user_summary
@@ -49,9 +49,9 @@ def build_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
             response.status = "removed"
         elif reference.author_id == user.id:
             response.status = "published" if is_published else "hidden"
-            response.written = ReferenceResponse.model_validate(reference)
+            response.written = serialize_reference(user.id, reference)
         elif is_published:
-            response.received = ReferenceResponse.model_validate(reference)
+            response.received = serialize_reference(user.id, reference)
         elif _is_in_blind_period(reference):
             response.received_hidden_until = reference.published_at
     return response

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from functools import partial
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -26,7 +27,7 @@ from waijai.services.chats import find_pair_chat
 from waijai.services.guides import get_fully_readable_entry, get_readable_entry
 from waijai.services.hires import get_member_hire
 from waijai.services.job_posts import get_visible_job_post
-from waijai.services.reference_lists import get_readable_reference
+from waijai.services.reference_lists import get_readable_part
 from waijai.services.visibility import require_reachable
 
 Record = TypeVar("Record", bound=Base)
@@ -120,10 +121,10 @@ TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
         GuideEntry.text, GuideEntry.text_translations, get_fully_readable_entry
     ),
     "reference_text": TranslatableColumn(
-        Reference.text, Reference.text_translations, get_readable_reference
+        Reference.text, Reference.text_translations, partial(get_readable_part, "text")
     ),
     "reference_reply": TranslatableColumn(
-        Reference.reply, Reference.reply_translations, get_readable_reference
+        Reference.reply, Reference.reply_translations, partial(get_readable_part, "reply")
     ),
     "report_details": TranslatableColumn(Report.details, Report.details_translations, _load_report),
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getWorkedDuration, type Reference, type ReferencePart } from "../../domain/references";
@@ -45,7 +46,7 @@ export function ReferenceCard({ reference, title, isAuthor = false }: Props) {
         </Text>
       </Column>
       <PartText reference={reference} part="text" isOwnText={isAuthor} />
-      {reference.reply !== "" && (
+      {(reference.reply !== "" || reference.withheldPart === "reply") && (
         <Column gap="xs" style={[styles.reply, { backgroundColor: colors.surfaceAlt }]}>
           <Text variant="captionStrong" color="textMuted">
             {t(isSubject ? "references.reply.own" : "references.reply.title")}
@@ -53,7 +54,7 @@ export function ReferenceCard({ reference, title, isAuthor = false }: Props) {
           <PartText reference={reference} part="reply" isOwnText={isSubject} />
         </Column>
       )}
-      {isSubject && reference.repliedAt === null && (
+      {isSubject && reference.repliedAt === null && !reference.withheldPart && (
         <Button
           variant="tonal"
           icon="arrow-undo-outline"
@@ -78,6 +79,9 @@ function PartText({ reference, part, isOwnText }: PartTextProps) {
   const isAdmin = useMe().role === "admin";
   const [isReporting, setIsReporting] = useState(false);
   const text = reference[part];
+  if (reference.withheldPart === part) {
+    return <Notice tone="neutral" icon="eye-off-outline" message={t("references.withheld")} />;
+  }
   return (
     <Column gap={isAdmin ? "md" : "xs"}>
       <Text selectable>{text}</Text>

@@ -159,3 +159,9 @@ test("a report names the reported part and the reason", async () => {
     { body: { part: "text", reason: "harassment" } },
   ]);
 });
+
+test("a reference that a report withholds says how to read it", async () => {
+  await openReferences({ received: { ...RECEIVED_REFERENCE, text: "", withheldPart: "text" } });
+
+  expect(await screen.findByText(/Hidden by your report. Others can read it/)).toBeOnTheScreen();
+});
