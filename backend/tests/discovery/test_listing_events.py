@@ -62,6 +62,14 @@ def test_suspension_reaches_families(app, family_socket):
     assert family_socket.get_events("helper.updated") == [{"helperId": str(helper.id)}]
 
 
+def test_account_deletion_reaches_families(sign_in, family_socket):
+    helper = HelperFactory()
+
+    sign_in(helper).delete("/me")
+
+    assert family_socket.get_events("helper.updated") == [{"helperId": str(helper.id)}]
+
+
 def test_suspension_of_a_family_publishes_nothing(app, family_socket):
     run_suspension(app, FamilyFactory())
 

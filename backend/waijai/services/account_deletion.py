@@ -36,6 +36,7 @@ from waijai.services.helper_media import erase_helper_media
 from waijai.services.hires import end_user_hires
 from waijai.services.interviews import cancel_user_interviews
 from waijai.services.keyed_hashes import compute_keyed_hash
+from waijai.services.listing_events import publish_listing_change
 from waijai.services.offers import withdraw_user_offers
 from waijai.services.reference_texts import erase_author_details
 from waijai.services.sessions import disconnect_user
@@ -70,6 +71,8 @@ def delete_account(user: User) -> None:
         # A concurrent request deleted the account.
         return
     chats = _lock_chats(user)
+    # This precedes the reset, after which the profile is no longer approved.
+    publish_listing_change(user.id)
     # Both precede the hires' end, so that its notifications carry no name and are kept.
     _reset_profile(user)
     db.session.execute(delete(Notification).filter_by(actor_id=user.id))
