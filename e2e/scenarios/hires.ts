@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { callApi, setSubscriptionStatus } from "../support/api";
 import { addTask, createHiredPair, endHire, resumeListing, sendOffer } from "../support/hires";
-import { openHire, openTab, pressButton } from "../support/navigation";
+import { dropNextResponse } from "../support/lostResponses";
+import { openHire, openMoreItem, openTab, pressButton } from "../support/navigation";
 import { createPair, createPairWithoutFreeViews, type Pair } from "../support/pairs";
 import { blockUser } from "../support/reports";
 import {
@@ -41,8 +42,14 @@ async function createFamilyWithPastHire() {
 }
 
 async function exchangeOffers(pair: Pair) {
-  const offer = await sendOffer(pair, { notes: "Lunch is included." });
-  const counterOffer = { ...offer, id: randomUUID(), salaryThb: 15_000, hoursPerDay: 7 };
+  const offer = await sendOffer(pair, { notes: "Lunch is included. 13th-month bonus." });
+  const counterOffer = {
+    ...offer,
+    id: randomUUID(),
+    salaryThb: 15_000,
+    hoursPerDay: 7,
+    notes: "Lunch is included.",
+  };
   await callApi(pair.helper, "POST", `/offers/${offer.id}/counter`, counterOffer);
 }
 
@@ -56,6 +63,33 @@ const offerScenarios: Scenario[] = [
     name: "offer-counter-card",
     ...signInAs("family", createPair, exchangeOffers),
     open: openPairChat,
+  },
+  {
+    name: "offer-earlier-version",
+    ...signInAs("family", createPair, exchangeOffers),
+    async open(context) {
+      await openPairChat(context);
+      await pressButton(context, RegExp(context.t("offers.status.countered")));
+    },
+  },
+  {
+    name: "offer-past-start",
+    ...signInAs("helper", createPair, (pair) => sendOffer(pair, { startDate: "2026-12-01" })),
+    open: (context) => openOfferAction(context, "accept"),
+  },
+  {
+    name: "offer-already-sent",
+    ...signInAs("family", createPair),
+    async open(context) {
+      const { page, t } = context;
+      await dropNextResponse(page, /\/offers$/);
+      await openNewOffer(context);
+      await pressButton(context, t("offers.sheet.send"));
+      await page.getByText(t("errors.network")).waitFor();
+      await pressButton(context, t("stepper.decrease", { label: t("offers.terms.salary") }));
+      await pressButton(context, t("offers.sheet.send"));
+      await page.getByText(t("errors.already_created")).waitFor();
+    },
   },
   {
     name: "offer-received-card",
@@ -122,6 +156,13 @@ const hireScreenScenarios: Scenario[] = [
       await context.page.getByText(context.t("offers.status.accepted")).waitFor();
       await context.page.getByText(context.t("hires.end.action")).scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: "agreements",
+    role: "family",
+    user: createFamilyWithPastHire,
+    open: (context) => openMoreItem(context, "Agreements"),
+    request: { path: /^\/agreements$/, emptyBody: EMPTY_PAGE },
   },
   {
     name: "hire-switcher",

@@ -139,6 +139,19 @@ const referenceScenarios: Scenario[] = [
     },
   },
   {
+    name: "references-preview",
+    ...AS_HELPER_WITH_HIDDEN_REFERENCE,
+    async open(context) {
+      const { page, t } = context;
+      await openHire(context, "Anna");
+      await pressButton(context, t("references.write"));
+      await page.getByRole("radio", { name: t("references.stars", { rating: 4 }) }).click();
+      await page.getByLabel(t("references.text")).fill("ใจดีมาก โทร 080-000-0000 ได้ค่ะ");
+      await pressButton(context, t("references.submit"));
+      await page.getByText(t("references.preview.message")).waitFor();
+    },
+  },
+  {
     name: "references-published",
     ...AS_RATED_HELPER,
     open: (context) => openHire(context, "Anna"),

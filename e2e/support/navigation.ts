@@ -11,7 +11,8 @@ export interface UiContext {
   t?: TFunction;
 }
 
-type MoreItem = "AuditLog" | "JobPosts" | "Notifications" | "Safety" | "Settings" | "Subscription";
+type MoreItem =
+  "Agreements" | "AuditLog" | "JobPosts" | "Notifications" | "Safety" | "Settings" | "Subscription";
 
 /** Presses the topmost match: screens and sheets stay mounted under the one that covers them. */
 export function pressButton({ page }: UiContext, name: string | RegExp, { exact = false } = {}) {

@@ -3,9 +3,10 @@ import type { Page } from "@playwright/test";
 import type { Me, UiLanguage } from "../../mobile/src/api/types";
 import { type Account, callApi, createFamily, createHelper } from "../support/api";
 import { expect, type OpenApp, test } from "../support/fixtures";
-import { sendOffer } from "../support/hires";
-import { openHire, pressButton } from "../support/navigation";
+import { createHiredPair, sendOffer } from "../support/hires";
+import { openHire, openMoreItem, pressButton } from "../support/navigation";
 import { createChat } from "../support/pairs";
+import { reportUser } from "../support/reports";
 import { createTranslator } from "../support/translation";
 
 interface Party {
@@ -80,4 +81,18 @@ test("markup in a name or the notes prints as text", async ({ openApp }) => {
 
   await expect(copy.getByText(notes, { exact: true })).toBeVisible();
   await expect(copy.locator("i, u, img")).toHaveCount(0);
+});
+
+test("a helper keeps the agreement after her report and the family's deletion", async ({
+  openApp,
+}) => {
+  const { family, helper } = await createHiredPair();
+  await reportUser(helper, family);
+  await callApi(family, "DELETE", "/me");
+  const page = await openApp(helper);
+
+  await openMoreItem({ page }, "Agreements");
+  await pressButton({ page }, "Share or print");
+
+  await expect(page.locator("#print-frame")).toHaveAttribute("srcdoc", />Anna</);
 });

@@ -5,6 +5,7 @@ import { callApi } from "../support/api";
 import { openAppAtChat } from "../support/chats";
 import { expect, test } from "../support/fixtures";
 import { createHiredPair, resumeListing, sendOffer } from "../support/hires";
+import { dropNextResponse } from "../support/lostResponses";
 import { pressButton, pressExactButton } from "../support/navigation";
 import { createPair } from "../support/pairs";
 
@@ -32,6 +33,25 @@ test("acceptance 07: an accepted counter-offer makes one hire with the version 2
   await expect(helperPage.getByRole("button", { name: "Open tasks" })).toBeVisible();
   const { items: hires } = await callApi<Schemas["HirePage"]>(helper, "GET", "/hires");
   expect(hires).toMatchObject([{ status: "active", offer: { version: 2, salaryThb: 15_000 } }]);
+});
+
+test("an offer that is corrected after a lost response replaces the first", async ({ openApp }) => {
+  const { family, helper } = await createPair();
+  const page = await openAppAtChat(openApp, family);
+  await dropNextResponse(page, /\/offers$/);
+  await pressButton({ page }, "Send offer");
+  await getSalaryField(page).fill("41000");
+  await pressButton({ page }, "Send offer");
+  await expect(page.getByRole("alert")).toContainText("We can’t reach Waijai");
+
+  await getSalaryField(page).fill("14000");
+  await pressButton({ page }, "Send offer");
+  await expect(page.getByRole("alert")).toContainText("Your first try already went through");
+  await pressButton({ page }, "Change it to this");
+
+  const helperPage = await openAppAtChat(openApp, helper);
+  await expect(helperPage.getByLabel("Was ฿41,000")).toBeVisible();
+  await expect(helperPage.getByText("฿14,000", { exact: true })).toBeVisible();
 });
 
 test("terms below the labour law warn both sides and can still be sent", async ({ openApp }) => {

@@ -41,7 +41,7 @@ test("a reference stays hidden until the other side writes one", async ({ openAp
   await expect(familyPage.getByText("Pays on time")).toBeVisible();
 });
 
-test("the only reply reaches the author", async ({ openApp }) => {
+test("the only reply reaches the author as its writer previewed it", async ({ openApp }) => {
   const { family, helper } = await createRatedPair();
   const familyPage = await openAppAtHire(openApp, family);
   const helperPage = await openAppAtHire(openApp, helper);
@@ -49,8 +49,10 @@ test("the only reply reaches the author", async ({ openApp }) => {
   await pressButton({ page: helperPage }, "Write a reply");
   await helperPage.getByLabel("Your reply").fill("Thank you, Anna");
   await pressButton({ page: helperPage }, "Send reply");
+  await expect(helperPage.getByText("Thank you, •••")).toBeVisible();
+  await pressButton({ page: helperPage }, "Send it like this");
 
-  await expect(familyPage.getByText("Thank you, Anna")).toBeVisible();
+  await expect(familyPage.getByText("Thank you, •••")).toBeVisible();
   await expect(helperPage.getByRole("button", { name: "Write a reply" })).toHaveCount(0);
 });
 

@@ -98,7 +98,9 @@ def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferRes
         return OfferResponse.model_validate(stored_offer)
 
     require_open_offer(locked)
-    countered_offer.status = "countered"
+    countered_offer.status = (
+        "withdrawn" if countered_offer.from_id == pair.actor.id else "countered"
+    )
     # The index of one open offer per chat needs this update before the insert.
     db.session.flush()
     _publish_offer(pair, countered_offer)

@@ -1,3 +1,4 @@
+import { agreementsApi } from "./agreements";
 import { chatsApi } from "./chats";
 import { guidesApi } from "./guides";
 import { helperProfileApi } from "./helperProfile";
@@ -11,6 +12,7 @@ import { type TranslationQuery, translationsApi } from "./translations";
 
 /** The queries that are stored on the phone, restored at launch and kept current. */
 export const PERSISTED_ENDPOINTS = [
+  agreementsApi.endpoints.listAgreements,
   chatsApi.endpoints.listChats,
   guidesApi.endpoints.getGuide,
   helperProfileApi.endpoints.getOwnProfile,

@@ -46,7 +46,7 @@ export function buildOfferFormValues(lastOffer: Offer | undefined, today: string
 
 /**
  * Merges copies of one chat's offers into the current state of each, oldest first.
- * A closed offer never reopens, and an offer that a counter-offer follows is countered.
+ * A closed offer never reopens, and a version that replaces an offer closes it.
  */
 export function mergeOffers(copies: Offer[]): Offer[] {
   const offersByVersion = new Map<number, Offer>();
@@ -57,9 +57,9 @@ export function mergeOffers(copies: Offer[]): Offer[] {
   }
   return [...offersByVersion.values()]
     .sort((first, second) => first.version - second.version)
-    .map((offer) =>
-      offersByVersion.get(offer.version + 1)?.counteredOffer
-        ? { ...offer, status: "countered" }
-        : offer,
-    );
+    .map((offer) => {
+      const nextOffer = offersByVersion.get(offer.version + 1);
+      if (!nextOffer?.counteredOffer) return offer;
+      return { ...offer, status: isCounterOffer(nextOffer) ? "countered" : "withdrawn" };
+    });
 }

@@ -49,9 +49,16 @@ test("each offer has its latest state", () => {
   const messages = [
     buildMessage(1, { offer: buildOffer() }),
     buildMessage(2),
-    buildMessage(3, { offer: buildOffer({ version: 2, counteredOffer: buildOffer() }) }),
+    buildMessage(3, {
+      offer: buildOffer({ version: 2, fromId: "helper-1", counteredOffer: buildOffer() }),
+    }),
     buildMessage(4, {
-      offer: buildOffer({ version: 2, counteredOffer: buildOffer(), status: "declined" }),
+      offer: buildOffer({
+        version: 2,
+        fromId: "helper-1",
+        counteredOffer: buildOffer(),
+        status: "declined",
+      }),
     }),
     buildMessage(5, { offer: buildOffer({ version: 3 }) }),
   ];

@@ -12,7 +12,7 @@ test("a closed copy replaces an open one", () => {
 });
 
 test("an offer that a counter-offer follows is countered", () => {
-  const counterOffer = buildOffer({ version: 2, counteredOffer: buildOffer() });
+  const counterOffer = buildOffer({ version: 2, fromId: "helper-1", counteredOffer: buildOffer() });
 
   expect(getStatuses([counterOffer, buildOffer()])).toEqual(["countered", "sent"]);
 });
@@ -29,4 +29,10 @@ test.each([
     salaryThb: "฿14,000",
     startDate: expectedDate,
   });
+});
+
+test("an offer that its sender corrected is withdrawn", () => {
+  const correction = buildOffer({ version: 2, counteredOffer: buildOffer() });
+
+  expect(mergeOffers([buildOffer(), correction])[0]?.status).toBe("withdrawn");
 });

@@ -4,6 +4,7 @@ import type { TFunction } from "i18next";
 import type { ChatSummary, Message } from "../../api/chats";
 import type { IconName } from "../../components/Icon";
 import { getBangkokNow, parseBangkokTime } from "../../domain/dates";
+import { isCounterOffer } from "../../domain/offers";
 import { formatBaht } from "../../domain/numbers";
 import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
 import type { OutboxMessage } from "../../store/outboxSlice";
@@ -67,7 +68,7 @@ function describeMessage(
     case "offer":
     case "offer_answer": {
       const { kind, offer } = message;
-      const openLabel = offer.counteredOffer ? "countered" : "sent";
+      const openLabel = isCounterOffer(offer) ? "countered" : "sent";
       const label = kind === "offer" ? openLabel : offer.status;
       return { text: t(`chats.offers.${label}`, { salary: formatBaht(offer.salaryThb) }) };
     }
