@@ -1,14 +1,17 @@
 import type { EditorStep, FieldStep } from "../../mobile/src/domain/helperProfile";
-import { createHelper } from "../support/api";
+import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
+import { type Account, createHelper, createUniqueName, signInSeededUser } from "../support/api";
+import { SHARED_LIST_OPTIONS } from "../support/fixtures";
 import { openTab, pressButton } from "../support/navigation";
 import { answerSteps, chooseFromGallery, recordVideo } from "../support/profileEditor";
+import { rejectSubmission, uploadPermit } from "../support/reviews";
 import {
   EMPTY_PAGE,
   type Scenario,
   type ScenarioContext,
   type ScenarioStep,
 } from "../support/scenarios";
-import { SAMPLE_VIDEO_PATH } from "../support/videos";
+import { SAMPLE_VIDEO_PATH, submitChanges } from "../support/videos";
 
 const OWN_PROFILE_REQUEST = { path: /^\/me\/helper-profile$/ };
 const createNewHelper = () => createHelper({ verifyStatus: "draft" });
@@ -53,6 +56,74 @@ function buildReviewScenario(name: string, action?: ScenarioStep): Scenario {
       await pressButton(context, "Kham");
       await action?.(context);
     },
+  };
+}
+
+/** An approved helper whose new name and work permit wait for review. */
+async function createRevisingHelper(displayName = "Malee") {
+  const helper = await createHelper({ workPermitExpiresOn: addDays(getBangkokToday(), -9) });
+  await submitChanges(helper, { displayName, workPermitId: await uploadPermit(helper) });
+  return helper;
+}
+
+async function createHelperWithRejectedChange() {
+  const helper = await createRevisingHelper();
+  await rejectSubmission(helper, "name_mismatch", "Your ID says Mali.");
+  return helper;
+}
+
+async function createHelperWithFailedCheck(displayName = "Mali") {
+  const helper = await createHelper({ displayName, verifyStatus: "pending" });
+  await rejectSubmission(helper, "background_check_failed", "The police record lists a theft.");
+  return helper;
+}
+
+function buildOwnProfileScenario(
+  name: string,
+  user: () => Promise<Account>,
+  action?: ScenarioStep,
+): Scenario {
+  return {
+    name: `own-profile-${name}`,
+    user,
+    role: "helper",
+    async open(context) {
+      await openTab(context, "Profile");
+      await action?.(context);
+    },
+  };
+}
+
+/** Opens the review of the helper whom `prepare` queues under `displayName`. */
+function buildQueuedReviewScenario(
+  name: string,
+  prepare: (displayName: string) => Promise<unknown>,
+): Scenario {
+  let displayName = "";
+  return {
+    name,
+    role: "admin",
+    options: SHARED_LIST_OPTIONS,
+    async user() {
+      displayName = createUniqueName("Malee");
+      await prepare(displayName);
+      return signInSeededUser("admin");
+    },
+    open: (context) => pressButton(context, displayName),
+  };
+}
+
+function buildConflictScenario(): Scenario {
+  let helper: Account;
+  return {
+    ...buildRevisionScenario("conflict", "salaryThb", async (context) => {
+      await context.page.getByRole("textbox").fill("17,000");
+      await pressButton(context, context.t("common.done"));
+      await submitChanges(helper, { salaryThb: 19_000 });
+      await pressButton(context, context.t("editor.save"));
+      await context.page.getByText(context.t("editor.conflictTitle")).waitFor();
+    }),
+    user: async () => (helper = await createHelper()),
   };
 }
 
@@ -118,6 +189,37 @@ export const profileScenarios: Scenario[] = [
     await pressButton(context, context.t("common.done"));
     await pressButton(context, context.t("editor.save"));
   }),
+  buildRevisionScenario("work-permit", "workPermit", async () => undefined),
+  buildRevisionScenario("leave-upload", "video", async (context) => {
+    await context.page.route("**/me/videos/*", () => undefined);
+    await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
+    await context.page.getByRole("progressbar").waitFor();
+    await pressButton(context, context.t("common.back"));
+    await pressButton(context, context.t("common.back"));
+  }),
+  buildRevisionScenario("conversion-failed", "video", async (context) => {
+    await context.page.route("**/me/videos/*", (route) =>
+      route.fulfill({
+        json: { status: "failed" },
+        headers: { "Access-Control-Allow-Origin": "*" },
+      }),
+    );
+    await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
+    await context.page.getByText(context.t("errors.video_conversion_failed")).waitFor();
+  }),
+  buildConflictScenario(),
+  buildOwnProfileScenario("change-pending", () => createRevisingHelper()),
+  buildOwnProfileScenario("change-rejected", createHelperWithRejectedChange, (context) =>
+    pressButton(context, context.t("revision.details")),
+  ),
+  buildOwnProfileScenario("check-failed", () => createHelperWithFailedCheck()),
+  buildOwnProfileScenario("permit-expiring", () =>
+    createHelper({ workPermitExpiresOn: addDays(getBangkokToday(), 20) }),
+  ),
+  buildQueuedReviewScenario("review-revision", createRevisingHelper),
+  buildQueuedReviewScenario("review-history", async (displayName) =>
+    submitChanges(await createHelperWithFailedCheck(displayName)),
+  ),
   {
     name: "editor-rejected",
     user: "nilar",

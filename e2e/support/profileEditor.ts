@@ -45,6 +45,7 @@ export async function answerSteps(
     liveIn: () => page.getByRole("radio").last().click(),
     video: () => uploadFromGallery(context, video),
     document: () => uploadFromGallery(context, SAMPLE_DOCUMENT_PATH),
+    workPermit: () => uploadFromGallery(context, SAMPLE_DOCUMENT_PATH),
   };
   const waitForStep = (step: EditorStep) =>
     page.getByRole("heading", { name: t(`editorSteps.${step}.title`) }).waitFor();

@@ -48,9 +48,16 @@ export async function submitVideo(helper: Account, video: Buffer<ArrayBuffer>) {
   await expect
     .poll(() => callApi(helper, "GET", `/me/videos/${videoId}`), { timeout: CONVERSION_TIMEOUT_MS })
     .toMatchObject({ status: "ready" });
+  return submitChanges(helper, { videoId });
+}
+
+/** Saves `helper`'s current profile with `changes`, confirming any review that they need. */
+export async function submitChanges(helper: Account, changes: object = {}) {
+  const { submission, version } = await fetchOwnProfile(helper);
   return callApi<Schemas["OwnHelperProfile"]>(helper, "PUT", "/me/helper-profile", {
-    ...(await fetchOwnProfile(helper)).submission,
-    videoId,
+    ...submission,
+    ...changes,
+    version,
     bgConsent: true,
     isReviewConfirmed: true,
   });

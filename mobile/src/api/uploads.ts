@@ -12,6 +12,10 @@ const UPLOAD_PATHS = {
   photo: "/me/documents/{document_id}",
 } satisfies Record<string, keyof paths>;
 
+// Also covers the server's probe of a video, during which no progress is reported.
+const STALL_TIMEOUT_MS = 60_000;
+const STALLED_ERROR: ApiError = { status: 0, code: "upload_stalled", details: {} };
+
 export interface UploadProgress {
   fraction: number;
   /** Null while the file is being compressed. */
@@ -29,6 +33,28 @@ function parseJsonOrNull(body: string): unknown {
   } catch {
     return null;
   }
+}
+
+/** Runs `transfer`, and aborts it once it reports no progress for STALL_TIMEOUT_MS. */
+function runUntilStalled<Result>(
+  signal: AbortSignal,
+  transfer: (signal: AbortSignal, reportProgress: () => void) => Promise<Result>,
+): Promise<Result> {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return new Promise<Result>((resolve, reject) => {
+    function abortTransfer(error: ApiError) {
+      reject(error);
+      controller.abort();
+    }
+    function restartTimer() {
+      clearTimeout(timer);
+      timer = setTimeout(() => abortTransfer(STALLED_ERROR), STALL_TIMEOUT_MS);
+    }
+    signal.addEventListener("abort", () => abortTransfer(NETWORK_ERROR));
+    restartTimer();
+    transfer(controller.signal, restartTimer).then(resolve, () => reject(NETWORK_ERROR));
+  }).finally(() => clearTimeout(timer));
 }
 
 /** Compresses and uploads `media` as `mediaId`. Rejects with an `ApiError`. */
@@ -55,17 +81,21 @@ export function uploadMedia(
     if (file.byteCount > MAX_UPLOAD_BYTES[media.kind]) throw tooLargeError;
 
     onProgress({ fraction: 0, byteCount: file.byteCount });
-    const { status, body } = await mediaFiles
-      .uploadFile(file, {
+    const { status, body } = await runUntilStalled(signal, (transferSignal, reportProgress) =>
+      mediaFiles.uploadFile(file, {
         url: apiUrl + UPLOAD_PATHS[media.kind].replace(/\{\w+\}/, mediaId),
         headers: {
           Authorization: `Bearer ${getState().session.token}`,
           "Content-Type": "application/octet-stream",
         },
-        signal,
-        onProgress: (fraction) => onProgress({ fraction, byteCount: file.byteCount }),
-      })
-      .catch(() => Promise.reject(NETWORK_ERROR));
+        signal: transferSignal,
+        onProgress(fraction) {
+          if (transferSignal.aborted) return;
+          reportProgress();
+          onProgress({ fraction, byteCount: file.byteCount });
+        },
+      }),
+    );
     if (status === 200) return;
 
     const error = status === 413 ? tooLargeError : createApiError(status, parseJsonOrNull(body));

@@ -5,7 +5,7 @@ import { parseLocalizedInteger } from "./numbers";
 import { countCodePoints, trimText } from "./scripts";
 
 // The same limits as the server's schemas/fields.py.
-const MIN_SALARY_THB = 1_000;
+export const MIN_SALARY_THB = 1_000;
 export const MAX_SALARY_THB = 1_000_000;
 const MAX_NAME_LENGTH = 60;
 const MAX_TITLE_LENGTH = 120;
@@ -33,7 +33,7 @@ export const displayNameField = createRequiredTextField(MAX_NAME_LENGTH);
 export const titleField = createRequiredTextField(MAX_TITLE_LENGTH);
 export const noteField = createOptionalTextField(MAX_NOTE_LENGTH);
 export const requiredNoteField = createRequiredTextField(MAX_NOTE_LENGTH);
-export const salaryField = createIntegerField(0, MAX_SALARY_THB, "validation.salary").pipe(
+export const salaryField = createIntegerField(1, MAX_SALARY_THB, "validation.salary").pipe(
   z.number().min(MIN_SALARY_THB, "validation.salaryTooLow"),
 );
 export const districtField = z.string("validation.district").min(1, "validation.district");

@@ -13,6 +13,8 @@ export type RejectionReason = Schemas["RejectionInput"]["reason"];
 const MIN_AGE = 18;
 const MAX_AGE = 85;
 const MAX_EXPERIENCE_YEARS = 60;
+const MIN_WORKING_AGE = 14;
+const MIN_FOUR_DIGIT_YEAR = 1000;
 const MIN_BUDDHIST_ERA_YEAR = 2400;
 
 export interface DraftMedia {
@@ -40,14 +42,20 @@ export const birthYearField = z
   .pipe(
     z
       .number("validation.birthYear")
-      .refine((year) => computeAge(year) <= MAX_AGE, "validation.birthYear")
+      .min(MIN_FOUR_DIGIT_YEAR, "validation.birthYear")
+      .refine((year) => computeAge(year) <= MAX_AGE, "validation.overage")
       .refine((year) => computeAge(year) >= MIN_AGE, "validation.underage"),
   );
 
 function createChoiceField<Value extends string>() {
-  return z
-    .custom<Value | null>()
-    .pipe(z.custom<Value>((value) => value !== null, "validation.chooseOne"));
+  return (
+    z
+      .custom<Value | null>()
+      // An aborting issue would skip the rule that compares the experience with the age.
+      .pipe(
+        z.custom<Value>((value) => value !== null, { error: "validation.chooseOne", abort: false }),
+      )
+  );
 }
 
 function createUploadField(errorKey: string) {
@@ -57,7 +65,7 @@ function createUploadField(errorKey: string) {
     .pipe(z.string(errorKey));
 }
 
-export const profileSchema = z.object({
+const profileFieldsSchema = z.object({
   displayName: displayNameField,
   birthYear: birthYearField,
   district: districtField,
@@ -69,8 +77,24 @@ export const profileSchema = z.object({
   liveIn: createChoiceField<Submission["liveIn"]>(),
   video: createUploadField("validation.video"),
   document: createUploadField("validation.document"),
+  workPermit: z
+    .custom<DraftMedia | null>()
+    .optional()
+    .refine((media) => !media || media.isUploaded, "validation.workPermit")
+    .transform((media) => media?.id),
   bgConsent: z.boolean().pipe(z.literal(true, "validation.consent")),
 });
+
+export const profileSchema = profileFieldsSchema.refine(
+  ({ birthYear, experienceYears }) => experienceYears <= computeAge(birthYear) - MIN_WORKING_AGE,
+  {
+    path: ["experienceYears"],
+    error: "validation.experienceForAge",
+    // The rule applies while later steps are still unanswered.
+    when: ({ issues }) =>
+      !issues.some(({ path }) => path?.[0] === "birthYear" || path?.[0] === "experienceYears"),
+  },
+);
 
 export type ProfileValues = z.input<typeof profileSchema>;
 export type ValidProfile = z.output<typeof profileSchema>;
@@ -83,9 +107,19 @@ export const STEPS_BY_SECTION = {
   document: ["document"],
 } as const;
 
-export const FIELD_STEPS = Object.values(STEPS_BY_SECTION).flat();
-export type FieldStep = (typeof FIELD_STEPS)[number];
+export const UPLOAD_STEPS = ["video", "document", "workPermit"] as const;
+export type UploadStep = (typeof UPLOAD_STEPS)[number];
+export type FieldStep = Exclude<keyof ProfileValues, "bgConsent">;
 export type EditorStep = FieldStep | "summary";
+
+/** The steps that a new profile goes through. */
+export const FIELD_STEPS: FieldStep[] = Object.values(STEPS_BY_SECTION).flat();
+/** The work permit is optional, so only the summary leads to it. */
+export const SUMMARY_STEPS: FieldStep[] = [...FIELD_STEPS, "workPermit"];
+
+export function isUploadStep(step: EditorStep): step is UploadStep {
+  return UPLOAD_STEPS.some((uploadStep) => uploadStep === step);
+}
 
 export const STEP_BY_REJECTION_REASON: Record<RejectionReason, EditorStep> = {
   name_mismatch: "displayName",
@@ -95,7 +129,7 @@ export const STEP_BY_REJECTION_REASON: Record<RejectionReason, EditorStep> = {
   face_mismatch: "document",
   id_unreadable: "document",
   id_not_accepted: "document",
-  work_permit_missing: "document",
+  work_permit_missing: "workPermit",
   background_check_failed: "summary",
   other: "summary",
 };
@@ -123,12 +157,17 @@ export function createEmptyValues(language: Language): ProfileValues {
     liveIn: null,
     video: null,
     document: null,
+    workPermit: null,
     bgConsent: false,
   };
 }
 
+function createUploadedMedia(id: string, durationSeconds: number | null = null): DraftMedia {
+  return { id, localUri: null, durationSeconds, isUploaded: true };
+}
+
 export function createSubmittedValues(submission: Submission): ProfileValues {
-  const { id, durationSeconds } = submission.video;
+  const { video, documentId, workPermitId } = submission;
   return {
     displayName: submission.displayName,
     birthYear: String(submission.birthYear),
@@ -139,13 +178,9 @@ export function createSubmittedValues(submission: Submission): ProfileValues {
     languages: submission.languages,
     salaryThb: formatInteger(submission.salaryThb),
     liveIn: submission.liveIn,
-    video: { id, localUri: null, durationSeconds, isUploaded: true },
-    document: {
-      id: submission.documentId,
-      localUri: null,
-      durationSeconds: null,
-      isUploaded: true,
-    },
+    video: createUploadedMedia(video.id, video.durationSeconds),
+    document: createUploadedMedia(documentId),
+    workPermit: workPermitId ? createUploadedMedia(workPermitId) : null,
     bgConsent: true,
   };
 }

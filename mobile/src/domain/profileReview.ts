@@ -1,11 +1,12 @@
 /** The rules of an admin's decision. Each error message is a catalogue key. */
 import { z } from "zod";
 
+import type { Schemas } from "../api/types";
 import { addDays, getBangkokToday } from "./dates";
 import { requiredNoteField } from "./fields";
 import { type RejectionReason, STEP_BY_REJECTION_REASON } from "./helperProfile";
 
-// The same limit as the server's schemas/profile_reviews.py.
+// The same limit as the server's services/review_decisions.py.
 const MAX_BACKGROUND_CHECK_AGE_DAYS = 365;
 
 export const APPROVAL_CHECKS = [
@@ -22,16 +23,43 @@ function isRecentDate(isoDate: string): boolean {
   return isoDate <= today && isoDate >= addDays(today, -MAX_BACKGROUND_CHECK_AGE_DAYS);
 }
 
-export const approvalSchema = z.object({
-  checks: z.array(z.enum(APPROVAL_CHECKS)).length(APPROVAL_CHECKS.length, "validation.checks"),
-  backgroundCheckedOn: z.string().refine(isRecentDate, "validation.backgroundDate"),
-  workPermitExpiresOn: z
-    .string()
-    .refine((isoDate) => isoDate > getBangkokToday(), "validation.permitDate")
-    .nullable(),
-});
+type Review = Schemas["ProfileReview"];
+type RecordedDates = Pick<Review, "backgroundCheckedOn" | "workPermitExpiresOn">;
 
-export type ApprovalValues = z.infer<typeof approvalSchema>;
+/** A date in `recorded` stays valid, since a re-approval need not repeat its check. */
+export function createApprovalSchema(recorded: RecordedDates) {
+  return z.object({
+    checks: z.array(z.enum(APPROVAL_CHECKS)).length(APPROVAL_CHECKS.length, "validation.checks"),
+    backgroundCheckedOn: z
+      .string()
+      .refine(
+        (isoDate) => isoDate === recorded.backgroundCheckedOn || isRecentDate(isoDate),
+        "validation.backgroundDate",
+      ),
+    workPermitExpiresOn: z
+      .string()
+      .refine(
+        (isoDate) => isoDate === recorded.workPermitExpiresOn || isoDate > getBangkokToday(),
+        "validation.permitDate",
+      )
+      .nullable(),
+  });
+}
+
+export type ApprovalValues = z.infer<ReturnType<typeof createApprovalSchema>>;
+
+/** Starts from the recorded dates. A new permit starts at today, which the admin must change. */
+export function createApprovalDefaults(review: Review): ApprovalValues {
+  const { submission, previousValues, verifyStatus } = review;
+  const approvedPermitId = verifyStatus === "approved" ? previousValues?.workPermitId : null;
+  const isPermitNew =
+    submission.workPermitId !== null && submission.workPermitId !== approvedPermitId;
+  return {
+    checks: [],
+    backgroundCheckedOn: review.backgroundCheckedOn ?? getBangkokToday(),
+    workPermitExpiresOn: isPermitNew ? getBangkokToday() : review.workPermitExpiresOn,
+  };
+}
 
 export const rejectionSchema = z.object({
   reason: z.enum(REJECTION_REASONS, "validation.chooseOne"),

@@ -1,11 +1,10 @@
 import type { TFunction } from "i18next";
 
-import { toApiError } from "../adapters/apiErrors";
-import type { UserSummary } from "../api/types";
+import type { ApiError, UserSummary } from "../api/types";
 
-/** Words any thrown value or query error for the user, by its error code. */
+/** Words a thrown value, a query error or a stored `{ code }` for the user, by its error code. */
 export function getErrorMessage(t: TFunction, error: unknown): string {
-  const { code, details } = toApiError(error) ?? {};
+  const { code, details } = (error ?? {}) as Partial<ApiError>;
   const minutes = Math.ceil(Number(details?.retryAfterSeconds) / 60);
   return t(`errors.${code}`, { minutes, defaultValue: t("errors.unknown") });
 }

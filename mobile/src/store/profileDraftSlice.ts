@@ -9,10 +9,20 @@ export interface EditorPosition {
 }
 
 export interface ProfileDraft {
-  /** The submission that the draft changes, or 0. A later submission makes the draft obsolete. */
+  /** The submission that the draft changes, or 0. */
   submissionNumber: number;
   values: ProfileValues;
+  /** The saved values that the draft started from. A draft of release 1.0.0 has none. */
+  baseValues?: ProfileValues;
   position: EditorPosition;
+}
+
+/** Without `baseValues`, a draft cannot be merged into a later submission. */
+export function isDraftUsable(
+  draft: ProfileDraft | null,
+  submissionNumber: number,
+): draft is ProfileDraft {
+  return draft?.baseValues !== undefined || draft?.submissionNumber === submissionNumber;
 }
 
 export const profileDraftSlice = createSlice({

@@ -48,3 +48,20 @@ export function buildOwnProfile(
     ...overrides,
   };
 }
+
+export function buildReview(
+  overrides: Partial<Schemas["ProfileReview"]> = {},
+): Schemas["ProfileReview"] {
+  return {
+    helperId: "mali",
+    verifyStatus: "pending",
+    submission: buildSubmission(),
+    previousValues: null,
+    decisions: [],
+    backgroundCheckFailedAt: null,
+    backgroundCheckedOn: null,
+    workPermitExpiresOn: null,
+    pendingCount: 2,
+    ...overrides,
+  };
+}

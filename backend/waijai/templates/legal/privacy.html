@@ -6,7 +6,7 @@
 <h2>What we store</h2>
 <ul>
   <li>Your email address, your Google account ID if you sign in with Google, your languages, your notification settings and your signed-in devices.</li>
-  <li>For helpers: your profile, year of birth, video, a photo of your identity document, your consent to a background check and the result of our review.</li>
+  <li>For helpers: your profile, year of birth, video, photos of your identity document and any work permit, your consent to a background check and the results of our reviews.</li>
   <li>For families: your name, district, household note, job posts, likes, opened profiles and subscription status.</li>
   <li>A family’s household guide: children’s first names, ages, allergies and routines, notes and contacts.</li>
   <li>Your messages, offers, hires, tasks, interviews, references, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
@@ -32,7 +32,7 @@
   <li>The agreement of each hire, with both names as they were when it was accepted.</li>
   <li>Messages and offers that you sent, and the dates of hires, interviews and calls. The other person sees them from “Deleted user”.</li>
   <li>Reports, their evidence, and the log of our admins’ actions.</li>
-  <li>A one-way fingerprint of your email address. It only carries a suspension, open reports or used free profiles to a new account with the same address.</li>
+  <li>A one-way fingerprint of your email address. It only carries a suspension, a failed background check, open reports or used free profiles to a new account with the same address.</li>
 </ul>
 
 <h2>Your choices</h2>

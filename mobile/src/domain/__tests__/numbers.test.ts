@@ -32,3 +32,10 @@ test("money has a baht sign and thousands separators", () => {
 test("a duration pads its seconds", () => {
   expect(formatDuration(65.9)).toBe("1:05");
 });
+
+test.each([
+  ["999", "validation.salaryTooLow"],
+  ["1,000", undefined],
+])("salary %s gives %s", (text, expectedKey) => {
+  expect(salaryField.safeParse(text).error?.issues[0].message).toBe(expectedKey);
+});

@@ -9,6 +9,7 @@ const DATA = {
   text: "Hello",
   title: "Buy rice",
   reason: "fraud",
+  expiresOn: "2027-07-01",
 };
 
 function describeKind(kind: InboxNotification["kind"], overrides?: Partial<InboxNotification>) {
@@ -50,4 +51,13 @@ test.each([
   ["task_added", "Updated the task list"],
 ] as const)("%s without its text reads “%s”", (kind, expected) => {
   expect(describeKind(kind, { data: {} }).body).toBe(expected);
+});
+
+test.each([
+  ["profile_approved", { outcome: "listed" }, /Families can now see you/],
+  ["profile_approved", { outcome: "paused" }, /It is paused/],
+  ["profile_rejected", { outcome: "unchanged" }, /Your approved profile stays/],
+  ["profile_rejected", { rejectionReason: "background_check_failed" }, /didn’t pass/],
+] as const)("%s with %j reads %s", (kind, data, expectedText) => {
+  expect(describeKind(kind, { data }).body).toMatch(expectedText);
 });

@@ -18,6 +18,7 @@ export const FIELD_ICONS: Record<FieldStep, IconName> = {
   liveIn: "home-outline",
   video: "videocam-outline",
   document: "id-card-outline",
+  workPermit: "document-text-outline",
 };
 
 export function useFieldFormatter() {
@@ -34,6 +35,7 @@ export function useFieldFormatter() {
     liveIn: (liveIn) => t(`liveIn.${liveIn}`),
     video: () => t("upload.done"),
     document: () => t("upload.done"),
+    workPermit: (id) => t(id ? "upload.done" : "workPermit.optional"),
   };
   return <Step extends FieldStep>(step: Step, value: ValidProfile[Step]) => formatters[step](value);
 }

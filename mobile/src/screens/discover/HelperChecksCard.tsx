@@ -6,13 +6,14 @@ import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { getBangkokToday } from "../../domain/dates";
+import { getPermitStatus } from "../../domain/workPermits";
 import { formatDate } from "../../i18n/dates";
 
 export function HelperChecksCard({ checks }: { checks: Schemas["HelperChecks"] }) {
   const { t } = useTranslation();
   const { reviewedAt, backgroundCheckedOn, workPermitExpiresOn } = checks;
-  const isPermitExpired = workPermitExpiresOn !== null && workPermitExpiresOn < getBangkokToday();
+  const isPermitExpired =
+    workPermitExpiresOn !== null && getPermitStatus(workPermitExpiresOn) === "expired";
   return (
     <Card>
       <Text role="heading" variant="bodyStrong">

@@ -18,6 +18,7 @@ import { QueryView } from "../common/QueryView";
 import { SubscriptionControls } from "./SubscriptionControls";
 import { UserCard } from "./UserCard";
 import { UserHistory } from "./UserHistory";
+import { WorkPermitRow } from "./WorkPermitRow";
 
 export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail">) {
   const { userId } = route.params;
@@ -69,6 +70,9 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
                   value={t(`users.verifyStatuses.${account.verifyStatus}`)}
                   onPress={account.verifyStatus === "draft" ? undefined : openReview}
                 />
+              )}
+              {account.workPermitExpiresOn && (
+                <WorkPermitRow expiresOn={account.workPermitExpiresOn} />
               )}
               <ListRow icon="flag-outline" label={t("tabs.Reports")} onPress={openReports} />
               <ListRow

@@ -7,7 +7,7 @@ import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { BareTextInput } from "../../components/TextField";
-import { MAX_SALARY_THB, salaryField } from "../../domain/fields";
+import { MAX_SALARY_THB, MIN_SALARY_THB, salaryField } from "../../domain/fields";
 import { calculateMinimumSalary, LABOUR_LAW, type WorkTerms } from "../../domain/labourLaw";
 import { formatBaht } from "../../domain/numbers";
 import type { OfferFormOutput, OfferFormValues } from "../../domain/offers";
@@ -34,13 +34,14 @@ export function SalaryField({ control, schedule }: Props) {
     fieldState,
   } = useController({ control, name: "salaryThb" });
   const salaryThb = salaryField.safeParse(value).data;
+  const errorKey = fieldState.error?.message;
   const terms = salaryThb === undefined ? undefined : { ...schedule, salaryThb };
   const minimumSalaryThb = calculateMinimumSalary(schedule.daysPerWeek);
   const { fontFamily, fontSize } = getTextStyle("display", detectScript(value));
 
   function stepSalary(stepThb: number) {
     const nextThb = salaryThb === undefined ? minimumSalaryThb : salaryThb + stepThb;
-    onChange(formatBaht(Math.min(Math.max(nextThb, SALARY_STEP_THB), MAX_SALARY_THB)));
+    onChange(formatBaht(Math.min(Math.max(nextThb, MIN_SALARY_THB), MAX_SALARY_THB)));
   }
 
   const label = t("offers.terms.salary");
@@ -80,7 +81,7 @@ export function SalaryField({ control, schedule }: Props) {
           {terms ? formatWageEquivalents(t, terms) : "–"}
         </Text>
       </Column>
-      {fieldState.invalid && <Notice tone="danger" message={t("validation.salary")} />}
+      {errorKey && <Notice tone="danger" message={t(errorKey, { defaultValue: errorKey })} />}
       {terms &&
         (terms.salaryThb < minimumSalaryThb ? (
           <LabourWarnings terms={terms} field="salaryThb" />

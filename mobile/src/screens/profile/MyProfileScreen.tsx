@@ -14,8 +14,10 @@ import { QueryView } from "../common/QueryView";
 import { useErrorToast } from "../common/useErrorToast";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { ProfilePreview } from "./ProfilePreview";
+import { RevisionNotice } from "./RevisionNotice";
 import { UnsavedChangesNotice } from "./UnsavedChangesNotice";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
+import { WorkPermitNotice } from "./WorkPermitNotice";
 
 /** The helper's Profile tab: an invitation, her verification status, or her listed profile. */
 export function MyProfileScreen() {
@@ -100,7 +102,19 @@ function ListedProfile({ isPaused }: { isPaused: boolean }) {
       </Header>
       <OfflineNotice />
       <UnsavedChangesNotice />
+      <ReviewNotice />
       <ProfilePreview />
     </Screen>
   );
+}
+
+/** A change under review takes precedence, since it may already contain the new permit. */
+function ReviewNotice() {
+  const profile = useGetOwnProfileQuery().data;
+  if (!profile?.approvedValues) return null;
+  if (profile.submission?.status !== "approved") {
+    return <RevisionNotice profile={profile} approvedValues={profile.approvedValues} />;
+  }
+  const expiresOn = profile.workPermitExpiresOn;
+  return expiresOn !== null && <WorkPermitNotice expiresOn={expiresOn} />;
 }

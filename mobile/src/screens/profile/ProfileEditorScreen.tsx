@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { toApiError } from "../../adapters/apiErrors";
@@ -9,15 +10,34 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii, touchTargets } from "../../theme/spacing";
 import { ErrorView } from "../common/QueryView";
+import { useErrorToast } from "../common/useErrorToast";
 import { ProfileEditor } from "./editor/ProfileEditor";
 
 export function ProfileEditorScreen({ navigation, route }: ScreenProps<"ProfileEditor">) {
   const { t } = useTranslation();
   const query = useGetOwnProfileQuery();
   const isNew = useMe().helper?.verifyStatus === "draft";
+  const showErrorToast = useErrorToast();
+  const [reloadCount, setReloadCount] = useState(0);
+
+  /** Mounts the editor again, which merges the draft into the latest profile. */
+  async function reloadEditor() {
+    const result = await query.refetch();
+    if (result.error) showErrorToast(result.error);
+    else setReloadCount(reloadCount + 1);
+  }
 
   if (query.data) {
-    return <ProfileEditor profile={query.data} initialStep={route.params?.step} />;
+    const wasStale = reloadCount > 0;
+    return (
+      <ProfileEditor
+        key={reloadCount}
+        profile={query.data}
+        initialStep={wasStale ? "summary" : route.params?.step}
+        wasStale={wasStale}
+        onStale={reloadEditor}
+      />
+    );
   }
   const error = toApiError(query.error);
   return (

@@ -13,6 +13,7 @@ import { Text } from "../../components/Text";
 import { STEP_BY_REJECTION_REASON, type Submission } from "../../domain/helperProfile";
 import { radii } from "../../theme/spacing";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
+import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { VerifyStatusBadge } from "../common/VerifyStatusBadge";
 import { VerificationTimeline } from "./VerificationTimeline";
 
@@ -28,9 +29,12 @@ interface Props {
 export function VerificationStatus({ profile, submission, onRefresh }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openLegalPage = useOpenLegalPage();
   const { rejectionReason } = profile;
   const { displayName, video } = submission;
   const status = rejectionReason ? "rejected" : "pending";
+  const hasFailedCheck = rejectionReason === "background_check_failed";
+  const outcome = hasFailedCheck ? "checkFailed" : status;
   const isVideoReady = video.status === "ready";
 
   return (
@@ -45,10 +49,10 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
             <VerifyStatusBadge status={status} />
           </Row>
           <Text role="heading" variant="h3">
-            {t(`verification.heading.${status}`, { name: displayName })}
+            {t(`verification.heading.${outcome}`, { name: displayName })}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t(`verification.message.${status}`)}
+            {t(`verification.message.${outcome}`)}
           </Text>
         </Column>
       </Row>
@@ -58,9 +62,18 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
       <VerificationTimeline profile={profile} submittedAt={submission.submittedAt} />
       {status === "pending" && <NotificationPermissionCard reason="review" />}
       <Column gap="sm">
+        {hasFailedCheck && (
+          <Button
+            size="large"
+            icon="mail-outline"
+            label={t("legal.contact")}
+            onPress={() => openLegalPage("contact")}
+          />
+        )}
         {rejectionReason ? (
           <Button
             size="large"
+            variant={hasFailedCheck ? "secondary" : "primary"}
             icon="create-outline"
             label={t("verification.resubmit")}
             onPress={() =>

@@ -13,7 +13,12 @@ import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { ZoomViewer } from "./ZoomViewer";
 
-export function DocumentPanel({ documentId }: { documentId: string }) {
+interface Props {
+  documentId: string;
+  field: "document" | "workPermit";
+}
+
+export function DocumentPanel({ documentId, field }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { apiUrl } = useAdapters();
@@ -28,9 +33,10 @@ export function DocumentPanel({ documentId }: { documentId: string }) {
     }),
     [apiUrl, documentId, token],
   );
+  const label = t(`editorSteps.${field}.label`);
   const image = (
     <Image
-      accessibilityLabel={t("editorSteps.document.label")}
+      accessibilityLabel={label}
       source={source}
       contentFit="contain"
       cachePolicy="none"
@@ -45,7 +51,7 @@ export function DocumentPanel({ documentId }: { documentId: string }) {
       <Row gap="xs">
         <Icon name="lock-closed" size={13} color="textMuted" />
         <Text variant="footnote" color="textMuted">
-          {t("review.adminsOnly")}
+          {t(field === "document" ? "review.adminsOnly" : "review.permitAdminsOnly")}
         </Text>
       </Row>
       {hasFailed ? (
@@ -64,7 +70,7 @@ export function DocumentPanel({ documentId }: { documentId: string }) {
         onPress={() => (hasFailed ? setHasFailed(false) : setIsEnlarged(true))}
       />
       {isEnlarged && (
-        <ZoomViewer title={t("editorSteps.document.label")} onClose={() => setIsEnlarged(false)}>
+        <ZoomViewer title={label} onClose={() => setIsEnlarged(false)}>
           {image}
         </ZoomViewer>
       )}

@@ -24,9 +24,7 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<"ReviewDet
   }
 
   if (review) {
-    // The key clears the checklist whenever another submission is shown.
-    const key = `${review.helperId}:${review.submission.submissionNumber}`;
-    return <ReviewForm key={key} review={review} onDecided={openNextReview} />;
+    return <ReviewForm key={review.helperId} review={review} onDecided={openNextReview} />;
   }
   return (
     <Screen>

@@ -1,31 +1,29 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { type FieldErrors, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { toApiError } from "../../adapters/apiErrors";
-import { useApproveProfileMutation, useRejectProfileMutation } from "../../api/reviews";
+import { useRejectProfileMutation } from "../../api/reviews";
 import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
+import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
-import { getBangkokToday } from "../../domain/dates";
-import {
-  approvalSchema,
-  type ApprovalValues,
-  type RejectionValues,
-} from "../../domain/profileReview";
+import type { RejectionValues } from "../../domain/profileReview";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { useErrorToast } from "../common/useErrorToast";
 import { Checklist } from "./Checklist";
+import { DecisionHistory } from "./DecisionHistory";
 import { RejectionSheet } from "./RejectionSheet";
+import { ReviewWarnings } from "./ReviewWarnings";
+import { SubmissionChanges } from "./SubmissionChanges";
 import { SubmissionDetails } from "./SubmissionDetails";
 import { SubmissionSummary } from "./SubmissionSummary";
+import { useApproval } from "./useApproval";
 
 interface Props {
   review: Schemas["ProfileReview"];
@@ -37,48 +35,25 @@ export function ReviewForm({ review, onDecided }: Props) {
   const navigation = useNavigation();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
-  const [approveProfile] = useApproveProfileMutation();
   const [rejectProfile] = useRejectProfileMutation();
-  const [isRejecting, setIsRejecting] = useState(false);
-  const { control, handleSubmit } = useForm<ApprovalValues>({
-    resolver: zodResolver(approvalSchema),
-    defaultValues: {
-      checks: [],
-      backgroundCheckedOn: getBangkokToday(),
-      workPermitExpiresOn: null,
-    },
-  });
-  const { helperId, submission } = review;
-  const { submissionNumber, displayName: name } = submission;
-  const isPending = review.verifyStatus === "pending";
-
-  async function sendApproval({ backgroundCheckedOn, workPermitExpiresOn }: ApprovalValues) {
-    const { data, error } = await approveProfile({
-      helperId,
-      submissionNumber,
-      isIdentityMatched: true,
-      isAdult: true,
-      isVideoFreeOfContacts: true,
-      isBackgroundClear: true,
-      backgroundCheckedOn,
-      workPermitExpiresOn,
-    });
-    if (error) return showErrorToast(error);
-    showToast(t("review.approved", { name }));
-    onDecided(data.nextHelperId);
-  }
-
-  function showFirstError(errors: FieldErrors<ApprovalValues>) {
-    const key = Object.values(errors)[0]?.message ?? "";
-    showToast(t(key, { defaultValue: key }), "error");
-  }
+  const { control, submitApproval } = useApproval(review, onDecided);
+  // The submission that was on screen when the rejection sheet opened, or null while it is closed.
+  const [rejectedNumber, setRejectedNumber] = useState<number | null>(null);
+  const [unsentNote, setUnsentNote] = useState<string | null>(null);
+  const { helperId, submission, previousValues } = review;
+  const { displayName: name } = submission;
+  const isPending = submission.status === "pending";
 
   /** Throws a failure that the sheet should show beside the admin's note. */
   async function sendRejection(values: RejectionValues) {
+    const submissionNumber = rejectedNumber ?? submission.submissionNumber;
     const { data, error } = await rejectProfile({ helperId, submissionNumber, ...values });
     if (error && toApiError(error)?.code !== "stale_submission") throw error;
-    setIsRejecting(false);
-    if (error) return showErrorToast(error);
+    setRejectedNumber(null);
+    if (error) {
+      setUnsentNote(values.note);
+      return showErrorToast(error);
+    }
     showToast(t("review.rejected", { name }));
     onDecided(data.nextHelperId);
   }
@@ -89,13 +64,13 @@ export function ReviewForm({ review, onDecided }: Props) {
         variant="dangerTonal"
         icon="close"
         label={t("review.reject")}
-        onPress={() => setIsRejecting(true)}
+        onPress={() => setRejectedNumber(submission.submissionNumber)}
         style={styles.action}
       />
       <Button
         icon="checkmark"
         label={t("review.approve")}
-        onPress={handleSubmit(sendApproval, showFirstError)}
+        onPress={submitApproval}
         style={styles.action}
       />
     </Row>
@@ -109,15 +84,21 @@ export function ReviewForm({ review, onDecided }: Props) {
       </Header>
       <OfflineNotice />
       <ScrollBody>
+        {unsentNote !== null && (
+          <Notice icon="mail-unread-outline" title={t("review.noteUnsent")} message={unsentNote} />
+        )}
+        <ReviewWarnings review={review} />
         <SubmissionSummary review={review} />
+        {previousValues && <SubmissionChanges previous={previousValues} values={submission} />}
+        <DecisionHistory decisions={review.decisions} />
         {isPending && <Checklist control={control} />}
         <SubmissionDetails submission={submission} />
       </ScrollBody>
       <RejectionSheet
-        isVisible={isRejecting}
+        isVisible={rejectedNumber !== null}
         helperName={name}
         onSubmit={sendRejection}
-        onClose={() => setIsRejecting(false)}
+        onClose={() => setRejectedNumber(null)}
       />
     </Screen>
   );

@@ -13,11 +13,12 @@ import { DocumentPanel } from "./DocumentPanel";
 
 export const MEDIA_HEIGHT = 240;
 
-/** The submitted name and birth year, above the video and the ID document. */
+/** The submitted name and birth year, above the video and the documents. */
 export function SubmissionSummary({ review }: { review: Schemas["ProfileReview"] }) {
   const { t } = useTranslation();
   const { submission, verifyStatus } = review;
-  const { video } = submission;
+  const { video, status, documentId, workPermitId } = submission;
+  const isRevision = verifyStatus === "approved" && status !== "approved";
   return (
     <Column gap="md">
       <Column>
@@ -25,7 +26,7 @@ export function SubmissionSummary({ review }: { review: Schemas["ProfileReview"]
           <Text role="heading" variant="h1">
             {submission.displayName}
           </Text>
-          {verifyStatus !== "draft" && <VerifyStatusBadge status={verifyStatus} />}
+          {status !== "superseded" && <VerifyStatusBadge status={status} />}
         </Row>
         <Text variant="caption" color="textMuted">
           {t("review.born", { year: submission.birthYear, age: submission.age })} ·{" "}
@@ -33,19 +34,29 @@ export function SubmissionSummary({ review }: { review: Schemas["ProfileReview"]
         </Text>
         {submission.submissionNumber > 1 && (
           <Row style={styles.resubmitted}>
-            <Badge tone="neutral" icon="refresh" label={t("reviewQueue.resubmitted")} />
+            <Badge
+              tone="neutral"
+              icon="refresh"
+              label={t(isRevision ? "review.revision" : "reviewQueue.resubmitted")}
+            />
           </Row>
         )}
       </Column>
       <Row gap="md" style={styles.media}>
         <VideoPlayer
+          key={video.id}
           videoUrl={video.videoUrl}
           posterUrl={video.posterUrl}
           durationSeconds={video.durationSeconds}
           style={styles.video}
         />
-        <DocumentPanel documentId={submission.documentId} />
+        <DocumentPanel key={documentId} field="document" documentId={documentId} />
       </Row>
+      {workPermitId !== null && (
+        <Row style={styles.media}>
+          <DocumentPanel key={workPermitId} field="workPermit" documentId={workPermitId} />
+        </Row>
+      )}
     </Column>
   );
 }

@@ -398,6 +398,7 @@ describe("a first profile", () => {
       videoId: expect.any(String),
       documentId: expect.any(String),
       bgConsent: true,
+      version: 1,
       isReviewConfirmed: false,
     });
   });

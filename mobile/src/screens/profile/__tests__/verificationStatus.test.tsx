@@ -47,3 +47,9 @@ test.each(["Chats", "Tasks"])("a helper under review keeps her %s tab", async (n
 
   expect(screen.getByRole("tab", { name })).toBeOnTheScreen();
 });
+
+test("a failed background check is not called something to fix", async () => {
+  await openStatus({ ...REJECTION, rejectionReason: "background_check_failed" });
+
+  expect(await screen.findByText("We can’t approve your profile, Mali")).toBeOnTheScreen();
+});

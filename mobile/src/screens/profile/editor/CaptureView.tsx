@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 
 import { useAdapters } from "../../../adapters";
-import type { CapturePermission, LocalMedia, MediaKind } from "../../../adapters/media";
+import type { CapturePermission, LocalMedia } from "../../../adapters/media";
 import { Button } from "../../../components/Button";
 import { Header } from "../../../components/Header";
 import { Screen } from "../../../components/Screen";
@@ -13,13 +13,13 @@ import { useBackHandler } from "./useBackHandler";
 import type { MediaUpload } from "./useMediaUploads";
 
 interface Props {
-  kind: MediaKind;
   upload: MediaUpload;
   onClose: () => void;
 }
 
 /** Explains and requests the camera permission, then opens the recorder or the system camera. */
-export function CaptureView({ kind, upload, onClose }: Props) {
+export function CaptureView({ upload, onClose }: Props) {
+  const { kind, fieldName } = upload;
   const { t } = useTranslation();
   const { mediaCapture } = useAdapters();
   const [permission, setPermission] = useState<CapturePermission | null>(null);
@@ -66,10 +66,7 @@ export function CaptureView({ kind, upload, onClose }: Props) {
   );
   return (
     <Screen>
-      <Header
-        title={t(kind === "video" ? "editorSteps.video.label" : "editorSteps.document.label")}
-        onBack={onClose}
-      />
+      <Header title={t(`editorSteps.${fieldName}.label`)} onBack={onClose} />
       {permission === "denied" && (
         <PermissionDeniedView
           icon="videocam-off"

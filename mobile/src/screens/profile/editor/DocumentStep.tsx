@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Button } from "../../../components/Button";
 import { IconTile } from "../../../components/IconTile";
 import { Column } from "../../../components/Stack";
 import { Text } from "../../../components/Text";
@@ -13,15 +14,20 @@ import { MediaPlaceholder } from "./MediaPlaceholder";
 import { Tip } from "./Tip";
 import type { MediaStepProps } from "./UploadFooter";
 
+/** The photo of the ID or of the work permit. */
 export function DocumentStep({ form, upload, onCapture }: MediaStepProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const document = useWatch({ control: form.control, name: "document" });
+  const { fieldName } = upload;
+  const document = useWatch({ control: form.control, name: fieldName });
+  const isPermit = fieldName === "workPermit";
+  const storedKey = isPermit ? "workPermit.stored" : "capture.idStored";
+  const emptyIcon = isPermit ? "document-text" : "id-card";
   return (
     <>
       {document?.localUri ? (
         <Image
-          accessibilityLabel={t("editorSteps.document.label")}
+          accessibilityLabel={t(`editorSteps.${fieldName}.label`)}
           source={{ uri: document.localUri }}
           contentFit="contain"
           cachePolicy="none"
@@ -29,16 +35,28 @@ export function DocumentStep({ form, upload, onCapture }: MediaStepProps) {
         />
       ) : (
         <MediaPlaceholder label={t("capture.photo")} onPress={onCapture} style={styles.placeholder}>
-          <IconTile icon={document ? "lock-closed" : "id-card"} size={64} isRound />
+          <IconTile icon={document ? "lock-closed" : emptyIcon} size={64} isRound />
           <Text variant="caption" color="textMuted" align="center">
-            {t(document ? "capture.idStored" : "capture.tipCorners")}
+            {t(document ? storedKey : "capture.tipCorners")}
           </Text>
         </MediaPlaceholder>
       )}
       {document && <CaptureButtons upload={upload} onCapture={onCapture} isRetake />}
+      {document && isPermit && (
+        <Button
+          variant="ghost"
+          icon="trash-outline"
+          label={t("workPermit.delete")}
+          onPress={() => upload.clearMedia()}
+        />
+      )}
       <Column gap="md">
         <Tip icon="sunny" tone="cooking" message={t("capture.tipDaylight")} />
-        <Tip icon="lock-closed" tone="laundry" message={t("capture.idPrivacy")} />
+        <Tip
+          icon="lock-closed"
+          tone="laundry"
+          message={t(isPermit ? "workPermit.privacy" : "capture.idPrivacy")}
+        />
       </Column>
     </>
   );

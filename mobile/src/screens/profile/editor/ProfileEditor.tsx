@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../../adapters";
-import type { MediaKind } from "../../../adapters/media";
 import type { OwnProfile } from "../../../api/helperProfile";
 import { Button } from "../../../components/Button";
 import { ConfirmActionSheet } from "../../../components/ConfirmActionSheet";
@@ -15,19 +13,21 @@ import {
   type EditorStep,
   FIELD_STEPS,
   type FieldStep,
+  isUploadStep,
   STEP_BY_REJECTION_REASON,
 } from "../../../domain/helperProfile";
 import type { EditorPosition } from "../../../store/profileDraftSlice";
 import { OfflineNotice } from "../../common/OfflineNotice";
 import { RejectionNotice } from "../RejectionNotice";
 import { CaptureView } from "./CaptureView";
+import { ConflictNotice } from "./ConflictNotice";
 import { ConsentField } from "./ConsentField";
 import { DocumentStep } from "./DocumentStep";
 import { QuestionStep } from "./QuestionStep";
 import { SectionProgress } from "./SectionProgress";
 import { SummaryStep } from "./SummaryStep";
 import { UploadFooter } from "./UploadFooter";
-import { useBackHandler } from "./useBackHandler";
+import { useEditorExit } from "./useEditorExit";
 import { useMediaUploads } from "./useMediaUploads";
 import { useProfileForm } from "./useProfileForm";
 import { useProfileSubmission } from "./useProfileSubmission";
@@ -43,29 +43,42 @@ function getNextStep(step: FieldStep, isRevising: boolean): EditorStep {
   return isRevising ? "summary" : (FIELD_STEPS[FIELD_STEPS.indexOf(step) + 1] ?? "summary");
 }
 
-export function ProfileEditor(props: { profile: OwnProfile; initialStep?: EditorStep }) {
+interface Props {
+  profile: OwnProfile;
+  initialStep?: EditorStep;
+  /** The editor reopened because a save met a newer version of the profile. */
+  wasStale: boolean;
+  onStale: () => Promise<void>;
+}
+
+export function ProfileEditor({ profile: latestProfile, initialStep, wasStale, onStale }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { mediaCapture } = useAdapters();
-  // Frozen at mount, so that a submission does not change the labels while the editor closes.
-  const [profile] = useState(props.profile);
-  const { form, position, setPosition } = useProfileForm(profile, props.initialStep);
-  const uploads = useMediaUploads(form);
-  const { submitForm, discardDraft, reviewConfirmation } = useProfileSubmission(form, openStep);
-  const [captureKind, setCaptureKind] = useState<MediaKind | null>(null);
+  // Frozen at mount: a save names the version that the helper saw.
+  const [profile] = useState(latestProfile);
+  const { form, position, setPosition, conflicts, savedValues } = useProfileForm(
+    profile,
+    initialStep,
+  );
   const { step, isRevising } = position;
   const previousStep = getPreviousStep(position);
-
-  // An open `CaptureView` has its own handler.
-  useBackHandler(captureKind === null && previousStep !== null, goBack);
+  const uploads = useMediaUploads(form, step);
+  const upload = isUploadStep(step) ? uploads[step] : null;
+  const [isCapturing, setIsCapturing] = useState(false);
+  const { goBack, closeEditor, exitConfirmation } = useEditorExit({
+    openPreviousStep: previousStep && (() => openStep(previousStep)),
+    isUploading: Object.values(uploads).some(({ progress }) => progress !== null),
+    isCapturing,
+  });
+  const { submitForm, discardDraft, reviewConfirmation } = useProfileSubmission(form, {
+    version: profile.version,
+    openStep,
+    closeEditor,
+    onStale,
+  });
 
   function openStep(nextStep: EditorStep) {
     setPosition({ step: nextStep, isRevising: isRevising || nextStep === "summary" });
-  }
-
-  function goBack() {
-    if (previousStep) openStep(previousStep);
-    else navigation.goBack();
   }
 
   async function completeStep() {
@@ -73,37 +86,32 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: Editor
     openStep(getNextStep(step, isRevising));
   }
 
-  async function takePhoto() {
-    if ((await mediaCapture.getPermission("photo")) !== "granted") return setCaptureKind("photo");
-    await uploads.photo.uploadFromSystemCamera();
+  async function openCamera() {
+    const isSystemCameraReady =
+      step !== "video" && (await mediaCapture.getPermission("photo")) === "granted";
+    if (isSystemCameraReady) await upload?.uploadFromSystemCamera();
+    else setIsCapturing(true);
   }
 
-  if (captureKind) {
-    return (
-      <CaptureView
-        kind={captureKind}
-        upload={uploads[captureKind]}
-        onClose={() => setCaptureKind(null)}
-      />
-    );
+  if (upload && isCapturing) {
+    return <CaptureView upload={upload} onClose={() => setIsCapturing(false)} />;
   }
-
-  const mediaProps =
-    step === "video"
-      ? { form, upload: uploads.video, onCapture: () => setCaptureKind("video") }
-      : { form, upload: uploads.photo, onCapture: takePhoto };
 
   function renderStep() {
-    if (step === "video") return <VideoStep {...mediaProps} />;
-    if (step === "document") return <DocumentStep {...mediaProps} />;
+    if (isUploadStep(step)) {
+      const MediaStep = step === "video" ? VideoStep : DocumentStep;
+      return <MediaStep form={form} upload={uploads[step]} onCapture={openCamera} />;
+    }
     if (step !== "summary") return <QuestionStep form={form} step={step} onSubmit={completeStep} />;
     const onDiscard = profile.submission ? discardDraft : undefined;
-    return <SummaryStep form={form} onOpenStep={openStep} onDiscard={onDiscard} />;
+    return (
+      <SummaryStep form={form} uploads={uploads} onOpenStep={openStep} onDiscard={onDiscard} />
+    );
   }
 
   function renderFooter() {
     if (step === "summary") {
-      const isAwaitingSubmission = ["draft", "rejected"].includes(profile.verifyStatus);
+      const isAwaitingSubmission = !profile.submission || profile.rejectionReason !== null;
       const label = t(isAwaitingSubmission ? "editor.submit" : "editor.save");
       return (
         <>
@@ -114,17 +122,18 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: Editor
     }
     const label = t(isRevising ? "common.done" : "common.next");
     const button = <Button size="large" label={label} onPress={completeStep} />;
-    if (step !== "video" && step !== "document") return button;
+    if (!upload) return button;
     return (
-      <UploadFooter key={step} {...mediaProps}>
+      <UploadFooter key={step} form={form} upload={upload} onCapture={openCamera}>
         {button}
       </UploadFooter>
     );
   }
 
   const isProgressShown = !isRevising && step !== "summary";
-  const isStepRejected =
-    profile.rejectionReason !== null && STEP_BY_REJECTION_REASON[profile.rejectionReason] === step;
+  const rejectedStep = profile.rejectionReason && STEP_BY_REJECTION_REASON[profile.rejectionReason];
+  const isRejectionShown = step === rejectedStep || step === "summary";
+  const isConflictShown = step === "summary" && (wasStale || conflicts.length > 0);
 
   return (
     <Screen footer={renderFooter()}>
@@ -150,7 +159,8 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: Editor
           </Text>
           <Text color="textMuted">{t(`editorSteps.${step}.hint`)}</Text>
         </Column>
-        {isStepRejected && <RejectionNotice profile={profile} isReasonShown />}
+        {isConflictShown && <ConflictNotice conflicts={conflicts} savedValues={savedValues} />}
+        {isRejectionShown && <RejectionNotice profile={profile} isReasonShown />}
         {renderStep()}
       </ScrollBody>
       <ConfirmActionSheet
@@ -158,6 +168,14 @@ export function ProfileEditor(props: { profile: OwnProfile; initialStep?: Editor
         title={t("editor.reviewAgainTitle")}
         message={t("editor.reviewAgainMessage")}
         confirmLabel={t("editor.submit")}
+      />
+      <ConfirmActionSheet
+        {...exitConfirmation}
+        isDestructive
+        title={t("upload.leaveTitle")}
+        message={t("upload.leaveMessage")}
+        confirmLabel={t("upload.leave")}
+        dismissLabel={t("upload.stay")}
       />
     </Screen>
   );

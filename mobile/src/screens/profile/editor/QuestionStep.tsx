@@ -7,7 +7,12 @@ import { IconTile } from "../../../components/IconTile";
 import { ChoiceRow, ListGroup } from "../../../components/List";
 import { Notice } from "../../../components/Notice";
 import { FormTextField } from "../../../components/TextField";
-import { birthYearField, computeAge, type FieldStep } from "../../../domain/helperProfile";
+import {
+  birthYearField,
+  computeAge,
+  type FieldStep,
+  type UploadStep,
+} from "../../../domain/helperProfile";
 import { formatSalaryHint } from "../../jobs/salaryHint";
 import { LanguagesField, SkillsField } from "../ProfileChipFields";
 import type { ProfileForm } from "./useProfileForm";
@@ -26,7 +31,7 @@ const LIVE_IN_OPTIONS = [
 
 interface Props {
   form: ProfileForm;
-  step: Exclude<FieldStep, "video" | "document">;
+  step: Exclude<FieldStep, UploadStep>;
   onSubmit: () => unknown;
 }
 

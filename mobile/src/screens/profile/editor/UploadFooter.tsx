@@ -35,6 +35,9 @@ export function UploadFooter({ form: { control }, upload, onCapture, children }:
   const media = useWatch({ control, name });
   const isInvalid = useFormState({ control, name }).errors[name] !== undefined;
   const errorMessage = errorCode && getErrorMessage(t, { code: errorCode });
+  const restoreButton = hasPreviousMedia && (
+    <Button variant="ghost" label={t("upload.keepPrevious")} onPress={restorePreviousMedia} />
+  );
 
   if (progress) return <TransferProgress progress={progress} onCancel={cancelUpload} />;
   if (media && !media.isUploaded) {
@@ -46,9 +49,7 @@ export function UploadFooter({ form: { control }, upload, onCapture, children }:
           message={errorMessage ?? t("upload.stopped")}
         />
         <Button size="large" icon="refresh" label={t("common.retry")} onPress={retryUpload} />
-        {hasPreviousMedia && (
-          <Button variant="ghost" label={t("upload.keepPrevious")} onPress={restorePreviousMedia} />
-        )}
+        {restoreButton}
       </>
     );
   }
@@ -64,6 +65,7 @@ export function UploadFooter({ form: { control }, upload, onCapture, children }:
     <>
       {renderNotice()}
       {media ? children : <CaptureButtons upload={upload} onCapture={onCapture} />}
+      {!media && errorCode !== null && restoreButton}
     </>
   );
 }

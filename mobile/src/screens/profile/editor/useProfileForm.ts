@@ -12,10 +12,13 @@ import {
   type EditorStep,
   profileSchema,
   type ProfileValues,
+  UPLOAD_STEPS,
   type ValidProfile,
 } from "../../../domain/helperProfile";
+import { mergeDraft } from "../../../domain/profileDraft";
 import { useAppDispatch, useAppStore, useMe } from "../../../store/hooks";
 import {
+  isDraftUsable,
   profileDraftChanged,
   type EditorPosition,
   type ProfileDraft,
@@ -44,21 +47,20 @@ function createBaseDraft(
 }
 
 /** The system may have purged the local copy of an uploaded file since the draft was saved. */
-function dropLocalCopy(media: DraftMedia | null): DraftMedia | null {
-  return media?.isUploaded ? { ...media, localUri: null } : media;
+function dropLocalCopy(media: DraftMedia | null | undefined): DraftMedia | null {
+  return media?.isUploaded ? { ...media, localUri: null } : (media ?? null);
 }
 
-function restoreDraft(baseDraft: ProfileDraft, savedDraft: ProfileDraft | null): ProfileDraft {
-  if (savedDraft?.submissionNumber !== baseDraft.submissionNumber) return baseDraft;
-  const { values } = savedDraft;
-  return {
-    ...savedDraft,
-    values: {
-      ...values,
-      video: dropLocalCopy(values.video),
-      document: dropLocalCopy(values.document),
-    },
-  };
+function restoreDraft(baseDraft: ProfileDraft, savedDraft: ProfileDraft | null) {
+  if (!isDraftUsable(savedDraft, baseDraft.submissionNumber))
+    return { ...baseDraft, conflicts: [] };
+  const { values, conflicts } = mergeDraft(savedDraft, baseDraft.values);
+  for (const step of UPLOAD_STEPS) values[step] = dropLocalCopy(values[step]);
+  // Before the first submission, no saved value exists that the draft could replace.
+  if (baseDraft.submissionNumber === 0)
+    return { values, conflicts: [], position: savedDraft.position };
+  const isResumable = savedDraft.position.isRevising && conflicts.length === 0;
+  return { values, conflicts, position: (isResumable ? savedDraft : baseDraft).position };
 }
 
 /** The editor's form and current step, restored from the saved draft and saved on each change. */
@@ -83,7 +85,10 @@ export function useProfileForm(profile: OwnProfile, initialStep?: EditorStep) {
       // The store freezes what it receives, and the form mutates its own values.
       const values: ProfileValues = JSON.parse(serializedValues);
       const hasChanges = serializedValues !== JSON.stringify(baseDraft.values);
-      dispatch(profileDraftChanged(hasChanges ? { ...baseDraft, values, position } : null));
+      // The position tells a photo that Android recovers after killing the app from an ID photo.
+      const isKept = hasChanges || position.step === "workPermit";
+      const changedDraft = { ...baseDraft, values, baseValues: baseDraft.values, position };
+      dispatch(profileDraftChanged(isKept ? changedDraft : null));
     }
 
     saveDraft();
@@ -97,5 +102,5 @@ export function useProfileForm(profile: OwnProfile, initialStep?: EditorStep) {
     });
   }, [baseDraft, position, clearErrors, dispatch, getValues, subscribe]);
 
-  return { form, position, setPosition };
+  return { form, position, setPosition, conflicts: draft.conflicts, savedValues: baseDraft.values };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,22 +8,33 @@ import { useSubmitProfileMutation } from "../../../api/helperProfile";
 import type { ApiError } from "../../../api/types";
 import { useToast } from "../../../components/Toast";
 import {
-  FIELD_STEPS,
   type FieldStep,
   profileSchema,
   type ProfileValues,
+  SUMMARY_STEPS,
+  UPLOAD_STEPS,
 } from "../../../domain/helperProfile";
 import { useAppDispatch } from "../../../store/hooks";
 import { profileDraftChanged } from "../../../store/profileDraftSlice";
 import { useErrorToast } from "../../common/useErrorToast";
 import type { ProfileForm } from "./useProfileForm";
 
-const UPLOAD_STEPS = ["video", "document"] as const;
+interface Options {
+  /** The version of the profile that the editor shows. */
+  version: number;
+  /** Shows an invalid field. */
+  openStep: (step: FieldStep) => void;
+  closeEditor: () => void;
+  /** Called when the profile has changed since `version`. */
+  onStale: () => Promise<void>;
+}
 
-/** Sends or discards the draft, then closes the editor. `openStep` shows an invalid field. */
-export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldStep) => void) {
+/** Sends or discards the draft, then closes the editor. */
+export function useProfileSubmission(
+  form: ProfileForm,
+  { version, openStep, closeEditor, onStale }: Options,
+) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
@@ -36,20 +46,32 @@ export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldSt
     dispatch(profileDraftChanged(null));
     // Deletes the ID photo's local copies. Only the video cache can refuse, while in use.
     clearMediaCache().catch(() => undefined);
-    navigation.goBack();
+    closeEditor();
   }
 
   async function sendProfile(isReviewConfirmed: boolean) {
-    const { video, document, ...details } = profileSchema.parse(form.getValues());
-    const input = { ...details, videoId: video, documentId: document, isReviewConfirmed };
-    const { data, error } = await submitProfile(input);
+    const { video, document, workPermit, ...details } = profileSchema.parse(form.getValues());
+    const fileIds = { videoId: video, documentId: document, workPermitId: workPermit };
+    const { data, error } = await submitProfile({
+      ...details,
+      ...fileIds,
+      version,
+      isReviewConfirmed,
+    });
     if (error) return handleRefusal(toApiError(error));
-    showToast(t(data.verifyStatus === "approved" ? "editor.saved" : "verification.submitted"));
+    const isQueued = data.submission?.status === "pending";
+    showToast(t(isQueued ? "verification.submitted" : "editor.saved"));
     discardDraft();
   }
 
   function handleRefusal(error: ApiError | undefined) {
     if (error?.code === "review_required") return setIsConfirmingReview(true);
+    if (error?.code === "stale_profile") return onStale();
+    // The server also compares the experience with the approved birth year.
+    if (error?.details.experienceYears) {
+      form.setError("experienceYears", { message: "validation.experienceForAge" });
+      return openStep("experienceYears");
+    }
     // The server erases an upload that stays unsubmitted, and refuses one it could not convert.
     const refusedStep = UPLOAD_STEPS.find((step) => error?.details[`${step}Id`]);
     if (!refusedStep) return showErrorToast(error);
@@ -59,7 +81,7 @@ export function useProfileSubmission(form: ProfileForm, openStep: (step: FieldSt
   }
 
   function openInvalidStep(errors: FieldErrors<ProfileValues>) {
-    const invalidStep = FIELD_STEPS.find((step) => errors[step]);
+    const invalidStep = SUMMARY_STEPS.find((step) => errors[step]);
     if (invalidStep) openStep(invalidStep);
   }
 

@@ -5,7 +5,7 @@ import { pressButton, pressControl, typeText } from "../../../test-utils/control
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { livePlayers } from "../../../test-utils/fakes/expoVideo";
 import { createRefusal } from "../../../test-utils/fakes/server";
-import { buildSubmission } from "../../../test-utils/profiles";
+import { buildReview, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
 
@@ -16,7 +16,7 @@ let server: FakeAdapters["server"];
 
 function setReview(helperId: string, overrides: Partial<Submission> = {}) {
   const submission = buildSubmission(overrides);
-  const review = { helperId, verifyStatus: "pending", submission, pendingCount: 2 };
+  const review = buildReview({ helperId, submission });
   server.setHandler(`GET /admin/reviews/${helperId}`, review);
 }
 
@@ -123,7 +123,7 @@ test("the ID photo is requested with the session token", async () => {
 
 test("an ID photo that failed to load can be retried", async () => {
   fireEvent(await screen.findByLabelText("ID photo"), "error");
-  await screen.findByText("The ID didn’t load.");
+  await screen.findByText("The document didn’t load.");
 
   await pressButton("Try again");
 
@@ -152,4 +152,30 @@ test("a failed rejection keeps the note", async () => {
 
   expect(await screen.findByText(/^We can’t reach Waijai/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Too dark")).toBeOnTheScreen();
+});
+
+function refuseRejectionAsStale(overrides: Partial<Submission>) {
+  server.setHandler(REJECTION_ROUTE, () => {
+    setReview("mali", overrides);
+    throw createRefusal(409, "stale_submission");
+  });
+}
+
+test("a stale rejection keeps the note for the new submission", async () => {
+  refuseRejectionAsStale({ displayName: "Malee", submissionNumber: 2 });
+  await rejectProfile();
+  await screen.findByText("Malee");
+
+  await pressButton("Reject");
+
+  expect(screen.getByDisplayValue("Too dark")).toBeOnTheScreen();
+});
+
+test("a note that lost to another admin's decision is shown as not sent", async () => {
+  refuseRejectionAsStale({ status: "rejected" });
+
+  await rejectProfile();
+
+  expect(await screen.findByText("Your note wasn’t sent")).toBeOnTheScreen();
+  expect(screen.getByText("Too dark")).toBeOnTheScreen();
 });
