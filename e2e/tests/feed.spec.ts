@@ -14,12 +14,11 @@ import { getVisibleText, openTab, pressExactButton } from "../support/navigation
 /** Opens a new family's feed, filtered by a unique salary to new helpers in the order of `names`. */
 async function openFeed(openApp: OpenApp, names: string[], familyOptions = {}) {
   const salaryThb = createUniqueSalary();
-  // The most recently approved helper leads the feed.
   const helpers = [];
-  for (const displayName of names.toReversed()) {
-    helpers.unshift(
-      await createHelper({ displayName, salaryThb, experienceYears: 0, district: "1050" }),
-    );
+  for (const [index, displayName] of names.entries()) {
+    // The helpers differ only in experience, so the most experienced one leads the feed.
+    const experienceYears = names.length - index;
+    helpers.push(await createHelper({ displayName, salaryThb, experienceYears, district: "1050" }));
   }
   const family = await createFamily(familyOptions);
   const page = await openApp(family, {

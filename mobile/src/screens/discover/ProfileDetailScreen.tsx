@@ -59,11 +59,13 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
           onVideoScroll={(height) => setIsVideoInView(height > topBarBottom + radii.xl)}
         >
           {isOffline && (
-            <Notice
-              icon="cloud-offline-outline"
-              title={t("states.offlineTitle")}
-              message={t("states.showingSaved")}
-            />
+            <View style={styles.offlineNotice}>
+              <Notice
+                icon="cloud-offline-outline"
+                title={t("states.offlineTitle")}
+                message={t("states.showingSaved")}
+              />
+            </View>
           )}
           <FreeViewsBadge />
           {isFreeTier && (
@@ -144,6 +146,7 @@ function ProfileSkeleton() {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   title: { flex: 1 },
+  offlineNotice: { width: "100%" },
   topBar: { position: "absolute", top: 0, width: "100%" },
   topBarContent: { ...contentColumn, height: TOP_BAR_HEIGHT, paddingHorizontal: spacing.lg },
 });
