@@ -6,10 +6,17 @@ import pytest
 from sqlalchemy import insert
 
 from tests.factories.hires import build_offer_body, build_task_body, create_signed_in_pair
+from tests.factories.household import create_reference
 from tests.factories.job_posts import create_job_post
 from tests.factories.media import create_helper_with_media
 from tests.factories.messages import build_message_body
-from tests.factories.pairs import create_block, create_hire, create_report, save_record
+from tests.factories.pairs import (
+    create_block,
+    create_hire,
+    create_offer,
+    create_report,
+    save_record,
+)
 from tests.factories.users import FamilyFactory
 from tests.support.database import fetch_one, session, update_record
 from tests.support.exports import (
@@ -19,6 +26,7 @@ from tests.support.exports import (
     export_text,
 )
 from tests.support.sign_in import sign_up
+from waijai.clock import get_current_time
 from waijai.extensions import db
 from waijai.models.audit_entry import AuditEntry
 from waijai.models.family_profile import FamilyProfile
@@ -135,6 +143,16 @@ def test_paywalled_family_gets_no_received_message_text(pair):
     assert records["export"]["isReceivedTextWithheld"]
 
 
+@pytest.mark.parametrize(
+    ("status", "expected_notes"), [("sent", None), ("accepted", "Sundays off")]
+)
+def test_paywalled_family_gets_the_notes_of_only_an_accepted_offer(pair, status, expected_notes):
+    create_offer(pair.chat, from_id=pair.helper.id, notes="Sundays off", status=status)
+    lapse_subscription(pair.family)
+
+    assert export_records(pair.family_client)["offers"][0]["notes"] == expected_notes
+
+
 def test_paywalled_family_gets_no_text_of_the_helpers_task(pair):
     hire = create_hire(pair.chat)
     pair.helper_client.post(f"/hires/{hire.id}/tasks", json=build_task_body())
@@ -173,6 +191,29 @@ def test_offer_after_a_report_is_left_out(pair):
 
     assert response.status_code == 201
     assert "A threat" not in export_text(pair.helper_client)
+
+
+def test_reference_published_after_a_report_has_no_text(pair):
+    hire = create_hire(pair.chat)
+    create_report(pair.helper, pair.family)
+    create_reference(hire, pair.family.id, text="A threat", published_at=get_current_time())
+
+    assert "A threat" not in export_text(pair.helper_client)
+
+
+def test_reply_after_a_report_has_no_text(pair):
+    hire = create_hire(pair.chat)
+    create_report(pair.helper, pair.family)
+    create_reference(hire, pair.helper.id, reply="A threat", replied_at=get_current_time())
+
+    assert "A threat" not in export_text(pair.helper_client)
+
+
+def test_unmasked_reference_goes_only_to_its_author(pair):
+    create_reference(create_hire(pair.chat), pair.family.id, original_text="Call 0812345678")
+
+    assert "0812345678" in export_text(pair.family_client)
+    assert "0812345678" not in export_text(pair.helper_client)
 
 
 def test_reported_user_keeps_the_name_of_the_time_of_the_report(pair):

@@ -93,7 +93,7 @@ DISCLOSED_AUDIT_ACTIONS = (
 )  # fmt: skip
 
 
-def _follows_report(
+def _build_after_report_condition(
     author_id: SQLColumnExpression[UUID | None], time: SQLColumnExpression[datetime | None]
 ) -> ColumnElement[bool]:
     """Build the SQL condition that the user had reported the author at `time`, and hides them."""
@@ -105,7 +105,7 @@ def _follows_report(
     )
 
 
-def _is_behind_paywall(author_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+def _build_paywall_condition(author_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     return bindparam("is_paywalled", type_=Boolean) & (author_id != USER_ID)
 
 
@@ -154,32 +154,34 @@ EXPORTED_TABLES = (
     ExportedTable(Chat, IS_LISTED_CHAT, "id family_id helper_id job_post_id"),
     ExportedTable(
         Message,
-        Message.chat_id.in_(CHAT_IDS) & ~_follows_report(Message.sender_id, Message.sent_at),
+        Message.chat_id.in_(CHAT_IDS)
+        & ~_build_after_report_condition(Message.sender_id, Message.sent_at),
         "chat_id sequence_number sent_at sender_id kind is_automatic text zawgyi_text offer_id "
         "call_id interview_id",
         "chat_id sequence_number",
-        dict.fromkeys(["text", "zawgyi_text"], _is_behind_paywall(Message.sender_id)),
+        dict.fromkeys(["text", "zawgyi_text"], _build_paywall_condition(Message.sender_id)),
     ),
     ExportedTable(
         Offer,
-        Offer.chat_id.in_(CHAT_IDS) & ~_follows_report(Offer.from_id, Offer.created_at),
+        Offer.chat_id.in_(CHAT_IDS)
+        & ~_build_after_report_condition(Offer.from_id, Offer.created_at),
         "id chat_id version from_id salary_thb days_per_week hours_per_day live_in start_date "
         "notes status created_at",
         "chat_id version",
         # An accepted offer is a hire's agreement, which is always free.
-        {"notes": _is_behind_paywall(Offer.from_id) & (Offer.status != "accepted")},
+        {"notes": _build_paywall_condition(Offer.from_id) & (Offer.status != "accepted")},
     ),
     ExportedTable(
         CallSession,
         CallSession.chat_id.in_(CHAT_IDS)
-        & ~_follows_report(CallSession.caller_id, CallSession.started_at),
+        & ~_build_after_report_condition(CallSession.caller_id, CallSession.started_at),
         "id chat_id caller_id status started_at answered_at ended_at",
         "started_at",
     ),
     ExportedTable(
         Interview,
         Interview.chat_id.in_(CHAT_IDS)
-        & ~_follows_report(Interview.proposer_id, Interview.created_at),
+        & ~_build_after_report_condition(Interview.proposer_id, Interview.created_at),
         "id chat_id proposer_id mode proposed_times scheduled_at status created_at",
         "created_at",
     ),
@@ -198,11 +200,12 @@ EXPORTED_TABLES = (
     ),
     ExportedTable(
         Task,
-        Task.hire_id.in_(HIRE_IDS) & ~_follows_report(Task.created_by, Task.created_at),
+        Task.hire_id.in_(HIRE_IDS)
+        & ~_build_after_report_condition(Task.created_by, Task.created_at),
         "id hire_id title category recurrence weekday due_date due_time notes created_by "
         "created_at",
         "created_at",
-        dict.fromkeys(["title", "notes"], _is_behind_paywall(Task.created_by)),
+        dict.fromkeys(["title", "notes"], _build_paywall_condition(Task.created_by)),
     ),
     ExportedTable(
         TaskCompletion,
@@ -218,15 +221,15 @@ EXPORTED_TABLES = (
     ),
     ExportedTable(
         Reference,
-        or_(Reference.author_id == USER_ID, (Reference.subject_id == USER_ID) & IS_PUBLISHED)
-        & ~_follows_report(Reference.author_id, Reference.published_at),
+        or_(Reference.author_id == USER_ID, (Reference.subject_id == USER_ID) & IS_PUBLISHED),
         "hire_id author_id subject_id rating text original_text reply original_reply created_at "
         "is_removed",
         "created_at",
         {
             "original_text": Reference.author_id != USER_ID,
             "original_reply": Reference.subject_id != USER_ID,
-            "reply": _follows_report(Reference.subject_id, Reference.replied_at),
+            "text": _build_after_report_condition(Reference.author_id, Reference.published_at),
+            "reply": _build_after_report_condition(Reference.subject_id, Reference.replied_at),
         },
     ),
     ExportedTable(

@@ -36,5 +36,5 @@
 </ul>
 
 <h2>Your choices</h2>
-<p>In Settings you can export your data or delete your account. You can also <a href="/legal/delete-account">delete it here</a>. To correct something, withdraw a consent or complain, write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.</p>
+<p>In Settings you can export your data or delete your account. We keep an export for 3 days. You can also <a href="/legal/delete-account">delete it here</a>. To correct something, withdraw a consent or complain, write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.</p>
 {% endblock %}
