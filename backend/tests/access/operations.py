@@ -50,6 +50,8 @@ class Access:
     blocked: int | str
     # A member of the pair who reported the other one.
     reporter: int | str
+    # A member of the pair whom the other one reported. Most requests succeed, which tells nothing.
+    reported: int | str = SUCCESS
 
 
 # It concerns only the caller, or is open to every user of the role.
@@ -59,9 +61,14 @@ LISTED_PROFILE = Access(unrelated=SUCCESS, blocked=403, reporter=404)
 LISTED_POST = Access(unrelated=SUCCESS, blocked=404, reporter=404)
 PAIR_READ = Access(unrelated=404, blocked=SUCCESS, reporter=404)
 PAIR_WRITE = Access(unrelated=404, blocked=403, reporter=404)
+# A report closes the open offer and interview.
+PAIR_ANSWER = Access(unrelated=404, blocked=403, reporter=404, reported=409)
+TASK_WRITE = Access(unrelated=404, blocked=403, reporter=404, reported=403)
+GUIDE_WRITE = Access(unrelated=404, blocked=403, reporter=SUCCESS, reported=403)
+GUIDE_DELETION = Access(unrelated=404, blocked=SUCCESS, reporter=SUCCESS, reported=403)
 GUIDE_READ = Access(unrelated=404, blocked=403, reporter=SUCCESS)
 # A block or a report ends the call, after which no signal is relayed.
-LIVE_CALL = Access(unrelated=404, blocked=404, reporter=404)
+LIVE_CALL = Access(unrelated=404, blocked=404, reporter=404, reported=404)
 
 
 @dataclass(frozen=True)
@@ -171,16 +178,16 @@ OPERATIONS = {
     # Interviews
     "list_open_interviews": Operation(MEMBERS, setup=add_interview),
     "create_interview": Operation(MEMBERS, PAIR_WRITE, build_interview_body(id="$new_id")),
-    "accept_interview": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, ACCEPTANCE_BODY, add_interview),
-    "decline_interview": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, setup=add_interview),
+    "accept_interview": Operation(MEMBERS_AS_HELPER, PAIR_ANSWER, ACCEPTANCE_BODY, add_interview),
+    "decline_interview": Operation(MEMBERS_AS_HELPER, PAIR_ANSWER, setup=add_interview),
     "cancel_interview": Operation(MEMBERS, PAIR_WRITE, setup=add_interview),
     # Offers, hires and tasks
     "list_chat_offers": Operation(MEMBERS, PAIR_READ, setup=add_offer),
     "create_offer": Operation(FAMILY, PAIR_WRITE, OFFER),
-    "create_counter_offer": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, OFFER, add_offer),
-    "revise_offer": Operation(MEMBERS, PAIR_WRITE, OFFER, add_offer),
-    "accept_offer": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, setup=add_offer),
-    "decline_offer": Operation(MEMBERS_AS_HELPER, PAIR_WRITE, setup=add_offer),
+    "create_counter_offer": Operation(MEMBERS_AS_HELPER, PAIR_ANSWER, OFFER, add_offer),
+    "revise_offer": Operation(MEMBERS, PAIR_ANSWER, OFFER, add_offer),
+    "accept_offer": Operation(MEMBERS_AS_HELPER, PAIR_ANSWER, setup=add_offer),
+    "decline_offer": Operation(MEMBERS_AS_HELPER, PAIR_ANSWER, setup=add_offer),
     "withdraw_offer": Operation(MEMBERS, PAIR_WRITE, setup=add_offer),
     "list_hires": Operation(MEMBERS, setup=add_hire),
     "list_hire_offers": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
@@ -189,16 +196,16 @@ OPERATIONS = {
     "end_hire": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
     "list_tasks": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
     "list_completions": Operation(MEMBERS, OWNER_ONLY, setup=add_hire),
-    "create_task": Operation(MEMBERS, PAIR_WRITE, TASK, add_hire),
-    "update_task": Operation(MEMBERS, PAIR_WRITE, TASK | {"version": 1}, add_hire),
-    "delete_task": Operation(MEMBERS, PAIR_WRITE, setup=add_hire),
-    "tick_task": Operation(MEMBERS, PAIR_WRITE, TICK, add_hire),
+    "create_task": Operation(MEMBERS, TASK_WRITE, TASK, add_hire),
+    "update_task": Operation(MEMBERS, TASK_WRITE, TASK | {"version": 1}, add_hire),
+    "delete_task": Operation(MEMBERS, TASK_WRITE, setup=add_hire),
+    "tick_task": Operation(MEMBERS, TASK_WRITE, TICK, add_hire),
     # Household guides and references
     "get_guide": Operation(MEMBERS_AS_HELPER, GUIDE_READ, setup=add_guide_entry),
-    "save_guide_child": Operation(FAMILY, PAIR_WRITE, CHILD_BODY, add_guide_entry),
-    "save_guide_note": Operation(FAMILY, PAIR_WRITE, NOTE_BODY, add_empty_guide),
-    "save_guide_contact": Operation(FAMILY, PAIR_WRITE, CONTACT_BODY, add_empty_guide),
-    "delete_guide_entry": Operation(FAMILY, OWNER_ONLY, setup=add_guide_entry),
+    "save_guide_child": Operation(FAMILY, GUIDE_WRITE, CHILD_BODY, add_guide_entry),
+    "save_guide_note": Operation(FAMILY, GUIDE_WRITE, NOTE_BODY, add_empty_guide),
+    "save_guide_contact": Operation(FAMILY, GUIDE_WRITE, CONTACT_BODY, add_empty_guide),
+    "delete_guide_entry": Operation(FAMILY, GUIDE_DELETION, setup=add_guide_entry),
     "list_references": Operation(EVERY_ROLE, LISTED_PROFILE, setup=add_reference),
     "get_hire_references": Operation(MEMBERS, OWNER_ONLY, setup=add_reference),
     "create_reference": Operation(

@@ -126,3 +126,14 @@ def test_reporter_gets_the_listed_status(name, scenario, send_as, sign_in):
     reply = send_as()
 
     assert get_outcome(reply) == operation.access.reporter, reply.text
+
+
+@pytest.mark.parametrize("name", MEMBER_NAMES)
+def test_reported_user_gets_the_listed_status(name, scenario, send_as, sign_in):
+    operation = OPERATIONS[name]
+    role = operation.roles[0]
+    post_report(sign_in(scenario.get_counterpart(role)), scenario.get_user(role))
+
+    reply = send_as()
+
+    assert get_outcome(reply) == operation.access.reported, reply.text
