@@ -60,7 +60,7 @@ def submit_profile(helper_client, directory):
         "roleType": "nanny",
         "skills": ["infant_care"],
         "languages": ["th"],
-        "experienceYears": 60,
+        "experienceYears": 6,
         "salaryThb": 15_000,
         "liveIn": "no",
         "district": "1050",

@@ -140,10 +140,12 @@ def test_every_task_ends_in_the_state_of_its_last_tick(participants):
         assert max(completions, key=lambda completion: completion.date).is_done
 
 
-def test_every_tick_notifies_once(participants):
+def test_every_tick_is_applied_once(participants):
     for participant in participants:
-        kinds = [
-            notification.kind
-            for notification in fetch_all(Notification, actor_id=participant.user.id)
-        ]
-        assert kinds.count("task_done") + kinds.count("task_reopened") == TICKS_PER_USER
+        completions = fetch_all(TaskCompletion, task_id=participant.task_id)
+        assert sum(len(completion.client_ids) for completion in completions) == TICKS_PER_USER
+
+
+def test_every_users_ticks_are_merged_into_a_notification(participants):
+    for participant in participants:
+        assert fetch_all(Notification, actor_id=participant.user.id, kind="tasks_changed")
