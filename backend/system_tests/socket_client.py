@@ -5,9 +5,12 @@ support that, and the client then drops connections that the server kept.
 """
 
 import json
+import time
 from itertools import count
 
 import websocket
+
+from system_tests.processes import DEFAULT_TIMEOUT_SECONDS
 
 # The first digit is the Engine.IO packet type, and the second the Socket.IO packet type.
 PING, PONG, CONNECT, EVENT, ACKNOWLEDGEMENT = "2", "3", "40", "42", "43"
@@ -46,7 +49,10 @@ class SocketClient:
 
     def _receive_until(self, prefix):
         """Handle packets up to the first one that starts with `prefix`, and return its data."""
+        # The server's pings keep the read timeout from ending a wait for a lost reply.
+        deadline = time.monotonic() + DEFAULT_TIMEOUT_SECONDS
         while True:
+            assert time.monotonic() < deadline, f"the server sent no packet with {prefix=}"
             packet = self._connection.recv()
             if not packet or packet.startswith(CLOSING_PREFIXES):
                 raise ConnectionError(f"the server closed the socket with {packet=}")

@@ -14,7 +14,10 @@ from tests.support.clients import get_error
 from tests.support.database import session
 from tests.support.media import upload_document
 from waijai.adapters.interfaces import AdapterUnavailableError
+from waijai.api.error_handlers import build_error_reply
+from waijai.errors import NotFoundError
 from waijai.extensions import db, limiter
+from waijai.sockets import connection
 
 TERMINATION_TIMEOUT_MS = 30_000
 
@@ -61,3 +64,24 @@ def test_status_of_a_failed_media_save(sign_in, adapters, monkeypatch, error, ex
     monkeypatch.setattr(adapters.media_storage, "save_file", Mock(side_effect=error))
 
     assert upload_document(sign_in(HelperFactory())).status_code == expected_status
+
+
+def terminate_connection():
+    """Make PostgreSQL close the connection of the app's open transaction."""
+    process_id = db.session.scalar(select(func.pg_backend_pid()))
+    session.execute(select(func.pg_terminate_backend(process_id, TERMINATION_TIMEOUT_MS)))
+
+
+def test_socket_connects_if_postgres_stops_after_the_last_statement(connect_socket, monkeypatch):
+    monkeypatch.setattr(connection, "log_request", lambda *_arguments: terminate_connection())
+
+    assert connect_socket(FamilyFactory()).is_connected()
+
+
+def test_refusal_is_sent_if_postgres_stops_before_the_rollback(app):
+    with app.app_context():
+        terminate_connection()
+
+        _body, status = build_error_reply(NotFoundError("chat_id does not exist"))
+
+    assert status == 404

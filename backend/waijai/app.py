@@ -14,7 +14,7 @@ from waijai.api.error_handlers import register_error_handlers
 from waijai.api.openapi import complete_document
 from waijai.api.request_logging import register_request_logging
 from waijai.api.size_limited_request import SizeLimitedRequest
-from waijai.database import ENGINE_OPTIONS, register_pool_metrics
+from waijai.database import ENGINE_OPTIONS, close_session, register_pool_metrics
 from waijai.extensions import db, limiter, socketio
 from waijai.redis_guard import REDIS_TIMEOUT_OPTIONS
 from waijai.routes import BLUEPRINTS
@@ -48,6 +48,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         app.register_blueprint(blueprint)
 
     db.init_app(app)
+    # Teardown functions run in reverse order, so this precedes the one that `init_app` added.
+    app.teardown_appcontext(close_session)
     with app.app_context():
         register_pool_metrics(db.engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

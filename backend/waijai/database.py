@@ -1,7 +1,11 @@
-"""The options of the database engine, and the metrics of its connection pool."""
+"""The options of the database engine, the end of a session, and the pool's metrics."""
+
+from contextlib import suppress
 
 from sqlalchemy import Engine, event
+from sqlalchemy.exc import OperationalError
 
+from waijai.extensions import db
 from waijai.metrics import POOL_CAPACITY, POOL_CONNECTIONS_IN_USE
 
 POOL_SIZE = 10
@@ -25,6 +29,12 @@ ENGINE_OPTIONS = {
         "tcp_user_timeout": 10_000,
     },
 }
+
+
+def close_session(_error: BaseException | None) -> None:
+    """Flask-SQLAlchemy's own teardown raises on a lost connection, which discards the reply."""
+    with suppress(OperationalError):
+        db.session.close()
 
 
 def register_pool_metrics(engine: Engine) -> None:

@@ -2,6 +2,7 @@
 
 import errno
 import logging
+from contextlib import suppress
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
@@ -23,7 +24,9 @@ DISK_FULL_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT)
 
 
 def build_error_reply(error: Exception) -> ErrorReply:
-    db.session.rollback()
+    # PostgreSQL has already rolled back the transaction of a lost connection.
+    with suppress(OperationalError):
+        db.session.rollback()
     if isinstance(error, ApiError):
         return _build_reply(error.status, error.code, error.message, error.details)
     if isinstance(error, HTTPError):
