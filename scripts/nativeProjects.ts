@@ -53,7 +53,6 @@ function readProjectFile(path: string): string {
 }
 
 function generateProjects() {
-  rmSync(PROJECT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(PROJECT_DIRECTORY, { recursive: true });
   copyFileSync("mobile/package.json", join(PROJECT_DIRECTORY, "package.json"));
   writeFileSync(join(PROJECT_DIRECTORY, "app.config.ts"), PROJECT_CONFIG);
@@ -114,10 +113,15 @@ function checkReleaseSigning() {
 }
 
 export async function checkNativeProjects() {
-  generateProjects();
-  checkInfoPlist();
-  checkUsageTranslations();
-  await checkAndroidManifest();
-  checkReleaseSigning();
+  try {
+    generateProjects();
+    checkInfoPlist();
+    checkUsageTranslations();
+    await checkAndroidManifest();
+    checkReleaseSigning();
+  } finally {
+    // Jest would report its package.json as a duplicate of the app's.
+    rmSync(PROJECT_DIRECTORY, { recursive: true, force: true });
+  }
   console.log("The generated Android and iOS projects have the expected configuration");
 }

@@ -12,7 +12,7 @@ MAX_PHOTO_PIXELS = 60_000_000
 QUEUE_TIMEOUT_SECONDS = 25
 DECODING_TIMEOUT_SECONDS = 30
 
-DECODER_COMMAND = ("nice", sys.executable, "-m", "waijai.services.photo_decoder")
+DECODER_COMMAND = (sys.executable, "-m", "waijai.services.photo_decoder")
 PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[2]
 # The decoder's exit statuses for a fault of the file. Any other is a fault of the host.
 TOO_LARGE_STATUS = 10
