@@ -1,6 +1,5 @@
 """Uploads of videos and ID photos. No one reviews an upload until a submission names its id."""
 
-import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -8,6 +7,7 @@ from tempfile import TemporaryDirectory
 from typing import IO
 from uuid import UUID
 
+import gevent
 from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -26,6 +26,9 @@ from waijai.services.media_urls import build_media_url
 from waijai.services.photo_files import sanitize_photo
 from waijai.services.rate_limits import consume_rate_limit
 from waijai.services.video_files import validate_video
+
+UPLOAD_CHUNK_BYTES = 64 * 1024
+UPLOAD_PAUSE_SECONDS = 0.001
 
 
 def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
@@ -96,7 +99,11 @@ def _receive_upload(user: User, purpose: MediaPurpose, body: IO[bytes]) -> Itera
     with TemporaryDirectory() as directory:
         source_path = Path(directory, "source")
         with source_path.open("wb") as source_file:
-            shutil.copyfileobj(body, source_file)
+            while chunk := body.read(UPLOAD_CHUNK_BYTES):
+                source_file.write(chunk)
+                # nginx sends a buffered body so fast that no read waits, so no other request
+                # would run until its end.
+                gevent.sleep(UPLOAD_PAUSE_SECONDS)
         yield source_path
 
 
