@@ -4,7 +4,7 @@ import type { QueryOf, Schemas } from "../api/types";
 import { findMissingUnreadNumber, getLastSequenceNumber } from "../domain/chatSummaries";
 import { getContiguousEnd, getLoadedEnd, hasOlderMessages } from "../domain/messageHistory";
 import type { AppThunk } from "../store";
-import { latestPageReceived, messagesReceived } from "../store/chatSlice";
+import { historyRestarted, messagesReceived } from "../store/chatSlice";
 import { selectChatSummary, selectListedChats } from "./chatUpdates";
 
 const PAGE_SIZE = 50;
@@ -42,7 +42,7 @@ function loadLatestMessages(chatId: string): AppThunk<Promise<void>> {
       if (!page.hasMore) return void dispatch(messagesReceived({ chatId, messages: page.items }));
     }
     const latestPage = await dispatch(fetchPage(chatId));
-    dispatch(latestPageReceived({ chatId, messages: latestPage.items }));
+    dispatch(historyRestarted({ chatId, messages: latestPage.items }));
   };
 }
 
@@ -59,7 +59,7 @@ function loadUnreadMessages(chat: ChatSummary): AppThunk<Promise<void>> {
     const payload = { chatId, messages: [...page.items, ...(latestPage?.items ?? [])] };
     const hasEarlierGap = getContiguousEnd(history) < start;
     dispatch(
-      hasEarlierGap && after === start ? latestPageReceived(payload) : messagesReceived(payload),
+      hasEarlierGap && after === start ? historyRestarted(payload) : messagesReceived(payload),
     );
   };
 }

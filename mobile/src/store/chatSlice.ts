@@ -47,7 +47,7 @@ export const chatSlice = createSlice({
       state.histories[payload.chatId] = mergeMessages(history, payload.messages);
     },
     /** Drops what precedes the page, since a gap may lie between them. */
-    latestPageReceived(state, { payload }: ChatAction<{ messages: Message[] }>) {
+    historyRestarted(state, { payload }: ChatAction<{ messages: Message[] }>) {
       const firstNumber = payload.messages[0]?.sequenceNumber ?? 0;
       const history = readHistory(state, payload.chatId).filter(
         ({ sequenceNumber }) => sequenceNumber >= firstNumber,
@@ -99,7 +99,7 @@ export const chatSlice = createSlice({
 export const {
   chatStateRestored,
   messagesReceived,
-  latestPageReceived,
+  historyRestarted,
   chatClosed,
   draftChanged,
   autoTranslationChanged,

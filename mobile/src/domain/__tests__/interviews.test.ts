@@ -40,10 +40,10 @@ test("listUpcomingTimes omits a time that has passed", () => {
 
 test("collectLatestInterviewRowIds keeps the last row of each interview", () => {
   const messages = [
-    buildMessage(1, { interview: buildInterview() }),
-    buildMessage(2, { interview: buildInterview() }),
+    buildMessage(1, { kind: "interview", interview: buildInterview() }),
+    buildMessage(2, { kind: "interview", interview: buildInterview() }),
     buildMessage(3),
-    buildMessage(4, { interview: buildInterview({ id: "interview-2" }) }),
+    buildMessage(4, { kind: "interview", interview: buildInterview({ id: "interview-2" }) }),
   ];
 
   expect(collectLatestInterviewRowIds(messages)).toEqual(new Set(["message-2", "message-4"]));

@@ -47,12 +47,14 @@ test.each([
 
 test("each offer has its latest state", () => {
   const messages = [
-    buildMessage(1, { offer: buildOffer() }),
+    buildMessage(1, { kind: "offer", offer: buildOffer() }),
     buildMessage(2),
     buildMessage(3, {
+      kind: "offer_answer",
       offer: buildOffer({ version: 2, fromId: "helper-1", counteredOffer: buildOffer() }),
     }),
     buildMessage(4, {
+      kind: "offer_answer",
       offer: buildOffer({
         version: 2,
         fromId: "helper-1",
@@ -60,7 +62,7 @@ test("each offer has its latest state", () => {
         status: "declined",
       }),
     }),
-    buildMessage(5, { offer: buildOffer({ version: 3 }) }),
+    buildMessage(5, { kind: "offer", offer: buildOffer({ version: 3 }) }),
   ];
 
   expect(collectOffers(messages).map(({ status }) => status)).toEqual([

@@ -5,7 +5,7 @@ const outboxMessage = { id: "client-1", text: "Hi", createdAt: "2027-01-10T02:01
 
 /** Returns the rows' keys, oldest first. A grouped bubble's key starts with "+". */
 function listRowKeys(input: object): string[] {
-  const defaults = { messages: [], outboxMessages: [], userId: "family-1", unreadAfter: null };
+  const defaults = { messages: [], outboxMessages: [], userId: "family-1", lastSequenceNumber: 0, unreadAfter: null };
   return buildTimelineRows({ ...defaults, ...input })
     .map((row) => (row.isGrouped ? `+${row.key}` : row.key))
     .reverse();
@@ -34,10 +34,22 @@ test.each([
 test("the divider precedes the first unread message", () => {
   expect(listRowKeys({ messages: buildMessages(1, 3), unreadAfter: 1 }).slice(1)).toEqual([
     "message-1",
-    "unread",
+    "unread-1",
     "message-2",
     "+message-3",
   ]);
+});
+
+test("a gap row stands between messages that are not consecutive", () => {
+  const keys = listRowKeys({ messages: [buildMessage(1), buildMessage(4)] });
+
+  expect(keys.slice(1)).toEqual(["message-1", "gap-1", "message-4"]);
+});
+
+test("a gap row follows a history that lacks the newest messages", () => {
+  const keys = listRowKeys({ messages: [buildMessage(1)], lastSequenceNumber: 3 });
+
+  expect(keys.slice(1)).toEqual(["message-1", "gap-1"]);
 });
 
 test("an unsent message follows the stored ones", () => {
