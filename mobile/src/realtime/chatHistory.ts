@@ -52,15 +52,14 @@ function loadUnreadMessages(chat: ChatSummary): AppThunk<Promise<void>> {
     const chatId = chat.id;
     const history = getState().chat.histories[chatId] ?? [];
     const start = Math.max(0, chat.readSequenceNumber - READ_CONTEXT_COUNT);
-    const after = getLoadedEnd(history, start);
+    // A gap among the read messages is dropped with what precedes it.
+    const hasEarlierGap = getContiguousEnd(history) < start;
+    const after = hasEarlierGap ? start : getLoadedEnd(history, start);
     const page = await dispatch(fetchPage(chatId, { after, limit: UNREAD_PAGE_SIZE }));
     const hasLatestMessage = history.at(-1)?.sequenceNumber === getLastSequenceNumber(chat);
     const latestPage = page.hasMore && !hasLatestMessage ? await dispatch(fetchPage(chatId)) : null;
     const payload = { chatId, messages: [...page.items, ...(latestPage?.items ?? [])] };
-    const hasEarlierGap = getContiguousEnd(history) < start;
-    dispatch(
-      hasEarlierGap && after === start ? historyRestarted(payload) : messagesReceived(payload),
-    );
+    dispatch(hasEarlierGap ? historyRestarted(payload) : messagesReceived(payload));
   };
 }
 

@@ -5,7 +5,13 @@ const outboxMessage = { id: "client-1", text: "Hi", createdAt: "2027-01-10T02:01
 
 /** Returns the rows' keys, oldest first. A grouped bubble's key starts with "+". */
 function listRowKeys(input: object): string[] {
-  const defaults = { messages: [], outboxMessages: [], userId: "family-1", lastSequenceNumber: 0, unreadAfter: null };
+  const defaults = {
+    messages: [],
+    outboxMessages: [],
+    userId: "family-1",
+    lastSequenceNumber: 0,
+    unreadAfter: null,
+  };
   return buildTimelineRows({ ...defaults, ...input })
     .map((row) => (row.isGrouped ? `+${row.key}` : row.key))
     .reverse();

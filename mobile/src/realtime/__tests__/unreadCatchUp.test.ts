@@ -47,6 +47,16 @@ test("a connect reaches an unread chat on the list's second page", async () => {
   await waitFor(() => expect(getHistory()).toEqual(buildMessages(1, 3)));
 });
 
+test("a history that ends long before the read position restarts near it", async () => {
+  const { adapters, store, getHistory } = await startOnChatList();
+  await store.dispatch(catchUpHistory("chat-1"));
+  serveChat(adapters, buildMessages(1, 105), { readSequenceNumber: 100, unreadCount: 5 });
+
+  adapters.server.sendEvent("connected");
+
+  await waitFor(() => expect(getHistory()).toEqual(buildMessages(81, 105)));
+});
+
 describe("with 200 unread messages", () => {
   async function connectWithBacklog() {
     const session = await startOnChatList();

@@ -9,7 +9,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { useMe } from "../../store/hooks";
-import { spacing } from "../../theme/spacing";
+import { spacing, touchTargets } from "../../theme/spacing";
 import { TranslateControl } from "../common/TranslateControl";
 import { useOpenJobPost } from "./useOpenJobPost";
 
@@ -23,7 +23,7 @@ export function JobPostCard({ message }: { message: Schemas["JobPostMessage"] })
     <Card style={styles.card}>
       <Touchable onPress={() => openJobPost(jobPostId)}>
         <Row gap="md">
-          <IconTile icon="briefcase" size={40} />
+          <IconTile icon="briefcase" size={touchTargets.min} />
           <Column isFlexible>
             <Text variant="footnote" color="textMuted">
               {t("chat.aboutJobPost")}

@@ -128,7 +128,12 @@ describe("a call's row in the chat", () => {
   });
 
   test("has no Call back for an answered call", async () => {
-    serveCallRow({ ...ACTIVE, status: "ended", connectedAt: "2027-01-10T09:00:05Z", endedAt: "2027-01-10T09:00:50Z" });
+    serveCallRow({
+      ...ACTIVE,
+      status: "ended",
+      connectedAt: "2027-01-10T09:00:05Z",
+      endedAt: "2027-01-10T09:00:50Z",
+    });
 
     await openChat(adapters);
 
