@@ -1,7 +1,7 @@
 import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { sendRequest } from "./request";
-import type { Me, Schemas } from "./types";
+import type { Schemas } from "./types";
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
