@@ -15,8 +15,8 @@ from waijai.models.helper_submission import HelperSubmission
 from waijai.models.media_file import MediaFile, MediaPurpose
 from waijai.models.user import User
 from waijai.schemas.helper_profiles import HelperDetails
-from waijai.services.media_purposes import build_document_key, build_rendition_key
-from waijai.services.video_files import RENDITION_FILE_NAMES
+from waijai.services.media.media_purposes import build_document_key, build_rendition_key
+from waijai.services.media.video_files import RENDITION_FILE_NAMES
 
 RENDERED_DIRECTORY = Path(__file__).parent / "sample_media" / "rendered"
 SAMPLE_VIDEO_SECONDS = 16

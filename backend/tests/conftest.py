@@ -20,8 +20,8 @@ from waijai.app import create_app
 from waijai.extensions import db, limiter
 from waijai.jobs import BACKGROUND_JOBS
 from waijai.models.user import User
-from waijai.services import email_codes
-from waijai.services.sessions import create_session_token
+from waijai.services.accounts import email_codes
+from waijai.services.accounts.sessions import create_session_token
 
 MIN_BCRYPT_ROUNDS = 4
 

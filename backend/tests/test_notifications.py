@@ -9,8 +9,8 @@ from waijai.clock import get_current_time
 from waijai.extensions import db
 from waijai.models.auth_session import AuthSession
 from waijai.models.notification import Notification
-from waijai.services.notification_inbox import mark_chat_notifications_read
-from waijai.services.notifications import create_notification
+from waijai.services.notifications.notification_inbox import mark_chat_notifications_read
+from waijai.services.notifications.notifications import create_notification
 
 
 @pytest.fixture

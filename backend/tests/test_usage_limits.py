@@ -15,7 +15,8 @@ from tests.support.clients import get_error
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all
 from waijai.models.job_post import JobPost
-from waijai.services import chats, tasks
+from waijai.services.chat import chats
+from waijai.services.hires import tasks
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@
 from flask import Flask
 
 from waijai.api.periodic_checks import start_periodic_check
-from waijai.services.calls import end_expired_calls
+from waijai.services.calls.calls import end_expired_calls
 
 CALL_EXPIRY_INTERVAL_SECONDS = 1
 

@@ -6,8 +6,8 @@ from pydantic import TypeAdapter, ValidationError
 
 from waijai.errors import ConflictError
 from waijai.schemas.auth import EmailAddress
-from waijai.services import reference_texts
-from waijai.services.sign_up import create_admin_user
+from waijai.services.accounts.sign_up import create_admin_user
+from waijai.services.hires import reference_texts
 
 
 @click.command("create-admin")

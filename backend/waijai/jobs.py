@@ -13,23 +13,26 @@ from flask import Flask
 from redis import RedisError
 
 from waijai.context import get_adapters
-from waijai.services.account_deletion import repeat_recent_erasures
-from waijai.services.account_export import (
+from waijai.services.account_data.account_deletion import repeat_recent_erasures
+from waijai.services.account_data.account_export import (
     build_pending_export,
     erase_expired_exports,
     resume_pending_exports,
 )
-from waijai.services.agreements import translate_missing_notes
-from waijai.services.calls import end_expired_calls
-from waijai.services.email_codes import delete_expired_codes
-from waijai.services.guide_translations import translate_missing_texts
-from waijai.services.helper_media import erase_due_files
-from waijai.services.notification_inbox import delete_notifications_past_retention
-from waijai.services.sessions import delete_expired_sessions
-from waijai.services.status_mails import send_due_status_mails
-from waijai.services.subscriptions import end_expired_grants, reverify_due_purchases
-from waijai.services.video_conversion import convert_uploaded_video, enqueue_unclaimed_conversions
-from waijai.services.work_permits import send_permit_reminders
+from waijai.services.accounts.email_codes import delete_expired_codes
+from waijai.services.accounts.sessions import delete_expired_sessions
+from waijai.services.accounts.subscriptions import end_expired_grants, reverify_due_purchases
+from waijai.services.calls.calls import end_expired_calls
+from waijai.services.media.helper_media import erase_due_files
+from waijai.services.notifications.notification_inbox import delete_notifications_past_retention
+from waijai.services.profiles.video_conversion import (
+    convert_uploaded_video,
+    enqueue_unclaimed_conversions,
+)
+from waijai.services.profiles.work_permits import send_permit_reminders
+from waijai.services.safety.status_mails import send_due_status_mails
+from waijai.services.translation.agreement_translations import translate_missing_notes
+from waijai.services.translation.guide_translations import translate_missing_texts
 
 logger = logging.getLogger(__name__)
 

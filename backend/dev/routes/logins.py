@@ -11,8 +11,8 @@ from waijai.extensions import db
 from waijai.models.user import User
 from waijai.schemas.base import Schema
 from waijai.schemas.me import SignInResult
-from waijai.services.me import build_me
-from waijai.services.sessions import create_session_token
+from waijai.services.accounts.me import build_me
+from waijai.services.accounts.sessions import create_session_token
 
 blueprint = APIBlueprint("dev_logins", __name__)
 

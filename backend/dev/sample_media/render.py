@@ -10,7 +10,7 @@ from tempfile import TemporaryDirectory
 import resvg_py
 from PIL import Image
 
-from waijai.services.video_files import RENDITION_FILE_NAMES, derive_renditions
+from waijai.services.media.video_files import RENDITION_FILE_NAMES, derive_renditions
 
 SAMPLE_MEDIA_DIRECTORY = Path(__file__).parent
 FRAMES_PER_SECOND = 15

@@ -14,7 +14,7 @@ from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.task import Task, TaskCompletion
-from waijai.services.hire_terms import append_terms
+from waijai.services.hires.hire_terms import append_terms
 
 HIRE_AGE = timedelta(days=9)
 REPLY_DELAY = timedelta(minutes=8)

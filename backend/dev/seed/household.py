@@ -13,7 +13,7 @@ from waijai.models.guide_entry import GuideEntry
 from waijai.models.hire import Hire
 from waijai.models.offer import Offer
 from waijai.models.reference import Reference
-from waijai.services.hire_terms import append_terms
+from waijai.services.hires.hire_terms import append_terms
 
 # Each text is (the original, its model-written Lao translation).
 GUIDE_ENTRIES: list[dict[str, Any]] = [

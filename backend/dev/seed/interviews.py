@@ -10,7 +10,7 @@ from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.interview import Interview
 from waijai.models.message import Message
-from waijai.services.interviews import INTERVIEW_DURATION
+from waijai.services.hires.interviews import INTERVIEW_DURATION
 
 REPLY_DELAY = timedelta(minutes=8)
 

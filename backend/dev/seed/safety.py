@@ -11,7 +11,7 @@ from waijai.models.block import Block
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.reports import EvidenceMessage
-from waijai.services.suspensions import suspend_user
+from waijai.services.safety.suspensions import suspend_user
 
 # Each line is (is_from_target, text).
 DEPOSIT_CONVERSATION = [

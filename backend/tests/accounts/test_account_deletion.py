@@ -29,8 +29,8 @@ from waijai.models.profile_view import ProfileView
 from waijai.models.report import Report
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
-from waijai.services import media_uploads
-from waijai.services.account_deletion import ERASED_REFERENCES
+from waijai.services.account_data.account_deletion import ERASED_REFERENCES
+from waijai.services.media import media_uploads
 
 # Every reference to a user that is not in ERASED_REFERENCES, by what deletion does with its rows.
 OTHER_REFERENCES = {

@@ -23,7 +23,7 @@ from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.clock import get_current_time
 from waijai.enums import UiLanguage
 from waijai.models.email_code import EmailCode
-from waijai.services import email_codes
+from waijai.services.accounts import email_codes
 
 
 @pytest.fixture(autouse=True)

@@ -35,7 +35,7 @@ from waijai.models.profile_view import ProfileView
 from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
-from waijai.services.export_tables import EXPORTED_TABLES
+from waijai.services.account_data.export_tables import EXPORTED_TABLES
 
 NOT_EXPORTED = {
     "account_exports": "describes the archive itself",

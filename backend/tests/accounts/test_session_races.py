@@ -13,7 +13,7 @@ from tests.support.sign_in import EMAIL, obtain_code, verify_code
 from waijai.clock import get_current_time
 from waijai.models.auth_session import AuthSession
 from waijai.models.user import User
-from waijai.services import sessions
+from waijai.services.accounts import sessions
 
 
 @pytest.fixture

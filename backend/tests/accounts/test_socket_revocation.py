@@ -8,8 +8,8 @@ from tests.support.database import fetch_one, session, update_record
 from waijai.extensions import db
 from waijai.models.auth_session import AuthSession
 from waijai.models.user import User
-from waijai.services.sessions import authenticate_token
-from waijai.services.suspensions import suspend_user
+from waijai.services.accounts.sessions import authenticate_token
+from waijai.services.safety.suspensions import suspend_user
 from waijai.sockets import connection
 from waijai.sockets.revocation import disconnect_revoked_sockets
 

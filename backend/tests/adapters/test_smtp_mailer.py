@@ -17,7 +17,7 @@ from tests.support.sign_in import EMAIL, FAMILY_SIGN_UP, request_code, verify_co
 from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.adapters.smtp_mailer import SmtpMailer
 from waijai.enums import UiLanguage
-from waijai.services.code_mails import build_code_mail
+from waijai.services.accounts.code_mails import build_code_mail
 
 CERTIFICATE, PRIVATE_KEY = generate_certificate()
 

@@ -9,7 +9,7 @@ from waijai.models.call_session import CallSession
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.models.notification import Notification
-from waijai.services.calls import end_chat_calls, end_user_calls
+from waijai.services.calls.calls import end_chat_calls, end_user_calls
 
 pytestmark = pytest.mark.usefixtures("clock")
 

@@ -20,7 +20,7 @@ from waijai.clock import get_current_time
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.models.notification import Notification
-from waijai.services import messages
+from waijai.services.chat import messages
 
 
 @pytest.fixture

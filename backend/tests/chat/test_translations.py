@@ -18,7 +18,7 @@ from waijai.models.job_post import JobPost
 from waijai.models.message import Message
 from waijai.models.task import Task
 from waijai.schemas.translations import TranslationSource
-from waijai.services.translation_sources import TRANSLATABLE_COLUMNS
+from waijai.services.translation.translation_sources import TRANSLATABLE_COLUMNS
 
 SOURCES_WITH_PAIR_ACCESS = [
     "message", "offer_notes", "task_title", "task_notes", "household_note", "review_note",

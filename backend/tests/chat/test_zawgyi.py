@@ -1,6 +1,6 @@
 import pytest
 
-from waijai.services.zawgyi import convert_zawgyi
+from waijai.services.common.zawgyi import convert_zawgyi
 
 
 # The detector rates the first five as Zawgyi.

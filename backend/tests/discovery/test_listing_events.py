@@ -6,7 +6,7 @@ from tests.support.media import resubmit_profile
 from tests.support.reviews import approve_helper
 from waijai.extensions import db
 from waijai.models.user import User
-from waijai.services.suspensions import suspend_user
+from waijai.services.safety.suspensions import suspend_user
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from tests.support.database import fetch_all, fetch_one, update_record
 from tests.support.exports import export_text
 from waijai.models.guide_entry import GuideEntry
 from waijai.models.notification import Notification
-from waijai.services import guides
+from waijai.services.hires import guides
 
 
 @pytest.fixture

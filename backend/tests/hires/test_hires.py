@@ -17,7 +17,7 @@ from waijai.models.chat import Chat
 from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.notification import Notification
-from waijai.services.hires import end_user_hires
+from waijai.services.hires.hires import end_user_hires
 
 
 def test_acceptance_notifies_the_sender(pair):

@@ -23,7 +23,7 @@ from waijai.models.interview import Interview
 from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.models.user import User
-from waijai.services.suspensions import suspend_user
+from waijai.services.safety.suspensions import suspend_user
 
 DAY = timedelta(days=1)
 PAST_TIME = get_current_time().replace(microsecond=0) - DAY

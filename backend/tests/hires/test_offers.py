@@ -15,7 +15,7 @@ from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.models.offer import Offer
-from waijai.services.offers import withdraw_user_offers
+from waijai.services.hires.offers import withdraw_user_offers
 
 
 def post_offer(pair, **values):

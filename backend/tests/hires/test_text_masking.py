@@ -1,6 +1,6 @@
 import pytest
 
-from waijai.services.text_masking import (
+from waijai.services.common.text_masking import (
     contains_contact_details,
     mask_contact_details,
     mask_display_name,

@@ -13,7 +13,7 @@ from tests.support.media import list_stored_files, upload_video
 from waijai.adapters.disk_storage import DiskMediaStorage
 from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.models.media_file import MediaFile
-from waijai.services import video_conversion
+from waijai.services.profiles import video_conversion
 
 
 def replace_ffmpeg(script):

@@ -9,7 +9,7 @@ from tests.support.media import list_stored_files, resubmit_profile, upload_docu
 from waijai.clock import get_current_time
 from waijai.extensions import db
 from waijai.models.media_file import MediaFile
-from waijai.services.helper_media import erase_helper_media
+from waijai.services.media.helper_media import erase_helper_media
 
 
 @pytest.fixture

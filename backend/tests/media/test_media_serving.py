@@ -11,7 +11,7 @@ from tests.support.reviews import approve_helper
 from waijai.clock import get_current_time
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
-from waijai.services.media_urls import build_media_url
+from waijai.services.media.media_urls import build_media_url
 
 
 @pytest.fixture

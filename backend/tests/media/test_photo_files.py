@@ -8,8 +8,8 @@ from PIL import Image, ImageCms
 
 from tests.support.media import build_photo
 from waijai.errors import InvalidInputError, ServiceUnavailableError
-from waijai.services import photo_files
-from waijai.services.photo_files import sanitize_photo
+from waijai.services.media import photo_files
+from waijai.services.media.photo_files import sanitize_photo
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ import gevent
 
 from tests.factories.users import HelperFactory
 from tests.support.media import upload_document
-from waijai.services import media_uploads
+from waijai.services.media import media_uploads
 
 
 def test_other_requests_run_while_a_body_is_received(sign_in, monkeypatch):

@@ -3,7 +3,7 @@
 import pytest
 
 from tests.support.media import build_phone_video, build_video, probe_video
-from waijai.services.video_files import UndecodableVideoError, create_renditions
+from waijai.services.media.video_files import UndecodableVideoError, create_renditions
 
 
 def convert_video(content, directory, duration_seconds):

@@ -7,7 +7,11 @@ from PIL import Image
 
 from tests.support.media import H264_OPTIONS, build_video, probe_video, run_ffmpeg
 from waijai.errors import InvalidInputError
-from waijai.services.video_files import UndecodableVideoError, create_renditions, validate_video
+from waijai.services.media.video_files import (
+    UndecodableVideoError,
+    create_renditions,
+    validate_video,
+)
 
 BT709_TAGS = {
     "pix_fmt": "yuv420p",

@@ -8,7 +8,7 @@ from tests.support.media import resubmit_profile
 from tests.support.reviews import approve_helper, reject_helper
 from waijai.extensions import db
 from waijai.models.helper_submission import HelperSubmission
-from waijai.services.carry_over import carry_over_deleted_accounts
+from waijai.services.accounts.carry_over import carry_over_deleted_accounts
 
 
 @pytest.fixture

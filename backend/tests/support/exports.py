@@ -9,7 +9,7 @@ from tests.factories.pairs import save_record
 from waijai.clock import get_current_time
 from waijai.jobs import BACKGROUND_JOBS
 from waijai.models.account_export import AccountExport
-from waijai.services.account_export import build_pending_export
+from waijai.services.account_data.account_export import build_pending_export
 
 
 def build_requested_exports(app):

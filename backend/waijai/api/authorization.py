@@ -9,8 +9,8 @@ from flask import g, request
 from waijai.enums import Role
 from waijai.models.auth_session import AuthSession
 from waijai.models.user import User
-from waijai.services.entitlements import require_entitlement
-from waijai.services.sessions import authenticate_token
+from waijai.services.access.entitlements import require_entitlement
+from waijai.services.accounts.sessions import authenticate_token
 
 View = Callable[..., Any]
 

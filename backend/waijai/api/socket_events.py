@@ -13,7 +13,7 @@ from waijai.enums import Role
 from waijai.errors import InvalidInputError
 from waijai.extensions import socketio
 from waijai.schemas.base import Schema
-from waijai.services.sessions import authenticate_token
+from waijai.services.accounts.sessions import authenticate_token
 
 Handler = TypeVar("Handler", bound=Callable[..., Schema | None])
 

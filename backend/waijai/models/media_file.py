@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waijai.extensions import Base
 from waijai.models.columns import PrimaryId, UserId
 
-# services/media_purposes.py has the rules of each.
+# services/media/media_purposes.py has the rules of each.
 MediaPurpose = Literal["profile_video", "profile_document"]
 
 

@@ -8,13 +8,13 @@ from waijai.api.authorization import ALL_ROLES, require_role
 from waijai.models.user import User
 from waijai.schemas.account_export import CurrentExport
 from waijai.schemas.auth import CodeInput, CodeRequestInput, DeletionResult
-from waijai.services.account_deletion import delete_account, delete_account_by_code
-from waijai.services.account_export import (
+from waijai.services.account_data.account_deletion import delete_account, delete_account_by_code
+from waijai.services.account_data.account_export import (
     build_archive_response,
     get_current_export,
     request_export,
 )
-from waijai.services.email_codes import send_code
+from waijai.services.accounts.email_codes import send_code
 
 blueprint = APIBlueprint("account_data", __name__)
 

@@ -8,7 +8,7 @@ from waijai.schemas.admin_users import (
     UserSearchPage,
     UserSearchQuery,
 )
-from waijai.services.admin_users import (
+from waijai.services.safety.admin_users import (
     build_admin_user,
     end_family_access,
     fetch_user_search_page,

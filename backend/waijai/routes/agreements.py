@@ -5,8 +5,8 @@ from waijai.models.hire import Hire
 from waijai.models.user import User
 from waijai.schemas.agreements import AgreementPage, AgreementResponse
 from waijai.schemas.base import PageQuery
-from waijai.services import agreements
-from waijai.services.hires import get_party_hire
+from waijai.services.hires import agreements
+from waijai.services.hires.hires import get_party_hire
 
 blueprint = APIBlueprint("agreements", __name__)
 

@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import require_role
 from waijai.models.user import User
 from waijai.schemas.audit import AuditEntryPage, AuditQuery
-from waijai.services.audit import fetch_audit_page
+from waijai.services.accounts.audit import fetch_audit_page
 
 blueprint = APIBlueprint("audit", __name__)
 

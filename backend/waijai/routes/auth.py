@@ -5,9 +5,9 @@ from waijai.api.authorization import ALL_ROLES, get_current_session, require_rol
 from waijai.models.user import User
 from waijai.schemas.auth import CodeRequestInput, EmailSignInInput, GoogleSignInInput
 from waijai.schemas.me import SignInResult
-from waijai.services.email_codes import send_code
-from waijai.services.sessions import revoke_session
-from waijai.services.sign_in import authenticate_with_code, authenticate_with_google
+from waijai.services.accounts.email_codes import send_code
+from waijai.services.accounts.sessions import revoke_session
+from waijai.services.accounts.sign_in import authenticate_with_code, authenticate_with_google
 
 blueprint = APIBlueprint("auth", __name__)
 

@@ -4,7 +4,7 @@ from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.blocks import RestrictedUserPage
-from waijai.services.blocks import (
+from waijai.services.safety.blocks import (
     block_user,
     fetch_restricted_user_page,
     get_counterpart,

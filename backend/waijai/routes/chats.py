@@ -5,8 +5,8 @@ from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.chats import ChatDetail, ChatInput, ChatPage
-from waijai.services import chat_list, chats
-from waijai.services.chat_access import get_member_chat
+from waijai.services.access.chat_access import get_member_chat
+from waijai.services.chat import chat_list, chats
 
 blueprint = APIBlueprint("chats", __name__)
 

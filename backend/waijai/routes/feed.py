@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import require_role
 from waijai.models.user import User
 from waijai.schemas.feed import FeedPage, FeedQuery
-from waijai.services.feed import load_feed_page
+from waijai.services.discovery.feed import load_feed_page
 
 blueprint = APIBlueprint("feed", __name__)
 

@@ -4,8 +4,8 @@ from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
 from waijai.models.hire import Hire
 from waijai.models.user import User
 from waijai.schemas.guides import GuideChildInput, GuideContactInput, GuideNoteInput, GuideResponse
-from waijai.services import guides
-from waijai.services.guides import EntryAddress
+from waijai.services.hires import guides
+from waijai.services.hires.guides import EntryAddress
 
 blueprint = APIBlueprint("guides", __name__)
 

@@ -7,9 +7,13 @@ from waijai.api.authorization import require_role
 from waijai.models.user import User
 from waijai.schemas.helper_profiles import HelperProfileInput, ListingPauseInput, OwnHelperProfile
 from waijai.schemas.media import ReviewVideo, UploadedDocument
-from waijai.services.helper_profiles import get_own_profile, set_profile_paused, submit_profile
-from waijai.services.media_purposes import MEDIA_POLICIES
-from waijai.services.media_uploads import get_own_video, store_document, store_video
+from waijai.services.media.media_purposes import MEDIA_POLICIES
+from waijai.services.media.media_uploads import get_own_video, store_document, store_video
+from waijai.services.profiles.helper_profiles import (
+    get_own_profile,
+    set_profile_paused,
+    submit_profile,
+)
 
 blueprint = APIBlueprint("helper_profiles", __name__)
 

@@ -6,7 +6,7 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.hires import HirePage, HireResponse
 from waijai.schemas.offers import OfferPage
-from waijai.services import hires
+from waijai.services.hires import hires
 
 blueprint = APIBlueprint("hires", __name__)
 

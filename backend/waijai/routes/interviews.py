@@ -9,10 +9,10 @@ from waijai.schemas.interviews import (
     InterviewResponse,
     OpenInterviewPage,
 )
-from waijai.services import interviews
-from waijai.services.chat_access import lock_writable_chat
-from waijai.services.interviews import LockedInterview
-from waijai.services.pairs import Pair
+from waijai.services.access.chat_access import lock_writable_chat
+from waijai.services.access.pairs import Pair
+from waijai.services.hires import interviews
+from waijai.services.hires.interviews import LockedInterview
 
 blueprint = APIBlueprint("interviews", __name__)
 

@@ -5,7 +5,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import require_role
 from waijai.models.user import User
 from waijai.schemas.job_posts import JobBoardPage, JobBoardPost, JobBoardQuery
-from waijai.services.job_board import fetch_board_posts, get_board_post
+from waijai.services.discovery.job_board import fetch_board_posts, get_board_post
 
 blueprint = APIBlueprint("job_board", __name__)
 

@@ -11,7 +11,7 @@ from waijai.schemas.job_posts import (
     JobPostStatusInput,
     NewJobPostInput,
 )
-from waijai.services.job_posts import (
+from waijai.services.discovery.job_posts import (
     add_job_post,
     change_job_post_status,
     edit_job_post,

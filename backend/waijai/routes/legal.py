@@ -11,8 +11,8 @@ from waijai.context import get_settings
 from waijai.enums import UiLanguage
 from waijai.errors import ApiError
 from waijai.schemas.auth import CodeInput, CodeRequestInput
-from waijai.services.account_deletion import delete_account_by_code
-from waijai.services.email_codes import send_code
+from waijai.services.account_data.account_deletion import delete_account_by_code
+from waijai.services.accounts.email_codes import send_code
 
 blueprint = APIBlueprint("legal", __name__, url_prefix="/legal", enable_openapi=False)
 

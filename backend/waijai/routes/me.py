@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import ALL_ROLES, require_role
 from waijai.models.user import User
 from waijai.schemas.me import FamilyProfileInput, Me, PreferencesInput
-from waijai.services.me import build_me, save_family_profile, save_preferences
+from waijai.services.accounts.me import build_me, save_family_profile, save_preferences
 
 blueprint = APIBlueprint("me", __name__)
 

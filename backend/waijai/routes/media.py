@@ -5,7 +5,7 @@ from flask import Response
 
 from waijai.enums import VideoRendition
 from waijai.schemas.media import MediaQuery
-from waijai.services.media_serving import build_rendition_response
+from waijai.services.media.media_serving import build_rendition_response
 
 # Clients receive these URLs whole and never build them, so the OpenAPI file leaves them out.
 blueprint = APIBlueprint("media", __name__, enable_openapi=False)

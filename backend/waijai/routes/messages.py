@@ -4,8 +4,8 @@ from waijai.api.authorization import MEMBER_ROLES, load_resource, refuse_paywall
 from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.messages import MessageInput, MessagePage, MessageQuery, TextMessage
-from waijai.services import messages
-from waijai.services.chat_access import get_member_chat
+from waijai.services.access.chat_access import get_member_chat
+from waijai.services.chat import messages
 
 blueprint = APIBlueprint("messages", __name__)
 

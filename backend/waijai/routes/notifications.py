@@ -9,7 +9,7 @@ from waijai.schemas.notifications import (
     PushTokenInput,
     UnreadNotificationCount,
 )
-from waijai.services import notification_inbox
+from waijai.services.notifications import notification_inbox
 
 blueprint = APIBlueprint("notifications", __name__)
 

@@ -6,10 +6,10 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.hires import HireResponse
 from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse
-from waijai.services import hires, offers
-from waijai.services.chat_access import get_member_chat, lock_writable_chat
-from waijai.services.offers import LockedOffer, lock_received_offer, lock_sent_offer
-from waijai.services.pairs import Pair
+from waijai.services.access.chat_access import get_member_chat, lock_writable_chat
+from waijai.services.access.pairs import Pair
+from waijai.services.hires import hires, offers
+from waijai.services.hires.offers import LockedOffer, lock_received_offer, lock_sent_offer
 
 blueprint = APIBlueprint("offers", __name__)
 

@@ -14,12 +14,12 @@ from waijai.schemas.profile_reviews import (
     ReviewDecisionResult,
     ReviewQueuePage,
 )
-from waijai.services.profile_reviews import (
+from waijai.services.profiles.profile_reviews import (
     list_queued_profiles,
     load_profile_review,
     serve_document,
 )
-from waijai.services.review_decisions import (
+from waijai.services.profiles.review_decisions import (
     approve_submission,
     lock_submitted_profile,
     reject_submission,

@@ -3,8 +3,8 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import load_resource, require_role
 from waijai.models.user import User
 from waijai.schemas.helper_cards import HelperDetail, ProfileViewResponse
-from waijai.services.helper_cards import HelperRow, get_approved_helper, load_own_preview
-from waijai.services.profile_views import record_profile_view
+from waijai.services.discovery.helper_cards import HelperRow, get_approved_helper, load_own_preview
+from waijai.services.discovery.profile_views import record_profile_view
 
 blueprint = APIBlueprint("profile_views", __name__)
 

@@ -4,9 +4,9 @@ from waijai.api.authorization import load_resource, refuse_paywalled, require_ro
 from waijai.models.user import User
 from waijai.schemas.feed import FeedFilters
 from waijai.schemas.recommendations import RecommendationList, RecommendationReasonResponse
-from waijai.services.helper_cards import HelperRow, get_approved_helper
-from waijai.services.recommendation_reasons import get_recommendation_reason
-from waijai.services.recommendations import list_recommendations
+from waijai.services.discovery.helper_cards import HelperRow, get_approved_helper
+from waijai.services.discovery.recommendation_reasons import get_recommendation_reason
+from waijai.services.discovery.recommendations import list_recommendations
 
 blueprint = APIBlueprint("recommendations", __name__)
 

@@ -15,9 +15,10 @@ from waijai.schemas.references import (
     ReferenceReportInput,
     ReferenceResponse,
 )
-from waijai.services import reference_lists, reference_moderation, references
-from waijai.services.hires import LockedHire, get_member_hire
-from waijai.services.reported_references import serialize_reference
+from waijai.services.hires import reference_lists, references
+from waijai.services.hires.hires import LockedHire, get_member_hire
+from waijai.services.hires.reported_references import serialize_reference
+from waijai.services.safety import reference_moderation
 
 blueprint = APIBlueprint("references", __name__)
 

@@ -4,9 +4,9 @@ from waijai.api.authorization import load_resource, require_role
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.reports import QueueStats, ReportDecisionInput, ReportPage, ReportQueuePage
-from waijai.services.admin_users import get_member
-from waijai.services.report_decisions import close_reports
-from waijai.services.report_queue import (
+from waijai.services.safety.admin_users import get_member
+from waijai.services.safety.report_decisions import close_reports
+from waijai.services.safety.report_queue import (
     compute_queue_stats,
     fetch_report_page,
     fetch_report_queue_page,

@@ -3,8 +3,8 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
 from waijai.models.user import User
 from waijai.schemas.reports import ReportInput
-from waijai.services.blocks import get_counterpart
-from waijai.services.reports import file_report, unhide_target
+from waijai.services.safety.blocks import get_counterpart
+from waijai.services.safety.reports import file_report, unhide_target
 
 blueprint = APIBlueprint("reports", __name__)
 

@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import require_role
 from waijai.models.user import User
 from waijai.schemas.subscriptions import ReceiptInput, SubscriptionResponse
-from waijai.services.subscriptions import build_subscription_response, redeem_receipt
+from waijai.services.accounts.subscriptions import build_subscription_response, redeem_receipt
 
 blueprint = APIBlueprint("subscriptions", __name__)
 

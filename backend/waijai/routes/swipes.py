@@ -7,8 +7,8 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.feed import FeedFilters
 from waijai.schemas.swipes import PassSummary, ShortlistPage, SwipeInput
-from waijai.services import swipes
-from waijai.services.helper_cards import HelperRow, get_approved_helper
+from waijai.services.discovery import swipes
+from waijai.services.discovery.helper_cards import HelperRow, get_approved_helper
 
 blueprint = APIBlueprint("swipes", __name__)
 

@@ -13,9 +13,9 @@ from waijai.schemas.tasks import (
     TaskResponse,
     TickInput,
 )
-from waijai.services import task_lists, tasks
-from waijai.services.hires import LockedHire, get_member_hire, lock_writable_hire
-from waijai.services.tasks import LockedTask, lock_writable_task
+from waijai.services.hires import task_lists, tasks
+from waijai.services.hires.hires import LockedHire, get_member_hire, lock_writable_hire
+from waijai.services.hires.tasks import LockedTask, lock_writable_task
 
 blueprint = APIBlueprint("tasks", __name__)
 

@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import ALL_ROLES, require_role
 from waijai.models.user import User
 from waijai.schemas.translations import TranslationInput, TranslationResponse
-from waijai.services.translations import translate_record
+from waijai.services.translation.translations import translate_record
 
 blueprint = APIBlueprint("translations", __name__)
 

@@ -11,7 +11,7 @@ from waijai.schemas.calls import (
     CallSignalInput,
     CallSyncInput,
 )
-from waijai.services import call_signalling
+from waijai.services.calls import call_signalling
 
 
 @socket_event("call.invite", *MEMBER_ROLES)

@@ -9,7 +9,7 @@ from waijai.api.error_handlers import build_error_reply
 from waijai.api.request_logging import log_request, start_request
 from waijai.events import FAMILIES_ROOM
 from waijai.extensions import db, socketio
-from waijai.services.sessions import authenticate_token
+from waijai.services.accounts.sessions import authenticate_token
 from waijai.sockets.revocation import unwatch_socket, watch_socket
 
 

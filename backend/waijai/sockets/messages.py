@@ -2,7 +2,7 @@ from waijai.api.authorization import MEMBER_ROLES
 from waijai.api.socket_events import socket_event
 from waijai.models.user import User
 from waijai.schemas.messages import MessageInput, ReadInput, TextMessage
-from waijai.services.messages import mark_chat_read, send_message
+from waijai.services.chat.messages import mark_chat_read, send_message
 
 
 @socket_event("message.send", *MEMBER_ROLES)

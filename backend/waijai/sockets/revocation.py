@@ -11,7 +11,7 @@ from flask import Flask
 from waijai.api.periodic_checks import start_periodic_check
 from waijai.extensions import socketio
 from waijai.metrics import OPEN_SOCKETS
-from waijai.services.sessions import filter_active_session_ids
+from waijai.services.accounts.sessions import filter_active_session_ids
 
 CHECK_INTERVAL_SECONDS = 10
 

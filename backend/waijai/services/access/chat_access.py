@@ -1,0 +1,82 @@
+"""Who may read and write a chat, and the lock on its row.
+
+Every write of a pair takes that lock first, so none can pass a block that is committing.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, bindparam, select
+
+from waijai.errors import NotFoundError
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.user import User
+from waijai.services.access.entitlements import require_entitlement
+from waijai.services.access.pairs import Pair, load_pair
+from waijai.services.access.visibility import get_visibility, require_visible
+
+CHAT_STATEMENT = select(Chat).where(Chat.id == bindparam("id"))
+# A module narrows this to the chat of its own record, whose id is the parameter "id".
+LOCK_STATEMENT = (
+    select(Chat).with_for_update(key_share=True, of=Chat).execution_options(populate_existing=True)
+)
+CHAT_LOCK_STATEMENT = LOCK_STATEMENT.where(Chat.id == bindparam("id"))
+
+
+def get_member_chat(user: User, chat_id: UUID) -> Chat:
+    """Return the chat if `user` is one of its two members and has not reported the other."""
+    chat = _fetch_member_chat(user, CHAT_STATEMENT, chat_id)
+    if get_visibility(user.id, chat.get_other_user_id(user.id)) == "hidden":
+        raise NotFoundError(f"chat_id={chat_id} is hidden by a report")
+    return chat
+
+
+def lock_member_pair(user: User, lock_statement: Select[Chat], record_id: UUID) -> Pair:
+    """Lock the chat of `record_id` until commit, and check only that `user` is a member."""
+    return load_pair(_fetch_member_chat(user, lock_statement, record_id), user.id)
+
+
+def require_writable(pair: Pair) -> None:
+    """Check a write to the chat. A reported actor passes, since the reporter cannot open it."""
+    require_visible(pair.visibility, pair.other_user.id)
+    if pair.is_family_paywalled:
+        require_entitlement(pair.actor)
+
+
+def require_shared_writable(pair: Pair) -> None:
+    """Check a write to a record that a reporter still reads. A report freezes it for both."""
+    require_visible(pair.shared_visibility, pair.other_user.id)
+    require_writable(pair)
+
+
+def lock_writable_chat(user: User, chat_id: UUID) -> Pair:
+    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, chat_id)
+    require_writable(pair)
+    return pair
+
+
+def lock_chat(chat_id: UUID) -> Chat:
+    """Lock the chat without an access check."""
+    return db.session.scalars(CHAT_LOCK_STATEMENT, {"id": chat_id}).one()
+
+
+def lock_pair_chat(first_user_id: UUID, second_user_id: UUID) -> Chat | None:
+    """Lock the chat of the two users, given in either order, without an access check."""
+    user_ids = [first_user_id, second_user_id]
+    return db.session.scalar(
+        LOCK_STATEMENT.where(Chat.family_id.in_(user_ids), Chat.helper_id.in_(user_ids))
+    )
+
+
+def lock_user_pairs(user_id: UUID, *conditions: ColumnElement[bool]) -> list[Pair]:
+    """Lock the user's chats that match `conditions`, without an access check."""
+    statement = LOCK_STATEMENT.where(Chat.build_member_condition(user_id), *conditions)
+    chats = db.session.scalars(statement.order_by(Chat.id)).all()
+    return [load_pair(chat, user_id) for chat in chats]
+
+
+def _fetch_member_chat(user: User, statement: Select[Chat], record_id: UUID) -> Chat:
+    chat = db.session.scalar(statement, {"id": record_id})
+    if chat is None or not chat.has_member(user.id):
+        raise NotFoundError(f"id={record_id} does not exist")
+    return chat

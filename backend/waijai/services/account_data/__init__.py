@@ -1,0 +1,1 @@
+"""Export and deletion, which cover the records of every other area."""

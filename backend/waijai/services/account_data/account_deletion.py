@@ -1,0 +1,168 @@
+"""Account deletion. The `User` row stays, blank, because sent messages and reports name it."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from waijai.clock import get_current_time
+from waijai.errors import ConflictError
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.auth_session import AuthSession
+from waijai.models.block import Block
+from waijai.models.chat import Chat
+from waijai.models.family_profile import FamilyProfile
+from waijai.models.guide_entry import GuideEntry
+from waijai.models.helper_profile import HelperProfile
+from waijai.models.helper_submission import HelperSubmission
+from waijai.models.hire import Hire
+from waijai.models.job_post import JobPost
+from waijai.models.notification import Notification
+from waijai.models.profile_view import ProfileView
+from waijai.models.reference import Reference
+from waijai.models.report import Report
+from waijai.models.subscription import Subscription
+from waijai.models.swipe import Swipe
+from waijai.models.task import Task
+from waijai.models.user import User
+from waijai.schemas.blocks import VisibilityUpdatedEvent
+from waijai.services.account_data.account_export import expire_exports
+from waijai.services.accounts.email_codes import consume_code
+from waijai.services.accounts.sessions import disconnect_user
+from waijai.services.accounts.sign_up import find_user_by_email
+from waijai.services.calls.calls import end_user_calls
+from waijai.services.common.keyed_hashes import compute_keyed_hash
+from waijai.services.hires.hires import end_user_hires
+from waijai.services.hires.interviews import cancel_user_interviews
+from waijai.services.hires.offers import withdraw_user_offers
+from waijai.services.hires.reference_texts import erase_author_details
+from waijai.services.media.helper_media import erase_helper_media
+from waijai.services.profiles.listing_events import publish_listing_change
+from waijai.services.safety.suspensions import lock_user
+
+# A row is deleted if it names the user in one of these columns.
+ERASED_REFERENCES = (
+    AuthSession.user_id,
+    Block.blocker_id,
+    Block.blocked_id,
+    GuideEntry.family_id,
+    HelperSubmission.helper_id,
+    JobPost.family_id,
+    Notification.user_id,
+    ProfileView.family_id,
+    ProfileView.helper_id,
+    Reference.subject_id,
+    Subscription.family_id,
+    Swipe.family_id,
+    Swipe.helper_id,
+)
+# Far longer than any request lasts.
+REPEAT_ERASURE_WINDOW = timedelta(hours=6)
+
+
+def delete_account(user: User) -> None:
+    if user.role == "admin":
+        _require_another_admin(user)
+    lock_user(user)
+    if user.email is None:
+        # A concurrent request deleted the account.
+        return
+    chats = _lock_chats(user)
+    # This precedes the reset, after which the profile is no longer approved.
+    publish_listing_change(user.id)
+    # Both precede the hires' end, so that its notifications carry no name and are kept.
+    _reset_profile(user)
+    db.session.execute(delete(Notification).filter_by(actor_id=user.id))
+
+    end_user_calls(user.id)
+    withdraw_user_offers(user.id)
+    cancel_user_interviews(user.id)
+    end_user_hires(user.id)
+    disconnect_user(user.id)
+    _erase_records(user)
+
+    user.status = "deleted"
+    user.deleted_at = get_current_time()
+    user.email_hash = compute_keyed_hash("email", user.email)
+    user.email = user.google_subject = user.terms_accepted_at = None
+    user.is_status_mail_due = False
+    user.ui_lang = user.chat_lang = "en"
+    for chat in chats:
+        publish_event(chat.get_other_user_id(user.id), VisibilityUpdatedEvent(user_id=user.id))
+    db.session.commit()
+
+
+def delete_account_by_code(email: str, code: str) -> UUID | None:
+    """Return the id of the deleted user, or None if `email` has no account."""
+    consume_code(email, "deletion", code)
+    if (user := find_user_by_email(email)) is not None:
+        delete_account(user)
+    db.session.commit()
+    return user.id if user else None
+
+
+def repeat_recent_erasures() -> None:
+    """Erase what requests that were authenticated before a deletion wrote after it."""
+    window_start = get_current_time() - REPEAT_ERASURE_WINDOW
+    for user in db.session.scalars(select(User).where(User.deleted_at > window_start)).all():
+        _reset_profile(user)
+        _erase_records(user)
+        db.session.commit()
+
+
+def _require_another_admin(admin: User) -> None:
+    """Lock every admin's row, so that two admins cannot both count on the other one."""
+    admin_ids = db.session.scalars(
+        select(User.id)
+        .filter_by(role="admin", status="active")
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+    ).all()
+    if admin_ids == [admin.id]:
+        raise ConflictError("last_admin", f"user_id={admin.id} is the only admin")
+
+
+def _lock_chats(user: User) -> Sequence[Chat]:
+    """Wait for the writes of each pair. Later ones find the user unavailable."""
+    return db.session.scalars(
+        select(Chat)
+        .where(or_(Chat.family_id == user.id, Chat.helper_id == user.id))
+        .order_by(Chat.id)
+        .with_for_update(key_share=True)
+    ).all()
+
+
+def _reset_profile(user: User) -> None:
+    """Return each column to its default, except the count that carries to a new account."""
+    if user.role == "admin":
+        return
+    model = FamilyProfile if user.role == "family" else HelperProfile
+    blank_row = insert(model).values(user_id=user.id)
+    defaults = {
+        column.name: column
+        for column in blank_row.excluded
+        if column.name not in ("user_id", "free_views_used")
+    }
+    db.session.execute(blank_row.on_conflict_do_update(index_elements=["user_id"], set_=defaults))
+
+
+def _erase_records(user: User) -> None:
+    erase_helper_media(user.id)
+    expire_exports(user.id)
+    erase_author_details(user)
+    db.session.execute(update(Report).filter_by(target_user_id=user.id).values(target_name=None))
+    for column in ERASED_REFERENCES:
+        db.session.execute(delete(column.class_).where(column == user.id))
+    # Every task of a family's hires describes its household, whoever added it.
+    db.session.execute(
+        delete(Task).where(
+            Task.hire_id == Hire.id,
+            or_(
+                Hire.family_id == user.id,
+                (Hire.helper_id == user.id) & (Task.created_by == user.id),
+            ),
+        )
+    )

@@ -1,0 +1,1 @@
+"""Sign-in, sessions, the user's own account, subscriptions and the audit log."""

@@ -1,0 +1,87 @@
+"""Exchanges an emailed code or a Google ID token for a session."""
+
+from sqlalchemy import ColumnElement, select
+
+from waijai.adapters.interfaces import AdapterUnavailableError, GoogleIdentity
+from waijai.context import get_adapters
+from waijai.errors import ConflictError, ForbiddenError, ServiceUnavailableError, UnauthorizedError
+from waijai.extensions import db
+from waijai.models.user import User
+from waijai.schemas.auth import EmailSignInInput, GoogleSignInInput, SignUpInput
+from waijai.schemas.me import SignInResult
+from waijai.services.accounts.email_codes import consume_code, lock_email
+from waijai.services.accounts.me import build_me
+from waijai.services.accounts.sessions import create_session_token
+from waijai.services.accounts.sign_up import create_member
+
+
+def authenticate_with_code(credentials: EmailSignInInput) -> SignInResult:
+    id_token = credentials.google_id_token
+    identity = _verify_google_token(id_token) if id_token else None
+    if identity is not None and identity.email.lower() != credentials.email:
+        raise UnauthorizedError("invalid_google_token", "googleIdToken names another email")
+
+    consume_code(credentials.email, "sign_in", credentials.code)
+    user = _find_or_create_user(credentials.email, credentials.sign_up)
+    if identity is not None and _find_google_user(identity) is None:
+        user.google_subject = identity.subject
+    return _start_session(user)
+
+
+def authenticate_with_google(credentials: GoogleSignInInput) -> SignInResult:
+    identity = _verify_google_token(credentials.id_token)
+    if (user := _find_google_user(identity)) is not None:
+        return _start_session(user)
+
+    email = identity.email.lower()
+    if not _is_google_authoritative(identity):
+        raise ConflictError(
+            "email_confirmation_required", "Google does not host the email", {"email": email}
+        )
+    lock_email(email)
+    user = _find_or_create_user(email, credentials.sign_up)
+    user.google_subject = identity.subject
+    return _start_session(user)
+
+
+def _verify_google_token(id_token: str) -> GoogleIdentity:
+    try:
+        identity = get_adapters().google_token_verifier.verify_token(id_token)
+    except AdapterUnavailableError as error:
+        raise ServiceUnavailableError("google_unavailable", str(error)) from error
+    if identity is None:
+        raise UnauthorizedError("invalid_google_token", "the Google ID token is invalid")
+    return identity
+
+
+def _is_google_authoritative(identity: GoogleIdentity) -> bool:
+    """Any other address may have changed owner since Google verified it."""
+    is_gmail = identity.email.lower().endswith("@gmail.com")
+    return identity.is_email_verified and (is_gmail or identity.hosted_domain is not None)
+
+
+def _find_google_user(identity: GoogleIdentity) -> User | None:
+    return _lock_matching_user(User.google_subject == identity.subject)
+
+
+def _lock_matching_user(condition: ColumnElement[bool]) -> User | None:
+    """Wait for a concurrent deletion, after which `condition` matches no row."""
+    return db.session.scalar(select(User).where(condition).with_for_update(key_share=True))
+
+
+def _find_or_create_user(email: str, sign_up: SignUpInput | None) -> User:
+    if (user := _lock_matching_user(User.email == email)) is not None:
+        return user
+    if sign_up is None:
+        raise ConflictError("sign_up_required", "the email has no account: repeat with signUp")
+    return create_member(email, sign_up)
+
+
+def _start_session(user: User) -> SignInResult:
+    if user.status != "active":
+        # The used code and an inherited suspension are stored although the request is refused.
+        db.session.commit()
+        raise ForbiddenError("account_suspended", f"user_id={user.id} is {user.status}")
+    token = create_session_token(user)
+    db.session.commit()
+    return SignInResult(token=token, me=build_me(user))

@@ -1,0 +1,1 @@
+"""Video calls and their signalling."""

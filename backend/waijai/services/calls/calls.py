@@ -1,0 +1,95 @@
+"""How calls end. Every transition holds the lock on the call's chat row."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, delete, or_, select
+
+from waijai.clock import get_current_time
+from waijai.enums import CallEndReason, CallStatus
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.call_participant import CallParticipant
+from waijai.models.call_session import CallSession
+from waijai.models.chat import Chat
+from waijai.models.message import Message
+from waijai.schemas.calls import CallEndEvent, CallResponse
+from waijai.services.access.chat_access import (
+    lock_chat,
+)
+from waijai.services.access.pairs import load_pair
+from waijai.services.chat.timeline import append_message
+from waijai.services.notifications.notifications import notify_other_member
+
+RING_TIMEOUT = timedelta(seconds=30)
+HEARTBEAT_TIMEOUT = timedelta(seconds=30)
+
+CURRENT_TIME = bindparam(None, callable_=get_current_time, type_=CallSession.started_at.type)
+IS_EXPIRED = or_(
+    and_(CallSession.status == "ringing", CallSession.started_at + RING_TIMEOUT <= CURRENT_TIME),
+    and_(
+        CallSession.status == "active",
+        CallParticipant.last_heartbeat_at + HEARTBEAT_TIMEOUT <= CURRENT_TIME,
+    ),
+)
+
+
+def find_live_calls(*conditions: ColumnElement[bool]) -> list[CallSession]:
+    """Return the calls that have a `CallParticipant` row matching `conditions`."""
+    statement = select(CallSession).join(CallParticipant).where(*conditions).distinct()
+    return list(db.session.scalars(statement))
+
+
+def lock_call(call: CallSession) -> Chat:
+    """Lock the call's chat, reload the call, and end it if a timeout has passed."""
+    chat = lock_chat(call.chat_id)
+    db.session.refresh(call)
+    if call.is_live and find_live_calls(CallSession.id == call.id, IS_EXPIRED):
+        if call.status == "ringing":
+            finish_call(chat, call, "missed")
+        else:
+            finish_call(chat, call, "ended", "failed")
+    return chat
+
+
+def finish_call(
+    chat: Chat, call: CallSession, status: CallStatus, end_reason: CallEndReason | None = None
+) -> None:
+    """Release the participants and add the call's row to the locked chat. The caller commits."""
+    call.status = status
+    call.end_reason = end_reason
+    call.ended_at = get_current_time()
+    participant_ids = db.session.scalars(
+        delete(CallParticipant).filter_by(call_id=call.id).returning(CallParticipant.user_id)
+    ).all()
+    for user_id in participant_ids:
+        publish_event(user_id, CallEndEvent(call=CallResponse.model_validate(call)))
+
+    pair = load_pair(chat, call.caller_id)
+    append_message(pair, Message(kind="call", call=call))
+    if status == "missed":
+        notify_other_member(pair, "missed_call", {"chatId": str(chat.id)})
+
+
+def end_expired_calls(*conditions: ColumnElement[bool]) -> None:
+    """End the expired calls among `conditions`. Commits each, to hold one chat lock at a time."""
+    for call in find_live_calls(IS_EXPIRED, *conditions):
+        lock_call(call)
+        db.session.commit()
+
+
+def end_chat_calls(chat: Chat) -> None:
+    """End the chat's live call, for a block or a report. The caller commits."""
+    _terminate_calls(CallSession.chat_id == chat.id)
+
+
+def end_user_calls(user_id: UUID) -> None:
+    """End the user's live call, for a suspension or a deletion. The caller commits."""
+    _terminate_calls(CallParticipant.user_id == user_id)
+
+
+def _terminate_calls(condition: ColumnElement[bool]) -> None:
+    for call in find_live_calls(condition):
+        chat = lock_call(call)
+        if call.is_live:
+            finish_call(chat, call, "ended", "cancelled" if call.status == "ringing" else None)

@@ -1,0 +1,138 @@
+"""Sending, listing and reading a chat's messages."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.exc import IntegrityError
+
+from waijai.errors import ConflictError, NotFoundError
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.message import Message
+from waijai.models.user import User
+from waijai.schemas.messages import (
+    MessageInput,
+    MessagePage,
+    MessageQuery,
+    ReadEvent,
+    ReadInput,
+    TextMessage,
+)
+from waijai.services.access.chat_access import (
+    CHAT_LOCK_STATEMENT,
+    lock_member_pair,
+    require_writable,
+)
+from waijai.services.access.entitlements import require_entitlement
+from waijai.services.access.pairs import publish_pair_event
+from waijai.services.chat.timeline import append_message
+from waijai.services.common.rate_limits import consume_rate_limit
+from waijai.services.common.retries import require_identical_retry
+from waijai.services.common.zawgyi import convert_zawgyi
+from waijai.services.notifications.notification_inbox import mark_chat_notifications_read
+from waijai.services.notifications.notifications import notify_other_member
+
+MESSAGE_RATE_LIMIT = "120/minute"
+NOTIFICATION_PREVIEW_LENGTH = 140
+
+SENT_MESSAGE_STATEMENT = select(Message).where(
+    Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
+)
+RANGE_STATEMENT = (
+    select(Message)
+    .where(
+        Message.chat_id == bindparam("chat_id"),
+        Message.sequence_number > bindparam("after"),
+        Message.sequence_number <= bindparam("through"),
+    )
+    .order_by(Message.sequence_number)
+)
+
+
+def send_message(user: User, message_input: MessageInput) -> TextMessage:
+    """Store the message once. A resend returns the stored one, even if the chat has since ended."""
+    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, message_input.chat_id)
+    if stored_message := _find_sent_message(user, message_input):
+        return TextMessage.model_validate(stored_message)
+    require_writable(pair)
+    consume_rate_limit(MESSAGE_RATE_LIMIT, "messages", str(user.id))
+
+    text = convert_zawgyi(message_input.text)
+    zawgyi_text = None if text == message_input.text else message_input.text
+    message = Message(client_id=message_input.client_id, text=text, zawgyi_text=zawgyi_text)
+    try:
+        append_message(pair, message)
+    except IntegrityError as error:
+        # The lock orders one chat's messages, so a request for another chat took the client id.
+        raise _build_reuse_conflict(message_input.client_id) from error
+    data = {"chatId": str(pair.chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]}
+    notify_other_member(pair, "message", data)
+    db.session.commit()
+    return TextMessage.model_validate(message)
+
+
+def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
+    # Sequence numbers have no gaps, so a page is a range of them.
+    end = chat.last_sequence_number
+    if query.before is not None:
+        end = min(end, query.before - 1)
+    if query.after is None:
+        after, through = max(end - query.limit, 0), end
+        has_more = after > 0
+    else:
+        after, through = query.after, min(query.after + query.limit, end)
+        has_more = through < end
+
+    parameters = {"chat_id": chat.id, "after": after, "through": through}
+    messages = db.session.scalars(RANGE_STATEMENT, parameters)
+    return MessagePage(items=list(messages), has_more=has_more)
+
+
+def mark_chat_read(user: User, read_input: ReadInput) -> None:
+    """Advance the user's read position. A position behind the stored one changes nothing."""
+    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, read_input.chat_id)
+    if pair.visibility == "hidden":
+        raise NotFoundError(f"chat_id={read_input.chat_id} is hidden by a report")
+    require_entitlement(user)
+
+    chat = pair.chat
+    sequence_number = min(read_input.sequence_number, chat.last_sequence_number)
+    if sequence_number > chat.get_read_sequence_number(user.id):
+        unread_count = _count_unread_messages(chat, user.id, sequence_number)
+        chat.set_read_state(user.id, sequence_number, unread_count)
+        read_event = ReadEvent(
+            chat_id=chat.id,
+            reader_id=user.id,
+            sequence_number=sequence_number,
+            unread_count=unread_count,
+        )
+        publish_pair_event(pair, read_event)
+        if unread_count == 0:
+            mark_chat_notifications_read(user.id, pair.other_user.id)
+    db.session.commit()
+
+
+def _find_sent_message(user: User, message_input: MessageInput) -> Message | None:
+    parameters = {"sender_id": user.id, "client_id": message_input.client_id}
+    message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
+    if message is None:
+        return None
+    if message.chat_id != message_input.chat_id:
+        raise _build_reuse_conflict(message_input.client_id)
+    values = {"text": convert_zawgyi(message_input.text)}
+    require_identical_retry(message_input.client_id, message, {"sender_id": user.id}, values)
+    return message
+
+
+def _build_reuse_conflict(client_id: UUID) -> ConflictError:
+    return ConflictError(
+        "client_id_reused", f"client_id={client_id} names a message in another chat"
+    )
+
+
+def _count_unread_messages(chat: Chat, user_id: UUID, after: int) -> int:
+    if after == chat.last_sequence_number:
+        return 0
+    parameters = {"chat_id": chat.id, "after": after, "through": chat.last_sequence_number}
+    messages = db.session.scalars(RANGE_STATEMENT, parameters)
+    return sum(message.sender_id != user_id and message.counts_as_unread for message in messages)

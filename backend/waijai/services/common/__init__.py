@@ -1,0 +1,1 @@
+"""Paging, rate limits, retries and text handling, which every area uses."""

@@ -1,0 +1,1 @@
+"""The feed, recommendations, swipes and job posts."""

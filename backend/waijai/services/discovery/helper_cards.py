@@ -1,0 +1,100 @@
+"""Selects and serializes helpers for families."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Uuid, and_, bindparam, exists, select
+
+from waijai.clock import get_bangkok_date
+from waijai.errors import NotFoundError
+from waijai.extensions import db
+from waijai.models.helper_profile import HelperProfile
+from waijai.models.swipe import Swipe
+from waijai.models.user import User
+from waijai.schemas.helper_cards import HelperCard, HelperChecks, HelperDetail
+from waijai.schemas.media import MediaAudience
+from waijai.services.access.visibility import build_approved_helper_condition, require_reachable
+from waijai.services.media.media_urls import build_media_url
+
+HelperRow = Row[*tuple[Any, ...]]
+
+FAMILY_ID = bindparam("family_id", type_=Uuid())
+CARD_COLUMNS = (
+    HelperProfile.user_id,
+    HelperProfile.display_name,
+    HelperProfile.birth_year,
+    HelperProfile.role_type,
+    HelperProfile.experience_years,
+    HelperProfile.salary_thb,
+    HelperProfile.live_in,
+    HelperProfile.district,
+    HelperProfile.is_paused,
+    HelperProfile.video_id,
+    HelperProfile.video_seconds,
+)
+# The helpers whom the feed may show to FAMILY_ID, before its filters.
+FEED_CONDITION = and_(
+    build_approved_helper_condition(FAMILY_ID),
+    ~HelperProfile.is_paused,
+    ~exists().where(Swipe.family_id == FAMILY_ID, Swipe.helper_id == HelperProfile.user_id),
+)
+DETAIL_STATEMENT = (
+    select(
+        *CARD_COLUMNS,
+        HelperProfile.skills,
+        HelperProfile.languages,
+        HelperProfile.verify_status,
+        HelperProfile.reviewed_at,
+        HelperProfile.background_checked_on,
+        HelperProfile.work_permit_expires_on,
+        User.last_active_at,
+    )
+    .join(User, User.id == HelperProfile.user_id)
+    .where(HelperProfile.user_id == bindparam("helper_id"))
+)
+
+
+def get_approved_helper(family: User, helper_id: UUID) -> HelperRow:
+    """Return the helper's row of DETAIL_STATEMENT if she is approved and `family` may reach her."""
+    row = db.session.execute(DETAIL_STATEMENT, {"helper_id": helper_id}).one_or_none()
+    if row is None or row.verify_status != "approved":
+        raise NotFoundError(f"helper_id={helper_id} is not an approved helper")
+    require_reachable(family.id, helper_id)
+    return row
+
+
+def load_own_preview(helper: User) -> HelperDetail:
+    row = db.session.execute(DETAIL_STATEMENT, {"helper_id": helper.id}).one()
+    if row.verify_status == "draft" or row.video_id is None:
+        raise NotFoundError(f"helper_id={helper.id} has no submitted profile")
+    return build_helper_detail(row, "review")
+
+
+def build_helper_card(row: HelperRow, audience: MediaAudience = "family") -> HelperCard:
+    """Build the card from a `row` that has CARD_COLUMNS."""
+    return HelperCard(
+        id=row.user_id,
+        display_name=row.display_name,
+        age=get_bangkok_date().year - row.birth_year,
+        role_type=row.role_type,
+        experience_years=row.experience_years,
+        salary_thb=row.salary_thb,
+        live_in=row.live_in,
+        district=row.district,
+        is_paused=row.is_paused,
+        poster_url=build_media_url(row.video_id, "poster", audience),
+        video_url=build_media_url(row.video_id, "720p", audience),
+        data_saver_video_url=build_media_url(row.video_id, "360p", audience),
+        video_seconds=row.video_seconds,
+    )
+
+
+def build_helper_detail(row: HelperRow, audience: MediaAudience = "family") -> HelperDetail:
+    """Build the profile from a `row` of DETAIL_STATEMENT."""
+    return HelperDetail(
+        **dict(build_helper_card(row, audience)),
+        skills=row.skills,
+        languages=row.languages,
+        last_active_on=get_bangkok_date(row.last_active_at),
+        checks=HelperChecks.model_validate(row) if row.verify_status == "approved" else None,
+    )

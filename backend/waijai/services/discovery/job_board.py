@@ -1,0 +1,67 @@
+"""The posts that a helper sees: open posts of subscribers who are visible to her."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, literal_column, select
+
+from waijai.errors import NotFoundError
+from waijai.extensions import db
+from waijai.models.family_profile import FamilyProfile
+from waijai.models.job_post import JobPost
+from waijai.models.user import User
+from waijai.schemas.job_posts import JobBoardPage, JobBoardPost, JobBoardQuery, JobPostResponse
+from waijai.services.access.entitlements import build_subscriber_condition
+from waijai.services.access.visibility import build_visible_condition
+from waijai.services.common.pagination import fetch_page
+
+# The family's rows are scalar subqueries. With joins, a selective filter makes PostgreSQL read
+# every family; without them it reads posts newest first and stops at the end of the page.
+FAMILY_PROFILE = select(FamilyProfile).where(FamilyProfile.user_id == JobPost.family_id)
+IS_FAMILY_VISIBLE = (
+    select(build_visible_condition(bindparam("helper_id")))
+    .where(User.id == JobPost.family_id)
+    .scalar_subquery()
+)
+BOARD_STATEMENT = select(
+    *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
+    FAMILY_PROFILE.with_only_columns(FamilyProfile.display_name).label("family_name"),
+    FAMILY_PROFILE.with_only_columns(FamilyProfile.household_note).label("household_note"),
+).where(
+    # A literal, since a prepared statement can use a partial index only with a constant.
+    JobPost.status == literal_column("'open'"),
+    build_subscriber_condition(JobPost.family_id),
+    IS_FAMILY_VISIBLE,
+)
+BOARD_POST_STATEMENT = BOARD_STATEMENT.where(JobPost.id == bindparam("job_post_id"))
+
+
+def fetch_board_posts(helper: User, query: JobBoardQuery) -> JobBoardPage:
+    rows, next_cursor = fetch_page(
+        BOARD_STATEMENT.where(*_build_filter_conditions(query)),
+        [JobPost.created_at, JobPost.id],
+        query,
+        parameters={"helper_id": helper.id},
+    )
+    items = [JobBoardPost.model_validate(row._asdict()) for row in rows]
+    return JobBoardPage(items=items, next_cursor=next_cursor)
+
+
+def get_board_post(helper: User, job_post_id: UUID) -> JobBoardPost:
+    parameters = {"helper_id": helper.id, "job_post_id": job_post_id}
+    row = db.session.execute(BOARD_POST_STATEMENT, parameters).one_or_none()
+    if row is None:
+        raise NotFoundError(f"job_post_id={job_post_id} is not on the job board")
+    return JobBoardPost.model_validate(row._asdict())
+
+
+def _build_filter_conditions(query: JobBoardQuery) -> list[ColumnElement[bool]]:
+    conditions: list[ColumnElement[bool]] = []
+    if query.districts:
+        conditions.append(JobPost.district.in_(query.districts))
+    if query.tasks:
+        conditions.append(JobPost.tasks.overlap(query.tasks))
+    if query.live_in != "either":
+        conditions.append(JobPost.live_in.in_([query.live_in, "either"]))
+    if query.salary_min is not None:
+        conditions.append(JobPost.salary_max >= query.salary_min)
+    return conditions

@@ -1,0 +1,1 @@
+"""Interviews, offers, and what a hire shares: terms, tasks, the guide and references."""

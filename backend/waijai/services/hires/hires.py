@@ -1,0 +1,212 @@
+"""Hires: created by accepting an offer, ended by either side."""
+
+from dataclasses import dataclass
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import Boolean, bindparam, func, or_, select, type_coerce
+from sqlalchemy.orm import aliased, lazyload
+
+from waijai.clock import get_current_time
+from waijai.errors import NotFoundError
+from waijai.events import enqueue_job, publish_event
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.hire import Hire
+from waijai.models.message import Message
+from waijai.models.offer import Offer
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.blocks import Visibility
+from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent
+from waijai.schemas.offers import OfferPage, OfferResponse
+from waijai.schemas.user_summaries import UserSummary
+from waijai.services.access.chat_access import (
+    LOCK_STATEMENT,
+    lock_chat,
+    lock_member_pair,
+    require_shared_writable,
+)
+from waijai.services.access.pairs import Pair, load_pair
+from waijai.services.access.visibility import (
+    build_hidden_condition,
+    build_visibility,
+    combine_visibilities,
+    get_visibility,
+)
+from waijai.services.accounts.reported_names import load_summaries_for_viewer
+from waijai.services.chat.timeline import append_message
+from waijai.services.common.pagination import fetch_page
+from waijai.services.hires.hire_terms import append_terms
+from waijai.services.hires.offers import (
+    LockedOffer,
+    close_offer,
+    fetch_offer_page,
+    require_open_offer,
+)
+from waijai.services.notifications.notifications import notify_other_member
+
+IS_ACTIVE = type_coerce(Hire.status == "active", Boolean)
+IS_IN_CHAT = Hire.chat_id == Chat.id
+HIRE_LOCK_STATEMENT = LOCK_STATEMENT.join(Hire, IS_IN_CHAT).where(Hire.id == bindparam("id"))
+
+
+@dataclass(frozen=True)
+class LockedHire:
+    """A hire that was read after the row of its pair's chat was locked."""
+
+    pair: Pair
+    hire: Hire
+
+
+def get_party_hire(user: User, hire_id: UUID) -> Hire:
+    """Return the user's hire, whatever the pair's visibility."""
+    hire = db.session.get(Hire, hire_id)
+    if hire is None or not hire.has_member(user.id):
+        raise NotFoundError(f"hire_id={hire_id} does not exist")
+    return hire
+
+
+def get_member_hire(user: User, hire_id: UUID) -> Hire:
+    """Return the user's hire. A report hides an ended hire; an active one stays, to be ended."""
+    hire = get_party_hire(user, hire_id)
+    other_id = hire.get_other_user_id(user.id)
+    if hire.status == "ended" and get_visibility(user.id, other_id) == "hidden":
+        raise NotFoundError(f"hire_id={hire_id} is hidden by a report")
+    return hire
+
+
+def lock_member_hire(user: User, hire_id: UUID) -> LockedHire:
+    pair = lock_member_pair(user, HIRE_LOCK_STATEMENT, hire_id)
+    return LockedHire(pair, db.session.get_one(Hire, hire_id, options=[lazyload(Hire.offer)]))
+
+
+def lock_writable_hire(user: User, hire_id: UUID) -> LockedHire:
+    locked = lock_member_hire(user, hire_id)
+    require_shared_writable(locked.pair)
+    return locked
+
+
+def list_hires(user: User, query: PageQuery) -> HirePage:
+    """Return active hires before ended ones, each group newest first."""
+    other_id = Hire.helper_id if user.role == "family" else Hire.family_id
+    visibility = build_visibility(user.id, User)
+    is_reported = build_hidden_condition(User.id, user.id).label("is_reported")
+    statement = (
+        select(Hire, User.id.label("other_id"), visibility.label("visibility"), is_reported)
+        .join(User, User.id == other_id)
+        .where(Hire.build_member_condition(user.id), or_(IS_ACTIVE, visibility != "hidden"))
+    )
+    rows, next_cursor = fetch_page(statement, [IS_ACTIVE, Hire.started_at, Hire.id], query)
+    summaries = load_summaries_for_viewer(
+        user.id, {row.other_id: row.visibility == "hidden" for row in rows}
+    )
+    items = [
+        _serialize_hire(
+            row.Hire,
+            summaries[row.other_id],
+            combine_visibilities(row.visibility, is_reported=row.is_reported),
+        )
+        for row in rows
+    ]
+    return HirePage(items=items, next_cursor=next_cursor)
+
+
+def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
+    """Return the accepted offer and the chain of offers that it countered."""
+    chat_id, last_version = hire.chat_id, hire.offer.version
+    opening_offer = aliased(Offer)
+    first_version = select(func.max(opening_offer.version)).where(
+        opening_offer.chat_id == chat_id,
+        opening_offer.version <= last_version,
+        opening_offer.countered_offer_id.is_(None),
+    )
+    return fetch_offer_page(
+        query,
+        Offer.chat_id == chat_id,
+        Offer.version.between(first_version.scalar_subquery(), last_version),
+    )
+
+
+def create_hire(locked: LockedOffer) -> HireResponse:
+    """Accept the offer. A repeated acceptance returns the hire of the first one."""
+    pair, offer = locked.pair, locked.offer
+    if offer.status == "accepted":
+        hire = db.session.scalars(select(Hire).filter_by(offer_id=offer.id)).one()
+    else:
+        require_open_offer(locked)
+        chat = pair.chat
+        hire = Hire(
+            chat_id=chat.id, family_id=chat.family_id, helper_id=chat.helper_id, offer=offer
+        )
+        db.session.add(hire)
+        db.session.flush()
+        append_terms(hire, offer, hire.started_at)
+        close_offer(pair, offer, "accepted")
+        _announce_hire(pair, hire, "hire_started")
+        if offer.notes:
+            enqueue_job("translate_agreement", str(hire.id))
+    db.session.commit()
+    return _serialize_pair_hire(pair, hire)
+
+
+def end_member_hire(user: User, hire: Hire) -> HireResponse:
+    """End the hire, whatever the entitlement and despite a block or a report."""
+    pair = load_pair(lock_chat(hire.chat_id), user.id)
+    _end_hire(pair, hire)
+    db.session.commit()
+    return _serialize_pair_hire(pair, hire)
+
+
+def end_user_hires(user_id: UUID) -> None:
+    """End each active hire of the user. The caller commits."""
+    statement = select(Hire).where(Hire.build_member_condition(user_id), IS_ACTIVE)
+    for hire in db.session.scalars(statement.order_by(Hire.id)).all():
+        _end_hire(load_pair(lock_chat(hire.chat_id), user_id), hire)
+
+
+def publish_hire_updates(*member_ids: UUID) -> None:
+    """Make both apps refetch each active hire of all `member_ids`, which froze or unfroze."""
+    conditions = map(Hire.build_member_condition, member_ids)
+    for hire in db.session.scalars(select(Hire).where(IS_ACTIVE, *conditions)):
+        _publish_hire(hire)
+
+
+def _end_hire(pair: Pair, hire: Hire) -> None:
+    # `hire` was read before the chat's lock, so the other member may have ended it since.
+    db.session.refresh(hire, ["status", "ended_at"])
+    if hire.status == "ended":
+        return
+    hire.status = "ended"
+    hire.ended_at = get_current_time()
+    append_message(pair, Message(kind="hire_ended", offer=hire.offer))
+    _announce_hire(pair, hire, "hire_ended")
+
+
+def _announce_hire(pair: Pair, hire: Hire, kind: Literal["hire_started", "hire_ended"]) -> None:
+    _publish_hire(hire)
+    notify_other_member(pair, kind, {"hireId": str(hire.id), "chatId": str(pair.chat.id)})
+
+
+def _publish_hire(hire: Hire) -> None:
+    # Sent despite a block or a report: the helper's phone must cancel its reminders.
+    for member_id in (hire.family_id, hire.helper_id):
+        publish_event(member_id, HireUpdatedEvent(hire_id=hire.id, status=hire.status))
+
+
+def _serialize_pair_hire(pair: Pair, hire: Hire) -> HireResponse:
+    other_id = pair.other_user.id
+    summaries = load_summaries_for_viewer(pair.actor.id, {other_id: pair.visibility == "hidden"})
+    return _serialize_hire(hire, summaries[other_id], pair.shared_visibility)
+
+
+def _serialize_hire(hire: Hire, other_user: UserSummary, visibility: Visibility) -> HireResponse:
+    return HireResponse(
+        id=hire.id,
+        status=hire.status,
+        offer=OfferResponse.model_validate(hire.offer),
+        other_user=other_user,
+        visibility=visibility,
+        started_at=hire.started_at,
+        ended_at=hire.ended_at,
+    )

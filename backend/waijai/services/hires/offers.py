@@ -1,0 +1,196 @@
+"""Offers and counter-offers. Each version is a row, so an offer id names one version."""
+
+from dataclasses import dataclass
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, select
+
+from waijai.enums import NotificationKind, OfferStatus
+from waijai.errors import ConflictError, ForbiddenError
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.hire import Hire
+from waijai.models.message import Message
+from waijai.models.offer import Offer
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse, OfferUpdatedEvent
+from waijai.services.access.chat_access import (
+    LOCK_STATEMENT,
+    lock_member_pair,
+    lock_user_pairs,
+    require_writable,
+)
+from waijai.services.access.pairs import Pair, publish_pair_event
+from waijai.services.chat.timeline import append_message
+from waijai.services.common.pagination import fetch_page
+from waijai.services.common.rate_limits import consume_rate_limit
+from waijai.services.common.retries import require_identical_retry
+from waijai.services.notifications.notifications import notify_other_member
+
+# For each member of each chat. Counter-offers count too.
+OFFER_RATE_LIMIT = "20/day"
+REFUSAL_NOTIFICATIONS: dict[OfferStatus, NotificationKind] = {
+    "declined": "offer_declined",
+    "withdrawn": "offer_withdrawn",
+}
+OFFER_LOCK_STATEMENT = LOCK_STATEMENT.join(Offer).where(Offer.id == bindparam("id"))
+
+
+@dataclass(frozen=True)
+class LockedOffer:
+    """An offer that was read after its chat's row was locked."""
+
+    pair: Pair
+    offer: Offer
+
+
+def lock_received_offer(user: User, offer_id: UUID) -> LockedOffer:
+    locked = _lock_offer(user, offer_id)
+    if locked.offer.from_id == user.id:
+        raise ForbiddenError("forbidden", f"only the recipient may answer offer_id={offer_id}")
+    return locked
+
+
+def lock_sent_offer(user: User, offer_id: UUID) -> LockedOffer:
+    locked = _lock_offer(user, offer_id)
+    if locked.offer.from_id != user.id:
+        raise ForbiddenError("forbidden", f"only the sender may change offer_id={offer_id}")
+    return locked
+
+
+def fetch_offer_page(query: PageQuery, *conditions: ColumnElement[bool]) -> OfferPage:
+    """Return offers of one chat, newest first."""
+    rows, next_cursor = fetch_page(select(Offer).where(*conditions), [Offer.version], query)
+    items = [OfferResponse.model_validate(row.Offer) for row in rows]
+    return OfferPage(items=items, next_cursor=next_cursor)
+
+
+def list_offers(chat: Chat, query: PageQuery) -> OfferPage:
+    return fetch_offer_page(query, Offer.chat_id == chat.id)
+
+
+def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
+    chat = pair.chat
+    if stored_offer := _find_retried_offer(pair, offer_input):
+        return OfferResponse.model_validate(stored_offer)
+
+    active_hire_id = db.session.scalar(
+        select(Hire.id).filter_by(
+            family_id=chat.family_id, helper_id=chat.helper_id, status="active"
+        )
+    )
+    if active_hire_id is not None:
+        raise ConflictError("hire_already_active", f"hire_id={active_hire_id} is active")
+    latest_offer = _find_latest_offer(chat)
+    if latest_offer is not None and latest_offer.status == "sent":
+        raise _build_conflict("offer_already_open", latest_offer)
+
+    version = latest_offer.version + 1 if latest_offer else 1
+    return _store_offer(pair, Offer(**dict(offer_input), version=version))
+
+
+def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferResponse:
+    """Replace the open offer with a new version, from its recipient or from its sender."""
+    pair, countered_offer = locked.pair, locked.offer
+    if stored_offer := _find_retried_offer(pair, offer_input):
+        return OfferResponse.model_validate(stored_offer)
+
+    require_open_offer(locked)
+    countered_offer.status = (
+        "withdrawn" if countered_offer.from_id == pair.actor.id else "countered"
+    )
+    # The index of one open offer per chat needs this update before the insert.
+    db.session.flush()
+    _publish_offer(pair, countered_offer)
+    counter_offer = Offer(
+        **dict(offer_input), version=countered_offer.version + 1, countered_offer=countered_offer
+    )
+    return _store_offer(pair, counter_offer)
+
+
+def refuse_offer(locked: LockedOffer, status: Literal["declined", "withdrawn"]) -> OfferResponse:
+    pair, offer = locked.pair, locked.offer
+    if offer.status != status:
+        require_open_offer(locked)
+        close_offer(pair, offer, status)
+        notify_other_member(pair, REFUSAL_NOTIFICATIONS[status], {"chatId": str(pair.chat.id)})
+    db.session.commit()
+    return OfferResponse.model_validate(offer)
+
+
+def withdraw_open_offer(pair: Pair) -> None:
+    """Withdraw the open offer, whoever sent it. The caller holds the chat's lock and commits."""
+    offer = _find_latest_offer(pair.chat)
+    if offer is not None and offer.status == "sent":
+        close_offer(pair, offer, "withdrawn", is_automatic=True)
+
+
+def withdraw_user_offers(user_id: UUID) -> None:
+    """Withdraw the open offer in each of the user's chats. The caller commits."""
+    for pair in lock_user_pairs(user_id, Offer.chat_id == Chat.id, Offer.status == "sent"):
+        withdraw_open_offer(pair)
+
+
+def require_open_offer(locked: LockedOffer) -> None:
+    if locked.offer.status != "sent":
+        current_offer = _find_latest_offer(locked.pair.chat) or locked.offer
+        raise _build_conflict("offer_not_open", current_offer)
+
+
+def close_offer(
+    pair: Pair, offer: Offer, status: OfferStatus, *, is_automatic: bool = False
+) -> None:
+    offer.status = status
+    append_message(pair, Message(kind="offer_answer", offer=offer, is_automatic=is_automatic))
+    _publish_offer(pair, offer)
+
+
+def _lock_offer(user: User, offer_id: UUID) -> LockedOffer:
+    pair = lock_member_pair(user, OFFER_LOCK_STATEMENT, offer_id)
+    require_writable(pair)
+    return LockedOffer(pair, db.session.get_one(Offer, offer_id))
+
+
+def _find_retried_offer(pair: Pair, offer_input: OfferInput) -> Offer | None:
+    offer = db.session.get(Offer, offer_input.id)
+    if offer is not None:
+        scope = {"chat_id": pair.chat.id, "from_id": pair.actor.id}
+        require_identical_retry(offer.id, offer, scope, dict(offer_input))
+    return offer
+
+
+def _find_latest_offer(chat: Chat) -> Offer | None:
+    return db.session.scalar(
+        select(Offer)
+        .filter_by(chat_id=chat.id)
+        .order_by(Offer.version.desc())
+        .limit(1)
+        .execution_options(populate_existing=True)
+    )
+
+
+def _store_offer(pair: Pair, offer: Offer) -> OfferResponse:
+    identifiers = ("offers", str(pair.chat.id), str(pair.actor.id))
+    consume_rate_limit(OFFER_RATE_LIMIT, *identifiers, error_code="daily_offer_limit")
+    offer.chat_id = pair.chat.id
+    offer.from_id = pair.actor.id
+    db.session.add(offer)
+    append_message(pair, Message(kind="offer", offer=offer))
+    _publish_offer(pair, offer)
+    notify_other_member(pair, "offer_received", {"chatId": str(pair.chat.id)})
+    db.session.commit()
+    return OfferResponse.model_validate(offer)
+
+
+def _publish_offer(pair: Pair, offer: Offer) -> None:
+    publish_pair_event(pair, OfferUpdatedEvent(offer=OfferResponse.model_validate(offer)))
+
+
+def _build_conflict(code: str, current_offer: Offer) -> ConflictError:
+    return ConflictError(
+        code,
+        f"the current offer has version={current_offer.version} status={current_offer.status}",
+        {"currentOffer": OfferResponse.model_validate(current_offer).model_dump(mode="json")},
+    )

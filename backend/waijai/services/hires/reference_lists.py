@@ -1,0 +1,87 @@
+"""A user's published references, and who may read them."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, exists, func, select
+
+from waijai.clock import get_current_time
+from waijai.enums import ReferencePart
+from waijai.errors import NotFoundError
+from waijai.extensions import db
+from waijai.models.job_post import JobPost
+from waijai.models.profile_view import ProfileView
+from waijai.models.reference import Reference
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.references import ReferencePage
+from waijai.services.access.entitlements import require_entitlement
+from waijai.services.access.visibility import require_reachable
+from waijai.services.chat.chats import find_pair_chat
+from waijai.services.common.pagination import fetch_page
+from waijai.services.discovery.helper_cards import get_approved_helper
+from waijai.services.discovery.job_board import BOARD_STATEMENT
+from waijai.services.hires.reported_references import serialize_reference, serialize_references
+
+NOW = bindparam(None, callable_=get_current_time, type_=Reference.published_at.type)
+# A deleted user keeps `suspension_source`, so a deletion does not republish a reference.
+IS_SUSPENDED = (User.status == "suspended") | User.suspension_source.is_not(None)
+# A block between author and subject leaves it published, or a block would erase a low rating.
+IS_PUBLISHED = and_(
+    Reference.published_at <= NOW,
+    ~Reference.is_removed,
+    ~exists().where(User.id == Reference.author_id, IS_SUSPENDED).correlate(Reference),
+)
+LIST_STATEMENT = select(Reference).where(
+    Reference.subject_id == bindparam("subject_id"), IS_PUBLISHED
+)
+SUMMARY_STATEMENT = LIST_STATEMENT.with_only_columns(func.count(), func.avg(Reference.rating))
+FAMILY_POST_STATEMENT = BOARD_STATEMENT.where(JobPost.family_id == bindparam("family_id")).limit(1)
+
+
+def get_readable_subject_id(viewer: User, user_id: UUID) -> UUID:
+    """References are readable by their subject, admins, and whoever sees the profile or post."""
+    if viewer.id == user_id or viewer.role == "admin":
+        return user_id
+    if viewer.role == "family":
+        get_approved_helper(viewer, user_id)
+        if db.session.get(ProfileView, {"family_id": viewer.id, "helper_id": user_id}) is None:
+            require_entitlement(viewer)
+        return user_id
+
+    parameters = {"helper_id": viewer.id, "family_id": user_id}
+    if db.session.execute(FAMILY_POST_STATEMENT, parameters).first() is None:
+        if find_pair_chat(user_id, viewer.id) is None:
+            raise NotFoundError(f"user_id={user_id} has no post on the job board")
+        require_reachable(viewer.id, user_id)
+    return user_id
+
+
+def get_readable_reference(viewer: User, reference_id: UUID) -> Reference:
+    reference = db.session.scalar(select(Reference).filter_by(id=reference_id).where(IS_PUBLISHED))
+    if reference is None:
+        raise NotFoundError(f"reference_id={reference_id} is not published")
+    if viewer.id != reference.author_id:
+        get_readable_subject_id(viewer, reference.subject_id)
+    return reference
+
+
+def get_readable_part(part: ReferencePart, viewer: User, reference_id: UUID) -> Reference:
+    """`get_readable_reference`, for a reference whose `part` is not withheld from `viewer`."""
+    reference = get_readable_reference(viewer, reference_id)
+    if serialize_reference(viewer.id, reference).withheld_part == part:
+        raise NotFoundError(f"part={part} of reference_id={reference_id} is hidden by a report")
+    return reference
+
+
+def fetch_reference_page(viewer: User, subject_id: UUID, query: PageQuery) -> ReferencePage:
+    parameters = {"subject_id": subject_id}
+    rows, next_cursor = fetch_page(
+        LIST_STATEMENT, [Reference.published_at, Reference.id], query, parameters=parameters
+    )
+    total_count, average_rating = db.session.execute(SUMMARY_STATEMENT, parameters).one()
+    return ReferencePage(
+        items=serialize_references(viewer.id, [row.Reference for row in rows]),
+        next_cursor=next_cursor,
+        total_count=total_count,
+        average_rating=average_rating,
+    )

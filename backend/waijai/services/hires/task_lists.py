@@ -1,0 +1,112 @@
+"""Reads a hire's tasks and completions. The cost does not grow with the hire's history."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, or_, select
+
+from waijai.clock import get_bangkok_date
+from waijai.errors import InvalidInputError
+from waijai.extensions import db
+from waijai.models.hire import Hire
+from waijai.models.task import Task, TaskCompletion
+from waijai.schemas.tasks import (
+    CompletedOccurrence,
+    CompletedOccurrencePage,
+    CompletionQuery,
+    CompletionResponse,
+    TaskPage,
+    TaskQuery,
+    TaskResponse,
+    TaskSummary,
+)
+from waijai.services.common.pagination import fetch_page
+
+DEFAULT_HISTORY = timedelta(days=6)
+MAX_RANGE_DAYS = 93
+
+TASK_STATEMENT = select(Task).where(
+    Task.hire_id == bindparam("hire_id"),
+    or_(Task.completed_on.is_(None), Task.completed_on >= bindparam("from_date")),
+)
+COMPLETION_STATEMENT = (
+    select(
+        TaskCompletion.task_id,
+        TaskCompletion.date,
+        TaskCompletion.is_done,
+        TaskCompletion.changed_by,
+        TaskCompletion.changed_at,
+    )
+    .where(TaskCompletion.date.between(bindparam("from_date"), bindparam("to_date")))
+    .order_by(TaskCompletion.date)
+)
+HIRE_COMPLETION_STATEMENT = COMPLETION_STATEMENT.where(
+    TaskCompletion.hire_id == bindparam("hire_id")
+)
+TASK_COMPLETION_STATEMENT = COMPLETION_STATEMENT.where(
+    TaskCompletion.task_id == bindparam("task_id")
+)
+
+
+def get_latest_tick_date() -> date:
+    """Return tomorrow, which allows for a phone whose clock is ahead at midnight."""
+    return get_bangkok_date() + timedelta(days=1)
+
+
+def list_tasks(hire: Hire, query: TaskQuery) -> TaskPage:
+    """Return the tasks, except one-time tasks that were completed before the date range."""
+    from_date = query.from_date or get_bangkok_date() - DEFAULT_HISTORY
+    to_date = query.to_date or get_latest_tick_date()
+    if not 0 <= (to_date - from_date).days < MAX_RANGE_DAYS:
+        message = f"from_date={from_date} to to_date={to_date} must span 1 to {MAX_RANGE_DAYS} days"
+        raise InvalidInputError("invalid_input", message, {"toDate": ["out of range"]})
+
+    parameters = {"hire_id": hire.id, "from_date": from_date, "to_date": to_date}
+    rows, next_cursor = fetch_page(
+        TASK_STATEMENT,
+        [Task.created_at, Task.id],
+        query,
+        is_descending=False,
+        parameters=parameters,
+    )
+    completions_by_task: dict[UUID, list[CompletionResponse]] = defaultdict(list)
+    for row in db.session.execute(HIRE_COMPLETION_STATEMENT, parameters):
+        completions_by_task[row.task_id].append(CompletionResponse.model_validate(row))
+    items = [_serialize_task(row.Task, completions_by_task[row.Task.id]) for row in rows]
+    return TaskPage(items=items, next_cursor=next_cursor, from_date=from_date)
+
+
+def list_completed_occurrences(hire: Hire, query: CompletionQuery) -> CompletedOccurrencePage:
+    statement = (
+        select(TaskCompletion, Task)
+        .join(Task, Task.id == TaskCompletion.task_id)
+        .where(TaskCompletion.hire_id == hire.id, TaskCompletion.is_done)
+    )
+    if query.before_date is not None:
+        statement = statement.where(TaskCompletion.date < query.before_date)
+    sort_columns = [TaskCompletion.date, TaskCompletion.changed_at, TaskCompletion.task_id]
+    rows, next_cursor = fetch_page(statement, sort_columns, query)
+    items = [CompletedOccurrence(task=row.Task, completion=row.TaskCompletion) for row in rows]
+    return CompletedOccurrencePage(items=items, next_cursor=next_cursor)
+
+
+def build_task_response(task: Task) -> TaskResponse:
+    """Serialize the task with its completions in the default date range."""
+    parameters = {
+        "task_id": task.id,
+        "from_date": get_bangkok_date() - DEFAULT_HISTORY,
+        "to_date": get_latest_tick_date(),
+    }
+    db.session.flush()
+    rows = db.session.execute(TASK_COMPLETION_STATEMENT, parameters)
+    return _serialize_task(task, [CompletionResponse.model_validate(row) for row in rows])
+
+
+def _serialize_task(task: Task, completions: Sequence[CompletionResponse]) -> TaskResponse:
+    return TaskResponse(
+        **dict(TaskSummary.model_validate(task)),
+        done_dates=[completion.date for completion in completions if completion.is_done],
+        completions=list(completions),
+    )

@@ -1,0 +1,1 @@
+"""Uploaded files: their limits, conversion, serving and erasure."""

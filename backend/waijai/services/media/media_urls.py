@@ -1,0 +1,27 @@
+"""Signed URLs of videos and posters."""
+
+from uuid import UUID
+
+from waijai.clock import get_current_time
+from waijai.context import get_settings
+from waijai.enums import VideoRendition
+from waijai.schemas.media import MediaAudience
+from waijai.services.common.keyed_hashes import compute_keyed_hash
+
+SECONDS_PER_DAY = 86_400
+
+
+def compute_media_signature(video_id: UUID, audience: MediaAudience, expires: int) -> str:
+    return compute_keyed_hash("media", f"{video_id}:{audience}:{expires}")
+
+
+def build_media_url(
+    video_id: UUID, rendition: VideoRendition, audience: MediaAudience = "family"
+) -> str:
+    """Build a URL that stays the same for a UTC day, so that caches work, and lasts one more."""
+    expires = (int(get_current_time().timestamp()) // SECONDS_PER_DAY + 2) * SECONDS_PER_DAY
+    signature = compute_media_signature(video_id, audience, expires)
+    return (
+        f"{get_settings().public_url}/media/{video_id}/{rendition}"
+        f"?audience={audience}&expires={expires}&signature={signature}"
+    )

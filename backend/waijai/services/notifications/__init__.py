@@ -1,0 +1,1 @@
+"""Stored notifications, their pushes and the inbox."""

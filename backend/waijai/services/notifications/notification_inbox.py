@@ -1,0 +1,111 @@
+"""Reading the notification inbox, and the device's push token."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, bindparam, delete, func, select, type_coerce, update
+
+from waijai.clock import get_current_time
+from waijai.enums import NotificationKind
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.auth_session import AuthSession
+from waijai.models.notification import Notification
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.notifications import (
+    NotificationPage,
+    NotificationResponse,
+    NotificationsReadEvent,
+)
+from waijai.services.access.entitlements import is_paywalled
+from waijai.services.access.visibility import build_blocked_condition, build_hidden_condition
+from waijai.services.accounts.sessions import update_session
+from waijai.services.accounts.user_summaries import load_user_summaries
+from waijai.services.common.pagination import fetch_page
+from waijai.services.notifications.notifications import remove_paywalled_data
+
+# The badge shows "99+" from here on, so counting further is wasted work.
+MAX_UNREAD_COUNT = 100
+RETENTION_PERIOD = timedelta(days=90)
+# The kinds that announce a row of a chat's timeline and open that chat.
+CHAT_KINDS: tuple[NotificationKind, ...] = (
+    "message", "missed_call", "offer_received", "offer_declined", "offer_withdrawn",
+    "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
+)  # fmt: skip
+
+# A null actor matches no report and no block.
+ACTOR_ID = type_coerce(Notification.actor_id, Uuid())
+INBOX_STATEMENT = select(Notification).where(
+    Notification.user_id == bindparam("viewer_id"),
+    ~build_hidden_condition(bindparam("viewer_id"), ACTOR_ID),
+    ~build_blocked_condition(bindparam("viewer_id"), ACTOR_ID),
+)
+UNREAD_COUNT_STATEMENT = select(func.count()).select_from(
+    INBOX_STATEMENT.where(~Notification.is_read).limit(MAX_UNREAD_COUNT).subquery()
+)
+
+
+def fetch_notification_page(user: User, query: PageQuery) -> NotificationPage:
+    rows, next_cursor = fetch_page(
+        INBOX_STATEMENT,
+        [Notification.created_at, Notification.id],
+        query,
+        parameters={"viewer_id": user.id},
+    )
+    notifications = [row.Notification for row in rows]
+    actors = load_user_summaries({item.actor_id for item in notifications if item.actor_id})
+    is_withheld = is_paywalled(user)
+    items = [
+        NotificationResponse(
+            id=item.id,
+            kind=item.kind,
+            actor=actors.get(item.actor_id),
+            data=remove_paywalled_data(item.data) if is_withheld else item.data,
+            is_read=item.is_read,
+            created_at=item.created_at,
+        )
+        for item in notifications
+    ]
+    return NotificationPage(items=items, next_cursor=next_cursor)
+
+
+def count_unread_notifications(user_id: UUID) -> int:
+    return db.session.execute(UNREAD_COUNT_STATEMENT, {"viewer_id": user_id}).scalar_one()
+
+
+def mark_notifications_read(user_id: UUID, notification_ids: list[UUID]) -> None:
+    _mark_read(user_id, Notification.id.in_(notification_ids))
+    db.session.commit()
+
+
+def mark_inbox_read(user_id: UUID) -> None:
+    _mark_read(user_id)
+    db.session.commit()
+
+
+def mark_chat_notifications_read(user_id: UUID, other_user_id: UUID) -> None:
+    """Mark the `CHAT_KINDS` from `other_user_id` as read. The caller commits."""
+    _mark_read(user_id, Notification.actor_id == other_user_id, Notification.kind.in_(CHAT_KINDS))
+
+
+def delete_notifications_past_retention() -> None:
+    cutoff = get_current_time() - RETENTION_PERIOD
+    db.session.execute(delete(Notification).where(Notification.created_at < cutoff))
+    db.session.commit()
+
+
+def save_push_token(auth_session: AuthSession, token: str) -> None:
+    """Store the token on the session, so that signing out discards it."""
+    update_session(auth_session, push_token=token)
+
+
+def _mark_read(user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    updated_ids = db.session.scalars(
+        update(Notification)
+        .where(Notification.user_id == user_id, ~Notification.is_read, *conditions)
+        .values(is_read=True)
+        .returning(Notification.id)
+    ).all()
+    if updated_ids:
+        publish_event(user_id, NotificationsReadEvent())

@@ -1,0 +1,1 @@
+"""A helper's profile, its submissions and their review."""

@@ -1,0 +1,134 @@
+"""The admins' queue of submissions, and what they see of each."""
+
+from uuid import UUID
+
+from flask import Response
+from sqlalchemy import and_, exists, func, literal_column, select
+
+from waijai.errors import NotFoundError
+from waijai.extensions import db
+from waijai.models.helper_profile import HelperProfile
+from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
+from waijai.models.media_file import MediaFile
+from waijai.models.user import User
+from waijai.schemas.base import PageQuery
+from waijai.schemas.helper_profiles import ProfileValues
+from waijai.schemas.profile_reviews import (
+    ProfileReview,
+    ReviewDecision,
+    ReviewQueueItem,
+    ReviewQueuePage,
+)
+from waijai.services.accounts.audit import record_audit_entry
+from waijai.services.common.pagination import fetch_page
+from waijai.services.media.media_purposes import build_document_key, list_readable_purposes
+from waijai.services.media.media_serving import build_file_response
+from waijai.services.media.media_urls import build_media_url
+from waijai.services.profiles.helper_submissions import (
+    build_current_submission,
+    build_submitted_values,
+)
+
+# A submission joins the queue once its video can be played.
+QUEUED_CONDITION = and_(
+    HelperSubmission.status == "pending",
+    # The literal lets the planner use the partial index of suspended users.
+    ~exists().where(
+        User.id == HelperSubmission.helper_id, User.status == literal_column("'suspended'")
+    ),
+    ~exists().where(MediaFile.id == HelperSubmission.video_id, MediaFile.status == "converting"),
+)
+QUEUE_ORDER = (HelperSubmission.submitted_at, HelperSubmission.helper_id)
+QUEUE_STATEMENT = select(HelperSubmission).where(QUEUED_CONDITION)
+TOTALS_STATEMENT = select(func.count(), func.min(HelperSubmission.submitted_at)).where(
+    QUEUED_CONDITION
+)
+OLDEST_STATEMENT = (
+    select(HelperSubmission.helper_id).where(QUEUED_CONDITION).order_by(*QUEUE_ORDER).limit(1)
+)
+
+
+def list_queued_profiles(query: PageQuery) -> ReviewQueuePage:
+    rows, next_cursor = fetch_page(QUEUE_STATEMENT, QUEUE_ORDER, query, is_descending=False)
+    pending_count, oldest_submitted_at = db.session.execute(TOTALS_STATEMENT).one()
+    items = [
+        ReviewQueueItem(
+            helper_id=submission.helper_id,
+            display_name=submission.details["display_name"],
+            role_type=submission.details["role_type"],
+            district=submission.details["district"],
+            poster_url=build_media_url(submission.video_id, "poster", "review"),
+            submission_number=submission.number,
+            submitted_at=submission.submitted_at,
+        )
+        for submission, *_ in rows
+    ]
+    return ReviewQueuePage(
+        items=items,
+        next_cursor=next_cursor,
+        pending_count=pending_count,
+        oldest_submitted_at=oldest_submitted_at,
+    )
+
+
+def load_profile_review(helper_id: UUID) -> ProfileReview:
+    profile = db.session.get(HelperProfile, helper_id)
+    submission = build_current_submission(profile) if profile else None
+    if profile is None or submission is None:
+        raise NotFoundError(f"helper_id={helper_id} has no submitted profile")
+    rows = db.session.execute(
+        select(HelperSubmission, User.email)
+        .outerjoin(User, User.id == HelperSubmission.admin_id)
+        .where(HelperSubmission.helper_id == helper_id, HelperSubmission.decided_at.is_not(None))
+        .order_by(HelperSubmission.number.desc())
+    ).all()
+    decided_submissions = [decided for decided, _ in rows]
+    return ProfileReview(
+        helper_id=helper_id,
+        verify_status=profile.verify_status,
+        submission=submission,
+        previous_values=_find_previous_values(decided_submissions, submission.submission_number),
+        decisions=[_build_decision(decided, admin_email) for decided, admin_email in rows],
+        background_check_failed_at=db.session.scalar(
+            select(FailedBackgroundCheck.failed_at).filter_by(user_id=helper_id)
+        ),
+        background_checked_on=profile.background_checked_on,
+        work_permit_expires_on=profile.work_permit_expires_on,
+        pending_count=db.session.execute(TOTALS_STATEMENT).one()[0],
+    )
+
+
+def serve_document(admin: User, document_id: UUID) -> Response:
+    """Serve a submitted ID or work permit, and log the view."""
+    owner_id = db.session.scalar(
+        select(MediaFile.owner_id)
+        .filter_by(id=document_id, erase_after=None)
+        .where(MediaFile.purpose.in_(list_readable_purposes("admin")))
+    )
+    if owner_id is None:
+        raise NotFoundError(f"document_id={document_id} is not part of a submitted profile")
+    record_audit_entry(admin, "document_viewed", owner_id)
+    db.session.commit()
+    return build_file_response(build_document_key(document_id), "image/jpeg", "no-store")
+
+
+def _find_previous_values(
+    decided_submissions: list[HelperSubmission], current_number: int
+) -> ProfileValues | None:
+    earlier = [item for item in decided_submissions if item.number < current_number]
+    previous = max(earlier, key=lambda item: (item.status == "approved", item.number), default=None)
+    return build_submitted_values(previous) if previous else None
+
+
+def _build_decision(submission: HelperSubmission, admin_email: str | None) -> ReviewDecision:
+    assert submission.decided_at is not None
+    return ReviewDecision(
+        submission_number=submission.number,
+        status=submission.status,
+        decided_at=submission.decided_at,
+        admin_email=admin_email,
+        rejection_reason=submission.rejection_reason,
+        note=submission.note,
+        background_checked_on=submission.background_checked_on,
+        work_permit_expires_on=submission.work_permit_expires_on,
+    )

@@ -1,0 +1,187 @@
+"""Approval and rejection of a helper's current submission."""
+
+from datetime import date
+from typing import NoReturn
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from waijai.clock import get_bangkok_date, get_current_time
+from waijai.enums import RejectionReason, SubmissionStatus
+from waijai.errors import ConflictError, InvalidInputError, NotFoundError
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.helper_profile import HelperProfile
+from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
+from waijai.models.user import User
+from waijai.schemas.me import MeUpdatedEvent
+from waijai.schemas.profile_reviews import ApprovalInput, RejectionInput, ReviewDecisionResult
+from waijai.services.accounts.audit import record_audit_entry
+from waijai.services.notifications.notifications import create_notification
+from waijai.services.profiles.helper_submissions import (
+    copy_reviewed_fields,
+    erase_superseded_files,
+    find_approved_submission,
+    find_current_submission,
+)
+from waijai.services.profiles.listing_events import publish_listing_change
+from waijai.services.profiles.profile_reviews import OLDEST_STATEMENT, QUEUED_CONDITION
+
+MAX_BACKGROUND_CHECK_AGE_DAYS = 365
+
+
+def lock_submitted_profile(_admin: User, helper_id: UUID) -> HelperProfile:
+    profile = db.session.get(HelperProfile, helper_id, with_for_update=True)
+    if profile is None or profile.video_id is None:
+        raise NotFoundError(f"helper_id={helper_id} has no submitted profile")
+    return profile
+
+
+def approve_submission(
+    admin: User, profile: HelperProfile, approval: ApprovalInput
+) -> ReviewDecisionResult:
+    earlier = _find_own_decision(admin, profile, approval.submission_number, "approved")
+    if (
+        earlier is not None
+        and approval.background_checked_on == earlier.background_checked_on
+        and approval.work_permit_expires_on in (None, earlier.work_permit_expires_on)
+    ):
+        return _commit_decision()
+    _validate_check_date(profile, approval.background_checked_on)
+    submission = _get_queued_submission(profile, approval.submission_number)
+    expires_on = _resolve_permit_expiry(profile, submission, approval)
+
+    outcome = _get_approval_outcome(profile)
+    for record in (submission, profile):
+        record.background_checked_on = approval.background_checked_on
+        record.work_permit_expires_on = expires_on
+    copy_reviewed_fields(submission, profile)
+    _record_decision(admin, profile, submission, "approved")
+    profile.verify_status = "approved"
+    profile.reviewed_at = submission.decided_at
+    db.session.execute(delete(FailedBackgroundCheck).filter_by(user_id=profile.user_id))
+    erase_superseded_files(profile)
+    create_notification(profile.user_id, "profile_approved", data={"outcome": outcome})
+    publish_listing_change(profile.user_id)
+    record_audit_entry(admin, "profile_approved", profile.user_id)
+    return _commit_decision()
+
+
+def reject_submission(
+    admin: User, profile: HelperProfile, rejection: RejectionInput
+) -> ReviewDecisionResult:
+    earlier = _find_own_decision(admin, profile, rejection.submission_number, "rejected")
+    if earlier and (earlier.rejection_reason, earlier.note) == (rejection.reason, rejection.note):
+        return _commit_decision()
+    submission = _get_queued_submission(profile, rejection.submission_number)
+    _record_rejection(admin, profile, submission, rejection.reason, rejection.note)
+    record_audit_entry(admin, "profile_rejected", profile.user_id)
+    return _commit_decision()
+
+
+def reject_failed_video(profile: HelperProfile, video_id: UUID) -> None:
+    """Reject the locked profile's pending submission if it has the video. The caller commits."""
+    submission = find_current_submission(profile)
+    if submission and submission.status == "pending" and submission.video_id == video_id:
+        _record_rejection(None, profile, submission, "video_unclear", None)
+
+
+def _find_own_decision(
+    admin: User, profile: HelperProfile, submission_number: int, status: SubmissionStatus
+) -> HelperSubmission | None:
+    """Return the submission if `admin` already gave it `status`, as in a retried request."""
+    statement = select(HelperSubmission).filter_by(
+        helper_id=profile.user_id, number=submission_number, status=status, admin_id=admin.id
+    )
+    return db.session.scalar(statement)
+
+
+def _get_queued_submission(profile: HelperProfile, submission_number: int) -> HelperSubmission:
+    statement = select(HelperSubmission).filter_by(
+        helper_id=profile.user_id, number=submission_number
+    )
+    submission = db.session.scalar(statement.where(QUEUED_CONDITION))
+    if submission is None:
+        raise ConflictError("stale_submission", f"{submission_number=} is not awaiting review")
+    return submission
+
+
+def _validate_check_date(profile: HelperProfile, checked_on: date) -> None:
+    """The recorded date stays valid at any age, since a re-approval need not repeat the check."""
+    age_days = (get_bangkok_date() - checked_on).days
+    is_recent = 0 <= age_days <= MAX_BACKGROUND_CHECK_AGE_DAYS
+    if not is_recent and checked_on != profile.background_checked_on:
+        _refuse_field(
+            "backgroundCheckedOn", f"{age_days=} is outside 0 to {MAX_BACKGROUND_CHECK_AGE_DAYS}"
+        )
+
+
+def _resolve_permit_expiry(
+    profile: HelperProfile, submission: HelperSubmission, approval: ApprovalInput
+) -> date | None:
+    if approval.is_work_permit_waived:
+        return None
+    expires_on, recorded_expires_on = (
+        approval.work_permit_expires_on,
+        profile.work_permit_expires_on,
+    )
+    if expires_on is None:
+        approved = find_approved_submission(profile)
+        if submission.work_permit_id not in (None, approved.work_permit_id if approved else None):
+            _refuse_field("workPermitExpiresOn", "a new work permit needs its expiry")
+        return recorded_expires_on
+    if expires_on < get_bangkok_date() and expires_on != recorded_expires_on:
+        _refuse_field("workPermitExpiresOn", f"expires_on={expires_on} is in the past")
+    return expires_on
+
+
+def _refuse_field(field_name: str, message: str) -> NoReturn:
+    raise InvalidInputError("invalid_input", message, {field_name: [message]})
+
+
+def _get_approval_outcome(profile: HelperProfile) -> str:
+    if profile.is_paused:
+        return "paused"
+    return "updated" if profile.verify_status == "approved" else "listed"
+
+
+def _record_rejection(
+    admin: User | None,
+    profile: HelperProfile,
+    submission: HelperSubmission,
+    reason: RejectionReason,
+    note: str | None,
+) -> None:
+    submission.rejection_reason = profile.rejection_reason = reason
+    submission.note = profile.review_note = note
+    _record_decision(admin, profile, submission, "rejected")
+    outcome = "unchanged"
+    if profile.verify_status != "approved":
+        outcome = "unlisted"
+        profile.verify_status = "rejected"
+        profile.reviewed_at = submission.decided_at
+    if reason == "background_check_failed":
+        db.session.merge(
+            FailedBackgroundCheck(user_id=profile.user_id, failed_at=submission.decided_at)
+        )
+    data = {"outcome": outcome, "rejectionReason": reason}
+    create_notification(profile.user_id, "profile_rejected", data=data)
+
+
+def _record_decision(
+    admin: User | None,
+    profile: HelperProfile,
+    submission: HelperSubmission,
+    status: SubmissionStatus,
+) -> None:
+    submission.status = status
+    submission.decided_at = get_current_time()
+    submission.admin_id = admin.id if admin else None
+    profile.version += 1
+    publish_event(profile.user_id, MeUpdatedEvent())
+
+
+def _commit_decision() -> ReviewDecisionResult:
+    next_helper_id = db.session.scalar(OLDEST_STATEMENT)
+    db.session.commit()
+    return ReviewDecisionResult(next_helper_id=next_helper_id)

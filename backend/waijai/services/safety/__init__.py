@@ -1,0 +1,1 @@
+"""Blocks, reports, suspensions and the admins' view of users."""

@@ -1,0 +1,131 @@
+"""Filing a report, and its immediate effects."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import exists, func, select, update
+from sqlalchemy.orm import aliased
+
+from waijai.events import publish_event
+from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.job_post import JobPost
+from waijai.models.message import Message
+from waijai.models.report import Report
+from waijai.models.user import User
+from waijai.schemas.blocks import VisibilityUpdatedEvent
+from waijai.schemas.reports import EvidenceMessage, ReportInput
+from waijai.services.access.chat_access import lock_pair_chat
+from waijai.services.access.pairs import load_pair
+from waijai.services.accounts.user_summaries import load_user_summary
+from waijai.services.common.rate_limits import consume_rate_limit
+from waijai.services.common.retries import require_identical_retry
+from waijai.services.hires.hires import publish_hire_updates
+from waijai.services.safety.blocks import close_open_requests
+from waijai.services.safety.suspensions import lock_user, suspend_user
+
+REPORT_RATE_LIMIT = "20/day"
+EVIDENCE_MESSAGE_COUNT = 50
+URGENT_REPORTER_COUNT = 3
+
+DismissedReport = aliased(Report)
+# Counts the distinct reporters of the statement's reports, except those who had a report on the
+# same user dismissed. Reports on references do not count.
+QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
+    Report.reference_part.is_(None),
+    ~exists().where(
+        DismissedReport.reporter_id == Report.reporter_id,
+        DismissedReport.target_user_id == Report.target_user_id,
+        DismissedReport.status == "dismissed",
+    ),
+)
+
+
+def file_report(reporter: User, target: User, report_input: ReportInput) -> None:
+    lock_user(target)
+    if _is_retry(reporter, target, report_input):
+        return
+    consume_rate_limit(REPORT_RATE_LIMIT, "reports", str(reporter.id))
+    chat = lock_pair_chat(reporter.id, target.id)
+
+    previous_reporter_count = _count_qualifying_reporters(target)
+    db.session.add(
+        Report(
+            id=report_input.id,
+            reporter_id=reporter.id,
+            target_user_id=target.id,
+            chat_id=chat.id if chat else None,
+            reason=report_input.reason,
+            details=report_input.details,
+            evidence=_copy_last_messages(chat, target) if chat else [],
+            job_post_text=_copy_job_post_text(report_input.job_post_id, target),
+            target_name=load_user_summary(target.id).display_name,
+        )
+    )
+    reporter_count = _count_qualifying_reporters(target)
+
+    if chat is not None:
+        close_open_requests(load_pair(chat, reporter.id))
+        publish_hire_updates(reporter.id, target.id)
+    publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
+    # Only a new reporter suspends, so that a repeated report cannot undo an admin's reinstatement.
+    is_urgent = reporter_count > previous_reporter_count and reporter_count >= URGENT_REPORTER_COUNT
+    if is_urgent and target.role == "helper" and target.suspension_source is None:
+        suspend_user(target, admin=None)
+    db.session.commit()
+
+
+def unhide_target(reporter: User, target: User) -> None:
+    """Show `target` to `reporter` again. The reports stay in the queue."""
+    db.session.execute(
+        update(Report)
+        .filter_by(reporter_id=reporter.id, target_user_id=target.id)
+        .values(is_hiding_target=False)
+    )
+    publish_hire_updates(reporter.id, target.id)
+    publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
+    db.session.commit()
+
+
+def _is_retry(reporter: User, target: User, report_input: ReportInput) -> bool:
+    report = db.session.get(Report, report_input.id)
+    if report is None:
+        return False
+    scope = {"reporter_id": reporter.id, "target_user_id": target.id}
+    values = {"reason": report_input.reason, "details": report_input.details}
+    require_identical_retry(report.id, report, scope, values)
+    return True
+
+
+def _count_qualifying_reporters(target: User) -> int:
+    return db.session.execute(
+        select(QUALIFYING_REPORTER_COUNT).where(
+            Report.target_user_id == target.id, Report.status == "open"
+        )
+    ).scalar_one()
+
+
+def _copy_last_messages(chat: Chat, target: User) -> list[dict[str, Any]]:
+    messages = db.session.scalars(
+        select(Message)
+        .filter_by(chat_id=chat.id, is_automatic=False)
+        .order_by(Message.sequence_number.desc())
+        .limit(EVIDENCE_MESSAGE_COUNT)
+    ).all()
+    return [
+        EvidenceMessage(
+            kind=message.kind,
+            is_from_target=message.sender_id == target.id,
+            text=message.offer.notes if message.kind == "offer" and message.offer else message.text,
+            sent_at=message.sent_at,
+        ).model_dump(mode="json")
+        for message in reversed(messages)
+    ]
+
+
+def _copy_job_post_text(job_post_id: UUID | None, target: User) -> str | None:
+    """A post that is missing or not the target's is left out: it must not stop the report."""
+    job_post = db.session.get(JobPost, job_post_id) if job_post_id else None
+    if job_post is None or job_post.family_id != target.id:
+        return None
+    return f"{job_post.title}\n{job_post.schedule}"

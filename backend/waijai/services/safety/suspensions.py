@@ -1,0 +1,48 @@
+"""Suspension and reinstatement. Callers hold the user's row lock and commit."""
+
+from waijai.extensions import db
+from waijai.models.user import User
+from waijai.services.accounts.audit import record_audit_entry
+from waijai.services.accounts.sessions import disconnect_user
+from waijai.services.calls.calls import end_user_calls
+from waijai.services.hires.hires import publish_hire_updates
+from waijai.services.hires.interviews import cancel_user_interviews, notify_of_cancellation
+from waijai.services.notifications.notifications import create_notification
+from waijai.services.profiles.listing_events import publish_listing_change
+
+
+def lock_user(user: User) -> None:
+    """Reload `user` and lock its row, which orders the reports and decisions about that user.
+
+    Take this lock before any chat's: a suspension locks those with a live call or an interview.
+    """
+    db.session.refresh(user, with_for_update={"key_share": True})
+
+
+def suspend_user(user: User, admin: User | None) -> None:
+    """Suspend `user`, automatically if `admin` is None."""
+    # A deleted user keeps suspension_source, which carries over to a new account.
+    user.suspension_source = "admin" if admin else "automatic"
+    record_audit_entry(admin, "user_suspended", user.id)
+    if user.status == "active":
+        # Precedes the status change, which would suppress the other members' events.
+        for pair in cancel_user_interviews(user.id):
+            notify_of_cancellation(user.id, pair.chat)
+        user.status = "suspended"
+        user.is_status_mail_due = True
+        publish_hire_updates(user.id)
+        publish_listing_change(user.id)
+        end_user_calls(user.id)
+        disconnect_user(user.id)
+
+
+def lift_suspension(user: User, admin: User | None) -> None:
+    """Reinstate `user`, automatically if `admin` is None."""
+    user.suspension_source = None
+    record_audit_entry(admin, "user_reinstated", user.id)
+    if user.status == "suspended":
+        user.status = "active"
+        user.is_status_mail_due = True
+        publish_hire_updates(user.id)
+        publish_listing_change(user.id)
+        create_notification(user.id, "reinstated")

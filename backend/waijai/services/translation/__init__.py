@@ -1,0 +1,1 @@
+"""Machine translation of the text that the areas below store."""
