@@ -1,0 +1,1 @@
+"""The date and pay arithmetic of a hire: pure functions, with no database access."""
