@@ -21,6 +21,7 @@ interface Props {
 export function VerificationTimeline({ profile, submittedAt }: Props) {
   const { t } = useTranslation();
   const { rejectionReason, reviewedAt } = profile;
+  const hasFailedCheck = rejectionReason === "background_check_failed";
   return (
     <Card style={styles.card}>
       <Stage
@@ -35,6 +36,7 @@ export function VerificationTimeline({ profile, submittedAt }: Props) {
           tone="danger"
           title={t(`rejectionReasons.${rejectionReason}`)}
           description={formatDateTime(t, reviewedAt)}
+          isLast={hasFailedCheck}
         >
           <RejectionNotice profile={profile} />
         </Stage>
@@ -46,21 +48,23 @@ export function VerificationTimeline({ profile, submittedAt }: Props) {
           description={t("verification.reviewHint")}
         />
       )}
-      {rejectionReason !== "background_check_failed" && (
-        <Stage
-          icon="search-outline"
-          tone="neutral"
-          title={t("verification.background")}
-          description={t("verification.backgroundHint")}
-        />
+      {!hasFailedCheck && (
+        <>
+          <Stage
+            icon="search-outline"
+            tone="neutral"
+            title={t("verification.background")}
+            description={t("verification.backgroundHint")}
+          />
+          <Stage
+            icon="eye-outline"
+            tone="neutral"
+            title={t("verification.visible")}
+            description={t("verification.visibleHint")}
+            isLast
+          />
+        </>
       )}
-      <Stage
-        icon="eye-outline"
-        tone="neutral"
-        title={t("verification.visible")}
-        description={t("verification.visibleHint")}
-        isLast
-      />
     </Card>
   );
 }

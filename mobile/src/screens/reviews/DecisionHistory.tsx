@@ -55,5 +55,5 @@ function DecisionRow({ decision }: { decision: Decision }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-start", paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { alignItems: "flex-start", paddingVertical: spacing.md },
 });
