@@ -36,6 +36,13 @@ function findPositionIndex(items: Schemas["FeedItem"][], position: Position): nu
   return index >= 0 ? index : Math.min(position.fallbackIndex, items.length - 1);
 }
 
+/** Puts the cards already shown first, in that order, so that a refetch cannot replace one on screen. */
+function sortShownFirst(items: Schemas["FeedItem"][], shownHelperIds: string[]) {
+  const ranks = new Map(shownHelperIds.map((helperId, rank) => [helperId, rank]));
+  const getRank = ({ helper }: Schemas["FeedItem"]) => ranks.get(helper.id) ?? ranks.size;
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
+}
+
 export type FeedDeck = ReturnType<typeof useFeedDeck>;
 
 /** The feed's cards and the position among them, with optimistic swipes and undo. */
@@ -48,12 +55,20 @@ export function useFeedDeck() {
   const lastSwipe = useAppSelector((state) => state.feed.lastSwipe);
   const query = feedApi.useGetFeedInfiniteQuery(filters, { pollingInterval: REFRESH_INTERVAL_MS });
   const [storedPosition, setPosition] = useState<Position>();
+  const [shown, setShown] = useState({ filters, helperIds: [] as string[] });
+  const shownHelperIds = shown.filters === filters ? shown.helperIds : [];
 
   const loadedItems = query.currentData?.pages.flatMap((page) => page.items) ?? [];
-  const items = loadedItems.filter(({ helper }) => !swipedHelperIds.has(helper.id));
+  const items = sortShownFirst(
+    loadedItems.filter(({ helper }) => !swipedHelperIds.has(helper.id)),
+    shownHelperIds,
+  );
   const position = storedPosition?.filters === filters ? storedPosition : undefined;
   const index = position ? findPositionIndex(items, position) : 0;
   const [previous, current, next] = [items[index - 1], items[index], items[index + 1]];
+  if (current && !shownHelperIds.includes(current.helper.id)) {
+    setShown({ filters, helperIds: [...shownHelperIds, current.helper.id] });
+  }
 
   const { fetchNextPage, refetch, hasNextPage, isFetching, isError } = query;
   const needsNextPage = hasNextPage && items.length - index <= MIN_UPCOMING_COUNT;

@@ -258,6 +258,16 @@ describe("gestures", () => {
   });
 });
 
+test("a refetch that reorders the feed keeps the card on screen", async () => {
+  const { server } = await openFeed();
+  server.setHandler("GET /feed", buildFeedPage(["Dao", "Bua", "Mali"]));
+
+  await act(async () => server.sendEvent("helper.updated", { helperId: "dao" }));
+
+  await waitFor(() => expect(listPlayerSources()).toEqual(["dao/720p", "mali/720p"]));
+  expect(screen.getByText("Mali")).toBeOnTheScreen();
+});
+
 test("the next page loads before the last card is reached", async () => {
   await openFeed(createFakeAdapters(), ({ params }: RecordedRequest) =>
     params?.cursor === "page-2" ? buildFeedPage(["Bua"]) : buildFeedPage(["Mali"], "page-2"),
