@@ -22,6 +22,7 @@ test("a helper's report during a hire freezes the family's open task list", asyn
   await openChat({ page }, "Anna");
   await pressExactButton({ page }, "Report");
   await expect(page.getByText("Anna will notice")).toBeVisible();
+  await pressButton({ page }, "Continue");
 
   await page.getByRole("radio", { name: "Unpaid wages" }).click();
   await pressButton({ page }, "Submit report");

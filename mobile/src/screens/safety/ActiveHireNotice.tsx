@@ -1,26 +1,22 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGetHiresQuery } from "../../api/hires";
 import { Button, ButtonRow } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Column } from "../../components/Stack";
+import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
 import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { EndHireSheet } from "../hires/EndHireSheet";
+import { EmergencyLink } from "./EmergencyLink";
 
-/** Warns that a report freezes the hire with `userId`. Renders nothing without an active one. */
-export function ActiveHireNotice({ userId }: { userId: string }) {
+/** Warns that a report freezes `hire`, and offers the alternatives. */
+export function ActiveHireNotice({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const isFamily = useMe().role === "family";
   const openLegalPage = useOpenLegalPage();
   const [isEndingHire, setIsEndingHire] = useState(false);
-  const hire = useGetHiresQuery().data?.items.find(
-    ({ status, otherUser }) => status === "active" && otherUser.id === userId,
-  );
-  if (!hire) return null;
-
   const name = getUserName(t, hire.otherUser);
   return (
     <Column gap="sm">
@@ -28,7 +24,9 @@ export function ActiveHireNotice({ userId }: { userId: string }) {
         icon="briefcase-outline"
         title={t("report.hire.title", { name })}
         message={t(isFamily ? "report.hire.familyMessage" : "report.hire.helperMessage")}
-      />
+      >
+        <EmergencyLink />
+      </Notice>
       <ButtonRow>
         <Button
           variant="secondary"

@@ -5,6 +5,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useGetHiresQuery } from "../../api/hires";
 import { useCreateReportMutation } from "../../api/safety";
 import { Button } from "../../components/Button";
 import { ErrorNotice, Notice } from "../../components/Notice";
@@ -46,6 +47,12 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
   });
   const { field: reasonField, fieldState } = useController({ control, name: "reason" });
   const name = getUserName(t, { isDeleted: false, ...target });
+  // During a hire, the first step says what a report does to it.
+  const [hasSeenHireNotice, setHasSeenHireNotice] = useState(false);
+  const activeHire = useGetHiresQuery().data?.items.find(
+    ({ status, otherUser }) => status === "active" && otherUser.id === target.id,
+  );
+  const hireToExplain = hasSeenHireNotice ? undefined : activeHire;
 
   function closeAfterHiding() {
     onClose();
@@ -65,6 +72,7 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
     },
   });
 
+  const submitLabel = t(isCorrecting ? "report.submitAddition" : "report.submit");
   const footer = (
     <>
       {fieldState.error && <Notice tone="danger" message={t("validation.reportReason")} />}
@@ -80,8 +88,8 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
         />
         <Button
           size="large"
-          label={t(isCorrecting ? "report.submitAddition" : "report.submit")}
-          onPress={handleSubmit(submitValues)}
+          label={hireToExplain ? t("common.continue") : submitLabel}
+          onPress={hireToExplain ? () => setHasSeenHireNotice(true) : handleSubmit(submitValues)}
           style={styles.submitButton}
         />
       </Row>
@@ -92,22 +100,27 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
     <Sheet
       isVisible
       title={t("report.title", { name })}
-      subtitle={t("report.subtitle")}
+      subtitle={activeHire ? undefined : t("report.subtitle")}
       footer={footer}
       onClose={() => (getValues("details").trim() ? setNestedSheet("discard") : onClose())}
     >
-      <ActiveHireNotice userId={target.id} />
-      <ReasonChoices value={reasonField.value} onChange={reasonField.onChange} />
-      <FormTextField
-        control={control}
-        name="details"
-        multiline
-        label={t("report.details")}
-        placeholder={t("report.detailsPlaceholder")}
-      />
-      <Notice icon="eye-off-outline" message={t("report.notice")}>
-        <EmergencyLink />
-      </Notice>
+      {hireToExplain ? (
+        <ActiveHireNotice hire={hireToExplain} />
+      ) : (
+        <>
+          <ReasonChoices value={reasonField.value} onChange={reasonField.onChange} />
+          <FormTextField
+            control={control}
+            name="details"
+            multiline
+            label={t("report.details")}
+            placeholder={t("report.detailsPlaceholder")}
+          />
+          <Notice icon="eye-off-outline" message={t("report.notice")}>
+            <EmergencyLink />
+          </Notice>
+        </>
+      )}
       <BlockSheet
         isVisible={nestedSheet === "block"}
         userId={target.id}

@@ -79,6 +79,12 @@ describe("the report sheet during a hire", () => {
     expect(await screen.findByText("Mali will notice")).toBeOnTheScreen();
   });
 
+  test("continues to the reasons", async () => {
+    await pressButton("Continue");
+
+    expect(screen.getByRole("radio", { name: "Unpaid wages" })).toBeOnTheScreen();
+  });
+
   test("opens the contact page", async () => {
     await pressButton("Write to support");
 

@@ -1,0 +1,122 @@
+"""Every operation and socket event, sent by a user whom the other one has reported or blocked.
+
+Each test compares all that the other user can read before and after the request.
+"""
+
+from string import Formatter
+
+import pytest
+
+from tests.access.operations import MEMBERS, OPERATIONS, UNRESTRICTED
+from tests.access.requests import (
+    HTTP_OPERATIONS,
+    SERVER_EVENT_NAMES,
+    SOCKET_EVENTS,
+    build_request,
+    send_request,
+)
+from tests.access.scenario import create_scenario
+from tests.factories.reports import post_report
+from tests.support.exports import export_records
+from waijai.clock import get_current_time
+
+
+def list_caller_roles(operation):
+    """An operation that concerns only its caller is sent in one role."""
+    roles = [role for role in operation.roles if role in MEMBERS]
+    return roles[:1] if operation.access == UNRESTRICTED else roles
+
+
+CALLERS = [
+    (name, role) for name, operation in OPERATIONS.items() for role in list_caller_roles(operation)
+]
+CHAT_READS = {"get_chat", "list_chats"}
+HIRE_END_READS = {"hire.updated", "list_hires", "get_agreement", "list_agreements", "export:hires"}
+# The existence of a reference or reply. safety/test_reported_references.py covers its text.
+REPLY_READS = {"reference.updated", "get_hire_references", "export:hireReferences"}
+# These events carry only an id.
+COMMON_CHANGES = {
+    "create_block": {"visibility.updated"},
+    "set_listing_pause": {"helper.updated"},
+    "submit_helper_profile": {"helper.updated"},
+    "reply_to_reference": REPLY_READS,
+}
+DELETION_READS = {"visibility.updated", "list_restricted_users", "export:chats"}
+# The reads and events that a request changes for the other user, by restriction and operation.
+# Any other request changes none.
+EXPECTED_CHANGES = {
+    "report": COMMON_CHANGES | {
+        "delete_me": DELETION_READS | {"export:reports"},
+        "create_reference": {"get_hire_references"},
+        # A report hides the records of an ended hire, except its agreement.
+        "end_hire": HIRE_END_READS | {
+            "get_guide", "get_hire_references", "list_completions", "list_hire_offers",
+            "list_tasks",
+        },
+    },
+    # A blocker keeps the chat, with its name, read position and cached translations.
+    "block": COMMON_CHANGES | {
+        "delete_me": DELETION_READS | CHAT_READS | {"export:blocks"},
+        "update_family_profile": CHAT_READS | {
+            "list_restricted_users", "export:blocks", "export:chats",
+        },
+        "read": CHAT_READS,
+        "create_translation": CHAT_READS | {"list_messages"},
+        "end_hire": HIRE_END_READS | CHAT_READS | {"list_messages", "export:messages"},
+    },
+}  # fmt: skip
+
+
+def list_reads(role, values):
+    """Return the GET operations of `role` whose path parameters `values` has."""
+    return [
+        name
+        for name, operation in HTTP_OPERATIONS.items()
+        if operation["method"] == "GET"
+        and role in OPERATIONS[name].roles
+        and all(key in values for _, key, _, _ in Formatter().parse(operation["path"]) if key)
+    ]
+
+
+def read_everything(client, socket, role, values):
+    reads = {
+        name: send_request(client, build_request(name, values)) for name in list_reads(role, values)
+    }
+    return reads | {name: socket.get_events(name) for name in SERVER_EVENT_NAMES}
+
+
+def read_export(client):
+    """The export's own notification is left out. The inbox is compared as a read."""
+    records = export_records(client)
+    return {f"export:{name}": rows for name, rows in records.items() if name != "notifications"}
+
+
+@pytest.fixture
+def scenario(name, role, app, connect_socket):
+    setup = OPERATIONS[name].setup
+    return create_scenario(app, connect_socket, role, *([setup] if setup else []))
+
+
+@pytest.mark.parametrize("restriction", ["report", "block"])
+@pytest.mark.parametrize(("name", "role"), CALLERS)
+def test_request_changes_only_the_listed_reads_of_the_other_user(
+    name, role, restriction, scenario, sign_in, time_machine
+):
+    caller, reader = scenario.get_user(role), scenario.get_counterpart(role)
+    caller_client = scenario.get_socket(caller) if name in SOCKET_EVENTS else sign_in(caller)
+    client, socket = sign_in(reader), scenario.get_socket(reader)
+    # `user_id` names the reader, so that the reads include the references about the reader.
+    values = scenario.values | {"user_id": reader.id}
+    if restriction == "report":
+        post_report(client, caller)
+    else:
+        client.put(f"/blocks/{caller.id}")
+    # Signed media URLs contain a time.
+    time_machine.move_to(get_current_time(), tick=False)
+    earlier_reads = read_export(client) | read_everything(client, socket, reader.role, values)
+
+    send_request(caller_client, build_request(name, scenario.values))
+
+    later_reads = read_everything(client, socket, reader.role, values) | read_export(client)
+    changed_names = {key for key in later_reads if later_reads[key] != earlier_reads[key]}
+    assert changed_names == EXPECTED_CHANGES[restriction].get(name, set())
