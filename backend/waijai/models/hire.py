@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -32,5 +32,9 @@ class Hire(PairRecord, Base):
     status: Mapped[HireStatus] = mapped_column(default="active")
     started_at: Mapped[CreationTime]
     ended_at: Mapped[datetime | None]
+    # Set by a notice. The hire ends after this date.
+    last_working_day: Mapped[date | None]
+    notice_given_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    notice_given_at: Mapped[datetime | None]
 
     offer: Mapped[Offer] = relationship(lazy="joined", innerjoin=True)

@@ -7,9 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waijai.enums import UiLanguage
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, Translations
+from waijai.models.work_schedule import WorkScheduleRecord
 
 
-class HireTerms(Base):
+class HireTerms(WorkScheduleRecord, Base):
     """One accepted version of a hire's terms, and the content of its agreement.
 
     Rows are append-only. Only a missing entry of `notes_translations` is written later.

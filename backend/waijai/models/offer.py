@@ -7,9 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from waijai.enums import OfferStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
+from waijai.models.work_schedule import WorkScheduleRecord
 
 
-class Offer(Base):
+class Offer(WorkScheduleRecord, Base):
     __tablename__ = "offers"
     __table_args__ = (
         UniqueConstraint("chat_id", "version"),

@@ -166,7 +166,7 @@ EXPORTED_TABLES = (
         Offer.chat_id.in_(CHAT_IDS)
         & ~_build_after_report_condition(Offer.from_id, Offer.created_at),
         "id chat_id version from_id salary_thb days_per_week hours_per_day live_in start_date "
-        "notes status created_at",
+        "weekdays start_time extra_hour_rate_thb notes status created_at",
         "chat_id version",
         # An accepted offer is a hire's agreement, which is always free.
         {"notes": _build_paywall_condition(Offer.from_id) & (Offer.status != "accepted")},
@@ -188,14 +188,15 @@ EXPORTED_TABLES = (
     ExportedTable(
         Hire,
         IS_HIRE_MEMBER,
-        "id chat_id family_id helper_id offer_id status started_at ended_at",
+        "id chat_id family_id helper_id offer_id status started_at ended_at last_working_day "
+        "notice_given_by notice_given_at",
         "started_at",
     ),
     ExportedTable(
         HireTerms,
         HireTerms.hire_id.in_(HIRE_IDS),
         "hire_id offer_id accepted_at effective_date salary_thb days_per_week hours_per_day "
-        "live_in notes family_name helper_name",
+        "weekdays start_time extra_hour_rate_thb live_in notes family_name helper_name",
         "accepted_at",
     ),
     ExportedTable(
