@@ -9,8 +9,8 @@ from waijai.errors import InvalidInputError, ServiceUnavailableError
 
 MAX_PHOTO_PIXELS = 60_000_000
 # Together they stay below the 60 s after which Android abandons an upload's response.
-QUEUE_TIMEOUT_SECONDS = 25
-DECODING_TIMEOUT_SECONDS = 30
+QUEUE_TIMEOUT_SECONDS = 35
+DECODING_TIMEOUT_SECONDS = 20
 
 DECODER_COMMAND = (sys.executable, "-m", "waijai.services.media.photo_decoder")
 PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[3]
