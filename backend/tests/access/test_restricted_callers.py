@@ -28,7 +28,11 @@ def list_caller_roles(operation):
 
 
 CALLERS = [
-    (name, role) for name, operation in OPERATIONS.items() for role in list_caller_roles(operation)
+    (name, role)
+    for name, operation in OPERATIONS.items()
+    for role in list_caller_roles(operation)
+    # The scenario's reference is about the helper, so the family has nothing to reply to.
+    if (name, role) != ("reply_to_reference", "family")
 ]
 CHAT_READS = {"get_chat", "list_chats"}
 HIRE_END_READS = {"hire.updated", "list_hires", "get_agreement", "list_agreements", "export:hires"}
