@@ -24,4 +24,4 @@ def list_agreements(user: User, query_data: PageQuery) -> AgreementPage:
 @load_resource(get_party_hire)
 @blueprint.output(AgreementResponse)
 def get_agreement(_user: User, hire: Hire) -> AgreementResponse:
-    return agreements.read_agreement(hire)
+    return agreements.request_agreement(hire)

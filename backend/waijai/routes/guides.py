@@ -5,7 +5,7 @@ from waijai.models.hire import Hire
 from waijai.models.user import User
 from waijai.schemas.guides import GuideChildInput, GuideContactInput, GuideNoteInput, GuideResponse
 from waijai.services.hires import guides
-from waijai.services.hires.guides import EntryAddress
+from waijai.services.hires.guides import LockedEntry
 
 blueprint = APIBlueprint("guides", __name__)
 
@@ -15,7 +15,8 @@ blueprint = APIBlueprint("guides", __name__)
 @load_resource(guides.get_guide_hire)
 @blueprint.output(GuideResponse)
 def get_guide(user: User, hire: Hire) -> GuideResponse:
-    return guides.read_guide(user, hire)
+    guides.enqueue_missing_translations(user, hire)
+    return guides.build_guide(user, hire)
 
 
 @blueprint.put("/hires/<uuid:hire_id>/guide/children/<uuid:entry_id>")
@@ -24,9 +25,9 @@ def get_guide(user: User, hire: Hire) -> GuideResponse:
 @blueprint.input(GuideChildInput)
 @blueprint.output(GuideResponse)
 def save_guide_child(
-    _family: User, address: EntryAddress, json_data: GuideChildInput
+    _family: User, locked: LockedEntry, json_data: GuideChildInput
 ) -> GuideResponse:
-    return guides.save_entry(address, json_data)
+    return guides.save_entry(locked, json_data)
 
 
 @blueprint.put("/hires/<uuid:hire_id>/guide/notes/<uuid:entry_id>")
@@ -34,10 +35,8 @@ def save_guide_child(
 @load_resource(guides.lock_writable_entry)
 @blueprint.input(GuideNoteInput)
 @blueprint.output(GuideResponse)
-def save_guide_note(
-    _family: User, address: EntryAddress, json_data: GuideNoteInput
-) -> GuideResponse:
-    return guides.save_entry(address, json_data)
+def save_guide_note(_family: User, locked: LockedEntry, json_data: GuideNoteInput) -> GuideResponse:
+    return guides.save_entry(locked, json_data)
 
 
 @blueprint.put("/hires/<uuid:hire_id>/guide/contacts/<uuid:entry_id>")
@@ -46,14 +45,14 @@ def save_guide_note(
 @blueprint.input(GuideContactInput)
 @blueprint.output(GuideResponse)
 def save_guide_contact(
-    _family: User, address: EntryAddress, json_data: GuideContactInput
+    _family: User, locked: LockedEntry, json_data: GuideContactInput
 ) -> GuideResponse:
-    return guides.save_entry(address, json_data)
+    return guides.save_entry(locked, json_data)
 
 
 @blueprint.delete("/hires/<uuid:hire_id>/guide/entries/<uuid:entry_id>")
 @require_role("family")
-@load_resource(guides.lock_removable_entry)
+@load_resource(guides.lock_deletable_entry)
 @blueprint.output(GuideResponse)
-def delete_guide_entry(_family: User, address: EntryAddress) -> GuideResponse:
-    return guides.remove_entry(address)
+def delete_guide_entry(_family: User, locked: LockedEntry) -> GuideResponse:
+    return guides.delete_entry(locked)

@@ -64,7 +64,7 @@ def accept_offer(_user: User, locked: LockedOffer) -> HireResponse:
 @load_resource(lock_received_offer)
 @blueprint.output(OfferResponse)
 def decline_offer(_user: User, locked: LockedOffer) -> OfferResponse:
-    return offers.refuse_offer(locked, "declined")
+    return offers.close_offer(locked, "declined")
 
 
 @blueprint.post("/offers/<uuid:offer_id>/withdraw")
@@ -72,4 +72,4 @@ def decline_offer(_user: User, locked: LockedOffer) -> OfferResponse:
 @load_resource(lock_sent_offer)
 @blueprint.output(OfferResponse)
 def withdraw_offer(_user: User, locked: LockedOffer) -> OfferResponse:
-    return offers.refuse_offer(locked, "withdrawn")
+    return offers.close_offer(locked, "withdrawn")

@@ -65,7 +65,7 @@ def update_task(_user: User, locked: LockedTask, json_data: TaskEditInput) -> Ta
 @load_resource(lock_writable_task)
 @blueprint.output({}, status_code=204)
 def delete_task(_user: User, locked: LockedTask) -> str:
-    tasks.remove_task(locked)
+    tasks.delete_hire_task(locked)
     return ""
 
 

@@ -5,7 +5,7 @@ Every write of a pair takes that lock first, so none can pass a block that is co
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, select
 
 from waijai.errors import NotFoundError
 from waijai.extensions import db
@@ -15,25 +15,19 @@ from waijai.services.access.entitlements import require_entitlement
 from waijai.services.access.pairs import Pair, load_pair
 from waijai.services.access.visibility import get_visibility, require_visible
 
-CHAT_STATEMENT = select(Chat).where(Chat.id == bindparam("id"))
-# A module narrows this to the chat of its own record, whose id is the parameter "id".
-LOCK_STATEMENT = (
-    select(Chat).with_for_update(key_share=True, of=Chat).execution_options(populate_existing=True)
-)
-CHAT_LOCK_STATEMENT = LOCK_STATEMENT.where(Chat.id == bindparam("id"))
-
 
 def get_member_chat(user: User, chat_id: UUID) -> Chat:
     """Return the chat if `user` is one of its two members and has not reported the other."""
-    chat = _fetch_member_chat(user, CHAT_STATEMENT, chat_id)
+    chat = _require_member(user, db.session.get(Chat, chat_id))
     if get_visibility(user.id, chat.get_other_user_id(user.id)) == "hidden":
         raise NotFoundError(f"chat_id={chat_id} is hidden by a report")
     return chat
 
 
-def lock_member_pair(user: User, lock_statement: Select[Chat], record_id: UUID) -> Pair:
-    """Lock the chat of `record_id` until commit, and check only that `user` is a member."""
-    return load_pair(_fetch_member_chat(user, lock_statement, record_id), user.id)
+def lock_member_pair(user: User, *conditions: ColumnElement[bool]) -> Pair:
+    """Lock the one chat that matches `conditions`, and check only that `user` is a member."""
+    chat = db.session.scalar(_build_lock_statement(*conditions))
+    return load_pair(_require_member(user, chat), user.id)
 
 
 def require_writable(pair: Pair) -> None:
@@ -50,33 +44,41 @@ def require_shared_writable(pair: Pair) -> None:
 
 
 def lock_writable_chat(user: User, chat_id: UUID) -> Pair:
-    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, chat_id)
+    pair = lock_member_pair(user, Chat.id == chat_id)
     require_writable(pair)
     return pair
 
 
 def lock_chat(chat_id: UUID) -> Chat:
     """Lock the chat without an access check."""
-    return db.session.scalars(CHAT_LOCK_STATEMENT, {"id": chat_id}).one()
+    return db.session.scalars(_build_lock_statement(Chat.id == chat_id)).one()
 
 
 def lock_pair_chat(first_user_id: UUID, second_user_id: UUID) -> Chat | None:
     """Lock the chat of the two users, given in either order, without an access check."""
     user_ids = [first_user_id, second_user_id]
     return db.session.scalar(
-        LOCK_STATEMENT.where(Chat.family_id.in_(user_ids), Chat.helper_id.in_(user_ids))
+        _build_lock_statement(Chat.family_id.in_(user_ids), Chat.helper_id.in_(user_ids))
     )
 
 
 def lock_user_pairs(user_id: UUID, *conditions: ColumnElement[bool]) -> list[Pair]:
     """Lock the user's chats that match `conditions`, without an access check."""
-    statement = LOCK_STATEMENT.where(Chat.build_member_condition(user_id), *conditions)
+    statement = _build_lock_statement(Chat.build_member_condition(user_id), *conditions)
     chats = db.session.scalars(statement.order_by(Chat.id)).all()
     return [load_pair(chat, user_id) for chat in chats]
 
 
-def _fetch_member_chat(user: User, statement: Select[Chat], record_id: UUID) -> Chat:
-    chat = db.session.scalar(statement, {"id": record_id})
+def _build_lock_statement(*conditions: ColumnElement[bool]) -> Select[Chat]:
+    return (
+        select(Chat)
+        .where(*conditions)
+        .with_for_update(key_share=True, of=Chat)
+        .execution_options(populate_existing=True)
+    )
+
+
+def _require_member(user: User, chat: Chat | None) -> Chat:
     if chat is None or not chat.has_member(user.id):
-        raise NotFoundError(f"id={record_id} does not exist")
+        raise NotFoundError(f"the record does not exist in a chat of user_id={user.id}")
     return chat

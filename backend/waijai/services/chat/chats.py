@@ -21,17 +21,18 @@ from waijai.services.chat.chat_list import build_chat_detail
 from waijai.services.chat.timeline import append_job_post
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.discovery.job_posts import get_visible_job_post
+from waijai.transactions import transaction
 
 NEW_CHAT_RATE_LIMIT = "50/day"
 JOB_POST_ROW_RATE_LIMIT = "20/minute"
 
 
+@transaction()
 def open_chat(user: User, chat_input: ChatInput) -> ChatDetail:
     if user.role == "family":
         chat = _open_helper_chat(user, _require_id(chat_input.helper_id, "helperId"))
     else:
         chat = _open_job_post_chat(user, _require_id(chat_input.job_post_id, "jobPostId"))
-    db.session.commit()
     return build_chat_detail(user, chat)
 
 

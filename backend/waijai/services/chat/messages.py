@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from waijai.errors import ConflictError, NotFoundError
@@ -19,7 +19,6 @@ from waijai.schemas.messages import (
     TextMessage,
 )
 from waijai.services.access.chat_access import (
-    CHAT_LOCK_STATEMENT,
     lock_member_pair,
     require_writable,
 )
@@ -31,27 +30,16 @@ from waijai.services.common.retries import require_identical_retry
 from waijai.services.common.zawgyi import convert_zawgyi
 from waijai.services.notifications.notification_inbox import mark_chat_notifications_read
 from waijai.services.notifications.notifications import notify_other_member
+from waijai.transactions import transaction
 
 MESSAGE_RATE_LIMIT = "120/minute"
 NOTIFICATION_PREVIEW_LENGTH = 140
 
-SENT_MESSAGE_STATEMENT = select(Message).where(
-    Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
-)
-RANGE_STATEMENT = (
-    select(Message)
-    .where(
-        Message.chat_id == bindparam("chat_id"),
-        Message.sequence_number > bindparam("after"),
-        Message.sequence_number <= bindparam("through"),
-    )
-    .order_by(Message.sequence_number)
-)
 
-
+@transaction()
 def send_message(user: User, message_input: MessageInput) -> TextMessage:
     """Store the message once. A resend returns the stored one, even if the chat has since ended."""
-    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, message_input.chat_id)
+    pair = lock_member_pair(user, Chat.id == message_input.chat_id)
     if stored_message := _find_sent_message(user, message_input):
         return TextMessage.model_validate(stored_message)
     require_writable(pair)
@@ -67,7 +55,6 @@ def send_message(user: User, message_input: MessageInput) -> TextMessage:
         raise _build_reuse_conflict(message_input.client_id) from error
     data = {"chatId": str(pair.chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]}
     notify_other_member(pair, "message", data)
-    db.session.commit()
     return TextMessage.model_validate(message)
 
 
@@ -83,14 +70,13 @@ def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
         after, through = query.after, min(query.after + query.limit, end)
         has_more = through < end
 
-    parameters = {"chat_id": chat.id, "after": after, "through": through}
-    messages = db.session.scalars(RANGE_STATEMENT, parameters)
-    return MessagePage(items=list(messages), has_more=has_more)
+    return MessagePage(items=_fetch_range(chat.id, after, through), has_more=has_more)
 
 
+@transaction()
 def mark_chat_read(user: User, read_input: ReadInput) -> None:
     """Advance the user's read position. A position behind the stored one changes nothing."""
-    pair = lock_member_pair(user, CHAT_LOCK_STATEMENT, read_input.chat_id)
+    pair = lock_member_pair(user, Chat.id == read_input.chat_id)
     if pair.visibility == "hidden":
         raise NotFoundError(f"chat_id={read_input.chat_id} is hidden by a report")
     require_entitlement(user)
@@ -109,12 +95,20 @@ def mark_chat_read(user: User, read_input: ReadInput) -> None:
         publish_pair_event(pair, read_event)
         if unread_count == 0:
             mark_chat_notifications_read(user.id, pair.other_user.id)
-    db.session.commit()
+
+
+def _fetch_range(chat_id: UUID, after: int, through: int) -> list[Message]:
+    statement = select(Message).where(
+        Message.chat_id == chat_id,
+        Message.sequence_number > after,
+        Message.sequence_number <= through,
+    )
+    return list(db.session.scalars(statement.order_by(Message.sequence_number)))
 
 
 def _find_sent_message(user: User, message_input: MessageInput) -> Message | None:
-    parameters = {"sender_id": user.id, "client_id": message_input.client_id}
-    message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
+    statement = select(Message).filter_by(sender_id=user.id, client_id=message_input.client_id)
+    message = db.session.scalar(statement)
     if message is None:
         return None
     if message.chat_id != message_input.chat_id:
@@ -133,6 +127,5 @@ def _build_reuse_conflict(client_id: UUID) -> ConflictError:
 def _count_unread_messages(chat: Chat, user_id: UUID, after: int) -> int:
     if after == chat.last_sequence_number:
         return 0
-    parameters = {"chat_id": chat.id, "after": after, "through": chat.last_sequence_number}
-    messages = db.session.scalars(RANGE_STATEMENT, parameters)
+    messages = _fetch_range(chat.id, after, chat.last_sequence_number)
     return sum(message.sender_id != user_id and message.counts_as_unread for message in messages)

@@ -9,7 +9,7 @@ from waijai.services.access.pairs import Pair, publish_pair_event
 
 
 def append_message(pair: Pair, message: Message) -> None:
-    """Number, store and publish the actor's `message`. The caller holds the lock and commits."""
+    """Number, store and publish the actor's `message`. The caller holds the lock."""
     # An empty chat is hidden from the family, so its post waits for the helper's first row.
     if pair.chat.last_sequence_number == 0 and pair.actor.role == "helper":
         append_job_post(pair)
@@ -17,7 +17,7 @@ def append_message(pair: Pair, message: Message) -> None:
 
 
 def append_job_post(pair: Pair) -> None:
-    """Add the row of `Chat.job_post_id`, if it is set. The caller holds the lock and commits."""
+    """Add the row of `Chat.job_post_id`, if it is set. The caller holds the lock."""
     if pair.chat.job_post_id is not None:
         job_post = db.session.get_one(JobPost, pair.chat.job_post_id)
         _insert_message(

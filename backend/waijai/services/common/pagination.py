@@ -2,12 +2,12 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from functools import cache, lru_cache
+from functools import cache
 from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Row, Select, bindparam, tuple_
+from sqlalchemy import Row, Select, tuple_
 
 from waijai.errors import InvalidInputError
 from waijai.extensions import db
@@ -32,44 +32,23 @@ def fetch_page(
     """Return one page of rows and the next cursor.
 
     `sort_columns` must be non-null and unique together. They are appended to each row.
+    `parameters` holds the values of the `bindparam` names in `statement`.
     """
-    cursor_key = () if query.cursor is None else _decode_cursor(query.cursor, sort_columns)
-    page_statement = _build_page_statement(
-        statement, tuple(sort_columns), is_descending, bool(cursor_key)
+    if query.cursor is not None:
+        sort_key, cursor_key = tuple_(*sort_columns), _decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(
+            sort_key < cursor_key if is_descending else sort_key > cursor_key
+        )
+    page_statement = (
+        statement.add_columns(*sort_columns)
+        .order_by(*(column.desc() if is_descending else column for column in sort_columns))
+        .limit(query.limit + 1)
     )
-    page_parameters = {f"cursor_{index}": value for index, value in enumerate(cursor_key)}
-    page_parameters |= {"page_limit": query.limit + 1, **(parameters or {})}
-    rows = db.session.execute(page_statement, page_parameters).all()
+    rows = db.session.execute(page_statement, parameters).all()
     if len(rows) <= query.limit:
         return rows, None
     last_key = tuple(rows[query.limit - 1])[-len(sort_columns) :]
     return rows[: query.limit], urlsafe_b64encode(to_json(last_key)).decode()
-
-
-# Building a statement costs more than executing it, and most callers pass a module constant.
-@lru_cache(maxsize=256)
-def _build_page_statement(
-    statement: Select[*tuple[Any, ...]],
-    sort_columns: tuple[Any, ...],
-    is_descending: bool,
-    has_cursor: bool,
-) -> Select[*tuple[Any, ...]]:
-    if has_cursor:
-        sort_key = tuple_(*sort_columns)
-        cursor_key = tuple_(
-            *(
-                bindparam(f"cursor_{index}", type_=column.type)
-                for index, column in enumerate(sort_columns)
-            )
-        )
-        statement = statement.where(
-            sort_key < cursor_key if is_descending else sort_key > cursor_key
-        )
-    return (
-        statement.add_columns(*sort_columns)
-        .order_by(*(column.desc() if is_descending else column for column in sort_columns))
-        .limit(bindparam("page_limit"))
-    )
 
 
 def _decode_cursor(cursor: str, sort_columns: Sequence[Any]) -> tuple[Any, ...]:

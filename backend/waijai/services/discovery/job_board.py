@@ -1,8 +1,9 @@
 """The posts that a helper sees: open posts of subscribers who are visible to her."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, literal_column, select
+from sqlalchemy import ColumnElement, Select, literal_column, select
 
 from waijai.errors import NotFoundError
 from waijai.extensions import db
@@ -17,38 +18,36 @@ from waijai.services.common.pagination import fetch_page
 # The family's rows are scalar subqueries. With joins, a selective filter makes PostgreSQL read
 # every family; without them it reads posts newest first and stops at the end of the page.
 FAMILY_PROFILE = select(FamilyProfile).where(FamilyProfile.user_id == JobPost.family_id)
-IS_FAMILY_VISIBLE = (
-    select(build_visible_condition(bindparam("helper_id")))
-    .where(User.id == JobPost.family_id)
-    .scalar_subquery()
-)
-BOARD_STATEMENT = select(
-    *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
-    FAMILY_PROFILE.with_only_columns(FamilyProfile.display_name).label("family_name"),
-    FAMILY_PROFILE.with_only_columns(FamilyProfile.household_note).label("household_note"),
-).where(
-    # A literal, since a prepared statement can use a partial index only with a constant.
-    JobPost.status == literal_column("'open'"),
-    build_subscriber_condition(JobPost.family_id),
-    IS_FAMILY_VISIBLE,
-)
-BOARD_POST_STATEMENT = BOARD_STATEMENT.where(JobPost.id == bindparam("job_post_id"))
+
+
+def build_board_statement(helper_id: UUID) -> Select[*tuple[Any, ...]]:
+    is_family_visible = (
+        select(build_visible_condition(helper_id))
+        .where(User.id == JobPost.family_id)
+        .scalar_subquery()
+    )
+    return select(
+        *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
+        FAMILY_PROFILE.with_only_columns(FamilyProfile.display_name).label("family_name"),
+        FAMILY_PROFILE.with_only_columns(FamilyProfile.household_note).label("household_note"),
+    ).where(
+        # The value is a literal, since a prepared statement uses a partial index only with one.
+        JobPost.status == literal_column("'open'"),
+        build_subscriber_condition(JobPost.family_id),
+        is_family_visible,
+    )
 
 
 def fetch_board_posts(helper: User, query: JobBoardQuery) -> JobBoardPage:
-    rows, next_cursor = fetch_page(
-        BOARD_STATEMENT.where(*_build_filter_conditions(query)),
-        [JobPost.created_at, JobPost.id],
-        query,
-        parameters={"helper_id": helper.id},
-    )
+    statement = build_board_statement(helper.id).where(*_build_filter_conditions(query))
+    rows, next_cursor = fetch_page(statement, [JobPost.created_at, JobPost.id], query)
     items = [JobBoardPost.model_validate(row._asdict()) for row in rows]
     return JobBoardPage(items=items, next_cursor=next_cursor)
 
 
 def get_board_post(helper: User, job_post_id: UUID) -> JobBoardPost:
-    parameters = {"helper_id": helper.id, "job_post_id": job_post_id}
-    row = db.session.execute(BOARD_POST_STATEMENT, parameters).one_or_none()
+    statement = build_board_statement(helper.id).where(JobPost.id == job_post_id)
+    row = db.session.execute(statement).one_or_none()
     if row is None:
         raise NotFoundError(f"job_post_id={job_post_id} is not on the job board")
     return JobBoardPost.model_validate(row._asdict())

@@ -10,7 +10,6 @@ from sqlalchemy import select
 
 from waijai.enums import UiLanguage
 from waijai.events import enqueue_job
-from waijai.extensions import db
 from waijai.models.hire import Hire
 from waijai.models.hire_terms import HireTerms
 from waijai.models.user import User
@@ -24,6 +23,7 @@ from waijai.schemas.agreements import (
 from waijai.schemas.base import PageQuery
 from waijai.services.common.pagination import fetch_page
 from waijai.services.hires.hire_terms import get_latest_terms
+from waijai.transactions import transaction
 
 
 def list_agreements(user: User, query: PageQuery) -> AgreementPage:
@@ -33,12 +33,12 @@ def list_agreements(user: User, query: PageQuery) -> AgreementPage:
     return AgreementPage(items=items, next_cursor=next_cursor)
 
 
-def read_agreement(hire: Hire) -> AgreementResponse:
-    """Return the agreement, and request the translations of its notes that are missing."""
+@transaction()
+def request_agreement(hire: Hire) -> AgreementResponse:
+    """Return the agreement, and enqueue the job that translates its notes if it is needed."""
     terms = get_latest_terms(hire.id)
     if find_missing_languages(terms):
         enqueue_job("translate_agreement", str(hire.id))
-        db.session.commit()
     return _serialize_agreement(hire, terms)
 
 

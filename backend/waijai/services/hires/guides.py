@@ -33,6 +33,7 @@ from waijai.services.access.visibility import (
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.hires.hires import LockedHire, get_member_hire, lock_member_hire
 from waijai.services.notifications.notifications import notify_other_member
+from waijai.transactions import transaction
 
 MAX_ENTRY_COUNT = 50
 EDIT_RATE_LIMIT = "60/minute"
@@ -41,7 +42,7 @@ NOTIFICATION_INTERVAL = timedelta(minutes=15)
 
 
 @dataclass(frozen=True)
-class EntryAddress(LockedHire):
+class LockedEntry(LockedHire):
     """A hire that the caller may change, and the client-made id of an entry that may not exist."""
 
     entry_id: UUID
@@ -74,22 +75,22 @@ def get_fully_readable_entry(user: User, entry_id: UUID) -> GuideEntry:
     return entry
 
 
-def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
+def lock_writable_entry(family: User, hire_id: UUID, entry_id: UUID) -> LockedEntry:
     """The helper keeps reading after the family's lapse or report, so the family may correct."""
     locked = lock_member_hire(family, hire_id)
     _require_correctable(locked.pair)
     if not db.session.scalar(select(exists().where(GuideEntry.id == entry_id))):
         require_entitlement(family)
-    return EntryAddress(locked.pair, locked.hire, entry_id)
+    return LockedEntry(locked.pair, locked.hire, entry_id)
 
 
-def lock_removable_entry(family: User, hire_id: UUID, entry_id: UUID) -> EntryAddress:
+def lock_deletable_entry(family: User, hire_id: UUID, entry_id: UUID) -> LockedEntry:
     """A family erases its own data at any time, except under a helper who reported it."""
     hire = get_member_hire(family, hire_id)
     pair = load_pair(lock_chat(hire.chat_id), family.id)
     if hire.status == "active" and pair.reverse_visibility == "hidden":
         _require_correctable(pair)
-    return EntryAddress(pair, hire, entry_id)
+    return LockedEntry(pair, hire, entry_id)
 
 
 def fetch_entries(hire_id: UUID) -> Sequence[GuideEntry]:
@@ -97,27 +98,30 @@ def fetch_entries(hire_id: UUID) -> Sequence[GuideEntry]:
     return db.session.scalars(statement.order_by(GuideEntry.created_at, GuideEntry.id)).all()
 
 
-def read_guide(user: User, hire: Hire) -> GuideResponse:
-    """Return the guide, and request the translations that the helper still lacks."""
+def build_guide(user: User, hire: Hire) -> GuideResponse:
     entries = fetch_entries(hire.id)
     is_partial = _is_partial_for(user, hire)
-    response = _serialize_partial_guide(entries) if is_partial else _serialize_guide(entries)
+    return _serialize_partial_guide(entries) if is_partial else _serialize_guide(entries)
+
+
+@transaction()
+def enqueue_missing_translations(user: User, hire: Hire) -> None:
+    """Enqueue the guide's translation if `user` is the helper and an entry lacks her language."""
     if user.id == hire.helper_id and not all(
-        _is_translated(entry, user.chat_lang) for entry in entries
+        _is_translated(entry, user.chat_lang) for entry in fetch_entries(hire.id)
     ):
         enqueue_job("translate_guide", str(hire.id))
-        db.session.commit()
-    return response
 
 
-def save_entry(address: EntryAddress, fields: GuideEntryInput) -> GuideResponse:
+@transaction()
+def save_entry(locked: LockedEntry, fields: GuideEntryInput) -> GuideResponse:
     """Create the entry or replace its fields, and return the whole guide."""
-    hire = address.hire
+    hire = locked.hire
     if hire.status == "ended":
         raise ConflictError("hire_ended", f"hire_id={hire.id} has ended; its guide is read-only")
     consume_rate_limit(EDIT_RATE_LIMIT, "guide_edits", str(hire.family_id))
 
-    entry = _get_or_add_entry(address, fields.kind)
+    entry = _get_or_add_entry(locked, fields.kind)
     values = fields.model_dump(by_alias=False)
     changes = {name: value for name, value in values.items() if getattr(entry, name) != value}
     for name, value in changes.items():
@@ -128,20 +132,21 @@ def save_entry(address: EntryAddress, fields: GuideEntryInput) -> GuideResponse:
         entry.allergies_translations = {}
 
     if changes:
-        publish_pair_event(address.pair, GuideUpdatedEvent(hire_id=hire.id))
+        publish_pair_event(locked.pair, GuideUpdatedEvent(hire_id=hire.id))
         enqueue_job("translate_guide", str(hire.id))
         has_allergy_change = "allergies" in changes
-        is_readable = address.pair.visibility != "hidden" or entry.kind == "contact"
+        is_readable = locked.pair.visibility != "hidden" or entry.kind == "contact"
         if has_allergy_change or (is_readable and not _has_recent_notification(hire)):
-            notify_other_member(address.pair, "guide_updated", {"hireId": str(hire.id)})
-    return _commit_guide(hire)
+            notify_other_member(locked.pair, "guide_updated", {"hireId": str(hire.id)})
+    return _serialize_guide(fetch_entries(hire.id))
 
 
-def remove_entry(address: EntryAddress) -> GuideResponse:
-    hire = address.hire
-    db.session.execute(delete(GuideEntry).filter_by(id=address.entry_id, hire_id=hire.id))
-    publish_pair_event(address.pair, GuideUpdatedEvent(hire_id=hire.id))
-    return _commit_guide(hire)
+@transaction()
+def delete_entry(locked: LockedEntry) -> GuideResponse:
+    hire = locked.hire
+    db.session.execute(delete(GuideEntry).filter_by(id=locked.entry_id, hire_id=hire.id))
+    publish_pair_event(locked.pair, GuideUpdatedEvent(hire_id=hire.id))
+    return _serialize_guide(fetch_entries(hire.id))
 
 
 def _is_partial_for(user: User, hire: Hire) -> bool:
@@ -161,9 +166,9 @@ def _require_correctable(pair: Pair) -> None:
     require_visible(visibility, pair.other_user.id)
 
 
-def _get_or_add_entry(address: EntryAddress, kind: GuideEntryKind) -> GuideEntry:
-    hire = address.hire
-    if entry := db.session.get(GuideEntry, address.entry_id):
+def _get_or_add_entry(locked: LockedEntry, kind: GuideEntryKind) -> GuideEntry:
+    hire = locked.hire
+    if entry := db.session.get(GuideEntry, locked.entry_id):
         if (entry.hire_id, entry.kind) != (hire.id, kind):
             raise ConflictError("id_in_use", f"entry_id={entry.id} belongs to another entry")
         return entry
@@ -174,7 +179,7 @@ def _get_or_add_entry(address: EntryAddress, kind: GuideEntryKind) -> GuideEntry
     if entry_count >= MAX_ENTRY_COUNT:
         raise ConflictError("guide_full", f"the guide has MAX_ENTRY_COUNT={MAX_ENTRY_COUNT}")
     entry = GuideEntry(
-        id=address.entry_id, hire_id=hire.id, family_id=hire.family_id, kind=kind, allergies=""
+        id=locked.entry_id, hire_id=hire.id, family_id=hire.family_id, kind=kind, allergies=""
     )
     db.session.add(entry)
     return entry
@@ -197,12 +202,6 @@ def _is_translated(entry: GuideEntry, language: Language) -> bool:
         (entry.text, entry.text_translations),
     ]
     return all(language in translations for text, translations in texts if text)
-
-
-def _commit_guide(hire: Hire) -> GuideResponse:
-    response = _serialize_guide(fetch_entries(hire.id))
-    db.session.commit()
-    return response
 
 
 def _serialize_guide(entries: Sequence[GuideEntry]) -> GuideResponse:

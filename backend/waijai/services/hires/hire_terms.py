@@ -14,7 +14,7 @@ from waijai.services.accounts.user_summaries import load_user_summaries
 
 
 def append_terms(hire: Hire, offer: Offer, accepted_at: datetime) -> None:
-    """Copy the accepted `offer` and both parties' current names. The caller commits."""
+    """Copy the accepted `offer` and both parties' current names."""
     summaries = load_user_summaries([hire.family_id, hire.helper_id])
     db.session.add(
         HireTerms(

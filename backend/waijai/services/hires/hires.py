@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Boolean, bindparam, func, or_, select, type_coerce
+from sqlalchemy import Boolean, func, or_, select, type_coerce
 from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import get_current_time
@@ -22,7 +22,6 @@ from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent
 from waijai.schemas.offers import OfferPage, OfferResponse
 from waijai.schemas.user_summaries import UserSummary
 from waijai.services.access.chat_access import (
-    LOCK_STATEMENT,
     lock_chat,
     lock_member_pair,
     require_shared_writable,
@@ -40,15 +39,14 @@ from waijai.services.common.pagination import fetch_page
 from waijai.services.hires.hire_terms import append_terms
 from waijai.services.hires.offers import (
     LockedOffer,
-    close_offer,
     fetch_offer_page,
+    record_offer_answer,
     require_open_offer,
 )
 from waijai.services.notifications.notifications import notify_other_member
+from waijai.transactions import transaction
 
 IS_ACTIVE = type_coerce(Hire.status == "active", Boolean)
-IS_IN_CHAT = Hire.chat_id == Chat.id
-HIRE_LOCK_STATEMENT = LOCK_STATEMENT.join(Hire, IS_IN_CHAT).where(Hire.id == bindparam("id"))
 
 
 @dataclass(frozen=True)
@@ -77,7 +75,7 @@ def get_member_hire(user: User, hire_id: UUID) -> Hire:
 
 
 def lock_member_hire(user: User, hire_id: UUID) -> LockedHire:
-    pair = lock_member_pair(user, HIRE_LOCK_STATEMENT, hire_id)
+    pair = lock_member_pair(user, Hire.chat_id == Chat.id, Hire.id == hire_id)
     return LockedHire(pair, db.session.get_one(Hire, hire_id, options=[lazyload(Hire.offer)]))
 
 
@@ -128,6 +126,7 @@ def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
     )
 
 
+@transaction()
 def create_hire(locked: LockedOffer) -> HireResponse:
     """Accept the offer. A repeated acceptance returns the hire of the first one."""
     pair, offer = locked.pair, locked.offer
@@ -142,24 +141,23 @@ def create_hire(locked: LockedOffer) -> HireResponse:
         db.session.add(hire)
         db.session.flush()
         append_terms(hire, offer, hire.started_at)
-        close_offer(pair, offer, "accepted")
-        _announce_hire(pair, hire, "hire_started")
+        record_offer_answer(pair, offer, "accepted")
+        _notify_of_hire_change(pair, hire, "hire_started")
         if offer.notes:
             enqueue_job("translate_agreement", str(hire.id))
-    db.session.commit()
     return _serialize_pair_hire(pair, hire)
 
 
+@transaction()
 def end_member_hire(user: User, hire: Hire) -> HireResponse:
     """End the hire, whatever the entitlement and despite a block or a report."""
     pair = load_pair(lock_chat(hire.chat_id), user.id)
     _end_hire(pair, hire)
-    db.session.commit()
     return _serialize_pair_hire(pair, hire)
 
 
 def end_user_hires(user_id: UUID) -> None:
-    """End each active hire of the user. The caller commits."""
+    """End each active hire of the user."""
     statement = select(Hire).where(Hire.build_member_condition(user_id), IS_ACTIVE)
     for hire in db.session.scalars(statement.order_by(Hire.id)).all():
         _end_hire(load_pair(lock_chat(hire.chat_id), user_id), hire)
@@ -180,10 +178,12 @@ def _end_hire(pair: Pair, hire: Hire) -> None:
     hire.status = "ended"
     hire.ended_at = get_current_time()
     append_message(pair, Message(kind="hire_ended", offer=hire.offer))
-    _announce_hire(pair, hire, "hire_ended")
+    _notify_of_hire_change(pair, hire, "hire_ended")
 
 
-def _announce_hire(pair: Pair, hire: Hire, kind: Literal["hire_started", "hire_ended"]) -> None:
+def _notify_of_hire_change(
+    pair: Pair, hire: Hire, kind: Literal["hire_started", "hire_ended"]
+) -> None:
     _publish_hire(hire)
     notify_other_member(pair, kind, {"hireId": str(hire.id), "chatId": str(pair.chat.id)})
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, select
 
 from waijai.clock import get_current_time
 from waijai.enums import InterviewStatus, NotificationKind
@@ -24,7 +24,6 @@ from waijai.schemas.interviews import (
     OpenInterviewPage,
 )
 from waijai.services.access.chat_access import (
-    LOCK_STATEMENT,
     lock_member_pair,
     lock_user_pairs,
     require_writable,
@@ -37,6 +36,7 @@ from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.notifications.notifications import create_notification, notify_other_member
+from waijai.transactions import transaction
 
 INTERVIEW_DURATION = timedelta(hours=1)
 MAX_LEAD_TIME = timedelta(days=90)
@@ -49,7 +49,6 @@ NOTIFICATION_KINDS: dict[InterviewStatus, NotificationKind] = {
     "declined": "interview_declined",
     "cancelled": "interview_cancelled",
 }
-INTERVIEW_LOCK_STATEMENT = LOCK_STATEMENT.join(Interview).where(Interview.id == bindparam("id"))
 
 
 @dataclass(frozen=True)
@@ -61,7 +60,7 @@ class LockedInterview:
 
 
 def lock_member_interview(user: User, interview_id: UUID) -> LockedInterview:
-    pair = lock_member_pair(user, INTERVIEW_LOCK_STATEMENT, interview_id)
+    pair = lock_member_pair(user, Interview.chat_id == Chat.id, Interview.id == interview_id)
     require_writable(pair)
     return LockedInterview(pair, db.session.get_one(Interview, interview_id))
 
@@ -98,6 +97,7 @@ def list_open_interviews(user: User, query: PageQuery) -> OpenInterviewPage:
     return OpenInterviewPage(items=items, next_cursor=next_cursor)
 
 
+@transaction()
 def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewResponse:
     chat = pair.chat
     proposed_times = sorted(set(interview_input.proposed_times))
@@ -117,10 +117,10 @@ def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewR
     interview = Interview(id=interview_input.id, expires_at=proposed_times[-1], **scope, **values)
     db.session.add(interview)
     _record_status(pair, interview, "proposed")
-    db.session.commit()
     return InterviewResponse.model_validate(interview)
 
 
+@transaction()
 def schedule_interview(locked: LockedInterview, scheduled_at: datetime) -> InterviewResponse:
     interview = locked.interview
     is_retry = interview.status == "scheduled" and interview.scheduled_at == scheduled_at
@@ -133,28 +133,27 @@ def schedule_interview(locked: LockedInterview, scheduled_at: datetime) -> Inter
         interview.scheduled_at = scheduled_at
         interview.expires_at = scheduled_at + INTERVIEW_DURATION
         _record_status(locked.pair, interview, "scheduled")
-    db.session.commit()
     return InterviewResponse.model_validate(interview)
 
 
+@transaction()
 def decline_interview(locked: LockedInterview) -> InterviewResponse:
     if locked.interview.status != "declined":
         _require_open_interview(locked.interview, "proposed")
         _record_status(locked.pair, locked.interview, "declined")
-    db.session.commit()
     return InterviewResponse.model_validate(locked.interview)
 
 
+@transaction()
 def cancel_interview(locked: LockedInterview) -> InterviewResponse:
     if locked.interview.status != "cancelled":
         _require_open_interview(locked.interview, *OPEN_STATUSES)
         _record_status(locked.pair, locked.interview, "cancelled")
-    db.session.commit()
     return InterviewResponse.model_validate(locked.interview)
 
 
 def cancel_open_interview(pair: Pair) -> None:
-    """Cancel the chat's open interview in nobody's name. The caller holds the lock and commits."""
+    """Cancel the chat's open interview in nobody's name. The caller holds the lock."""
     interview = _find_open_interview(pair.chat)
     if interview is None:
         return
@@ -168,7 +167,7 @@ def cancel_open_interview(pair: Pair) -> None:
 
 
 def cancel_user_interviews(user_id: UUID) -> list[Pair]:
-    """Cancel the user's open interviews and return their pairs. The caller commits."""
+    """Cancel the user's open interviews and return their pairs."""
     pairs = lock_user_pairs(user_id, Interview.chat_id == Chat.id, _build_open_condition())
     for pair in pairs:
         cancel_open_interview(pair)

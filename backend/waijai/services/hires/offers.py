@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, select
 
 from waijai.enums import NotificationKind, OfferStatus
 from waijai.errors import ConflictError, ForbiddenError
@@ -17,7 +17,6 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse, OfferUpdatedEvent
 from waijai.services.access.chat_access import (
-    LOCK_STATEMENT,
     lock_member_pair,
     lock_user_pairs,
     require_writable,
@@ -28,14 +27,14 @@ from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.notifications.notifications import notify_other_member
+from waijai.transactions import transaction
 
 # For each member of each chat. Counter-offers count too.
 OFFER_RATE_LIMIT = "20/day"
-REFUSAL_NOTIFICATIONS: dict[OfferStatus, NotificationKind] = {
+NOTIFICATION_KINDS: dict[OfferStatus, NotificationKind] = {
     "declined": "offer_declined",
     "withdrawn": "offer_withdrawn",
 }
-OFFER_LOCK_STATEMENT = LOCK_STATEMENT.join(Offer).where(Offer.id == bindparam("id"))
 
 
 @dataclass(frozen=True)
@@ -71,6 +70,7 @@ def list_offers(chat: Chat, query: PageQuery) -> OfferPage:
     return fetch_offer_page(query, Offer.chat_id == chat.id)
 
 
+@transaction()
 def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
     chat = pair.chat
     if stored_offer := _find_retried_offer(pair, offer_input):
@@ -91,6 +91,7 @@ def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
     return _store_offer(pair, Offer(**dict(offer_input), version=version))
 
 
+@transaction()
 def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferResponse:
     """Replace the open offer with a new version, from its recipient or from its sender."""
     pair, countered_offer = locked.pair, locked.offer
@@ -110,25 +111,25 @@ def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferRes
     return _store_offer(pair, counter_offer)
 
 
-def refuse_offer(locked: LockedOffer, status: Literal["declined", "withdrawn"]) -> OfferResponse:
+@transaction()
+def close_offer(locked: LockedOffer, status: Literal["declined", "withdrawn"]) -> OfferResponse:
     pair, offer = locked.pair, locked.offer
     if offer.status != status:
         require_open_offer(locked)
-        close_offer(pair, offer, status)
-        notify_other_member(pair, REFUSAL_NOTIFICATIONS[status], {"chatId": str(pair.chat.id)})
-    db.session.commit()
+        record_offer_answer(pair, offer, status)
+        notify_other_member(pair, NOTIFICATION_KINDS[status], {"chatId": str(pair.chat.id)})
     return OfferResponse.model_validate(offer)
 
 
 def withdraw_open_offer(pair: Pair) -> None:
-    """Withdraw the open offer, whoever sent it. The caller holds the chat's lock and commits."""
+    """Withdraw the open offer, whoever sent it. The caller holds the chat's lock."""
     offer = _find_latest_offer(pair.chat)
     if offer is not None and offer.status == "sent":
-        close_offer(pair, offer, "withdrawn", is_automatic=True)
+        record_offer_answer(pair, offer, "withdrawn", is_automatic=True)
 
 
 def withdraw_user_offers(user_id: UUID) -> None:
-    """Withdraw the open offer in each of the user's chats. The caller commits."""
+    """Withdraw the open offer in each of the user's chats."""
     for pair in lock_user_pairs(user_id, Offer.chat_id == Chat.id, Offer.status == "sent"):
         withdraw_open_offer(pair)
 
@@ -139,7 +140,7 @@ def require_open_offer(locked: LockedOffer) -> None:
         raise _build_conflict("offer_not_open", current_offer)
 
 
-def close_offer(
+def record_offer_answer(
     pair: Pair, offer: Offer, status: OfferStatus, *, is_automatic: bool = False
 ) -> None:
     offer.status = status
@@ -148,7 +149,7 @@ def close_offer(
 
 
 def _lock_offer(user: User, offer_id: UUID) -> LockedOffer:
-    pair = lock_member_pair(user, OFFER_LOCK_STATEMENT, offer_id)
+    pair = lock_member_pair(user, Offer.chat_id == Chat.id, Offer.id == offer_id)
     require_writable(pair)
     return LockedOffer(pair, db.session.get_one(Offer, offer_id))
 
@@ -180,7 +181,6 @@ def _store_offer(pair: Pair, offer: Offer) -> OfferResponse:
     append_message(pair, Message(kind="offer", offer=offer))
     _publish_offer(pair, offer)
     notify_other_member(pair, "offer_received", {"chatId": str(pair.chat.id)})
-    db.session.commit()
     return OfferResponse.model_validate(offer)
 
 

@@ -19,7 +19,7 @@ from waijai.services.access.visibility import require_reachable
 from waijai.services.chat.chats import find_pair_chat
 from waijai.services.common.pagination import fetch_page
 from waijai.services.discovery.helper_cards import get_approved_helper
-from waijai.services.discovery.job_board import BOARD_STATEMENT
+from waijai.services.discovery.job_board import build_board_statement
 from waijai.services.hires.reported_references import serialize_reference, serialize_references
 
 NOW = bindparam(None, callable_=get_current_time, type_=Reference.published_at.type)
@@ -31,11 +31,6 @@ IS_PUBLISHED = and_(
     ~Reference.is_removed,
     ~exists().where(User.id == Reference.author_id, IS_SUSPENDED).correlate(Reference),
 )
-LIST_STATEMENT = select(Reference).where(
-    Reference.subject_id == bindparam("subject_id"), IS_PUBLISHED
-)
-SUMMARY_STATEMENT = LIST_STATEMENT.with_only_columns(func.count(), func.avg(Reference.rating))
-FAMILY_POST_STATEMENT = BOARD_STATEMENT.where(JobPost.family_id == bindparam("family_id")).limit(1)
 
 
 def get_readable_subject_id(viewer: User, user_id: UUID) -> UUID:
@@ -48,8 +43,8 @@ def get_readable_subject_id(viewer: User, user_id: UUID) -> UUID:
             require_entitlement(viewer)
         return user_id
 
-    parameters = {"helper_id": viewer.id, "family_id": user_id}
-    if db.session.execute(FAMILY_POST_STATEMENT, parameters).first() is None:
+    posts = build_board_statement(viewer.id).where(JobPost.family_id == user_id)
+    if db.session.execute(posts.limit(1)).first() is None:
         if find_pair_chat(user_id, viewer.id) is None:
             raise NotFoundError(f"user_id={user_id} has no post on the job board")
         require_reachable(viewer.id, user_id)
@@ -74,11 +69,10 @@ def get_readable_part(part: ReferencePart, viewer: User, reference_id: UUID) -> 
 
 
 def fetch_reference_page(viewer: User, subject_id: UUID, query: PageQuery) -> ReferencePage:
-    parameters = {"subject_id": subject_id}
-    rows, next_cursor = fetch_page(
-        LIST_STATEMENT, [Reference.published_at, Reference.id], query, parameters=parameters
-    )
-    total_count, average_rating = db.session.execute(SUMMARY_STATEMENT, parameters).one()
+    statement = select(Reference).where(Reference.subject_id == subject_id, IS_PUBLISHED)
+    rows, next_cursor = fetch_page(statement, [Reference.published_at, Reference.id], query)
+    totals = statement.with_only_columns(func.count(), func.avg(Reference.rating))
+    total_count, average_rating = db.session.execute(totals).one()
     return ReferencePage(
         items=serialize_references(viewer.id, [row.Reference for row in rows]),
         next_cursor=next_cursor,

@@ -9,6 +9,7 @@ from waijai.extensions import db
 from waijai.models.reference import Reference
 from waijai.models.user import User
 from waijai.services.common.text_masking import mask_contact_details, mask_display_name
+from waijai.transactions import transaction
 
 
 def mask_reply(text: str, author_name: str) -> str:
@@ -28,8 +29,8 @@ def remask_references() -> int:
     """Apply the current mask to every original. Return the number of changed references."""
     changed_count = 0
     for reference_id in db.session.scalars(select(Reference.id)).all():
-        changed_count += _remask_reference(reference_id)
-        db.session.commit()
+        with transaction():
+            changed_count += _remask_reference(reference_id)
     return changed_count
 
 

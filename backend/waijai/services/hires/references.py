@@ -29,6 +29,7 @@ from waijai.services.hires.reference_lists import IS_PUBLISHED
 from waijai.services.hires.reference_texts import mask_reply, require_expected_text
 from waijai.services.hires.reported_references import serialize_reference
 from waijai.services.notifications.notifications import create_notification, notify_other_member
+from waijai.transactions import transaction
 
 MIN_WORK_DURATION = timedelta(days=14)
 BLIND_PERIOD = timedelta(days=14)
@@ -65,6 +66,7 @@ def lock_ratable_hire(user: User, hire_id: UUID) -> LockedHire:
     return locked
 
 
+@transaction()
 def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireReferencesResponse:
     """Store the author's only reference. The second one of a hire publishes both."""
     pair, hire = locked.pair, locked.hire
@@ -75,7 +77,6 @@ def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireRe
         if reference_input.is_correction and stored_reference.author_id == author.id:
             _correct_reference(stored_reference, reference_input)
         require_identical_retry(reference_input.id, stored_reference, scope, values)
-        db.session.commit()
         return build_hire_references(author, hire)
     if _find_reference(hire, author.id):
         raise ConflictError("reference_exists", f"hire_id={hire.id} is already rated")
@@ -105,7 +106,6 @@ def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireRe
     )
     publish_pair_event(pair, ReferenceUpdatedEvent(hire_id=hire.id))
     notify_other_member(pair, "reference_received", {"hireId": str(hire.id)})
-    db.session.commit()
     return build_hire_references(author, hire)
 
 
@@ -122,6 +122,7 @@ def lock_received_reference(user: User, reference_id: UUID) -> Reference:
     return reference
 
 
+@transaction()
 def add_reply(reference: Reference, reply_input: ReferenceReplyInput) -> Reference:
     """Store the subject's only reply. A retry with the same `text` succeeds."""
     if reference.replied_at is not None:
@@ -140,7 +141,6 @@ def add_reply(reference: Reference, reply_input: ReferenceReplyInput) -> Referen
         data = {"hireId": str(reference.hire_id)}
         create_notification(author.id, "reference_reply", actor_id=reference.subject_id, data=data)
     publish_reference_update(reference)
-    db.session.commit()
     return reference
 
 

@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import ColumnElement, Result, or_, select
 
 from waijai.clock import get_bangkok_date
 from waijai.errors import InvalidInputError
@@ -27,28 +28,6 @@ from waijai.services.common.pagination import fetch_page
 DEFAULT_HISTORY = timedelta(days=6)
 MAX_RANGE_DAYS = 93
 
-TASK_STATEMENT = select(Task).where(
-    Task.hire_id == bindparam("hire_id"),
-    or_(Task.completed_on.is_(None), Task.completed_on >= bindparam("from_date")),
-)
-COMPLETION_STATEMENT = (
-    select(
-        TaskCompletion.task_id,
-        TaskCompletion.date,
-        TaskCompletion.is_done,
-        TaskCompletion.changed_by,
-        TaskCompletion.changed_at,
-    )
-    .where(TaskCompletion.date.between(bindparam("from_date"), bindparam("to_date")))
-    .order_by(TaskCompletion.date)
-)
-HIRE_COMPLETION_STATEMENT = COMPLETION_STATEMENT.where(
-    TaskCompletion.hire_id == bindparam("hire_id")
-)
-TASK_COMPLETION_STATEMENT = COMPLETION_STATEMENT.where(
-    TaskCompletion.task_id == bindparam("task_id")
-)
-
 
 def get_latest_tick_date() -> date:
     """Return tomorrow, which allows for a phone whose clock is ahead at midnight."""
@@ -63,16 +42,14 @@ def list_tasks(hire: Hire, query: TaskQuery) -> TaskPage:
         message = f"from_date={from_date} to to_date={to_date} must span 1 to {MAX_RANGE_DAYS} days"
         raise InvalidInputError("invalid_input", message, {"toDate": ["out of range"]})
 
-    parameters = {"hire_id": hire.id, "from_date": from_date, "to_date": to_date}
+    statement = select(Task).where(
+        Task.hire_id == hire.id, or_(Task.completed_on.is_(None), Task.completed_on >= from_date)
+    )
     rows, next_cursor = fetch_page(
-        TASK_STATEMENT,
-        [Task.created_at, Task.id],
-        query,
-        is_descending=False,
-        parameters=parameters,
+        statement, [Task.created_at, Task.id], query, is_descending=False
     )
     completions_by_task: dict[UUID, list[CompletionResponse]] = defaultdict(list)
-    for row in db.session.execute(HIRE_COMPLETION_STATEMENT, parameters):
+    for row in _fetch_completions(TaskCompletion.hire_id == hire.id, from_date, to_date):
         completions_by_task[row.task_id].append(CompletionResponse.model_validate(row))
     items = [_serialize_task(row.Task, completions_by_task[row.Task.id]) for row in rows]
     return TaskPage(items=items, next_cursor=next_cursor, from_date=from_date)
@@ -94,14 +71,26 @@ def list_completed_occurrences(hire: Hire, query: CompletionQuery) -> CompletedO
 
 def build_task_response(task: Task) -> TaskResponse:
     """Serialize the task with its completions in the default date range."""
-    parameters = {
-        "task_id": task.id,
-        "from_date": get_bangkok_date() - DEFAULT_HISTORY,
-        "to_date": get_latest_tick_date(),
-    }
     db.session.flush()
-    rows = db.session.execute(TASK_COMPLETION_STATEMENT, parameters)
+    from_date = get_bangkok_date() - DEFAULT_HISTORY
+    rows = _fetch_completions(TaskCompletion.task_id == task.id, from_date, get_latest_tick_date())
     return _serialize_task(task, [CompletionResponse.model_validate(row) for row in rows])
+
+
+def _fetch_completions(
+    condition: ColumnElement[bool], from_date: date, to_date: date
+) -> Result[*tuple[Any, ...]]:
+    return db.session.execute(
+        select(
+            TaskCompletion.task_id,
+            TaskCompletion.date,
+            TaskCompletion.is_done,
+            TaskCompletion.changed_by,
+            TaskCompletion.changed_at,
+        )
+        .where(condition, TaskCompletion.date.between(from_date, to_date))
+        .order_by(TaskCompletion.date)
+    )
 
 
 def _serialize_task(task: Task, completions: Sequence[CompletionResponse]) -> TaskResponse:

@@ -5,13 +5,14 @@ from datetime import date, datetime, time
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import lazyload
 
 from waijai.clock import get_bangkok_date, get_current_time
 from waijai.enums import NotificationKind
 from waijai.errors import ConflictError, InvalidInputError, NotFoundError
 from waijai.extensions import db
+from waijai.models.chat import Chat
 from waijai.models.hire import Hire
 from waijai.models.task import Task, TaskCompletion
 from waijai.models.user import User
@@ -24,31 +25,19 @@ from waijai.schemas.tasks import (
     TickInput,
 )
 from waijai.services.access.chat_access import (
-    LOCK_STATEMENT,
     lock_member_pair,
     require_shared_writable,
 )
 from waijai.services.access.pairs import Pair, publish_pair_event
 from waijai.services.common.retries import require_identical_retry
-from waijai.services.hires.hires import IS_IN_CHAT, LockedHire
+from waijai.services.hires.hires import LockedHire
 from waijai.services.hires.task_lists import build_task_response, get_latest_tick_date
 from waijai.services.hires.task_notifications import notify_of_task_change
+from waijai.transactions import transaction
 
 MAX_STORED_CLIENT_IDS = 50
 # Recurring tasks and unfinished one-time tasks of one hire.
 MAX_OPEN_TASK_COUNT = 200
-
-TASK_LOCK_STATEMENT = (
-    LOCK_STATEMENT.join(Hire, IS_IN_CHAT)
-    .join(Task, Task.hire_id == Hire.id)
-    .where(Task.id == bindparam("id"))
-)
-TASK_WITH_HIRE_STATEMENT = (
-    select(Hire, Task)
-    .join(Task, Task.hire_id == Hire.id)
-    .where(Task.id == bindparam("task_id"))
-    .options(lazyload(Hire.offer))
-)
 
 
 @dataclass(frozen=True)
@@ -57,14 +46,17 @@ class LockedTask(LockedHire):
 
 
 def lock_writable_task(user: User, task_id: UUID) -> LockedTask:
-    pair = lock_member_pair(user, TASK_LOCK_STATEMENT, task_id)
+    conditions = (Task.id == task_id, Task.hire_id == Hire.id)
+    pair = lock_member_pair(user, Hire.chat_id == Chat.id, *conditions)
     require_shared_writable(pair)
-    row = db.session.execute(TASK_WITH_HIRE_STATEMENT, {"task_id": task_id}).first()
+    statement = select(Hire, Task).where(*conditions).options(lazyload(Hire.offer))
+    row = db.session.execute(statement).first()
     if row is None:
         raise NotFoundError(f"task_id={task_id} was deleted while the chat was locked")
     return LockedTask(pair, row.Hire, row.Task)
 
 
+@transaction()
 def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
     pair, hire = locked.pair, locked.hire
     scope = {"hire_id": hire.id, "created_by": pair.actor.id}
@@ -77,9 +69,10 @@ def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
     _require_task_capacity(hire)
     task = Task(id=task_input.id, **scope, **values)
     db.session.add(task)
-    return _commit_change(pair, task, "task_added")
+    return _publish_task(pair, task, "task_added")
 
 
+@transaction()
 def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
     task, values = locked.task, _build_column_values(edit)
     _require_active_hire(locked.hire)
@@ -107,16 +100,17 @@ def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
         _reopen_postponed_task(task, changes["due_date"], locked.pair.actor.id)
     task.version += 1
     task.revision += 1
-    return _commit_change(locked.pair, task, "task_edited")
+    return _publish_task(locked.pair, task, "task_edited")
 
 
-def remove_task(locked: LockedTask) -> None:
+@transaction()
+def delete_hire_task(locked: LockedTask) -> None:
     _require_active_hire(locked.hire)
     db.session.delete(locked.task)
-    _announce_change(locked.pair, locked.task, "task_deleted", None)
-    db.session.commit()
+    _notify_of_change(locked.pair, locked.task, "task_deleted", None)
 
 
+@transaction()
 def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
     """Set the state of one occurrence. The latest tap wins, whatever the order of arrival."""
     task, actor_id = locked.task, locked.pair.actor.id
@@ -148,13 +142,11 @@ def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
     if not is_latest_tap or tick.is_done == completion.is_done:
         if is_latest_tap:
             completion.repeated_at = tapped_at
-        response = build_task_response(task)
-        db.session.commit()
-        return response
+        return build_task_response(task)
 
     _change_completion(task, completion, tick.is_done, actor_id, tapped_at)
     task.revision += 1
-    return _commit_change(locked.pair, task, "task_done" if tick.is_done else "task_reopened")
+    return _publish_task(locked.pair, task, "task_done" if tick.is_done else "task_reopened")
 
 
 def _reopen_postponed_task(task: Task, due_date: date, actor_id: UUID) -> None:
@@ -219,14 +211,13 @@ def _update_completed_on(task: Task, completion: TaskCompletion | None) -> None:
         task.completed_on = None
 
 
-def _commit_change(pair: Pair, task: Task, kind: NotificationKind) -> TaskResponse:
+def _publish_task(pair: Pair, task: Task, kind: NotificationKind) -> TaskResponse:
     response = build_task_response(task)
-    _announce_change(pair, task, kind, response)
-    db.session.commit()
+    _notify_of_change(pair, task, kind, response)
     return response
 
 
-def _announce_change(
+def _notify_of_change(
     pair: Pair, task: Task, kind: NotificationKind, response: TaskResponse | None
 ) -> None:
     publish_pair_event(pair, TaskUpdatedEvent(hire_id=task.hire_id, task_id=task.id, task=response))
