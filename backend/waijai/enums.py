@@ -43,6 +43,17 @@ MessageKind = Literal[
 ]
 OfferStatus = Literal["sent", "countered", "accepted", "declined", "withdrawn"]
 HireStatus = Literal["active", "ended"]
+HireEntryKind = Literal[
+    "annual_leave", "sick_leave", "personal_leave", "unpaid_leave", "family_away", "extra_hours",
+    "expense", "bonus", "advance",
+]  # fmt: skip
+HireEntryStatus = Literal["pending", "accepted", "declined", "withdrawn", "cancelled"]
+# "recorded": the entry applied at once. "requested": it awaits the other member's answer.
+HireEntryEvent = Literal[
+    "recorded", "requested", "accepted", "declined", "withdrawn", "cancellation_requested",
+    "cancellation_declined", "cancellation_withdrawn", "cancelled", "excess_paid",
+]  # fmt: skip
+ExpenseCategory = Literal["transport", "food", "household", "child", "medicine", "other"]
 TaskCategory = Literal["cleaning", "childcare", "cooking", "laundry", "shopping", "other"]
 Recurrence = Literal["once", "daily", "weekly"]
 CallStatus = Literal["ringing", "active", "ended", "missed"]

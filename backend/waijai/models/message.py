@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from waijai.enums import MessageKind
+from waijai.enums import HireEntryEvent, MessageKind
 from waijai.extensions import Base
 from waijai.models.call_session import CallSession
 from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
@@ -33,6 +33,8 @@ class Message(Base):
     offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
     call_id: Mapped[UUID | None] = mapped_column(ForeignKey("call_sessions.id"))
     interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"))
+    hire_entry_id: Mapped[UUID | None] = mapped_column(ForeignKey("hire_entries.id"))
+    hire_entry_event: Mapped[HireEntryEvent | None]
     # No foreign key: the row outlives its post, and adding it must not wait for a deletion.
     job_post_id: Mapped[UUID | None]
     # True for a cancellation that a block, report, suspension or deletion caused.

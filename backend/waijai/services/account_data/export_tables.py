@@ -29,7 +29,9 @@ from waijai.models.guide_entry import GuideEntry
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
 from waijai.models.hire import Hire
+from waijai.models.hire_entry import HireEntry
 from waijai.models.hire_terms import HireTerms
+from waijai.models.holiday_choice import HolidayChoice
 from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
 from waijai.models.media_file import MediaFile
@@ -157,7 +159,7 @@ EXPORTED_TABLES = (
         Message.chat_id.in_(CHAT_IDS)
         & ~_build_after_report_condition(Message.sender_id, Message.sent_at),
         "chat_id sequence_number sent_at sender_id kind is_automatic text zawgyi_text offer_id "
-        "call_id interview_id",
+        "call_id interview_id hire_entry_id hire_entry_event",
         "chat_id sequence_number",
         dict.fromkeys(["text", "zawgyi_text"], _build_paywall_condition(Message.sender_id)),
     ),
@@ -199,6 +201,15 @@ EXPORTED_TABLES = (
         "weekdays start_time extra_hour_rate_thb live_in notes family_name helper_name",
         "accepted_at",
     ),
+    ExportedTable(
+        HireEntry,
+        HireEntry.hire_id.in_(HIRE_IDS),
+        "id hire_id author_id kind status first_date last_date is_half_day is_excess_paid "
+        "minute_count amount_thb expense_category instalment_count repaid_thb "
+        "cancellation_requester_id created_at accepted_at",
+        "created_at",
+    ),
+    ExportedTable(HolidayChoice, HolidayChoice.hire_id.in_(HIRE_IDS), "hire_id year dates"),
     ExportedTable(
         Task,
         Task.hire_id.in_(HIRE_IDS)

@@ -1,0 +1,168 @@
+"""Loads a hire's rows as the values that `waijai.employment` computes with.
+
+Each function reads the dates asked for and at most their leave years, never the hire's history.
+"""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date, timedelta
+from fractions import Fraction
+from functools import cached_property
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from waijai.clock import get_bangkok_date
+from waijai.employment.advances import Advance
+from waijai.employment.dates import DateRange, get_leave_year
+from waijai.employment.day_types import DayType, get_day_type
+from waijai.employment.earnings import Extra, ExtraKind
+from waijai.employment.leave import Leave, LeaveDay, LeaveKind, list_leave_days
+from waijai.employment.public_holidays import list_default_holidays
+from waijai.employment.schedule import Schedule, WorkTerms
+from waijai.enums import HireEntryKind
+from waijai.extensions import db
+from waijai.models.hire import Hire
+from waijai.models.hire_entry import IS_UNSETTLED_ADVANCE, MAX_ENTRY_DAY_COUNT, HireEntry
+from waijai.models.hire_terms import HireTerms
+from waijai.models.holiday_choice import HolidayChoice
+
+LEAVE_KINDS: dict[HireEntryKind, LeaveKind] = {
+    "annual_leave": "annual",
+    "sick_leave": "sick",
+    "personal_leave": "personal",
+    "unpaid_leave": "unpaid",
+}
+EXTRA_KINDS: dict[HireEntryKind, ExtraKind] = {
+    "extra_hours": "extra_hours",
+    "expense": "expense",
+    "bonus": "bonus",
+}
+MINUTES_PER_HOUR = 60
+
+
+@dataclass(frozen=True)
+class WorkRecord:
+    """The schedule and the accepted entries of a date range."""
+
+    schedule: Schedule
+    # All leave of the range's leave years, in the order of acceptance.
+    leaves: list[Leave]
+    away_ranges: list[DateRange]
+    # In date order.
+    extras: list[Extra]
+
+    @cached_property
+    def leave_days(self) -> list[LeaveDay]:
+        return list_leave_days(self.schedule, self.leaves)
+
+    def get_day_type(self, day: date) -> DayType:
+        return get_day_type(self.schedule, self.leaves, self.away_ranges, day)
+
+
+def load_work_record(hire: Hire, dates: DateRange) -> WorkRecord | None:
+    """Return the record of `dates`, or None while none of the hire's terms have weekdays."""
+    schedule = load_schedule(hire, dates)
+    if schedule is None:
+        return None
+    is_needed = (
+        HireEntry.kind.in_(LEAVE_KINDS)
+        & build_overlap_condition(extend_to_leave_years(schedule.hire_start_date, dates))
+    ) | build_overlap_condition(dates)
+    entries = db.session.scalars(
+        select(HireEntry)
+        .where(HireEntry.hire_id == hire.id, HireEntry.status == "accepted", is_needed)
+        .order_by(HireEntry.accepted_at, HireEntry.id)
+    ).all()
+    return WorkRecord(
+        schedule,
+        leaves=[build_leave(entry) for entry in entries if entry.kind in LEAVE_KINDS],
+        away_ranges=[get_entry_dates(entry) for entry in entries if entry.kind == "family_away"],
+        extras=sorted(
+            (build_extra(entry) for entry in entries if entry.kind in EXTRA_KINDS),
+            key=lambda extra: extra.date,
+        ),
+    )
+
+
+def load_schedule(hire: Hire, dates: DateRange) -> Schedule | None:
+    """Return a schedule that is exact in the leave years of `dates`, or None without weekdays."""
+    rows = db.session.execute(
+        select(
+            HireTerms.effective_date,
+            HireTerms.salary_thb,
+            HireTerms.weekdays,
+            HireTerms.extra_hour_rate_thb,
+        )
+        .filter_by(hire_id=hire.id)
+        .order_by(HireTerms.accepted_at)
+    ).all()
+    terms_versions = [WorkTerms(**row._asdict()) for row in rows if row.weekdays]
+    if not terms_versions:
+        return None
+    hire_start_date = min(row.effective_date for row in rows)
+    leave_years = extend_to_leave_years(hire_start_date, dates)
+    # A holiday at the end of the previous year can be observed in January.
+    years = range(leave_years.first_date.year - 1, leave_years.last_date.year + 1)
+    holidays = [day for days in load_chosen_holidays(hire.id, years).values() for day in days]
+    last_working_day = hire.last_working_day or (hire.ended_at and get_bangkok_date(hire.ended_at))
+    return Schedule(hire_start_date, terms_versions, last_working_day, holidays)
+
+
+def load_chosen_holidays(hire_id: UUID, years: Iterable[int]) -> dict[int, list[date]]:
+    holidays = {year: list_default_holidays(year) for year in years}
+    statement = select(HolidayChoice.year, HolidayChoice.dates).where(
+        HolidayChoice.hire_id == hire_id, HolidayChoice.year.in_(holidays)
+    )
+    return holidays | {row.year: row.dates for row in db.session.execute(statement)}
+
+
+def load_unsettled_advances(hire_id: UUID) -> list[Advance]:
+    """Return, oldest first, the advances with an amount to repay or, once cancelled, to refund."""
+    entries = db.session.scalars(
+        select(HireEntry)
+        .where(HireEntry.hire_id == hire_id, IS_UNSETTLED_ADVANCE)
+        .order_by(HireEntry.first_date, HireEntry.accepted_at)
+    )
+    return [
+        Advance(
+            entry.id,
+            entry.first_date,
+            amount_thb=(entry.amount_thb or 0) if entry.status == "accepted" else 0,
+            instalment_count=entry.instalment_count or 1,
+            repaid_thb=entry.repaid_thb,
+        )
+        for entry in entries
+    ]
+
+
+def build_overlap_condition(dates: DateRange) -> ColumnElement[bool]:
+    latest_last_date = dates.last_date + timedelta(days=MAX_ENTRY_DAY_COUNT)
+    return HireEntry.last_date.between(dates.first_date, latest_last_date) & (
+        HireEntry.first_date <= dates.last_date
+    )
+
+
+def extend_to_leave_years(hire_start_date: date, dates: DateRange) -> DateRange:
+    return DateRange(
+        get_leave_year(hire_start_date, max(dates.first_date, hire_start_date)).first_date,
+        get_leave_year(hire_start_date, max(dates.last_date, hire_start_date)).last_date,
+    )
+
+
+def get_entry_dates(entry: HireEntry) -> DateRange:
+    return DateRange(entry.first_date, entry.last_date)
+
+
+def build_leave(entry: HireEntry) -> Leave:
+    kind = LEAVE_KINDS[entry.kind]
+    return Leave(entry.id, kind, get_entry_dates(entry), entry.is_half_day, entry.is_excess_paid)
+
+
+def build_extra(entry: HireEntry) -> Extra:
+    quantity = (
+        Fraction(entry.minute_count, MINUTES_PER_HOUR)
+        if entry.minute_count
+        else Fraction(entry.amount_thb or 0)
+    )
+    return Extra(entry.id, EXTRA_KINDS[entry.kind], entry.first_date, quantity)
