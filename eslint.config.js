@@ -1,9 +1,13 @@
+const { readdirSync } = require("node:fs");
+const { dirname } = require("node:path");
+
 const expoConfig = require("eslint-config-expo/flat");
 const i18next = require("eslint-plugin-i18next");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const typescriptEslint = require("typescript-eslint");
 
-// A layer may import values only from the layers after it.
+const SOURCE_DIRECTORY = dirname(require.resolve("./mobile/src/App.tsx"));
+// A layer may import values and types only from the layers after it.
 const APP_LAYERS = [
   ["navigation"],
   ["screens"],
@@ -15,36 +19,53 @@ const APP_LAYERS = [
   ["domain"],
   ["adapters"],
 ];
+// The type modules that a lower layer may import from a higher one.
+const SHARED_TYPE_MODULES = { api: ["types.ts"], navigation: ["types.ts", "signedOutTypes.ts"] };
+// A directory of screens/ may import only from those after it. An unlisted one may import from
+// every listed one.
+const SCREEN_AREAS = [
+  "onboarding",
+  "settings",
+  "more",
+  "subscription",
+  "moderation",
+  "reviews",
+  "shortlist",
+  "profile",
+  "discover",
+  "jobs",
+  "chats",
+  "interviews",
+  "calls",
+  "tasks",
+  "hires",
+  "agreement",
+  "offers",
+  "guide",
+  "references",
+  "safety",
+  "notifications",
+  "common",
+];
 const TEST_FILES = ["**/__tests__/**", "**/test-utils/**"];
 const TEXT_PROP_PATTERN = "/^(title|subtitle|message|placeholder|hint|description|.*[lL]abel)$/";
 const CACHE_WRITE_MESSAGE = "The endpoint writes and invalidates the cache, not a screen.";
 
-const layerConfigs = APP_LAYERS.map((directories, index) => {
-  const higherLayers = APP_LAYERS.slice(0, index).flat();
-  const patterns = [
-    {
-      regex: "(^|/)(dev|test-utils)(/|$)",
-      message: "Production code must not import dev tooling.",
-    },
-    { regex: "adapters/native", message: "Only entry points import real adapters." },
-    {
-      regex: `^(\\.\\./)+(App|${higherLayers.join("|")})(/|$)`,
-      allowTypeImports: true,
-      message: "Imports run downward only.",
-    },
-  ];
-  return {
-    files: directories.map((directory) => `mobile/src/${directory}/**`),
-    ignores: TEST_FILES,
-    // Adapter interfaces share file names with the layers that use them.
-    rules: {
-      "@typescript-eslint/no-restricted-imports": [
-        "error",
-        { patterns: directories[0] === "adapters" ? patterns.slice(0, 2) : patterns },
-      ],
-    },
-  };
-});
+const layerZones = APP_LAYERS.slice(1).flatMap((directories, index) =>
+  ["App.tsx", ...APP_LAYERS.slice(0, index + 1).flat()].map((higherLayer) => ({
+    target: directories,
+    from: higherLayer,
+    except: SHARED_TYPE_MODULES[higherLayer] ?? [],
+    message: "A layer imports only from the layers after it in APP_LAYERS.",
+  })),
+);
+
+const screenZones = readdirSync(`${SOURCE_DIRECTORY}/screens`).map((area) => ({
+  target: `screens/${area}`,
+  from: "screens",
+  except: [...new Set([area, ...SCREEN_AREAS.slice(SCREEN_AREAS.indexOf(area) + 1)])],
+  message: `screens/${area} imports only from the directories after it in SCREEN_AREAS. Move shared code to screens/common.`,
+}));
 
 module.exports = defineConfig([
   globalIgnores(["backend/", "build/", "**/.expo/", "**/coverage/", "mobile/src/api/schema.d.ts"]),
@@ -64,11 +85,28 @@ module.exports = defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
-  ...layerConfigs,
   {
     files: ["mobile/src/**"],
     ignores: TEST_FILES,
-    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: SOURCE_DIRECTORY, zones: [...layerZones, ...screenZones] },
+      ],
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "(^|/)(dev|test-utils)(/|$)",
+              message: "Production code must not import dev tooling.",
+            },
+            { regex: "adapters/native", message: "Only entry points import real adapters." },
+          ],
+        },
+      ],
+    },
   },
   {
     files: ["mobile/src/**/*.tsx"],

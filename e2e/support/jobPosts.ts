@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { JobPost } from "../../mobile/src/api/jobPosts";
+import type { JobPost } from "../../mobile/src/api/types";
 import { type Account, callApi, createUniqueName } from "./api";
 import type { ScenarioContext } from "./scenarios";
 

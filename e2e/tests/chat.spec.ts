@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import type { ChatSummary } from "../../mobile/src/api/chats";
+import type { ChatSummary } from "../../mobile/src/api/types";
 import { callApi } from "../support/api";
 import { type ApiProxy, startApiProxy } from "../support/apiProxy";
 import { getBubble, openAppAtChat, sendText } from "../support/chats";

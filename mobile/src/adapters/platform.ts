@@ -2,7 +2,6 @@ import type { AxiosInstance } from "axios";
 import type { ComponentType } from "react";
 
 import type { ApiError, Schemas } from "../api/types";
-import type { Coordinates } from "../domain/districts";
 
 export type Unsubscribe = () => void;
 
@@ -56,6 +55,11 @@ export interface RealtimeSocket {
     eventName: Name,
     payload: ClientEventPayloads[Name],
   ): Promise<ClientEventReplies[Name]>;
+}
+
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
 }
 
 export interface Locator {

@@ -3,10 +3,6 @@ import { sendRequest } from "./request";
 import { getChatTags } from "./tags";
 import type { QueryOf, Schemas } from "./types";
 
-export type ChatSummary = Schemas["ChatSummary"];
-export type ChatDetail = Schemas["ChatDetail"];
-export type Message = Schemas["MessagePage"]["items"][number];
-
 export const chatsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listChats: build.infiniteQuery({

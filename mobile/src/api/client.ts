@@ -1,8 +1,8 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 
-import type { AppThunk } from "../store";
 import { ALL_TAGS, type Tag } from "./tags";
+import type { ApiThunk } from "./thunk";
 import type { ApiError } from "./types";
 
 const UNUSED_DATA_LIFETIME_SECONDS = 3600;
@@ -36,14 +36,14 @@ export function invalidateTags(tags: readonly Tag[]): UnknownAction {
 }
 
 interface Lifecycle<Data> {
-  dispatch: (thunk: AppThunk) => unknown;
+  dispatch: (thunk: ApiThunk) => unknown;
   queryFulfilled: Promise<{ data: Data }>;
 }
 
 /** Writes a successful response to the cache. An endpoint's `onQueryStarted` calls it. */
 export async function storeResponse<Data>(
   { dispatch, queryFulfilled }: Lifecycle<Data>,
-  storeData: (data: Data) => AppThunk,
+  storeData: (data: Data) => ApiThunk,
 ): Promise<void> {
   const result = await queryFulfilled.catch(() => null);
   if (result) dispatch(storeData(result.data));

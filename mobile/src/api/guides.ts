@@ -1,7 +1,7 @@
 import type { Guide } from "../domain/guides";
-import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { sendRequest } from "./request";
+import type { ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
 
 export type GuideEntryInput =
@@ -48,7 +48,7 @@ export const guidesApi = api.injectEndpoints({
 });
 
 /** Replaces the cached guide, if there is one. */
-export function storeGuide(hireId: string, guide: Guide | null): AppThunk {
+export function storeGuide(hireId: string, guide: Guide | null): ApiThunk {
   return (dispatch) => {
     dispatch(guidesApi.util.updateQueryData("getGuide", hireId, () => guide));
   };

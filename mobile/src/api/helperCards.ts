@@ -1,9 +1,9 @@
 /** Reads the helper cards in the cached feed, top ten and shortlist. */
 import { toApiError } from "../adapters/apiErrors";
-import type { AppThunk, RootState } from "../store";
 import { invalidateTags } from "./client";
 import { feedApi } from "./feed";
 import { shortlistApi } from "./shortlist";
+import type { ApiState, ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
 
 type HelperCard = Schemas["HelperCard"];
@@ -14,14 +14,14 @@ export function isHelperUnavailable(error: unknown): boolean {
   return status === 403 || status === 404;
 }
 
-export function listFeedCards(state: RootState): HelperCard[] {
+export function listFeedCards(state: ApiState): HelperCard[] {
   return feedApi.util
     .selectCachedArgsForQuery(state, "getFeed")
     .flatMap((filters) => feedApi.endpoints.getFeed.select(filters)(state).data?.pages ?? [])
     .flatMap(({ items }) => items.map(({ helper }) => helper));
 }
 
-function listCachedCards(state: RootState): HelperCard[] {
+function listCachedCards(state: ApiState): HelperCard[] {
   const recommendedCards = feedApi.util
     .selectCachedArgsForQuery(state, "getRecommendations")
     .flatMap(
@@ -44,7 +44,7 @@ function hasSameFacts(card: HelperCard, profile: HelperCard): boolean {
 }
 
 /** Refetches the lists whose card contradicts `profile`, which is null if she is unavailable. */
-export function invalidateOutdatedCards(helperId: string, profile: HelperCard | null): AppThunk {
+export function invalidateOutdatedCards(helperId: string, profile: HelperCard | null): ApiThunk {
   return (dispatch, getState) => {
     const cards = listCachedCards(getState()).filter(({ id }) => id === helperId);
     if (cards.every((card) => profile && hasSameFacts(card, profile))) return;

@@ -1,6 +1,6 @@
-import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { sendRequest } from "./request";
+import type { ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
 
 export type OwnProfile = Schemas["OwnHelperProfile"];
@@ -41,7 +41,7 @@ function updateOwnProfile(changes: Partial<OwnProfile>) {
   });
 }
 
-function storeOwnProfile(profile: OwnProfile): AppThunk {
+function storeOwnProfile(profile: OwnProfile): ApiThunk {
   return (dispatch) => void dispatch(updateOwnProfile(profile));
 }
 

@@ -1,8 +1,8 @@
 import type { Hire } from "../domain/hires";
-import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { fetchAllPages, sendRequest } from "./request";
 import { getChatTags } from "./tags";
+import type { ApiThunk } from "./thunk";
 
 export const hiresApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -24,7 +24,7 @@ export const hiresApi = api.injectEndpoints({
 });
 
 /** Shows a hire that the user just created or ended, before the list is fetched again. */
-export function storeHire(hire: Hire): AppThunk {
+export function storeHire(hire: Hire): ApiThunk {
   return (dispatch) => {
     dispatch(
       hiresApi.util.updateQueryData("getHires", undefined, (page) => {

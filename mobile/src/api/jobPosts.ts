@@ -1,12 +1,6 @@
 import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
 import { sendRequest } from "./request";
-import type { QueryOf, Schemas } from "./types";
-
-export type JobPost = Schemas["JobPostResponse"];
-export type JobBoardPost = Schemas["JobBoardPost"];
-export type JobBoardFilters = Required<
-  Pick<QueryOf<"list_job_board">, "districts" | "tasks" | "liveIn" | "salaryMin">
->;
+import type { JobBoardFilters, JobPost, Schemas } from "./types";
 
 export const {
   useListJobPostsInfiniteQuery,

@@ -1,6 +1,6 @@
-import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { sendRequest } from "./request";
+import type { ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
@@ -41,7 +41,7 @@ export const meApi = api.injectEndpoints({
   }),
 });
 
-function storeExport(currentExport: Schemas["CurrentExport"]): AppThunk {
+function storeExport(currentExport: Schemas["CurrentExport"]): ApiThunk {
   return (dispatch) =>
     void dispatch(meApi.util.upsertQueryData("getExport", undefined, currentExport));
 }

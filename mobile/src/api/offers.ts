@@ -1,9 +1,9 @@
 import { mergeOffers, type Offer } from "../domain/offers";
-import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { storeHire } from "./hires";
 import { sendRequest } from "./request";
 import { getChatTags, type Tag } from "./tags";
+import type { ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
 
 // An open offer and the one that it counters.
@@ -75,7 +75,7 @@ const offersApi = api.injectEndpoints({
   }),
 });
 
-export function storeOffer(offer: Offer): AppThunk {
+export function storeOffer(offer: Offer): ApiThunk {
   return (dispatch) => {
     dispatch(
       offersApi.util.updateQueryData("getLatestOffers", offer.chatId, (offers) =>

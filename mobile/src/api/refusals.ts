@@ -1,7 +1,7 @@
 /** The refusals that concern the whole app rather than one screen: 401, suspension and 402. */
 import { addListener, createAction } from "@reduxjs/toolkit";
 
-import type { AppThunk } from "../store";
+import type { ApiThunk } from "./thunk";
 import type { ApiError } from "./types";
 
 export interface PaywallContext {
@@ -14,7 +14,7 @@ export const paywallOpened = createAction<PaywallContext>("paywall/opened");
 export const paywallClosed = createAction("paywall/closed");
 
 /** Ends the session if `error` says that it is no longer valid. */
-export function checkSessionRefusal(error: ApiError): AppThunk {
+export function checkSessionRefusal(error: ApiError): ApiThunk {
   return (dispatch) => {
     if (error.code === "invalid_token") dispatch(sessionRejected("expired"));
     if (error.code === "account_suspended") dispatch(sessionRejected("suspended"));
@@ -22,7 +22,7 @@ export function checkSessionRefusal(error: ApiError): AppThunk {
 }
 
 /** Shows the paywall. Resolves when it closes, with whether the family is now a subscriber. */
-export function showPaywall(context: PaywallContext = {}): AppThunk<Promise<boolean>> {
+export function showPaywall(context: PaywallContext = {}): ApiThunk<Promise<boolean>> {
   return (dispatch, getState) =>
     new Promise((resolve) => {
       dispatch(

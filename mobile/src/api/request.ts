@@ -4,9 +4,9 @@ import { isAxiosError } from "axios";
 
 import type { Adapters } from "../adapters";
 import { createApiError, NETWORK_ERROR } from "../adapters/apiErrors";
-import type { RootState } from "../store";
 import type { InputOf, ResponseOf, Route } from "./operations";
 import { checkSessionRefusal, type PaywallContext, showPaywall } from "./refusals";
+import type { ApiState } from "./thunk";
 import type { ApiError } from "./types";
 
 const MAX_PAGE_SIZE = 100;
@@ -61,7 +61,7 @@ async function executeRequest<Data>(
 ): Promise<Result<Data>> {
   const { paywall = context.type === "mutation" && {} } = input;
   const [method, template] = route.split(" ");
-  const getToken = () => (context.getState() as RootState).session.token;
+  const getToken = () => (context.getState() as ApiState).session.token;
   const token = getToken();
   try {
     const { data } = await (context.extra as Adapters).httpClient.request<Data>({

@@ -1,7 +1,7 @@
-import type { AppThunk } from "../store";
 import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
 import { sendRequest } from "./request";
 import { getHelperCardTags } from "./tags";
+import type { ApiThunk } from "./thunk";
 
 export const shortlistApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -17,7 +17,7 @@ export const shortlistApi = api.injectEndpoints({
   }),
 });
 
-export function removeFromShortlist(helperId: string): AppThunk {
+export function removeFromShortlist(helperId: string): ApiThunk {
   return (dispatch) => {
     dispatch(
       shortlistApi.util.updateQueryData("getShortlist", undefined, ({ pages }) => {

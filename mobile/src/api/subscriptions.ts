@@ -1,12 +1,10 @@
 import type { Adapters } from "../adapters";
 import type { BillingStatus } from "../adapters/billing";
-import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { sendRequest } from "./request";
 import { ALL_TAGS } from "./tags";
-import type { ApiError, Schemas } from "./types";
-
-export type Subscription = Schemas["SubscriptionResponse"];
+import type { ApiThunk } from "./thunk";
+import type { ApiError, Subscription } from "./types";
 
 export const BILLING_OUTAGE: ApiError = { status: 503, code: "billing_unavailable", details: {} };
 
@@ -32,7 +30,7 @@ export const subscriptionsApi = api.injectEndpoints({
   }),
 });
 
-function storeSubscription(subscription: Subscription): AppThunk {
+function storeSubscription(subscription: Subscription): ApiThunk {
   return (dispatch) => {
     dispatch(
       subscriptionsApi.util.updateQueryData("getSubscription", undefined, () => subscription),

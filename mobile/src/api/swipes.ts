@@ -1,21 +1,12 @@
 import { isRetryable, toApiError } from "../adapters/apiErrors";
 import type { FeedFilters } from "../domain/feedFilters";
-import type { AppThunk } from "../store";
+import type { Swipe } from "../domain/outbox";
 import { api, storeResponse } from "./client";
 import { profileViewsApi } from "./profileViews";
 import { sendRequest } from "./request";
 import { removeFromShortlist } from "./shortlist";
 import type { Tag } from "./tags";
-import type { Schemas } from "./types";
-
-export type SwipeDecision = Schemas["SwipeInput"]["decision"];
-
-export interface Swipe {
-  helperId: string;
-  helperName: string;
-  /** Null leaves the helper undecided, which returns her to the feed. */
-  decision: SwipeDecision | null;
-}
+import type { ApiThunk } from "./thunk";
 
 /** Whether the server refused the swipe itself, so that no later attempt can succeed. */
 export function isSwipeRefusal(error: unknown): boolean {
@@ -57,7 +48,7 @@ export const swipesApi = api.injectEndpoints({
   }),
 });
 
-function storeSwipe({ helperId, decision }: Swipe): AppThunk {
+function storeSwipe({ helperId, decision }: Swipe): ApiThunk {
   return (dispatch) => {
     const isLiked = decision === "like";
     if (!isLiked) dispatch(removeFromShortlist(helperId));

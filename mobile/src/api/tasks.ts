@@ -1,5 +1,4 @@
 import { isRetryable } from "../adapters/apiErrors";
-import type { AppThunk } from "../store";
 import {
   api,
   CURSOR_PAGINATION,
@@ -8,6 +7,7 @@ import {
   storeResponse,
 } from "./client";
 import { fetchAllPages, sendRequest } from "./request";
+import type { ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
 
 type TaskPage = Schemas["TaskPage"];
@@ -86,7 +86,7 @@ function pickLatestRevision(cachedTasks: TaskResponse[], task: TaskResponse): Ta
 }
 
 /** The one path into the task list for responses and socket events. A null `task` deletes. */
-export function storeTaskChange({ hireId, taskId, task }: Schemas["TaskUpdatedEvent"]): AppThunk {
+export function storeTaskChange({ hireId, taskId, task }: Schemas["TaskUpdatedEvent"]): ApiThunk {
   return (dispatch, getState) => {
     dispatch(
       tasksApi.util.updateQueryData("getTasks", hireId, (page) => {
@@ -101,7 +101,7 @@ export function storeTaskChange({ hireId, taskId, task }: Schemas["TaskUpdatedEv
   };
 }
 
-function storeTask(task: TaskResponse): AppThunk {
+function storeTask(task: TaskResponse): ApiThunk {
   return storeTaskChange({ hireId: task.hireId, taskId: task.id, task });
 }
 

@@ -1,7 +1,7 @@
-import type { AppThunk } from "../store";
 import { api, storeResponse } from "./client";
 import { guidesApi } from "./guides";
 import { sendRequest } from "./request";
+import type { ApiThunk } from "./thunk";
 import type { Language, Schemas } from "./types";
 
 // Longer than the server waits for the translator.
@@ -30,7 +30,7 @@ export const translationsApi = api.injectEndpoints({
 function storeGuideTranslation(
   { source, id, text }: TranslationQuery,
   translation: Schemas["TranslationResponse"],
-): AppThunk {
+): ApiThunk {
   return (dispatch, getState) => {
     if (source !== "guide_text" && source !== "guide_allergies") return;
     const field = source === "guide_text" ? "text" : "allergies";

@@ -2,9 +2,9 @@
 import { createApiError, NETWORK_ERROR } from "../adapters/apiErrors";
 import type { LocalMedia } from "../adapters/media";
 import { MAX_UPLOAD_BYTES } from "../domain/mediaLimits";
-import type { AppThunk } from "../store";
 import { checkSessionRefusal } from "./refusals";
 import type { paths } from "./schema";
+import type { ApiThunk } from "./thunk";
 import type { ApiError } from "./types";
 
 const UPLOAD_PATHS = {
@@ -62,7 +62,7 @@ export function uploadMedia(
   mediaId: string,
   media: LocalMedia,
   { signal, onProgress }: UploadOptions,
-): AppThunk<Promise<void>> {
+): ApiThunk<Promise<void>> {
   return async (dispatch, getState, { apiUrl, mediaFiles }) => {
     const unreadableError: ApiError = {
       status: 422,

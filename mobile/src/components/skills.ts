@@ -2,18 +2,18 @@ import type { Tone } from "../theme/useTheme";
 import type { IconName } from "./Icon";
 
 export const SKILL_ICONS = {
-  infant_care: { icon: "happy", iconTone: "childcare" },
-  toddler_care: { icon: "balloon", iconTone: "childcare" },
-  homework_help: { icon: "school", iconTone: "childcare" },
-  elder_care: { icon: "heart", iconTone: "other" },
+  infant_care: { icon: "happy", iconTone: "pink" },
+  toddler_care: { icon: "balloon", iconTone: "pink" },
+  homework_help: { icon: "school", iconTone: "pink" },
+  elder_care: { icon: "heart", iconTone: "purple" },
   first_aid: { icon: "medkit", iconTone: "danger" },
-  thai_cooking: { icon: "restaurant", iconTone: "cooking" },
-  international_cooking: { icon: "pizza", iconTone: "cooking" },
-  cleaning: { icon: "sparkles", iconTone: "cleaning" },
-  laundry: { icon: "shirt", iconTone: "laundry" },
-  shopping: { icon: "basket", iconTone: "shopping" },
-  pet_care: { icon: "paw", iconTone: "other" },
-  driving: { icon: "car", iconTone: "laundry" },
+  thai_cooking: { icon: "restaurant", iconTone: "orange" },
+  international_cooking: { icon: "pizza", iconTone: "orange" },
+  cleaning: { icon: "sparkles", iconTone: "teal" },
+  laundry: { icon: "shirt", iconTone: "blue" },
+  shopping: { icon: "basket", iconTone: "olive" },
+  pet_care: { icon: "paw", iconTone: "purple" },
+  driving: { icon: "car", iconTone: "blue" },
 } satisfies Record<string, { icon: IconName; iconTone: Tone }>;
 
 type Skill = keyof typeof SKILL_ICONS;

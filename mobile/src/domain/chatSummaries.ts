@@ -1,6 +1,5 @@
 /** How socket events change a chat's summary. Applying an event twice changes nothing more. */
-import type { ChatSummary, Message } from "../api/chats";
-import type { Schemas } from "../api/types";
+import type { ChatSummary, Message, Schemas } from "../api/types";
 import { getLoadedEnd } from "./messageHistory";
 
 export function getLastSequenceNumber(chat: ChatSummary): number {

@@ -1,13 +1,9 @@
 // Codes and names: kongvut/thai-province-data (MIT).
 // Centres: centroids of the polygons in pcrete/gsvloader-demo (MIT).
+import type { Coordinates } from "../adapters/platform";
 import districts from "./bangkokDistricts.json";
 
 type District = (typeof districts)[number];
-
-export interface Coordinates {
-  latitude: number;
-  longitude: number;
-}
 
 const NEIGHBOURHOODS = [
   { en: "Thonglor", th: "ทองหล่อ", codes: ["1039", "1033"] },

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import type { Message } from "../api/chats";
-import type { Schemas } from "../api/types";
+import type { Message, Schemas } from "../api/types";
 import { addDays, parseBangkokTime } from "./dates";
 
 export type Interview = Schemas["InterviewResponse"];

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { JobBoardFilters, JobPost } from "../api/jobPosts";
+import type { JobBoardFilters, JobPost } from "../api/types";
 import { addDays, getBangkokNow, getBangkokToday, parseBangkokTime } from "./dates";
 import { createRequiredTextField, districtField, salaryField, titleField } from "./fields";
 import { formatBaht, formatInteger } from "./numbers";

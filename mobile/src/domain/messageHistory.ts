@@ -1,6 +1,5 @@
 /** A chat's loaded messages: ascending by sequence number, possibly with gaps. */
-import type { Message } from "../api/chats";
-import type { Schemas } from "../api/types";
+import type { Message, Schemas } from "../api/types";
 import { createRequiredTextField } from "./fields";
 import { mergeOffers, type Offer } from "./offers";
 

@@ -1,5 +1,5 @@
 import type { Plan } from "../adapters/billing";
-import type { Subscription } from "../api/subscriptions";
+import type { Subscription } from "../api/types";
 import { getBangkokNow } from "./dates";
 
 export interface SubscriptionSummary {

@@ -1,6 +1,6 @@
-import type { Message } from "../api/chats";
-import type { OutboxMessage } from "../store/outboxSlice";
+import type { Message } from "../api/types";
 import { parseBangkokTime } from "./dates";
+import type { OutboxMessage } from "./outbox";
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 

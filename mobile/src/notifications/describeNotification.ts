@@ -27,7 +27,7 @@ const HIRE = { screen: "Hire", channel: "updates" } as const;
 const PROFILE = { screen: "MyProfile", channel: "updates" } as const;
 
 export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
-  message: { screen: "Chat", channel: "messages", icon: "chatbubble", tone: "laundry" },
+  message: { screen: "Chat", channel: "messages", icon: "chatbubble", tone: "blue" },
   missed_call: { screen: "Chat", channel: "calls", icon: "videocam", tone: "danger" },
   liked: { ...PROFILE, icon: "heart", tone: "primary" },
   profile_approved: { ...PROFILE, icon: "shield-checkmark", tone: "success" },
@@ -40,13 +40,13 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   offer_withdrawn: { ...OFFER, tone: "neutral" },
   hire_started: { ...HIRE, icon: "briefcase", tone: "success" },
   hire_ended: { ...HIRE, icon: "briefcase", tone: "neutral" },
-  guide_updated: { screen: "Guide", channel: "tasks", icon: "book", tone: "cleaning" },
-  task_added: { ...TASK, icon: "add-circle", tone: "cleaning" },
-  task_edited: { ...TASK, icon: "create", tone: "cleaning" },
+  guide_updated: { screen: "Guide", channel: "tasks", icon: "book", tone: "teal" },
+  task_added: { ...TASK, icon: "add-circle", tone: "teal" },
+  task_edited: { ...TASK, icon: "create", tone: "teal" },
   task_deleted: { ...TASK, icon: "trash", tone: "neutral" },
   task_done: { ...TASK, icon: "checkmark-circle", tone: "success" },
   task_reopened: { ...TASK, icon: "refresh-circle", tone: "warning" },
-  tasks_changed: { ...TASK, icon: "list", tone: "cleaning" },
+  tasks_changed: { ...TASK, icon: "list", tone: "teal" },
   interview_proposed: { ...INTERVIEW, tone: "primary" },
   interview_scheduled: { ...INTERVIEW, tone: "success" },
   interview_declined: { ...INTERVIEW, tone: "neutral" },

@@ -1,5 +1,5 @@
 /** Stores each chat's newest messages under a key of its own, and restores them at launch. */
-import type { Message } from "../api/chats";
+import type { Message } from "../api/types";
 import type { SessionController } from "../auth/sessionContext";
 import { messagesReceived, RETAINED_MESSAGE_COUNT } from "../store/chatSlice";
 import { observeState } from "../store/observeState";

@@ -2,14 +2,9 @@
 import { createApiError, isRetryable, toApiError } from "../adapters/apiErrors";
 import { checkSessionRefusal, showPaywall } from "../api/refusals";
 import type { SessionController } from "../auth/sessionContext";
+import type { OutboxItem } from "../domain/outbox";
 import { observeState } from "../store/observeState";
-import {
-  type OutboxItem,
-  outboxRestored,
-  writeFailed,
-  writeRemoved,
-  writeRetried,
-} from "../store/outboxSlice";
+import { outboxRestored, writeFailed, writeRemoved, writeRetried } from "../store/outboxSlice";
 import { sendWrite } from "./sendWrite";
 
 const STORAGE_NAME = "outbox";

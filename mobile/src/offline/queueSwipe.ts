@@ -1,5 +1,5 @@
 import { listFeedCards } from "../api/helperCards";
-import type { Swipe } from "../api/swipes";
+import type { Swipe } from "../domain/outbox";
 import type { AppThunk } from "../store";
 import { lastSwipeChanged } from "../store/feedSlice";
 import { writeQueued } from "../store/outboxSlice";

@@ -1,12 +1,12 @@
 import { isRetryable, NETWORK_ERROR, toApiError } from "../adapters/apiErrors";
 import { chatsApi } from "../api/chats";
 import { meApi } from "../api/me";
-import { isSwipeRefusal, type Swipe, swipesApi } from "../api/swipes";
+import { isSwipeRefusal, swipesApi } from "../api/swipes";
 import { tasksApi } from "../api/tasks";
 import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
+import type { OutboxItem, OutboxMessage, Swipe } from "../domain/outbox";
 import { receiveMessage } from "../realtime/chatUpdates";
-import type { OutboxItem, OutboxMessage } from "../store/outboxSlice";
 
 /** Makes one attempt at `item` and stores the server's reply. Rejects with an `ApiError`. */
 export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {

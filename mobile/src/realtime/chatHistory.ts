@@ -1,6 +1,6 @@
 /** Loads a chat's messages by sequence number. Each thunk rejects with an `ApiError`. */
-import { chatsApi, type ChatSummary } from "../api/chats";
-import type { QueryOf, Schemas } from "../api/types";
+import { chatsApi } from "../api/chats";
+import type { ChatSummary, QueryOf, Schemas } from "../api/types";
 import { findMissingUnreadNumber, getLastSequenceNumber } from "../domain/chatSummaries";
 import { getContiguousEnd, getLoadedEnd, hasOlderMessages } from "../domain/messageHistory";
 import type { AppThunk } from "../store";

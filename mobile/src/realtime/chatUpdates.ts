@@ -1,9 +1,9 @@
 /** Applies new messages and read positions to the store, from the socket or from this phone. */
 import { isRetryable } from "../adapters/apiErrors";
-import { chatsApi, type ChatSummary, type Message } from "../api/chats";
+import { chatsApi } from "../api/chats";
 import { invalidateTags } from "../api/client";
 import { getChatTags } from "../api/tags";
-import type { ApiError, Schemas } from "../api/types";
+import type { ApiError, ChatSummary, Message, Schemas } from "../api/types";
 import {
   countUnreadAfter,
   getLastSequenceNumber,

@@ -1,7 +1,7 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { Message } from "../api/chats";
 import { translationsApi } from "../api/translations";
+import type { Message } from "../api/types";
 import { mergeMessages } from "../domain/messageHistory";
 
 /** A closed chat keeps this many messages, so that reopening it costs the same at any length. */

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { isHelperUnavailable } from "../api/helperCards";
-import { isSwipeRefusal, type Swipe, type SwipeDecision, swipesApi } from "../api/swipes";
+import { isSwipeRefusal, swipesApi } from "../api/swipes";
+import type { SwipeDecision } from "../api/types";
 import { type FeedFilters, NO_FILTERS } from "../domain/feedFilters";
+import type { Swipe } from "../domain/outbox";
 
 /** Kept between launches. */
 export interface FeedSettings {

@@ -1,27 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 
-import type { Swipe } from "../api/swipes";
-import type { Me } from "../api/types";
-import type { Tick } from "../domain/taskOccurrences";
-
-type Languages = Partial<Pick<Me, "uiLang" | "chatLang">>;
-
-export type OutboxWrite =
-  | { kind: "message"; chatId: string; text: string }
-  | ({ kind: "tick"; hireId: string } & Tick)
-  | ({ kind: "swipe" } & Swipe)
-  | { kind: "languages"; languages: Languages };
-
-export type OutboxItem = OutboxWrite & {
-  /** The client id, by which the server recognizes a repeated attempt. */
-  id: string;
-  createdAt: string;
-  /** The code of the server's refusal, or null while the write is pending. */
-  errorCode: string | null;
-};
-
-export type OutboxMessage = OutboxItem & { kind: "message" };
+import type { OutboxItem, OutboxMessage, OutboxWrite } from "../domain/outbox";
 
 export const outboxSlice = createSlice({
   name: "outbox",

@@ -1,6 +1,5 @@
 import { NETWORK_ERROR } from "../adapters/apiErrors";
-import type { ChatDetail, Message } from "../api/chats";
-import type { Schemas } from "../api/types";
+import type { ChatDetail, Message, Schemas } from "../api/types";
 import type { FakeAdapters } from "./fakes";
 import type { FakeRoute, RecordedRequest } from "./fakes/server";
 import { buildUserSummary } from "./users";

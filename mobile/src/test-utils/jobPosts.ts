@@ -1,4 +1,4 @@
-import type { JobBoardPost } from "../api/jobPosts";
+import type { JobBoardPost } from "../api/types";
 
 /** Valid as the family's own post too, which has a subset of these fields. */
 export function buildJobPost(overrides: Partial<JobBoardPost> = {}): JobBoardPost {

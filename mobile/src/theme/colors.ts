@@ -62,22 +62,22 @@ export interface Tint {
   muted: string;
 }
 
-export const categoryTints = {
+export const hueTints = {
   light: {
-    cleaning: { solid: "#0F6B6B", muted: "#DFF2F0" },
-    childcare: { solid: "#A3336B", muted: "#FBE6F0" },
-    cooking: { solid: "#A2470F", muted: "#FDEBDC" },
-    laundry: { solid: "#2D5CA3", muted: "#E5EEFB" },
-    shopping: { solid: "#4F6A16", muted: "#ECF3D9" },
-    other: { solid: "#66499E", muted: "#EEE9F9" },
+    teal: { solid: "#0F6B6B", muted: "#DFF2F0" },
+    pink: { solid: "#A3336B", muted: "#FBE6F0" },
+    orange: { solid: "#A2470F", muted: "#FDEBDC" },
+    blue: { solid: "#2D5CA3", muted: "#E5EEFB" },
+    olive: { solid: "#4F6A16", muted: "#ECF3D9" },
+    purple: { solid: "#66499E", muted: "#EEE9F9" },
   },
   dark: {
-    cleaning: { solid: "#7FD3CC", muted: "#1C3634" },
-    childcare: { solid: "#F3A6CB", muted: "#432536" },
-    cooking: { solid: "#F7B584", muted: "#432B1A" },
-    laundry: { solid: "#A2C3F5", muted: "#232F45" },
-    shopping: { solid: "#BDD686", muted: "#2D351B" },
-    other: { solid: "#C9B7F2", muted: "#342B48" },
+    teal: { solid: "#7FD3CC", muted: "#1C3634" },
+    pink: { solid: "#F3A6CB", muted: "#432536" },
+    orange: { solid: "#F7B584", muted: "#432B1A" },
+    blue: { solid: "#A2C3F5", muted: "#232F45" },
+    olive: { solid: "#BDD686", muted: "#2D351B" },
+    purple: { solid: "#C9B7F2", muted: "#342B48" },
   },
 };
 
@@ -88,4 +88,13 @@ export const categoryIcons = {
   laundry: "shirt",
   shopping: "basket",
   other: "apps",
+} as const;
+
+export const categoryTones = {
+  cleaning: "teal",
+  childcare: "pink",
+  cooking: "orange",
+  laundry: "blue",
+  shopping: "olive",
+  other: "purple",
 } as const;

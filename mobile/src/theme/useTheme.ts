@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 import { useColorScheme } from "react-native";
 
-import { categoryTints, type Colors, darkPalette, lightPalette, type Tint } from "./colors";
+import { type Colors, darkPalette, hueTints, lightPalette, type Tint } from "./colors";
 
 export type ThemeMode = "system" | "light" | "dark";
 
@@ -12,7 +12,7 @@ function createTheme(isDark: boolean, colors: Colors) {
     warning: { solid: colors.warning, muted: colors.warningMuted },
     danger: { solid: colors.danger, muted: colors.dangerMuted },
     neutral: { solid: colors.textMuted, muted: colors.surfaceAlt },
-    ...categoryTints[isDark ? "dark" : "light"],
+    ...hueTints[isDark ? "dark" : "light"],
   } satisfies Record<string, Tint>;
   return { isDark, colors, tints };
 }

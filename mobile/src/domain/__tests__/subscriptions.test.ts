@@ -1,4 +1,4 @@
-import type { Subscription } from "../../api/subscriptions";
+import type { Subscription } from "../../api/types";
 import { getFirstRenewalDate, summarizeSubscription } from "../subscriptions";
 
 const PERIOD_END = "2027-02-11T00:00:00Z";

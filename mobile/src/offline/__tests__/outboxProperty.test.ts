@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { NETWORK_ERROR } from "../../adapters/apiErrors";
-import type { Message } from "../../api/chats";
+import type { Message } from "../../api/types";
 import { writeQueued } from "../../store/outboxSlice";
 import { buildMessage } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { ChatSummary } from "../../api/chats";
+import type { ChatSummary } from "../../api/types";
 import { Avatar } from "../../components/Avatar";
 import { Badge, CountBadge } from "../../components/Badge";
 import { Card } from "../../components/Card";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import type { ChatSummary } from "../../api/chats";
 import { useGetJobBoardPostQuery, useListJobPostsInfiniteQuery } from "../../api/jobPosts";
+import type { ChatSummary } from "../../api/types";
 import { ListGroup, ListRow, SwitchRow } from "../../components/List";
 import { Sheet } from "../../components/Sheet";
 import { getUserName } from "../../i18n/labels";

@@ -5,8 +5,8 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { toApiError } from "../../adapters/apiErrors";
-import { type ChatDetail, type ChatSummary, useGetChatQuery } from "../../api/chats";
-import type { ApiError } from "../../api/types";
+import { useGetChatQuery } from "../../api/chats";
+import type { ApiError, ChatDetail, ChatSummary } from "../../api/types";
 import type { ScreenProps } from "../../navigation/types";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { useAppSelector, useMe } from "../../store/hooks";

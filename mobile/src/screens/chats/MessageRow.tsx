@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { ChatSummary, Message } from "../../api/chats";
+import type { ChatSummary, Message } from "../../api/types";
 import type { Offer } from "../../domain/offers";
 import { CallRow } from "../calls/CallRow";
 import { InterviewRow } from "../interviews/InterviewRow";

@@ -3,16 +3,16 @@ import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import type { ChatSummary, Message } from "../../api/chats";
+import type { ChatSummary, Message } from "../../api/types";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { SheetHost } from "../../components/Sheet";
 import { getLastSequenceNumber } from "../../domain/chatSummaries";
 import { collectLatestInterviewRowIds } from "../../domain/interviews";
 import { collectOffers, hasOlderMessages } from "../../domain/messageHistory";
+import type { OutboxMessage } from "../../domain/outbox";
 import { buildTimelineRows, type TimelineRow } from "../../domain/timelineRows";
 import { useMe } from "../../store/hooks";
-import type { OutboxMessage } from "../../store/outboxSlice";
 import { contentColumn, radii, shadows, spacing } from "../../theme/spacing";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { MessageRow } from "./MessageRow";

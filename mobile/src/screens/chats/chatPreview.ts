@@ -1,13 +1,13 @@
 /** The wording of a row in the list of chats. */
 import type { TFunction } from "i18next";
 
-import type { ChatSummary, Message } from "../../api/chats";
+import type { ChatSummary, Message } from "../../api/types";
 import type { IconName } from "../../components/Icon";
 import { getBangkokNow, parseBangkokTime } from "../../domain/dates";
-import { isCounterOffer } from "../../domain/offers";
 import { formatBaht } from "../../domain/numbers";
+import { isCounterOffer } from "../../domain/offers";
+import type { OutboxMessage } from "../../domain/outbox";
 import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
-import type { OutboxMessage } from "../../store/outboxSlice";
 import type { ColorName } from "../../theme/colors";
 import { describeCall } from "../calls/describeCall";
 import { DELIVERY_ICONS } from "./DeliveryMark";

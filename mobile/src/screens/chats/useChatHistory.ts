@@ -2,8 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
 import { useAdapters } from "../../adapters";
-import type { ChatSummary, Message } from "../../api/chats";
-import type { ApiError } from "../../api/types";
+import type { ApiError, ChatSummary, Message } from "../../api/types";
 import { useIsForeground } from "../../components/useIsForeground";
 import { findMissingUnreadNumber } from "../../domain/chatSummaries";
 import { getContiguousEnd, hasGap } from "../../domain/messageHistory";

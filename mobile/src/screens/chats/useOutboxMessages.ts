@@ -1,7 +1,8 @@
 import { shallowEqual } from "react-redux";
 
+import type { OutboxMessage } from "../../domain/outbox";
 import { useAppSelector } from "../../store/hooks";
-import { filterChatMessages, type OutboxMessage } from "../../store/outboxSlice";
+import { filterChatMessages } from "../../store/outboxSlice";
 
 /** Returns the chat's pending and failed messages, oldest first. */
 export function useOutboxMessages(chatId: string): OutboxMessage[] {

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import type { ChatSummary, Message } from "../../api/chats";
+import type { ChatSummary, Message } from "../../api/types";
 import { getLoadedEnd } from "../../domain/messageHistory";
 import { markChatRead } from "../../realtime/chatUpdates";
 import { useAppDispatch, useMe } from "../../store/hooks";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { ChatSummary, Message } from "../../api/chats";
+import type { ChatSummary, Message } from "../../api/types";
 import { getLastSequenceNumber, listUnreadMessages } from "../../domain/chatSummaries";
 import { getLoadedEnd } from "../../domain/messageHistory";
 

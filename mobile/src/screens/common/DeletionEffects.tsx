@@ -5,8 +5,8 @@ import { KeyPoints } from "./KeyPoints";
 
 const EFFECTS = [
   { name: "profile", icon: "person-remove", tone: "danger" },
-  { name: "hires", icon: "briefcase", tone: "cooking" },
-  { name: "messages", icon: "chatbubbles", tone: "laundry" },
+  { name: "hires", icon: "briefcase", tone: "orange" },
+  { name: "messages", icon: "chatbubbles", tone: "blue" },
   { name: "agreements", icon: "document-text", tone: "neutral" },
 ] as const;
 

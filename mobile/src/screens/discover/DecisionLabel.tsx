@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
-import type { SwipeDecision } from "../../api/swipes";
+import type { SwipeDecision } from "../../api/types";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { ACTION_THRESHOLD } from "../../domain/feedGestures";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { SwipeDecision } from "../../api/swipes";
+import type { SwipeDecision } from "../../api/types";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
 import { touchTargets } from "../../theme/spacing";

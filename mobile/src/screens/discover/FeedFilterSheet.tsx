@@ -14,8 +14,8 @@ import {
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { FilterSheet } from "../common/FilterSheet";
+import { LanguagesField, SkillsField } from "../common/ProfileChipFields";
 import { SalaryRangeFields } from "../jobs/SalaryRangeFields";
-import { LanguagesField, SkillsField } from "../profile/ProfileChipFields";
 
 /** Mounted only while open, so that each opening starts from the applied filters. */
 export function FeedFilterSheet({ onClose }: { onClose: () => void }) {

@@ -12,7 +12,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { SwipeDecision } from "../../api/swipes";
+import type { SwipeDecision } from "../../api/types";
 import {
   ACTION_THRESHOLD,
   type DragAxis,

@@ -6,11 +6,11 @@ import type { Tone } from "../../theme/useTheme";
 
 export const TOPIC_TILES: Record<(typeof NOTE_TOPICS)[number], { icon: IconName; tone: Tone }> = {
   rules: { icon: "home", tone: "primary" },
-  food: { icon: "restaurant", tone: "cooking" },
-  cleaning: { icon: "sparkles", tone: "cleaning" },
-  appliances: { icon: "flash", tone: "laundry" },
-  pets: { icon: "paw", tone: "shopping" },
-  other: { icon: "document-text", tone: "other" },
+  food: { icon: "restaurant", tone: "orange" },
+  cleaning: { icon: "sparkles", tone: "teal" },
+  appliances: { icon: "flash", tone: "blue" },
+  pets: { icon: "paw", tone: "olive" },
+  other: { icon: "document-text", tone: "purple" },
 };
 
 export function getEntryName(t: TFunction, { topic, name }: GuideEntry): string {

@@ -7,7 +7,7 @@ import { ChoiceRow, ListGroup } from "../../components/List";
 import { Sheet } from "../../components/Sheet";
 import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
-import { formatHirePeriod } from "./hireLabels";
+import { formatHirePeriod } from "../common/hireLabels";
 
 interface Props {
   hires: Hire[];

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { ChatSummary } from "../../api/chats";
 import { useGetOpenInterviewsQuery } from "../../api/interviews";
+import type { ChatSummary } from "../../api/types";
 import { Icon } from "../../components/Icon";
 import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";

@@ -11,7 +11,7 @@ import { getInterviewPhase, isOpenPhase } from "../../domain/interviews";
 import { formatDateTime, formatTime } from "../../i18n/dates";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { EventRow } from "../chats/EventRow";
+import { EventRow } from "../common/EventRow";
 import { useCurrentMinute } from "../common/useCurrentMinute";
 import { InterviewDetails } from "./InterviewDetails";
 import { MODE_ICONS } from "./interviewLabels";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { JobBoardFilters } from "../../api/jobPosts";
+import type { JobBoardFilters } from "../../api/types";
 import { Chip } from "../../components/Chip";
 import { DistrictField } from "../../components/DistrictField";
 import { Field } from "../../components/Field";

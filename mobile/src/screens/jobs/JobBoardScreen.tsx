@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type JobBoardPost, useListJobBoardInfiniteQuery } from "../../api/jobPosts";
+import { useListJobBoardInfiniteQuery } from "../../api/jobPosts";
+import type { JobBoardPost } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";

@@ -1,11 +1,11 @@
 /** The fields that the post form and the board's filters share. */
 import { useTranslation } from "react-i18next";
 
-import type { JobPost } from "../../api/jobPosts";
+import type { JobPost } from "../../api/types";
 import { ChipGroup } from "../../components/Chip";
 import { Field, type FieldProps } from "../../components/Field";
 import { SegmentedControl } from "../../components/SegmentedControl";
-import { categoryIcons } from "../../theme/colors";
+import { categoryIcons, categoryTones } from "../../theme/colors";
 
 const CATEGORIES = Object.keys(categoryIcons) as JobPost["tasks"];
 const LIVE_IN_VALUES = ["no", "yes", "either"] as const;
@@ -25,7 +25,7 @@ export function TasksField({
     value: category,
     label: t(`categories.${category}`),
     icon: categoryIcons[category],
-    iconTone: category,
+    iconTone: categoryTones[category],
   }));
   return (
     <Field label={t("jobs.tasks")} error={error}>

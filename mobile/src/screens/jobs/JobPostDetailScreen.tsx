@@ -2,7 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { toApiError } from "../../adapters/apiErrors";
-import { type JobBoardPost, useGetJobBoardPostQuery } from "../../api/jobPosts";
+import { useGetJobBoardPostQuery } from "../../api/jobPosts";
+import type { JobBoardPost } from "../../api/types";
 import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -19,7 +20,7 @@ import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
-import { categoryIcons } from "../../theme/colors";
+import { categoryIcons, categoryTones } from "../../theme/colors";
 import { useOpenChat } from "../chats/useOpenChat";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
@@ -109,7 +110,7 @@ function JobDescription({ post }: { post: JobBoardPost }) {
               key={task}
               label={t(`categories.${task}`)}
               icon={categoryIcons[task]}
-              iconTone={task}
+              iconTone={categoryTones[task]}
             />
           ))}
         </Row>

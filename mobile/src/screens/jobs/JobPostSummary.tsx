@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { JobPost } from "../../api/jobPosts";
+import type { JobPost } from "../../api/types";
 import { Card } from "../../components/Card";
 import { Icon, type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
@@ -13,7 +13,7 @@ import { Text } from "../../components/Text";
 import { getBangkokToday } from "../../domain/dates";
 import { formatSalaryRange } from "../../domain/jobPosts";
 import { formatShortDate } from "../../i18n/dates";
-import { categoryIcons } from "../../theme/colors";
+import { categoryIcons, categoryTones } from "../../theme/colors";
 import { radii, spacing, touchTargets } from "../../theme/spacing";
 
 const TILE_SIZE = 48;
@@ -26,7 +26,9 @@ export function formatStartDate(t: TFunction, { startDate }: JobPost): string {
 
 export function JobPostTile({ post: { tasks } }: { post: JobPost }) {
   const [category = "other"] = tasks;
-  return <IconTile icon={categoryIcons[category]} tone={category} size={TILE_SIZE} />;
+  return (
+    <IconTile icon={categoryIcons[category]} tone={categoryTones[category]} size={TILE_SIZE} />
+  );
 }
 
 export function SalaryRange({ post }: { post: JobPost }) {

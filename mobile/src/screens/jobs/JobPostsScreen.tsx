@@ -1,11 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  type JobPost,
-  useDeleteJobPostMutation,
-  useListJobPostsInfiniteQuery,
-} from "../../api/jobPosts";
+import { useDeleteJobPostMutation, useListJobPostsInfiniteQuery } from "../../api/jobPosts";
+import type { JobPost } from "../../api/types";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";

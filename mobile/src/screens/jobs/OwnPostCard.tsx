@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { type JobPost, useSetJobPostStatusMutation } from "../../api/jobPosts";
+import { useSetJobPostStatusMutation } from "../../api/jobPosts";
+import type { JobPost } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";

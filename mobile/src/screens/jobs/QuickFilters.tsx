@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import type { JobBoardFilters } from "../../api/jobPosts";
+import type { JobBoardFilters } from "../../api/types";
 import { Chip, toggleValue } from "../../components/Chip";
 import { getDistrictName } from "../../domain/districts";
 import { formatBaht } from "../../domain/numbers";

@@ -7,7 +7,7 @@ import type { Tone } from "../../theme/useTheme";
 type AuditEntry = Schemas["AuditEntryResponse"];
 
 export const AUDIT_TILES: Record<AuditEntry["action"], { icon: IconName; tone: Tone }> = {
-  document_viewed: { icon: "id-card", tone: "laundry" },
+  document_viewed: { icon: "id-card", tone: "blue" },
   profile_approved: { icon: "checkmark-circle", tone: "success" },
   profile_rejected: { icon: "close-circle", tone: "danger" },
   reports_dismissed: { icon: "flag", tone: "neutral" },

@@ -18,12 +18,12 @@ import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 import { useUnreadNotificationCount } from "../notifications/useUnreadNotificationCount";
 
 const MENU_ITEMS = [
-  { route: "Notifications", icon: "notifications", tone: "cooking", roles: ["family", "helper"] },
-  { route: "JobPosts", icon: "briefcase", tone: "cleaning", roles: ["family"] },
-  { route: "Agreements", icon: "document-text", tone: "laundry", roles: ["family", "helper"] },
+  { route: "Notifications", icon: "notifications", tone: "orange", roles: ["family", "helper"] },
+  { route: "JobPosts", icon: "briefcase", tone: "teal", roles: ["family"] },
+  { route: "Agreements", icon: "document-text", tone: "blue", roles: ["family", "helper"] },
   { route: "Subscription", icon: "sparkles", tone: "primary", roles: ["family"] },
   { route: "Safety", icon: "shield-checkmark", tone: "success", roles: ["family", "helper"] },
-  { route: "AuditLog", icon: "reader", tone: "laundry", roles: ["admin"] },
+  { route: "AuditLog", icon: "reader", tone: "blue", roles: ["admin"] },
   { route: "Settings", icon: "settings", tone: "neutral", roles: ["family", "helper", "admin"] },
 ] as const satisfies { route: string; icon: IconName; tone: Tone; roles: Role[] }[];
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import type { NotificationTarget } from "../../adapters/localNotifications";
 import type { RootStackParamList } from "../../navigation/types";
-import { useOpenTasks } from "../tasks/useOpenTasks";
+import { useOpenTasks } from "../common/useOpenTasks";
 
 /** Returns a function that opens the screen that a notification is about. */
 export function useOpenTarget() {

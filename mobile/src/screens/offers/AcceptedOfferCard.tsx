@@ -11,7 +11,7 @@ import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { Offer } from "../../domain/offers";
 import { spacing } from "../../theme/spacing";
-import { useOpenTasks } from "../tasks/useOpenTasks";
+import { useOpenTasks } from "../common/useOpenTasks";
 import { OfferSummary } from "./OfferSummary";
 
 /** The chat's row for an accepted offer, which leads to its hire. */

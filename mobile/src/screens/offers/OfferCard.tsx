@@ -18,7 +18,7 @@ import type { Offer } from "../../domain/offers";
 import { getUserName } from "../../i18n/labels";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { EventRow } from "../chats/EventRow";
+import { EventRow } from "../common/EventRow";
 import { LabourWarnings } from "./LabourLawNotices";
 import { OfferFormSheet } from "./OfferFormSheet";
 import { getOfferTitle } from "./offerLabels";

@@ -5,7 +5,7 @@ import { Notice } from "../../components/Notice";
 import type { Offer } from "../../domain/offers";
 import { FormSheet } from "../common/FormSheet";
 import { useErrorToast } from "../common/useErrorToast";
-import { useOpenTasks } from "../tasks/useOpenTasks";
+import { useOpenTasks } from "../common/useOpenTasks";
 import { LabourRights } from "./LabourLawNotices";
 import { NotesChangeNotice, PastStartNotice } from "./OfferNotices";
 import { TermsTable } from "./TermsTable";

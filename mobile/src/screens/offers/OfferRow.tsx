@@ -5,7 +5,7 @@ import type { Schemas, UserSummary } from "../../api/types";
 import { Column } from "../../components/Stack";
 import type { Offer } from "../../domain/offers";
 import { formatTime } from "../../i18n/dates";
-import { EventRow } from "../chats/EventRow";
+import { EventRow } from "../common/EventRow";
 import { AcceptedOfferCard } from "./AcceptedOfferCard";
 import { OfferCard } from "./OfferCard";
 import { useChatOffers } from "./useChatOffers";

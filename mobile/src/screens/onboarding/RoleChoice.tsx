@@ -12,7 +12,7 @@ import { spacing } from "../../theme/spacing";
 
 const ROLE_OPTIONS = [
   { role: "family", icon: "home", tone: "primary" },
-  { role: "helper", icon: "briefcase", tone: "cleaning" },
+  { role: "helper", icon: "briefcase", tone: "teal" },
 ] as const;
 
 interface Props {

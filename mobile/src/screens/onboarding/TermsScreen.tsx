@@ -14,15 +14,15 @@ import { useAttempt } from "./useAttempt";
 import { useSignIn } from "./useAuthRequests";
 
 const COMMON_POINTS = [
-  { name: "direct", icon: "people", tone: "laundry" },
+  { name: "direct", icon: "people", tone: "blue" },
   { name: "respect", icon: "heart", tone: "primary" },
 ] as const;
 
 const POINTS_BY_ROLE = {
-  family: [{ name: "subscription", icon: "eye", tone: "cleaning" }, ...COMMON_POINTS],
+  family: [{ name: "subscription", icon: "eye", tone: "teal" }, ...COMMON_POINTS],
   helper: [
-    { name: "free", icon: "wallet", tone: "cleaning" },
-    { name: "private", icon: "lock-closed", tone: "other" },
+    { name: "free", icon: "wallet", tone: "teal" },
+    { name: "private", icon: "lock-closed", tone: "purple" },
     ...COMMON_POINTS,
   ],
 } as const;

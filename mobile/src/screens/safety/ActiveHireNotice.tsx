@@ -7,8 +7,8 @@ import { Column } from "../../components/Stack";
 import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
+import { EndHireSheet } from "../common/EndHireSheet";
 import { useOpenLegalPage } from "../common/useOpenLegalPage";
-import { EndHireSheet } from "../hires/EndHireSheet";
 import { EmergencyLink } from "./EmergencyLink";
 
 /** Warns that a report freezes `hire`, and offers the alternatives. */

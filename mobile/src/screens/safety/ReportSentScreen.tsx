@@ -44,7 +44,7 @@ export function ReportSentScreen({ navigation, route }: ScreenProps<"ReportSent"
             description={t("report.hiddenMessage")}
           />
           <ListRow
-            leading={<IconTile icon="people" tone="laundry" />}
+            leading={<IconTile icon="people" tone="blue" />}
             label={t("report.reviewTitle")}
             description={t("report.reviewMessage")}
           />

@@ -6,8 +6,8 @@ export const AMBULANCE_NUMBER = "1669";
 
 export const HOTLINES = [
   { name: "ambulance", number: AMBULANCE_NUMBER, icon: "medkit", tone: "danger" },
-  { name: "fire", number: "199", icon: "flame", tone: "cooking" },
-  { name: "socialAssistance", number: "1300", icon: "heart", tone: "childcare" },
-  { name: "labourProtection", number: "1546", icon: "shield-checkmark", tone: "cleaning" },
-  { name: "workPermits", number: "1694", icon: "document-text", tone: "laundry" },
+  { name: "fire", number: "199", icon: "flame", tone: "orange" },
+  { name: "socialAssistance", number: "1300", icon: "heart", tone: "pink" },
+  { name: "labourProtection", number: "1546", icon: "shield-checkmark", tone: "teal" },
+  { name: "workPermits", number: "1694", icon: "document-text", tone: "blue" },
 ] as const satisfies { name: string; number: string; icon: IconName; tone: Tone }[];

@@ -20,9 +20,9 @@ const POLLING_INTERVAL_MS = 2000;
 
 const POINTS = [
   { name: "account", icon: "person", tone: "primary", roles: ["family", "helper", "admin"] },
-  { name: "media", icon: "videocam", tone: "cleaning", roles: ["helper"] },
-  { name: "history", icon: "chatbubbles", tone: "laundry", roles: ["family", "helper"] },
-  { name: "private", icon: "lock-closed", tone: "other", roles: ["family", "helper", "admin"] },
+  { name: "media", icon: "videocam", tone: "teal", roles: ["helper"] },
+  { name: "history", icon: "chatbubbles", tone: "blue", roles: ["family", "helper"] },
+  { name: "private", icon: "lock-closed", tone: "purple", roles: ["family", "helper", "admin"] },
 ] as const;
 
 export function ExportScreen({ navigation }: ScreenProps<"Export">) {

@@ -7,7 +7,7 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import type { Task } from "../../domain/taskOccurrences";
 import { TASK_CATEGORIES } from "../../domain/taskTemplates";
-import { categoryIcons } from "../../theme/colors";
+import { categoryIcons, categoryTones } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 
@@ -35,7 +35,7 @@ export function CategoryPicker({ value, onChange }: Props) {
               isSelected && { boxShadow: `inset 0 0 0 1px ${colors.primary}` },
             ]}
           >
-            <IconTile icon={categoryIcons[category]} tone={category} size={36} />
+            <IconTile icon={categoryIcons[category]} tone={categoryTones[category]} size={36} />
             <Text variant="captionStrong" color={isSelected ? "primary" : "text"} align="center">
               {t(`categories.${category}`)}
             </Text>

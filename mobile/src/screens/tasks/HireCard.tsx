@@ -14,7 +14,7 @@ import type { Hire } from "../../domain/hires";
 import { isDone, type Occurrence } from "../../domain/taskOccurrences";
 import { formatWeekdayDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
-import { formatHirePeriod } from "../hires/hireLabels";
+import { formatHirePeriod } from "../common/hireLabels";
 import { useOpenHireChat } from "../hires/useOpenHireChat";
 import { formatScheduleTerms, joinTerms } from "../offers/offerLabels";
 

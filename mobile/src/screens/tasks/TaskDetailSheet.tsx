@@ -15,7 +15,7 @@ import type { TaskSummary } from "../../domain/taskOccurrences";
 import { formatRelativeDay, formatTime, formatWeekday } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
-import { categoryIcons } from "../../theme/colors";
+import { categoryIcons, categoryTones } from "../../theme/colors";
 import { TranslateControl } from "../common/TranslateControl";
 import { EditTaskSheet } from "./EditTaskSheet";
 
@@ -59,7 +59,13 @@ export function TaskDetailSheet({ task, hire, onClose }: Props) {
       )}
       <ListGroup>
         <ListRow
-          leading={<IconTile icon={categoryIcons[task.category]} tone={task.category} size={32} />}
+          leading={
+            <IconTile
+              icon={categoryIcons[task.category]}
+              tone={categoryTones[task.category]}
+              size={32}
+            />
+          }
           label={t(`categories.${task.category}`)}
         />
         <ListRow

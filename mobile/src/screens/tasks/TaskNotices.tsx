@@ -5,10 +5,11 @@ import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Stack";
 import type { Hire } from "../../domain/hires";
+import type { OutboxItem } from "../../domain/outbox";
 import { getErrorMessage, getUserName } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { type OutboxItem, writeRemoved, writeRetried } from "../../store/outboxSlice";
+import { writeRemoved, writeRetried } from "../../store/outboxSlice";
 import { selectFailedTicks } from "../../store/taskSelectors";
 
 /** Why the list is read-only, and the ticks of any hire that the server refused. */

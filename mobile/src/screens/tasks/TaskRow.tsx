@@ -16,7 +16,7 @@ import { isDone, isOverdue, type Occurrence } from "../../domain/taskOccurrences
 import { formatShortDate, formatTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
-import { categoryIcons, type ColorName } from "../../theme/colors";
+import { categoryIcons, categoryTones, type ColorName } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 
@@ -89,7 +89,7 @@ export function TaskRow({ occurrence, hire, now, isTickable, onToggle, onOpen }:
             </Text>
           )}
         </Column>
-        <IconTile icon={categoryIcons[task.category]} tone={task.category} />
+        <IconTile icon={categoryIcons[task.category]} tone={categoryTones[task.category]} />
       </Touchable>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { ChatDetail } from "../../../api/chats";
+import type { ChatDetail } from "../../../api/types";
 import type { CallRecord } from "../../../calls/callState";
 import { ACTIVE, buildCall, createCallAdapters } from "../../../test-utils/calls";
 import { buildChat, buildMessage, serveChat } from "../../../test-utils/chats";

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import type { Message } from "../../../api/chats";
+import type { Message } from "../../../api/types";
 import { buildMessage, buildMessages, serveChat } from "../../../test-utils/chats";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import type { Message } from "../../../api/chats";
+import type { Message } from "../../../api/types";
 import { buildCall, createCallAdapters } from "../../../test-utils/calls";
 import {
   buildMessage,

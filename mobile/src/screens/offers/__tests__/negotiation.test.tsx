@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { Message } from "../../../api/chats";
+import type { Message } from "../../../api/types";
 import type { Offer } from "../../../domain/offers";
 import { buildMessage, serveChat } from "../../../test-utils/chats";
 import { pressButton, typeText } from "../../../test-utils/controls";

@@ -51,10 +51,10 @@ export function DocumentStep({ form, upload, onCapture }: MediaStepProps) {
         />
       )}
       <Column gap="md">
-        <Tip icon="sunny" tone="cooking" message={t("capture.tipDaylight")} />
+        <Tip icon="sunny" tone="orange" message={t("capture.tipDaylight")} />
         <Tip
           icon="lock-closed"
-          tone="laundry"
+          tone="blue"
           message={t(isPermit ? "workPermit.privacy" : "capture.idPrivacy")}
         />
       </Column>

@@ -13,20 +13,20 @@ import {
   type FieldStep,
   type UploadStep,
 } from "../../../domain/helperProfile";
+import { LanguagesField, SkillsField } from "../../common/ProfileChipFields";
 import { formatSalaryHint } from "../../jobs/salaryHint";
-import { LanguagesField, SkillsField } from "../ProfileChipFields";
 import type { ProfileForm } from "./useProfileForm";
 
 const ROLE_TYPE_OPTIONS = [
-  { value: "nanny", icon: "happy", tone: "childcare" },
-  { value: "maid", icon: "sparkles", tone: "cleaning" },
-  { value: "both", icon: "home", tone: "cooking" },
+  { value: "nanny", icon: "happy", tone: "pink" },
+  { value: "maid", icon: "sparkles", tone: "teal" },
+  { value: "both", icon: "home", tone: "orange" },
 ] as const;
 
 const LIVE_IN_OPTIONS = [
-  { value: "yes", icon: "bed", tone: "other" },
-  { value: "no", icon: "bus", tone: "laundry" },
-  { value: "either", icon: "swap-horizontal", tone: "shopping" },
+  { value: "yes", icon: "bed", tone: "purple" },
+  { value: "no", icon: "bus", tone: "blue" },
+  { value: "either", icon: "swap-horizontal", tone: "olive" },
 ] as const;
 
 interface Props {

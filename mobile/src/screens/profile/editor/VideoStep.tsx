@@ -26,10 +26,10 @@ export function VideoStep({ form, upload, onCapture }: MediaStepProps) {
           <Text role="heading" variant="bodyStrong">
             {t("capture.tips")}
           </Text>
-          <Tip icon="sunny" tone="cooking" message={t("capture.tipLight")} />
-          <Tip icon="happy" tone="childcare" message={t("capture.tipSmile")} />
-          <Tip icon="heart" tone="cleaning" message={t("capture.tipSkills")} />
-          <Tip icon="lock-closed" tone="laundry" message={t("capture.tipPrivacy")} />
+          <Tip icon="sunny" tone="orange" message={t("capture.tipLight")} />
+          <Tip icon="happy" tone="pink" message={t("capture.tipSmile")} />
+          <Tip icon="heart" tone="teal" message={t("capture.tipSkills")} />
+          <Tip icon="lock-closed" tone="blue" message={t("capture.tipPrivacy")} />
         </Column>
       </Row>
       {video && <CaptureButtons upload={upload} onCapture={onCapture} isRetake />}

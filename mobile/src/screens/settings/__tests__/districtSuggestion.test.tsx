@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import type { Coordinates } from "../../../domain/districts";
+import type { Coordinates } from "../../../adapters/platform";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { renderApp } from "../../../test-utils/renderApp";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { unavailableBilling } from "../../../adapters/native/billing";
-import type { Subscription } from "../../../api/subscriptions";
+import type { Subscription } from "../../../api/types";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { ACTIVE_PURCHASE, MONTHLY_PLAN } from "../../../test-utils/fakes/billing";
