@@ -44,13 +44,13 @@ function buildExportScenario(name: string, role: "family" | "helper", status: st
   });
 }
 
-function refuseRoute(page: Page, url: string, status: number, code: string, details = {}) {
+function setRouteError(page: Page, url: string, status: number, code: string, details = {}) {
   const json = { error: { code, message: "", details } };
   return page.route(url, (route) => route.fulfill({ status, json }));
 }
 
-/** The server refuses the stored token at launch. */
-function buildRefusalScenario(
+/** The server rejects the stored token at launch. */
+function buildAuthErrorScenario(
   name: string,
   status: number,
   code: string,
@@ -61,7 +61,7 @@ function buildRefusalScenario(
     role: "guest",
     user: createFamily,
     options: {
-      preparePage: (page) => refuseRoute(page, "**/me", status, code),
+      preparePage: (page) => setRouteError(page, "**/me", status, code),
     },
     open: async (context) => open?.(context),
   };
@@ -116,13 +116,13 @@ export const accountScenarios: Scenario[] = [
     await context.page.getByText(context.t("code.title")).waitFor();
   }),
   buildGuestScenario("code-exhausted", async (context) => {
-    await refuseRoute(context.page, "**/auth/email/verify", 401, "code_attempts_exhausted");
+    await setRouteError(context.page, "**/auth/email/verify", 401, "code_attempts_exhausted");
     await openCode(context);
     await fillCode(context, "042917");
   }),
   buildGuestScenario("email-limit", async (context) => {
     const details = { retryAfterSeconds: 3300 };
-    await refuseRoute(context.page, "**/auth/email/request", 429, "too_many_codes", details);
+    await setRouteError(context.page, "**/auth/email/request", 429, "too_many_codes", details);
     await openCode(context);
   }),
   buildGuestScenario("existing", async (context) => {
@@ -136,10 +136,10 @@ export const accountScenarios: Scenario[] = [
   buildGuestScenario("not-found", async (context) =>
     enterEmailedCode(context, await openCode(context)),
   ),
-  buildRefusalScenario("expired", 401, "invalid_token"),
-  buildRefusalScenario("suspended", 403, "account_suspended"),
-  buildRefusalScenario("deletion-email", 403, "account_suspended", openDeletion),
-  buildRefusalScenario("deletion-code", 403, "account_suspended", async (context) => {
+  buildAuthErrorScenario("expired", 401, "invalid_token"),
+  buildAuthErrorScenario("suspended", 403, "account_suspended"),
+  buildAuthErrorScenario("deletion-email", 403, "account_suspended", openDeletion),
+  buildAuthErrorScenario("deletion-code", 403, "account_suspended", async (context) => {
     await openDeletion(context);
     await requestCode(context, createEmail());
     await fillCode(context, "042917");

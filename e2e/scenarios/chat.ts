@@ -152,9 +152,9 @@ export const chatScenarios: Scenario[] = [
       await expect.poll(() => readLocalStorage(page)).toContain("Hello Noi");
       await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
       await page.route(`${API_URL}/**`, (route) => route.abort());
-      const refusal = { status: 403, json: { error: { code: "user_unavailable" } } };
+      const errorResponse = { status: 403, json: { error: { code: "user_unavailable" } } };
       await page.route(`${API_URL}/messages`, (route) =>
-        route.request().postData()?.includes("free") ? route.fulfill(refusal) : route.abort(),
+        route.request().postData()?.includes("free") ? route.fulfill(errorResponse) : route.abort(),
       );
       await page.reload();
       await openPairChat(context);

@@ -6,7 +6,7 @@ import { API_URL } from "./environment";
 
 export type Account = Schemas["SignInResult"];
 
-/** Sends a request, as `account` if given, and returns the JSON body. Throws on a refusal. */
+/** Sends a request, as `account` if given, and returns the JSON body. Throws on an error response. */
 export async function callApi<Body>(
   account: Account | null,
   method: string,

@@ -32,7 +32,7 @@ export async function openScenario(
       newPage.on("requestfinished", (finished) => pendingRequests.delete(finished));
       newPage.on("requestfailed", (failed) => pendingRequests.delete(failed));
       newPage.on("console", (message) => {
-        // The browser itself logs each refused request, which is a state under test.
+        // The browser itself logs each rejected request, which is a state under test.
         const isNetworkLog = /^(Failed to load resource|WebSocket connection)/.test(message.text());
         if (message.type() === "error" && !isNetworkLog) consoleErrors.push(message.text());
       });

@@ -131,7 +131,7 @@ test("Message family opens a chat with the post's family", async ({ openApp }) =
   await expect(page.getByRole("textbox")).toBeEditable();
 });
 
-test("a post that has closed leaves the board when Message family is refused", async ({
+test("a post that has closed leaves the board when Message family is rejected", async ({
   openApp,
 }) => {
   const family = await createFamily({ isSubscriber: true });

@@ -38,7 +38,7 @@ export interface SocketEvents extends ServerEvents {
   disconnected: undefined;
   /** Precedes a `connected` that the backoff, and not a call of `connect`, brought about. */
   reconnecting: undefined;
-  /** A connection attempt failed, with the server's refusal or a network error. */
+  /** A connection attempt failed, with the server's error or a network error. */
   connectionFailed: ApiError;
 }
 

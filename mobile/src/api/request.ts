@@ -4,8 +4,8 @@ import { isAxiosError } from "axios";
 
 import type { Adapters } from "../adapters";
 import { createApiError, NETWORK_ERROR } from "../adapters/apiErrors";
+import { endSessionOnAuthError, type PaywallContext, showPaywall } from "./globalErrors";
 import type { InputOf, ResponseOf, Route } from "./operations";
-import { checkSessionRefusal, type PaywallContext, showPaywall } from "./refusals";
 import type { ApiState } from "./thunk";
 import type { ApiError } from "./types";
 
@@ -80,7 +80,7 @@ async function executeRequest<Data>(
     if (!cause.response || getToken() !== token) return { error: NETWORK_ERROR };
 
     const error = createApiError(cause.response.status, cause.response.data);
-    context.dispatch(checkSessionRefusal(error));
+    context.dispatch(endSessionOnAuthError(error));
     if (error.status === 402 && paywall && (await context.dispatch(showPaywall(paywall)))) {
       return executeRequest(context, route, { ...input, paywall: false });
     }

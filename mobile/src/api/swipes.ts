@@ -8,8 +8,8 @@ import { removeFromShortlist } from "./shortlist";
 import type { Tag } from "./tags";
 import type { ApiThunk } from "./thunk";
 
-/** Whether the server refused the swipe itself, so that no later attempt can succeed. */
-export function isSwipeRefusal(error: unknown): boolean {
+/** Whether the server rejected the swipe itself, so that no later attempt can succeed. */
+export function isPermanentSwipeError(error: unknown): boolean {
   const apiError = toApiError(error);
   const isSessionError = apiError?.status === 401 || apiError?.code === "account_suspended";
   return !isSessionError && !isRetryable(error);

@@ -24,7 +24,7 @@ export type JobBoardFilters = Required<
 >;
 export type SwipeDecision = Schemas["SwipeInput"]["decision"];
 
-/** A refused or failed request, over HTTP or the socket. `status` is 0 for a network error. */
+/** A rejected or failed request, over HTTP or the socket. `status` is 0 for a network error. */
 export interface ApiError {
   status: number;
   code: string;

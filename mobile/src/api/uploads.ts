@@ -2,7 +2,7 @@
 import { createApiError, NETWORK_ERROR } from "../adapters/apiErrors";
 import type { LocalMedia } from "../adapters/media";
 import { MAX_UPLOAD_BYTES } from "../domain/mediaLimits";
-import { checkSessionRefusal } from "./refusals";
+import { endSessionOnAuthError } from "./globalErrors";
 import type { paths } from "./schema";
 import type { ApiThunk } from "./thunk";
 import type { ApiError } from "./types";
@@ -99,7 +99,7 @@ export function uploadMedia(
     if (status === 200) return;
 
     const error = status === 413 ? tooLargeError : createApiError(status, parseJsonOrNull(body));
-    dispatch(checkSessionRefusal(error));
+    dispatch(endSessionOnAuthError(error));
     throw error;
   };
 }

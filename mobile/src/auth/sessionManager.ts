@@ -4,8 +4,8 @@ import { addListener } from "@reduxjs/toolkit";
 import type { Adapters } from "../adapters";
 import type { Unsubscribe } from "../adapters/platform";
 import { api } from "../api/client";
+import { sessionRejected } from "../api/globalErrors";
 import { meApi } from "../api/me";
-import { sessionRejected } from "../api/refusals";
 import type { Me, Schemas } from "../api/types";
 import { createJsonStorage } from "../offline/jsonStorage";
 import { connectSocket } from "../realtime/connection";
@@ -21,7 +21,7 @@ import {
   type SignOutReason,
 } from "../store/sessionSlice";
 import { listSessionControllers } from "./sessionControllers";
-import { followAccountUiLanguage } from "./uiLanguage";
+import { syncAccountUiLanguage } from "./uiLanguage";
 
 const ME_STORAGE_NAME = "me";
 
@@ -41,7 +41,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
       storage: createJsonStorage(adapters.storage, me.id),
     };
     stopFunctions = [
-      followAccountUiLanguage(store),
+      syncAccountUiLanguage(store),
       observeState(
         store,
         (state) => state.session.me,
@@ -50,7 +50,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
     ];
     for (const startController of listSessionControllers(me.role)) {
       stopFunctions.push(...(await startController(context)));
-      // A controller's first request may already have been refused with 401.
+      // A controller's first request may already have been rejected with 401.
       if (store.getState().session.token !== token) return stopControllers();
     }
     // After the last controller has subscribed, so that none misses an event.
@@ -76,7 +76,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
       const isForced = reason === "expired" || reason === "suspended";
       await storage.remove(await storage.listNames(isForced ? "cache:" : ""));
     }
-    // The video cache refuses to clear while a player is still being released.
+    // `clearMediaCache` rejects while a player is still being released.
     await adapters.clearMediaCache().catch(() => undefined);
   }
 

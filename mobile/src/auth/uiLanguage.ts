@@ -12,7 +12,7 @@ function selectAccountUiLanguage({ outbox, session }: RootState) {
 }
 
 /** Applies each change of the account's interface language, on whichever phone it was made. */
-export function followAccountUiLanguage(store: AppStore): Unsubscribe {
+export function syncAccountUiLanguage(store: AppStore): Unsubscribe {
   return observeState(store, selectAccountUiLanguage, (uiLang) => {
     if (uiLang) store.dispatch(preferencesChanged({ uiLang }));
   });

@@ -47,7 +47,7 @@ export const startCallEffects: SessionController = ({ store, adapters }) => {
 
   return [
     observeState(store, (state) => selectCall(state)?.phase ?? "ended", applyPhase),
-    // Android refuses a microphone service until the microphone permission is granted.
+    // Android rejects a microphone service until the microphone permission is granted.
     observeState(
       store,
       (state) => selectCall(state)?.isMicrophoneOpen ?? false,

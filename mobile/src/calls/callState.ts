@@ -47,7 +47,7 @@ const OUTCOMES_BY_ERROR_CODE: Partial<Record<string, CallOutcome>> = {
   user_unavailable: "unavailable",
 };
 
-/** Returns what the user is told about a refused invite or accept. */
+/** Returns what the user is told about a rejected invite or accept. */
 export function getErrorOutcome(errorCode: string): CallOutcome {
   return OUTCOMES_BY_ERROR_CODE[errorCode] ?? "notConnected";
 }

@@ -5,7 +5,7 @@ import { AppState, type AppStateStatus } from "react-native";
 
 import { isRetryable } from "../adapters/apiErrors";
 import { invalidateTags } from "../api/client";
-import { showPaywall } from "../api/refusals";
+import { showPaywall } from "../api/globalErrors";
 import type { Schemas } from "../api/types";
 import type { SessionController } from "../auth/sessionContext";
 import type { RootState } from "../store";
@@ -79,7 +79,7 @@ export const startCalls: SessionController = ({ store, adapters: { socket, webRt
 
   function receiveInvite({ call, caller }: Schemas["CallInviteEvent"]) {
     if (findCall(call.id) || pendingEnds.has(call.id)) return;
-    // The server admits one call per user, so it has refused or ended the one that is held here.
+    // The server admits one call per user, so it has rejected or ended the one that is held here.
     const isCrossing =
       liveCall?.state.phase === "outgoing" && liveCall.state.chatId === call.chatId;
     liveCall?.hangUp();
@@ -103,7 +103,7 @@ export const startCalls: SessionController = ({ store, adapters: { socket, webRt
   }
 
   /** Phones freeze the camera in the background, so the peer is shown the avatar instead. */
-  function followAppState(appState: AppStateStatus) {
+  function handleAppStateChange(appState: AppStateStatus) {
     if (appState === "background" && liveCall?.state.localVideoTrackId) {
       callWithPausedCamera = liveCall;
       void liveCall.setCamera(null);
@@ -113,7 +113,7 @@ export const startCalls: SessionController = ({ store, adapters: { socket, webRt
     }
   }
 
-  const appStateSubscription = AppState.addEventListener("change", followAppState);
+  const appStateSubscription = AppState.addEventListener("change", handleAppStateChange);
   return [
     socket.subscribe("connected", syncAfterConnect),
     socket.subscribe("call.invite", receiveInvite),

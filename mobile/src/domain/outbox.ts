@@ -20,7 +20,7 @@ export type OutboxItem = OutboxWrite & {
   /** The client id, by which the server recognizes a repeated attempt. */
   id: string;
   createdAt: string;
-  /** The code of the server's refusal, or null while the write is pending. */
+  /** The code of the server's error, or null while the write is pending. */
   errorCode: string | null;
 };
 

@@ -1,6 +1,6 @@
 /** Sends queued writes: stored before the first attempt, in order within each queue. */
 import { createApiError, isRetryable, toApiError } from "../adapters/apiErrors";
-import { checkSessionRefusal, showPaywall } from "../api/refusals";
+import { endSessionOnAuthError, showPaywall } from "../api/globalErrors";
 import type { SessionController } from "../auth/sessionContext";
 import type { OutboxItem } from "../domain/outbox";
 import { observeState } from "../store/observeState";
@@ -10,7 +10,7 @@ import { sendWrite } from "./sendWrite";
 const STORAGE_NAME = "outbox";
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
-// An item that cannot be stored fails like one that the server refuses.
+// An item that cannot be stored fails like one that the server rejects.
 const STORAGE_ERROR = createApiError(400, null);
 
 function getQueueId(item: OutboxItem): string {
@@ -58,7 +58,7 @@ export const startOutbox: SessionController = async (context) => {
     } catch (cause) {
       if (isStopped) return false;
       const error = toApiError(cause) ?? STORAGE_ERROR;
-      store.dispatch(checkSessionRefusal(error));
+      store.dispatch(endSessionOnAuthError(error));
       if (error.status === 401 || error.code === "account_suspended") return false;
       if (isRetryable(error)) {
         scheduleRetry();

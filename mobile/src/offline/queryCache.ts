@@ -67,18 +67,18 @@ async function openQueryCache(
     );
   }
 
-  // A refused query keeps its previous data in the store, which must not be stored again.
-  const refusedKeys = new Set<string>();
+  // A rejected query keeps its previous data in the store, which must not be stored again.
+  const rejectedKeys = new Set<string>();
 
   function storeChangedQueries() {
     for (const { key, endpointName, originalArgs: arg, status, error, data } of listQueries()) {
-      if (status === "fulfilled") refusedKeys.delete(key);
+      if (status === "fulfilled") rejectedKeys.delete(key);
       if (status === "rejected" && !isRetryable(error)) {
-        refusedKeys.add(key);
+        rejectedKeys.add(key);
         latestValues.delete(key);
         cache.deleteValue(key);
       }
-      if (data === undefined || data === latestValues.get(key) || refusedKeys.has(key)) continue;
+      if (data === undefined || data === latestValues.get(key) || rejectedKeys.has(key)) continue;
       latestValues.set(key, data);
       cache.setValue(key, { endpointName, arg, value: truncatePages(data), storedAt: Date.now() });
     }

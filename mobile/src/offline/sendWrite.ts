@@ -1,7 +1,7 @@
 import { isRetryable, NETWORK_ERROR, toApiError } from "../adapters/apiErrors";
 import { chatsApi } from "../api/chats";
 import { meApi } from "../api/me";
-import { isSwipeRefusal, swipesApi } from "../api/swipes";
+import { isPermanentSwipeError, swipesApi } from "../api/swipes";
 import { tasksApi } from "../api/tasks";
 import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
@@ -61,8 +61,8 @@ async function sendTick(
 async function sendSwipe({ store }: SessionContext, swipe: Swipe): Promise<void> {
   const request = swipesApi.endpoints.setSwipe.initiate(swipe, { track: false });
   const { error } = await store.dispatch(request);
-  // A refused swipe is dropped: the feed reports it and shows the card again.
-  if (error && !isSwipeRefusal(error)) throw error;
+  // A rejected swipe is dropped: the feed reports it and shows the card again.
+  if (error && !isPermanentSwipeError(error)) throw error;
 }
 
 async function sendLanguages(
@@ -71,6 +71,6 @@ async function sendLanguages(
 ): Promise<void> {
   const request = meApi.endpoints.updatePreferences.initiate(languages, { track: false });
   const { error } = await store.dispatch(request);
-  // No screen offers to retry or discard a refused change, so it is dropped.
+  // No screen offers to retry or discard a rejected change, so it is dropped.
   if (isRetryable(error)) throw error;
 }

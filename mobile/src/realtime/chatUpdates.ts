@@ -71,14 +71,14 @@ function updateChat(
   };
 }
 
-/** Refetches the chats unless a local update suffices. A pending response would overwrite one. */
-function refetchChatsUnless(isUpdateSufficient: boolean, chatId: string): AppThunk {
+/** The queries are stale if the local update is incomplete or a pending response may overwrite it. */
+function invalidateStaleChatQueries(chatId: string, isLocalUpdateComplete: boolean): AppThunk {
   return (dispatch, getState) => {
     const queries = [
       selectChatList(getState()),
       chatsApi.endpoints.getChat.select(chatId)(getState()),
     ];
-    if (isUpdateSufficient && queries.every(({ status }) => status !== "pending")) return;
+    if (isLocalUpdateComplete && queries.every(({ status }) => status !== "pending")) return;
     dispatch(invalidateTags(getChatTags(chatId)));
   };
 }
@@ -91,7 +91,7 @@ export function receiveMessage(message: Message): AppThunk {
       chat !== undefined && kind === "text" && sequenceNumber <= getLastSequenceNumber(chat) + 1;
     dispatch(messagesReceived({ chatId, messages: [message] }));
     dispatch(updateChat(chatId, (summary) => getMessageChanges(summary, message)));
-    dispatch(refetchChatsUnless(isNextText, chatId));
+    dispatch(invalidateStaleChatQueries(chatId, isNextText));
   };
 }
 
@@ -99,7 +99,8 @@ export function receiveRead(readEvent: Schemas["ReadEvent"]): AppThunk {
   return (dispatch, getState) => {
     const { chatId } = readEvent;
     dispatch(updateChat(chatId, (chat) => getReadChanges(chat, readEvent)));
-    dispatch(refetchChatsUnless(selectListedChat(getState(), chatId) !== undefined, chatId));
+    const isListed = selectListedChat(getState(), chatId) !== undefined;
+    dispatch(invalidateStaleChatQueries(chatId, isListed));
   };
 }
 

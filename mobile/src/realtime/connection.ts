@@ -4,8 +4,8 @@ import { AppState } from "react-native";
 
 import { isRetryable, toApiError } from "../adapters/apiErrors";
 import { api, invalidateTags } from "../api/client";
+import { endSessionOnAuthError } from "../api/globalErrors";
 import { meApi } from "../api/me";
-import { checkSessionRefusal } from "../api/refusals";
 import { ALL_TAGS } from "../api/tags";
 import type { SessionController } from "../auth/sessionContext";
 import type { AppThunk } from "../store";
@@ -33,8 +33,8 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     // `onOnline` skips a request in flight, whose response may predate an event that was missed.
     for (const request of store.dispatch(api.util.getRunningQueriesThunk())) {
       void request.then(({ error }) => {
-        const isRefused = error !== undefined && !isRetryable(error);
-        if (isSocketConnected && !isRefused) request.refetch();
+        const isRejected = error !== undefined && !isRetryable(error);
+        if (isSocketConnected && !isRejected) request.refetch();
       });
     }
     store.dispatch(api.internalActions.onOnline());
@@ -76,7 +76,7 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     ),
     socket.subscribe("connectionFailed", (error) => {
       store.dispatch(connectionChanged({ isServerReachable: !isRetryable(error) }));
-      store.dispatch(checkSessionRefusal(error));
+      store.dispatch(endSessionOnAuthError(error));
     }),
     observeState(
       store,

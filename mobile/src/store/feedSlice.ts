@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { isHelperUnavailable } from "../api/helperCards";
-import { isSwipeRefusal, swipesApi } from "../api/swipes";
+import { isPermanentSwipeError, swipesApi } from "../api/swipes";
 import type { SwipeDecision } from "../api/types";
 import { type FeedFilters, NO_FILTERS } from "../domain/feedFilters";
 import type { Swipe } from "../domain/outbox";
@@ -55,7 +55,7 @@ export const feedSlice = createSlice({
       })
       .addMatcher(setSwipe.matchRejected, (state, { meta, payload: error }) => {
         const { helperId } = meta.arg.originalArgs;
-        if (!isSwipeRefusal(error)) return;
+        if (!isPermanentSwipeError(error)) return;
         if (isHelperUnavailable(error)) state.swipedHelperIds.push(helperId);
         if (state.lastSwipe?.helperId === helperId) state.lastSwipe = null;
       }),

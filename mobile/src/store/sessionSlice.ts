@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 
+import { paywallClosed, type PaywallContext, paywallOpened } from "../api/globalErrors";
 import { meApi } from "../api/me";
-import { paywallClosed, type PaywallContext, paywallOpened } from "../api/refusals";
 import { subscriptionsApi } from "../api/subscriptions";
 import type { Me } from "../api/types";
 

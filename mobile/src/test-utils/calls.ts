@@ -4,7 +4,7 @@ import type { ClientEventReplies } from "../adapters/platform";
 import type { CallRecord, CallSignal } from "../calls/callState";
 import { type CallCommand, callCommandIssued, callRequested, selectCall } from "../store/callSlice";
 import { createFakeAdapters, type FakeAdapters } from "./fakes";
-import { createRefusal, type RecordedRequest } from "./fakes/server";
+import { buildApiError, type RecordedRequest } from "./fakes/server";
 import { startSession } from "./startSession";
 import { buildFamily, buildUserSummary } from "./users";
 
@@ -99,8 +99,8 @@ export async function startPhone() {
       await phone.receiveInvite();
       await phone.issueCommand("answerWithVideo");
     },
-    refuseEvent(eventName: keyof ClientEventReplies, status: number, code: string) {
-      server.setHandler(eventName, () => Promise.reject(createRefusal(status, code)));
+    setEventError(eventName: keyof ClientEventReplies, status: number, code: string) {
+      server.setHandler(eventName, () => Promise.reject(buildApiError(status, code)));
     },
     async connectAsCaller() {
       await phone.dial();

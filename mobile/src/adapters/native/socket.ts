@@ -40,12 +40,13 @@ export function createSocket(apiUrl: string): RealtimeSocket {
   socket.on("connect", () => notifyListeners("connected"));
   socket.on("disconnect", (reason) => {
     notifyListeners("disconnected");
-    // Socket.IO does not retry after the server closes the socket. The refusal of a new attempt says why.
+    // Socket.IO does not reconnect after the server closes the socket. A new handshake's error
+    // gives the cause.
     if (reason === "io server disconnect") socket.connect();
   });
   socket.on("connect_error", ({ data }: Error & { data?: Acknowledgement }) => {
     const error = data ? createApiError(data.status, data.body) : NETWORK_ERROR;
-    // Nor does it retry a refusal, although a 5xx is temporary.
+    // Socket.IO does not retry a rejected handshake, although a 5xx is temporary.
     if (!socket.active && isRetryable(error)) {
       retryTimer = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS * Math.random());
     }

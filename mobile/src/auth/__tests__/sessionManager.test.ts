@@ -1,19 +1,19 @@
 import { waitFor } from "@testing-library/react-native";
 
+import { paywallClosed } from "../../api/globalErrors";
 import { notificationsApi } from "../../api/notifications";
 import { profileViewsApi } from "../../api/profileViews";
-import { paywallClosed } from "../../api/refusals";
 import { createJsonStorage } from "../../offline/jsonStorage";
 import { meChanged } from "../../store/sessionSlice";
 import { createFakeAdapters } from "../../test-utils/fakes";
-import { createRefusal } from "../../test-utils/fakes/server";
+import { buildApiError } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily, buildHelper } from "../../test-utils/users";
 
 const { getProfilePreview } = profileViewsApi.endpoints;
 const { markInboxRead } = notificationsApi.endpoints;
 
-const refuseWith = (status, code) => () => Promise.reject(createRefusal(status, code));
+const createErrorHandler = (status, code) => () => Promise.reject(buildApiError(status, code));
 const selectPreview = (store) => getProfilePreview.select(undefined)(store.getState()).data;
 
 async function startWithCachedPreview() {
@@ -21,7 +21,7 @@ async function startWithCachedPreview() {
   adapters.server.setHandler("GET /me/profile-preview", { bio: "Stored" });
   const session = await startSession(adapters, buildFamily());
   await session.store.dispatch(getProfilePreview.initiate(undefined));
-  adapters.server.setHandler("GET /me/profile-preview", refuseWith(0, "network"));
+  adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(0, "network"));
   return { adapters, ...session };
 }
 
@@ -30,7 +30,7 @@ test.each([
   [403, "account_suspended", "suspended"],
 ])("%i %s signs out as %s", async (status, code, reason) => {
   const { adapters, store } = await startWithCachedPreview();
-  adapters.server.setHandler("GET /me/profile-preview", refuseWith(status, code));
+  adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(status, code));
 
   await store.dispatch(getProfilePreview.initiate(undefined));
 
@@ -39,7 +39,7 @@ test.each([
 
 test("another 403 keeps the session", async () => {
   const { adapters, store } = await startWithCachedPreview();
-  adapters.server.setHandler("POST /notifications/read-all", refuseWith(403, "blocked"));
+  adapters.server.setHandler("POST /notifications/read-all", createErrorHandler(403, "blocked"));
 
   await store.dispatch(markInboxRead.initiate(undefined));
 
@@ -98,12 +98,12 @@ test.each([
   ["subscriber", 2],
   ["paywalled", 1],
 ])(
-  "after the paywall closes on a %s family, a refused write has %i attempts",
+  "after the paywall closes on a %s family, a rejected write has %i attempts",
   async (entitlement, attemptCount) => {
     const { adapters, store } = await startWithCachedPreview();
     adapters.server.setHandler(
       "POST /notifications/read-all",
-      refuseWith(402, "subscription_required"),
+      createErrorHandler(402, "subscription_required"),
     );
     const request = store.dispatch(markInboxRead.initiate(undefined));
     await waitFor(() => expect(store.getState().session.paywall).toEqual({}));

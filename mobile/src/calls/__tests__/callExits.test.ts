@@ -8,8 +8,8 @@ beforeEach(async () => {
   phone = await startPhone();
 });
 
-function dialWithRefusal(status: number, code: string) {
-  phone.refuseEvent("call.invite", status, code);
+function dialWithError(status: number, code: string) {
+  phone.setEventError("call.invite", status, code);
   return phone.dial();
 }
 
@@ -34,8 +34,8 @@ const EXITS: [string, string | undefined, () => Promise<unknown>][] = [
   ["a decline", "declined", () => dialUntilEnd({ status: "ended", endReason: "declined" })],
   ["a busy callee", "busy", () => dialUntilEnd({ status: "missed", endReason: "busy" })],
   ["the ring timeout", "unanswered", () => dialUntilEnd({ status: "missed" })],
-  ["a block", "unavailable", () => dialWithRefusal(403, "blocked")],
-  ["no network", "offline", () => dialWithRefusal(0, "network")],
+  ["a block", "unavailable", () => dialWithError(403, "blocked")],
+  ["no network", "offline", () => dialWithError(0, "network")],
   [
     "a callee without a microphone",
     "answerFailed",
@@ -46,9 +46,9 @@ const EXITS: [string, string | undefined, () => Promise<unknown>][] = [
     "notConnected",
     () => dialUntilEnd({ ...ACTIVE, status: "ended" }),
   ],
-  ["a server error", "notConnected", () => dialWithRefusal(500, "internal_error")],
-  ["a call on another phone", "alreadyInCall", () => dialWithRefusal(409, "already_in_call")],
-  ["a lapsed subscription", undefined, () => dialWithRefusal(402, "subscription_required")],
+  ["a server error", "notConnected", () => dialWithError(500, "internal_error")],
+  ["a call on another phone", "alreadyInCall", () => dialWithError(409, "already_in_call")],
+  ["a lapsed subscription", undefined, () => dialWithError(402, "subscription_required")],
   [
     "the peer hanging up",
     "completed",
@@ -79,7 +79,7 @@ const EXITS: [string, string | undefined, () => Promise<unknown>][] = [
     "failed",
     async () => {
       await phone.connectAsCaller();
-      phone.refuseEvent("call.heartbeat", 0, "network");
+      phone.setEventError("call.heartbeat", 0, "network");
       await jest.advanceTimersByTimeAsync(30_000);
     },
   ],
@@ -98,7 +98,7 @@ const EXITS: [string, string | undefined, () => Promise<unknown>][] = [
     "an accept that loses to another device",
     undefined,
     () => {
-      phone.refuseEvent("call.accept", 409, "call_on_other_device");
+      phone.setEventError("call.accept", 409, "call_on_other_device");
       return phone.answerCall();
     },
   ],

@@ -41,7 +41,7 @@ describe("negotiation", () => {
 
   test("a lost signal does not end the call", async () => {
     await phone.connectAsCaller();
-    phone.refuseEvent("call.signal", 0, "network");
+    phone.setEventError("call.signal", 0, "network");
 
     await phone.issueCommand("toggleMute");
 
@@ -138,7 +138,7 @@ describe("negotiation", () => {
     expect(phone.getSentSignals("candidate")).toEqual([CANDIDATE]);
   });
 
-  test("a candidate that WebRTC refuses does not stop later ones", async () => {
+  test("a candidate that WebRTC rejects does not stop later ones", async () => {
     await phone.connectAsCaller();
     jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
     jest

@@ -34,7 +34,7 @@ describe("a call that was declined offline", () => {
 
   beforeEach(async () => {
     await phone.receiveInvite();
-    phone.refuseEvent("call.end", 0, "network");
+    phone.setEventError("call.end", 0, "network");
     await phone.issueCommand("hangUp");
   });
 

@@ -1,4 +1,4 @@
-import { paywallClosed } from "../../api/refusals";
+import { paywallClosed } from "../../api/globalErrors";
 import { meChanged } from "../../store/sessionSlice";
 import { ACTIVE, buildCall, type Phone, startPhone } from "../../test-utils/calls";
 import { buildFamily, buildUserSummary } from "../../test-utils/users";
@@ -71,7 +71,7 @@ describe("an outgoing call", () => {
     ["Mali", { helperName: "Mali" }],
     [null, {}],
   ])("to displayName=%s opens the paywall on 402 with %j", async (displayName, expectedPaywall) => {
-    phone.refuseEvent("call.invite", 402, "subscription_required");
+    phone.setEventError("call.invite", 402, "subscription_required");
 
     await phone.dial(buildUserSummary({ displayName }));
 
@@ -82,7 +82,7 @@ describe("an outgoing call", () => {
     ["subscriber", "outgoing"],
     ["paywalled", undefined],
   ])("after the paywall closes on a %s family has the phase %s", async (entitlement, phase) => {
-    phone.refuseEvent("call.invite", 402, "subscription_required");
+    phone.setEventError("call.invite", 402, "subscription_required");
     await phone.dial();
     phone.server.setHandler("call.invite", { call: buildCall(), iceServers: [] });
 
@@ -156,7 +156,7 @@ describe("an incoming call", () => {
 
   test("stops ringing when the heartbeat finds it on another device", async () => {
     await phone.receiveInvite();
-    phone.refuseEvent("call.heartbeat", 409, "call_on_other_device");
+    phone.setEventError("call.heartbeat", 409, "call_on_other_device");
 
     await jest.advanceTimersByTimeAsync(5000);
 
@@ -165,7 +165,7 @@ describe("an incoming call", () => {
 
   test("is missed after 30 s without the server", async () => {
     await phone.receiveInvite();
-    phone.refuseEvent("call.heartbeat", 0, "network");
+    phone.setEventError("call.heartbeat", 0, "network");
 
     await jest.advanceTimersByTimeAsync(30_000);
 

@@ -14,7 +14,7 @@ test("an email is trimmed and lower-cased", () => {
 });
 
 test.each(["", "anna", "anna@", "anna@example", "an na@example.com"])(
-  "email %j is refused",
+  "email %j is rejected",
   (email) => {
     expect(emailFormSchema.safeParse({ email }).error?.issues[0]?.message).toBe("validation.email");
   },

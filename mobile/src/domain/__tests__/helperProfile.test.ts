@@ -22,7 +22,7 @@ test.each([
   ["1930", "validation.overage"],
   ["92", "validation.birthYear"],
   ["", "validation.birthYear"],
-])("birth year %j is refused with %s", (birthYear, expectedKey) => {
+])("birth year %j is rejected with %s", (birthYear, expectedKey) => {
   expect(parseProfile({ birthYear }).error.issues[0].message).toBe(expectedKey);
 });
 
@@ -30,7 +30,7 @@ test.each(["น้ำฝน", "မေသူ", "ນ້ອຍ", "เมย์", "�
   expect(parseProfile({ displayName }).data.displayName).toBe(displayName);
 });
 
-test("a video that is not uploaded yet is refused", () => {
+test("a video that is not uploaded yet is rejected", () => {
   const video = { id: "video-2", localUri: "file:///a.mp4", isUploaded: false };
 
   expect(parseProfile({ video }).error.issues[0].message).toBe("validation.video");

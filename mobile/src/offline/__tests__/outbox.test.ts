@@ -1,6 +1,6 @@
 import { NETWORK_ERROR } from "../../adapters/apiErrors";
 import { chatsApi } from "../../api/chats";
-import { paywallClosed, sessionRejected } from "../../api/refusals";
+import { paywallClosed, sessionRejected } from "../../api/globalErrors";
 import { tasksApi } from "../../api/tasks";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { draftChanged, messagesReceived } from "../../store/chatSlice";
@@ -13,7 +13,7 @@ import {
 import { meChanged } from "../../store/sessionSlice";
 import { buildMessage, disconnectChatServer, serveChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
-import { createRefusal } from "../../test-utils/fakes/server";
+import { buildApiError } from "../../test-utils/fakes/server";
 import { buildTask, createHireAdapters } from "../../test-utils/hires";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily, buildHelper } from "../../test-utils/users";
@@ -23,13 +23,13 @@ afterEach(() => jest.useRealTimers());
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
-/** Starts a family's session. `refusals` maps a text to the errors of its first attempts. */
-async function startFamilySession(refusals: Record<string, object[]> = {}) {
+/** Starts a family's session. `errorsByText` maps a text to the errors of its first attempts. */
+async function startFamilySession(errorsByText: Record<string, object[]> = {}) {
   const adapters = createFakeAdapters();
   const storedTexts: string[] = [];
   adapters.server.setHandler("message.send", ({ body }) => {
-    const refusal = refusals[body.text]?.shift();
-    if (refusal) throw refusal;
+    const error = errorsByText[body.text]?.shift();
+    if (error) throw error;
     return buildMessage(storedTexts.push(body.text), body);
   });
   const session = await startSession(adapters, buildFamily());
@@ -56,7 +56,7 @@ test.each([0, 408, 429, 503])(
   "status %i is retried, and keeps the chat's order",
   async (status) => {
     const { storedTexts, queueText } = await startFamilySession({
-      First: [createRefusal(status, "error")],
+      First: [buildApiError(status, "error")],
     });
 
     queueText("First");
@@ -79,9 +79,9 @@ test("retries back off", async () => {
   expect(adapters.server.getRequests("message.send")).toHaveLength(5);
 });
 
-test("a refused item is marked failed and blocks no other", async () => {
+test("a rejected item is marked failed and blocks no other", async () => {
   const { store, storedTexts, queueText } = await startFamilySession({
-    First: [createRefusal(422, "invalid_input")],
+    First: [buildApiError(422, "invalid_input")],
   });
 
   queueText("First");
@@ -94,7 +94,7 @@ test("a refused item is marked failed and blocks no other", async () => {
 
 test("a failed item is sent when the user retries it", async () => {
   const { store, storedTexts, queueText } = await startFamilySession({
-    First: [createRefusal(403, "blocked")],
+    First: [buildApiError(403, "blocked")],
   });
   const id = queueText("First");
   await advanceTime();
@@ -130,7 +130,7 @@ test("HTTP carries the message while the socket is down", async () => {
 
 test("a paywalled message is sent after the purchase", async () => {
   const { store, storedTexts, queueText } = await startFamilySession({
-    First: [createRefusal(402, "subscription_required")],
+    First: [buildApiError(402, "subscription_required")],
   });
   queueText("First");
   await advanceTime();
@@ -144,7 +144,7 @@ test("a paywalled message is sent after the purchase", async () => {
 
 test("a paywalled message stays failed when the paywall is dismissed", async () => {
   const { store, queueText } = await startFamilySession({
-    First: [createRefusal(402, "subscription_required")],
+    First: [buildApiError(402, "subscription_required")],
   });
   queueText("First");
   await advanceTime();
@@ -156,9 +156,9 @@ test("a paywalled message stays failed when the paywall is dismissed", async () 
   expect(store.getState().outbox).toMatchObject([{ errorCode: "subscription_required" }]);
 });
 
-test("a message refused with 401 is sent after the same user signs in again", async () => {
+test("a message rejected with 401 is sent after the same user signs in again", async () => {
   const { sessionManager, storedTexts, queueText } = await startFamilySession({
-    First: [createRefusal(401, "invalid_token")],
+    First: [buildApiError(401, "invalid_token")],
   });
   queueText("First");
   await advanceTime(60_000);
@@ -261,7 +261,7 @@ describe("a tick", () => {
     [404, "not_found", []],
     [409, "hire_ended", [{ errorCode: "hire_ended" }]],
   ])("answered with %i %s leaves the outbox as %j", async (status, code, expectedOutbox) => {
-    const { store } = await sendTick(() => Promise.reject(createRefusal(status, code)));
+    const { store } = await sendTick(() => Promise.reject(buildApiError(status, code)));
 
     expect(store.getState().outbox).toMatchObject(expectedOutbox);
   });
@@ -321,10 +321,10 @@ describe("a language change", () => {
     expect(selectUnsentCount(store.getState())).toBe(1);
   });
 
-  test("that the server refuses is dropped", async () => {
+  test("that the server rejects is dropped", async () => {
     const { adapters, store } = await startFamilySession();
     adapters.server.setHandler("PATCH /me", () =>
-      Promise.reject(createRefusal(422, "invalid_input")),
+      Promise.reject(buildApiError(422, "invalid_input")),
     );
 
     queueLanguages(store, { chatLang: "fr" });

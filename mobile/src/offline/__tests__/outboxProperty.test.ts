@@ -5,7 +5,7 @@ import type { Message } from "../../api/types";
 import { writeQueued } from "../../store/outboxSlice";
 import { buildMessage } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
-import { createRefusal, type RecordedRequest } from "../../test-utils/fakes/server";
+import { buildApiError, type RecordedRequest } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 import { queueSwipe } from "../queueSwipe";
@@ -39,14 +39,14 @@ const attemptArbitrary = fc.record({
     "lostAcknowledgement",
     "unavailable",
     "rateLimited",
-    "refused",
+    "rejected",
   ),
   latencyMs: fc.nat(2000),
 });
 const ERRORS_BEFORE_STORING = {
   lostRequest: NETWORK_ERROR,
-  unavailable: createRefusal(503, "service_unavailable"),
-  rateLimited: createRefusal(429, "too_many_requests"),
+  unavailable: buildApiError(503, "service_unavailable"),
+  rateLimited: buildApiError(429, "too_many_requests"),
 };
 
 /** A server that deduplicates by client id. It follows `attempts`, then accepts everything. */
@@ -57,8 +57,8 @@ function createUnreliableServer(attempts: { outcome: string; latencyMs: number }
   async function handleSend({ body }: RecordedRequest) {
     const { outcome, latencyMs } = attempts.shift() ?? { outcome: "accepted", latencyMs: 0 };
     const storedMessage = messages.find(({ clientId }) => clientId === body.clientId);
-    const isRefused = outcome === "refused" && !storedMessage;
-    const error = isRefused ? createRefusal(403, "blocked") : ERRORS_BEFORE_STORING[outcome];
+    const isRejected = outcome === "rejected" && !storedMessage;
+    const error = isRejected ? buildApiError(403, "blocked") : ERRORS_BEFORE_STORING[outcome];
     const message = storedMessage ?? buildMessage(messages.length + 1, body);
     if (!error && !storedMessage) messages.push(message);
 
@@ -67,7 +67,7 @@ function createUnreliableServer(attempts: { outcome: string; latencyMs: number }
     return message;
   }
 
-  /** Records every attempt that arrives, and refuses none. */
+  /** Records every attempt that arrives, and rejects none. */
   async function handleSwipe(helperId: string, decision: string | null) {
     const { outcome, latencyMs } = attempts.shift() ?? { outcome: "accepted", latencyMs: 0 };
     const error = ERRORS_BEFORE_STORING[outcome];

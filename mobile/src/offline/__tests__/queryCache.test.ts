@@ -4,14 +4,14 @@ import { profileViewsApi } from "../../api/profileViews";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { buildMessages, disconnectChatServer, serveChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
-import { createRefusal } from "../../test-utils/fakes/server";
+import { buildApiError } from "../../test-utils/fakes/server";
 import { buildHelperCard } from "../../test-utils/helperCards";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
 const { getProfilePreview } = profileViewsApi.endpoints;
 
-const refuseWith = (status, code) => () => Promise.reject(createRefusal(status, code));
+const createErrorHandler = (status, code) => () => Promise.reject(buildApiError(status, code));
 const selectPreview = (store) => getProfilePreview.select(undefined)(store.getState()).data;
 const findPreviewKey = async ({ storage }) =>
   (await storage.getAllKeys()).find((key) => key.includes("getProfilePreview"));
@@ -21,7 +21,7 @@ async function startWithCachedPreview() {
   adapters.server.setHandler("GET /me/profile-preview", { bio: "Stored" });
   const session = await startSession(adapters, buildFamily());
   await session.store.dispatch(getProfilePreview.initiate(undefined));
-  adapters.server.setHandler("GET /me/profile-preview", refuseWith(0, "network"));
+  adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(0, "network"));
   return { adapters, ...session };
 }
 
@@ -34,9 +34,9 @@ test("a persisted query opens after a restart without a network", async () => {
   expect(selectPreview(store)).toEqual({ bio: "Stored" });
 });
 
-test("a persisted query that the server refuses is not restored", async () => {
+test("a persisted query that the server rejects is not restored", async () => {
   const { adapters, store, stopApp } = await startWithCachedPreview();
-  adapters.server.setHandler("GET /me/profile-preview", refuseWith(404, "not_found"));
+  adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(404, "not_found"));
   await store.dispatch(getProfilePreview.initiate(undefined));
   stopApp();
 
@@ -45,11 +45,11 @@ test("a persisted query that the server refuses is not restored", async () => {
   expect(selectPreview(restarted.store)).toBeUndefined();
 });
 
-test("a refused query is not stored again by a later network error", async () => {
+test("a rejected query is not stored again by a later network error", async () => {
   const { adapters, store, stopApp } = await startWithCachedPreview();
-  adapters.server.setHandler("GET /me/profile-preview", refuseWith(404, "not_found"));
+  adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(404, "not_found"));
   await store.dispatch(getProfilePreview.initiate(undefined));
-  adapters.server.setHandler("GET /me/profile-preview", refuseWith(0, "network"));
+  adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(0, "network"));
   await store.dispatch(getProfilePreview.initiate(undefined));
   stopApp();
 
@@ -110,9 +110,9 @@ test("a query still loads when the disk is full", async () => {
   expect(selectPreview(store)).toEqual({ bio: "Changed" });
 });
 
-test("a query whose first request is refused is not stored", async () => {
+test("a query whose first request is rejected is not stored", async () => {
   const adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /me/profile-preview", refuseWith(404, "not_found"));
+  adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(404, "not_found"));
   const { store } = await startSession(adapters, buildFamily());
 
   await store.dispatch(getProfilePreview.initiate(undefined));
@@ -126,7 +126,7 @@ test("the inbox opens after a restart without a network", async () => {
   adapters.server.setHandler("GET /notifications", { items: [{ id: "n-1" }], nextCursor: null });
   await store.dispatch(listNotifications.initiate());
   stopApp();
-  adapters.server.setHandler("GET /notifications", refuseWith(0, "network"));
+  adapters.server.setHandler("GET /notifications", createErrorHandler(0, "network"));
 
   const restarted = await startSession(adapters, buildFamily());
 
@@ -146,7 +146,7 @@ test("a long list is stored up to the last page that fits", async () => {
   await store.dispatch(listNotifications.initiate(undefined, { direction: "forward" }));
   await store.dispatch(listNotifications.initiate(undefined, { direction: "forward" }));
   stopApp();
-  adapters.server.setHandler("GET /notifications", refuseWith(0, "network"));
+  adapters.server.setHandler("GET /notifications", createErrorHandler(0, "network"));
 
   const restarted = await startSession(adapters, buildFamily());
 
@@ -176,10 +176,10 @@ describe("a fallback query", () => {
     expect(adapters.server.getRequests("PUT /profile-views/mali")).toHaveLength(1);
   });
 
-  test("is deleted from the phone once the server refuses it", async () => {
+  test("is deleted from the phone once the server rejects it", async () => {
     const adapters = await storeProfile();
     const { store } = await startSession(adapters, buildFamily());
-    adapters.server.setHandler("PUT /profile-views/mali", refuseWith(404, "not_found"));
+    adapters.server.setHandler("PUT /profile-views/mali", createErrorHandler(404, "not_found"));
 
     await openProfile(store);
 

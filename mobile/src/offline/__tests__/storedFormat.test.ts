@@ -45,7 +45,7 @@ describe("the outbox", () => {
     });
   });
 
-  test("sends its refused message only when the user retries it", async () => {
+  test("sends its rejected message only when the user retries it", async () => {
     const adapters = createFakeAdapters();
     adapters.server.setHandler("message.send", ({ body }) => buildMessage(2, body));
     const { store, server } = await launchApp(adapters);

@@ -4,7 +4,7 @@ import { connectionChanged, selectIsOffline } from "../../store/connectionSlice"
 import { controlAppState } from "../../test-utils/calls";
 import { buildChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
-import { createRefusal } from "../../test-utils/fakes/server";
+import { buildApiError } from "../../test-utils/fakes/server";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
@@ -48,14 +48,14 @@ test("a network error beside a connected socket leaves the app online", async ()
 test("a connection that fails with a server error shows the app as offline", async () => {
   const { server, isOffline } = await startConnectedSession();
 
-  server.sendEvent("connectionFailed", createRefusal(503, "unknown"));
+  server.sendEvent("connectionFailed", buildApiError(503, "unknown"));
 
   expect(isOffline()).toBe(true);
 });
 
 test("a reconnect shows the app as online", async () => {
   const { server, isOffline } = await startConnectedSession();
-  server.sendEvent("connectionFailed", createRefusal(503, "unknown"));
+  server.sendEvent("connectionFailed", buildApiError(503, "unknown"));
 
   server.sendEvent("connected");
 
@@ -110,7 +110,7 @@ describe("a request that is in flight when the socket connects", () => {
 
   test.each([
     ["a response", () => buildChat({ unreadCount: 0 })],
-    ["a network error", () => Promise.reject(createRefusal(0, "network"))],
+    ["a network error", () => Promise.reject(buildApiError(0, "network"))],
   ])("is repeated after %s", async (_outcome, respond) => {
     const { getChat } = await connectDuringRequest(respond);
 
@@ -119,9 +119,9 @@ describe("a request that is in flight when the socket connects", () => {
     expect(getChat()?.unreadCount).toBe(1);
   });
 
-  test("is not repeated after a refusal", async () => {
+  test("is not repeated after an error response", async () => {
     const { server } = await connectDuringRequest(() =>
-      Promise.reject(createRefusal(404, "not_found")),
+      Promise.reject(buildApiError(404, "not_found")),
     );
 
     await jest.advanceTimersByTimeAsync(100);

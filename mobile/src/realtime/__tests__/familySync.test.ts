@@ -3,7 +3,7 @@ import { profileViewsApi } from "../../api/profileViews";
 import { shortlistApi } from "../../api/shortlist";
 import { NO_FILTERS } from "../../domain/feedFilters";
 import { createFakeAdapters } from "../../test-utils/fakes";
-import { createRefusal } from "../../test-utils/fakes/server";
+import { buildApiError } from "../../test-utils/fakes/server";
 import { buildFeedPage, buildHelperCard } from "../../test-utils/helperCards";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
@@ -91,7 +91,7 @@ describe("opening a profile", () => {
   test("removes the card of an unavailable helper", async () => {
     const { server, openProfile, listFeedCards } = await startFamilySession();
     serveCards(server, []);
-    server.setHandler(VIEW_ROUTE, () => Promise.reject(createRefusal(404, "not_found")));
+    server.setHandler(VIEW_ROUTE, () => Promise.reject(buildApiError(404, "not_found")));
 
     await openProfile();
 
@@ -172,7 +172,7 @@ describe("a subscription", () => {
     const { server, sendEvent, getEntitlement } = await startFamilySession();
     server.setHandler("GET /me", buildFamily({ entitlement: "paywalled" }));
     server.setHandler(REASON_ROUTE, () =>
-      Promise.reject(createRefusal(402, "subscription_required")),
+      Promise.reject(buildApiError(402, "subscription_required")),
     );
 
     await sendEvent("helper.updated", { helperId: "mali" });

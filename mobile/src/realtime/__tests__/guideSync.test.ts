@@ -1,6 +1,6 @@
 import { guidesApi } from "../../api/guides";
 import { translationsApi } from "../../api/translations";
-import { createRefusal } from "../../test-utils/fakes/server";
+import { buildApiError } from "../../test-utils/fakes/server";
 import { buildHire, buildPage, createHireAdapters, setUpMondayClock } from "../../test-utils/hires";
 import { startSession } from "../../test-utils/startSession";
 import { buildHelper } from "../../test-utils/users";
@@ -46,7 +46,7 @@ test("a guide that was never opened is available after a restart without a netwo
 test("the stored guide is erased when the server closes it", async () => {
   const adapters = createGuideAdapters();
   await runSession(adapters);
-  adapters.server.setHandler(GUIDE_ROUTE, () => Promise.reject(createRefusal(403, "guide_closed")));
+  adapters.server.setHandler(GUIDE_ROUTE, () => Promise.reject(buildApiError(403, "guide_closed")));
   await runSession(adapters);
   failRoutes(adapters, "GET /hires", GUIDE_ROUTE);
 

@@ -1,7 +1,7 @@
 import { interviewsApi } from "../../api/interviews";
 import { buildMessage, serveChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
-import { createRefusal } from "../../test-utils/fakes/server";
+import { buildApiError } from "../../test-utils/fakes/server";
 import { setUpMondayClock } from "../../test-utils/hires";
 import { buildInterview } from "../../test-utils/interviews";
 import { startSession } from "../../test-utils/startSession";
@@ -10,7 +10,7 @@ import { catchUpHistory } from "../chatHistory";
 
 setUpMondayClock();
 
-test("a refused answer fetches the row that changed the interview", async () => {
+test("a rejected answer fetches the row that changed the interview", async () => {
   const adapters = createFakeAdapters();
   const messages = [buildMessage(1, { kind: "interview", interview: buildInterview() })];
   serveChat(adapters, messages);
@@ -19,7 +19,7 @@ test("a refused answer fetches the row that changed the interview", async () => 
   const interview = buildInterview({ status: "cancelled" });
   messages.push(buildMessage(2, { kind: "interview_answer", interview }));
   adapters.server.setHandler("POST /interviews/interview-1/decline", () =>
-    Promise.reject(createRefusal(409, "interview_not_open")),
+    Promise.reject(buildApiError(409, "interview_not_open")),
   );
 
   await store.dispatch(

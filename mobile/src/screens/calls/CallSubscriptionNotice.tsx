@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { showPaywall } from "../../api/refusals";
+import { showPaywall } from "../../api/globalErrors";
 import type { UserSummary } from "../../api/types";
 import { Notice } from "../../components/Notice";
 import { getUserName } from "../../i18n/labels";

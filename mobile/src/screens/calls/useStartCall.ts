@@ -1,5 +1,5 @@
 import { useOpenChatMutation } from "../../api/chats";
-import { showPaywall } from "../../api/refusals";
+import { showPaywall } from "../../api/globalErrors";
 import { type CallParties, callRequested } from "../../store/callSlice";
 import { useAppDispatch, useMe } from "../../store/hooks";
 import { useErrorToast } from "../common/useErrorToast";

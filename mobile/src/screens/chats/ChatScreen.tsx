@@ -12,7 +12,7 @@ import { selectListedChat } from "../../realtime/chatUpdates";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { useTheme } from "../../theme/useTheme";
 import { useStartCall } from "../calls/useStartCall";
-import { ErrorView, isRefusal } from "../common/QueryView";
+import { ErrorView, isPermanentError } from "../common/QueryView";
 import { OfferSheet } from "../offers/OfferSheet";
 import { ReportSheet } from "../safety/ReportSheet";
 import { type ChatAction, ChatActions, ChatHeader, PeerButton } from "./ChatHeader";
@@ -30,7 +30,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
   // The list's copy opens the chat at once, and offline.
   const listedChat = useAppSelector((state) => selectListedChat(state, chatId));
   const error = toApiError(query.error);
-  const chat = isRefusal(error) ? undefined : (query.currentData ?? listedChat);
+  const chat = isPermanentError(error) ? undefined : (query.currentData ?? listedChat);
 
   return (
     <KeyboardAvoidingView

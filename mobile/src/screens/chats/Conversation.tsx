@@ -14,7 +14,7 @@ import { useAppSelector } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { OfflineNotice } from "../common/OfflineNotice";
-import { ErrorView, isRefusal } from "../common/QueryView";
+import { ErrorView, isPermanentError } from "../common/QueryView";
 import { InterviewBar } from "../interviews/InterviewBar";
 import { Composer } from "./Composer";
 import { Timeline } from "./Timeline";
@@ -47,7 +47,7 @@ export function Conversation({ chat, availability }: Props) {
   const outboxMessages = useOutboxMessages(chat.id);
 
   function renderMessages() {
-    if (error && isRefusal(error)) return <ErrorView error={error} onRetry={catchUp} />;
+    if (error && isPermanentError(error)) return <ErrorView error={error} onRetry={catchUp} />;
     if (messages?.length || outboxMessages.length > 0) {
       return (
         <Timeline

@@ -13,7 +13,7 @@ import { spacing } from "../../theme/spacing";
 import { Bubble } from "./Bubble";
 import { DeliveryMark } from "./DeliveryMark";
 
-/** A message that the server has not stored: pending, or refused with retry and discard. */
+/** A message that the server has not stored: pending, or rejected with retry and discard. */
 export const OutboxBubble = memo(function OutboxBubble({
   item: { id, text, errorCode },
   isGrouped,

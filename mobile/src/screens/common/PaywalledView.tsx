@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
-import { showPaywall } from "../../api/refusals";
+import { showPaywall } from "../../api/globalErrors";
 import { useGetSubscriptionQuery } from "../../api/subscriptions";
 import { PortraitFan } from "../../components/PortraitFan";
 import { StateView } from "../../components/StateView";

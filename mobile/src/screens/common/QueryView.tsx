@@ -20,15 +20,15 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Whether the server refused the request, so that cached data must no longer be shown. */
-export function isRefusal(error: unknown): boolean {
+/** Whether the server rejected the request, so that cached data must no longer be shown. */
+export function isPermanentError(error: unknown): boolean {
   return error !== undefined && !isRetryable(error);
 }
 
 /** Renders a query's data, or its loading, offline, paywalled or error state. */
 export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: Props<Data>) {
   const { currentData, error, refetch } = query;
-  if (currentData !== undefined && !isRefusal(error)) return children(currentData);
+  if (currentData !== undefined && !isPermanentError(error)) return children(currentData);
   return error ? <ErrorView error={error} onRetry={refetch} /> : skeleton;
 }
 

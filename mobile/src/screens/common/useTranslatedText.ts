@@ -1,5 +1,5 @@
 import { toApiError } from "../../adapters/apiErrors";
-import { showPaywall } from "../../api/refusals";
+import { showPaywall } from "../../api/globalErrors";
 import { type TranslationSource, useGetTranslationQuery } from "../../api/translations";
 import { translationVisibilityChanged } from "../../store/chatSlice";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";

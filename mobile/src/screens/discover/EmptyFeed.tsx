@@ -12,9 +12,9 @@ import { selectPendingDecisions } from "../../store/swipeSelectors";
 import { spacing } from "../../theme/spacing";
 import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { ActiveFilterChips } from "./ActiveFilterChips";
-import type { FeedDeck } from "./useFeedDeck";
+import type { FeedCards } from "./useFeedCards";
 
-export function EmptyFeed({ deck }: { deck: FeedDeck }) {
+export function EmptyFeed({ feedCards }: { feedCards: FeedCards }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openJobPostForm = useOpenJobPostForm();
@@ -48,15 +48,15 @@ export function EmptyFeed({ deck }: { deck: FeedDeck }) {
         <Button
           variant={hasFilters ? "tonal" : "primary"}
           label={t("feed.showPassed")}
-          onPress={deck.restorePassedHelpers}
+          onPress={feedCards.restorePassedHelpers}
         />
       )}
-      {deck.canUndo && (
+      {feedCards.canUndo && (
         <Button
           variant="secondary"
           icon="arrow-undo"
           label={t("feed.undo")}
-          onPress={deck.undoSwipe}
+          onPress={feedCards.undoSwipe}
         />
       )}
       <Button

@@ -24,22 +24,22 @@ import { FeedHint } from "./FeedHint";
 import { FeedSkeleton } from "./FeedSkeleton";
 import { FeedStack } from "./FeedStack";
 import { TopTenList } from "./TopTenList";
-import { useFeedDeck } from "./useFeedDeck";
+import { useFeedCards } from "./useFeedCards";
 
 export function FeedScreen({ navigation }: ScreenProps<"Feed">) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const deck = useFeedDeck();
+  const feedCards = useFeedCards();
   // Stores the shortlist for offline use, even if its tab is never opened.
   shortlistApi.useGetShortlistInfiniteQuery(undefined, { selectFromResult: () => ({}) });
   const [view, setView] = useState<DiscoverView>("forYou");
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const isHintDismissed = useAppSelector((state) => state.feed.settings.isHintDismissed);
   const isOffline = useAppSelector(selectIsOffline);
-  const helper = deck.current?.helper;
-  const isLoading = !helper && !deck.isEmpty && !deck.error;
+  const helper = feedCards.current?.helper;
+  const isLoading = !helper && !feedCards.isEmpty && !feedCards.error;
   const isOverVideo = view === "forYou" && !isOffline && (helper !== undefined || isLoading);
 
   useLayoutEffect(() => {
@@ -49,12 +49,12 @@ export function FeedScreen({ navigation }: ScreenProps<"Feed">) {
 
   function retryLoading() {
     dispatch(connectSocket());
-    return deck.refetch();
+    return feedCards.refetch();
   }
 
   function renderPage() {
     if (view === "topTen") return <TopTenList />;
-    if (isOffline || deck.error?.status === 0) {
+    if (isOffline || feedCards.error?.status === 0) {
       return (
         <StateView
           icon="cloud-offline-outline"
@@ -71,8 +71,8 @@ export function FeedScreen({ navigation }: ScreenProps<"Feed">) {
         </StateView>
       );
     }
-    if (deck.error) return <ErrorView error={deck.error} onRetry={retryLoading} />;
-    return <EmptyFeed deck={deck} />;
+    if (feedCards.error) return <ErrorView error={feedCards.error} onRetry={retryLoading} />;
+    return <EmptyFeed feedCards={feedCards} />;
   }
 
   const header = (
@@ -89,7 +89,7 @@ export function FeedScreen({ navigation }: ScreenProps<"Feed">) {
         <AppearanceContext value="dark">
           <View style={styles.videoPage}>
             {isFocused && <StatusBar style="light" />}
-            {helper ? <FeedStack deck={deck} helper={helper} /> : <FeedSkeleton />}
+            {helper ? <FeedStack feedCards={feedCards} helper={helper} /> : <FeedSkeleton />}
             {helper && !isHintDismissed && (
               <FeedHint
                 onDismiss={() => dispatch(feedSettingsChanged({ isHintDismissed: true }))}

@@ -25,13 +25,19 @@ import { FeedActions } from "./FeedActions";
 import { FeedCaption } from "./FeedCaption";
 import { StatusBarScrim } from "./MediaScrim";
 import { type CardSlot, SwipeCard, type SwipeCardHandle } from "./SwipeCard";
-import type { FeedDeck } from "./useFeedDeck";
+import type { FeedCards } from "./useFeedCards";
 import { useVideoPolicy } from "./useVideoPolicy";
 
 const SLOTS: CardSlot[] = ["previous", "current", "next"];
 
 /** The stacked cards and their controls. It decides which cards hold a player: at most two. */
-export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["HelperCard"] }) {
+export function FeedStack({
+  feedCards,
+  helper,
+}: {
+  feedCards: FeedCards;
+  helper: Schemas["HelperCard"];
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -76,11 +82,11 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
         key={item.helper.id}
         ref={isCurrent ? currentCardRef : undefined}
         slot={slot}
-        hasPrevious={deck.previous !== undefined}
-        hasNext={deck.next !== undefined}
+        hasPrevious={feedCards.previous !== undefined}
+        hasNext={feedCards.next !== undefined}
         isRevealingPrevious={isRevealingPrevious}
-        revertedDecision={isCurrent ? deck.revertedDecision : undefined}
-        onAction={deck.applyAction}
+        revertedDecision={isCurrent ? feedCards.revertedDecision : undefined}
+        onAction={feedCards.applyAction}
         onTap={openProfile}
       >
         <PosterVideo
@@ -99,7 +105,7 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
   return (
     <View style={styles.container}>
       <View style={styles.cards}>
-        {SLOTS.map((slot) => deck[slot] && renderCard(slot, deck[slot]))}
+        {SLOTS.map((slot) => feedCards[slot] && renderCard(slot, feedCards[slot]))}
       </View>
       <StatusBarScrim />
       {hasFailed && (
@@ -122,10 +128,10 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
           variant="media"
           icon="chevron-down"
           label={t("feed.next")}
-          isDisabled={!deck.next}
+          isDisabled={!feedCards.next}
           onPress={() => animateExit("next")}
         />
-        {deck.previous && (
+        {feedCards.previous && (
           <IconButton
             variant="media"
             icon="chevron-up"
@@ -135,8 +141,8 @@ export function FeedStack({ deck, helper }: { deck: FeedDeck; helper: Schemas["H
         )}
       </Column>
       <FeedActions
-        canUndo={deck.canUndo}
-        onUndo={deck.undoSwipe}
+        canUndo={feedCards.canUndo}
+        onUndo={feedCards.undoSwipe}
         onDecide={animateExit}
         onOpenProfile={openProfile}
       />

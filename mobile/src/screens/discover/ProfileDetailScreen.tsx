@@ -19,7 +19,7 @@ import { selectIsOffline } from "../../store/connectionSlice";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { ErrorView, isRefusal } from "../common/QueryView";
+import { ErrorView, isPermanentError } from "../common/QueryView";
 import { ReportSheet } from "../safety/ReportSheet";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperProfileBody, POSTER_HEIGHT_FRACTION } from "./HelperProfileBody";
@@ -44,7 +44,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   const [isReportOpen, setIsReportOpen] = useState(false);
   const [isVideoInView, setIsVideoInView] = useState(true);
   const error = toApiError(query.error);
-  const profileView = isRefusal(error) ? undefined : query.currentData;
+  const profileView = isPermanentError(error) ? undefined : query.currentData;
   const displayName = profileView?.helper.displayName ?? route.params.helperName ?? null;
   const isOverVideo = profileView !== undefined && isVideoInView;
   const buttonVariant = isOverVideo ? "media" : "neutral";

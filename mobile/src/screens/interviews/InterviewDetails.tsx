@@ -70,7 +70,7 @@ function ReceivedProposal({ interview, peer, currentTime }: Props) {
           isDisabled={scheduledAt === undefined}
           onPress={() => scheduledAt && sendAnswer({ action: "accept", scheduledAt })}
         />
-        <RefusalButton interview={interview} peer={peer} action="decline" />
+        <CloseInterviewButton interview={interview} peer={peer} action="decline" />
       </ButtonRow>
     </Column>
   );
@@ -89,7 +89,7 @@ function SentProposal({ interview, peer, currentTime }: Props) {
         icon="hourglass-outline"
         text={t("offers.card.waiting", { name: getUserName(t, peer) })}
       />
-      <RefusalButton interview={interview} peer={peer} action="cancel" />
+      <CloseInterviewButton interview={interview} peer={peer} action="cancel" />
     </Column>
   );
 }
@@ -126,13 +126,13 @@ function ScheduledTime({
             onPress={() => startCall({ chatId: interview.chatId }, peer)}
           />
         )}
-        <RefusalButton interview={interview} peer={peer} action="cancel" />
+        <CloseInterviewButton interview={interview} peer={peer} action="cancel" />
       </ButtonRow>
     </Column>
   );
 }
 
-function RefusalButton({
+function CloseInterviewButton({
   interview,
   peer,
   action,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { showPaywall } from "../../api/refusals";
+import { showPaywall } from "../../api/globalErrors";
 import { Notice } from "../../components/Notice";
 import { useAppDispatch } from "../../store/hooks";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { showPaywall } from "../../api/refusals";
+import { showPaywall } from "../../api/globalErrors";
 import { useAppDispatch, useMe } from "../../store/hooks";
 
 /** Returns a function that opens the form. A paywalled family sees the paywall before it types. */

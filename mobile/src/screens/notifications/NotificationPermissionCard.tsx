@@ -12,7 +12,7 @@ import { useNotificationPermission } from "./useNotificationPermission";
 interface Props {
   /** What the user is waiting for on this screen. */
   reason: "messages" | "review";
-  /** Keeps the card after a refusal, as the way to turn notifications on later. */
+  /** Keeps the card after the user denies permission, so that it can be granted later. */
   isPersistent?: boolean;
 }
 

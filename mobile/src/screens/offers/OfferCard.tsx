@@ -41,7 +41,7 @@ export function OfferCard({ offer, peer }: Props) {
   const [refuseOffer] = useRefuseOfferMutation();
   const closeSheet = () => setAction(null);
 
-  // The sheets outlive the open card, so that a late answer shows its refusal.
+  // The sheets outlive the open card, so that a late answer shows its error.
   return (
     <>
       {offer.status === "sent" ? (

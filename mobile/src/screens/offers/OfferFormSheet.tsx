@@ -36,7 +36,7 @@ interface Props {
 
 export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
   const { t } = useTranslation();
-  // Fixed at opening, so that the server refuses a counter to an offer that changed meanwhile.
+  // Fixed at opening, so that the server rejects a counter to an offer that changed meanwhile.
   const [counteredOfferId] = useState(lastOffer?.status === "sent" ? lastOffer.id : undefined);
   const [sendOffer] = useSendOfferMutation();
   const [reviseOffer] = useReviseOfferMutation();

@@ -18,14 +18,14 @@ export function OfferReviewSheet({ offer, onClose }: { offer: Offer; onClose: ()
   const [acceptOffer, { error }] = useAcceptOfferMutation();
 
   async function confirmAcceptance() {
-    const { data: hire, error: refusal } = await acceptOffer(offer.id);
+    const { data: hire, error: acceptError } = await acceptOffer(offer.id);
     if (hire) {
       onClose();
       openTasks(hire.id);
-    } else if (refusal?.code === "offer_not_open") {
+    } else if (acceptError?.code === "offer_not_open") {
       // A retry cannot succeed, and the chat behind the sheet shows the current offer.
       onClose();
-      showErrorToast(refusal);
+      showErrorToast(acceptError);
     }
   }
 

@@ -24,7 +24,7 @@ export function CodeField({ value, onChange, ...fieldProps }: Props) {
     return index === activeIndex ? colors.primary : colors.border;
   }
 
-  /** Typing or pasting after a refused code starts a new one. */
+  /** Typing or pasting after a rejected code starts a new one. */
   function changeText(text: string) {
     const isAppended = text.length > CODE_LENGTH && text.startsWith(value);
     onChange(normalizeCode(fieldProps.error && isAppended ? text.slice(value.length) : text));

@@ -4,18 +4,18 @@ import { Notice } from "../../components/Notice";
 import { getErrorMessage } from "../../i18n/labels";
 import type { Failure } from "./useAttempt";
 
-/** Explains a failure, and offers a retry unless the server refused the request. */
+/** Explains a failure, and offers a retry unless the server rejected the request. */
 export function FailureNotice({ failure }: { failure: Failure | null }) {
   const { t } = useTranslation();
   if (!failure) return null;
   const { status = 0, code } = failure.error ?? {};
-  const isRefusal = status >= 400 && status < 500;
+  const isClientError = status >= 400 && status < 500;
   return (
     <Notice
       tone="danger"
       icon={code === "network" ? "cloud-offline-outline" : undefined}
       message={getErrorMessage(t, failure.error)}
-      action={isRefusal ? undefined : { label: t("common.retry"), onPress: failure.retry }}
+      action={isClientError ? undefined : { label: t("common.retry"), onPress: failure.retry }}
     />
   );
 }

@@ -6,7 +6,7 @@ type SendText = (expectedText: string) => Promise<{ error?: Partial<ApiError> }>
 
 /**
  * Shows the writer what will be published. The server stores nothing until `expectedText` equals
- * the masked text, which its refusal carries.
+ * the masked text, which its error carries.
  */
 export function useMaskPreview(onPublished: () => void) {
   const [maskedText, setMaskedText] = useState<string>();

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { paywallClosed } from "../../api/globalErrors";
 import { meApi } from "../../api/me";
-import { paywallClosed } from "../../api/refusals";
 import { useGetSubscriptionQuery } from "../../api/subscriptions";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";

@@ -68,7 +68,7 @@ export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
         task: { ...values, id, templateKey: selectedTemplate?.key ?? null },
       }).unwrap(),
     correctRecord(values, taskId) {
-      // If the other user has edited the task, the first correction is refused with its version.
+      // If the other user has edited the task, the first correction is rejected with its version.
       const version = Number(toApiError(updateError)?.details.currentVersion ?? FIRST_VERSION);
       return updateTask({ taskId, edit: { ...values, version } }).unwrap();
     },

@@ -15,7 +15,7 @@ import { TaskFormFields } from "./TaskFormFields";
 
 export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: () => void }) {
   const { t } = useTranslation();
-  // Fixed at opening, so that the server refuses an edit that would hide the other side's.
+  // Fixed at opening, so that the server rejects an edit that would hide the other side's.
   const [version, setVersion] = useState(task.version);
   const [updateTask, { error }] = useUpdateTaskMutation();
   const shownTitle = getTaskTitle(t, task);

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { writeRemoved, writeRetried } from "../../store/outboxSlice";
 import { selectFailedTicks } from "../../store/taskSelectors";
 
-/** Why the list is read-only, and the ticks of any hire that the server refused. */
+/** Why the list is read-only, and the ticks of any hire that the server rejected. */
 export function TaskNotices({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const failedTicks = useAppSelector(selectFailedTicks);

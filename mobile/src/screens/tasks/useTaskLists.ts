@@ -9,7 +9,7 @@ import {
 } from "../../domain/taskOccurrences";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { selectPendingTicks } from "../../store/taskSelectors";
-import { isRefusal } from "../common/QueryView";
+import { isPermanentError } from "../common/QueryView";
 
 export const TASK_VIEWS = ["today", "upcoming", "done"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];
@@ -19,7 +19,7 @@ export function useTaskLists(hireId: string, today: string) {
   const { id: userId } = useMe();
   const query = useGetTasksQuery(hireId);
   const pendingTicks = useAppSelector(selectPendingTicks);
-  const page = isRefusal(query.error) ? undefined : query.currentData;
+  const page = isPermanentError(query.error) ? undefined : query.currentData;
 
   const lists = useMemo(() => {
     if (!page) return undefined;

@@ -23,7 +23,7 @@ function createTransceiver(kind: TrackKind) {
   return { direction: "recvonly", sender, receiver: { track: { id: kind, enabled: true } } };
 }
 
-/** Follows the signalling states of RTCPeerConnection, and refuses what it refuses. */
+/** Follows the signalling states of RTCPeerConnection, and rejects a call in an invalid state. */
 class FakePeerConnection implements PeerConnection {
   signalingState = "stable";
   remoteDescription: SessionDescription | null = null;

@@ -36,7 +36,7 @@ type Reply<Request> = Request extends keyof ClientEventReplies
 type Handler<Request> =
   Reply<Request> | ((request: RecordedRequest) => Reply<Request> | Promise<Reply<Request>>);
 
-export function createRefusal(status: number, code: string, details = {}): ApiError {
+export function buildApiError(status: number, code: string, details = {}): ApiError {
   return { status, code, details };
 }
 

@@ -64,7 +64,7 @@ test("an acknowledgement that a disconnect cancels leaves the backoff running", 
   expect(librarySocket.connect).not.toHaveBeenCalled();
 });
 
-test("a refusal carries the server's status and code", async () => {
+test("an error response carries the server's status and code", async () => {
   const { librarySocket, socket } = createSocketPair({ connected: true });
   librarySocket.emitWithAck.mockResolvedValue({
     status: 403,
@@ -123,11 +123,11 @@ test("a server event reaches only its own subscribers", () => {
   expect(listener.mock.calls).toEqual([[{ chatId: "chat-1" }]]);
 });
 
-describe("a refused handshake", () => {
+describe("a rejected handshake", () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  function refuseHandshake(status) {
+  function rejectHandshake(status) {
     const pair = createSocketPair({ connected: false });
     pair.librarySocket.emit("connect_error", { data: { status, body: null } });
     return pair;
@@ -137,7 +137,7 @@ describe("a refused handshake", () => {
     [503, 1],
     [401, 0],
   ])("with status %i is retried %i times", (status, expectedCount) => {
-    const { librarySocket } = refuseHandshake(status);
+    const { librarySocket } = rejectHandshake(status);
 
     jest.advanceTimersByTime(10_000);
 
@@ -145,7 +145,7 @@ describe("a refused handshake", () => {
   });
 
   test("is not retried after a disconnect", () => {
-    const { librarySocket, socket } = refuseHandshake(503);
+    const { librarySocket, socket } = rejectHandshake(503);
 
     socket.disconnect();
     jest.advanceTimersByTime(10_000);

@@ -6,7 +6,7 @@ import { ACTIVE, buildCall, createCallAdapters } from "../../../test-utils/calls
 import { buildChat, buildMessage, serveChat } from "../../../test-utils/chats";
 import { pressButton } from "../../../test-utils/controls";
 import type { FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildFeedPage, buildHelperCard } from "../../../test-utils/helperCards";
 import { openChat } from "../../../test-utils/openChat";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -105,7 +105,7 @@ describe("Call on a profile", () => {
   });
 
   test("shows why the chat could not be opened", async () => {
-    adapters.server.setHandler("POST /chats", () => Promise.reject(createRefusal(403, "blocked")));
+    adapters.server.setHandler("POST /chats", () => Promise.reject(buildApiError(403, "blocked")));
 
     await pressButton("Call");
 

@@ -4,7 +4,7 @@ import { Dimensions } from "react-native";
 import { buildMessage, buildMessages, serveChat } from "../../../test-utils/chats";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildPage } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
 import { showTimelineRows } from "../../../test-utils/timeline";
@@ -105,23 +105,23 @@ describe("composer", () => {
   });
 });
 
-describe("a refused message", () => {
-  async function sendRefusedMessage() {
+describe("a rejected message", () => {
+  async function sendRejectedMessage() {
     const adapters = createChatAdapters();
-    adapters.server.setHandler("message.send", () => Promise.reject(createRefusal(403, "blocked")));
+    adapters.server.setHandler("message.send", () => Promise.reject(buildApiError(403, "blocked")));
     await openChat(adapters);
     await sendText("Are you there?");
     return adapters;
   }
 
   test("shows its reason", async () => {
-    await sendRefusedMessage();
+    await sendRejectedMessage();
 
     expect(await screen.findByText("You can’t contact this person.")).toBeOnTheScreen();
   });
 
   test("can be discarded", async () => {
-    await sendRefusedMessage();
+    await sendRejectedMessage();
 
     await pressButton("Discard");
 
@@ -129,7 +129,7 @@ describe("a refused message", () => {
   });
 
   test("can be sent again", async () => {
-    const adapters = await sendRefusedMessage();
+    const adapters = await sendRejectedMessage();
     serveChat(adapters, [buildMessage(1)]);
 
     await pressButton("Try again");

@@ -8,7 +8,7 @@ import {
   pressSheetButton,
   typeText,
 } from "../../../test-utils/controls";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { createHireAdapters, setUpMondayClock } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
 import { openHire } from "../../../test-utils/openHire";
@@ -32,7 +32,7 @@ function getBodies(route: string) {
 
 /** Submits the open form, which gets `already_created`, and returns the id that it sent. */
 async function submitReusedId(route: string, submitLabel: string, pressSubmit = pressSheetButton) {
-  adapters.server.setHandler(route, () => Promise.reject(createRefusal(409, "already_created")));
+  adapters.server.setHandler(route, () => Promise.reject(buildApiError(409, "already_created")));
   await pressSubmit(submitLabel);
   await screen.findByText(/Your first try already went through/);
   return getBodies(route)[0]!.id;

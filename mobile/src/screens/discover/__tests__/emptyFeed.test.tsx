@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal, type RecordedRequest } from "../../../test-utils/fakes/server";
+import { buildApiError, type RecordedRequest } from "../../../test-utils/fakes/server";
 import { buildFeedPage } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -105,7 +105,7 @@ describe("after a pass on the last helper", () => {
 
 test("the feed loads on retry after a server error", async () => {
   adapters.server.setHandler("GET /feed", () =>
-    Promise.reject(createRefusal(500, "internal_error")),
+    Promise.reject(buildApiError(500, "internal_error")),
   );
   await renderApp(adapters, buildFamily());
   await screen.findByText("That didn’t load");

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { livePlayers } from "../../../test-utils/fakes/expoVideo";
-import { createRefusal, type RecordedRequest } from "../../../test-utils/fakes/server";
+import { buildApiError, type RecordedRequest } from "../../../test-utils/fakes/server";
 import { buildFeedPage, buildHelperCard } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -132,9 +132,9 @@ describe("swipes", () => {
     expect(await screen.findByText("Bua")).toBeOnTheScreen();
   });
 
-  test("a refused swipe brings the card back", async () => {
+  test("a rejected swipe brings the card back", async () => {
     const { server } = await openFeed();
-    server.setHandler("PUT /swipes/mali", () => Promise.reject(createRefusal(422, "unknown")));
+    server.setHandler("PUT /swipes/mali", () => Promise.reject(buildApiError(422, "unknown")));
 
     await pressButton("Pass");
 
@@ -173,7 +173,7 @@ describe("swipes", () => {
 
   test("a helper who is no longer available does not come back", async () => {
     const { server } = await openFeed();
-    server.setHandler("PUT /swipes/mali", () => Promise.reject(createRefusal(404, "not_found")));
+    server.setHandler("PUT /swipes/mali", () => Promise.reject(buildApiError(404, "not_found")));
 
     await pressButton("Like");
 

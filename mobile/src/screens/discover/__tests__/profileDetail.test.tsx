@@ -4,7 +4,7 @@ import { NETWORK_ERROR } from "../../../adapters/apiErrors";
 import type { Schemas } from "../../../api/types";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildFeedPage, buildHelperCard } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -83,8 +83,8 @@ test("a like shows before the server answers", async () => {
   expect(screen.getByRole("button", { name: "Liked" })).toBeOnTheScreen();
 });
 
-test("a refused like is reverted", async () => {
-  adapters.server.setHandler(SWIPE_ROUTE, () => Promise.reject(createRefusal(422, "unknown")));
+test("a rejected like is reverted", async () => {
+  adapters.server.setHandler(SWIPE_ROUTE, () => Promise.reject(buildApiError(422, "unknown")));
   await openProfile();
 
   await pressButton("Like");
@@ -157,7 +157,7 @@ test("a profile seen before opens offline after a restart", async () => {
 
 test("reconnecting does not request a paywalled profile again", async () => {
   adapters.server.setHandler(VIEW_ROUTE, () =>
-    Promise.reject(createRefusal(402, "subscription_required")),
+    Promise.reject(buildApiError(402, "subscription_required")),
   );
   await openProfile(buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 }));
   await pressButton("Close");
@@ -180,7 +180,7 @@ test("a liked helper leaves the feed", async () => {
 
 test("a 402 opens the paywall with the helper's name", async () => {
   adapters.server.setHandler(VIEW_ROUTE, () =>
-    Promise.reject(createRefusal(402, "subscription_required")),
+    Promise.reject(buildApiError(402, "subscription_required")),
   );
 
   await openProfile(buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 }));
@@ -189,7 +189,7 @@ test("a 402 opens the paywall with the helper's name", async () => {
 });
 
 test("a helper who is no longer listed has no actions", async () => {
-  adapters.server.setHandler(VIEW_ROUTE, () => Promise.reject(createRefusal(404, "not_found")));
+  adapters.server.setHandler(VIEW_ROUTE, () => Promise.reject(buildApiError(404, "not_found")));
 
   await openProfile();
 

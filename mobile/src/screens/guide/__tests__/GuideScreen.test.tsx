@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import type { GuideEntry } from "../../../domain/guides";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import {
   buildHire,
   buildPage,
@@ -153,7 +153,7 @@ describe("the helper", () => {
   });
 
   test("is told that the guide is closed", async () => {
-    await openGuide(() => Promise.reject(createRefusal(403, "guide_closed")), buildHelper());
+    await openGuide(() => Promise.reject(buildApiError(403, "guide_closed")), buildHelper());
 
     expect(await screen.findByText("This guide is closed")).toBeOnTheScreen();
   });

@@ -59,7 +59,7 @@ describe("the proposal form", () => {
     ]);
   });
 
-  test("refuses a time that passed while it was open", async () => {
+  test("rejects a time that passed while it was open", async () => {
     await openForm();
     jest.setSystemTime(new Date("2027-01-12T10:01:00+07:00"));
 

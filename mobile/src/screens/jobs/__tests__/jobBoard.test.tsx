@@ -3,7 +3,7 @@ import { FlatList } from "react-native";
 
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal, type RecordedRequest } from "../../../test-utils/fakes/server";
+import { buildApiError, type RecordedRequest } from "../../../test-utils/fakes/server";
 import { buildJobPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
@@ -91,7 +91,7 @@ test("a post's detail shows the household note", async () => {
 
 test("the detail of a post that has closed has no actions", async () => {
   adapters.server.setHandler("GET /job-board/post-1", () =>
-    Promise.reject(createRefusal(404, "not_found")),
+    Promise.reject(buildApiError(404, "not_found")),
   );
   await openJobBoard();
 

@@ -7,7 +7,7 @@ import {
   typeText,
 } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildJobPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -147,9 +147,9 @@ describe("the list", () => {
     expect(getBodies(STATUS_ROUTE)).toEqual([{ status: expectedStatus }]);
   });
 
-  test("dismissing the paywall of a refused reopening shows no error", async () => {
+  test("dismissing the paywall of a rejected reopening shows no error", async () => {
     adapters.server.setHandler(STATUS_ROUTE, () =>
-      Promise.reject(createRefusal(402, "subscription_required")),
+      Promise.reject(buildApiError(402, "subscription_required")),
     );
     await openJobPosts([buildJobPost({ status: "closed" })], PAYWALLED_FAMILY);
     await pressButton("Reopen");

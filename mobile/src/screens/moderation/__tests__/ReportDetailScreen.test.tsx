@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { Schemas } from "../../../api/types";
 import { pressButton, pressControl, pressSheetButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin, buildUserSummary } from "../../../test-utils/users";
 
@@ -79,9 +79,9 @@ test.each([
   expect(server.getRequests(DECISION_ROUTE)).toMatchObject([{ body: { decision } }]);
 });
 
-test("a decision refused with reports_changed shows the error", async () => {
+test("a decision rejected with reports_changed shows the error", async () => {
   const server = await openReports([buildReport({})]);
-  server.setHandler(DECISION_ROUTE, () => Promise.reject(createRefusal(409, "reports_changed")));
+  server.setHandler(DECISION_ROUTE, () => Promise.reject(buildApiError(409, "reports_changed")));
 
   await confirmDecision("Warn");
 

@@ -4,7 +4,7 @@ import type { Message } from "../../../api/types";
 import type { Offer } from "../../../domain/offers";
 import { buildMessage, serveChat } from "../../../test-utils/chats";
 import { pressButton, typeText } from "../../../test-utils/controls";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import {
   buildHire,
   buildOffer,
@@ -66,7 +66,7 @@ describe("a received offer", () => {
     const server = await openChatWithOffer(RECEIVED_OFFER);
     await pressButton("Accept");
     server.setHandler("POST /offers/offer-1/accept", () =>
-      Promise.reject(createRefusal(409, "offer_not_open")),
+      Promise.reject(buildApiError(409, "offer_not_open")),
     );
     server.setHandler(
       "GET /chats/chat-1/offers",

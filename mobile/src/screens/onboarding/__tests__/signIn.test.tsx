@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createJsonStorage } from "../../../offline/jsonStorage";
 import { pressButton, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
 
@@ -19,8 +19,8 @@ beforeEach(async () => {
   await pressButton("I already have an account");
 });
 
-function refuseRoute(route: string, ...refusal: Parameters<typeof createRefusal>) {
-  adapters.server.setHandler(route, () => Promise.reject(createRefusal(...refusal)));
+function setRouteError(route: string, ...errorArguments: Parameters<typeof buildApiError>) {
+  adapters.server.setHandler(route, () => Promise.reject(buildApiError(...errorArguments)));
 }
 
 async function submitEmail() {
@@ -42,7 +42,7 @@ test("a code in Burmese digits is submitted once complete, in ASCII", async () =
 });
 
 test("a code pasted after a wrong one replaces it", async () => {
-  refuseRoute("POST /auth/email/verify", 401, "invalid_code");
+  setRouteError("POST /auth/email/verify", 401, "invalid_code");
   await submitEmail();
   await typeCode("111111");
   await screen.findByText(/That code is wrong/);
@@ -63,8 +63,8 @@ test("an unreachable server shows a retry card that repeats the request", async 
   expect(await screen.findByRole("tab", { name: "More" })).toBeOnTheScreen();
 });
 
-test("an email that the server refuses is marked in its field", async () => {
-  refuseRoute("POST /auth/email/request", 422, "invalid_input");
+test("an email that the server rejects is marked in its field", async () => {
+  setRouteError("POST /auth/email/request", 422, "invalid_input");
 
   await submitEmail();
 
@@ -73,7 +73,7 @@ test("an email that the server refuses is marked in its field", async () => {
 
 describe("a request that sends no code, because one was just sent", () => {
   async function submitWithRetryDelay(retryAfterSeconds: number) {
-    refuseRoute("POST /auth/email/request", 429, "resend_too_soon", { retryAfterSeconds });
+    setRouteError("POST /auth/email/request", 429, "resend_too_soon", { retryAfterSeconds });
     await submitEmail();
   }
 
@@ -104,7 +104,7 @@ describe("a request that sends no code, because one was just sent", () => {
 });
 
 test("a code without attempts left is not called wrong", async () => {
-  refuseRoute("POST /auth/email/verify", 401, "code_attempts_exhausted");
+  setRouteError("POST /auth/email/verify", 401, "code_attempts_exhausted");
   await submitEmail();
 
   await typeCode("042917");
@@ -113,7 +113,7 @@ test("a code without attempts left is not called wrong", async () => {
 });
 
 test("a rate-limited code request states the delay and offers no retry", async () => {
-  refuseRoute("POST /auth/email/request", 429, "too_many_codes", { retryAfterSeconds: 3290 });
+  setRouteError("POST /auth/email/request", 429, "too_many_codes", { retryAfterSeconds: 3290 });
 
   await submitEmail();
 
@@ -138,7 +138,7 @@ test("a cancelled Google sign-in sends nothing", async () => {
 });
 
 test("a Google address that needs confirmation is linked by code", async () => {
-  refuseRoute("POST /auth/google", 409, "email_confirmation_required", { email: EMAIL });
+  setRouteError("POST /auth/google", 409, "email_confirmation_required", { email: EMAIL });
 
   await pressButton("Continue with Google");
   await typeCode("042917");
@@ -150,7 +150,7 @@ test("a Google address that needs confirmation is linked by code", async () => {
 
 describe("a suspended account", () => {
   beforeEach(async () => {
-    refuseRoute("POST /auth/email/verify", 403, "account_suspended");
+    setRouteError("POST /auth/email/verify", 403, "account_suspended");
     adapters.server.setHandler("POST /auth/deletion/request", "");
     adapters.server.setHandler("POST /auth/deletion/confirm", { userId: "helper-1" });
     await submitEmail();

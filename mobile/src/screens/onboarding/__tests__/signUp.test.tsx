@@ -3,7 +3,7 @@ import { Modal } from "react-native";
 
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildOwnProfile } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildHelper } from "../../../test-utils/users";
@@ -54,7 +54,7 @@ test("the app language sheet names the seven languages in their own scripts", as
 describe("a sign-in that finds no account", () => {
   beforeEach(async () => {
     adapters.server.setHandler(VERIFY_ROUTE, () =>
-      Promise.reject(createRefusal(409, "sign_up_required")),
+      Promise.reject(buildApiError(409, "sign_up_required")),
     );
     await renderApp(adapters);
     await pressButton("I already have an account");
@@ -75,7 +75,7 @@ describe("a sign-in that finds no account", () => {
 
   test("asks for the email again once the code has expired", async () => {
     adapters.server.setHandler(VERIFY_ROUTE, () =>
-      Promise.reject(createRefusal(401, "invalid_code")),
+      Promise.reject(buildApiError(401, "invalid_code")),
     );
 
     await acceptTerms();

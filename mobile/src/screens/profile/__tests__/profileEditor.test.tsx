@@ -3,7 +3,7 @@ import { BackHandler } from "react-native";
 
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
@@ -35,7 +35,7 @@ async function saveProfile() {
   return adapters.server.getRequests(SUBMIT_ROUTE).at(-1).body;
 }
 
-function refuseUpload(status: number, code: string) {
+function setUploadError(status: number, code: string) {
   const body = JSON.stringify({ error: { code, details: {} } });
   adapters.mediaFiles.uploadFile.mockResolvedValue({ status, body });
 }
@@ -118,8 +118,8 @@ test("a retry uploads to the same id", async () => {
   expect(firstUrl).toBe(`https://api.waijai.test/me/videos/${(await saveProfile()).videoId}`);
 });
 
-test("a refused video names the cause", async () => {
-  refuseUpload(422, "video_truncated");
+test("a rejected video names the cause", async () => {
+  setUploadError(422, "video_truncated");
   await openStep("Video");
 
   await pressButton("Gallery");
@@ -127,8 +127,8 @@ test("a refused video names the cause", async () => {
   expect(await screen.findByText(/^The end of this video is missing/)).toBeOnTheScreen();
 });
 
-test("a refused video leaves the previous one in the form", async () => {
-  refuseUpload(422, "video_truncated");
+test("a rejected video leaves the previous one in the form", async () => {
+  setUploadError(422, "video_truncated");
   await openStep("Video");
 
   await pressButton("Gallery");
@@ -136,7 +136,7 @@ test("a refused video leaves the previous one in the form", async () => {
   expect((await saveProfile()).videoId).toBe("video-1");
 });
 
-test("a video over 50 MB is refused before any transfer", async () => {
+test("a video over 50 MB is rejected before any transfer", async () => {
   adapters.mediaFiles.prepareFile.mockResolvedValue({ uri: "", byteCount: 52_428_801 });
   await openStep("Video");
 
@@ -238,7 +238,7 @@ test("a photo picked while Android killed the app is uploaded", async () => {
 
 test("a change that needs a review is sent again after a confirmation", async () => {
   adapters.server.setHandler(SUBMIT_ROUTE, ({ body }) => {
-    if (!body.isReviewConfirmed) throw createRefusal(409, "review_required");
+    if (!body.isReviewConfirmed) throw buildApiError(409, "review_required");
     return buildOwnProfile({ submission: buildSubmission({ displayName: "Malee" }) });
   });
   await openStep("Name");
@@ -255,7 +255,7 @@ test("a change that needs a review is sent again after a confirmation", async ()
 
 test("an upload that the server no longer has reopens its step", async () => {
   adapters.server.setHandler(SUBMIT_ROUTE, () => {
-    throw createRefusal(422, "invalid_input", { videoId: ["erased"] });
+    throw buildApiError(422, "invalid_input", { videoId: ["erased"] });
   });
   await openEditor();
 
@@ -266,7 +266,7 @@ test("an upload that the server no longer has reopens its step", async () => {
 
 test("a failed submission keeps the draft across a restart", async () => {
   adapters.server.setHandler(SUBMIT_ROUTE, () => {
-    throw createRefusal(500, "internal_error");
+    throw buildApiError(500, "internal_error");
   });
   await openStep("Monthly salary");
   await typeText("Monthly salary", "๑๘๐๐๐");

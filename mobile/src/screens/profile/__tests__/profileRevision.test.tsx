@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { OwnProfile } from "../../../api/helperProfile";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
@@ -21,12 +21,12 @@ beforeEach(() => {
   adapters = createFakeAdapters();
 });
 
-/** The server's profile, which refuses a save of any other version. */
+/** The server's profile, which rejects a save of any other version. */
 function setProfile(overrides: Partial<OwnProfile>) {
   const profile = buildOwnProfile(overrides);
   adapters.server.setHandler("GET /me/helper-profile", profile);
   adapters.server.setHandler(SUBMIT_ROUTE, ({ body }) => {
-    if (body.version !== profile.version) throw createRefusal(409, "stale_profile");
+    if (body.version !== profile.version) throw buildApiError(409, "stale_profile");
     return profile;
   });
 }

@@ -44,7 +44,7 @@ export function useProfileSubmission(
 
   function discardDraft() {
     dispatch(profileDraftChanged(null));
-    // Deletes the ID photo's local copies. Only the video cache can refuse, while in use.
+    // This deletes the ID photo's local copies. It rejects only while the video cache is in use.
     clearMediaCache().catch(() => undefined);
     closeEditor();
   }
@@ -58,13 +58,13 @@ export function useProfileSubmission(
       version,
       isReviewConfirmed,
     });
-    if (error) return handleRefusal(toApiError(error));
+    if (error) return handleSaveError(toApiError(error));
     const isQueued = data.submission?.status === "pending";
     showToast(t(isQueued ? "verification.submitted" : "editor.saved"));
     discardDraft();
   }
 
-  function handleRefusal(error: ApiError | undefined) {
+  function handleSaveError(error: ApiError | undefined) {
     if (error?.code === "review_required") return setIsConfirmingReview(true);
     if (error?.code === "stale_profile") return onStale();
     // The server also compares the experience with the approved birth year.
@@ -72,12 +72,12 @@ export function useProfileSubmission(
       form.setError("experienceYears", { message: "validation.experienceForAge" });
       return openStep("experienceYears");
     }
-    // The server erases an upload that stays unsubmitted, and refuses one it could not convert.
-    const refusedStep = UPLOAD_STEPS.find((step) => error?.details[`${step}Id`]);
-    if (!refusedStep) return showErrorToast(error);
-    form.setValue(refusedStep, null);
-    form.setError(refusedStep, { message: `validation.${refusedStep}` });
-    openStep(refusedStep);
+    // The server erases an upload that stays unsubmitted, and rejects one it could not convert.
+    const invalidStep = UPLOAD_STEPS.find((step) => error?.details[`${step}Id`]);
+    if (!invalidStep) return showErrorToast(error);
+    form.setValue(invalidStep, null);
+    form.setError(invalidStep, { message: `validation.${invalidStep}` });
+    openStep(invalidStep);
   }
 
   function openInvalidStep(errors: FieldErrors<ProfileValues>) {

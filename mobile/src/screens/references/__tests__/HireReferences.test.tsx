@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { HireReferences } from "../../../api/references";
 import type { Reference } from "../../../domain/references";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildHire, createHireAdapters, setUpMondayClock } from "../../../test-utils/hires";
 import { openHire } from "../../../test-utils/openHire";
 
@@ -76,7 +76,7 @@ test("a reference is sent with its rating and text", async () => {
 async function sendMaskedReference() {
   const server = await openReferences();
   server.setHandler("POST /hires/hire-1/references", () => {
-    throw createRefusal(409, "text_masked", { publishedText: "Call •••" });
+    throw buildApiError(409, "text_masked", { publishedText: "Call •••" });
   });
   await pressButton("Write a reference");
   await pressControl("radio", "5 out of 5");

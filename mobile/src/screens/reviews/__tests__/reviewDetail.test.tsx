@@ -4,7 +4,7 @@ import type { Submission } from "../../../domain/helperProfile";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { livePlayers } from "../../../test-utils/fakes/expoVideo";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildReview, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
@@ -63,7 +63,7 @@ test("approval opens the next profile with an empty checklist", async () => {
 test("a stale decision shows the new submission with an empty checklist", async () => {
   server.setHandler(APPROVAL_ROUTE, () => {
     setReview("mali", { displayName: "Malee", submissionNumber: 2 });
-    throw createRefusal(409, "stale_submission");
+    throw buildApiError(409, "stale_submission");
   });
 
   await approveProfile();
@@ -154,15 +154,15 @@ test("a failed rejection keeps the note", async () => {
   expect(screen.getByDisplayValue("Too dark")).toBeOnTheScreen();
 });
 
-function refuseRejectionAsStale(overrides: Partial<Submission>) {
+function setStaleRejectionError(overrides: Partial<Submission>) {
   server.setHandler(REJECTION_ROUTE, () => {
     setReview("mali", overrides);
-    throw createRefusal(409, "stale_submission");
+    throw buildApiError(409, "stale_submission");
   });
 }
 
 test("a stale rejection keeps the note for the new submission", async () => {
-  refuseRejectionAsStale({ displayName: "Malee", submissionNumber: 2 });
+  setStaleRejectionError({ displayName: "Malee", submissionNumber: 2 });
   await rejectProfile();
   await screen.findByText("Malee");
 
@@ -172,7 +172,7 @@ test("a stale rejection keeps the note for the new submission", async () => {
 });
 
 test("a note that lost to another admin's decision is shown as not sent", async () => {
-  refuseRejectionAsStale({ status: "rejected" });
+  setStaleRejectionError({ status: "rejected" });
 
   await rejectProfile();
 

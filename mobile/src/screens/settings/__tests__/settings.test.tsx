@@ -3,7 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { createJsonStorage } from "../../../offline/jsonStorage";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
@@ -134,9 +134,9 @@ test("a saved profile returns to the settings", async () => {
 test.each([
   ["name_reserved", "Choose another name. This one could be mistaken for a Waijai label."],
   ["name_has_contact_details", "Leave phone numbers, links and chat ids out of your name."],
-])("a name refused as %s is marked in its field", async (code, message) => {
+])("a name rejected as %s is marked in its field", async (code, message) => {
   const { server } = await openSettings();
-  server.setHandler("PUT /me/family-profile", () => Promise.reject(createRefusal(422, code)));
+  server.setHandler("PUT /me/family-profile", () => Promise.reject(buildApiError(422, code)));
   await pressButton("Family profile");
 
   await pressButton("Save");

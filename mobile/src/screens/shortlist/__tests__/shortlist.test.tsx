@@ -4,7 +4,7 @@ import { FlatList, ScrollView } from "react-native";
 import { NETWORK_ERROR } from "../../../adapters/apiErrors";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildHelperCard } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -49,9 +49,9 @@ test("a removal without a network shows at once", async () => {
   expect(await screen.findByText("1 helper")).toBeOnTheScreen();
 });
 
-test("a refused removal keeps the helper", async () => {
+test("a rejected removal keeps the helper", async () => {
   const { server } = await openShortlist();
-  server.setHandler("PUT /swipes/mali", () => Promise.reject(createRefusal(422, "unknown")));
+  server.setHandler("PUT /swipes/mali", () => Promise.reject(buildApiError(422, "unknown")));
 
   await removeMali();
 
@@ -110,7 +110,7 @@ test("the message button requests the helper's chat", async () => {
 test("the message button opens the profile after profile_view_required", async () => {
   const { server } = await openShortlist();
   server.setHandler("POST /chats", () =>
-    Promise.reject(createRefusal(409, "profile_view_required")),
+    Promise.reject(buildApiError(409, "profile_view_required")),
   );
 
   await pressButton("Message Mali");

@@ -5,7 +5,7 @@ import type { Subscription } from "../../../api/types";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { ACTIVE_PURCHASE, MONTHLY_PLAN } from "../../../test-utils/fakes/billing";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
@@ -97,7 +97,7 @@ test("a paid purchase that the server lacks is submitted without a second charge
 
 test("a receipt that the server refuses grants nothing", async () => {
   adapters.server.setHandler("PUT /subscription", () => {
-    throw createRefusal(409, "receipt_in_use");
+    throw buildApiError(409, "receipt_in_use");
   });
   await openSubscriptionScreen();
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
 import { pressButton, pressControl } from "../../../test-utils/controls";
-import { createRefusal } from "../../../test-utils/fakes/server";
+import { buildApiError } from "../../../test-utils/fakes/server";
 import {
   buildCompletion,
   buildHire,
@@ -28,8 +28,8 @@ async function openTasks(adapters = createHireAdapters(), me = buildHelper()) {
 }
 
 const tickDinner = () => pressControl("checkbox", "Cook dinner");
-const createRefusingHandler = (status, code, details?) => () =>
-  Promise.reject(createRefusal(status, code, details));
+const createErrorHandler = (status, code, details?) => () =>
+  Promise.reject(buildApiError(status, code, details));
 
 async function openEditForm() {
   fireEvent.press(await screen.findByText("Cook dinner"));
@@ -45,9 +45,9 @@ test("a tick shows as pending until the server has it", async () => {
   expect(screen.getByText("All done for today")).toBeOnTheScreen();
 });
 
-test("a refused tick is undone and explained", async () => {
+test("a rejected tick is undone and explained", async () => {
   const server = await openTasks();
-  server.setHandler(TICK_ROUTE, createRefusingHandler(403, "blocked"));
+  server.setHandler(TICK_ROUTE, createErrorHandler(403, "blocked"));
 
   await tickDinner();
 
@@ -58,7 +58,7 @@ test("a refused tick is undone and explained", async () => {
 test("the tick of a deleted task is removed with the task", async () => {
   const server = await openTasks();
   await screen.findByText("Cook dinner");
-  server.setHandler(TICK_ROUTE, createRefusingHandler(404, "not_found"));
+  server.setHandler(TICK_ROUTE, createErrorHandler(404, "not_found"));
   server.setHandler("GET /hires/hire-1/tasks", buildTaskPage([]));
 
   await tickDinner();
@@ -88,7 +88,7 @@ test("an edit keeps the stored title of a template, whatever its language", asyn
 
 test("after a stale edit the form keeps its text and saves over the current version", async () => {
   const server = await openTasks();
-  server.setHandler(EDIT_ROUTE, createRefusingHandler(409, "task_changed", { currentVersion: 4 }));
+  server.setHandler(EDIT_ROUTE, createErrorHandler(409, "task_changed", { currentVersion: 4 }));
   await openEditForm();
   fireEvent.changeText(screen.getByLabelText("Notes"), "No chilli");
   await pressButton("Save");
@@ -110,7 +110,7 @@ test("saving after a stale edit keeps the other side's change to another field",
   fireEvent.changeText(screen.getByLabelText("Notes"), "No chilli");
   const changedTask = buildTask({ recurrence: "weekly", weekday: 1, version: 2, revision: 2 });
   server.setHandler("GET /hires/hire-1/tasks", buildTaskPage([changedTask]));
-  server.setHandler(EDIT_ROUTE, createRefusingHandler(409, "task_changed", { currentVersion: 2 }));
+  server.setHandler(EDIT_ROUTE, createErrorHandler(409, "task_changed", { currentVersion: 2 }));
   await pressButton("Save");
   await screen.findByRole("radio", { name: "Weekly", checked: true });
 
@@ -179,7 +179,7 @@ test("a paywalled family still reaches the hire's terms", async () => {
   const adapters = createHireAdapters();
   adapters.server.setHandler(
     "GET /hires/hire-1/tasks",
-    createRefusingHandler(402, "subscription_required"),
+    createErrorHandler(402, "subscription_required"),
   );
   await openTasks(adapters, buildFamily({ entitlement: "paywalled" }));
   await screen.findByText("Subscribe to continue");
@@ -196,7 +196,7 @@ test.each([
   const adapters = createHireAdapters();
   adapters.server.setHandler(
     "GET /hires/hire-1/tasks",
-    createRefusingHandler(402, "subscription_required"),
+    createErrorHandler(402, "subscription_required"),
   );
   adapters.server.setHandler("GET /subscription", {
     ...subscription,

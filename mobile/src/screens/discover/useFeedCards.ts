@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { toApiError } from "../../adapters/apiErrors";
 import { feedApi } from "../../api/feed";
 import { isHelperUnavailable } from "../../api/helperCards";
-import { isSwipeRefusal, swipesApi } from "../../api/swipes";
+import { isPermanentSwipeError, swipesApi } from "../../api/swipes";
 import type { Schemas, SwipeDecision } from "../../api/types";
 import type { FeedFilters } from "../../domain/feedFilters";
 import type { FeedAction } from "../../domain/feedGestures";
@@ -44,10 +44,10 @@ function sortShownFirst(items: Schemas["FeedItem"][], shownHelperIds: string[]) 
   return [...items].sort((first, second) => getRank(first) - getRank(second));
 }
 
-export type FeedDeck = ReturnType<typeof useFeedDeck>;
+export type FeedCards = ReturnType<typeof useFeedCards>;
 
 /** The feed's cards and the position among them, with optimistic swipes and undo. */
-export function useFeedDeck() {
+export function useFeedCards() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showErrorToast = useErrorToast();
@@ -91,7 +91,7 @@ export function useFeedDeck() {
     });
   }
 
-  const handleSwipeRefusal = useEffectEvent((swipe: Swipe, error: unknown) => {
+  const handleSwipeError = useEffectEvent((swipe: Swipe, error: unknown) => {
     if (swipe.decision && !isHelperUnavailable(error)) showRevertedCard(swipe);
     showErrorToast(error);
   });
@@ -101,7 +101,7 @@ export function useFeedDeck() {
         addListener({
           predicate: swipesApi.endpoints.setSwipe.matchRejected,
           effect: ({ meta, payload: error }) => {
-            if (isSwipeRefusal(error)) handleSwipeRefusal(meta.arg.originalArgs, error);
+            if (isPermanentSwipeError(error)) handleSwipeError(meta.arg.originalArgs, error);
           },
         }),
       ),

@@ -1,4 +1,4 @@
-/** The refusals that concern the whole app rather than one screen: 401, suspension and 402. */
+/** The API errors that concern the whole app rather than one screen: 401, suspension and 402. */
 import { addListener, createAction } from "@reduxjs/toolkit";
 
 import type { ApiThunk } from "./thunk";
@@ -14,7 +14,7 @@ export const paywallOpened = createAction<PaywallContext>("paywall/opened");
 export const paywallClosed = createAction("paywall/closed");
 
 /** Ends the session if `error` says that it is no longer valid. */
-export function checkSessionRefusal(error: ApiError): ApiThunk {
+export function endSessionOnAuthError(error: ApiError): ApiThunk {
   return (dispatch) => {
     if (error.code === "invalid_token") dispatch(sessionRejected("expired"));
     if (error.code === "account_suspended") dispatch(sessionRejected("suspended"));
