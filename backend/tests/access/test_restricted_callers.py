@@ -1,8 +1,10 @@
 """Every operation and socket event, sent by a user whom the other one has reported or blocked.
 
-Each test compares all that the other user can read before and after the request.
+Each test compares all that the other user can read before and after each request. The operations
+with one `setup` share a test, since a scenario and its reads cost far more than a request.
 """
 
+from collections import defaultdict
 from string import Formatter
 
 import pytest
@@ -17,8 +19,10 @@ from tests.access.requests import (
 )
 from tests.access.scenario import create_scenario
 from tests.factories.reports import post_report
+from tests.support.database import restore_snapshot, take_snapshot
 from tests.support.exports import export_records
 from waijai.clock import get_current_time
+from waijai.extensions import limiter
 
 
 def list_caller_roles(operation):
@@ -34,6 +38,8 @@ CALLERS = [
     # The scenario's reference is about the helper, so the family has nothing to reply to.
     if (name, role) != ("reply_to_reference", "family")
 ]
+# A request with such a status did not reach its operation.
+INCONCLUSIVE_STATUSES = (401, 429, 500)
 CHAT_READS = {"get_chat", "list_chats"}
 HIRE_END_READS = {"hire.updated", "list_hires", "get_agreement", "list_agreements", "export:hires"}
 # The existence of a reference or reply. safety/test_reported_references.py covers its text.
@@ -82,11 +88,22 @@ def list_reads(role, values):
     ]
 
 
-def read_everything(client, socket, role, values):
-    reads = {
+def group_callers():
+    """Return the operations' names by setup and role."""
+    names_by_group = defaultdict(list)
+    # Socket events come first, since a deletion closes the caller's socket.
+    for name, role in sorted(CALLERS, key=lambda caller: caller[0] not in SOCKET_EVENTS):
+        names_by_group[OPERATIONS[name].setup, role].append(name)
+    return names_by_group
+
+
+NAMES_BY_GROUP = group_callers()
+
+
+def read_responses(client, role, values):
+    return {
         name: send_request(client, build_request(name, values)) for name in list_reads(role, values)
     }
-    return reads | {name: socket.get_events(name) for name in SERVER_EVENT_NAMES}
 
 
 def read_export(client):
@@ -95,32 +112,68 @@ def read_export(client):
     return {f"export:{name}": rows for name, rows in records.items() if name != "notifications"}
 
 
+def read_events(socket):
+    return {name: socket.get_events(name) for name in SERVER_EVENT_NAMES}
+
+
+def find_changed_keys(earlier, later):
+    return {key for key in later if later[key] != earlier[key]}
+
+
+class Observer:
+    """Finds what a request changes for `reader`, and then restores the database."""
+
+    def __init__(self, client, socket, reader, values):
+        self._client, self._socket, self._role = client, socket, reader.role
+        # `user_id` names the reader, so that the reads include the references about the reader.
+        self._values = values | {"user_id": reader.id}
+        self._reads = read_export(client) | read_responses(client, self._role, self._values)
+        self._snapshot = take_snapshot()
+
+    def observe_request(self, caller_client, request):
+        """Return the names of the events and reads that `request` changes."""
+        limiter.reset()
+        earlier_events = read_events(self._socket)
+        reply = send_request(caller_client, request)
+        assert reply.status not in INCONCLUSIVE_STATUSES, request.name
+        changed_names = find_changed_keys(earlier_events, read_events(self._socket))
+        # With the clock stopped, a read can change only if a row does.
+        if take_snapshot() != self._snapshot:
+            client = self._client
+            reads = read_responses(client, self._role, self._values) | read_export(client)
+            changed_names |= find_changed_keys(self._reads, reads)
+            restore_snapshot(self._snapshot)
+        return changed_names
+
+
 @pytest.fixture
-def scenario(name, role, app, connect_socket):
-    setup = OPERATIONS[name].setup
+def scenario(setup, role, app, connect_socket):
     return create_scenario(app, connect_socket, role, *([setup] if setup else []))
 
 
 @pytest.mark.parametrize("restriction", ["report", "block"])
-@pytest.mark.parametrize(("name", "role"), CALLERS)
+@pytest.mark.parametrize(("setup", "role"), list(NAMES_BY_GROUP))
 def test_request_changes_only_the_listed_reads_of_the_other_user(
-    name, role, restriction, scenario, sign_in, time_machine
+    setup, role, restriction, scenario, sign_in, time_machine
 ):
+    names = NAMES_BY_GROUP[setup, role]
     caller, reader = scenario.get_user(role), scenario.get_counterpart(role)
-    caller_client = scenario.get_socket(caller) if name in SOCKET_EVENTS else sign_in(caller)
+    caller_client, caller_socket = sign_in(caller), scenario.get_socket(caller)
     client, socket = sign_in(reader), scenario.get_socket(reader)
-    # `user_id` names the reader, so that the reads include the references about the reader.
-    values = scenario.values | {"user_id": reader.id}
     if restriction == "report":
         post_report(client, caller)
     else:
         client.put(f"/blocks/{caller.id}")
     # Signed media URLs contain a time.
     time_machine.move_to(get_current_time(), tick=False)
-    earlier_reads = read_export(client) | read_everything(client, socket, reader.role, values)
+    observer = Observer(client, socket, reader, scenario.values)
 
-    send_request(caller_client, build_request(name, scenario.values))
+    changes = {
+        name: observer.observe_request(
+            caller_socket if name in SOCKET_EVENTS else caller_client,
+            build_request(name, scenario.values),
+        )
+        for name in names
+    }
 
-    later_reads = read_everything(client, socket, reader.role, values) | read_export(client)
-    changed_names = {key for key in later_reads if later_reads[key] != earlier_reads[key]}
-    assert changed_names == EXPECTED_CHANGES[restriction].get(name, set())
+    assert changes == {name: EXPECTED_CHANGES[restriction].get(name, set()) for name in names}
