@@ -1,23 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { guidesApi } from "../../api/guides";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { isGuideClosed } from "../../domain/guides";
 import type { Hire } from "../../domain/hires";
 import { useMe } from "../../store/hooks";
+import { useAllergySummary } from "./useAllergySummary";
 
 /** Opens the hire's guide, and names the children who have allergies. */
 export function GuideLink({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMe();
-  const { data: guide } = guidesApi.endpoints.getGuide.useQueryState(hire.id);
+  const allergySummary = useAllergySummary(hire.id);
   if (isGuideClosed(hire, role)) return null;
 
-  const names = guide?.entries.filter(({ allergies }) => allergies !== "").map(({ name }) => name);
-  const allergySummary = names?.length ? t("guide.allergiesOf", { names: names.join(", ") }) : null;
   return (
     <ListGroup>
       <ListRow

@@ -1,8 +1,6 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Avatar } from "../../components/Avatar";
-import { Chip } from "../../components/Chip";
 import { ChoiceRow, ListGroup } from "../../components/List";
 import { Sheet } from "../../components/Sheet";
 import type { Hire } from "../../domain/hires";
@@ -10,17 +8,18 @@ import { getUserName } from "../../i18n/labels";
 import { formatHirePeriod } from "../common/hireLabels";
 
 interface Props {
+  isVisible: boolean;
   hires: Hire[];
   selectedHireId: string;
   onSelect: (hireId: string) => void;
+  onClose: () => void;
 }
 
-export function HireSwitcher({ hires, selectedHireId, onSelect }: Props) {
+export function HireSwitcher({ isVisible, hires, selectedHireId, onSelect, onClose }: Props) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
 
   function selectHire(hireId: string) {
-    setIsOpen(false);
+    onClose();
     onSelect(hireId);
   }
 
@@ -44,12 +43,9 @@ export function HireSwitcher({ hires, selectedHireId, onSelect }: Props) {
   }
 
   return (
-    <>
-      <Chip icon="swap-horizontal" label={t("hires.switch")} onPress={() => setIsOpen(true)} />
-      <Sheet isVisible={isOpen} title={t("hires.listTitle")} onClose={() => setIsOpen(false)}>
-        {renderGroup("active", t("hires.status.active"))}
-        {renderGroup("ended", t("hires.pastHires"))}
-      </Sheet>
-    </>
+    <Sheet isVisible={isVisible} title={t("hires.listTitle")} onClose={onClose}>
+      {renderGroup("active", t("hires.status.active"))}
+      {renderGroup("ended", t("hires.pastHires"))}
+    </Sheet>
   );
 }

@@ -3,8 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { Button, FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/Button";
+import { Button } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
+import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Column } from "../../components/Stack";
@@ -28,12 +29,16 @@ import { useAppDispatch } from "../../store/hooks";
 import { writeQueued } from "../../store/outboxSlice";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useCurrentMinute } from "../common/useCurrentMinute";
-import { GuideLink } from "../guide/GuideLink";
+import { formatHirePeriod } from "../common/hireLabels";
+import { OfflineNotice } from "../common/OfflineNotice";
+import { AllergyNotice } from "../guide/AllergyNotice";
 import { QueryView } from "../common/QueryView";
 import { ResumeListingNotice } from "../hires/ResumeListingNotice";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { AddTaskSheet } from "./AddTaskSheet";
-import { HireCard } from "./HireCard";
+import { DayProgress } from "./DayProgress";
+import { HireHeader } from "./HireHeader";
+import { HireShortcuts } from "./HireShortcuts";
 import { PauseListingCard } from "./PauseListingCard";
 import { TaskDetailSheet } from "./TaskDetailSheet";
 import { TaskNotices } from "./TaskNotices";
@@ -43,8 +48,15 @@ import { TASK_VIEWS, type TaskView, useTaskLists } from "./useTaskLists";
 
 const EMPTY_ICONS = { today: "sunny", upcoming: "calendar", done: "checkmark-done" } as const;
 
-/** One hire's card and its Today, Upcoming and Done lists. */
-export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => unknown }) {
+interface Props {
+  hire: Hire;
+  hires: Hire[];
+  onSelectHire: (hireId: string) => void;
+  onRefresh: () => unknown;
+}
+
+/** One hire's header, its shortcuts and its Today, Upcoming and Done lists. */
+export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const now = useCurrentMinute();
@@ -87,13 +99,14 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
 
   function renderOccurrence({ item, index }: { item: Occurrence; index: number }) {
     const startsDay = view !== "today" && item.date !== occurrences[index - 1]?.date;
+    const endsDay = view !== "today" && item.date !== occurrences[index + 1]?.date;
     // A recurring task is ticked on its own day; a one-time task may be done early.
     const isEarly = view === "upcoming" && item.task.recurrence !== "once";
     const isRecent = index < recentOccurrences.length;
     return (
-      <Column gap="sm" style={styles.item}>
+      <Column gap="sm" style={endsDay && styles.groupEnd}>
         {startsDay && (
-          <Text role="heading" variant="captionStrong" color="textMuted" style={styles.dayHeading}>
+          <Text role="heading" variant="captionStrong" color="textMuted">
             {formatRelativeDay(t, item.date)}
           </Text>
         )}
@@ -102,6 +115,8 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
           hire={hire}
           now={now}
           isTickable={isWritable && isRecent && !isEarly}
+          isFirst={index === 0 || startsDay}
+          isLast={index === occurrences.length - 1 || endsDay}
           onToggle={() => toggleOccurrence(item)}
           onOpen={() => setOpenedTask(item.task)}
         />
@@ -111,8 +126,7 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <HireCard hire={hire} today={today} occurrences={isWritable ? lists?.today : undefined} />
-      {hire.status === "active" && <GuideLink hire={hire} />}
+      <HireShortcuts hire={hire} />
       <TaskNotices hire={hire} />
       <PauseListingCard hire={hire} />
       <ResumeListingNotice hire={hire} />
@@ -122,6 +136,9 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
           value={view}
           onChange={setSelectedView}
         />
+      )}
+      {view === "today" && occurrences.length > 0 && (
+        <DayProgress today={today} occurrences={occurrences} />
       )}
     </Column>
   );
@@ -147,9 +164,31 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
       />
     </Column>
   );
+  const footer = (
+    <Column gap="md" style={styles.footer}>
+      {view === "done" && earlier.hasMore && earlierControls}
+      {view === "today" && <AllergyNotice hire={hire} />}
+    </Column>
+  );
 
   return (
     <View style={styles.container}>
+      <HireHeader
+        hire={hire}
+        hires={hires}
+        subtitle={formatHirePeriod(t, hire)}
+        onSelectHire={onSelectHire}
+      >
+        {isWritable && lists && (
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={t("tasks.add")}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+      </HireHeader>
+      <OfflineNotice message={t("tasks.offline")} />
       <FlatList
         {...refreshProps}
         data={occurrences}
@@ -158,11 +197,8 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={view === "done" && earlier.hasMore ? earlierControls : null}
+        ListFooterComponent={footer}
       />
-      {isWritable && lists && (
-        <FloatingButton icon="add" label={t("tasks.add")} onPress={() => setIsAdding(true)} />
-      )}
       {isAdding && (
         <AddTaskSheet hire={hire} onAdded={showAddedTask} onClose={() => setIsAdding(false)} />
       )}
@@ -193,8 +229,8 @@ export function HireTasks({ hire, onRefresh }: { hire: Hire; onRefresh: () => un
 
 const styles = StyleSheet.create({
   container: { ...contentColumn, flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  header: { paddingBottom: spacing.md },
-  item: { paddingBottom: spacing.sm },
-  dayHeading: { marginTop: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { paddingBottom: spacing.sm },
+  groupEnd: { paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.sm },
 });

@@ -11,7 +11,6 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { parseBangkokTime } from "../../domain/dates";
 import type { Hire } from "../../domain/hires";
-import { detectScript } from "../../domain/scripts";
 import { isDone, isOverdue, type Occurrence } from "../../domain/taskOccurrences";
 import { formatShortDate, formatTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
@@ -23,6 +22,7 @@ import { useTheme } from "../../theme/useTheme";
 const CHECKBOX_SIZE = 26;
 const CHECKBOX_TARGET_WIDTH = 54;
 const ROW_HEIGHT = 64;
+const TILE_SIZE = 32;
 const SKELETON_OPACITIES = [1, 0.8, 0.6, 0.4];
 
 interface Props {
@@ -30,21 +30,41 @@ interface Props {
   hire: Hire;
   now: string;
   isTickable: boolean;
+  /** Whether the row starts or ends its group, whose rows share one surface. */
+  isFirst: boolean;
+  isLast: boolean;
   onToggle: () => void;
   onOpen: () => void;
 }
 
-export function TaskRow({ occurrence, hire, now, isTickable, onToggle, onOpen }: Props) {
+export function TaskRow({
+  occurrence,
+  hire,
+  now,
+  isTickable,
+  isFirst,
+  isLast,
+  onToggle,
+  onOpen,
+}: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { task, completion } = occurrence;
   const title = getTaskTitle(t, task);
   const isChecked = isDone(occurrence);
   const isPending = completion?.isPending === true;
-  // A line through stacked marks makes them unreadable.
-  const isStruckThrough = isChecked && detectScript(title) === "latin";
+  const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
-    <Card style={styles.card}>
+    <View
+      style={[
+        styles.row,
+        styles.groupedRow,
+        surfaceStyle,
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+      ]}
+    >
       {isTickable ? (
         <Touchable
           role="checkbox"
@@ -65,11 +85,7 @@ export function TaskRow({ occurrence, hire, now, isTickable, onToggle, onOpen }:
       )}
       <Touchable style={styles.body} onPress={onOpen}>
         <Column isFlexible>
-          <Text
-            variant="bodyStrong"
-            color={isChecked ? "textFaint" : "text"}
-            style={isStruckThrough && styles.struckThrough}
-          >
+          <Text variant="bodyStrong" color={isChecked ? "textMuted" : "text"}>
             {title}
           </Text>
           <Row isWrapping style={styles.details}>
@@ -89,9 +105,13 @@ export function TaskRow({ occurrence, hire, now, isTickable, onToggle, onOpen }:
             </Text>
           )}
         </Column>
-        <IconTile icon={categoryIcons[task.category]} tone={categoryTones[task.category]} />
+        <IconTile
+          icon={categoryIcons[task.category]}
+          tone={categoryTones[task.category]}
+          size={TILE_SIZE}
+        />
       </Touchable>
-    </Card>
+    </View>
   );
 }
 
@@ -138,9 +158,9 @@ function Status({ icon, color, label }: { icon: IconName; color: ColorName; labe
 
 export function TaskRowsSkeleton() {
   return (
-    <Column gap="sm">
+    <Card style={styles.skeleton}>
       {SKELETON_OPACITIES.map((opacity) => (
-        <Card key={opacity} style={[styles.card, { opacity }]}>
+        <View key={opacity} style={[styles.row, { opacity }]}>
           <View style={styles.checkboxTarget}>
             <SkeletonBlock width={CHECKBOX_SIZE} height={CHECKBOX_SIZE} radius={radii.pill} />
           </View>
@@ -149,16 +169,20 @@ export function TaskRowsSkeleton() {
               <SkeletonBlock width="60%" />
               <SkeletonBlock width="35%" height={12} />
             </Column>
-            <SkeletonBlock width={40} height={40} radius={radii.md} />
+            <SkeletonBlock width={TILE_SIZE} height={TILE_SIZE} radius={radii.md} />
           </View>
-        </Card>
+        </View>
       ))}
-    </Column>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", gap: 0, padding: 0, minHeight: ROW_HEIGHT },
+  skeleton: { gap: 0, padding: 0 },
+  row: { flexDirection: "row", minHeight: ROW_HEIGHT },
+  groupedRow: { borderWidth: 1, borderTopWidth: 0 },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   checkboxTarget: { width: CHECKBOX_TARGET_WIDTH, alignItems: "center", justifyContent: "center" },
   checkbox: {
     width: CHECKBOX_SIZE,
@@ -173,9 +197,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     paddingRight: spacing.md,
   },
   details: { rowGap: 0 },
-  struckThrough: { textDecorationLine: "line-through" },
 });

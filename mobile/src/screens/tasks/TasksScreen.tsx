@@ -8,9 +8,8 @@ import { StateView } from "../../components/StateView";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii, touchTargets } from "../../theme/spacing";
-import { HireSwitcher } from "../hires/HireSwitcher";
 import { OfflineNotice } from "../common/OfflineNotice";
-import { QueryView } from "../common/QueryView";
+import { isRefusal, QueryView } from "../common/QueryView";
 import { HireTasks } from "./HireTasks";
 import { TaskRowsSkeleton } from "./TaskRow";
 
@@ -21,9 +20,23 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">) {
   const hires = query.currentData?.items ?? [];
   const hire = hires.find(({ id }) => id === route.params?.hireId) ?? hires[0];
 
+  if (hire && !isRefusal(query.error)) {
+    return (
+      <Screen>
+        <HireTasks
+          key={hire.id}
+          hire={hire}
+          hires={hires}
+          onSelectHire={(hireId) => navigation.setParams({ hireId })}
+          onRefresh={query.refetch}
+        />
+      </Screen>
+    );
+  }
+
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={128} radius={radii.lg} />
+      <SkeletonBlock height={72} radius={radii.lg} />
       <SkeletonBlock height={touchTargets.min} radius={radii.lg} />
       <TaskRowsSkeleton />
     </Skeleton>
@@ -43,20 +56,10 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">) {
 
   return (
     <Screen>
-      <Header title={t("tabs.Tasks")}>
-        {hire && hires.length > 1 && (
-          <HireSwitcher
-            hires={hires}
-            selectedHireId={hire.id}
-            onSelect={(hireId) => navigation.setParams({ hireId })}
-          />
-        )}
-      </Header>
-      <OfflineNotice message={t("tasks.offline")} />
+      <Header title={t("tabs.Tasks")} />
+      <OfflineNotice />
       <QueryView query={query} skeleton={skeleton}>
-        {() =>
-          hire ? <HireTasks key={hire.id} hire={hire} onRefresh={query.refetch} /> : emptyState
-        }
+        {() => emptyState}
       </QueryView>
     </Screen>
   );

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Row } from "../../components/Stack";
+import { isGuideClosed } from "../../domain/guides";
+import type { Hire } from "../../domain/hires";
+import { getUserName } from "../../i18n/labels";
+import { useMe } from "../../store/hooks";
+import { spacing } from "../../theme/spacing";
+import { Shortcut } from "./Shortcut";
+
+/** Leads from the tasks to the hire's other screens. */
+export function HireShortcuts({ hire }: { hire: Hire }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useMe();
+  const params = { hireId: hire.id };
+
+  return (
+    <Row gap="xs" style={styles.row}>
+      {!isGuideClosed(hire, role) && (
+        <Shortcut
+          icon="book"
+          tone="pink"
+          label={t("tasks.shortcuts.guide")}
+          accessibleLabel={t("guide.title")}
+          onPress={() => navigation.navigate("Guide", params)}
+        />
+      )}
+      <Shortcut
+        icon="document-text"
+        tone="purple"
+        label={t("chat.hireTerms")}
+        accessibleLabel={t("hires.openDetails", { name: getUserName(t, hire.otherUser) })}
+        onPress={() => navigation.navigate("Hire", params)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: "flex-start", paddingTop: spacing.xs } });
