@@ -9,7 +9,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii, touchTargets } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
-import { isRefusal, QueryView } from "../common/QueryView";
+import { isPermanentError, QueryView } from "../common/QueryView";
 import { HireTasks } from "./HireTasks";
 import { TaskRowsSkeleton } from "./TaskRow";
 
@@ -20,7 +20,7 @@ export function TasksScreen({ navigation, route }: ScreenProps<"Tasks">) {
   const hires = query.currentData?.items ?? [];
   const hire = hires.find(({ id }) => id === route.params?.hireId) ?? hires[0];
 
-  if (hire && !isRefusal(query.error)) {
+  if (hire && !isPermanentError(query.error)) {
     return (
       <Screen>
         <HireTasks
