@@ -59,17 +59,17 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
       {video.status === "converting" && (
         <Notice tone="neutral" icon="hourglass-outline" message={t("ownProfile.preparingVideo")} />
       )}
+      {hasFailedCheck && (
+        <Button
+          size="large"
+          icon="mail-outline"
+          label={t("legal.contact")}
+          onPress={() => openLegalPage("contact")}
+        />
+      )}
       <VerificationTimeline profile={profile} submittedAt={submission.submittedAt} />
       {status === "pending" && <NotificationPermissionCard reason="review" />}
       <Column gap="sm">
-        {hasFailedCheck && (
-          <Button
-            size="large"
-            icon="mail-outline"
-            label={t("legal.contact")}
-            onPress={() => openLegalPage("contact")}
-          />
-        )}
         {rejectionReason ? (
           <Button
             size="large"

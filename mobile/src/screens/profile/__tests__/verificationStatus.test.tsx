@@ -53,3 +53,11 @@ test("a failed background check is not called something to fix", async () => {
 
   expect(await screen.findByText("We can’t approve your profile, Mali")).toBeOnTheScreen();
 });
+
+test("a failed background check offers the contact page above the timeline", async () => {
+  await openStatus({ ...REJECTION, rejectionReason: "background_check_failed" });
+
+  const [firstText] = await screen.findAllByText(/^(Contact us|Profile sent)$/);
+
+  expect(firstText).toHaveTextContent("Contact us");
+});
