@@ -39,7 +39,10 @@ export function setSubscriptionStatus(family: Account, status: string) {
   return callApi(family, "PUT", "/subscription", { receipt });
 }
 
-/** For a row in a list that all tests share. Digits could be masked as a phone number. */
+/**
+ * Returns a name that is unique in a list that all tests share. It has no digits, which the server
+ * could mask as a phone number.
+ */
 export function createUniqueName(prefix: string): string {
   const letters = Array.from({ length: 8 }, () => "bcdfghjklmnpqrstvwxz"[randomInt(20)]);
   return `${prefix} ${letters.join("")}`;

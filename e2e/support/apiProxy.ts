@@ -18,19 +18,19 @@ export async function startApiProxy() {
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
 
-  function block() {
+  function blockConnections() {
     isBlocked = true;
     clientSockets.forEach((socket) => socket.destroy());
   }
 
   return {
     port: (server.address() as AddressInfo).port,
-    block,
-    unblock() {
+    blockConnections,
+    unblockConnections() {
       isBlocked = false;
     },
     stop() {
-      block();
+      blockConnections();
       return once(server.close(), "close");
     },
   };

@@ -12,7 +12,7 @@ declare global {
   var peerConnections: RTCPeerConnection[];
 }
 
-/** A phone without an app: it signals over the socket until `page` closes, and has no media. */
+/** Connects a client that signals over the socket until `page` closes, and has no media. */
 export function connectSignallingClient(page: Page, account: Account) {
   const socket = io(API_URL, { transports: ["websocket"], auth: { token: account.token } });
   page.on("close", () => socket.disconnect());

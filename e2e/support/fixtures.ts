@@ -11,7 +11,7 @@ import { EMPTY_FEED_SETTINGS } from "./feed";
 
 const MIDNIGHT_MARGIN_MS = 60_000;
 
-/** A list renders only the rows near its viewport. This one holds other tests' rows as well. */
+/** A list renders only the rows near its viewport, so a list that tests share needs a tall one. */
 export const SHARED_LIST_OPTIONS = { viewport: { width: 390, height: 4000 } };
 
 export interface OpenAppOptions extends BrowserContextOptions {

@@ -7,7 +7,7 @@ import { translateToEnglish } from "./translation";
 
 export interface UiContext {
   page: Page;
-  /** English by default. */
+  /** `t` translates to English by default. */
   t?: TFunction;
 }
 

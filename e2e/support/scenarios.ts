@@ -19,7 +19,7 @@ export interface Scenario {
   name: string;
   /** A seeded username, a function that creates an account, or null for signed out. */
   user: string | (() => Promise<Account>) | null;
-  /** Whose screen it is. Helper screens are also checked for untranslated text. */
+  /** The role that sees the screen. Helper screens are also checked for untranslated text. */
   role: "family" | "helper" | "admin" | "guest";
   options?: OpenAppOptions;
   /** Navigates to the screen, without waiting for the data of `request`. */

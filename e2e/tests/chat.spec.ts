@@ -77,13 +77,13 @@ chatTest("acceptance 06: an unreachable translator shows a retry notice", async 
 
 chatTest("acceptance 10: an offline message is pending, then delivered", async ({ pair }) => {
   const { familyPage, helperPage, apiProxy } = pair;
-  apiProxy.block();
+  apiProxy.blockConnections();
 
   await sendText({ page: familyPage }, "See you at nine");
 
   await expect(getBubble(familyPage, "See you at nine")).toContainText("Pending");
   await expect(getBubble(helperPage, "See you at nine")).toHaveCount(0);
-  apiProxy.unblock();
+  apiProxy.unblockConnections();
   await expect(getBubble(helperPage, "See you at nine")).toHaveCount(1, {
     timeout: RECONNECTION_TIMEOUT_MS,
   });
@@ -96,7 +96,7 @@ chatTest(
   "acceptance 10: a pending message survives a restart without a network",
   async ({ pair }) => {
     const { familyPage, helperPage, apiProxy } = pair;
-    apiProxy.block();
+    apiProxy.blockConnections();
     await sendText({ page: familyPage }, "See you at nine");
     await expect(getBubble(familyPage, "See you at nine")).toContainText("Pending");
     await expect.poll(() => readLocalStorage(familyPage)).toContain("สวัสดีค่ะ");
@@ -107,7 +107,7 @@ chatTest(
 
     await expect(getBubble(familyPage, "สวัสดีค่ะ")).toBeVisible();
     await expect(getBubble(familyPage, "See you at nine")).toContainText("Pending");
-    apiProxy.unblock();
+    apiProxy.unblockConnections();
     await expect(getBubble(helperPage, "See you at nine")).toHaveCount(1, {
       timeout: RECONNECTION_TIMEOUT_MS,
     });
@@ -117,22 +117,22 @@ chatTest(
 chatTest("the offline banner shows until the server is reachable again", async ({ pair }) => {
   const { familyPage, apiProxy } = pair;
   const banner = getVisibleText(familyPage, "You’re offline");
-  apiProxy.block();
+  apiProxy.blockConnections();
 
   await sendText({ page: familyPage }, "See you at nine");
 
   await expect(banner).toBeVisible();
-  apiProxy.unblock();
+  apiProxy.unblockConnections();
   await expect(banner).toBeHidden({ timeout: RECONNECTION_TIMEOUT_MS });
 });
 
 chatTest("messages missed while offline arrive after reconnecting", async ({ pair }) => {
   const { familyPage, helperPage, apiProxy } = pair;
-  apiProxy.block();
+  apiProxy.blockConnections();
   await sendText({ page: helperPage }, "ถึงแล้วค่ะ");
   await expect(getBubble(helperPage, "ถึงแล้วค่ะ")).toContainText("Sent");
 
-  apiProxy.unblock();
+  apiProxy.unblockConnections();
 
   await expect(getBubble(familyPage, "ถึงแล้วค่ะ")).toBeVisible({ timeout: RECONNECTION_TIMEOUT_MS });
 });
@@ -181,13 +181,13 @@ test("messages fetched by a reconnect on the chat list open offline", async ({ o
   const page = await openApp(pair.family, { apiPort: apiProxy.port });
   await openTab({ page }, "Chats");
   await expect(getVisibleText(page, "🙏")).toBeVisible();
-  apiProxy.block();
+  apiProxy.blockConnections();
   await postNumberedMessages(pair, 3);
-  apiProxy.unblock();
+  apiProxy.unblockConnections();
   await expect
     .poll(() => readLocalStorage(page), { timeout: RECONNECTION_TIMEOUT_MS })
     .toContain("Message 2.");
-  apiProxy.block();
+  apiProxy.blockConnections();
 
   await openChat({ page }, "Noi");
 

@@ -20,6 +20,7 @@ const englishPatterns = listEntries(catalogues.en)
   .filter((fragments) => /[a-z]{2}/i.test(fragments.join("")))
   .map((fragments) => fragments.map((fragment) => fragment.replace(/[^\w\s]/g, "\\$&")))
   .map((fragments) => new RegExp(`^${fragments.join(".{1,24}")}$`));
+const LAO_LETTER_PATTERN = /\p{Script=Lao}/u;
 const RAW_KEY_PATTERN = new RegExp(`\\b(${Object.keys(catalogues.en).join("|")})\\.\\w`);
 
 function isUntranslated(text: string): boolean {
@@ -61,6 +62,7 @@ for (const scenario of SCENARIOS.filter(({ role }) => role === "helper")) {
 
     const texts = await page.evaluate(collectInterfaceTexts);
 
+    expect(texts.join("")).toMatch(LAO_LETTER_PATTERN);
     expect(texts.filter(isUntranslated)).toEqual([]);
   });
 }

@@ -19,9 +19,9 @@ import { AppearanceContext } from "./theme/useTheme";
 
 interface Props {
   adapters: Adapters;
-  /** Rendered at the end of the Welcome screen. */
+  /** The Welcome screen renders this node last. */
   signInFooter?: ReactNode;
-  /** Rendered above the navigator, inside every provider. */
+  /** `App` renders this node above the navigator, inside every provider. */
   children?: ReactNode;
 }
 

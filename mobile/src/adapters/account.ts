@@ -4,7 +4,7 @@ export interface GoogleSignIn {
 }
 
 export interface AccountAdapters {
-  /** Null in a build without a Google client id. */
+  /** The adapter is null in a build without a Google client id. */
   googleSignIn: GoogleSignIn | null;
   /** Downloads a ZIP file to disk and opens the share sheet. */
   shareArchive: (fileName: string, url: string, headers: Record<string, string>) => Promise<void>;

@@ -1,7 +1,7 @@
 import type { Schemas } from "../api/types";
 
 export interface Plan {
-  /** The price as the store words it, with its currency. */
+  /** The price as the store formats it, with its currency. */
   priceText: string;
   period: "month" | "year";
 }
@@ -13,7 +13,7 @@ export interface Purchase {
 }
 
 export interface BillingStatus {
-  /** Null if nothing can be bought in this app. */
+  /** The plan is null if nothing can be bought in this app. */
   plan: Plan | null;
   purchase: Purchase | null;
 }

@@ -7,7 +7,9 @@ export type CapturePermission = "granted" | "undetermined" | "denied";
 export interface LocalMedia {
   kind: MediaKind;
   uri: string;
-  /** Null for a photo, and for a video whose duration the device does not report. */
+  /**
+   * The duration is null for a photo, and for a video whose duration the device does not report.
+   */
   durationSeconds: number | null;
 }
 

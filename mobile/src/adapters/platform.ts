@@ -36,7 +36,7 @@ export type ClientEventReplies = Schemas["ClientEventReplies"];
 export interface SocketEvents extends ServerEvents {
   connected: undefined;
   disconnected: undefined;
-  /** Precedes a `connected` that the backoff, and not a call of `connect`, brought about. */
+  /** This event precedes a `connected` that results from the backoff and not from `connect`. */
   reconnecting: undefined;
   /** A connection attempt failed, with the server's error or a network error. */
   connectionFailed: ApiError;

@@ -3,7 +3,7 @@ import { sendRequest } from "./request";
 import type { Schemas } from "./types";
 
 export type SignUp = Schemas["SignUpInput"];
-/** What proves an identity: an emailed code or a Google ID token. */
+/** The proof of an identity: an emailed code or a Google ID token. */
 export type Credentials = Schemas["EmailSignInInput"] | Schemas["GoogleSignInInput"];
 export type CodePurpose = "signIn" | "deletion";
 

@@ -22,7 +22,8 @@ export const chatsApi = api.injectEndpoints({
       // An error may mean that the job post has left the board.
       invalidatesTags: (chat) => (chat ? getChatTags(chat.id) : ["JobBoard"]),
     }),
-    // A mutation, so that pages bypass the query cache: they are merged into the chat slice.
+    // This is a mutation, so that pages bypass the query cache: they are merged into the chat
+    // slice.
     fetchMessages: build.mutation({
       queryFn: ({ chatId, ...query }: { chatId: string } & QueryOf<"list_messages">, context) =>
         sendRequest(context, "GET /chats/{chat_id}/messages", {

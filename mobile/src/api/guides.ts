@@ -16,7 +16,9 @@ interface EntryIds {
 
 export const guidesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** Null once the guide is closed. As data, it replaces the copy that the phone stores. */
+    /**
+     * The result is null once the guide is closed. Unlike an error, null replaces the stored copy.
+     */
     getGuide: build.query<Guide | null, string>({
       async queryFn(hireId, context) {
         const result = await sendRequest(context, "GET /hires/{hire_id}/guide", {

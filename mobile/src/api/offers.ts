@@ -6,7 +6,7 @@ import { getChatTags, type Tag } from "./tags";
 import type { ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
 
-// An open offer and the one that it counters.
+// The count covers an open offer and the one that it counters.
 const LATEST_OFFER_COUNT = 2;
 
 interface SendOfferArguments {

@@ -16,7 +16,7 @@ export const profileViewsApi = api.injectEndpoints({
       serializeQueryArgs: ({ queryArgs }) => ({ helperId: queryArgs.helperId }),
       async onQueryStarted({ helperId }, { dispatch, queryFulfilled }) {
         const [result] = await Promise.allSettled([queryFulfilled]);
-        // The open may have used a free view.
+        // Opening the profile may have used a free view.
         dispatch(invalidateTags(["Me"]));
         if (result.status === "fulfilled") {
           dispatch(invalidateOutdatedCards(helperId, result.value.data.helper));

@@ -11,7 +11,7 @@ import type { ApiError } from "./types";
 
 const MAX_PAGE_SIZE = 100;
 
-export type Result<Data> = QueryReturnValue<Data, ApiError, undefined>;
+type Result<Data> = QueryReturnValue<Data, ApiError, undefined>;
 
 interface RequestOptions {
   timeout?: number;

@@ -4,7 +4,7 @@ import { sendRequest } from "./request";
 import type { ApiThunk } from "./thunk";
 import type { Language, Schemas } from "./types";
 
-// Longer than the server waits for the translator.
+// This timeout exceeds the server's timeout for the translator.
 export const TRANSLATION_TIMEOUT_MS = 35_000;
 
 export type TranslationSource = Schemas["TranslationInput"]["source"];

@@ -12,13 +12,13 @@ const UPLOAD_PATHS = {
   photo: "/me/documents/{document_id}",
 } satisfies Record<string, keyof paths>;
 
-// Also covers the server's probe of a video, during which no progress is reported.
+// The timeout also covers the server's probe of a video, during which no progress is reported.
 const STALL_TIMEOUT_MS = 60_000;
 const STALLED_ERROR: ApiError = { status: 0, code: "upload_stalled", details: {} };
 
 export interface UploadProgress {
   fraction: number;
-  /** Null while the file is being compressed. */
+  /** The size is null while the file is being compressed. */
   byteCount: number | null;
 }
 

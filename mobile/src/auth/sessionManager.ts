@@ -53,7 +53,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
       // A controller's first request may already have been rejected with 401.
       if (store.getState().session.token !== token) return stopControllers();
     }
-    // After the last controller has subscribed, so that none misses an event.
+    // The socket connects after the last controller has subscribed, so that none misses an event.
     store.dispatch(connectSocket());
     store.dispatch(sessionStarted());
   }

@@ -218,7 +218,7 @@ export class CallMachine {
 
   private sendSignal(signal: CallSignal): void {
     if (!this.negotiator) return;
-    // A lost signal is made up for by the ICE restart that follows a reconnect.
+    // The ICE restart that follows a reconnect compensates for a lost signal.
     this.dependencies.socket
       .emit("call.signal", { callId: this.state.id, signal })
       .catch(() => undefined);

@@ -46,7 +46,7 @@ export class PeerNegotiator {
   }
 
   receiveDescription(description: SessionDescription): void {
-    this.enqueue(async () => {
+    this.enqueueOperation(async () => {
       const isStaleAnswer =
         description.type === "answer" && this.connection.signalingState !== "have-local-offer";
       if (isStaleAnswer) return;
@@ -60,7 +60,7 @@ export class PeerNegotiator {
   }
 
   receiveCandidate(candidate: IceCandidate): void {
-    this.enqueue(async () => {
+    this.enqueueOperation(async () => {
       const isAwaitingDescription =
         !this.hasRemoteDescription || this.connection.signalingState === "have-local-offer";
       if (isAwaitingDescription) this.pendingCandidates.push(candidate);
@@ -77,7 +77,7 @@ export class PeerNegotiator {
 
   /** Sends the tracks that `localMedia` now holds. */
   syncTracks(): void {
-    this.enqueue(() => this.attachLocalTracks());
+    this.enqueueOperation(() => this.attachLocalTracks());
   }
 
   close(): void {
@@ -92,7 +92,7 @@ export class PeerNegotiator {
   private sendOffer(iceRestart: boolean): void {
     this.isRestartQueued = false;
     this.answerTimer = setTimeout(() => this.settleOffer(), ANSWER_TIMEOUT_MS);
-    this.enqueue(async () => {
+    this.enqueueOperation(async () => {
       await this.sendDescription("offer", await this.connection.createOffer({ iceRestart }));
     });
   }
@@ -132,7 +132,7 @@ export class PeerNegotiator {
   }
 
   /** Runs WebRTC operations in order. The periodic ICE restart recovers from one that fails. */
-  private enqueue(operation: () => Promise<void>): void {
+  private enqueueOperation(operation: () => Promise<void>): void {
     this.lastOperation = this.lastOperation
       .then(() => (this.isClosed ? undefined : operation()))
       .catch((error: unknown) => {

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 interface Props {
   isVisible: boolean;
   title: string;
-  /** Says what will happen. */
+  /** The consequence of the action. */
   message: string;
   confirmLabel: string;
   /** Replaces "Cancel" where the action to confirm is itself a cancellation. */

@@ -89,7 +89,7 @@ export function DistrictField({ values, isMultiple, onChange, ...fieldProps }: P
 function LocationSuggestion({ onConfirm }: { onConfirm: (code: string) => void }) {
   const { t, i18n } = useTranslation();
   const { locator } = useAdapters();
-  // Undefined before asking; null when no position is available.
+  // The code is undefined before the request, and null when no position is available.
   const [suggestedCode, setSuggestedCode] = useState<string | null>();
 
   async function suggestDistrict() {

@@ -13,7 +13,7 @@ interface Props {
   tint?: string;
 }
 
-/** Decorative: the control or text beside it carries the meaning. */
+/** An icon is decorative: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 22, color = "text", tint }: Props) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;

@@ -9,7 +9,7 @@ import { Touchable } from "./Touchable";
 
 interface Props {
   icon: IconName;
-  /** Read by screen readers. */
+  /** Screen readers read this label. */
   label: string;
   onPress: () => void;
   variant?: "neutral" | "plain" | "surface" | "tonal" | "primary" | "media";

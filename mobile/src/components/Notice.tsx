@@ -63,7 +63,7 @@ export function Notice({
   );
 }
 
-/** Words the error of a failed request, or renders nothing while `error` is undefined. */
+/** Shows the error of a failed request, or renders nothing while `error` is undefined. */
 export function ErrorNotice({ error }: { error: unknown }) {
   const { t } = useTranslation();
   return error === undefined ? null : <Notice tone="danger" message={getErrorMessage(t, error)} />;

@@ -12,7 +12,7 @@ import ton from "../../assets/portraits/ton.jpg";
 import { radii, shadows } from "../theme/spacing";
 import { useTheme } from "../theme/useTheme";
 
-// Left, right, centre: the order in which they are stacked.
+// Each set is in stacking order: left, right, centre.
 const PORTRAIT_SETS = {
   welcome: [thida, malee, mali],
   empty: [malee, ton, nok],

@@ -10,7 +10,7 @@ export const PROGRESS_INTERVAL_MS = 250;
 /** Keeps the face in view when a portrait poster is cropped to a wider frame. */
 export const FACE_POSITION = { top: "24%", left: "50%" } as const;
 const PLAYING_BUFFER_SECONDS = 20;
-// Enough for a preloaded video to start at once. More would take bandwidth from the playing one.
+// This buffer lets a preloaded video start at once. A longer one would slow the playing video.
 const IDLE_BUFFER_SECONDS = 3;
 
 interface PlaybackProps {

@@ -9,7 +9,7 @@ import { useTheme } from "../theme/useTheme";
 import { Column } from "./Stack";
 import { usePullToRefresh } from "./usePullToRefresh";
 
-// Room for the footer between the focused field and the keyboard.
+// The footer needs this height between the focused field and the keyboard.
 const KEYBOARD_CLEARANCE = 120;
 
 /** The page: background, safe areas and an optional footer that follows the keyboard. */

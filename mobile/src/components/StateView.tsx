@@ -19,7 +19,7 @@ interface Props {
   title: string;
   message?: string;
   action?: { label: string; icon?: IconName; onPress: () => unknown };
-  /** Rendered below the action. */
+  /** The children render below the action. */
   children?: ReactNode;
 }
 

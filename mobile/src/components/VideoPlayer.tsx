@@ -21,10 +21,10 @@ interface Props {
   contentFit?: "cover" | "contain";
   /** Releases the player, as a call or the camera requires. */
   isSuspended?: boolean;
-  /** How much of the bottom edge other content covers. */
+  /** The height of the bottom edge that other content covers. */
   bottomInset?: number;
   onPlay?: () => void;
-  /** Must give the player a size. */
+  /** The style must give the player a size. */
   style?: StyleProp<ViewStyle>;
 }
 

@@ -6,7 +6,10 @@ export function getLastSequenceNumber(chat: ChatSummary): number {
   return chat.lastMessage?.sequenceNumber ?? 0;
 }
 
-/** False for a job post's row, and for the row of a call that its recipient answered or declined. */
+/**
+ * Returns false for a job post's row, and for the row of a call that its recipient answered or
+ * declined.
+ */
 function countsAsUnread(message: Message): boolean {
   return message.kind === "call" ? message.call.status === "missed" : message.kind !== "job_post";
 }

@@ -1,6 +1,7 @@
 import { DateTime } from "luxon";
 
-// A fixed offset, since named zones are unreliable on some iPhones. Thailand has no summer time.
+// The zone is a fixed offset, since named zones are unreliable on some iPhones. Thailand has no
+// summer time.
 const BANGKOK_OPTIONS = { zone: "UTC+7", locale: "en-US" };
 
 export const BUDDHIST_ERA_OFFSET_YEARS = 543;

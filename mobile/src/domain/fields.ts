@@ -4,7 +4,7 @@ import { z } from "zod";
 import { parseLocalizedInteger } from "./numbers";
 import { countCodePoints, trimText } from "./scripts";
 
-// The same limits as the server's schemas/fields.py.
+// These limits match the server's schemas/fields.py.
 export const MIN_SALARY_THB = 1_000;
 export const MAX_SALARY_THB = 1_000_000;
 const MAX_NAME_LENGTH = 60;

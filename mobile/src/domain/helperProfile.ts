@@ -9,7 +9,7 @@ import { formatInteger, parseLocalizedInteger } from "./numbers";
 export type Submission = Schemas["ProfileSubmission"];
 export type RejectionReason = Schemas["RejectionInput"]["reason"];
 
-// The same limits as the server's schemas/helper_profiles.py.
+// These limits match the server's schemas/helper_profiles.py.
 const MIN_AGE = 18;
 const MAX_AGE = 85;
 const MAX_EXPERIENCE_YEARS = 60;
@@ -18,7 +18,7 @@ const MIN_FOUR_DIGIT_YEAR = 1000;
 const MIN_BUDDHIST_ERA_YEAR = 2400;
 
 export interface DraftMedia {
-  /** Chosen before the first attempt, so that a retry replaces nothing. */
+  /** The id is generated before the first attempt, so that a retry replaces nothing. */
   id: string;
   localUri: string | null;
   durationSeconds: number | null;

@@ -5,7 +5,7 @@ import { addDays, getBangkokNow, getBangkokToday, parseBangkokTime } from "./dat
 import { createRequiredTextField, districtField, salaryField, titleField } from "./fields";
 import { formatBaht, formatInteger } from "./numbers";
 
-// The same limit as the server's schemas/job_posts.py.
+// This limit matches the server's schemas/job_posts.py.
 const MAX_SCHEDULE_LENGTH = 300;
 const DEFAULT_START_DELAY_DAYS = 14;
 const NEW_POST_AGE_HOURS = 48;

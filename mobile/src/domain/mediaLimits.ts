@@ -1,6 +1,6 @@
 import type { LocalMedia, MediaKind } from "../adapters/media";
 
-// The same limits as the server's, checked before a transfer spends mobile data.
+// These limits match the server's. The app checks them before a transfer uses mobile data.
 export const MIN_VIDEO_SECONDS = 15;
 export const MAX_VIDEO_SECONDS = 60;
 export const BYTES_PER_MEGABYTE = 1024 * 1024;

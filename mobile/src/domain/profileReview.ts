@@ -6,7 +6,7 @@ import { addDays, getBangkokToday } from "./dates";
 import { requiredNoteField } from "./fields";
 import { type RejectionReason, STEP_BY_REJECTION_REASON } from "./helperProfile";
 
-// The same limit as the server's services/profiles/review_decisions.py.
+// This limit matches the server's services/profiles/review_decisions.py.
 const MAX_BACKGROUND_CHECK_AGE_DAYS = 365;
 
 export const APPROVAL_CHECKS = [

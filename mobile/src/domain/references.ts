@@ -8,7 +8,7 @@ export type ReferencePart = Schemas["ReferenceReportInput"]["part"];
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 
-// The same limit as the server's schemas/references.py.
+// This limit matches the server's schemas/references.py.
 const MAX_TEXT_LENGTH = 500;
 
 export const replyFormSchema = z.object({ text: createRequiredTextField(MAX_TEXT_LENGTH) });

@@ -1,6 +1,6 @@
 import { addDays, getBangkokToday } from "./dates";
 
-// The same lead time as the server's reminder.
+// This lead time matches that of the server's reminder.
 const EXPIRY_WARNING_DAYS = 30;
 
 /** `expiresOn` is the permit's last valid day. */

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { ApiError, UserSummary } from "../api/types";
 
-/** Words a thrown value, a query error or a stored `{ code }` for the user, by its error code. */
+/** Formats a thrown value, a query error or a stored `{ code }` for the user, by its error code. */
 export function getErrorMessage(t: TFunction, error: unknown): string {
   const { code, details } = (error ?? {}) as Partial<ApiError>;
   const minutes = Math.ceil(Number(details?.retryAfterSeconds) / 60);

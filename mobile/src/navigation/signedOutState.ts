@@ -2,7 +2,7 @@ import type { InitialState } from "@react-navigation/native";
 
 import type { RootState } from "../store";
 
-// Longer than a code lasts, since the restored screen can send a new one.
+// This age exceeds a code's lifetime, since the restored screen can send a new code.
 const MAX_CODE_REQUEST_AGE_MS = 60 * 60 * 1000;
 
 /** Returns the stack that reopens the code screen if the app closed on it, otherwise undefined. */

@@ -6,7 +6,7 @@ import type { Schemas } from "../api/types";
 export interface SentCode {
   email: string;
   sentTimeMs: number;
-  /** False if no mail was sent just now, because an earlier code is still valid. */
+  /** `isNew` is false if no mail was sent just now, because an earlier code is still valid. */
   isNew: boolean;
 }
 

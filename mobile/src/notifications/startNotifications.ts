@@ -25,7 +25,7 @@ export const startNotifications: SessionController = ({ store, adapters, user })
 
   configureLabels();
   i18n.on("languageChanged", configureLabels);
-  // Not awaited: the token can take long or never come, and sign-in must not depend on it.
+  // Sign-in does not await the registration, since the push token may arrive late or never.
   void pushGateway.register(user.id).then((token) => {
     if (!token || !isRunning) return;
     store.dispatch(

@@ -49,7 +49,7 @@ export async function openBoundedCache<Value>(
   function setValue(key: string, value: Value) {
     addEntry(key, value);
     evictEntries();
-    // A full disk costs only the offline copy.
+    // A failed write, as on a full disk, loses only the offline copy.
     if (entries.has(key)) storage.write(namePrefix + key, value).catch(() => undefined);
   }
 

@@ -10,7 +10,7 @@ import { getAccessEnd } from "../domain/subscriptions";
 import type { RootState } from "../store";
 import { observeState } from "../store/observeState";
 
-// Below setTimeout's maximum of about 24 days.
+// The delay stays below setTimeout's maximum of about 24 days.
 const MAX_CHECK_DELAY_MS = 24 * 3600 * 1000;
 // The phone's clock may be ahead of the server's, so a check that finds access is repeated.
 const MIN_CHECK_DELAY_MS = 60_000;

@@ -12,7 +12,10 @@ import type { AppThunk } from "../store";
 import { connectionChanged } from "../store/connectionSlice";
 import { observeState } from "../store/observeState";
 
-/** Spreads the refetches of the apps that lost the same server. An open chat catches up at once. */
+/**
+ * A random delay up to this spreads the refetches of the apps that lost the same server. An open
+ * chat catches up at once.
+ */
 const MAX_REFETCH_DELAY_MS = 5000;
 
 /** Connects now, without waiting for the backoff. */

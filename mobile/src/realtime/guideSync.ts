@@ -13,7 +13,9 @@ const selectHires = (state: RootState) => selectHiresQuery(state).data?.items;
 export const startGuideSync: SessionController = ({ store, user }) => {
   const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
 
-  /** Also unsubscribes, so that the guide is fetched again after an unblock. */
+  /**
+   * Erases the guide and unsubscribes from it, so that the guide is fetched again after an unblock.
+   */
   function eraseGuide(hireId: string) {
     subscriptionsByHireId.get(hireId)?.unsubscribe();
     subscriptionsByHireId.delete(hireId);

@@ -6,7 +6,7 @@ import type { SessionController } from "../auth/sessionContext";
 import { catchUpHistory } from "./chatHistory";
 
 const { getOpenInterviews, proposeInterview, answerInterview } = interviewsApi.endpoints;
-// An error response counts too: after a 409 the chat must show the interview's current state.
+// A failed write also matches: after a 409 the chat must show the interview's current state.
 const isSettledWrite = isAnyOf(
   proposeInterview.matchFulfilled,
   proposeInterview.matchRejected,

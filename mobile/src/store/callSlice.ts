@@ -78,7 +78,7 @@ export const callSlice = createSlice({
   },
   selectors: {
     selectCall: (state) => state.current,
-    /** True while a call screen covers the app. */
+    /** Whether a call screen covers the app. */
     selectIsInCall: (state) => state.current !== null,
   },
 });

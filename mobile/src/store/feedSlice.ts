@@ -6,7 +6,7 @@ import type { SwipeDecision } from "../api/types";
 import { type FeedFilters, NO_FILTERS } from "../domain/feedFilters";
 import type { Swipe } from "../domain/outbox";
 
-/** Kept between launches. */
+/** These settings persist between launches. */
 export interface FeedSettings {
   filters: FeedFilters;
   isMuted: boolean;
@@ -15,7 +15,10 @@ export interface FeedSettings {
 
 interface FeedState {
   settings: FeedSettings;
-  /** Acknowledged since launch. Loaded pages still contain them, and so may a response in flight. */
+  /**
+   * The helpers whose swipe was acknowledged since launch. Loaded and pending pages may contain
+   * them.
+   */
   swipedHelperIds: string[];
   /** The swipe that Undo takes back. */
   lastSwipe: (Swipe & { decision: SwipeDecision }) | null;

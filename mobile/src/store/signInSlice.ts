@@ -6,7 +6,7 @@ import { sessionEnded, sessionStarted } from "./sessionSlice";
 
 /** What the user has entered before signing in. It is stored, so that it survives a restart. */
 interface SignInState {
-  /** Set while the code screen is open. */
+  /** `codeRequest` is set while the code screen is open. */
   codeRequest: { email: string; signUp?: SignUp; sentTimeMs: number } | null;
   /** A language chosen while signed out. It replaces the account's at sign-in. */
   chosenUiLang: UiLanguage | null;

@@ -18,7 +18,7 @@ export function buildInterview(overrides: Partial<Interview> = {}): Interview {
   };
 }
 
-/** Scheduled for 13 January 2027 at 10:00 in Bangkok. */
+/** An interview that is scheduled for 13 January 2027 at 10:00 in Bangkok. */
 export function buildScheduledInterview(): Interview {
   return buildInterview({
     status: "scheduled",

@@ -1,6 +1,6 @@
 import type { JobBoardPost } from "../api/types";
 
-/** Valid as the family's own post too, which has a subset of these fields. */
+/** The result is also valid as the family's own post, which has a subset of these fields. */
 export function buildJobPost(overrides: Partial<JobBoardPost> = {}): JobBoardPost {
   return {
     id: "post-1",

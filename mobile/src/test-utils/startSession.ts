@@ -13,7 +13,7 @@ export async function startSession(adapters: FakeAdapters, me: Me) {
   const store = createStore(adapters);
   const sessionManager = createSessionManager(store, adapters);
 
-  /** Ends the process, as far as the app can tell: storage stays as it is. */
+  /** Simulates the end of the process and leaves the storage unchanged. */
   function stopApp() {
     sessionManager.stopControllers();
     store.dispatch(api.util.resetApiState());

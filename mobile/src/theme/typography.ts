@@ -45,7 +45,7 @@ export function getTextStyle(variant: TextVariant, script: Script): TextStyle {
 export function getBahtSignStyle(variant: TextVariant): TextStyle {
   return {
     fontFamily: `${FONT_FAMILIES.thai}_${typeScale[variant].fontWeight}`,
-    // The family is the weight. An inherited weight would embolden it again.
+    // `fontFamily` selects the weight, and an inherited `fontWeight` would embolden it again.
     fontWeight: "normal",
   };
 }

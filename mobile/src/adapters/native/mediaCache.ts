@@ -2,7 +2,7 @@ import { Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { clearVideoCacheAsync } from "expo-video";
 
-// Where the camera, picker, image converter and printer write inside the cache directory.
+// The camera, picker, image converter and printer write to these cache subdirectories.
 const MEDIA_DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator", "Print"];
 const MEDIA_FILE_PATTERN = /\.(mp4|mov|jpe?g|pdf|json|zip)$/i;
 

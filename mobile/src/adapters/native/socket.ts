@@ -4,7 +4,10 @@ import { createApiError, isRetryable, NETWORK_ERROR } from "../apiErrors";
 import type { ClientEventReplies, RealtimeSocket, SocketEvents } from "../platform";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
-/** The first retry is uniform from 0 to twice this, since a server drops all its sockets at once. */
+/**
+ * The first retry's delay is uniform from 0 to twice this, since a server drops all its sockets at
+ * once.
+ */
 const MEAN_RECONNECTION_DELAY_MS = 3000;
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 

@@ -71,10 +71,8 @@ test("sign-out leaves no token or data on the phone, even offline", async () => 
 
   await sessionManager.signOut();
 
-  expect([await adapters.tokenStorage.readToken(), await adapters.storage.getAllKeys()]).toEqual([
-    null,
-    [],
-  ]);
+  expect(await adapters.tokenStorage.readToken()).toBeNull();
+  expect(await adapters.storage.getAllKeys()).toEqual([]);
 });
 
 test("sign-out deletes the cached media", async () => {

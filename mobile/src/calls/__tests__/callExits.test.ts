@@ -123,19 +123,11 @@ test.each(EXITS)(
     await exit();
 
     expect(phone.webRtc.openCamera).toHaveBeenCalled();
-    expect({
-      outcome: phone.getCall()?.outcome,
-      openTrackIds: phone.getOpenTrackIds(),
-      audioMode: phone.callAudio.mode,
-      isOngoingCallShown: phone.localNotifications.isOngoingCallShown,
-      openConnections: phone.webRtc.connections.filter((item) => item.signalingState !== "closed"),
-    }).toEqual({
-      outcome,
-      openTrackIds: [],
-      audioMode: "off",
-      isOngoingCallShown: false,
-      openConnections: [],
-    });
+    expect(phone.getCall()?.outcome).toBe(outcome);
+    expect(phone.getOpenTrackIds()).toEqual([]);
+    expect(phone.callAudio.mode).toBe("off");
+    expect(phone.localNotifications.isOngoingCallShown).toBe(false);
+    expect(phone.webRtc.connections.filter((item) => item.signalingState !== "closed")).toEqual([]);
   },
 );
 

@@ -26,7 +26,7 @@ test("an answered call without media for 30 s ends as never connected", async ()
 });
 
 describe("a call that was declined offline", () => {
-  async function reconnect() {
+  async function reconnectSocket() {
     phone.server.setHandler("call.end", buildCall({ status: "ended", endReason: "declined" }));
     phone.server.sendEvent("connected");
     await jest.advanceTimersByTimeAsync(0);
@@ -45,8 +45,8 @@ describe("a call that was declined offline", () => {
   });
 
   test("is declined again on the next connect only", async () => {
-    await reconnect();
-    await reconnect();
+    await reconnectSocket();
+    await reconnectSocket();
 
     expect(phone.server.getRequests("call.end")).toHaveLength(2);
   });

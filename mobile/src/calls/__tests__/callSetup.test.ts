@@ -29,7 +29,8 @@ describe("an outgoing call", () => {
 
     await phone.dial();
 
-    expect([phone.getCall()?.phase, phone.getOpenTrackIds()]).toEqual(["permission", []]);
+    expect(phone.getCall()?.phase).toBe("permission");
+    expect(phone.getOpenTrackIds()).toEqual([]);
   });
 
   test("invites after the permission explanation", async () => {
@@ -107,7 +108,8 @@ describe("an incoming call", () => {
   test("rings without opening a device", async () => {
     await phone.receiveInvite();
 
-    expect([phone.callAudio.mode, phone.getOpenTrackIds()]).toEqual(["ringtone", []]);
+    expect(phone.callAudio.mode).toBe("ringtone");
+    expect(phone.getOpenTrackIds()).toEqual([]);
   });
 
   test("ignores a repeated invite", async () => {
@@ -151,7 +153,8 @@ describe("an incoming call", () => {
 
     await phone.receiveEvent("call.accept", ACTIVE);
 
-    expect([phone.getCall(), phone.callAudio.mode]).toEqual([null, "off"]);
+    expect(phone.getCall()).toBeNull();
+    expect(phone.callAudio.mode).toBe("off");
   });
 
   test("stops ringing when the heartbeat finds it on another device", async () => {

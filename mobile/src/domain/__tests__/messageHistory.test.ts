@@ -28,7 +28,8 @@ test.each([
 ])("history %j is contiguous through %i", (numbers, expectedEnd, expectedHasGap) => {
   const messages = numbers.map((number) => buildMessage(number));
 
-  expect([getContiguousEnd(messages), hasGap(messages)]).toEqual([expectedEnd, expectedHasGap]);
+  expect(getContiguousEnd(messages)).toBe(expectedEnd);
+  expect(hasGap(messages)).toBe(expectedHasGap);
 });
 
 test("merging an empty page keeps the history's reference", () => {

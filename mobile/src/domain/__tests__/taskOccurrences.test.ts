@@ -71,8 +71,8 @@ describe("properties", () => {
     checkProperty(
       fc.property(anyDate, anyWeekday, (today, weekday) => {
         const task = buildTask({ recurrence: "weekly", weekday });
-        const isItsWeekday = (new Date(today).getUTCDay() || 7) === weekday;
-        expect(listTodayOccurrences([task], today)).toHaveLength(isItsWeekday ? 1 : 0);
+        const isTaskWeekday = (new Date(today).getUTCDay() || 7) === weekday;
+        expect(listTodayOccurrences([task], today)).toHaveLength(isTaskWeekday ? 1 : 0);
       }),
     );
   });

@@ -64,14 +64,14 @@ export function CallEndedScreen({ call, outcome, peerName }: Props) {
     return () => clearTimeout(timer);
   }, [dispatch, outcome]);
 
-  const redial = () => dispatch(callRequested({ chatId, peer }));
+  const redialPeer = () => dispatch(callRequested({ chatId, peer }));
   function openChat() {
     dispatch(callClosed());
     openTarget({ screen: "Chat", chatId });
   }
   const buttons = {
-    callAgain: { icon: "videocam", label: t("calls.callAgain"), onPress: redial },
-    callBack: { icon: "videocam", label: t("calls.callBack"), onPress: redial },
+    callAgain: { icon: "videocam", label: t("calls.callAgain"), onPress: redialPeer },
+    callBack: { icon: "videocam", label: t("calls.callBack"), onPress: redialPeer },
     sendMessage: { icon: "chatbubble", label: t("calls.sendMessage"), onPress: openChat },
     openSettings: {
       icon: "settings",

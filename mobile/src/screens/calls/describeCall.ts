@@ -9,7 +9,7 @@ export function formatCallDuration(durationMs: number): string {
   return duration.toFormat(duration.as("hours") >= 1 ? "h:mm:ss" : "mm:ss");
 }
 
-/** Words a finished call for its chat row and the chat list, from the side of `userId`. */
+/** Describes a finished call for its chat row and the chat list, from the side of `userId`. */
 export function describeCall(t: TFunction, call: CallRecord, userId: string): string {
   const { answeredAt, connectedAt, endedAt, status, endReason } = call;
   if (connectedAt && endedAt) {

@@ -17,7 +17,7 @@ import { useTheme } from "../../theme/useTheme";
 
 // The back button, the avatar and a short name need this width.
 const MIN_IDENTITY_WIDTH = 210;
-// From this text size on, the name takes the width of the avatar.
+// From this font scale on, the header hides the avatar to widen the name.
 const LARGE_FONT_SCALE = 1.3;
 
 export interface ChatAction {

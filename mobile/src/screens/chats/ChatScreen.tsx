@@ -27,7 +27,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const query = useGetChatQuery(chatId, { pollingInterval: CATCH_UP_INTERVAL_MS });
-  // The list's copy opens the chat at once, and offline.
+  // The chat list's cached summary opens the chat at once, also offline.
   const listedChat = useAppSelector((state) => selectListedChat(state, chatId));
   const error = toApiError(query.error);
   const chat = isPermanentError(error) ? undefined : (query.currentData ?? listedChat);
@@ -52,7 +52,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
 }
 
 interface LoadedChatProps {
-  /** The list's copy lacks the fields of the detail. */
+  /** The chat list's summary lacks the fields of `ChatDetail`. */
   chat: ChatSummary & Partial<ChatDetail>;
   onRefresh: () => unknown;
 }

@@ -30,7 +30,7 @@ interface Props {
   messages: Message[];
   outboxMessages: OutboxMessage[];
   isPeerReachable: boolean;
-  /** Defined after a request for missing messages has failed. */
+  /** `onRetry` is defined after a request for missing messages has failed. */
   onRetry?: () => void;
 }
 

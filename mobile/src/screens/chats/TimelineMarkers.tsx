@@ -34,7 +34,7 @@ export function UnreadDivider({ onLayout }: { onLayout: () => void }) {
 
 interface GapMarkerProps {
   messageCount: number;
-  /** Defined after the request for the messages has failed. */
+  /** `onRetry` is defined after the request for the messages has failed. */
   onRetry?: () => void;
 }
 

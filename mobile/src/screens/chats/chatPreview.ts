@@ -20,7 +20,7 @@ interface ChatPreview {
   color?: ColorName;
 }
 
-/** Describes what needs the user most: a failed message, a draft, or the newest message. */
+/** Describes the first of these that exists: a failed message, a draft, or the newest message. */
 export function getChatPreview(
   t: TFunction,
   chat: ChatSummary,

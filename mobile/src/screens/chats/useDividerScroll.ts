@@ -34,7 +34,9 @@ export function useDividerScroll(
   }
 
   return {
-    /** While true, the rows on screen are not the ones that the user will see. */
+    /**
+     * While `isScrollPending` is true, the rows on screen are not the ones that the user will see.
+     */
     isScrollPending,
     scrollToDivider,
     finishScroll,

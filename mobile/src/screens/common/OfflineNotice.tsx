@@ -13,7 +13,7 @@ interface Props {
   isCompact?: boolean;
 }
 
-/** Goes under the header of a screen that shows saved content while offline. */
+/** A notice under the header of a screen that shows cached content while offline. */
 export function OfflineNotice({ message, isCompact = false }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -66,7 +66,8 @@ export function PagedList<Item>({
                   </View>
                 )}
                 onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-                // In screen heights. Without it, the next page loads only 2 px from the end.
+                // The threshold is in screen heights. By default the next page loads only 2 px from
+                // the end.
                 onEndReachedThreshold={0.5}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{

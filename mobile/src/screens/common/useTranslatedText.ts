@@ -16,7 +16,7 @@ export interface TranslatableText {
 
 export interface TranslationState {
   status: "hidden" | "loading" | "failed" | "shown";
-  /** Defined while the status is "shown". */
+  /** `translatedText` is defined while the status is "shown". */
   translatedText: string | undefined;
   /** Translates, retries or hides, according to the status. */
   onPress: () => void;

@@ -17,7 +17,7 @@ import { FilterSheet } from "../common/FilterSheet";
 import { LanguagesField, SkillsField } from "../common/ProfileChipFields";
 import { SalaryRangeFields } from "../jobs/SalaryRangeFields";
 
-/** Mounted only while open, so that each opening starts from the applied filters. */
+/** The sheet is mounted only while open, so that each opening starts from the applied filters. */
 export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

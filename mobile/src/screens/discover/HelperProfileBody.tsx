@@ -19,13 +19,13 @@ import { HelperName } from "./HelperName";
 import { KeyFacts } from "./KeyFacts";
 import { useVideoPolicy } from "./useVideoPolicy";
 
-// Fractions of the window's height.
+// These values are fractions of the window's height.
 export const POSTER_HEIGHT_FRACTION = 0.44;
 const VIDEO_HEIGHT_FRACTION = 0.72;
 
 interface Props {
   helper: Schemas["HelperDetail"];
-  /** Shown below the name. */
+  /** The children render below the name. */
   children?: ReactNode;
   isVideoSuspended?: boolean;
   /** Reports how much of the video is still in view, in dp. */

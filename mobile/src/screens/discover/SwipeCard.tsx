@@ -25,7 +25,7 @@ import { DecisionLabel } from "./DecisionLabel";
 
 const MAX_TILT_DEGREES = 10;
 const EXIT_DURATION_MS = 220;
-// In window widths. A tilted card's corner reaches farther than its edge.
+// The distance is in window widths. A tilted card's corner reaches farther than its edge.
 const EXIT_DISTANCE = 1.3;
 const AXIS_LOCK_DISTANCE = 4;
 const MAX_TAP_DISTANCE = 10;
@@ -45,7 +45,7 @@ interface Props {
   slot: CardSlot;
   hasPrevious: boolean;
   hasNext: boolean;
-  /** Shared by the stack: whether the previous card, not the next, shows under the current one. */
+  /** Whether the previous card, not the next, shows under the current one. All cards share it. */
   isRevealingPrevious: SharedValue<boolean>;
   /** Makes the card enter from the side to which this decision sent it. */
   revertedDecision?: SwipeDecision;

@@ -27,7 +27,10 @@ interface Position {
   /** A position holds only for the filters under which it was set. */
   filters: FeedFilters;
   helperId: string;
-  /** Applies once the helper has left the feed, as after a like or a report on Profile Detail. */
+  /**
+   * This index applies once the helper has left the feed, as after a like or a report on Profile
+   * Detail.
+   */
   fallbackIndex: number;
   revertedDecision?: SwipeDecision;
 }
@@ -140,7 +143,7 @@ export function useFeedCards() {
     previous,
     current,
     next,
-    /** Set while the current card is one that came back after a swipe. */
+    /** `revertedDecision` is set while the current card is one whose swipe was reverted. */
     revertedDecision:
       position?.helperId === current?.helper.id ? position?.revertedDecision : undefined,
     isEmpty,

@@ -11,7 +11,7 @@ import { getEntryName } from "./guideLabels";
 
 export interface EntryFormProps {
   hireId: string;
-  /** Undefined for a new entry. */
+  /** `entry` is undefined for a new entry. */
   entry?: GuideEntry;
   onClose: () => void;
 }

@@ -16,7 +16,9 @@ import { InterviewDetails } from "./InterviewDetails";
 import { InterviewFormSheet } from "./InterviewFormSheet";
 import { formatZonedInterviewTime } from "./interviewLabels";
 
-/** Pinned under a chat's header: the open interview or, before a hire, the way to propose one. */
+/**
+ * A bar under a chat's header with the open interview or, before a hire, a button to propose one.
+ */
 export function InterviewBar({ chat }: { chat: ChatSummary }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

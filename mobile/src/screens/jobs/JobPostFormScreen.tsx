@@ -42,7 +42,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
     defaultValues: post ? buildEditedPostValues(post) : buildNewPostValues(family?.district),
   });
 
-  // Navigates in an effect, after the render that disables `DiscardGuard`.
+  // The screen navigates in an effect, after the render that disables `DiscardGuard`.
   useEffect(() => {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);

@@ -13,7 +13,7 @@ type PromptAnswer = "requested" | "dismissed" | null;
 export function useNotificationPermission() {
   const { localNotifications, storage } = useAdapters();
   const deviceStorage = useMemo(() => createJsonStorage(storage, "device"), [storage]);
-  // Assumed until known, so that the card never flashes.
+  // Permission is assumed to be granted until it is read, so that the card never flashes.
   const [state, setState] = useState({ isGranted: true, answer: null as PromptAnswer });
 
   // Tabs stay mounted, and the user may have answered on another screen.

@@ -21,7 +21,8 @@ export function useReadScreenNotifications(
     skip: !isFocused || !isUncovered || unreadCount === 0,
   });
   const [markRead] = useMarkNotificationsReadMutation();
-  // A string, so that a refetch with the same ids, as after a failure, repeats no request.
+  // The ids are joined into a string, so that a refetch with the same ids, as after a failure,
+  // repeats no request.
   const joinedIds = currentData?.pages[0]?.items
     .filter(
       ({ isRead, kind, data }) =>

@@ -36,7 +36,8 @@ interface Props {
 
 export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
   const { t } = useTranslation();
-  // Fixed at opening, so that the server rejects a counter to an offer that changed meanwhile.
+  // The id is fixed at mount, so that the server rejects a counter to an offer that changed
+  // meanwhile.
   const [counteredOfferId] = useState(lastOffer?.status === "sent" ? lastOffer.id : undefined);
   const [sendOffer] = useSendOfferMutation();
   const [reviseOffer] = useReviseOfferMutation();

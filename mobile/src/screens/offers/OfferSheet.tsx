@@ -20,7 +20,8 @@ interface Props {
 export function OfferSheet({ chatId, peer, onClose }: Props) {
   const { t } = useTranslation();
   const messages = useAppSelector((state) => state.chat.histories[chatId]);
-  // Fixed at opening, so that an event never replaces a form that the user is filling in.
+  // `lastOffer` is fixed at mount, so that an event never replaces a form that the user is filling
+  // in.
   const [lastOffer] = useState(() => collectOffers(messages ?? []).at(-1));
 
   if (lastOffer?.status === "sent" && lastOffer.fromId !== peer.id) {

@@ -28,7 +28,7 @@ export function getOfferTitle(t: TFunction, offer: Offer, peer: UserSummary): st
   return t(isCounter ? "offers.card.otherCounter" : "offers.card.otherOffer", { name });
 }
 
-/** Words the days, hours, accommodation and start date, in that order. */
+/** Formats the days, hours, accommodation and start date, in that order. */
 export function formatScheduleTerms(
   t: TFunction,
   terms: OfferTerms,

@@ -15,7 +15,7 @@ import {
 import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
 import { StepHeading } from "./OnboardingStep";
 
-/** Shown instead of the tabs until a family has a name and a district. */
+/** This screen replaces the tabs until a family has a name and a district. */
 export function FamilySetupScreen() {
   const { t } = useTranslation();
   const { signOut } = useSession();

@@ -21,7 +21,7 @@ import { WelcomeHeader } from "./WelcomeHeader";
 const COMPACT_WIDTH = 350;
 const MIN_ARTWORK_HEIGHT = 110;
 const MAX_ARTWORK_HEIGHT = 225;
-// What the screen needs besides the artwork, with safe areas, to fit without scrolling.
+// The height of the content besides the artwork, including the safe areas.
 const CONTENT_HEIGHT = 630;
 
 export function WelcomeScreen({

@@ -6,7 +6,7 @@ import { useAppSelector } from "../../store/hooks";
 import { isDraftUsable } from "../../store/profileDraftSlice";
 import { ProfileNotice } from "./ProfileNotice";
 
-/** Shown while the editor's draft holds changes to a submitted profile. */
+/** The notice shows while the editor's draft holds changes to a submitted profile. */
 export function UnsavedChangesNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

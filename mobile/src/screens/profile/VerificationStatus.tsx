@@ -20,7 +20,7 @@ import { VerificationTimeline } from "./VerificationTimeline";
 const AVATAR_SIZE = 88;
 
 interface Props {
-  /** Pending or rejected. */
+  /** The profile is pending or rejected. */
   profile: OwnProfile;
   submission: Submission;
   onRefresh: () => unknown;

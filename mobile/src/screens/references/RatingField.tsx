@@ -9,7 +9,7 @@ import { RATINGS } from "../../domain/references";
 import { touchTargets } from "../../theme/spacing";
 
 interface RatingFieldProps {
-  /** 0 before the first choice. */
+  /** The value is 0 before the first choice. */
   value: number;
   error?: string;
   onChange: (rating: number) => void;

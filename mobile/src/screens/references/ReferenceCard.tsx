@@ -23,7 +23,7 @@ const FLAG_BUTTON_SIZE = 32;
 
 interface Props {
   reference: Reference;
-  /** Says who wrote it. Only the two sides of the hire see a name. */
+  /** The title identifies the author. Only the two sides of the hire see a name. */
   title: string;
   isAuthor?: boolean;
 }

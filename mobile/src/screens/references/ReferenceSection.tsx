@@ -10,7 +10,7 @@ import { InlineQueryView, type QueryResult } from "../common/QueryView";
 
 interface Props<Data> {
   query: QueryResult<Data>;
-  /** Shown at the end of the heading's row. */
+  /** The summary renders at the end of the heading's row. */
   summary?: ReactNode;
   /** Uses the heading style of `ListGroup`, for a screen that is made of those. */
   hasMutedHeading?: boolean;

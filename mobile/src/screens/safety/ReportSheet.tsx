@@ -27,7 +27,7 @@ interface Props {
   /** The post that the report is about. The server copies its text for the admins. */
   jobPostId?: string;
   onClose: () => void;
-  /** Called after a report or a block, so that the screen about `target` can close. */
+  /** `onHidden` runs after a report or a block, so that the screen about `target` can close. */
   onHidden?: () => void;
 }
 
@@ -67,7 +67,7 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
     correctRecord: (values, _createdId, newId) => sendReport(values, newId),
     onSaved() {
       closeAfterHiding();
-      // A screen of its own, since the one that hosts this sheet closes or loses its data.
+      // The confirmation is a separate screen, since this sheet's screen closes or loses its data.
       navigation.navigate("ReportSent", { targetId: target.id, targetName: name });
     },
   });

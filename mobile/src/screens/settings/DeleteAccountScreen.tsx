@@ -21,7 +21,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteAccount() {
-    // Otherwise the socket's 401 could end the session as expired before the response arrives.
+    // The controllers stop first, or the socket's 401 could end the session as expired before the
+    // response arrives.
     stopControllers();
     const { error } = await deleteMe();
     if (!error) return endSession("deleted");

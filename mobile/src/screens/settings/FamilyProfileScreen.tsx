@@ -19,7 +19,7 @@ export function FamilyProfileScreen({ navigation }: ScreenProps<"FamilyProfile">
   const showToast = useToast();
   const form = useFamilyProfileForm();
 
-  // Navigates in an effect, after the render that disables `DiscardGuard`.
+  // The screen navigates in an effect, after the render that disables `DiscardGuard`.
   useEffect(() => {
     if (!form.isSaved) return;
     showToast(t("familyProfile.saved"));

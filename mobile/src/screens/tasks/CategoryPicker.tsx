@@ -49,7 +49,7 @@ export function CategoryPicker({ value, onChange }: Props) {
 const styles = StyleSheet.create({
   grid: { alignItems: "stretch", justifyContent: "space-between" },
   tile: {
-    // Three to a row, and fewer when large text widens them.
+    // A row holds three tiles, and fewer when large text widens them.
     minWidth: "31%",
     alignItems: "center",
     gap: spacing.xs,

@@ -15,7 +15,7 @@ import { TaskFormFields } from "./TaskFormFields";
 
 export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: () => void }) {
   const { t } = useTranslation();
-  // Fixed at opening, so that the server rejects an edit that would hide the other side's.
+  // `version` is fixed at mount, so that the server rejects an edit that would overwrite another.
   const [version, setVersion] = useState(task.version);
   const [updateTask, { error }] = useUpdateTaskMutation();
   const shownTitle = getTaskTitle(t, task);

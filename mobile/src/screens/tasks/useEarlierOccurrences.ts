@@ -8,7 +8,7 @@ import type { Occurrence } from "../../domain/taskOccurrences";
 
 /** The done occurrences before `beforeDate`, loaded a page at a time on request. */
 export function useEarlierOccurrences(hire: Hire, beforeDate: string | undefined) {
-  // The history of an ended hire may be all that it has to show.
+  // An ended hire loads its history at once, since it may have no recent occurrences.
   const [isRequested, setIsRequested] = useState(hire.status === "ended");
   const mayExist =
     beforeDate !== undefined && parseBangkokTime(hire.startedAt).toISODate() < beforeDate;

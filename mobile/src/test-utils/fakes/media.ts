@@ -2,7 +2,10 @@ import { useEffect, useImperativeHandle, useRef } from "react";
 
 import type { LocalMedia, MediaCapture, MediaFiles, RecorderViewProps } from "../../adapters/media";
 
-/** Ready at once. A recording lasts from `recordVideo` to `stopRecording` by the test's clock. */
+/**
+ * The recorder is ready at once. A recording lasts from `recordVideo` to `stopRecording` by the
+ * test's clock.
+ */
 function FakeRecorderView({ ref, onReady }: RecorderViewProps) {
   const finishRecording = useRef<() => void>(null);
   useEffect(() => onReady(), [onReady]);

@@ -54,7 +54,7 @@ interface Props {
 export function ProfileEditor({ profile: latestProfile, initialStep, wasStale, onStale }: Props) {
   const { t } = useTranslation();
   const { mediaCapture } = useAdapters();
-  // Frozen at mount: a save names the version that the helper saw.
+  // `profile` is fixed at mount, so that a save sends the version that the helper saw.
   const [profile] = useState(latestProfile);
   const { form, position, setPosition, conflicts, savedValues } = useProfileForm(
     profile,

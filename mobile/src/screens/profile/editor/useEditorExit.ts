@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { useBackHandler } from "./useBackHandler";
 
 interface Options {
-  /** Null where going back leaves the editor. */
+  /** `openPreviousStep` is null where going back leaves the editor. */
   openPreviousStep: (() => void) | null;
   isUploading: boolean;
   /** An open `CaptureView` has its own back handler. */

@@ -25,7 +25,7 @@ interface Options {
   /** Shows an invalid field. */
   openStep: (step: FieldStep) => void;
   closeEditor: () => void;
-  /** Called when the profile has changed since `version`. */
+  /** `onStale` runs when the profile has changed since `version`. */
   onStale: () => Promise<void>;
 }
 
