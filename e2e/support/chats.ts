@@ -3,13 +3,13 @@ import type { Page } from "@playwright/test";
 import type { Account } from "./api";
 import type { OpenApp, OpenAppOptions } from "./fixtures";
 import { openChat, pressExactButton, type UiContext } from "./navigation";
-import { getPeerName } from "./pairs";
+import { getOtherUserName } from "./pairs";
 import { translateToEnglish } from "./translation";
 
 /** Opens the app of a pair's member at the pair's chat. */
 export async function openAppAtChat(openApp: OpenApp, account: Account, options?: OpenAppOptions) {
   const page = await openApp(account, options);
-  await openChat({ page }, getPeerName(account));
+  await openChat({ page }, getOtherUserName(account));
   return page;
 }
 

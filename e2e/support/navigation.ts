@@ -36,14 +36,14 @@ export async function openMoreItem({ page, t = translateToEnglish }: UiContext, 
   await pressButton({ page }, t(`more.${item}`));
 }
 
-export async function openChat(context: UiContext, peerName: string) {
+export async function openChat(context: UiContext, otherUserName: string) {
   await openTab(context, "Chats");
-  await pressButton(context, RegExp(`^${peerName}`));
+  await pressButton(context, RegExp(`^${otherUserName}`));
 }
 
-export async function openHire({ page, t = translateToEnglish }: UiContext, peerName: string) {
+export async function openHire({ page, t = translateToEnglish }: UiContext, otherUserName: string) {
   await openTab({ page, t }, "Tasks");
-  await pressButton({ page }, t("hires.openDetails", { name: peerName }));
+  await pressButton({ page }, t("hires.openDetails", { name: otherUserName }));
 }
 
 export async function openGuide({ page, t = translateToEnglish }: UiContext) {

@@ -10,7 +10,7 @@ export interface Pair {
 }
 
 /** Returns the default name of the other member of `account`'s pair. */
-export function getPeerName(account: Account): string {
+export function getOtherUserName(account: Account): string {
   return account.me.role === "family" ? "Noi" : "Anna";
 }
 

@@ -4,7 +4,7 @@ import type { TFunction } from "i18next";
 import type { Account } from "./api";
 import type { OpenAppOptions } from "./fixtures";
 import { openChat } from "./navigation";
-import { getPeerName, type Pair } from "./pairs";
+import { getOtherUserName, type Pair } from "./pairs";
 
 export interface ScenarioContext {
   page: Page;
@@ -47,4 +47,4 @@ export function signInAs<CreatedPair extends Pair>(
 }
 
 export const openPairChat: ScenarioStep = (context) =>
-  openChat(context, getPeerName(context.account!));
+  openChat(context, getOtherUserName(context.account!));

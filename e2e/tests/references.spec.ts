@@ -12,11 +12,11 @@ import { expect, type OpenApp, SHARED_LIST_OPTIONS, test } from "../support/fixt
 import { createRatedPair, createWorkedPair, FAMILY_REFERENCE_TEXT } from "../support/household";
 import { createJobPost } from "../support/jobPosts";
 import { openHire, openReports, openTab, pressButton } from "../support/navigation";
-import { createPair, getPeerName } from "../support/pairs";
+import { createPair, getOtherUserName } from "../support/pairs";
 
 async function openAppAtHire(openApp: OpenApp, account: Account) {
   const page = await openApp(account);
-  await openHire({ page }, getPeerName(account));
+  await openHire({ page }, getOtherUserName(account));
   return page;
 }
 

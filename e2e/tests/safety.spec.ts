@@ -30,8 +30,8 @@ async function openAdminApp(openApp: OpenApp) {
   return openApp(await signInSeededUser("admin"), SHARED_LIST_OPTIONS);
 }
 
-async function openReportSheet(page: Page, peerName: string) {
-  await openChat({ page }, peerName);
+async function openReportSheet(page: Page, otherUserName: string) {
+  await openChat({ page }, otherUserName);
   await pressExactButton({ page }, "Report");
 }
 

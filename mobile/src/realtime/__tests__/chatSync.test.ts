@@ -117,7 +117,7 @@ describe("list", () => {
     await waitFor(() => expect(getFirstPage().items).toEqual(items));
   });
 
-  test("the peer's read position advances", async () => {
+  test("the other user's read position advances", async () => {
     const { adapters, getChat } = await startChatSession(buildMessages(1, 2));
 
     adapters.server.sendEvent("read", {

@@ -16,11 +16,11 @@ import { useNeedsCallSubscription, useStartCall } from "./useStartCall";
 
 interface Props {
   call: CallRecord;
-  peer: UserSummary;
-  isPeerReachable: boolean;
+  otherUser: UserSummary;
+  isOtherUserReachable: boolean;
 }
 
-export function CallRow({ call, peer, isPeerReachable }: Props) {
+export function CallRow({ call, otherUser, isOtherUserReachable }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const me = useMe();
@@ -48,8 +48,11 @@ export function CallRow({ call, peer, isPeerReachable }: Props) {
           </Text>
         )}
       </Column>
-      {isMissed && isPeerReachable && (
-        <Touchable onPress={() => startCall({ chatId: call.chatId }, peer)} style={styles.callBack}>
+      {isMissed && isOtherUserReachable && (
+        <Touchable
+          onPress={() => startCall({ chatId: call.chatId }, otherUser)}
+          style={styles.callBack}
+        >
           <Text variant="captionStrong" color="primary">
             {t("calls.callBack")}
           </Text>

@@ -84,21 +84,27 @@ export function ChatActions({ actions }: { actions: ChatAction[] }) {
   );
 }
 
-export function PeerButton({ peer, onPress }: { peer: UserSummary; onPress: () => void }) {
+export function OtherUserButton({
+  otherUser,
+  onPress,
+}: {
+  otherUser: UserSummary;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const name = getUserName(t, peer);
+  const name = getUserName(t, otherUser);
   return (
-    <Touchable aria-label={t("chat.options", { name })} onPress={onPress} style={styles.peer}>
-      {fontScale < LARGE_FONT_SCALE && <Avatar user={peer} size={40} />}
+    <Touchable aria-label={t("chat.options", { name })} onPress={onPress} style={styles.otherUser}>
+      {fontScale < LARGE_FONT_SCALE && <Avatar user={otherUser} size={40} />}
       <Column isFlexible>
         <Row gap="xs">
           <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {name}
           </Text>
-          {peer.isVerified && <Icon name="shield-checkmark" size={15} color="success" />}
+          {otherUser.isVerified && <Icon name="shield-checkmark" size={15} color="success" />}
         </Row>
-        {!peer.isDeleted && (
+        {!otherUser.isDeleted && (
           <Row style={styles.subtitle}>
             <Text
               variant="footnote"
@@ -106,7 +112,7 @@ export function PeerButton({ peer, onPress }: { peer: UserSummary; onPress: () =
               numberOfLines={2}
               maxFontSizeMultiplier={1.5}
             >
-              {t("chat.writesIn", { language: t(`languages.${peer.chatLang}`) })}
+              {t("chat.writesIn", { language: t(`languages.${otherUser.chatLang}`) })}
             </Text>
             <Icon name="chevron-down" size={12} color="textMuted" />
           </Row>
@@ -119,7 +125,7 @@ export function PeerButton({ peer, onPress }: { peer: UserSummary; onPress: () =
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },
   content: { ...contentColumn, gap: 0, minHeight: 64, paddingRight: spacing.sm },
-  peer: {
+  otherUser: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",

@@ -15,7 +15,7 @@ import { useStartCall } from "../calls/useStartCall";
 import { ErrorView, isPermanentError } from "../common/QueryView";
 import { OfferSheet } from "../offers/OfferSheet";
 import { ReportSheet } from "../safety/ReportSheet";
-import { type ChatAction, ChatActions, ChatHeader, PeerButton } from "./ChatHeader";
+import { type ChatAction, ChatActions, ChatHeader, OtherUserButton } from "./ChatHeader";
 import { ChatOptionsSheet } from "./ChatOptionsSheet";
 import { Conversation, ConversationSkeleton, isReachable } from "./Conversation";
 import { CATCH_UP_INTERVAL_MS } from "./useChatHistory";
@@ -63,20 +63,14 @@ function LoadedChat({ chat, onRefresh }: LoadedChatProps) {
   const { family } = useMe();
   const startCall = useStartCall();
   const [openSheet, setOpenSheet] = useState<"options" | "offer" | "report" | null>(null);
-  const {
-    id: chatId,
-    otherUser: peer,
-    activeHireId,
-    availability = "open",
-    jobPostId = null,
-  } = chat;
+  const { id: chatId, otherUser, activeHireId, availability = "open", jobPostId = null } = chat;
   const isPaywalled = family?.entitlement === "paywalled";
   const canContact = !isPaywalled && isReachable(availability);
   const closeSheet = () => setOpenSheet(null);
 
   const actions: ChatAction[] = [];
   if (canContact) {
-    const onPress = () => startCall({ chatId }, peer);
+    const onPress = () => startCall({ chatId }, otherUser);
     actions.push({ icon: "videocam-outline", label: t("common.call"), onPress });
   }
   if (activeHireId) {
@@ -86,7 +80,7 @@ function LoadedChat({ chat, onRefresh }: LoadedChatProps) {
     const onPress = () => setOpenSheet("offer");
     actions.push({ icon: "document-text-outline", label: t("chat.sendOffer"), onPress });
   }
-  if (!peer.isDeleted) {
+  if (!otherUser.isDeleted) {
     const onPress = () => setOpenSheet("report");
     actions.push({ icon: "flag-outline", label: t("common.report"), isMuted: true, onPress });
   }
@@ -94,7 +88,7 @@ function LoadedChat({ chat, onRefresh }: LoadedChatProps) {
   return (
     <>
       <ChatHeader>
-        <PeerButton peer={peer} onPress={() => setOpenSheet("options")} />
+        <OtherUserButton otherUser={otherUser} onPress={() => setOpenSheet("options")} />
         <ChatActions actions={actions} />
       </ChatHeader>
       {isPaywalled ? (
@@ -112,10 +106,12 @@ function LoadedChat({ chat, onRefresh }: LoadedChatProps) {
         jobPostId={jobPostId}
         onClose={closeSheet}
       />
-      {openSheet === "offer" && <OfferSheet chatId={chatId} peer={peer} onClose={closeSheet} />}
+      {openSheet === "offer" && (
+        <OfferSheet chatId={chatId} otherUser={otherUser} onClose={closeSheet} />
+      )}
       <ReportSheet
         isVisible={openSheet === "report"}
-        target={peer}
+        target={otherUser}
         onClose={closeSheet}
         onHidden={navigation.goBack}
       />

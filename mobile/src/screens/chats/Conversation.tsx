@@ -54,7 +54,7 @@ export function Conversation({ chat, availability }: Props) {
           chat={summary}
           messages={messages ?? []}
           outboxMessages={outboxMessages}
-          isPeerReachable={isReachable(availability)}
+          isOtherUserReachable={isReachable(availability)}
           onRetry={error && catchUp}
         />
       );

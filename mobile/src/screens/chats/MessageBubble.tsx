@@ -15,8 +15,8 @@ interface Props {
   message: Schemas["TextMessage"];
   isGrouped: boolean;
   isInViewport: boolean;
-  isReadByPeer: boolean;
-  peerLanguage: Language;
+  isReadByOtherUser: boolean;
+  otherUserLanguage: Language;
   voiceLanguages: string[];
 }
 
@@ -24,8 +24,8 @@ export const MessageBubble = memo(function MessageBubble({
   message: { id, chatId, senderId, text, translations, sentAt },
   isGrouped,
   isInViewport,
-  isReadByPeer,
-  peerLanguage,
+  isReadByOtherUser,
+  otherUserLanguage,
   voiceLanguages,
 }: Props) {
   const me = useMe();
@@ -42,7 +42,7 @@ export const MessageBubble = memo(function MessageBubble({
   const color = isOwn ? "onPrimary" : undefined;
   const speech =
     translation.translatedText === undefined
-      ? { text, language: chooseSpeechLanguage(text, peerLanguage) }
+      ? { text, language: chooseSpeechLanguage(text, otherUserLanguage) }
       : { text: translation.translatedText, language: me.chatLang };
 
   return (
@@ -59,7 +59,7 @@ export const MessageBubble = memo(function MessageBubble({
       }
       status={
         isOwn ? (
-          <DeliveryMark status={isReadByPeer ? "read" : "sent"} sentAt={sentAt} />
+          <DeliveryMark status={isReadByOtherUser ? "read" : "sent"} sentAt={sentAt} />
         ) : (
           <Text variant="footnote" color="textFaint">
             {formatTime(sentAt)}

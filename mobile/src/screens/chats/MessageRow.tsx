@@ -13,7 +13,7 @@ interface Props {
   message: Message;
   isGrouped: boolean;
   isInViewport: boolean;
-  isPeerReachable: boolean;
+  isOtherUserReachable: boolean;
   /** The offers of the chat's loaded rows. */
   offers: Offer[];
   latestInterviewRowIds: Set<string>;
@@ -22,7 +22,7 @@ interface Props {
 
 /** A stored row of the timeline. The return type makes a missing kind a compile error. */
 export function MessageRow({ chat, message, ...props }: Props): ReactElement {
-  const peer = chat.otherUser;
+  const { otherUser } = chat;
   switch (message.kind) {
     case "text":
       return (
@@ -30,27 +30,33 @@ export function MessageRow({ chat, message, ...props }: Props): ReactElement {
           message={message}
           isGrouped={props.isGrouped}
           isInViewport={props.isInViewport}
-          isReadByPeer={message.sequenceNumber <= chat.otherReadSequenceNumber}
-          peerLanguage={peer.chatLang}
+          isReadByOtherUser={message.sequenceNumber <= chat.otherReadSequenceNumber}
+          otherUserLanguage={otherUser.chatLang}
           voiceLanguages={props.voiceLanguages}
         />
       );
     case "job_post":
       return <JobPostCard message={message} />;
     case "call":
-      return <CallRow call={message.call} peer={peer} isPeerReachable={props.isPeerReachable} />;
+      return (
+        <CallRow
+          call={message.call}
+          otherUser={otherUser}
+          isOtherUserReachable={props.isOtherUserReachable}
+        />
+      );
     case "interview":
     case "interview_answer":
       return (
         <InterviewRow
           message={message}
           isLatestRow={props.latestInterviewRowIds.has(message.id)}
-          peer={peer}
+          otherUser={otherUser}
         />
       );
     case "offer":
     case "offer_answer":
     case "hire_ended":
-      return <OfferRow message={message} peer={peer} offers={props.offers} />;
+      return <OfferRow message={message} otherUser={otherUser} offers={props.offers} />;
   }
 }

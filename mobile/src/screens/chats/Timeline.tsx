@@ -29,13 +29,13 @@ interface Props {
   chat: ChatSummary;
   messages: Message[];
   outboxMessages: OutboxMessage[];
-  isPeerReachable: boolean;
+  isOtherUserReachable: boolean;
   /** `onRetry` is defined after a request for missing messages has failed. */
   onRetry?: () => void;
 }
 
 /** The list is inverted: index 0 is the newest row, so older pages and the keyboard move nothing. */
-export function Timeline({ chat, messages, outboxMessages, isPeerReachable, onRetry }: Props) {
+export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable, onRetry }: Props) {
   const { t } = useTranslation();
   const userId = useMe().id;
   const isFocused = useIsFocused();
@@ -89,7 +89,7 @@ export function Timeline({ chat, messages, outboxMessages, isPeerReachable, onRe
             message={row.message}
             isGrouped={row.isGrouped}
             isInViewport={isInViewport(row.message)}
-            isPeerReachable={isPeerReachable}
+            isOtherUserReachable={isOtherUserReachable}
             offers={offers}
             latestInterviewRowIds={latestInterviewRowIds}
             voiceLanguages={voiceLanguages}

@@ -58,7 +58,7 @@ export function InterviewBar({ chat }: { chat: ChatSummary }) {
       {isProposing && (
         <InterviewFormSheet
           chatId={chat.id}
-          peer={chat.otherUser}
+          otherUser={chat.otherUser}
           onClose={() => setIsProposing(false)}
         />
       )}
@@ -68,7 +68,11 @@ export function InterviewBar({ chat }: { chat: ChatSummary }) {
           title={t(`interviews.titles.${interview.mode}`)}
           onClose={() => setShownInterviewId(null)}
         >
-          <InterviewDetails interview={interview} peer={chat.otherUser} currentTime={currentTime} />
+          <InterviewDetails
+            interview={interview}
+            otherUser={chat.otherUser}
+            currentTime={currentTime}
+          />
         </Sheet>
       )}
     </View>

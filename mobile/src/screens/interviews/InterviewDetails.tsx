@@ -19,17 +19,17 @@ import { formatInterviewTime, formatZonedInterviewTime } from "./interviewLabels
 
 interface Props {
   interview: Interview;
-  peer: UserSummary;
+  otherUser: UserSummary;
   currentTime: string;
 }
 
 /** The times of an open interview, and what the user can do about it. */
 export function InterviewDetails(props: Props) {
-  const { interview, peer } = props;
-  const Proposal = interview.proposerId === peer.id ? ReceivedProposal : SentProposal;
+  const { interview, otherUser } = props;
+  const Proposal = interview.proposerId === otherUser.id ? ReceivedProposal : SentProposal;
   return (
     <Column gap="md">
-      {interview.mode === "video" && <CallSubscriptionNotice peer={peer} />}
+      {interview.mode === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
       {interview.scheduledAt ? (
         <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />
       ) : (
@@ -39,7 +39,7 @@ export function InterviewDetails(props: Props) {
   );
 }
 
-function ReceivedProposal({ interview, peer, currentTime }: Props) {
+function ReceivedProposal({ interview, otherUser, currentTime }: Props) {
   const { t } = useTranslation();
   const [sendAnswer, { error }] = useInterviewAnswer(interview);
   const [chosenTime, setChosenTime] = useState<string>();
@@ -49,7 +49,7 @@ function ReceivedProposal({ interview, peer, currentTime }: Props) {
   return (
     <Column gap="md">
       <Text variant="caption" color="textMuted">
-        {t("interviews.chooseTime", { name: getUserName(t, peer) })}
+        {t("interviews.chooseTime", { name: getUserName(t, otherUser) })}
       </Text>
       <Column role="radiogroup">
         <ListGroup>
@@ -70,13 +70,13 @@ function ReceivedProposal({ interview, peer, currentTime }: Props) {
           isDisabled={scheduledAt === undefined}
           onPress={() => scheduledAt && sendAnswer({ action: "accept", scheduledAt })}
         />
-        <CloseInterviewButton interview={interview} peer={peer} action="decline" />
+        <CloseInterviewButton interview={interview} otherUser={otherUser} action="decline" />
       </ButtonRow>
     </Column>
   );
 }
 
-function SentProposal({ interview, peer, currentTime }: Props) {
+function SentProposal({ interview, otherUser, currentTime }: Props) {
   const { t } = useTranslation();
   return (
     <Column gap="md">
@@ -87,16 +87,16 @@ function SentProposal({ interview, peer, currentTime }: Props) {
       </ListGroup>
       <Hint
         icon="hourglass-outline"
-        text={t("offers.card.waiting", { name: getUserName(t, peer) })}
+        text={t("offers.card.waiting", { name: getUserName(t, otherUser) })}
       />
-      <CloseInterviewButton interview={interview} peer={peer} action="cancel" />
+      <CloseInterviewButton interview={interview} otherUser={otherUser} action="cancel" />
     </Column>
   );
 }
 
 function ScheduledTime({
   interview,
-  peer,
+  otherUser,
   currentTime,
   scheduledAt,
 }: Props & { scheduledAt: string }) {
@@ -123,10 +123,10 @@ function ScheduledTime({
           <Button
             icon="videocam"
             label={t("interviews.callNow")}
-            onPress={() => startCall({ chatId: interview.chatId }, peer)}
+            onPress={() => startCall({ chatId: interview.chatId }, otherUser)}
           />
         )}
-        <CloseInterviewButton interview={interview} peer={peer} action="cancel" />
+        <CloseInterviewButton interview={interview} otherUser={otherUser} action="cancel" />
       </ButtonRow>
     </Column>
   );
@@ -134,7 +134,7 @@ function ScheduledTime({
 
 function CloseInterviewButton({
   interview,
-  peer,
+  otherUser,
   action,
 }: Omit<Props, "currentTime"> & { action: "decline" | "cancel" }) {
   const { t } = useTranslation();
@@ -151,7 +151,7 @@ function CloseInterviewButton({
         isVisible={isConfirming}
         isDestructive
         title={t(`interviews.${action}.title`)}
-        message={t("interviews.refusalMessage", { name: getUserName(t, peer) })}
+        message={t("interviews.refusalMessage", { name: getUserName(t, otherUser) })}
         confirmLabel={t(`interviews.${action}.confirm`)}
         dismissLabel={t("common.back")}
         onConfirm={() => sendAnswer({ action }).unwrap()}

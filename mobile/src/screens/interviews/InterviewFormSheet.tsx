@@ -27,11 +27,11 @@ import { useCreateRecord } from "../common/useCreateRecord";
 
 interface Props {
   chatId: string;
-  peer: UserSummary;
+  otherUser: UserSummary;
   onClose: () => void;
 }
 
-export function InterviewFormSheet({ chatId, peer, onClose }: Props) {
+export function InterviewFormSheet({ chatId, otherUser, onClose }: Props) {
   const { t } = useTranslation();
   const [proposeInterview] = useProposeInterviewMutation();
   const [answerInterview] = useAnswerInterviewMutation();
@@ -65,7 +65,7 @@ export function InterviewFormSheet({ chatId, peer, onClose }: Props) {
   return (
     <FormSheet
       title={t("interviews.propose")}
-      subtitle={t("interviews.form.subtitle", { name: getUserName(t, peer) })}
+      subtitle={t("interviews.form.subtitle", { name: getUserName(t, otherUser) })}
       submitLabel={t(isCorrecting ? "common.replaceFirstTry" : "interviews.form.send")}
       hasChanges={formState.isDirty}
       error={error}
@@ -77,7 +77,7 @@ export function InterviewFormSheet({ chatId, peer, onClose }: Props) {
         value={mode.value}
         onChange={mode.onChange}
       />
-      {mode.value === "video" && <CallSubscriptionNotice peer={peer} />}
+      {mode.value === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
       {slots.map(({ id }, index) => (
         <SlotFields
           key={id}

@@ -20,11 +20,11 @@ interface Props {
   message: Schemas["InterviewMessage"];
   /** Whether `message` is the last row of its interview. */
   isLatestRow: boolean;
-  peer: UserSummary;
+  otherUser: UserSummary;
 }
 
 /** A timeline row of an interview: a card while it is open, and otherwise one line. */
-export function InterviewRow({ message, isLatestRow, peer }: Props) {
+export function InterviewRow({ message, isLatestRow, otherUser }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const currentTime = useCurrentMinute();
@@ -45,7 +45,7 @@ export function InterviewRow({ message, isLatestRow, peer }: Props) {
             <Badge tone="success" icon="checkmark" label={t("interviews.confirmed")} />
           )}
         </Row>
-        <InterviewDetails interview={interview} peer={peer} currentTime={currentTime} />
+        <InterviewDetails interview={interview} otherUser={otherUser} currentTime={currentTime} />
       </Card>
     );
   }

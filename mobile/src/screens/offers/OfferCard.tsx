@@ -31,11 +31,11 @@ type OfferAction = "accept" | "counter" | "decline" | "withdraw";
 
 interface Props {
   offer: Offer;
-  peer: UserSummary;
+  otherUser: UserSummary;
 }
 
 /** An open offer with its answers, or a closed one as a single line that opens its terms. */
-export function OfferCard({ offer, peer }: Props) {
+export function OfferCard({ offer, otherUser }: Props) {
   const { t } = useTranslation();
   const [action, setAction] = useState<OfferAction | "read" | null>(null);
   const [refuseOffer] = useRefuseOfferMutation();
@@ -45,11 +45,11 @@ export function OfferCard({ offer, peer }: Props) {
   return (
     <>
       {offer.status === "sent" ? (
-        <OpenOfferCard offer={offer} peer={peer} onAction={setAction} />
+        <OpenOfferCard offer={offer} otherUser={otherUser} onAction={setAction} />
       ) : (
         <EventRow
           icon="document-text-outline"
-          label={`${getOfferTitle(t, offer, peer)} · ${formatBaht(offer.salaryThb)}`}
+          label={`${getOfferTitle(t, offer, otherUser)} · ${formatBaht(offer.salaryThb)}`}
           status={t(`offers.status.${offer.status}`)}
           onPress={() => setAction("read")}
         />
@@ -57,7 +57,7 @@ export function OfferCard({ offer, peer }: Props) {
       {action === "read" && offer.status !== "sent" && (
         <Sheet
           isVisible
-          title={getOfferTitle(t, offer, peer)}
+          title={getOfferTitle(t, offer, otherUser)}
           subtitle={`${t("offers.card.version", { version: offer.version })} · ${t(`offers.status.${offer.status}`)}`}
           onClose={closeSheet}
         >
@@ -67,14 +67,19 @@ export function OfferCard({ offer, peer }: Props) {
       )}
       {action === "accept" && <OfferReviewSheet offer={offer} onClose={closeSheet} />}
       {action === "counter" && (
-        <OfferFormSheet chatId={offer.chatId} peer={peer} lastOffer={offer} onClose={closeSheet} />
+        <OfferFormSheet
+          chatId={offer.chatId}
+          otherUser={otherUser}
+          lastOffer={offer}
+          onClose={closeSheet}
+        />
       )}
       {(action === "decline" || action === "withdraw") && (
         <ConfirmActionSheet
           isVisible
           isDestructive
           title={t(`offers.${action}.title`)}
-          message={t(`offers.${action}.message`, { name: getUserName(t, peer) })}
+          message={t(`offers.${action}.message`, { name: getUserName(t, otherUser) })}
           confirmLabel={t(`offers.${action}.confirm`)}
           onConfirm={() => refuseOffer({ offerId: offer.id, action }).unwrap()}
           onClose={closeSheet}
@@ -86,7 +91,7 @@ export function OfferCard({ offer, peer }: Props) {
 
 function OpenOfferCard({
   offer,
-  peer,
+  otherUser,
   onAction,
 }: Props & { onAction: (action: OfferAction) => void }) {
   const { t } = useTranslation();
@@ -107,7 +112,7 @@ function OpenOfferCard({
       <Row>
         <IconTile icon="document-text" size={32} />
         <Text role="heading" variant="bodyStrong" style={styles.flexible}>
-          {getOfferTitle(t, offer, peer)}
+          {getOfferTitle(t, offer, otherUser)}
         </Text>
         <Badge label={t("offers.card.version", { version: offer.version })} />
       </Row>
@@ -116,7 +121,7 @@ function OpenOfferCard({
       <NotesChangeNotice offer={offer} />
       <PastStartNotice offer={offer} />
       <LabourWarnings terms={offer} />
-      {offer.fromId === peer.id ? (
+      {offer.fromId === otherUser.id ? (
         <ButtonRow>
           {renderButton("accept")}
           {renderButton("counter")}
@@ -126,7 +131,7 @@ function OpenOfferCard({
         <Row>
           <Icon name="hourglass-outline" size={18} color="textMuted" />
           <Text variant="caption" color="textMuted" style={styles.flexible}>
-            {t("offers.card.waiting", { name: getUserName(t, peer) })}
+            {t("offers.card.waiting", { name: getUserName(t, otherUser) })}
           </Text>
           {renderButton("withdraw")}
         </Row>

@@ -28,13 +28,13 @@ import { SalaryField } from "./SalaryField";
 
 interface Props {
   chatId: string;
-  peer: UserSummary;
+  otherUser: UserSummary;
   /** Fills in the form. The new offer counters it if it is open. */
   lastOffer: Offer | undefined;
   onClose: () => void;
 }
 
-export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
+export function OfferFormSheet({ chatId, otherUser, lastOffer, onClose }: Props) {
   const { t } = useTranslation();
   // The id is fixed at mount, so that the server rejects a counter to an offer that changed
   // meanwhile.
@@ -65,7 +65,7 @@ export function OfferFormSheet({ chatId, peer, lastOffer, onClose }: Props) {
       title={
         counteredOfferId
           ? t("offers.card.ownCounter")
-          : t("offers.sheet.title", { name: getUserName(t, peer) })
+          : t("offers.sheet.title", { name: getUserName(t, otherUser) })
       }
       submitLabel={t(isCorrecting ? "common.replaceFirstTry" : sendLabelKey)}
       hasChanges={formState.isDirty}

@@ -12,17 +12,21 @@ import { useChatOffers } from "./useChatOffers";
 
 interface Props {
   message: Schemas["OfferMessage"];
-  peer: UserSummary;
+  otherUser: UserSummary;
   /** The offers of the chat's loaded rows. */
   offers: Offer[];
 }
 
-export function OfferRow({ message: { kind, offer, sentAt }, peer, offers }: Props): ReactElement {
+export function OfferRow({
+  message: { kind, offer, sentAt },
+  otherUser,
+  offers,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const time = formatTime(sentAt);
   switch (kind) {
     case "offer":
-      return <OfferVersions offer={offer} peer={peer} offers={offers} />;
+      return <OfferVersions offer={offer} otherUser={otherUser} offers={offers} />;
     case "hire_ended":
       return <EventRow icon="flag-outline" label={t("hires.end.event")} status={time} />;
     case "offer_answer": {
@@ -36,7 +40,7 @@ export function OfferRow({ message: { kind, offer, sentAt }, peer, offers }: Pro
 }
 
 /** The row's offer, followed by any later version whose own row has not arrived yet. */
-function OfferVersions({ offer, peer, offers }: Omit<Props, "message"> & { offer: Offer }) {
+function OfferVersions({ offer, otherUser, offers }: Omit<Props, "message"> & { offer: Offer }) {
   const currentOffers = useChatOffers(offer.chatId, [offer, ...offers]);
   const isLastLoaded = offers.every(({ version }) => version <= offer.version);
   const shownOffers = currentOffers.filter(
@@ -45,7 +49,7 @@ function OfferVersions({ offer, peer, offers }: Omit<Props, "message"> & { offer
   return (
     <Column gap="sm">
       {shownOffers.map((shownOffer) => (
-        <OfferCard key={shownOffer.id} offer={shownOffer} peer={peer} />
+        <OfferCard key={shownOffer.id} offer={shownOffer} otherUser={otherUser} />
       ))}
     </Column>
   );

@@ -12,29 +12,31 @@ import { TermsTable } from "./TermsTable";
 
 interface Props {
   chatId: string;
-  peer: UserSummary;
+  otherUser: UserSummary;
   onClose: () => void;
 }
 
 /** The form of a new offer or a counter-offer, or the user's own offer while it is open. */
-export function OfferSheet({ chatId, peer, onClose }: Props) {
+export function OfferSheet({ chatId, otherUser, onClose }: Props) {
   const { t } = useTranslation();
   const messages = useAppSelector((state) => state.chat.histories[chatId]);
   // `lastOffer` is fixed at mount, so that an event never replaces a form that the user is filling
   // in.
   const [lastOffer] = useState(() => collectOffers(messages ?? []).at(-1));
 
-  if (lastOffer?.status === "sent" && lastOffer.fromId !== peer.id) {
+  if (lastOffer?.status === "sent" && lastOffer.fromId !== otherUser.id) {
     return (
       <Sheet
         isVisible
-        title={getOfferTitle(t, lastOffer, peer)}
-        subtitle={t("offers.card.waiting", { name: getUserName(t, peer) })}
+        title={getOfferTitle(t, lastOffer, otherUser)}
+        subtitle={t("offers.card.waiting", { name: getUserName(t, otherUser) })}
         onClose={onClose}
       >
         <TermsTable offer={lastOffer} />
       </Sheet>
     );
   }
-  return <OfferFormSheet chatId={chatId} peer={peer} lastOffer={lastOffer} onClose={onClose} />;
+  return (
+    <OfferFormSheet chatId={chatId} otherUser={otherUser} lastOffer={lastOffer} onClose={onClose} />
+  );
 }

@@ -19,12 +19,12 @@ export function joinTerms(labels: string[]): string {
   return labels.map((label) => label.replaceAll(" ", "\u00a0")).join("\u00a0· ");
 }
 
-export function getOfferTitle(t: TFunction, offer: Offer, peer: UserSummary): string {
+export function getOfferTitle(t: TFunction, offer: Offer, otherUser: UserSummary): string {
   const isCounter = isCounterOffer(offer);
-  if (offer.fromId !== peer.id) {
+  if (offer.fromId !== otherUser.id) {
     return t(isCounter ? "offers.card.ownCounter" : "offers.card.ownOffer");
   }
-  const name = getUserName(t, peer);
+  const name = getUserName(t, otherUser);
   return t(isCounter ? "offers.card.otherCounter" : "offers.card.otherOffer", { name });
 }
 

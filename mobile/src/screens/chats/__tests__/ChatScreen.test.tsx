@@ -167,8 +167,8 @@ describe("header", () => {
 
     await openChat(createChatAdapters());
 
-    const peerButton = within(screen.getByRole("button", { name: /Chat options/ }));
-    expect(peerButton.queryAllByText("M", { includeHiddenElements: true })).toHaveLength(
+    const otherUserButton = within(screen.getByRole("button", { name: /Chat options/ }));
+    expect(otherUserButton.queryAllByText("M", { includeHiddenElements: true })).toHaveLength(
       expectedCount,
     );
   });
