@@ -40,9 +40,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         backgroundColor: "#83384A",
       },
       permissions: [
+        "BLUETOOTH_CONNECT",
         "POST_NOTIFICATIONS",
         "FOREGROUND_SERVICE",
         "FOREGROUND_SERVICE_MICROPHONE",
+        "SCHEDULE_EXACT_ALARM",
         "VIBRATE",
       ],
       // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera needs it before Android 10.
@@ -70,6 +72,9 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           ios: { enableSceneSupport: true },
         },
       ],
+      // InCallManager finds the ringback tone by this file name: 425 Hz for 1 s, then 4 s of silence.
+      ["expo-asset", { assets: [`${assetDirectory}/sounds/incallmanager_ringback.mp3`] }],
+      "expo-background-task",
       ["expo-camera", { barcodeScannerEnabled: false }],
       "expo-image-picker",
       ["expo-localization", { supportedLocales: LANGUAGES }],

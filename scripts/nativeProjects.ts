@@ -20,6 +20,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "ACCESS_COARSE_LOCATION",
   "ACCESS_NETWORK_STATE",
   "BLUETOOTH",
+  "BLUETOOTH_CONNECT",
   "CAMERA",
   "FOREGROUND_SERVICE",
   "FOREGROUND_SERVICE_MICROPHONE",
@@ -27,6 +28,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "MODIFY_AUDIO_SETTINGS",
   "POST_NOTIFICATIONS",
   "RECORD_AUDIO",
+  "SCHEDULE_EXACT_ALARM",
   "VIBRATE",
   "WAKE_LOCK",
   "WRITE_EXTERNAL_STORAGE",
@@ -67,11 +69,19 @@ function checkInfoPlist() {
     "EXExpoAppSceneDelegate",
   );
   assert.match(readProjectFile("ios/Waijai/AppDelegate.swift"), /ExpoReactNativeFactoryProvider/);
-  assert.deepEqual(infoPlist.UIBackgroundModes, ["audio"]);
+  assert.deepEqual(infoPlist.UIBackgroundModes.sort(), ["audio", "fetch", "processing"]);
+  assert.deepEqual(infoPlist.BGTaskSchedulerPermittedIdentifiers, [
+    "com.expo.modules.backgroundtask.processing",
+  ]);
   const usageKeys = Object.keys(infoPlist).filter(
     (key) => key.endsWith("UsageDescription") && key !== DEVELOPMENT_USAGE_KEY,
   );
   assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
+}
+
+function checkRingbackTone() {
+  const project = readProjectFile("ios/Waijai.xcodeproj/project.pbxproj");
+  assert.match(project, /incallmanager_ringback\.mp3 in Resources/);
 }
 
 function checkUsageTranslations() {
@@ -116,6 +126,7 @@ export async function checkNativeProjects() {
   try {
     generateProjects();
     checkInfoPlist();
+    checkRingbackTone();
     checkUsageTranslations();
     await checkAndroidManifest();
     checkReleaseSigning();

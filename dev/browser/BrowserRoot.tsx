@@ -25,11 +25,14 @@ const adapters = {
   ...createPlatformAdapters(`http://127.0.0.1:${apiPort}`),
   ...accountAdapters,
   ...documentAdapters,
+  // A closed page runs nothing.
+  backgroundTask: { register: async () => undefined, unregister: async () => undefined },
   // The preview rings silently, and the browser chooses the speaker.
-  callAudio: { setMode: () => undefined },
+  callAudio: { setMode: () => undefined, requestHeadsetAccess: async () => undefined },
   localNotifications: browserNotifications,
   mediaCapture: browserMediaCapture,
   mediaFiles: browserMediaFiles,
+  openAppStore: async () => alert("A phone opens the app's page in its store."),
   pushGateway: createLocalPushGateway(browserNotifications, async () => null),
   // expo-speech uses the browser's own voices.
   speech,

@@ -40,6 +40,9 @@ export const browserNotifications: LocalNotifications = {
       return isSchedulable ? [window.setTimeout(() => display(reminder), delayMs)] : [];
     });
   },
+  // A page's timers need no permission. `?inexactAlarms` shows what Android 14 starts with.
+  hasExactAlarms: async () => !new URLSearchParams(location.search).has("inexactAlarms"),
+  openExactAlarmSettings: async () => alert("A phone opens its Alarms & reminders setting."),
   // A background tab keeps its microphone without help.
   startOngoingCall: async () => undefined,
   stopOngoingCall: async () => undefined,

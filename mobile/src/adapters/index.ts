@@ -1,6 +1,7 @@
 import { createContext, useContext } from "react";
 
 import type { AccountAdapters } from "./account";
+import type { BackgroundTask } from "./backgroundTask";
 import type { Billing } from "./billing";
 import type { CallAudio } from "./callAudio";
 import type { DocumentAdapters } from "./documents";
@@ -12,11 +13,14 @@ import type { SpeechSynthesizer } from "./speech";
 import type { WebRtc } from "./webRtc";
 
 export interface Adapters extends PlatformAdapters, AccountAdapters, DocumentAdapters {
+  backgroundTask: BackgroundTask;
   billing: Billing;
   callAudio: CallAudio;
   localNotifications: LocalNotifications;
   mediaCapture: MediaCapture;
   mediaFiles: MediaFiles;
+  /** Opens the app's page in the phone's store. */
+  openAppStore: () => Promise<void>;
   pushGateway: PushGateway;
   speech: SpeechSynthesizer;
   webRtc: WebRtc;

@@ -18,6 +18,7 @@ export interface NotificationContent {
 
 export interface LocalNotification extends NotificationContent {
   channel: NotificationChannel;
+  /** Adds Answer and Decline. On Android the sound also repeats until the ring timeout. */
   hasCallActions?: boolean;
 }
 
@@ -47,6 +48,9 @@ export interface LocalNotifications {
   dismiss(id: string): Promise<void>;
   /** Cancels all scheduled reminders and schedules the future ones of `reminders`. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Resolves false where the system may delay a reminder until the user allows exact alarms. */
+  hasExactAlarms(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   /** Keeps the microphone open while the app is in the background. */
   startOngoingCall(notification: NotificationContent): Promise<void>;
   stopOngoingCall(): Promise<void>;

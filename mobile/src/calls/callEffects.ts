@@ -5,6 +5,7 @@ import type { CallAudioMode } from "../adapters/callAudio";
 import type { NotificationContent } from "../adapters/localNotifications";
 import type { SessionController } from "../auth/sessionContext";
 import { i18n } from "../i18n";
+import type { RootState } from "../store";
 import { type CallPhase, selectCall } from "../store/callSlice";
 import { observeState } from "../store/observeState";
 
@@ -21,22 +22,39 @@ const AUDIO_MODES: Record<CallPhase, CallAudioMode> = {
   ended: "off",
 };
 
+function selectPhase(state: RootState): CallPhase {
+  return selectCall(state)?.phase ?? "ended";
+}
+
 /** Start it after `startCalls`, so that it also stops after it and sees the final hang-up. */
 export const startCallEffects: SessionController = ({ store, adapters }) => {
   const { callAudio, localNotifications } = adapters;
+  let isNotificationRinging = false;
 
   function buildContent(id: string, body: string): NotificationContent {
     const title = selectCall(store.getState())?.peer.displayName ?? i18n.t("common.unnamedUser");
     return { id, title, body, target: { screen: "Call" } };
   }
 
-  function applyPhase(phase: CallPhase, previousPhase: CallPhase) {
-    callAudio.setMode(AUDIO_MODES[phase]);
-    if (previousPhase === "incoming") void localNotifications.dismiss(INCOMING_NOTIFICATION_ID);
-    if (phase === "incoming" && AppState.currentState === "background") {
+  /** Android 15 refuses audio focus to a background app, so there the notification rings. */
+  function updateSound() {
+    const phase = selectPhase(store.getState());
+    const wasNotificationRinging = isNotificationRinging;
+    isNotificationRinging = phase === "incoming" && AppState.currentState === "background";
+    callAudio.setMode(isNotificationRinging ? "off" : AUDIO_MODES[phase]);
+    if (isNotificationRinging === wasNotificationRinging) return;
+    if (isNotificationRinging) {
       const content = buildContent(INCOMING_NOTIFICATION_ID, i18n.t("calls.phases.incoming"));
       void localNotifications.display({ ...content, channel: "calls", hasCallActions: true });
+    } else {
+      void localNotifications.dismiss(INCOMING_NOTIFICATION_ID);
     }
+  }
+
+  function applyPhase(phase: CallPhase, previousPhase: CallPhase) {
+    updateSound();
+    // Android shows one prompt at a time, and those for the microphone and camera are over by now.
+    if (phase === "active" && previousPhase === "connecting") void callAudio.requestHeadsetAccess();
   }
 
   function applyMicrophoneUse(isMicrophoneOpen: boolean) {
@@ -45,8 +63,10 @@ export const startCallEffects: SessionController = ({ store, adapters }) => {
     else void localNotifications.stopOngoingCall();
   }
 
+  const appStateSubscription = AppState.addEventListener("change", updateSound);
   return [
-    observeState(store, (state) => selectCall(state)?.phase ?? "ended", applyPhase),
+    () => appStateSubscription.remove(),
+    observeState(store, selectPhase, applyPhase),
     // Android rejects a microphone service until the microphone permission is granted.
     observeState(
       store,

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -10,6 +10,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { contentColumn, radii, spacing } from "../theme/spacing";
 import { useTheme } from "../theme/useTheme";
 import { IconButton } from "./IconButton";
+import { SheetBody } from "./SheetBody";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 
@@ -88,12 +89,7 @@ export function SheetPanel({
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.inset, styles.content]}
-        >
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer ? (
           <Column gap="sm" style={styles.inset}>
             {footer}
@@ -122,5 +118,4 @@ const styles = StyleSheet.create({
     marginVertical: spacing.md,
     borderRadius: radii.pill,
   },
-  content: { gap: spacing.lg, paddingBottom: spacing.xs },
 });

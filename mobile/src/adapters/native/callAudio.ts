@@ -1,39 +1,49 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { Vibration } from "react-native";
+import { PermissionsAndroid, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 
 import type { CallAudio, CallAudioMode } from "../callAudio";
 
 const KEEP_AWAKE_TAG = "call";
 const SYSTEM_SOUND = "_DEFAULT_";
-const RINGBACK_TONE = "_DTMF_";
-const VIBRATION_PATTERN_MS = [0, 800, 1200];
-// InCallManager plays a vibration pattern only once, and skips it for a value that is no array.
-const NO_VIBRATION = 0;
+// InCallManager plays the pattern once, unless the phone is silent. It outlasts the ring timeout.
+const VIBRATION_PATTERN_MS = [0, ...Array.from({ length: 20 }, () => [800, 1200]).flat()];
 const LOOP_UNTIL_STOPPED = -1;
+const BLUETOOTH_PERMISSION = "android.permission.BLUETOOTH_CONNECT";
+const BLUETOOTH_PERMISSION_API_LEVEL = 31;
+
+/** iOS has no tone generator and would play a ringtone, so it gets `assets/sounds`' file. */
+function getRingbackTone(): string {
+  return Platform.OS === "ios" ? "_BUNDLE_" : "_DTMF_";
+}
 
 function leaveMode(mode: CallAudioMode): void {
   if (mode === "ringback") InCallManager.stopRingback();
-  if (mode === "ringtone") {
-    InCallManager.stopRingtone();
-    Vibration.cancel();
-  }
+  if (mode === "ringtone") InCallManager.stopRingtone();
 }
 
 function enterMode(mode: CallAudioMode): void {
   switch (mode) {
     case "ringtone":
-      InCallManager.startRingtone(SYSTEM_SOUND, NO_VIBRATION, "default", LOOP_UNTIL_STOPPED);
-      Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-      return;
+      return InCallManager.startRingtone(
+        SYSTEM_SOUND,
+        VIBRATION_PATTERN_MS,
+        "default",
+        LOOP_UNTIL_STOPPED,
+      );
     // `media: "video"` selects the speaker unless a headset is connected.
     case "ringback":
-      return InCallManager.start({ media: "video", ringback: RINGBACK_TONE });
+      return InCallManager.start({ media: "video", ringback: getRingbackTone() });
     case "conversation":
       return InCallManager.start({ media: "video" });
     case "off":
       return InCallManager.stop();
   }
+}
+
+async function isBluetoothPermissionMissing(): Promise<boolean> {
+  if (Platform.OS !== "android" || Platform.Version < BLUETOOTH_PERMISSION_API_LEVEL) return false;
+  return !(await PermissionsAndroid.check(BLUETOOTH_PERMISSION));
 }
 
 export function createNativeCallAudio(): CallAudio {
@@ -47,6 +57,15 @@ export function createNativeCallAudio(): CallAudio {
       const updateKeepAwake = mode === "off" ? deactivateKeepAwake : activateKeepAwakeAsync;
       // Android rejects while the app has no activity, when there is no screen to keep awake.
       updateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+    },
+    async requestHeadsetAccess() {
+      if (!(await isBluetoothPermissionMissing())) return;
+      // The request rejects while the app has no activity.
+      const result = await PermissionsAndroid.request(BLUETOOTH_PERMISSION).catch(() => null);
+      if (result !== "granted" || currentMode !== "conversation") return;
+      // InCallManager checks the permission only when it starts.
+      InCallManager.stop();
+      enterMode(currentMode);
     },
   };
 }

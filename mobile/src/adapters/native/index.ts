@@ -4,6 +4,8 @@ import { Linking } from "react-native";
 import type { Adapters } from "..";
 import { createLocalPushGateway } from "../pushGateway";
 import { accountAdapters } from "./account";
+import { openAppStore } from "./appStore";
+import { backgroundTask } from "./backgroundTask";
 import { unavailableBilling } from "./billing";
 import { createNativeCallAudio } from "./callAudio";
 import { DateTimePicker } from "./DateTimePicker";
@@ -27,6 +29,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     ...createServerAdapters(apiUrl),
     ...accountAdapters,
     ...documentAdapters,
+    backgroundTask,
     billing: unavailableBilling,
     callAudio: createNativeCallAudio(),
     clearMediaCache,
@@ -36,6 +39,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     mediaCapture: nativeMediaCapture,
     mediaFiles: nativeMediaFiles,
     network: createNetworkMonitor(apiUrl),
+    openAppStore,
     openSystemSettings: () => Linking.openSettings(),
     pushGateway: createLocalPushGateway(localNotifications, getDevicePushToken),
     speech,

@@ -3,6 +3,7 @@ import notifee, {
   AndroidCategory,
   AndroidForegroundServiceType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidVisibility,
   AuthorizationStatus,
   type Event,
@@ -25,6 +26,8 @@ import type {
 // Below the 64 scheduled notifications that iOS keeps.
 const MAX_REMINDER_COUNT = 50;
 const CALL_CATEGORY_ID = "incoming-call";
+// The server's ring timeout. It ends the sound even if the app is frozen while it rings.
+const RING_TIMEOUT_MS = 30_000;
 const OPEN_APP = { launchActivity: "default" };
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
@@ -36,6 +39,12 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 
 async function hasPermission(): Promise<boolean> {
   return isAuthorized(await notifee.getNotificationSettings());
+}
+
+async function hasExactAlarms(): Promise<boolean> {
+  if (Platform.OS !== "android") return true;
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
 /** Notifee parses the title and body as HTML on Android, and users write both. */
@@ -73,6 +82,8 @@ function addCallActions(notification: Notification, labels: NotificationLabels):
     android: {
       ...notification.android,
       category: AndroidCategory.CALL,
+      loopSound: true,
+      timeoutAfter: RING_TIMEOUT_MS,
       actions: [
         { title: labels.actions.decline, pressAction: { id: "decline" } },
         { title: labels.actions.answer, pressAction: { id: "answer", ...OPEN_APP } },
@@ -104,6 +115,10 @@ async function createChannelsAndCategories({ channels, actions }: NotificationLa
 }
 
 async function scheduleReminders(reminders: Reminder[]): Promise<void> {
+  // WorkManager, the default, is deferred by Doze. An inexact alarm can come an hour late.
+  const alarmType = (await hasExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   await notifee.cancelTriggerNotifications();
   const upcomingReminders = reminders
     .filter((reminder) => reminder.timestampMs > Date.now())
@@ -115,8 +130,7 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
     await notifee.createTriggerNotification(buildNotifeeNotification(reminder), {
       type: TriggerType.TIMESTAMP,
       timestamp: reminder.timestampMs,
-      // WorkManager, the default, is deferred by Doze. This alarm type needs no permission.
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      alarmManager: { type: alarmType },
     });
   }
 }
@@ -188,6 +202,8 @@ export function createNativeLocalNotifications(): LocalNotifications {
       }),
     dismiss: (id) => enqueue(() => notifee.cancelDisplayedNotification(id)),
     replaceReminders: (reminders) => enqueue(() => scheduleReminders(reminders)),
+    hasExactAlarms,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     startOngoingCall: (content) =>
       enqueue(async () => {
         // iOS keeps the microphone open through the audio background mode.

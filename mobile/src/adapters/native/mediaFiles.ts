@@ -1,6 +1,7 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Platform } from "react-native";
 import { Video } from "react-native-compressor";
 
 import type { MediaFiles, TransferOptions } from "../media";
@@ -19,11 +20,20 @@ async function runWithScreenAwake<Result>(tag: string, operation: Promise<Result
   }
 }
 
-function compressVideo(uri: string, { signal, onProgress }: TransferOptions): Promise<string> {
+async function compressVideo(
+  uri: string,
+  { signal, onProgress }: TransferOptions,
+): Promise<string> {
   const getCancellationId = (cancellationId: string) => {
     signal.addEventListener("abort", () => Video.cancelCompression(cancellationId));
   };
-  return Video.compress(uri, { maxSize: VIDEO_LONG_EDGE_PIXELS, getCancellationId }, onProgress);
+  const options = { maxSize: VIDEO_LONG_EDGE_PIXELS, getCancellationId };
+  const outputUri = await Video.compress(uri, options, onProgress);
+  if (Platform.OS !== "ios" || outputUri === uri) return outputUri;
+  // On iOS the output is in the temporary directory, and a sign-out clears only the cache.
+  const outputFile = new File(outputUri);
+  await outputFile.move(Paths.cache);
+  return outputFile.uri;
 }
 
 async function convertPhoto(uri: string): Promise<string> {
@@ -46,6 +56,8 @@ export const nativeMediaFiles: MediaFiles = {
   uploadFile(file, { url, headers, signal, onProgress }) {
     const upload = new File(file.uri).upload(url, {
       httpMethod: "PUT",
+      // The default, a background session on iOS, waits for a network instead of failing.
+      sessionType: "foreground",
       headers,
       signal,
       onProgress: ({ bytesSent }) => onProgress(bytesSent / file.byteCount),

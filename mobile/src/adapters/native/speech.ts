@@ -1,4 +1,6 @@
+import { setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
+import { Platform } from "react-native";
 
 import type { SpeechSynthesizer } from "../speech";
 
@@ -10,6 +12,13 @@ function getVoiceLanguage(voice: Speech.Voice): string {
   return LANGUAGE_ALIASES[code] ?? code;
 }
 
+/** Speech uses the app's audio session, whose default category obeys the silent switch on iOS. */
+async function overrideSilentSwitch(): Promise<void> {
+  if (Platform.OS !== "ios") return;
+  // iOS refuses the change during a phone call.
+  await setAudioModeAsync({ playsInSilentMode: true }).catch(() => undefined);
+}
+
 export const speech: SpeechSynthesizer = {
   async listLanguages() {
     // It rejects on a phone without a speech engine.
@@ -17,7 +26,7 @@ export const speech: SpeechSynthesizer = {
     return [...new Set(voices.map(getVoiceLanguage))];
   },
   async speak(text, language) {
-    await Speech.stop();
+    await Promise.all([Speech.stop(), overrideSilentSwitch()]);
     return new Promise((resolve) => {
       const settle = () => resolve();
       Speech.speak(text, { language, onDone: settle, onStopped: settle, onError: settle });

@@ -185,6 +185,24 @@ describe("an incoming call", () => {
     ]);
   });
 
+  test("leaves the ringing to its notification in the background", async () => {
+    await phone.setAppState("background");
+
+    await phone.receiveInvite();
+
+    expect(phone.callAudio.mode).toBe("off");
+  });
+
+  test("changes from its notification to the ringtone when the app opens", async () => {
+    await phone.setAppState("background");
+    await phone.receiveInvite();
+
+    await phone.setAppState("active");
+
+    expect(phone.callAudio.mode).toBe("ringtone");
+    expect(phone.localNotifications.displayed.size).toBe(0);
+  });
+
   test("removes its notification when the ringing stops", async () => {
     await phone.setAppState("background");
     await phone.receiveInvite();

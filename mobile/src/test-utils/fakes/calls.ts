@@ -107,6 +107,7 @@ export function createFakeCallAdapters() {
     setMode(mode: CallAudioMode) {
       callAudio.mode = mode;
     },
+    requestHeadsetAccess: jest.fn(async () => undefined),
   };
   return { webRtc: createFakeWebRtc(), callAudio };
 }

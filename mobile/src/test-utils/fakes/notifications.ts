@@ -25,6 +25,8 @@ function createFakeLocalNotifications() {
     async replaceReminders(reminders: Reminder[]) {
       fake.reminders = reminders;
     },
+    hasExactAlarms: jest.fn(async () => true),
+    openExactAlarmSettings: jest.fn(async () => undefined),
     async startOngoingCall() {
       fake.isOngoingCallShown = true;
     },
@@ -47,5 +49,13 @@ export function createFakeNotificationAdapters() {
   const localNotifications = createFakeLocalNotifications();
   const getDeviceToken = jest.fn(async (): Promise<string | null> => null);
   const pushGateway = createLocalPushGateway(localNotifications, getDeviceToken);
-  return { localNotifications, pushGateway: { ...pushGateway, getDeviceToken } };
+  return {
+    localNotifications,
+    pushGateway: { ...pushGateway, getDeviceToken },
+    backgroundTask: {
+      register: jest.fn(async () => undefined),
+      unregister: jest.fn(async () => undefined),
+    },
+    openAppStore: jest.fn(async () => undefined),
+  };
 }

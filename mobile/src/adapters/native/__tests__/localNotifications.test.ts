@@ -1,4 +1,9 @@
-import notifeeModule, { AuthorizationStatus, EventType } from "@notifee/react-native";
+import notifeeModule, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+} from "@notifee/react-native";
 import { Platform } from "react-native";
 
 import type { LocalNotification } from "../../localNotifications";
@@ -21,6 +26,7 @@ jest.mock("@notifee/react-native", () => ({
       "getNotificationSettings",
       "onBackgroundEvent",
       "onForegroundEvent",
+      "openAlarmPermissionSettings",
       "registerForegroundService",
       "requestPermission",
       "setNotificationCategories",
@@ -44,8 +50,11 @@ const LABELS = {
   actions: { answer: "Answer", decline: "Decline" },
 };
 
-function setAuthorization(authorizationStatus: AuthorizationStatus) {
-  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
+function setAuthorization(
+  authorizationStatus: AuthorizationStatus,
+  alarm = AndroidNotificationSetting.ENABLED,
+) {
+  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } });
 }
 
 function buildReminderAfter(offsetMinutes: number) {
@@ -207,4 +216,41 @@ test("stopOngoingCall finishes the service's task", async () => {
   await adapter.stopOngoingCall();
 
   await expect(serviceTask).resolves.toBeUndefined();
+});
+
+test("an incoming call repeats its sound for 30 seconds", async () => {
+  const adapter = createNativeLocalNotifications();
+  await adapter.configure(LABELS);
+
+  await adapter.display({ ...MESSAGE, hasCallActions: true });
+
+  expect(notifee.displayNotification.mock.calls[0][0].android).toMatchObject({
+    loopSound: true,
+    timeoutAfter: 30_000,
+  });
+});
+
+test.each([
+  ["ENABLED", "SET_EXACT_AND_ALLOW_WHILE_IDLE"],
+  ["DISABLED", "SET_AND_ALLOW_WHILE_IDLE"],
+] as const)("with exact alarms %s a reminder uses %s", async (setting, alarmType) => {
+  setAuthorization(AuthorizationStatus.AUTHORIZED, AndroidNotificationSetting[setting]);
+
+  await createNativeLocalNotifications().replaceReminders([buildReminderAfter(5)]);
+
+  const [, trigger] = notifee.createTriggerNotification.mock.calls[0];
+  expect(trigger.alarmManager).toEqual({ type: AlarmType[alarmType] });
+});
+
+test("iOS always has exact alarms", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+  setAuthorization(AuthorizationStatus.AUTHORIZED, AndroidNotificationSetting.DISABLED);
+
+  expect(await createNativeLocalNotifications().hasExactAlarms()).toBe(true);
+});
+
+test("openExactAlarmSettings opens the system's setting", async () => {
+  await createNativeLocalNotifications().openExactAlarmSettings();
+
+  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalled();
 });

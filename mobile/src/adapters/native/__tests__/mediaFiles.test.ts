@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Platform } from "react-native";
 import { Video } from "react-native-compressor";
 
 import { nativeMediaFiles } from "../mediaFiles";
@@ -11,7 +12,15 @@ jest.mock("react-native-compressor", () => ({
   Video: { compress: jest.fn(), cancelCompression: jest.fn() },
 }));
 jest.mock("expo-file-system", () => ({
-  File: jest.fn(() => ({ size: 4000, upload: mockUpload })),
+  Paths: { cache: { uri: "file:///cache/" } },
+  File: jest.fn((uri: string) => ({
+    uri,
+    size: 4000,
+    upload: mockUpload,
+    async move(directory: { uri: string }) {
+      this.uri = directory.uri + uri.split("/").at(-1);
+    },
+  })),
 }));
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
@@ -31,6 +40,7 @@ function createOptions(controller = new AbortController()) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.replaceProperty(Platform, "OS", "android");
   Video.compress.mockImplementation(async (_uri, { getCancellationId }) => {
     getCancellationId("compression-1");
     return "file:///small.mp4";
@@ -98,4 +108,21 @@ test("an upload is a PUT that reports its progress as a fraction", async () => {
 
   expect(mockUpload.mock.calls[0][1]).toMatchObject({ httpMethod: "PUT", signal: request.signal });
   expect(request.onProgress).toHaveBeenCalledWith(0.25);
+});
+
+test("on iOS a compressed video moves to the cache, which a sign-out clears", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+
+  const file = await nativeMediaFiles.prepareFile(VIDEO, createOptions());
+
+  expect(file.uri).toBe("file:///cache/small.mp4");
+});
+
+test("an upload uses a foreground session, which fails when offline", async () => {
+  const request = { url: "https://api.waijai.test/me/videos/1", headers: {}, ...createOptions() };
+  mockUpload.mockResolvedValue({ status: 200, body: "" });
+
+  await nativeMediaFiles.uploadFile({ uri: "file:///small.mp4", byteCount: 4000 }, request);
+
+  expect(mockUpload.mock.calls[0][1].sessionType).toBe("foreground");
 });

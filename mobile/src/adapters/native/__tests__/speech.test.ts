@@ -1,7 +1,9 @@
+import { setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
 
 import { speech } from "../speech";
 
+jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(async () => undefined) }));
 jest.mock("expo-speech", () => ({
   getAvailableVoicesAsync: jest.fn(),
   speak: jest.fn(),
@@ -32,4 +34,12 @@ test.each(["onDone", "onStopped", "onError"])("speaking ends with %s", async (ca
     "สวัสดี",
     expect.objectContaining({ language: "th" }),
   );
+});
+
+test("speech ignores the silent switch on iOS", async () => {
+  jest.mocked(Speech.speak).mockImplementation((_text, options) => options?.onDone?.());
+
+  await speech.speak("Hello", "en");
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ playsInSilentMode: true });
 });
