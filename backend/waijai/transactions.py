@@ -1,7 +1,9 @@
-"""The only way in which the server ends a transaction."""
+"""The only module that ends a transaction. Ruff bans `commit` and `rollback` elsewhere."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
+
+from sqlalchemy.exc import OperationalError
 
 from waijai.extensions import db
 
@@ -23,7 +25,20 @@ def transaction() -> Iterator[None]:
         yield
         session.commit()
     except BaseException:
-        session.rollback()
+        discard_transaction()
         raise
     finally:
         del session.info[HAS_OWNER_KEY]
+
+
+def release_connection() -> None:
+    """End an action's reads, so that no connection is held during a slow call or transfer."""
+    with transaction():
+        pass
+
+
+def discard_transaction() -> None:
+    """Roll back after an error, which also drops the events and jobs that were queued."""
+    # PostgreSQL has already rolled back the transaction of a lost connection.
+    with suppress(OperationalError):
+        db.session.rollback()

@@ -8,6 +8,7 @@ from apiflask import APIBlueprint
 from waijai.extensions import db
 from waijai.models.hire import Hire
 from waijai.schemas.base import Schema
+from waijai.transactions import transaction
 
 blueprint = APIBlueprint("dev_hire_dates", __name__)
 
@@ -19,9 +20,9 @@ class BackdateInput(Schema):
 @blueprint.post("/hires/<uuid:hire_id>/backdate")
 @blueprint.input(BackdateInput)
 @blueprint.output({}, status_code=204)
+@transaction()
 def backdate_hire(hire_id: UUID, json_data: BackdateInput) -> str:
     hire = db.get_or_404(Hire, hire_id)
     hire.started_at -= timedelta(days=json_data.day_count)
     hire.offer.start_date -= timedelta(days=json_data.day_count)
-    db.session.commit()
     return ""

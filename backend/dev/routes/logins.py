@@ -13,6 +13,7 @@ from waijai.schemas.base import Schema
 from waijai.schemas.me import SignInResult
 from waijai.services.accounts.me import build_me
 from waijai.services.accounts.sessions import create_session_token
+from waijai.transactions import transaction
 
 blueprint = APIBlueprint("dev_logins", __name__)
 
@@ -28,9 +29,9 @@ class FamilyInput(Schema):
     free_views_used: int = 0
 
 
+@transaction()
 def sign_in_sample_user(user: User) -> SignInResult:
     token = create_session_token(user)
-    db.session.commit()
     return SignInResult(token=token, me=build_me(user))
 
 

@@ -10,6 +10,7 @@ from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.schemas.base import Schema
+from waijai.transactions import transaction
 
 blueprint = APIBlueprint("dev_sample_messages", __name__)
 
@@ -21,6 +22,7 @@ class SampleMessagesInput(Schema):
 @blueprint.post("/chats/<uuid:chat_id>/messages")
 @blueprint.input(SampleMessagesInput)
 @blueprint.output({}, status_code=204)
+@transaction()
 def create_sample_messages(chat_id: UUID, json_data: SampleMessagesInput) -> str:
     """Appends read messages from alternating senders. Each text names its sequence number."""
     chat = db.get_or_404(Chat, chat_id)
@@ -39,5 +41,4 @@ def create_sample_messages(chat_id: UUID, json_data: SampleMessagesInput) -> str
     chat.last_sequence_number += json_data.message_count
     for member_id in member_ids:
         chat.set_read_state(member_id, chat.last_sequence_number, unread_count=0)
-    db.session.commit()
     return ""

@@ -10,9 +10,10 @@ from dev.seed.household import seed_household
 from dev.seed.interviews import seed_interviews
 from dev.seed.job_posts import seed_job_posts
 from dev.seed.safety import seed_safety
-from waijai.extensions import db
+from waijai.transactions import transaction
 
 
+@transaction()
 def seed_database() -> None:
     """Each step uses the records of the steps before it."""
     seed_families()
@@ -25,4 +26,3 @@ def seed_database() -> None:
     seed_calls()
     seed_interviews()
     seed_safety()
-    db.session.commit()

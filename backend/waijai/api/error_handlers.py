@@ -2,7 +2,6 @@
 
 import errno
 import logging
-from contextlib import suppress
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
@@ -12,8 +11,8 @@ from werkzeug.exceptions import HTTPException
 
 from waijai.adapters.interfaces import AdapterUnavailableError
 from waijai.errors import ApiError
-from waijai.extensions import db
 from waijai.metrics import POOL_TIMEOUTS
+from waijai.transactions import discard_transaction
 
 logger = logging.getLogger(__name__)
 
@@ -24,9 +23,7 @@ DISK_FULL_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT)
 
 
 def build_error_reply(error: Exception) -> ErrorReply:
-    # PostgreSQL has already rolled back the transaction of a lost connection.
-    with suppress(OperationalError):
-        db.session.rollback()
+    discard_transaction()
     if isinstance(error, ApiError):
         return _build_reply(error.status, error.code, error.message, error.details)
     if isinstance(error, HTTPError):

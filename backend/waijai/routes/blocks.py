@@ -7,7 +7,7 @@ from waijai.schemas.blocks import RestrictedUserPage
 from waijai.services.safety.blocks import (
     block_user,
     fetch_restricted_user_page,
-    get_counterpart,
+    get_other_user,
     unblock_user,
 )
 
@@ -16,7 +16,7 @@ blueprint = APIBlueprint("blocks", __name__)
 
 @blueprint.put("/blocks/<uuid:user_id>")
 @require_role(*MEMBER_ROLES)
-@load_resource(get_counterpart)
+@load_resource(get_other_user)
 @blueprint.output({}, status_code=204)
 def create_block(user: User, target: User) -> str:
     block_user(user, target)
@@ -25,7 +25,7 @@ def create_block(user: User, target: User) -> str:
 
 @blueprint.delete("/blocks/<uuid:user_id>")
 @require_role(*MEMBER_ROLES)
-@load_resource(get_counterpart)
+@load_resource(get_other_user)
 @blueprint.output({}, status_code=204)
 def delete_block(user: User, target: User) -> str:
     unblock_user(user, target)

@@ -15,8 +15,9 @@ blueprint = APIBlueprint("guides", __name__)
 @load_resource(guides.get_guide_hire)
 @blueprint.output(GuideResponse)
 def get_guide(user: User, hire: Hire) -> GuideResponse:
-    guides.enqueue_missing_translations(user, hire)
-    return guides.build_guide(user, hire)
+    guide = guides.build_guide(user, hire)
+    guides.enqueue_missing_translations(user, hire, guide)
+    return guide
 
 
 @blueprint.put("/hires/<uuid:hire_id>/guide/children/<uuid:entry_id>")

@@ -14,10 +14,10 @@ from waijai.schemas.job_posts import (
 from waijai.services.discovery.job_posts import (
     add_job_post,
     change_job_post_status,
+    delete_own_job_post,
     edit_job_post,
     fetch_own_job_posts,
     lock_own_job_post,
-    remove_job_post,
 )
 
 blueprint = APIBlueprint("job_posts", __name__)
@@ -66,5 +66,5 @@ def set_job_post_status(
 @load_resource(lock_own_job_post)
 @blueprint.output({}, status_code=204)
 def delete_job_post(user: User, job_post: JobPost) -> str:
-    remove_job_post(job_post)
+    delete_own_job_post(job_post)
     return ""

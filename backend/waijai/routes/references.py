@@ -77,7 +77,7 @@ def report_reference(user: User, reference: Reference, json_data: ReferenceRepor
 @load_resource(reference_moderation.lock_reference)
 @blueprint.output({}, status_code=204)
 def remove_reference(admin: User, reference: Reference) -> str:
-    reference_moderation.remove_reference_part(admin, reference, "text")
+    reference_moderation.erase_reference_part(admin, reference, "text")
     return ""
 
 
@@ -86,5 +86,5 @@ def remove_reference(admin: User, reference: Reference) -> str:
 @load_resource(reference_moderation.lock_reference)
 @blueprint.output({}, status_code=204)
 def remove_reference_reply(admin: User, reference: Reference) -> str:
-    reference_moderation.remove_reference_part(admin, reference, "reply")
+    reference_moderation.erase_reference_part(admin, reference, "reply")
     return ""

@@ -5,9 +5,9 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, or_, select, update
-from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
+from waijai.enums import Role
 from waijai.errors import ConflictError
 from waijai.events import publish_event
 from waijai.extensions import db
@@ -30,7 +30,7 @@ from waijai.models.task import Task
 from waijai.models.user import User
 from waijai.schemas.blocks import VisibilityUpdatedEvent
 from waijai.services.account_data.account_export import expire_exports
-from waijai.services.accounts.email_codes import consume_code
+from waijai.services.accounts.email_codes import consume_code, verify_code
 from waijai.services.accounts.sessions import disconnect_user
 from waijai.services.accounts.sign_up import find_user_by_email
 from waijai.services.calls.calls import end_user_calls
@@ -42,6 +42,7 @@ from waijai.services.hires.reference_texts import erase_author_details
 from waijai.services.media.helper_media import erase_helper_media
 from waijai.services.profiles.listing_events import publish_listing_change
 from waijai.services.safety.suspensions import lock_user
+from waijai.transactions import transaction
 
 # A row is deleted if it names the user in one of these columns.
 ERASED_REFERENCES = (
@@ -59,17 +60,56 @@ ERASED_REFERENCES = (
     Swipe.family_id,
     Swipe.helper_id,
 )
-# Far longer than any request lasts.
+# The values of a deleted user's profile columns that cannot be null.
+BLANK_PROFILE_VALUES: dict[Role, dict[str, object]] = {
+    "family": {"household_note": "", "household_note_translations": {}},
+    "helper": {
+        "skills": [],
+        "languages": [],
+        "bg_consent": False,
+        "is_paused": False,
+        "verify_status": "draft",
+        "version": 0,
+        "submission_number": 0,
+        "review_note_translations": {},
+    },
+}
+# The window is far longer than any request lasts.
 REPEAT_ERASURE_WINDOW = timedelta(hours=6)
 
 
+@transaction()
 def delete_account(user: User) -> None:
+    _delete_user(user)
+
+
+def delete_account_by_code(email: str, code: str) -> UUID | None:
+    """Return the id of the deleted user, or None if `email` has no account."""
+    code_id = verify_code(email, "deletion", code)
+    with transaction():
+        consume_code(email, "deletion", code_id)
+        if (user := find_user_by_email(email)) is not None:
+            _delete_user(user)
+    return user.id if user else None
+
+
+def repeat_recent_erasures() -> None:
+    """Erase what requests that were authenticated before a deletion wrote after it."""
+    window_start = get_current_time() - REPEAT_ERASURE_WINDOW
+    for user in db.session.scalars(select(User).where(User.deleted_at > window_start)).all():
+        with transaction():
+            _reset_profile(user)
+            _erase_records(user)
+
+
+def _delete_user(user: User) -> None:
     if user.role == "admin":
         _require_another_admin(user)
     lock_user(user)
     if user.email is None:
         # A concurrent request deleted the account.
         return
+    _lock_job_posts(user)
     chats = _lock_chats(user)
     # This precedes the reset, after which the profile is no longer approved.
     publish_listing_change(user.id)
@@ -92,25 +132,6 @@ def delete_account(user: User) -> None:
     user.ui_lang = user.chat_lang = "en"
     for chat in chats:
         publish_event(chat.get_other_user_id(user.id), VisibilityUpdatedEvent(user_id=user.id))
-    db.session.commit()
-
-
-def delete_account_by_code(email: str, code: str) -> UUID | None:
-    """Return the id of the deleted user, or None if `email` has no account."""
-    consume_code(email, "deletion", code)
-    if (user := find_user_by_email(email)) is not None:
-        delete_account(user)
-    db.session.commit()
-    return user.id if user else None
-
-
-def repeat_recent_erasures() -> None:
-    """Erase what requests that were authenticated before a deletion wrote after it."""
-    window_start = get_current_time() - REPEAT_ERASURE_WINDOW
-    for user in db.session.scalars(select(User).where(User.deleted_at > window_start)).all():
-        _reset_profile(user)
-        _erase_records(user)
-        db.session.commit()
 
 
 def _require_another_admin(admin: User) -> None:
@@ -125,6 +146,12 @@ def _require_another_admin(admin: User) -> None:
         raise ConflictError("last_admin", f"user_id={admin.id} is the only admin")
 
 
+def _lock_job_posts(user: User) -> None:
+    """A helper who opens a chat from a post locks the post first, so the deletion does too."""
+    statement = select(JobPost.id).filter_by(family_id=user.id).order_by(JobPost.id)
+    db.session.execute(statement.with_for_update())
+
+
 def _lock_chats(user: User) -> Sequence[Chat]:
     """Wait for the writes of each pair. Later ones find the user unavailable."""
     return db.session.scalars(
@@ -136,17 +163,13 @@ def _lock_chats(user: User) -> Sequence[Chat]:
 
 
 def _reset_profile(user: User) -> None:
-    """Return each column to its default, except the count that carries to a new account."""
+    """Blank the profile. `free_views_used` stays, since it carries over to a new account."""
     if user.role == "admin":
         return
     model = FamilyProfile if user.role == "family" else HelperProfile
-    blank_row = insert(model).values(user_id=user.id)
-    defaults = {
-        column.name: column
-        for column in blank_row.excluded
-        if column.name not in ("user_id", "free_views_used")
-    }
-    db.session.execute(blank_row.on_conflict_do_update(index_elements=["user_id"], set_=defaults))
+    null_values = {column.name: None for column in model.__table__.columns if column.nullable}
+    statement = update(model).filter_by(user_id=user.id)
+    db.session.execute(statement.values(**null_values, **BLANK_PROFILE_VALUES[user.role]))
 
 
 def _erase_records(user: User) -> None:

@@ -20,6 +20,7 @@ from waijai.services.access.user_locks import lock_existing_user
 from waijai.services.account_data.export_archive import write_archive
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.media.media_serving import build_file_response
+from waijai.transactions import release_connection, transaction
 
 EXPORT_RATE_LIMIT = "10/hour"
 EXPORT_LIFETIME = timedelta(days=3)
@@ -32,6 +33,7 @@ def get_current_export(user: User) -> CurrentExport:
     return CurrentExport.model_validate({"export": _find_export(user)})
 
 
+@transaction()
 def request_export(user: User) -> CurrentExport:
     """Replace the user's archive with a new one. While one is pending, this changes nothing."""
     lock_existing_user(user)
@@ -43,7 +45,6 @@ def request_export(user: User) -> CurrentExport:
         db.session.add(export)
         db.session.flush()
         enqueue_job("build_account_export", str(export.id))
-    db.session.commit()
     return CurrentExport.model_validate({"export": export})
 
 
@@ -52,34 +53,32 @@ def build_archive_response(user: User) -> Response:
     if export is None or export.status != "ready":
         raise NotFoundError(f"user_id={user.id} has no ready export")
     key = _build_archive_key(export.id)
-    # Returns the connection to the pool before the transfer.
-    db.session.rollback()
+    release_connection()
     response = build_file_response(key, "application/zip", "no-store")
     response.headers["Content-Disposition"] = "attachment; filename=waijai-data.zip"
     return response
 
 
 def build_pending_export(export_id: UUID) -> None:
-    user_id = db.session.scalar(
-        update(AccountExport)
-        .where(AccountExport.id == export_id, _build_claimable_condition())
-        .values(started_at=get_current_time())
-        .returning(AccountExport.user_id)
-    )
-    db.session.commit()
+    with transaction():
+        user_id = db.session.scalar(
+            update(AccountExport)
+            .where(AccountExport.id == export_id, _build_claimable_condition())
+            .values(started_at=get_current_time())
+            .returning(AccountExport.user_id)
+        )
     if user_id is None:
         return
     try:
         size_bytes = _store_archive(export_id, user_id)
     except Exception:
-        db.session.rollback()
         _finish_export(export_id, status="failed")
         raise
     _finish_export(export_id, status="ready", size_bytes=size_bytes)
 
 
 def expire_exports(user_id: UUID) -> None:
-    """Make the user's archives unavailable, and erase them after the caller commits."""
+    """Make the user's archives unavailable, and erase them after the commit."""
     statement = update(AccountExport).filter_by(user_id=user_id)
     expired_ids = db.session.scalars(
         statement.values(expires_at=get_current_time()).returning(AccountExport.id)
@@ -88,6 +87,7 @@ def expire_exports(user_id: UUID) -> None:
         enqueue_job("erase_expired_exports")
 
 
+@transaction()
 def resume_pending_exports() -> None:
     """Enqueue the exports whose job was lost, and give up on those that keep failing."""
     is_overdue = AccountExport.requested_at < get_current_time() - PENDING_TIMEOUT
@@ -100,7 +100,6 @@ def resume_pending_exports() -> None:
         select(AccountExport.id).where(_build_claimable_condition())
     ):
         enqueue_job("build_account_export", str(export_id))
-    db.session.commit()
 
 
 def erase_expired_exports() -> None:
@@ -111,9 +110,9 @@ def erase_expired_exports() -> None:
         .with_for_update(skip_locked=True)
     )
     while export := db.session.scalar(statement):
-        get_adapters().media_storage.delete_file(_build_archive_key(export.id))
-        db.session.delete(export)
-        db.session.commit()
+        with transaction():
+            get_adapters().media_storage.delete_file(_build_archive_key(export.id))
+            db.session.delete(export)
 
 
 def _find_export(user: User) -> AccountExport | None:
@@ -149,7 +148,7 @@ def _store_archive(export_id: UUID, user_id: UUID) -> int:
 def _finish_export(export_id: UUID, **values: object) -> None:
     statement = update(AccountExport).filter_by(id=export_id).values(values)
     # The update waits for a running erasure, which may have preceded the file.
-    is_erased = db.session.scalar(statement.returning(AccountExport.id)) is None
-    db.session.commit()
+    with transaction():
+        is_erased = db.session.scalar(statement.returning(AccountExport.id)) is None
     if is_erased:
         get_adapters().media_storage.delete_file(_build_archive_key(export_id))

@@ -23,6 +23,7 @@ from waijai.services.account_data.export_tables import EXPORTED_TABLES, Exported
 from waijai.services.accounts.reported_names import load_summaries_for_viewer
 from waijai.services.media.helper_media import build_retained_condition
 from waijai.services.media.media_purposes import MEDIA_POLICIES
+from waijai.transactions import transaction
 
 BATCH_ROW_COUNT = 1000
 
@@ -31,20 +32,12 @@ Record = dict[str, Any]
 
 def write_archive(user_id: UUID, archive_path: Path) -> None:
     """No transaction may be open, and none is left open."""
-    # Every file shows the same instant, so no row names one that the archive lacks.
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    user = db.session.get_one(User, user_id)
-    is_text_withheld = is_paywalled(user)
-    summary = {"exportedAt": get_current_time(), "isReceivedTextWithheld": is_text_withheld}
-
     with ZipFile(archive_path, "w", ZIP_DEFLATED) as archive:
-        archive.writestr("export.json", to_json(summary, indent=2))
-        _write_records(archive, "consents", _list_consents(user))
-        for table in EXPORTED_TABLES:
-            records = _read_records(table, user_id, is_text_withheld=is_text_withheld)
-            _write_records(archive, to_camel(table.model.__tablename__), records)
-        media_keys = _list_media_keys(user_id)
-        db.session.rollback()
+        with transaction():
+            # Every file shows the same instant, so no row names one that the archive lacks.
+            db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+            _write_tables(archive, db.session.get_one(User, user_id))
+            media_keys = _list_media_keys(user_id)
 
         for key in media_keys:
             # A video has either its source or its renditions.
@@ -53,6 +46,16 @@ def write_archive(user_id: UUID, archive_path: Path) -> None:
                 get_adapters().media_storage.open_local_path(key) as path,
             ):
                 archive.write(path, f"media/{key}", ZIP_STORED)
+
+
+def _write_tables(archive: ZipFile, user: User) -> None:
+    is_text_withheld = is_paywalled(user)
+    summary = {"exportedAt": get_current_time(), "isReceivedTextWithheld": is_text_withheld}
+    archive.writestr("export.json", to_json(summary, indent=2))
+    _write_records(archive, "consents", _list_consents(user))
+    for table in EXPORTED_TABLES:
+        records = _read_records(table, user.id, is_text_withheld=is_text_withheld)
+        _write_records(archive, to_camel(table.model.__tablename__), records)
 
 
 def _write_records(archive: ZipFile, name: str, records: Iterable[Record]) -> None:

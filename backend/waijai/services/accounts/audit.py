@@ -14,7 +14,7 @@ from waijai.services.common.pagination import fetch_page
 
 
 def record_audit_entry(admin: User | None, action: AuditAction, target_user_id: UUID) -> None:
-    """Add an entry to the audit log, with `admin=None` if automatic. The caller commits."""
+    """Add an entry to the audit log, with `admin=None` if automatic."""
     admin_id = admin.id if admin else None
     db.session.add(AuditEntry(admin_id=admin_id, action=action, target_user_id=target_user_id))
 

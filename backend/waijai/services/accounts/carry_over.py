@@ -11,7 +11,7 @@ from waijai.services.common.keyed_hashes import compute_keyed_hash
 
 
 def carry_over_deleted_accounts(new_user: User, email: str) -> None:
-    """`new_user` has its profile row. The caller commits."""
+    """Copy the inherited state to `new_user`, whose profile row must already exist."""
     email_hash = compute_keyed_hash("email", email)
     for deleted_user in db.session.scalars(select(User).filter_by(email_hash=email_hash)).all():
         _carry_free_views(deleted_user, new_user)

@@ -7,6 +7,7 @@ import logging
 import math
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 import bcrypt
 from gevent import get_hub
@@ -22,6 +23,7 @@ from waijai.models.email_code import CodePurpose, EmailCode
 from waijai.services.accounts.code_mails import build_code_mail
 from waijai.services.common.keyed_hashes import compute_keyed_hash
 from waijai.services.common.rate_limits import consume_rate_limit
+from waijai.transactions import transaction
 
 logger = logging.getLogger(__name__)
 
@@ -31,7 +33,7 @@ RESEND_INTERVAL = timedelta(seconds=30)
 SEND_LIMIT_WINDOW = timedelta(hours=1)
 MAX_SENDS_PER_EMAIL = 20
 MAX_SENDS_PER_EMAIL_AND_IP_ADDRESS = 5
-# Generous, since mobile carriers share addresses.
+# The limit is high, since mobile carriers share addresses.
 SEND_LIMIT_PER_IP_ADDRESS = "600/hour"
 # One attempt is compared with every live code of the address, so the cost is below the default.
 BCRYPT_ROUNDS = 10
@@ -61,45 +63,50 @@ def send_code(email: str, purpose: CodePurpose, language: UiLanguage, ip_address
         purpose=purpose,
         code_hash=_hash_code(code),
     )
-    lock_email(email)
-    _check_send_limits(email_code)
-    db.session.add(email_code)
-    db.session.commit()
+    with transaction():
+        lock_email(email)
+        _check_send_limits(email_code)
+        db.session.add(email_code)
 
     subject, body = build_code_mail(purpose, language, code, CODE_LIFETIME_MINUTES)
     try:
         get_adapters().mailer.send_mail(email, subject, body)
     except AdapterUnavailableError as error:
         logger.warning("code mail failed: %s", error)
-        db.session.delete(email_code)
-        db.session.commit()
+        with transaction():
+            db.session.delete(email_code)
         raise ServiceUnavailableError("mail_unavailable", "the code mail was not sent") from error
 
 
-def consume_code(email: str, purpose: CodePurpose, code: str) -> None:
-    """Check `code`, lock `email` and mark its codes as used.
-
-    The caller commits. After a rollback the code is still valid.
-    """
+def verify_code(email: str, purpose: CodePurpose, code: str) -> UUID:
+    """Count an attempt, and return the id of the live code that equals `code`."""
     is_live = _build_live_condition(email, purpose)
     # The attempt is committed before the comparison, so parallel guesses cannot exceed the limit.
-    candidates = db.session.execute(
-        update(EmailCode)
-        .where(is_live, EmailCode.attempt_count < MAX_ATTEMPTS)
-        .values(attempt_count=EmailCode.attempt_count + 1)
-        .returning(EmailCode.id, EmailCode.code_hash)
-    ).all()
-    db.session.commit()
-    code_id = next((row.id for row in candidates if _verify_code(code, row.code_hash)), None)
+    with transaction():
+        candidates = db.session.execute(
+            update(EmailCode)
+            .where(is_live, EmailCode.attempt_count < MAX_ATTEMPTS)
+            .values(attempt_count=EmailCode.attempt_count + 1)
+            .returning(EmailCode.id, EmailCode.code_hash)
+        ).all()
+    matching_ids = (row.id for row in candidates if _is_matching_code(code, row.code_hash))
+    code_id: UUID | None = next(matching_ids, None)
     if code_id is None:
-        raise _build_code_refusal(is_live)
+        raise _build_code_error(is_live)
 
     # A correct code is not a failed attempt.
-    db.session.execute(
-        update(EmailCode).filter_by(id=code_id).values(attempt_count=EmailCode.attempt_count - 1)
-    )
-    db.session.commit()
+    with transaction():
+        db.session.execute(
+            update(EmailCode)
+            .filter_by(id=code_id)
+            .values(attempt_count=EmailCode.attempt_count - 1)
+        )
+    return code_id
 
+
+def consume_code(email: str, purpose: CodePurpose, code_id: UUID) -> None:
+    """Lock `email` and mark its codes as used. After a rollback they are still valid."""
+    is_live = _build_live_condition(email, purpose)
     lock_email(email)
     mark_used = update(EmailCode).where(is_live).values(is_used=True).returning(EmailCode.id)
     if code_id not in db.session.scalars(mark_used).all():
@@ -111,10 +118,10 @@ def lock_email(email: str) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
 
 
+@transaction()
 def delete_expired_codes() -> None:
     window_start = get_current_time() - SEND_LIMIT_WINDOW
     db.session.execute(delete(EmailCode).where(EmailCode.created_at <= window_start))
-    db.session.commit()
 
 
 def _check_send_limits(new_code: EmailCode) -> None:
@@ -147,7 +154,7 @@ def _check_send_limits(new_code: EmailCode) -> None:
             raise SendLimitError("too_many_codes", f"email reached limit={limit}", retry_delay)
 
 
-def _build_code_refusal(is_live: ColumnElement[bool]) -> UnauthorizedError:
+def _build_code_error(is_live: ColumnElement[bool]) -> UnauthorizedError:
     lowest_attempt_count = db.session.scalar(
         select(func.min(EmailCode.attempt_count)).where(is_live)
     )
@@ -172,5 +179,5 @@ def _hash_code(code: str) -> str:
     return get_hub().threadpool.apply(bcrypt.hashpw, (code.encode(), salt)).decode()
 
 
-def _verify_code(code: str, code_hash: str) -> bool:
+def _is_matching_code(code: str, code_hash: str) -> bool:
     return get_hub().threadpool.apply(bcrypt.checkpw, (code.encode(), code_hash.encode()))

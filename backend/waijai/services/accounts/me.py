@@ -17,6 +17,7 @@ from waijai.services.access.entitlements import FREE_VIEW_LIMIT, get_entitlement
 from waijai.services.access.user_locks import lock_existing_user
 from waijai.services.accounts.display_names import require_acceptable_name
 from waijai.services.accounts.user_summaries import load_user_summary
+from waijai.transactions import transaction
 
 
 def build_me(user: User) -> Me:
@@ -36,15 +37,16 @@ def build_me(user: User) -> Me:
     )
 
 
+@transaction()
 def save_preferences(user: User, preferences: PreferencesInput) -> Me:
     lock_existing_user(user)
     for name, value in preferences.model_dump(exclude_none=True, by_alias=False).items():
         setattr(user, name, value)
     publish_event(user.id, MeUpdatedEvent())
-    db.session.commit()
     return build_me(user)
 
 
+@transaction()
 def save_family_profile(user: User, values: FamilyProfileInput) -> Me:
     require_acceptable_name(values.display_name)
     lock_existing_user(user)
@@ -55,7 +57,6 @@ def save_family_profile(user: User, values: FamilyProfileInput) -> Me:
         profile.household_note = values.household_note
         profile.household_note_translations = {}
     publish_event(user.id, MeUpdatedEvent())
-    db.session.commit()
     return build_me(user)
 
 

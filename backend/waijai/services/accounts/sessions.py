@@ -16,16 +16,16 @@ from waijai.events import run_after_commit
 from waijai.extensions import db, socketio
 from waijai.models.auth_session import AuthSession
 from waijai.models.user import User
+from waijai.transactions import transaction
 
 SESSION_LIFETIME = timedelta(days=90)
 # Bounds how often a request writes last_used_at.
 ACTIVITY_UPDATE_INTERVAL = timedelta(minutes=15)
 TOKEN_ALGORITHM = "HS256"
-SESSION_STATEMENT = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 def create_session_token(user: User) -> str:
-    """Add a session for `user` and return its token. The caller commits."""
+    """Add a session for `user` and return its token."""
     auth_session = AuthSession(user=user)
     db.session.add(auth_session)
     db.session.flush()
@@ -34,7 +34,7 @@ def create_session_token(user: User) -> str:
 
 def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
     """Return the live session that `token` names, if its user is active and has one of `roles`."""
-    auth_session = db.session.scalar(SESSION_STATEMENT, {"id": _decode_session_id(token)})
+    auth_session = db.session.get(AuthSession, _decode_session_id(token))
     now = get_current_time()
     if auth_session is None or now - auth_session.last_used_at > SESSION_LIFETIME:
         raise UnauthorizedError("invalid_token", "the session is revoked or expired")
@@ -46,30 +46,30 @@ def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
         raise ForbiddenError("wrong_role", f"role={user.role} is not one of {roles}")
 
     if now - auth_session.last_used_at > ACTIVITY_UPDATE_INTERVAL:
-        # The user's row comes first, which is also the lock order of an account deletion.
-        db.session.execute(update(User).filter_by(id=user.id).values(last_active_at=now))
-        update_session(auth_session, last_used_at=now)
+        with transaction():
+            # The user's row is locked before the session's, as in an account deletion.
+            db.session.execute(update(User).filter_by(id=user.id).values(last_active_at=now))
+            update_session(auth_session, last_used_at=now)
     return auth_session
 
 
 def update_session(auth_session: AuthSession, **values: object) -> None:
-    """Store `values` and commit, or raise if a concurrent request revoked the session."""
+    """Store `values`, or raise if a concurrent request revoked the session."""
     statement = update(AuthSession).filter_by(id=auth_session.id).values(values)
     if db.session.scalar(statement.returning(AuthSession.id)) is None:
         raise UnauthorizedError("invalid_token", "the session was revoked during the request")
-    db.session.commit()
 
 
+@transaction()
 def revoke_session(auth_session: AuthSession) -> None:
     _disconnect_room(auth_session.id)
     db.session.execute(delete(AuthSession).filter_by(id=auth_session.id))
-    db.session.commit()
 
 
+@transaction()
 def delete_expired_sessions() -> None:
     oldest_valid_time = get_current_time() - SESSION_LIFETIME
     db.session.execute(delete(AuthSession).where(AuthSession.last_used_at < oldest_valid_time))
-    db.session.commit()
 
 
 def filter_active_session_ids(session_ids: Iterable[UUID]) -> set[UUID]:
@@ -83,7 +83,7 @@ def filter_active_session_ids(session_ids: Iterable[UUID]) -> set[UUID]:
 
 
 def disconnect_user(user_id: UUID) -> None:
-    """End all of the user's sockets, on every server, after the caller commits."""
+    """End all of the user's sockets, on every server, after the commit."""
     _disconnect_room(user_id)
 
 

@@ -9,10 +9,11 @@ from waijai.extensions import db
 from waijai.models.user import User
 from waijai.schemas.auth import EmailSignInInput, GoogleSignInInput, SignUpInput
 from waijai.schemas.me import SignInResult
-from waijai.services.accounts.email_codes import consume_code, lock_email
+from waijai.services.accounts.email_codes import consume_code, lock_email, verify_code
 from waijai.services.accounts.me import build_me
 from waijai.services.accounts.sessions import create_session_token
 from waijai.services.accounts.sign_up import create_member
+from waijai.transactions import transaction
 
 
 def authenticate_with_code(credentials: EmailSignInInput) -> SignInResult:
@@ -21,27 +22,34 @@ def authenticate_with_code(credentials: EmailSignInInput) -> SignInResult:
     if identity is not None and identity.email.lower() != credentials.email:
         raise UnauthorizedError("invalid_google_token", "googleIdToken names another email")
 
-    consume_code(credentials.email, "sign_in", credentials.code)
-    user = _find_or_create_user(credentials.email, credentials.sign_up)
-    if identity is not None and _find_google_user(identity) is None:
-        user.google_subject = identity.subject
-    return _start_session(user)
+    code_id = verify_code(credentials.email, "sign_in", credentials.code)
+    with transaction():
+        consume_code(credentials.email, "sign_in", code_id)
+        user = _find_or_create_user(credentials.email, credentials.sign_up)
+        if identity is not None and _find_google_user(identity) is None:
+            user.google_subject = identity.subject
+        token = _create_token_if_active(user)
+    return _build_result(user, token)
 
 
 def authenticate_with_google(credentials: GoogleSignInInput) -> SignInResult:
     identity = _verify_google_token(credentials.id_token)
-    if (user := _find_google_user(identity)) is not None:
-        return _start_session(user)
+    with transaction():
+        user = _find_google_user(identity) or _link_google_user(identity, credentials.sign_up)
+        token = _create_token_if_active(user)
+    return _build_result(user, token)
 
+
+def _link_google_user(identity: GoogleIdentity, sign_up: SignUpInput | None) -> User:
     email = identity.email.lower()
     if not _is_google_authoritative(identity):
         raise ConflictError(
             "email_confirmation_required", "Google does not host the email", {"email": email}
         )
     lock_email(email)
-    user = _find_or_create_user(email, credentials.sign_up)
+    user = _find_or_create_user(email, sign_up)
     user.google_subject = identity.subject
-    return _start_session(user)
+    return user
 
 
 def _verify_google_token(id_token: str) -> GoogleIdentity:
@@ -77,11 +85,12 @@ def _find_or_create_user(email: str, sign_up: SignUpInput | None) -> User:
     return create_member(email, sign_up)
 
 
-def _start_session(user: User) -> SignInResult:
-    if user.status != "active":
-        # The used code and an inherited suspension are stored although the request is refused.
-        db.session.commit()
+def _create_token_if_active(user: User) -> str | None:
+    return create_session_token(user) if user.status == "active" else None
+
+
+def _build_result(user: User, token: str | None) -> SignInResult:
+    """Called after the commit, so that a 403 keeps the used code and an inherited suspension."""
+    if token is None:
         raise ForbiddenError("account_suspended", f"user_id={user.id} is {user.status}")
-    token = create_session_token(user)
-    db.session.commit()
     return SignInResult(token=token, me=build_me(user))

@@ -11,6 +11,7 @@ from waijai.models.user import User
 from waijai.schemas.auth import SignUpInput
 from waijai.services.accounts.carry_over import carry_over_deleted_accounts
 from waijai.services.accounts.email_codes import lock_email
+from waijai.transactions import transaction
 
 
 def find_user_by_email(email: str) -> User | None:
@@ -18,7 +19,7 @@ def find_user_by_email(email: str) -> User | None:
 
 
 def create_member(email: str, sign_up: SignUpInput) -> User:
-    """Add a family or helper with an empty profile. The caller holds `lock_email` and commits."""
+    """Add a family or helper with an empty profile. The caller holds `lock_email`."""
     user = User(
         email=email,
         role=sign_up.role,
@@ -35,9 +36,9 @@ def create_member(email: str, sign_up: SignUpInput) -> User:
     return user
 
 
+@transaction()
 def create_admin_user(email: str) -> None:
     lock_email(email)
     if (user := find_user_by_email(email)) is not None:
         raise ConflictError("email_taken", f"email={email} already has a {user.role} account")
     db.session.add(User(email=email, role="admin", ui_lang="en", chat_lang="en"))
-    db.session.commit()

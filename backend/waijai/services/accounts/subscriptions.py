@@ -1,6 +1,7 @@
 """Stores what `ReceiptVerifier` returns, or an admin's grant. The app's word is never taken."""
 
 import logging
+from contextlib import suppress
 from datetime import datetime
 from uuid import UUID
 
@@ -18,8 +19,13 @@ from waijai.models.subscription import Subscription
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.schemas.subscriptions import SubscriptionResponse
 from waijai.services.access.entitlements import PAST_DUE_GRACE_PERIOD, get_entitlement
+from waijai.transactions import release_connection, transaction
 
 logger = logging.getLogger(__name__)
+
+
+class AccessLossError(Exception):
+    """Rolls back a lapsed purchase that would replace a grant or a newer purchase."""
 
 
 def build_subscription_response(family_id: UUID) -> SubscriptionResponse:
@@ -52,24 +58,12 @@ def redeem_receipt(family_id: UUID, receipt: str) -> None:
     if verified is None:
         raise InvalidInputError("invalid_receipt", "receipt is invalid", {"receipt": ["invalid"]})
 
-    subscription = _lock_subscription(family_id)
-    had_access = get_entitlement(family_id) == "subscriber"
-    is_replacement = subscription.external_id != verified.external_id
-    _apply_receipt(subscription, receipt, verified)
-    try:
-        db.session.flush()
-    except IntegrityError as error:
-        raise ConflictError("receipt_in_use", "receipt belongs to another family") from error
-
-    if had_access and is_replacement and get_entitlement(family_id) != "subscriber":
-        # Restoring a lapsed purchase must not end a grant or a newer purchase.
-        db.session.rollback()
-    else:
-        db.session.commit()
+    with suppress(AccessLossError), transaction():
+        _store_receipt(family_id, receipt, verified)
 
 
 def grant_subscription(family_id: UUID, period_end: datetime) -> None:
-    """Give access until `period_end` without a purchase. The caller commits."""
+    """Give access until `period_end` without a purchase."""
     subscription = _lock_subscription(family_id)
     if subscription.status == "active" and subscription.external_id is not None:
         raise ConflictError("subscription_paid", f"family_id={family_id} has an active purchase")
@@ -79,10 +73,11 @@ def grant_subscription(family_id: UUID, period_end: datetime) -> None:
 
 
 def end_subscription(family_id: UUID) -> None:
-    """End access now. A purchase can be restored afterwards, by any family. The caller commits."""
+    """End access now. A purchase can be restored afterwards, by any family."""
     _end_access(_lock_subscription(family_id))
 
 
+@transaction()
 def end_expired_grants() -> None:
     family_ids = db.session.scalars(
         update(Subscription)
@@ -96,7 +91,6 @@ def end_expired_grants() -> None:
     )
     for family_id in family_ids:
         publish_event(family_id, MeUpdatedEvent())
-    db.session.commit()
 
 
 def reverify_due_purchases() -> None:
@@ -114,21 +108,34 @@ def reverify_due_purchases() -> None:
             logger.warning("receipt of family_id=%s is not verified: %s", family_id, error)
 
 
+def _store_receipt(family_id: UUID, receipt: str, verified: VerifiedReceipt) -> None:
+    subscription = _lock_subscription(family_id)
+    had_access = get_entitlement(family_id) == "subscriber"
+    is_replacement = subscription.external_id != verified.external_id
+    _apply_receipt(subscription, receipt, verified)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        raise ConflictError("receipt_in_use", "receipt belongs to another family") from error
+
+    if had_access and is_replacement and get_entitlement(family_id) != "subscriber":
+        raise AccessLossError
+
+
 def _reverify_purchase(family_id: UUID, receipt: str) -> None:
     verified = _verify_receipt(receipt)
-    subscription = _lock_subscription(family_id)
-    # The family may have redeemed another receipt during the verification.
-    if subscription.receipt == receipt:
-        if verified is None:
-            _end_access(subscription)
-        else:
-            _apply_receipt(subscription, receipt, verified)
-    db.session.commit()
+    with transaction():
+        subscription = _lock_subscription(family_id)
+        # The family may have redeemed another receipt during the verification.
+        if subscription.receipt == receipt:
+            if verified is None:
+                _end_access(subscription)
+            else:
+                _apply_receipt(subscription, receipt, verified)
 
 
 def _verify_receipt(receipt: str) -> VerifiedReceipt | None:
-    # No transaction stays open while the store answers.
-    db.session.commit()
+    release_connection()
     return get_adapters().receipt_verifier.verify_receipt(receipt)
 
 

@@ -32,6 +32,7 @@ from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.calls.calls import end_expired_calls, find_live_calls, finish_call, lock_call
 from waijai.services.calls.turn_credentials import build_ice_servers
 from waijai.services.common.rate_limits import consume_rate_limit
+from waijai.transactions import transaction
 
 INVITE_RATE_LIMIT = "10/minute"
 SIGNAL_RATE_LIMIT = "600/minute"
@@ -42,20 +43,15 @@ def start_call(device: AuthSession, call_id: UUID, chat_id: UUID) -> CallSetup:
     caller = device.user
     callee_id = get_member_chat(caller, chat_id).get_other_user_id(caller.id)
     end_expired_calls(CallParticipant.user_id.in_([caller.id, callee_id]))
-    pair = lock_writable_chat(caller, chat_id)
-    call = db.session.get(CallSession, call_id)
-    if call is None and caller.role == "helper" and get_entitlement(callee_id) != "subscriber":
-        _record_unavailable_call(call_id, pair)
-    _require_subscriber(caller, pair.chat)
-
+    with transaction():
+        pair = lock_writable_chat(caller, chat_id)
+        call = _find_or_create_call(device, call_id, pair)
     if call is None:
-        call = _create_call(device, call_id, pair)
-    elif (call.caller_id, call.chat_id) != (caller.id, chat_id):
-        raise ConflictError("call_id_taken", f"call_id={call_id} names another call")
-    db.session.commit()
+        raise _build_unavailable_error(pair.chat)
     return _build_setup(call, caller.id)
 
 
+@transaction()
 def accept_call(device: AuthSession, call_id: UUID) -> CallSetup:
     """Bind the call to `device`. A call that is over is returned unchanged."""
     callee = device.user
@@ -68,10 +64,10 @@ def accept_call(device: AuthSession, call_id: UUID) -> CallSetup:
         require_reachable(callee.id, call.caller_id)
         _require_subscriber(callee, chat)
         _activate_call(call, device)
-    db.session.commit()
     return _build_setup(call, callee.id)
 
 
+@transaction()
 def hang_up_call(device: AuthSession, payload: CallEndInput) -> CallResponse:
     """Cancel, decline or hang up, according to the call's status and the device's side."""
     call, chat = _lock_member_call(device.user_id, payload.call_id)
@@ -84,20 +80,20 @@ def hang_up_call(device: AuthSession, payload: CallEndInput) -> CallResponse:
             finish_call(chat, call, "missed", "cancelled")
         else:
             finish_call(chat, call, "ended", "failed" if payload.has_failed else "declined")
-    db.session.commit()
     return CallResponse.model_validate(call)
 
 
+@transaction()
 def record_heartbeat(device: AuthSession, payload: CallHeartbeatInput) -> CallResponse:
     """Keep the call alive and return its state, which makes up for a lost event."""
     call, _chat = _lock_member_call(device.user_id, payload.call_id)
     if call.is_live:
         _require_device(device, call).last_heartbeat_at = get_current_time()
         _record_connection(call, payload)
-    db.session.commit()
     return CallResponse.model_validate(call)
 
 
+@transaction()
 def sync_device_calls(device: AuthSession, current_call_id: UUID | None) -> None:
     """After a connect: end the call that a restarted app lost, and repeat a pending invite."""
     for call in find_live_calls(CallParticipant.user_id == device.user_id):
@@ -109,9 +105,9 @@ def sync_device_calls(device: AuthSession, current_call_id: UUID | None) -> None
             publish_event(device.id, _build_invite_event(call))
         elif bound_session_id == device.id:
             finish_call(chat, call, "missed" if call.status == "ringing" else "ended", "failed")
-    db.session.commit()
 
 
+@transaction()
 def relay_signal(device: AuthSession, payload: CallSignalInput) -> None:
     """Forward SDP, ICE or media state between the two devices of an accepted call."""
     participants = _load_participants(payload.call_id)
@@ -121,7 +117,6 @@ def relay_signal(device: AuthSession, payload: CallSignalInput) -> None:
     require_reachable(device.user_id, peers[0].user_id)
     consume_rate_limit(SIGNAL_RATE_LIMIT, "call_signals", str(device.user_id))
     publish_event(peers[0].auth_session_id, CallSignalEvent.model_validate(payload))
-    db.session.commit()
 
 
 def _insert_call(call_id: UUID, pair: Pair) -> CallSession:
@@ -132,10 +127,20 @@ def _insert_call(call_id: UUID, pair: Pair) -> CallSession:
     return call
 
 
-def _record_unavailable_call(call_id: UUID, pair: Pair) -> None:
-    """Commit a missed call, so that a family without a subscription learns of the attempt."""
-    finish_call(pair.chat, _insert_call(call_id, pair), "missed", "failed")
-    db.session.commit()
+def _find_or_create_call(device: AuthSession, call_id: UUID, pair: Pair) -> CallSession | None:
+    """Return None after storing a missed call, if the callee is a family without a subscription."""
+    caller, chat = pair.actor, pair.chat
+    call = db.session.get(CallSession, call_id)
+    if call is None and caller.role == "helper" and get_entitlement(chat.family_id) != "subscriber":
+        finish_call(chat, _insert_call(call_id, pair), "missed", "failed")
+        return None
+    _require_subscriber(caller, chat)
+
+    if call is None:
+        return _create_call(device, call_id, pair)
+    if (call.caller_id, call.chat_id) != (caller.id, chat.id):
+        raise ConflictError("call_id_taken", f"call_id={call_id} names another call")
+    return call
 
 
 def _record_connection(call: CallSession, payload: CallHeartbeatInput) -> None:
@@ -213,7 +218,11 @@ def _require_subscriber(user: User, chat: Chat) -> None:
         return
     if user.role == "family":
         raise PaymentRequiredError(f"family_id={user.id} needs a subscription for calls")
-    raise ForbiddenError("user_unavailable", f"family_id={chat.family_id} cannot take calls")
+    raise _build_unavailable_error(chat)
+
+
+def _build_unavailable_error(chat: Chat) -> ForbiddenError:
+    return ForbiddenError("user_unavailable", f"family_id={chat.family_id} cannot take calls")
 
 
 def _build_invite_event(call: CallSession) -> CallInviteEvent:

@@ -14,12 +14,11 @@ from waijai.models.call_session import CallSession
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.schemas.calls import CallEndEvent, CallResponse
-from waijai.services.access.chat_access import (
-    lock_chat,
-)
+from waijai.services.access.chat_access import lock_chat
 from waijai.services.access.pairs import load_pair
 from waijai.services.chat.timeline import append_message
 from waijai.services.notifications.notifications import notify_other_member
+from waijai.transactions import transaction
 
 RING_TIMEOUT = timedelta(seconds=30)
 HEARTBEAT_TIMEOUT = timedelta(seconds=30)
@@ -55,7 +54,7 @@ def lock_call(call: CallSession) -> Chat:
 def finish_call(
     chat: Chat, call: CallSession, status: CallStatus, end_reason: CallEndReason | None = None
 ) -> None:
-    """Release the participants and add the call's row to the locked chat. The caller commits."""
+    """Release the participants and add the call's row to the locked chat."""
     call.status = status
     call.end_reason = end_reason
     call.ended_at = get_current_time()
@@ -72,19 +71,19 @@ def finish_call(
 
 
 def end_expired_calls(*conditions: ColumnElement[bool]) -> None:
-    """End the expired calls among `conditions`. Commits each, to hold one chat lock at a time."""
+    """End the expired calls among `conditions`, holding one chat's lock at a time."""
     for call in find_live_calls(IS_EXPIRED, *conditions):
-        lock_call(call)
-        db.session.commit()
+        with transaction():
+            lock_call(call)
 
 
 def end_chat_calls(chat: Chat) -> None:
-    """End the chat's live call, for a block or a report. The caller commits."""
+    """End the chat's live call, for a block or a report."""
     _terminate_calls(CallSession.chat_id == chat.id)
 
 
 def end_user_calls(user_id: UUID) -> None:
-    """End the user's live call, for a suspension or a deletion. The caller commits."""
+    """End the user's live call, for a suspension or a deletion."""
     _terminate_calls(CallParticipant.user_id == user_id)
 
 

@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, all_, bindparam, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, all_, literal, select
 
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
@@ -17,11 +17,6 @@ from waijai.services.discovery.recommendations import find_recommended_helpers
 
 UUID_BYTE_COUNT = 16
 CURSOR_SEPARATOR = "."
-
-RECOMMENDED_IDS = bindparam("recommended_ids", type_=ARRAY(Uuid))
-FEED_STATEMENT = select(*CARD_COLUMNS).where(
-    FEED_CONDITION, HelperProfile.user_id != all_(RECOMMENDED_IDS)
-)
 
 
 def load_feed_page(family: User, query: FeedQuery) -> FeedPage:
@@ -48,11 +43,12 @@ def _load_other_helpers(
     recommended_ids: list[UUID],
 ) -> FeedPage:
     """Load the helpers after `keyset_cursor`, which is empty at the start."""
+    is_other_helper = HelperProfile.user_id != all_(literal(recommended_ids, ARRAY(Uuid)))
     rows, next_keyset_cursor = fetch_page(
-        FEED_STATEMENT.where(*filters),
+        select(*CARD_COLUMNS).where(FEED_CONDITION, is_other_helper, *filters),
         [HelperProfile.reviewed_at, HelperProfile.user_id],
         PageQuery(cursor=keyset_cursor or None, limit=limit),
-        parameters={"family_id": family.id, "recommended_ids": recommended_ids},
+        parameters={"family_id": family.id},
     )
     return FeedPage(
         items=[FeedItem(helper=build_helper_card(row), is_recommended=False) for row in rows],

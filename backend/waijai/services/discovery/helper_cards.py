@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, and_, bindparam, exists, select
+from sqlalchemy import Result, Row, Uuid, and_, bindparam, exists, select
 
 from waijai.clock import get_bangkok_date
 from waijai.errors import NotFoundError
@@ -38,25 +38,11 @@ FEED_CONDITION = and_(
     ~HelperProfile.is_paused,
     ~exists().where(Swipe.family_id == FAMILY_ID, Swipe.helper_id == HelperProfile.user_id),
 )
-DETAIL_STATEMENT = (
-    select(
-        *CARD_COLUMNS,
-        HelperProfile.skills,
-        HelperProfile.languages,
-        HelperProfile.verify_status,
-        HelperProfile.reviewed_at,
-        HelperProfile.background_checked_on,
-        HelperProfile.work_permit_expires_on,
-        User.last_active_at,
-    )
-    .join(User, User.id == HelperProfile.user_id)
-    .where(HelperProfile.user_id == bindparam("helper_id"))
-)
 
 
 def get_approved_helper(family: User, helper_id: UUID) -> HelperRow:
-    """Return the helper's row of DETAIL_STATEMENT if she is approved and `family` may reach her."""
-    row = db.session.execute(DETAIL_STATEMENT, {"helper_id": helper_id}).one_or_none()
+    """Return the helper's detail row if she is approved and `family` may reach her."""
+    row = _select_detail_row(helper_id).one_or_none()
     if row is None or row.verify_status != "approved":
         raise NotFoundError(f"helper_id={helper_id} is not an approved helper")
     require_reachable(family.id, helper_id)
@@ -64,7 +50,7 @@ def get_approved_helper(family: User, helper_id: UUID) -> HelperRow:
 
 
 def load_own_preview(helper: User) -> HelperDetail:
-    row = db.session.execute(DETAIL_STATEMENT, {"helper_id": helper.id}).one()
+    row = _select_detail_row(helper.id).one()
     if row.verify_status == "draft" or row.video_id is None:
         raise NotFoundError(f"helper_id={helper.id} has no submitted profile")
     return build_helper_detail(row, "review")
@@ -90,11 +76,28 @@ def build_helper_card(row: HelperRow, audience: MediaAudience = "family") -> Hel
 
 
 def build_helper_detail(row: HelperRow, audience: MediaAudience = "family") -> HelperDetail:
-    """Build the profile from a `row` of DETAIL_STATEMENT."""
+    """Build the profile from a `row` of `get_approved_helper`."""
     return HelperDetail(
         **dict(build_helper_card(row, audience)),
         skills=row.skills,
         languages=row.languages,
         last_active_on=get_bangkok_date(row.last_active_at),
         checks=HelperChecks.model_validate(row) if row.verify_status == "approved" else None,
+    )
+
+
+def _select_detail_row(helper_id: UUID) -> Result[*tuple[Any, ...]]:
+    return db.session.execute(
+        select(
+            *CARD_COLUMNS,
+            HelperProfile.skills,
+            HelperProfile.languages,
+            HelperProfile.verify_status,
+            HelperProfile.reviewed_at,
+            HelperProfile.background_checked_on,
+            HelperProfile.work_permit_expires_on,
+            User.last_active_at,
+        )
+        .join(User, User.id == HelperProfile.user_id)
+        .where(HelperProfile.user_id == helper_id)
     )

@@ -17,9 +17,10 @@ from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.discovery.job_board import get_board_post
+from waijai.transactions import transaction
 
 MAX_OPEN_POST_COUNT = 10
-# Bounds deleting and posting again, which would keep a post at the top of the job board.
+# The limit bounds deleting and posting again, which would keep a post first on the job board.
 NEW_POST_RATE_LIMIT = "20/day"
 
 
@@ -57,6 +58,7 @@ def fetch_own_job_posts(user: User, query: PageQuery) -> JobPostPage:
     return JobPostPage(items=items, next_cursor=next_cursor)
 
 
+@transaction()
 def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
     values = post_input.model_dump(by_alias=False)
     statement = insert(JobPost).values(family_id=user.id, **values).on_conflict_do_nothing()
@@ -67,10 +69,10 @@ def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
         )
     job_post = get_own_job_post(user, post_input.id)
     require_identical_retry(post_input.id, job_post, {"family_id": user.id}, values)
-    db.session.commit()
     return job_post
 
 
+@transaction()
 def edit_job_post(job_post: JobPost, post_input: JobPostInput) -> JobPost:
     if post_input.title != job_post.title:
         job_post.title_translations = {}
@@ -78,10 +80,10 @@ def edit_job_post(job_post: JobPost, post_input: JobPostInput) -> JobPost:
         job_post.schedule_translations = {}
     for field_name in JobPostInput.model_fields:
         setattr(job_post, field_name, getattr(post_input, field_name))
-    db.session.commit()
     return job_post
 
 
+@transaction()
 def change_job_post_status(user: User, job_post: JobPost, status: JobPostStatus) -> JobPost:
     """Close or reopen the post. Closing is always free."""
     if status == "open":
@@ -89,13 +91,12 @@ def change_job_post_status(user: User, job_post: JobPost, status: JobPostStatus)
         if job_post.status != "open":
             _require_open_post_capacity(user, job_post.id)
     job_post.status = status
-    db.session.commit()
     return job_post
 
 
-def remove_job_post(job_post: JobPost) -> None:
+@transaction()
+def delete_own_job_post(job_post: JobPost) -> None:
     db.session.delete(job_post)
-    db.session.commit()
 
 
 def _require_open_post_capacity(family: User, job_post_id: UUID) -> None:

@@ -1,6 +1,6 @@
 """Opening a helper's profile, and the limit of free views."""
 
-from sqlalchemy import Uuid, bindparam, exists, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.errors import PaymentRequiredError
@@ -13,30 +13,25 @@ from waijai.models.user import User
 from waijai.schemas.helper_cards import ProfileViewResponse
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.services.access.entitlements import get_entitlement
-from waijai.services.discovery.helper_cards import FAMILY_ID, HelperRow, build_helper_detail
-
-HELPER_ID = bindparam("helper_id", type_=Uuid())
-HISTORY_STATEMENT = select(
-    exists().where(ProfileView.family_id == FAMILY_ID, ProfileView.helper_id == HELPER_ID),
-    exists().where(
-        Swipe.family_id == FAMILY_ID, Swipe.helper_id == HELPER_ID, Swipe.decision == "like"
-    ),
-)
-INSERT_STATEMENT = insert(ProfileView).on_conflict_do_nothing().returning(ProfileView.helper_id)
+from waijai.services.discovery.helper_cards import HelperRow, build_helper_detail
+from waijai.transactions import transaction
 
 
+@transaction()
 def record_profile_view(family: User, helper: HelperRow) -> ProfileViewResponse:
     """Return the profile. Only a non-subscriber's first view of an unpaused one is counted."""
     pair = {"family_id": family.id, "helper_id": helper.user_id}
-    is_viewed, is_liked = db.session.execute(HISTORY_STATEMENT, pair).one()
+    view = select(ProfileView).filter_by(**pair)
+    like = select(Swipe).filter_by(**pair, decision="like")
+    is_viewed, is_liked = db.session.execute(select(view.exists(), like.exists())).one()
     if not is_viewed:
         # The lock orders the family's parallel opens, so each one sees the count of the last.
         profile = db.session.get_one(
             FamilyProfile, family.id, with_for_update={"key_share": True}, populate_existing=True
         )
-        if db.session.connection().scalar(INSERT_STATEMENT, pair) is not None:
+        statement = insert(ProfileView).values(pair).on_conflict_do_nothing()
+        if db.session.scalar(statement.returning(ProfileView.helper_id)) is not None:
             _count_first_view(profile, helper)
-        db.session.commit()
     return ProfileViewResponse(helper=build_helper_detail(helper), is_liked=is_liked)
 
 

@@ -15,6 +15,7 @@ from waijai.schemas.recommendations import RecommendationMatch
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.discovery.helper_cards import HelperRow
 from waijai.services.discovery.recommendations import compute_match
+from waijai.transactions import release_connection, transaction
 
 UNCACHED_REASON_LIMIT = "60/minute"
 MAX_FACT_COUNT = 3
@@ -28,20 +29,19 @@ def get_recommendation_reason(family: User, helper: HelperRow) -> str | None:
         return cached_reason.text
 
     consume_rate_limit(UNCACHED_REASON_LIMIT, "recommendation_reason", str(family.id))
-    # Ends the transaction, which must not stay open while the translator runs.
-    db.session.commit()
+    release_connection()
     try:
         reason = get_adapters().translator.generate_recommendation_reason(facts, family.ui_lang)
     except AdapterUnavailableError:
         return None
 
     text = " ".join(reason.split())
-    db.session.execute(
-        insert(RecommendationReason)
-        .values(input_hash=input_hash, text=text)
-        .on_conflict_do_nothing()
-    )
-    db.session.commit()
+    with transaction():
+        db.session.execute(
+            insert(RecommendationReason)
+            .values(input_hash=input_hash, text=text)
+            .on_conflict_do_nothing()
+        )
     return text
 
 

@@ -60,7 +60,6 @@ SCORED_HELPERS = select(
     func.coalesce(IS_SAME_DISTRICT, false()).label("is_same_district"),
     func.coalesce(IS_WITHIN_BUDGET, false()).label("is_within_budget"),
 )
-MATCH_STATEMENT = SCORED_HELPERS.where(HelperProfile.user_id == bindparam("helper_id"))
 
 # The latest open post, or the latest one if none is open.
 REFERENCE_POST = (
@@ -69,11 +68,6 @@ REFERENCE_POST = (
     .order_by((JobPost.status == "open").desc(), JobPost.created_at.desc())
     .limit(1)
     .subquery()
-)
-PREFERENCES_STATEMENT = (
-    select(REFERENCE_POST, FamilyProfile.district.label("family_district"))
-    .outerjoin_from(FamilyProfile, REFERENCE_POST, true())
-    .where(FamilyProfile.user_id == FAMILY_ID)
 )
 
 
@@ -130,12 +124,18 @@ def find_recommended_helpers(family: User, filters: FeedFilters) -> list[HelperR
 
 def compute_match(family: User, helper_id: UUID) -> RecommendationMatch:
     preferences = _load_preferences(family)
-    row = db.session.execute(MATCH_STATEMENT, vars(preferences) | {"helper_id": helper_id}).one()
+    statement = SCORED_HELPERS.where(HelperProfile.user_id == helper_id)
+    row = db.session.execute(statement, vars(preferences)).one()
     return _build_match(row, preferences)
 
 
 def _load_preferences(family: User) -> Preferences:
-    row = db.session.execute(PREFERENCES_STATEMENT, {"family_id": family.id}).one()
+    statement = (
+        select(REFERENCE_POST, FamilyProfile.district.label("family_district"))
+        .outerjoin_from(FamilyProfile, REFERENCE_POST, true())
+        .where(FamilyProfile.user_id == FAMILY_ID)
+    )
+    row = db.session.execute(statement, {"family_id": family.id}).one()
     return Preferences(
         family_id=family.id,
         district=row.district or row.family_district,

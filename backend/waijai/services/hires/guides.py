@@ -105,10 +105,10 @@ def build_guide(user: User, hire: Hire) -> GuideResponse:
 
 
 @transaction()
-def enqueue_missing_translations(user: User, hire: Hire) -> None:
+def enqueue_missing_translations(user: User, hire: Hire, guide: GuideResponse) -> None:
     """Enqueue the guide's translation if `user` is the helper and an entry lacks her language."""
     if user.id == hire.helper_id and not all(
-        _is_translated(entry, user.chat_lang) for entry in fetch_entries(hire.id)
+        _is_translated(entry, user.chat_lang) for entry in guide.entries
     ):
         enqueue_job("translate_guide", str(hire.id))
 
@@ -196,7 +196,7 @@ def _has_recent_notification(hire: Hire) -> bool:
     return db.session.execute(select(condition)).scalar_one()
 
 
-def _is_translated(entry: GuideEntry, language: Language) -> bool:
+def _is_translated(entry: GuideEntryResponse, language: Language) -> bool:
     texts = [
         (entry.allergies, entry.allergies_translations),
         (entry.text, entry.text_translations),

@@ -12,6 +12,7 @@ from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.media_file import MediaFile
 from waijai.services.media.media_purposes import MEDIA_POLICIES
+from waijai.transactions import transaction
 
 
 def build_retained_condition() -> ColumnElement[bool]:
@@ -25,24 +26,24 @@ def save_files(file_id: UUID, paths_by_key: dict[str, Path]) -> None:
     for key, path in paths_by_key.items():
         storage.save_file(key, path)
     # The lock waits for a running erasure, which may have passed these keys already.
-    is_erased = (
-        db.session.scalar(select(MediaFile.id).filter_by(id=file_id).with_for_update()) is None
-    )
-    db.session.commit()
+    with transaction():
+        is_erased = (
+            db.session.scalar(select(MediaFile.id).filter_by(id=file_id).with_for_update()) is None
+        )
     if is_erased:
         for key in paths_by_key:
             storage.delete_file(key)
 
 
 def schedule_erasure(*conditions: ColumnElement[bool]) -> None:
-    """Make the matching `MediaFile` rows due for erasure. The caller commits."""
+    """Make the matching `MediaFile` rows due for erasure."""
     statement = update(MediaFile).where(*conditions).values(erase_after=get_current_time())
     if db.session.scalars(statement.returning(MediaFile.id)).all():
         enqueue_job("erase_expired_media")
 
 
 def erase_helper_media(user_id: UUID) -> None:
-    """Detach the helper's videos and ID photos, and erase them after the caller commits."""
+    """Detach the helper's videos and ID photos, and erase them after the commit."""
     db.session.execute(
         update(HelperProfile)
         .filter_by(user_id=user_id)
@@ -60,7 +61,7 @@ def erase_due_files() -> None:
         .with_for_update(skip_locked=True)
     )
     while media_file := db.session.scalar(statement):
-        for key in MEDIA_POLICIES[media_file.purpose].list_keys(media_file.id):
-            get_adapters().media_storage.delete_file(key)
-        db.session.delete(media_file)
-        db.session.commit()
+        with transaction():
+            for key in MEDIA_POLICIES[media_file.purpose].list_keys(media_file.id):
+                get_adapters().media_storage.delete_file(key)
+            db.session.delete(media_file)

@@ -4,7 +4,7 @@ import hmac
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from waijai.clock import get_current_time
 from waijai.context import get_adapters
@@ -18,16 +18,7 @@ from waijai.schemas.media import MediaQuery
 from waijai.services.media.helper_media import build_retained_condition
 from waijai.services.media.media_purposes import build_rendition_key, list_readable_purposes
 from waijai.services.media.media_urls import SECONDS_PER_DAY, compute_media_signature
-
-PUBLISHED_VIDEO_STATEMENT = (
-    select(HelperProfile.video_id)
-    .join(User, User.id == HelperProfile.user_id)
-    .where(
-        HelperProfile.video_id == bindparam("video_id"),
-        HelperProfile.verify_status == "approved",
-        User.status == "active",
-    )
-)
+from waijai.transactions import release_connection
 
 
 def build_file_response(key: str, mimetype: str, cache_control: str) -> Response:
@@ -46,8 +37,7 @@ def build_rendition_response(
         raise NotFoundError("the signature is invalid or expired")
     if not _is_video_available(video_id, query):
         raise NotFoundError(f"video_id={video_id} is unavailable to audience={query.audience}")
-    # Returns the connection to the pool before the transfer.
-    db.session.rollback()
+    release_connection()
     mimetype = "image/jpeg" if rendition == "poster" else "video/mp4"
     key = build_rendition_key(video_id, rendition)
     return build_file_response(key, mimetype, f"private, max-age={SECONDS_PER_DAY}")
@@ -63,7 +53,13 @@ def _is_signature_valid(video_id: UUID, query: MediaQuery) -> bool:
 
 def _is_video_available(video_id: UUID, query: MediaQuery) -> bool:
     if query.audience == "family":
-        return db.session.scalar(PUBLISHED_VIDEO_STATEMENT, {"video_id": video_id}) is not None
+        published_video = select(HelperProfile.video_id).where(
+            HelperProfile.video_id == video_id,
+            HelperProfile.verify_status == "approved",
+            User.id == HelperProfile.user_id,
+            User.status == "active",
+        )
+        return db.session.scalar(published_video) is not None
     statement = select(MediaFile.id).where(
         MediaFile.id == video_id,
         MediaFile.purpose.in_(list_readable_purposes(query.audience)),

@@ -30,6 +30,7 @@ from waijai.services.media.media_purposes import (
 from waijai.services.media.media_urls import build_media_url
 from waijai.services.media.photo_files import sanitize_photo
 from waijai.services.media.video_files import validate_video
+from waijai.transactions import release_connection, transaction
 
 UPLOAD_CHUNK_BYTES = 64 * 1024
 UPLOAD_PAUSE_SECONDS = 0.001
@@ -38,14 +39,13 @@ UPLOAD_PAUSE_SECONDS = 0.001
 def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
     with _receive_upload(user, "profile_video", body) as source_path:
         duration_seconds = validate_video(source_path)
-        video = _save_upload(
-            user, video_id, "profile_video", build_source_key(video_id), source_path
-        )
-    if video.status == "uploading":
-        video.status = "converting"
-        video.duration_seconds = duration_seconds
-        enqueue_job("convert_video", str(video_id))
-    db.session.commit()
+        _save_upload(user, video_id, "profile_video", build_source_key(video_id), source_path)
+    with transaction():
+        video = _lock_saved_upload(user, video_id, "profile_video")
+        if video.status == "uploading":
+            video.status = "converting"
+            video.duration_seconds = duration_seconds
+            enqueue_job("convert_video", str(video_id))
     if video.status in ("ready", "failed"):
         # A concurrent attempt's conversion may have deleted the source before this one saved it.
         get_adapters().media_storage.delete_file(build_source_key(video_id))
@@ -57,9 +57,9 @@ def store_document(user: User, document_id: UUID, body: IO[bytes]) -> UploadedDo
         sanitized_path = source_path.with_name("sanitized.jpg")
         sanitize_photo(source_path, sanitized_path)
         key = build_document_key(document_id)
-        document = _save_upload(user, document_id, "profile_document", key, sanitized_path)
-    document.status = "ready"
-    db.session.commit()
+        _save_upload(user, document_id, "profile_document", key, sanitized_path)
+    with transaction():
+        _lock_saved_upload(user, document_id, "profile_document").status = "ready"
     return UploadedDocument(id=document_id)
 
 
@@ -98,8 +98,7 @@ def _select_own_file(user: User, file_id: UUID, purpose: MediaPurpose) -> Select
 @contextmanager
 def _receive_upload(user: User, purpose: MediaPurpose, body: IO[bytes]) -> Iterator[Path]:
     consume_rate_limit(MEDIA_POLICIES[purpose].upload_rate_limit, "uploads", str(user.id))
-    # Ends the authentication's transaction, which would hold a connection during the transfer.
-    db.session.commit()
+    release_connection()
     with TemporaryDirectory() as directory:
         source_path = Path(directory, "source")
         with source_path.open("wb") as source_file:
@@ -111,28 +110,28 @@ def _receive_upload(user: User, purpose: MediaPurpose, body: IO[bytes]) -> Itera
         yield source_path
 
 
-def _save_upload(
-    user: User, file_id: UUID, purpose: MediaPurpose, key: str, path: Path
-) -> MediaFile:
-    """Save `path` unless an earlier attempt with `file_id` finished, and return the locked row."""
-    lock_existing_user(user)
-    db.session.execute(
-        insert(MediaFile)
-        .values(
-            id=file_id,
-            owner_id=user.id,
-            purpose=purpose,
-            status="uploading",
-            erase_after=get_current_time() + MEDIA_POLICIES[purpose].unused_lifetime,
+def _save_upload(user: User, file_id: UUID, purpose: MediaPurpose, key: str, path: Path) -> None:
+    """Save `path` unless an earlier attempt with `file_id` finished."""
+    with transaction():
+        lock_existing_user(user)
+        db.session.execute(
+            insert(MediaFile)
+            .values(
+                id=file_id,
+                owner_id=user.id,
+                purpose=purpose,
+                status="uploading",
+                erase_after=get_current_time() + MEDIA_POLICIES[purpose].unused_lifetime,
+            )
+            .on_conflict_do_nothing()
         )
-        .on_conflict_do_nothing()
-    )
-    media_file = _lock_upload(user, file_id, purpose)
-    if media_file.status != "uploading":
-        return media_file
-    db.session.commit()
-    save_files(file_id, {key: path})
-    # The account may have been deleted, or a retry may have finished, in the meantime.
+        is_unfinished = _lock_upload(user, file_id, purpose).status == "uploading"
+    if is_unfinished:
+        save_files(file_id, {key: path})
+
+
+def _lock_saved_upload(user: User, file_id: UUID, purpose: MediaPurpose) -> MediaFile:
+    """Reload the row: the account may have been deleted, or a retry finished, during the save."""
     lock_existing_user(user)
     return _lock_upload(user, file_id, purpose)
 

@@ -3,7 +3,16 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, delete, func, select, type_coerce, update
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Uuid,
+    delete,
+    func,
+    select,
+    type_coerce,
+    update,
+)
 
 from waijai.clock import get_current_time
 from waijai.enums import NotificationKind
@@ -24,6 +33,7 @@ from waijai.services.accounts.sessions import update_session
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.common.pagination import fetch_page
 from waijai.services.notifications.notifications import remove_paywalled_data
+from waijai.transactions import transaction
 
 # The badge shows "99+" from here on, so counting further is wasted work.
 MAX_UNREAD_COUNT = 100
@@ -36,23 +46,11 @@ CHAT_KINDS: tuple[NotificationKind, ...] = (
 
 # A null actor matches no report and no block.
 ACTOR_ID = type_coerce(Notification.actor_id, Uuid())
-INBOX_STATEMENT = select(Notification).where(
-    Notification.user_id == bindparam("viewer_id"),
-    ~build_hidden_condition(bindparam("viewer_id"), ACTOR_ID),
-    ~build_blocked_condition(bindparam("viewer_id"), ACTOR_ID),
-)
-UNREAD_COUNT_STATEMENT = select(func.count()).select_from(
-    INBOX_STATEMENT.where(~Notification.is_read).limit(MAX_UNREAD_COUNT).subquery()
-)
 
 
 def fetch_notification_page(user: User, query: PageQuery) -> NotificationPage:
-    rows, next_cursor = fetch_page(
-        INBOX_STATEMENT,
-        [Notification.created_at, Notification.id],
-        query,
-        parameters={"viewer_id": user.id},
-    )
+    sort_columns = [Notification.created_at, Notification.id]
+    rows, next_cursor = fetch_page(_build_inbox_statement(user.id), sort_columns, query)
     notifications = [row.Notification for row in rows]
     actors = load_user_summaries({item.actor_id for item in notifications if item.actor_id})
     is_withheld = is_paywalled(user)
@@ -71,33 +69,43 @@ def fetch_notification_page(user: User, query: PageQuery) -> NotificationPage:
 
 
 def count_unread_notifications(user_id: UUID) -> int:
-    return db.session.execute(UNREAD_COUNT_STATEMENT, {"viewer_id": user_id}).scalar_one()
+    unread = _build_inbox_statement(user_id).where(~Notification.is_read).limit(MAX_UNREAD_COUNT)
+    return db.session.execute(select(func.count()).select_from(unread.subquery())).scalar_one()
 
 
+@transaction()
 def mark_notifications_read(user_id: UUID, notification_ids: list[UUID]) -> None:
     _mark_read(user_id, Notification.id.in_(notification_ids))
-    db.session.commit()
 
 
+@transaction()
 def mark_inbox_read(user_id: UUID) -> None:
     _mark_read(user_id)
-    db.session.commit()
 
 
 def mark_chat_notifications_read(user_id: UUID, other_user_id: UUID) -> None:
-    """Mark the `CHAT_KINDS` from `other_user_id` as read. The caller commits."""
+    """Mark the `CHAT_KINDS` from `other_user_id` as read."""
     _mark_read(user_id, Notification.actor_id == other_user_id, Notification.kind.in_(CHAT_KINDS))
 
 
+@transaction()
 def delete_notifications_past_retention() -> None:
     cutoff = get_current_time() - RETENTION_PERIOD
     db.session.execute(delete(Notification).where(Notification.created_at < cutoff))
-    db.session.commit()
 
 
+@transaction()
 def save_push_token(auth_session: AuthSession, token: str) -> None:
     """Store the token on the session, so that signing out discards it."""
     update_session(auth_session, push_token=token)
+
+
+def _build_inbox_statement(user_id: UUID) -> Select[Notification]:
+    return select(Notification).where(
+        Notification.user_id == user_id,
+        ~build_hidden_condition(user_id, ACTOR_ID),
+        ~build_blocked_condition(user_id, ACTOR_ID),
+    )
 
 
 def _mark_read(user_id: UUID, *conditions: ColumnElement[bool]) -> None:

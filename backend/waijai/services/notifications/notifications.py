@@ -19,15 +19,6 @@ from waijai.services.accounts.user_summaries import load_user_summary
 # The text of a message or a task. It is stored, and withheld while the family is paywalled.
 PAYWALLED_DATA_KEYS = ("text", "title", "templateKey")
 
-INSERT_STATEMENT = insert(Notification)
-UPSERT_STATEMENT = INSERT_STATEMENT.on_conflict_do_update(
-    index_elements=["user_id", "actor_id"],
-    index_where=IS_MESSAGE,
-    set_={
-        name: INSERT_STATEMENT.excluded[name] for name in ("id", "data", "is_read", "created_at")
-    },
-)
-
 
 def create_notification(
     user_id: UUID,
@@ -36,7 +27,7 @@ def create_notification(
     actor_id: UUID | None = None,
     data: dict[str, str] | None = None,
 ) -> None:
-    """Store and push a notification, unless the user may not see the actor. The caller commits."""
+    """Store and push a notification, unless the user may not see the actor."""
     if actor_id is None or get_visibility(user_id, actor_id) == "visible":
         _send_notification(db.session.get_one(User, user_id), kind, actor_id, data or {})
 
@@ -70,7 +61,14 @@ def _send_notification(
         created_at=get_current_time(),
     )
     values = response.model_dump(by_alias=False, exclude={"actor"})
-    db.session.execute(UPSERT_STATEMENT, values | {"user_id": user_id, "actor_id": actor_id})
+    # A message notification replaces the previous one from the same actor.
+    db.session.execute(
+        insert(Notification)
+        .values(user_id=user_id, actor_id=actor_id, **values)
+        .on_conflict_do_update(
+            index_elements=["user_id", "actor_id"], index_where=IS_MESSAGE, set_=values
+        )
+    )
 
     if is_paywalled:
         response.data = remove_paywalled_data(data)

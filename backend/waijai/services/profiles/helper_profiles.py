@@ -32,6 +32,7 @@ from waijai.services.profiles.helper_submissions import (
     find_current_submission,
 )
 from waijai.services.profiles.listing_events import publish_listing_change
+from waijai.transactions import transaction
 
 MIN_WORKING_AGE = 14
 UPLOAD_PURPOSES: dict[str, MediaPurpose] = {
@@ -45,6 +46,7 @@ def get_own_profile(user: User) -> OwnHelperProfile:
     return _build_own_profile(db.session.get_one(HelperProfile, user.id))
 
 
+@transaction()
 def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
     profile = _lock_profile(user)
     current = find_current_submission(profile)
@@ -52,7 +54,7 @@ def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
     is_unchanged = current is not None and not _find_changed_fields(profile, current, values)
     if is_unchanged and profile.rejection_reason is None:
         # A retry changes nothing, so its version does not matter.
-        return _commit_profile(profile)
+        return _publish_profile(profile)
     _validate_experience(profile, values)
     # This precedes the files' validation, since a later save may have erased them.
     if values.version != profile.version:
@@ -74,15 +76,16 @@ def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
     profile.version += 1
     erase_superseded_files(profile)
     publish_listing_change(user.id)
-    return _commit_profile(profile)
+    return _publish_profile(profile)
 
 
+@transaction()
 def set_profile_paused(user: User, is_paused: bool) -> OwnHelperProfile:
     profile = _lock_profile(user)
     if profile.is_paused != is_paused:
         profile.is_paused = is_paused
         publish_listing_change(user.id)
-    return _commit_profile(profile)
+    return _publish_profile(profile)
 
 
 def _lock_profile(user: User) -> HelperProfile:
@@ -168,11 +171,9 @@ def _supersede_submission(submission: HelperSubmission) -> None:
         submission.status = "superseded"
 
 
-def _commit_profile(profile: HelperProfile) -> OwnHelperProfile:
-    response = _build_own_profile(profile)
+def _publish_profile(profile: HelperProfile) -> OwnHelperProfile:
     publish_event(profile.user_id, MeUpdatedEvent())
-    db.session.commit()
-    return response
+    return _build_own_profile(profile)
 
 
 def _build_own_profile(profile: HelperProfile) -> OwnHelperProfile:

@@ -19,6 +19,7 @@ from waijai.schemas.profile_reviews import (
     ReviewQueueItem,
     ReviewQueuePage,
 )
+from waijai.schemas.reports import QueueStat
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.common.pagination import fetch_page
 from waijai.services.media.media_purposes import build_document_key, list_readable_purposes
@@ -28,6 +29,7 @@ from waijai.services.profiles.helper_submissions import (
     build_current_submission,
     build_submitted_values,
 )
+from waijai.transactions import transaction
 
 # A submission joins the queue once its video can be played.
 QUEUED_CONDITION = and_(
@@ -39,18 +41,18 @@ QUEUED_CONDITION = and_(
     ~exists().where(MediaFile.id == HelperSubmission.video_id, MediaFile.status == "converting"),
 )
 QUEUE_ORDER = (HelperSubmission.submitted_at, HelperSubmission.helper_id)
-QUEUE_STATEMENT = select(HelperSubmission).where(QUEUED_CONDITION)
-TOTALS_STATEMENT = select(func.count(), func.min(HelperSubmission.submitted_at)).where(
-    QUEUED_CONDITION
-)
-OLDEST_STATEMENT = (
-    select(HelperSubmission.helper_id).where(QUEUED_CONDITION).order_by(*QUEUE_ORDER).limit(1)
-)
+
+
+def compute_review_stat() -> QueueStat:
+    statement = select(func.count(), func.min(HelperSubmission.submitted_at))
+    count, oldest_at = db.session.execute(statement.where(QUEUED_CONDITION)).one()
+    return QueueStat(count=count, oldest_at=oldest_at)
 
 
 def list_queued_profiles(query: PageQuery) -> ReviewQueuePage:
-    rows, next_cursor = fetch_page(QUEUE_STATEMENT, QUEUE_ORDER, query, is_descending=False)
-    pending_count, oldest_submitted_at = db.session.execute(TOTALS_STATEMENT).one()
+    statement = select(HelperSubmission).where(QUEUED_CONDITION)
+    rows, next_cursor = fetch_page(statement, QUEUE_ORDER, query, is_descending=False)
+    stat = compute_review_stat()
     items = [
         ReviewQueueItem(
             helper_id=submission.helper_id,
@@ -66,8 +68,8 @@ def list_queued_profiles(query: PageQuery) -> ReviewQueuePage:
     return ReviewQueuePage(
         items=items,
         next_cursor=next_cursor,
-        pending_count=pending_count,
-        oldest_submitted_at=oldest_submitted_at,
+        pending_count=stat.count,
+        oldest_submitted_at=stat.oldest_at,
     )
 
 
@@ -94,7 +96,7 @@ def load_profile_review(helper_id: UUID) -> ProfileReview:
         ),
         background_checked_on=profile.background_checked_on,
         work_permit_expires_on=profile.work_permit_expires_on,
-        pending_count=db.session.execute(TOTALS_STATEMENT).one()[0],
+        pending_count=compute_review_stat().count,
     )
 
 
@@ -107,8 +109,8 @@ def serve_document(admin: User, document_id: UUID) -> Response:
     )
     if owner_id is None:
         raise NotFoundError(f"document_id={document_id} is not part of a submitted profile")
-    record_audit_entry(admin, "document_viewed", owner_id)
-    db.session.commit()
+    with transaction():
+        record_audit_entry(admin, "document_viewed", owner_id)
     return build_file_response(build_document_key(document_id), "image/jpeg", "no-store")
 
 

@@ -25,7 +25,8 @@ from waijai.services.profiles.helper_submissions import (
     find_current_submission,
 )
 from waijai.services.profiles.listing_events import publish_listing_change
-from waijai.services.profiles.profile_reviews import OLDEST_STATEMENT, QUEUED_CONDITION
+from waijai.services.profiles.profile_reviews import QUEUE_ORDER, QUEUED_CONDITION
+from waijai.transactions import transaction
 
 MAX_BACKGROUND_CHECK_AGE_DAYS = 365
 
@@ -37,6 +38,7 @@ def lock_submitted_profile(_admin: User, helper_id: UUID) -> HelperProfile:
     return profile
 
 
+@transaction()
 def approve_submission(
     admin: User, profile: HelperProfile, approval: ApprovalInput
 ) -> ReviewDecisionResult:
@@ -46,7 +48,7 @@ def approve_submission(
         and approval.background_checked_on == earlier.background_checked_on
         and approval.work_permit_expires_on in (None, earlier.work_permit_expires_on)
     ):
-        return _commit_decision()
+        return _build_result()
     _validate_check_date(profile, approval.background_checked_on)
     submission = _get_queued_submission(profile, approval.submission_number)
     expires_on = _resolve_permit_expiry(profile, submission, approval)
@@ -64,23 +66,24 @@ def approve_submission(
     create_notification(profile.user_id, "profile_approved", data={"outcome": outcome})
     publish_listing_change(profile.user_id)
     record_audit_entry(admin, "profile_approved", profile.user_id)
-    return _commit_decision()
+    return _build_result()
 
 
+@transaction()
 def reject_submission(
     admin: User, profile: HelperProfile, rejection: RejectionInput
 ) -> ReviewDecisionResult:
     earlier = _find_own_decision(admin, profile, rejection.submission_number, "rejected")
     if earlier and (earlier.rejection_reason, earlier.note) == (rejection.reason, rejection.note):
-        return _commit_decision()
+        return _build_result()
     submission = _get_queued_submission(profile, rejection.submission_number)
     _record_rejection(admin, profile, submission, rejection.reason, rejection.note)
     record_audit_entry(admin, "profile_rejected", profile.user_id)
-    return _commit_decision()
+    return _build_result()
 
 
 def reject_failed_video(profile: HelperProfile, video_id: UUID) -> None:
-    """Reject the locked profile's pending submission if it has the video. The caller commits."""
+    """Reject the locked profile's pending submission if it has the video."""
     submission = find_current_submission(profile)
     if submission and submission.status == "pending" and submission.video_id == video_id:
         _record_rejection(None, profile, submission, "video_unclear", None)
@@ -111,7 +114,7 @@ def _validate_check_date(profile: HelperProfile, checked_on: date) -> None:
     age_days = (get_bangkok_date() - checked_on).days
     is_recent = 0 <= age_days <= MAX_BACKGROUND_CHECK_AGE_DAYS
     if not is_recent and checked_on != profile.background_checked_on:
-        _refuse_field(
+        _raise_field_error(
             "backgroundCheckedOn", f"{age_days=} is outside 0 to {MAX_BACKGROUND_CHECK_AGE_DAYS}"
         )
 
@@ -128,14 +131,14 @@ def _resolve_permit_expiry(
     if expires_on is None:
         approved = find_approved_submission(profile)
         if submission.work_permit_id not in (None, approved.work_permit_id if approved else None):
-            _refuse_field("workPermitExpiresOn", "a new work permit needs its expiry")
+            _raise_field_error("workPermitExpiresOn", "a new work permit needs its expiry")
         return recorded_expires_on
     if expires_on < get_bangkok_date() and expires_on != recorded_expires_on:
-        _refuse_field("workPermitExpiresOn", f"expires_on={expires_on} is in the past")
+        _raise_field_error("workPermitExpiresOn", f"expires_on={expires_on} is in the past")
     return expires_on
 
 
-def _refuse_field(field_name: str, message: str) -> NoReturn:
+def _raise_field_error(field_name: str, message: str) -> NoReturn:
     raise InvalidInputError("invalid_input", message, {field_name: [message]})
 
 
@@ -181,7 +184,6 @@ def _record_decision(
     publish_event(profile.user_id, MeUpdatedEvent())
 
 
-def _commit_decision() -> ReviewDecisionResult:
-    next_helper_id = db.session.scalar(OLDEST_STATEMENT)
-    db.session.commit()
-    return ReviewDecisionResult(next_helper_id=next_helper_id)
+def _build_result() -> ReviewDecisionResult:
+    statement = select(HelperSubmission.helper_id).where(QUEUED_CONDITION).order_by(*QUEUE_ORDER)
+    return ReviewDecisionResult(next_helper_id=db.session.scalar(statement.limit(1)))

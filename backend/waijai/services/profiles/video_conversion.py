@@ -26,6 +26,7 @@ from waijai.services.media.video_files import (
     create_renditions,
 )
 from waijai.services.profiles.review_decisions import reject_failed_video
+from waijai.transactions import transaction
 
 logger = logging.getLogger(__name__)
 
@@ -37,7 +38,8 @@ MAX_PROMPT_ATTEMPTS = 5
 
 def convert_uploaded_video(video_id: UUID) -> None:
     """Only a fault of the file fails the video. Any other keeps the source for a retry."""
-    video = _claim_conversion(video_id)
+    with transaction():
+        video = _claim_conversion(video_id)
     if video is None:
         return
     try:
@@ -45,16 +47,18 @@ def convert_uploaded_video(video_id: UUID) -> None:
     except Exception:
         logger.exception("conversion of video_id=%s will be retried", video_id)
         if video.conversion_attempt_count < MAX_PROMPT_ATTEMPTS:
-            _release_conversion(video)
+            with transaction():
+                _release_conversion(video)
         return
-    _record_result(video, is_converted)
+    with transaction():
+        _record_result(video, is_converted)
     get_adapters().media_storage.delete_file(build_source_key(video.id))
 
 
+@transaction()
 def enqueue_unclaimed_conversions() -> None:
     for video_id in db.session.scalars(select(MediaFile.id).where(_build_claimable_condition())):
         enqueue_job("convert_video", str(video_id))
-    db.session.commit()
 
 
 def _build_claimable_condition() -> ColumnElement[bool]:
@@ -69,7 +73,7 @@ def _build_claimable_condition() -> ColumnElement[bool]:
 
 
 def _claim_conversion(video_id: UUID) -> MediaFile | None:
-    video = db.session.scalar(
+    return db.session.scalar(
         update(MediaFile)
         .where(MediaFile.id == video_id, _build_claimable_condition())
         .values(
@@ -78,8 +82,6 @@ def _claim_conversion(video_id: UUID) -> MediaFile | None:
         )
         .returning(MediaFile)
     )
-    db.session.commit()
-    return video
 
 
 def _release_conversion(video: MediaFile) -> None:
@@ -89,7 +91,6 @@ def _release_conversion(video: MediaFile) -> None:
         .filter_by(id=video.id, conversion_attempt_count=video.conversion_attempt_count)
         .values(conversion_started_at=None)
     )
-    db.session.commit()
 
 
 def _attempt_conversion(video: MediaFile) -> bool:
@@ -125,4 +126,3 @@ def _record_result(video: MediaFile, is_converted: bool) -> None:
         publish_event(video.owner_id, MeUpdatedEvent())
         if not is_converted:
             reject_failed_video(profile, video.id)
-    db.session.commit()

@@ -9,10 +9,12 @@ from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
 from waijai.services.notifications.notifications import create_notification
+from waijai.transactions import transaction
 
 REMINDER_LEAD_TIME = timedelta(days=30)
 
 
+@transaction()
 def send_permit_reminders() -> None:
     """Notify each helper once per expiry date."""
     expires_on = HelperProfile.work_permit_expires_on
@@ -29,4 +31,3 @@ def send_permit_reminders() -> None:
     for helper_id, expiry_date in db.session.execute(statement).all():
         data = {"expiresOn": str(expiry_date)}
         create_notification(helper_id, "work_permit_expiring", data=data)
-    db.session.commit()

@@ -25,6 +25,7 @@ from waijai.services.accounts.user_summaries import load_user_summaries, load_us
 from waijai.services.common.pagination import fetch_page
 from waijai.services.safety.suspensions import lift_suspension, lock_user
 from waijai.services.safety.user_search import build_search_condition
+from waijai.transactions import transaction
 
 MAX_GRANT_DURATION = timedelta(days=366)
 
@@ -77,13 +78,14 @@ def build_admin_user(member: User) -> AdminUserResponse:
     )
 
 
+@transaction()
 def reinstate_member(admin: User, member: User) -> None:
     lock_user(member)
     if member.suspension_source is not None:
         lift_suspension(member, admin)
-    db.session.commit()
 
 
+@transaction()
 def grant_family_access(admin: User, family: User, ends_on: date) -> None:
     today = get_bangkok_date()
     if not today <= ends_on <= today + MAX_GRANT_DURATION:
@@ -91,14 +93,13 @@ def grant_family_access(admin: User, family: User, ends_on: date) -> None:
         raise InvalidInputError("invalid_input", message, {"endsOn": [message]})
     grant_subscription(family.id, datetime.combine(ends_on, time(23, 59, 59), BANGKOK_TIME_ZONE))
     record_audit_entry(admin, "subscription_granted", family.id)
-    db.session.commit()
 
 
+@transaction()
 def end_family_access(admin: User, family: User) -> None:
     if get_entitlement(family.id) == "subscriber":
         end_subscription(family.id)
         record_audit_entry(admin, "subscription_ended", family.id)
-    db.session.commit()
 
 
 def _build_family_access(family: User) -> FamilyAccess:

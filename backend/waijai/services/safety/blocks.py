@@ -20,23 +20,25 @@ from waijai.services.calls.calls import end_chat_calls
 from waijai.services.common.pagination import fetch_page
 from waijai.services.hires.interviews import cancel_open_interview
 from waijai.services.hires.offers import withdraw_open_offer
+from waijai.transactions import transaction
 
 
-def get_counterpart(user: User, user_id: UUID) -> User:
+def get_other_user(user: User, user_id: UUID) -> User:
     """Return a user whom `user` may report or block: a helper for a family, and the reverse."""
-    counterpart = db.session.get(User, user_id)
-    if counterpart is None or {user.role, counterpart.role} != {"family", "helper"}:
+    other_user = db.session.get(User, user_id)
+    if other_user is None or {user.role, other_user.role} != {"family", "helper"}:
         raise NotFoundError(f"user_id={user_id} does not exist")
-    return counterpart
+    return other_user
 
 
 def close_open_requests(pair: Pair) -> None:
-    """End the pair's open offer, interview and call, with no reason given. The caller commits."""
+    """End the pair's open offer, interview and call, with no reason given."""
     withdraw_open_offer(pair)
     cancel_open_interview(pair)
     end_chat_calls(pair.chat)
 
 
+@transaction()
 def block_user(blocker: User, target: User) -> None:
     chat = lock_pair_chat(blocker.id, target.id)
     db.session.execute(
@@ -45,9 +47,9 @@ def block_user(blocker: User, target: User) -> None:
     if chat is not None:
         close_open_requests(load_pair(chat, blocker.id))
     _publish_visibility_updates(blocker, target)
-    db.session.commit()
 
 
+@transaction()
 def unblock_user(blocker: User, target: User) -> None:
     blocked_id = db.session.scalar(
         delete(Block)
@@ -56,7 +58,6 @@ def unblock_user(blocker: User, target: User) -> None:
     )
     if blocked_id is not None:
         _publish_visibility_updates(blocker, target)
-    db.session.commit()
 
 
 def fetch_restricted_user_page(user: User, query: PageQuery) -> RestrictedUserPage:

@@ -16,8 +16,10 @@ from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.hires.references import publish_reference_update
 from waijai.services.safety.reports import REPORT_RATE_LIMIT
+from waijai.transactions import transaction
 
 
+@transaction()
 def file_reference_report(
     reporter: User, reference: Reference, report_input: ReferenceReportInput
 ) -> None:
@@ -46,7 +48,6 @@ def file_reference_report(
     db.session.execute(statement.on_conflict_do_nothing())
     stored_report = db.session.get_one(Report, report_input.id)
     require_identical_retry(report_input.id, stored_report, scope, values)
-    db.session.commit()
 
 
 def lock_reference(_admin: User, reference_id: UUID) -> Reference:
@@ -56,7 +57,8 @@ def lock_reference(_admin: User, reference_id: UUID) -> Reference:
     return reference
 
 
-def remove_reference_part(admin: User, reference: Reference, part: ReferencePart) -> None:
+@transaction()
+def erase_reference_part(admin: User, reference: Reference, part: ReferencePart) -> None:
     """Erase the reply, or the whole reference. A repeated removal changes nothing."""
     if not reference.get_text(part):
         return
@@ -66,4 +68,3 @@ def remove_reference_part(admin: User, reference: Reference, part: ReferencePart
         reference.is_removed = True
     record_audit_entry(admin, "reference_removed", reference.get_writer_id(part))
     publish_reference_update(reference)
-    db.session.commit()

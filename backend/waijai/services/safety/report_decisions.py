@@ -11,8 +11,10 @@ from waijai.schemas.reports import ReportDecisionInput
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.notifications.notifications import create_notification
 from waijai.services.safety.suspensions import lift_suspension, lock_user, suspend_user
+from waijai.transactions import transaction
 
 
+@transaction()
 def close_reports(admin: User, target: User, decision_input: ReportDecisionInput) -> None:
     """Apply the decision to the open reports on `target` up to `last_report_id`."""
     decision = decision_input.decision
@@ -36,7 +38,6 @@ def close_reports(admin: User, target: User, decision_input: ReportDecisionInput
     _apply_decision(admin, target, decision, decision_input.warning_reason or last_report.reason)
     if target.suspension_source == "automatic" and len(seen_reports) == len(open_reports):
         lift_suspension(target, admin=None)
-    db.session.commit()
 
 
 def _apply_decision(

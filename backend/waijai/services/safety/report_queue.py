@@ -20,7 +20,7 @@ from waijai.schemas.reports import (
 )
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.common.pagination import fetch_page
-from waijai.services.profiles import profile_reviews
+from waijai.services.profiles.profile_reviews import compute_review_stat
 from waijai.services.safety.reports import QUALIFYING_REPORTER_COUNT, URGENT_REPORTER_COUNT
 
 URGENT_RANK, NORMAL_RANK = 0, 1
@@ -50,20 +50,21 @@ RANK = case(
     (_aggregate_target_reports(QUALIFYING_REPORTER_COUNT) >= URGENT_REPORTER_COUNT, URGENT_RANK),
     else_=NORMAL_RANK,
 ).label("rank")
-QUEUE_STATEMENT = select(
-    TARGETS,
-    _aggregate_target_reports(func.count(Report.reporter_id.distinct())).label("reporter_count"),
-    _aggregate_target_reports(func.array_agg(Report.reason.distinct())).label("reasons"),
-    # A subquery, since PostgreSQL plans the equivalent join as a scan of all users.
-    select(User.status).where(User.id == TARGETS.c.target_user_id).label("status"),
-)
-REPORT_STAT_STATEMENT = select(func.count(), func.min(TARGETS.c.oldest_at))
 
 
 def fetch_report_queue_page(query: PageQuery) -> ReportQueuePage:
     """List the reported users: urgent ones first, then by the longest wait."""
+    statement = select(
+        TARGETS,
+        _aggregate_target_reports(func.count(Report.reporter_id.distinct())).label(
+            "reporter_count"
+        ),
+        _aggregate_target_reports(func.array_agg(Report.reason.distinct())).label("reasons"),
+        # This is a subquery, since PostgreSQL plans the join as a scan of all users.
+        select(User.status).where(User.id == TARGETS.c.target_user_id).label("status"),
+    )
     sort_columns = [RANK, TARGETS.c.oldest_at, TARGETS.c.target_user_id]
-    rows, next_cursor = fetch_page(QUEUE_STATEMENT, sort_columns, query, is_descending=False)
+    rows, next_cursor = fetch_page(statement, sort_columns, query, is_descending=False)
     targets = load_user_summaries((row.target_user_id for row in rows), is_admin_view=True)
     items = [
         ReportQueueEntry(
@@ -105,10 +106,10 @@ def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
 
 
 def compute_queue_stats() -> QueueStats:
-    review_count, oldest_review_at = db.session.execute(profile_reviews.TOTALS_STATEMENT).one()
-    target_count, oldest_report_at = db.session.execute(REPORT_STAT_STATEMENT).one()
+    statement = select(func.count(), func.min(TARGETS.c.oldest_at))
+    target_count, oldest_report_at = db.session.execute(statement).one()
     return QueueStats(
-        reviews=QueueStat(count=review_count, oldest_at=oldest_review_at),
+        reviews=compute_review_stat(),
         reports=QueueStat(count=target_count, oldest_at=oldest_report_at),
     )
 

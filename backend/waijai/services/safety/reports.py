@@ -23,6 +23,7 @@ from waijai.services.common.retries import require_identical_retry
 from waijai.services.hires.hires import publish_hire_updates
 from waijai.services.safety.blocks import close_open_requests
 from waijai.services.safety.suspensions import lock_user, suspend_user
+from waijai.transactions import transaction
 
 REPORT_RATE_LIMIT = "20/day"
 EVIDENCE_MESSAGE_COUNT = 50
@@ -41,6 +42,7 @@ QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
 )
 
 
+@transaction()
 def file_report(reporter: User, target: User, report_input: ReportInput) -> None:
     lock_user(target)
     if _is_retry(reporter, target, report_input):
@@ -72,9 +74,9 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
     is_urgent = reporter_count > previous_reporter_count and reporter_count >= URGENT_REPORTER_COUNT
     if is_urgent and target.role == "helper" and target.suspension_source is None:
         suspend_user(target, admin=None)
-    db.session.commit()
 
 
+@transaction()
 def unhide_target(reporter: User, target: User) -> None:
     """Show `target` to `reporter` again. The reports stay in the queue."""
     db.session.execute(
@@ -84,7 +86,6 @@ def unhide_target(reporter: User, target: User) -> None:
     )
     publish_hire_updates(reporter.id, target.id)
     publish_event(reporter.id, VisibilityUpdatedEvent(user_id=target.id))
-    db.session.commit()
 
 
 def _is_retry(reporter: User, target: User, report_input: ReportInput) -> bool:

@@ -9,10 +9,11 @@ from waijai.context import get_adapters, get_settings
 from waijai.enums import UiLanguage, UserStatus
 from waijai.extensions import db
 from waijai.models.user import User
+from waijai.transactions import release_connection, transaction
 
 logger = logging.getLogger(__name__)
 
-# The subject and the body.
+# Each value is a mail's subject and body.
 SUSPENSION_TEXTS: dict[UiLanguage, tuple[str, str]] = {
     "en": (
         "Your Waijai account is suspended",
@@ -60,8 +61,7 @@ def send_due_status_mails() -> None:
     recipients = db.session.execute(
         select(User.id, User.email, User.status, User.ui_lang).where(User.is_status_mail_due)
     ).all()
-    # Ends the transaction, which releases its connection while the mail server works.
-    db.session.commit()
+    release_connection()
     for user_id, email, status, language in recipients:
         if email is None:
             continue
@@ -73,7 +73,7 @@ def send_due_status_mails() -> None:
             logger.warning("status mail for user_id=%s failed: %s", user_id, error)
             continue
         # A status that changed during the send keeps its own mail due.
-        db.session.execute(
-            update(User).filter_by(id=user_id, status=status).values(is_status_mail_due=False)
-        )
-        db.session.commit()
+        with transaction():
+            db.session.execute(
+                update(User).filter_by(id=user_id, status=status).values(is_status_mail_due=False)
+            )

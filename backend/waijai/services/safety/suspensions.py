@@ -1,4 +1,4 @@
-"""Suspension and reinstatement. Callers hold the user's row lock and commit."""
+"""Suspension and reinstatement. Callers hold the user's row lock."""
 
 from waijai.extensions import db
 from waijai.models.user import User
@@ -25,7 +25,7 @@ def suspend_user(user: User, admin: User | None) -> None:
     user.suspension_source = "admin" if admin else "automatic"
     record_audit_entry(admin, "user_suspended", user.id)
     if user.status == "active":
-        # Precedes the status change, which would suppress the other members' events.
+        # This precedes the status change, which would suppress the other members' events.
         for pair in cancel_user_interviews(user.id):
             notify_of_cancellation(user.id, pair.chat)
         user.status = "suspended"

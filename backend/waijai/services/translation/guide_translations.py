@@ -13,8 +13,9 @@ from waijai.services.access.pairs import load_pair, publish_pair_event
 from waijai.services.hires.guides import fetch_entries
 from waijai.services.translation.translation_sources import TRANSLATABLE_COLUMNS
 from waijai.services.translation.translations import translate_and_cache
+from waijai.transactions import transaction
 
-# In the order of translation.
+# The columns are translated in this order.
 GUIDE_COLUMNS = (TRANSLATABLE_COLUMNS["guide_allergies"], TRANSLATABLE_COLUMNS["guide_text"])
 
 
@@ -37,6 +38,6 @@ def translate_missing_texts(hire_id: UUID) -> None:
             translate_and_cache(column, entry_id, text, language)
             translated_count += 1
     if translated_count > 0:
-        pair = load_pair(db.session.get_one(Chat, hire.chat_id), hire.family_id)
-        publish_pair_event(pair, GuideUpdatedEvent(hire_id=hire_id))
-        db.session.commit()
+        with transaction():
+            pair = load_pair(db.session.get_one(Chat, hire.chat_id), hire.family_id)
+            publish_pair_event(pair, GuideUpdatedEvent(hire_id=hire_id))

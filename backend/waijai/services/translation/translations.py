@@ -17,6 +17,7 @@ from waijai.services.access.entitlements import require_entitlement
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.zawgyi import convert_zawgyi
 from waijai.services.translation.translation_sources import TRANSLATABLE_COLUMNS, TranslatableColumn
+from waijai.transactions import release_connection, transaction
 
 logger = logging.getLogger(__name__)
 
@@ -43,10 +44,10 @@ def translate_record(user: User, translation_input: TranslationInput) -> Transla
 def translate_and_cache(
     column: TranslatableColumn, record_id: UUID, original_text: str, language: Language
 ) -> str:
-    # Ends the transaction, which releases its connection while the translator works.
-    db.session.commit()
+    release_connection()
     translated_text = _request_translation(original_text, language)
-    _cache_translation(column, record_id, original_text, {language: translated_text})
+    with transaction():
+        _cache_translation(column, record_id, original_text, {language: translated_text})
     return translated_text
 
 
@@ -71,4 +72,3 @@ def _cache_translation(
         .values({column.translations: column.translations.concat(entry)})
         .execution_options(synchronize_session=False)
     )
-    db.session.commit()
