@@ -7,6 +7,7 @@ import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
 import type { OutboxItem, OutboxMessage, Swipe } from "../domain/outbox";
 import { receiveMessage } from "../realtime/chatUpdates";
+import { revertQueuedLikes } from "./queueSwipe";
 
 /** Makes one attempt at `item` and stores the server's reply. Rejects with an `ApiError`. */
 export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {
@@ -63,6 +64,8 @@ async function sendSwipe({ store }: SessionContext, swipe: Swipe): Promise<void>
   const { error } = await store.dispatch(request);
   // A rejected swipe is dropped: the feed reports it and shows the card again.
   if (error && !isPermanentSwipeError(error)) throw error;
+  // The family dismissed the paywall, which each further queued like would open again.
+  if (toApiError(error)?.status === 402) store.dispatch(revertQueuedLikes());
 }
 
 async function sendLanguages(

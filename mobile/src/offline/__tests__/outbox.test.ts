@@ -156,6 +156,34 @@ test("a paywalled message stays failed when the paywall is dismissed", async () 
   expect(store.getState().outbox).toMatchObject([{ errorCode: "subscription_required" }]);
 });
 
+describe("when the paywall of the first of several queued swipes is dismissed", () => {
+  async function dismissPaywallOfQueuedSwipes() {
+    const { store, adapters } = await startFamilySession();
+    const rejectLike = ({ body }) =>
+      body.decision === "like" ? Promise.reject(buildApiError(402, "subscription_required")) : null;
+    for (const [helperId, decision] of Object.entries({ a: "like", b: "like", c: "pass" })) {
+      adapters.server.setHandler(`PUT /swipes/${helperId}`, rejectLike);
+      store.dispatch(writeQueued({ kind: "swipe", helperId, helperName: helperId, decision }));
+    }
+    await advanceTime();
+    store.dispatch(paywallClosed());
+    await advanceTime();
+    return { store, server: adapters.server };
+  }
+
+  test("the next like does not open it again", async () => {
+    const { store } = await dismissPaywallOfQueuedSwipes();
+
+    expect(store.getState().session.paywall).toBeNull();
+  });
+
+  test("a pass is still sent", async () => {
+    const { server } = await dismissPaywallOfQueuedSwipes();
+
+    expect(server.getRequests("PUT /swipes/c")).toHaveLength(1);
+  });
+});
+
 test("a message rejected with 401 is sent after the same user signs in again", async () => {
   const { sessionManager, storedTexts, queueText } = await startFamilySession({
     First: [buildApiError(401, "invalid_token")],

@@ -85,7 +85,7 @@ test("a return to the foreground refetches the account", async () => {
 test("an event refreshes the account while another request is in flight", async () => {
   const { server, store } = await startConnectedSession();
   server.setHandler("GET /me/export", () => new Promise(() => undefined));
-  store.dispatch(meApi.endpoints.exportAccount.initiate());
+  store.dispatch(meApi.endpoints.getExport.initiate());
   server.setHandler("GET /me", buildFamily({ displayName: "Emma B" }));
 
   server.sendEvent("me.updated");

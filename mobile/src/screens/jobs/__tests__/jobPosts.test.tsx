@@ -65,6 +65,18 @@ describe("the form", () => {
     expect(secondBody).toEqual(firstBody);
   });
 
+  test("a usage limit is explained, and the form keeps its text", async () => {
+    adapters.server.setHandler(CREATE_ROUTE, () =>
+      Promise.reject(buildApiError(429, "daily_post_limit")),
+    );
+    await fillNewPost();
+
+    await pressButton("Post job");
+
+    expect(await screen.findByText(/today’s limit of new posts/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Cook")).toBeOnTheScreen();
+  });
+
   test("a salaryMax below salaryMin is a field error", async () => {
     await fillNewPost();
     await typeText("Highest salary", "9,000");
