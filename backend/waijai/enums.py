@@ -84,4 +84,6 @@ NotificationKind = Literal[
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
     "guide_updated", "reference_received", "reference_reply", "warning",
     "tasks_changed", "interview_auto_cancelled", "reinstated",
+    "pay_due", "pay_marked_paid", "pay_corrected", "pay_received", "pay_disputed",
+    "pay_leave_bonus", "notice_given", "notice_withdrawn",
 ]  # fmt: skip

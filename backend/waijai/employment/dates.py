@@ -7,6 +7,8 @@ from datetime import date, timedelta
 from dateutil.relativedelta import relativedelta
 
 ONE_DAY = timedelta(days=1)
+# The time after payday from which an unpaid statement is overdue.
+OVERDUE_DELAY = timedelta(days=3)
 
 
 @dataclass(frozen=True)
@@ -41,6 +43,12 @@ def add_months(month: date, month_count: int) -> date:
 
 def count_months_between(earlier_date: date, later_date: date) -> int:
     return (later_date.year - earlier_date.year) * 12 + later_date.month - earlier_date.month
+
+
+def list_months(first_date: date, last_date: date) -> list[date]:
+    """List the months from that of `first_date` through that of `last_date`."""
+    month_count = count_months_between(first_date, last_date) + 1
+    return [add_months(get_month(first_date), offset) for offset in range(month_count)]
 
 
 def get_payday(day: date) -> date:

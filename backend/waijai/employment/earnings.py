@@ -12,6 +12,7 @@ from waijai.employment.dates import DateRange, get_month_range
 from waijai.employment.leave import LeaveDay
 from waijai.employment.rates import round_half_up
 from waijai.employment.schedule import Schedule
+from waijai.enums import ExpenseCategory
 
 ExtraKind = Literal["extra_hours", "expense", "bonus"]
 
@@ -23,6 +24,7 @@ class Extra:
     date: date
     # Hours for "extra_hours", otherwise baht.
     quantity: Fraction
+    expense_category: ExpenseCategory | None = None
 
 
 @dataclass(frozen=True)

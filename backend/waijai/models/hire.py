@@ -23,6 +23,11 @@ class Hire(PairRecord, Base):
             unique=True,
             postgresql_where="status = 'active'",
         ),
+        Index(
+            "ix_hires_under_notice",
+            "last_working_day",
+            postgresql_where="status = 'active' AND last_working_day IS NOT NULL",
+        ),
     )
 
     id: Mapped[PrimaryId]
@@ -36,5 +41,6 @@ class Hire(PairRecord, Base):
     last_working_day: Mapped[date | None]
     notice_given_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     notice_given_at: Mapped[datetime | None]
+    last_reminded_payday: Mapped[date | None]
 
     offer: Mapped[Offer] = relationship(lazy="joined", innerjoin=True)

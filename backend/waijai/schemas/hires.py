@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import ClassVar
 from uuid import UUID
 
@@ -7,6 +7,16 @@ from waijai.schemas.base import Page, Schema, ServerEvent
 from waijai.schemas.blocks import Visibility
 from waijai.schemas.offers import OfferResponse
 from waijai.schemas.user_summaries import UserSummary
+
+
+class NoticeInput(Schema):
+    last_working_day: date
+
+
+class NoticeResponse(Schema):
+    last_working_day: date
+    given_by: UUID
+    given_at: datetime
 
 
 class HireResponse(Schema):
@@ -18,6 +28,9 @@ class HireResponse(Schema):
     visibility: Visibility
     started_at: datetime
     ended_at: datetime | None
+    notice: NoticeResponse | None
+    # The legal last working day for a notice that is given today.
+    suggested_last_working_day: date
 
 
 class HirePage(Page):

@@ -32,6 +32,13 @@ export function formatShortDate(t: TFunction, isoText: string): string {
   return t(parts.year === getBangkokNow().year ? "dates.dayMonth" : "dates.dayMonthYear", parts);
 }
 
+/** February 2027 */
+export function formatMonth(t: TFunction, isoText: string): string {
+  const { month, year } = parseBangkokTime(isoText);
+  const monthName = t("dates.longMonths", { returnObjects: true })[month - 1];
+  return t("dates.monthYear", { month: monthName, year });
+}
+
 /** Monday 1 Feb */
 export function formatWeekdayDate(t: TFunction, isoText: string): string {
   const { weekday } = getDateParts(t, isoText);

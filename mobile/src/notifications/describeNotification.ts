@@ -8,7 +8,8 @@ import type {
 } from "../adapters/localNotifications";
 import type { InboxNotification } from "../api/notifications";
 import type { IconName } from "../components/Icon";
-import { formatDate } from "../i18n/dates";
+import { formatBaht } from "../domain/numbers";
+import { formatDate, formatMonth } from "../i18n/dates";
 import { getUserName } from "../i18n/labels";
 import { getTaskTitle } from "../i18n/tasks";
 import type { Tone } from "../theme/useTheme";
@@ -24,6 +25,7 @@ const OFFER = { screen: "Chat", channel: "updates", icon: "document-text" } as c
 const INTERVIEW = { screen: "Chat", channel: "updates", icon: "calendar" } as const;
 const TASK = { screen: "Tasks", channel: "tasks" } as const;
 const HIRE = { screen: "Hire", channel: "updates" } as const;
+const PAY = { screen: "Hire", channel: "updates", icon: "wallet" } as const;
 const PROFILE = { screen: "MyProfile", channel: "updates" } as const;
 
 export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
@@ -40,6 +42,14 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   offer_withdrawn: { ...OFFER, tone: "neutral" },
   hire_started: { ...HIRE, icon: "briefcase", tone: "success" },
   hire_ended: { ...HIRE, icon: "briefcase", tone: "neutral" },
+  notice_given: { ...HIRE, icon: "hourglass", tone: "warning" },
+  notice_withdrawn: { ...HIRE, icon: "hourglass", tone: "neutral" },
+  pay_due: { ...PAY, tone: "warning" },
+  pay_marked_paid: { ...PAY, tone: "success" },
+  pay_corrected: { ...PAY, tone: "olive" },
+  pay_received: { ...PAY, tone: "success" },
+  pay_disputed: { ...PAY, tone: "danger" },
+  pay_leave_bonus: { ...PAY, tone: "olive" },
   guide_updated: { screen: "Guide", channel: "tasks", icon: "book", tone: "teal" },
   task_added: { ...TASK, icon: "add-circle", tone: "teal" },
   task_edited: { ...TASK, icon: "create", tone: "teal" },
@@ -78,7 +88,8 @@ export function describeNotification(
 }
 
 function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
-  const { text, title = "", templateKey, outcome, expiresOn, reason = "" } = data;
+  const { text, title = "", templateKey, outcome, reason = "", month, amountThb } = data;
+  const date = data.date ?? data.expiresOn;
   // The server withholds `text` and `title` from a paywalled family.
   if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
   if (kind.startsWith("task_") && title === "") return t("notifications.bodies.tasks_changed");
@@ -87,7 +98,9 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
     return t(`reviewOutcomes.${outcome}`);
   }
   return t(`notifications.bodies.${kind}`, {
-    date: expiresOn && formatDate(t, expiresOn),
+    date: date && formatDate(t, date),
+    month: month && formatMonth(t, month),
+    amount: amountThb && formatBaht(Number(amountThb)),
     task: getTaskTitle(t, { title, templateKey }),
     reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
   });

@@ -37,6 +37,8 @@ export function buildHire(overrides: Partial<Hire> = {}): Hire {
     visibility: "visible",
     startedAt: "2027-01-01T04:00:00Z",
     endedAt: null,
+    notice: null,
+    suggestedLastWorkingDay: "2027-02-28",
     ...overrides,
   };
 }

@@ -38,6 +38,7 @@ from waijai.models.media_file import MediaFile
 from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.models.offer import Offer
+from waijai.models.pay_statement import PayStatement
 from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
 from waijai.models.report import Report
@@ -210,6 +211,12 @@ EXPORTED_TABLES = (
         "created_at",
     ),
     ExportedTable(HolidayChoice, HolidayChoice.hire_id.in_(HIRE_IDS), "hire_id year dates"),
+    ExportedTable(
+        PayStatement,
+        PayStatement.hire_id.in_(HIRE_IDS),
+        "hire_id month lines total_thb owed_by_helper_thb paid_on first_paid_thb paid_thb "
+        "received_thb answered_at created_at",
+    ),
     ExportedTable(
         Task,
         Task.hire_id.in_(HIRE_IDS)

@@ -1,13 +1,15 @@
 """Hires: created by accepting an offer, ended by either side."""
 
 from dataclasses import dataclass
+from datetime import datetime, time
 from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import Boolean, func, or_, select, type_coerce
 from sqlalchemy.orm import aliased, lazyload
 
-from waijai.clock import get_current_time
+from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
+from waijai.employment.dates import DateRange, suggest_last_working_day
 from waijai.errors import NotFoundError
 from waijai.events import enqueue_job, publish_event
 from waijai.extensions import db
@@ -18,7 +20,7 @@ from waijai.models.offer import Offer
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.blocks import Visibility
-from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent
+from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent, NoticeResponse
 from waijai.schemas.offers import OfferPage, OfferResponse
 from waijai.schemas.user_summaries import UserSummary
 from waijai.services.access.chat_access import (
@@ -36,6 +38,7 @@ from waijai.services.access.visibility import (
 from waijai.services.accounts.reported_names import load_summaries_for_viewer
 from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
+from waijai.services.hires.earnings_changes import record_earnings_change
 from waijai.services.hires.hire_terms import append_terms
 from waijai.services.hires.offers import (
     LockedOffer,
@@ -145,38 +148,44 @@ def create_hire(locked: LockedOffer) -> HireResponse:
         _notify_of_hire_change(pair, hire, "hire_started")
         if offer.notes:
             enqueue_job("translate_agreement", str(hire.id))
-    return _serialize_pair_hire(pair, hire)
+    return serialize_pair_hire(pair, hire)
 
 
 @transaction()
 def end_member_hire(user: User, hire: Hire) -> HireResponse:
     """End the hire, whatever the entitlement and despite a block or a report."""
     pair = load_pair(lock_chat(hire.chat_id), user.id)
-    _end_hire(pair, hire)
-    return _serialize_pair_hire(pair, hire)
+    end_hire(pair, hire)
+    return serialize_pair_hire(pair, hire)
 
 
 def end_user_hires(user_id: UUID) -> None:
     """End each active hire of the user."""
     statement = select(Hire).where(Hire.build_member_condition(user_id), IS_ACTIVE)
     for hire in db.session.scalars(statement.order_by(Hire.id)).all():
-        _end_hire(load_pair(lock_chat(hire.chat_id), user_id), hire)
+        end_hire(load_pair(lock_chat(hire.chat_id), user_id), hire)
 
 
 def publish_hire_updates(*member_ids: UUID) -> None:
     """Make both apps refetch each active hire of all `member_ids`, which froze or unfroze."""
     conditions = map(Hire.build_member_condition, member_ids)
     for hire in db.session.scalars(select(Hire).where(IS_ACTIVE, *conditions)):
-        _publish_hire(hire)
+        publish_hire(hire)
 
 
-def _end_hire(pair: Pair, hire: Hire) -> None:
+def end_hire(pair: Pair, hire: Hire) -> None:
     # `hire` was read before the chat's lock, so the other member may have ended it since.
-    db.session.refresh(hire, ["status", "ended_at"])
+    db.session.refresh(hire, ["status", "ended_at", "last_working_day"])
     if hire.status == "ended":
         return
     hire.status = "ended"
     hire.ended_at = get_current_time()
+    today = get_bangkok_date(hire.ended_at)
+    if hire.last_working_day is not None:
+        hire.last_working_day = min(hire.last_working_day, today)
+        day_end = datetime.combine(hire.last_working_day, time.max, BANGKOK_TIME_ZONE)
+        hire.ended_at = min(hire.ended_at, day_end)
+    record_earnings_change(hire, DateRange(today, today))
     append_message(pair, Message(kind="hire_ended", offer=hire.offer))
     _notify_of_hire_change(pair, hire, "hire_ended")
 
@@ -184,17 +193,17 @@ def _end_hire(pair: Pair, hire: Hire) -> None:
 def _notify_of_hire_change(
     pair: Pair, hire: Hire, kind: Literal["hire_started", "hire_ended"]
 ) -> None:
-    _publish_hire(hire)
+    publish_hire(hire)
     notify_other_member(pair, kind, {"hireId": str(hire.id), "chatId": str(pair.chat.id)})
 
 
-def _publish_hire(hire: Hire) -> None:
+def publish_hire(hire: Hire) -> None:
     # Sent despite a block or a report: the helper's phone must cancel its reminders.
     for member_id in (hire.family_id, hire.helper_id):
         publish_event(member_id, HireUpdatedEvent(hire_id=hire.id, status=hire.status))
 
 
-def _serialize_pair_hire(pair: Pair, hire: Hire) -> HireResponse:
+def serialize_pair_hire(pair: Pair, hire: Hire) -> HireResponse:
     other_id = pair.other_user.id
     summaries = load_summaries_for_viewer(pair.actor.id, {other_id: pair.visibility == "hidden"})
     return _serialize_hire(hire, summaries[other_id], pair.shared_visibility)
@@ -209,4 +218,16 @@ def _serialize_hire(hire: Hire, other_user: UserSummary, visibility: Visibility)
         visibility=visibility,
         started_at=hire.started_at,
         ended_at=hire.ended_at,
+        notice=_serialize_notice(hire),
+        suggested_last_working_day=suggest_last_working_day(get_bangkok_date()),
+    )
+
+
+def _serialize_notice(hire: Hire) -> NoticeResponse | None:
+    if hire.notice_given_by is None:
+        return None
+    return NoticeResponse(
+        last_working_day=hire.last_working_day,
+        given_by=hire.notice_given_by,
+        given_at=hire.notice_given_at,
     )

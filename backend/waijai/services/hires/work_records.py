@@ -165,4 +165,6 @@ def build_extra(entry: HireEntry) -> Extra:
         if entry.minute_count
         else Fraction(entry.amount_thb or 0)
     )
-    return Extra(entry.id, EXTRA_KINDS[entry.kind], entry.first_date, quantity)
+    return Extra(
+        entry.id, EXTRA_KINDS[entry.kind], entry.first_date, quantity, entry.expense_category
+    )
