@@ -4,7 +4,7 @@ from datetime import date
 from typing import NoReturn
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from waijai.clock import get_bangkok_date, get_current_time
 from waijai.enums import RejectionReason, SubmissionStatus
@@ -13,6 +13,8 @@ from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
+from waijai.models.hire import Hire
+from waijai.models.hire_terms import HireTerms
 from waijai.models.user import User
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.schemas.profile_reviews import ApprovalInput, RejectionInput, ReviewDecisionResult
@@ -58,6 +60,7 @@ def approve_submission(
         record.background_checked_on = approval.background_checked_on
         record.work_permit_expires_on = expires_on
     copy_reviewed_fields(submission, profile)
+    _name_unnamed_agreements(profile)
     _record_decision(admin, profile, submission, "approved")
     profile.verify_status = "approved"
     profile.reviewed_at = submission.decided_at
@@ -158,17 +161,37 @@ def _record_rejection(
     submission.rejection_reason = profile.rejection_reason = reason
     submission.note = profile.review_note = note
     _record_decision(admin, profile, submission, "rejected")
+    if reason == "background_check_failed":
+        _record_failed_check(profile, submission)
     outcome = "unchanged"
     if profile.verify_status != "approved":
         outcome = "unlisted"
         profile.verify_status = "rejected"
         profile.reviewed_at = submission.decided_at
-    if reason == "background_check_failed":
-        db.session.merge(
-            FailedBackgroundCheck(user_id=profile.user_id, failed_at=submission.decided_at)
-        )
     data = {"outcome": outcome, "rejectionReason": reason}
     create_notification(profile.user_id, "profile_rejected", data=data)
+
+
+def _record_failed_check(profile: HelperProfile, submission: HelperSubmission) -> None:
+    """Withdraw an earlier approval too, since it tells families that the check was clear."""
+    db.session.merge(
+        FailedBackgroundCheck(user_id=profile.user_id, failed_at=submission.decided_at)
+    )
+    publish_listing_change(profile.user_id)
+    profile.verify_status = "rejected"
+    profile.background_checked_on = None
+    copy_reviewed_fields(submission, profile)
+    erase_superseded_files(profile)
+
+
+def _name_unnamed_agreements(profile: HelperProfile) -> None:
+    """Complete the terms that were stored while the helper had no approved name."""
+    hire_ids = select(Hire.id).filter_by(helper_id=profile.user_id)
+    db.session.execute(
+        update(HireTerms)
+        .where(HireTerms.hire_id.in_(hire_ids), HireTerms.helper_name.is_(None))
+        .values(helper_name=profile.display_name)
+    )
 
 
 def _record_decision(
