@@ -5,7 +5,8 @@ import sys
 from vulture import Vulture
 
 SOURCE_DIRECTORIES = ["waijai", "dev", "benchmarks"]
-# Decorators that hand the function to Flask, Celery, SQLAlchemy or pydantic, which call it.
+# `REGISTERING_DECORATORS` holds decorators that hand the function to Flask, Celery, SQLAlchemy or
+# pydantic, which call it.
 REGISTERING_DECORATORS = [
     "@app.*",
     "@before_task_publish.connect",
@@ -16,7 +17,8 @@ REGISTERING_DECORATORS = [
     "@socketio.*",
     "@socket_event",
 ]
-# Methods that a library calls, and the function that deploy/gunicorn.conf.py calls.
+# `EXTERNALLY_CALLED_NAMES` holds methods that a library calls, and the function that
+# deploy/gunicorn.conf.py calls.
 EXTERNALLY_CALLED_NAMES = ["_listen", "_publish", "collect", "formatException", "start_call_expiry"]
 
 

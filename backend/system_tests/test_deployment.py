@@ -99,7 +99,7 @@ def test_forwarded_address_from_a_client_does_not_reset_the_code_limit(cluster):
     client = HttpClient(cluster)
 
     def request_code(index):
-        # Ages the earlier codes past the resend interval.
+        # This ages the earlier codes past the resend interval.
         with psycopg.connect(cluster.environment["DATABASE_URL"]) as connection:
             connection.execute(
                 "UPDATE email_codes SET created_at = created_at - interval '1 minute'"

@@ -19,7 +19,7 @@ from waijai.models.task import TaskCompletion
 PAIR_COUNT = 40
 # Each user stays under the limit of 120 messages a minute.
 MESSAGES_PER_USER = 100
-# An odd number, so that alternating ticks end with the task done.
+# `TICKS_PER_USER` is an odd number, so that alternating ticks end with the task done.
 TICKS_PER_USER = 25
 # Clients reconnect as phones do. Otherwise a restarted server would receive no sockets.
 TICKS_PER_CONNECTION = 3
@@ -45,7 +45,7 @@ def wait_for_write_count(write_count, completed_writes, futures):
     def is_reached():
         for future in futures:
             if future.done():
-                # Raises a client's failure without waiting for the timeout.
+                # This raises a client's failure without waiting for the timeout.
                 future.result()
         return len(completed_writes) >= write_count
 

@@ -15,7 +15,7 @@ from system_tests.onboarding import upload_video, wait_until_retry_converts
 from system_tests.processes import wait_until
 from tests.factories.users import HelperFactory
 
-# More than the 20 database connections of a server process.
+# `CONCURRENT_REQUEST_COUNT` is more than the 20 database connections of a server process.
 CONCURRENT_REQUEST_COUNT = 25
 
 

@@ -61,7 +61,7 @@ def end_hire(pair):
     pair.family_client.post(f"/hires/{create_hire(pair.chat).id}/end")
 
 
-# The family's action, the kind of the helper's push, and the toggle of that kind.
+# `TRIGGERS` holds the family's action, the kind of the helper's push, and the toggle of that kind.
 TRIGGERS = [
     (send_message, "message", "notify_messages"),
     (add_task, "task_added", "notify_tasks"),

@@ -14,9 +14,10 @@ POOL_MAX_OVERFLOW = 10
 ENGINE_OPTIONS = {
     "pool_size": POOL_SIZE,
     "max_overflow": POOL_MAX_OVERFLOW,
-    # Below the app's 10 s acknowledgement timeout, after which it would also reconnect.
+    # The timeout is below the app's 10 s acknowledgement timeout, after which it would also
+    # reconnect.
     "pool_timeout": 5,
-    # Replaces the connections that a PostgreSQL restart closed while they were idle.
+    # The ping replaces the connections that a PostgreSQL restart closed while they were idle.
     "pool_pre_ping": True,
     "hide_parameters": True,
     "connect_args": {

@@ -22,7 +22,7 @@ class Settings(BaseSettings):
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
-    # Origins other than public_url that may open a socket.
+    # `extra_socket_origins` holds origins other than public_url that may open a socket.
     extra_socket_origins: list[str] = []
     trusted_proxy_count: int = 0
 
@@ -39,13 +39,13 @@ class Settings(BaseSettings):
     google_client_ids: list[str] = []
 
     media_directory: Path = Path("/var/lib/waijai/media")
-    # Replaces media_directory when set, as S3__BUCKET and so on.
+    # `s3` replaces media_directory when set, as S3__BUCKET and so on.
     s3: S3Settings | None = None
 
     translator_base_url: str | None = None
     translator_model: str | None = None
     translator_api_key: SecretStr | None = None
-    # Merged into each request's body. A null value deletes that field.
+    # `translator_extra_body` is merged into each request's body. A null value deletes that field.
     translator_extra_body: dict[str, JsonValue] = {}
 
     turn_urls: list[str] = []

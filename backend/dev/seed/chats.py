@@ -15,7 +15,7 @@ MESSAGE_INTERVAL = timedelta(minutes=3)
 class SampleMessage(NamedTuple):
     sender: str
     text: str
-    # By language code. The Thai, Lao and Burmese texts are model-written.
+    # The texts are keyed by language code. The Thai, Lao and Burmese texts are model-written.
     translations: dict[str, str] | None = None
 
 

@@ -6,7 +6,7 @@ from waijai.extensions import db
 from waijai.models.profile_view import ProfileView
 from waijai.models.swipe import Swipe
 
-# Newest first.
+# The items are ordered newest first.
 LIKED_HELPERS = {
     "emma": ["thida", "champa", "bua", "yasmin"],
     "claire": ["mali"],

@@ -75,7 +75,7 @@ LIVE_CALL = Access(unrelated=404, blocked=404, reporter=404, reported=404)
 class Operation:
     roles: tuple[str, ...]
     access: Access = UNRESTRICTED
-    # JSON with `$name` placeholders, or a function that returns the bytes of an upload.
+    # `body` is JSON with `$name` placeholders, or a function that returns the bytes of an upload.
     body: dict | Callable[[], bytes] | None = None
     setup: Callable | None = None
 

@@ -26,7 +26,7 @@ from waijai.models.task import Task
 from waijai.models.user import User
 
 USER_FACTORIES = {"family": SubscriberFactory, "helper": HelperFactory, "admin": AdminFactory}
-# The text of every record that only the pair may read.
+# `PRIVATE_TEXT` holds the text of every record that only the pair may read.
 PRIVATE_TEXT = "The gate code is on the fridge"
 
 

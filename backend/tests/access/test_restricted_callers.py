@@ -42,7 +42,8 @@ CALLERS = [
 INCONCLUSIVE_STATUSES = (401, 429, 500)
 CHAT_READS = {"get_chat", "list_chats"}
 HIRE_END_READS = {"hire.updated", "list_hires", "get_agreement", "list_agreements", "export:hires"}
-# The existence of a reference or reply. safety/test_reported_references.py covers its text.
+# These reads show the existence of a reference or reply. safety/test_reported_references.py covers
+# its text.
 REPLY_READS = {"reference.updated", "get_hire_references", "export:hireReferences"}
 # These events carry only an id.
 COMMON_CHANGES = {
@@ -52,8 +53,8 @@ COMMON_CHANGES = {
     "reply_to_reference": REPLY_READS,
 }
 DELETION_READS = {"visibility.updated", "list_restricted_users", "export:chats"}
-# The reads and events that a request changes for the other user, by restriction and operation.
-# Any other request changes none.
+# `EXPECTED_CHANGES` holds the reads and events that a request changes for the other user, by
+# restriction and operation. Any other request changes none.
 EXPECTED_CHANGES = {
     "report": COMMON_CHANGES | {
         "delete_me": DELETION_READS | {"export:reports"},

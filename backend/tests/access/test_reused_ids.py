@@ -9,7 +9,7 @@ from tests.access.requests import build_request, send_request
 from tests.support.database import take_snapshot
 
 CLIENT_ID_FIELDS = ("id", "clientId", "callId")
-# The change that turns each create's valid body into a different one.
+# `CHANGES` holds the change that turns each create's valid body into a different one.
 CHANGES = {
     "create_job_post": {"salaryMax": 19_000},
     "send_message": {"text": "Goodbye"},

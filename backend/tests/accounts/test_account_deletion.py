@@ -32,7 +32,8 @@ from waijai.models.user import User
 from waijai.services.account_data.account_deletion import ERASED_REFERENCES
 from waijai.services.media import media_uploads
 
-# Every reference to a user that is not in ERASED_REFERENCES, by what deletion does with its rows.
+# `OTHER_REFERENCES` holds every reference to a user that is not in ERASED_REFERENCES, by what
+# deletion does with its rows.
 OTHER_REFERENCES = {
     "reset": {"family_profiles.user_id", "helper_profiles.user_id"},
     "erased by a dedicated step": {

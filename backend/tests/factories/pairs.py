@@ -10,7 +10,7 @@ from waijai.models.hire_terms import HireTerms
 from waijai.models.offer import Offer
 from waijai.models.report import Report
 
-# The hire of the worked examples. It starts on a Monday.
+# `SCHEDULED_TERMS` is the hire of the worked examples. It starts on a Monday.
 SCHEDULED_TERMS = {
     "start_date": date(2027, 2, 15),
     "salary_thb": 15_000,

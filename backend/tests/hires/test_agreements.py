@@ -108,7 +108,7 @@ def test_admin_cannot_read_the_agreement(pair, sign_in):
     assert get_agreement(sign_in(AdminFactory()), create_hire(pair.chat)).status_code == 403
 
 
-# Each later event, with the party who then reads the agreement.
+# `LATER_EVENTS` holds each later event, with the party who then reads the agreement.
 LATER_EVENTS = {
     "own report": ("helper", lambda pair: create_report(pair.helper, pair.family)),
     "other party's report": ("helper", lambda pair: create_report(pair.family, pair.helper)),

@@ -30,7 +30,7 @@ PAYWALLED_OPERATIONS = NEEDS_SUBSCRIPTION + NEEDS_FREE_VIEWS_OR_SUBSCRIPTION
 YESTERDAY = get_current_time() - timedelta(days=1)
 LAST_WEEK = get_current_time() - timedelta(days=7)
 
-# The free views used and the subscription's values, by state.
+# `STATES` holds the free views used and the subscription's values, by state.
 STATES = {
     "active": (5, {"status": "active"}),
     "cancelled_before_period_end": (5, {"status": "cancelled"}),

@@ -18,7 +18,7 @@ def sign_up_again(client, sign_in, time_machine):
 
     def replace_account(details):
         sign_in(fetch_one(User, email=EMAIL)).delete("/me")
-        # Passes the interval between two codes.
+        # This passes the interval between two codes.
         time_machine.move_to(get_current_time().timestamp() + 60)
         sign_up(client, details=details)
         return fetch_one(User, email=EMAIL)

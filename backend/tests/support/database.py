@@ -10,7 +10,8 @@ from waijai.extensions import Base
 TABLES = Base.metadata.sorted_tables
 DELETE_ALL_STATEMENT = text(";".join(f'DELETE FROM "{table.name}"' for table in reversed(TABLES)))
 
-# Bound in conftest.py. Call `session.expire_all()` before reading what a request changed.
+# `session` is bound in conftest.py. Call `session.expire_all()` before reading what a request
+# changed.
 session = scoped_session(sessionmaker(expire_on_commit=False))
 
 

@@ -14,7 +14,7 @@ from waijai.enums import Language
 from waijai.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
-# For all requests of one text together. The app waits 35 s.
+# The timeout covers all requests of one text together. The app waits 35 s.
 READ_TIMEOUT_SECONDS = 25
 
 # vLLM refuses a request whose prompt and max_tokens together exceed the context. No tokenizer

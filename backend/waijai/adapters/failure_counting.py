@@ -27,7 +27,8 @@ class FailureCountingProxy:
         self._adapter_name = adapter_name
         self._adapter = adapter
         self._job_queue = job_queue
-        # Exported at zero from the start, since Prometheus ignores a series' first increase.
+        # Each series is exported at zero from the start, since Prometheus ignores a series' first
+        # increase.
         self._counter = ADAPTER_FAILURES.labels(adapter_name)
 
     def __getattr__(self, method_name: str) -> Callable[..., Any]:

@@ -4,7 +4,7 @@ import regex
 
 from waijai.enums import Language
 
-# Unicode script names. A language that is not listed is written in Latin.
+# `LANGUAGE_SCRIPTS` holds Unicode script names. A language that is not listed is written in Latin.
 LANGUAGE_SCRIPTS: dict[Language, tuple[str, ...]] = {
     "th": ("Thai",), "ja": ("Han", "Hiragana", "Katakana"), "zh": ("Han",), "my": ("Myanmar",),
     "lo": ("Lao",), "km": ("Khmer",), "ko": ("Hangul",), "hi": ("Devanagari",),
@@ -12,7 +12,7 @@ LANGUAGE_SCRIPTS: dict[Language, tuple[str, ...]] = {
     "he": ("Hebrew",), "ru": ("Cyrillic",),
 }  # fmt: skip
 
-# Addresses, and runs that mix Latin letters with digits, such as 15ml and A12.
+# `NON_WORD` matches addresses, and runs that mix Latin letters with digits, such as 15ml and A12.
 NON_WORD = regex.compile(r"(?:https?://|www\.)[!-~]+|[\w.+-]*@[!-~]+|[A-Za-z]*[0-9][0-9A-Za-z]*")
 WORD = regex.compile(r"\p{L}[\p{L}\p{M}]*")
 UNIVERSAL_WORDS = frozenset({"ok", "okay", "thb", "ml", "mg", "kg", "km", "cm"})

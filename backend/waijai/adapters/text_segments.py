@@ -2,8 +2,8 @@
 
 import regex
 
-# In order of preference: a line's end, a sentence's end, a space, and the start of a character
-# that is not a combining mark. (?r) searches from the end.
+# The split points are, in order of preference: a line's end, a sentence's end, a space, and the
+# start of a character that is not a combining mark. (?r) searches from the end.
 BOUNDARIES = [
     regex.compile(f"(?r){pattern}")
     for pattern in (

@@ -36,7 +36,7 @@ def require_role(*roles: Role) -> Callable[[View], View]:
             g.auth_session = authenticate_token(read_bearer_token(), roles)
             return view(g.auth_session.user, **path_arguments)
 
-        # Read by the OpenAPI document.
+        # The OpenAPI document reads `required_roles`.
         authorized_view.__dict__["required_roles"] = roles
         return authorized_view
 

@@ -21,7 +21,7 @@ Handler = TypeVar("Handler", bound=Callable[..., Schema | None])
 @dataclass(frozen=True)
 class ClientEvent:
     payload_schema: type[Schema]
-    # A `Schema` subclass, or NoneType for an acknowledgement without a body.
+    # `reply_schema` is a `Schema` subclass, or NoneType for an acknowledgement without a body.
     reply_schema: type
 
 

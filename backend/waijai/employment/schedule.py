@@ -17,7 +17,7 @@ ScheduledDayType = Literal["outside_hire", "rest_day", "holiday", "working_day"]
 class WorkTerms:
     effective_date: date
     salary_thb: int
-    # ISO weekdays.
+    # `weekdays` holds ISO weekdays.
     weekdays: Collection[int]
     extra_hour_rate_thb: int
 

@@ -16,7 +16,7 @@ class AuditEntry(Base):
     )
 
     id: Mapped[PrimaryId]
-    # Null when an automatic suspension starts or lifts.
+    # `admin_id` is null when an automatic suspension starts or lifts.
     admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     target_user_id: Mapped[UserId]
     action: Mapped[AuditAction]

@@ -14,6 +14,7 @@ class CallParticipant(Base):
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     call_id: Mapped[UUID] = mapped_column(ForeignKey("call_sessions.id"), index=True)
-    # The device that dialled or accepted. Null while all of the callee's devices ring.
+    # `auth_session_id` is the device that dialled or accepted, or null while the callee's
+    # devices ring.
     auth_session_id: Mapped[UUID | None]
     last_heartbeat_at: Mapped[CreationTime]

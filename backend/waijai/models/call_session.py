@@ -19,7 +19,8 @@ class CallSession(Base):
     end_reason: Mapped[CallEndReason | None]
     started_at: Mapped[CreationTime]
     answered_at: Mapped[datetime | None]
-    # When a device first reported that media flows. An answered call may never get there.
+    # `connected_at` is when a device first reported that media flows. An answered call may never
+    # get there.
     connected_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
 

@@ -26,7 +26,7 @@ class Chat(PairRecord, Base):
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     unread_family: Mapped[int] = mapped_column(default=0)
     unread_helper: Mapped[int] = mapped_column(default=0)
-    # The highest sequence number that each side has read.
+    # These columns hold the highest sequence number that each side has read.
     read_sequence_family: Mapped[int] = mapped_column(default=0, server_default="0")
     read_sequence_helper: Mapped[int] = mapped_column(default=0, server_default="0")
 

@@ -12,5 +12,5 @@ from waijai.clock import get_current_time
 PrimaryId = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id"))]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
-# Cached machine translations of one text column, by language code.
+# `Translations` holds cached machine translations of one text column, by language code.
 Translations = Annotated[dict[str, str], mapped_column(default=dict, server_default="{}")]

@@ -17,17 +17,17 @@ class GuideEntry(Base):
     hire_id: Mapped[UUID] = mapped_column(ForeignKey("hires.id"), index=True)
     family_id: Mapped[UserId] = mapped_column(index=True)
     kind: Mapped[GuideEntryKind]
-    # A child's routines, a note's body, or a contact's relation to the family.
+    # `text` is a child's routines, a note's body, or a contact's relation to the family.
     text: Mapped[str] = mapped_column(default="")
     text_translations: Mapped[Translations]
-    # Children and contacts.
+    # Children and contacts have this column.
     name: Mapped[str] = mapped_column(default="")
-    # Children.
+    # These columns apply to children.
     age_years: Mapped[int | None]
     allergies: Mapped[str] = mapped_column(default="")
     allergies_translations: Mapped[Translations]
-    # Notes.
+    # This column applies to notes.
     topic: Mapped[GuideNoteTopic | None]
-    # Contacts.
+    # This column applies to contacts.
     phone_number: Mapped[str] = mapped_column(default="")
     created_at: Mapped[CreationTime]

@@ -35,22 +35,24 @@ class HelperProfile(Base):
     is_paused: Mapped[bool] = mapped_column(default=False)
 
     verify_status: Mapped[VerifyStatus] = mapped_column(default="draft")
-    # Incremented by each save and decision, so that a save names the state that the helper saw.
+    # `version` is incremented by each save and decision, so that a save names the state that the
+    # helper saw.
     version: Mapped[int] = mapped_column(default=0, server_default="0")
-    # The `HelperSubmission.number` that the helper's editor and the admins' review show.
+    # `submission_number` is the `HelperSubmission.number` that the helper's editor and the admins'
+    # review show.
     submission_number: Mapped[int] = mapped_column(default=0)
     reviewed_at: Mapped[datetime | None]
-    # Set while the current submission is rejected.
+    # `rejection_reason` is set while the current submission is rejected.
     rejection_reason: Mapped[RejectionReason | None]
     review_note: Mapped[str | None]
     review_note_translations: Mapped[Translations]
     background_checked_on: Mapped[date | None]
     work_permit_expires_on: Mapped[date | None]
-    # The expiry date that the last reminder named.
+    # `permit_reminder_expires_on` is the expiry date that the last reminder named.
     permit_reminder_expires_on: Mapped[date | None]
 
 
-# Serves the admins' user search.
+# This index serves the admins' user search.
 Index(
     "ix_helper_profiles_name_words",
     func.split_name_words(HelperProfile.display_name),
@@ -69,7 +71,7 @@ Index(
     *_RANKING_ORDER,
     HelperProfile.salary_thb,
 )
-# For conditions that few helpers meet, where a scan in order would read every row.
+# These indexes serve conditions that few helpers meet, where a scan in order would read every row.
 Index("ix_helper_profiles_salary_thb", HelperProfile.salary_thb)
 # Profiles are read far more often than written, and every read scans a GIN index's pending list.
 for _column in (HelperProfile.languages, HelperProfile.skills):

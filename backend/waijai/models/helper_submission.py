@@ -20,9 +20,9 @@ class HelperSubmission(Base):
 
     helper_id: Mapped[UserId] = mapped_column(primary_key=True)
     number: Mapped[int] = mapped_column(primary_key=True)
-    # The fields of the `HelperDetails` schema, by their snake_case names.
+    # `details` holds the fields of the `HelperDetails` schema, by their snake_case names.
     details: Mapped[dict[str, Any]]
-    # Not foreign keys, since the files of an earlier submission are erased.
+    # The file ids are not foreign keys, since the files of an earlier submission are erased.
     video_id: Mapped[UUID]
     document_id: Mapped[UUID]
     work_permit_id: Mapped[UUID | None]
@@ -30,7 +30,8 @@ class HelperSubmission(Base):
 
     status: Mapped[SubmissionStatus] = mapped_column(default="pending")
     decided_at: Mapped[datetime | None]
-    # Null until the decision, and for the rejection of a video that failed to convert.
+    # `admin_id` is null until the decision, and for the rejection of a video that failed to
+    # convert.
     admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     rejection_reason: Mapped[RejectionReason | None]
     note: Mapped[str | None]

@@ -8,7 +8,7 @@ from waijai.enums import ExpenseCategory, HireEntryKind, HireEntryStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
 
-# Bounds the index range that a search for overlapping entries reads.
+# `MAX_ENTRY_DAY_COUNT` bounds the index range that a search for overlapping entries reads.
 MAX_ENTRY_DAY_COUNT = 180
 # Literal SQL, so that the planner matches a query to the partial index.
 AWAITS_ANSWER = text("(status = 'pending' OR cancellation_requester_id IS NOT NULL)")
@@ -49,9 +49,11 @@ class HireEntry(Base):
     instalment_count: Mapped[int | None]
     # What the frozen pay statements have deducted for this advance.
     repaid_thb: Mapped[int] = mapped_column(default=0)
-    # Set while a request to cancel the accepted entry awaits the other member's answer.
+    # `cancellation_requester_id` is set while a request to cancel the accepted entry awaits the
+    # other member's answer.
     cancellation_requester_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    # Incremented by each change, so that an answer names the state that its sender saw.
+    # `version` is incremented by each change, so that an answer names the state that its sender
+    # saw.
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[CreationTime]
     accepted_at: Mapped[datetime | None]

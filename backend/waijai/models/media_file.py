@@ -31,5 +31,5 @@ class MediaFile(Base):
     duration_seconds: Mapped[int | None]
     conversion_started_at: Mapped[datetime | None]
     conversion_attempt_count: Mapped[int] = mapped_column(default=0)
-    # Null while a record uses the file.
+    # `erase_after` is null while a record uses the file.
     erase_after: Mapped[datetime | None]

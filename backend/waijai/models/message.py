@@ -27,7 +27,8 @@ class Message(Base):
     client_id: Mapped[UUID | None]
     kind: Mapped[MessageKind] = mapped_column(default="text")
     text: Mapped[str] = mapped_column(default="")
-    # The text as it was sent, if that was Zawgyi. `text` then holds its Unicode conversion.
+    # `zawgyi_text` is the text as it was sent, if that was Zawgyi. `text` then holds its Unicode
+    # conversion.
     zawgyi_text: Mapped[str | None]
     translations: Mapped[Translations]
     offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
@@ -35,9 +36,10 @@ class Message(Base):
     interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"))
     hire_entry_id: Mapped[UUID | None] = mapped_column(ForeignKey("hire_entries.id"))
     hire_entry_event: Mapped[HireEntryEvent | None]
-    # No foreign key: the row outlives its post, and adding it must not wait for a deletion.
+    # `job_post_id` has no foreign key: the row outlives its post, and adding it must not wait for a
+    # deletion.
     job_post_id: Mapped[UUID | None]
-    # True for a cancellation that a block, report, suspension or deletion caused.
+    # `is_automatic` is true for a cancellation that a block, report, suspension or deletion caused.
     is_automatic: Mapped[bool] = mapped_column(default=False, server_default="false")
     sent_at: Mapped[CreationTime]
 

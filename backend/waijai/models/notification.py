@@ -23,7 +23,8 @@ class Notification(Base):
     user_id: Mapped[UserId]
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     kind: Mapped[NotificationKind]
-    # The ids and values that the app needs to word the notification and open its screen.
+    # `data` holds the ids and values that the app needs to word the notification and open its
+    # screen.
     data: Mapped[dict[str, str]]
     is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]

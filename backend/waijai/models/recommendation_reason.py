@@ -8,6 +8,6 @@ class RecommendationReason(Base):
 
     __tablename__ = "recommendation_reasons"
 
-    # SHA-256 of the language and the facts, none of which identifies a user.
+    # `input_hash` is the SHA-256 of the language and the facts, none of which identifies a user.
     input_hash: Mapped[str] = mapped_column(primary_key=True)
     text: Mapped[str]

@@ -25,21 +25,21 @@ class Reference(Base):
     author_id: Mapped[UserId] = mapped_column(index=True)
     subject_id: Mapped[UserId]
     rating: Mapped[int]
-    # How long the hire had lasted when the reference was written.
+    # `worked_day_count` is how long the hire had lasted when the reference was written.
     worked_day_count: Mapped[int]
-    # What the writers typed. Readers get `text` and `reply`, which are masked.
+    # The originals are what the writers typed. Readers get `text` and `reply`, which are masked.
     original_text: Mapped[str] = mapped_column(server_default="")
     original_reply: Mapped[str] = mapped_column(server_default="")
-    # The author's display name at the time of the reply, in which it is masked.
+    # `author_name` is the author's display name at the time of the reply, in which it is masked.
     author_name: Mapped[str] = mapped_column(server_default="")
     text: Mapped[str]
     text_translations: Mapped[Translations]
     reply: Mapped[str] = mapped_column(default="")
     reply_translations: Mapped[Translations]
-    # Stays set when an admin removes the reply, so that there is no second one.
+    # `replied_at` stays set when an admin removes the reply, so that there is no second one.
     replied_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
-    # In the future while the reference is hidden.
+    # `published_at` is in the future while the reference is hidden.
     published_at: Mapped[datetime]
     # A removed reference keeps its row, so that its author cannot write another.
     is_removed: Mapped[bool] = mapped_column(default=False)

@@ -26,12 +26,13 @@ class Report(Base):
     reason: Mapped[ReportReason]
     details: Mapped[str] = mapped_column(default="")
     details_translations: Mapped[Translations]
-    # Copies, taken at the time of the report, of the chat's last messages and of the job post.
+    # These columns are copies, taken at the time of the report, of the chat's last messages and of
+    # the job post.
     evidence: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     job_post_text: Mapped[str | None]
     # The reporter keeps seeing this name, so that a new one cannot carry a message.
     target_name: Mapped[str | None]
-    # Set by a report on a reference, with a copy of the reported text.
+    # `reference_id` is set by a report on a reference, with a copy of the reported text.
     reference_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("hire_references.id", ondelete="SET NULL"), index=True
     )

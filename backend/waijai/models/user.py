@@ -24,10 +24,12 @@ class User(Base):
     status: Mapped[UserStatus] = mapped_column(default="active")
     email: Mapped[str | None] = mapped_column(unique=True)
     google_subject: Mapped[str | None] = mapped_column(unique=True)
-    # Set at deletion, to carry a suspension, reports or used free views to a new account.
+    # `email_hash` is set at deletion, to carry a suspension, reports or used free views to a new
+    # account.
     email_hash: Mapped[str | None] = mapped_column(index=True)
     suspension_source: Mapped[Literal["automatic", "admin"] | None]
-    # Set by a suspension or a reinstatement, until the mail about the new status is sent.
+    # `is_status_mail_due` is set by a suspension or a reinstatement, until the mail about the new
+    # status is sent.
     is_status_mail_due: Mapped[bool] = mapped_column(default=False, server_default="false")
     ui_lang: Mapped[UiLanguage]
     chat_lang: Mapped[Language]

@@ -7,11 +7,11 @@ from waijai.schemas.base import Schema
 class ExportResponse(Schema):
     status: Literal["pending", "ready", "failed"]
     requested_at: datetime
-    # Null until the archive is ready.
+    # `size_bytes` is null until the archive is ready.
     size_bytes: int | None
     expires_at: datetime
 
 
 class CurrentExport(Schema):
-    # Null if the user requested none, or it expired.
+    # `export` is null if the user requested none, or it expired.
     export: ExportResponse | None

@@ -10,7 +10,8 @@ from waijai.schemas.user_summaries import UserSummary
 
 
 class UserSearchQuery(PageQuery):
-    # The start of an email address or of words of a display name, in any case and width.
+    # `prefix` is the start of an email address or of words of a display name, in any case and
+    # width.
     prefix: Annotated[CleanText, Field(max_length=254)] = ""
     group: Literal["all", "family", "helper", "suspended"] = "all"
 
@@ -27,7 +28,7 @@ class UserSearchPage(Page):
 
 class FamilyAccess(Schema):
     entitlement: Entitlement
-    # Null unless the family is a subscriber.
+    # `period_end` is null unless the family is a subscriber.
     period_end: datetime | None
     is_grant: bool
 
@@ -42,5 +43,5 @@ class AdminUserResponse(UserSearchResult):
 
 
 class SubscriptionGrantInput(Schema):
-    # The last Bangkok date with access.
+    # `ends_on` is the last Bangkok date with access.
     ends_on: date

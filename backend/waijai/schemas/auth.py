@@ -41,7 +41,7 @@ class CodeInput(Schema):
 
 
 class DeletionResult(Schema):
-    # Names the drafts that the phone must erase. Null if the address had no account.
+    # `user_id` names the drafts to erase. It is null if the address had no account.
     user_id: UUID | None
 
 
@@ -56,7 +56,8 @@ class SignUpInput(Schema):
 
 class EmailSignInInput(CodeInput):
     sign_up: SignUpInput | None = None
-    # Links a Google identity that got `email_confirmation_required` for this address.
+    # `google_id_token` links a Google identity that got `email_confirmation_required` for this
+    # address.
     google_id_token: GoogleIdToken | None = None
 
 

@@ -21,14 +21,14 @@ class ChatInput(Schema):
 class ChatSummary(Schema):
     id: UUID
     other_user: UserSummary
-    # Null for a chat without messages, and while `is_last_message_withheld`.
+    # `last_message` is null for a chat without messages, and while `is_last_message_withheld`.
     last_message: MessageResponse | None
     is_last_message_withheld: bool = False
     last_message_at: datetime
     unread_count: int
     read_sequence_number: int
     other_read_sequence_number: int
-    # The sender of the offer that awaits an answer.
+    # `open_offer_from_id` is the sender of the offer that awaits an answer.
     open_offer_from_id: UUID | None
     active_hire_id: UUID | None
 
@@ -40,7 +40,7 @@ class ChatDetail(ChatSummary):
 
 class ChatPage(Page):
     items: list[ChatSummary]
-    # The sum over all of the user's chats, not only this page.
+    # `total_unread_count` is the sum over all of the user's chats, not only this page.
     total_unread_count: int
 
 

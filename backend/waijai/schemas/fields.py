@@ -33,9 +33,9 @@ DisplayName = Annotated[CleanText, Field(min_length=1, max_length=60)]
 Title = Annotated[CleanText, Field(min_length=1, max_length=120)]
 Note = Annotated[CleanText, Field(max_length=1000)]
 SalaryThb = Annotated[int, Field(ge=1_000, le=1_000_000)]
-# A limit of a salary filter, which may lie below any valid salary.
+# `SalaryBoundThb` is a limit of a salary filter, which may lie below any valid salary.
 SalaryBoundThb = Annotated[int, Field(ge=0, le=1_000_000)]
 # Bangkok's 50 districts have the codes 1001 to 1050.
 DistrictCode = Annotated[str, StringConstraints(pattern=r"^10(0[1-9]|[1-4][0-9]|50)$")]
-# Marks a list in a query string, whose items are separated by commas.
+# `COMMA_SEPARATED` marks a list in a query string, whose items are separated by commas.
 COMMA_SEPARATED = BeforeValidator(split_commas)

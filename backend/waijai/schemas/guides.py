@@ -7,7 +7,7 @@ from waijai.enums import GuideEntryKind, GuideNoteTopic
 from waijai.schemas.base import Schema, ServerEvent
 from waijai.schemas.fields import CleanText, DisplayName, Note
 
-# At least 3 digits, as in an emergency number, with optional separators.
+# `PhoneNumber` matches at least 3 digits, as in an emergency number, with optional separators.
 PhoneNumber = Annotated[
     str, StringConstraints(pattern=r"^\+?([ ().-]*[0-9]){3,15}$", max_length=30)
 ]
@@ -23,7 +23,7 @@ class GuideChildInput(GuideEntryInput):
     name: DisplayName
     age_years: int = Field(ge=0, le=17)
     allergies: Note = ""
-    # The child's routines.
+    # `text` is the child's routines.
     text: Note = ""
 
 
@@ -39,7 +39,7 @@ class GuideContactInput(GuideEntryInput):
 
     name: DisplayName
     phone_number: PhoneNumber
-    # The contact's relation to the family.
+    # `text` is the contact's relation to the family.
     text: Annotated[CleanText, Field(max_length=120)] = ""
 
 
@@ -54,14 +54,15 @@ class GuideEntryResponse(Schema):
     phone_number: str
     allergies: str
     text: str
-    # By language. They come with the entry, so that the app has them offline.
+    # The translations are keyed by language. They come with the entry, so that the app has them
+    # offline.
     allergies_translations: dict[str, str]
     text_translations: dict[str, str]
 
 
 class GuideResponse(Schema):
     entries: list[GuideEntryResponse]
-    # True if `entries` holds only the allergies and the emergency contacts.
+    # `is_partial` is true if `entries` holds only the allergies and the emergency contacts.
     is_partial: bool = False
 
 

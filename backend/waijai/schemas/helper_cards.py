@@ -25,7 +25,8 @@ class HelperCard(Schema):
 
 
 class HelperChecks(Schema):
-    # When an admin confirmed the ID, the minimum age and a video without contact details.
+    # `reviewed_at` is when an admin confirmed the ID, the minimum age and a video without contact
+    # details.
     reviewed_at: datetime
     background_checked_on: date | None
     work_permit_expires_on: date | None
@@ -35,7 +36,7 @@ class HelperDetail(HelperCard):
     skills: list[Skill]
     languages: list[Language]
     last_active_on: date
-    # Null only in the helper's own preview, while her profile is not approved.
+    # `checks` is null only in the helper's own preview, while her profile is not approved.
     checks: HelperChecks | None
 
 

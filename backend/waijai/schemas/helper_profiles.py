@@ -90,9 +90,10 @@ class OwnHelperProfile(Schema):
     version: int
     verify_status: VerifyStatus
     is_paused: bool
-    # Null while verify_status is "draft".
+    # `submission` is null while verify_status is "draft".
     submission: ProfileSubmission | None
-    # What families see. Saving these values withdraws a pending or rejected change.
+    # `approved_values` is what families see. Saving these values withdraws a pending or rejected
+    # change.
     approved_values: ProfileValues | None
     reviewed_at: datetime | None
     rejection_reason: RejectionReason | None

@@ -40,7 +40,7 @@ class JobPostInput(Schema):
 
 
 class NewJobPostInput(JobPostInput):
-    # Chosen by the client, so that a retried request creates no second post.
+    # `id` is chosen by the client, so that a retried request creates no second post.
     id: UUID
 
 

@@ -30,7 +30,7 @@ class ReviewDecision(Schema):
     submission_number: int
     status: SubmissionStatus
     decided_at: datetime
-    # Null for an automatic rejection, or if the admin's account is deleted.
+    # `admin_email` is null for an automatic rejection, or if the admin's account is deleted.
     admin_email: str | None
     rejection_reason: RejectionReason | None
     note: str | None
@@ -42,13 +42,14 @@ class ProfileReview(Schema):
     helper_id: UUID
     verify_status: VerifyStatus
     submission: ProfileSubmission
-    # The last earlier submission that was approved or, without one, rejected.
+    # `previous_values` is the last earlier submission that was approved or, without one, rejected.
     previous_values: ProfileValues | None
-    # Newest first.
+    # The items are ordered newest first.
     decisions: list[ReviewDecision]
-    # The last failure that no clear check followed, also of a deleted account with this email.
+    # `background_check_failed_at` is the last failure that no clear check followed, also of a
+    # deleted account with this email.
     background_check_failed_at: datetime | None
-    # The dates that families see now.
+    # These are the dates that families see now.
     background_checked_on: date | None
     work_permit_expires_on: date | None
     pending_count: int
@@ -76,5 +77,5 @@ class RejectionInput(ReviewDecisionInput):
 
 
 class ReviewDecisionResult(Schema):
-    # The oldest profile that still waits.
+    # `next_helper_id` is the oldest profile that still waits.
     next_helper_id: UUID | None

@@ -28,10 +28,10 @@ class RecommendationList(Schema):
     """Best first."""
 
     items: list[Recommendation]
-    # Null until the family posts a job.
+    # `reference_post` is null until the family posts a job.
     reference_post: ReferencePost | None
 
 
 class RecommendationReasonResponse(Schema):
-    # Null when the translator is unavailable.
+    # `reason` is null when the translator is unavailable.
     reason: str | None

@@ -16,20 +16,22 @@ ReferenceStatus = Literal["too_early", "unavailable", "open", "hidden", "publish
 
 class ReferenceReplyInput(Schema):
     text: ReferenceText
-    # What the writer was shown. If masking yields another text, the response is a 409 with it.
+    # `expected_text` is what the writer was shown. If masking yields another text, the response is
+    # a 409 with it.
     expected_text: CleanText | None = None
 
 
 class ReferenceInput(ReferenceReplyInput):
-    # Made by the client, so that a retry is not refused as a second reference.
+    # `id` is made by the client, so that a retry is not refused as a second reference.
     id: UUID
     rating: int = Field(ge=1, le=5)
-    # Replaces the reference with this `id`, which is possible only while it is hidden.
+    # `is_correction` replaces the reference with this `id`, which is possible only while it is
+    # hidden.
     is_correction: bool = False
 
 
 class ReferenceReportInput(Schema):
-    # Made by the client, so that a retry creates no second report.
+    # `id` is made by the client, so that a retry creates no second report.
     id: UUID
     part: ReferencePart
     reason: ReportReason
@@ -48,7 +50,7 @@ class ReferenceResponse(Schema):
     replied_at: datetime | None
     created_at: datetime
     published_at: datetime
-    # The part that is empty because the reader had reported its writer.
+    # `withheld_part` is the part that is empty because the reader had reported its writer.
     withheld_part: ReferencePart | None = None
 
 
@@ -61,13 +63,13 @@ class ReferencePage(Page):
 class HireReferencesResponse(Schema):
     """The two references of a hire, as one of its sides sees them."""
 
-    # The state of the caller's own reference.
+    # `status` is the state of the caller's own reference.
     status: ReferenceStatus
     opens_at: datetime
     written: ReferenceResponse | None
-    # Null while it is hidden.
+    # `received` is null while it is hidden.
     received: ReferenceResponse | None
-    # Set while the other side's reference is hidden.
+    # `received_hidden_until` is set while the other side's reference is hidden.
     received_hidden_until: datetime | None
 
 

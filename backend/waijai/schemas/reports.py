@@ -8,7 +8,7 @@ from waijai.schemas.user_summaries import UserSummary
 
 
 class ReportInput(Schema):
-    # Made by the client, so that a retry creates no second report.
+    # `id` is made by the client, so that a retry creates no second report.
     id: UUID
     reason: ReportReason
     details: Note = ""
@@ -24,9 +24,9 @@ class EvidenceMessage(Schema):
 
 class ReportedReference(Schema):
     part: ReferencePart
-    # As it was at the time of the report.
+    # `text` is as it was at the time of the report.
     text: str
-    # Null once the text is removed or erased.
+    # `id` is null once the text is removed or erased.
     id: UUID | None
 
 
@@ -40,7 +40,7 @@ class ReportResponse(Schema):
     evidence: list[EvidenceMessage]
     job_post_text: str | None
     reference: ReportedReference | None
-    # Null while the report is open.
+    # `decision` is null while the report is open.
     decision: ReportDecision | None
     created_at: datetime
 
@@ -51,9 +51,9 @@ class ReportPage(Page):
 
 class ReportDecisionInput(Schema):
     decision: ReportDecision
-    # The newest report that the admin saw. Reports filed after it stay open.
+    # `last_report_id` is the newest report that the admin saw. Reports filed after it stay open.
     last_report_id: UUID
-    # The reason that a warning gives; by default that of `last_report_id`.
+    # `warning_reason` is the reason that a warning gives; by default that of `last_report_id`.
     warning_reason: ReportReason | None = None
 
 

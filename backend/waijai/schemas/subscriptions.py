@@ -15,8 +15,8 @@ class ReceiptInput(Schema):
 class SubscriptionResponse(Schema):
     status: SubscriptionStatus
     entitlement: Entitlement
-    # Null if the family has never subscribed.
+    # `period_end` is null if the family has never subscribed.
     period_end: datetime | None
-    # Null unless status is "past_due".
+    # `grace_period_end` is null unless status is "past_due".
     grace_period_end: datetime | None
     is_grant: bool

@@ -9,7 +9,7 @@ class UserSummary(Schema):
 
     id: UUID
     role: Role
-    # Null for a deleted user, an admin, or an unfinished profile.
+    # `display_name` is null for a deleted user, an admin, or an unfinished profile.
     display_name: str | None
     poster_url: str | None
     chat_lang: Language

@@ -41,9 +41,9 @@ class Pair:
     chat: Chat
     actor: User
     other_user: User
-    # The actor's view of `other_user`.
+    # `visibility` is the actor's view of `other_user`.
     visibility: Visibility
-    # The view that `other_user` has of the actor.
+    # `reverse_visibility` is the view that `other_user` has of the actor.
     reverse_visibility: Visibility
     is_family_paywalled: bool
 

@@ -60,7 +60,7 @@ ERASED_REFERENCES = (
     Swipe.family_id,
     Swipe.helper_id,
 )
-# The values of a deleted user's profile columns that cannot be null.
+# `BLANK_PROFILE_VALUES` holds the values of a deleted user's profile columns that cannot be null.
 BLANK_PROFILE_VALUES: dict[Role, dict[str, object]] = {
     "family": {"household_note": "", "household_note_translations": {}},
     "helper": {

@@ -8,8 +8,8 @@ from icu import SpoofChecker
 from waijai.errors import InvalidInputError
 from waijai.services.common.text_masking import contains_contact_details
 
-# The app's label of a deleted account in each interface language, and its own name, which is in
-# its label of a user without a name.
+# `RESERVED_NAMES` holds the app's label of a deleted account in each interface language, and its
+# own name, which is in its label of a user without a name.
 RESERVED_NAMES = (
     "Deleted user",
     "ผู้ใช้ที่ลบบัญชีแล้ว",
@@ -27,10 +27,10 @@ spoof_checker = SpoofChecker()
 
 def require_acceptable_name(display_name: str) -> None:
     if contains_contact_details(display_name):
-        raise _build_refusal("name_has_contact_details", "displayName has contact details")
+        raise _build_name_error("name_has_contact_details", "displayName has contact details")
     skeleton = _compute_skeleton(display_name)
     if any(_compute_skeleton(name) in skeleton for name in RESERVED_NAMES):
-        raise _build_refusal("name_reserved", "displayName resembles one of RESERVED_NAMES")
+        raise _build_name_error("name_reserved", "displayName resembles one of RESERVED_NAMES")
 
 
 def _compute_skeleton(name: str) -> str:
@@ -40,5 +40,5 @@ def _compute_skeleton(name: str) -> str:
     return IGNORED_CHARACTERS.sub("", skeleton.casefold()).replace("i", "l")
 
 
-def _build_refusal(code: str, message: str) -> InvalidInputError:
+def _build_name_error(code: str, message: str) -> InvalidInputError:
     return InvalidInputError(code, message, {"displayName": [message]})

@@ -19,7 +19,7 @@ from waijai.models.user import User
 from waijai.transactions import transaction
 
 SESSION_LIFETIME = timedelta(days=90)
-# Bounds how often a request writes last_used_at.
+# `ACTIVITY_UPDATE_INTERVAL` bounds how often a request writes last_used_at.
 ACTIVITY_UPDATE_INTERVAL = timedelta(minutes=15)
 TOKEN_ALGORITHM = "HS256"
 

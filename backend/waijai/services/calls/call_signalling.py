@@ -169,7 +169,7 @@ def _create_call(device: AuthSession, call_id: UUID, pair: Pair) -> CallSession:
 
 def _add_participants(call: CallSession, session_ids: dict[UUID, UUID | None]) -> set[UUID]:
     """Insert a participant for each user id, and return the ids that already have a live call."""
-    # Sorted, so that concurrent invites wait for each other's rows in one order.
+    # The rows are sorted, so that concurrent invites wait for each other's rows in one order.
     rows = [
         {"user_id": user_id, "call_id": call.id, "auth_session_id": session_ids[user_id]}
         for user_id in sorted(session_ids)

@@ -15,7 +15,7 @@ MASK = "•••"
 PHONE_REGIONS = ("TH", "MM", "LA", "KH", "PH", "JP", "CN", "FR", "GB", "US")
 # A date has at most eight digits.
 MIN_PHONE_DIGIT_COUNT = 9
-# A list or a range of amounts, as in "15000-16000".
+# `AMOUNTS` matches a list or a range of amounts, as in "15000-16000".
 AMOUNTS = re.compile(r"(?:[1-9]\d?[ .]?\d\d0(?:[ /-]+|$)){2,}")
 # Japanese keyboards type the first for a hyphen and the second for a space.
 SEPARATOR_ALIASES = {"\u30fc": "-", "\u30fb": " ", "\u2212": "-", "\u00b7": " "}
@@ -46,7 +46,7 @@ MESSAGING_ID = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 NON_WORD_CHARACTER = re.compile(r"[\d_]")
-# "Bottom line:" or "Bottom Line:", as opposed to "her Line:" or "Line:".
+# The pattern matches "Bottom line:" or "Bottom Line:", as opposed to "her Line:" or "Line:".
 NOUN_PHRASE_BEFORE_LINE = re.compile(
     r"\b(?!(?i:my|her|his|our|their|on|via|by|add) )[A-Za-z]+ [Ll]ine$"
 )

@@ -23,7 +23,7 @@ CONSONANT_GROUPS = (
     "\u1020",
 )
 STACK = "|".join(f"[{group}]\u1039[{group}]" for group in CONSONANT_GROUPS)
-# The character order of Unicode Technical Note 11.
+# `SYLLABLE` follows the character order of Unicode Technical Note 11.
 SYLLABLE = re.compile(
     rf"""
     (?:\u1004\u103a\u1039)?                                  # kinzi

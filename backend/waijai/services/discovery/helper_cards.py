@@ -32,7 +32,7 @@ CARD_COLUMNS = (
     HelperProfile.video_id,
     HelperProfile.video_seconds,
 )
-# The helpers whom the feed may show to FAMILY_ID, before its filters.
+# `FEED_CONDITION` selects the helpers whom the feed may show to FAMILY_ID, before its filters.
 FEED_CONDITION = and_(
     build_approved_helper_condition(FAMILY_ID),
     ~HelperProfile.is_paused,

@@ -61,7 +61,7 @@ SCORED_HELPERS = select(
     func.coalesce(IS_WITHIN_BUDGET, false()).label("is_within_budget"),
 )
 
-# The latest open post, or the latest one if none is open.
+# `REFERENCE_POST` is the latest open post, or the latest one if none is open.
 REFERENCE_POST = (
     select(JobPost.id, JobPost.title, JobPost.district, JobPost.salary_min, JobPost.salary_max)
     .where(JobPost.family_id == FAMILY_ID)

@@ -22,9 +22,9 @@ class MediaPolicy:
     max_bytes: int
     upload_rate_limit: str
     readers: frozenset[MediaReader]
-    # How long an upload is kept until a record uses it.
+    # `unused_lifetime` is how long an upload is kept until a record uses it.
     unused_lifetime: timedelta
-    # The record whose change erases the files that it no longer uses.
+    # `used_by` is the record whose change erases the files that it no longer uses.
     used_by: Literal["profile"]
     list_keys: Callable[[UUID], list[str]]
 
@@ -55,7 +55,7 @@ MEDIA_POLICIES: dict[MediaPurpose, MediaPolicy] = {
         used_by="profile",
         list_keys=_list_video_keys,
     ),
-    # An ID or a work permit.
+    # A profile document is an ID or a work permit.
     "profile_document": MediaPolicy(
         max_bytes=15 * MEBIBYTE,
         upload_rate_limit="60/day",

@@ -8,13 +8,13 @@ from threading import Lock
 from waijai.errors import InvalidInputError, ServiceUnavailableError
 
 MAX_PHOTO_PIXELS = 60_000_000
-# Together they stay below the 60 s after which Android abandons an upload's response.
+# The two timeouts together stay below the 60 s after which Android abandons an upload's response.
 QUEUE_TIMEOUT_SECONDS = 35
 DECODING_TIMEOUT_SECONDS = 20
 
 DECODER_COMMAND = (sys.executable, "-m", "waijai.services.media.photo_decoder")
 PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[3]
-# The decoder's exit statuses for a fault of the file. Any other is a fault of the host.
+# These are the decoder's exit statuses for a fault of the file. Any other is a fault of the host.
 TOO_LARGE_STATUS = 10
 UNREADABLE_STATUS = 11
 

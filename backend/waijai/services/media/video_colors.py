@@ -19,7 +19,7 @@ REFERENCE_WHITE_NITS = 203
 # Linear light above this fraction of reference white is compressed instead of clipped.
 HIGHLIGHT_THRESHOLD = 0.5
 
-# Convert linear RGB from the primaries that the key names to those of BT.709.
+# Each filter converts linear RGB from the primaries that the key names to those of BT.709.
 GAMUT_MATRICES = {
     "bt2020": ((1.6605, -0.5876, -0.0728), (-0.1246, 1.1329, -0.0083), (-0.0182, -0.1006, 1.1187)),
     "smpte432": ((1.2249, -0.2249, 0.0), (-0.0421, 1.0421, 0.0), (-0.0196, -0.0786, 1.0983)),
@@ -45,7 +45,7 @@ def _decode_pq(signal: Color) -> Color:
     )
 
 
-# Each converts a signal to nits.
+# Each function converts a signal to nits.
 HDR_DECODERS: dict[str, Callable[[Color], Color]] = {
     "arib-std-b67": _decode_hlg,
     "smpte2084": _decode_pq,

@@ -19,7 +19,8 @@ MAX_VIDEO_SECONDS = 60
 MAX_SOURCE_PIXELS = 4096 * 4096
 CONVERSION_TIMEOUT_SECONDS = 240
 
-# Leaves room for the container and for rate-control error below a third of the 720p file.
+# `DATA_SAVER_SIZE_RATIO` leaves room for the container and for rate-control error below a third of
+# the 720p file.
 DATA_SAVER_SIZE_RATIO = 0.25
 MAX_DATA_SAVER_AUDIO_BITRATE = 24_000
 
@@ -38,14 +39,15 @@ MP4_OPTIONS = (
     "-color_range", "tv",
 )  # fmt: skip
 
-# The scale filter's name for each matrix that it can convert from.
+# `SCALER_MATRIX_NAMES` holds the scale filter's name for each matrix that it can convert from.
 SCALER_MATRIX_NAMES = {
     "bt709": "bt709",
     "bt470bg": "bt470",
     "smpte170m": "smpte170m",
     "bt2020nc": "bt2020",
 }
-# The bitstream filter that tags each codec's stream with the BT.709 matrix.
+# `RETAGGING_FILTERS` holds the bitstream filter that tags each codec's stream with the BT.709
+# matrix.
 RETAGGING_FILTERS = {
     "h264": "h264_metadata=matrix_coefficients=1",
     "hevc": "hevc_metadata=matrix_coefficients=1",
@@ -111,7 +113,7 @@ def create_renditions(source_path: Path, output_directory: Path, duration_second
 def derive_renditions(directory: Path, duration_seconds: int) -> None:
     """Write the data-saver video and the poster from the 720p file in `directory`."""
     full_path = directory / RENDITION_FILE_NAMES["720p"]
-    # Half a second in, the camera's exposure has settled. JPEG has the BT.601 matrix.
+    # At 0.5 s, the camera's exposure has settled. JPEG has the BT.601 matrix.
     _run_ffmpeg(
         directory,
         *_build_input(full_path), "-ss", "0.5", "-frames:v", "1", "-q:v", "5",

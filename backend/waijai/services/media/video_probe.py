@@ -45,7 +45,7 @@ class VideoStream:
     color_primaries: str
     color_transfer: str
     duration_seconds: float
-    # The index of the first audio stream that can be decoded.
+    # `audio_index` is the index of the first audio stream that can be decoded.
     audio_index: int | None
     is_matroska: bool
 

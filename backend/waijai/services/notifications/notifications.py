@@ -16,7 +16,8 @@ from waijai.services.access.pairs import Pair
 from waijai.services.access.visibility import get_visibility
 from waijai.services.accounts.user_summaries import load_user_summary
 
-# The text of a message or a task. It is stored, and withheld while the family is paywalled.
+# These keys hold the text of a message or a task. It is stored, and withheld while the
+# family is paywalled.
 PAYWALLED_DATA_KEYS = ("text", "title", "templateKey")
 
 

@@ -18,7 +18,7 @@ from waijai.services.media.helper_media import schedule_erasure
 from waijai.services.media.media_purposes import PROFILE_PURPOSES, build_document_key
 from waijai.services.media.media_uploads import build_review_video
 
-# What an admin verifies. Every other field applies as soon as it is saved.
+# These are the fields that an admin verifies. Every other field applies as soon as it is saved.
 REVIEWED_FIELDS = {"display_name", "birth_year", "video_id", "document_id", "work_permit_id"}
 UNREVIEWED_FIELDS = set(HelperDetails.model_fields) - REVIEWED_FIELDS
 

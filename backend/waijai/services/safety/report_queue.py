@@ -26,7 +26,8 @@ from waijai.services.safety.reports import QUALIFYING_REPORTER_COUNT, URGENT_REP
 URGENT_RANK, NORMAL_RANK = 0, 1
 IS_OPEN = Report.status == "open"
 
-# Reads only the index ix_reports_open. The reports themselves are read for one page of targets.
+# `TARGETS` reads only the index ix_reports_open. The reports themselves are read for one page of
+# targets.
 TARGETS = (
     select(
         Report.target_user_id,
@@ -45,7 +46,7 @@ def _aggregate_target_reports(aggregate: ColumnElement[Any]) -> ScalarSelect[Any
 
 
 RANK = case(
-    # Spares most targets the subquery of the next branch.
+    # This branch spares most targets the subquery of the next branch.
     (TARGETS.c.report_count < URGENT_REPORTER_COUNT, NORMAL_RANK),
     (_aggregate_target_reports(QUALIFYING_REPORTER_COUNT) >= URGENT_REPORTER_COUNT, URGENT_RANK),
     else_=NORMAL_RANK,

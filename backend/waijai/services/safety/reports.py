@@ -30,8 +30,8 @@ EVIDENCE_MESSAGE_COUNT = 50
 URGENT_REPORTER_COUNT = 3
 
 DismissedReport = aliased(Report)
-# Counts the distinct reporters of the statement's reports, except those who had a report on the
-# same user dismissed. Reports on references do not count.
+# `QUALIFYING_REPORTER_COUNT` counts the distinct reporters of the statement's reports, except those
+# who had a report on the same user dismissed. Reports on references do not count.
 QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
     Report.reference_part.is_(None),
     ~exists().where(
