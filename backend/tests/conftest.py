@@ -82,21 +82,21 @@ def adapters(app, monkeypatch):
 
 @pytest.fixture
 def replace_adapters(app):
-    def replace(**replacements):
+    def replace_fields(**replacements):
         app.extensions["adapters"] = dataclasses.replace(app.extensions["adapters"], **replacements)
 
-    return replace
+    return replace_fields
 
 
 @pytest.fixture
 def create_token(app):
-    def create(user):
+    def create_user_token(user):
         with app.app_context():
             token = create_session_token(db.session.get_one(User, user.id))
             db.session.commit()
         return token
 
-    return create
+    return create_user_token
 
 
 @pytest.fixture
@@ -122,32 +122,32 @@ def connect_socket(app, create_token):
     """Return a socket client with a new session of `user`."""
     sockets = []
 
-    def connect(user):
+    def connect_user(user):
         sockets.append(SocketClient(app, create_token(user)))
         return sockets[-1]
 
-    yield connect
+    yield connect_user
     for socket in sockets:
         socket.disconnect()
 
 
 @pytest.fixture
 def run_job(app):
-    def run(job_name, *arguments):
+    def run_named_job(job_name, *arguments):
         with app.app_context():
             BACKGROUND_JOBS[job_name].function(*arguments)
 
-    return run
+    return run_named_job
 
 
 @pytest.fixture
 def run_pending_jobs(adapters, run_job):
-    def run():
+    def drain_queue():
         while adapters.job_queue.pending_jobs:
             job_name, arguments = adapters.job_queue.pending_jobs.pop(0)
             run_job(job_name, *arguments)
 
-    return run
+    return drain_queue
 
 
 @pytest.fixture
@@ -157,7 +157,7 @@ def record_statements(app):
         engine = db.engine
 
     @contextmanager
-    def record():
+    def record_block():
         statements = []
 
         def append_statement(_connection, _cursor, statement, *_arguments):
@@ -167,4 +167,4 @@ def record_statements(app):
         yield statements
         event.remove(engine, "before_cursor_execute", append_statement)
 
-    return record
+    return record_block

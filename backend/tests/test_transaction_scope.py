@@ -16,7 +16,7 @@ from waijai.extensions import db
 def record_transaction_states(monkeypatch):
     """Return a list that gets whether a transaction is open at each call of the function."""
 
-    def record(owner, function_name):
+    def record_calls(owner, function_name):
         states, function = [], getattr(owner, function_name)
 
         def call_function(*arguments, **options):
@@ -26,7 +26,7 @@ def record_transaction_states(monkeypatch):
         monkeypatch.setattr(owner, function_name, call_function)
         return states
 
-    return record
+    return record_calls
 
 
 def test_code_is_mailed_outside_a_transaction(client, adapters, record_transaction_states):

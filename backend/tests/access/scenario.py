@@ -50,7 +50,7 @@ class Scenario:
     def get_user(self, role):
         return AdminFactory() if role == "admin" else getattr(self, role)
 
-    def get_counterpart(self, role):
+    def get_other_user(self, role):
         return self.helper if role == "family" else self.family
 
 
@@ -67,7 +67,7 @@ def create_scenario(app, connect_socket, role, *setups):
         )
     )
     scenario.values = {
-        "user_id": scenario.get_counterpart(role).id,
+        "user_id": scenario.get_other_user(role).id,
         "helper_id": helper.id,
         "chat_id": chat.id,
         "message_id": create_text_message(chat, helper.id, PRIVATE_TEXT).id,

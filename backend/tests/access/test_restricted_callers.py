@@ -158,7 +158,7 @@ def test_request_changes_only_the_listed_reads_of_the_other_user(
     setup, role, restriction, scenario, sign_in, time_machine
 ):
     names = NAMES_BY_GROUP[setup, role]
-    caller, reader = scenario.get_user(role), scenario.get_counterpart(role)
+    caller, reader = scenario.get_user(role), scenario.get_other_user(role)
     caller_client, caller_socket = sign_in(caller), scenario.get_socket(caller)
     client, socket = sign_in(reader), scenario.get_socket(reader)
     if restriction == "report":

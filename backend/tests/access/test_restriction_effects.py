@@ -166,7 +166,7 @@ def test_reported_user_is_not_told(scenario, sign_in, restrict_family):
 )
 def test_reported_user_is_unlisted_until_unhidden(app, connect_socket, sign_in, role, path, setups):
     scenario = create_scenario(app, connect_socket, role, *setups)
-    client, target = sign_in(scenario.get_user(role)), scenario.get_counterpart(role)
+    client, target = sign_in(scenario.get_user(role)), scenario.get_other_user(role)
 
     post_report(client, target)
     hidden_listing = client.get(path).text

@@ -19,18 +19,18 @@ class CallPair:
     helper_socket: SocketClient
     call_id: str = field(default_factory=lambda: str(uuid4()))
 
-    def invite(self, socket=None, call_id=None):
+    def send_invite(self, socket=None, call_id=None):
         payload = {"callId": call_id or self.call_id, "chatId": str(self.chat.id)}
         return (socket or self.family_socket).emit("call.invite", payload)
 
-    def accept(self, socket=None):
+    def accept_call(self, socket=None):
         return (socket or self.helper_socket).emit("call.accept", {"callId": self.call_id})
 
     def connect_call(self):
-        self.invite()
-        self.accept()
+        self.send_invite()
+        self.accept_call()
 
-    def end(self, socket, has_failed=False, has_connected=False):
+    def end_call(self, socket, has_failed=False, has_connected=False):
         payload = {"callId": self.call_id, "hasFailed": has_failed, "hasConnected": has_connected}
         return socket.emit("call.end", payload)
 

@@ -13,7 +13,7 @@ def test_answered_call_without_media_has_no_connection_time(pair):
     pair.connect_call()
     pair.send_heartbeat(pair.family_socket)
 
-    reply = pair.end(pair.family_socket, has_failed=True)
+    reply = pair.end_call(pair.family_socket, has_failed=True)
 
     assert reply["body"]["connectedAt"] is None
 
@@ -33,13 +33,13 @@ def test_first_report_of_media_sets_the_connection_time(pair, time_machine):
 def test_hang_up_makes_up_for_a_lost_report_of_media(pair):
     pair.connect_call()
 
-    reply = pair.end(pair.family_socket, has_connected=True)
+    reply = pair.end_call(pair.family_socket, has_connected=True)
 
     assert reply["body"]["connectedAt"] is not None
 
 
 def test_ringing_call_cannot_be_reported_as_connected(pair):
-    pair.invite()
+    pair.send_invite()
 
     reply = pair.send_heartbeat(pair.family_socket, has_connected=True)
 
@@ -50,7 +50,7 @@ class TestHelperCallsFamilyWithoutSubscription:
     @pytest.fixture
     def pair(self, connect_socket):
         pair = create_call_pair(connect_socket, family=FamilyFactory())
-        pair.invite(pair.helper_socket)
+        pair.send_invite(pair.helper_socket)
         return pair
 
     def test_family_gets_a_missed_call_row(self, pair):
@@ -71,6 +71,6 @@ class TestHelperCallsFamilyWithoutSubscription:
         assert fetch_all(CallParticipant) == []
 
     def test_retry_adds_no_second_call(self, pair):
-        pair.invite(pair.helper_socket)
+        pair.send_invite(pair.helper_socket)
 
         assert len(fetch_all(CallSession)) == 1

@@ -17,23 +17,23 @@ pytestmark = pytest.mark.usefixtures("clock")
 def test_hang_up_ends_the_call_for_the_peer(pair):
     pair.connect_call()
 
-    pair.end(pair.helper_socket)
+    pair.end_call(pair.helper_socket)
 
     assert get_ended_outcomes(pair.family_socket) == [("ended", None)]
 
 
 def test_callee_declines(pair):
-    pair.invite()
+    pair.send_invite()
 
-    pair.end(pair.helper_socket)
+    pair.end_call(pair.helper_socket)
 
     assert get_ended_outcomes(pair.family_socket) == [("ended", "declined")]
 
 
 def test_caller_cancels(pair):
-    pair.invite()
+    pair.send_invite()
 
-    pair.end(pair.family_socket)
+    pair.end_call(pair.family_socket)
 
     assert get_ended_outcomes(pair.helper_socket) == [("missed", "cancelled")]
 
@@ -41,7 +41,7 @@ def test_caller_cancels(pair):
 def test_media_failure_is_recorded(pair):
     pair.connect_call()
 
-    reply = pair.end(pair.family_socket, has_failed=True)
+    reply = pair.end_call(pair.family_socket, has_failed=True)
 
     assert get_outcome(reply["body"]) == ("ended", "failed")
 
@@ -49,19 +49,21 @@ def test_media_failure_is_recorded(pair):
 def test_other_device_cannot_decline_an_accepted_call(pair, connect_socket):
     pair.connect_call()
 
-    assert get_error(pair.end(connect_socket(pair.helper))) == (409, "call_on_other_device")
+    assert get_error(pair.end_call(connect_socket(pair.helper))) == (409, "call_on_other_device")
 
 
 def test_simultaneous_hang_ups_leave_one_chat_row(pair):
     pair.connect_call()
 
-    run_in_parallel(lambda: pair.end(pair.family_socket), lambda: pair.end(pair.helper_socket))
+    run_in_parallel(
+        lambda: pair.end_call(pair.family_socket), lambda: pair.end_call(pair.helper_socket)
+    )
 
     assert [(row.kind, row.sender_id) for row in fetch_all(Message)] == [("call", pair.family.id)]
 
 
 def test_call_still_rings_after_29_seconds(pair, clock, run_job):
-    pair.invite()
+    pair.send_invite()
     clock.shift(29)
 
     run_job("expire_calls")
@@ -70,7 +72,7 @@ def test_call_still_rings_after_29_seconds(pair, clock, run_job):
 
 
 def test_call_is_missed_after_30_seconds(pair, clock, run_job):
-    pair.invite()
+    pair.send_invite()
     clock.shift(30)
 
     run_job("expire_calls")
@@ -80,14 +82,14 @@ def test_call_is_missed_after_30_seconds(pair, clock, run_job):
 
 
 def test_heartbeat_applies_the_ring_timeout_without_the_job(pair, clock):
-    pair.invite()
+    pair.send_invite()
     clock.shift(30)
 
     assert get_outcome(pair.send_heartbeat(pair.family_socket)["body"]) == ("missed", None)
 
 
 def test_missed_call_notifies_the_callee_and_leaves_a_chat_row(pair, clock, run_job):
-    pair.invite()
+    pair.send_invite()
     clock.shift(30)
 
     run_job("expire_calls")
@@ -101,7 +103,7 @@ def test_missed_call_notifies_the_callee_and_leaves_a_chat_row(pair, clock, run_
 def test_answered_call_creates_no_notification(pair):
     pair.connect_call()
 
-    pair.end(pair.family_socket)
+    pair.end_call(pair.family_socket)
 
     assert fetch_all(Notification) == []
 
@@ -109,30 +111,30 @@ def test_answered_call_creates_no_notification(pair):
 def test_answered_call_is_not_unread(pair):
     pair.connect_call()
 
-    pair.end(pair.family_socket)
+    pair.end_call(pair.family_socket)
 
     assert fetch_one(Chat).unread_helper == 0
 
 
 def test_missed_call_is_unread(pair):
-    pair.invite()
+    pair.send_invite()
 
-    pair.end(pair.family_socket)
+    pair.end_call(pair.family_socket)
 
     assert fetch_one(Chat).unread_helper == 1
 
 
 def test_accept_after_the_ring_timeout_finds_the_call_missed(pair, clock):
-    pair.invite()
+    pair.send_invite()
     clock.shift(30)
 
-    assert pair.accept()["body"]["call"]["status"] == "missed"
+    assert pair.accept_call()["body"]["call"]["status"] == "missed"
 
 
 def test_accept_just_before_the_ring_timeout_keeps_the_call_active(pair, clock, run_job):
-    pair.invite()
+    pair.send_invite()
     clock.shift(29)
-    pair.accept()
+    pair.accept_call()
     clock.shift(2)
 
     run_job("expire_calls")
@@ -141,14 +143,14 @@ def test_accept_just_before_the_ring_timeout_keeps_the_call_active(pair, clock, 
 
 
 def test_accept_racing_the_timeout_has_one_outcome(pair, clock, run_job):
-    pair.invite()
+    pair.send_invite()
     clock.shift(29)
 
     def expire_call():
         clock.shift(1)
         run_job("expire_calls")
 
-    reply, _ = run_in_parallel(pair.accept, expire_call)
+    reply, _ = run_in_parallel(pair.accept_call, expire_call)
 
     outcome = (
         reply["body"]["call"]["status"],
@@ -185,8 +187,8 @@ def test_call_without_heartbeats_releases_both_users(pair, clock, connect_socket
     pair.helper_socket.disconnect()
     clock.shift(30)
 
-    call_to_helper = create_call_pair(connect_socket, helper=pair.helper).invite()
-    call_from_family = create_call_pair(connect_socket, family=pair.family).invite()
+    call_to_helper = create_call_pair(connect_socket, helper=pair.helper).send_invite()
+    call_from_family = create_call_pair(connect_socket, family=pair.family).send_invite()
 
     assert call_to_helper["body"]["call"]["status"] == "ringing"
     assert call_from_family["body"]["call"]["status"] == "ringing"
@@ -228,7 +230,7 @@ def test_end_user_calls_releases_both_users(app, pair):
 
 
 def test_end_user_calls_keeps_the_outcome_of_an_expired_call(app, pair, clock):
-    pair.invite()
+    pair.send_invite()
     clock.shift(30)
 
     with app.app_context():
@@ -239,7 +241,7 @@ def test_end_user_calls_keeps_the_outcome_of_an_expired_call(app, pair, clock):
 
 
 def test_end_chat_calls_stops_the_ringing(app, pair):
-    pair.invite()
+    pair.send_invite()
 
     with app.app_context():
         end_chat_calls(pair.chat)

@@ -21,21 +21,21 @@ def test_accept_tells_the_caller_and_the_other_devices(pair, connect_socket):
 def test_repeated_accept_is_announced_once(pair):
     pair.connect_call()
 
-    assert pair.accept()["status"] == 200
+    assert pair.accept_call()["status"] == 200
     assert len(pair.family_socket.get_events("call.accept")) == 1
 
 
 def test_caller_cannot_accept(pair):
-    pair.invite()
+    pair.send_invite()
 
-    assert get_error(pair.accept(pair.family_socket)) == (409, "not_callee")
+    assert get_error(pair.accept_call(pair.family_socket)) == (409, "not_callee")
 
 
 def test_one_of_two_simultaneous_accepts_wins(pair, connect_socket):
     second_device = connect_socket(pair.helper)
-    pair.invite()
+    pair.send_invite()
 
-    replies = run_in_parallel(pair.accept, lambda: pair.accept(second_device))
+    replies = run_in_parallel(pair.accept_call, lambda: pair.accept_call(second_device))
 
     assert sorted(reply["status"] for reply in replies) == [200, 409]
 
@@ -77,9 +77,9 @@ def test_signal_from_a_third_user_returns_404(pair, connect_socket):
     assert pair.helper_socket.get_events("call.signal") == []
 
 
-@pytest.mark.parametrize("method_name", ["accept", "end", "send_heartbeat"])
+@pytest.mark.parametrize("method_name", ["accept_call", "end_call", "send_heartbeat"])
 def test_call_control_from_a_third_user_returns_404(pair, connect_socket, method_name):
-    pair.invite()
+    pair.send_invite()
 
     reply = getattr(pair, method_name)(connect_socket(SubscriberFactory()))
 
@@ -93,7 +93,7 @@ def test_signal_from_another_device_of_a_participant_returns_404(pair, connect_s
 
 
 def test_signal_before_accept_returns_404(pair):
-    pair.invite()
+    pair.send_invite()
 
     assert get_error(pair.send_signal(pair.family_socket, OFFER)) == (404, "not_found")
 
@@ -112,7 +112,7 @@ def test_unknown_signal_type_returns_422(pair):
 
 
 def test_app_that_connects_while_ringing_receives_the_invite(pair, connect_socket):
-    pair.invite()
+    pair.send_invite()
     late_device = connect_socket(pair.helper)
 
     late_device.emit("call.sync", {"callId": None})
@@ -122,7 +122,7 @@ def test_app_that_connects_while_ringing_receives_the_invite(pair, connect_socke
 
 
 def test_app_that_connects_after_the_ring_timeout_does_not_ring(clock, pair, connect_socket):
-    pair.invite()
+    pair.send_invite()
     clock.shift(30)
     late_device = connect_socket(pair.helper)
 

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from threading import Barrier
 from time import perf_counter
 
@@ -40,6 +41,19 @@ def run_during_transaction(statement, *functions):
             _wait_until_blocked(engine, len(functions))
             connection.commit()
         return [future.result() for future in futures]
+
+
+@contextmanager
+def hold_locks_until_blocked(statement, function):
+    """Execute `statement`, and yield its connection while `function` waits for its locks."""
+    engine = session.get_bind()
+    with ThreadPoolExecutor(1) as executor:
+        with engine.connect().execution_options(isolation_level="READ COMMITTED") as connection:
+            connection.execute(statement)
+            future = executor.submit(function)
+            _wait_until_blocked(engine, 1)
+            yield connection
+        future.result()
 
 
 def _wait_until_blocked(engine, expected_count):
