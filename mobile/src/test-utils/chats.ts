@@ -1,11 +1,14 @@
 import { NETWORK_ERROR } from "../adapters/apiErrors";
-import type { ChatDetail, Message, Schemas } from "../api/types";
+import type { ChatDetail, Message } from "../api/types";
 import type { FakeAdapters } from "./fakes";
 import type { FakeRoute, RecordedRequest } from "./fakes/server";
 import { buildUserSummary } from "./users";
 
 /** A text from the helper in "chat-1". */
-export function buildMessage(sequenceNumber: number, overrides: Partial<Message> = {}): Message {
+export function buildMessage<Kind extends Message["kind"] = "text">(
+  sequenceNumber: number,
+  overrides: Partial<Message> & { kind?: Kind } = {},
+) {
   return {
     id: `message-${sequenceNumber}`,
     chatId: "chat-1",
@@ -17,7 +20,7 @@ export function buildMessage(sequenceNumber: number, overrides: Partial<Message>
     translations: {},
     sentAt: "2027-01-10T02:00:00Z",
     ...overrides,
-  } as Message;
+  } as Message & { kind: NoInfer<Kind> };
 }
 
 export function buildMessages(firstNumber: number, lastNumber: number): Message[] {
@@ -67,11 +70,10 @@ export function serveChat(
     return { items, hasMore: candidates.length > limit };
   });
   server.setHandler("read", null);
-  server.setHandler("message.send", ({ body }: RecordedRequest) => {
-    const input = body as Schemas["MessageInput"];
-    const message = { ...buildMessage(messages.length + 1), ...input, senderId: "family-1" };
+  server.setHandler("message.send", ({ body }) => {
+    const message = buildMessage(messages.length + 1, { ...body, senderId: "family-1" });
     messages.push(message);
-    return { ...message, kind: "text" as const };
+    return message;
   });
 }
 

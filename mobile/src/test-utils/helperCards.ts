@@ -20,6 +20,19 @@ export function buildHelperCard(displayName: string): Schemas["HelperCard"] {
   };
 }
 
+export function buildHelperDetail(
+  overrides: Partial<Schemas["HelperDetail"]> = {},
+): Schemas["HelperDetail"] {
+  return {
+    ...buildHelperCard("Mali"),
+    skills: ["first_aid"],
+    languages: ["th"],
+    lastActiveOn: "2025-03-02",
+    checks: null,
+    ...overrides,
+  };
+}
+
 export function buildFeedPage(names: string[], nextCursor: string | null = null) {
   const items = names.map((name) => ({ helper: buildHelperCard(name), isRecommended: false }));
   return { items, nextCursor } satisfies Schemas["FeedPage"];

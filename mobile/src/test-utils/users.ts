@@ -60,3 +60,20 @@ export function buildUserSummary(overrides: Partial<UserSummary> = {}): UserSumm
     ...overrides,
   };
 }
+
+export function buildAdminUser(
+  overrides: Partial<Schemas["AdminUserResponse"]> = {},
+): Schemas["AdminUserResponse"] {
+  return {
+    user: buildUserSummary(),
+    email: null,
+    status: "active",
+    suspensionSource: null,
+    verifyStatus: null,
+    access: null,
+    workPermitExpiresOn: null,
+    createdAt: "2025-01-01T00:00:00Z",
+    lastActiveAt: "2025-01-02T00:00:00Z",
+    ...overrides,
+  };
+}

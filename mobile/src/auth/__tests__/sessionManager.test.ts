@@ -4,21 +4,25 @@ import { paywallClosed } from "../../api/globalErrors";
 import { notificationsApi } from "../../api/notifications";
 import { profileViewsApi } from "../../api/profileViews";
 import { createJsonStorage } from "../../offline/jsonStorage";
+import type { AppStore } from "../../store";
 import { meChanged } from "../../store/sessionSlice";
 import { createFakeAdapters } from "../../test-utils/fakes";
 import { buildApiError } from "../../test-utils/fakes/server";
+import { buildHelperDetail } from "../../test-utils/helperCards";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily, buildHelper } from "../../test-utils/users";
 
 const { getProfilePreview } = profileViewsApi.endpoints;
 const { markInboxRead } = notificationsApi.endpoints;
 
-const createErrorHandler = (status, code) => () => Promise.reject(buildApiError(status, code));
-const selectPreview = (store) => getProfilePreview.select(undefined)(store.getState()).data;
+const createErrorHandler = (status: number, code: string) => () =>
+  Promise.reject(buildApiError(status, code));
+const selectPreview = (store: AppStore) =>
+  getProfilePreview.select(undefined)(store.getState()).data;
 
 async function startWithCachedPreview() {
   const adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /me/profile-preview", { bio: "Stored" });
+  adapters.server.setHandler("GET /me/profile-preview", buildHelperDetail());
   const session = await startSession(adapters, buildFamily());
   await session.store.dispatch(getProfilePreview.initiate(undefined));
   adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(0, "network"));
@@ -95,7 +99,7 @@ test("a locked keychain is not a sign-out", async () => {
 test.each([
   ["subscriber", 2],
   ["paywalled", 1],
-])(
+] as const)(
   "after the paywall closes on a %s family, a rejected write has %i attempts",
   async (entitlement, attemptCount) => {
     const { adapters, store } = await startWithCachedPreview();

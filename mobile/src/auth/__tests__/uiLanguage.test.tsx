@@ -1,13 +1,14 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { meChanged } from "../../store/sessionSlice";
+import type { Me } from "../../api/types";
+import { i18n } from "../../i18n";
 import { writeQueued } from "../../store/outboxSlice";
+import { meChanged } from "../../store/sessionSlice";
 import { pressButton, pressControl } from "../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../test-utils/fakes";
 import { renderApp } from "../../test-utils/renderApp";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
-import { i18n } from "../../i18n";
 
 let adapters: FakeAdapters;
 
@@ -35,7 +36,7 @@ test("an unsent choice is not replaced by the account's language", async () => {
 
 describe("a sign-in to an account in Thai", () => {
   beforeEach(async () => {
-    const me = { ...buildFamily(), uiLang: "th" };
+    const me: Me = { ...buildFamily(), uiLang: "th" };
     adapters.server.setHandler("POST /auth/google", { token: "token", me });
     adapters.server.setHandler("GET /me", me);
     await renderApp(adapters);

@@ -51,7 +51,7 @@ describe("negotiation", () => {
   test("a description without SDP is not sent", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
     await phone.answerCall();
-    jest.spyOn(phone.getConnection(), "createAnswer").mockResolvedValue({});
+    jest.spyOn(phone.getConnection(), "createAnswer").mockResolvedValue({} as { sdp: string });
 
     await phone.receiveSignal(OFFER);
 
@@ -70,7 +70,7 @@ describe("negotiation", () => {
   test("an answer without a video track leaves the peer's video empty", async () => {
     await phone.dial();
     await phone.receiveEvent("call.accept", ACTIVE);
-    phone.getConnection().transceivers[1].receiver.track = null;
+    Object.assign(phone.getConnection().transceivers[1]!.receiver, { track: null });
 
     await phone.receiveSignal({ type: "answer", sdp: "answer-sdp" });
 

@@ -82,17 +82,20 @@ describe("an outgoing call", () => {
   test.each([
     ["subscriber", "outgoing"],
     ["paywalled", undefined],
-  ])("after the paywall closes on a %s family has the phase %s", async (entitlement, phase) => {
-    phone.setEventError("call.invite", 402, "subscription_required");
-    await phone.dial();
-    phone.server.setHandler("call.invite", { call: buildCall(), iceServers: [] });
+  ] as const)(
+    "after the paywall closes on a %s family has the phase %s",
+    async (entitlement, phase) => {
+      phone.setEventError("call.invite", 402, "subscription_required");
+      await phone.dial();
+      phone.server.setHandler("call.invite", { call: buildCall(), iceServers: [] });
 
-    phone.store.dispatch(meChanged(buildFamily({ entitlement })));
-    phone.store.dispatch(paywallClosed());
-    await jest.advanceTimersByTimeAsync(0);
+      phone.store.dispatch(meChanged(buildFamily({ entitlement })));
+      phone.store.dispatch(paywallClosed());
+      await jest.advanceTimersByTimeAsync(0);
 
-    expect(phone.getCall()?.phase).toBe(phase);
-  });
+      expect(phone.getCall()?.phase).toBe(phase);
+    },
+  );
 
   test("gives way to a crossing invite and answers it", async () => {
     phone.server.setHandler("call.invite", () => new Promise(() => undefined));

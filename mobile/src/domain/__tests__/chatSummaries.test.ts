@@ -5,11 +5,14 @@ import { getMessageChanges, getReadChanges } from "../chatSummaries";
 test.each([
   ["missed", 1],
   ["ended", 0],
-])("the row of an incoming call with status %s sets unreadCount to %i", (status, expected) => {
-  const message = buildMessage(1, { kind: "call", call: buildCall({ status }) });
+] as const)(
+  "the row of an incoming call with status %s sets unreadCount to %i",
+  (status, expected) => {
+    const message = buildMessage(1, { kind: "call", call: buildCall({ status }) });
 
-  expect(getMessageChanges(buildChat(), message).unreadCount).toBe(expected);
-});
+    expect(getMessageChanges(buildChat(), message).unreadCount).toBe(expected);
+  },
+);
 
 test("a message that the chat already has changes nothing", () => {
   const chat = buildChat({ lastMessage: buildMessage(2) });

@@ -7,7 +7,7 @@ import {
   removePhoneSeparators,
 } from "../guides";
 
-const parsePhoneNumber = (phoneNumber) =>
+const parsePhoneNumber = (phoneNumber: string) =>
   contactFormSchema.safeParse({ name: "Emma", text: "", phoneNumber }).data?.phoneNumber;
 
 test.each([
@@ -41,12 +41,12 @@ test.each([
   ["helper", { visibility: "blocked" }, true],
   ["helper", { visibility: "unavailable" }, false],
   ["family", { status: "ended" }, false],
-])("for a %s, a hire with %j has isGuideClosed=%s", (role, overrides, isClosed) => {
+] as const)("for a %s, a hire with %j has isGuideClosed=%s", (role, overrides, isClosed) => {
   expect(isGuideClosed(buildHire(overrides), role)).toBe(isClosed);
 });
 
 test("a note needs a text", () => {
   const { error } = noteFormSchema.safeParse({ topic: "food", text: " " });
 
-  expect(error.issues).toMatchObject([{ path: ["text"], message: "validation.required" }]);
+  expect(error!.issues).toMatchObject([{ path: ["text"], message: "validation.required" }]);
 });

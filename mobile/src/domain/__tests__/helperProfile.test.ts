@@ -4,12 +4,12 @@ import { createEmptyValues, createSubmittedValues, profileSchema } from "../help
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-06-01T00:00:00Z") }));
 afterEach(() => jest.useRealTimers());
 
-function parseProfile(changes) {
+function parseProfile(changes: object) {
   return profileSchema.safeParse({ ...createSubmittedValues(buildSubmission()), ...changes });
 }
 
 test.each(["2535", "๒๕๓๕", "1992", "၁၉၉၂"])("birth year %s is 1992", (birthYear) => {
-  expect(parseProfile({ birthYear }).data.birthYear).toBe(1992);
+  expect(parseProfile({ birthYear }).data!.birthYear).toBe(1992);
 });
 
 test("a helper who turns 18 this year is accepted", () => {
@@ -23,23 +23,23 @@ test.each([
   ["92", "validation.birthYear"],
   ["", "validation.birthYear"],
 ])("birth year %j is rejected with %s", (birthYear, expectedKey) => {
-  expect(parseProfile({ birthYear }).error.issues[0].message).toBe(expectedKey);
+  expect(parseProfile({ birthYear }).error!.issues[0]!.message).toBe(expectedKey);
 });
 
 test.each(["น้ำฝน", "မေသူ", "ນ້ອຍ", "เมย์", "𠮷田", "D'Arc"])("name %s is unchanged", (displayName) => {
-  expect(parseProfile({ displayName }).data.displayName).toBe(displayName);
+  expect(parseProfile({ displayName }).data!.displayName).toBe(displayName);
 });
 
 test("a video that is not uploaded yet is rejected", () => {
   const video = { id: "video-2", localUri: "file:///a.mp4", isUploaded: false };
 
-  expect(parseProfile({ video }).error.issues[0].message).toBe("validation.video");
+  expect(parseProfile({ video }).error!.issues[0]!.message).toBe("validation.video");
 });
 
 test("a new profile lacks everything but the chat language and the optional permit", () => {
   const values = createEmptyValues("my");
 
-  const invalidFields = profileSchema.safeParse(values).error.issues.map(({ path }) => path[0]);
+  const invalidFields = profileSchema.safeParse(values).error!.issues.map(({ path }) => path[0]);
 
   expect(Object.keys(values).filter((name) => !invalidFields.includes(name))).toEqual([
     "languages",
@@ -51,7 +51,7 @@ test.each([
   ["23", undefined],
   ["24", "validation.experienceForAge"],
 ])("%s years of experience at age 37 give %s", (experienceYears, expectedKey) => {
-  expect(parseProfile({ birthYear: "1990", experienceYears }).error?.issues[0].message).toBe(
+  expect(parseProfile({ birthYear: "1990", experienceYears }).error?.issues[0]!.message).toBe(
     expectedKey,
   );
 });
@@ -59,7 +59,7 @@ test.each([
 test("the experience is checked while later steps are unanswered", () => {
   const values = { ...createEmptyValues("th"), birthYear: "1990", experienceYears: "45" };
 
-  const messages = profileSchema.safeParse(values).error.issues.map(({ message }) => message);
+  const messages = profileSchema.safeParse(values).error!.issues.map(({ message }) => message);
 
   expect(messages).toContain("validation.experienceForAge");
 });

@@ -5,6 +5,6 @@ test.each([
   [{}, true],
   [{ status: "ended" }, false],
   [{ visibility: "blocked" }, false],
-])("a hire with %j has hasWritableTasks=%s", (overrides, isWritable) => {
+] as const)("a hire with %j has hasWritableTasks=%s", (overrides, isWritable) => {
   expect(hasWritableTasks(buildHire(overrides))).toBe(isWritable);
 });

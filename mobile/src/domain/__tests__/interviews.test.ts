@@ -29,7 +29,7 @@ test.each([
 });
 
 test("a cancelled interview is never due", () => {
-  const interview = { ...buildScheduledInterview(), status: "cancelled" };
+  const interview = { ...buildScheduledInterview(), status: "cancelled" as const };
 
   expect(getInterviewPhase(interview, "2027-01-13T10:00")).toBe("cancelled");
 });
@@ -64,11 +64,19 @@ test.each([
 
   const { error } = interviewFormSchema.safeParse({ mode: "video", slots });
 
-  expect(error.issues).toMatchObject([{ path: ["slots", 1], message }]);
+  expect(error!.issues).toMatchObject([{ path: ["slots", 1], message }]);
 });
 
 test("only a proposed, scheduled or due interview is open", () => {
-  const phases = ["proposed", "scheduled", "due", "declined", "cancelled", "expired", "finished"];
+  const phases = [
+    "proposed",
+    "scheduled",
+    "due",
+    "declined",
+    "cancelled",
+    "expired",
+    "finished",
+  ] as const;
 
   expect(phases.filter(isOpenPhase)).toEqual(["proposed", "scheduled", "due"]);
 });

@@ -1,3 +1,4 @@
+import { buildJobPost } from "../../test-utils/jobPosts";
 import {
   buildEditedPostValues,
   buildNewPostValues,
@@ -64,5 +65,5 @@ test("several districts count as one filter", () => {
 test("a post survives a round trip through its form", () => {
   const post = jobPostSchema.parse({ ...VALID_VALUES, salaryMax: "18000" });
 
-  expect(jobPostSchema.parse(buildEditedPostValues(post))).toEqual(post);
+  expect(jobPostSchema.parse(buildEditedPostValues(buildJobPost(post)))).toEqual(post);
 });

@@ -18,7 +18,7 @@ test.each([
 });
 
 test.each(["15,5", "", "99999999999", "0", "-5", "15k"])("salary '%s' is a field error", (text) => {
-  expect(salaryField.safeParse(text).error.issues[0].message).toBe("validation.salary");
+  expect(salaryField.safeParse(text).error!.issues[0]!.message).toBe("validation.salary");
 });
 
 test("normalizing digits leaves letters unchanged", () => {
@@ -37,5 +37,5 @@ test.each([
   ["999", "validation.salaryTooLow"],
   ["1,000", undefined],
 ])("salary %s gives %s", (text, expectedKey) => {
-  expect(salaryField.safeParse(text).error?.issues[0].message).toBe(expectedKey);
+  expect(salaryField.safeParse(text).error?.issues[0]!.message).toBe(expectedKey);
 });

@@ -1,7 +1,7 @@
 import { buildOffer } from "../../test-utils/hires";
-import { buildOfferFormValues, mergeOffers } from "../offers";
+import { buildOfferFormValues, mergeOffers, type Offer } from "../offers";
 
-const getStatuses = (offers) => mergeOffers(offers).map(({ status }) => status);
+const getStatuses = (offers: Offer[]) => mergeOffers(offers).map(({ status }) => status);
 
 test("an older open copy does not reopen a closed offer", () => {
   expect(getStatuses([buildOffer({ status: "declined" }), buildOffer()])).toEqual(["declined"]);

@@ -20,7 +20,7 @@ test.each([
     ...changes,
   });
 
-  expect(result.error?.issues[0].message).toBe(expectedKey);
+  expect(result.error?.issues[0]!.message).toBe(expectedKey);
 });
 
 test("a rejection needs a note", () => {

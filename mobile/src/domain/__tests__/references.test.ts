@@ -12,5 +12,5 @@ test.each([
 test("a reference needs a rating", () => {
   const { error } = referenceFormSchema.safeParse({ rating: 0, text: "Kind" });
 
-  expect(error.issues.map(({ message }) => message)).toEqual(["validation.rating"]);
+  expect(error!.issues.map(({ message }) => message)).toEqual(["validation.rating"]);
 });

@@ -15,7 +15,7 @@ test.each([
   ["blank Braille cells", "\u2800\u2800"],
   ["a direction mark and a variation selector", "\u200e\ufe0f"],
 ])("a name of only %s is rejected as empty", (_description, name) => {
-  expect(displayNameField.safeParse(name).error.issues[0].message).toBe("validation.required");
+  expect(displayNameField.safeParse(name).error!.issues[0]!.message).toBe("validation.required");
 });
 
 test("an emoji keeps its variation selector", () => {

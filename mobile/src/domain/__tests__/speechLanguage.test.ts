@@ -5,6 +5,9 @@ test.each([
   ["Hello", "my", "en"],
   ["15,000", "th", "th"],
   ["Bonjour", "fr", "fr"],
-])("%s from a sender set to %s is spoken in %s", (text, senderLanguage, expectedLanguage) => {
-  expect(chooseSpeechLanguage(text, senderLanguage)).toBe(expectedLanguage);
-});
+] as const)(
+  "%s from a sender set to %s is spoken in %s",
+  (text, senderLanguage, expectedLanguage) => {
+    expect(chooseSpeechLanguage(text, senderLanguage)).toBe(expectedLanguage);
+  },
+);

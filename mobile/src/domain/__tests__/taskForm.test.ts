@@ -1,6 +1,7 @@
 import { catalogues } from "../../i18n/catalogues";
 import { buildTask } from "../../test-utils/hires";
 import { parseBangkokTime } from "../dates";
+import { UI_LANGUAGES } from "../languages";
 import { buildTaskFormValues, taskFormSchema } from "../taskForm";
 import { TASK_CATEGORIES, TASK_TEMPLATES } from "../taskTemplates";
 
@@ -34,7 +35,7 @@ test.each(TASK_CATEGORIES)("%s has at least five templates", (category) => {
   expect(templates.length).toBeGreaterThanOrEqual(5);
 });
 
-test.each(Object.keys(catalogues))("each template has a title of its own in %s", (language) => {
+test.each(UI_LANGUAGES)("each template has a title of its own in %s", (language) => {
   const titles = TASK_TEMPLATES.map(({ key }) => catalogues[language].tasks.templates[key]);
 
   expect(new Set(titles.filter(Boolean)).size).toBe(TASK_TEMPLATES.length);

@@ -11,21 +11,23 @@ import {
   listDoneOccurrences,
   listTodayOccurrences,
   listUpcomingOccurrences,
+  type Task,
 } from "../taskOccurrences";
 
 const MONDAY = "2027-01-11";
 
-const getTodayOccurrence = (task, today = MONDAY) => listTodayOccurrences([task], today)[0];
-const buildOneTimeTask = (dueDate, overrides = {}) =>
+const getTodayOccurrence = (task: Task, today = MONDAY) => listTodayOccurrences([task], today)[0]!;
+const buildOneTimeTask = (dueDate: string, overrides = {}) =>
   buildTask({ recurrence: "once", dueDate, ...overrides });
 
-function tapTask(task, today) {
+function tapTask(task: Task, today: string) {
   const tick = createTick(getTodayOccurrence(task, today), `${today}T12:00:00+07:00`);
-  return applyPendingTicks([task], [tick], "helper-1")[0];
+  return applyPendingTicks([task], [tick], "helper-1")[0]!;
 }
 
 describe("properties", () => {
-  const checkProperty = (property) => fc.assert(property, { seed: 20270111, numRuns: 200 });
+  const checkProperty = <Inputs>(property: fc.IProperty<Inputs>) =>
+    fc.assert(property, { seed: 20270111, numRuns: 200 });
   // Spans the leap day of 2028 and three year ends.
   const anyDate = fc.integer({ min: -400, max: 700 }).map((offset) => addDays(MONDAY, offset));
   const anyWeekday = fc.integer({ min: 1, max: 7 });
@@ -34,12 +36,12 @@ describe("properties", () => {
       fc.record({ id: fc.uuid(), dueTime: fc.constantFrom("00:00", "09:30", "23:59") }),
       fc.oneof(
         fc.constant({}),
-        anyWeekday.map((weekday) => ({ recurrence: "weekly", weekday })),
-        anyDate.map((dueDate) => ({ recurrence: "once", dueDate })),
+        anyWeekday.map((weekday) => ({ recurrence: "weekly" as const, weekday })),
+        anyDate.map((dueDate) => ({ recurrence: "once" as const, dueDate })),
       ),
     )
     .map(([fields, schedule]) => buildTask({ ...fields, ...schedule }));
-  const listAll = (tasks, today) => [
+  const listOccurrences = (tasks: Task[], today: string) => [
     ...listTodayOccurrences(tasks, today),
     ...listUpcomingOccurrences(tasks, today),
   ];
@@ -47,7 +49,7 @@ describe("properties", () => {
   test("a daily task occurs on each of the eight days from today", () => {
     checkProperty(
       fc.property(anyDate, (today) => {
-        const dayOffsets = listAll([buildTask()], today).map(
+        const dayOffsets = listOccurrences([buildTask()], today).map(
           ({ date }) => (Date.parse(date) - Date.parse(today)) / 86_400_000,
         );
         expect(dayOffsets).toEqual([0, 1, 2, 3, 4, 5, 6, 7]);
@@ -82,7 +84,7 @@ describe("properties", () => {
       fc.property(anyDate, anyDate, (today, dueDate) => {
         const tasks = [buildOneTimeTask(dueDate)];
         expect(listTodayOccurrences(tasks, today)).toHaveLength(dueDate <= today ? 1 : 0);
-        expect(listAll(tasks, today)).toHaveLength(1);
+        expect(listOccurrences(tasks, today)).toHaveLength(1);
       }),
     );
   });
@@ -90,7 +92,7 @@ describe("properties", () => {
   test("Today and Upcoming together are in the order of their due times", () => {
     checkProperty(
       fc.property(fc.array(anyTask), anyDate, (tasks, today) => {
-        const timestamps = listAll(tasks, today).map(getDueTimestamp);
+        const timestamps = listOccurrences(tasks, today).map(getDueTimestamp);
         expect(timestamps).toEqual([...timestamps].sort((first, second) => first - second));
       }),
     );
@@ -99,8 +101,8 @@ describe("properties", () => {
   test("an odd number of taps leaves today's occurrence done, and no later one", () => {
     checkProperty(
       fc.property(anyTask, anyDate, fc.integer({ min: 1, max: 5 }), (task, today, tapCount) => {
-        fc.pre(getTodayOccurrence(task, today) !== undefined);
-        let tappedTask = task;
+        fc.pre(listTodayOccurrences([task], today).length > 0);
+        let tappedTask: Task = task;
         for (let index = 0; index < tapCount; index++) tappedTask = tapTask(tappedTask, today);
 
         expect(isDone(getTodayOccurrence(tappedTask, today))).toBe(tapCount % 2 === 1);
@@ -144,7 +146,7 @@ test("an untick in Done names the date of the completion", () => {
   const task = buildTask({ completions: [buildCompletion({ date: "2027-01-09" })] });
   const [occurrence] = listDoneOccurrences([task], "2027-01-05");
 
-  expect(createTick(occurrence, "2027-01-11T05:00:00Z").date).toBe("2027-01-09");
+  expect(createTick(occurrence!, "2027-01-11T05:00:00Z").date).toBe("2027-01-09");
 });
 
 test("Done lists the latest completion first and none before the range", () => {

@@ -1,3 +1,4 @@
+import type { Message } from "../../api/types";
 import { buildMessage, buildMessages } from "../../test-utils/chats";
 import { buildTimelineRows } from "../timelineRows";
 
@@ -13,7 +14,7 @@ function listRowKeys(input: object): string[] {
     unreadAfter: null,
   };
   return buildTimelineRows({ ...defaults, ...input })
-    .map((row) => (row.isGrouped ? `+${row.key}` : row.key))
+    .map((row) => ("isGrouped" in row && row.isGrouped ? `+${row.key}` : row.key))
     .reverse();
 }
 
@@ -31,10 +32,12 @@ test.each([
   ["another sender", { senderId: "family-1" }, "message-2"],
   ["five minutes later", { sentAt: "2027-01-10T02:05:00Z" }, "message-2"],
   ["another kind", { kind: "call" }, "message-2"],
-])("grouping of a message from %s", (_name, overrides, expectedKey) => {
-  expect(listRowKeys({ messages: [buildMessage(1), buildMessage(2, overrides)] }).at(-1)).toBe(
-    expectedKey,
-  );
+] as const)("grouping of a message from %s", (_name, overrides, expectedKey) => {
+  expect(
+    listRowKeys({ messages: [buildMessage(1), buildMessage<Message["kind"]>(2, overrides)] }).at(
+      -1,
+    ),
+  ).toBe(expectedKey);
 });
 
 test("the divider precedes the first unread message", () => {

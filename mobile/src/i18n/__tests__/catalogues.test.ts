@@ -1,7 +1,7 @@
 import { catalogues } from "../catalogues";
 
 /** Maps each key, without its plural suffix, to the sorted names of its placeholders. */
-function listPlaceholders(node, path = "") {
+function listPlaceholders(node: object | string, path = ""): Record<string, unknown> {
   if (typeof node === "string") {
     const names = [...node.matchAll(/{{(\w+)/g)].map(([, name]) => name);
     return path.endsWith("_one") ? {} : { [path]: [...new Set(names)].sort() };
@@ -12,7 +12,7 @@ function listPlaceholders(node, path = "") {
   );
 }
 
-test.each(["th", "ja", "zh", "fr", "my", "lo"])(
+test.each(["th", "ja", "zh", "fr", "my", "lo"] as const)(
   "%s has every key and placeholder of English",
   (language) => {
     expect(listPlaceholders(catalogues[language])).toEqual(listPlaceholders(catalogues.en));

@@ -1,3 +1,4 @@
+import type { Interview } from "../../domain/interviews";
 import { createFakeAdapters } from "../../test-utils/fakes";
 import { createHireAdapters, setUpMondayClock } from "../../test-utils/hires";
 import {
@@ -10,7 +11,11 @@ import { buildFamily, buildHelper } from "../../test-utils/users";
 
 setUpMondayClock();
 
-async function startWithInterview(interview, me = buildFamily(), adapters = createFakeAdapters()) {
+async function startWithInterview(
+  interview: Interview,
+  me = buildFamily(),
+  adapters = createFakeAdapters(),
+) {
   serveOpenInterviews(adapters, [interview]);
   await startSession(adapters, me);
   await jest.advanceTimersByTimeAsync(100);

@@ -35,7 +35,7 @@ test("the helper gets a reminder at the due time in Bangkok", async () => {
 test("a due time that has passed today is first reminded tomorrow", async () => {
   const { localNotifications } = await startWithTask(buildTask({ dueTime: "08:00" }));
 
-  expect(localNotifications.reminders[0].id).toBe("task-1:2027-01-12");
+  expect(localNotifications.reminders[0]!.id).toBe("task-1:2027-01-12");
 });
 
 test.each([
@@ -54,7 +54,7 @@ test("an edit by the family reschedules the reminder", async () => {
   server.sendEvent("task.updated", { hireId: "hire-1", taskId: "task-1", task });
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(localNotifications.reminders[0].timestampMs).toBe(Date.parse("2027-01-11T11:30:00Z"));
+  expect(localNotifications.reminders[0]!.timestampMs).toBe(Date.parse("2027-01-11T11:30:00Z"));
 });
 
 test("an offline tick cancels today's reminder", async () => {
@@ -68,7 +68,7 @@ test("an offline tick cancels today's reminder", async () => {
   };
   store.dispatch(writeQueued({ kind: "tick", hireId: "hire-1", ...tick }));
 
-  expect(localNotifications.reminders[0].id).toBe("task-1:2027-01-12");
+  expect(localNotifications.reminders[0]!.id).toBe("task-1:2027-01-12");
 });
 
 test("reminders follow the interface language", async () => {
@@ -76,13 +76,13 @@ test("reminders follow the interface language", async () => {
 
   store.dispatch(preferencesChanged({ uiLang: "lo" }));
 
-  expect(localNotifications.reminders[0].title).toBe("ເຮັດອາຫານແລງ");
+  expect(localNotifications.reminders[0]!.title).toBe("ເຮັດອາຫານແລງ");
 });
 
 test.each([
   ["hire.updated", { status: "ended" }],
   ["visibility.updated", { visibility: "blocked" }],
-])("%s with a hire that is %j clears the reminders", async (eventName, hireChanges) => {
+] as const)("%s with a hire that is %j clears the reminders", async (eventName, hireChanges) => {
   const { localNotifications, server } = await startWithTask();
   server.setHandler("GET /hires", buildPage([buildHire(hireChanges)]));
 

@@ -5,7 +5,11 @@ import { createJsonStorage } from "../jsonStorage";
 /** Opens the query cache, which holds 24 values and 450,000 characters. */
 async function openCache() {
   const storage = createJsonStorage(createFakeAdapters().storage, "family-1");
-  const cache = await openBoundedCache(storage, "query", ({ timeMs }) => timeMs);
+  const cache = await openBoundedCache<{ timeMs: number }>(
+    storage,
+    "query",
+    ({ timeMs }) => timeMs,
+  );
   return { cache, listStoredNames: () => storage.listNames("") };
 }
 

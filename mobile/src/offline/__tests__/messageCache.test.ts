@@ -1,11 +1,12 @@
+import type { Message } from "../../api/types";
 import { messagesReceived } from "../../store/chatSlice";
 import { buildMessage, buildMessages } from "../../test-utils/chats";
-import { createFakeAdapters } from "../../test-utils/fakes";
+import { createFakeAdapters, type FakeAdapters } from "../../test-utils/fakes";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
 /** Runs a session that receives `histories`, and returns the phone's adapters. */
-async function storeHistories(histories: Record<string, object[]>) {
+async function storeHistories(histories: Record<string, Message[]>) {
   const adapters = createFakeAdapters();
   const { store, stopApp } = await startSession(adapters, buildFamily());
   for (const [chatId, messages] of Object.entries(histories)) {
@@ -15,7 +16,7 @@ async function storeHistories(histories: Record<string, object[]>) {
   return adapters;
 }
 
-async function restoreHistories(adapters) {
+async function restoreHistories(adapters: FakeAdapters) {
   const { store } = await startSession(adapters, buildFamily());
   return store.getState().chat.histories;
 }

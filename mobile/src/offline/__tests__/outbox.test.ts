@@ -2,7 +2,9 @@ import { NETWORK_ERROR } from "../../adapters/apiErrors";
 import { chatsApi } from "../../api/chats";
 import { paywallClosed, sessionRejected } from "../../api/globalErrors";
 import { tasksApi } from "../../api/tasks";
+import type { Me, Schemas } from "../../api/types";
 import { selectListedChat } from "../../realtime/chatUpdates";
+import type { AppStore } from "../../store";
 import { draftChanged, messagesReceived } from "../../store/chatSlice";
 import {
   selectPendingChatLanguage,
@@ -12,8 +14,8 @@ import {
 } from "../../store/outboxSlice";
 import { meChanged } from "../../store/sessionSlice";
 import { buildMessage, disconnectChatServer, serveChat } from "../../test-utils/chats";
-import { createFakeAdapters } from "../../test-utils/fakes";
-import { buildApiError } from "../../test-utils/fakes/server";
+import { createFakeAdapters, type FakeAdapters } from "../../test-utils/fakes";
+import { buildApiError, type Handler, type RecordedRequest } from "../../test-utils/fakes/server";
 import { buildTask, createHireAdapters } from "../../test-utils/hires";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily, buildHelper } from "../../test-utils/users";
@@ -159,9 +161,15 @@ test("a paywalled message stays failed when the paywall is dismissed", async () 
 describe("when the paywall of the first of several queued swipes is dismissed", () => {
   async function dismissPaywallOfQueuedSwipes() {
     const { store, adapters } = await startFamilySession();
-    const rejectLike = ({ body }) =>
-      body.decision === "like" ? Promise.reject(buildApiError(402, "subscription_required")) : null;
-    for (const [helperId, decision] of Object.entries({ a: "like", b: "like", c: "pass" })) {
+    const rejectLike = ({ body }: RecordedRequest<Schemas["SwipeInput"]>) =>
+      body.decision === "like"
+        ? Promise.reject(buildApiError(402, "subscription_required"))
+        : undefined;
+    for (const [helperId, decision] of Object.entries({
+      a: "like",
+      b: "like",
+      c: "pass",
+    } as const)) {
       adapters.server.setHandler(`PUT /swipes/${helperId}`, rejectLike);
       store.dispatch(writeQueued({ kind: "swipe", helperId, helperName: helperId, decision }));
     }
@@ -228,7 +236,7 @@ test.each(["resolve", "reject"])(
   "an attempt that ends (%s) after another account signs in has no effect",
   async (outcome) => {
     const { adapters, store, sessionManager, queueText } = await startFamilySession();
-    let settleAttempt;
+    let settleAttempt!: () => void;
     adapters.server.setHandler(
       "message.send",
       () =>
@@ -266,7 +274,7 @@ test("a message that cannot be stored on the phone is marked failed and not sent
 describe("a tick", () => {
   const TICKS_ROUTE = "POST /tasks/task-1/ticks";
 
-  async function sendTick(handler: unknown) {
+  async function sendTick(handler: Handler<typeof TICKS_ROUTE>) {
     const adapters = createHireAdapters();
     adapters.server.setHandler(TICKS_ROUTE, handler);
     const { store } = await startSession(adapters, buildHelper());
@@ -281,7 +289,7 @@ describe("a tick", () => {
     const { store } = await sendTick(buildTask({ revision: 2 }));
 
     const { data } = tasksApi.endpoints.getTasks.select("hire-1")(store.getState());
-    expect(data.items).toMatchObject([{ revision: 2 }]);
+    expect(data!.items).toMatchObject([{ revision: 2 }]);
   });
 
   test.each([
@@ -296,11 +304,11 @@ describe("a tick", () => {
 });
 
 describe("a language change", () => {
-  const queueLanguages = (store, languages) =>
+  const queueLanguages = (store: AppStore, languages: Partial<Pick<Me, "uiLang" | "chatLang">>) =>
     store.dispatch(writeQueued({ kind: "languages", languages }));
-  const acceptChanges = ({ server }) =>
+  const acceptChanges = ({ server }: FakeAdapters) =>
     server.setHandler("PATCH /me", ({ body }) => {
-      const me = { ...buildFamily(), ...body };
+      const me = { ...buildFamily(), ...body } as Me;
       server.setHandler("GET /me", me);
       return me;
     });
@@ -314,7 +322,7 @@ describe("a language change", () => {
     adapters.server.sendEvent("connected");
     await advanceTime();
 
-    expect(store.getState().session.me.chatLang).toBe("fr");
+    expect(store.getState().session.me!.chatLang).toBe("fr");
   });
 
   test("made offline is sent after a restart", async () => {
@@ -327,7 +335,7 @@ describe("a language change", () => {
     const restarted = await startSession(adapters, buildFamily());
     await advanceTime();
 
-    expect(restarted.store.getState().session.me.uiLang).toBe("lo");
+    expect(restarted.store.getState().session.me!.uiLang).toBe("lo");
   });
 
   test("shows the latest chat language while it is pending", async () => {

@@ -1,7 +1,9 @@
 import fc from "fast-check";
 
 import { NETWORK_ERROR } from "../../adapters/apiErrors";
-import type { Message } from "../../api/types";
+import type { KeyValueStorage } from "../../adapters/platform";
+import type { ApiError, Message, Schemas } from "../../api/types";
+import type { Swipe } from "../../domain/outbox";
 import { writeQueued } from "../../store/outboxSlice";
 import { buildMessage } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
@@ -43,18 +45,24 @@ const attemptArbitrary = fc.record({
   ),
   latencyMs: fc.nat(2000),
 });
-const ERRORS_BEFORE_STORING = {
+
+type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Step = ValueOf<typeof stepArbitrary>;
+type Attempt = ValueOf<typeof attemptArbitrary>;
+type SwipeRecord = Pick<Swipe, "helperId" | "decision">;
+
+const ERRORS_BEFORE_STORING: Partial<Record<Attempt["outcome"], ApiError>> = {
   lostRequest: NETWORK_ERROR,
   unavailable: buildApiError(503, "service_unavailable"),
   rateLimited: buildApiError(429, "too_many_requests"),
 };
 
 /** A server that deduplicates by client id. It follows `attempts`, then accepts everything. */
-function createUnreliableServer(attempts: { outcome: string; latencyMs: number }[]) {
-  const messages: Message[] = [];
-  const swipes = [];
+function createUnreliableServer(attempts: Attempt[]) {
+  const messages: (Message & { kind: "text" })[] = [];
+  const swipes: SwipeRecord[] = [];
 
-  async function handleSend({ body }: RecordedRequest) {
+  async function handleSend({ body }: RecordedRequest<Schemas["MessageInput"]>) {
     const { outcome, latencyMs } = attempts.shift() ?? { outcome: "accepted", latencyMs: 0 };
     const storedMessage = messages.find(({ clientId }) => clientId === body.clientId);
     const isRejected = outcome === "rejected" && !storedMessage;
@@ -68,7 +76,7 @@ function createUnreliableServer(attempts: { outcome: string; latencyMs: number }
   }
 
   /** Records every attempt that arrives, and rejects none. */
-  async function handleSwipe(helperId: string, decision: string | null) {
+  async function handleSwipe(helperId: string, decision: Swipe["decision"]) {
     const { outcome, latencyMs } = attempts.shift() ?? { outcome: "accepted", latencyMs: 0 };
     const error = ERRORS_BEFORE_STORING[outcome];
     if (!error) swipes.push({ helperId, decision });
@@ -81,20 +89,25 @@ function createUnreliableServer(attempts: { outcome: string; latencyMs: number }
 }
 
 /** Starts the app on `storage`. Once killed, it can neither send nor write, like an ended process. */
-async function launchApp(storage, { handleSend, handleSwipe }) {
+async function launchApp(
+  storage: KeyValueStorage,
+  { handleSend, handleSwipe }: ReturnType<typeof createUnreliableServer>,
+) {
   const adapters = createFakeAdapters();
   let isKilled = false;
   const suspendAfterKill =
-    (operation) =>
-    (...parameters) =>
-      isKilled ? new Promise(() => undefined) : operation(...parameters);
+    <Inputs extends unknown[], Result>(operation: (...inputs: Inputs) => Promise<Result>) =>
+    (...inputs: Inputs) =>
+      isKilled ? new Promise<Result>(() => undefined) : operation(...inputs);
   adapters.storage = { ...storage, setItem: suspendAfterKill(storage.setItem) };
   adapters.server.setHandler("message.send", suspendAfterKill(handleSend));
   adapters.server.setHandler("POST /messages", suspendAfterKill(handleSend));
   for (const helperId of HELPER_IDS) {
     adapters.server.setHandler(
       `PUT /swipes/${helperId}`,
-      suspendAfterKill(({ body }) => handleSwipe(helperId, body.decision)),
+      suspendAfterKill(({ body }: RecordedRequest<Schemas["SwipeInput"]>) =>
+        handleSwipe(helperId, body.decision),
+      ),
     );
     adapters.server.setHandler(
       `DELETE /swipes/${helperId}`,
@@ -104,23 +117,27 @@ async function launchApp(storage, { handleSend, handleSwipe }) {
   const { store, stopApp } = await startSession(adapters, buildFamily());
   return {
     store,
-    reconnect: () => adapters.server.sendEvent("connected"),
-    kill() {
+    reconnectSocket: () => adapters.server.sendEvent("connected"),
+    killProcess() {
       isKilled = true;
       stopApp();
     },
   };
 }
 
-async function runSteps(steps, attempts) {
+async function runSteps(steps: Step[], attempts: Attempt[]) {
   const server = createUnreliableServer([...attempts]);
   const { storage } = createFakeAdapters();
-  const sentWrites = [];
+  const sentWrites: { chatId: string; text: string }[] = [];
   let app = await launchApp(storage, server);
 
   for (const step of steps) {
     if (step.type === "send") {
-      const write = { kind: "message", chatId: step.chatId, text: `Text ${sentWrites.length}` };
+      const write = {
+        kind: "message",
+        chatId: step.chatId,
+        text: `Text ${sentWrites.length}`,
+      } as const;
       sentWrites.push(write);
       app.store.dispatch(writeQueued(write));
     }
@@ -129,16 +146,16 @@ async function runSteps(steps, attempts) {
       app.store.dispatch(queueSwipe({ helperId, helperName: helperId, decision }));
     }
     if (step.type === "wait") await jest.advanceTimersByTimeAsync(step.durationMs);
-    if (step.type === "reconnect") app.reconnect();
+    if (step.type === "reconnect") app.reconnectSocket();
     if (step.type === "restart") {
-      app.kill();
+      app.killProcess();
       app = await launchApp(storage, server);
     }
   }
   await jest.advanceTimersByTimeAsync((attempts.length + 2) * MAX_RETRY_DELAY_MS);
 
   const { outbox } = app.store.getState();
-  app.kill();
+  app.killProcess();
   jest.clearAllTimers();
   return { sentWrites, storedMessages: server.messages, storedSwipes: server.swipes, outbox };
 }
@@ -167,9 +184,9 @@ test("every message arrives once and in order, or is visibly failed", async () =
       const { sentWrites, storedMessages, outbox } = await runSteps(steps, attempts);
 
       expect(outbox.filter(({ errorCode }) => errorCode === null)).toEqual([]);
-      const failedTexts = outbox.map(({ text }) => text);
+      const failedTexts = outbox.filter((item) => item.kind === "message").map(({ text }) => text);
       for (const chatId of CHAT_IDS) {
-        const listTexts = (records) =>
+        const listTexts = (records: { chatId: string; text: string }[]) =>
           records.filter((record) => record.chatId === chatId).map(({ text }) => text);
         const expectedTexts = listTexts(sentWrites).filter((text) => !failedTexts.includes(text));
         expect(listTexts(storedMessages)).toEqual(expectedTexts);
@@ -181,7 +198,7 @@ test("every message arrives once and in order, or is visibly failed", async () =
 }, 180_000);
 
 /** Collapses consecutive equal swipes, since a retry repeats the last one. */
-function listDecisionChanges(swipes): string[] {
+function listDecisionChanges(swipes: SwipeRecord[]): string[] {
   return swipes
     .map(({ helperId, decision }) => `${helperId}:${decision}`)
     .filter((swipe, index, allSwipes) => swipe !== allSwipes[index - 1]);
@@ -194,7 +211,7 @@ test("every swipe arrives in order, and no retry overwrites a later one", async 
     async (steps, attempts) => {
       const { storedSwipes } = await runSteps(steps, attempts);
 
-      const queuedSwipes = steps.filter(({ type }) => type === "swipe");
+      const queuedSwipes = steps.filter((step) => step.type === "swipe");
       expect(listDecisionChanges(storedSwipes)).toEqual(listDecisionChanges(queuedSwipes));
     },
   );

@@ -2,23 +2,30 @@ import { chatsApi } from "../../api/chats";
 import { notificationsApi } from "../../api/notifications";
 import { profileViewsApi } from "../../api/profileViews";
 import { selectListedChat } from "../../realtime/chatUpdates";
+import type { AppStore } from "../../store";
 import { buildMessages, disconnectChatServer, serveChat } from "../../test-utils/chats";
-import { createFakeAdapters } from "../../test-utils/fakes";
+import { createFakeAdapters, type FakeAdapters } from "../../test-utils/fakes";
 import { buildApiError } from "../../test-utils/fakes/server";
-import { buildHelperCard } from "../../test-utils/helperCards";
+import { buildHelperDetail } from "../../test-utils/helperCards";
+import { buildInboxNotification } from "../../test-utils/notifications";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
 const { getProfilePreview } = profileViewsApi.endpoints;
 
-const createErrorHandler = (status, code) => () => Promise.reject(buildApiError(status, code));
-const selectPreview = (store) => getProfilePreview.select(undefined)(store.getState()).data;
-const findPreviewKey = async ({ storage }) =>
+const createErrorHandler = (status: number, code: string) => () =>
+  Promise.reject(buildApiError(status, code));
+const selectPreview = (store: AppStore) =>
+  getProfilePreview.select(undefined)(store.getState()).data;
+const findPreviewKey = async ({ storage }: FakeAdapters) =>
   (await storage.getAllKeys()).find((key) => key.includes("getProfilePreview"));
 
 async function startWithCachedPreview() {
   const adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /me/profile-preview", { bio: "Stored" });
+  adapters.server.setHandler(
+    "GET /me/profile-preview",
+    buildHelperDetail({ displayName: "Stored" }),
+  );
   const session = await startSession(adapters, buildFamily());
   await session.store.dispatch(getProfilePreview.initiate(undefined));
   adapters.server.setHandler("GET /me/profile-preview", createErrorHandler(0, "network"));
@@ -31,7 +38,7 @@ test("a persisted query opens after a restart without a network", async () => {
 
   const { store } = await startSession(adapters, buildFamily());
 
-  expect(selectPreview(store)).toEqual({ bio: "Stored" });
+  expect(selectPreview(store)).toEqual(buildHelperDetail({ displayName: "Stored" }));
 });
 
 test("a persisted query that the server rejects is not restored", async () => {
@@ -61,7 +68,7 @@ test("a rejected query is not stored again by a later network error", async () =
 test("an unreadable stored query does not stop the session from starting", async () => {
   const { adapters, stopApp } = await startWithCachedPreview();
   stopApp();
-  await adapters.storage.setItem(await findPreviewKey(adapters), "{truncated");
+  await adapters.storage.setItem((await findPreviewKey(adapters))!, "{truncated");
 
   const { store } = await startSession(adapters, buildFamily());
 
@@ -87,7 +94,9 @@ test("the list of chats opens after a restart without a network", async () => {
 
   const restarted = await startSession(adapters, buildFamily());
 
-  expect(selectListedChat(restarted.store.getState(), "chat-1").lastMessage.text).toBe("Message 3");
+  expect(selectListedChat(restarted.store.getState(), "chat-1")!.lastMessage!.text).toBe(
+    "Message 3",
+  );
 });
 
 test("a stored query of an endpoint that no longer exists is removed", async () => {
@@ -103,11 +112,14 @@ test("a stored query of an endpoint that no longer exists is removed", async () 
 test("a query still loads when the disk is full", async () => {
   const { adapters, store } = await startWithCachedPreview();
   adapters.storage.setItem = () => Promise.reject(new Error("database or disk is full"));
-  adapters.server.setHandler("GET /me/profile-preview", { bio: "Changed" });
+  adapters.server.setHandler(
+    "GET /me/profile-preview",
+    buildHelperDetail({ displayName: "Changed" }),
+  );
 
   await store.dispatch(getProfilePreview.initiate(undefined));
 
-  expect(selectPreview(store)).toEqual({ bio: "Changed" });
+  expect(selectPreview(store)).toEqual(buildHelperDetail({ displayName: "Changed" }));
 });
 
 test("a query whose first request is rejected is not stored", async () => {
@@ -123,15 +135,18 @@ test("a query whose first request is rejected is not stored", async () => {
 test("the inbox opens after a restart without a network", async () => {
   const { listNotifications } = notificationsApi.endpoints;
   const { adapters, store, stopApp } = await startWithCachedPreview();
-  adapters.server.setHandler("GET /notifications", { items: [{ id: "n-1" }], nextCursor: null });
+  adapters.server.setHandler("GET /notifications", {
+    items: [buildInboxNotification({ id: "n-1" })],
+    nextCursor: null,
+  });
   await store.dispatch(listNotifications.initiate());
   stopApp();
   adapters.server.setHandler("GET /notifications", createErrorHandler(0, "network"));
 
   const restarted = await startSession(adapters, buildFamily());
 
-  expect(listNotifications.select()(restarted.store.getState()).data.pages[0].items).toEqual([
-    { id: "n-1" },
+  expect(listNotifications.select()(restarted.store.getState()).data!.pages[0]!.items).toEqual([
+    buildInboxNotification({ id: "n-1" }),
   ]);
 });
 
@@ -139,7 +154,7 @@ test("a long list is stored up to the last page that fits", async () => {
   const { listNotifications } = notificationsApi.endpoints;
   const { adapters, store, stopApp } = await startWithCachedPreview();
   adapters.server.setHandler("GET /notifications", {
-    items: ["x".repeat(40_000)],
+    items: [buildInboxNotification({ data: { text: "x".repeat(40_000) } })],
     nextCursor: "next",
   });
   await store.dispatch(listNotifications.initiate());
@@ -150,17 +165,18 @@ test("a long list is stored up to the last page that fits", async () => {
 
   const restarted = await startSession(adapters, buildFamily());
 
-  expect(listNotifications.select()(restarted.store.getState()).data.pages).toHaveLength(2);
+  expect(listNotifications.select()(restarted.store.getState()).data!.pages).toHaveLength(2);
 });
 
 describe("a fallback query", () => {
   const { openHelperProfile } = profileViewsApi.endpoints;
-  const openProfile = (store) => store.dispatch(openHelperProfile.initiate({ helperId: "mali" }));
+  const openProfile = (store: AppStore) =>
+    store.dispatch(openHelperProfile.initiate({ helperId: "mali" }));
 
   async function storeProfile() {
     const { adapters, store, stopApp } = await startWithCachedPreview();
     adapters.server.setHandler("PUT /profile-views/mali", {
-      helper: buildHelperCard("Mali"),
+      helper: buildHelperDetail(),
       isLiked: false,
     });
     await openProfile(store);

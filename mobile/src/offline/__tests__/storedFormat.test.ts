@@ -7,7 +7,7 @@ import { startApp } from "../../auth/startApp";
 import { buildFilterFormValues, feedFilterSchema } from "../../domain/feedFilters";
 import { FIELD_STEPS, profileSchema } from "../../domain/helperProfile";
 import { selectListedChat } from "../../realtime/chatUpdates";
-import { createStore } from "../../store";
+import { createStore, type RootState } from "../../store";
 import { writeRetried } from "../../store/outboxSlice";
 import { buildMessage } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
@@ -38,7 +38,7 @@ describe("the outbox", () => {
   test("sends its pending message", async () => {
     const { server } = await launchApp();
 
-    expect(server.getRequests("message.send")[0].body).toEqual({
+    expect(server.getRequests("message.send")[0]!.body).toEqual({
       chatId: "chat-1",
       clientId: "0b9f6c1e-3f55-4a0e-8a43-6d1f0c2a9001",
       text: "ได้ค่ะ 😀",
@@ -62,7 +62,7 @@ describe("the outbox", () => {
   test("sends its tick", async () => {
     const { server } = await launchApp();
 
-    expect(server.getRequests("POST /tasks/task-1/ticks")[0].body).toEqual({
+    expect(server.getRequests("POST /tasks/task-1/ticks")[0]!.body).toEqual({
       clientId: "0b9f6c1e-3f55-4a0e-8a43-6d1f0c2a9003",
       date: "2027-01-10",
       isDone: true,
@@ -73,7 +73,7 @@ describe("the outbox", () => {
   test("sends its language change", async () => {
     const { server } = await launchApp();
 
-    expect(server.getRequests("PATCH /me")[0].body).toEqual({ uiLang: "lo" });
+    expect(server.getRequests("PATCH /me")[0]!.body).toEqual({ uiLang: "lo" });
   });
 });
 
@@ -90,13 +90,13 @@ describe("drafts and settings", () => {
   test("the pending read position is sent", async () => {
     const { server } = await launchApp();
 
-    expect(server.getRequests("read")[0].body).toEqual({ chatId: "chat-1", sequenceNumber: 1 });
+    expect(server.getRequests("read")[0]!.body).toEqual({ chatId: "chat-1", sequenceNumber: 1 });
   });
 
   test("the profile draft can be submitted", async () => {
     const { state } = await launchApp();
 
-    expect(profileSchema.parse(state.profileDraft.values)).toEqual({
+    expect(profileSchema.parse(state.profileDraft!.values)).toEqual({
       displayName: "มะลิ",
       birthYear: 1992,
       district: "1039",
@@ -115,7 +115,7 @@ describe("drafts and settings", () => {
   test("the profile draft resumes at a step of the editor", async () => {
     const { state } = await launchApp();
 
-    expect(FIELD_STEPS).toContain(state.profileDraft.position.step);
+    expect(FIELD_STEPS).toContain(state.profileDraft!.position.step);
   });
 
   test("the feed's filters open in their form", async () => {
@@ -139,9 +139,9 @@ describe("drafts and settings", () => {
   });
 
   test.each([
-    ["chat.stored", (state) => state.chat.stored],
-    ["feed.settings", (state) => state.feed.settings],
-    ["preferences", (state) => state.preferences],
+    ["chat.stored", (state: RootState) => state.chat.stored],
+    ["feed.settings", (state: RootState) => state.feed.settings],
+    ["preferences", (state: RootState) => state.preferences],
   ])("%s has the fields of a new install", async (_path, selectValue) => {
     const initialState = createStore(createFakeAdapters()).getState();
 
@@ -156,7 +156,7 @@ describe("the offline copies", () => {
     const { state } = await launchApp();
 
     expect(state.session.status).toBe("signedIn");
-    expect(listFields(state.session.me)).toEqual(listFields(buildHelper()));
+    expect(listFields(state.session.me!)).toEqual(listFields(buildHelper()));
   });
 
   test("the messages, whose shape has changed, are not restored", async () => {

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 
 import { chatsApi } from "../../api/chats";
+import type { Message } from "../../api/types";
 import { chatClosed, messagesReceived } from "../../store/chatSlice";
 import {
   buildChat,
@@ -17,7 +18,11 @@ import { markChatRead, selectListedChat } from "../chatUpdates";
 
 const chatId = "chat-1";
 
-async function startChatSession(serverMessages, cachedMessages = [], chatOverrides = {}) {
+async function startChatSession(
+  serverMessages: Message[],
+  cachedMessages: Message[] = [],
+  chatOverrides = {},
+) {
   const adapters = createFakeAdapters();
   serveChat(adapters, serverMessages, chatOverrides);
   const session = await startSession(adapters, buildFamily());
@@ -30,7 +35,7 @@ async function startChatSession(serverMessages, cachedMessages = [], chatOverrid
     adapters,
     getHistory: () => store.getState().chat.histories[chatId],
     getChat: () => selectListedChat(store.getState(), chatId),
-    getFirstPage: () => chatsApi.endpoints.listChats.select()(store.getState()).data.pages[0],
+    getFirstPage: () => chatsApi.endpoints.listChats.select()(store.getState()).data!.pages[0]!,
   };
 }
 
@@ -127,7 +132,7 @@ describe("list", () => {
       unreadCount: 0,
     });
 
-    expect(getChat().otherReadSequenceNumber).toBe(2);
+    expect(getChat()!.otherReadSequenceNumber).toBe(2);
   });
 
   test("a read position that arrives while the chat is loading is not lost", async () => {
@@ -142,7 +147,7 @@ describe("list", () => {
     await store.dispatch(chatsApi.endpoints.getChat.initiate(chatId));
 
     const selectChat = chatsApi.endpoints.getChat.select(chatId);
-    await waitFor(() => expect(selectChat(store.getState()).data.otherReadSequenceNumber).toBe(2));
+    await waitFor(() => expect(selectChat(store.getState()).data!.otherReadSequenceNumber).toBe(2));
   });
 
   test("a chat read offline clears its count, and the server is told on reconnect", async () => {

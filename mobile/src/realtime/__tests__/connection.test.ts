@@ -1,5 +1,6 @@
 import { chatsApi } from "../../api/chats";
 import { meApi } from "../../api/me";
+import type { ChatDetail } from "../../api/types";
 import { connectionChanged, selectIsOffline } from "../../store/connectionSlice";
 import { controlAppState } from "../../test-utils/calls";
 import { buildChat } from "../../test-utils/chats";
@@ -79,7 +80,7 @@ test("a return to the foreground refetches the account", async () => {
   setAppState("active");
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(store.getState().session.me.family.displayName).toBe("Emma B");
+  expect(store.getState().session.me!.family!.displayName).toBe("Emma B");
 });
 
 test("an event refreshes the account while another request is in flight", async () => {
@@ -91,11 +92,11 @@ test("an event refreshes the account while another request is in flight", async 
   server.sendEvent("me.updated");
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(store.getState().session.me.family.displayName).toBe("Emma B");
+  expect(store.getState().session.me!.family!.displayName).toBe("Emma B");
 });
 
 describe("a request that is in flight when the socket connects", () => {
-  async function connectDuringRequest(respond: () => unknown) {
+  async function connectDuringRequest(respond: () => ChatDetail | Promise<ChatDetail>) {
     const session = await startConnectedSession();
     session.server.setHandler(CHAT_ROUTE, async () => {
       await new Promise((resolve) => setTimeout(resolve, 100));
@@ -141,13 +142,13 @@ describe("a request that is in flight when the socket connects", () => {
 
 describe("after an automatic reconnect", () => {
   beforeEach(() => jest.spyOn(Math, "random").mockReturnValue(0.5));
-  afterEach(() => Math.random.mockRestore());
+  afterEach(() => jest.mocked(Math.random).mockRestore());
 
   async function startReconnectedSession() {
     const session = await startConnectedSession();
     const handleRequest = jest.fn(() => buildFamily());
     session.server.setHandler("GET /me", handleRequest);
-    for (const eventName of ["disconnected", "reconnecting", "connected"]) {
+    for (const eventName of ["disconnected", "reconnecting", "connected"] as const) {
       session.server.sendEvent(eventName);
     }
     return { ...session, handleRequest };

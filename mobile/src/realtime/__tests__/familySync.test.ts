@@ -1,16 +1,18 @@
+import type { SocketEvents } from "../../adapters/platform";
 import { feedApi } from "../../api/feed";
 import { profileViewsApi } from "../../api/profileViews";
 import { shortlistApi } from "../../api/shortlist";
+import type { Schemas } from "../../api/types";
 import { NO_FILTERS } from "../../domain/feedFilters";
-import { createFakeAdapters } from "../../test-utils/fakes";
+import { createFakeAdapters, type FakeAdapters } from "../../test-utils/fakes";
 import { buildApiError } from "../../test-utils/fakes/server";
-import { buildFeedPage, buildHelperCard } from "../../test-utils/helperCards";
+import { buildFeedPage, buildHelperCard, buildHelperDetail } from "../../test-utils/helperCards";
 import { startSession } from "../../test-utils/startSession";
 import { buildFamily } from "../../test-utils/users";
 
 const REASON_ROUTE = "GET /recommendations/mali/reason";
 const VIEW_ROUTE = "PUT /profile-views/mali";
-const REASON_QUERY = { helperId: "mali", language: "en" };
+const REASON_QUERY = { helperId: "mali", language: "en" } as const;
 const MALI = buildHelperCard("Mali");
 const RAISED_MALI = { ...MALI, salaryThb: 21_000 };
 
@@ -22,7 +24,7 @@ beforeEach(() =>
 );
 afterEach(() => jest.useRealTimers());
 
-function serveCards(server, cards) {
+function serveCards(server: FakeAdapters["server"], cards: Schemas["HelperCard"][]) {
   const feedItems = cards.map((helper) => ({ helper, isRecommended: false }));
   server.setHandler("GET /feed", { ...buildFeedPage([]), items: feedItems });
   server.setHandler("GET /shortlist", { items: cards, nextCursor: null, totalCount: cards.length });
@@ -44,10 +46,13 @@ async function startFamilySession(adapters = createFakeAdapters()) {
     listFeedCards: () =>
       getFeed
         .select(NO_FILTERS)(store.getState())
-        .data.pages[0].items.map(({ helper }) => helper),
-    listShortlistCards: () => getShortlist.select()(store.getState()).data.pages[0].items,
-    getEntitlement: () => store.getState().session.me.family.entitlement,
-    async sendEvent(eventName, payload) {
+        .data!.pages[0]!.items.map(({ helper }) => helper),
+    listShortlistCards: () => getShortlist.select()(store.getState()).data!.pages[0]!.items,
+    getEntitlement: () => store.getState().session.me!.family!.entitlement,
+    async sendEvent<Name extends keyof SocketEvents>(
+      eventName: Name,
+      payload?: SocketEvents[Name],
+    ) {
       server.sendEvent(eventName, payload);
       await jest.advanceTimersByTimeAsync(100);
     },
@@ -59,7 +64,7 @@ async function startFamilySession(adapters = createFakeAdapters()) {
 }
 
 describe("helper.updated", () => {
-  test.each(["listFeedCards", "listShortlistCards"])("updates %s", async (listName) => {
+  test.each(["listFeedCards", "listShortlistCards"] as const)("updates %s", async (listName) => {
     const session = await startFamilySession();
     serveCards(session.server, [RAISED_MALI]);
 
@@ -81,7 +86,7 @@ describe("opening a profile", () => {
   test("updates a card that it contradicts", async () => {
     const { server, openProfile, listShortlistCards } = await startFamilySession();
     serveCards(server, [RAISED_MALI]);
-    server.setHandler(VIEW_ROUTE, { helper: RAISED_MALI, isLiked: true });
+    server.setHandler(VIEW_ROUTE, { helper: buildHelperDetail(RAISED_MALI), isLiked: true });
 
     await openProfile();
 
@@ -100,7 +105,10 @@ describe("opening a profile", () => {
 
   test("refetches no list whose card differs only in a signed URL", async () => {
     const { server, openProfile } = await startFamilySession();
-    server.setHandler(VIEW_ROUTE, { helper: { ...MALI, posterUrl: "new" }, isLiked: true });
+    server.setHandler(VIEW_ROUTE, {
+      helper: buildHelperDetail({ posterUrl: "new" }),
+      isLiked: true,
+    });
 
     await openProfile();
 
@@ -124,7 +132,10 @@ describe("a subscription", () => {
   const END_TIME = "2027-01-10T02:00:00Z";
   const HOUR_MS = 3600 * 1000;
 
-  function startWithSubscription(fields) {
+  function startWithSubscription(
+    fields: Pick<Schemas["SubscriptionResponse"], "status"> &
+      Partial<Schemas["SubscriptionResponse"]>,
+  ) {
     const adapters = createFakeAdapters();
     adapters.server.setHandler("GET /subscription", {
       entitlement: "subscriber",
@@ -140,7 +151,7 @@ describe("a subscription", () => {
     { status: "cancelled" },
     { status: "active", isGrant: true },
     { status: "past_due", periodEnd: "2027-01-07T02:00:00Z", gracePeriodEnd: END_TIME },
-  ])("with %j lapses on time without an event", async (fields) => {
+  ] as const)("with %j lapses on time without an event", async (fields) => {
     const { server, getEntitlement } = await startWithSubscription(fields);
     server.setHandler("GET /me", buildFamily({ entitlement: "paywalled" }));
 

@@ -1,12 +1,15 @@
 import { guidesApi } from "../../api/guides";
 import { translationsApi } from "../../api/translations";
-import { buildApiError } from "../../test-utils/fakes/server";
+import type { Hire } from "../../domain/hires";
+import type { FakeAdapters } from "../../test-utils/fakes";
+import { buildApiError, type FakeRoute } from "../../test-utils/fakes/server";
+import { buildEntry } from "../../test-utils/guides";
 import { buildHire, buildPage, createHireAdapters, setUpMondayClock } from "../../test-utils/hires";
 import { startSession } from "../../test-utils/startSession";
 import { buildHelper } from "../../test-utils/users";
 
 const GUIDE_ROUTE = "GET /hires/hire-1/guide";
-const GUIDE = { entries: [{ id: "entry-1", kind: "child", allergies: "Peanuts" }] };
+const GUIDE = { entries: [buildEntry({ allergies: "Peanuts" })] };
 
 setUpMondayClock();
 
@@ -17,7 +20,7 @@ function createGuideAdapters() {
 }
 
 /** Runs one session of the helper, and returns the guide that it ends with. */
-async function runSession(adapters) {
+async function runSession(adapters: FakeAdapters) {
   const { store, stopApp } = await startSession(adapters, buildHelper());
   await jest.advanceTimersByTimeAsync(100);
   const { data } = guidesApi.endpoints.getGuide.select("hire-1")(store.getState());
@@ -25,13 +28,13 @@ async function runSession(adapters) {
   return data;
 }
 
-async function changeVisibility({ server }, visibility) {
+async function changeVisibility({ server }: FakeAdapters, visibility: Hire["visibility"]) {
   server.setHandler("GET /hires", buildPage([buildHire({ visibility })]));
   server.sendEvent("visibility.updated", { userId: "family-1" });
   await jest.advanceTimersByTimeAsync(100);
 }
 
-function failRoutes({ server }, ...routes) {
+function failRoutes({ server }: FakeAdapters, ...routes: FakeRoute[]) {
   routes.forEach((route) => server.setHandler(route, () => Promise.reject({ status: 0 })));
 }
 
@@ -85,7 +88,7 @@ test("the guide is stored again after an unblock", async () => {
 
 test("a translation fetched by a retry is available after a restart without a network", async () => {
   const adapters = createHireAdapters();
-  const entry = { id: "entry-1", allergies: "Peanuts", allergiesTranslations: {} };
+  const entry = buildEntry({ allergies: "Peanuts" });
   adapters.server.setHandler(GUIDE_ROUTE, { entries: [entry] });
   adapters.server.setHandler("POST /translations", { language: "th", text: "ถั่วลิสง" });
   const { store, stopApp } = await startSession(adapters, buildHelper());
@@ -104,5 +107,5 @@ test("a translation fetched by a retry is available after a restart without a ne
 
   const guide = await runSession(adapters);
 
-  expect(guide.entries[0].allergiesTranslations).toEqual({ th: "ถั่วลิสง" });
+  expect(guide!.entries[0]!.allergiesTranslations).toEqual({ th: "ถั่วลิสง" });
 });

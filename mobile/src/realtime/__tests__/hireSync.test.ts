@@ -1,4 +1,6 @@
 import { tasksApi } from "../../api/tasks";
+import type { Schemas } from "../../api/types";
+import type { FakeAdapters } from "../../test-utils/fakes";
 import {
   buildTask,
   buildTaskPage,
@@ -12,21 +14,21 @@ const TASKS_ROUTE = "GET /hires/hire-1/tasks";
 
 setUpMondayClock();
 
-async function startHelperSession(adapters) {
+async function startHelperSession(adapters: FakeAdapters) {
   const { store, stopApp } = await startSession(adapters, buildHelper());
   await jest.advanceTimersByTimeAsync(100);
-  const getTasks = () => tasksApi.endpoints.getTasks.select("hire-1")(store.getState()).data.items;
+  const getTasks = () => tasksApi.endpoints.getTasks.select("hire-1")(store.getState()).data!.items;
   return { getTasks, stopApp };
 }
 
-function sendTaskEvent({ server }, task) {
+function sendTaskEvent({ server }: FakeAdapters, task: Schemas["TaskResponse"] | null) {
   server.sendEvent("task.updated", { hireId: "hire-1", taskId: task?.id ?? "task-1", task });
 }
 
 test("every page of an active hire's tasks loads without a screen", async () => {
   const adapters = createHireAdapters();
   adapters.server.setHandler(TASKS_ROUTE, ({ params }) =>
-    params.cursor
+    params!.cursor
       ? buildTaskPage([buildTask({ id: "task-2" })])
       : buildTaskPage([buildTask()], "next"),
   );
@@ -54,7 +56,7 @@ test("an event with an older revision is ignored", async () => {
 
   sendTaskEvent(adapters, buildTask({ revision: 2 }));
 
-  expect(getTasks()[0].revision).toBe(3);
+  expect(getTasks()[0]!.revision).toBe(3);
 });
 
 test("a list with an older revision does not undo an event", async () => {
@@ -65,7 +67,7 @@ test("a list with an older revision does not undo an event", async () => {
   adapters.server.sendEvent("connected");
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(getTasks()[0].revision).toBe(2);
+  expect(getTasks()[0]!.revision).toBe(2);
 });
 
 test("a task that is added while the list loads is not lost", async () => {

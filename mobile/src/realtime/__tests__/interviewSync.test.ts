@@ -1,4 +1,5 @@
 import { interviewsApi } from "../../api/interviews";
+import type { Message } from "../../api/types";
 import { buildMessage, serveChat } from "../../test-utils/chats";
 import { createFakeAdapters } from "../../test-utils/fakes";
 import { buildApiError } from "../../test-utils/fakes/server";
@@ -12,7 +13,7 @@ setUpMondayClock();
 
 test("a rejected answer fetches the row that changed the interview", async () => {
   const adapters = createFakeAdapters();
-  const messages = [buildMessage(1, { kind: "interview", interview: buildInterview() })];
+  const messages: Message[] = [buildMessage(1, { kind: "interview", interview: buildInterview() })];
   serveChat(adapters, messages);
   const { store } = await startSession(adapters, buildFamily());
   await store.dispatch(catchUpHistory("chat-1"));
@@ -31,5 +32,7 @@ test("a rejected answer fetches the row that changed the interview", async () =>
   );
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(store.getState().chat.histories["chat-1"].at(-1).interview.status).toBe("cancelled");
+  expect(store.getState().chat.histories["chat-1"]!.at(-1)).toMatchObject({
+    interview: { status: "cancelled" },
+  });
 });

@@ -37,8 +37,8 @@ test("a connect reaches an unread chat on the list's second page", async () => {
   const { adapters, getHistory } = await startOnChatList();
   const unreadChat = buildChat({ unreadCount: 3, lastMessage: buildMessage(3) });
   adapters.server.setHandler("GET /chats", ({ params }) => ({
-    items: [params.cursor ? unreadChat : buildChat({ id: "chat-2" })],
-    nextCursor: params.cursor ? null : "page-2",
+    items: [params!.cursor ? unreadChat : buildChat({ id: "chat-2" })],
+    nextCursor: params!.cursor ? null : "page-2",
     totalUnreadCount: 3,
   }));
 

@@ -1,5 +1,10 @@
 import type { Adapters } from "../../adapters";
-import type { KeyValueStorage, NetworkState, TokenStorage } from "../../adapters/platform";
+import type {
+  Coordinates,
+  KeyValueStorage,
+  NetworkState,
+  TokenStorage,
+} from "../../adapters/platform";
 import { createFakeBilling } from "./billing";
 import { createFakeCallAdapters } from "./calls";
 import { createFakeMediaAdapters } from "./media";
@@ -47,7 +52,7 @@ export function createFakeAdapters() {
     tokenStorage: createMemoryTokenStorage(null),
     storage: createMemoryStorage(),
     network: createFakeNetwork(),
-    locator: { requestPosition: jest.fn(async () => null) },
+    locator: { requestPosition: jest.fn(async (): Promise<Coordinates | null> => null) },
     DateTimePicker: () => null,
     clearMediaCache: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),

@@ -1,14 +1,19 @@
 import { AxiosError, create, type InternalAxiosRequestConfig } from "axios";
 
 import { NETWORK_ERROR, toApiError } from "../../adapters/apiErrors";
-import type { ClientEventReplies, RealtimeSocket, SocketEvents } from "../../adapters/platform";
-import type { ResponseOf, Route } from "../../api/operations";
+import type {
+  ClientEventPayloads,
+  ClientEventReplies,
+  RealtimeSocket,
+  SocketEvents,
+} from "../../adapters/platform";
+import type { InputOf, ResponseOf, Route } from "../../api/operations";
 import type { ApiError } from "../../api/types";
 
-export interface RecordedRequest {
+export interface RecordedRequest<Body = unknown> {
   /** "GET /me" for HTTP, or the event name for the socket. */
   route: string;
-  body: unknown;
+  body: Body;
   params?: Record<string, unknown>;
 }
 
@@ -28,13 +33,18 @@ type MatchingRoute<Request> = {
 
 export type FakeRoute = UrlPattern<Route> | keyof ClientEventReplies;
 
+type RequestBody<Request> = Request extends keyof ClientEventPayloads
+  ? ClientEventPayloads[Request]
+  : InputOf<MatchingRoute<Request>>["body"];
+
 type Reply<Request> = Request extends keyof ClientEventReplies
   ? ClientEventReplies[Request]
   : ResponseOf<MatchingRoute<Request>>;
 
 /** The response body, or a function that returns it or throws an `ApiError`. */
-type Handler<Request> =
-  Reply<Request> | ((request: RecordedRequest) => Reply<Request> | Promise<Reply<Request>>);
+export type Handler<Request> =
+  | Reply<Request>
+  | ((request: RecordedRequest<RequestBody<Request>>) => Reply<Request> | Promise<Reply<Request>>);
 
 export function buildApiError(status: number, code: string, details = {}): ApiError {
   return { status, code, details };
@@ -99,6 +109,9 @@ export function createFakeServer() {
     sendEvent,
     setHandler: <Request extends FakeRoute>(route: Request, handler: Handler<NoInfer<Request>>) =>
       void handlers.set(route, handler),
-    getRequests: (route: FakeRoute) => requests.filter((request) => request.route === route),
+    getRequests: <Request extends FakeRoute>(route: Request) =>
+      requests.filter((request) => request.route === route) as RecordedRequest<
+        RequestBody<Request>
+      >[],
   };
 }

@@ -9,6 +9,6 @@ test.each(["latin", "thai", "lao", "burmese"] as const)(
   (script) => {
     const fontFamilies = VARIANTS.map((variant) => getTextStyle(variant, script).fontFamily);
 
-    expect(fontFamilies.filter((name) => !(name in fontAssets))).toEqual([]);
+    expect(fontFamilies.filter((name) => !(name! in fontAssets))).toEqual([]);
   },
 );

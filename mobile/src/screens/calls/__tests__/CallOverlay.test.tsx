@@ -27,7 +27,7 @@ async function receiveCall(displayName: string | null = "Emma") {
 }
 
 function setConnectionState(state: string) {
-  return act(async () => adapters.webRtc.connections[0].listeners.onConnectionStateChange(state));
+  return act(async () => adapters.webRtc.connections[0]!.listeners.onConnectionStateChange(state));
 }
 
 async function connectCall(answerLabel = "Answer") {
@@ -155,7 +155,7 @@ describe("a connected call", () => {
   test("disables the microphone track on Mute", async () => {
     await pressControl("switch", "Mute");
 
-    expect(adapters.webRtc.openTracks.get("microphone").enabled).toBe(false);
+    expect(adapters.webRtc.openTracks.get("microphone")!.enabled).toBe(false);
     expect(screen.getByRole("switch", { name: "Mute" })).toBeChecked();
   });
 

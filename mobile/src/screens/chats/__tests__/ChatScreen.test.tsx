@@ -1,18 +1,23 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
+import type { Message } from "../../../api/types";
 import { buildMessage, buildMessages, serveChat } from "../../../test-utils/chats";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildPage } from "../../../test-utils/hires";
+import { buildJobPost } from "../../../test-utils/jobPosts";
 import { openChat } from "../../../test-utils/openChat";
 import { showTimelineRows } from "../../../test-utils/timeline";
 import { buildFamily, buildHelper, buildUserSummary } from "../../../test-utils/users";
 
 const findInput = () => screen.findByPlaceholderText(/^Write in/);
 
-function createChatAdapters(messages = [buildMessage(1, { text: "สวัสดีค่ะ" })], overrides = {}) {
+function createChatAdapters(
+  messages: Message[] = [buildMessage(1, { text: "สวัสดีค่ะ" })],
+  overrides = {},
+) {
   const adapters = createFakeAdapters();
   serveChat(adapters, messages, overrides);
   adapters.server.setHandler("POST /translations", { text: "Hello", language: "en" });
@@ -261,8 +266,8 @@ describe("the options of a chat that started from a job post", () => {
   test("name the family's own post", async () => {
     const adapters = createChatAdapters([], { jobPostId: "post-2" });
     const posts = [
-      { id: "post-1", title: "Weekend maid" },
-      { id: "post-2", title: "Nanny for twins" },
+      buildJobPost({ id: "post-1", title: "Weekend maid" }),
+      buildJobPost({ id: "post-2", title: "Nanny for twins" }),
     ];
     adapters.server.setHandler("GET /job-posts", buildPage(posts));
     await openChat(adapters);

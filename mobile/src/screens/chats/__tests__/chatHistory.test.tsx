@@ -16,7 +16,7 @@ function createAdapters(messages: Message[]) {
 }
 
 test("a gap in the sequence numbers is filled at once", async () => {
-  const messages = [buildMessage(1)];
+  const messages: Message[] = [buildMessage(1)];
   const adapters = createAdapters(messages);
   await openChat(adapters);
   messages.push(...buildMessages(2, 3));
@@ -27,7 +27,7 @@ test("a gap in the sequence numbers is filled at once", async () => {
 });
 
 test("a message without an event is fetched within 30 s", async () => {
-  const messages = [buildMessage(1)];
+  const messages: Message[] = [buildMessage(1)];
   await openChat(createAdapters(messages));
   await screen.findByText("Message 1");
   messages.push(buildMessage(2));
@@ -43,7 +43,7 @@ test("Load earlier messages requests the page before the oldest loaded one", asy
 
   await pressButton("Load earlier messages");
 
-  expect(adapters.server.getRequests("GET /chats/chat-1/messages").at(-1).params).toMatchObject({
+  expect(adapters.server.getRequests("GET /chats/chat-1/messages").at(-1)!.params).toMatchObject({
     before: 11,
   });
 });

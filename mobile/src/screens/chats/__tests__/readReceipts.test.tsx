@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { Message } from "../../../api/types";
+import type { TimelineRow } from "../../../domain/timelineRows";
 import { buildCall, createCallAdapters } from "../../../test-utils/calls";
 import {
   buildMessage,
@@ -38,7 +39,7 @@ function getReadNumbers() {
 }
 
 function getKeyAfterDivider() {
-  const rows = screen.getByTestId("timeline").props.data;
+  const rows: TimelineRow[] = screen.getByTestId("timeline").props.data;
   return rows[rows.findIndex(({ type }) => type === "unreadDivider") - 1]?.key;
 }
 

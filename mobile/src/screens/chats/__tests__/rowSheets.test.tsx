@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
+import type { Message } from "../../../api/types";
 import { buildMessage, serveChat } from "../../../test-utils/chats";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
@@ -9,8 +10,11 @@ import { openChat } from "../../../test-utils/openChat";
 
 setUpMondayClock();
 
-const OFFER_ROW = { kind: "offer", offer: buildOffer({ status: "sent", fromId: "helper-1" }) };
-const INTERVIEW_ROW = { kind: "interview", interview: buildInterview() };
+const OFFER_ROW: Partial<Message> = {
+  kind: "offer",
+  offer: buildOffer({ status: "sent", fromId: "helper-1" }),
+};
+const INTERVIEW_ROW: Partial<Message> = { kind: "interview", interview: buildInterview() };
 
 test.each([
   { row: OFFER_ROW, button: "Counter", title: "Your counter-offer" },

@@ -8,8 +8,9 @@ import {
   pressSheetButton,
   typeText,
 } from "../../../test-utils/controls";
-import { buildApiError } from "../../../test-utils/fakes/server";
+import { buildApiError, type FakeRoute } from "../../../test-utils/fakes/server";
 import { createHireAdapters, setUpMondayClock } from "../../../test-utils/hires";
+import { buildInterview } from "../../../test-utils/interviews";
 import { openChat } from "../../../test-utils/openChat";
 import { openHire } from "../../../test-utils/openHire";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -26,12 +27,16 @@ beforeEach(() => {
   serveChat(adapters, [buildMessage(1)]);
 });
 
-function getBodies(route: string) {
+function getBodies(route: FakeRoute) {
   return adapters.server.getRequests(route).map(({ body }) => body as { id: string });
 }
 
 /** Submits the open form, which gets `already_created`, and returns the id that it sent. */
-async function submitReusedId(route: string, submitLabel: string, pressSubmit = pressSheetButton) {
+async function submitReusedId(
+  route: FakeRoute,
+  submitLabel: string,
+  pressSubmit = pressSheetButton,
+) {
   adapters.server.setHandler(route, () => Promise.reject(buildApiError(409, "already_created")));
   await pressSubmit(submitLabel);
   await screen.findByText(/Your first try already went through/);
@@ -54,7 +59,10 @@ test("an interview is cancelled and proposed again under a new id", async () => 
   await openChat(adapters);
   await pressButton("Suggest an interview");
   const interviewId = await submitReusedId(route, "Send invitation");
-  adapters.server.setHandler(`POST /interviews/${interviewId}/cancel`, {});
+  adapters.server.setHandler(
+    `POST /interviews/${interviewId}/cancel`,
+    buildInterview({ status: "cancelled" }),
+  );
 
   await pressButton(CORRECTION_LABEL);
 

@@ -68,14 +68,14 @@ describe("after a pass on the last helper", () => {
   beforeEach(async () => {
     adapters.server.setHandler("GET /feed", buildFeedPage(["Mali"]));
     adapters.server.setHandler("GET /passes", { passCount: 1 });
-    adapters.server.setHandler("PUT /swipes/mali", null);
+    adapters.server.setHandler("PUT /swipes/mali", undefined);
     await renderApp(adapters, buildFamily());
     await pressButton("Pass");
     await screen.findByText("You’ve seen everyone for now");
   });
 
   test("an undo restores the card", async () => {
-    adapters.server.setHandler("DELETE /swipes/mali", null);
+    adapters.server.setHandler("DELETE /swipes/mali", undefined);
 
     await pressButton("Undo last swipe");
 
@@ -83,7 +83,7 @@ describe("after a pass on the last helper", () => {
   });
 
   test("passed helpers can be shown again", async () => {
-    adapters.server.setHandler("DELETE /passes", null);
+    adapters.server.setHandler("DELETE /passes", undefined);
 
     await pressButton("Show passed helpers again");
 

@@ -5,12 +5,16 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { livePlayers } from "../../../test-utils/fakes/expoVideo";
-import { buildApiError, type RecordedRequest } from "../../../test-utils/fakes/server";
+import {
+  buildApiError,
+  type Handler,
+  type RecordedRequest,
+} from "../../../test-utils/fakes/server";
 import { buildFeedPage, buildHelperCard } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
-async function openFeed(adapters = createFakeAdapters(), feedHandler?: unknown) {
+async function openFeed(adapters = createFakeAdapters(), feedHandler?: Handler<"GET /feed">) {
   adapters.server.setHandler("GET /feed", feedHandler ?? buildFeedPage(["Mali", "Bua", "Dao"]));
   await renderApp(adapters, buildFamily());
   await screen.findByText("Mali");
@@ -63,7 +67,7 @@ describe("players", () => {
       screen.getAllByTestId(testId, { includeHiddenElements: true })[0];
     expect(getFirst("poster")).toHaveStyle({ opacity: 1 });
 
-    act(() => getFirst("video").props.onFirstFrameRender());
+    act(() => getFirst("video")!.props.onFirstFrameRender());
 
     expect(getFirst("poster")).toHaveStyle({ opacity: 0 });
   });
@@ -111,7 +115,7 @@ describe("players", () => {
 
   test("a failed video can be retried", async () => {
     await openFeed();
-    act(() => [...livePlayers][0].setStatus("error"));
+    act(() => [...livePlayers][0]!.setStatus("error"));
 
     await pressButton("The video didn’t load. Tap to retry.");
 
@@ -188,7 +192,7 @@ describe("swipes", () => {
       "PUT /swipes/mali",
       () => new Promise<void>((resolve) => (resolveSwipe = resolve)),
     );
-    server.setHandler("DELETE /swipes/mali", null);
+    server.setHandler("DELETE /swipes/mali", undefined);
     await pressButton("Pass");
     await screen.findByText("Bua");
 
@@ -210,7 +214,7 @@ describe("swipes", () => {
 
   test("an undo without a network shows the card", async () => {
     const { server } = await openFeed();
-    server.setHandler("PUT /swipes/mali", null);
+    server.setHandler("PUT /swipes/mali", undefined);
     await pressButton("Pass");
     await screen.findByText("Bua");
 
@@ -226,7 +230,7 @@ describe("gestures", () => {
     [-150, "pass"],
   ])("a horizontal drag of %i dp sends a %s", async (translationX, decision) => {
     const { server } = await openFeed();
-    server.setHandler("PUT /swipes/mali", null);
+    server.setHandler("PUT /swipes/mali", undefined);
 
     dragCard({ translationX, translationY: 0 });
 
@@ -239,7 +243,7 @@ describe("gestures", () => {
     ["a downward drag on the first card", { translationX: 0, translationY: 150 }],
   ])("%s does not block the next decision", async (_description, translation) => {
     const { server } = await openFeed();
-    server.setHandler("PUT /swipes/mali", null);
+    server.setHandler("PUT /swipes/mali", undefined);
     dragCard(translation);
 
     await pressButton("Pass");
@@ -308,7 +312,7 @@ test("filters are kept between launches", async () => {
   await openFeed(adapters);
 
   const [firstRequest] = adapters.server.getRequests("GET /feed").slice(requestCount);
-  expect(firstRequest.params).toMatchObject({ roleType: "nanny" });
+  expect(firstRequest?.params).toMatchObject({ roleType: "nanny" });
 });
 
 test("a dismissed hint does not return at the next launch", async () => {

@@ -91,7 +91,6 @@ test("a reported helper leaves the feed at once", async () => {
   const { server } = await openProfile();
   server.setHandler("POST /users/mali/reports", () => {
     server.setHandler("GET /feed", buildFeedPage(["Bua"]));
-    return null;
   });
 
   await pressButton("Report");
@@ -107,7 +106,6 @@ test("a blocked helper leaves the feed at once", async () => {
   const { server } = await openProfile();
   server.setHandler("PUT /blocks/mali", () => {
     server.setHandler("GET /feed", buildFeedPage(["Bua"]));
-    return null;
   });
 
   await pressButton("Report");

@@ -5,7 +5,7 @@ import type { Schemas } from "../../../api/types";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError } from "../../../test-utils/fakes/server";
-import { buildFeedPage, buildHelperCard } from "../../../test-utils/helperCards";
+import { buildFeedPage, buildHelperDetail } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
@@ -20,14 +20,7 @@ const CHECKS = {
 let adapters: FakeAdapters;
 
 function setProfile(overrides: Partial<Schemas["HelperDetail"]> = {}, isLiked = false) {
-  const helper: Schemas["HelperDetail"] = {
-    ...buildHelperCard("Mali"),
-    skills: ["first_aid"],
-    languages: ["th"],
-    lastActiveOn: "2025-03-02",
-    checks: CHECKS,
-    ...overrides,
-  };
+  const helper = buildHelperDetail({ checks: CHECKS, ...overrides });
   adapters.server.setHandler(VIEW_ROUTE, { helper, isLiked });
 }
 
@@ -94,7 +87,7 @@ test("a rejected like is reverted", async () => {
 });
 
 test("an acknowledged like stays shown", async () => {
-  adapters.server.setHandler(SWIPE_ROUTE, null);
+  adapters.server.setHandler(SWIPE_ROUTE, undefined);
   await openProfile();
 
   await pressButton("Like");
@@ -117,8 +110,8 @@ test("taking back a like leaves the helper undecided", async () => {
 
 test("undo takes back a like made on the profile, not the earlier one in the feed", async () => {
   adapters.server.setHandler("GET /feed", buildFeedPage(["Bua", "Mali", "Dao"]));
-  adapters.server.setHandler("PUT /swipes/bua", null);
-  adapters.server.setHandler(SWIPE_ROUTE, null);
+  adapters.server.setHandler("PUT /swipes/bua", undefined);
+  adapters.server.setHandler(SWIPE_ROUTE, undefined);
   await renderApp(adapters, buildFamily());
   await pressButton("Like");
   await screen.findByText("Mali");
@@ -169,7 +162,7 @@ test("reconnecting does not request a paywalled profile again", async () => {
 });
 
 test("a liked helper leaves the feed", async () => {
-  adapters.server.setHandler(SWIPE_ROUTE, null);
+  adapters.server.setHandler(SWIPE_ROUTE, undefined);
   await openProfile();
   await pressButton("Like");
 

@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
+import type { Schemas } from "../../../api/types";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildHelperCard } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
-const RECOMMENDATION = {
+const RECOMMENDATION: Schemas["Recommendation"] = {
   helper: buildHelperCard("Mali"),
   match: { score: 68, isSameDistrict: true, isWithinBudget: false, sharedLanguages: ["en"] },
 };
@@ -76,7 +77,7 @@ test("no recommendations show the empty state", async () => {
 
 test("a list that the feed's filters empty offers to reset them", async () => {
   adapters.server.setHandler("GET /recommendations", ({ params }) => ({
-    items: params.roleType === "nanny" ? [] : [RECOMMENDATION],
+    items: params!.roleType === "nanny" ? [] : [RECOMMENDATION],
     referencePost: null,
   }));
   await openTopTen();

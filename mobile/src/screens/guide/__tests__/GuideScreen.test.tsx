@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import type { GuideEntry } from "../../../domain/guides";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
-import { buildApiError } from "../../../test-utils/fakes/server";
+import { buildApiError, type Handler } from "../../../test-utils/fakes/server";
+import { buildEntry } from "../../../test-utils/guides";
 import {
   buildHire,
   buildPage,
@@ -12,22 +12,6 @@ import {
 } from "../../../test-utils/hires";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildHelper } from "../../../test-utils/users";
-
-function buildEntry(overrides: Partial<GuideEntry>): GuideEntry {
-  return {
-    id: "entry-1",
-    kind: "child",
-    name: "",
-    ageYears: null,
-    allergies: "",
-    allergiesTranslations: {},
-    phoneNumber: "",
-    text: "",
-    textTranslations: {},
-    topic: null,
-    ...overrides,
-  };
-}
 
 const CHILD = buildEntry({
   name: "Leo",
@@ -40,7 +24,11 @@ const NOTE = buildEntry({ kind: "note", topic: "pets", text: "Feed the cat" });
 
 setUpMondayClock();
 
-async function openGuide(guideHandler: unknown, me = buildFamily(), hire = buildHire()) {
+async function openGuide(
+  guideHandler: Handler<"GET /hires/hire-1/guide">,
+  me = buildFamily(),
+  hire = buildHire(),
+) {
   const adapters = createHireAdapters();
   adapters.server.setHandler("GET /hires", buildPage([hire]));
   adapters.server.setHandler("GET /hires/hire-1/guide", guideHandler);
@@ -76,7 +64,7 @@ describe("the family", () => {
       text: "Walk the dog",
       expected: { topic: "pets", text: "Walk the dog" },
     },
-  ])(
+  ] as const)(
     "edits an entry of $collection",
     async ({ entry, name, collection, label, text, expected }) => {
       const server = await openGuide({ entries: [entry] });

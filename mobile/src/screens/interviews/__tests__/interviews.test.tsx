@@ -41,7 +41,7 @@ describe("the proposal form", () => {
 
     await pressButton("Send invitation");
 
-    expect(server.getRequests(PROPOSAL_ROUTE)[0].body).toMatchObject({
+    expect(server.getRequests(PROPOSAL_ROUTE)[0]!.body).toMatchObject({
       mode: "in_person",
       proposedTimes: ["2027-01-12T10:00:00.000+07:00", "2027-01-13T10:00:00.000+07:00"],
     });
@@ -54,7 +54,7 @@ describe("the proposal form", () => {
 
     await pressButton("Send invitation");
 
-    expect(server.getRequests(PROPOSAL_ROUTE)[0].body.proposedTimes).toEqual([
+    expect(server.getRequests(PROPOSAL_ROUTE)[0]!.body.proposedTimes).toEqual([
       "2027-01-13T10:00:00.000+07:00",
     ]);
   });

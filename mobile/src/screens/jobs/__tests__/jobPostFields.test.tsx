@@ -2,7 +2,6 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import type { RecordedRequest } from "../../../test-utils/fakes/server";
 import { buildPage, setUpMondayClock } from "../../../test-utils/hires";
 import { buildJobPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -83,13 +82,13 @@ describe("a helper", () => {
     ["schedule", 1, "job_post_schedule post-1"],
     ["household note", 2, "household_note family-1"],
   ])("translates the post's %s", async (_name, buttonIndex, expectedText) => {
-    adapters.server.setHandler("POST /translations", ({ body }: RecordedRequest) => ({
+    adapters.server.setHandler("POST /translations", ({ body }) => ({
       text: `${body.source} ${body.id}`,
       language: "th",
     }));
     await pressButton(/Nanny for twins/);
 
-    fireEvent.press((await screen.findAllByRole("button", { name: "Translate" }))[buttonIndex]);
+    fireEvent.press((await screen.findAllByRole("button", { name: "Translate" }))[buttonIndex]!);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

@@ -7,7 +7,7 @@ import {
   typeText,
 } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { buildApiError } from "../../../test-utils/fakes/server";
+import { buildApiError, type FakeRoute } from "../../../test-utils/fakes/server";
 import { buildJobPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -39,7 +39,7 @@ async function fillNewPost() {
   await typeText("Highest salary", "14,000");
 }
 
-const getBodies = (route: string) => adapters.server.getRequests(route).map(({ body }) => body);
+const getBodies = (route: FakeRoute) => adapters.server.getRequests(route).map(({ body }) => body);
 
 describe("the form", () => {
   test("a new post is sent with the family's district", async () => {
@@ -175,7 +175,7 @@ describe("the list", () => {
   test("a confirmed deletion removes the post", async () => {
     await openJobPosts();
     await pressButton("Delete post");
-    adapters.server.setHandler("DELETE /job-posts/post-1", null);
+    adapters.server.setHandler("DELETE /job-posts/post-1", undefined);
     adapters.server.setHandler("GET /job-posts", { items: [], nextCursor: null });
 
     await pressSheetButton("Delete post");

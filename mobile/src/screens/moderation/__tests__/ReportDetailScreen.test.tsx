@@ -5,7 +5,7 @@ import { pressButton, pressControl, pressSheetButton } from "../../../test-utils
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
-import { buildAdmin, buildUserSummary } from "../../../test-utils/users";
+import { buildAdmin, buildAdminUser, buildUserSummary } from "../../../test-utils/users";
 
 const TIME = "2027-01-09T10:00:00Z";
 const DECISION_ROUTE = "POST /admin/users/helper-1/report-decisions";
@@ -29,9 +29,17 @@ async function openReports(reports: Schemas["ReportResponse"][]) {
   const adapters = createFakeAdapters();
   const { server } = adapters;
   const target = buildUserSummary();
-  const entry = { target, reportCount: 1, reporterCount: 1, reasons: [], oldestAt: TIME };
+  const entry: Schemas["ReportQueueEntry"] = {
+    target,
+    targetStatus: "active",
+    isUrgent: false,
+    reportCount: 1,
+    reporterCount: 1,
+    reasons: [],
+    oldestAt: TIME,
+  };
   server.setHandler("GET /admin/report-queue", { items: [entry], nextCursor: null });
-  server.setHandler("GET /admin/users/helper-1", { user: target, status: "active", email: null });
+  server.setHandler("GET /admin/users/helper-1", buildAdminUser({ user: target }));
   server.setHandler("GET /admin/users/helper-1/reports", { items: reports, nextCursor: null });
   await renderApp(adapters, buildAdmin());
   await pressControl("tab", "Reports");
@@ -46,7 +54,7 @@ async function confirmDecision(label: string) {
 
 test("a decision names the newest report on screen", async () => {
   const server = await openReports([buildReport({ id: "newer" }), buildReport({ id: "older" })]);
-  server.setHandler(DECISION_ROUTE, null);
+  server.setHandler(DECISION_ROUTE, undefined);
 
   await confirmDecision("Warn");
 

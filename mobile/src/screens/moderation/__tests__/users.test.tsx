@@ -9,21 +9,16 @@ import {
 } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { renderApp } from "../../../test-utils/renderApp";
-import { buildAdmin, buildUserSummary } from "../../../test-utils/users";
+import { buildAdmin, buildAdminUser, buildUserSummary } from "../../../test-utils/users";
 
 const SEARCH_ROUTE = "GET /admin/users";
 const AUDIT_ROUTE = "GET /admin/audit-entries";
 const FAMILY = buildUserSummary({ id: "family-1", role: "family", displayName: "Emma" });
-const ACCOUNT: Schemas["AdminUserResponse"] = {
+const ACCOUNT = buildAdminUser({
   user: FAMILY,
   email: "emma@example.com",
-  status: "active",
-  suspensionSource: null,
-  verifyStatus: null,
   access: { entitlement: "free_tier", isGrant: false, periodEnd: null },
-  createdAt: "2025-01-01T00:00:00Z",
-  lastActiveAt: "2025-01-02T00:00:00Z",
-};
+});
 const AUDIT_ENTRY: Schemas["AuditEntryResponse"] = {
   id: "entry-1",
   action: "user_suspended",
@@ -141,7 +136,7 @@ describe("an account", () => {
 });
 
 test("the report queue summarizes both queues", async () => {
-  const entry = { target: FAMILY, reportCount: 3, reporterCount: 3, reasons: ["fraud"] };
+  const entry = { target: FAMILY, reportCount: 3, reporterCount: 3, reasons: ["fraud" as const] };
   adapters.server.setHandler("GET /admin/report-queue", {
     items: [{ ...entry, targetStatus: "active", isUrgent: true, oldestAt: ACCOUNT.createdAt }],
     nextCursor: null,

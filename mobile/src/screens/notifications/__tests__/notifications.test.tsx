@@ -138,7 +138,11 @@ describe("the inbox", () => {
 
 test("the Chats tab hides its permission card after an answer in the inbox", async () => {
   adapters.localNotifications.isPermitted = false;
-  adapters.server.setHandler("GET /chats", { items: [buildChat()], nextCursor: null });
+  adapters.server.setHandler("GET /chats", {
+    items: [buildChat()],
+    nextCursor: null,
+    totalUnreadCount: 0,
+  });
   await pressControl("tab", /Chats/);
   await screen.findByRole("button", { name: "Not now" });
   await openInbox();

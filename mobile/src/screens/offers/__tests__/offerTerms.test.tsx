@@ -35,7 +35,7 @@ test("an offer carries every term of the sheet", async () => {
   await typeText("Notes", "Lunch is provided");
   // The chat's header has a button with the same name.
   const submitButton = screen.getAllByRole("button", { name: "Send offer" }).at(-1);
-  await act(async () => fireEvent.press(submitButton));
+  await act(async () => fireEvent.press(submitButton!));
 
   expect(server.getRequests("POST /chats/chat-1/offers")[0]?.body).toEqual({
     id: expect.any(String),

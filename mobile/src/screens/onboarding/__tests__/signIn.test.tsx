@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createJsonStorage } from "../../../offline/jsonStorage";
 import { pressButton, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { buildApiError } from "../../../test-utils/fakes/server";
+import { buildApiError, type FakeRoute } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
 
@@ -14,12 +14,12 @@ let adapters: FakeAdapters;
 
 beforeEach(async () => {
   adapters = createFakeAdapters();
-  adapters.server.setHandler("POST /auth/email/request", "");
+  adapters.server.setHandler("POST /auth/email/request", undefined);
   await renderApp(adapters);
   await pressButton("I already have an account");
 });
 
-function setRouteError(route: string, ...errorArguments: Parameters<typeof buildApiError>) {
+function setRouteError(route: FakeRoute, ...errorArguments: Parameters<typeof buildApiError>) {
   adapters.server.setHandler(route, () => Promise.reject(buildApiError(...errorArguments)));
 }
 
@@ -30,7 +30,7 @@ async function submitEmail() {
 
 const typeCode = (code: string) => typeText("6-digit code", code);
 
-const getBodies = (route: string) => adapters.server.getRequests(route).map(({ body }) => body);
+const getBodies = (route: FakeRoute) => adapters.server.getRequests(route).map(({ body }) => body);
 
 test("a code in Burmese digits is submitted once complete, in ASCII", async () => {
   await submitEmail();
@@ -95,7 +95,7 @@ describe("a request that sends no code, because one was just sent", () => {
 
   test("can be followed by a new code", async () => {
     await submitWithRetryDelay(0);
-    adapters.server.setHandler("POST /auth/email/request", "");
+    adapters.server.setHandler("POST /auth/email/request", undefined);
 
     await pressButton("Send a new code");
 
@@ -151,7 +151,7 @@ test("a Google address that needs confirmation is linked by code", async () => {
 describe("a suspended account", () => {
   beforeEach(async () => {
     setRouteError("POST /auth/email/verify", 403, "account_suspended");
-    adapters.server.setHandler("POST /auth/deletion/request", "");
+    adapters.server.setHandler("POST /auth/deletion/request", undefined);
     adapters.server.setHandler("POST /auth/deletion/confirm", { userId: "helper-1" });
     await submitEmail();
     await typeCode("042917");

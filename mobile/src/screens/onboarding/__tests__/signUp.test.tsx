@@ -14,7 +14,7 @@ let adapters: FakeAdapters;
 
 beforeEach(() => {
   adapters = createFakeAdapters();
-  adapters.server.setHandler("POST /auth/email/request", "");
+  adapters.server.setHandler("POST /auth/email/request", undefined);
 });
 
 async function submitEmailAndCode() {
@@ -47,7 +47,7 @@ test("the app language sheet names the seven languages in their own scripts", as
   await pressButton("App language, English");
 
   const options = within(screen.UNSAFE_getByType(Modal)).getAllByRole("radio");
-  const labels = options.map((option) => within(option).getAllByText(/./)[0].props.children);
+  const labels = options.map((option) => within(option).getAllByText(/./)[0]!.props.children);
   expect(labels).toEqual(["English", "ไทย", "日本語", "中文", "Français", "မြန်မာ", "ລາວ"]);
 });
 

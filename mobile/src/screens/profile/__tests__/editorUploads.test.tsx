@@ -18,7 +18,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 function getUploadOptions() {
-  return adapters.mediaFiles.uploadFile.mock.lastCall[1];
+  return adapters.mediaFiles.uploadFile.mock.lastCall![1];
 }
 
 async function startEndlessUpload() {
@@ -99,7 +99,7 @@ test("a cancelled upload does not resume with the network", async () => {
 describe("a failed conversion", () => {
   beforeEach(async () => {
     await pressButton("Gallery");
-    const videoId = getUploadOptions().url.split("/").at(-1);
+    const videoId = getUploadOptions().url.split("/").at(-1)!;
     const video = { ...buildSubmission().video, id: videoId, status: "failed" as const };
     adapters.server.setHandler(`GET /me/videos/${videoId}`, video);
   });

@@ -32,7 +32,7 @@ async function openStep(label: string) {
 async function saveProfile() {
   await pressButton("Done");
   await pressButton("Save changes");
-  return adapters.server.getRequests(SUBMIT_ROUTE).at(-1).body;
+  return adapters.server.getRequests(SUBMIT_ROUTE).at(-1)!.body;
 }
 
 function setUploadError(status: number, code: string) {
@@ -67,7 +67,7 @@ test("cancelling aborts the upload", async () => {
 
   await pressButton("Cancel upload");
 
-  expect(adapters.mediaFiles.uploadFile.mock.calls[0][1].signal.aborted).toBe(true);
+  expect(adapters.mediaFiles.uploadFile.mock.calls[0]![1]!.signal.aborted).toBe(true);
 });
 
 test("a cancelled upload can be retried", async () => {
@@ -92,7 +92,7 @@ test("the previous video can be kept after its replacement fails to upload", asy
   expect((await saveProfile()).videoId).toBe("video-1");
 });
 
-test.each(["video_unclear", "id_unreadable"])(
+test.each(["video_unclear", "id_unreadable"] as const)(
   "after %s the editor asks for a new file",
   async (rejectionReason) => {
     const profile = buildOwnProfile({ verifyStatus: "rejected", rejectionReason });
@@ -172,7 +172,7 @@ test("a recording is uploaded only once accepted", async () => {
 
   await pressButton("Use this video");
 
-  expect(adapters.mediaFiles.uploadFile.mock.calls[0][0].uri).toBe("file:///recording.mp4");
+  expect(adapters.mediaFiles.uploadFile.mock.calls[0]![0]!.uri).toBe("file:///recording.mp4");
 });
 
 test("leaving the playback discards the recording only after a confirmation", async () => {
@@ -194,7 +194,9 @@ test("Android's back button asks before it discards a recording", async () => {
   await pressButton("Retake");
   await recordVideo(20);
 
-  await act(async () => void addListener.mock.lastCall[1]());
+  await act(
+    async () => void addListener.mock.lastCall![1]({ type: "hardwareBackPress", timeStamp: 0 }),
+  );
 
   expect(screen.getByText("Discard this video?")).toBeOnTheScreen();
 });
@@ -229,7 +231,11 @@ test("a denied camera links to the phone's settings", async () => {
 });
 
 test("a photo picked while Android killed the app is uploaded", async () => {
-  adapters.mediaCapture.recoverPickedMedia.mockResolvedValue({ kind: "photo", uri: "file:///id" });
+  adapters.mediaCapture.recoverPickedMedia.mockResolvedValue({
+    kind: "photo",
+    uri: "file:///id",
+    durationSeconds: null,
+  });
 
   await openEditor();
 
@@ -247,7 +253,7 @@ test("a change that needs a review is sent again after a confirmation", async ()
 
   await pressButton("Send for review");
 
-  expect(adapters.server.getRequests(SUBMIT_ROUTE).at(-1).body).toMatchObject({
+  expect(adapters.server.getRequests(SUBMIT_ROUTE).at(-1)!.body).toMatchObject({
     displayName: "Malee",
     isReviewConfirmed: true,
   });
@@ -316,7 +322,7 @@ test("a denied camera still allows an upload from the gallery", async () => {
 
   await pressButton("Gallery");
 
-  expect(adapters.mediaFiles.uploadFile.mock.calls[0][0].uri).toBe("file:///picked");
+  expect(adapters.mediaFiles.uploadFile.mock.calls[0]![0]!.uri).toBe("file:///picked");
 });
 
 describe("a first profile", () => {
@@ -385,7 +391,7 @@ describe("a first profile", () => {
 
     await pressButton("Send for review");
 
-    expect(adapters.server.getRequests(SUBMIT_ROUTE)[0].body).toEqual({
+    expect(adapters.server.getRequests(SUBMIT_ROUTE)[0]!.body).toEqual({
       displayName: "Nok",
       birthYear: 1992,
       district: "1028",

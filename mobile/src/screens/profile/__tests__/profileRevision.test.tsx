@@ -45,7 +45,7 @@ async function editField(label: string, text: string) {
 }
 
 function getLastSave() {
-  return adapters.server.getRequests(SUBMIT_ROUTE).at(-1).body;
+  return adapters.server.getRequests(SUBMIT_ROUTE).at(-1)!.body;
 }
 
 test("a rejection that arrives during an edit is shown with the edit kept", async () => {

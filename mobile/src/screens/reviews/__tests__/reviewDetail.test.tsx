@@ -36,8 +36,15 @@ async function rejectProfile() {
 beforeEach(async () => {
   const adapters = createFakeAdapters();
   server = adapters.server;
-  const items = [{ helperId: "mali", ...buildSubmission() }];
-  server.setHandler("GET /admin/reviews", { items, nextCursor: null, pendingCount: 2 });
+  const items = [
+    { helperId: "mali", posterUrl: "https://media.test/mali/poster", ...buildSubmission() },
+  ];
+  server.setHandler("GET /admin/reviews", {
+    items,
+    nextCursor: null,
+    pendingCount: 2,
+    oldestSubmittedAt: null,
+  });
   setReview("mali");
   await renderApp(adapters, buildAdmin());
   await pressButton(/Mali/);
@@ -81,7 +88,12 @@ test("approving the last profile returns to the queue", async () => {
 });
 
 test("returning to the queue refetches it", async () => {
-  server.setHandler("GET /admin/reviews", { items: [], nextCursor: null, pendingCount: 0 });
+  server.setHandler("GET /admin/reviews", {
+    items: [],
+    nextCursor: null,
+    pendingCount: 0,
+    oldestSubmittedAt: null,
+  });
 
   await pressButton("Back");
 

@@ -17,7 +17,7 @@ let adapters: FakeAdapters;
 
 beforeEach(() => {
   adapters = createFakeAdapters();
-  adapters.server.setHandler("PUT /blocks/helper-1", null);
+  adapters.server.setHandler("PUT /blocks/helper-1", undefined);
 });
 
 describe("the report sheet", () => {
@@ -46,7 +46,7 @@ describe("the report sheet", () => {
   });
 
   test("offers a block after the report", async () => {
-    adapters.server.setHandler("POST /users/helper-1/reports", null);
+    adapters.server.setHandler("POST /users/helper-1/reports", undefined);
     await pressControl("radio", /Harassment/);
     await pressButton("Submit report");
     await pressButton("Also block Mali");
@@ -104,21 +104,24 @@ test.each([
   ["Unblock", "DELETE /blocks/helper-1", true],
   ["Show again", "DELETE /hidden-users/helper-1", true],
   ["Block", "PUT /blocks/helper-1", false],
-])("%s on a reported user sends %s after a confirmation", async (label, route, isBlocked) => {
-  const restriction = {
-    user: buildUserSummary(),
-    isBlocked,
-    isHidden: true,
-    restrictedAt: "2027-01-10T02:00:00Z",
-  };
-  adapters.server.setHandler("GET /restricted-users", buildPage([restriction]));
-  await renderApp(adapters, buildFamily());
-  await pressControl("tab", /More/);
-  await pressButton("Settings");
-  await pressButton(/Blocked/);
-  await pressButton(label);
+] as const)(
+  "%s on a reported user sends %s after a confirmation",
+  async (label, route, isBlocked) => {
+    const restriction = {
+      user: buildUserSummary(),
+      isBlocked,
+      isHidden: true,
+      restrictedAt: "2027-01-10T02:00:00Z",
+    };
+    adapters.server.setHandler("GET /restricted-users", buildPage([restriction]));
+    await renderApp(adapters, buildFamily());
+    await pressControl("tab", /More/);
+    await pressButton("Settings");
+    await pressButton(/Blocked/);
+    await pressButton(label);
 
-  await pressSheetButton(label);
+    await pressSheetButton(label);
 
-  expect(adapters.server.getRequests(route)).toHaveLength(1);
-});
+    expect(adapters.server.getRequests(route)).toHaveLength(1);
+  },
+);

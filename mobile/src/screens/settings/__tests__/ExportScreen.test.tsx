@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
+import type { Handler } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
@@ -13,7 +14,7 @@ function buildExport(status: "pending" | "ready" | "failed") {
   return { export: { status, sizeBytes, ...times } };
 }
 
-async function openExport(currentExport: object, me = buildFamily()) {
+async function openExport(currentExport: Handler<"GET /me/export">, me = buildFamily()) {
   const adapters = createFakeAdapters();
   adapters.server.setHandler("GET /me/export", currentExport);
   await renderApp(adapters, me);

@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import type { Me } from "../../../api/types";
 import { createJsonStorage } from "../../../offline/jsonStorage";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError } from "../../../test-utils/fakes/server";
 import { renderApp } from "../../../test-utils/renderApp";
-import { buildFamily } from "../../../test-utils/users";
+import { buildFamily, buildUserSummary } from "../../../test-utils/users";
 
 /** Every route that a test does not handle is a network error. */
 async function openSettings(adapters = createFakeAdapters()) {
@@ -20,7 +21,7 @@ test("the account card under More opens the family profile", async () => {
   await renderApp(createFakeAdapters(), family);
   await pressControl("tab", "More");
 
-  await pressButton(new RegExp(family.email));
+  await pressButton(new RegExp(family.email!));
 
   expect(await screen.findByLabelText("Your name")).toBeOnTheScreen();
 });
@@ -60,7 +61,16 @@ test.each([
   ["cursor-1", "2+"],
 ])("with nextCursor=%s the blocked users row shows %s", async (nextCursor, expectedCount) => {
   const adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /restricted-users", { items: [{}, {}], nextCursor });
+  const restriction = {
+    user: buildUserSummary(),
+    isBlocked: true,
+    isHidden: false,
+    restrictedAt: "2027-01-10T02:00:00Z",
+  };
+  adapters.server.setHandler("GET /restricted-users", {
+    items: [restriction, restriction],
+    nextCursor,
+  });
 
   await openSettings(adapters);
 
@@ -111,7 +121,7 @@ test("a failed deletion reconnects the session", async () => {
 
 test("a confirmed deletion returns to the welcome screen", async () => {
   const { server } = await openSettings();
-  server.setHandler("DELETE /me", null);
+  server.setHandler("DELETE /me", undefined);
   await pressButton("Delete account");
   await pressButton("Delete account");
 
@@ -158,7 +168,7 @@ test("a language chosen offline is sent after reconnecting", async () => {
   const { server } = await openSettings();
   await pressButton(/^Chat language/);
   await pressControl("radio", /Korean/);
-  const handleUpdate = jest.fn(() => ({ ...buildFamily(), chatLang: "ko" }));
+  const handleUpdate = jest.fn((): Me => ({ ...buildFamily(), chatLang: "ko" }));
   server.setHandler("PATCH /me", handleUpdate);
 
   await act(async () => server.sendEvent("connected"));

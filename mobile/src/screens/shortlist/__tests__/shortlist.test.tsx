@@ -33,7 +33,7 @@ async function removeMali() {
 
 test("removing a helper turns the like into a pass", async () => {
   const { server } = await openShortlist();
-  server.setHandler("PUT /swipes/mali", null);
+  server.setHandler("PUT /swipes/mali", undefined);
 
   await removeMali();
 
@@ -76,7 +76,7 @@ test("the shortlist opens offline, although its tab was never opened online", as
 test("the next page loads before the end of the list is visible", async () => {
   const adapters = createFakeAdapters();
   adapters.server.setHandler("GET /shortlist", ({ params }) =>
-    params.cursor
+    params!.cursor
       ? { items: [buildHelperCard("Bua")], nextCursor: null, totalCount: 2 }
       : { items: [buildHelperCard("Mali")], nextCursor: "cursor-1", totalCount: 2 },
   );

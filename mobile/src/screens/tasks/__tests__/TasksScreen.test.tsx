@@ -28,8 +28,10 @@ async function openTasks(adapters = createHireAdapters(), me = buildHelper()) {
 }
 
 const tickDinner = () => pressControl("checkbox", "Cook dinner");
-const createErrorHandler = (status, code, details?) => () =>
-  Promise.reject(buildApiError(status, code, details));
+const createErrorHandler =
+  (status: number, code: string, details = {}) =>
+  () =>
+    Promise.reject(buildApiError(status, code, details));
 
 async function openEditForm() {
   fireEvent.press(await screen.findByText("Cook dinner"));
@@ -83,7 +85,7 @@ test("an edit keeps the stored title of a template, whatever its language", asyn
 
   await pressButton("Save");
 
-  await waitFor(() => expect(server.getRequests(EDIT_ROUTE)[0].body.title).toBe("夕食作り"));
+  await waitFor(() => expect(server.getRequests(EDIT_ROUTE)[0]!.body.title).toBe("夕食作り"));
 });
 
 test("after a stale edit the form keeps its text and saves over the current version", async () => {
@@ -97,7 +99,7 @@ test("after a stale edit the form keeps its text and saves over the current vers
   await pressButton("Save");
 
   await waitFor(() =>
-    expect(server.getRequests(EDIT_ROUTE)[1].body).toMatchObject({
+    expect(server.getRequests(EDIT_ROUTE)[1]!.body).toMatchObject({
       notes: "No chilli",
       version: 4,
     }),
@@ -117,7 +119,7 @@ test("saving after a stale edit keeps the other side's change to another field",
   await pressButton("Save");
 
   await waitFor(() =>
-    expect(server.getRequests(EDIT_ROUTE)[1].body).toMatchObject({
+    expect(server.getRequests(EDIT_ROUTE)[1]!.body).toMatchObject({
       notes: "No chilli",
       recurrence: "weekly",
     }),
@@ -153,7 +155,7 @@ test("a retried creation sends the same task id", async () => {
 
   await waitFor(() => expect(server.getRequests("POST /hires/hire-1/tasks")).toHaveLength(2));
   const [first, second] = server.getRequests("POST /hires/hire-1/tasks");
-  expect(second.body.id).toBe(first.body.id);
+  expect(second!.body.id).toBe(first!.body.id);
 });
 
 test("a block freezes the list", async () => {
@@ -192,7 +194,7 @@ test("a paywalled family still reaches the hire's terms", async () => {
 test.each([
   ["Subscription ended", { status: "cancelled", gracePeriodEnd: null }],
   ["Payment failed", { status: "past_due", gracePeriodEnd: "2027-01-08T00:00:00Z" }],
-])("a former subscriber reads %s instead of the tasks", async (expected, subscription) => {
+] as const)("a former subscriber reads %s instead of the tasks", async (expected, subscription) => {
   const adapters = createHireAdapters();
   adapters.server.setHandler(
     "GET /hires/hire-1/tasks",

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import type { Completion } from "../../../domain/taskOccurrences";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import {
   buildCompletion,
@@ -43,7 +44,7 @@ test("a blank task carries every field of the form", async () => {
 });
 
 describe("on a Monday", () => {
-  const buildWeeklyTask = (title: string, weekday: number, completions = []) =>
+  const buildWeeklyTask = (title: string, weekday: number, completions: Completion[] = []) =>
     buildTask({ id: title, title, templateKey: null, recurrence: "weekly", weekday, completions });
 
   test.each([
@@ -87,7 +88,7 @@ describe("a tap on yesterday's tick", () => {
     await pressButton("Remove tick");
 
     await waitFor(() =>
-      expect(server.getRequests("POST /tasks/task-1/ticks")[0].body).toMatchObject({
+      expect(server.getRequests("POST /tasks/task-1/ticks")[0]!.body).toMatchObject({
         date: "2027-01-10",
         isDone: false,
       }),

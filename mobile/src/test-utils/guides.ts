@@ -1,0 +1,17 @@
+import type { GuideEntry } from "../domain/guides";
+
+export function buildEntry(overrides: Partial<GuideEntry>): GuideEntry {
+  return {
+    id: "entry-1",
+    kind: "child",
+    name: "",
+    ageYears: null,
+    allergies: "",
+    allergiesTranslations: {},
+    phoneNumber: "",
+    text: "",
+    textTranslations: {},
+    topic: null,
+    ...overrides,
+  };
+}
