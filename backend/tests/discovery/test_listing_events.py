@@ -2,10 +2,12 @@ import pytest
 
 from tests.factories.media import create_helper_with_media
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
+from tests.support.clients import get_error
 from tests.support.media import resubmit_profile
 from tests.support.reviews import approve_helper
 from waijai.extensions import db
 from waijai.models.user import User
+from waijai.services.profiles import helper_profiles
 from waijai.services.safety.suspensions import suspend_user
 
 
@@ -90,3 +92,25 @@ def test_other_helpers_receive_nothing(app, sign_in, connect_socket):
     pause_listing(sign_in(create_helper_with_media(app, verify_status="approved")))
 
     assert other_socket.get_events("helper.updated") == []
+
+
+class TestPastTheListingChangeLimit:
+    @pytest.fixture
+    def helper_client(self, app, sign_in, monkeypatch):
+        monkeypatch.setattr(helper_profiles, "LISTING_CHANGE_RATE_LIMIT", "1/hour")
+        client = sign_in(create_helper_with_media(app, verify_status="approved"))
+        resubmit_profile(client, salaryThb=21_000)
+        return client
+
+    def test_save_returns_429(self, helper_client):
+        response = resubmit_profile(helper_client, salaryThb=22_000)
+
+        assert get_error(response) == (429, "too_many_requests")
+
+    def test_pause_succeeds(self, helper_client):
+        assert pause_listing(helper_client).status_code == 200
+
+    def test_resumption_returns_429(self, helper_client):
+        pause_listing(helper_client)
+
+        assert get_error(pause_listing(helper_client, False)) == (429, "too_many_requests")

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.factories.discovery import create_swipe
 from tests.factories.interviews import INTERVIEW_TIME, create_interview
 from tests.factories.pairs import create_offer, create_report
 from tests.factories.reports import post_decision, post_report
@@ -140,6 +141,57 @@ def test_failed_status_mail_is_sent_by_the_next_run(suspend_helper, run_job, ada
     run_job("send_status_mails")
 
     assert len(adapters.mailer.sent_mails) == 1
+
+
+@pytest.mark.parametrize(("failure_seconds", "expected_attempt_count"), [(0, 2), (10, 1)])
+def test_only_a_slow_mail_failure_ends_the_run(
+    pair, run_job, adapters, monkeypatch, time_machine, failure_seconds, expected_attempt_count
+):
+    recipients = []
+
+    def fail_mail(recipient, *_arguments):
+        recipients.append(recipient)
+        time_machine.shift(failure_seconds)
+        raise AdapterUnavailableError("the mail server is down")
+
+    time_machine.move_to("2027-01-11T03:00:00Z", tick=False)
+    update_record(pair.helper, is_status_mail_due=True)
+    update_record(pair.family, is_status_mail_due=True)
+    monkeypatch.setattr(adapters.mailer, "send_mail", fail_mail)
+
+    run_job("send_status_mails")
+
+    assert len(recipients) == expected_attempt_count
+
+
+def test_suspension_reaches_the_other_user_of_a_chat(pair, suspend_helper, connect_socket):
+    socket = connect_socket(pair.family)
+
+    suspend_helper()
+
+    assert socket.get_events("visibility.updated") == [{"userId": str(pair.helper.id)}]
+
+
+def test_reinstatement_reaches_a_family_that_liked_the_helper(
+    pair, suspend_helper, reinstate_helper, connect_socket
+):
+    family = FamilyFactory()
+    create_swipe(family, pair.helper, "like")
+    suspend_helper()
+    socket = connect_socket(family)
+
+    reinstate_helper()
+
+    assert socket.get_events("visibility.updated") == [{"userId": str(pair.helper.id)}]
+
+
+def test_suspension_does_not_reach_a_blocked_user(pair, suspend_helper, connect_socket):
+    pair.helper_client.put(f"/blocks/{pair.family.id}")
+    socket = connect_socket(pair.family)
+
+    suspend_helper()
+
+    assert socket.get_events("visibility.updated") == []
 
 
 def test_warning_carries_the_reason_that_the_admin_chose(pair, admin_client):

@@ -1,9 +1,9 @@
 """How calls end. Every transition holds the lock on the call's chat row."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, delete, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, func, or_, select
 
 from waijai.clock import get_current_time
 from waijai.enums import CallEndReason, CallStatus
@@ -57,7 +57,7 @@ def finish_call(
     """Release the participants and add the call's row to the locked chat."""
     call.status = status
     call.end_reason = end_reason
-    call.ended_at = get_current_time()
+    call.ended_at = _get_end_time(call)
     participant_ids = db.session.scalars(
         delete(CallParticipant).filter_by(call_id=call.id).returning(CallParticipant.user_id)
     ).all()
@@ -92,3 +92,13 @@ def _terminate_calls(condition: ColumnElement[bool]) -> None:
         chat = lock_call(call)
         if call.is_live:
             finish_call(chat, call, "ended", "cancelled" if call.status == "ringing" else None)
+
+
+def _get_end_time(call: CallSession) -> datetime:
+    """Return when the call ended. A dropped one ends at the silent side's last heartbeat."""
+    if call.end_reason != "failed" or call.connected_at is None:
+        return get_current_time()
+    last_heartbeat_at: datetime = db.session.execute(
+        select(func.min(CallParticipant.last_heartbeat_at)).filter_by(call_id=call.id)
+    ).scalar_one()
+    return max(last_heartbeat_at, call.connected_at)

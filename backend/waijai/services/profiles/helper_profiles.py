@@ -20,6 +20,7 @@ from waijai.schemas.helper_profiles import (
     ProfileValues,
 )
 from waijai.schemas.me import MeUpdatedEvent
+from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.media.media_uploads import lock_own_file
 from waijai.services.profiles.helper_submissions import (
     REVIEWED_FIELDS,
@@ -35,6 +36,8 @@ from waijai.services.profiles.listing_events import publish_listing_change
 from waijai.transactions import transaction
 
 MIN_WORKING_AGE = 14
+# Each change makes every app that holds the helper's card refetch it.
+LISTING_CHANGE_RATE_LIMIT = "30/hour"
 UPLOAD_PURPOSES: dict[str, MediaPurpose] = {
     "video_id": "profile_video",
     "document_id": "profile_document",
@@ -61,6 +64,7 @@ def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
         raise ConflictError("stale_profile", f"version={values.version} is not {profile.version}")
     for field_name, purpose in UPLOAD_PURPOSES.items():
         _retain_upload(user, field_name, getattr(values, field_name), purpose)
+    _consume_listing_change_limit(user)
 
     if current is None or approved is None:
         copy_reviewed_fields(_add_submission(profile, current, values), profile)
@@ -83,9 +87,16 @@ def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
 def set_profile_paused(user: User, is_paused: bool) -> OwnHelperProfile:
     profile = _lock_profile(user)
     if profile.is_paused != is_paused:
+        # A pause always succeeds. Limiting the resumptions also bounds the number of pauses.
+        if not is_paused:
+            _consume_listing_change_limit(user)
         profile.is_paused = is_paused
         publish_listing_change(user.id)
     return _publish_profile(profile)
+
+
+def _consume_listing_change_limit(user: User) -> None:
+    consume_rate_limit(LISTING_CHANGE_RATE_LIMIT, "listing_changes", str(user.id))
 
 
 def _lock_profile(user: User) -> HelperProfile:

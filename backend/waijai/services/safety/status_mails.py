@@ -1,10 +1,12 @@
 """The mail about a suspension or a reinstatement. A suspended user gets no push."""
 
 import logging
+from datetime import timedelta
 
 from sqlalchemy import select, update
 
 from waijai.adapters.interfaces import AdapterUnavailableError
+from waijai.clock import get_current_time
 from waijai.context import get_adapters, get_settings
 from waijai.enums import UiLanguage, UserStatus
 from waijai.extensions import db
@@ -12,6 +14,9 @@ from waijai.models.user import User
 from waijai.transactions import release_connection, transaction
 
 logger = logging.getLogger(__name__)
+
+# A failure after this time ends the run, so a hanging mail server costs one timeout per run.
+RUN_TIMEOUT = timedelta(seconds=5)
 
 # Each value is a mail's subject and body.
 SUSPENSION_TEXTS: dict[UiLanguage, tuple[str, str]] = {
@@ -62,6 +67,7 @@ def send_due_status_mails() -> None:
         select(User.id, User.email, User.status, User.ui_lang).where(User.is_status_mail_due)
     ).all()
     release_connection()
+    deadline = get_current_time() + RUN_TIMEOUT
     for user_id, email, status, language in recipients:
         if email is None:
             continue
@@ -71,6 +77,8 @@ def send_due_status_mails() -> None:
             get_adapters().mailer.send_mail(email, subject, body)
         except AdapterUnavailableError as error:
             logger.warning("status mail for user_id=%s failed: %s", user_id, error)
+            if get_current_time() >= deadline:
+                return
             continue
         # A status that changed during the send keeps its own mail due.
         with transaction():

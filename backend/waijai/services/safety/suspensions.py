@@ -1,7 +1,16 @@
 """Suspension and reinstatement. Callers hold the user's row lock."""
 
+from uuid import UUID
+
+from sqlalchemy import select, union
+
+from waijai.events import publish_event
 from waijai.extensions import db
+from waijai.models.chat import Chat
+from waijai.models.swipe import Swipe
 from waijai.models.user import User
+from waijai.schemas.blocks import VisibilityUpdatedEvent
+from waijai.services.access.visibility import build_blocked_condition, build_hidden_condition
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.accounts.sessions import disconnect_user
 from waijai.services.calls.calls import end_user_calls
@@ -32,6 +41,7 @@ def suspend_user(user: User, admin: User | None) -> None:
         user.is_status_mail_due = True
         publish_hire_updates(user.id)
         publish_listing_change(user.id)
+        _publish_status_change(user.id)
         end_user_calls(user.id)
         disconnect_user(user.id)
 
@@ -45,4 +55,21 @@ def lift_suspension(user: User, admin: User | None) -> None:
         user.is_status_mail_due = True
         publish_hire_updates(user.id)
         publish_listing_change(user.id)
+        _publish_status_change(user.id)
         create_notification(user.id, "reinstated")
+
+
+def _publish_status_change(user_id: UUID) -> None:
+    """Tell the users who have a chat with `user_id` or have liked that helper."""
+    related_ids = union(
+        select(Chat.family_id).filter_by(helper_id=user_id),
+        select(Chat.helper_id).filter_by(family_id=user_id),
+        select(Swipe.family_id).filter_by(helper_id=user_id, decision="like"),
+    )
+    statement = select(User.id).where(
+        User.id.in_(related_ids),
+        ~build_blocked_condition(User.id, user_id),
+        ~build_hidden_condition(User.id, user_id),
+    )
+    for recipient_id in db.session.scalars(statement):
+        publish_event(recipient_id, VisibilityUpdatedEvent(user_id=user_id))
