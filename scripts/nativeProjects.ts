@@ -8,7 +8,8 @@ import { AndroidConfig } from "expo/config-plugins";
 
 import { runExpo } from "./runExpo";
 
-// A project of its own, so that a developer's mobile/android and mobile/ios stay untouched.
+// The check uses a separate project, so that a developer's mobile/android and mobile/ios stay
+// untouched.
 const PROJECT_DIRECTORY = "mobile/.expo/prebuild";
 const PROJECT_CONFIG = `import "tsx/cjs";
 import { createAppConfig } from "../../app.config";
@@ -40,7 +41,7 @@ const EXPECTED_USAGE_KEYS = [
   "NSMotionUsageDescription",
   "NSPhotoLibraryUsageDescription",
 ];
-// Added by expo-dev-client, which removes it from a release build.
+// expo-dev-client adds this key and removes it from a release build.
 const DEVELOPMENT_USAGE_KEY = "NSLocalNetworkUsageDescription";
 
 const SIGNING_VARIABLES = [

@@ -27,7 +27,7 @@ const adapters = {
   ...documentAdapters,
   // A closed page runs nothing.
   backgroundTask: { register: async () => undefined, unregister: async () => undefined },
-  // The preview rings silently, and the browser chooses the speaker.
+  // The preview plays no ringtone, and the browser selects the audio output.
   callAudio: { setMode: () => undefined, requestHeadsetAccess: async () => undefined },
   localNotifications: browserNotifications,
   mediaCapture: browserMediaCapture,

@@ -15,7 +15,7 @@ async function hasPermission() {
   return (await navigator.permissions.query({ name: "notifications" })).state === "granted";
 }
 
-async function display({ id, title, body, target }: NotificationContent) {
+async function displayNotification({ id, title, body, target }: NotificationContent) {
   if (!(await hasPermission())) return;
   const notification = new Notification(title, { body, tag: id });
   notification.onclick = () => {
@@ -30,14 +30,14 @@ export const browserNotifications: LocalNotifications = {
   configure: async () => undefined,
   hasPermission,
   requestPermission: async () => (await Notification.requestPermission()) === "granted",
-  display,
+  display: displayNotification,
   dismiss: async (id) => notificationsById.get(id)?.close(),
   async replaceReminders(reminders) {
     reminderTimers.forEach(clearTimeout);
     reminderTimers = reminders.flatMap((reminder) => {
       const delayMs = reminder.timestampMs - Date.now();
       const isSchedulable = delayMs > 0 && delayMs < MAX_REMINDER_DELAY_MS;
-      return isSchedulable ? [window.setTimeout(() => display(reminder), delayMs)] : [];
+      return isSchedulable ? [window.setTimeout(() => displayNotification(reminder), delayMs)] : [];
     });
   },
   // A page's timers need no permission. `?inexactAlarms` shows what Android 14 starts with.

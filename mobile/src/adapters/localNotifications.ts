@@ -29,7 +29,7 @@ export interface Reminder extends NotificationContent {
 
 export interface NotificationPress {
   target: NotificationTarget;
-  /** Null for a tap on the notification itself. */
+  /** The action is null for a tap on the notification itself. */
   action: CallAction | null;
 }
 

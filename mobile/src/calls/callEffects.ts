@@ -26,7 +26,7 @@ function selectPhase(state: RootState): CallPhase {
   return selectCall(state)?.phase ?? "ended";
 }
 
-/** Start it after `startCalls`, so that it also stops after it and sees the final hang-up. */
+/** This controller starts and stops after `startCalls`, so that it observes the final hang-up. */
 export const startCallEffects: SessionController = ({ store, adapters }) => {
   const { callAudio, localNotifications } = adapters;
   let isNotificationRinging = false;

@@ -1,4 +1,4 @@
-/** Dates as Bangkok time, worded from the catalogues. Each `isoText` is a date or a timestamp. */
+/** Formats dates in Bangkok time with the catalogues. Each `isoText` is a date or a timestamp. */
 import type { TFunction } from "i18next";
 
 import { getBangkokNow, parseBangkokTime } from "../domain/dates";

@@ -11,7 +11,7 @@ function logFailure(error: unknown): void {
   console.warn(`task=${TASK_NAME} failed`, error);
 }
 
-/** Call it as the entry point loads: the system may start the task without any screen. */
+/** The entry point calls this as it loads: the system may start the task without any screen. */
 export function defineBackgroundTask(runTask: () => Promise<void>): void {
   defineTask(TASK_NAME, async () => {
     try {

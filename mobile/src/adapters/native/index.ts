@@ -22,7 +22,10 @@ import { speech } from "./speech";
 import { tokenStorage } from "./tokenStorage";
 import { nativeWebRtc } from "./webRtc";
 
-/** Call it as the entry point loads: a notification event can arrive before any screen renders. */
+/**
+ * The entry point calls this as it loads: a notification event can arrive before any screen
+ * renders.
+ */
 export function createNativeAdapters(apiUrl: string): Adapters {
   const localNotifications = createNativeLocalNotifications();
   return {

@@ -23,7 +23,7 @@ import type {
   Reminder,
 } from "../localNotifications";
 
-// Below the 64 scheduled notifications that iOS keeps.
+// iOS keeps at most 64 scheduled notifications.
 const MAX_REMINDER_COUNT = 50;
 const CALL_CATEGORY_ID = "incoming-call";
 // The server's ring timeout. It ends the sound even if the app is frozen while it rings.
@@ -145,7 +145,10 @@ function parsePress({ notification, pressAction }: Event["detail"]): Notificatio
   };
 }
 
-/** Call it from the entry point: it registers the background handler and the foreground service. */
+/**
+ * The entry point must call this, since it registers the background handler and the foreground
+ * service.
+ */
 export function createNativeLocalNotifications(): LocalNotifications {
   let labels: NotificationLabels | null = null;
   let pressListener: ((press: NotificationPress) => void) | null = null;
@@ -153,8 +156,9 @@ export function createNativeLocalNotifications(): LocalNotifications {
   let finishForegroundService: (() => void) | null = null;
   let lastOperation = Promise.resolve();
 
-  // In order, so that a channel exists before its use and a dismissal follows its display.
-  function enqueue(operation: () => Promise<unknown>): Promise<void> {
+  // Operations run in order, so that a channel exists before its use and a dismissal follows its
+  // display.
+  function enqueueOperation(operation: () => Promise<unknown>): Promise<void> {
     lastOperation = lastOperation.then(operation).then(
       () => undefined,
       (error: unknown) => console.warn("Notifee operation failed", error),
@@ -179,7 +183,7 @@ export function createNativeLocalNotifications(): LocalNotifications {
   );
   // iOS reports the launching press as a foreground event.
   if (Platform.OS === "android") {
-    void enqueue(async () => {
+    void enqueueOperation(async () => {
       const initialNotification = await notifee.getInitialNotification();
       if (initialNotification) deliverPress(initialNotification);
     });
@@ -188,24 +192,24 @@ export function createNativeLocalNotifications(): LocalNotifications {
   return {
     configure(newLabels) {
       labels = newLabels;
-      return enqueue(() => createChannelsAndCategories(newLabels));
+      return enqueueOperation(() => createChannelsAndCategories(newLabels));
     },
     hasPermission,
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
     display: (content) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         if (!(await hasPermission())) return;
         const notification = buildNotifeeNotification(content);
         await notifee.displayNotification(
           content.hasCallActions && labels ? addCallActions(notification, labels) : notification,
         );
       }),
-    dismiss: (id) => enqueue(() => notifee.cancelDisplayedNotification(id)),
-    replaceReminders: (reminders) => enqueue(() => scheduleReminders(reminders)),
+    dismiss: (id) => enqueueOperation(() => notifee.cancelDisplayedNotification(id)),
+    replaceReminders: (reminders) => enqueueOperation(() => scheduleReminders(reminders)),
     hasExactAlarms,
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     startOngoingCall: (content) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         // iOS keeps the microphone open through the audio background mode.
         if (Platform.OS !== "android") return;
         const notification = buildNotifeeNotification({ ...content, channel: "ongoingCall" });
@@ -223,11 +227,11 @@ export function createNativeLocalNotifications(): LocalNotifications {
         });
       }),
     stopOngoingCall: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         await notifee.stopForegroundService();
         finishForegroundService?.();
       }),
-    clearAll: () => enqueue(() => notifee.cancelAllNotifications()),
+    clearAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),
     subscribeToPresses(listener) {
       pressListener = listener;
       if (pendingPress) listener(pendingPress);

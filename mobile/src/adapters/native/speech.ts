@@ -21,15 +21,20 @@ async function overrideSilentSwitch(): Promise<void> {
 
 export const speech: SpeechSynthesizer = {
   async listLanguages() {
-    // It rejects on a phone without a speech engine.
+    // `getAvailableVoicesAsync` rejects on a phone without a speech engine.
     const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
     return [...new Set(voices.map(getVoiceLanguage))];
   },
   async speak(text, language) {
     await Promise.all([Speech.stop(), overrideSilentSwitch()]);
     return new Promise((resolve) => {
-      const settle = () => resolve();
-      Speech.speak(text, { language, onDone: settle, onStopped: settle, onError: settle });
+      const finishSpeech = () => resolve();
+      Speech.speak(text, {
+        language,
+        onDone: finishSpeech,
+        onStopped: finishSpeech,
+        onError: finishSpeech,
+      });
     });
   },
   stop: Speech.stop,

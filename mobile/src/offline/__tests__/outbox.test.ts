@@ -203,7 +203,8 @@ test("a message rejected with 401 is sent after the same user signs in again", a
   await sessionManager.signIn({ token: "new-token", me: buildFamily() });
   await advanceTime();
 
-  expect([textsWhileSignedOut, storedTexts]).toEqual([[], ["First"]]);
+  expect(textsWhileSignedOut).toEqual([]);
+  expect(storedTexts).toEqual(["First"]);
 });
 
 test.each(["sign-out", "forced sign-out"])(

@@ -24,7 +24,7 @@ async function startConnectedSession() {
     getChat: () => chatsApi.endpoints.getChat.select("chat-1")(store.getState()).data,
     server: adapters.server,
     isOffline: () => selectIsOffline(store.getState()),
-    /** It fails with a network error unless the test sets a handler. */
+    /** The request fails with a network error unless the test sets a handler. */
     fetchChat: () => store.dispatch(chatsApi.endpoints.getChat.initiate("chat-1")),
   };
 }

@@ -157,7 +157,8 @@ test("replaceReminders keeps the earliest 50", async () => {
 
   await createNativeLocalNotifications().replaceReminders(reminders);
 
-  expect([getScheduledIds().length, getScheduledIds().at(-1)]).toEqual([50, "50"]);
+  expect(getScheduledIds()).toHaveLength(50);
+  expect(getScheduledIds().at(-1)).toBe("50");
 });
 
 test("the press that launched the app is replayed to the first subscriber", async () => {

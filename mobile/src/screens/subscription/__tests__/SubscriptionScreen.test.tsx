@@ -95,7 +95,7 @@ test("a paid purchase that the server lacks is submitted without a second charge
   expect(adapters.billing.purchase).not.toHaveBeenCalled();
 });
 
-test("a receipt that the server refuses grants nothing", async () => {
+test("a receipt that the server rejects grants nothing", async () => {
   adapters.server.setHandler("PUT /subscription", () => {
     throw buildApiError(409, "receipt_in_use");
   });
