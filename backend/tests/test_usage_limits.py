@@ -10,6 +10,7 @@ from tests.factories.hires import build_offer_body, build_task_body, create_sign
 from tests.factories.interviews import build_interview_body
 from tests.factories.job_posts import JOB_POST_BODY, create_job_post
 from tests.factories.pairs import create_hire
+from tests.factories.reports import post_report
 from tests.factories.users import HelperFactory
 from tests.support.clients import get_error
 from tests.support.concurrency import run_in_parallel
@@ -17,6 +18,7 @@ from tests.support.database import fetch_all
 from waijai.models.job_post import JobPost
 from waijai.services.chat import chats
 from waijai.services.hires import tasks
+from waijai.services.safety import reports
 
 
 @pytest.fixture
@@ -112,6 +114,13 @@ def test_existing_chat_opens_past_the_daily_limit(pair, monkeypatch):
     pair.family_client.post("/chats", json={"helperId": HelperFactory().id})
 
     assert pair.family_client.post("/chats", json={"helperId": pair.helper.id}).status_code == 200
+
+
+def test_report_past_the_daily_limit_names_the_window(pair, monkeypatch):
+    monkeypatch.setattr(reports, "REPORT_RATE_LIMIT", "1/day")
+    post_report(pair.family_client, HelperFactory())
+
+    assert get_error(post_report(pair.family_client, pair.helper)) == (429, "daily_limit")
 
 
 def test_task_past_the_limit_returns_409(add_task, monkeypatch):

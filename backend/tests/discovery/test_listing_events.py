@@ -105,7 +105,7 @@ class TestPastTheListingChangeLimit:
     def test_save_returns_429(self, helper_client):
         response = resubmit_profile(helper_client, salaryThb=22_000)
 
-        assert get_error(response) == (429, "too_many_requests")
+        assert get_error(response) == (429, "hourly_limit")
 
     def test_pause_succeeds(self, helper_client):
         assert pause_listing(helper_client).status_code == 200
@@ -113,4 +113,4 @@ class TestPastTheListingChangeLimit:
     def test_resumption_returns_429(self, helper_client):
         pause_listing(helper_client)
 
-        assert get_error(pause_listing(helper_client, False)) == (429, "too_many_requests")
+        assert get_error(pause_listing(helper_client, False)) == (429, "hourly_limit")

@@ -5,6 +5,8 @@ import { catalogues } from "../catalogues";
 import { getErrorMessage } from "../labels";
 
 test.each([
+  ["hourly_limit", "in an hour"],
+  ["daily_limit", "tomorrow"],
   ["open_post_limit", "10 open posts"],
   ["daily_post_limit", "limit of new posts"],
   ["daily_chat_limit", "limit of new chats"],
