@@ -20,11 +20,11 @@ def scenario(name, app, connect_socket):
 def create_client(name, scenario, client, sign_in):
     """Return the client that sends the operation as `user`, by default its authorized caller."""
 
-    def create(user=None):
+    def create_user_client(user=None):
         roles = OPERATIONS[name].roles
         if not roles:
             return client
         user = user or scenario.get_user(roles[0])
         return scenario.get_socket(user) if name in SOCKET_EVENTS else sign_in(user)
 
-    return create
+    return create_user_client

@@ -43,10 +43,10 @@ def restrict_family(scenario, sign_in):
         "deletion": lambda: sign_in(family).delete("/me"),
     }
 
-    def restrict(restriction):
+    def apply_restriction(restriction):
         assert restrictions[restriction]().status_code == 204
 
-    return restrict
+    return apply_restriction
 
 
 def get_all_events(socket):

@@ -20,7 +20,7 @@ from waijai.services.accounts import sessions
 def revoke_after_next_read(monkeypatch):
     """Run `revoke` after the next request has read its session, and before it writes."""
 
-    def arrange(revoke):
+    def install_revocation(revoke):
         def revoke_then_get_time():
             monkeypatch.setattr(sessions, "get_current_time", get_current_time)
             run_in_parallel(revoke)
@@ -28,7 +28,7 @@ def revoke_after_next_read(monkeypatch):
 
         monkeypatch.setattr(sessions, "get_current_time", revoke_then_get_time)
 
-    return arrange
+    return install_revocation
 
 
 @pytest.mark.parametrize("revocation_path", ["/auth/session", "/me"])

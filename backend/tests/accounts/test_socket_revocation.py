@@ -26,7 +26,7 @@ def token(create_token, helper):
 
 @pytest.fixture(params=["sign-out", "suspension", "deletion"])
 def revoke_access(request, app, client, helper, token):
-    def revoke():
+    def revoke_token():
         if request.param == "suspension":
             with app.app_context():
                 suspend_user(db.session.get_one(User, helper.id), None)
@@ -35,7 +35,7 @@ def revoke_access(request, app, client, helper, token):
             path = "/auth/session" if request.param == "sign-out" else "/me"
             client.delete(path, headers={"Authorization": f"Bearer {token}"})
 
-    return revoke
+    return revoke_token
 
 
 def test_revocation_ends_every_socket_of_the_session(app, token, revoke_access):

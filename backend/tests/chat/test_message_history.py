@@ -9,11 +9,11 @@ from waijai.models.notification import Notification
 
 @pytest.fixture
 def send_messages(sign_in, chat):
-    def send(*senders):
+    def send_from_each(*senders):
         for sender in senders:
             sign_in(sender).post("/messages", json=build_message_body(chat))
 
-    return send
+    return send_from_each
 
 
 def mark_read(socket, chat, sequence_number):

@@ -17,6 +17,10 @@ def parse_bangkok_time(text):
     return datetime.fromisoformat(f"{text}+07:00").timestamp()
 
 
+# A change from this time on is not merged into the notification of the task's creation.
+AFTER_CREATION_BURST = "2027-01-11T09:10"
+
+
 @pytest.fixture
 def set_time():
     with time_machine.travel(parse_bangkok_time("2027-01-11T09:00")) as traveller:
@@ -79,7 +83,8 @@ def test_tick_date_runs_from_creation_through_tomorrow(pair, task, date, expecte
     assert post_tick(pair.helper_client, task, date=date).status_code == expected_status
 
 
-def test_other_side_can_untick(pair, task):
+def test_other_side_can_untick(pair, task, set_time):
+    set_time(AFTER_CREATION_BURST)
     post_tick(pair.helper_client, task)
 
     response = post_tick(pair.family_client, task, isDone=False)
@@ -162,7 +167,8 @@ def test_task_done_early_stays_done_when_its_notes_change(pair, create_task):
     assert response.json["completedOn"] == "2027-01-11"
 
 
-def test_parallel_ticks_store_and_notify_once(pair, task):
+def test_parallel_ticks_store_and_notify_once(pair, task, set_time):
+    set_time(AFTER_CREATION_BURST)
     run_with_row_contention(
         select(Chat),
         lambda: post_tick(pair.family_client, task),

@@ -34,11 +34,11 @@ def source_path(tmp_path):
 def convert_source(source_path, tmp_path):
     """Convert `source_path`, and return ffprobe's report on the 720p file."""
 
-    def convert():
+    def convert_source():
         create_renditions(source_path, tmp_path, 2)
         return probe_video((tmp_path / "720p.mp4").read_bytes())
 
-    return convert
+    return convert_source
 
 
 def write_spatial_audio_video(path, *other_audio_options):
