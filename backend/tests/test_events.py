@@ -1,0 +1,68 @@
+from sqlalchemy import select
+
+from tests.factories.users import FamilyFactory
+from waijai.events import enqueue_job, publish_event, run_after_commit
+from waijai.extensions import db
+from waijai.schemas.me import MeUpdatedEvent
+
+
+def test_event_is_sent_after_commit(app, connect_socket):
+    family = FamilyFactory()
+    socket = connect_socket(family)
+
+    with app.app_context():
+        publish_event(family.id, MeUpdatedEvent())
+        events_before_commit = socket.get_events("me.updated")
+        db.session.commit()
+
+    assert (events_before_commit, socket.get_events("me.updated")) == ([], [{}])
+
+
+def test_rollback_emits_nothing(app, connect_socket):
+    family = FamilyFactory()
+    socket = connect_socket(family)
+
+    with app.app_context():
+        publish_event(family.id, MeUpdatedEvent())
+        db.session.rollback()
+        db.session.commit()
+
+    assert socket.get_events("me.updated") == []
+
+
+def test_savepoint_release_enqueues_nothing(app, adapters):
+    with app.app_context():
+        enqueue_job("example_job")
+        db.session.begin_nested().commit()
+
+        assert adapters.job_queue.pending_jobs == []
+
+
+def test_failing_callback_does_not_stop_later_ones(app, adapters):
+    with app.app_context():
+        run_after_commit(lambda: 1 / 0)
+        enqueue_job("example_job", "argument")
+        db.session.commit()
+
+    assert adapters.job_queue.pending_jobs == [("example_job", ("argument",))]
+
+
+def test_callback_runs_after_the_connection_is_released(app):
+    connection_counts = []
+
+    with app.app_context():
+        db.session.execute(select(1))
+        run_after_commit(lambda: connection_counts.append(db.engine.pool.checkedout()))
+        db.session.commit()
+
+    assert connection_counts == [0]
+
+
+def test_rollback_after_an_earlier_commit_enqueues_nothing(app, adapters):
+    with app.app_context():
+        db.session.execute(select(1))
+        db.session.commit()
+        enqueue_job("example_job")
+        db.session.rollback()
+
+    assert adapters.job_queue.pending_jobs == []
