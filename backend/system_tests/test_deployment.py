@@ -115,7 +115,8 @@ def test_forwarded_address_from_a_client_does_not_reset_the_code_limit(cluster):
 def test_proxy_refuses_an_oversized_body_with_the_api_error(cluster):
     response = HttpClient(cluster).post("/messages", data=b"x" * 70_000)
 
-    assert (response.status_code, response.json()["error"]["code"]) == (413, "payload_too_large")
+    assert response.status_code == 413
+    assert response.json()["error"]["code"] == "payload_too_large"
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])
@@ -144,7 +145,8 @@ def test_request_in_progress_finishes_during_shutdown(cluster, start_extra_serve
         wait_until(lambda: "Handling signal: term" in server.log_path.read_text())
         connection.commit()
 
-        assert (response.result().status_code, exit_code.result()) == (200, 0)
+        assert response.result().status_code == 200
+        assert exit_code.result() == 0
 
 
 def test_restored_backup_serves_the_same_data_and_media(
@@ -179,7 +181,8 @@ def test_restored_backup_serves_the_same_data_and_media(
         profile = helper.fetch_json("GET", "/me/helper-profile")
         video = helper.get(profile["submission"]["video"]["videoUrl"].removeprefix(cluster.url))
         document = admin.get(f"/admin/documents/{onboarding.document_id}")
-        assert (video.status_code, document.status_code) == (200, 200)
+        assert video.status_code == 200
+        assert document.status_code == 200
         return profile, video.content, document.content
 
     assert read_contents(restored_server_url) == read_contents(cluster.url)

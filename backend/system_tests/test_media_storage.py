@@ -107,21 +107,17 @@ def test_saving_again_replaces_the_file(storage, tmp_path):
 def test_whole_file_is_served_with_its_type(storage):
     response = request_file(storage, "videos/clip")
 
-    assert (response.status_code, response.mimetype, response.data) == (
-        200,
-        "video/mp4",
-        b"0123456789",
-    )
+    assert response.status_code == 200
+    assert response.mimetype == "video/mp4"
+    assert response.data == b"0123456789"
 
 
 def test_range_is_served_as_partial_content(storage):
     response = request_file(storage, "videos/clip", Range="bytes=2-4")
 
-    assert (response.status_code, response.headers["Content-Range"], response.data) == (
-        206,
-        "bytes 2-4/10",
-        b"234",
-    )
+    assert response.status_code == 206
+    assert response.headers["Content-Range"] == "bytes 2-4/10"
+    assert response.data == b"234"
 
 
 def test_range_past_the_end_returns_416(storage):

@@ -111,7 +111,8 @@ def test_forged_purchase_grants_nothing(environment, create_token, body, expecte
 
     result = run_python(environment, "-c", PUT_SUBSCRIPTION_SCRIPT, token, json.dumps(body))
 
-    assert (int(result.stdout), fetch_all(Subscription)) == (expected_status, [])
+    assert int(result.stdout) == expected_status
+    assert fetch_all(Subscription) == []
 
 
 def test_socket_frame_over_64_kb_closes_the_connection(server_address):

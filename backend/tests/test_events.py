@@ -15,7 +15,8 @@ def test_event_is_sent_after_commit(app, connect_socket):
         events_before_commit = socket.get_events("me.updated")
         db.session.commit()
 
-    assert (events_before_commit, socket.get_events("me.updated")) == ([], [{}])
+    assert events_before_commit == []
+    assert socket.get_events("me.updated") == [{}]
 
 
 def test_rollback_emits_nothing(app, connect_socket):

@@ -14,13 +14,13 @@ from waijai.services.notifications.notifications import create_notification
 
 
 @pytest.fixture
-def notify(app):
-    def send(user, kind, actor=None, **data):
+def notify_user(app):
+    def store_notification(user, kind, actor=None, **data):
         with app.app_context():
             create_notification(user.id, kind, actor_id=actor and actor.id, data=data)
             db.session.commit()
 
-    return send
+    return store_notification
 
 
 def list_items(client):
@@ -31,10 +31,10 @@ def get_unread_count(client):
     return client.get("/notifications/unread-count").json["unreadCount"]
 
 
-def test_inbox_pages_newest_first(notify, sign_in):
+def test_inbox_pages_newest_first(notify_user, sign_in):
     helper = HelperFactory()
     for kind in ("profile_rejected", "profile_approved", "warning"):
-        notify(helper, kind)
+        notify_user(helper, kind)
     client = sign_in(helper)
 
     first_page = client.get("/notifications?limit=2").json
@@ -44,10 +44,10 @@ def test_inbox_pages_newest_first(notify, sign_in):
     assert [item["kind"] for item in second_page["items"]] == ["profile_rejected"]
 
 
-def test_inbox_uses_three_statements(notify, sign_in, record_statements):
+def test_inbox_uses_three_statements(notify_user, sign_in, record_statements):
     helper = HelperFactory()
     for family in FamilyFactory.create_batch(3):
-        notify(helper, "liked", family)
+        notify_user(helper, "liked", family)
     client = sign_in(helper)
 
     with record_statements() as statements:
@@ -57,48 +57,50 @@ def test_inbox_uses_three_statements(notify, sign_in, record_statements):
     assert len(statements) == 3
 
 
-def test_inbox_omits_the_notifications_of_other_users(notify, sign_in):
-    notify(HelperFactory(), "warning")
+def test_inbox_omits_the_notifications_of_other_users(notify_user, sign_in):
+    notify_user(HelperFactory(), "warning")
 
     assert list_items(sign_in(HelperFactory())) == []
 
 
 @pytest.mark.parametrize("hide_actor", [create_report, create_block])
-def test_reported_or_blocked_actor_vanishes_from_inbox_and_count(notify, sign_in, hide_actor):
+def test_reported_or_blocked_actor_vanishes_from_inbox_and_count(notify_user, sign_in, hide_actor):
     helper, family = HelperFactory(), FamilyFactory()
-    notify(helper, "liked", family)
+    notify_user(helper, "liked", family)
     client = sign_in(helper)
 
     hide_actor(helper, family)
 
-    assert (list_items(client), get_unread_count(client)) == ([], 0)
+    assert list_items(client) == []
+    assert get_unread_count(client) == 0
 
 
-def test_reported_actor_creates_no_notification(notify):
+def test_reported_actor_creates_no_notification(notify_user):
     helper, family = HelperFactory(), FamilyFactory()
     create_report(helper, family)
 
-    notify(helper, "liked", family)
+    notify_user(helper, "liked", family)
 
     assert fetch_all(Notification) == []
 
 
-def test_new_message_replaces_the_read_row_of_its_chat(notify, sign_in):
+def test_new_message_replaces_the_read_row_of_its_chat(notify_user, sign_in):
     helper, family = HelperFactory(), FamilyFactory()
     client = sign_in(helper)
-    notify(helper, "message", family, text="First")
+    notify_user(helper, "message", family, text="First")
     client.post("/notifications/read-all")
 
-    notify(helper, "message", family, text="Second")
+    notify_user(helper, "message", family, text="Second")
 
     (item,) = list_items(client)
-    assert (item["data"], item["isRead"]) == ({"text": "Second"}, False)
+    assert item["data"] == {"text": "Second"}
+    assert item["isRead"] is False
 
 
-def test_reading_one_notification_lowers_the_count(notify, sign_in):
+def test_reading_one_notification_lowers_the_count(notify_user, sign_in):
     helper = HelperFactory()
-    notify(helper, "warning")
-    notify(helper, "profile_approved")
+    notify_user(helper, "warning")
+    notify_user(helper, "profile_approved")
     client = sign_in(helper)
 
     client.post("/notifications/read", json={"notificationIds": [list_items(client)[0]["id"]]})
@@ -106,8 +108,8 @@ def test_reading_one_notification_lowers_the_count(notify, sign_in):
     assert get_unread_count(client) == 1
 
 
-def test_reading_the_notification_of_another_user_changes_nothing(notify, sign_in):
-    notify(HelperFactory(), "warning")
+def test_reading_the_notification_of_another_user_changes_nothing(notify_user, sign_in):
+    notify_user(HelperFactory(), "warning")
     body = {"notificationIds": [str(fetch_one(Notification).id)]}
 
     sign_in(HelperFactory()).post("/notifications/read", json=body)
@@ -115,9 +117,9 @@ def test_reading_the_notification_of_another_user_changes_nothing(notify, sign_i
     assert fetch_one(Notification).is_read is False
 
 
-def test_reading_the_inbox_tells_the_other_devices(notify, sign_in, connect_socket):
+def test_reading_the_inbox_tells_the_other_devices(notify_user, sign_in, connect_socket):
     helper = HelperFactory()
-    notify(helper, "warning")
+    notify_user(helper, "warning")
     socket = connect_socket(helper)
 
     sign_in(helper).post("/notifications/read-all")
@@ -125,10 +127,10 @@ def test_reading_the_inbox_tells_the_other_devices(notify, sign_in, connect_sock
     assert socket.get_events("notification.read") == [{}]
 
 
-def test_reading_a_chat_reads_only_the_notifications_of_its_timeline(app, notify):
+def test_reading_a_chat_reads_only_the_notifications_of_its_timeline(app, notify_user):
     helper, family = HelperFactory(), FamilyFactory()
     for kind in ("message", "missed_call", "offer_received", "interview_proposed", "task_added"):
-        notify(helper, kind, family)
+        notify_user(helper, kind, family)
 
     with app.app_context():
         mark_chat_notifications_read(helper.id, family.id)
@@ -146,30 +148,31 @@ def test_reading_a_chat_reads_only_the_notifications_of_its_timeline(app, notify
         ("push_enabled", "warning"),
     ],
 )
-def test_toggle_silences_the_push_but_keeps_the_notification(notify, adapters, toggle, kind):
+def test_toggle_silences_the_push_but_keeps_the_notification(notify_user, adapters, toggle, kind):
     helper = HelperFactory(**{toggle: False})
 
-    notify(helper, kind, FamilyFactory())
+    notify_user(helper, kind, FamilyFactory())
 
     assert adapters.push_gateway.sent_pushes == []
     assert fetch_one(Notification).kind == kind
 
 
-def test_push_names_its_recipient(notify, connect_socket):
+def test_push_names_its_recipient(notify_user, connect_socket):
     helper = HelperFactory()
     socket = connect_socket(helper)
 
-    notify(helper, "profile_approved")
+    notify_user(helper, "profile_approved")
 
     (push,) = socket.get_events("push")
-    assert (push["userId"], push["notification"]["kind"]) == (str(helper.id), "profile_approved")
+    assert push["userId"] == str(helper.id)
+    assert push["notification"]["kind"] == "profile_approved"
 
 
-def test_notifications_are_deleted_after_90_days(notify, run_job, time_machine):
+def test_notifications_are_deleted_after_90_days(notify_user, run_job, time_machine):
     helper = HelperFactory()
-    notify(helper, "profile_approved")
+    notify_user(helper, "profile_approved")
     time_machine.move_to(get_current_time() + timedelta(days=91))
-    notify(helper, "warning")
+    notify_user(helper, "warning")
 
     run_job("delete_old_notifications")
 

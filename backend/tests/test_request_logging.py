@@ -28,7 +28,8 @@ def test_logged_exception_has_its_type_and_not_its_message():
 
     line = LogFormatter().format(record)
 
-    assert ("ValueError" in line, email in line) == (True, False)
+    assert "ValueError" in line
+    assert email not in line
 
 
 def test_logged_uri_has_no_query_string():
@@ -52,8 +53,10 @@ def test_failed_job_is_logged_without_its_exception_message(app, caplog, monkeyp
 
     create_celery(app).tasks["raise_error"].apply()
 
-    assert ("ValueError" in caplog.text, email in caplog.text) == (True, False)
+    assert "ValueError" in caplog.text
+    assert email not in caplog.text
 
 
 def test_socket_loggers_have_no_handler_of_their_own():
-    assert (socketio.server.logger.handlers, socketio.server.eio.logger.handlers) == ([], [])
+    assert socketio.server.logger.handlers == []
+    assert socketio.server.eio.logger.handlers == []

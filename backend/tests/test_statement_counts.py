@@ -54,7 +54,8 @@ def test_message_send_statement_count(pair, connect_socket, record_statements):
     with record_statements() as statements:
         acknowledgement = socket.emit("message.send", body)
 
-    assert (acknowledgement["status"], len(statements)) == (200, 8)
+    assert acknowledgement["status"] == 200
+    assert len(statements) == 8
 
 
 @pytest.fixture
@@ -136,4 +137,5 @@ def test_guide_statement_count(pair, record_statements):
     with record_statements() as statements:
         response = pair.helper_client.get(f"/hires/{hire.id}/guide")
 
-    assert (response.status_code, len(statements)) == (200, 5)
+    assert response.status_code == 200
+    assert len(statements) == 5

@@ -70,7 +70,8 @@ def test_message_is_stored_untranslated(pair):
     pair.family_client.post("/messages", json=build_message_body(pair.chat, "Good morning"))
 
     message = fetch_one(Message)
-    assert (message.text, message.translations) == ("Good morning", {})
+    assert message.text == "Good morning"
+    assert message.translations == {}
 
 
 def test_report_names_the_chat_of_the_pair(pair):
@@ -88,7 +89,8 @@ def test_ended_hire_has_its_start_and_end_times(time_machine, sign_in):
     pair.helper_client.post(f"/hires/{hire_id}/end")
 
     hire = fetch_one(Hire)
-    assert (hire.started_at, hire.ended_at) == (START_TIME, END_TIME)
+    assert hire.started_at == START_TIME
+    assert hire.ended_at == END_TIME
 
 
 def test_ended_call_has_its_start_and_end_times(time_machine, connect_socket):
@@ -100,4 +102,5 @@ def test_ended_call_has_its_start_and_end_times(time_machine, connect_socket):
     pair.end(pair.family_socket)
 
     call = fetch_one(CallSession)
-    assert (call.started_at, call.ended_at) == (START_TIME, END_TIME)
+    assert call.started_at == START_TIME
+    assert call.ended_at == END_TIME

@@ -32,10 +32,10 @@ WRONG_ROLE_CASES = [
 
 @pytest.fixture
 def send_as(name, scenario, create_client):
-    def send(user=None):
+    def send_request(user=None):
         return send_request(create_client(user), build_request(name, scenario.values))
 
-    return send
+    return send_request
 
 
 @pytest.fixture
@@ -74,14 +74,16 @@ def test_anonymous_caller_gets_401(name, client, connect_socket):
 
     reply = send_with_unknown_ids(client, name)
 
-    assert (reply.status, reply.error_code) == (401, "invalid_token")
+    assert reply.status == 401
+    assert reply.error_code == "invalid_token"
 
 
 @pytest.mark.parametrize(("name", "role"), WRONG_ROLE_CASES)
 def test_wrong_role_gets_403(name, connect_user, role):
     reply = send_with_unknown_ids(connect_user(USER_FACTORIES[role]()), name)
 
-    assert (reply.status, reply.error_code) == (403, "wrong_role")
+    assert reply.status == 403
+    assert reply.error_code == "wrong_role"
 
 
 @pytest.mark.parametrize("name", PROTECTED_NAMES)
@@ -92,7 +94,8 @@ def test_suspended_caller_gets_403(name, connect_user):
 
     reply = send_with_unknown_ids(client, name)
 
-    assert (reply.status, reply.error_code) == (403, "account_suspended")
+    assert reply.status == 403
+    assert reply.error_code == "account_suspended"
 
 
 @pytest.mark.parametrize("name", MEMBER_NAMES)

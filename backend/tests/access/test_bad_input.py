@@ -112,7 +112,8 @@ def test_oversized_body_returns_413_without_being_read(name, sender):
 
     response = send_stream(sender, name, stream, {"CONTENT_LENGTH": str(51 * 1024 * 1024)})
 
-    assert (response.status_code, stream.read_byte_count) == (413, 0)
+    assert response.status_code == 413
+    assert stream.read_byte_count == 0
 
 
 @pytest.mark.parametrize(
@@ -135,4 +136,5 @@ def test_page_size_over_100_returns_422(name, sender):
 
     reply = send_request(sender.client, request)
 
-    assert (reply.status, '"limit"' in reply.text) == (422, True)
+    assert reply.status == 422
+    assert '"limit"' in reply.text

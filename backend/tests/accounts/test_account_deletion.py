@@ -1,5 +1,7 @@
 from functools import partial
+from io import BytesIO
 from urllib.parse import urlsplit
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select, text
@@ -17,7 +19,13 @@ from tests.factories.pairs import create_block, create_hire, create_report, save
 from tests.factories.users import FamilyFactory, HelperFactory
 from tests.support.concurrency import run_in_parallel, run_with_row_contention
 from tests.support.database import fetch_all, fetch_one, session, update_record
-from tests.support.media import list_stored_files, upload_document, upload_video
+from tests.support.media import (
+    build_photo,
+    build_video,
+    list_stored_files,
+    upload_document,
+    upload_video,
+)
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_profile import HelperProfile
@@ -30,7 +38,6 @@ from waijai.models.report import Report
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.services.account_data.account_deletion import ERASED_REFERENCES
-from waijai.services.media import media_uploads
 
 # `OTHER_REFERENCES` holds every reference to a user that is not in ERASED_REFERENCES, by what
 # deletion does with its rows.
@@ -123,7 +130,9 @@ def test_no_personal_field_of_a_helper_remains(pair):
 
     profile = fetch_one(HelperProfile)
     assert "private" not in dump_database()
-    assert (profile.birth_year, profile.skills, profile.verify_status) == (None, [], "draft")
+    assert profile.birth_year is None
+    assert profile.skills == []
+    assert profile.verify_status == "draft"
 
 
 @pytest.mark.parametrize("role", ["family", "helper"])
@@ -156,7 +165,8 @@ def test_other_side_reads_the_messages_of_a_deleted_user(pair):
 
     other_user = pair.family_client.get(f"/chats/{pair.chat.id}").json["otherUser"]
     messages = pair.family_client.get(f"/chats/{pair.chat.id}/messages").json["items"]
-    assert (other_user["isDeleted"], other_user["displayName"]) == (True, None)
+    assert other_user["isDeleted"] is True
+    assert other_user["displayName"] is None
     assert [message["text"] for message in messages] == ["Hello"]
 
 
@@ -200,7 +210,8 @@ def test_deletion_revokes_every_session(pair, sign_in, connect_socket):
 
     pair.family_client.delete("/me")
 
-    assert (second_client.get("/me").status_code, socket.is_connected()) == (401, False)
+    assert second_client.get("/me").status_code == 401
+    assert socket.is_connected() is False
 
 
 def test_both_sides_can_be_deleted_at_once(pair):
@@ -230,7 +241,8 @@ def test_no_file_remains(app, sign_in, run_pending_jobs):
     client.delete("/me")
     run_pending_jobs()
 
-    assert (list_stored_files(app), fetch_all(MediaFile)) == ([], [])
+    assert list_stored_files(app) == []
+    assert fetch_all(MediaFile) == []
 
 
 def test_media_urls_fail_before_the_files_are_erased(app, client, sign_in):
@@ -247,26 +259,35 @@ def test_media_urls_fail_before_the_files_are_erased(app, client, sign_in):
     assert [client.get(path).status_code for path in paths] == [404, 404]
 
 
+class InterruptedBody(BytesIO):
+    """A request body that runs `interruption` when the server starts to read it."""
+
+    def __init__(self, content, interruption):
+        super().__init__(content)
+        self.pending_interruptions = [interruption]
+
+    def readinto(self, buffer):
+        if self.pending_interruptions:
+            run_in_parallel(self.pending_interruptions.pop())
+        return super().readinto(buffer)
+
+
 @pytest.mark.parametrize(
-    ("upload", "step_name"), [(upload_video, "validate_video"), (upload_document, "sanitize_photo")]
+    ("path", "build_content"), [("/me/videos", build_video), ("/me/documents", build_photo)]
 )
 def test_deletion_during_an_upload_leaves_no_file(
-    app, sign_in, run_pending_jobs, monkeypatch, upload, step_name
+    app, sign_in, run_pending_jobs, path, build_content
 ):
     helper = HelperFactory()
     uploading_client, deleting_client = sign_in(helper), sign_in(helper)
-    run_step = getattr(media_uploads, step_name)
+    body = InterruptedBody(build_content(), lambda: deleting_client.delete("/me"))
 
-    def delete_then_run_step(*arguments):
-        run_in_parallel(lambda: deleting_client.delete("/me"))
-        return run_step(*arguments)
-
-    monkeypatch.setattr(media_uploads, step_name, delete_then_run_step)
-
-    response = upload(uploading_client)
+    response = uploading_client.put(f"{path}/{uuid4()}", input_stream=body)
     run_pending_jobs()
 
-    assert (response.status_code, list_stored_files(app), fetch_all(MediaFile)) == (401, [], [])
+    assert response.status_code == 401
+    assert list_stored_files(app) == []
+    assert fetch_all(MediaFile) == []
 
 
 @pytest.fixture
@@ -274,7 +295,7 @@ def delete_before_next_save(adapters, sign_in, run_job, monkeypatch):
     """Delete the helper's account and erase her files just before the next file is saved."""
     save_file = adapters.media_storage.save_file
 
-    def arrange(helper):
+    def install_deletion(helper):
         client = sign_in(helper)
 
         def delete_and_erase():
@@ -287,7 +308,7 @@ def delete_before_next_save(adapters, sign_in, run_job, monkeypatch):
 
         monkeypatch.setattr(adapters.media_storage, "save_file", delete_then_save)
 
-    return arrange
+    return install_deletion
 
 
 @pytest.mark.parametrize("upload", [upload_video, upload_document])
@@ -297,7 +318,8 @@ def test_upload_saved_after_the_erasure_is_removed(app, sign_in, delete_before_n
 
     response = upload(sign_in(helper))
 
-    assert (response.status_code, list_stored_files(app)) == (401, [])
+    assert response.status_code == 401
+    assert list_stored_files(app) == []
 
 
 def test_renditions_saved_after_the_erasure_are_removed(
@@ -323,7 +345,8 @@ def test_deletion_concurrent_with_uploads_leaves_no_file(app, sign_in, run_pendi
     )
     run_pending_jobs()
 
-    assert (list_stored_files(app), fetch_all(MediaFile)) == ([], [])
+    assert list_stored_files(app) == []
+    assert fetch_all(MediaFile) == []
 
 
 def test_periodic_job_erases_a_row_written_after_the_deletion(sign_in, run_job):

@@ -31,7 +31,8 @@ def test_user_starts_without_an_export(family_client):
 def test_request_returns_before_the_archive_exists(family_client):
     response = family_client.post("/me/export")
 
-    assert (response.status_code, response.json["export"]["status"]) == (202, "pending")
+    assert response.status_code == 202
+    assert response.json["export"]["status"] == "pending"
     assert family_client.get("/me/export/archive").status_code == 404
 
 
@@ -95,7 +96,8 @@ def test_periodic_job_erases_an_expired_archive(app, family_client, time_machine
 
     run_job("erase_expired_exports")
 
-    assert (list_stored_files(app), fetch_all(AccountExport)) == ([], [])
+    assert list_stored_files(app) == []
+    assert fetch_all(AccountExport) == []
 
 
 def test_account_deletion_erases_the_archive(app, family_client, run_pending_jobs):
@@ -104,7 +106,8 @@ def test_account_deletion_erases_the_archive(app, family_client, run_pending_job
     family_client.delete("/me")
     run_pending_jobs()
 
-    assert (list_stored_files(app), fetch_all(AccountExport)) == ([], [])
+    assert list_stored_files(app) == []
+    assert fetch_all(AccountExport) == []
 
 
 def test_archive_saved_after_the_account_deletion_is_erased(

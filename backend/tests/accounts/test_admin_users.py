@@ -99,7 +99,8 @@ def test_admin_account_cannot_be_managed(admin_client):
 def test_helper_account_has_no_access_section(admin_client):
     account = admin_client.get(f"/admin/users/{HelperFactory().id}").json
 
-    assert (account["verifyStatus"], account["access"]) == ("approved", None)
+    assert account["verifyStatus"] == "approved"
+    assert account["access"] is None
 
 
 def test_reinstated_user_can_use_the_app(admin_client, sign_in):
@@ -116,14 +117,16 @@ def test_reinstating_a_deleted_user_does_not_restore_the_account(admin_client):
     admin_client.delete(f"/admin/users/{helper.id}/suspension")
 
     account = admin_client.get(f"/admin/users/{helper.id}").json
-    assert (account["status"], account["suspensionSource"]) == ("deleted", None)
+    assert account["status"] == "deleted"
+    assert account["suspensionSource"] is None
 
 
 @pytest.mark.parametrize("resource", ["suspension", "subscription"])
 def test_removing_what_does_not_exist_is_not_audited(admin_client, resource):
     response = admin_client.delete(f"/admin/users/{FamilyFactory().id}/{resource}")
 
-    assert (response.status_code, fetch_all(AuditEntry)) == (204, [])
+    assert response.status_code == 204
+    assert fetch_all(AuditEntry) == []
 
 
 def test_grant_lasts_through_its_bangkok_date(admin_client):

@@ -235,7 +235,8 @@ def test_send_limit_states_the_remaining_time_for_any_address(client, clock, ema
 
     error = request_code(client, email).json["error"]
 
-    assert (error["code"], error["details"]) == ("too_many_codes", {"retryAfterSeconds": 3300})
+    assert error["code"] == "too_many_codes"
+    assert error["details"] == {"retryAfterSeconds": 3300}
 
 
 def test_limit_per_ip_address_states_its_window(client, monkeypatch):

@@ -21,7 +21,8 @@ def submit_code(client, code):
 def test_page_names_the_operator(client, page_name):
     response = client.get(f"/legal/{page_name}")
 
-    assert (response.status_code, response.mimetype) == (200, "text/html")
+    assert response.status_code == 200
+    assert response.mimetype == "text/html"
     assert "Waijai (development)" in response.text
 
 

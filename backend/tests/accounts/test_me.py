@@ -16,8 +16,10 @@ def test_preferences_update_changes_only_the_given_fields(sign_in):
     client.patch("/me", json={"uiLang": "lo", "notifyTasks": False, "chatLang": None})
 
     me = client.get("/me").json
-    assert (me["uiLang"], me["chatLang"]) == ("lo", "th")
-    assert (me["notifyTasks"], me["notifyMessages"]) == (False, True)
+    assert me["uiLang"] == "lo"
+    assert me["chatLang"] == "th"
+    assert me["notifyTasks"] is False
+    assert me["notifyMessages"] is True
 
 
 def test_preferences_update_cannot_change_the_role(sign_in):

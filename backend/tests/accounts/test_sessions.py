@@ -14,7 +14,8 @@ from waijai.models.auth_session import AuthSession
 def test_request_without_token_returns_401(client):
     response = client.get("/me")
 
-    assert (response.status_code, response.json["error"]["code"]) == (401, "invalid_token")
+    assert response.status_code == 401
+    assert response.json["error"]["code"] == "invalid_token"
 
 
 def test_token_identifies_its_user(sign_in):
@@ -55,7 +56,8 @@ def test_suspended_user_gets_403(sign_in):
 
     response = client.get("/me")
 
-    assert (response.status_code, response.json["error"]["code"]) == (403, "account_suspended")
+    assert response.status_code == 403
+    assert response.json["error"]["code"] == "account_suspended"
 
 
 def test_socket_with_invalid_token_is_refused(app):
@@ -75,7 +77,8 @@ def test_sign_out_revokes_only_that_session(sign_in):
 
     assert phone.delete("/auth/session").status_code == 204
 
-    assert (phone.get("/me").status_code, tablet.get("/me").status_code) == (401, 200)
+    assert phone.get("/me").status_code == 401
+    assert tablet.get("/me").status_code == 200
 
 
 def test_periodic_job_deletes_only_expired_sessions(create_token, run_job):

@@ -41,8 +41,11 @@ def sign_in_with_google(client, **fields):
 def test_family_sign_up_stores_its_choices(client):
     me = sign_up(client).json["me"]
 
-    assert (me["role"], me["uiLang"], me["chatLang"]) == ("family", "fr", "de")
-    assert (me["family"]["displayName"], me["family"]["freeViewsLeft"]) == (None, 5)
+    assert me["role"] == "family"
+    assert me["uiLang"] == "fr"
+    assert me["chatLang"] == "de"
+    assert me["family"]["displayName"] is None
+    assert me["family"]["freeViewsLeft"] == 5
 
 
 def test_helper_sign_up_starts_a_draft_profile(client):
@@ -184,7 +187,8 @@ def test_create_admin_refuses_an_existing_account(app):
 
     result = app.test_cli_runner().invoke(create_admin, [EMAIL])
 
-    assert (result.exit_code, fetch_one(User).role) == (1, "family")
+    assert result.exit_code == 1
+    assert fetch_one(User).role == "family"
 
 
 def test_create_admin_refuses_a_malformed_email(app):

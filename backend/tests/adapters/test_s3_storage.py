@@ -26,11 +26,11 @@ def storage(httpserver):
 
 @pytest.fixture
 def fetch_object(app, storage):
-    def fetch(**headers):
+    def fetch_response(**headers):
         with app.test_request_context(headers=headers):
             return storage.build_response(KEY, "video/mp4")
 
-    return fetch
+    return fetch_response
 
 
 def test_saved_file_is_put_in_the_bucket(storage, httpserver, tmp_path):
@@ -94,7 +94,8 @@ def test_response_holds_the_whole_object(fetch_object, httpserver):
 
     response = fetch_object()
 
-    assert (response.status_code, response.data) == (200, b"content")
+    assert response.status_code == 200
+    assert response.data == b"content"
 
 
 def test_range_request_is_passed_to_the_store(fetch_object, httpserver):
@@ -104,7 +105,8 @@ def test_range_request_is_passed_to_the_store(fetch_object, httpserver):
 
     response = fetch_object(Range="bytes=0-2")
 
-    assert (response.status_code, response.headers["Content-Range"]) == (206, "bytes 0-2/7")
+    assert response.status_code == 206
+    assert response.headers["Content-Range"] == "bytes 0-2/7"
 
 
 @pytest.mark.parametrize(

@@ -46,7 +46,7 @@ def start_server(inbox):
     """Start a server that delivers to `inbox`, and return its port."""
     with ExitStack() as stack:
 
-        def start(**options):
+        def start_controller(**options):
             with socket.create_server(("127.0.0.1", 0)) as listener:
                 port = listener.getsockname()[1]
             controller = Controller(inbox, hostname="127.0.0.1", port=port, **options)
@@ -54,7 +54,7 @@ def start_server(inbox):
             stack.callback(controller.stop)
             return port
 
-        yield start
+        yield start_controller
 
 
 @pytest.fixture
@@ -79,7 +79,8 @@ def test_code_delivered_by_smtp_signs_up(client, replace_adapters, start_server,
     request_code(client)
 
     (message,) = inbox.messages
-    assert (message["To"], message["From"]) == (EMAIL, "Waijai <no-reply@example.com>")
+    assert message["To"] == EMAIL
+    assert message["From"] == "Waijai <no-reply@example.com>"
     assert verify_code(client, message["Subject"][:6], signUp=FAMILY_SIGN_UP).status_code == 200
 
 
@@ -90,7 +91,8 @@ def test_mail_arrives_unchanged_in_every_language(start_server, inbox, language)
     create_mailer(start_server()).send_mail(EMAIL, subject, body)
 
     (message,) = inbox.messages
-    assert (message["Subject"], message.get_content().splitlines()) == (subject, body.splitlines())
+    assert message["Subject"] == subject
+    assert message.get_content().splitlines() == body.splitlines()
 
 
 def test_starttls_with_a_password_delivers(start_server, inbox, tls_context):

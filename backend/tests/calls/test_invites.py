@@ -26,7 +26,8 @@ def test_invite_rings_every_device_of_the_callee(pair, connect_socket):
 
     for socket in (pair.helper_socket, second_device):
         (event,) = socket.get_events("call.invite")
-        assert (event["call"]["status"], event["caller"]["displayName"]) == ("ringing", "Emma")
+        assert event["call"]["status"] == "ringing"
+        assert event["caller"]["displayName"] == "Emma"
 
 
 def test_helper_can_call_a_subscriber(pair):

@@ -103,7 +103,8 @@ def test_extra_body_adds_replaces_and_deletes_fields(httpserver, endpoint, monke
     create_translator(httpserver.url_for("/v1")).translate_text("Hello", "fr")
 
     body = httpserver.log[0][0].json
-    assert (body["top_k"], body["reasoning_effort"]) == (1, "low")
+    assert body["top_k"] == 1
+    assert body["reasoning_effort"] == "low"
     assert "temperature" not in body
 
 

@@ -20,7 +20,8 @@ def test_list_shows_last_message_and_unread_count(sign_in, family, helper, chat)
 
     (item,) = sign_in(family).get("/chats").json["items"]
 
-    assert (item["lastMessage"]["text"], item["unreadCount"]) == ("Second", 2)
+    assert item["lastMessage"]["text"] == "Second"
+    assert item["unreadCount"] == 2
 
 
 def test_pending_helper_has_no_poster(sign_in, family):
@@ -28,7 +29,8 @@ def test_pending_helper_has_no_poster(sign_in, family):
 
     (item,) = sign_in(family).get("/chats").json["items"]
 
-    assert (item["otherUser"]["posterUrl"], item["otherUser"]["isVerified"]) == (None, False)
+    assert item["otherUser"]["posterUrl"] is None
+    assert item["otherUser"]["isVerified"] is False
 
 
 def test_chat_with_newest_message_is_first(sign_in, family, helper, chat):
@@ -45,7 +47,8 @@ def test_next_page_continues_list(sign_in, family, chat):
 
     second_page = client.get("/chats", query_string={"limit": 1, "cursor": cursor}).json
 
-    assert (get_chat_ids(second_page), second_page["nextCursor"]) == ([str(chat.id)], None)
+    assert get_chat_ids(second_page) == [str(chat.id)]
+    assert second_page["nextCursor"] is None
 
 
 def test_total_unread_count_covers_all_pages(sign_in, family, chat):
@@ -68,7 +71,8 @@ def test_report_hides_chat_and_its_unread_count(sign_in, family, helper, chat):
 
     page = sign_in(family).get("/chats").json
 
-    assert (page["items"], page["totalUnreadCount"]) == ([], 0)
+    assert page["items"] == []
+    assert page["totalUnreadCount"] == 0
 
 
 def test_reported_user_still_sees_open_chat(sign_in, family, helper, chat):
@@ -90,7 +94,8 @@ def test_list_names_active_hire(sign_in, family, chat):
 
     (item,) = sign_in(family).get("/chats").json["items"]
 
-    assert (item["activeHireId"], item["openOfferFromId"]) == (str(hire.id), None)
+    assert item["activeHireId"] == str(hire.id)
+    assert item["openOfferFromId"] is None
 
 
 def test_paywalled_family_still_lists_chats(sign_in, helper):

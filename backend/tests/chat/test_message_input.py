@@ -12,7 +12,7 @@ UNICODE_TEXT = "ကျေးဇူးတင်ပါတယ်"
 def send_text(request, sign_in, connect_socket, family, chat):
     """Send a text over each transport and return (status, body)."""
 
-    def send(text):
+    def send_body(text):
         body = build_message_body(chat, text)
         if request.param == "http":
             response = sign_in(family).post("/messages", json=body)
@@ -20,19 +20,21 @@ def send_text(request, sign_in, connect_socket, family, chat):
         acknowledgement = connect_socket(family).emit("message.send", body)
         return acknowledgement["status"], acknowledgement["body"]
 
-    return send
+    return send_body
 
 
 def test_2000_emoji_are_accepted(send_text):
     status, message = send_text("😀" * 2000)
 
-    assert (status, message["text"]) == (200, "😀" * 2000)
+    assert status == 200
+    assert message["text"] == "😀" * 2000
 
 
 def test_2001_emoji_return_422(send_text):
     status, body = send_text("😀" * 2001)
 
-    assert (status, list(body["error"]["details"])) == (422, ["text"])
+    assert status == 422
+    assert list(body["error"]["details"]) == ["text"]
 
 
 def test_phone_number_is_never_refused(send_text):
@@ -43,7 +45,8 @@ def test_phone_number_is_never_refused(send_text):
 def test_unstorable_character_is_removed(send_text, text):
     status, message = send_text(text)
 
-    assert (status, message["text"]) == (200, "ab")
+    assert status == 200
+    assert message["text"] == "ab"
 
 
 @pytest.mark.parametrize(

@@ -128,4 +128,5 @@ def test_pending_helper_cannot_start_chat(sign_in, family):
 def test_missing_id_is_reported_by_field(request, sign_in, role, field_name):
     response = sign_in(request.getfixturevalue(role)).post("/chats", json={})
 
-    assert (response.status_code, list(response.json["error"]["details"])) == (422, [field_name])
+    assert response.status_code == 422
+    assert list(response.json["error"]["details"]) == [field_name]

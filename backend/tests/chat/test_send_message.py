@@ -17,10 +17,10 @@ from tests.support.concurrency import (
 )
 from tests.support.database import fetch_all, fetch_one
 from waijai.clock import get_current_time
+from waijai.extensions import limiter
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.models.notification import Notification
-from waijai.services.chat import messages
 
 
 @pytest.fixture
@@ -119,17 +119,17 @@ def test_client_id_of_another_chat_returns_409(connect_socket, family, chat):
 def test_one_client_id_in_two_chats_at_once_gives_one_409(sign_in, family, chat, monkeypatch):
     body = build_message_body(chat)
     other_body = body | {"chatId": str(create_chat(family, HelperFactory()).id)}
-    # Holds both requests between their lookup of the client id and their insert.
+    # The rate limiter holds both requests between their lookup of the client id and their insert.
     barrier = Barrier(2, timeout=LOCK_WAIT_TIMEOUT_SECONDS)
-    monkeypatch.setattr(messages, "consume_rate_limit", lambda *_arguments: barrier.wait())
+    monkeypatch.setattr(limiter.limiter, "hit", lambda *_arguments: barrier.wait() >= 0)
 
     responses = run_in_parallel(
         partial(sign_in(family).post, "/messages", json=body),
         partial(sign_in(family).post, "/messages", json=other_body),
     )
 
-    refusals = [get_error(response) for response in responses if response.status_code >= 400]
-    assert refusals == [(409, "client_id_reused")]
+    errors = [get_error(response) for response in responses if response.status_code >= 400]
+    assert errors == [(409, "client_id_reused")]
 
 
 @pytest.mark.usefixtures("failing_commit")
@@ -138,7 +138,8 @@ def test_rolled_back_message_emits_nothing(adapters, connect_socket, family, hel
 
     acknowledgement = connect_socket(family).emit("message.send", build_message_body(chat))
 
-    assert (acknowledgement["status"], fetch_all(Message)) == (500, [])
+    assert acknowledgement["status"] == 500
+    assert fetch_all(Message) == []
     assert helper_socket.get_events("message.new") == []
     assert adapters.push_gateway.sent_pushes == []
 
@@ -148,7 +149,8 @@ def test_blocked_sender_gets_403(connect_socket, family, helper, chat):
 
     acknowledgement = connect_socket(family).emit("message.send", build_message_body(chat))
 
-    assert (acknowledgement["status"], acknowledgement["body"]["error"]["code"]) == (403, "blocked")
+    assert acknowledgement["status"] == 403
+    assert acknowledgement["body"]["error"]["code"] == "blocked"
 
 
 def test_message_to_a_suspended_user_returns_403(sign_in, family):
@@ -165,7 +167,8 @@ def test_reported_sender_is_not_told_and_reaches_no_one(connect_socket, family, 
 
     acknowledgement = connect_socket(helper).emit("message.send", build_message_body(chat))
 
-    assert (acknowledgement["status"], family_socket.get_events("message.new")) == (200, [])
+    assert acknowledgement["status"] == 200
+    assert family_socket.get_events("message.new") == []
 
 
 def test_non_member_gets_404(connect_socket, chat):

@@ -30,7 +30,7 @@ class CallbackTranslator:
         self.translate_text = translate_text
 
 
-def translate(client, source, record_id):
+def post_translation(client, source, record_id):
     return client.post("/translations", json={"source": source, "id": str(record_id)})
 
 
@@ -73,7 +73,7 @@ def test_source_is_translated_once_into_chat_language(
 ):
     client, record_id = sign_in(helper), create_source(source)
 
-    responses = [translate(client, source, record_id).json for _ in range(2)]
+    responses = [post_translation(client, source, record_id).json for _ in range(2)]
 
     assert responses == [{"text": "[th] Hello", "language": "th"}] * 2
     assert adapters.translator.call_count == 1
@@ -81,27 +81,33 @@ def test_source_is_translated_once_into_chat_language(
 
 @pytest.mark.parametrize("source", SOURCES_WITH_PAIR_ACCESS)
 def test_unrelated_helper_gets_404(sign_in, create_source, source):
-    assert translate(sign_in(HelperFactory()), source, create_source(source)).status_code == 404
+    assert (
+        post_translation(sign_in(HelperFactory()), source, create_source(source)).status_code == 404
+    )
 
 
 @pytest.mark.parametrize("source", ["job_post_title", "household_note"])
 def test_another_family_gets_404(sign_in, create_source, family, source):
     create_job_post(family)
 
-    assert translate(sign_in(FamilyFactory()), source, create_source(source)).status_code == 404
+    assert (
+        post_translation(sign_in(FamilyFactory()), source, create_source(source)).status_code == 404
+    )
 
 
 @pytest.mark.parametrize("source", [*SOURCES_WITH_PAIR_ACCESS, "job_post_title"])
 def test_admin_gets_404_for_the_text_of_a_member(sign_in, create_source, family, source):
     create_job_post(family)
 
-    assert translate(sign_in(AdminFactory()), source, create_source(source)).status_code == 404
+    assert (
+        post_translation(sign_in(AdminFactory()), source, create_source(source)).status_code == 404
+    )
 
 
 def test_admin_translates_the_details_of_a_report(sign_in, family, helper):
     report = create_report(helper, family, details="ไม่จ่ายเงิน")
 
-    response = translate(sign_in(AdminFactory()), "report_details", report.id)
+    response = post_translation(sign_in(AdminFactory()), "report_details", report.id)
 
     assert response.json["text"] == "[en] ไม่จ่ายเงิน"
 
@@ -109,13 +115,13 @@ def test_admin_translates_the_details_of_a_report(sign_in, family, helper):
 def test_target_cannot_translate_the_details_of_a_report(sign_in, family, helper):
     report = create_report(helper, family, details="Rude")
 
-    assert translate(sign_in(family), "report_details", report.id).status_code == 404
+    assert post_translation(sign_in(family), "report_details", report.id).status_code == 404
 
 
 def test_household_note_is_readable_from_job_board(sign_in, create_source, family):
     create_job_post(family)
 
-    response = translate(
+    response = post_translation(
         sign_in(HelperFactory()), "household_note", create_source("household_note")
     )
 
@@ -123,24 +129,26 @@ def test_household_note_is_readable_from_job_board(sign_in, create_source, famil
 
 
 def test_family_translates_its_own_household_note(sign_in, create_source, family):
-    response = translate(sign_in(family), "household_note", create_source("household_note"))
+    response = post_translation(sign_in(family), "household_note", create_source("household_note"))
 
     assert response.json["text"] == "[en] Hello"
 
 
 def test_unknown_id_returns_404(sign_in, helper):
-    assert translate(sign_in(helper), "message", uuid4()).status_code == 404
+    assert post_translation(sign_in(helper), "message", uuid4()).status_code == 404
 
 
 def test_empty_text_returns_404(sign_in, helper, chat):
-    assert translate(sign_in(helper), "offer_notes", create_offer(chat).id).status_code == 404
+    assert (
+        post_translation(sign_in(helper), "offer_notes", create_offer(chat).id).status_code == 404
+    )
 
 
 def test_each_language_is_cached_on_message(sign_in, create_source, family, helper):
     message_id = create_source("message")
 
-    translate(sign_in(helper), "message", message_id)
-    translate(sign_in(family), "message", message_id)
+    post_translation(sign_in(helper), "message", message_id)
+    post_translation(sign_in(family), "message", message_id)
 
     assert fetch_one(Message).translations == {"th": "[th] Hello", "en": "[en] Hello"}
 
@@ -148,13 +156,12 @@ def test_each_language_is_cached_on_message(sign_in, create_source, family, help
 def test_failure_returns_502_and_is_not_cached(adapters, sign_in, create_source, helper):
     adapters.translator.is_failing = True
 
-    response = translate(sign_in(helper), "message", create_source("message"))
+    response = post_translation(sign_in(helper), "message", create_source("message"))
 
-    assert (response.status_code, response.json["error"]["code"]) == (
-        502,
-        "translation_unavailable",
-    )
-    assert (fetch_one(Message).text, fetch_one(Message).translations) == ("Hello", {})
+    assert response.status_code == 502
+    assert response.json["error"]["code"] == "translation_unavailable"
+    assert fetch_one(Message).text == "Hello"
+    assert fetch_one(Message).translations == {}
 
 
 def test_text_edited_during_translation_is_not_cached(replace_adapters, sign_in, family, helper):
@@ -165,7 +172,7 @@ def test_text_edited_during_translation_is_not_cached(replace_adapters, sign_in,
         return "Translation of the old title"
 
     replace_adapters(translator=CallbackTranslator(edit_then_translate))
-    translate(sign_in(helper), "job_post_title", job_post.id)
+    post_translation(sign_in(helper), "job_post_title", job_post.id)
 
     assert fetch_one(JobPost).title_translations == {}
 
@@ -178,7 +185,7 @@ def test_no_transaction_is_open_during_translation(
 
     replace_adapters(translator=CallbackTranslator(report_transaction))
 
-    response = translate(sign_in(helper), "message", create_source("message"))
+    response = post_translation(sign_in(helper), "message", create_source("message"))
 
     assert response.json["text"] == "in_transaction=False"
 
@@ -186,20 +193,24 @@ def test_no_transaction_is_open_during_translation(
 def test_nul_in_translation_is_removed(replace_adapters, sign_in, create_source, helper):
     replace_adapters(translator=CallbackTranslator(lambda _text, _language: "a\x00b"))
 
-    assert translate(sign_in(helper), "message", create_source("message")).json["text"] == "ab"
+    assert (
+        post_translation(sign_in(helper), "message", create_source("message")).json["text"] == "ab"
+    )
 
 
 def test_paywalled_family_gets_402(sign_in, helper):
     family = FamilyFactory(profile__free_views_used=5)
     message = create_text_message(create_chat(family, helper), helper.id)
 
-    assert translate(sign_in(family), "message", message.id).status_code == 402
+    assert post_translation(sign_in(family), "message", message.id).status_code == 402
 
 
 def test_rate_limit_counts_only_uncached_translations(sign_in, create_source, helper):
     client, message_ids = sign_in(helper), [create_source("message") for _ in range(61)]
 
     with time_machine.travel(get_current_time(), tick=False):
-        responses = [translate(client, "message", id_) for id_ in [*message_ids, message_ids[0]]]
+        responses = [
+            post_translation(client, "message", id_) for id_ in [*message_ids, message_ids[0]]
+        ]
 
     assert [response.status_code for response in responses[-3:]] == [200, 429, 200]

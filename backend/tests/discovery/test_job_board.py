@@ -23,7 +23,8 @@ def test_post_detail_names_the_family_and_its_household(sign_in):
 
     detail = sign_in(HelperFactory()).get(f"/job-board/{post.id}").json
 
-    assert (detail["familyName"], detail["householdNote"]) == ("Emma", "Two children, one cat")
+    assert detail["familyName"] == "Emma"
+    assert detail["householdNote"] == "Two children, one cat"
 
 
 def test_unapproved_helper_can_browse(sign_in):

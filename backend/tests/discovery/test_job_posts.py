@@ -52,7 +52,8 @@ def test_create_with_id_of_another_familys_post_returns_404(sign_in):
 
     response = sign_in(FamilyFactory()).post("/job-posts", json=body)
 
-    assert (response.status_code, fetch_one(JobPost).title) == (404, "Nanny for two children")
+    assert response.status_code == 404
+    assert fetch_one(JobPost).title == "Nanny for two children"
 
 
 @pytest.mark.parametrize(
@@ -73,7 +74,8 @@ def test_invalid_field_returns_422_by_name(sign_in, field_name, value):
 
     response = sign_in(FamilyFactory()).post("/job-posts", json=body)
 
-    assert (response.status_code, list(response.json["error"]["details"])) == (422, [field_name])
+    assert response.status_code == 422
+    assert list(response.json["error"]["details"]) == [field_name]
 
 
 def test_duplicate_tasks_are_stored_once(sign_in):
@@ -99,9 +101,12 @@ def test_list_pages_own_posts_newest_first(sign_in):
 
 
 @pytest.mark.parametrize(
-    ("field_name", "expected"), [("title", ({}, {"th": "ข"})), ("schedule", ({"th": "ก"}, {}))]
+    ("field_name", "expected_titles", "expected_schedules"),
+    [("title", {}, {"th": "ข"}), ("schedule", {"th": "ก"}, {})],
 )
-def test_edit_clears_translations_of_the_changed_text(sign_in, field_name, expected):
+def test_edit_clears_translations_of_the_changed_text(
+    sign_in, field_name, expected_titles, expected_schedules
+):
     family = FamilyFactory()
     post = create_job_post(
         family, title_translations={"th": "ก"}, schedule_translations={"th": "ข"}
@@ -110,7 +115,8 @@ def test_edit_clears_translations_of_the_changed_text(sign_in, field_name, expec
     sign_in(family).put(f"/job-posts/{post.id}", json=JOB_POST_BODY | {field_name: "Changed"})
 
     stored_post = fetch_one(JobPost)
-    assert (stored_post.title_translations, stored_post.schedule_translations) == expected
+    assert stored_post.title_translations == expected_titles
+    assert stored_post.schedule_translations == expected_schedules
 
 
 @pytest.mark.parametrize(("old_status", "new_status"), [("open", "closed"), ("closed", "open")])
@@ -130,7 +136,8 @@ def test_deleting_a_post_keeps_its_chat(sign_in):
 
     sign_in(family).delete(f"/job-posts/{post.id}")
 
-    assert (fetch_all(JobPost), fetch_one(Chat).job_post_id) == ([], None)
+    assert fetch_all(JobPost) == []
+    assert fetch_one(Chat).job_post_id is None
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("PUT", ""), ("PUT", "/status"), ("DELETE", "")])

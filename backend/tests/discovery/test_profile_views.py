@@ -100,7 +100,8 @@ def test_reopening_uses_no_free_view(sign_in):
 def test_subscriber_view_is_recorded_and_not_counted(sign_in):
     open_profile(sign_in(SubscriberFactory()), HelperFactory())
 
-    assert (len(fetch_all(ProfileView)), get_free_views_used()) == (1, 0)
+    assert len(fetch_all(ProfileView)) == 1
+    assert get_free_views_used() == 0
 
 
 def test_parallel_opens_of_different_helpers_give_one_200_and_one_402(sign_in):
@@ -112,7 +113,8 @@ def test_parallel_opens_of_different_helpers_give_one_200_and_one_402(sign_in):
     )
 
     assert sorted(response.status_code for response in responses) == [200, 402]
-    assert (len(fetch_all(ProfileView)), get_free_views_used()) == (1, 5)
+    assert len(fetch_all(ProfileView)) == 1
+    assert get_free_views_used() == 5
 
 
 def test_parallel_opens_of_the_same_helper_record_one_view(sign_in):
@@ -123,7 +125,8 @@ def test_parallel_opens_of_the_same_helper_record_one_view(sign_in):
     )
 
     assert [response.status_code for response in responses] == [200, 200]
-    assert (len(fetch_all(ProfileView)), get_free_views_used()) == (1, 5)
+    assert len(fetch_all(ProfileView)) == 1
+    assert get_free_views_used() == 5
 
 
 def test_pending_helper_returns_404_before_402(sign_in):

@@ -41,7 +41,8 @@ def test_reason_is_cached(sign_in, adapters):
 
     first_body, second_body = (request_reason(client, helper).json for _ in range(2))
 
-    assert (second_body, adapters.translator.call_count) == (first_body, 1)
+    assert second_body == first_body
+    assert adapters.translator.call_count == 1
 
 
 def test_profile_edit_changes_the_reason(sign_in):

@@ -62,7 +62,8 @@ def test_like_notifies_the_helper(sign_in):
     put_swipe(sign_in(family), helper, "like")
 
     notification = fetch_one(Notification, user_id=helper.id)
-    assert (notification.kind, notification.actor_id) == ("liked", family.id)
+    assert notification.kind == "liked"
+    assert notification.actor_id == family.id
 
 
 def test_pass_notifies_nobody(sign_in):
@@ -199,8 +200,10 @@ def test_every_shortlist_page_has_the_total_count(sign_in):
     first_page = client.get("/shortlist?limit=2").json
     last_page = client.get("/shortlist", query_string={"cursor": first_page["nextCursor"]}).json
 
-    assert (len(first_page["items"]), first_page["totalCount"]) == (2, 3)
-    assert (len(last_page["items"]), last_page["totalCount"]) == (1, 3)
+    assert len(first_page["items"]) == 2
+    assert first_page["totalCount"] == 3
+    assert len(last_page["items"]) == 1
+    assert last_page["totalCount"] == 3
 
 
 def test_shortlist_takes_two_statements(sign_in, record_statements):

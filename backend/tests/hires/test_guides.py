@@ -21,11 +21,11 @@ def hire(pair):
 
 @pytest.fixture
 def save_entry(pair, hire):
-    def save(collection="children", body=CHILD_BODY, entry_id=None):
+    def put_entry(collection="children", body=CHILD_BODY, entry_id=None):
         path = f"/hires/{hire.id}/guide/{collection}/{entry_id or uuid4()}"
         return pair.family_client.put(path, json=body)
 
-    return save
+    return put_entry
 
 
 def get_guide(client, hire):
@@ -39,8 +39,11 @@ def test_helper_reads_what_the_family_saved(pair, hire, save_entry):
 
     child, note, contact = get_guide(pair.helper_client, hire).json["entries"]
 
-    assert (child["name"], child["ageYears"], child["allergies"]) == ("Leo", 6, "Peanuts")
-    assert (note["topic"], note["text"]) == ("pets", "Feed the cat")
+    assert child["name"] == "Leo"
+    assert child["ageYears"] == 6
+    assert child["allergies"] == "Peanuts"
+    assert note["topic"] == "pets"
+    assert note["text"] == "Feed the cat"
     assert contact["phoneNumber"] == "+66 80 000 0001"
 
 
@@ -143,7 +146,8 @@ def test_repeated_save_creates_one_entry_and_one_notification(save_entry):
     save_entry(entry_id=entry_id)
     save_entry(entry_id=entry_id)
 
-    assert (len(fetch_all(GuideEntry)), len(fetch_all(Notification))) == (1, 1)
+    assert len(fetch_all(GuideEntry)) == 1
+    assert len(fetch_all(Notification)) == 1
 
 
 def test_entry_beyond_the_limit_returns_409(save_entry, monkeypatch):

@@ -26,7 +26,8 @@ def test_acceptance_notifies_the_sender(pair):
     hire = pair.helper_client.post(f"/offers/{offer.id}/accept").json
 
     notification = fetch_one(Notification, user_id=pair.family.id)
-    assert (notification.kind, notification.data["hireId"]) == ("hire_started", hire["id"])
+    assert notification.kind == "hire_started"
+    assert notification.data["hireId"] == hire["id"]
 
 
 def test_pages_list_active_hires_before_newer_ended_ones(pair):
@@ -128,7 +129,8 @@ def test_active_hire_can_be_ended_after_a_block_or_report(pair, restrict_pair, e
     (hire,) = pair.helper_client.get("/hires").json["items"]
     response = pair.helper_client.post(f"/hires/{hire['id']}/end")
 
-    assert (hire["visibility"], response.json["status"]) == (expected_visibility, "ended")
+    assert hire["visibility"] == expected_visibility
+    assert response.json["status"] == "ended"
 
 
 def test_report_hides_an_ended_hire_from_the_reporter(pair):

@@ -46,7 +46,8 @@ def test_helper_proposal_appears_in_the_family_timeline(pair):
     interview = post_proposal(pair.helper_client, pair.chat, mode="in_person").json
 
     (message,) = pair.family_client.get(f"/chats/{pair.chat.id}/messages").json["items"]
-    assert (message["kind"], message["interview"]["id"]) == ("interview", interview["id"])
+    assert message["kind"] == "interview"
+    assert message["interview"]["id"] == interview["id"]
 
 
 def test_proposal_notifies_the_recipient(pair):
@@ -86,7 +87,8 @@ def test_retried_proposal_is_stored_once(pair):
 
     response = post_proposal(pair.family_client, pair.chat, id=interview_id)
 
-    assert (response.status_code, len(fetch_all(Message))) == (201, 1)
+    assert response.status_code == 201
+    assert len(fetch_all(Message)) == 1
 
 
 def test_id_of_another_interview_is_refused(pair):
@@ -216,7 +218,8 @@ def test_list_takes_three_statements(pair, record_statements):
     with record_statements() as statements:
         items = list_interviews(pair.family_client)
 
-    assert (len(items), len(statements)) == (3, 3)
+    assert len(items) == 3
+    assert len(statements) == 3
 
 
 def test_block_cancels_the_open_interview(pair):

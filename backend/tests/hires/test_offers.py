@@ -34,7 +34,8 @@ def test_accepted_counter_offer_creates_one_hire_with_version_2_terms(pair):
 
     (hire,) = pair.helper_client.get("/hires").json["items"]
     assert hire["status"] == "active"
-    assert (hire["offer"]["version"], hire["offer"]["salaryThb"]) == (2, 15_000)
+    assert hire["offer"]["version"] == 2
+    assert hire["offer"]["salaryThb"] == 15_000
 
 
 def test_counter_offer_carries_the_terms_that_it_replaces(pair):
@@ -44,7 +45,8 @@ def test_counter_offer_carries_the_terms_that_it_replaces(pair):
 
     counter, countered = pair.family_client.get(f"/chats/{pair.chat.id}/offers").json["items"]
     assert counter["counteredOffer"]["salaryThb"] == 14_000
-    assert (counter["status"], countered["status"]) == ("sent", "countered")
+    assert counter["status"] == "sent"
+    assert countered["status"] == "countered"
 
 
 def test_counter_offer_publishes_both_versions(pair, connect_socket):
@@ -85,7 +87,8 @@ def test_retried_counter_offer_is_stored_once(pair):
 
     response = post_counter(pair.helper_client, offer.id, id=counter_id)
 
-    assert (response.status_code, response.json["version"]) == (201, 2)
+    assert response.status_code == 201
+    assert response.json["version"] == 2
 
 
 def test_id_of_an_offer_in_another_chat_returns_409(pair, sign_in):
@@ -206,7 +209,8 @@ def test_paywalled_family_cannot_send_an_offer(pair):
 def test_term_out_of_range_returns_422_for_its_field(pair, field, value):
     response = post_offer(pair, **{field: value})
 
-    assert (response.status_code, list(response.json["error"]["details"])) == (422, [field])
+    assert response.status_code == 422
+    assert list(response.json["error"]["details"]) == [field]
 
 
 def test_terms_that_break_labour_law_are_not_refused(pair):

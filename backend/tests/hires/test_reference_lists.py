@@ -53,7 +53,9 @@ def test_page_has_the_count_and_average_of_all_references(pair, reference, reade
 
     page = reader_client.get(f"/users/{pair.helper.id}/references?limit=1").json
 
-    assert (len(page["items"]), page["totalCount"], page["averageRating"]) == (1, 2, 4.5)
+    assert len(page["items"]) == 1
+    assert page["totalCount"] == 2
+    assert page["averageRating"] == 4.5
 
 
 def test_list_does_not_identify_the_author(pair, reference, reader_client):
@@ -70,7 +72,8 @@ def test_helper_reads_a_familys_references_only_while_it_has_a_post(pair, sign_i
     status_without_post = list_references(client, pair.family).status_code
     create_job_post(pair.family)
 
-    assert (status_without_post, list_references(client, pair.family).status_code) == (404, 200)
+    assert status_without_post == 404
+    assert list_references(client, pair.family).status_code == 200
 
 
 def test_helper_reads_the_references_of_a_family_that_she_chats_with(pair):
@@ -182,4 +185,5 @@ def test_removing_the_reply_keeps_the_reference(pair, reference, admin_client):
     admin_client.delete(f"/admin/references/{reference.id}/reply")
 
     (item,) = list_references(admin_client, pair.helper).json["items"]
-    assert (item["text"], item["reply"]) == ("Kind and punctual", "")
+    assert item["text"] == "Kind and punctual"
+    assert item["reply"] == ""

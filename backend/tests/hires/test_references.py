@@ -91,7 +91,8 @@ def test_second_reference_publishes_both(pair, hire):
 
     state = post_reference(pair.helper_client, hire, rating=2).json
 
-    assert (state["status"], state["received"]["rating"]) == ("published", 4)
+    assert state["status"] == "published"
+    assert state["received"]["rating"] == 4
     assert get_state(pair.family_client, hire)["received"]["rating"] == 2
 
 
@@ -238,7 +239,8 @@ def test_removed_reference_is_shown_to_neither_side(pair, hire):
     create_reference(hire, pair.family.id, is_removed=True)
 
     author_state = get_state(pair.family_client, hire)
-    assert (author_state["status"], author_state["written"]) == ("removed", None)
+    assert author_state["status"] == "removed"
+    assert author_state["written"] is None
     assert get_state(pair.helper_client, hire)["received"] is None
 
 

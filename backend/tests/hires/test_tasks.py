@@ -60,7 +60,8 @@ def test_template_task_is_pushed_to_the_helper(pair, hire, post_task, adapters):
     task = post_task(templateKey="cookDinner").json
 
     ((recipient_id, payload),) = adapters.push_gateway.sent_pushes
-    assert (recipient_id, payload["notification"]["kind"]) == (pair.helper.id, "task_added")
+    assert recipient_id == pair.helper.id
+    assert payload["notification"]["kind"] == "task_added"
     assert payload["notification"]["data"] == {
         "hireId": str(hire.id),
         "taskId": task["id"],
@@ -81,7 +82,8 @@ def test_retried_creation_stores_and_notifies_once(post_task, task):
     response = post_task(id=task["id"], templateKey="cookDinner")
 
     assert response.status_code == 201
-    assert (len(fetch_all(Task)), len(fetch_all(Notification))) == (1, 1)
+    assert len(fetch_all(Task)) == 1
+    assert len(fetch_all(Notification)) == 1
 
 
 def test_id_of_a_task_in_another_hire_returns_409(task, sign_in):
@@ -100,7 +102,8 @@ def test_one_time_task_is_due_today_by_default(post_task):
 def test_daily_task_drops_weekday_and_due_date(post_task):
     task = post_task(weekday=3, dueDate="2027-02-01").json
 
-    assert (task["weekday"], task["dueDate"]) == (None, None)
+    assert task["weekday"] is None
+    assert task["dueDate"] is None
 
 
 @pytest.mark.parametrize(
@@ -124,7 +127,8 @@ def test_invalid_task_returns_422_for_its_field(post_task, values, expected_fiel
 def test_edit_by_the_helper_notifies_the_family(pair, task):
     response = put_task(pair.helper_client, task, dueTime="17:30")
 
-    assert (response.json["dueTime"], response.json["version"]) == ("17:30", 2)
+    assert response.json["dueTime"] == "17:30"
+    assert response.json["version"] == 2
     assert fetch_one(Notification, user_id=pair.family.id).kind == "task_edited"
 
 
@@ -217,7 +221,8 @@ def test_reporter_is_not_told_of_new_tasks(pair, post_task, connect_socket):
 
     post_task()
 
-    assert (socket.get_events("task.updated"), fetch_all(Notification)) == ([], [])
+    assert socket.get_events("task.updated") == []
+    assert fetch_all(Notification) == []
 
 
 def test_paywalled_family_has_no_access_to_tasks(pair, hire, task):

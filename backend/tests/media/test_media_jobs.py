@@ -77,10 +77,8 @@ def test_failed_conversion_rejects_the_submission(app, helper_client, video_id, 
     run_pending_jobs()
 
     profile = helper_client.get("/me/helper-profile").json
-    assert (profile["submission"]["status"], profile["rejectionReason"]) == (
-        "rejected",
-        "video_unclear",
-    )
+    assert profile["submission"]["status"] == "rejected"
+    assert profile["rejectionReason"] == "video_unclear"
 
 
 def test_failed_video_cannot_be_submitted(app, helper_client, video_id, run_pending_jobs):
@@ -140,4 +138,5 @@ def test_erasing_a_helper_leaves_no_file(app, helper, run_pending_jobs):
 
     run_pending_jobs()
 
-    assert (list_stored_files(app), fetch_all(MediaFile)) == ([], [])
+    assert list_stored_files(app) == []
+    assert fetch_all(MediaFile) == []

@@ -21,12 +21,12 @@ def helper(app):
 
 @pytest.fixture
 def build_url(app):
-    def build(helper, rendition="720p", audience="family"):
+    def build_helper_url(helper, rendition="720p", audience="family"):
         video_id = fetch_one(HelperProfile, user_id=helper.id).video_id
         with app.app_context():
             return build_media_url(video_id, rendition, audience)
 
-    return build
+    return build_helper_url
 
 
 @pytest.mark.parametrize(
@@ -36,7 +36,8 @@ def build_url(app):
 def test_signed_url_serves_rendition(client, helper, build_url, rendition, mimetype):
     response = client.get(build_url(helper, rendition))
 
-    assert (response.status_code, response.mimetype) == (200, mimetype)
+    assert response.status_code == 200
+    assert response.mimetype == mimetype
 
 
 def test_rendition_is_cached_privately_for_a_day(client, helper, build_url):
@@ -46,7 +47,8 @@ def test_rendition_is_cached_privately_for_a_day(client, helper, build_url):
 def test_range_request_returns_partial_content(client, helper, build_url):
     response = client.get(build_url(helper), headers={"Range": "bytes=4-7"})
 
-    assert (response.status_code, response.data) == (206, b"ftyp")
+    assert response.status_code == 206
+    assert response.data == b"ftyp"
 
 
 def test_url_is_stable_for_a_day(helper, build_url):

@@ -34,12 +34,12 @@ def helper_client(sign_in):
 
 @pytest.fixture
 def convert_upload(helper_client, run_pending_jobs):
-    def convert(content):
+    def convert_content(content):
         video = upload_video(helper_client, content).json
         run_pending_jobs()
         return video
 
-    return convert
+    return convert_content
 
 
 def read_stored_document(app, response):
@@ -67,7 +67,8 @@ def test_video_is_converted_to_h264_mp4(client, convert_upload, source, expected
 
     served = probe_video(client.get(video["videoUrl"]).data)
     stream = served["streams"][0]
-    assert (served["format"]["tags"]["major_brand"], stream["codec_name"]) == ("isom", "h264")
+    assert served["format"]["tags"]["major_brand"] == "isom"
+    assert stream["codec_name"] == "h264"
     assert (stream["width"], stream["height"]) == expected_size
 
 
@@ -116,7 +117,8 @@ def test_duration_is_rounded(helper_client, seconds, expected_seconds):
 def test_refused_video_names_the_cause(app, helper_client, build_content, expected_code):
     response = upload_video(helper_client, build_content())
 
-    assert (response.status_code, response.json["error"]["code"]) == (422, expected_code)
+    assert response.status_code == 422
+    assert response.json["error"]["code"] == expected_code
     assert list_stored_files(app) == []
 
 
@@ -149,7 +151,8 @@ def test_upload_is_saved_by_a_retry_after_a_storage_failure(app, helper_client, 
 
     response = upload_video(helper_client, video_id=video_id)
 
-    assert (response.status_code, list_stored_files(app)) == (200, [f"sources/{video_id}"])
+    assert response.status_code == 200
+    assert list_stored_files(app) == [f"sources/{video_id}"]
 
 
 def test_concurrent_retries_enqueue_one_conversion(sign_in, adapters):
@@ -213,7 +216,8 @@ def test_large_png_is_stored_as_smaller_jpeg(app, helper_client):
     response = upload_document(helper_client, build_photo((4800, 600), "PNG", "RGBA"))
 
     stored = Image.open(BytesIO(read_stored_document(app, response)))
-    assert (stored.format, stored.size) == ("JPEG", (2400, 300))
+    assert stored.format == "JPEG"
+    assert stored.size == (2400, 300)
 
 
 def test_retried_document_upload_cannot_replace_the_file(app, helper_client):
@@ -237,7 +241,8 @@ def test_retried_document_upload_cannot_replace_the_file(app, helper_client):
 def test_refused_photo_names_the_cause(helper_client, build_content, expected_code):
     response = upload_document(helper_client, build_content())
 
-    assert (response.status_code, response.json["error"]["code"]) == (422, expected_code)
+    assert response.status_code == 422
+    assert response.json["error"]["code"] == expected_code
 
 
 def test_photo_over_15_mb_returns_413(helper_client):

@@ -53,7 +53,8 @@ def test_a_hire_that_starts_later_shows_its_first_month_as_not_payable(hire):
 
     [statement] = hire.list_statements()
 
-    assert (statement["month"], statement["isPayable"]) == ("2027-02-01", False)
+    assert statement["month"] == "2027-02-01"
+    assert statement["isPayable"] is False
 
 
 @pytest.mark.parametrize(
@@ -77,7 +78,9 @@ def test_pages_list_each_month_once(hire):
 
     months = [statement["month"] for statement in hire.list_statements()]
 
-    assert (len(months), months[0], months[-1]) == (26, "2029-03-01", "2027-02-01")
+    assert len(months) == 26
+    assert months[0] == "2029-03-01"
+    assert months[-1] == "2027-02-01"
 
 
 def test_a_hire_without_weekdays_has_no_statements(sign_in):
@@ -85,7 +88,8 @@ def test_a_hire_without_weekdays_has_no_statements(sign_in):
 
     page = pair.helper_client.get(f"/hires/{create_hire(pair.chat).id}/statements").json
 
-    assert (page["hasSchedule"], page["items"]) == (False, [])
+    assert page["hasSchedule"] is False
+    assert page["items"] == []
 
 
 def test_the_pay_of_an_earlier_hire_begins_with_its_weekdays(hire, sign_in):

@@ -27,7 +27,8 @@ def test_the_final_statement_states_what_is_still_owed(hire):
 
     statement = hire.get_statement("2027-06")
 
-    assert (statement["isFinal"], statement["owedByHelperThb"]) == (True, 784)
+    assert statement["isFinal"] is True
+    assert statement["owedByHelperThb"] == 784
 
 
 def test_a_stated_debt_starts_no_further_statement(hire):
@@ -52,7 +53,8 @@ def test_an_underpaid_final_statement_is_followed_by_a_settlement(hire):
     hire.mark_paid("2027-02", paidThb=500)
 
     settlement = hire.list_statements()[0]
-    assert (settlement["isSettlement"], settlement["totalThb"]) == (True, 36)
+    assert settlement["isSettlement"] is True
+    assert settlement["totalThb"] == 36
 
 
 def test_a_settlement_can_be_paid_at_once_and_is_the_last_statement(hire):
@@ -70,7 +72,8 @@ def test_ending_inside_a_paid_month_states_the_overpayment(hire):
     hire.end()
 
     settlement = hire.list_statements()[0]
-    assert (settlement["totalThb"], settlement["owedByHelperThb"]) == (0, 3_750)
+    assert settlement["totalThb"] == 0
+    assert settlement["owedByHelperThb"] == 3_750
 
 
 def test_unused_annual_leave_is_suggested_as_a_bonus(hire):

@@ -19,7 +19,8 @@ def test_a_retried_notice_notifies_the_other_member_once(hire):
     hire.give_notice(hire.family, "2027-04-30")
 
     [notification] = fetch_all(Notification, user_id=hire.helper.id)
-    assert (notification.kind, notification.data["date"]) == ("notice_given", "2027-04-30")
+    assert notification.kind == "notice_given"
+    assert notification.data["date"] == "2027-04-30"
 
 
 @pytest.mark.parametrize(

@@ -90,11 +90,9 @@ def test_a_correction_keeps_every_figure_visible(hire):
 
     payment = hire.correct_amount("2027-02", 7_200).json["payment"]
 
-    assert (payment["firstPaidThb"], payment["paidThb"], payment["receivedThb"]) == (
-        7_500,
-        7_200,
-        7_000,
-    )
+    assert payment["firstPaidThb"] == 7_500
+    assert payment["paidThb"] == 7_200
+    assert payment["receivedThb"] == 7_000
 
 
 def test_a_correction_to_the_helpers_amount_ends_the_dispute(hire):

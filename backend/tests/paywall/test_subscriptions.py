@@ -60,7 +60,8 @@ def test_new_family_has_no_subscription(sign_in):
 def test_verified_status_is_stored(sign_in, status, expected_entitlement):
     body = submit_receipt(sign_in(FamilyFactory(profile__free_views_used=5)), status).json
 
-    assert (body["status"], body["entitlement"]) == (status, expected_entitlement)
+    assert body["status"] == status
+    assert body["entitlement"] == expected_entitlement
 
 
 def test_purchase_notifies_the_familys_devices(sign_in, connect_socket):
@@ -75,7 +76,8 @@ def test_purchase_notifies_the_familys_devices(sign_in, connect_socket):
 def test_invalid_receipt_returns_422(sign_in):
     response = sign_in(FamilyFactory()).put("/subscription", json={"receipt": "forged"})
 
-    assert (response.status_code, response.json["error"]["code"]) == (422, "invalid_receipt")
+    assert response.status_code == 422
+    assert response.json["error"]["code"] == "invalid_receipt"
 
 
 def test_unavailable_store_returns_503(sign_in, replace_adapters):
@@ -103,7 +105,8 @@ def test_lapsed_purchase_does_not_replace_a_grant(sign_in):
 
     body = submit_receipt(client, "none").json
 
-    assert (body["entitlement"], body["isGrant"]) == ("subscriber", True)
+    assert body["entitlement"] == "subscriber"
+    assert body["isGrant"] is True
 
 
 def test_lapse_of_the_current_purchase_ends_access(sign_in):
@@ -172,7 +175,8 @@ def test_job_verifies_due_purchase_again(run_job, receipt, expected_status, expe
     run_job("refresh_subscriptions")
 
     subscription = fetch_one(Subscription)
-    assert (subscription.status, subscription.period_end) == (expected_status, expected_period_end)
+    assert subscription.status == expected_status
+    assert subscription.period_end == expected_period_end
 
 
 def test_job_skips_purchase_before_period_end(run_job):
@@ -193,7 +197,8 @@ def test_job_reactivates_past_due_purchase_once_paid(run_job):
     run_job("refresh_subscriptions")
 
     subscription = fetch_one(Subscription)
-    assert (subscription.status, subscription.past_due_since) == ("active", None)
+    assert subscription.status == "active"
+    assert subscription.past_due_since is None
 
 
 def test_job_keeps_access_during_a_store_outage(run_job, replace_adapters):

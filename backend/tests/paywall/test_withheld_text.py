@@ -59,7 +59,8 @@ def test_no_free_read_has_the_text(pair, write_text, path):
 
     response = pair.family_client.get(path.format(chat_id=pair.chat.id))
 
-    assert (response.status_code, TEXT in response.text) == (200, False)
+    assert response.status_code == 200
+    assert TEXT not in response.text
 
 
 def test_socket_learns_that_the_chat_changed(pair, connect_socket):
@@ -75,7 +76,8 @@ def test_chat_list_says_that_a_message_came(pair):
 
     (chat,) = pair.family_client.get("/chats").json["items"]
 
-    assert (chat["unreadCount"], chat["isLastMessageWithheld"]) == (1, True)
+    assert chat["unreadCount"] == 1
+    assert chat["isLastMessageWithheld"] is True
 
 
 def test_inbox_has_the_text_after_subscribing(pair):

@@ -28,7 +28,8 @@ def sign_in_helper(app, sign_in):
 def test_new_helper_has_no_submission(sign_in_helper):
     profile = sign_in_helper("draft").get("/me/helper-profile").json
 
-    assert (profile["verifyStatus"], profile["submission"]) == ("draft", None)
+    assert profile["verifyStatus"] == "draft"
+    assert profile["submission"] is None
 
 
 def test_submission_makes_profile_pending(sign_in_helper):
@@ -100,7 +101,8 @@ def test_minimum_age_is_18(sign_in_helper, birth_year, expected_status):
 def test_invalid_field_returns_422(sign_in_helper, field, value):
     response = resubmit_profile(sign_in_helper("pending"), **{field: value})
 
-    assert (response.status_code, list(response.json["error"]["details"])) == (422, [field])
+    assert response.status_code == 422
+    assert list(response.json["error"]["details"]) == [field]
 
 
 def test_repeated_skill_is_stored_once(sign_in_helper):
@@ -118,7 +120,8 @@ def test_another_helpers_document_cannot_be_submitted(sign_in_helper):
 def test_salary_change_applies_without_review(sign_in_helper):
     profile = resubmit_profile(sign_in_helper("approved"), salaryThb=21_000).json
 
-    assert (profile["verifyStatus"], profile["submission"]["salaryThb"]) == ("approved", 21_000)
+    assert profile["verifyStatus"] == "approved"
+    assert profile["submission"]["salaryThb"] == 21_000
 
 
 REVIEWED_CHANGES = [
@@ -136,7 +139,8 @@ def test_reviewed_change_needs_confirmation(sign_in_helper, build_change):
 
     response = resubmit_profile(client, **build_change(client))
 
-    assert (response.status_code, response.json["error"]["code"]) == (409, "review_required")
+    assert response.status_code == 409
+    assert response.json["error"]["code"] == "review_required"
 
 
 @pytest.mark.parametrize("build_change", REVIEWED_CHANGES)
@@ -145,7 +149,8 @@ def test_confirmed_change_waits_for_review(sign_in_helper, build_change):
 
     profile = resubmit_profile(client, **build_change(client), isReviewConfirmed=True).json
 
-    assert (profile["verifyStatus"], profile["submission"]["status"]) == ("approved", "pending")
+    assert profile["verifyStatus"] == "approved"
+    assert profile["submission"]["status"] == "pending"
 
 
 def test_unsubmitted_upload_leaves_profile_approved(sign_in_helper):
@@ -160,7 +165,8 @@ def test_resubmission_clears_the_rejection(sign_in_helper):
     profile = resubmit_profile(sign_in_helper("rejected")).json
 
     assert profile["verifyStatus"] == "pending"
-    assert (profile["rejectionReason"], profile["reviewNote"]) == (None, None)
+    assert profile["rejectionReason"] is None
+    assert profile["reviewNote"] is None
 
 
 def test_retried_submission_keeps_its_number(sign_in_helper):
@@ -175,7 +181,8 @@ def test_edit_while_pending_keeps_queue_position(sign_in_helper):
 
     edited = resubmit_profile(client, salaryThb=21_000).json["submission"]
 
-    assert (edited["submissionNumber"], edited["submittedAt"]) == (2, original["submittedAt"])
+    assert edited["submissionNumber"] == 2
+    assert edited["submittedAt"] == original["submittedAt"]
 
 
 @pytest.mark.parametrize("is_paused", [True, False])
@@ -212,7 +219,8 @@ def test_save_of_an_earlier_version_returns_409(sign_in_helper):
 
     response = resubmit_profile(client, version=0, salaryThb=16_000, district="1001")
 
-    assert (response.status_code, response.json["error"]["code"]) == (409, "stale_profile")
+    assert response.status_code == 409
+    assert response.json["error"]["code"] == "stale_profile"
 
 
 def test_retried_save_succeeds_with_its_earlier_version(sign_in_helper):

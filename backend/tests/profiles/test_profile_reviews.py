@@ -47,7 +47,8 @@ def test_queue_totals_count_only_active_pending_helpers(admin_client):
 
     page = admin_client.get("/admin/reviews?limit=1").json
 
-    assert (page["pendingCount"], page["oldestSubmittedAt"]) == (2, "2027-01-02T00:00:00Z")
+    assert page["pendingCount"] == 2
+    assert page["oldestSubmittedAt"] == "2027-01-02T00:00:00Z"
 
 
 def test_queue_uses_three_statements(admin_client, record_statements):
@@ -109,7 +110,8 @@ def test_helper_reads_rejection_reason_and_note(admin_client, sign_in, helper):
     reject_helper(admin_client, helper)
 
     profile = sign_in(helper).get("/me/helper-profile").json
-    assert (profile["rejectionReason"], profile["reviewNote"]) == ("id_unreadable", "Too dark")
+    assert profile["rejectionReason"] == "id_unreadable"
+    assert profile["reviewNote"] == "Too dark"
 
 
 def test_rejection_needs_a_note(admin_client, helper):
@@ -148,7 +150,8 @@ def test_decision_on_edited_submission_returns_409(admin_client, sign_in, helper
 
     response = decide(admin_client, helper)
 
-    assert (response.status_code, response.json["error"]["code"]) == (409, "stale_submission")
+    assert response.status_code == 409
+    assert response.json["error"]["code"] == "stale_submission"
 
 
 def test_only_one_of_two_opposite_decisions_applies(admin_client, sign_in, helper):

@@ -165,7 +165,8 @@ def test_saving_the_approved_values_dismisses_the_rejection(
 
     profile = withdraw_changes(helper_client)
 
-    assert (profile["submission"]["status"], profile["rejectionReason"]) == ("approved", None)
+    assert profile["submission"]["status"] == "approved"
+    assert profile["rejectionReason"] is None
 
 
 @pytest.mark.usefixtures("renamed_helper")

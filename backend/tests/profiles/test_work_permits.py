@@ -28,10 +28,10 @@ def helper(app, sign_in):
 
 @pytest.fixture
 def get_checks(sign_in):
-    def get(helper):
+    def get_helper_checks(helper):
         return sign_in(FamilyFactory()).put(f"/profile-views/{helper.id}").json["helper"]["checks"]
 
-    return get
+    return get_helper_checks
 
 
 def add_permit(client):
@@ -77,7 +77,8 @@ def test_reapproval_accepts_the_recorded_check_date(admin_client, helper):
         admin_client, helper, submissionNumber=2, backgroundCheckedOn=recorded_date
     )
 
-    assert (recorded_date, response.status_code) == ("2026-01-05", 200)
+    assert recorded_date == "2026-01-05"
+    assert response.status_code == 200
 
 
 @pytest.mark.parametrize("path", ["/admin/users", "/admin/reviews"])

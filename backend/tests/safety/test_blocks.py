@@ -22,7 +22,8 @@ def test_repeated_block_is_stored_once(sign_in, family, helper):
 
     status_codes = [client.put(f"/blocks/{helper.id}").status_code for _ in range(2)]
 
-    assert (status_codes, len(fetch_all(Block))) == ([204, 204], 1)
+    assert status_codes == [204, 204]
+    assert len(fetch_all(Block)) == 1
 
 
 def test_blocking_oneself_returns_404(sign_in, family):
@@ -94,4 +95,5 @@ def test_restricted_users_page_takes_three_statements(sign_in, record_statements
     with record_statements() as statements:
         page = client.get(f"/restricted-users?cursor={cursor}").json
 
-    assert (len(page["items"]), len(statements)) == (3, 3)
+    assert len(page["items"]) == 3
+    assert len(statements) == 3

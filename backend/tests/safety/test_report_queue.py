@@ -37,7 +37,8 @@ def test_queue_groups_open_reports_by_target(admin_client):
 
     (entry,) = admin_client.get("/admin/report-queue").json["items"]
 
-    assert (entry["reportCount"], entry["reporterCount"]) == (3, 2)
+    assert entry["reportCount"] == 3
+    assert entry["reporterCount"] == 2
     assert entry["reasons"] == ["fraud", "harassment"]
 
 
@@ -165,7 +166,8 @@ def test_warning_gives_the_reason_and_no_reporter(admin_client, report):
     post_decision(admin_client, report, "warn")
 
     warning = fetch_one(Notification, user_id=report.target_user_id, kind="warning")
-    assert (warning.actor_id, warning.data) == (None, {"reason": "fraud"})
+    assert warning.actor_id is None
+    assert warning.data == {"reason": "fraud"}
 
 
 def test_deleted_user_gets_no_warning(admin_client):
@@ -181,7 +183,8 @@ def test_retried_decision_warns_once(admin_client, report):
 
     response = post_decision(admin_client, report, "warn")
 
-    assert (response.status_code, len(fetch_all(Notification))) == (204, 1)
+    assert response.status_code == 204
+    assert len(fetch_all(Notification)) == 1
 
 
 def test_one_of_two_conflicting_decisions_returns_409(sign_in, report):

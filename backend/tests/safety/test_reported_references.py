@@ -70,4 +70,5 @@ def test_later_reply_is_withheld_from_the_reporter(pair, hire):
     pair.helper_client.put(f"/references/{reference.id}/reply", json={"text": "A threat"})
 
     written = pair.family_client.get(f"/hires/{hire.id}/references").json["written"]
-    assert (written["reply"], written["withheldPart"]) == ("", "reply")
+    assert written["reply"] == ""
+    assert written["withheldPart"] == "reply"

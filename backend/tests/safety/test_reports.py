@@ -17,7 +17,9 @@ def test_report_is_stored_as_open(sign_in):
     post_report(sign_in(family), helper, reason="harassment", details=" Rude messages ")
 
     report = fetch_one(Report, reporter_id=family.id, target_user_id=helper.id)
-    assert (report.status, report.reason, report.details) == ("open", "harassment", "Rude messages")
+    assert report.status == "open"
+    assert report.reason == "harassment"
+    assert report.details == "Rude messages"
 
 
 def test_paywalled_family_can_report(sign_in):
@@ -37,7 +39,8 @@ def test_retried_report_is_stored_once(sign_in):
 
     response = post_report(client, helper, id=report_id)
 
-    assert (response.status_code, len(fetch_all(Report))) == (204, 1)
+    assert response.status_code == 204
+    assert len(fetch_all(Report)) == 1
 
 
 def test_id_of_another_users_report_returns_409(sign_in):
@@ -103,4 +106,5 @@ def test_unhiding_keeps_the_report_open(sign_in):
     client.delete(f"/hidden-users/{helper.id}")
 
     report = fetch_one(Report)
-    assert (report.is_hiding_target, report.status) == (False, "open")
+    assert report.is_hiding_target is False
+    assert report.status == "open"

@@ -121,4 +121,5 @@ def test_suspending_a_deleted_user_records_it_for_a_new_account(sign_in):
     post_decision(sign_in(AdminFactory()), create_report(FamilyFactory(), helper), "suspend")
 
     user = fetch_one(User, id=helper.id)
-    assert (user.status, user.suspension_source) == ("deleted", "admin")
+    assert user.status == "deleted"
+    assert user.suspension_source == "admin"
