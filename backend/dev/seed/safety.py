@@ -11,6 +11,7 @@ from waijai.models.block import Block
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.reports import EvidenceMessage
+from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.safety.suspensions import suspend_user
 
 # Each line is (is_from_target, text).
@@ -50,7 +51,11 @@ def seed_safety() -> None:
     )
 
     db.session.add(
-        Block(blocker_id=get_sample_user_id("mali"), blocked_id=get_sample_user_id("victor"))
+        Block(
+            blocker_id=get_sample_user_id("mali"),
+            blocked_id=get_sample_user_id("victor"),
+            blocked_name="Victor",
+        )
     )
 
 
@@ -78,6 +83,7 @@ def add_report(
         reason=reason,
         details=details,
         evidence=evidence,
+        target_name=load_user_summary(get_sample_user_id(target_username)).display_name,
         created_at=created_at,
     )
     db.session.add(report)

@@ -5,6 +5,8 @@ from datetime import date, time
 from tests.support.database import fetch_all, session
 from waijai.models.block import Block
 from waijai.models.chat import Chat
+from waijai.models.family_profile import FamilyProfile
+from waijai.models.helper_profile import HelperProfile
 from waijai.models.hire import Hire
 from waijai.models.hire_terms import HireTerms
 from waijai.models.offer import Offer
@@ -93,11 +95,19 @@ def _copy_terms(hire, offer):
     )
 
 
+def get_display_name(user):
+    model = FamilyProfile if user.role == "family" else HelperProfile
+    return session.get_one(model, user.id).display_name
+
+
 def create_block(blocker, blocked):
-    return save_record(Block(blocker_id=blocker.id, blocked_id=blocked.id))
+    return save_record(
+        Block(blocker_id=blocker.id, blocked_id=blocked.id, blocked_name=get_display_name(blocked))
+    )
 
 
 def create_report(reporter, target, **values):
+    defaults = {"reason": "fraud", "target_name": get_display_name(target)}
     return save_record(
-        Report(reporter_id=reporter.id, target_user_id=target.id, **{"reason": "fraud"} | values)
+        Report(reporter_id=reporter.id, target_user_id=target.id, **defaults | values)
     )

@@ -64,3 +64,13 @@ def test_target_stays_hidden_from_a_new_account_of_the_same_role(
     client = sign_in(sign_up_again(details))
 
     assert len(client.get("/restricted-users").json["items"]) == expected_count
+
+
+def test_reporter_does_not_see_the_name_of_the_targets_next_account(sign_in, sign_up_again):
+    client = sign_in(HelperFactory())
+    post_report(client, FamilyFactory(email=EMAIL))
+    profile = {"displayName": "I see you", "district": "1004"}
+
+    sign_in(sign_up_again(FAMILY_SIGN_UP)).put("/me/family-profile", json=profile)
+
+    assert client.get("/restricted-users").json["items"][0]["user"]["displayName"] is None

@@ -3,6 +3,7 @@
 from dev.accounts import get_sample_user_id
 from tests.support.database import fetch_all
 from tests.upgrade.conftest import upgrade_release_rows
+from waijai.models.block import Block
 from waijai.models.interview import Interview
 from waijai.models.offer import Offer
 from waijai.models.report import Report
@@ -26,6 +27,10 @@ def test_report_keeps_the_targets_name():
     reports = fetch_all(Report, target_user_id=get_sample_user_id("victor"), is_hiding_target=True)
 
     assert {report.target_name for report in reports} == {"Victor"}
+
+
+def test_block_keeps_the_blocked_users_name():
+    assert [block.blocked_name for block in fetch_all(Block)] == ["Victor"]
 
 
 def test_offer_of_a_pair_without_a_report_stays_open():

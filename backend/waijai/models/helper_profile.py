@@ -13,7 +13,8 @@ from waijai.models.columns import Translations, UserId
 class HelperProfile(Base):
     """Exists from sign-up. The profile fields are null only while verify_status is "draft".
 
-    An approved profile stays approved while a later `HelperSubmission` is pending or rejected.
+    An approved profile stays approved while a later `HelperSubmission` is pending or rejected,
+    unless the reason is a failed background check.
     """
 
     __tablename__ = "helper_profiles"

@@ -40,6 +40,8 @@ class Report(Base):
     reference_text: Mapped[str | None]
     # The reporter can stop hiding the target without withdrawing the report.
     is_hiding_target: Mapped[bool] = mapped_column(default=True)
+    # Another account with the reporter's mailbox had already reported the target.
+    is_from_alias: Mapped[bool] = mapped_column(default=False, server_default="false")
     status: Mapped[ReportStatus] = mapped_column(default="open")
     decision: Mapped[ReportDecision | None]
     created_at: Mapped[CreationTime]

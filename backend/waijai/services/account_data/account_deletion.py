@@ -31,10 +31,10 @@ from waijai.models.user import User
 from waijai.schemas.blocks import VisibilityUpdatedEvent
 from waijai.services.account_data.account_export import expire_exports
 from waijai.services.accounts.email_codes import consume_code, verify_code
+from waijai.services.accounts.mailboxes import compute_mailbox_hash
 from waijai.services.accounts.sessions import disconnect_user
 from waijai.services.accounts.sign_up import find_user_by_email
 from waijai.services.calls.calls import end_user_calls
-from waijai.services.common.keyed_hashes import compute_keyed_hash
 from waijai.services.hires.hires import end_user_hires
 from waijai.services.hires.interviews import cancel_user_interviews
 from waijai.services.hires.offers import withdraw_user_offers
@@ -126,7 +126,7 @@ def _delete_user(user: User) -> None:
 
     user.status = "deleted"
     user.deleted_at = get_current_time()
-    user.email_hash = compute_keyed_hash("email", user.email)
+    user.email_hash = compute_mailbox_hash(user.email)
     user.email = user.google_subject = user.terms_accepted_at = None
     user.is_status_mail_due = False
     user.ui_lang = user.chat_lang = "en"

@@ -16,11 +16,10 @@ from waijai.context import get_adapters
 from waijai.extensions import db
 from waijai.models.helper_submission import HelperSubmission
 from waijai.models.media_file import MediaFile
-from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.services.access.entitlements import is_paywalled
 from waijai.services.account_data.export_tables import EXPORTED_TABLES, ExportedTable
-from waijai.services.accounts.reported_names import load_summaries_for_viewer
+from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.media.helper_media import build_retained_condition
 from waijai.services.media.media_purposes import MEDIA_POLICIES
 from waijai.transactions import transaction
@@ -91,13 +90,7 @@ def _load_names(
     viewer_id: UUID, rows: Sequence[RowMapping], user_columns: list[str]
 ) -> dict[UUID, str | None]:
     user_ids = {row[name] for row in rows for name in user_columns} - {None}
-    statement = select(Report.target_user_id).filter_by(
-        reporter_id=viewer_id, is_hiding_target=True
-    )
-    hidden_ids = set(db.session.scalars(statement))
-    summaries = load_summaries_for_viewer(
-        viewer_id, {user_id: user_id in hidden_ids for user_id in user_ids}
-    )
+    summaries = load_user_summaries(user_ids, viewer_id=viewer_id)
     return {user_id: summary.display_name for user_id, summary in summaries.items()}
 
 

@@ -1,4 +1,4 @@
-"""What a new account inherits from deleted accounts with its email, so deletion clears nothing."""
+"""What a new account inherits from deleted accounts of its mailbox, so deletion clears nothing."""
 
 from sqlalchemy import ColumnElement, select, update
 
@@ -7,13 +7,15 @@ from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_submission import FailedBackgroundCheck
 from waijai.models.report import Report
 from waijai.models.user import User
+from waijai.services.accounts.mailboxes import compute_mailbox_hash
 from waijai.services.common.keyed_hashes import compute_keyed_hash
 
 
 def carry_over_deleted_accounts(new_user: User, email: str) -> None:
     """Copy the inherited state to `new_user`, whose profile row must already exist."""
-    email_hash = compute_keyed_hash("email", email)
-    for deleted_user in db.session.scalars(select(User).filter_by(email_hash=email_hash)).all():
+    # Release 1.0.0 stored the hash of the exact address.
+    hashes = [compute_mailbox_hash(email), compute_keyed_hash("email", email)]
+    for deleted_user in db.session.scalars(select(User).where(User.email_hash.in_(hashes))).all():
         _carry_free_views(deleted_user, new_user)
         _carry_failed_check(deleted_user, new_user)
         _carry_filed_reports(deleted_user, new_user)

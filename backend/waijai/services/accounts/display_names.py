@@ -28,9 +28,13 @@ spoof_checker = SpoofChecker()
 def require_acceptable_name(display_name: str) -> None:
     if contains_contact_details(display_name):
         raise _build_name_error("name_has_contact_details", "displayName has contact details")
-    skeleton = _compute_skeleton(display_name)
-    if any(_compute_skeleton(name) in skeleton for name in RESERVED_NAMES):
+    if is_reserved_name(display_name):
         raise _build_name_error("name_reserved", "displayName resembles one of RESERVED_NAMES")
+
+
+def is_reserved_name(display_name: str) -> bool:
+    skeleton = _compute_skeleton(display_name)
+    return any(_compute_skeleton(name) in skeleton for name in RESERVED_NAMES)
 
 
 def _compute_skeleton(name: str) -> str:

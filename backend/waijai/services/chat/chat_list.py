@@ -86,7 +86,9 @@ def _build_list_statements(role: Role) -> ListStatements:
 
 
 def _build_summaries(user: User, rows: Sequence[Row[*tuple[Any, ...]]]) -> list[ChatSummary]:
-    other_users = load_user_summaries(row.Chat.get_other_user_id(user.id) for row in rows)
+    other_users = load_user_summaries(
+        (row.Chat.get_other_user_id(user.id) for row in rows), viewer_id=user.id
+    )
     is_withheld = is_paywalled(user)
     summaries = []
     for chat, last_message, open_offer_from_id, active_hire_id, *_sort_key in rows:

@@ -35,7 +35,7 @@ from waijai.services.access.visibility import (
     combine_visibilities,
     get_visibility,
 )
-from waijai.services.accounts.reported_names import load_summaries_for_viewer
+from waijai.services.accounts.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
 from waijai.services.hires.earnings_changes import record_earnings_change
@@ -99,9 +99,7 @@ def list_hires(user: User, query: PageQuery) -> HirePage:
         .where(Hire.build_member_condition(user.id), or_(IS_ACTIVE, visibility != "hidden"))
     )
     rows, next_cursor = fetch_page(statement, [IS_ACTIVE, Hire.started_at, Hire.id], query)
-    summaries = load_summaries_for_viewer(
-        user.id, {row.other_id: row.visibility == "hidden" for row in rows}
-    )
+    summaries = load_user_summaries((row.other_id for row in rows), viewer_id=user.id)
     items = [
         _serialize_hire(
             row.Hire,
@@ -204,9 +202,8 @@ def publish_hire(hire: Hire) -> None:
 
 
 def serialize_pair_hire(pair: Pair, hire: Hire) -> HireResponse:
-    other_id = pair.other_user.id
-    summaries = load_summaries_for_viewer(pair.actor.id, {other_id: pair.visibility == "hidden"})
-    return _serialize_hire(hire, summaries[other_id], pair.shared_visibility)
+    summary = load_user_summary(pair.other_user.id, viewer_id=pair.actor.id)
+    return _serialize_hire(hire, summary, pair.shared_visibility)
 
 
 def _serialize_hire(hire: Hire, other_user: UserSummary, visibility: Visibility) -> HireResponse:

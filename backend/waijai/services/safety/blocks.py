@@ -15,7 +15,7 @@ from waijai.schemas.base import PageQuery
 from waijai.schemas.blocks import RestrictedUser, RestrictedUserPage, VisibilityUpdatedEvent
 from waijai.services.access.chat_access import lock_pair_chat
 from waijai.services.access.pairs import Pair, load_pair
-from waijai.services.accounts.reported_names import load_summaries_for_viewer
+from waijai.services.accounts.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.calls.calls import end_chat_calls
 from waijai.services.common.pagination import fetch_page
 from waijai.services.hires.interviews import cancel_open_interview
@@ -41,9 +41,9 @@ def close_open_requests(pair: Pair) -> None:
 @transaction()
 def block_user(blocker: User, target: User) -> None:
     chat = lock_pair_chat(blocker.id, target.id)
-    db.session.execute(
-        insert(Block).values(blocker_id=blocker.id, blocked_id=target.id).on_conflict_do_nothing()
-    )
+    name = load_user_summary(target.id, viewer_id=blocker.id).display_name
+    statement = insert(Block).values(blocker_id=blocker.id, blocked_id=target.id, blocked_name=name)
+    db.session.execute(statement.on_conflict_do_nothing())
     if chat is not None:
         close_open_requests(load_pair(chat, blocker.id))
     _publish_visibility_updates(blocker, target)
@@ -81,7 +81,7 @@ def fetch_restricted_user_page(user: User, query: PageQuery) -> RestrictedUserPa
     )
     sort_columns = [restricted_users.c.restricted_at, restricted_users.c.user_id]
     rows, next_cursor = fetch_page(select(restricted_users), sort_columns, query)
-    summaries = load_summaries_for_viewer(user.id, {row.user_id: row.is_hidden for row in rows})
+    summaries = load_user_summaries((row.user_id for row in rows), viewer_id=user.id)
     items = [
         RestrictedUser(
             user=summaries[user_id],

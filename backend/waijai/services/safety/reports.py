@@ -17,6 +17,7 @@ from waijai.schemas.blocks import VisibilityUpdatedEvent
 from waijai.schemas.reports import EvidenceMessage, ReportInput
 from waijai.services.access.chat_access import lock_pair_chat
 from waijai.services.access.pairs import load_pair
+from waijai.services.accounts.mailboxes import get_mailbox_hash
 from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
@@ -31,9 +32,10 @@ URGENT_REPORTER_COUNT = 3
 
 DismissedReport = aliased(Report)
 # `QUALIFYING_REPORTER_COUNT` counts the distinct reporters of the statement's reports, except those
-# who had a report on the same user dismissed. Reports on references do not count.
+# who had a report on the same user dismissed. Reports on references and from aliases do not count.
 QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
     Report.reference_part.is_(None),
+    ~Report.is_from_alias,
     ~exists().where(
         DismissedReport.reporter_id == Report.reporter_id,
         DismissedReport.target_user_id == Report.target_user_id,
@@ -61,7 +63,8 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
             details=report_input.details,
             evidence=_copy_last_messages(chat, target) if chat else [],
             job_post_text=_copy_job_post_text(report_input.job_post_id, target),
-            target_name=load_user_summary(target.id).display_name,
+            target_name=load_user_summary(target.id, viewer_id=reporter.id).display_name,
+            is_from_alias=_has_alias_reported(reporter, target),
         )
     )
     reporter_count = _count_qualifying_reporters(target)
@@ -96,6 +99,16 @@ def _is_retry(reporter: User, target: User, report_input: ReportInput) -> bool:
     values = {"reason": report_input.reason, "details": report_input.details}
     require_identical_retry(report.id, report, scope, values)
     return True
+
+
+def _has_alias_reported(reporter: User, target: User) -> bool:
+    other_reporters = db.session.scalars(
+        select(User)
+        .join(Report, Report.reporter_id == User.id)
+        .where(Report.target_user_id == target.id, User.id != reporter.id)
+        .where(Report.reference_part.is_(None), ~Report.is_from_alias)
+    )
+    return get_mailbox_hash(reporter) in {get_mailbox_hash(user) for user in other_reporters}
 
 
 def _count_qualifying_reporters(target: User) -> int:
