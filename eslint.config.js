@@ -40,6 +40,7 @@ const SCREEN_AREAS = [
   "tasks",
   "hires",
   "agreement",
+  "calendar",
   "offers",
   "guide",
   "references",

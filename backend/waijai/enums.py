@@ -40,6 +40,7 @@ MessageKind = Literal[
     "interview",
     "interview_answer",
     "job_post",
+    "hire_entry",
 ]
 OfferStatus = Literal["sent", "countered", "accepted", "declined", "withdrawn"]
 HireStatus = Literal["active", "ended"]
@@ -83,7 +84,7 @@ NotificationKind = Literal[
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened",
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
     "guide_updated", "reference_received", "reference_reply", "warning",
-    "tasks_changed", "interview_auto_cancelled", "reinstated",
+    "tasks_changed", "interview_auto_cancelled", "reinstated", "hire_entry", "holidays_changed",
     "pay_due", "pay_marked_paid", "pay_corrected", "pay_received", "pay_disputed",
     "pay_leave_bonus", "notice_given", "notice_withdrawn",
 ]  # fmt: skip

@@ -23,6 +23,12 @@ class Advance:
         return self.amount_thb - self.repaid_thb
 
 
+def split_instalments(amount_thb: int, instalment_count: int) -> tuple[int, int]:
+    """Return the amount of each instalment before the last, and that of the last."""
+    instalment_thb, remainder_thb = divmod(amount_thb, instalment_count)
+    return instalment_thb, instalment_thb + remainder_thb
+
+
 def count_due_instalments(advance: Advance, month: date) -> int:
     """Count the instalments from the advance's own month through `month`."""
     return max(0, min(count_months_between(advance.date, month) + 1, advance.instalment_count))
@@ -33,5 +39,5 @@ def compute_due_amount(advance: Advance, month: date) -> int:
     due_count = count_due_instalments(advance, month)
     if due_count == advance.instalment_count or advance.outstanding_thb < 0:
         return advance.outstanding_thb
-    scheduled_thb = due_count * (advance.amount_thb // advance.instalment_count)
-    return max(0, scheduled_thb - advance.repaid_thb)
+    instalment_thb, _ = split_instalments(advance.amount_thb, advance.instalment_count)
+    return max(0, due_count * instalment_thb - advance.repaid_thb)

@@ -27,6 +27,10 @@ class DateRange:
     def __contains__(self, day: date) -> bool:
         return self.first_date <= day <= self.last_date
 
+    def clamp(self, day: date) -> date:
+        """Return the range's date that is nearest to `day`."""
+        return min(max(day, self.first_date), self.last_date)
+
     def intersect(self, other: "DateRange") -> "DateRange":
         return DateRange(
             max(self.first_date, other.first_date), min(self.last_date, other.last_date)

@@ -66,7 +66,7 @@ def list_earnings(
     return [
         *salary_lines,
         *_list_unpaid_leave_lines(schedule, month_leave_days, month_salary_thb),
-        *(_build_extra_line(schedule, extra) for extra in extras if extra.date in month_range),
+        *(build_extra_line(schedule, extra) for extra in extras if extra.date in month_range),
     ]
 
 
@@ -100,7 +100,7 @@ def _list_unpaid_leave_lines(
     return lines
 
 
-def _build_extra_line(schedule: Schedule, extra: Extra) -> ExtraLine:
+def build_extra_line(schedule: Schedule, extra: Extra) -> ExtraLine:
     if extra.kind != "extra_hours":
         return ExtraLine(round_half_up(extra.quantity), extra)
     hourly_rate_thb = schedule.get_nearest_terms(extra.date).extra_hour_rate_thb

@@ -7,6 +7,7 @@ from waijai.enums import HireEntryEvent, MessageKind
 from waijai.extensions import Base
 from waijai.models.call_session import CallSession
 from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
+from waijai.models.hire_entry import HireEntry
 from waijai.models.interview import Interview
 from waijai.models.offer import Offer
 
@@ -46,6 +47,7 @@ class Message(Base):
     offer: Mapped[Offer | None] = relationship(lazy="selectin")
     call: Mapped[CallSession | None] = relationship(lazy="selectin")
     interview: Mapped[Interview | None] = relationship(lazy="selectin")
+    hire_entry: Mapped[HireEntry | None] = relationship(lazy="selectin")
 
     @property
     def counts_as_unread(self) -> bool:

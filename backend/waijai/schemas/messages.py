@@ -5,9 +5,11 @@ from uuid import UUID
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
+from waijai.enums import HireEntryEvent
 from waijai.schemas.base import MAX_PAGE_SIZE, Schema, ServerEvent
 from waijai.schemas.calls import CallResponse
 from waijai.schemas.fields import CleanText
+from waijai.schemas.hire_entries import HireEntryResponse
 from waijai.schemas.interviews import InterviewResponse
 from waijai.schemas.offers import OfferResponse
 
@@ -79,8 +81,14 @@ class InterviewMessage(MessageFields):
     interview: InterviewResponse
 
 
+class HireEntryMessage(MessageFields):
+    kind: Literal["hire_entry"]
+    hire_entry: HireEntryResponse
+    hire_entry_event: HireEntryEvent
+
+
 MessageResponse = Annotated[
-    TextMessage | JobPostMessage | OfferMessage | CallMessage | InterviewMessage,
+    TextMessage | JobPostMessage | OfferMessage | CallMessage | InterviewMessage | HireEntryMessage,
     Field(discriminator="kind"),
 ]
 

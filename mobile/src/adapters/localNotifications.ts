@@ -5,7 +5,7 @@ export type CallAction = "answer" | "decline";
 export type NotificationTarget =
   | { screen: "Chat"; chatId: string }
   | { screen: "Tasks"; hireId?: string }
-  | { screen: "Hire" | "Guide"; hireId: string }
+  | { screen: "Hire" | "HireCalendar" | "Guide"; hireId: string }
   | { screen: "MyProfile" | "Safety" | "Call" };
 
 export interface NotificationContent {

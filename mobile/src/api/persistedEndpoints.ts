@@ -1,4 +1,5 @@
 import { agreementsApi } from "./agreements";
+import { calendarsApi } from "./calendars";
 import { chatsApi } from "./chats";
 import { guidesApi } from "./guides";
 import { helperProfileApi } from "./helperProfile";
@@ -13,6 +14,7 @@ import { type TranslationQuery, translationsApi } from "./translations";
 /** The queries that are stored on the phone, restored at launch and kept current. */
 export const PERSISTED_ENDPOINTS = [
   agreementsApi.endpoints.listAgreements,
+  calendarsApi.endpoints.getCurrentCalendar,
   chatsApi.endpoints.listChats,
   guidesApi.endpoints.getGuide,
   helperProfileApi.endpoints.getOwnProfile,
@@ -25,6 +27,12 @@ export const PERSISTED_ENDPOINTS = [
   tasksApi.endpoints.getTasks,
 ];
 
+const FALLBACK_ENDPOINTS = [
+  calendarsApi.endpoints.getHolidays,
+  calendarsApi.endpoints.getMonthCalendar,
+  profileViewsApi.endpoints.openHelperProfile,
+];
+
 /**
  * Whether a query is stored on the phone as a fallback: it is shown if its request cannot reach the
  * server, and is never refetched in the background. Messages and guides store their own translations.
@@ -33,5 +41,5 @@ export function isFallbackQuery(endpointName: string, arg: unknown): boolean {
   if (endpointName === translationsApi.endpoints.getTranslation.name) {
     return (arg as TranslationQuery).source.startsWith("task_");
   }
-  return endpointName === profileViewsApi.endpoints.openHelperProfile.name;
+  return FALLBACK_ENDPOINTS.some(({ name }) => name === endpointName);
 }

@@ -2,6 +2,7 @@
 export const ALL_TAGS = [
   "AuditLog",
   "Blocks",
+  "Calendar", // by hire id
   "Chat", // by chat id
   "ChatList",
   "Feed",

@@ -2,6 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 
+import { CalendarScreen } from "../screens/calendar/CalendarScreen";
+import { EntryFormScreen } from "../screens/calendar/EntryFormScreen";
+import { HolidaysScreen } from "../screens/calendar/HolidaysScreen";
 import { CallOverlay } from "../screens/calls/CallOverlay";
 import { AgreementsScreen } from "../screens/agreement/AgreementsScreen";
 import { ChatScreen } from "../screens/chats/ChatScreen";
@@ -41,6 +44,9 @@ export function SignedInNavigator() {
         <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Hire" component={HireScreen} />
+        <Stack.Screen name="HireCalendar" component={CalendarScreen} />
+        <Stack.Screen name="HireEntryForm" component={EntryFormScreen} />
+        <Stack.Screen name="HireHolidays" component={HolidaysScreen} />
         <Stack.Screen name="Agreements" component={AgreementsScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="References" component={ReferencesScreen} />

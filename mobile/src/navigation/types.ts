@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { EntryKind } from "../domain/calendars";
 import type { EditorStep } from "../domain/helperProfile";
 
 /** Screens inside a tab's stack, above which the tab bar stays visible. */
@@ -53,6 +54,10 @@ export type RootStackParamList = {
   JobPostDetail: { jobPostId: string };
   Chat: { chatId: string };
   Hire: { hireId: string };
+  /** It opens on the month of `date`. */
+  HireCalendar: { hireId: string; date?: string };
+  HireEntryForm: { hireId: string; kind?: EntryKind; date?: string; amountThb?: number };
+  HireHolidays: { hireId: string; year: number };
   Agreements: undefined;
   Guide: { hireId: string };
   References: { userId: string; role: "family" | "helper"; name?: string };

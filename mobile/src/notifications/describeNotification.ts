@@ -10,6 +10,7 @@ import type { InboxNotification } from "../api/notifications";
 import type { IconName } from "../components/Icon";
 import { formatBaht } from "../domain/numbers";
 import { formatDate, formatMonth } from "../i18n/dates";
+import { formatEntryNotification } from "../i18n/hireEntries";
 import { getUserName } from "../i18n/labels";
 import { getTaskTitle } from "../i18n/tasks";
 import type { Tone } from "../theme/useTheme";
@@ -26,6 +27,7 @@ const INTERVIEW = { screen: "Chat", channel: "updates", icon: "calendar" } as co
 const TASK = { screen: "Tasks", channel: "tasks" } as const;
 const HIRE = { screen: "Hire", channel: "updates" } as const;
 const PAY = { screen: "Hire", channel: "updates", icon: "wallet" } as const;
+const CALENDAR = { screen: "HireCalendar", channel: "updates" } as const;
 const PROFILE = { screen: "MyProfile", channel: "updates" } as const;
 
 export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
@@ -50,6 +52,8 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   pay_received: { ...PAY, tone: "success" },
   pay_disputed: { ...PAY, tone: "danger" },
   pay_leave_bonus: { ...PAY, tone: "olive" },
+  hire_entry: { ...CALENDAR, icon: "calendar", tone: "blue" },
+  holidays_changed: { ...CALENDAR, icon: "flag", tone: "orange" },
   guide_updated: { screen: "Guide", channel: "tasks", icon: "book", tone: "teal" },
   task_added: { ...TASK, icon: "add-circle", tone: "teal" },
   task_edited: { ...TASK, icon: "create", tone: "teal" },
@@ -92,6 +96,7 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
   const date = data.date ?? data.expiresOn;
   // The server withholds `text` and `title` from a paywalled family.
   if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
+  if (kind === "hire_entry") return formatEntryNotification(t, data);
   if (kind.startsWith("task_") && title === "") return t("notifications.bodies.tasks_changed");
   if (data.rejectionReason === "background_check_failed") return t("reviewOutcomes.checkFailed");
   if (outcome === "paused" || outcome === "updated" || outcome === "unchanged") {
@@ -111,6 +116,7 @@ function buildTarget(
   chatId: string,
   hireId: string,
 ): NotificationTarget {
+  if (screen === "HireCalendar") return { screen, hireId };
   if (screen === "Chat") return { screen, chatId };
   if (screen === "Tasks" || screen === "Hire" || screen === "Guide") return { screen, hireId };
   return { screen };

@@ -1,4 +1,5 @@
 /** Keeps offers, hires and tasks current, whichever screen is open. */
+import { calendarsApi } from "../api/calendars";
 import { hiresApi } from "../api/hires";
 import { storeOffer } from "../api/offers";
 import { storeTaskChange, tasksApi } from "../api/tasks";
@@ -7,23 +8,26 @@ import { observeState } from "../store/observeState";
 import { selectWritableHires } from "../store/taskSelectors";
 
 export const startHireSync: SessionController = ({ store, adapters: { socket } }) => {
-  const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }>();
+  const subscriptionsByHireId = new Map<string, { unsubscribe: () => void }[]>();
 
-  /** Loads each active hire's tasks, for reminders and for a first visit that is offline. */
-  function subscribeToTasks() {
+  /** Loads each active hire's tasks and calendar, for reminders and for a first visit offline. */
+  function subscribeToHires() {
     for (const { id } of selectWritableHires(store.getState())) {
       if (subscriptionsByHireId.has(id)) continue;
-      subscriptionsByHireId.set(id, store.dispatch(tasksApi.endpoints.getTasks.initiate(id)));
+      subscriptionsByHireId.set(id, [
+        store.dispatch(tasksApi.endpoints.getTasks.initiate(id)),
+        store.dispatch(calendarsApi.endpoints.getCurrentCalendar.initiate(id)),
+      ]);
     }
   }
 
   const hiresSubscription = store.dispatch(hiresApi.endpoints.getHires.initiate());
-  subscribeToTasks();
+  subscribeToHires();
   return [
-    observeState(store, selectWritableHires, subscribeToTasks),
+    observeState(store, selectWritableHires, subscribeToHires),
     socket.subscribe("offer.updated", ({ offer }) => store.dispatch(storeOffer(offer))),
     socket.subscribe("task.updated", (change) => store.dispatch(storeTaskChange(change))),
     hiresSubscription.unsubscribe,
-    () => subscriptionsByHireId.forEach((subscription) => subscription.unsubscribe()),
+    () => [...subscriptionsByHireId.values()].flat().forEach(({ unsubscribe }) => unsubscribe()),
   ];
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import type { ChatSummary, Message } from "../../api/types";
 import type { Offer } from "../../domain/offers";
+import { EntryRow } from "../calendar/EntryRow";
 import { CallRow } from "../calls/CallRow";
 import { InterviewRow } from "../interviews/InterviewRow";
 import { OfferRow } from "../offers/OfferRow";
@@ -17,6 +18,7 @@ interface Props {
   /** The offers of the chat's loaded rows. */
   offers: Offer[];
   latestInterviewRowIds: Set<string>;
+  latestEntryRowIds: Set<string>;
   voiceLanguages: string[];
 }
 
@@ -54,6 +56,8 @@ export function MessageRow({ chat, message, ...props }: Props): ReactElement {
           otherUser={otherUser}
         />
       );
+    case "hire_entry":
+      return <EntryRow message={message} isLatestRow={props.latestEntryRowIds.has(message.id)} />;
     case "offer":
     case "offer_answer":
     case "hire_ended":

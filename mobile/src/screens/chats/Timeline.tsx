@@ -8,6 +8,7 @@ import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { SheetHost } from "../../components/Sheet";
 import { getLastSequenceNumber } from "../../domain/chatSummaries";
+import { collectLatestEntryRowIds } from "../../domain/calendars";
 import { collectLatestInterviewRowIds } from "../../domain/interviews";
 import { collectOffers, hasOlderMessages } from "../../domain/messageHistory";
 import type { OutboxMessage } from "../../domain/outbox";
@@ -47,6 +48,7 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
   const unreadAfter = useUnreadDivider({ chat, messages, isVisible, isScrolledBack });
   const lastSequenceNumber = getLastSequenceNumber(chat);
   const offers = useMemo(() => collectOffers(messages), [messages]);
+  const latestEntryRowIds = useMemo(() => collectLatestEntryRowIds(messages), [messages]);
   const latestInterviewRowIds = useMemo(() => collectLatestInterviewRowIds(messages), [messages]);
   const rows = useMemo(
     () => buildTimelineRows({ messages, outboxMessages, userId, lastSequenceNumber, unreadAfter }),
@@ -92,6 +94,7 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
             isOtherUserReachable={isOtherUserReachable}
             offers={offers}
             latestInterviewRowIds={latestInterviewRowIds}
+            latestEntryRowIds={latestEntryRowIds}
             voiceLanguages={voiceLanguages}
           />
         );

@@ -9,6 +9,7 @@ import { isCounterOffer } from "../../domain/offers";
 import type { OutboxMessage } from "../../domain/outbox";
 import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
 import type { ColorName } from "../../theme/colors";
+import { ENTRY_STYLES } from "../calendar/entryStyles";
 import { describeCall } from "../calls/describeCall";
 import { DELIVERY_ICONS } from "./DeliveryMark";
 
@@ -71,6 +72,11 @@ function describeMessage(
       const openLabel = isCounterOffer(offer) ? "countered" : "sent";
       const label = kind === "offer" ? openLabel : offer.status;
       return { text: t(`chats.offers.${label}`, { salary: formatBaht(offer.salaryThb) }) };
+    }
+    case "hire_entry": {
+      const { kind } = message.hireEntry;
+      const text = `${t(`entry.kind.${kind}`)} · ${t(`entry.events.${message.hireEntryEvent}`)}`;
+      return { text, icon: ENTRY_STYLES[kind].icon };
     }
     case "hire_ended":
       return { text: t("chats.hireEnded"), icon: "briefcase-outline" };

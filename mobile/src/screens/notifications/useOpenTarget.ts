@@ -17,6 +17,8 @@ export function useOpenTarget() {
         return navigation.navigate("Chat", { chatId: target.chatId }, { pop: true });
       case "Hire":
         return navigation.navigate("Hire", { hireId: target.hireId });
+      case "HireCalendar":
+        return navigation.navigate("HireCalendar", { hireId: target.hireId }, { pop: true });
       case "Guide":
         return navigation.navigate("Guide", { hireId: target.hireId });
       case "Tasks":

@@ -8,6 +8,7 @@ import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
+import { CalendarShortcut, SickTodayShortcut } from "./CalendarShortcuts";
 import { Shortcut } from "./Shortcut";
 
 /** Leads from the tasks to the hire's other screens. */
@@ -19,6 +20,8 @@ export function HireShortcuts({ hire }: { hire: Hire }) {
 
   return (
     <Row gap="xs" style={styles.row}>
+      {role === "helper" && <SickTodayShortcut hire={hire} />}
+      <CalendarShortcut hire={hire} />
       {!isGuideClosed(hire, role) && (
         <Shortcut
           icon="book"

@@ -1,0 +1,1 @@
+"""The calendar of a hire: its months, holidays and entries."""

@@ -1,0 +1,20 @@
+"""The working hours of a date, which the pure schedule does not hold."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from waijai.extensions import db
+from waijai.models.hire_terms import HireTerms
+
+
+def get_applicable_terms(hire_id: UUID, day: date) -> HireTerms:
+    """Return the last accepted terms with weekdays that apply on `day`, a date of the calendar."""
+    return db.session.scalars(
+        select(HireTerms)
+        .where(HireTerms.hire_id == hire_id, HireTerms.effective_date <= day)
+        .where(HireTerms.weekdays.is_not(None))
+        .order_by(HireTerms.accepted_at.desc())
+        .limit(1)
+    ).one()
