@@ -34,7 +34,7 @@ async function openEditor(context: ScenarioContext) {
 }
 
 /** Edits a step of an approved profile. Nothing is submitted, so the seeded profile stays. */
-function buildRevisionScenario(name: string, step: FieldStep, action: ScenarioStep): Scenario {
+function buildProfileChangeScenario(name: string, step: FieldStep, action: ScenarioStep): Scenario {
   return {
     name: `editor-${name}`,
     user: "mali",
@@ -60,14 +60,14 @@ function buildReviewScenario(name: string, action?: ScenarioStep): Scenario {
 }
 
 /** An approved helper whose new name and work permit wait for review. */
-async function createRevisingHelper(displayName = "Malee") {
+async function createHelperWithPendingChange(displayName = "Malee") {
   const helper = await createHelper({ workPermitExpiresOn: addDays(getBangkokToday(), -9) });
   await submitChanges(helper, { displayName, workPermitId: await uploadPermit(helper) });
   return helper;
 }
 
 async function createHelperWithRejectedChange() {
-  const helper = await createRevisingHelper();
+  const helper = await createHelperWithPendingChange();
   await rejectSubmission(helper, "name_mismatch", "Your ID says Mali.");
   return helper;
 }
@@ -116,7 +116,7 @@ function buildQueuedReviewScenario(
 function buildConflictScenario(): Scenario {
   let helper: Account;
   return {
-    ...buildRevisionScenario("conflict", "salaryThb", async (context) => {
+    ...buildProfileChangeScenario("conflict", "salaryThb", async (context) => {
       await context.page.getByRole("textbox").fill("17,000");
       await pressButton(context, context.t("common.done"));
       await submitChanges(helper, { salaryThb: 19_000 });
@@ -159,45 +159,45 @@ export const profileScenarios: Scenario[] = [
   buildEditorScenario("video", "video"),
   buildEditorScenario("document", "document"),
   buildEditorScenario("summary", "summary"),
-  buildRevisionScenario("uploading", "video", async (context) => {
+  buildProfileChangeScenario("uploading", "video", async (context) => {
     await context.page.route("**/me/videos/*", () => undefined);
     await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
   }),
-  buildRevisionScenario("upload-failed", "video", async (context) => {
+  buildProfileChangeScenario("upload-failed", "video", async (context) => {
     await context.page.route("**/me/videos/*", (route) => route.abort());
     await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
   }),
-  buildRevisionScenario("recorder", "video", async (context) => {
+  buildProfileChangeScenario("recorder", "video", async (context) => {
     await pressRetake(context);
     await pressButton(context, context.t("recorder.start"));
   }),
-  buildRevisionScenario("playback", "video", async (context) => {
+  buildProfileChangeScenario("playback", "video", async (context) => {
     await pressRetake(context);
     await recordVideo(context);
     await context.page.getByRole("button", { name: context.t("recorder.use") }).waitFor();
   }),
   {
-    ...buildRevisionScenario("camera-permission", "video", pressRetake),
+    ...buildProfileChangeScenario("camera-permission", "video", pressRetake),
     options: { preparePage: (page) => page.context().clearPermissions() },
   },
   {
-    ...buildRevisionScenario("camera-denied", "document", pressRetake),
+    ...buildProfileChangeScenario("camera-denied", "document", pressRetake),
     options: { permissions: ["notifications"] },
   },
-  buildRevisionScenario("review-again", "displayName", async (context) => {
+  buildProfileChangeScenario("review-again", "displayName", async (context) => {
     await context.page.getByRole("textbox").fill("Malee");
     await pressButton(context, context.t("common.done"));
     await pressButton(context, context.t("editor.save"));
   }),
-  buildRevisionScenario("work-permit", "workPermit", async () => undefined),
-  buildRevisionScenario("leave-upload", "video", async (context) => {
+  buildProfileChangeScenario("work-permit", "workPermit", async () => undefined),
+  buildProfileChangeScenario("leave-upload", "video", async (context) => {
     await context.page.route("**/me/videos/*", () => undefined);
     await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
     await context.page.getByRole("progressbar").waitFor();
     await pressButton(context, context.t("common.back"));
     await pressButton(context, context.t("common.back"));
   }),
-  buildRevisionScenario("conversion-failed", "video", async (context) => {
+  buildProfileChangeScenario("conversion-failed", "video", async (context) => {
     await context.page.route("**/me/videos/*", (route) =>
       route.fulfill({
         json: { status: "failed" },
@@ -208,7 +208,7 @@ export const profileScenarios: Scenario[] = [
     await context.page.getByText(context.t("errors.video_conversion_failed")).waitFor();
   }),
   buildConflictScenario(),
-  buildOwnProfileScenario("change-pending", () => createRevisingHelper()),
+  buildOwnProfileScenario("change-pending", () => createHelperWithPendingChange()),
   buildOwnProfileScenario("change-rejected", createHelperWithRejectedChange, (context) =>
     pressButton(context, context.t("revision.details")),
   ),
@@ -216,7 +216,7 @@ export const profileScenarios: Scenario[] = [
   buildOwnProfileScenario("permit-expiring", () =>
     createHelper({ workPermitExpiresOn: addDays(getBangkokToday(), 20) }),
   ),
-  buildQueuedReviewScenario("review-revision", createRevisingHelper),
+  buildQueuedReviewScenario("review-revision", createHelperWithPendingChange),
   buildQueuedReviewScenario("review-history", async (displayName) =>
     submitChanges(await createHelperWithFailedCheck(displayName)),
   ),

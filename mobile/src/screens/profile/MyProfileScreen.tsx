@@ -13,8 +13,8 @@ import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useErrorToast } from "../common/useErrorToast";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
+import { ProfileChangeNotice } from "./ProfileChangeNotice";
 import { ProfilePreview } from "./ProfilePreview";
-import { RevisionNotice } from "./RevisionNotice";
 import { UnsavedChangesNotice } from "./UnsavedChangesNotice";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
 import { WorkPermitNotice } from "./WorkPermitNotice";
@@ -113,7 +113,7 @@ function ReviewNotice() {
   const profile = useGetOwnProfileQuery().data;
   if (!profile?.approvedValues) return null;
   if (profile.submission?.status !== "approved") {
-    return <RevisionNotice profile={profile} approvedValues={profile.approvedValues} />;
+    return <ProfileChangeNotice profile={profile} approvedValues={profile.approvedValues} />;
   }
   const expiresOn = profile.workPermitExpiresOn;
   return expiresOn !== null && <WorkPermitNotice expiresOn={expiresOn} />;

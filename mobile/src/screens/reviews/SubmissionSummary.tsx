@@ -18,7 +18,7 @@ export function SubmissionSummary({ review }: { review: Schemas["ProfileReview"]
   const { t } = useTranslation();
   const { submission, verifyStatus } = review;
   const { video, status, documentId, workPermitId } = submission;
-  const isRevision = verifyStatus === "approved" && status !== "approved";
+  const isProfileChange = verifyStatus === "approved" && status !== "approved";
   return (
     <Column gap="md">
       <Column>
@@ -37,7 +37,7 @@ export function SubmissionSummary({ review }: { review: Schemas["ProfileReview"]
             <Badge
               tone="neutral"
               icon="refresh"
-              label={t(isRevision ? "review.revision" : "reviewQueue.resubmitted")}
+              label={t(isProfileChange ? "review.revision" : "reviewQueue.resubmitted")}
             />
           </Row>
         )}

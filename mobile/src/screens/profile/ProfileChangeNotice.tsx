@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The state of an approved helper's pending or rejected change, which she can edit or withdraw. */
-export function RevisionNotice({ profile, approvedValues }: Props) {
+export function ProfileChangeNotice({ profile, approvedValues }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
