@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from tests.access.pay_setups import add_ending_hire, add_paid_hire, add_payable_hire
 from tests.access.scenario import (
     add_active_call,
     add_deletion_code,
@@ -25,6 +26,7 @@ from tests.factories.hires import build_offer_body, build_task_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
 from tests.factories.interviews import ACCEPTANCE_BODY, build_interview_body
 from tests.factories.job_posts import JOB_POST_BODY
+from tests.factories.pay import build_payment_body
 from tests.support.media import build_photo, build_video
 from tests.support.sign_in import FAMILY_SIGN_UP
 
@@ -200,6 +202,16 @@ OPERATIONS = {
     "update_task": Operation(MEMBERS, TASK_WRITE, TASK | {"version": 1}, add_hire),
     "delete_task": Operation(MEMBERS, TASK_WRITE, setup=add_hire),
     "tick_task": Operation(MEMBERS, TASK_WRITE, TICK, add_hire),
+    # Pay statements and notice
+    "list_pay_statements": Operation(MEMBERS, OWNER_ONLY, setup=add_paid_hire),
+    "record_payment": Operation(
+        FAMILY, OWNER_ONLY, build_payment_body(paidOn="$today"), add_payable_hire
+    ),
+    "correct_paid_amount": Operation(FAMILY, OWNER_ONLY, {"paidThb": 14_000}, add_paid_hire),
+    "record_received_amount": Operation(HELPER, OWNER_ONLY, {"receivedThb": 0}, add_paid_hire),
+    "add_leave_bonus": Operation(FAMILY, OWNER_ONLY, setup=add_ending_hire),
+    "give_notice": Operation(MEMBERS, OWNER_ONLY, {"lastWorkingDay": "$today"}, add_payable_hire),
+    "withdraw_notice": Operation(MEMBERS, OWNER_ONLY, setup=add_payable_hire),
     # Household guides and references
     "get_guide": Operation(MEMBERS_AS_HELPER, GUIDE_READ, setup=add_guide_entry),
     "save_guide_child": Operation(FAMILY, GUIDE_WRITE, CHILD_BODY, add_guide_entry),

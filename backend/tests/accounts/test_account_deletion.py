@@ -58,6 +58,7 @@ OTHER_REFERENCES = {
         "chats.helper_id",
         "hires.family_id",
         "hires.helper_id",
+        "hires.notice_given_by",
         "interviews.proposer_id",
         "messages.sender_id",
         "offers.from_id",

@@ -8,6 +8,7 @@ from tests.factories.hires import build_offer_body, build_task_body, build_tick_
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
 from tests.factories.interviews import ACCEPTANCE_BODY, build_interview_body
 from tests.factories.job_posts import JOB_POST_BODY
+from tests.factories.pay import build_payment_body
 
 MESSAGE_BODY = {"chatId": "{chat}", "clientId": "{new_id}", "text": "Hello"}
 
@@ -69,6 +70,12 @@ ALWAYS_FREE = [
     ("GET /hires/{hire}/agreement", None),
     ("GET /hires/{hire}/offers", None),
     ("POST /hires/{hire}/end", None),
+    ("PUT /hires/{hire}/notice", {"lastWorkingDay": "{today}"}),
+    ("DELETE /hires/{hire}/notice", None),
+    ("GET /hires/{paid_hire}/statements", None),
+    ("PUT /hires/{payable_hire}/statements/{month}/payment", build_payment_body(paidOn="{today}")),
+    ("PUT /hires/{paid_hire}/statements/{month}/paid-amount", {"paidThb": 14_000}),
+    ("PUT /hires/{ending_hire}/statements/{month}/leave-bonus", None),
     ("GET /hires/{hire}/guide", None),
     ("DELETE /hires/{hire}/guide/entries/{new_id}", None),
     ("GET /hires/{hire}/references", None),

@@ -9,6 +9,12 @@ from tests.factories.household import create_reference, create_worked_hire
 from tests.factories.interviews import create_interview
 from tests.factories.job_posts import create_job_post
 from tests.factories.pairs import create_chat, create_hire, create_offer, save_record
+from tests.factories.pay import (
+    create_ending_hire,
+    create_paid_hire,
+    create_payable_hire,
+    get_current_month,
+)
 from tests.factories.users import FamilyFactory, HelperFactory, SubscriptionFactory
 from tests.paywall.operations import (
     ALWAYS_FREE,
@@ -105,6 +111,10 @@ def create_placeholder_value(name, family):
         "received_offer": lambda: create_received_offer(create_helper_chat()).id,
         "hire": lambda: create_hire(create_helper_chat()).id,
         "task": lambda: create_task(create_hire(create_helper_chat())).id,
+        "month": get_current_month,
+        "payable_hire": lambda: create_payable_hire(create_helper_chat()).id,
+        "paid_hire": lambda: create_paid_hire(create_helper_chat()).id,
+        "ending_hire": lambda: create_ending_hire(create_helper_chat()).id,
         "worked_hire": lambda: create_worked_hire(create_helper_chat()).id,
         "received_reference": lambda: create_received_reference(create_helper_chat()).id,
         "job_post": lambda: create_job_post(family).id,

@@ -9,7 +9,7 @@ from sqlalchemy import Boolean, func, or_, select, type_coerce
 from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
-from waijai.employment.dates import DateRange, suggest_last_working_day
+from waijai.employment.dates import suggest_last_working_day
 from waijai.errors import NotFoundError
 from waijai.events import enqueue_job, publish_event
 from waijai.extensions import db
@@ -38,7 +38,6 @@ from waijai.services.access.visibility import (
 from waijai.services.accounts.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
-from waijai.services.hires.earnings_changes import record_earnings_change
 from waijai.services.hires.hire_terms import append_terms
 from waijai.services.hires.offers import (
     LockedOffer,
@@ -46,6 +45,7 @@ from waijai.services.hires.offers import (
     record_offer_answer,
     require_open_offer,
 )
+from waijai.services.hires.pay_ledger import refresh_paid_months
 from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
 
@@ -183,7 +183,7 @@ def end_hire(pair: Pair, hire: Hire) -> None:
         hire.last_working_day = min(hire.last_working_day, today)
         day_end = datetime.combine(hire.last_working_day, time.max, BANGKOK_TIME_ZONE)
         hire.ended_at = min(hire.ended_at, day_end)
-    record_earnings_change(hire, DateRange(today, today))
+    refresh_paid_months(hire, today)
     append_message(pair, Message(kind="hire_ended", offer=hire.offer))
     _notify_of_hire_change(pair, hire, "hire_ended")
 
