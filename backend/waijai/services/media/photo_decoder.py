@@ -12,15 +12,27 @@ from PIL import Image
 from waijai.services.media.photo_files import MAX_PHOTO_PIXELS, TOO_LARGE_STATUS, UNREADABLE_STATUS
 
 MAX_STORED_EDGE_PIXELS = 2400
+# The limit of an encoding that cannot be decoded in strips. It bounds the decoder's memory.
+MAX_WHOLE_FRAME_PIXELS = 16_000_000
 JPEG_QUALITY = 88
 # A photo with no channel value below this is indistinguishable from a white page.
 MIN_BLANK_LEVEL = 200
 
 
+def _get_max_pixels(path: str, header: Image.Image) -> int:
+    if header.format == "WEBP":
+        # The first chunk, at offset 12, is "VP8 " only in a lossy file with one opaque frame.
+        with open(path, "rb") as file:
+            is_whole_frame = file.read(16)[12:] != b"VP8 "
+    else:
+        is_whole_frame = bool(header.info.get("progressive") or header.info.get("interlace"))
+    return MAX_WHOLE_FRAME_PIXELS if is_whole_frame else MAX_PHOTO_PIXELS
+
+
 def _require_supported_header(path: str) -> None:
     try:
         with Image.open(path, formats=("JPEG", "PNG", "WEBP")) as header:
-            if header.width * header.height > MAX_PHOTO_PIXELS:
+            if header.width * header.height > _get_max_pixels(path, header):
                 sys.exit(TOO_LARGE_STATUS)
     except Image.DecompressionBombError:
         sys.exit(TOO_LARGE_STATUS)
