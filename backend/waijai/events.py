@@ -1,7 +1,7 @@
 """Side effects that run after the current transaction commits, and never after a rollback."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from uuid import UUID
 
 from sqlalchemy import event
@@ -26,10 +26,17 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     session.info.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
-def publish_event(room_id: UUID | str, server_event: ServerEvent) -> None:
+def publish_event(
+    room_id: UUID | str, server_event: ServerEvent, *, skipped_user_ids: Iterable[UUID] = ()
+) -> None:
     """Send to `room_id`: a user id (all of the user's devices), a session id or FAMILIES_ROOM."""
     payload = server_event.model_dump(mode="json")
-    run_after_commit(lambda: socketio.emit(server_event.event_name, payload, to=str(room_id)))
+    skipped_rooms = [str(user_id) for user_id in skipped_user_ids]
+    run_after_commit(
+        lambda: socketio.emit(
+            server_event.event_name, payload, to=str(room_id), skip_sid=skipped_rooms
+        )
+    )
 
 
 def enqueue_job(job_name: str, *arguments: str) -> None:

@@ -48,8 +48,6 @@ REPLY_READS = {"reference.updated", "get_hire_references", "export:hireReference
 # These events carry only an id.
 COMMON_CHANGES = {
     "create_block": {"visibility.updated"},
-    "set_listing_pause": {"helper.updated"},
-    "submit_helper_profile": {"helper.updated"},
     "reply_to_reference": REPLY_READS,
 }
 DELETION_READS = {"visibility.updated", "list_restricted_users", "export:chats"}
@@ -57,6 +55,8 @@ DELETION_READS = {"visibility.updated", "list_restricted_users", "export:chats"}
 # restriction and operation. Any other request changes none.
 EXPECTED_CHANGES = {
     "report": COMMON_CHANGES | {
+        "set_listing_pause": {"helper.updated"},
+        "submit_helper_profile": {"helper.updated"},
         "delete_me": DELETION_READS | {"export:reports"},
         "create_reference": {"get_hire_references"},
         # A report hides the records of an ended hire, except its agreement.

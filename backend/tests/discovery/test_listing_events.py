@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories.media import create_helper_with_media
+from tests.factories.pairs import create_block
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
 from tests.support.clients import get_error
 from tests.support.media import resubmit_profile
@@ -114,3 +115,22 @@ class TestPastTheListingChangeLimit:
         pause_listing(helper_client)
 
         assert get_error(pause_listing(helper_client, False)) == (429, "hourly_limit")
+
+
+def test_change_does_not_reach_a_blocked_family(sign_in, connect_socket):
+    helper, family = HelperFactory(), FamilyFactory()
+    create_block(helper, family)
+    blocked_socket = connect_socket(family)
+
+    pause_listing(sign_in(helper))
+
+    assert blocked_socket.get_events("helper.updated") == []
+
+
+def test_block_does_not_keep_a_change_from_other_families(sign_in, family_socket):
+    helper = HelperFactory()
+    create_block(helper, FamilyFactory())
+
+    pause_listing(sign_in(helper))
+
+    assert family_socket.get_events("helper.updated") == [{"helperId": str(helper.id)}]

@@ -1,10 +1,20 @@
-"""A socket manager that ends the sockets of a closed room."""
+"""A socket manager that ends the sockets of a closed room, and lets an event skip rooms."""
+
+from typing import Any
 
 from socketio import Manager
 
 
 class RoomDisconnectingManager(Manager):  # type: ignore[misc]
-    """As a later base class of a `PubSubManager`, it runs `close_room` on every server."""
+    """As a later base class of a `PubSubManager`, it runs on every server."""
+
+    def emit(
+        self, event: str, data: Any, namespace: str, skip_sid: Any = None, **options: Any
+    ) -> None:
+        """A list in `skip_sid` names rooms, since only their own server knows their sockets."""
+        if isinstance(skip_sid, list) and skip_sid:
+            skip_sid = [socket_id for socket_id, _ in self.get_participants(namespace, skip_sid)]
+        super().emit(event, data, namespace, skip_sid=skip_sid, **options)
 
     def close_room(self, room: str, namespace: str) -> None:
         for socket_id, _transport_id in list(self.get_participants(namespace, room)):
