@@ -77,7 +77,7 @@ def refresh_subscriptions() -> None:
     reverify_due_purchases()
 
 
-# Keyed by the name that `enqueue_job` takes.
+# `BACKGROUND_JOBS` is keyed by the name that `enqueue_job` takes.
 BACKGROUND_JOBS = {
     "convert_video": BackgroundJob(convert_video, queue="media"),
     "build_account_export": BackgroundJob(build_account_export, queue="media"),

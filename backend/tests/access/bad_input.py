@@ -42,7 +42,7 @@ def list_fields(name):
     """Return the schema of each input field, keyed by ("body" or "query", field name)."""
     operation = HTTP_OPERATIONS.get(name, {})
     json_content = operation.get("requestBody", {}).get("content", {}).get("application/json", {})
-    body_schema = _resolve(SOCKET_EVENTS.get(name) or json_content.get("schema", {}))
+    body_schema = _resolve_reference(SOCKET_EVENTS.get(name) or json_content.get("schema", {}))
     fields = {("body", key): schema for key, schema in body_schema.get("properties", {}).items()}
     return fields | {
         ("query", parameter["name"]): parameter["schema"]
@@ -56,7 +56,7 @@ def list_boundary_values(field_name, schema, record_ids):
     if field_name == "cursor":
         return CURSORS
     values = []
-    for variant in map(_resolve, schema.get("anyOf", [schema])):
+    for variant in map(_resolve_reference, schema.get("anyOf", [schema])):
         kind = variant.get("format", variant.get("type"))
         if kind == "uuid":
             values += [NIL_ID, *map(str, record_ids)]
@@ -78,7 +78,7 @@ def replace_field(request, field, value):
     return replace(request, query=request.query | {field_name: encoded})
 
 
-def _resolve(schema):
+def _resolve_reference(schema):
     if "$ref" in schema:
         return DOCUMENT["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
     return schema

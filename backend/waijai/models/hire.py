@@ -32,12 +32,12 @@ class Hire(PairRecord, Base):
 
     id: Mapped[PrimaryId]
     chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id"), index=True)
-    # The offer that started the hire.
+    # `offer_id` is the offer that started the hire.
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"), unique=True)
     status: Mapped[HireStatus] = mapped_column(default="active")
     started_at: Mapped[CreationTime]
     ended_at: Mapped[datetime | None]
-    # Set by a notice. The hire ends after this date.
+    # `last_working_day` is set by a notice. The hire ends after this date.
     last_working_day: Mapped[date | None]
     notice_given_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     notice_given_at: Mapped[datetime | None]

@@ -24,7 +24,7 @@ class HireResponse(Schema):
     status: HireStatus
     offer: OfferResponse
     other_user: UserSummary
-    # The reader's view of `other_user`. Tasks are read-only unless it is "visible".
+    # `visibility` is the reader's view of `other_user`. Tasks are read-only unless it is "visible".
     visibility: Visibility
     started_at: datetime
     ended_at: datetime | None

@@ -35,7 +35,7 @@ class UnpaidLeavePayLine(PayLineFields):
     day_count: float
     # Rounded to satang for display. `amount_thb` is computed from the exact rate.
     daily_rate_thb: float
-    # True if the month's salary limits the deduction.
+    # `is_capped` is true if the month's salary limits the deduction.
     is_capped: bool
 
 
@@ -103,12 +103,14 @@ class PayStatementResponse(Schema):
     status: PayStatus
     lines: list[PayLineResponse]
     total_thb: int
-    # Null for an estimate.
+    # `payment` is null for an estimate.
     payment: PaymentResponse | None
-    # True for the oldest estimate once its month has begun: months are marked paid in order.
+    # `is_payable` is true for the oldest estimate once its month has begun: months are marked paid
+    # in order.
     is_payable: bool
     is_final: bool
-    # True for a statement after the hire's last month, which holds only what remained open.
+    # `is_settlement` is true for a statement after the hire's last month, which holds only what
+    # remained open.
     is_settlement: bool
     # The advances and overpayments that a final statement cannot take. 0 on any other.
     owed_by_helper_thb: int

@@ -53,9 +53,10 @@ from waijai.services.hires.reference_lists import IS_PUBLISHED
 class ExportedTable:
     model: type[Base]
     condition: ColumnElement[bool]
-    # Space-separated. An allowlist, so that a new column is private until it is named here.
+    # The names are space-separated. They are an allowlist, so that a new column is private until it
+    # is named here.
     column_names: str
-    # Space-separated. The primary key follows them.
+    # The sort columns are space-separated. The primary key follows them.
     sort_column_names: str = ""
     # A column is exported as null in the rows that meet its condition.
     withheld_columns: Mapping[str, ColumnElement[bool]] = field(default_factory=dict)
