@@ -99,7 +99,7 @@ def test_ended_call_has_its_start_and_end_times(time_machine, connect_socket):
     pair.connect_call()
     time_machine.move_to(END_TIME, tick=False)
 
-    pair.end(pair.family_socket)
+    pair.end_call(pair.family_socket)
 
     call = fetch_one(CallSession)
     assert call.started_at == START_TIME

@@ -32,10 +32,10 @@ WRONG_ROLE_CASES = [
 
 @pytest.fixture
 def send_as(name, scenario, create_client):
-    def send_request(user=None):
+    def send_as_user(user=None):
         return send_request(create_client(user), build_request(name, scenario.values))
 
-    return send_request
+    return send_as_user
 
 
 @pytest.fixture
