@@ -32,6 +32,7 @@ export function RejectionSheet({ isVisible, helperName, onSubmit, onClose }: Pro
     defaultValues: { note: "" },
   });
   const reason = useController({ control, name: "reason" });
+  const hasFailedCheck = reason.field.value === "background_check_failed";
 
   const submitForm = handleSubmit((values) => {
     setError(undefined);
@@ -47,7 +48,9 @@ export function RejectionSheet({ isVisible, helperName, onSubmit, onClose }: Pro
   return (
     <Sheet
       isVisible={isVisible}
-      title={t("review.rejectTitle", { name: helperName })}
+      title={t(hasFailedCheck ? "review.checkFailedTitle" : "review.rejectTitle", {
+        name: helperName,
+      })}
       onClose={onClose}
       footer={footer}
     >
@@ -63,7 +66,7 @@ export function RejectionSheet({ isVisible, helperName, onSubmit, onClose }: Pro
         name="note"
         multiline
         label={t("review.noteLabel")}
-        hint={t("review.noteHint")}
+        hint={t(hasFailedCheck ? "review.checkFailedHint" : "review.noteHint")}
       />
       <OptionSheet
         isVisible={isChoosingReason}

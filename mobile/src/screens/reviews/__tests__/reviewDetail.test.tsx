@@ -191,3 +191,12 @@ test("a note that lost to another admin's decision is shown as not sent", async 
   expect(await screen.findByText("Your note wasn’t sent")).toBeOnTheScreen();
   expect(screen.getByText("Too dark")).toBeOnTheScreen();
 });
+
+test("the sheet says that a failed background check hides the profile", async () => {
+  await pressButton("Reject");
+  await pressButton(/Choose a reason/);
+
+  await pressControl("radio", "Didn’t pass the background check");
+
+  expect(await screen.findByText(/^Families will not see this profile/)).toBeOnTheScreen();
+});
