@@ -40,7 +40,7 @@ class UnpaidLeaveLine:
     amount_thb: int
     day_count: Fraction
     daily_rate_thb: Fraction
-    # True if the month's salary limits the deduction.
+    # `is_capped` is true if the month's salary limits the deduction.
     is_capped: bool = False
 
 

@@ -23,7 +23,7 @@ class CalendarDay(Schema):
     type: DayType
     # Set for a holiday. It differs from `date` if the holiday moved from a rest day.
     holiday_date: date | None
-    # Null for a date that the family added.
+    # `holiday_key` is null for a date that the family added.
     holiday_key: HolidayKey | None
     date: date
 
@@ -56,7 +56,7 @@ class MonthCalendar(Schema):
 
 
 class CalendarResponse(Schema):
-    # Null until the hire has terms with weekdays.
+    # `calendar` is null until the hire has terms with weekdays.
     calendar: MonthCalendar | None
 
 
@@ -72,10 +72,10 @@ class HolidayInput(Schema):
 
 class HolidayOption(Schema):
     date: date
-    # Null for a date that the family added.
+    # `key` is null for a date that the family added.
     key: HolidayKey | None
     is_chosen: bool
-    # True for 1 May and for today's and earlier dates.
+    # `is_locked` is true for 1 May and for today's and earlier dates.
     is_locked: bool
 
 

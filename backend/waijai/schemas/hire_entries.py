@@ -33,7 +33,7 @@ class HireEntryValues(Schema):
 
 
 class HireEntryInput(HireEntryValues):
-    # Made by the client before the first attempt, so that a retry creates nothing.
+    # `id` is made by the client before the first attempt, so that a retry creates nothing.
     id: UUID
 
 
@@ -90,7 +90,7 @@ EntryCost = LeaveCostResponse | ExtraHoursCostResponse | AdvanceCostResponse
 
 
 class EntryPreview(Schema):
-    # Null for an expense, a bonus and "family_away", which need no arithmetic.
+    # `cost` is null for an expense, a bonus and "family_away", which need no arithmetic.
     cost: EntryCost | None
 
 
