@@ -1,6 +1,5 @@
 import type { Adapters } from "mobile/src/adapters";
 import { App } from "mobile/src/App";
-import { useState } from "react";
 
 import { fakeBilling } from "./fakes/billing";
 import { BillingCheckout } from "./fakes/BillingCheckout";
@@ -9,9 +8,13 @@ import { TestLogins } from "./TestLogins";
 
 export const DEV_SERVER_PORT = 5050;
 
-/** The app with the fakes and test logins that a phone and the browser preview share. */
-export function DevApp({ deviceAdapters }: { deviceAdapters: Omit<Adapters, "billing"> }) {
-  const [adapters] = useState(() => addPushRecording({ ...deviceAdapters, billing: fakeBilling }));
+/** Adds the fakes that a phone and the browser preview share. */
+export function addFakes(deviceAdapters: Omit<Adapters, "billing">): Adapters {
+  return addPushRecording({ ...deviceAdapters, billing: fakeBilling });
+}
+
+/** The app with the test logins and the fake checkout. */
+export function DevApp({ adapters }: { adapters: Adapters }) {
   return (
     <App adapters={adapters} signInFooter={<TestLogins />}>
       <BillingCheckout />

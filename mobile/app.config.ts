@@ -13,7 +13,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
     name: "Waijai",
     slug: "waijai",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["ios", "android"],
     // Google's sign-in redirects to the bundle id.
     scheme: ["waijai", BUNDLE_ID],

@@ -13,6 +13,7 @@ from waijai.adapters.celery_queue import CeleryJobQueue
 from waijai.adapters.disk_storage import DiskMediaStorage
 from waijai.adapters.interfaces import Adapters
 from waijai.adapters.redis_messaging import RedisSocketManager
+from waijai.adapters.redis_presence import RedisPresenceRegistry
 from waijai.app import create_app
 from waijai.jobs import QUEUES_BY_JOB_NAME
 from waijai.settings import Settings
@@ -26,6 +27,7 @@ def create_dev_adapters(settings: Settings) -> Adapters:
         translator=FakeTranslator(),
         receipt_verifier=FakeReceiptVerifier(),
         push_gateway=FakePushGateway(),
+        presence=RedisPresenceRegistry(settings.redis_url),
         job_queue=CeleryJobQueue(settings.redis_url, QUEUES_BY_JOB_NAME),
         socket_manager=RedisSocketManager(settings.redis_url),
     )

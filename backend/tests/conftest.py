@@ -15,6 +15,7 @@ from dev.settings import DevSettings
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.database import delete_all_rows, session
 from tests.support.job_queue import RecordingJobQueue
+from tests.support.presence import MemoryPresenceRegistry
 from waijai.adapters.room_disconnection import RoomDisconnectingManager
 from waijai.app import create_app
 from waijai.extensions import db, limiter
@@ -29,7 +30,10 @@ MIN_BCRYPT_ROUNDS = 4
 def create_test_adapters(settings):
     adapters = create_dev_adapters(settings)
     return dataclasses.replace(
-        adapters, job_queue=RecordingJobQueue(), socket_manager=RoomDisconnectingManager()
+        adapters,
+        presence=MemoryPresenceRegistry(),
+        job_queue=RecordingJobQueue(),
+        socket_manager=RoomDisconnectingManager(),
     )
 
 

@@ -189,3 +189,16 @@ def test_push_token_with_a_control_character_returns_422(sign_in):
     response = sign_in(HelperFactory()).put("/me/push-token", json={"token": "a\x00"})
 
     assert response.status_code == 422
+
+
+def test_unread_pushes_omit_read_and_silenced_notifications(notify_user, sign_in):
+    helper = HelperFactory(notify_messages=False)
+    client = sign_in(helper)
+    notify_user(helper, "profile_rejected")
+    client.post("/notifications/read-all")
+    notify_user(helper, "message", FamilyFactory())
+    notify_user(helper, "profile_approved")
+
+    items = client.get("/notifications?onlyUnreadPushes=true").json["items"]
+
+    assert [item["kind"] for item in items] == ["profile_approved"]

@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from waijai import sockets  # noqa: F401
 from waijai.adapters.interfaces import Adapters
+from waijai.api.app_versions import check_http_app_version
 from waijai.api.error_handlers import register_error_handlers
 from waijai.api.openapi import complete_document
 from waijai.api.request_logging import register_request_logging
@@ -44,6 +45,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.spec_processor(complete_document)
     register_error_handlers(app)
     register_request_logging(app)
+    app.before_request(check_http_app_version)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
 

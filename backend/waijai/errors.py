@@ -45,6 +45,10 @@ class InvalidInputError(ApiError):
     status = 422
 
 
+class UpgradeRequiredError(ApiError):
+    status = 426
+
+
 class RateLimitError(ApiError):
     status = 429
 

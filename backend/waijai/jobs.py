@@ -27,6 +27,7 @@ from waijai.services.hires.notices import end_hires_past_notice
 from waijai.services.hires.payday_reminders import send_payday_reminders
 from waijai.services.media.helper_media import erase_due_files
 from waijai.services.notifications.notification_inbox import delete_notifications_past_retention
+from waijai.services.notifications.notification_mails import send_due_notification_mails
 from waijai.services.profiles.video_conversion import (
     convert_uploaded_video,
     enqueue_unclaimed_conversions,
@@ -88,6 +89,7 @@ BACKGROUND_JOBS = {
         enqueue_unclaimed_conversions, timedelta(minutes=1)
     ),
     "send_status_mails": BackgroundJob(send_due_status_mails, timedelta(minutes=1)),
+    "send_notification_mails": BackgroundJob(send_due_notification_mails, timedelta(minutes=1)),
     "erase_deleted_accounts": BackgroundJob(repeat_recent_erasures, timedelta(minutes=10)),
     "resume_pending_exports": BackgroundJob(resume_pending_exports, timedelta(minutes=1)),
     "erase_expired_exports": BackgroundJob(erase_expired_exports, timedelta(minutes=10)),

@@ -25,6 +25,8 @@ class Settings(BaseSettings):
     # `extra_socket_origins` holds origins other than public_url that may open a socket.
     extra_socket_origins: list[str] = []
     trusted_proxy_count: int = 0
+    # An older app gets status 426. The default is the oldest release that works with this API.
+    min_app_version: str = Field("1.1.0", pattern=r"^[0-9]{1,9}\.[0-9]{1,9}\.[0-9]{1,9}$")
 
     operator_name: str
     operator_email: str

@@ -12,6 +12,7 @@ from waijai.adapters.google_tokens import GoogleAuthTokenVerifier
 from waijai.adapters.interfaces import Adapters
 from waijai.adapters.no_vendor_receipts import NoVendorReceiptVerifier
 from waijai.adapters.redis_messaging import RedisSocketManager
+from waijai.adapters.redis_presence import RedisPresenceRegistry
 from waijai.adapters.s3_storage import S3MediaStorage
 from waijai.adapters.smtp_mailer import SmtpMailer
 from waijai.adapters.socket_push import SocketPushGateway
@@ -42,6 +43,7 @@ def create_production_adapters(settings: Settings) -> Adapters:
         translator=ChatCompletionsTranslator(settings),
         receipt_verifier=NoVendorReceiptVerifier(),
         push_gateway=SocketPushGateway(),
+        presence=RedisPresenceRegistry(settings.redis_url),
         job_queue=CeleryJobQueue(settings.redis_url, QUEUES_BY_JOB_NAME),
         socket_manager=RedisSocketManager(settings.redis_url),
     )

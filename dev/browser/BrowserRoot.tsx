@@ -2,7 +2,7 @@ import { speech } from "mobile/src/adapters/native/speech";
 import { createLocalPushGateway } from "mobile/src/adapters/pushGateway";
 import { i18n } from "mobile/src/i18n";
 
-import { DEV_SERVER_PORT, DevApp } from "../DevApp";
+import { addFakes, DEV_SERVER_PORT, DevApp } from "../DevApp";
 import { accountAdapters } from "./account";
 import { documentAdapters } from "./documents";
 import { browserMediaCapture } from "./mediaCapture";
@@ -21,7 +21,7 @@ const FRAME_STYLE = {
 };
 
 const apiPort = Number(new URLSearchParams(location.search).get("apiPort") ?? DEV_SERVER_PORT);
-const adapters = {
+const adapters = addFakes({
   ...createPlatformAdapters(`http://127.0.0.1:${apiPort}`),
   ...accountAdapters,
   ...documentAdapters,
@@ -37,7 +37,7 @@ const adapters = {
   // expo-speech uses the browser's own voices.
   speech,
   webRtc: browserWebRtc,
-};
+});
 const needsFrame = window.self === window.top && window.innerWidth > MAX_PHONE_WIDTH;
 
 // The screenshot run changes the language of the open screen with this event.
@@ -50,7 +50,7 @@ export function BrowserRoot() {
       <>
         {/* A phone's multiline input grows with its text. */}
         <style>{"textarea { field-sizing: content; }"}</style>
-        <DevApp deviceAdapters={adapters} />
+        <DevApp adapters={adapters} />
       </>
     );
   }

@@ -40,8 +40,8 @@ export const browserNotifications: LocalNotifications = {
       return isSchedulable ? [window.setTimeout(() => displayNotification(reminder), delayMs)] : [];
     });
   },
-  // A page's timers need no permission. `?inexactAlarms` shows what Android 14 starts with.
-  hasExactAlarms: async () => !new URLSearchParams(location.search).has("inexactAlarms"),
+  // A page's timers need no permission. This key shows the state that Android 14 starts in.
+  hasExactAlarms: async () => localStorage.getItem("waijai.inexactAlarms") === null,
   openExactAlarmSettings: async () => alert("A phone opens its Alarms & reminders setting."),
   // A background tab keeps its microphone without help.
   startOngoingCall: async () => undefined,

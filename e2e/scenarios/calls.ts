@@ -140,7 +140,9 @@ export const callScenarios: Scenario[] = [
   }),
   buildCallScenario("busy", async (context) => {
     const { helper, helperClient } = await missCall(context);
-    const otherPair = await createChat(await createFamily({ isSubscriber: true }), helper);
+    const otherFamily = await createFamily({ isSubscriber: true });
+    const otherPair = await createChat(otherFamily, helper);
+    await connectSignallingClient(context.page, otherFamily).waitUntilConnected();
     await helperClient.invite(otherPair.chatId);
     await callBack(context);
     await waitForOutcome(context, "busy");
@@ -149,6 +151,12 @@ export const callScenarios: Scenario[] = [
     await missCall(context);
     await callBack(context);
     await waitForOutcome(context, "unanswered");
+  }),
+  buildCallScenario("unreachable", async (context) => {
+    const { helperClient } = await missCall(context);
+    helperClient.disconnect();
+    await callBack(context);
+    await waitForOutcome(context, "unreachable");
   }),
   buildCallScenario("offline", async (context) => {
     await missCall(context);
@@ -164,7 +172,8 @@ export const callScenarios: Scenario[] = [
   }),
   buildCallScenario("already-in-call", async (context) => {
     await missCall(context);
-    const { chatId } = await createEmptyPair("Dao", context.account!);
+    const { chatId, helper } = await createEmptyPair("Dao", context.account!);
+    await connectSignallingClient(context.page, helper).waitUntilConnected();
     await connectSignallingClient(context.page, context.account!).invite(chatId);
     await callBack(context);
     await waitForOutcome(context, "alreadyInCall");

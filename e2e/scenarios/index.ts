@@ -9,6 +9,7 @@ import { marketScenarios } from "./market";
 import { moreScenarios } from "./more";
 import { profileScenarios } from "./profiles";
 import { safetyScenarios } from "./safety";
+import { updateScenarios } from "./updates";
 
 export const SCENARIOS = [
   ...accountScenarios,
@@ -22,4 +23,5 @@ export const SCENARIOS = [
   ...householdScenarios,
   ...interviewScenarios,
   ...moreScenarios,
+  ...updateScenarios,
 ];

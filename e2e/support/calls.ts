@@ -17,6 +17,9 @@ export function connectSignallingClient(page: Page, account: Account) {
   const socket = io(API_URL, { transports: ["websocket"], auth: { token: account.token } });
   page.on("close", () => socket.disconnect());
   return {
+    /** Resolves once the server counts the account as connected, so that a call rings. */
+    waitUntilConnected: () => socket.emitWithAck("call.sync", { callId: null }),
+    disconnect: () => void socket.disconnect(),
     async invite(chatId: string) {
       const callId = randomUUID();
       await socket.emitWithAck("call.invite", { callId, chatId });

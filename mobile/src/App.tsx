@@ -1,18 +1,18 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
 import { type Adapters, AdaptersContext } from "./adapters";
-import { createSessionManager } from "./auth/sessionManager";
-import { startApp } from "./auth/startApp";
+import { getAppRuntime } from "./auth/appRuntime";
 import { SessionManagerContext } from "./auth/useSession";
 import { ToastProvider } from "./components/Toast";
 import { RootNavigator } from "./navigation/RootNavigator";
-import { createStore } from "./store";
+import { CrashScreen } from "./screens/interruptions/CrashScreen";
 import { useAppSelector } from "./store/hooks";
 import { fontAssets } from "./theme/fonts";
 import { AppearanceContext } from "./theme/useTheme";
@@ -28,13 +28,13 @@ interface Props {
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ adapters, ...contentProps }: Props) {
-  const [store] = useState(() => createStore(adapters));
-  const [sessionManager] = useState(() => createSessionManager(store, adapters));
+  const [runtime] = useState(() => getAppRuntime(adapters));
+  const { store, sessionManager } = runtime;
 
   useEffect(() => {
-    const startup = startApp(store, adapters, sessionManager);
-    return () => void startup.then((stopApp) => stopApp());
-  }, [store, adapters, sessionManager]);
+    void runtime.acquire();
+    return runtime.release;
+  }, [runtime]);
 
   return (
     <GestureHandlerRootView>
@@ -67,7 +67,9 @@ function LoadedApp({ signInFooter, children }: Omit<Props, "adapters">) {
   return (
     <AppearanceContext value={themeMode}>
       <ToastProvider>
-        <RootNavigator signInFooter={signInFooter} />
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <RootNavigator signInFooter={signInFooter} />
+        </ErrorBoundary>
         {children}
       </ToastProvider>
     </AppearanceContext>

@@ -134,6 +134,8 @@ def add_ringing_call(scenario):
     """The family calls the helper."""
     scenario.values["call_id"] = call_id = str(uuid4())
     payload = {"callId": call_id, "chatId": str(scenario.chat.id)}
+    # A callee without a socket is unreachable.
+    scenario.get_socket(scenario.helper)
     scenario.get_socket(scenario.family).emit("call.invite", payload)
 
 

@@ -1,35 +1,20 @@
 """The smtplib adapter against a real SMTP server on loopback."""
 
-import email
-import email.policy
-import socket
 import ssl
 from contextlib import ExitStack
 from typing import get_args
 
 import pytest
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
-from dev.settings import DevSettings
 from tests.support.certificates import generate_certificate
 from tests.support.sign_in import EMAIL, FAMILY_SIGN_UP, request_code, verify_code
+from tests.support.smtp_server import Inbox, create_mailer, run_smtp_server
 from waijai.adapters.interfaces import AdapterUnavailableError
-from waijai.adapters.smtp_mailer import SmtpMailer
 from waijai.enums import UiLanguage
 from waijai.services.accounts.code_mails import build_code_mail
 
 CERTIFICATE, PRIVATE_KEY = generate_certificate()
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-        self.reply = "250 OK"
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
-        return self.reply
 
 
 def check_password(_server, _session, _envelope, _mechanism, credentials):
@@ -45,16 +30,7 @@ def inbox():
 def start_server(inbox):
     """Start a server that delivers to `inbox`, and return its port."""
     with ExitStack() as stack:
-
-        def start_controller(**options):
-            with socket.create_server(("127.0.0.1", 0)) as listener:
-                port = listener.getsockname()[1]
-            controller = Controller(inbox, hostname="127.0.0.1", port=port, **options)
-            controller.start()
-            stack.callback(controller.stop)
-            return port
-
-        yield start_controller
+        yield lambda **options: stack.enter_context(run_smtp_server(inbox, **options))
 
 
 @pytest.fixture
@@ -66,12 +42,6 @@ def tls_context(tmp_path, monkeypatch):
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     context.load_cert_chain(pem_path)
     return context
-
-
-def create_mailer(port, security="none", **values):
-    return SmtpMailer(
-        DevSettings(smtp_host="127.0.0.1", smtp_port=port, smtp_security=security, **values)
-    )
 
 
 def test_code_delivered_by_smtp_signs_up(client, replace_adapters, start_server, inbox):

@@ -1,5 +1,6 @@
 """The interfaces that an entry point implements and hands to `create_app`."""
 
+from collections.abc import Mapping
 from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from datetime import datetime
@@ -17,8 +18,14 @@ class AdapterUnavailableError(Exception):
     """The outside service is unconfigured or unreachable, or its response is unusable."""
 
 
+class DeliveryUnknownError(AdapterUnavailableError):
+    """The connection ended before the mail server's reply, so it may have taken the mail."""
+
+
 class Mailer(Protocol):
-    def send_mail(self, recipient: str, subject: str, body: str) -> None: ...
+    def send_mail(
+        self, recipient: str, subject: str, body: str, unsubscribe_url: str | None = None
+    ) -> None: ...
 
 
 @dataclass(frozen=True)
@@ -69,6 +76,18 @@ class PushGateway(Protocol):
     def send(self, user_id: UUID, payload: dict[str, Any]) -> None: ...
 
 
+class PresenceRegistry(Protocol):
+    """The users who have a socket on any server. No method raises."""
+
+    def add_sockets(self, user_ids_by_socket_id: Mapping[str, UUID]) -> None:
+        """Add or renew the sockets. An entry that is not renewed expires."""
+
+    def delete_socket(self, socket_id: str, user_id: UUID) -> None: ...
+
+    def is_connected(self, user_id: UUID) -> bool:
+        """Also true while the registry is unreachable."""
+
+
 @dataclass(frozen=True)
 class QueueState:
     name: str
@@ -98,5 +117,6 @@ class Adapters:
     translator: Translator
     receipt_verifier: ReceiptVerifier
     push_gateway: PushGateway
+    presence: PresenceRegistry
     job_queue: JobQueue
     socket_manager: Manager

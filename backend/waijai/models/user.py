@@ -37,6 +37,9 @@ class User(Base):
     notify_messages: Mapped[bool] = mapped_column(default=True)
     notify_tasks: Mapped[bool] = mapped_column(default=True)
     notify_matches: Mapped[bool] = mapped_column(default=True)
+    notify_by_mail: Mapped[bool] = mapped_column(default=True, server_default="true")
+    # The earliest time of the next notification mail.
+    next_notification_mail_at: Mapped[datetime | None]
     terms_accepted_at: Mapped[datetime | None]
     last_active_at: Mapped[CreationTime]
     created_at: Mapped[CreationTime]

@@ -2,9 +2,9 @@ from apiflask import APIBlueprint
 
 from waijai.api.authorization import MEMBER_ROLES, get_current_session, require_role
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
 from waijai.schemas.notifications import (
     NotificationPage,
+    NotificationQuery,
     NotificationReadInput,
     PushTokenInput,
     UnreadNotificationCount,
@@ -16,9 +16,9 @@ blueprint = APIBlueprint("notifications", __name__)
 
 @blueprint.get("/notifications")
 @require_role(*MEMBER_ROLES)
-@blueprint.input(PageQuery, location="query")
+@blueprint.input(NotificationQuery, location="query")
 @blueprint.output(NotificationPage)
-def list_notifications(user: User, query_data: PageQuery) -> NotificationPage:
+def list_notifications(user: User, query_data: NotificationQuery) -> NotificationPage:
     return notification_inbox.fetch_notification_page(user, query_data)
 
 

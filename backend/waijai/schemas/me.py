@@ -32,6 +32,7 @@ class Me(Schema):
     notify_messages: bool
     notify_tasks: bool
     notify_matches: bool
+    notify_by_mail: bool
     created_at: datetime
     family: FamilyAccount | None
     helper: HelperAccount | None
@@ -46,6 +47,7 @@ class PreferencesInput(Schema):
     notify_messages: bool | None = None
     notify_tasks: bool | None = None
     notify_matches: bool | None = None
+    notify_by_mail: bool | None = None
 
 
 class FamilyProfileInput(Schema):

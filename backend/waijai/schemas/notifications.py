@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from waijai.enums import NotificationKind
-from waijai.schemas.base import Page, Schema, ServerEvent
+from waijai.schemas.base import Page, PageQuery, Schema, ServerEvent
 from waijai.schemas.user_summaries import UserSummary
 
 
@@ -16,6 +16,12 @@ class NotificationResponse(Schema):
     data: dict[str, str]
     is_read: bool
     created_at: datetime
+
+
+class NotificationQuery(PageQuery):
+    """`only_unread_pushes` keeps the unread notifications that the user's toggles allow."""
+
+    only_unread_pushes: bool = False
 
 
 class NotificationPage(Page):

@@ -100,12 +100,21 @@ input {
   color: inherit;
 }
 
-button {
+button,
+.button {
   border: 0;
   background: var(--primary);
   color: var(--on-primary);
   font-weight: 600;
   cursor: pointer;
+}
+
+.button {
+  display: block;
+  padding: 12px 14px;
+  border-radius: 12px;
+  text-align: center;
+  text-decoration: none;
 }
 
 button.danger {

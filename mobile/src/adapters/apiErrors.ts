@@ -20,8 +20,13 @@ export function toApiError(error: unknown): ApiError | undefined {
   return isApiError(error) ? error : undefined;
 }
 
+export function isUpdateRequiredError(error: unknown): boolean {
+  return toApiError(error)?.status === 426;
+}
+
+/** A 426 counts, so that the outbox keeps its writes for the updated app. */
 export function isRetryable(error: unknown): boolean {
   if (!isApiError(error)) return false;
   const { status } = error;
-  return status === 0 || status === 408 || status === 429 || status >= 500;
+  return [0, 408, 426, 429].includes(status) || status >= 500;
 }

@@ -6,7 +6,7 @@ export type NotificationTarget =
   | { screen: "Chat"; chatId: string }
   | { screen: "Tasks"; hireId?: string }
   | { screen: "Hire" | "HireCalendar" | "Guide"; hireId: string }
-  | { screen: "MyProfile" | "Safety" | "Call" };
+  | { screen: "MyProfile" | "Notifications" | "Safety" | "Call" };
 
 export interface NotificationContent {
   /** A notification replaces the displayed one with the same id. */

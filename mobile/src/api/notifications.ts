@@ -4,6 +4,8 @@ import type { Schemas } from "./types";
 
 export type InboxNotification = Schemas["NotificationResponse"];
 
+const UNREAD_PUSH_LIMIT = 100;
+
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listNotifications: build.infiniteQuery({
@@ -11,6 +13,13 @@ export const notificationsApi = api.injectEndpoints({
       queryFn: ({ pageParam }: PageArguments, context) =>
         sendRequest(context, "GET /notifications", { query: { cursor: pageParam } }),
       providesTags: ["Notifications"],
+    }),
+    // A mutation, since each caller needs a response that is newer than its call.
+    fetchUnreadPushes: build.mutation({
+      queryFn: (_argument: void, context) =>
+        sendRequest(context, "GET /notifications", {
+          query: { onlyUnreadPushes: true, limit: UNREAD_PUSH_LIMIT },
+        }),
     }),
     getUnreadNotificationCount: build.query({
       queryFn: (_argument: void, context) =>

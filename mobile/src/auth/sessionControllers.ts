@@ -3,6 +3,7 @@ import { startCallEffects } from "../calls/callEffects";
 import { startCalls } from "../calls/startCalls";
 import { startNotifications } from "../notifications/startNotifications";
 import { startReminders } from "../notifications/startReminders";
+import { startSystemNotifications } from "../notifications/systemNotifications";
 import { startMessageCache } from "../offline/messageCache";
 import { startOutbox } from "../offline/outbox";
 import { persistUserState } from "../offline/persistState";
@@ -34,6 +35,7 @@ export function listSessionControllers(role: Role): SessionController[] {
     startCalls,
     startCallEffects,
     startNotifications,
+    startSystemNotifications,
     startReminders,
     startConnection,
   ];

@@ -7,6 +7,7 @@ import { useSession } from "../auth/useSession";
 import { Screen } from "../components/Screen";
 import { FamilySetupScreen } from "../screens/onboarding/FamilySetupScreen";
 import { ErrorView } from "../screens/common/QueryView";
+import { UpdateRequiredScreen } from "../screens/interruptions/UpdateRequiredScreen";
 import { useAppSelector } from "../store/hooks";
 import { useTheme } from "../theme/useTheme";
 import { SignedOutNavigator } from "./SignedOutNavigator";
@@ -17,12 +18,14 @@ export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
   const { colors, isDark } = useTheme();
   const { restoreSession } = useSession();
   const status = useAppSelector((state) => state.session.status);
+  const isUpdateRequired = useAppSelector((state) => state.connection.isUpdateRequired);
   const signIn = useAppSelector((state) => state.signIn);
   const needsFamilyProfile = useAppSelector(
     (state) => state.session.me?.family?.displayName === null,
   );
 
   function renderTree() {
+    if (isUpdateRequired) return <UpdateRequiredScreen />;
     if (status === "unavailable") {
       return (
         <Screen>

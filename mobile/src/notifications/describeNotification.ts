@@ -70,6 +70,22 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   warning: { screen: "Safety", channel: "updates", icon: "warning", tone: "danger" },
 };
 
+const UNKNOWN_KIND_STYLE: KindStyle = {
+  screen: "Notifications",
+  channel: "updates",
+  icon: "download",
+  tone: "neutral",
+};
+
+/** False for a kind that a later release of the server added. */
+export function isKnownKind(kind: string): boolean {
+  return kind in KIND_STYLES;
+}
+
+export function getKindStyle(kind: InboxNotification["kind"]): KindStyle {
+  return isKnownKind(kind) ? KIND_STYLES[kind] : UNKNOWN_KIND_STYLE;
+}
+
 /** A chat's messages share one id, so that its latest replaces the earlier ones. */
 export function getChatNotificationId(chatId: string): string {
   return `chat-${chatId}`;
@@ -80,7 +96,7 @@ export function describeNotification(
   notification: InboxNotification,
 ): LocalNotification {
   const { id, kind, actor, data } = notification;
-  const { screen, channel } = KIND_STYLES[kind];
+  const { screen, channel } = getKindStyle(kind);
   const { chatId = "", hireId = "" } = data;
   return {
     id: kind === "message" ? getChatNotificationId(chatId) : id,
@@ -94,6 +110,7 @@ export function describeNotification(
 function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
   const { text, title = "", templateKey, outcome, reason = "", month, amountThb } = data;
   const date = data.date ?? data.expiresOn;
+  if (!isKnownKind(kind)) return t("update.unknownKind");
   // The server withholds `text` and `title` from a paywalled family.
   if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
   if (kind === "hire_entry") return formatEntryNotification(t, data);

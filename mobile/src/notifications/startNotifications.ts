@@ -1,4 +1,4 @@
-/** Registers the device for pushes. */
+/** Registers the device for pushes and for the background task. */
 import { addListener } from "@reduxjs/toolkit";
 
 import type { NotificationLabels } from "../adapters/localNotifications";
@@ -18,12 +18,13 @@ function buildLabels(): NotificationLabels {
 }
 
 export const startNotifications: SessionController = ({ store, adapters, user }) => {
-  const { localNotifications, pushGateway } = adapters;
+  const { backgroundTask, localNotifications, pushGateway } = adapters;
   let isRunning = true;
 
   const configureLabels = () => void localNotifications.configure(buildLabels());
 
   configureLabels();
+  void backgroundTask.register();
   i18n.on("languageChanged", configureLabels);
   // Sign-in does not await the registration, since the push token may arrive late or never.
   void pushGateway.register(user.id).then((token) => {
@@ -38,6 +39,7 @@ export const startNotifications: SessionController = ({ store, adapters, user })
       actionCreator: sessionEnded,
       effect: (_action, { unsubscribe }) => {
         unsubscribe();
+        void backgroundTask.unregister();
         return localNotifications.clearAll();
       },
     }),

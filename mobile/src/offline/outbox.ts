@@ -1,4 +1,6 @@
 /** Sends queued writes: stored before the first attempt, in order within each queue. */
+import { addListener, createAction } from "@reduxjs/toolkit";
+
 import { createApiError, isRetryable, toApiError } from "../adapters/apiErrors";
 import { endSessionOnAuthError, showPaywall } from "../api/globalErrors";
 import type { SessionController } from "../auth/sessionContext";
@@ -12,6 +14,9 @@ const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 // An item that cannot be stored fails like one that the server rejects.
 const STORAGE_ERROR = createApiError(400, null);
+
+/** Sends now, without waiting for the backoff. */
+export const outboxFlushRequested = createAction("outbox/flushRequested");
 
 function getQueueId(item: OutboxItem): string {
   switch (item.kind) {
@@ -93,6 +98,7 @@ export const startOutbox: SessionController = async (context) => {
   return [
     observeState(store, (state) => state.outbox, handleOutboxChange),
     adapters.socket.subscribe("connected", flushOutbox),
+    store.dispatch(addListener({ actionCreator: outboxFlushRequested, effect: flushOutbox })),
     () => {
       isStopped = true;
       clearTimeout(retryTimer);

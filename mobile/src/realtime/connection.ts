@@ -2,7 +2,7 @@
 import { addListener, isRejectedWithValue } from "@reduxjs/toolkit";
 import { AppState } from "react-native";
 
-import { isRetryable, toApiError } from "../adapters/apiErrors";
+import { isRetryable, isUpdateRequiredError, toApiError } from "../adapters/apiErrors";
 import { api, invalidateTags } from "../api/client";
 import { endSessionOnAuthError } from "../api/globalErrors";
 import { meApi } from "../api/me";
@@ -45,7 +45,7 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
 
   function handleConnect() {
     isSocketConnected = true;
-    store.dispatch(connectionChanged({ isServerReachable: true }));
+    store.dispatch(connectionChanged({ isServerReachable: true, isUpdateRequired: false }));
     clearTimeout(refetchTimer);
     if (isAutomaticReconnect) {
       refetchTimer = setTimeout(refetchQueries, MAX_REFETCH_DELAY_MS * Math.random());
@@ -79,6 +79,8 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
     ),
     socket.subscribe("connectionFailed", (error) => {
       store.dispatch(connectionChanged({ isServerReachable: !isRetryable(error) }));
+      if (isUpdateRequiredError(error))
+        store.dispatch(connectionChanged({ isUpdateRequired: true }));
       store.dispatch(endSessionOnAuthError(error));
     }),
     observeState(

@@ -11,6 +11,7 @@ export type ShownOutcome =
   | "busy"
   | "declined"
   | "unanswered"
+  | "unreachable"
   | "missed"
   | "failed"
   | "notConnected"

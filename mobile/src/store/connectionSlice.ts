@@ -1,6 +1,13 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isRejectedWithValue, type PayloadAction } from "@reduxjs/toolkit";
 
-const initialState = { isOnline: true, isCellular: false, isServerReachable: true };
+import { isUpdateRequiredError } from "../adapters/apiErrors";
+
+const initialState = {
+  isOnline: true,
+  isCellular: false,
+  isServerReachable: true,
+  isUpdateRequired: false,
+};
 
 export const connectionSlice = createSlice({
   name: "connection",
@@ -10,6 +17,10 @@ export const connectionSlice = createSlice({
       Object.assign(state, payload);
     },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(isRejectedWithValue, (state, { payload }) => {
+      if (isUpdateRequiredError(payload)) state.isUpdateRequired = true;
+    }),
   selectors: {
     selectIsOffline: (state) => !state.isOnline || !state.isServerReachable,
   },

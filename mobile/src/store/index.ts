@@ -17,6 +17,7 @@ import { preferencesSlice } from "./preferencesSlice";
 import { profileDraftSlice } from "./profileDraftSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
 import { signInSlice } from "./signInSlice";
+import { systemNotificationSlice } from "./systemNotificationSlice";
 
 const combinedReducer = combineSlices(
   api,
@@ -29,6 +30,7 @@ const combinedReducer = combineSlices(
   profileDraftSlice,
   sessionSlice,
   signInSlice,
+  systemNotificationSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -11,6 +11,7 @@ export function buildAdmin(overrides: Partial<Me> = {}): Me {
     notifyMessages: true,
     notifyTasks: true,
     notifyMatches: true,
+    notifyByMail: true,
     createdAt: "2027-01-01T00:00:00Z",
     family: null,
     helper: null,

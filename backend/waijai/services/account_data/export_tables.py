@@ -118,7 +118,7 @@ EXPORTED_TABLES = (
         User,
         User.id == USER_ID,
         "id role email google_subject ui_lang chat_lang push_enabled notify_messages notify_tasks "
-        "notify_matches last_active_at created_at",
+        "notify_matches notify_by_mail last_active_at created_at",
     ),
     ExportedTable(AuthSession, AuthSession.user_id == USER_ID, "last_used_at", "last_used_at"),
     ExportedTable(

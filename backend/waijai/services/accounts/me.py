@@ -31,6 +31,7 @@ def build_me(user: User) -> Me:
         notify_messages=user.notify_messages,
         notify_tasks=user.notify_tasks,
         notify_matches=user.notify_matches,
+        notify_by_mail=user.notify_by_mail,
         created_at=user.created_at,
         family=_build_family_account(user) if user.role == "family" else None,
         helper=_build_helper_account(user) if user.role == "helper" else None,

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
+from waijai.context import get_adapters
 from waijai.errors import ConflictError, ForbiddenError, NotFoundError, PaymentRequiredError
 from waijai.events import publish_event
 from waijai.extensions import db
@@ -39,7 +40,7 @@ SIGNAL_RATE_LIMIT = "600/minute"
 
 
 def start_call(device: AuthSession, call_id: UUID, chat_id: UUID) -> CallSetup:
-    """Ring the chat's other member. A busy callee yields a call that has already ended."""
+    """Ring the chat's other member. A busy or disconnected callee yields an ended call."""
     caller = device.user
     callee_id = get_member_chat(caller, chat_id).get_other_user_id(caller.id)
     end_expired_calls(CallParticipant.user_id.in_([caller.id, callee_id]))
@@ -162,6 +163,8 @@ def _create_call(device: AuthSession, call_id: UUID, pair: Pair) -> CallSession:
         raise ConflictError("already_in_call", f"user_id={caller_id} has a live call")
     if busy_user_ids:
         finish_call(chat, call, "missed", "busy")
+    elif not get_adapters().presence.is_connected(callee_id):
+        finish_call(chat, call, "missed", "unreachable")
     elif pair.is_actor_visible:
         publish_event(callee_id, _build_invite_event(call))
     return call

@@ -1,6 +1,7 @@
 """Reading the notification inbox, and the device's push token."""
 
 from datetime import timedelta
+from typing import get_args
 from uuid import UUID
 
 from sqlalchemy import (
@@ -21,9 +22,9 @@ from waijai.extensions import db
 from waijai.models.auth_session import AuthSession
 from waijai.models.notification import Notification
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
 from waijai.schemas.notifications import (
     NotificationPage,
+    NotificationQuery,
     NotificationResponse,
     NotificationsReadEvent,
 )
@@ -32,7 +33,7 @@ from waijai.services.access.visibility import build_blocked_condition, build_hid
 from waijai.services.accounts.sessions import update_session
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.common.pagination import fetch_page
-from waijai.services.notifications.notifications import remove_paywalled_data
+from waijai.services.notifications.notifications import is_push_enabled, remove_paywalled_data
 from waijai.transactions import transaction
 
 # The badge shows "99+" from here on, so counting further is wasted work.
@@ -48,9 +49,13 @@ CHAT_KINDS: tuple[NotificationKind, ...] = (
 ACTOR_ID = type_coerce(Notification.actor_id, Uuid())
 
 
-def fetch_notification_page(user: User, query: PageQuery) -> NotificationPage:
+def fetch_notification_page(user: User, query: NotificationQuery) -> NotificationPage:
+    statement = _build_inbox_statement(user.id)
+    if query.only_unread_pushes:
+        kinds = [kind for kind in get_args(NotificationKind) if is_push_enabled(user, kind)]
+        statement = statement.where(~Notification.is_read, Notification.kind.in_(kinds))
     sort_columns = [Notification.created_at, Notification.id]
-    rows, next_cursor = fetch_page(_build_inbox_statement(user.id), sort_columns, query)
+    rows, next_cursor = fetch_page(statement, sort_columns, query)
     notifications = [row.Notification for row in rows]
     actors = load_user_summaries({item.actor_id for item in notifications if item.actor_id})
     is_withheld = is_paywalled(user)

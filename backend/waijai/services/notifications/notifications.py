@@ -2,6 +2,7 @@
 
 from uuid import UUID, uuid4
 
+from sqlalchemy import case, func
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
@@ -9,7 +10,7 @@ from waijai.context import get_adapters
 from waijai.enums import NotificationKind
 from waijai.events import publish_event, run_after_commit
 from waijai.extensions import db
-from waijai.models.notification import IS_MESSAGE, Notification
+from waijai.models.notification import IS_MESSAGE, MAIL_DELAY, Notification
 from waijai.models.user import User
 from waijai.schemas.notifications import NotificationNewEvent, NotificationResponse, PushEvent
 from waijai.services.access.pairs import Pair
@@ -62,24 +63,32 @@ def _send_notification(
         created_at=get_current_time(),
     )
     values = response.model_dump(by_alias=False, exclude={"actor"})
+    mail_due_at = response.created_at + MAIL_DELAY
+    # Further messages do not postpone the mail for an unread one.
+    replaced_mail_due_at = case(
+        (Notification.is_read, mail_due_at),
+        else_=func.coalesce(Notification.mail_due_at, mail_due_at),
+    )
     # A message notification replaces the previous one from the same actor.
     db.session.execute(
         insert(Notification)
-        .values(user_id=user_id, actor_id=actor_id, **values)
+        .values(user_id=user_id, actor_id=actor_id, mail_due_at=mail_due_at, **values)
         .on_conflict_do_update(
-            index_elements=["user_id", "actor_id"], index_where=IS_MESSAGE, set_=values
+            index_elements=["user_id", "actor_id"],
+            index_where=IS_MESSAGE,
+            set_=values | {"mail_due_at": replaced_mail_due_at},
         )
     )
 
     if is_paywalled:
         response.data = remove_paywalled_data(data)
     publish_event(user_id, NotificationNewEvent(notification=response))
-    if _is_push_enabled(user, kind):
+    if is_push_enabled(user, kind):
         payload = PushEvent(user_id=user_id, notification=response).model_dump(mode="json")
         run_after_commit(lambda: get_adapters().push_gateway.send(user_id, payload))
 
 
-def _is_push_enabled(user: User, kind: NotificationKind) -> bool:
+def is_push_enabled(user: User, kind: NotificationKind) -> bool:
     if not user.push_enabled:
         return False
     if kind in ("message", "missed_call"):

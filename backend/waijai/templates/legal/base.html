@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{ language or 'en' }}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -16,7 +16,7 @@
       <h1>{{ self.title() }}</h1>
       {% block content %}{% endblock %}
     </main>
-    <footer>
+    <footer lang="en">
       <nav>
         <a href="/legal/terms">Terms</a>
         <a href="/legal/privacy">Privacy</a>

@@ -16,7 +16,7 @@ interface Acknowledgement<Body = unknown> {
   body: Body;
 }
 
-export function createSocket(apiUrl: string): RealtimeSocket {
+export function createSocket(apiUrl: string, appVersion: string): RealtimeSocket {
   const socket = io(apiUrl, {
     autoConnect: false,
     transports: ["websocket"],
@@ -59,7 +59,7 @@ export function createSocket(apiUrl: string): RealtimeSocket {
   return {
     connect(token) {
       if (socket.connected) return;
-      socket.auth = { token };
+      socket.auth = { token, appVersion };
       socket.io.opts.extraHeaders = { Authorization: `Bearer ${token}` };
       reconnectSocket();
     },

@@ -33,6 +33,11 @@ const EXITS: [string, string | undefined, () => Promise<unknown>][] = [
   ],
   ["a decline", "declined", () => dialUntilEnd({ status: "ended", endReason: "declined" })],
   ["a busy callee", "busy", () => dialUntilEnd({ status: "missed", endReason: "busy" })],
+  [
+    "a callee without a connection",
+    "unreachable",
+    () => dialUntilEnd({ status: "missed", endReason: "unreachable" }),
+  ],
   ["the ring timeout", "unanswered", () => dialUntilEnd({ status: "missed" })],
   ["a block", "unavailable", () => dialWithError(403, "blocked")],
   ["no network", "offline", () => dialWithError(0, "network")],

@@ -227,3 +227,12 @@ test("a connect during a call tells the server its id", async () => {
 test("a connect tells the server that the app is in no call", () => {
   expect(phone.server.getRequests("call.sync")[0]?.body).toEqual({ callId: null });
 });
+
+test("headset access is requested once media flows, after the other prompts", async () => {
+  await phone.answerCall();
+  expect(phone.callAudio.requestHeadsetAccess).not.toHaveBeenCalled();
+
+  await phone.setConnectionState("connected");
+
+  expect(phone.callAudio.requestHeadsetAccess).toHaveBeenCalledTimes(1);
+});

@@ -67,3 +67,20 @@ test("closing the app keeps its reminders", async () => {
 
   expect(clearAll).not.toHaveBeenCalled();
 });
+
+test("sign-in registers the background task", async () => {
+  const adapters = createFakeAdapters();
+
+  await startSession(adapters, buildHelper());
+
+  expect(adapters.backgroundTask.register).toHaveBeenCalled();
+});
+
+test("sign-out unregisters the background task", async () => {
+  const adapters = createFakeAdapters();
+  const { sessionManager } = await startSession(adapters, buildHelper());
+
+  await sessionManager.signOut();
+
+  expect(adapters.backgroundTask.unregister).toHaveBeenCalled();
+});

@@ -31,6 +31,7 @@ const OUTCOME_VIEWS: Record<ShownOutcome, { icon: IconName; tone: Tone; steps: N
   busy: { icon: "call", tone: "warning", steps: ["sendMessage", "callAgain"] },
   declined: { icon: "close", tone: "warning", steps: ["sendMessage"] },
   unanswered: { icon: "time", tone: "warning", steps: ["sendMessage", "callAgain"] },
+  unreachable: { icon: "moon", tone: "warning", steps: ["sendMessage", "callAgain"] },
   missed: { icon: "videocam", tone: "danger", steps: ["callBack", "sendMessage"] },
   failed: { icon: "cloud-offline", tone: "danger", steps: ["callAgain", "sendMessage"] },
   notConnected: { icon: "videocam-off", tone: "warning", steps: ["callAgain", "sendMessage"] },

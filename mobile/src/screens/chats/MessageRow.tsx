@@ -8,6 +8,7 @@ import { InterviewRow } from "../interviews/InterviewRow";
 import { OfferRow } from "../offers/OfferRow";
 import { JobPostCard } from "./JobPostCard";
 import { MessageBubble } from "./MessageBubble";
+import { UnknownKindRow } from "./UnknownKindRow";
 
 interface Props {
   chat: ChatSummary;
@@ -22,7 +23,7 @@ interface Props {
   voiceLanguages: string[];
 }
 
-/** A stored row of the timeline. The return type makes a missing kind a compile error. */
+/** A stored row of the timeline. Only a kind that the API types lack reaches the default. */
 export function MessageRow({ chat, message, ...props }: Props): ReactElement {
   const { otherUser } = chat;
   switch (message.kind) {
@@ -62,5 +63,8 @@ export function MessageRow({ chat, message, ...props }: Props): ReactElement {
     case "offer_answer":
     case "hire_ended":
       return <OfferRow message={message} otherUser={otherUser} offers={props.offers} />;
+    default:
+      message satisfies never;
+      return <UnknownKindRow />;
   }
 }

@@ -80,6 +80,9 @@ function describeMessage(
     }
     case "hire_ended":
       return { text: t("chats.hireEnded"), icon: "briefcase-outline" };
+    default:
+      message satisfies never;
+      return { text: t("update.unknownKind"), icon: "download-outline" };
   }
 }
 

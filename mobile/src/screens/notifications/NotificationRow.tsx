@@ -8,9 +8,14 @@ import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatTimeAgo } from "../../i18n/dates";
-import { describeNotification, KIND_STYLES } from "../../notifications/describeNotification";
+import {
+  describeNotification,
+  getKindStyle,
+  isKnownKind,
+} from "../../notifications/describeNotification";
 import { radii } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { useOpenAppStore } from "../common/useOpenAppStore";
 import { useOpenTarget } from "./useOpenTarget";
 
 const AVATAR_SIZE = 48;
@@ -19,14 +24,16 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openTarget = useOpenTarget();
+  const openAppStore = useOpenAppStore();
   const [markRead] = useMarkNotificationsReadMutation();
   const { id, kind, actor, isRead, createdAt } = notification;
   const { title, body, target } = describeNotification(t, notification);
-  const { icon, tone } = KIND_STYLES[kind];
+  const { icon, tone } = getKindStyle(kind);
 
   function openNotification() {
     if (!isRead) void markRead({ notificationIds: [id] });
-    openTarget(target);
+    if (isKnownKind(kind)) openTarget(target);
+    else void openAppStore();
   }
 
   return (

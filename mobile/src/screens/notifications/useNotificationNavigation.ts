@@ -1,19 +1,19 @@
 import { useNavigationState } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 
 import { useAdapters } from "../../adapters";
 import type { NotificationPress } from "../../adapters/localNotifications";
-import type { Schemas } from "../../api/types";
 import type { RootStackParamList } from "../../navigation/types";
-import {
-  describeNotification,
-  getChatNotificationId,
-} from "../../notifications/describeNotification";
+import { getChatNotificationId } from "../../notifications/describeNotification";
 import { callClosed, callCommandIssued, selectCall } from "../../store/callSlice";
 import { useAppStore } from "../../store/hooks";
+import { visibleChatChanged } from "../../store/systemNotificationSlice";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { useOpenTarget } from "./useOpenTarget";
+
+// The page that a notification mail links to opens this URL.
+const INBOX_URL = "waijai://notifications";
 
 /** Returns the id of the chat on screen, which is none while something covers it. */
 function useVisibleChatId(): string | null {
@@ -24,18 +24,12 @@ function useVisibleChatId(): string | null {
   return useIsScreenUncovered() ? openChatId : null;
 }
 
-/** Displays pushes, except for the chat on screen, and opens the screen of a tapped one. */
+/** Reports the chat on screen, and opens the screen of a tapped notification or a mail's link. */
 export function useNotificationNavigation(): void {
-  const { t } = useTranslation();
-  const { socket, localNotifications, pushGateway } = useAdapters();
+  const { localNotifications } = useAdapters();
   const store = useAppStore();
   const openTarget = useOpenTarget();
   const visibleChatId = useVisibleChatId();
-
-  const handlePush = useEffectEvent(({ userId, notification }: Schemas["PushEvent"]) => {
-    if (notification.data.chatId === visibleChatId) return;
-    void pushGateway.send(userId, describeNotification(t, notification));
-  });
 
   const handlePress = useEffectEvent(({ target, action }: NotificationPress) => {
     const callPhase = selectCall(store.getState())?.phase;
@@ -48,12 +42,23 @@ export function useNotificationNavigation(): void {
     }
   });
 
-  useEffect(() => socket.subscribe("push", (push) => handlePush(push)), [socket]);
+  const handleUrl = useEffectEvent((url: string | null) => {
+    if (url === INBOX_URL) openTarget({ screen: "Notifications" });
+  });
+
+  useEffect(() => {
+    void (async () => handleUrl(await Linking.getInitialURL()))();
+    const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  }, []);
   useEffect(
     () => localNotifications.subscribeToPresses((press) => handlePress(press)),
     [localNotifications],
   );
   useEffect(() => {
-    if (visibleChatId) void localNotifications.dismiss(getChatNotificationId(visibleChatId));
-  }, [localNotifications, visibleChatId]);
+    if (!visibleChatId) return;
+    void localNotifications.dismiss(getChatNotificationId(visibleChatId));
+    store.dispatch(visibleChatChanged(visibleChatId));
+    return () => void store.dispatch(visibleChatChanged(null));
+  }, [localNotifications, store, visibleChatId]);
 }

@@ -25,8 +25,9 @@ export function useOpenTarget() {
         return openTasks(target.hireId);
       case "MyProfile":
         return openTab({ screen: "ProfileTab" });
+      case "Notifications":
       case "Safety":
-        return openTab({ screen: "MoreTab", params: { screen: "Safety", initial: false } });
+        return openTab({ screen: "MoreTab", params: { screen: target.screen, initial: false } });
       case "Call":
         // The call screen already covers the navigator.
         return;

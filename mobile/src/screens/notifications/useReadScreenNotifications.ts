@@ -5,7 +5,7 @@ import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from "../../api/notifications";
-import { KIND_STYLES } from "../../notifications/describeNotification";
+import { getKindStyle } from "../../notifications/describeNotification";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
 
@@ -26,7 +26,7 @@ export function useReadScreenNotifications(
   const joinedIds = currentData?.pages[0]?.items
     .filter(
       ({ isRead, kind, data }) =>
-        !isRead && KIND_STYLES[kind].screen === screen && data.hireId === hireId,
+        !isRead && getKindStyle(kind).screen === screen && data.hireId === hireId,
     )
     .map(({ id }) => id)
     .join();

@@ -5,12 +5,14 @@ import { meApi } from "../../api/me";
 import { ListGroup, SwitchRow } from "../../components/List";
 import { useMe } from "../../store/hooks";
 import { useErrorToast } from "../common/useErrorToast";
+import { ExactAlarmCard } from "../notifications/ExactAlarmCard";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 
 const TOGGLES = [
   { name: "notifyMessages", icon: "chatbubble-outline" },
   { name: "notifyTasks", icon: "checkmark-circle-outline" },
   { name: "notifyMatches", icon: "heart-outline" },
+  { name: "notifyByMail", icon: "mail-outline" },
 ] as const;
 
 interface ToggleChange {
@@ -41,12 +43,14 @@ export function NotificationSection() {
             key={name}
             icon={icon}
             label={t(`settings.${name}`)}
+            description={name === "notifyByMail" ? t("settings.notifyByMailHint") : undefined}
             value={pendingChanges.findLast((change) => change.name === name)?.value ?? me[name]}
             onChange={(value) => saveChange({ name, value })}
           />
         ))}
       </ListGroup>
       <NotificationPermissionCard reason="messages" isPersistent />
+      <ExactAlarmCard />
     </>
   );
 }

@@ -18,7 +18,7 @@ function createSocketPair({ connected }) {
     emitWithAck: jest.fn(),
   });
   io.mockReturnValue(librarySocket);
-  return { librarySocket, socket: createSocket("https://api.waijai.test") };
+  return { librarySocket, socket: createSocket("https://api.waijai.test", "1.2.3") };
 }
 
 test("the handshake carries the bearer header", () => {
@@ -27,6 +27,14 @@ test("the handshake carries the bearer header", () => {
   socket.connect("token");
 
   expect(librarySocket.io.opts.extraHeaders).toEqual({ Authorization: "Bearer token" });
+});
+
+test("the handshake carries the app's version", () => {
+  const { librarySocket, socket } = createSocketPair({ connected: false });
+
+  socket.connect("token");
+
+  expect(librarySocket).toHaveProperty("auth.appVersion", "1.2.3");
 });
 
 test("an emit while disconnected fails and is not buffered", async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import { controlAppState } from "../../../test-utils/calls";
 import { buildChat } from "../../../test-utils/chats";
@@ -12,6 +13,7 @@ let adapters: FakeAdapters;
 let setAppState: ReturnType<typeof controlAppState>;
 
 beforeEach(async () => {
+  jest.mocked(Linking.addEventListener).mockClear();
   setAppState = controlAppState();
   adapters = createFakeAdapters();
   adapters.server.setHandler("GET /notifications", {
@@ -106,6 +108,28 @@ describe("the inbox", () => {
     );
 
     expect(await screen.findByText("2 unread")).toBeOnTheScreen();
+  });
+
+  test("opens from a mail's link", async () => {
+    const listeners = jest
+      .mocked(Linking.addEventListener)
+      .mock.calls.map(([, listener]) => listener);
+
+    await act(async () =>
+      listeners.forEach((listener) => listener({ url: "waijai://notifications" })),
+    );
+
+    expect(await screen.findByText("1 unread")).toBeOnTheScreen();
+  });
+
+  test("leads to the store from a notification of an unknown kind", async () => {
+    const items = [buildInboxNotification({ kind: "a_later_kind" as never })];
+    adapters.server.setHandler("GET /notifications", { items, nextCursor: null });
+    await openInbox();
+
+    await pressButton(/Update the app to see this/);
+
+    expect(adapters.openAppStore).toHaveBeenCalled();
   });
 
   test("reports a failure to mark all as read", async () => {

@@ -39,6 +39,7 @@ test.each([
   ["Messages", "notifyMessages"],
   ["Task updates", "notifyTasks"],
   ["Matches and offers", "notifyMatches"],
+  ["Email me what I missed", "notifyByMail"],
 ])("turning “%s” off sends %s=false", async (label, fieldName) => {
   const { server } = await openSettings();
 
@@ -196,4 +197,14 @@ test("the theme row shows the chosen theme", async () => {
   await pressControl("radio", "Dark");
 
   expect(screen.getByRole("button", { name: /^Theme/ })).toHaveTextContent(/Dark/);
+});
+
+test("without exact alarms, a row opens the phone's setting", async () => {
+  const adapters = createFakeAdapters();
+  adapters.localNotifications.hasExactAlarms.mockResolvedValue(false);
+  await openSettings(adapters);
+
+  await pressButton(/Get reminders on time/);
+
+  expect(adapters.localNotifications.openExactAlarmSettings).toHaveBeenCalled();
 });
