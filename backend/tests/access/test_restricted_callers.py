@@ -81,6 +81,8 @@ def list_reads(role, values):
         name
         for name, operation in HTTP_OPERATIONS.items()
         if operation["method"] == "GET"
+        # test_access_matrix.py reports an operation that is missing from OPERATIONS.
+        and name in OPERATIONS
         and role in OPERATIONS[name].roles
         and all(key in values for _, key, _, _ in Formatter().parse(operation["path"]) if key)
     ]
