@@ -3,6 +3,7 @@ import { dirname, join } from "node:path";
 import type { ExpoConfig } from "expo/config";
 
 import englishLocale from "./assets/locales/en.json";
+import mobilePackage from "./package.json";
 
 const BUNDLE_ID = "app.waijai";
 const LANGUAGES = ["en", "th", "ja", "zh", "fr", "my", "lo"];
@@ -13,7 +14,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
     name: "Waijai",
     slug: "waijai",
-    version: "1.1.0",
+    version: mobilePackage.version,
     platforms: ["ios", "android"],
     // Google's sign-in redirects to the bundle id.
     scheme: ["waijai", BUNDLE_ID],

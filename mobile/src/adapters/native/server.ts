@@ -1,13 +1,13 @@
 import { create } from "axios";
-import Constants from "expo-constants";
 
+import mobilePackage from "../../../package.json";
 import { createSocket } from "./socket";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
 export function createServerAdapters(apiUrl: string) {
   // The server answers 426 to a version below its minimum.
-  const appVersion = Constants.expoConfig?.version ?? "";
+  const appVersion = mobilePackage.version;
   return {
     apiUrl,
     httpClient: create({

@@ -1,6 +1,6 @@
 import { createServerAdapters } from "../server";
 
-jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
+jest.mock("../../../../package.json", () => ({ version: "1.2.3" }));
 
 test("a request carries the app's version", async () => {
   const adapter = jest.fn().mockResolvedValue({ status: 200 });
