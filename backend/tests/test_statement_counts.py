@@ -76,7 +76,7 @@ def test_offer_send_statement_count(pair, count_post_statements):
 def test_offer_acceptance_statement_count(pair, count_post_statements):
     offer = create_offer(pair.chat, from_id=pair.helper.id)
 
-    assert count_post_statements(f"/offers/{offer.id}/accept", None) == 13
+    assert count_post_statements(f"/offers/{offer.id}/accept", None) == 16
 
 
 def test_task_creation_statement_count(pair, count_post_statements):

@@ -56,10 +56,11 @@ HireEntryEvent = Literal[
 ]  # fmt: skip
 ExpenseCategory = Literal["transport", "food", "household", "child", "medicine", "other"]
 TaskCategory = Literal["cleaning", "childcare", "cooking", "laundry", "shopping", "other"]
-Recurrence = Literal["once", "daily", "weekly"]
+Recurrence = Literal["once", "workdays", "daily", "weekly"]
+SkipReason = Literal["no_time", "no_supplies", "not_needed", "unwell", "other"]
 CallStatus = Literal["ringing", "active", "ended", "missed"]
 CallEndReason = Literal["declined", "busy", "unreachable", "cancelled", "failed"]
-InterviewMode = Literal["video", "in_person"]
+InterviewMode = Literal["video", "in_person", "trial_day"]
 InterviewStatus = Literal["proposed", "scheduled", "declined", "cancelled"]
 GuideEntryKind = Literal["child", "note", "contact"]
 GuideNoteTopic = Literal["rules", "food", "cleaning", "appliances", "pets", "other"]
@@ -84,6 +85,7 @@ NotificationKind = Literal[
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened",
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
     "guide_updated", "reference_received", "reference_reply", "warning",
+    "terms_accepted", "task_skipped",
     "tasks_changed", "interview_auto_cancelled", "reinstated", "hire_entry", "holidays_changed",
     "pay_due", "pay_marked_paid", "pay_corrected", "pay_received", "pay_disputed",
     "pay_leave_bonus", "notice_given", "notice_withdrawn",

@@ -9,6 +9,7 @@ import { marketScenarios } from "./market";
 import { moreScenarios } from "./more";
 import { profileScenarios } from "./profiles";
 import { safetyScenarios } from "./safety";
+import { termsScenarios } from "./terms";
 import { updateScenarios } from "./updates";
 
 export const SCENARIOS = [
@@ -18,6 +19,7 @@ export const SCENARIOS = [
   ...marketScenarios,
   ...chatScenarios,
   ...hireScenarios,
+  ...termsScenarios,
   ...callScenarios,
   ...safetyScenarios,
   ...householdScenarios,

@@ -199,7 +199,7 @@ def test_list_keeps_an_overdue_task_and_drops_a_long_completed_one(
 ):
     create_task(recurrence="once", title="Overdue")
     post_tick(pair.helper_client, create_task(recurrence="once", title="Completed"))
-    set_time("2027-01-18T09:00")
+    set_time("2027-01-19T09:00")
 
     tasks = pair.helper_client.get(f"{hire_path}/tasks").json["items"]
 
@@ -236,7 +236,7 @@ def test_history_pages_through_earlier_completions_newest_first(pair, task, set_
     assert [item["completion"]["date"] for item in items] == ["2027-01-13", "2027-01-11"]
 
 
-@pytest.mark.parametrize(("resource", "expected_count"), [("tasks", 4), ("completions", 3)])
+@pytest.mark.parametrize(("resource", "expected_count"), [("tasks", 5), ("completions", 3)])
 def test_list_uses_a_constant_number_of_statements(
     pair, create_task, hire_path, record_statements, resource, expected_count
 ):

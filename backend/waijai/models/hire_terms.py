@@ -7,10 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waijai.enums import UiLanguage
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, Translations
-from waijai.models.work_schedule import WorkScheduleRecord
+from waijai.models.terms_record import TermsRecord
 
 
-class HireTerms(WorkScheduleRecord, Base):
+class HireTerms(TermsRecord, Base):
     """One accepted version of a hire's terms, and the content of its agreement.
 
     Rows are append-only. Only a missing entry of `notes_translations` is written later.
@@ -24,10 +24,6 @@ class HireTerms(WorkScheduleRecord, Base):
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"), unique=True)
     accepted_at: Mapped[CreationTime]
     effective_date: Mapped[date]
-    salary_thb: Mapped[int]
-    days_per_week: Mapped[int]
-    hours_per_day: Mapped[int]
-    live_in: Mapped[bool]
     notes: Mapped[str] = mapped_column(default="")
     notes_translations: Mapped[Translations]
     # Each party's display name and interface language at acceptance. A name is null if the party

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import InterviewMode, InterviewStatus
 from waijai.extensions import Base
-from waijai.models.columns import CreationTime, PrimaryId, UserId
+from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
 
 
 class Interview(Base):
@@ -22,4 +22,9 @@ class Interview(Base):
     status: Mapped[InterviewStatus] = mapped_column(default="proposed")
     # The last proposed time, or once scheduled the end of the interview.
     expires_at: Mapped[datetime]
+    # Null unless the mode is "trial_day".
+    trial_hours: Mapped[int | None]
+    trial_pay_thb: Mapped[int | None]
+    location: Mapped[str | None]
+    location_translations: Mapped[Translations]
     created_at: Mapped[CreationTime]

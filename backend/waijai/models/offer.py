@@ -7,10 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from waijai.enums import OfferStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
-from waijai.models.work_schedule import WorkScheduleRecord
+from waijai.models.terms_record import TermsRecord
 
 
-class Offer(WorkScheduleRecord, Base):
+class Offer(TermsRecord, Base):
     __tablename__ = "offers"
     __table_args__ = (
         UniqueConstraint("chat_id", "version"),
@@ -24,10 +24,8 @@ class Offer(WorkScheduleRecord, Base):
     version: Mapped[int]
     from_id: Mapped[UserId]
     countered_offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
-    salary_thb: Mapped[int]
-    days_per_week: Mapped[int]
-    hours_per_day: Mapped[int]
-    live_in: Mapped[bool]
+    # Whether it was sent during the pair's active hire, whose terms it changes from `start_date`.
+    is_terms_change: Mapped[bool] = mapped_column(default=False, server_default="false")
     start_date: Mapped[date]
     notes: Mapped[str] = mapped_column(default="")
     notes_translations: Mapped[Translations]

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waijai.enums import Recurrence, TaskCategory
+from waijai.enums import Recurrence, SkipReason, TaskCategory
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
 
@@ -32,6 +32,8 @@ class Task(Base):
     version: Mapped[int] = mapped_column(default=1)
     # Incremented by each edit and tick, so that the app can order responses and events.
     revision: Mapped[int] = mapped_column(default=1, server_default="1")
+    # The last edit of the recurrence or weekday. No earlier occurrence counts as missed.
+    rescheduled_at: Mapped[datetime | None]
     created_by: Mapped[UserId]
     created_at: Mapped[CreationTime]
 
@@ -49,6 +51,8 @@ class TaskCompletion(Base):
     date: Mapped[date]
     hire_id: Mapped[UUID] = mapped_column(ForeignKey("hires.id"))
     is_done: Mapped[bool]
+    # Why the occurrence could not be done. Null while `is_done`.
+    skip_reason: Mapped[SkipReason | None]
     changed_by: Mapped[UserId]
     changed_at: Mapped[datetime]
     # The time of the latest tap that repeated the state. An earlier opposite tap loses to it.

@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
 from waijai.models.hire import Hire
 from waijai.models.user import User
-from waijai.schemas.agreements import AgreementPage, AgreementResponse
+from waijai.schemas.agreements import AgreementPage, AgreementQuery, AgreementResponse
 from waijai.schemas.base import PageQuery
 from waijai.services.hires import agreements
 from waijai.services.hires.hires import get_party_hire
@@ -22,6 +22,7 @@ def list_agreements(user: User, query_data: PageQuery) -> AgreementPage:
 @blueprint.get("/hires/<uuid:hire_id>/agreement")
 @require_role(*MEMBER_ROLES)
 @load_resource(get_party_hire)
+@blueprint.input(AgreementQuery, location="query")
 @blueprint.output(AgreementResponse)
-def get_agreement(_user: User, hire: Hire) -> AgreementResponse:
-    return agreements.request_agreement(hire)
+def get_agreement(_user: User, hire: Hire, query_data: AgreementQuery) -> AgreementResponse:
+    return agreements.request_agreement(hire, query_data.terms_id)

@@ -5,13 +5,38 @@ from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.hires import HireResponse
-from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse
+from waijai.schemas.offers import OfferDefaults, OfferInput, OfferPage, OfferResponse
+from waijai.schemas.terms import LabourLaw, TermsDraft, TermsPreview
 from waijai.services.access.chat_access import get_member_chat, lock_writable_chat
 from waijai.services.access.pairs import Pair
-from waijai.services.hires import hires, offers
+from waijai.services.hires import acceptance, labour_terms, offer_defaults, offers
 from waijai.services.hires.offers import LockedOffer, lock_received_offer, lock_sent_offer
 
 blueprint = APIBlueprint("offers", __name__)
+
+
+@blueprint.get("/labour-law")
+@require_role(*MEMBER_ROLES)
+@blueprint.output(LabourLaw)
+def get_labour_law(_user: User) -> LabourLaw:
+    return labour_terms.LABOUR_LAW
+
+
+@blueprint.post("/terms-preview")
+@require_role(*MEMBER_ROLES)
+@blueprint.input(TermsDraft)
+@blueprint.output(TermsPreview)
+def preview_terms(_user: User, json_data: TermsDraft) -> TermsPreview:
+    return labour_terms.preview_terms(json_data)
+
+
+@blueprint.get("/chats/<uuid:chat_id>/offer-defaults")
+@require_role("family")
+@load_resource(get_member_chat)
+@refuse_paywalled
+@blueprint.output(OfferDefaults)
+def get_offer_defaults(_user: User, chat: Chat) -> OfferDefaults:
+    return offer_defaults.build_offer_defaults(chat)
 
 
 @blueprint.get("/chats/<uuid:chat_id>/offers")
@@ -25,7 +50,7 @@ def list_chat_offers(_user: User, chat: Chat, query_data: PageQuery) -> OfferPag
 
 
 @blueprint.post("/chats/<uuid:chat_id>/offers")
-@require_role("family")
+@require_role(*MEMBER_ROLES)
 @load_resource(lock_writable_chat)
 @blueprint.input(OfferInput)
 @blueprint.output(OfferResponse, status_code=201)
@@ -56,7 +81,7 @@ def revise_offer(_user: User, locked: LockedOffer, json_data: OfferInput) -> Off
 @load_resource(lock_received_offer)
 @blueprint.output(HireResponse)
 def accept_offer(_user: User, locked: LockedOffer) -> HireResponse:
-    return hires.create_hire(locked)
+    return acceptance.accept_offer(locked)
 
 
 @blueprint.post("/offers/<uuid:offer_id>/decline")

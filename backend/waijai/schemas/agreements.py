@@ -3,6 +3,7 @@ from uuid import UUID
 
 from waijai.enums import UiLanguage
 from waijai.schemas.base import Page, Schema
+from waijai.schemas.terms import LabourLaw, StoredTerms, TermsAssessment
 
 
 class AgreementUser(Schema):
@@ -18,15 +19,17 @@ class AgreementParty(Schema):
     notes_translation: str | None
 
 
-class AgreedTerms(Schema):
+class AgreedTerms(StoredTerms):
     id: UUID
     accepted_at: datetime
     effective_date: date
-    salary_thb: int
-    days_per_week: int
-    hours_per_day: int
-    live_in: bool
+    assessment: TermsAssessment
     notes: str
+
+
+class AgreementQuery(Schema):
+    # Defaults to the terms that were accepted last.
+    terms_id: UUID | None = None
 
 
 class AgreementResponse(Schema):
@@ -35,6 +38,9 @@ class AgreementResponse(Schema):
     hire_id: UUID
     ended_at: datetime | None
     terms: AgreedTerms
+    # Whether later terms have taken effect.
+    is_replaced: bool
+    labour_law: LabourLaw
     family: AgreementParty
     helper: AgreementParty
 

@@ -22,7 +22,10 @@ class NoticeResponse(Schema):
 class HireResponse(Schema):
     id: UUID
     status: HireStatus
+    # `offer` started the hire. `terms` applies today, and `upcoming_terms` from a later date.
     offer: OfferResponse
+    terms: OfferResponse
+    upcoming_terms: OfferResponse | None
     other_user: UserSummary
     # `visibility` is the reader's view of `other_user`. Tasks are read-only unless it is "visible".
     visibility: Visibility

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, AwareDatetime, Field
 
 from waijai.enums import InterviewMode, InterviewStatus
 from waijai.schemas.base import Page, Schema, ServerEvent
+from waijai.schemas.fields import Title
 from waijai.schemas.user_summaries import UserSummary
 
 MAX_PROPOSED_TIME_COUNT = 3
@@ -22,6 +23,10 @@ class InterviewInput(Schema):
     id: UUID
     mode: InterviewMode
     proposed_times: list[InterviewTime] = Field(min_length=1, max_length=MAX_PROPOSED_TIME_COUNT)
+    # A trial day requires these three, and the other modes ignore them.
+    trial_hours: int | None = Field(default=None, ge=1, le=24)
+    trial_pay_thb: int | None = Field(default=None, ge=1, le=100_000)
+    location: Title | None = None
 
 
 class InterviewAcceptanceInput(Schema):
@@ -39,6 +44,10 @@ class InterviewResponse(Schema):
     scheduled_at: datetime | None
     status: InterviewStatus
     expires_at: datetime
+    trial_hours: int | None
+    trial_pay_thb: int | None
+    # Also null in a paywalled family's list of interviews.
+    location: str | None
 
 
 class OpenInterview(Schema):

@@ -6,38 +6,49 @@ from pydantic import Field
 
 from waijai.enums import OfferStatus
 from waijai.schemas.base import Page, Schema, ServerEvent
-from waijai.schemas.fields import Note, SalaryThb
+from waijai.schemas.fields import Note
+from waijai.schemas.terms import ClockTime, StoredTerms, TermsAssessment, TermsInput
 
 CalendarDate = Annotated[date, Field(ge=date(2020, 1, 1), le=date(2100, 1, 1))]
 
 
-class OfferTerms(Schema):
-    salary_thb: SalaryThb
-    days_per_week: int = Field(ge=1, le=7)
-    hours_per_day: int = Field(ge=1, le=24)
-    live_in: bool
-    start_date: CalendarDate
-
-
-class OfferInput(OfferTerms):
+class OfferInput(TermsInput):
     # Made by the client before the first attempt, so that a retry creates nothing.
     id: UUID
+    live_in: bool
+    start_date: CalendarDate
     notes: Note = ""
+    # `days_per_week` distinct ISO weekdays. A hire without them has no calendar.
+    weekdays: list[Annotated[int, Field(ge=1, le=7)]] | None = Field(default=None, max_length=7)
+    # Required with `weekdays`.
+    start_time: ClockTime | None = None
+    # Defaults to the assessment's rate.
+    extra_hour_rate_thb: int | None = Field(default=None, ge=1, le=100_000)
 
 
-class CounteredOffer(OfferTerms):
+class OfferDefaults(Schema):
+    """What the job post and the helper's profile suggest. A field is null if neither has it."""
+
+    salary_thb: int | None
+    live_in: bool | None
+    start_date: date | None
+
+
+class CounteredOffer(StoredTerms):
     id: UUID
     from_id: UUID
+    start_date: date
     notes: str
 
 
-class OfferResponse(OfferTerms):
-    # Release 1.0.0 stored salaries below the minimum of `SalaryThb`.
-    salary_thb: int
+class OfferResponse(StoredTerms):
     id: UUID
     chat_id: UUID
     version: int
     from_id: UUID
+    is_terms_change: bool
+    start_date: date
+    assessment: TermsAssessment
     notes: str
     status: OfferStatus
     countered_offer: CounteredOffer | None

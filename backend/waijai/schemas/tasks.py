@@ -1,22 +1,16 @@
-from datetime import UTC, date, datetime, time
-from typing import Annotated, ClassVar
+from datetime import UTC, date, datetime
+from typing import Annotated, ClassVar, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, BeforeValidator, Field
+from pydantic import AwareDatetime, Field
 
-from waijai.enums import Recurrence, TaskCategory
+from waijai.enums import Recurrence, SkipReason, TaskCategory
 from waijai.schemas.base import Page, PageQuery, Schema, ServerEvent
 from waijai.schemas.fields import Note, Title
 from waijai.schemas.offers import CalendarDate
+from waijai.schemas.terms import ClockTime
 
-
-def format_clock_time(value: object) -> object:
-    return value.isoformat("minutes") if isinstance(value, time) else value
-
-
-ClockTime = Annotated[
-    str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$"), BeforeValidator(format_clock_time)
-]
+DayOffReason = Literal["before_start", "after_end", "rest_day", "holiday", "leave", "family_away"]
 
 
 class TaskFields(Schema):
@@ -45,13 +39,15 @@ class TickInput(Schema):
     client_id: UUID
     date: CalendarDate
     is_done: bool
+    # Marks an occurrence that is not done as one that could not be done.
+    skip_reason: SkipReason | None = None
     tapped_at: AwareDatetime = Field(
         ge=datetime(2020, 1, 1, tzinfo=UTC), le=datetime(2100, 1, 1, tzinfo=UTC)
     )
 
 
 class TaskQuery(PageQuery):
-    """The date range of the completions. It defaults to the last seven days and tomorrow."""
+    """The date range of the completions. It defaults to seven days ago through tomorrow."""
 
     from_date: CalendarDate | None = None
     to_date: CalendarDate | None = None
@@ -64,6 +60,7 @@ class CompletionQuery(PageQuery):
 class CompletionResponse(Schema):
     date: date
     is_done: bool
+    skip_reason: SkipReason | None
     changed_by: UUID
     changed_at: datetime
 
@@ -82,6 +79,7 @@ class TaskSummary(Schema):
     completed_on: date | None
     version: int
     revision: int
+    rescheduled_at: datetime | None
     created_by: UUID
     created_at: datetime
 
@@ -91,9 +89,23 @@ class TaskResponse(TaskSummary):
     completions: list[CompletionResponse]
 
 
+class DayOff(Schema):
+    date: date
+    reason: DayOffReason
+
+
+class TaskCalendar(Schema):
+    """The dates around today on which no task is due."""
+
+    days_off: list[DayOff]
+    # The first working day after today, or null if none is within the dates covered.
+    next_working_date: date | None
+
+
 class TaskPage(Page):
     items: list[TaskResponse]
     from_date: date
+    calendar: TaskCalendar
 
 
 class CompletedOccurrence(Schema):

@@ -5,9 +5,9 @@ from waijai.enums import Language
 from waijai.schemas.base import Schema
 
 TranslationSource = Literal[
-    "message", "offer_notes", "task_title", "task_notes", "job_post_title", "job_post_schedule",
-    "household_note", "review_note", "guide_allergies", "guide_text", "reference_text",
-    "reference_reply", "report_details",
+    "message", "offer_notes", "trial_location", "task_title", "task_notes", "job_post_title",
+    "job_post_schedule", "household_note", "review_note", "guide_allergies", "guide_text",
+    "reference_text", "reference_reply", "report_details",
 ]  # fmt: skip
 
 

@@ -5,7 +5,12 @@ import type { InboxNotification } from "../api/notifications";
 import { writeQueued } from "../store/outboxSlice";
 import { buildMessage } from "../test-utils/chats";
 import type { FakeAdapters } from "../test-utils/fakes";
-import { buildPage, buildTask, createHireAdapters, setUpMondayClock } from "../test-utils/hires";
+import {
+  buildTask,
+  buildTaskPage,
+  createHireAdapters,
+  setUpMondayClock,
+} from "../test-utils/hires";
 import { buildInboxNotification } from "../test-utils/notifications";
 import { startSession } from "../test-utils/startSession";
 import { buildHelper } from "../test-utils/users";
@@ -108,7 +113,7 @@ test("reminders follow a task that changed while the app was closed", async () =
   await signInAndClose();
   const task = buildTask({ dueTime: "18:30", revision: 2 });
   adapters.server.setHandler("GET /hires/hire-1/tasks", {
-    ...buildPage([task]),
+    ...buildTaskPage([task]),
     fromDate: "2027-01-04",
   });
 

@@ -13,8 +13,12 @@ export const agreementsApi = api.injectEndpoints({
       providesTags: ["Hires"],
     }),
     getAgreement: build.query({
-      queryFn: (hireId: string, context) =>
-        sendRequest(context, "GET /hires/{hire_id}/agreement", { path: { hire_id: hireId } }),
+      queryFn: ({ hireId, termsId }: { hireId: string; termsId?: string }, context) =>
+        sendRequest(context, "GET /hires/{hire_id}/agreement", {
+          path: { hire_id: hireId },
+          query: { termsId },
+        }),
+      providesTags: ["Hires"],
     }),
   }),
 });

@@ -37,6 +37,11 @@ const offersApi = api.injectEndpoints({
       },
       providesTags: (_offers, _error, chatId) => [{ type: "Offers", id: chatId }],
     }),
+    getOfferDefaults: build.query({
+      queryFn: (chatId: string, context) =>
+        sendRequest(context, "GET /chats/{chat_id}/offer-defaults", { path: { chat_id: chatId } }),
+      providesTags: ["JobPosts"],
+    }),
     sendOffer: build.mutation({
       queryFn: ({ chatId, counteredOfferId, offer }: SendOfferArguments, context) =>
         counteredOfferId
@@ -87,6 +92,7 @@ export function storeOffer(offer: Offer): ApiThunk {
 
 export const {
   useGetLatestOffersQuery,
+  useGetOfferDefaultsQuery,
   useSendOfferMutation,
   useReviseOfferMutation,
   useRefuseOfferMutation,

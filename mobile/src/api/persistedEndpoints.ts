@@ -5,6 +5,7 @@ import { guidesApi } from "./guides";
 import { helperProfileApi } from "./helperProfile";
 import { hiresApi } from "./hires";
 import { interviewsApi } from "./interviews";
+import { labourLawApi } from "./labourLaw";
 import { notificationsApi } from "./notifications";
 import { profileViewsApi } from "./profileViews";
 import { shortlistApi } from "./shortlist";
@@ -20,6 +21,7 @@ export const PERSISTED_ENDPOINTS = [
   helperProfileApi.endpoints.getOwnProfile,
   hiresApi.endpoints.getHires,
   interviewsApi.endpoints.getOpenInterviews,
+  labourLawApi.endpoints.getLabourLaw,
   notificationsApi.endpoints.getUnreadNotificationCount,
   notificationsApi.endpoints.listNotifications,
   profileViewsApi.endpoints.getProfilePreview,

@@ -30,3 +30,5 @@ export function addDays(isoDate: string, dayCount: number): string {
 export function isPhoneOnBangkokTime(timestamp: string): boolean {
   return DateTime.fromISO(timestamp).offset === parseBangkokTime(timestamp).offset;
 }
+
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];

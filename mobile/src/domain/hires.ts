@@ -6,3 +6,8 @@ export type Hire = Schemas["HireResponse"];
 export function hasWritableTasks(hire: Hire): boolean {
   return hire.status === "active" && hire.visibility === "visible";
 }
+
+/** False for a hire from release 1.0.0, until the pair has agreed on its weekdays. */
+export function hasWeekdays({ terms, upcomingTerms }: Hire): boolean {
+  return (upcomingTerms ?? terms).weekdays !== null;
+}

@@ -2,15 +2,17 @@ import { z } from "zod";
 
 import type { Message, Schemas } from "../api/types";
 import { addDays, parseBangkokTime } from "./dates";
+import { titleField, wageField } from "./fields";
 
 export type Interview = Schemas["InterviewResponse"];
 /** "due": scheduled, and from `DUE_LEAD_MINUTES` before its time until it expires. */
 type InterviewPhase = Interview["status"] | "due" | "expired" | "finished";
 
-export const INTERVIEW_MODES = ["video", "in_person"] as const;
+export const INTERVIEW_MODES = ["video", "in_person", "trial_day"] as const;
 export const MAX_PROPOSED_TIME_COUNT = 3;
 export const DUE_LEAD_MINUTES = 15;
 const MAX_LEAD_DAYS = 90;
+export const DEFAULT_TRIAL = { trialHours: 8, trialPayThb: "", location: "" };
 const DEFAULT_TIME = "10:00";
 
 export function getInterviewPhase(interview: Interview, currentTime: string): InterviewPhase {
@@ -69,12 +71,25 @@ function validateSlots(slots: TimeSlot[], context: z.RefinementCtx) {
   });
 }
 
+const slotsField = z
+  .array(z.object({ date: z.string(), time: z.string() }))
+  .superRefine(validateSlots);
+
 export const interviewFormSchema = z
-  .object({
-    mode: z.enum(INTERVIEW_MODES),
-    slots: z.array(z.object({ date: z.string(), time: z.string() })).superRefine(validateSlots),
-  })
-  .transform(({ mode, slots }) => ({ mode, proposedTimes: slots.map(formatSlotTimestamp) }));
+  .discriminatedUnion("mode", [
+    z.object({ mode: z.enum(["video", "in_person"]), slots: slotsField }),
+    z.object({
+      mode: z.literal("trial_day"),
+      slots: slotsField,
+      trialHours: z.number(),
+      trialPayThb: wageField,
+      location: titleField,
+    }),
+  ])
+  .transform(({ slots, ...values }) => ({
+    ...values,
+    proposedTimes: slots.map(formatSlotTimestamp),
+  }));
 
 export type InterviewFormInput = z.input<typeof interviewFormSchema>;
 export type InterviewFormOutput = z.output<typeof interviewFormSchema>;

@@ -5,7 +5,7 @@ import { noteField, titleField } from "./fields";
 import type { TaskSummary } from "./taskOccurrences";
 import { TASK_CATEGORIES } from "./taskTemplates";
 
-export const RECURRENCES = ["once", "daily", "weekly"] as const;
+export const RECURRENCES = ["once", "workdays", "daily", "weekly"] as const;
 const LAST_HOUR = 23;
 
 export const taskFormSchema = z.object({
@@ -24,8 +24,11 @@ export const taskFormSchema = z.object({
 export type TaskFormValues = z.input<typeof taskFormSchema>;
 export type TaskFormOutput = z.output<typeof taskFormSchema>;
 
-/** Returns the values of `task`, or of a blank one-time task that is due at the next full hour. */
-export function buildTaskFormValues(now: DateTime<true>, task?: TaskSummary): TaskFormValues {
+/** Returns the values of `task`, or of a blank task that is due at the next full hour. */
+export function buildTaskFormValues(
+  now: DateTime<true>,
+  task?: Partial<TaskSummary>,
+): TaskFormValues {
   const nextHour = now.set({ hour: Math.min(now.hour + 1, LAST_HOUR), minute: 0 });
   return {
     title: task?.title ?? "",

@@ -5,11 +5,15 @@ import { addDays, parseBangkokTime } from "./dates";
 export type TaskSummary = Schemas["TaskSummary"];
 export type Completion = Schemas["CompletionResponse"] & { isPending?: boolean };
 export type Task = TaskSummary & { completions: Completion[] };
+export type TaskCalendar = Schemas["TaskCalendar"];
+export type DayOffReason = Schemas["DayOff"]["reason"];
+export type SkipReason = NonNullable<Completion["skipReason"]>;
 
 export interface Tick {
   taskId: string;
   date: string;
   isDone: boolean;
+  skipReason?: SkipReason;
   tappedAt: string;
 }
 
@@ -19,12 +23,25 @@ export interface Occurrence {
   date: string;
   /** The latest tick or untick, if there was one. */
   completion: Completion | undefined;
+  /** Whether it is listed on a day off, on which it neither reminds nor turns overdue. */
+  isDayOff?: boolean;
 }
 
 const UPCOMING_DAY_COUNT = 7;
+const MISSED_DAY_COUNT = 7;
+const NO_DAYS_OFF: TaskCalendar = { daysOff: [], nextWorkingDate: null };
+
+export function findDayOffReason(calendar: TaskCalendar, date: string): DayOffReason | undefined {
+  return calendar.daysOff.find((dayOff) => dayOff.date === date)?.reason;
+}
 
 export function isDone({ completion }: Occurrence): boolean {
   return completion?.isDone === true;
+}
+
+/** Whether the occurrence still asks for work. */
+export function isOpen(occurrence: Occurrence): boolean {
+  return !isDone(occurrence) && !occurrence.isDayOff;
 }
 
 export function getDueTimestamp({ task, date }: Occurrence): number {
@@ -33,7 +50,7 @@ export function getDueTimestamp({ task, date }: Occurrence): number {
 
 /** A task that was added after its due time is not overdue on that day. */
 export function isOverdue(occurrence: Occurrence, nowIso: string): boolean {
-  if (isDone(occurrence)) return false;
+  if (!isOpen(occurrence)) return false;
   const now = parseBangkokTime(nowIso);
   if (occurrence.date < now.toISODate()) return true;
   const dueTimestamp = getDueTimestamp(occurrence);
@@ -54,6 +71,7 @@ function applyTick(task: Task, tick: Tick, userId: string): Task {
   const completion = {
     date,
     isDone: tick.isDone,
+    skipReason: tick.skipReason ?? null,
     changedBy: userId,
     changedAt: tick.tappedAt,
     isPending: true,
@@ -78,24 +96,79 @@ export function createTick(occurrence: Occurrence, nowIso: string): Tick {
   };
 }
 
+/** Builds the tick of a missed `occurrence`: done after all, or not done for `skipReason`. */
+export function createLateTick(
+  occurrence: Occurrence,
+  nowIso: string,
+  skipReason?: SkipReason,
+): Tick {
+  return {
+    ...createTick(occurrence, nowIso),
+    date: occurrence.date,
+    isDone: !skipReason,
+    skipReason,
+  };
+}
+
 /** Today's recurring tasks, and the one-time tasks that are due, overdue or completed today. */
-export function listTodayOccurrences(tasks: Task[], today: string): Occurrence[] {
+export function listTodayOccurrences(
+  tasks: Task[],
+  today: string,
+  calendar = NO_DAYS_OFF,
+): Occurrence[] {
+  const reason = findDayOffReason(calendar, today);
   const oneTimeOccurrences = listOneTimeOccurrences(tasks, today).filter(({ task, date }) =>
     task.completedOn === null ? date <= today : task.completedOn >= today,
   );
-  return sortByDueTime([...listRecurringOccurrences(tasks, today), ...oneTimeOccurrences]);
+  // Before the start, the pair sees the routine that it is preparing.
+  const routineCalendar = reason === "before_start" ? NO_DAYS_OFF : calendar;
+  const occurrences = [
+    ...listRecurringOccurrences(tasks, today, routineCalendar),
+    ...oneTimeOccurrences,
+  ];
+  return sortByDueTime(occurrences.map((item) => ({ ...item, isDayOff: reason !== undefined })));
 }
 
-/** The next seven days of recurring tasks, and every open one-time task after today. */
-export function listUpcomingOccurrences(tasks: Task[], today: string): Occurrence[] {
+/** Recurring tasks of the next seven days and the next working day, and later one-time tasks. */
+export function listUpcomingOccurrences(
+  tasks: Task[],
+  today: string,
+  calendar = NO_DAYS_OFF,
+): Occurrence[] {
   const dates = Array.from({ length: UPCOMING_DAY_COUNT }, (_, index) => addDays(today, index + 1));
+  const { nextWorkingDate } = calendar;
+  if (nextWorkingDate && nextWorkingDate > addDays(today, UPCOMING_DAY_COUNT))
+    dates.push(nextWorkingDate);
   const oneTimeOccurrences = listOneTimeOccurrences(tasks, today).filter(
     ({ task, date }) => task.completedOn === null && date > today,
   );
-  return sortByDueTime([
-    ...dates.flatMap((date) => listRecurringOccurrences(tasks, date)),
+  const occurrences = [
+    ...dates.flatMap((date) => listRecurringOccurrences(tasks, date, calendar)),
     ...oneTimeOccurrences,
-  ]);
+  ];
+  return sortByDueTime(
+    occurrences.map((item) => ({
+      ...item,
+      isDayOff: findDayOffReason(calendar, item.date) !== undefined,
+    })),
+  );
+}
+
+/** Recurring occurrences that were due on the last seven days and are not done, latest day first. */
+export function listMissedOccurrences(
+  tasks: Task[],
+  today: string,
+  calendar: TaskCalendar,
+): Occurrence[] {
+  return Array.from({ length: MISSED_DAY_COUNT }, (_, index) => addDays(today, -index - 1))
+    .filter((date) => findDayOffReason(calendar, date) === undefined)
+    .flatMap((date) => sortByDueTime(listRecurringOccurrences(tasks, date, calendar)))
+    .filter((occurrence) => {
+      const { rescheduledAt, createdAt } = occurrence.task;
+      return (
+        !isDone(occurrence) && Date.parse(rescheduledAt ?? createdAt) < getDueTimestamp(occurrence)
+      );
+    });
 }
 
 /** The occurrences completed on or after `fromDate`, latest first. */
@@ -112,10 +185,20 @@ export function listDoneOccurrences(tasks: Task[], fromDate: string): Occurrence
     );
 }
 
-function listRecurringOccurrences(tasks: Task[], date: string): Occurrence[] {
+function listRecurringOccurrences(
+  tasks: Task[],
+  date: string,
+  calendar: TaskCalendar,
+): Occurrence[] {
   const { weekday } = parseBangkokTime(date);
+  const isWorkingDay = findDayOffReason(calendar, date) === undefined;
   return tasks
-    .filter((task) => task.recurrence === "daily" || task.weekday === weekday)
+    .filter(
+      (task) =>
+        task.recurrence === "daily" ||
+        (task.recurrence === "workdays" && isWorkingDay) ||
+        task.weekday === weekday,
+    )
     .map((task) => ({ task, date, completion: findCompletion(task, date) }));
 }
 

@@ -1,3 +1,4 @@
+import { hasWeekdays, type Hire } from "./hires";
 import type { Task } from "./taskOccurrences";
 
 export const TASK_CATEGORIES = [
@@ -48,3 +49,11 @@ export const TASK_TEMPLATES = [
 ] as const satisfies ({ key: string } & Pick<Task, "category" | "recurrence" | "dueTime">)[];
 
 export type TaskTemplate = (typeof TASK_TEMPLATES)[number];
+
+/** A daily template follows the calendar once the hire has one. */
+export function getTemplateRecurrence(
+  { recurrence }: TaskTemplate,
+  hire: Hire,
+): Task["recurrence"] {
+  return recurrence === "daily" && hasWeekdays(hire) ? "workdays" : recurrence;
+}

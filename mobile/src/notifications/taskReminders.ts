@@ -8,11 +8,12 @@ import { getBangkokToday } from "../domain/dates";
 import {
   applyPendingTicks,
   getDueTimestamp,
-  isDone,
+  isOpen,
   listTodayOccurrences,
   listUpcomingOccurrences,
   type Occurrence,
   type Task,
+  type TaskCalendar,
 } from "../domain/taskOccurrences";
 import { i18n } from "../i18n";
 import { formatTime } from "../i18n/dates";
@@ -21,11 +22,12 @@ import { getTaskTitle } from "../i18n/tasks";
 import type { RootState } from "../store";
 import { selectPendingTicks, selectWritableHires } from "../store/taskSelectors";
 
-function listFutureOccurrences(tasks: Task[]): Occurrence[] {
+function listFutureOccurrences(tasks: Task[], calendar?: TaskCalendar): Occurrence[] {
   const today = getBangkokToday();
-  return [...listTodayOccurrences(tasks, today), ...listUpcomingOccurrences(tasks, today)].filter(
-    (occurrence) => !isDone(occurrence) && getDueTimestamp(occurrence) > Date.now(),
-  );
+  return [
+    ...listTodayOccurrences(tasks, today, calendar),
+    ...listUpcomingOccurrences(tasks, today, calendar),
+  ].filter((occurrence) => isOpen(occurrence) && getDueTimestamp(occurrence) > Date.now());
 }
 
 /** The selector's result keeps its reference until a reminder may have changed. */
@@ -50,7 +52,7 @@ export function createTaskReminderSelector(userId: string) {
       const t = i18n.getFixedT(language);
       return hires.flatMap((hire, index) => {
         const tasks = applyPendingTicks(taskPages[index]?.items ?? [], pendingTicks, userId);
-        return listFutureOccurrences(tasks).map((occurrence) => ({
+        return listFutureOccurrences(tasks, taskPages[index]?.calendar).map((occurrence) => ({
           id: `${occurrence.task.id}:${occurrence.date}`,
           title: getTaskTitle(t, occurrence.task),
           body: t("tasks.reminder", {

@@ -48,10 +48,10 @@ async function sendMessage(
 
 async function sendTick(
   { store }: SessionContext,
-  { id, hireId, taskId, date, isDone, tappedAt }: OutboxItem & { kind: "tick" },
+  { id, hireId, taskId, date, isDone, skipReason, tappedAt }: OutboxItem & { kind: "tick" },
 ): Promise<void> {
   const request = tasksApi.endpoints.tickTask.initiate(
-    { hireId, taskId, tick: { clientId: id, date, isDone, tappedAt } },
+    { hireId, taskId, tick: { clientId: id, date, isDone, skipReason, tappedAt } },
     { track: false },
   );
   const { error } = await store.dispatch(request);

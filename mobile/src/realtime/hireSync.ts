@@ -1,6 +1,7 @@
 /** Keeps offers, hires and tasks current, whichever screen is open. */
 import { calendarsApi } from "../api/calendars";
 import { hiresApi } from "../api/hires";
+import { labourLawApi } from "../api/labourLaw";
 import { storeOffer } from "../api/offers";
 import { storeTaskChange, tasksApi } from "../api/tasks";
 import type { SessionController } from "../auth/sessionContext";
@@ -28,6 +29,7 @@ export const startHireSync: SessionController = ({ store, adapters: { socket } }
     socket.subscribe("offer.updated", ({ offer }) => store.dispatch(storeOffer(offer))),
     socket.subscribe("task.updated", (change) => store.dispatch(storeTaskChange(change))),
     hiresSubscription.unsubscribe,
+    store.dispatch(labourLawApi.endpoints.getLabourLaw.initiate()).unsubscribe,
     () => [...subscriptionsByHireId.values()].flat().forEach(({ unsubscribe }) => unsubscribe()),
   ];
 };

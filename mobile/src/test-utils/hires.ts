@@ -2,11 +2,24 @@ import type { Agreement } from "../api/agreements";
 import type { Schemas } from "../api/types";
 import type { Hire } from "../domain/hires";
 import type { Offer } from "../domain/offers";
-import type { Completion } from "../domain/taskOccurrences";
+import type { Completion, DayOffReason, TaskCalendar } from "../domain/taskOccurrences";
 import { createFakeAdapters } from "./fakes";
+import { buildAssessment, LABOUR_LAW } from "./labourLaw";
 import { buildUserSummary } from "./users";
 
 type TaskResponse = Schemas["TaskResponse"];
+
+const WORK_TERMS = {
+  salaryThb: 14_000,
+  daysPerWeek: 5,
+  hoursPerDay: 8,
+  weekdays: [1, 2, 3, 4, 5],
+  startTime: "08:00",
+  endTime: "17:00",
+  extraHourRateThb: 88,
+  liveIn: false,
+  assessment: buildAssessment(),
+};
 
 export function buildOffer(overrides: Partial<Offer> = {}): Offer {
   return {
@@ -14,10 +27,8 @@ export function buildOffer(overrides: Partial<Offer> = {}): Offer {
     chatId: "chat-1",
     version: 1,
     fromId: "family-1",
-    salaryThb: 14_000,
-    daysPerWeek: 5,
-    hoursPerDay: 8,
-    liveIn: false,
+    ...WORK_TERMS,
+    isTermsChange: false,
     startDate: "2027-01-04",
     notes: "",
     status: "sent",
@@ -33,6 +44,8 @@ export function buildHire(overrides: Partial<Hire> = {}): Hire {
     id: "hire-1",
     status: "active",
     offer: buildOffer({ status: "accepted" }),
+    terms: overrides.offer ?? buildOffer({ status: "accepted" }),
+    upcomingTerms: null,
     otherUser: buildUserSummary({ id: "family-1", role: "family", displayName: "Emma" }),
     visibility: "visible",
     startedAt: "2027-01-01T04:00:00Z",
@@ -50,14 +63,13 @@ export function buildAgreement(
   return {
     hireId: "hire-1",
     endedAt: null,
+    isReplaced: false,
+    labourLaw: LABOUR_LAW,
     terms: {
       id: "terms-1",
       acceptedAt: "2027-01-01T04:00:00Z",
       effectiveDate: "2027-01-04",
-      salaryThb: 14_000,
-      daysPerWeek: 5,
-      hoursPerDay: 8,
-      liveIn: false,
+      ...WORK_TERMS,
       notes: "",
       ...terms,
     },
@@ -90,6 +102,7 @@ export function buildTask(overrides: Partial<TaskResponse> = {}): TaskResponse {
     completedOn: null,
     version: 1,
     revision: 1,
+    rescheduledAt: null,
     createdBy: "family-1",
     createdAt: "2027-01-01T05:00:00Z",
     doneDates: [],
@@ -102,6 +115,7 @@ export function buildCompletion(overrides: Partial<Completion> = {}): Completion
   return {
     date: "2027-01-11",
     isDone: true,
+    skipReason: null,
     changedBy: "family-1",
     changedAt: "2027-01-11T01:25:00Z",
     ...overrides,
@@ -112,8 +126,13 @@ export function buildPage<Item>(items: Item[], nextCursor: string | null = null)
   return { items, nextCursor };
 }
 
+export function buildTaskCalendar(reasons: Record<string, DayOffReason> = {}): TaskCalendar {
+  const daysOff = Object.entries(reasons).map(([date, reason]) => ({ date, reason }));
+  return { daysOff, nextWorkingDate: null };
+}
+
 export function buildTaskPage(tasks: TaskResponse[], nextCursor: string | null = null) {
-  return { ...buildPage(tasks, nextCursor), fromDate: "2027-01-05" };
+  return { ...buildPage(tasks, nextCursor), fromDate: "2027-01-05", calendar: buildTaskCalendar() };
 }
 
 /** Returns adapters whose server has one hire with `tasks`. */

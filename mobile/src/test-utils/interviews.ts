@@ -14,6 +14,9 @@ export function buildInterview(overrides: Partial<Interview> = {}): Interview {
     scheduledAt: null,
     status: "proposed",
     expiresAt: "2027-01-13T03:00:00Z",
+    trialHours: null,
+    trialPayThb: null,
+    location: null,
     ...overrides,
   };
 }

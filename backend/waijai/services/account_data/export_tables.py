@@ -170,7 +170,7 @@ EXPORTED_TABLES = (
         Offer.chat_id.in_(CHAT_IDS)
         & ~_build_after_report_condition(Offer.from_id, Offer.created_at),
         "id chat_id version from_id salary_thb days_per_week hours_per_day live_in start_date "
-        "weekdays start_time extra_hour_rate_thb notes status created_at",
+        "weekdays start_time extra_hour_rate_thb is_terms_change notes status created_at",
         "chat_id version",
         # An accepted offer is a hire's agreement, which is always free.
         {"notes": _build_paywall_condition(Offer.from_id) & (Offer.status != "accepted")},
@@ -186,8 +186,10 @@ EXPORTED_TABLES = (
         Interview,
         Interview.chat_id.in_(CHAT_IDS)
         & ~_build_after_report_condition(Interview.proposer_id, Interview.created_at),
-        "id chat_id proposer_id mode proposed_times scheduled_at status created_at",
+        "id chat_id proposer_id mode proposed_times scheduled_at trial_hours trial_pay_thb "
+        "location status created_at",
         "created_at",
+        {"location": _build_paywall_condition(Interview.proposer_id)},
     ),
     ExportedTable(
         Hire,
@@ -230,7 +232,7 @@ EXPORTED_TABLES = (
     ExportedTable(
         TaskCompletion,
         TaskCompletion.hire_id.in_(HIRE_IDS),
-        "task_id date is_done changed_by changed_at",
+        "task_id date is_done skip_reason changed_by changed_at",
         "date changed_at",
     ),
     ExportedTable(

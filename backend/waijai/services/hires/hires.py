@@ -1,4 +1,4 @@
-"""Hires: created by accepting an offer, ended by either side."""
+"""Hires: their lists, their locks and their end."""
 
 from dataclasses import dataclass
 from datetime import datetime, time
@@ -11,7 +11,7 @@ from sqlalchemy.orm import aliased, lazyload
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
 from waijai.employment.dates import suggest_last_working_day
 from waijai.errors import NotFoundError
-from waijai.events import enqueue_job, publish_event
+from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.hire import Hire
@@ -38,12 +38,10 @@ from waijai.services.access.visibility import (
 from waijai.services.accounts.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
-from waijai.services.hires.hire_terms import append_terms
+from waijai.services.hires.hire_terms import AcceptedOffers, load_accepted_offers
 from waijai.services.hires.offers import (
-    LockedOffer,
     fetch_offer_page,
-    record_offer_answer,
-    require_open_offer,
+    withdraw_open_offer,
 )
 from waijai.services.hires.pay_ledger import refresh_paid_months
 from waijai.services.notifications.notifications import notify_other_member
@@ -100,9 +98,11 @@ def list_hires(user: User, query: PageQuery) -> HirePage:
     )
     rows, next_cursor = fetch_page(statement, [IS_ACTIVE, Hire.started_at, Hire.id], query)
     summaries = load_user_summaries((row.other_id for row in rows), viewer_id=user.id)
+    offers = load_accepted_offers([row.Hire for row in rows])
     items = [
         _serialize_hire(
             row.Hire,
+            offers[row.Hire.id],
             summaries[row.other_id],
             combine_visibilities(row.visibility, is_reported=row.is_reported),
         )
@@ -125,28 +125,6 @@ def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
         Offer.chat_id == chat_id,
         Offer.version.between(first_version.scalar_subquery(), last_version),
     )
-
-
-@transaction()
-def create_hire(locked: LockedOffer) -> HireResponse:
-    """Accept the offer. A repeated acceptance returns the hire of the first one."""
-    pair, offer = locked.pair, locked.offer
-    if offer.status == "accepted":
-        hire = db.session.scalars(select(Hire).filter_by(offer_id=offer.id)).one()
-    else:
-        require_open_offer(locked)
-        chat = pair.chat
-        hire = Hire(
-            chat_id=chat.id, family_id=chat.family_id, helper_id=chat.helper_id, offer=offer
-        )
-        db.session.add(hire)
-        db.session.flush()
-        append_terms(hire, offer, hire.started_at)
-        record_offer_answer(pair, offer, "accepted")
-        _notify_of_hire_change(pair, hire, "hire_started")
-        if offer.notes:
-            enqueue_job("translate_agreement", str(hire.id))
-    return serialize_pair_hire(pair, hire)
 
 
 @transaction()
@@ -184,12 +162,13 @@ def end_hire(pair: Pair, hire: Hire) -> None:
         day_end = datetime.combine(hire.last_working_day, time.max, BANGKOK_TIME_ZONE)
         hire.ended_at = min(hire.ended_at, day_end)
     refresh_paid_months(hire, today)
+    withdraw_open_offer(pair)
     append_message(pair, Message(kind="hire_ended", offer=hire.offer))
-    _notify_of_hire_change(pair, hire, "hire_ended")
+    notify_of_hire_change(pair, hire, "hire_ended")
 
 
-def _notify_of_hire_change(
-    pair: Pair, hire: Hire, kind: Literal["hire_started", "hire_ended"]
+def notify_of_hire_change(
+    pair: Pair, hire: Hire, kind: Literal["hire_started", "terms_accepted", "hire_ended"]
 ) -> None:
     publish_hire(hire)
     notify_other_member(pair, kind, {"hireId": str(hire.id), "chatId": str(pair.chat.id)})
@@ -203,14 +182,20 @@ def publish_hire(hire: Hire) -> None:
 
 def serialize_pair_hire(pair: Pair, hire: Hire) -> HireResponse:
     summary = load_user_summary(pair.other_user.id, viewer_id=pair.actor.id)
-    return _serialize_hire(hire, summary, pair.shared_visibility)
+    return _serialize_hire(
+        hire, load_accepted_offers([hire])[hire.id], summary, pair.shared_visibility
+    )
 
 
-def _serialize_hire(hire: Hire, other_user: UserSummary, visibility: Visibility) -> HireResponse:
+def _serialize_hire(
+    hire: Hire, offers: AcceptedOffers, other_user: UserSummary, visibility: Visibility
+) -> HireResponse:
     return HireResponse(
         id=hire.id,
         status=hire.status,
         offer=OfferResponse.model_validate(hire.offer),
+        terms=offers.current,
+        upcoming_terms=offers.upcoming,
         other_user=other_user,
         visibility=visibility,
         started_at=hire.started_at,

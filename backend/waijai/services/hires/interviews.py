@@ -2,8 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, select
 
 from waijai.clock import get_current_time
@@ -28,6 +30,7 @@ from waijai.services.access.chat_access import (
     lock_user_pairs,
     require_writable,
 )
+from waijai.services.access.entitlements import is_paywalled
 from waijai.services.access.pairs import Pair, publish_pair_event
 from waijai.services.access.visibility import build_visible_condition
 from waijai.services.accounts.user_summaries import load_user_summaries
@@ -39,6 +42,7 @@ from waijai.services.notifications.notifications import create_notification, not
 from waijai.transactions import transaction
 
 INTERVIEW_DURATION = timedelta(hours=1)
+TRIAL_FIELDS = ("trial_hours", "trial_pay_thb", "location")
 MAX_LEAD_TIME = timedelta(days=90)
 # For each member of each chat.
 PROPOSAL_RATE_LIMIT = "10/day"
@@ -94,6 +98,10 @@ def list_open_interviews(user: User, query: PageQuery) -> OpenInterviewPage:
         )
         for row in rows
     ]
+    trial_days = [item.interview for item in items if item.interview.location]
+    if trial_days and is_paywalled(user):
+        for trial_day in trial_days:
+            trial_day.location = None
     return OpenInterviewPage(items=items, next_cursor=next_cursor)
 
 
@@ -102,7 +110,9 @@ def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewR
     chat = pair.chat
     proposed_times = sorted(set(interview_input.proposed_times))
     scope = {"chat_id": chat.id, "proposer_id": pair.actor.id}
-    values = {"mode": interview_input.mode, "proposed_times": proposed_times}
+    values: dict[str, Any] = {"mode": interview_input.mode, "proposed_times": proposed_times}
+    if interview_input.mode == "trial_day":
+        values |= _read_trial_values(interview_input)
     if stored_interview := db.session.get(Interview, interview_input.id):
         require_identical_retry(interview_input.id, stored_interview, scope, values)
         return InterviewResponse.model_validate(stored_interview)
@@ -131,7 +141,9 @@ def schedule_interview(locked: LockedInterview, scheduled_at: datetime) -> Inter
             raise InvalidInputError("invalid_input", message, {"scheduledAt": [message]})
         _require_upcoming_time(scheduled_at)
         interview.scheduled_at = scheduled_at
-        interview.expires_at = scheduled_at + INTERVIEW_DURATION
+        hours = interview.trial_hours
+        duration = timedelta(hours=hours) if hours else INTERVIEW_DURATION
+        interview.expires_at = scheduled_at + duration
         _record_status(locked.pair, interview, "scheduled")
     return InterviewResponse.model_validate(interview)
 
@@ -157,13 +169,25 @@ def cancel_open_interview(pair: Pair) -> None:
     interview = _find_open_interview(pair.chat)
     if interview is None:
         return
-    interview.status = "cancelled"
-    append_message(pair, Message(kind="interview_answer", interview=interview, is_automatic=True))
+    _cancel_automatically(pair, interview)
     # Sent despite a block or a report: both phones must cancel their reminders.
     for member in (pair.actor, pair.other_user):
         publish_event(member.id, InterviewUpdatedEvent(chat_id=pair.chat.id))
     if pair.reverse_visibility != "hidden":
         notify_of_cancellation(pair.other_user.id, pair.chat)
+
+
+def close_interview_after_hire(pair: Pair) -> None:
+    """End an interview that has begun, and cancel one that has not. The caller holds the lock."""
+    interview = _find_open_interview(pair.chat)
+    if interview is None:
+        return
+    now = get_current_time()
+    if interview.scheduled_at is not None and interview.scheduled_at <= now:
+        interview.expires_at = now
+    else:
+        _cancel_automatically(pair, interview)
+    publish_pair_event(pair, InterviewUpdatedEvent(chat_id=pair.chat.id))
 
 
 def cancel_user_interviews(user_id: UUID) -> list[Pair]:
@@ -176,6 +200,18 @@ def cancel_user_interviews(user_id: UUID) -> list[Pair]:
 
 def notify_of_cancellation(user_id: UUID, chat: Chat) -> None:
     create_notification(user_id, "interview_auto_cancelled", data={"chatId": str(chat.id)})
+
+
+def _cancel_automatically(pair: Pair, interview: Interview) -> None:
+    interview.status = "cancelled"
+    append_message(pair, Message(kind="interview_answer", interview=interview, is_automatic=True))
+
+
+def _read_trial_values(interview_input: InterviewInput) -> dict[str, Any]:
+    values = {name: getattr(interview_input, name) for name in TRIAL_FIELDS}
+    if errors := {to_camel(name): ["required"] for name, value in values.items() if value is None}:
+        raise InvalidInputError("invalid_input", f"mode=trial_day requires {list(errors)}", errors)
+    return values
 
 
 def _build_open_condition() -> ColumnElement[bool]:

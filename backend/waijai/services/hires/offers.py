@@ -1,16 +1,17 @@
 """Offers and counter-offers. Each version is a row, so an offer id names one version."""
 
 from dataclasses import dataclass
-from typing import Literal
+from datetime import time
+from typing import Any, Literal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
+from waijai.employment.rates import compute_default_extra_hour_rate
 from waijai.enums import NotificationKind, OfferStatus
-from waijai.errors import ConflictError, ForbiddenError
+from waijai.errors import ConflictError, ForbiddenError, InvalidInputError
 from waijai.extensions import db
 from waijai.models.chat import Chat
-from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.user import User
@@ -26,6 +27,7 @@ from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
+from waijai.services.hires.hire_terms import find_active_hire, require_changeable_date
 from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
 
@@ -72,23 +74,19 @@ def list_offers(chat: Chat, query: PageQuery) -> OfferPage:
 
 @transaction()
 def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
+    """Open a negotiation: of a hire by the family, or of its new terms by either member."""
     chat = pair.chat
     if stored_offer := _find_retried_offer(pair, offer_input):
         return OfferResponse.model_validate(stored_offer)
 
-    active_hire_id = db.session.scalar(
-        select(Hire.id).filter_by(
-            family_id=chat.family_id, helper_id=chat.helper_id, status="active"
-        )
-    )
-    if active_hire_id is not None:
-        raise ConflictError("hire_already_active", f"hire_id={active_hire_id} is active")
+    if pair.actor.role == "helper" and find_active_hire(chat.id) is None:
+        raise ForbiddenError("forbidden", f"the family sends the first offer of chat_id={chat.id}")
     latest_offer = _find_latest_offer(chat)
     if latest_offer is not None and latest_offer.status == "sent":
         raise _build_conflict("offer_already_open", latest_offer)
 
     version = latest_offer.version + 1 if latest_offer else 1
-    return _store_offer(pair, Offer(**dict(offer_input), version=version))
+    return _store_offer(pair, _build_offer(pair, offer_input, version))
 
 
 @transaction()
@@ -99,15 +97,14 @@ def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferRes
         return OfferResponse.model_validate(stored_offer)
 
     require_open_offer(locked)
+    counter_offer = _build_offer(pair, offer_input, countered_offer.version + 1)
     countered_offer.status = (
         "withdrawn" if countered_offer.from_id == pair.actor.id else "countered"
     )
     # The index of one open offer per chat needs this update before the insert.
     db.session.flush()
     _publish_offer(pair, countered_offer)
-    counter_offer = Offer(
-        **dict(offer_input), version=countered_offer.version + 1, countered_offer=countered_offer
-    )
+    counter_offer.countered_offer = countered_offer
     return _store_offer(pair, counter_offer)
 
 
@@ -158,7 +155,7 @@ def _find_retried_offer(pair: Pair, offer_input: OfferInput) -> Offer | None:
     offer = db.session.get(Offer, offer_input.id)
     if offer is not None:
         scope = {"chat_id": pair.chat.id, "from_id": pair.actor.id}
-        require_identical_retry(offer.id, offer, scope, dict(offer_input))
+        require_identical_retry(offer.id, offer, scope, _build_column_values(offer_input))
     return offer
 
 
@@ -170,6 +167,38 @@ def _find_latest_offer(chat: Chat) -> Offer | None:
         .limit(1)
         .execution_options(populate_existing=True)
     )
+
+
+def _build_column_values(offer_input: OfferInput) -> dict[str, Any]:
+    values = dict(offer_input)
+    if offer_input.weekdays is None:
+        return values | {"start_time": None, "extra_hour_rate_thb": None}
+    weekdays = sorted(set(offer_input.weekdays))
+    if len(weekdays) != offer_input.days_per_week:
+        message = f"weekdays={weekdays} are not days_per_week={offer_input.days_per_week} days"
+        raise InvalidInputError("invalid_input", message, {"weekdays": [message]})
+    if offer_input.start_time is None:
+        message = "weekdays require start_time"
+        raise InvalidInputError("invalid_input", message, {"startTime": ["required"]})
+    default_rate_thb = compute_default_extra_hour_rate(
+        offer_input.salary_thb, offer_input.days_per_week, offer_input.hours_per_day
+    )
+    return values | {
+        "weekdays": weekdays,
+        "start_time": time.fromisoformat(offer_input.start_time),
+        "extra_hour_rate_thb": offer_input.extra_hour_rate_thb or default_rate_thb,
+    }
+
+
+def _build_offer(pair: Pair, offer_input: OfferInput, version: int) -> Offer:
+    hire = find_active_hire(pair.chat.id)
+    if hire is not None:
+        if offer_input.weekdays is None:
+            message = f"new terms of hire_id={hire.id} require weekdays"
+            raise InvalidInputError("invalid_input", message, {"weekdays": ["required"]})
+        require_changeable_date(hire, offer_input.start_date)
+    values = _build_column_values(offer_input)
+    return Offer(**values, version=version, is_terms_change=hire is not None)
 
 
 def _store_offer(pair: Pair, offer: Offer) -> OfferResponse:

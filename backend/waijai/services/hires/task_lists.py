@@ -24,8 +24,8 @@ from waijai.schemas.tasks import (
     TaskSummary,
 )
 from waijai.services.common.pagination import fetch_page
+from waijai.services.hires.task_calendar import PAST_INTERVAL, build_task_calendar
 
-DEFAULT_HISTORY = timedelta(days=6)
 MAX_RANGE_DAYS = 93
 
 
@@ -36,7 +36,7 @@ def get_latest_tick_date() -> date:
 
 def list_tasks(hire: Hire, query: TaskQuery) -> TaskPage:
     """Return the tasks, except one-time tasks that were completed before the date range."""
-    from_date = query.from_date or get_bangkok_date() - DEFAULT_HISTORY
+    from_date = query.from_date or get_bangkok_date() - PAST_INTERVAL
     to_date = query.to_date or get_latest_tick_date()
     if not 0 <= (to_date - from_date).days < MAX_RANGE_DAYS:
         message = f"from_date={from_date} to to_date={to_date} must span 1 to {MAX_RANGE_DAYS} days"
@@ -52,7 +52,12 @@ def list_tasks(hire: Hire, query: TaskQuery) -> TaskPage:
     for row in _fetch_completions(TaskCompletion.hire_id == hire.id, from_date, to_date):
         completions_by_task[row.task_id].append(CompletionResponse.model_validate(row))
     items = [_serialize_task(row.Task, completions_by_task[row.Task.id]) for row in rows]
-    return TaskPage(items=items, next_cursor=next_cursor, from_date=from_date)
+    return TaskPage(
+        items=items,
+        next_cursor=next_cursor,
+        from_date=from_date,
+        calendar=build_task_calendar(hire),
+    )
 
 
 def list_completed_occurrences(hire: Hire, query: CompletionQuery) -> CompletedOccurrencePage:
@@ -72,7 +77,7 @@ def list_completed_occurrences(hire: Hire, query: CompletionQuery) -> CompletedO
 def build_task_response(task: Task) -> TaskResponse:
     """Serialize the task with its completions in the default date range."""
     db.session.flush()
-    from_date = get_bangkok_date() - DEFAULT_HISTORY
+    from_date = get_bangkok_date() - PAST_INTERVAL
     rows = _fetch_completions(TaskCompletion.task_id == task.id, from_date, get_latest_tick_date())
     return _serialize_task(task, [CompletionResponse.model_validate(row) for row in rows])
 
@@ -85,6 +90,7 @@ def _fetch_completions(
             TaskCompletion.task_id,
             TaskCompletion.date,
             TaskCompletion.is_done,
+            TaskCompletion.skip_reason,
             TaskCompletion.changed_by,
             TaskCompletion.changed_at,
         )

@@ -17,7 +17,8 @@ from waijai.services.notifications.notifications import notify_other_member
 # Counted from the first change, so that steady changes still push once in each interval.
 BURST_INTERVAL = timedelta(minutes=5)
 TASK_KINDS: tuple[NotificationKind, ...] = (
-    "task_added", "task_edited", "task_deleted", "task_done", "task_reopened", "tasks_changed",
+    "task_added", "task_edited", "task_deleted", "task_done", "task_reopened", "task_skipped",
+    "tasks_changed",
 )  # fmt: skip
 
 

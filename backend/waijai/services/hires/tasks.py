@@ -65,7 +65,7 @@ def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
         require_identical_retry(task_input.id, stored_task, scope, values)
         return build_task_response(stored_task)
 
-    _require_active_hire(hire)
+    require_active_hire(hire)
     _require_task_capacity(hire)
     task = Task(id=task_input.id, **scope, **values)
     db.session.add(task)
@@ -75,7 +75,7 @@ def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
 @transaction()
 def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
     task, values = locked.task, _build_column_values(edit)
-    _require_active_hire(locked.hire)
+    require_active_hire(locked.hire)
     changes = {name: value for name, value in values.items() if getattr(task, name) != value}
     # Checked before the version, so that the retry of an applied edit succeeds.
     if not changes:
@@ -94,6 +94,8 @@ def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
         task.title_translations = {}
     if "notes" in changes:
         task.notes_translations = {}
+    if "recurrence" in changes or "weekday" in changes:
+        task.rescheduled_at = get_current_time()
     if "recurrence" in changes:
         _update_completed_on(task, db.session.get(TaskCompletion, (task.id, get_bangkok_date())))
     if changes.get("due_date") is not None:
@@ -105,7 +107,7 @@ def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
 
 @transaction()
 def delete_hire_task(locked: LockedTask) -> None:
-    _require_active_hire(locked.hire)
+    require_active_hire(locked.hire)
     db.session.delete(locked.task)
     _notify_of_change(locked.pair, locked.task, "task_deleted", None)
 
@@ -117,7 +119,7 @@ def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
     if not get_bangkok_date(task.created_at) <= tick.date <= get_latest_tick_date():
         message = f"date={tick.date} is before the task's creation or after tomorrow"
         raise InvalidInputError("tick_date_out_of_range", message, {"date": ["out of range"]})
-    _require_active_hire(locked.hire)
+    require_active_hire(locked.hire)
 
     tapped_at = min(tick.tapped_at, get_current_time())
     # A one-time task has one occurrence, whichever date a second tick carries.
@@ -139,13 +141,18 @@ def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
 
     completion.client_ids = [*completion.client_ids, tick.client_id][-MAX_STORED_CLIENT_IDS:]
     is_latest_tap = tapped_at >= _get_last_tap_time(task, completion)
-    if not is_latest_tap or tick.is_done == completion.is_done:
+    skip_reason = None if tick.is_done else tick.skip_reason
+    is_repeated = (tick.is_done, skip_reason) == (completion.is_done, completion.skip_reason)
+    if not is_latest_tap or is_repeated:
         if is_latest_tap:
             completion.repeated_at = tapped_at
         return build_task_response(task)
 
     _change_completion(task, completion, tick.is_done, actor_id, tapped_at)
+    completion.skip_reason = skip_reason
     task.revision += 1
+    if skip_reason is not None:
+        return _publish_task(locked.pair, task, "task_skipped")
     return _publish_task(locked.pair, task, "task_done" if tick.is_done else "task_reopened")
 
 
@@ -175,7 +182,7 @@ def _get_last_tap_time(task: Task, completion: TaskCompletion) -> datetime:
     return db.session.scalars(statement).one()
 
 
-def _require_active_hire(hire: Hire) -> None:
+def require_active_hire(hire: Hire) -> None:
     if hire.status == "ended":
         raise ConflictError("hire_ended", f"hire_id={hire.id} has ended; its tasks are read-only")
 

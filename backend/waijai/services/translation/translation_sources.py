@@ -14,6 +14,7 @@ from waijai.extensions import Base, db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.guide_entry import GuideEntry
 from waijai.models.helper_profile import HelperProfile
+from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
 from waijai.models.message import Message
 from waijai.models.offer import Offer
@@ -51,6 +52,12 @@ def _load_offer(user: User, offer_id: UUID) -> Offer:
     offer = _get_record(Offer, offer_id)
     get_member_chat(user, offer.chat_id)
     return offer
+
+
+def _load_interview(user: User, interview_id: UUID) -> Interview:
+    interview = _get_record(Interview, interview_id)
+    get_member_chat(user, interview.chat_id)
+    return interview
 
 
 def _load_task(user: User, task_id: UUID) -> Task:
@@ -98,6 +105,9 @@ def _get_record(model: type[Record], record_id: UUID) -> Record:
 TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
     "message": TranslatableColumn(Message.text, Message.translations, _load_message),
     "offer_notes": TranslatableColumn(Offer.notes, Offer.notes_translations, _load_offer),
+    "trial_location": TranslatableColumn(
+        Interview.location, Interview.location_translations, _load_interview
+    ),
     "task_title": TranslatableColumn(Task.title, Task.title_translations, _load_task),
     "task_notes": TranslatableColumn(Task.notes, Task.notes_translations, _load_task),
     "job_post_title": TranslatableColumn(

@@ -11,7 +11,7 @@ import { ShareAgreementButton } from "./ShareAgreementButton";
 
 export function AgreementCard({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
-  const { currentData: loadedAgreement } = useGetAgreementQuery(hire.id);
+  const { currentData: loadedAgreement } = useGetAgreementQuery({ hireId: hire.id });
   const languages = loadedAgreement ? listAgreementLanguages(loadedAgreement) : [];
   const languageNames = languages.map((language) => t(`languages.${language}`));
   return (

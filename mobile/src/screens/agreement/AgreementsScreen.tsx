@@ -63,20 +63,22 @@ export function AgreementsScreen({ navigation }: ScreenProps<"Agreements">) {
 
 function AgreementSummary({ agreement }: { agreement: Agreement }) {
   const { t } = useTranslation();
-  const { hireId, terms, endedAt, family, helper } = agreement;
+  const { hireId, terms, endedAt, isReplaced, family, helper } = agreement;
   const otherParty = useMe().id === family.user.id ? helper : family;
+  const hireStatus = endedAt ? "ended" : "active";
+  const isInForce = !endedAt && !isReplaced;
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon="document-text" tone={endedAt ? "neutral" : "primary"} size={44} />
+        <IconTile icon="document-text" tone={isInForce ? "primary" : "neutral"} size={44} />
         <Column isFlexible>
           <Row isWrapping>
             <Text role="heading" variant="h3">
               {getPartyName(t, otherParty)}
             </Text>
             <Badge
-              tone={endedAt ? "neutral" : "success"}
-              label={t(endedAt ? "hires.status.ended" : "hires.status.active")}
+              tone={isInForce ? "success" : "neutral"}
+              label={t(isReplaced ? "agreement.replaced" : `hires.status.${hireStatus}`)}
             />
           </Row>
           <Text variant="caption" color="textMuted">
@@ -86,7 +88,7 @@ function AgreementSummary({ agreement }: { agreement: Agreement }) {
       </Row>
       <OfferSummary offer={{ ...terms, startDate: terms.effectiveDate, counteredOffer: null }} />
       {terms.notes !== "" && <Text variant="caption">{terms.notes}</Text>}
-      <ShareAgreementButton hireId={hireId} cachedAgreement={agreement} />
+      <ShareAgreementButton hireId={hireId} termsId={terms.id} cachedAgreement={agreement} />
     </Card>
   );
 }

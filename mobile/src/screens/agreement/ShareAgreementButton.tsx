@@ -12,12 +12,14 @@ import { loadAgreementStyles } from "./agreementStyles";
 
 interface Props {
   hireId: string;
+  /** Defaults to the terms that were accepted last. */
+  termsId?: string;
   /** The copy to share when the server cannot be reached. */
   cachedAgreement: Agreement | undefined;
 }
 
 /** Makes the hire's agreement as a PDF and opens the share sheet. */
-export function ShareAgreementButton({ hireId, cachedAgreement }: Props) {
+export function ShareAgreementButton({ hireId, termsId, cachedAgreement }: Props) {
   const { t } = useTranslation();
   const { readAssetBase64, sharePdf } = useAdapters();
   const [fetchAgreement] = useLazyGetAgreementQuery();
@@ -34,7 +36,10 @@ export function ShareAgreementButton({ hireId, cachedAgreement }: Props) {
     setShareError(undefined);
     try {
       // The translation of the notes may have arrived. The request also asks for a missing one.
-      const { data: agreement = cachedAgreement, error } = await fetchAgreement(hireId);
+      const { data: agreement = cachedAgreement, error } = await fetchAgreement({
+        hireId,
+        termsId,
+      });
       if (!agreement) throw error;
       if (isTranslationMissing(agreement)) setUntranslatedAgreement(agreement);
       else await shareAgreement(agreement);

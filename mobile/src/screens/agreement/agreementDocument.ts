@@ -3,11 +3,10 @@ import type { TFunction } from "i18next";
 
 import type { Agreement } from "../../api/agreements";
 import type { UiLanguage } from "../../api/types";
-import { LABOUR_LAW, validateLabourTerms } from "../../domain/labourLaw";
 import { formatBaht } from "../../domain/numbers";
 import { i18n } from "../../i18n";
 import { formatDate } from "../../i18n/dates";
-import { formatLabourWarning } from "../offers/offerLabels";
+import { formatLabourWarning, listTermRows } from "../offers/offerLabels";
 import { html, type Markup } from "./markup";
 
 type CellRenderer = (t: TFunction, language: UiLanguage) => Markup;
@@ -95,7 +94,7 @@ export function buildAgreementHtml(agreement: Agreement, styles: Markup): string
         ${renderNotes()}
         <section>
           ${renderHeading("rights")}
-          ${STATUTORY_RIGHTS.map((key) => renderRow((t) => html`${t(key, LABOUR_LAW)}`))}
+          ${STATUTORY_RIGHTS.map((key) => renderRow((t) => html`${t(key, { ...agreement.labourLaw })}`))}
         </section>
         <section>
           ${renderHeading("undertakings")}
@@ -121,7 +120,7 @@ function renderTitle(t: TFunction, { terms, endedAt }: Agreement): Markup {
     <small>${dates.join(" · ")}</small>`;
 }
 
-function renderTerm(label: string, value: string | number): Markup {
+function renderTerm(label: string, value: string): Markup {
   return html`<p class="term"><span>${label}</span><b dir="auto">${value}</b></p>`;
 }
 
@@ -133,20 +132,20 @@ function listPartyCells({ family, helper }: Agreement): CellRenderer[] {
 }
 
 function listTermCells({ terms }: Agreement): CellRenderer[] {
-  return [
-    (t) => renderTerm(t("offers.terms.salary"), formatBaht(terms.salaryThb)),
-    (t) => renderTerm(t("offers.terms.daysPerWeek"), terms.daysPerWeek),
-    (t) => renderTerm(t("offers.terms.hoursPerDay"), terms.hoursPerDay),
-    (t) => renderTerm(t("offers.terms.living"), t(terms.liveIn ? "liveIn.yes" : "liveIn.no")),
-    (t) => renderTerm(t("offers.terms.startDate"), formatDate(t, terms.effectiveDate)),
+  const listRows = (t: TFunction) => [
+    { label: t("offers.terms.salary"), value: formatBaht(terms.salaryThb) },
+    ...listTermRows(t, { ...terms, startDate: terms.effectiveDate }),
   ];
+  // Each language has the same rows in the same order.
+  return listRows(i18n.t).map((_row, index) => (t) => {
+    const { label = "", value = "" } = listRows(t)[index] ?? {};
+    return renderTerm(label, value);
+  });
 }
 
-function listWarningCells({ terms }: Agreement): CellRenderer[] {
-  return validateLabourTerms(terms).map(
-    ({ code }) =>
-      (t) =>
-        html`<p class="warning">${formatLabourWarning(t, code, terms)}</p>`,
+function listWarningCells({ terms: { assessment } }: Agreement): CellRenderer[] {
+  return assessment.warnings.map(
+    (warning) => (t) => html`<p class="warning">${formatLabourWarning(t, warning, assessment)}</p>`,
   );
 }
 

@@ -27,8 +27,8 @@ import { useOpenTasks } from "../common/useOpenTasks";
 import { GuideLink } from "../guide/GuideLink";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { LabourRights } from "../offers/LabourLawNotices";
-import { TermsTable } from "../offers/TermsTable";
 import { HireReferences } from "../references/HireReferences";
+import { HireTerms } from "./HireTerms";
 import { NegotiationTimeline } from "./NegotiationTimeline";
 import { ResumeListingNotice } from "./ResumeListingNotice";
 import { useOpenHireChat } from "./useOpenHireChat";
@@ -67,7 +67,7 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
         <ResumeListingNotice hire={hire} />
         <GuideLink hire={hire} />
         <HireReferences hire={hire} />
-        <TermsTable offer={hire.offer} title={t("hires.terms")} />
+        <HireTerms hire={hire} />
         <AgreementCard hire={hire} />
         <NegotiationTimeline hire={hire} />
         <Card>

@@ -33,8 +33,12 @@ export function InterviewBar({ chat }: { chat: ChatSummary }) {
 
   function getLabel() {
     if (!interview) return t("interviews.propose");
-    if (!interview.scheduledAt) return t("interviews.events.proposed");
-    return t("interviews.pinned", { time: formatZonedInterviewTime(t, interview.scheduledAt) });
+    const isTrialDay = interview.mode === "trial_day";
+    if (!interview.scheduledAt)
+      return t(isTrialDay ? "interviews.titles.trial_day" : "interviews.events.proposed");
+    return t(isTrialDay ? "interviews.trial.pinned" : "interviews.pinned", {
+      time: formatZonedInterviewTime(t, interview.scheduledAt),
+    });
   }
 
   const backgroundColor = interview?.scheduledAt ? colors.primaryMuted : colors.surface;

@@ -16,6 +16,7 @@ import { getUserName } from "../../i18n/labels";
 import { CallSubscriptionNotice } from "../calls/CallSubscriptionNotice";
 import { useStartCall } from "../calls/useStartCall";
 import { formatInterviewTime, formatZonedInterviewTime } from "./interviewLabels";
+import { TrialDayTerms } from "./TrialDay";
 
 interface Props {
   interview: Interview;
@@ -30,6 +31,7 @@ export function InterviewDetails(props: Props) {
   return (
     <Column gap="md">
       {interview.mode === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
+      <TrialDayTerms interview={interview} />
       {interview.scheduledAt ? (
         <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />
       ) : (

@@ -14,6 +14,7 @@ import { Column, Row } from "../../components/Stack";
 import { getBangkokToday } from "../../domain/dates";
 import {
   buildNextSlot,
+  DEFAULT_TRIAL,
   INTERVIEW_MODES,
   type InterviewFormInput,
   type InterviewFormOutput,
@@ -24,6 +25,7 @@ import { getUserName } from "../../i18n/labels";
 import { CallSubscriptionNotice } from "../calls/CallSubscriptionNotice";
 import { FormSheet } from "../common/FormSheet";
 import { useCreateRecord } from "../common/useCreateRecord";
+import { TrialDayFields } from "./TrialDay";
 
 interface Props {
   chatId: string;
@@ -35,9 +37,13 @@ export function InterviewFormSheet({ chatId, otherUser, onClose }: Props) {
   const { t } = useTranslation();
   const [proposeInterview] = useProposeInterviewMutation();
   const [answerInterview] = useAnswerInterviewMutation();
-  const { control, handleSubmit, formState, getValues } = useForm({
+  const { control, handleSubmit, formState, getValues } = useForm<
+    InterviewFormInput,
+    unknown,
+    InterviewFormOutput
+  >({
     resolver: zodResolver(interviewFormSchema),
-    defaultValues: { mode: "video" as const, slots: [buildNextSlot(getBangkokToday())] },
+    defaultValues: { mode: "video", slots: [buildNextSlot(getBangkokToday())], ...DEFAULT_TRIAL },
   });
   const { field: mode } = useController({ control, name: "mode" });
   const { fields: slots, append, remove } = useFieldArray({ control, name: "slots" });
@@ -78,6 +84,7 @@ export function InterviewFormSheet({ chatId, otherUser, onClose }: Props) {
         onChange={mode.onChange}
       />
       {mode.value === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
+      {mode.value === "trial_day" && <TrialDayFields control={control} />}
       {slots.map(({ id }, index) => (
         <SlotFields
           key={id}
@@ -89,11 +96,11 @@ export function InterviewFormSheet({ chatId, otherUser, onClose }: Props) {
       {slots.length < MAX_PROPOSED_TIME_COUNT && (
         <Button variant="tonal" icon="add" label={t("interviews.form.addTime")} onPress={addSlot} />
       )}
-      {mode.value === "in_person" && (
+      {mode.value !== "video" && (
         <Notice
           tone="neutral"
           icon="shield-checkmark-outline"
-          message={t("interviews.hints.in_person")}
+          message={t(`interviews.hints.${mode.value}`)}
         />
       )}
     </FormSheet>

@@ -8,6 +8,7 @@ import { formatRelativeDay, formatTime } from "../../i18n/dates";
 export const MODE_ICONS: Record<Interview["mode"], IconName> = {
   video: "videocam",
   in_person: "people",
+  trial_day: "briefcase",
 };
 
 /** Tomorrow, 10:00 or Monday 1 Feb, 10:00. */

@@ -24,12 +24,13 @@ import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
 import { useCreateRecord } from "../common/useCreateRecord";
 import { FreeTierNotice } from "./FreeTierNotice";
 import { LiveInField, TasksField } from "./JobFields";
-import { formatSalaryHint } from "./salaryHint";
+import { useSalaryHint } from "./useSalaryHint";
 import { SalaryRangeFields } from "./SalaryRangeFields";
 
 /** Creates a post, or edits the one of the loaded list that `jobPostId` names. */
 export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostForm">) {
   const { t } = useTranslation();
+  const salaryHint = useSalaryHint();
   const showToast = useToast();
   const { family } = useMe();
   const editedId = route.params?.jobPostId;
@@ -100,7 +101,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
         <Column gap="xs">
           <SalaryRangeFields control={control} />
           <Text variant="caption" color="textMuted">
-            {formatSalaryHint(t)}
+            {salaryHint}
           </Text>
         </Column>
         <Controller

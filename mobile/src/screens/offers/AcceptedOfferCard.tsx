@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useGetHiresQuery } from "../../api/hires";
 import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -13,14 +12,15 @@ import type { Offer } from "../../domain/offers";
 import { spacing } from "../../theme/spacing";
 import { useOpenTasks } from "../common/useOpenTasks";
 import { OfferSummary } from "./OfferSummary";
+import { useOfferHire } from "./useOfferHire";
 
 /** The chat's row for an accepted offer, which leads to its hire. */
 export function AcceptedOfferCard({ offer }: { offer: Offer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openTasks = useOpenTasks();
-  const { data: hires } = useGetHiresQuery(undefined, { refetchOnMountOrArgChange: false });
-  const hire = hires?.items.find((item) => item.offer.id === offer.id);
+  const hire = useOfferHire(offer);
+  const eventKey = offer.isTermsChange ? "offers.newTerms.accepted" : "offers.accepted.event";
   const hasEnded = hire?.status === "ended";
 
   return (
@@ -28,7 +28,7 @@ export function AcceptedOfferCard({ offer }: { offer: Offer }) {
       <Row>
         <IconTile icon="checkmark-circle" tone={hasEnded ? "neutral" : "success"} size={32} />
         <Text role="heading" variant="bodyStrong">
-          {t(hasEnded ? "offers.status.accepted" : "offers.accepted.event")}
+          {t(hasEnded ? "offers.status.accepted" : eventKey)}
         </Text>
         {hasEnded && <Badge tone="neutral" label={t("hires.status.ended")} />}
       </Row>

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 
+import { useLabourLaw } from "../../api/labourLaw";
+import type { Schemas } from "../../api/types";
 import { Icon } from "../../components/Icon";
 import { SectionHeading } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { type DraftTerms, LABOUR_LAW, validateLabourTerms } from "../../domain/labourLaw";
+import type { TermsAssessment } from "../../domain/offers";
 import { spacing } from "../../theme/spacing";
 import { formatLabourWarning } from "./offerLabels";
 
@@ -16,18 +18,25 @@ const LABOUR_RIGHTS = [
   { name: "sickLeave", icon: "medkit-outline" },
 ] as const;
 
-/** The warnings of one `field`, or of all fields without it. */
-export function LabourWarnings({ terms, field }: { terms: DraftTerms; field?: keyof DraftTerms }) {
+interface WarningsProps {
+  assessment: TermsAssessment | undefined;
+  /** Shows only these warnings, under the field that causes them. */
+  codes?: Schemas["LabourWarning"]["code"][];
+}
+
+export function LabourWarnings({ assessment, codes }: WarningsProps) {
   const { t } = useTranslation();
-  const warnings = validateLabourTerms(terms).filter(
-    (warning) => field === undefined || warning.field === field,
-  );
-  if (warnings.length === 0) return null;
+  const warnings = assessment?.warnings.filter(({ code }) => codes?.includes(code) ?? true) ?? [];
+  if (!assessment || warnings.length === 0) return null;
 
   return (
-    <Column aria-live="polite" gap="sm" style={field && { marginBottom: spacing.sm }}>
-      {warnings.map(({ code }) => (
-        <Notice key={code} icon="warning-outline" message={formatLabourWarning(t, code, terms)} />
+    <Column aria-live="polite" gap="sm" style={codes && { marginBottom: spacing.sm }}>
+      {warnings.map((warning) => (
+        <Notice
+          key={warning.code}
+          icon="warning-outline"
+          message={formatLabourWarning(t, warning, assessment)}
+        />
       ))}
     </Column>
   );
@@ -35,15 +44,17 @@ export function LabourWarnings({ terms, field }: { terms: DraftTerms; field?: ke
 
 export function LabourRights() {
   const { t } = useTranslation();
+  const law = useLabourLaw();
   return (
     <Column gap="sm">
       <SectionHeading>{t("offers.law.rightsTitle")}</SectionHeading>
-      {LABOUR_RIGHTS.map(({ name, icon }) => (
-        <Row key={name}>
-          <Icon name={icon} size={18} color="textMuted" />
-          <Text variant="caption">{t(`offers.law.${name}`, LABOUR_LAW)}</Text>
-        </Row>
-      ))}
+      {law &&
+        LABOUR_RIGHTS.map(({ name, icon }) => (
+          <Row key={name}>
+            <Icon name={icon} size={18} color="textMuted" />
+            <Text variant="caption">{t(`offers.law.${name}`, { ...law })}</Text>
+          </Row>
+        ))}
       <Text variant="footnote" color="textFaint">
         {t("offers.law.disclaimer")}
       </Text>

@@ -26,6 +26,7 @@ import { NotesChangeNotice, PastStartNotice } from "./OfferNotices";
 import { OfferReviewSheet } from "./OfferReviewSheet";
 import { OfferNotes, OfferSummary } from "./OfferSummary";
 import { TermsTable } from "./TermsTable";
+import { useComparedOffer } from "./useOfferHire";
 
 type OfferAction = "accept" | "counter" | "decline" | "withdraw";
 
@@ -71,6 +72,7 @@ export function OfferCard({ offer, otherUser }: Props) {
           chatId={offer.chatId}
           otherUser={otherUser}
           lastOffer={offer}
+          isTermsChange={offer.isTermsChange}
           onClose={closeSheet}
         />
       )}
@@ -96,6 +98,7 @@ function OpenOfferCard({
 }: Props & { onAction: (action: OfferAction) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const comparedOffer = useComparedOffer(offer);
 
   function renderButton(action: OfferAction) {
     return (
@@ -116,11 +119,11 @@ function OpenOfferCard({
         </Text>
         <Badge label={t("offers.card.version", { version: offer.version })} />
       </Row>
-      <OfferSummary offer={offer} />
+      <OfferSummary offer={comparedOffer} />
       <OfferNotes offer={offer} />
-      <NotesChangeNotice offer={offer} />
+      <NotesChangeNotice offer={comparedOffer} />
       <PastStartNotice offer={offer} />
-      <LabourWarnings terms={offer} />
+      <LabourWarnings assessment={offer.assessment} />
       {offer.fromId === otherUser.id ? (
         <ButtonRow>
           {renderButton("accept")}

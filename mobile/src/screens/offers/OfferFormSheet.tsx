@@ -1,21 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useReviseOfferMutation, useSendOfferMutation } from "../../api/offers";
+import {
+  useGetOfferDefaultsQuery,
+  useReviseOfferMutation,
+  useSendOfferMutation,
+} from "../../api/offers";
 import type { UserSummary } from "../../api/types";
 import { DateTimeField } from "../../components/DateTimeField";
-import { Divider, SwitchRow } from "../../components/List";
+import { SwitchRow } from "../../components/List";
 import { Column } from "../../components/Stack";
-import { Stepper } from "../../components/Stepper";
 import { Text } from "../../components/Text";
 import { FormTextField } from "../../components/TextField";
 import { getBangkokToday } from "../../domain/dates";
 import {
   buildOfferFormValues,
-  MAX_DAYS_PER_WEEK,
-  MAX_HOURS_PER_DAY,
   type Offer,
   type OfferFormOutput,
   offerFormSchema,
@@ -23,33 +25,38 @@ import {
 import { getUserName } from "../../i18n/labels";
 import { FormSheet } from "../common/FormSheet";
 import { useCreateRecord } from "../common/useCreateRecord";
-import { LabourWarnings } from "./LabourLawNotices";
 import { SalaryField } from "./SalaryField";
+import { ScheduleFields } from "./ScheduleFields";
+import { useTermsPreview } from "./useTermsPreview";
 
 interface Props {
   chatId: string;
   otherUser: UserSummary;
   /** Fills in the form. The new offer counters it if it is open. */
   lastOffer: Offer | undefined;
+  /** Proposes new terms for the pair's active hire. */
+  isTermsChange?: boolean;
   onClose: () => void;
 }
 
-export function OfferFormSheet({ chatId, otherUser, lastOffer, onClose }: Props) {
+export function OfferFormSheet({ chatId, otherUser, lastOffer, isTermsChange, onClose }: Props) {
   const { t } = useTranslation();
   // The id is fixed at mount, so that the server rejects a counter to an offer that changed
   // meanwhile.
   const [counteredOfferId] = useState(lastOffer?.status === "sent" ? lastOffer.id : undefined);
   const [sendOffer] = useSendOfferMutation();
   const [reviseOffer] = useReviseOfferMutation();
+  const { data: defaults } = useGetOfferDefaultsQuery(lastOffer ? skipToken : chatId);
+  const [initialOffer] = useState(lastOffer);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(offerFormSchema),
-    defaultValues: buildOfferFormValues(lastOffer, getBangkokToday()),
+    // `defaults` arrives after the form opens, and fills in only the fields that are untouched.
+    values: buildOfferFormValues(initialOffer, getBangkokToday(), defaults),
+    resetOptions: { keepDirtyValues: true },
   });
-  const { field: days } = useController({ control, name: "daysPerWeek" });
-  const { field: hours } = useController({ control, name: "hoursPerDay" });
   const { field: liveIn } = useController({ control, name: "liveIn" });
   const { field: startDate } = useController({ control, name: "startDate" });
-  const schedule = { daysPerWeek: days.value, hoursPerDay: hours.value };
+  const preview = useTermsPreview(control);
 
   const { submitValues, error, isCorrecting } = useCreateRecord({
     createRecord: (values: OfferFormOutput, id) =>
@@ -58,50 +65,44 @@ export function OfferFormSheet({ chatId, otherUser, lastOffer, onClose }: Props)
       reviseOffer({ offerId, offer: { ...values, id } }).unwrap(),
     onSaved: () => onClose(),
   });
-  const sendLabelKey = counteredOfferId ? "offers.sheet.sendCounter" : "offers.sheet.send";
 
+  function getLabels() {
+    if (counteredOfferId)
+      return { title: t("offers.card.ownCounter"), send: t("offers.sheet.sendCounter") };
+    if (isTermsChange)
+      return { title: t("offers.newTerms.title"), send: t("offers.newTerms.send") };
+    return {
+      title: t("offers.sheet.title", { name: getUserName(t, otherUser) }),
+      send: t("offers.sheet.send"),
+    };
+  }
+
+  const labels = getLabels();
   return (
     <FormSheet
-      title={
-        counteredOfferId
-          ? t("offers.card.ownCounter")
-          : t("offers.sheet.title", { name: getUserName(t, otherUser) })
+      title={labels.title}
+      subtitle={
+        isTermsChange
+          ? t("offers.newTerms.subtitle", { name: getUserName(t, otherUser) })
+          : undefined
       }
-      submitLabel={t(isCorrecting ? "common.replaceFirstTry" : sendLabelKey)}
-      hasChanges={formState.isDirty}
+      submitLabel={isCorrecting ? t("common.replaceFirstTry") : labels.send}
+      hasChanges={Object.keys(formState.dirtyFields).length > 0}
       error={error}
       onSubmit={handleSubmit(submitValues)}
       onClose={onClose}
     >
       <Column gap="xs">
-        <SalaryField control={control} schedule={schedule} />
+        <SalaryField control={control} assessment={preview?.assessment} />
         <Text variant="footnote" color="textFaint">
           {t("offers.law.disclaimer")}
         </Text>
-        <Stepper
-          label={t("offers.terms.daysPerWeek")}
-          value={days.value}
-          minimum={1}
-          maximum={MAX_DAYS_PER_WEEK}
-          onChange={days.onChange}
-        />
-        <LabourWarnings terms={schedule} field="daysPerWeek" />
-        <Divider />
-        <Stepper
-          label={t("offers.terms.hoursPerDay")}
-          value={hours.value}
-          minimum={1}
-          maximum={MAX_HOURS_PER_DAY}
-          onChange={hours.onChange}
-        />
-        <LabourWarnings terms={schedule} field="hoursPerDay" />
-        <Divider />
-        <SwitchRow label={t("liveIn.yes")} value={liveIn.value} onChange={liveIn.onChange} />
-        <Divider />
       </Column>
+      <ScheduleFields control={control} preview={preview} />
+      <SwitchRow label={t("liveIn.yes")} value={liveIn.value} onChange={liveIn.onChange} />
       <DateTimeField
         mode="date"
-        label={t("offers.terms.startDate")}
+        label={t(isTermsChange ? "offers.terms.effectiveDate" : "offers.terms.startDate")}
         value={startDate.value}
         minimumDate={getBangkokToday()}
         onChange={startDate.onChange}

@@ -18,9 +18,9 @@ export function NotesChangeNotice({ offer: { notes, counteredOffer } }: { offer:
   );
 }
 
-export function PastStartNotice({ offer: { startDate } }: { offer: Offer }) {
+export function PastStartNotice({ offer: { startDate, isTermsChange } }: { offer: Offer }) {
   const { t } = useTranslation();
-  if (startDate >= getBangkokToday()) return null;
+  if (isTermsChange || startDate >= getBangkokToday()) return null;
   const date = formatDate(t, startDate);
   return <Notice icon="calendar-outline" message={t("offers.pastStart", { date })} />;
 }

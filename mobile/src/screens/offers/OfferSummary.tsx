@@ -22,7 +22,9 @@ export function OfferSummary({ offer, salaryVariant = "amount" }: Props) {
   const previousTerms = offer.counteredOffer ?? offer;
   const previousLabels = formatScheduleTerms(t, previousTerms);
   const labels = formatScheduleTerms(t, offer);
-  const unchangedLabels = labels.filter((label, index) => label === previousLabels[index]);
+  const unchangedLabels = labels.filter(
+    (label, index): label is string => label !== undefined && label === previousLabels[index],
+  );
 
   return (
     <Column gap="xs">
@@ -38,8 +40,8 @@ export function OfferSummary({ offer, salaryVariant = "amount" }: Props) {
       {previousLabels.map(
         (previousLabel, index) =>
           previousLabel !== labels[index] && (
-            <Row key={previousLabel} isWrapping gap="xs">
-              <PreviousValue value={previousLabel} />
+            <Row key={index} isWrapping gap="xs">
+              {previousLabel !== undefined && <PreviousValue value={previousLabel} />}
               <Text variant="captionStrong">{labels[index]}</Text>
             </Row>
           ),

@@ -2,15 +2,15 @@ import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useLabourLaw } from "../../api/labourLaw";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { BareTextInput } from "../../components/TextField";
 import { MAX_SALARY_THB, MIN_SALARY_THB, salaryField } from "../../domain/fields";
-import { calculateMinimumSalary, LABOUR_LAW, type WorkTerms } from "../../domain/labourLaw";
 import { formatBaht } from "../../domain/numbers";
-import type { OfferFormOutput, OfferFormValues } from "../../domain/offers";
+import type { OfferFormOutput, OfferFormValues, TermsAssessment } from "../../domain/offers";
 import { detectScript } from "../../domain/scripts";
 import { radii, spacing } from "../../theme/spacing";
 import { getTextStyle } from "../../theme/typography";
@@ -22,21 +22,23 @@ const SALARY_STEP_THB = 500;
 
 interface Props {
   control: Control<OfferFormValues, unknown, OfferFormOutput>;
-  schedule: Omit<WorkTerms, "salaryThb">;
+  assessment: TermsAssessment | undefined;
 }
 
 /** The salary, typed or stepped, with its live equivalents and minimum-wage check. */
-export function SalaryField({ control, schedule }: Props) {
+export function SalaryField({ control, assessment }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const law = useLabourLaw();
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: "salaryThb" });
   const salaryThb = salaryField.safeParse(value).data;
   const errorKey = fieldState.error?.message;
-  const terms = salaryThb === undefined ? undefined : { ...schedule, salaryThb };
-  const minimumSalaryThb = calculateMinimumSalary(schedule.daysPerWeek);
+  const salaryAssessment = salaryThb === undefined ? undefined : assessment;
+  const meetsMinimum = salaryAssessment?.warnings.every(({ code }) => code !== "belowMinimumWage");
+  const minimumSalaryThb = assessment?.minimumSalaryThb ?? MIN_SALARY_THB;
   const { fontFamily, fontSize } = getTextStyle("display", detectScript(value));
 
   function stepSalary(stepThb: number) {
@@ -45,7 +47,6 @@ export function SalaryField({ control, schedule }: Props) {
   }
 
   const label = t("offers.terms.salary");
-  const minimumWage = formatBaht(LABOUR_LAW.minimumDailyWageThb);
   return (
     <Column gap="sm">
       <Column style={[styles.panel, { backgroundColor: colors.primaryMuted }]}>
@@ -78,20 +79,20 @@ export function SalaryField({ control, schedule }: Props) {
           />
         </Row>
         <Text variant="caption" color="textMuted" align="center">
-          {terms ? formatWageEquivalents(t, terms) : "–"}
+          {salaryAssessment ? formatWageEquivalents(t, salaryAssessment) : "–"}
         </Text>
       </Column>
       {errorKey && <Notice tone="danger" message={t(errorKey, { defaultValue: errorKey })} />}
-      {terms &&
-        (terms.salaryThb < minimumSalaryThb ? (
-          <LabourWarnings terms={terms} field="salaryThb" />
-        ) : (
-          <Notice
-            tone="success"
-            icon="checkmark-circle"
-            message={t("offers.law.meetsMinimum", { minimumWage })}
-          />
-        ))}
+      <LabourWarnings assessment={salaryAssessment} codes={["belowMinimumWage"]} />
+      {law && meetsMinimum && (
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          message={t("offers.law.meetsMinimum", {
+            minimumWage: formatBaht(law.minimumDailyWageThb),
+          })}
+        />
+      )}
     </Column>
   );
 }

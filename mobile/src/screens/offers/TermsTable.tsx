@@ -6,10 +6,9 @@ import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatBaht } from "../../domain/numbers";
 import type { Offer } from "../../domain/offers";
-import { formatDate } from "../../i18n/dates";
 import { spacing } from "../../theme/spacing";
 import { LabourWarnings } from "./LabourLawNotices";
-import { formatWageEquivalents } from "./offerLabels";
+import { formatWageEquivalents, listTermRows } from "./offerLabels";
 import { OfferNotes } from "./OfferSummary";
 
 /** Every term of an offer in full, with its labour-law warnings. */
@@ -26,29 +25,12 @@ export function TermsTable({ offer, title }: { offer: Offer; title?: string }) {
             {formatBaht(offer.salaryThb)}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatWageEquivalents(t, offer)}
+            {formatWageEquivalents(t, offer.assessment)}
           </Text>
         </Column>
-        <ListRow
-          icon="calendar-outline"
-          label={t("offers.terms.daysPerWeek")}
-          value={String(offer.daysPerWeek)}
-        />
-        <ListRow
-          icon="time-outline"
-          label={t("offers.terms.hoursPerDay")}
-          value={String(offer.hoursPerDay)}
-        />
-        <ListRow
-          icon="home-outline"
-          label={t("offers.terms.living")}
-          value={t(offer.liveIn ? "liveIn.yes" : "liveIn.no")}
-        />
-        <ListRow
-          icon="flag-outline"
-          label={t("offers.terms.startDate")}
-          value={formatDate(t, offer.startDate)}
-        />
+        {listTermRows(t, offer).map((row) => (
+          <ListRow key={row.label} {...row} />
+        ))}
         {offer.notes !== "" && (
           <Column gap="xs" style={styles.section}>
             <Text variant="footnote" color="textMuted">
@@ -58,7 +40,7 @@ export function TermsTable({ offer, title }: { offer: Offer; title?: string }) {
           </Column>
         )}
       </ListGroup>
-      <LabourWarnings terms={offer} />
+      <LabourWarnings assessment={offer.assessment} />
     </Column>
   );
 }

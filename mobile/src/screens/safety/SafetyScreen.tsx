@@ -2,6 +2,8 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useLabourLaw } from "../../api/labourLaw";
+import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
@@ -12,7 +14,6 @@ import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { LABOUR_LAW } from "../../domain/labourLaw";
 import { formatBaht } from "../../domain/numbers";
 import type { ScreenProps } from "../../navigation/types";
 import { spacing } from "../../theme/spacing";
@@ -39,8 +40,7 @@ const MEETING_TIPS = [
   { name: "leave", icon: "walk-outline" },
 ] as const;
 
-function listRights(t: TFunction): { icon: IconName; label: string }[] {
-  const law = LABOUR_LAW;
+function listRights(t: TFunction, law: Schemas["LabourLaw"]): { icon: IconName; label: string }[] {
   return [
     {
       icon: "cash-outline",
@@ -65,6 +65,7 @@ export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dialNumber = useDialNumber();
+  const law = useLabourLaw();
 
   return (
     <Screen>
@@ -103,16 +104,18 @@ export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
           ))}
         </ListGroup>
 
-        <Column gap="sm">
-          <ListGroup title={t("safety.rightsTitle")}>
-            {listRights(t).map((right) => (
-              <ListRow key={right.icon} {...right} />
-            ))}
-          </ListGroup>
-          <Text variant="footnote" color="textMuted">
-            {t("safety.rightsSource")}
-          </Text>
-        </Column>
+        {law && (
+          <Column gap="sm">
+            <ListGroup title={t("safety.rightsTitle")}>
+              {listRights(t, law).map((right) => (
+                <ListRow key={right.icon} {...right} />
+              ))}
+            </ListGroup>
+            <Text variant="footnote" color="textMuted">
+              {t("safety.rightsSource")}
+            </Text>
+          </Column>
+        )}
 
         <ListGroup title={t("safety.meetingTitle")}>
           {MEETING_TIPS.map(({ name, icon }) => (

@@ -6,14 +6,19 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { toApiError } from "../../adapters/apiErrors";
 import { useCreateTaskMutation, useUpdateTaskMutation } from "../../api/tasks";
+import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { Column } from "../../components/Stack";
 import { getBangkokNow } from "../../domain/dates";
-import type { Hire } from "../../domain/hires";
+import { hasWeekdays, type Hire } from "../../domain/hires";
 import { trimText } from "../../domain/scripts";
 import { buildTaskFormValues, type TaskFormOutput, taskFormSchema } from "../../domain/taskForm";
 import type { Task } from "../../domain/taskOccurrences";
-import { TASK_TEMPLATES, type TaskTemplate } from "../../domain/taskTemplates";
+import {
+  getTemplateRecurrence,
+  TASK_TEMPLATES,
+  type TaskTemplate,
+} from "../../domain/taskTemplates";
 import { getUserName } from "../../i18n/labels";
 import { spacing } from "../../theme/spacing";
 import { FormSheet } from "../common/FormSheet";
@@ -26,17 +31,21 @@ const FIRST_VERSION = 1;
 interface Props {
   hire: Hire;
   onAdded: (task: Task) => void;
+  onAddSeveral: () => void;
   onClose: () => void;
 }
 
-export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
+export function AddTaskSheet({ hire, onAdded, onAddSeveral, onClose }: Props) {
   const { t } = useTranslation();
   const [templateCategory, setTemplateCategory] = useState<Task["category"] | null>(null);
   const [createTask] = useCreateTaskMutation();
   const [updateTask, { error: updateError }] = useUpdateTaskMutation();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(taskFormSchema),
-    defaultValues: buildTaskFormValues(getBangkokNow()),
+    defaultValues: buildTaskFormValues(
+      getBangkokNow(),
+      hasWeekdays(hire) ? { recurrence: "workdays" } : {},
+    ),
   });
   const { field: category } = useController({ control, name: "category" });
   const [title, notes] = useWatch({ control, name: ["title", "notes"] });
@@ -57,7 +66,7 @@ export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
   function applyTemplate(template: TaskTemplate) {
     setValue("title", getTemplateTitle(template), { shouldValidate: true });
     setValue("category", template.category);
-    setValue("recurrence", template.recurrence);
+    setValue("recurrence", getTemplateRecurrence(template, hire));
     setValue("dueTime", template.dueTime);
   }
 
@@ -74,6 +83,7 @@ export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
     },
     onSaved: onAdded,
   });
+  const hasChanges = notes !== "" || (title !== "" && !selectedTemplate);
   const addLabel =
     hire.otherUser.role === "helper"
       ? t("tasks.form.addForHelper", { name: getUserName(t, hire.otherUser) })
@@ -84,11 +94,18 @@ export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
       title={t("tasks.add")}
       subtitle={t("tasks.form.subtitle")}
       submitLabel={isCorrecting ? t("common.replaceFirstTry") : addLabel}
-      hasChanges={notes !== "" || (title !== "" && !selectedTemplate)}
+      hasChanges={hasChanges}
       error={error}
       onSubmit={handleSubmit(submitValues)}
       onClose={onClose}
     >
+      <Button
+        variant="tonal"
+        icon="list"
+        label={t("tasks.routine.open")}
+        isDisabled={hasChanges}
+        onPress={onAddSeveral}
+      />
       <Column gap="sm">
         <CategoryPicker value={category.value} onChange={selectCategory} />
         <ScrollView
@@ -109,7 +126,7 @@ export function AddTaskSheet({ hire, onAdded, onClose }: Props) {
           ))}
         </ScrollView>
       </Column>
-      <TaskFormFields control={control} />
+      <TaskFormFields hire={hire} control={control} />
     </FormSheet>
   );
 }

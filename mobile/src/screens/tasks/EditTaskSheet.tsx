@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { toApiError } from "../../adapters/apiErrors";
 import { useUpdateTaskMutation } from "../../api/tasks";
 import { getBangkokNow } from "../../domain/dates";
+import type { Hire } from "../../domain/hires";
 import { buildTaskFormValues, type TaskFormOutput, taskFormSchema } from "../../domain/taskForm";
 import type { TaskSummary } from "../../domain/taskOccurrences";
 import { getTaskTitle } from "../../i18n/tasks";
@@ -13,7 +14,13 @@ import { FormSheet } from "../common/FormSheet";
 import { CategoryPicker } from "./CategoryPicker";
 import { TaskFormFields } from "./TaskFormFields";
 
-export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: () => void }) {
+interface Props {
+  task: TaskSummary;
+  hire: Hire;
+  onClose: () => void;
+}
+
+export function EditTaskSheet({ task, hire, onClose }: Props) {
   const { t } = useTranslation();
   // `version` is fixed at mount, so that the server rejects an edit that would overwrite another.
   const [version, setVersion] = useState(task.version);
@@ -49,7 +56,7 @@ export function EditTaskSheet({ task, onClose }: { task: TaskSummary; onClose: (
       onClose={onClose}
     >
       <CategoryPicker value={category.value} onChange={category.onChange} />
-      <TaskFormFields control={control} />
+      <TaskFormFields hire={hire} control={control} />
     </FormSheet>
   );
 }

@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -8,6 +7,7 @@ import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { SegmentedControl } from "../../components/SegmentedControl";
+import { SheetHost } from "../../components/Sheet";
 import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
@@ -16,34 +16,38 @@ import { parseBangkokTime } from "../../domain/dates";
 import { hasWritableTasks, type Hire } from "../../domain/hires";
 import {
   createTick,
+  findDayOffReason,
   isDone,
   listTodayOccurrences,
   type Occurrence,
   type Task,
   type TaskSummary,
 } from "../../domain/taskOccurrences";
-import { formatRelativeDay, formatShortDate } from "../../i18n/dates";
+import { formatShortDate } from "../../i18n/dates";
 import { getErrorMessage } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
-import { useAppDispatch } from "../../store/hooks";
-import { writeQueued } from "../../store/outboxSlice";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useCurrentMinute } from "../common/useCurrentMinute";
-import { formatHirePeriod } from "../common/hireLabels";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { AllergyNotice } from "../guide/AllergyNotice";
 import { QueryView } from "../common/QueryView";
 import { ResumeListingNotice } from "../hires/ResumeListingNotice";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
+import { AgreeWeekdaysNotice } from "../offers/AgreeWeekdaysNotice";
 import { AddTaskSheet } from "./AddTaskSheet";
+import { formatDayHeading, formatDayOffReason, formatHireSubtitle } from "./dayLabels";
 import { DayProgress } from "./DayProgress";
 import { HireHeader } from "./HireHeader";
 import { HireShortcuts } from "./HireShortcuts";
-import { PauseListingCard } from "./PauseListingCard";
+import { MissedTasksSheet } from "./MissedTasksSheet";
+import { NewHirePrompts } from "./NewHirePrompts";
+import { RoutineSheet } from "./RoutineSheet";
 import { TaskDetailSheet } from "./TaskDetailSheet";
 import { TaskNotices } from "./TaskNotices";
 import { TaskRow, TaskRowsSkeleton } from "./TaskRow";
+import { MissedTasksLink, OtherHireLink } from "./TodayLinks";
 import { useEarlierOccurrences } from "./useEarlierOccurrences";
+import { useQueueTick } from "./useQueueTick";
 import { TASK_VIEWS, type TaskView, useTaskLists } from "./useTaskLists";
 
 const EMPTY_ICONS = { today: "sunny", upcoming: "calendar", done: "checkmark-done" } as const;
@@ -58,7 +62,7 @@ interface Props {
 /** One hire's header, its shortcuts and its Today, Upcoming and Done lists. */
 export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const queueTick = useQueueTick(hire.id);
   const now = useCurrentMinute();
   const today = parseBangkokTime(now).toISODate();
   const { query, lists } = useTaskLists(hire.id, today);
@@ -67,7 +71,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const [selectedView, setSelectedView] = useState<TaskView>(
     hire.status === "ended" ? "done" : "today",
   );
-  const [isAdding, setIsAdding] = useState(false);
+  const [openSheet, setOpenSheet] = useState<"add" | "routine" | "missed" | null>(null);
   const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
   const [occurrenceToUntick, setOccurrenceToUntick] = useState<Occurrence | null>(null);
   useReadScreenNotifications("Tasks", hire.id);
@@ -78,23 +82,26 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const recentOccurrences = lists?.[view] ?? [];
   const occurrences =
     view === "done" ? [...recentOccurrences, ...earlier.occurrences] : recentOccurrences;
+  const dayOffReason = lists && findDayOffReason(lists.calendar, today);
+  const isDayOffShown = view === "today" && dayOffReason !== undefined;
+  const otherHires = hires.filter((other) => other.id !== hire.id && hasWritableTasks(other));
+  const closeSheet = () => setOpenSheet(null);
 
-  function showAddedTask(task: Task) {
-    setIsAdding(false);
-    setSelectedView(listTodayOccurrences([task], today).length > 0 ? "today" : "upcoming");
+  function showAddedTasks(tasks: Task[]) {
+    closeSheet();
+    const isDueToday = listTodayOccurrences(tasks, today, lists?.calendar).length > 0;
+    setSelectedView(isDueToday ? "today" : "upcoming");
   }
 
-  function queueTick(occurrence: Occurrence) {
-    void selectionAsync();
-    const tick = createTick(occurrence, new Date().toISOString());
-    dispatch(writeQueued({ kind: "tick", hireId: hire.id, ...tick }));
+  function invertTick(occurrence: Occurrence) {
+    queueTick(createTick(occurrence, new Date().toISOString()));
   }
 
-  /** An earlier day's tick cannot be made again, so its removal asks first. */
+  /** An earlier day's tick leaves the list when it is undone, so that asks first. */
   function toggleOccurrence(occurrence: Occurrence) {
     const isEarlierTick = view === "done" && isDone(occurrence) && occurrence.date < today;
     if (isEarlierTick) setOccurrenceToUntick(occurrence);
-    else queueTick(occurrence);
+    else invertTick(occurrence);
   }
 
   function renderOccurrence({ item, index }: { item: Occurrence; index: number }) {
@@ -107,7 +114,12 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
       <Column gap="sm" style={endsDay && styles.groupEnd}>
         {startsDay && (
           <Text role="heading" variant="captionStrong" color="textMuted">
-            {formatRelativeDay(t, item.date)}
+            {formatDayHeading(
+              t,
+              hire,
+              item.date,
+              view === "upcoming" ? lists?.calendar : undefined,
+            )}
           </Text>
         )}
         <TaskRow
@@ -128,7 +140,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
     <Column gap="md" style={styles.header}>
       <HireShortcuts hire={hire} />
       <TaskNotices hire={hire} />
-      <PauseListingCard hire={hire} />
+      <NewHirePrompts hire={hire} />
       <ResumeListingNotice hire={hire} />
       {lists && (
         <SegmentedControl
@@ -137,7 +149,14 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
           onChange={setSelectedView}
         />
       )}
-      {view === "today" && occurrences.length > 0 && (
+      {isDayOffShown && (
+        <Notice
+          tone="blue"
+          icon="sunny-outline"
+          message={t("tasks.nothingDue", { reason: formatDayOffReason(t, hire, dayOffReason) })}
+        />
+      )}
+      {view === "today" && !dayOffReason && occurrences.length > 0 && (
         <DayProgress today={today} occurrences={occurrences} />
       )}
     </Column>
@@ -148,7 +167,16 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
         <StateView
           icon={EMPTY_ICONS[view]}
           title={t(`tasks.empty.${view}.title`)}
-          message={isWritable ? t(`tasks.empty.${view}.message`) : undefined}
+          message={isWritable && !isDayOffShown ? t(`tasks.empty.${view}.message`) : undefined}
+          action={
+            isWritable && lists?.tasks.length === 0
+              ? {
+                  label: t("tasks.routine.open"),
+                  icon: "list",
+                  onPress: () => setOpenSheet("routine"),
+                }
+              : undefined
+          }
         />
       )}
     </QueryView>
@@ -167,63 +195,97 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const footer = (
     <Column gap="md" style={styles.footer}>
       {view === "done" && earlier.hasMore && earlierControls}
-      {view === "today" && <AllergyNotice hire={hire} />}
+      {view === "today" && lists && (
+        <>
+          {isWritable && (
+            <MissedTasksLink occurrences={lists.missed} onPress={() => setOpenSheet("missed")} />
+          )}
+          {otherHires.map((otherHire) => (
+            <OtherHireLink
+              key={otherHire.id}
+              hire={otherHire}
+              today={today}
+              onPress={() => onSelectHire(otherHire.id)}
+            />
+          ))}
+          <AgreeWeekdaysNotice hire={hire} />
+          <AllergyNotice hire={hire} />
+        </>
+      )}
     </Column>
   );
 
   return (
-    <View style={styles.container}>
-      <HireHeader
-        hire={hire}
-        hires={hires}
-        subtitle={formatHirePeriod(t, hire)}
-        onSelectHire={onSelectHire}
-      >
-        {isWritable && lists && (
-          <IconButton
-            variant="primary"
-            icon="add"
-            label={t("tasks.add")}
-            onPress={() => setIsAdding(true)}
+    <SheetHost>
+      <View style={styles.container}>
+        <HireHeader
+          hire={hire}
+          hires={hires}
+          subtitle={formatHireSubtitle(t, hire, lists !== undefined && !dayOffReason)}
+          onSelectHire={onSelectHire}
+        >
+          {isWritable && lists && (
+            <IconButton
+              variant="primary"
+              icon="add"
+              label={t("tasks.add")}
+              onPress={() => setOpenSheet("add")}
+            />
+          )}
+        </HireHeader>
+        <OfflineNotice message={t("tasks.offline")} />
+        <FlatList
+          {...refreshProps}
+          data={occurrences}
+          keyExtractor={({ task, date }) => `${task.id}:${date}`}
+          renderItem={renderOccurrence}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={header}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={footer}
+        />
+        {openSheet === "add" && (
+          <AddTaskSheet
+            hire={hire}
+            onAdded={(task) => showAddedTasks([task])}
+            onAddSeveral={() => setOpenSheet("routine")}
+            onClose={closeSheet}
           />
         )}
-      </HireHeader>
-      <OfflineNotice message={t("tasks.offline")} />
-      <FlatList
-        {...refreshProps}
-        data={occurrences}
-        keyExtractor={({ task, date }) => `${task.id}:${date}`}
-        renderItem={renderOccurrence}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-        ListFooterComponent={footer}
-      />
-      {isAdding && (
-        <AddTaskSheet hire={hire} onAdded={showAddedTask} onClose={() => setIsAdding(false)} />
-      )}
-      {occurrenceToUntick && (
-        <ConfirmActionSheet
-          isVisible
-          isDestructive
-          title={t("tasks.untick.title")}
-          message={t("tasks.untick.message", {
-            title: getTaskTitle(t, occurrenceToUntick.task),
-            date: formatShortDate(t, occurrenceToUntick.date),
-          })}
-          confirmLabel={t("tasks.untick.confirm")}
-          onConfirm={() => queueTick(occurrenceToUntick)}
-          onClose={() => setOccurrenceToUntick(null)}
-        />
-      )}
-      {openedTask && (
-        <TaskDetailSheet
-          task={lists?.tasks.find(({ id }) => id === openedTask.id) ?? openedTask}
-          hire={hire}
-          onClose={() => setOpenedTask(null)}
-        />
-      )}
-    </View>
+        {openSheet === "routine" && lists && (
+          <RoutineSheet
+            hire={hire}
+            tasks={lists.tasks}
+            onAdded={showAddedTasks}
+            onClose={closeSheet}
+          />
+        )}
+        {openSheet === "missed" && lists && (
+          <MissedTasksSheet occurrences={lists.missed} onClose={closeSheet} />
+        )}
+        {occurrenceToUntick && (
+          <ConfirmActionSheet
+            isVisible
+            isDestructive
+            title={t("tasks.untick.title")}
+            message={t("tasks.untick.message", {
+              title: getTaskTitle(t, occurrenceToUntick.task),
+              date: formatShortDate(t, occurrenceToUntick.date),
+            })}
+            confirmLabel={t("tasks.untick.confirm")}
+            onConfirm={() => invertTick(occurrenceToUntick)}
+            onClose={() => setOccurrenceToUntick(null)}
+          />
+        )}
+        {openedTask && (
+          <TaskDetailSheet
+            task={lists?.tasks.find(({ id }) => id === openedTask.id) ?? openedTask}
+            hire={hire}
+            onClose={() => setOpenedTask(null)}
+          />
+        )}
+      </View>
+    </SheetHost>
   );
 }
 

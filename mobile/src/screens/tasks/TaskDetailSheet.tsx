@@ -85,7 +85,9 @@ export function TaskDetailSheet({ task, hire, onClose }: Props) {
           <TranslateControl sourceType="task_notes" sourceId={task.id} text={task.notes} />
         </Field>
       )}
-      {action === "edit" && <EditTaskSheet task={task} onClose={() => setAction(null)} />}
+      {action === "edit" && (
+        <EditTaskSheet task={task} hire={hire} onClose={() => setAction(null)} />
+      )}
       <ConfirmActionSheet
         isVisible={action === "delete"}
         isDestructive

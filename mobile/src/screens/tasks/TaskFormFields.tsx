@@ -8,24 +8,25 @@ import { Field } from "../../components/Field";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Column, Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
-import { getBangkokToday } from "../../domain/dates";
+import { getBangkokToday, ISO_WEEKDAYS } from "../../domain/dates";
+import { hasWeekdays, type Hire } from "../../domain/hires";
 import { RECURRENCES, type TaskFormOutput, type TaskFormValues } from "../../domain/taskForm";
 import { formatWeekday } from "../../i18n/dates";
 import { touchTargets } from "../../theme/spacing";
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+interface Props {
+  control: Control<TaskFormValues, unknown, TaskFormOutput>;
+  hire: Hire;
+}
 
 /** The title, schedule and notes, for adding and for editing. */
-export function TaskFormFields({
-  control,
-}: {
-  control: Control<TaskFormValues, unknown, TaskFormOutput>;
-}) {
+export function TaskFormFields({ control, hire }: Props) {
   const { t } = useTranslation();
   const { field: dueTime } = useController({ control, name: "dueTime" });
   const { field: dueDate } = useController({ control, name: "dueDate" });
   const { field: recurrence } = useController({ control, name: "recurrence" });
   const { field: weekday } = useController({ control, name: "weekday" });
+  const recurrences = RECURRENCES.filter((value) => value !== "workdays" || hasWeekdays(hire));
 
   return (
     <>
@@ -42,7 +43,7 @@ export function TaskFormFields({
       </Row>
       <Field label={t("tasks.form.repeat")}>
         <SegmentedControl
-          options={RECURRENCES.map((value) => ({ value, label: t(`tasks.recurrence.${value}`) }))}
+          options={recurrences.map((value) => ({ value, label: t(`tasks.recurrence.${value}`) }))}
           value={recurrence.value}
           onChange={recurrence.onChange}
         />

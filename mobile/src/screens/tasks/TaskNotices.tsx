@@ -8,9 +8,12 @@ import type { Hire } from "../../domain/hires";
 import type { OutboxItem } from "../../domain/outbox";
 import { getErrorMessage, getUserName } from "../../i18n/labels";
 import { getTaskTitle } from "../../i18n/tasks";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { writeRemoved, writeRetried } from "../../store/outboxSlice";
-import { selectFailedTicks } from "../../store/taskSelectors";
+import { selectFailedTicks, selectWritableHires } from "../../store/taskSelectors";
+
+// The server refuses such a tick whatever the state of the hire.
+const FINAL_ERROR_CODES = ["hire_ended", "tick_date_out_of_range", "invalid_input"];
 
 /** Why the list is read-only, and the ticks of any hire that the server rejected. */
 export function TaskNotices({ hire }: { hire: Hire }) {
@@ -37,6 +40,9 @@ function FailedTickNotice({ tick }: { tick: OutboxItem & { kind: "tick" } }) {
   const dispatch = useAppDispatch();
   const { data: page } = tasksApi.endpoints.getTasks.useQueryState(tick.hireId);
   const task = page?.items.find(({ id }) => id === tick.taskId);
+  const isWritable = useAppSelector(selectWritableHires).some(({ id }) => id === tick.hireId);
+  const isPaywalled = useMe().family?.entitlement === "paywalled";
+  const canRetry = isWritable && !isPaywalled && !FINAL_ERROR_CODES.includes(tick.errorCode ?? "");
   return (
     <Notice
       tone="danger"
@@ -44,12 +50,14 @@ function FailedTickNotice({ tick }: { tick: OutboxItem & { kind: "tick" } }) {
       message={getErrorMessage(t, { code: tick.errorCode })}
     >
       <Row isWrapping>
-        <Button
-          variant="dangerTonal"
-          icon="refresh"
-          label={t("common.retry")}
-          onPress={() => dispatch(writeRetried(tick.id))}
-        />
+        {canRetry && (
+          <Button
+            variant="dangerTonal"
+            icon="refresh"
+            label={t("common.retry")}
+            onPress={() => dispatch(writeRetried(tick.id))}
+          />
+        )}
         <Button
           variant="dangerTonal"
           icon="trash-outline"

@@ -4,6 +4,7 @@ import { useGetTasksQuery } from "../../api/tasks";
 import {
   applyPendingTicks,
   listDoneOccurrences,
+  listMissedOccurrences,
   listTodayOccurrences,
   listUpcomingOccurrences,
 } from "../../domain/taskOccurrences";
@@ -14,7 +15,7 @@ import { isPermanentError } from "../common/QueryView";
 export const TASK_VIEWS = ["today", "upcoming", "done"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];
 
-/** Returns a hire's three lists with the pending ticks applied, once its tasks are available. */
+/** Returns a hire's lists with the pending ticks applied, once its tasks are available. */
 export function useTaskLists(hireId: string, today: string) {
   const { id: userId } = useMe();
   const query = useGetTasksQuery(hireId);
@@ -26,9 +27,11 @@ export function useTaskLists(hireId: string, today: string) {
     const tasks = applyPendingTicks(page.items, pendingTicks, userId);
     return {
       tasks,
+      calendar: page.calendar,
       fromDate: page.fromDate,
-      today: listTodayOccurrences(tasks, today),
-      upcoming: listUpcomingOccurrences(tasks, today),
+      today: listTodayOccurrences(tasks, today, page.calendar),
+      upcoming: listUpcomingOccurrences(tasks, today, page.calendar),
+      missed: listMissedOccurrences(tasks, today, page.calendar),
       done: listDoneOccurrences(tasks, page.fromDate),
     };
   }, [page, pendingTicks, userId, today]);

@@ -5,6 +5,7 @@ import type {
   NetworkState,
   TokenStorage,
 } from "../../adapters/platform";
+import { LABOUR_LAW } from "../labourLaw";
 import { createFakeBilling } from "./billing";
 import { createFakeCallAdapters } from "./calls";
 import { createFakeMediaAdapters } from "./media";
@@ -45,6 +46,7 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 /** One phone and its server. Start the app twice on the same adapters to test a restart. */
 export function createFakeAdapters() {
   const server = createFakeServer();
+  server.setHandler("GET /labour-law", LABOUR_LAW);
   const adapters = {
     apiUrl: "https://api.waijai.test",
     httpClient: server.httpClient,

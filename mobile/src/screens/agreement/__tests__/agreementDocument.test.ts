@@ -1,4 +1,5 @@
 import { buildAgreement } from "../../../test-utils/hires";
+import { buildAssessment } from "../../../test-utils/labourLaw";
 import { buildAgreementHtml } from "../agreementDocument";
 import { html } from "../markup";
 
@@ -46,7 +47,8 @@ test("a missing translation is stated in the language that lacks it", () => {
 });
 
 test("terms above the weekly limit carry a warning", () => {
-  const agreement = buildAgreement({ daysPerWeek: 6, hoursPerDay: 9 });
+  const assessment = buildAssessment([{ code: "overWeeklyHours", limit: 48 }]);
+  const agreement = buildAgreement({ assessment: { ...assessment, weeklyHours: 54 } });
 
   expect(renderAgreement(agreement)).toContain("That is 54 hours a week.");
 });

@@ -85,7 +85,7 @@ test("a past hire opens from the current one", async () => {
     ...ENDED_HIRE,
     id: "hire-2",
     otherUser,
-    offer: buildOffer({ salaryThb: 13_000 }),
+    terms: buildOffer({ salaryThb: 13_000 }),
   };
   adapters.server.setHandler("GET /hires", buildPage([buildHire(), pastHire]));
   await openHire(adapters);

@@ -12,6 +12,7 @@ import {
   createHireAdapters,
   setUpMondayClock,
 } from "../../../test-utils/hires";
+import { buildAssessment } from "../../../test-utils/labourLaw";
 import { openChat } from "../../../test-utils/openChat";
 
 const RECEIVED_OFFER = buildOffer({ fromId: "helper-1" });
@@ -86,15 +87,22 @@ describe("a received offer", () => {
       ...RECEIVED_OFFER,
       salaryThb: 15_000,
       daysPerWeek: 6,
+      weekdays: [1, 2, 3, 4, 5, 6],
       counteredOffer,
     });
 
     const previousValues = await screen.findAllByLabelText(/^Was /);
     expect(previousValues.map(({ props }) => props["aria-label"])).toEqual([
       "Was ฿14,000",
-      "Was 5 days a week",
+      "Was Mon to Fri",
     ]);
   });
+});
+
+test("proposed new terms are compared with the hire's", async () => {
+  await openChatWithOffer(buildOffer({ version: 2, isTermsChange: true, salaryThb: 16_500 }));
+
+  expect(await screen.findByLabelText("Was ฿14,000")).toBeOnTheScreen();
 });
 
 describe("the offer form", () => {
@@ -105,11 +113,15 @@ describe("the offer form", () => {
   }
 
   test("warns about a salary below the minimum wage", async () => {
-    await openForm();
+    const server = await openForm();
+    const assessment = buildAssessment([{ code: "belowMinimumWage", limit: 400 }]);
+    server.setHandler("POST /terms-preview", { endTime: "17:00", assessment });
 
     await typeText("Salary per month", "9000");
 
-    expect(screen.getByText(/Below Bangkok’s minimum wage.*฿12,000 a month/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Below Bangkok’s minimum wage.*฿12,000 a month/),
+    ).toBeOnTheScreen();
   });
 
   test("does not send an invalid salary", async () => {

@@ -28,10 +28,13 @@ test("an offer carries every term of the sheet", async () => {
   await pressButton("Send offer");
 
   await typeText("Salary per month", "16,500");
-  await pressButton("Increase: Days per week");
+  await pressControl("checkbox", "Sat");
+  await typeText("Pay per extra hour", "๑๒๐");
   await pressButton("Decrease: Hours per day");
   await pressControl("switch", "Live-in");
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), "change", "2027-03-01");
+  const [timePicker, datePicker] = screen.UNSAFE_getAllByType(DateTimePicker);
+  fireEvent(timePicker!, "change", "07:30");
+  fireEvent(datePicker!, "change", "2027-03-01");
   await typeText("Notes", "Lunch is provided");
   // The chat's header has a button with the same name.
   const submitButton = screen.getAllByRole("button", { name: "Send offer" }).at(-1);
@@ -41,11 +44,28 @@ test("an offer carries every term of the sheet", async () => {
     id: expect.any(String),
     salaryThb: 16_500,
     daysPerWeek: 6,
+    weekdays: [1, 2, 3, 4, 5, 6],
+    startTime: "07:30",
+    extraHourRateThb: 120,
     hoursPerDay: 7,
     liveIn: true,
     startDate: "2027-03-01",
     notes: "Lunch is provided",
   });
+});
+
+test("a first offer starts from the job post and the helper's profile", async () => {
+  const { server } = await openChat([]);
+  server.setHandler("GET /chats/chat-1/offer-defaults", {
+    salaryThb: 17_000,
+    liveIn: true,
+    startDate: "2027-03-01",
+  });
+
+  await pressButton("Send offer");
+
+  expect(await screen.findByDisplayValue("฿17,000")).toBeOnTheScreen();
+  expect(screen.getByRole("switch", { name: "Live-in" })).toBeChecked();
 });
 
 test("the sender is offered no answer to its own offer", async () => {

@@ -14,7 +14,7 @@ import {
   type UploadStep,
 } from "../../../domain/helperProfile";
 import { LanguagesField, SkillsField } from "../../common/ProfileChipFields";
-import { formatSalaryHint } from "../../jobs/salaryHint";
+import { useSalaryHint } from "../../jobs/useSalaryHint";
 import type { ProfileForm } from "./useProfileForm";
 
 const ROLE_TYPE_OPTIONS = [
@@ -38,6 +38,7 @@ interface Props {
 /** The control that answers one of the editor's questions. */
 export function QuestionStep({ form, step, onSubmit }: Props) {
   const { t } = useTranslation();
+  const salaryHint = useSalaryHint();
   const { control } = form;
   const values = useWatch({ control });
   const { field, fieldState } = useController({ control, name: step });
@@ -110,9 +111,7 @@ export function QuestionStep({ form, step, onSubmit }: Props) {
         <LanguagesField {...fieldProps} values={values.languages ?? []} onChange={field.onChange} />
       );
     case "salaryThb":
-      return (
-        <FormTextField {...textProps} prefix="฿" hint={formatSalaryHint(t)} inputMode="numeric" />
-      );
+      return <FormTextField {...textProps} prefix="฿" hint={salaryHint} inputMode="numeric" />;
     case "liveIn":
       return renderChoices(LIVE_IN_OPTIONS, (value) => t(`liveIn.${value}`));
   }

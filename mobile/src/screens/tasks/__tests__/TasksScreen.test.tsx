@@ -257,7 +257,7 @@ test("the switcher shows another hire's tasks", async () => {
   await openTasks(adapters);
   await pressButton("Switch hire");
 
-  fireEvent.press(screen.getByText("Yuki"));
+  await pressControl("radio", /Yuki/);
 
   expect(await screen.findByText("Walk the dog")).toBeOnTheScreen();
 });
