@@ -1,5 +1,7 @@
 from tests.calls.support import get_outcome
 from tests.factories.pairs import create_report
+from tests.support.presence import MemoryPresenceRegistry
+from waijai.sockets.presence import renew_presence
 
 
 def test_call_to_a_disconnected_callee_ends_at_once(pair):
@@ -35,3 +37,12 @@ def test_reported_caller_gets_the_same_outcome(pair):
     acknowledgement = pair.send_invite()
 
     assert get_outcome(acknowledgement["body"]["call"]) == ("missed", "unreachable")
+
+
+def test_renewal_restores_a_registry_that_lost_its_data(app, pair, replace_adapters):
+    replace_adapters(presence=MemoryPresenceRegistry())
+
+    with app.app_context():
+        renew_presence()
+
+    assert pair.send_invite()["body"]["call"]["status"] == "ringing"

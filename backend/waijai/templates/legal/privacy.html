@@ -25,6 +25,7 @@
 </ul>
 
 <h2>How long we keep it</h2>
+<p>If a notification stays unread, we email you who it is from and what kind it is, never the text of a message. You can turn these emails off in Settings.</p>
 <p>We keep your data while you have an account. Notifications are erased after 90 days, and uploads that you never submit after 30 days.</p>
 <p>Deleting your account erases your email address, profile, video, documents, job posts, likes, household guides, the references about you and the tasks you added. These remain:</p>
 <ul>
