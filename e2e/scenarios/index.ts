@@ -1,4 +1,5 @@
 import { accountScenarios } from "./accounts";
+import { calendarScenarios } from "./calendars";
 import { callScenarios } from "./calls";
 import { chatScenarios } from "./chat";
 import { discoveryScenarios } from "./discovery";
@@ -19,6 +20,7 @@ export const SCENARIOS = [
   ...marketScenarios,
   ...chatScenarios,
   ...hireScenarios,
+  ...calendarScenarios,
   ...termsScenarios,
   ...callScenarios,
   ...safetyScenarios,

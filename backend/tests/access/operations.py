@@ -8,6 +8,7 @@ from tests.access.scenario import (
     add_active_call,
     add_deletion_code,
     add_empty_guide,
+    add_expense_request,
     add_export,
     add_free_tier_family,
     add_guide_entry,
@@ -22,6 +23,7 @@ from tests.access.scenario import (
     add_sign_in_code,
     add_worked_hire,
 )
+from tests.factories.hire_entries import ACCEPT_BODY, EXPENSE_BODY, HOLIDAYS_BODY
 from tests.factories.hires import build_offer_body, build_task_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
 from tests.factories.interviews import ACCEPTANCE_BODY, build_interview_body
@@ -217,6 +219,15 @@ OPERATIONS = {
     "add_leave_bonus": Operation(FAMILY, OWNER_ONLY, setup=add_ending_hire),
     "give_notice": Operation(MEMBERS, OWNER_ONLY, {"lastWorkingDay": "$today"}, add_payable_hire),
     "withdraw_notice": Operation(MEMBERS, OWNER_ONLY, setup=add_payable_hire),
+    # Calendars
+    "get_calendar": Operation(MEMBERS, OWNER_ONLY, setup=add_expense_request),
+    "list_holidays": Operation(MEMBERS, OWNER_ONLY, setup=add_expense_request),
+    "choose_holidays": Operation(FAMILY, TASK_WRITE, HOLIDAYS_BODY, add_expense_request),
+    "preview_hire_entry": Operation(MEMBERS, OWNER_ONLY, EXPENSE_BODY, add_expense_request),
+    "create_hire_entry": Operation(
+        MEMBERS, TASK_WRITE, EXPENSE_BODY | {"id": "$new_id"}, add_expense_request
+    ),
+    "apply_entry_action": Operation(MEMBERS, TASK_WRITE, ACCEPT_BODY, add_expense_request),
     # Household guides and references
     "get_guide": Operation(MEMBERS_AS_HELPER, GUIDE_READ, setup=add_guide_entry),
     "save_guide_child": Operation(FAMILY, GUIDE_WRITE, CHILD_BODY, add_guide_entry),

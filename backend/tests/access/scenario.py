@@ -5,12 +5,20 @@ from datetime import time
 from uuid import uuid4
 
 from tests.factories.discovery import create_swipe
+from tests.factories.hire_entries import create_expense_request
 from tests.factories.household import create_guide_entry, create_reference, create_worked_hire
 from tests.factories.interviews import create_interview
 from tests.factories.job_posts import create_job_post
 from tests.factories.media import create_helper_with_media
 from tests.factories.messages import create_text_message
-from tests.factories.pairs import create_chat, create_hire, create_offer, create_report, save_record
+from tests.factories.pairs import (
+    create_chat,
+    create_hire,
+    create_offer,
+    create_report,
+    create_scheduled_hire,
+    save_record,
+)
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory, SubscriberFactory
 from tests.support.database import fetch_one, session, update_record
 from tests.support.exports import create_ready_export
@@ -107,6 +115,12 @@ def add_hire(scenario):
         created_by=scenario.family.id,
     )
     scenario.values |= {"hire_id": hire.id, "task_id": save_record(task).id}
+
+
+def add_expense_request(scenario):
+    """The helper's claim, in a hire with a calendar."""
+    hire = create_scheduled_hire(scenario.chat)
+    scenario.values |= {"hire_id": hire.id, "entry_id": create_expense_request(hire).id}
 
 
 def add_guide_entry(scenario):

@@ -19,6 +19,7 @@ CHANGES = {
     "create_counter_offer": {"notes": "13th-month bonus"},
     "revise_offer": {"salaryThb": 41_000},
     "create_task": {"notes": "5 ml"},
+    "create_hire_entry": {"amountThb": 420},
     "create_reference": {"rating": 1},
     "report_reference": {"reason": "fraud"},
     "create_report": {"details": "More details"},
@@ -27,6 +28,8 @@ OTHER_OPERATIONS = {
     # These set the state of an existing record.
     "tick_task",
     "update_task",
+    # It stores nothing.
+    "preview_terms",
     # Its body has only ids. tests/calls/test_invites.py covers an id from another chat.
     "call.invite",
 }

@@ -56,6 +56,8 @@ OTHER_REFERENCES = {
         "chats.created_by",
         "chats.family_id",
         "chats.helper_id",
+        "hire_entries.author_id",
+        "hire_entries.cancellation_requester_id",
         "hires.family_id",
         "hires.helper_id",
         "hires.notice_given_by",

@@ -64,8 +64,8 @@ def test_month_lists_leave_that_started_in_the_previous_one(hire):
 def test_month_shows_the_working_hours_of_its_terms(hire):
     append_hire_terms(hire.record, start_date=date(2027, 4, 1), hours_per_day=4)
 
-    assert hire.get_calendar("2027-03")["endTime"] == "17:00:00"
-    assert hire.get_calendar("2027-04")["endTime"] == "12:00:00"
+    assert hire.get_calendar("2027-03")["endTime"] == "17:00"
+    assert hire.get_calendar("2027-04")["endTime"] == "12:00"
 
 
 @pytest.mark.parametrize(

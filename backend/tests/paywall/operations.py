@@ -4,6 +4,7 @@ A row is a request and its body. "EMIT <event>" is a socket event, and `{name}` 
 record that `create_placeholder_value` in test_paywall.py makes.
 """
 
+from tests.factories.hire_entries import ACCEPT_BODY, EXPENSE_BODY, HOLIDAYS_BODY
 from tests.factories.hires import build_offer_body, build_task_body, build_tick_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
 from tests.factories.interviews import ACCEPTANCE_BODY, build_interview_body
@@ -46,6 +47,9 @@ NEEDS_FREE_VIEWS_OR_SUBSCRIPTION = [
     ("PUT /tasks/{task}", build_task_body(version=1)),
     ("POST /tasks/{task}/ticks", build_tick_body(date="{today}")),
     ("DELETE /tasks/{task}", None),
+    ("PUT /hires/{scheduled_hire}/holidays", HOLIDAYS_BODY),
+    ("POST /hires/{scheduled_hire}/entries", EXPENSE_BODY | {"id": "{new_id}"}),
+    ("POST /hires/{claimed_hire}/entries/{claim}/actions", ACCEPT_BODY),
     ("PUT /hires/{hire}/guide/children/{new_id}", CHILD_BODY),
     ("PUT /hires/{hire}/guide/notes/{new_id}", NOTE_BODY),
     ("PUT /hires/{hire}/guide/contacts/{new_id}", CONTACT_BODY),
@@ -81,6 +85,9 @@ ALWAYS_FREE = [
     ("PUT /hires/{payable_hire}/statements/{month}/payment", build_payment_body(paidOn="{today}")),
     ("PUT /hires/{paid_hire}/statements/{month}/paid-amount", {"paidThb": 14_000}),
     ("PUT /hires/{ending_hire}/statements/{month}/leave-bonus", None),
+    ("GET /hires/{scheduled_hire}/calendar", None),
+    ("GET /hires/{scheduled_hire}/holidays", None),
+    ("POST /hires/{scheduled_hire}/entry-previews", EXPENSE_BODY),
     ("GET /hires/{hire}/guide", None),
     ("DELETE /hires/{hire}/guide/entries/{new_id}", None),
     ("GET /hires/{hire}/references", None),

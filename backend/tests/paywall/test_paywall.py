@@ -5,10 +5,17 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.hire_entries import create_expense_request
 from tests.factories.household import create_reference, create_worked_hire
 from tests.factories.interviews import create_interview
 from tests.factories.job_posts import create_job_post
-from tests.factories.pairs import create_chat, create_hire, create_offer, save_record
+from tests.factories.pairs import (
+    create_chat,
+    create_hire,
+    create_offer,
+    create_scheduled_hire,
+    save_record,
+)
 from tests.factories.pay import (
     create_ending_hire,
     create_paid_hire,
@@ -22,10 +29,11 @@ from tests.paywall.operations import (
     NEEDS_FREE_VIEWS_OR_SUBSCRIPTION,
     NEEDS_SUBSCRIPTION,
 )
-from tests.support.database import update_record
+from tests.support.database import fetch_one, update_record
 from tests.support.exports import create_ready_export
 from waijai.api.socket_events import CLIENT_EVENTS
 from waijai.clock import get_bangkok_date, get_current_time
+from waijai.models.hire_entry import HireEntry
 from waijai.models.message import Message
 from waijai.models.profile_view import ProfileView
 from waijai.models.swipe import Swipe
@@ -99,6 +107,9 @@ def create_placeholder_value(name, family):
     def create_helper_chat():
         return create_chat(family, create_liked_helper(family))
 
+    def create_claimed_hire():
+        return create_expense_request(create_scheduled_hire(create_helper_chat())).hire_id
+
     value_builders = {
         "new_id": uuid4,
         "today": get_bangkok_date,
@@ -110,6 +121,10 @@ def create_placeholder_value(name, family):
         "sent_offer": lambda: create_offer(create_helper_chat()).id,
         "received_offer": lambda: create_received_offer(create_helper_chat()).id,
         "hire": lambda: create_hire(create_helper_chat()).id,
+        "scheduled_hire": lambda: create_scheduled_hire(create_helper_chat()).id,
+        "claimed_hire": create_claimed_hire,
+        # It follows `claimed_hire` in its path.
+        "claim": lambda: fetch_one(HireEntry).id,
         "task": lambda: create_task(create_hire(create_helper_chat())).id,
         "month": get_current_month,
         "payable_hire": lambda: create_payable_hire(create_helper_chat()).id,

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
+from functools import lru_cache
 
 from dateutil.relativedelta import relativedelta
 
@@ -64,6 +65,7 @@ def get_month_range(day: date) -> DateRange:
     return DateRange(get_month(day), get_payday(day))
 
 
+@lru_cache(maxsize=4096)
 def get_leave_year(hire_start_date: date, day: date) -> DateRange:
     """Return the year that starts on the hire's latest anniversary on or before `day`."""
     year_count = relativedelta(day, hire_start_date).years

@@ -1,4 +1,4 @@
-from datetime import date, time
+from datetime import date
 from typing import Annotated
 
 from pydantic import Field
@@ -8,6 +8,7 @@ from waijai.employment.public_holidays import HolidayKey
 from waijai.enums import HireEntryKind
 from waijai.schemas.base import Schema
 from waijai.schemas.hire_entries import CalendarDate, HireEntryDetail
+from waijai.schemas.terms import ClockTime
 
 MAX_HOLIDAYS_PER_YEAR = 60
 
@@ -40,8 +41,8 @@ class MonthCalendar(Schema):
     first_date: date
     last_date: date | None
     weekdays: list[int]
-    start_time: time
-    end_time: time
+    start_time: ClockTime
+    end_time: ClockTime
     days: list[CalendarDay]
     # The accepted entries of the month, in date order.
     entries: list[HireEntryDetail]

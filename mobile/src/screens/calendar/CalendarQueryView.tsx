@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +7,7 @@ import { StateView } from "../../components/StateView";
 import type { MonthCalendar } from "../../domain/calendars";
 import { radii } from "../../theme/spacing";
 import { type QueryResult, QueryView } from "../common/QueryView";
+import { AgreeWeekdaysNotice } from "../offers/AgreeWeekdaysNotice";
 import { useWritableHire } from "./useCalendar";
 
 interface Props {
@@ -19,8 +19,7 @@ interface Props {
 /** A `QueryView` that also explains a hire whose terms have no weekdays. */
 export function CalendarQueryView({ hireId, query, children }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canAgree = useWritableHire(hireId)?.status === "active";
+  const hire = useWritableHire(hireId);
   const skeleton = (
     <Skeleton>
       <SkeletonBlock height={340} radius={radii.lg} />
@@ -28,23 +27,15 @@ export function CalendarQueryView({ hireId, query, children }: Props) {
       <SkeletonBlock height={56} radius={radii.lg} />
     </Skeleton>
   );
-  const action = {
-    label: t("calendar.empty.action"),
-    onPress: () => navigation.navigate("Hire", { hireId }, { pop: true }),
-  };
   return (
     <QueryView query={query} skeleton={skeleton}>
       {({ calendar }) =>
         calendar ? (
           children(calendar)
         ) : (
-          <StateView
-            icon="calendar"
-            tone="blue"
-            title={t("calendar.empty.title")}
-            message={canAgree ? t("calendar.empty.message") : undefined}
-            action={canAgree ? action : undefined}
-          />
+          <StateView icon="calendar" tone="blue" title={t("calendar.empty.title")}>
+            {hire && <AgreeWeekdaysNotice hire={hire} />}
+          </StateView>
         )
       }
     </QueryView>

@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,13 +8,12 @@ import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
-import type { MonthCalendar } from "../../domain/calendars";
 import { getBangkokToday, parseBangkokTime } from "../../domain/dates";
-import { formatTime, formatWeekday } from "../../i18n/dates";
 import { formatEntryDates, formatEntryQuantity, formatEntryTitle } from "../../i18n/hireEntries";
 import type { ScreenProps } from "../../navigation/types";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
+import { formatWeekdays, formatWorkHours } from "../offers/offerLabels";
 import { Balances } from "./Balances";
 import { CalendarQueryView } from "./CalendarQueryView";
 import { DaySheet } from "./DaySheet";
@@ -47,7 +45,11 @@ export function CalendarScreen({ navigation, route }: ScreenProps<"HireCalendar"
     <Screen>
       <Header
         title={t("calendar.title")}
-        subtitle={headerCalendar ? formatWorkWeek(t, headerCalendar) : undefined}
+        subtitle={
+          headerCalendar
+            ? `${formatWeekdays(t, headerCalendar.weekdays)}, ${formatWorkHours(headerCalendar)}`
+            : undefined
+        }
         onBack={navigation.goBack}
       >
         {isWritable && headerCalendar && (
@@ -112,9 +114,4 @@ export function CalendarScreen({ navigation, route }: ScreenProps<"HireCalendar"
       )}
     </Screen>
   );
-}
-
-function formatWorkWeek(t: TFunction, { weekdays, startTime, endTime }: MonthCalendar): string {
-  const days = weekdays.map((weekday) => formatWeekday(t, weekday, "short")).join(" ");
-  return `${days}, ${formatTime(startTime)}–${formatTime(endTime)}`;
 }

@@ -88,7 +88,7 @@ export function EntryForm({ hire, kind, calendar, months, initialDraft }: Props)
     <Screen footer={footer}>
       <Header
         title={t(`entry.kind.${kind}`)}
-        subtitle={draft.dates ? formatEntryDates(t, draft.dates) : t("validation.dates")}
+        subtitle={draft.dates ? formatEntryDates(t, draft.dates) : t("entry.form.tapDay")}
         onBack={navigation.goBack}
       >
         <IconTile {...ENTRY_STYLES[kind]} size={44} />
