@@ -3,6 +3,7 @@
 from dev.seed.calls import seed_calls
 from dev.seed.chats import seed_chats
 from dev.seed.discovery import seed_discovery
+from dev.seed.employment import seed_employment
 from dev.seed.families import seed_families
 from dev.seed.helper_profiles import seed_helper_profiles
 from dev.seed.hires import seed_hires
@@ -22,6 +23,7 @@ def seed_database() -> None:
     seed_discovery()
     seed_chats()
     seed_hires()
+    seed_employment()
     seed_household()
     seed_calls()
     seed_interviews()

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from dev.seed.chats import get_sample_chat
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
+from waijai.employment.dates import add_months
 from waijai.enums import MessageKind, TaskCategory
 from waijai.extensions import db
 from waijai.models.chat import Chat
@@ -16,7 +17,7 @@ from waijai.models.offer import Offer
 from waijai.models.task import Task, TaskCompletion
 from waijai.services.hires.hire_terms import append_terms
 
-HIRE_AGE = timedelta(days=9)
+HIRE_MONTH_COUNT = 4
 REPLY_DELAY = timedelta(minutes=8)
 # Today's tasks that are due before this time are done, at whatever hour the seed runs.
 COMPLETED_UNTIL = time(10)
@@ -28,7 +29,9 @@ def seed_hires() -> None:
     _create_negotiation(get_sample_chat("mali"), now - 2 * REPLY_DELAY, next_month, 14_000, 15_000)
 
     chat = get_sample_chat("champa")
-    offer = _create_negotiation(chat, now - HIRE_AGE, today - timedelta(days=7), 15_000, 16_000)
+    start_date = add_months(today.replace(day=15), -HIRE_MONTH_COUNT)
+    sent_at = datetime.combine(start_date - timedelta(days=5), time(10), BANGKOK_TIME_ZONE)
+    offer = _create_negotiation(chat, sent_at, start_date, 15_000, 16_000)
     offer.status = "accepted"
     hire = Hire(
         chat_id=chat.id,
@@ -48,7 +51,15 @@ def _create_negotiation(
     chat: Chat, sent_at: datetime, start_date: date, salary_thb: int, counter_salary_thb: int
 ) -> Offer:
     """Create the family's offer and return the helper's counter-offer."""
-    terms = {"days_per_week": 5, "hours_per_day": 8, "live_in": False, "start_date": start_date}
+    terms = {
+        "weekdays": [1, 2, 3, 4, 5],
+        "days_per_week": 5,
+        "start_time": time(8),
+        "hours_per_day": 8,
+        "extra_hour_rate_thb": 100,
+        "live_in": False,
+        "start_date": start_date,
+    }
     opening_offer = Offer(
         version=1,
         from_id=chat.family_id,
