@@ -39,6 +39,7 @@ const SCREEN_AREAS = [
   "calls",
   "tasks",
   "hires",
+  "pay",
   "agreement",
   "calendar",
   "offers",

@@ -6,6 +6,7 @@ export type NotificationTarget =
   | { screen: "Chat"; chatId: string }
   | { screen: "Tasks"; hireId?: string }
   | { screen: "Hire" | "HireCalendar" | "Guide"; hireId: string }
+  | { screen: "PayStatement"; hireId: string; month: string }
   | { screen: "MyProfile" | "Notifications" | "Safety" | "Call" };
 
 export interface NotificationContent {

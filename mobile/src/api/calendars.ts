@@ -13,7 +13,11 @@ function getCalendarTags(hireId: string): Tag[] {
 
 /** Covers what the calendar decides, as the event `hire.updated` does. */
 function getChangedTags(_result: unknown, _error: unknown, { hireId }: HireArguments): Tag[] {
-  return [...getCalendarTags(hireId), { type: "Tasks", id: hireId }];
+  return [
+    ...getCalendarTags(hireId),
+    { type: "Tasks", id: hireId },
+    { type: "PayStatements", id: hireId },
+  ];
 }
 
 export const calendarsApi = api.injectEndpoints({

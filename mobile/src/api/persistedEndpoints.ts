@@ -7,6 +7,7 @@ import { hiresApi } from "./hires";
 import { interviewsApi } from "./interviews";
 import { labourLawApi } from "./labourLaw";
 import { notificationsApi } from "./notifications";
+import { payStatementsApi } from "./payStatements";
 import { profileViewsApi } from "./profileViews";
 import { shortlistApi } from "./shortlist";
 import { tasksApi } from "./tasks";
@@ -24,6 +25,7 @@ export const PERSISTED_ENDPOINTS = [
   labourLawApi.endpoints.getLabourLaw,
   notificationsApi.endpoints.getUnreadNotificationCount,
   notificationsApi.endpoints.listNotifications,
+  payStatementsApi.endpoints.listPayStatements,
   profileViewsApi.endpoints.getProfilePreview,
   shortlistApi.endpoints.getShortlist,
   tasksApi.endpoints.getTasks,

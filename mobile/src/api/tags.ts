@@ -18,6 +18,7 @@ export const ALL_TAGS = [
   "Notifications",
   "Offers", // by chat id
   "Passes",
+  "PayStatements", // by hire id
   "Recommendations",
   "References",
   "Reports",

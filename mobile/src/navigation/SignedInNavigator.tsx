@@ -16,6 +16,8 @@ import { JobPostFormScreen } from "../screens/jobs/JobPostFormScreen";
 import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
 import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
 import { useNotificationNavigation } from "../screens/notifications/useNotificationNavigation";
+import { PayScreen } from "../screens/pay/PayScreen";
+import { PayStatementScreen } from "../screens/pay/PayStatementScreen";
 import { ProfileEditorScreen } from "../screens/profile/ProfileEditorScreen";
 import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
 import { ReferencesScreen } from "../screens/references/ReferencesScreen";
@@ -44,6 +46,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Hire" component={HireScreen} />
+        <Stack.Screen name="Pay" component={PayScreen} />
+        <Stack.Screen name="PayStatement" component={PayStatementScreen} />
         <Stack.Screen name="HireCalendar" component={CalendarScreen} />
         <Stack.Screen name="HireEntryForm" component={EntryFormScreen} />
         <Stack.Screen name="HireHolidays" component={HolidaysScreen} />

@@ -59,6 +59,8 @@ export type RootStackParamList = {
   HireEntryForm: { hireId: string; kind?: EntryKind; date?: string; amountThb?: number };
   HireHolidays: { hireId: string; year: number };
   Agreements: undefined;
+  Pay: { hireId: string };
+  PayStatement: { hireId: string; month: string };
   Guide: { hireId: string };
   References: { userId: string; role: "family" | "helper"; name?: string };
   FamilyProfile: undefined;

@@ -26,7 +26,7 @@ const OFFER = { screen: "Chat", channel: "updates", icon: "document-text" } as c
 const INTERVIEW = { screen: "Chat", channel: "updates", icon: "calendar" } as const;
 const TASK = { screen: "Tasks", channel: "tasks" } as const;
 const HIRE = { screen: "Hire", channel: "updates" } as const;
-const PAY = { screen: "Hire", channel: "updates", icon: "wallet" } as const;
+const PAY = { screen: "PayStatement", channel: "updates", icon: "wallet" } as const;
 const CALENDAR = { screen: "HireCalendar", channel: "updates" } as const;
 const PROFILE = { screen: "MyProfile", channel: "updates" } as const;
 
@@ -99,13 +99,13 @@ export function describeNotification(
 ): LocalNotification {
   const { id, kind, actor, data } = notification;
   const { screen, channel } = getKindStyle(kind);
-  const { chatId = "", hireId = "" } = data;
+  const { chatId = "" } = data;
   return {
     id: kind === "message" ? getChatNotificationId(chatId) : id,
     title: actor ? getUserName(t, actor) : t("common.appName"),
     body: buildBody(t, notification),
     channel,
-    target: buildTarget(screen, chatId, hireId),
+    target: buildTarget(screen, data),
   };
 }
 
@@ -132,9 +132,9 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
 
 function buildTarget(
   screen: KindStyle["screen"],
-  chatId: string,
-  hireId: string,
+  { chatId = "", hireId = "", month = "" }: InboxNotification["data"],
 ): NotificationTarget {
+  if (screen === "PayStatement") return { screen, hireId, month };
   if (screen === "HireCalendar") return { screen, hireId };
   if (screen === "Chat") return { screen, chatId };
   if (screen === "Tasks" || screen === "Hire" || screen === "Guide") return { screen, hireId };

@@ -23,6 +23,7 @@ const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonl
     "hire.updated": ({ hireId }) => [
       "Hires",
       { type: "Calendar", id: hireId },
+      { type: "PayStatements", id: hireId },
       { type: "Tasks", id: hireId },
       { type: "Guide", id: hireId },
       { type: "HireReferences", id: hireId },

@@ -87,7 +87,9 @@ def load_ledger(hire: Hire) -> Ledger | None:
     return Ledger(record, estimates)
 
 
-def freeze_oldest_estimate(hire: Hire, ledger: Ledger, paid_thb: int, paid_on: date) -> None:
+def freeze_oldest_estimate(
+    hire: Hire, ledger: Ledger, paid_thb: int, paid_on: date
+) -> PayStatement:
     """Store the estimate, and clear the amounts that its lines carry. The caller holds the lock."""
     statement = ledger.estimates[0]
     db.session.execute(
@@ -101,22 +103,22 @@ def freeze_oldest_estimate(hire: Hire, ledger: Ledger, paid_thb: int, paid_on: d
             entry.repaid_thb = line.advance.repaid_thb
 
     is_final = ledger.is_final_month(statement.month)
-    db.session.add(
-        PayStatement(
-            hire_id=hire.id,
-            month=statement.month,
-            lines=[serialize_line(line).model_dump(mode="json") for line in statement.lines],
-            total_thb=statement.total_thb,
-            owed_by_helper_thb=statement.carryover.owed_by_helper_thb if is_final else None,
-            first_paid_thb=paid_thb,
-            paid_on=paid_on,
-            paid_thb=paid_thb,
-            earned_thb=sum_lines(_list_month_earnings(ledger.record, statement.month)),
-            uncarried_difference_thb=statement.total_thb - paid_thb,
-            uncarried_overpayment_thb=sum_lines(statement.carryover.adjustments),
-        )
+    row = PayStatement(
+        hire_id=hire.id,
+        month=statement.month,
+        lines=[serialize_line(line).model_dump(mode="json") for line in statement.lines],
+        total_thb=statement.total_thb,
+        owed_by_helper_thb=statement.carryover.owed_by_helper_thb if is_final else None,
+        first_paid_thb=paid_thb,
+        paid_on=paid_on,
+        paid_thb=paid_thb,
+        earned_thb=sum_lines(_list_month_earnings(ledger.record, statement.month)),
+        uncarried_difference_thb=statement.total_thb - paid_thb,
+        uncarried_overpayment_thb=sum_lines(statement.carryover.adjustments),
     )
+    db.session.add(row)
     db.session.flush()
+    return row
 
 
 def update_paid_amount(row: PayStatement, paid_thb: int) -> None:

@@ -53,7 +53,7 @@ def serialize_statement(hire: Hire, ledger: Ledger, month: date) -> PayStatement
             return _serialize_estimate(hire, ledger, estimate)
     if (row := db.session.get(PayStatement, (hire.id, month))) is None:
         raise NotFoundError(f"hire_id={hire.id} has no statement for month={month}")
-    return _serialize_row(hire, ledger, row)
+    return serialize_row(hire, ledger, row)
 
 
 def _list_items(hire: Hire, ledger: Ledger, before_date: date) -> list[PayStatementResponse]:
@@ -69,7 +69,7 @@ def _list_items(hire: Hire, ledger: Ledger, before_date: date) -> list[PayStatem
     )
     return [
         *(_serialize_estimate(hire, ledger, estimate) for estimate in estimates[: PAGE_SIZE + 1]),
-        *(_serialize_row(hire, ledger, row) for row in rows.all()),
+        *(serialize_row(hire, ledger, row) for row in rows.all()),
     ]
 
 
@@ -91,7 +91,7 @@ def _serialize_estimate(hire: Hire, ledger: Ledger, estimate: Statement) -> PayS
     )
 
 
-def _serialize_row(hire: Hire, ledger: Ledger, row: PayStatement) -> PayStatementResponse:
+def serialize_row(hire: Hire, ledger: Ledger, row: PayStatement) -> PayStatementResponse:
     was_frozen_as_final = row.owed_by_helper_thb is not None
     # A withdrawn notice makes it an ordinary month again.
     is_final = was_frozen_as_final and ledger.is_final_month(row.month)

@@ -20,7 +20,11 @@ from waijai.schemas.pay_statements import PaymentInput, PayStatementResponse
 from waijai.services.access.pairs import Pair
 from waijai.services.hires.hires import lock_member_hire, publish_hire
 from waijai.services.hires.pay_ledger import Ledger, freeze_oldest_estimate, update_paid_amount
-from waijai.services.hires.pay_statement_lists import require_ledger, serialize_statement
+from waijai.services.hires.pay_statement_lists import (
+    require_ledger,
+    serialize_row,
+    serialize_statement,
+)
 from waijai.services.hires.unused_leave import create_leave_bonus, has_leave_bonus
 from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
@@ -64,8 +68,9 @@ def record_payment(locked: LockedStatement, values: PaymentInput) -> PayStatemen
         raise ConflictError(
             "statement_changed", f"total_thb={values.total_thb} is now {statement.total_thb}"
         )
-    freeze_oldest_estimate(locked.hire, locked.ledger, values.paid_thb, values.paid_on)
-    return _announce_change(locked, "pay_marked_paid", values.paid_thb)
+    row = freeze_oldest_estimate(locked.hire, locked.ledger, values.paid_thb, values.paid_on)
+    _announce_change(locked, "pay_marked_paid", values.paid_thb)
+    return serialize_row(locked.hire, locked.ledger, row)
 
 
 @transaction()
@@ -77,7 +82,8 @@ def correct_paid_amount(locked: LockedStatement, paid_thb: int) -> PayStatementR
     if locked.statement.status == "received":
         raise ConflictError("already_received", f"the helper confirmed paid_thb={row.paid_thb}")
     update_paid_amount(row, paid_thb)
-    return _announce_change(locked, "pay_corrected", paid_thb)
+    _announce_change(locked, "pay_corrected", paid_thb)
+    return serialize_row(locked.hire, locked.ledger, row)
 
 
 @transaction()
@@ -88,7 +94,8 @@ def record_received_amount(locked: LockedStatement, received_thb: int) -> PaySta
         return locked.statement
     row.received_thb, row.answered_at = received_thb, get_current_time()
     kind: NotificationKind = "pay_received" if received_thb == row.paid_thb else "pay_disputed"
-    return _announce_change(locked, kind, received_thb)
+    _announce_change(locked, kind, received_thb)
+    return serialize_row(locked.hire, locked.ledger, row)
 
 
 @transaction()
@@ -101,7 +108,8 @@ def add_leave_bonus(locked: LockedStatement) -> PayStatementResponse:
             "statement_changed", f"month={locked.statement.month} suggests no leave bonus"
         )
     create_leave_bonus(locked.hire, locked.ledger.record, unused_leave.amount_thb)
-    return _announce_change(locked, "pay_leave_bonus", unused_leave.amount_thb)
+    _announce_change(locked, "pay_leave_bonus", unused_leave.amount_thb)
+    return serialize_statement(locked.hire, require_ledger(locked.hire), locked.statement.month)
 
 
 def _validate_payment(statement: PayStatementResponse, values: PaymentInput) -> None:
@@ -127,12 +135,8 @@ def _require_paid_row(locked: LockedStatement) -> PayStatement:
     return row
 
 
-def _announce_change(
-    locked: LockedStatement, kind: NotificationKind, amount_thb: int
-) -> PayStatementResponse:
-    """Tell both apps and notify the other member. Return the statement as it now stands."""
+def _announce_change(locked: LockedStatement, kind: NotificationKind, amount_thb: int) -> None:
     hire, month = locked.hire, locked.statement.month
     publish_hire(hire)
     data = {"hireId": str(hire.id), "month": month.isoformat(), "amountThb": str(amount_thb)}
     notify_other_member(locked.pair, kind, data)
-    return serialize_statement(hire, require_ledger(hire), month)

@@ -6,13 +6,13 @@ import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { Hire } from "../../domain/hires";
-import { listAgreementLanguages } from "./agreementDocument";
+import { listDocumentLanguages } from "./bilingualDocument";
 import { ShareAgreementButton } from "./ShareAgreementButton";
 
 export function AgreementCard({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const { currentData: loadedAgreement } = useGetAgreementQuery({ hireId: hire.id });
-  const languages = loadedAgreement ? listAgreementLanguages(loadedAgreement) : [];
+  const languages = loadedAgreement ? listDocumentLanguages(loadedAgreement) : [];
   const languageNames = languages.map((language) => t(`languages.${language}`));
   return (
     <Card>

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { type Agreement, useListAgreementsInfiniteQuery } from "../../api/agreements";
 import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
 import { IconTile } from "../../components/IconTile";
@@ -63,6 +65,7 @@ export function AgreementsScreen({ navigation }: ScreenProps<"Agreements">) {
 
 function AgreementSummary({ agreement }: { agreement: Agreement }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { hireId, terms, endedAt, isReplaced, family, helper } = agreement;
   const otherParty = useMe().id === family.user.id ? helper : family;
   const hireStatus = endedAt ? "ended" : "active";
@@ -89,6 +92,14 @@ function AgreementSummary({ agreement }: { agreement: Agreement }) {
       <OfferSummary offer={{ ...terms, startDate: terms.effectiveDate, counteredOffer: null }} />
       {terms.notes !== "" && <Text variant="caption">{terms.notes}</Text>}
       <ShareAgreementButton hireId={hireId} termsId={terms.id} cachedAgreement={agreement} />
+      {terms.weekdays !== null && (
+        <Button
+          variant="secondary"
+          icon="wallet-outline"
+          label={t("pay.statements")}
+          onPress={() => navigation.navigate("Pay", { hireId })}
+        />
+      )}
     </Card>
   );
 }

@@ -7,11 +7,15 @@ import { formatBaht } from "../../domain/numbers";
 import { i18n } from "../../i18n";
 import { formatDate } from "../../i18n/dates";
 import { formatLabourWarning, listTermRows } from "../offers/offerLabels";
+import {
+  type CellRenderer,
+  createRowRenderer,
+  listDocumentLanguages,
+  renderDocument,
+  renderTerm,
+} from "./bilingualDocument";
 import { html, type Markup } from "./markup";
 
-type CellRenderer = (t: TFunction, language: UiLanguage) => Markup;
-
-const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
 const STATUTORY_RIGHTS = [
   "agreement.document.workingHours",
   "offers.law.dailyBreak",
@@ -21,11 +25,6 @@ const STATUTORY_RIGHTS = [
   "offers.law.sickLeave",
 ] as const;
 const UNDERTAKINGS = ["keepsDocuments", "paidDirectly", "lawPrevails"] as const;
-
-/** The family's language, then the helper's if it differs. */
-export function listAgreementLanguages({ family, helper }: Agreement): UiLanguage[] {
-  return [...new Set([family.uiLang, helper.uiLang])];
-}
 
 export function isTranslationMissing({ terms, family, helper }: Agreement): boolean {
   return terms.notes !== "" && [family, helper].some((party) => party.notesTranslation === null);
@@ -37,15 +36,8 @@ export function getPartyName(t: TFunction, { user }: Agreement["family"]): strin
 
 export function buildAgreementHtml(agreement: Agreement, styles: Markup): string {
   const { terms } = agreement;
-  const languages = listAgreementLanguages(agreement);
-
-  function renderRow(renderCell: CellRenderer): Markup {
-    const cells = languages.map(
-      (language) =>
-        html`<div lang="${language}">${renderCell(i18n.getFixedT(language), language)}</div>`,
-    );
-    return html`<div class="row">${cells}</div>`;
-  }
+  const languages = listDocumentLanguages(agreement);
+  const renderRow = createRowRenderer(languages);
 
   function renderHeading(name: "terms" | "rights" | "undertakings" | "notes") {
     return renderRow((t) => html`<h2>${t(`agreement.document.headings.${name}`)}</h2>`);
@@ -75,37 +67,24 @@ export function buildAgreementHtml(agreement: Agreement, styles: Markup): string
   }
 
   // A section does not break across pages, so the signatures never stand alone on one.
-  return html`<!doctype html>
-    <html>
-      <head>
-        <meta charset="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
-        <title>${i18n.t("agreement.document.title")}</title>
-        ${styles}
-      </head>
-      <body>
-        <p class="brand">${i18n.t("common.appName")}</p>
-        ${renderRow((t) => renderTitle(t, agreement))}
-        <section>
-          ${renderHeading("terms")}
-          ${[...listPartyCells(agreement), ...listTermCells(agreement)].map(renderRow)}
-          ${listWarningCells(agreement).map(renderRow)}
-        </section>
-        ${renderNotes()}
-        <section>
-          ${renderHeading("rights")}
-          ${STATUTORY_RIGHTS.map((key) => renderRow((t) => html`${t(key, { ...agreement.labourLaw })}`))}
-        </section>
-        <section>
-          ${renderHeading("undertakings")}
-          ${UNDERTAKINGS.map((name) => renderRow((t) => html`${t(`agreement.document.${name}`)}`))}
-          ${renderSignatures(agreement)}
-          <footer>
-            ${renderRow((t) => html`<small>${t("agreement.document.footer")}</small>`)}
-          </footer>
-        </section>
-      </body>
-    </html>`.source;
+  const body = html`${renderRow((t) => renderTitle(t, agreement))}
+    <section>
+      ${renderHeading("terms")}
+      ${[...listPartyCells(agreement), ...listTermCells(agreement)].map(renderRow)}
+      ${listWarningCells(agreement).map(renderRow)}
+    </section>
+    ${renderNotes()}
+    <section>
+      ${renderHeading("rights")}
+      ${STATUTORY_RIGHTS.map((key) => renderRow((t) => html`${t(key, { ...agreement.labourLaw })}`))}
+    </section>
+    <section>
+      ${renderHeading("undertakings")}
+      ${UNDERTAKINGS.map((name) => renderRow((t) => html`${t(`agreement.document.${name}`)}`))}
+      ${renderSignatures(agreement)}
+      <footer>${renderRow((t) => html`<small>${t("agreement.document.footer")}</small>`)}</footer>
+    </section>`;
+  return renderDocument(i18n.t("agreement.document.title"), styles, body);
 }
 
 /** The result equals the notes if they are written in `language`, and is null until it exists. */
@@ -118,10 +97,6 @@ function renderTitle(t: TFunction, { terms, endedAt }: Agreement): Markup {
   if (endedAt) dates.push(t("hires.endedOn", { date: formatDate(t, endedAt) }));
   return html`<h1>${t("agreement.document.title")}</h1>
     <small>${dates.join(" · ")}</small>`;
-}
-
-function renderTerm(label: string, value: string): Markup {
-  return html`<p class="term"><span>${label}</span><b dir="auto">${value}</b></p>`;
 }
 
 function listPartyCells({ family, helper }: Agreement): CellRenderer[] {

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetHiresQuery } from "../../api/hires";
@@ -19,7 +18,6 @@ import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { radii } from "../../theme/spacing";
 import { AgreementCard } from "../agreement/AgreementCard";
-import { EndHireSheet } from "../common/EndHireSheet";
 import { formatHirePeriod } from "../common/hireLabels";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
@@ -28,8 +26,10 @@ import { GuideLink } from "../guide/GuideLink";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { LabourRights } from "../offers/LabourLawNotices";
 import { HireReferences } from "../references/HireReferences";
+import { EndingActions } from "./EndingActions";
 import { HireTerms } from "./HireTerms";
 import { NegotiationTimeline } from "./NegotiationTimeline";
+import { NoticeBanner } from "./NoticeBanner";
 import { ResumeListingNotice } from "./ResumeListingNotice";
 import { useOpenHireChat } from "./useOpenHireChat";
 
@@ -61,9 +61,13 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
     }
     const pastHires = hires.filter(({ id, status }) => status === "ended" && id !== hireId);
     return (
-      // A new key returns to the top, which shows that the hire has ended.
-      <ScrollBody key={`${hire.id}:${hire.status}`} onRefresh={query.refetch}>
+      // A new key returns to the top, which shows the notice or the end.
+      <ScrollBody
+        key={`${hire.id}:${hire.status}:${hire.notice?.givenAt}`}
+        onRefresh={query.refetch}
+      >
         <HireSummary hire={hire} />
+        <NoticeBanner hire={hire} />
         <ResumeListingNotice hire={hire} />
         <GuideLink hire={hire} />
         <HireReferences hire={hire} />
@@ -74,7 +78,7 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
           <LabourRights />
         </Card>
         {pastHires.length > 0 && <PastHires hires={pastHires} />}
-        {hire.status === "active" && <EndHireButton hire={hire} />}
+        {hire.status === "active" && <EndingActions hire={hire} />}
       </ScrollBody>
     );
   }
@@ -147,20 +151,5 @@ function PastHires({ hires }: { hires: Hire[] }) {
         />
       ))}
     </ListGroup>
-  );
-}
-
-function EndHireButton({ hire }: { hire: Hire }) {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <Button
-        variant="dangerTonal"
-        label={t("hires.end.action")}
-        onPress={() => setIsConfirming(true)}
-      />
-      <EndHireSheet isVisible={isConfirming} hire={hire} onClose={() => setIsConfirming(false)} />
-    </>
   );
 }

@@ -19,6 +19,8 @@ export function useOpenTarget() {
         return navigation.navigate("Hire", { hireId: target.hireId });
       case "HireCalendar":
         return navigation.navigate("HireCalendar", { hireId: target.hireId }, { pop: true });
+      case "PayStatement":
+        return navigation.navigate("PayStatement", { hireId: target.hireId, month: target.month });
       case "Guide":
         return navigation.navigate("Guide", { hireId: target.hireId });
       case "Tasks":

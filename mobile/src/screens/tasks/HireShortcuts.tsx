@@ -9,6 +9,7 @@ import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
 import { CalendarShortcut, SickTodayShortcut } from "./CalendarShortcuts";
+import { PayShortcut } from "./PayShortcut";
 import { Shortcut } from "./Shortcut";
 
 /** Leads from the tasks to the hire's other screens. */
@@ -22,6 +23,7 @@ export function HireShortcuts({ hire }: { hire: Hire }) {
     <Row gap="xs" style={styles.row}>
       {role === "helper" && <SickTodayShortcut hire={hire} />}
       <CalendarShortcut hire={hire} />
+      <PayShortcut hireId={hire.id} />
       {!isGuideClosed(hire, role) && (
         <Shortcut
           icon="book"

@@ -11,6 +11,7 @@ import { getTaskTitle } from "../../i18n/tasks";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { writeRemoved, writeRetried } from "../../store/outboxSlice";
 import { selectFailedTicks, selectWritableHires } from "../../store/taskSelectors";
+import { NoticeBanner } from "../hires/NoticeBanner";
 
 // The server refuses such a tick whatever the state of the hire.
 const FINAL_ERROR_CODES = ["hire_ended", "tick_date_out_of_range", "invalid_input"];
@@ -22,6 +23,7 @@ export function TaskNotices({ hire }: { hire: Hire }) {
   const name = getUserName(t, hire.otherUser);
   return (
     <>
+      <NoticeBanner hire={hire} />
       {hire.status === "ended" && (
         <Notice tone="neutral" icon="lock-closed-outline" message={t("errors.hire_ended")} />
       )}

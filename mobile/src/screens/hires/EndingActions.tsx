@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/Button";
+import { Column } from "../../components/Stack";
+import type { Hire } from "../../domain/hires";
+import { EndHireSheet } from "../common/EndHireSheet";
+import { NoticeSheet } from "./NoticeSheet";
+
+/** The two ways to end an active hire: with notice, or today. */
+export function EndingActions({ hire }: { hire: Hire }) {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<"notice" | "end" | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <Column gap="sm">
+      {!hire.notice && (
+        <Button
+          variant="secondary"
+          icon="hourglass-outline"
+          label={t("notice.give")}
+          onPress={() => setOpenSheet("notice")}
+        />
+      )}
+      <Button
+        variant="dangerTonal"
+        label={t("hires.end.action")}
+        onPress={() => setOpenSheet("end")}
+      />
+      {openSheet === "notice" && <NoticeSheet hire={hire} onClose={closeSheet} />}
+      <EndHireSheet isVisible={openSheet === "end"} hire={hire} onClose={closeSheet} />
+    </Column>
+  );
+}
