@@ -8,6 +8,7 @@ import { householdScenarios } from "./household";
 import { interviewScenarios } from "./interviews";
 import { marketScenarios } from "./market";
 import { moreScenarios } from "./more";
+import { payScenarios } from "./pay";
 import { profileScenarios } from "./profiles";
 import { safetyScenarios } from "./safety";
 import { termsScenarios } from "./terms";
@@ -22,6 +23,7 @@ export const SCENARIOS = [
   ...hireScenarios,
   ...calendarScenarios,
   ...termsScenarios,
+  ...payScenarios,
   ...callScenarios,
   ...safetyScenarios,
   ...householdScenarios,

@@ -1,0 +1,101 @@
+import { getBangkokToday } from "../../mobile/src/domain/dates";
+import { callApi } from "../support/api";
+import { postEntry } from "../support/calendars";
+import { endHire, type HiredPair } from "../support/hires";
+import { openHire, pressButton } from "../support/navigation";
+import {
+  answerPayment,
+  createUnpaidPair,
+  getMonth,
+  giveNotice,
+  markPaid,
+  openLatestStatement,
+  openPay,
+  openPreviousStatement,
+} from "../support/pay";
+import { EMPTY_PAGE, type Scenario, type ScenarioContext, signInAs } from "../support/scenarios";
+
+const EMPTY_STATEMENT_PAGE = {
+  ...EMPTY_PAGE,
+  hasSchedule: false,
+  family: { displayName: "Emma", uiLang: "en" },
+  helper: { displayName: "Champa", uiLang: "lo" },
+};
+
+async function openLastMonth(context: ScenarioContext) {
+  await openPay(context);
+  await openPreviousStatement(context);
+}
+
+async function disputeLastMonth(pair: HiredPair) {
+  await markPaid(pair, getMonth(-1));
+  await answerPayment(pair, getMonth(-1), 14_000);
+}
+
+/** Ends a hire in its second year with an advance that the last month cannot repay. */
+async function endWithAdvance(pair: HiredPair) {
+  for (let monthOffset = -12; monthOffset < 0; monthOffset++) {
+    await markPaid(pair, getMonth(monthOffset));
+  }
+  const advance = { firstDate: getBangkokToday(), amountThb: 20_000, instalmentCount: 4 };
+  const { id, version } = await postEntry(pair, "helper", { kind: "advance", ...advance });
+  const path = `/hires/${pair.hireId}/entries/${id}/actions`;
+  await callApi(pair.family, "POST", path, { action: "accept", version });
+  await endHire(pair);
+}
+
+export const payScenarios: Scenario[] = [
+  {
+    name: "pay-list",
+    role: "helper",
+    user: "champa",
+    open: openPay,
+    request: { path: /\/statements$/, emptyBody: EMPTY_STATEMENT_PAGE },
+  },
+  { name: "pay-statement", role: "helper", user: "champa", open: openLastMonth },
+  {
+    name: "pay-different-amount",
+    role: "helper",
+    user: "champa",
+    async open(context) {
+      await openLastMonth(context);
+      await pressButton(context, context.t("pay.differentAmount"));
+    },
+  },
+  {
+    name: "pay-estimate",
+    ...signInAs("family", createUnpaidPair),
+    open: openLatestStatement,
+  },
+  {
+    name: "pay-mark-paid",
+    ...signInAs("family", createUnpaidPair),
+    async open(context) {
+      await openLastMonth(context);
+      await pressButton(context, context.t("pay.markPaid"));
+    },
+  },
+  {
+    name: "pay-disputed",
+    ...signInAs("family", createUnpaidPair, disputeLastMonth),
+    open: openLastMonth,
+  },
+  {
+    name: "pay-final",
+    ...signInAs("family", () => createUnpaidPair(12), endWithAdvance),
+    open: openLatestStatement,
+  },
+  {
+    name: "notice-sheet",
+    ...signInAs("helper", createUnpaidPair),
+    async open(context) {
+      await openHire(context, "Anna");
+      await pressButton(context, context.t("notice.give"));
+    },
+  },
+  {
+    name: "notice-given",
+    ...signInAs("helper", createUnpaidPair, (pair) => giveNotice(pair, getMonth(2))),
+    open: (context) => openHire(context, "Anna"),
+  },
+];
