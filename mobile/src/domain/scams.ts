@@ -10,6 +10,8 @@ const ALL_PATTERNS = Object.values(SCAM_PATTERNS).flat();
 export function containsScamRequest(text: string): boolean {
   const sentences = text.replace(INVISIBLE_CHARACTERS, "").toLowerCase().split(SENTENCE_END);
   return sentences.some((sentence) =>
-    ALL_PATTERNS.some(({ object, verb }) => object.test(sentence) && (verb?.test(sentence) ?? true)),
+    ALL_PATTERNS.some(
+      ({ object, verb }) => object.test(sentence) && (verb?.test(sentence) ?? true),
+    ),
   );
 }

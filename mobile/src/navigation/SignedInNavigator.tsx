@@ -7,6 +7,7 @@ import { EntryFormScreen } from "../screens/calendar/EntryFormScreen";
 import { HolidaysScreen } from "../screens/calendar/HolidaysScreen";
 import { CallOverlay } from "../screens/calls/CallOverlay";
 import { AgreementsScreen } from "../screens/agreement/AgreementsScreen";
+import { CallChatPanel } from "../screens/chats/CallChatPanel";
 import { ChatScreen } from "../screens/chats/ChatScreen";
 import { ProfileDetailScreen } from "../screens/discover/ProfileDetailScreen";
 import { GuideScreen } from "../screens/guide/GuideScreen";
@@ -60,7 +61,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="UserDetail" component={UserDetailScreen} />
         <Stack.Screen name="ReportSent" component={ReportSentScreen} />
       </Stack.Navigator>
-      <CallOverlay />
+      <CallOverlay ChatPanel={CallChatPanel} />
     </>
   );
 }

@@ -68,21 +68,27 @@ export const callCommandIssued = createAction<CallCommand>("call/commandIssued")
 
 export const callSlice = createSlice({
   name: "call",
-  initialState: { current: null as CallState | null },
+  initialState: { current: null as CallState | null, isChatOpen: false },
   reducers: {
     callChanged(state, { payload }: PayloadAction<CallState>) {
+      if (payload.id !== state.current?.id || payload.phase === "ended") state.isChatOpen = false;
       state.current = payload;
     },
     callClosed(state) {
       state.current = null;
+    },
+    callChatToggled(state, { payload: isOpen }: PayloadAction<boolean>) {
+      state.isChatOpen = isOpen;
     },
   },
   selectors: {
     selectCall: (state) => state.current,
     /** Whether a call screen covers the app. */
     selectIsInCall: (state) => state.current !== null,
+    /** The id of the chat that is open over the call, or null. */
+    selectCallChatId: ({ current, isChatOpen }) => (current && isChatOpen ? current.chatId : null),
   },
 });
 
-export const { callChanged, callClosed } = callSlice.actions;
-export const { selectCall, selectIsInCall } = callSlice.selectors;
+export const { callChanged, callClosed, callChatToggled } = callSlice.actions;
+export const { selectCall, selectIsInCall, selectCallChatId } = callSlice.selectors;

@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ComponentType, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Modal, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -9,6 +9,7 @@ import { FullWindowOverlay } from "react-native-screens";
 import { Button } from "../../components/Button";
 import { StateView } from "../../components/StateView";
 import {
+  callChatToggled,
   callClosed,
   callCommandIssued,
   type CallParties,
@@ -21,10 +22,15 @@ import { darkPalette, mediaColors } from "../../theme/colors";
 import { AppearanceContext } from "../../theme/useTheme";
 import { ReportSheet } from "../safety/ReportSheet";
 import { CallEndedScreen } from "./CallEndedScreen";
-import { LiveCallScreen } from "./LiveCallScreen";
+import { type CallChatProps, LiveCallScreen } from "./LiveCallScreen";
+
+interface Props {
+  /** The navigator supplies the chat, since the chat's screens import those of calls. */
+  ChatPanel: ComponentType<CallChatProps>;
+}
 
 /** Shows the current call above every screen and sheet. */
-export function CallOverlay() {
+export function CallOverlay({ ChatPanel }: Props) {
   const dispatch = useAppDispatch();
   const call = useAppSelector(selectCall);
   const [reportedCall, setReportedCall] = useState<CallParties | null>(null);
@@ -40,12 +46,16 @@ export function CallOverlay() {
   }
 
   // Android's back button must not hang up by accident.
-  const isClosable = call?.phase === "ended" || call?.phase === "permission";
+  function handleBackPress() {
+    if (call?.phase === "ended" || call?.phase === "permission") closeCall();
+    else dispatch(callChatToggled(false));
+  }
+
   return (
     <>
       {call && (
-        <TopLayer onRequestClose={() => isClosable && closeCall()}>
-          <CallScreen key={call.id} call={call} onReport={reportCall} />
+        <TopLayer onRequestClose={handleBackPress}>
+          <CallScreen key={call.id} call={call} ChatPanel={ChatPanel} onReport={reportCall} />
         </TopLayer>
       )}
       {reportedCall && (
@@ -84,7 +94,11 @@ function TopLayer({
   );
 }
 
-function CallScreen({ call, onReport }: { call: CallState; onReport: () => void }) {
+function CallScreen({
+  call,
+  ChatPanel,
+  onReport,
+}: Props & { call: CallState; onReport: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { phase, outcome } = call;
@@ -113,7 +127,15 @@ function CallScreen({ call, onReport }: { call: CallState; onReport: () => void 
       </StateView>
     );
   }
-  return <LiveCallScreen call={call} phase={phase} peerName={peerName} onReport={onReport} />;
+  return (
+    <LiveCallScreen
+      call={call}
+      phase={phase}
+      peerName={peerName}
+      ChatPanel={ChatPanel}
+      onReport={onReport}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

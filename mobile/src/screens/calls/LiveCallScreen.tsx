@@ -1,37 +1,53 @@
+import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "../../adapters";
 import { Notice } from "../../components/Notice";
 import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import type { CallPhase, CallState } from "../../store/callSlice";
+import { type CallPhase, type CallState, selectCallChatId } from "../../store/callSlice";
+import { useAppSelector } from "../../store/hooks";
 import { mediaColors } from "../../theme/colors";
 import { spacing } from "../../theme/spacing";
+import { CallChatButton } from "./CallChatButton";
 import { CallControlPanel } from "./CallControlPanel";
 import { CallTopBar } from "./CallTopBar";
 import { PeerPortrait } from "./PeerPortrait";
 import { SelfView } from "./SelfView";
 
+export interface CallChatProps {
+  chatId: string;
+  /** Hangs up and opens the report sheet. */
+  onReport: () => void;
+}
+
 interface Props {
   call: CallState;
   phase: Exclude<CallPhase, "permission" | "ended">;
   peerName: string;
+  ChatPanel: ComponentType<CallChatProps>;
   onReport: () => void;
 }
 
-export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
+export function LiveCallScreen({ call, phase, peerName, ChatPanel, onReport }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { webRtc, openSystemSettings } = useAdapters();
   const { connectedAtMs, localVideoTrackId, remoteVideoTrackId, isPeerCameraOn } = call;
+  const isChatOpen = useAppSelector(selectCallChatId) !== null;
   const hasConnected = connectedAtMs !== null;
   const peerVideoTrackId = hasConnected && isPeerCameraOn ? remoteVideoTrackId : null;
   const isPortraitShown = phase !== "active" || peerVideoTrackId === null;
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       {peerVideoTrackId !== null && (
         <webRtc.CallVideo
           testID="remote-video"
@@ -50,7 +66,7 @@ export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
             onReport={onReport}
           />
         )}
-        {call.isCameraDenied && (
+        {call.isCameraDenied && !isChatOpen && (
           <Notice
             icon="videocam-off-outline"
             message={t("calls.cameraDenied")}
@@ -60,7 +76,7 @@ export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
         <Column isFlexible style={styles.center}>
           {isPortraitShown && (
             <Column gap="xs" style={styles.portrait}>
-              <PeerPortrait peer={call.peer} isPulsing={phase !== "active"} />
+              {!isChatOpen && <PeerPortrait peer={call.peer} isPulsing={phase !== "active"} />}
               {!hasConnected && (
                 <Text
                   role="heading"
@@ -77,18 +93,24 @@ export function LiveCallScreen({ call, phase, peerName, onReport }: Props) {
               </Text>
             </Column>
           )}
-          <View style={styles.spacer} />
-          {localVideoTrackId !== null && (
+          {!isChatOpen && <View style={styles.spacer} />}
+          {hasConnected && !isChatOpen && <CallChatButton chatId={call.chatId} />}
+          {localVideoTrackId !== null && !isChatOpen && (
             <SelfView trackId={localVideoTrackId} isMirrored={call.cameraFacing === "user"} />
           )}
         </Column>
       </Column>
-      <CallControlPanel call={call} />
-    </>
+      {isChatOpen ? (
+        <ChatPanel chatId={call.chatId} onReport={onReport} />
+      ) : (
+        <CallControlPanel call={call} />
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   scrim: { position: "absolute", inset: 0, backgroundColor: mediaColors.control },
   stage: { padding: spacing.lg },
   center: { justifyContent: "center" },

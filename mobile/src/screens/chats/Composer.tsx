@@ -7,16 +7,14 @@ import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { BareTextInput } from "../../components/TextField";
-import { MAX_MESSAGE_LENGTH, messageField } from "../../domain/messageHistory";
+import { MAX_MESSAGE_LENGTH } from "../../domain/messageHistory";
 import { formatInteger } from "../../domain/numbers";
 import { containsPhoneNumber } from "../../domain/phoneNumbers";
-import { trimText } from "../../domain/scripts";
-import { draftChanged } from "../../store/chatSlice";
-import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
-import { writeQueued } from "../../store/outboxSlice";
+import { useMe } from "../../store/hooks";
 import { radii, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { QuickRepliesSheet } from "./QuickRepliesSheet";
+import { useMessageDraft } from "./useMessageDraft";
 
 const MAX_INPUT_HEIGHT = 136;
 
@@ -24,18 +22,9 @@ const MAX_INPUT_HEIGHT = 136;
 export function Composer({ chatId }: { chatId: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const dispatch = useAppDispatch();
   const { chatLang } = useMe();
-  const draft = useAppSelector((state) => state.chat.stored.drafts[chatId] ?? "");
+  const { draft, text, isValid, setDraft, sendDraft } = useMessageDraft(chatId);
   const [openSheet, setOpenSheet] = useState<"quickReplies" | "phoneWarning" | null>(null);
-  const text = trimText(draft);
-  const isValid = messageField.safeParse(draft).success;
-  const setDraft = (newDraft: string) => dispatch(draftChanged({ chatId, text: newDraft }));
-
-  function sendDraft() {
-    dispatch(writeQueued({ kind: "message", chatId, text }));
-    setDraft("");
-  }
 
   return (
     <>

@@ -14,6 +14,8 @@ import { ReadAloudButton } from "./ReadAloudButton";
 interface Props {
   message: Schemas["TextMessage"];
   isGrouped: boolean;
+  /** During a call, incoming text is translated whatever the chat's switch says. */
+  isInCall?: boolean;
   isInViewport: boolean;
   isReadByOtherUser: boolean;
   otherUserLanguage: Language;
@@ -23,6 +25,7 @@ interface Props {
 export const MessageBubble = memo(function MessageBubble({
   message: { id, chatId, senderId, text, translations, sentAt },
   isGrouped,
+  isInCall = false,
   isInViewport,
   isReadByOtherUser,
   otherUserLanguage,
@@ -30,7 +33,9 @@ export const MessageBubble = memo(function MessageBubble({
 }: Props) {
   const me = useMe();
   const isOwn = senderId === me.id;
-  const isAutoTranslated = useAppSelector((state) => state.chat.stored.isAutoTranslated[chatId]);
+  const isAutoTranslated = useAppSelector(
+    (state) => isInCall || state.chat.stored.isAutoTranslated[chatId],
+  );
   const translation = useTranslatedText({
     sourceType: "message",
     sourceId: id,

@@ -18,6 +18,7 @@ import { contentColumn, radii, shadows, spacing } from "../../theme/spacing";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { MessageRow } from "./MessageRow";
 import { OutboxBubble } from "./OutboxBubble";
+import { ScamNotice } from "./ScamNotice";
 import { DayMarker, GapMarker, UnreadDivider } from "./TimelineMarkers";
 import { useDividerScroll } from "./useDividerScroll";
 import { useOlderMessages } from "./useOlderMessages";
@@ -86,17 +87,20 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
         return <OutboxBubble item={row.item} isGrouped={row.isGrouped} />;
       case "message":
         return (
-          <MessageRow
-            chat={chat}
-            message={row.message}
-            isGrouped={row.isGrouped}
-            isInViewport={isInViewport(row.message)}
-            isOtherUserReachable={isOtherUserReachable}
-            offers={offers}
-            latestInterviewRowIds={latestInterviewRowIds}
-            latestEntryRowIds={latestEntryRowIds}
-            voiceLanguages={voiceLanguages}
-          />
+          <>
+            <MessageRow
+              chat={chat}
+              message={row.message}
+              isGrouped={row.isGrouped}
+              isInViewport={isInViewport(row.message)}
+              isOtherUserReachable={isOtherUserReachable}
+              offers={offers}
+              latestInterviewRowIds={latestInterviewRowIds}
+              latestEntryRowIds={latestEntryRowIds}
+              voiceLanguages={voiceLanguages}
+            />
+            <ScamNotice chat={chat} message={row.message} />
+          </>
         );
     }
   }

@@ -47,7 +47,7 @@ export function getChatPreview(
     : { text: t("chats.noMessages") };
 }
 
-function describeMessage(
+export function describeMessage(
   t: TFunction,
   chat: ChatSummary,
   userId: string,

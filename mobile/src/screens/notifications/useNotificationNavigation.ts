@@ -4,10 +4,11 @@ import { Linking } from "react-native";
 
 import { useAdapters } from "../../adapters";
 import type { NotificationPress } from "../../adapters/localNotifications";
+import { useIsForeground } from "../../components/useIsForeground";
 import type { RootStackParamList } from "../../navigation/types";
 import { getChatNotificationId } from "../../notifications/describeNotification";
-import { callClosed, callCommandIssued, selectCall } from "../../store/callSlice";
-import { useAppStore } from "../../store/hooks";
+import { callClosed, callCommandIssued, selectCall, selectCallChatId } from "../../store/callSlice";
+import { useAppSelector, useAppStore } from "../../store/hooks";
 import { visibleChatChanged } from "../../store/systemNotificationSlice";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { useOpenTarget } from "./useOpenTarget";
@@ -21,7 +22,10 @@ function useVisibleChatId(): string | null {
     const route = routes[index];
     return route?.name === "Chat" ? (route.params as RootStackParamList["Chat"]).chatId : null;
   });
-  return useIsScreenUncovered() ? openChatId : null;
+  const callChatId = useAppSelector(selectCallChatId);
+  const isForeground = useIsForeground();
+  if (useIsScreenUncovered()) return openChatId;
+  return isForeground ? callChatId : null;
 }
 
 /** Reports the chat on screen, and opens the screen of a tapped notification or a mail's link. */
