@@ -1,4 +1,5 @@
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
+import { callApi } from "../support/api";
 import { addTask, createHiredPair, endHire, type HiredPair, sendOffer } from "../support/hires";
 import { openHire, openTab, pressButton } from "../support/navigation";
 import { createPair } from "../support/pairs";
@@ -23,6 +24,13 @@ async function createRehiredFamily() {
   await addTask(pair);
   await endHire(pair);
   return (await createWeekdayHire({}, pair)).family;
+}
+
+async function createFamilyWithTwoHires() {
+  const firstPair = await createWeekdayHire({}, await createPair("Dao"));
+  await addRoutine(firstPair);
+  await addTask(await createWeekdayHire({}, await createPair("Noi", firstPair.family)));
+  return firstPair.family;
 }
 
 async function openTrialForm(context: ScenarioContext) {
@@ -62,8 +70,14 @@ export const termsScenarios: Scenario[] = [
   },
   {
     name: "terms-missed-tasks",
-    role: "helper",
-    user: "champa",
+    ...signInAs(
+      "helper",
+      () => createWeekdayHire(),
+      async (pair) => {
+        await addRoutine(pair);
+        await callApi(null, "POST", `/dev/hires/${pair.hireId}/backdate`, { dayCount: 7 });
+      },
+    ),
     async open(context) {
       const { page, t } = context;
       await openTasks(context);
@@ -94,6 +108,15 @@ export const termsScenarios: Scenario[] = [
     ),
     open: openPairChat,
   },
+  {
+    name: "terms-workdays-form",
+    ...signInAs("family", () => createWeekdayHire()),
+    async open(context) {
+      await openTasks(context);
+      await pressButton(context, context.t("tasks.add"));
+    },
+  },
+  { name: "terms-two-hires", role: "family", user: createFamilyWithTwoHires, open: openTasks },
   { name: "terms-trial-form", ...signInAs("family", createPair), open: openTrialForm },
   {
     name: "terms-trial-card",

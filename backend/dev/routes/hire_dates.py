@@ -9,6 +9,7 @@ from sqlalchemy import update
 from waijai.extensions import db
 from waijai.models.hire import Hire
 from waijai.models.hire_terms import HireTerms
+from waijai.models.task import Task
 from waijai.schemas.base import Schema
 from waijai.transactions import transaction
 
@@ -31,5 +32,10 @@ def backdate_hire(hire_id: UUID, json_data: BackdateInput) -> str:
         update(HireTerms)
         .filter_by(hire_id=hire_id, offer_id=hire.offer_id)
         .values(effective_date=hire.offer.start_date)
+    )
+    db.session.execute(
+        update(Task)
+        .filter_by(hire_id=hire_id)
+        .values(created_at=Task.created_at - timedelta(days=json_data.day_count))
     )
     return ""

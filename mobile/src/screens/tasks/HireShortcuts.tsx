@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
-import { Row } from "../../components/Stack";
 import { isGuideClosed } from "../../domain/guides";
 import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
@@ -20,7 +19,12 @@ export function HireShortcuts({ hire }: { hire: Hire }) {
   const params = { hireId: hire.id };
 
   return (
-    <Row gap="xs" style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {role === "helper" && <SickTodayShortcut hire={hire} />}
       <CalendarShortcut hire={hire} />
       <PayShortcut hireId={hire.id} />
@@ -40,8 +44,12 @@ export function HireShortcuts({ hire }: { hire: Hire }) {
         accessibleLabel={t("hires.openDetails", { name: getUserName(t, hire.otherUser) })}
         onPress={() => navigation.navigate("Hire", params)}
       />
-    </Row>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: "flex-start", paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  // Long labels and large text scroll to the screen's edges instead of breaking a word.
+  scroller: { marginHorizontal: -spacing.lg },
+  row: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+});

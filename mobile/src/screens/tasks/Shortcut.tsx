@@ -8,6 +8,8 @@ import { Touchable } from "../../components/Touchable";
 import { spacing, touchTargets } from "../../theme/spacing";
 import type { Tone } from "../../theme/useTheme";
 
+const MIN_WIDTH = 58;
+
 interface Props {
   icon: IconName;
   tone: Tone;
@@ -33,6 +35,12 @@ export function Shortcut({ icon, tone, label, accessibleLabel, badgeCount = 0, o
 }
 
 const styles = StyleSheet.create({
-  shortcut: { flex: 1, alignItems: "center", gap: spacing.xs },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: MIN_WIDTH,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
   badge: { position: "absolute", top: -spacing.xs, right: -spacing.sm },
 });

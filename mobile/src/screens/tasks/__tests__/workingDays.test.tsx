@@ -38,7 +38,7 @@ function createDayOffAdapters(reason: DayOffReason) {
 test("the header has today's hours", async () => {
   await openTasks();
 
-  expect(await screen.findByText("Works today, 8:00–17:00")).toBeOnTheScreen();
+  expect(await screen.findByText("Work today: 8:00–17:00")).toBeOnTheScreen();
 });
 
 test("on a day off the tasks stay under a line that says why", async () => {
