@@ -8,12 +8,14 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
 import { type Adapters, AdaptersContext } from "./adapters";
+import { invalidateTags } from "./api/client";
+import { ALL_TAGS } from "./api/tags";
 import { getAppRuntime } from "./auth/appRuntime";
 import { SessionManagerContext } from "./auth/useSession";
 import { ToastProvider } from "./components/Toast";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { CrashScreen } from "./screens/interruptions/CrashScreen";
-import { useAppSelector } from "./store/hooks";
+import { useAppDispatch, useAppSelector } from "./store/hooks";
 import { fontAssets } from "./theme/fonts";
 import { AppearanceContext } from "./theme/useTheme";
 
@@ -54,6 +56,7 @@ export function App({ adapters, ...contentProps }: Props) {
 }
 
 function LoadedApp({ signInFooter, children }: Omit<Props, "adapters">) {
+  const dispatch = useAppDispatch();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const themeMode = useAppSelector((state) => state.preferences.themeMode);
   const isStarting = useAppSelector((state) => state.session.status === "starting");
@@ -63,11 +66,14 @@ function LoadedApp({ signInFooter, children }: Omit<Props, "adapters">) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  // A cached response may cause a render error, and would fail the next render too.
+  const invalidateCache = () => dispatch(invalidateTags(ALL_TAGS));
+
   if (!isReady) return null;
   return (
     <AppearanceContext value={themeMode}>
       <ToastProvider>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={invalidateCache}>
           <RootNavigator signInFooter={signInFooter} />
         </ErrorBoundary>
         {children}

@@ -30,12 +30,12 @@ function serveUnreadPushes(items: InboxNotification[]) {
   adapters.server.setHandler("GET /notifications", { items, nextCursor: null });
 }
 
-/** Signs in, runs `useApp` and closes the app. */
+/** Signs in, runs `runSteps` and closes the app. */
 async function signInAndClose(
-  useApp?: (session: Awaited<ReturnType<typeof startSession>>) => void,
+  runSteps?: (session: Awaited<ReturnType<typeof startSession>>) => void,
 ) {
   const session = await startSession(adapters, buildHelper());
-  useApp?.(session);
+  runSteps?.(session);
   await jest.advanceTimersByTimeAsync(100);
   session.stopApp();
 }

@@ -9,7 +9,7 @@ import { createJsonStorage, listScopes } from "./jsonStorage";
 type Migration = Record<string, (value: never) => unknown>;
 
 /** Append a migration when a durable value changes its shape; never edit a released one. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [{ me: (me: object) => ({ notifyByMail: true, ...me }) }];
 /** Increment this in a release that changes a cached response. The caches are then deleted. */
 const CACHE_VERSION = 2;
 
