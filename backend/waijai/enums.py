@@ -33,6 +33,7 @@ JobPostStatus = Literal["open", "closed"]
 
 MessageKind = Literal[
     "text",
+    "photo",
     "offer",
     "offer_answer",
     "hire_ended",

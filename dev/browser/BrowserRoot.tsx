@@ -4,6 +4,7 @@ import { i18n } from "mobile/src/i18n";
 
 import { addFakes, DEV_SERVER_PORT, DevApp } from "../DevApp";
 import { accountAdapters } from "./account";
+import { attachmentAdapters } from "./attachments";
 import { documentAdapters } from "./documents";
 import { browserMediaCapture } from "./mediaCapture";
 import { browserMediaFiles } from "./mediaFiles";
@@ -24,6 +25,7 @@ const apiPort = Number(new URLSearchParams(location.search).get("apiPort") ?? DE
 const adapters = addFakes({
   ...createPlatformAdapters(`http://127.0.0.1:${apiPort}`),
   ...accountAdapters,
+  ...attachmentAdapters,
   ...documentAdapters,
   // A closed page runs nothing.
   backgroundTask: { register: async () => undefined, unregister: async () => undefined },

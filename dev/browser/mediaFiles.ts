@@ -1,7 +1,7 @@
 import axios from "axios";
 import type { MediaFiles } from "mobile/src/adapters/media";
 
-async function readBlob(uri: string): Promise<Blob> {
+export async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 

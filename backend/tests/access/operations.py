@@ -3,6 +3,12 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from tests.access.attachment_setups import (
+    add_new_attachment_id,
+    add_photo_upload,
+    add_received_photo,
+    add_sent_photo,
+)
 from tests.access.pay_setups import add_ending_hire, add_paid_hire, add_payable_hire
 from tests.access.scenario import (
     add_active_call,
@@ -65,6 +71,7 @@ LISTED_PROFILE = Access(unrelated=SUCCESS, blocked=403, reporter=404)
 LISTED_POST = Access(unrelated=SUCCESS, blocked=404, reporter=404)
 PAIR_READ = Access(unrelated=404, blocked=SUCCESS, reporter=404)
 PAIR_WRITE = Access(unrelated=404, blocked=403, reporter=404)
+ATTACHMENT_READ = Access(unrelated=404, blocked=403, reporter=404)
 # A report closes the open offer and interview.
 PAIR_ANSWER = Access(unrelated=404, blocked=403, reporter=404, reported=409)
 TASK_WRITE = Access(unrelated=404, blocked=403, reporter=404, reported=403)
@@ -179,6 +186,15 @@ OPERATIONS = {
     "create_translation": Operation(
         EVERY_ROLE, PAIR_READ, {"source": "message", "id": "$message_id"}
     ),
+    # Attachments
+    "upload_photo": Operation(MEMBERS, PAIR_WRITE, build_photo, add_new_attachment_id),
+    "send_attachment_message": Operation(
+        MEMBERS, PAIR_WRITE, MESSAGE | {"attachmentId": "$attachment_id"}, add_photo_upload
+    ),
+    "get_attachment": Operation(EVERY_ROLE, ATTACHMENT_READ, setup=add_received_photo),
+    "get_attachment_thumbnail": Operation(EVERY_ROLE, ATTACHMENT_READ, setup=add_received_photo),
+    "delete_message_attachment": Operation(MEMBERS, OWNER_ONLY, setup=add_sent_photo),
+    "list_deleted_attachments": Operation(MEMBERS, PAIR_READ),
     # Interviews
     "list_open_interviews": Operation(MEMBERS, setup=add_interview),
     "create_interview": Operation(MEMBERS, PAIR_WRITE, build_interview_body(id="$new_id")),

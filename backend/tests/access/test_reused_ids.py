@@ -14,6 +14,7 @@ CHANGES = {
     "create_job_post": {"salaryMax": 19_000},
     "send_message": {"text": "Goodbye"},
     "message.send": {"text": "Goodbye"},
+    "send_attachment_message": {"text": "Goodbye"},
     "create_interview": {"mode": "in_person"},
     "create_offer": {"salaryThb": 41_000},
     "create_counter_offer": {"notes": "13th-month bonus"},

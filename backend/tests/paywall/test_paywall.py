@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.attachments import create_photo_message, create_photo_upload
 from tests.factories.hire_entries import create_expense_request
 from tests.factories.household import create_reference, create_worked_hire
 from tests.factories.interviews import create_interview
@@ -31,8 +32,10 @@ from tests.paywall.operations import (
 )
 from tests.support.database import fetch_one, update_record
 from tests.support.exports import create_ready_export
+from tests.support.media import build_photo
 from waijai.api.socket_events import CLIENT_EVENTS
 from waijai.clock import get_bangkok_date, get_current_time
+from waijai.models.chat import Chat
 from waijai.models.hire_entry import HireEntry
 from waijai.models.message import Message
 from waijai.models.profile_view import ProfileView
@@ -101,7 +104,7 @@ def create_task(hire):
     return save_record(Task(hire_id=hire.id, created_by=hire.family_id, **values))
 
 
-def create_placeholder_value(name, family):
+def create_placeholder_value(app, name, family):
     """Create the record that `name` stands for in operations.py, and return its id."""
 
     def create_helper_chat():
@@ -110,7 +113,15 @@ def create_placeholder_value(name, family):
     def create_claimed_hire():
         return create_expense_request(create_scheduled_hire(create_helper_chat())).hire_id
 
+    def create_received_photo():
+        chat = create_helper_chat()
+        return create_photo_message(app, chat, chat.helper_id).attachment_id
+
     value_builders = {
+        # A row names its chat before its upload.
+        "photo_upload": lambda: create_photo_upload(fetch_one(Chat), family.id).id,
+        "received_photo": create_received_photo,
+        "sent_photo_message": lambda: create_photo_message(app, create_helper_chat(), family.id).id,
         "new_id": uuid4,
         "today": get_bangkok_date,
         "unviewed_helper": lambda: HelperFactory().id,
@@ -145,7 +156,7 @@ def get_status(app, sign_in, connect_socket):
         family = create_family(state)
         request_line, body = json.loads(
             PLACEHOLDER.sub(
-                lambda match: create_placeholder_value(match[1], family),
+                lambda match: create_placeholder_value(app, match[1], family),
                 json.dumps([request_line, body]),
             )
         )
@@ -154,6 +165,8 @@ def get_status(app, sign_in, connect_socket):
             create_ready_export(app, family)
         if method == "EMIT":
             return connect_socket(family).emit(target, body)["status"]
+        if "/photos/" in target:
+            return sign_in(family).put(target, data=build_photo()).status_code
         return sign_in(family).open(target, method=method, json=body).status_code
 
     return send_operation

@@ -1,14 +1,15 @@
 from datetime import datetime
 from typing import Literal
+from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.extensions import Base
 from waijai.models.columns import PrimaryId, UserId
 
 # services/media/media_purposes.py has the rules of each.
-MediaPurpose = Literal["profile_video", "profile_document"]
+MediaPurpose = Literal["profile_video", "profile_document", "attachment_photo"]
 
 
 class MediaFile(Base):
@@ -22,12 +23,18 @@ class MediaFile(Base):
     __table_args__ = (
         Index(None, "erase_after", postgresql_where=text("erase_after IS NOT NULL")),
         Index(None, "conversion_started_at", postgresql_where=text("status = 'converting'")),
+        Index(None, "chat_id", postgresql_where=text("chat_id IS NOT NULL")),
     )
 
     id: Mapped[PrimaryId]
     owner_id: Mapped[UserId] = mapped_column(index=True)
     purpose: Mapped[MediaPurpose]
     status: Mapped[Literal["uploading", "converting", "ready", "failed"]]
+    # `chat_id` is set for an attachment, and names the pair that may read it.
+    chat_id: Mapped[UUID | None] = mapped_column(ForeignKey("chats.id"))
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+    placeholder: Mapped[str | None]
     duration_seconds: Mapped[int | None]
     conversion_started_at: Mapped[datetime | None]
     conversion_attempt_count: Mapped[int] = mapped_column(default=0)

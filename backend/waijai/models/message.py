@@ -1,6 +1,7 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waijai.enums import HireEntryEvent, MessageKind
@@ -9,16 +10,24 @@ from waijai.models.call_session import CallSession
 from waijai.models.columns import CreationTime, PrimaryId, Translations, UserId
 from waijai.models.hire_entry import HireEntry
 from waijai.models.interview import Interview
+from waijai.models.media_file import MediaFile
 from waijai.models.offer import Offer
 
 
 class Message(Base):
-    """A row of a chat's timeline: a text, a job post, or an event of another record."""
+    """A row of a chat's timeline: a text, an attachment, a job post, or a record's event."""
 
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("chat_id", "sequence_number"),
         UniqueConstraint("sender_id", "client_id"),
+        Index(None, "attachment_id", postgresql_where="attachment_id IS NOT NULL"),
+        Index(
+            None,
+            "chat_id",
+            "attachment_deleted_at",
+            postgresql_where="attachment_deleted_at IS NOT NULL",
+        ),
     )
 
     id: Mapped[PrimaryId]
@@ -32,6 +41,8 @@ class Message(Base):
     # conversion.
     zawgyi_text: Mapped[str | None]
     translations: Mapped[Translations]
+    attachment_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"))
+    attachment_deleted_at: Mapped[datetime | None]
     offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
     call_id: Mapped[UUID | None] = mapped_column(ForeignKey("call_sessions.id"))
     interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"))
@@ -44,6 +55,7 @@ class Message(Base):
     is_automatic: Mapped[bool] = mapped_column(default=False, server_default="false")
     sent_at: Mapped[CreationTime]
 
+    attachment: Mapped[MediaFile | None] = relationship(lazy="selectin")
     offer: Mapped[Offer | None] = relationship(lazy="selectin")
     call: Mapped[CallSession | None] = relationship(lazy="selectin")
     interview: Mapped[Interview | None] = relationship(lazy="selectin")

@@ -1,7 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import ReferencePart, ReportDecision, ReportReason, ReportStatus
@@ -30,6 +31,10 @@ class Report(Base):
     # the job post.
     evidence: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     job_post_text: Mapped[str | None]
+    # `attachment_ids` are the files that `evidence` names. None is erased while the report is open.
+    attachment_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
     # The reporter keeps seeing this name, so that a new one cannot carry a message.
     target_name: Mapped[str | None]
     # `reference_id` is set by a report on a reference, with a copy of the reported text.

@@ -6,6 +6,7 @@ from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
 from waijai.enums import HireEntryEvent
+from waijai.schemas.attachments import PhotoAttachment
 from waijai.schemas.base import MAX_PAGE_SIZE, Schema, ServerEvent
 from waijai.schemas.calls import CallResponse
 from waijai.schemas.fields import CleanText
@@ -23,6 +24,14 @@ class MessageInput(Schema):
     chat_id: UUID
     client_id: UUID
     text: Annotated[CleanText, Field(min_length=1, max_length=MAX_MESSAGE_CODE_POINTS)]
+
+
+class AttachmentMessageInput(Schema):
+    chat_id: UUID
+    client_id: UUID
+    attachment_id: UUID
+    # `text` is the caption.
+    text: Annotated[CleanText, Field(max_length=MAX_MESSAGE_CODE_POINTS)] = ""
 
 
 class MessageQuery(Schema):
@@ -59,6 +68,13 @@ class TextMessage(MessageFields):
     kind: Literal["text"]
 
 
+class PhotoMessage(MessageFields):
+    """`text` is the caption. `attachment` is null once the sender has deleted it."""
+
+    kind: Literal["photo"]
+    attachment: PhotoAttachment | None
+
+
 class JobPostMessage(MessageFields):
     """The helper answers a post. `text` is the title that the post had at that time."""
 
@@ -88,7 +104,13 @@ class HireEntryMessage(MessageFields):
 
 
 MessageResponse = Annotated[
-    TextMessage | JobPostMessage | OfferMessage | CallMessage | InterviewMessage | HireEntryMessage,
+    TextMessage
+    | PhotoMessage
+    | JobPostMessage
+    | OfferMessage
+    | CallMessage
+    | InterviewMessage
+    | HireEntryMessage,
     Field(discriminator="kind"),
 ]
 
@@ -98,6 +120,16 @@ class MessagePage(Schema):
 
     items: list[MessageResponse]
     has_more: bool
+
+
+class SentMessage(Schema):
+    message: MessageResponse
+
+
+class DeletedAttachments(Schema):
+    """`message_ids` start with the latest deletion."""
+
+    message_ids: list[UUID]
 
 
 class MessageNewEvent(ServerEvent):

@@ -20,6 +20,7 @@ class EvidenceMessage(Schema):
     is_from_target: bool
     text: str
     sent_at: datetime
+    attachment_id: UUID | None = None
 
 
 class ReportedReference(Schema):

@@ -1,6 +1,7 @@
 import { createContext, useContext } from "react";
 
 import type { AccountAdapters } from "./account";
+import type { AttachmentAdapters } from "./attachments";
 import type { BackgroundTask } from "./backgroundTask";
 import type { Billing } from "./billing";
 import type { CallAudio } from "./callAudio";
@@ -12,7 +13,8 @@ import type { PushGateway } from "./pushGateway";
 import type { SpeechSynthesizer } from "./speech";
 import type { WebRtc } from "./webRtc";
 
-export interface Adapters extends PlatformAdapters, AccountAdapters, DocumentAdapters {
+export interface Adapters
+  extends PlatformAdapters, AccountAdapters, AttachmentAdapters, DocumentAdapters {
   backgroundTask: BackgroundTask;
   billing: Billing;
   callAudio: CallAudio;

@@ -1,6 +1,7 @@
 /** File uploads, which bypass axios so that the file streams from disk. */
 import { createApiError, NETWORK_ERROR } from "../adapters/apiErrors";
-import type { LocalMedia } from "../adapters/media";
+import type { LocalMedia, PreparedFile } from "../adapters/media";
+import type { LocalAttachment } from "../domain/attachments";
 import { MAX_UPLOAD_BYTES } from "../domain/mediaLimits";
 import { endSessionOnAuthError } from "./globalErrors";
 import type { paths } from "./schema";
@@ -11,6 +12,9 @@ const UPLOAD_PATHS = {
   video: "/me/videos/{video_id}",
   photo: "/me/documents/{document_id}",
 } satisfies Record<string, keyof paths>;
+const ATTACHMENT_PATHS: Record<LocalAttachment["kind"], keyof paths> = {
+  photo: "/chats/{chat_id}/photos/{attachment_id}",
+};
 
 // The timeout also covers the server's probe of a video, during which no progress is reported.
 const STALL_TIMEOUT_MS = 60_000;
@@ -57,33 +61,22 @@ function runUntilStalled<Result>(
   }).finally(() => clearTimeout(timer));
 }
 
-/** Compresses and uploads `media` as `mediaId`. Rejects with an `ApiError`. */
-export function uploadMedia(
-  mediaId: string,
-  media: LocalMedia,
+/** Sends `file` as the body of a PUT to `path`. `kind` starts the code of a size error. */
+function sendFile(
+  path: string,
+  kind: keyof typeof MAX_UPLOAD_BYTES,
+  file: PreparedFile,
   { signal, onProgress }: UploadOptions,
 ): ApiThunk<Promise<void>> {
   return async (dispatch, getState, { apiUrl, mediaFiles }) => {
-    const unreadableError: ApiError = {
-      status: 422,
-      code: `${media.kind}_unreadable`,
-      details: {},
-    };
-    const tooLargeError: ApiError = { status: 413, code: `${media.kind}_too_large`, details: {} };
-
-    const file = await mediaFiles
-      .prepareFile(media, {
-        signal,
-        onProgress: (fraction) => onProgress({ fraction, byteCount: null }),
-      })
-      .catch(() => Promise.reject(unreadableError));
+    const tooLargeError: ApiError = { status: 413, code: `${kind}_too_large`, details: {} };
     if (signal.aborted) throw NETWORK_ERROR;
-    if (file.byteCount > MAX_UPLOAD_BYTES[media.kind]) throw tooLargeError;
+    if (file.byteCount > MAX_UPLOAD_BYTES[kind]) throw tooLargeError;
 
     onProgress({ fraction: 0, byteCount: file.byteCount });
     const { status, body } = await runUntilStalled(signal, (transferSignal, reportProgress) =>
       mediaFiles.uploadFile(file, {
-        url: apiUrl + UPLOAD_PATHS[media.kind].replace(/\{\w+\}/, mediaId),
+        url: apiUrl + path,
         headers: {
           Authorization: `Bearer ${getState().session.token}`,
           "Content-Type": "application/octet-stream",
@@ -102,4 +95,38 @@ export function uploadMedia(
     dispatch(endSessionOnAuthError(error));
     throw error;
   };
+}
+
+/** Compresses and uploads a profile's `media` as `mediaId`. Rejects with an `ApiError`. */
+export function uploadMedia(
+  mediaId: string,
+  media: LocalMedia,
+  { signal, onProgress }: UploadOptions,
+): ApiThunk<Promise<void>> {
+  return async (dispatch, _getState, { mediaFiles }) => {
+    const unreadableError: ApiError = {
+      status: 422,
+      code: `${media.kind}_unreadable`,
+      details: {},
+    };
+    const file = await mediaFiles
+      .prepareFile(media, {
+        signal,
+        onProgress: (fraction) => onProgress({ fraction, byteCount: null }),
+      })
+      .catch(() => Promise.reject(unreadableError));
+    const path = UPLOAD_PATHS[media.kind].replace(/\{\w+\}/, mediaId);
+    await dispatch(sendFile(path, media.kind, file, { signal, onProgress }));
+  };
+}
+
+/** Rejects with an `ApiError`. */
+export function uploadAttachmentFile(
+  chatId: string,
+  { id, kind }: LocalAttachment,
+  file: PreparedFile,
+  options: UploadOptions,
+): ApiThunk<Promise<void>> {
+  const path = ATTACHMENT_PATHS[kind].replace("{chat_id}", chatId).replace("{attachment_id}", id);
+  return sendFile(path, kind, file, options);
 }

@@ -7,6 +7,7 @@ import { api } from "../api/client";
 import { sessionRejected } from "../api/globalErrors";
 import { meApi } from "../api/me";
 import type { Me, Schemas } from "../api/types";
+import { deleteOrphanedFiles } from "../offline/attachmentFiles";
 import { createJsonStorage } from "../offline/jsonStorage";
 import { connectSocket } from "../realtime/connection";
 import type { AppStore } from "../store";
@@ -75,6 +76,7 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
       const storage = createJsonStorage(adapters.storage, userId);
       const isForced = reason === "expired" || reason === "suspended";
       await storage.remove(await storage.listNames(isForced ? "cache:" : ""));
+      if (!isForced) await deleteOrphanedFiles(adapters.outboxFiles, userId, []);
     }
     // `clearMediaCache` rejects while a player is still being released.
     await adapters.clearMediaCache().catch(() => undefined);

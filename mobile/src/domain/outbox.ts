@@ -1,4 +1,5 @@
 import type { Me, SwipeDecision } from "../api/types";
+import type { LocalAttachment } from "./attachments";
 import type { Tick } from "./taskOccurrences";
 
 export interface Swipe {
@@ -11,7 +12,7 @@ export interface Swipe {
 type Languages = Partial<Pick<Me, "uiLang" | "chatLang">>;
 
 export type OutboxWrite =
-  | { kind: "message"; chatId: string; text: string }
+  | { kind: "message"; chatId: string; text: string; attachment?: LocalAttachment }
   | ({ kind: "tick"; hireId: string } & Tick)
   | ({ kind: "swipe" } & Swipe)
   | { kind: "languages"; languages: Languages };

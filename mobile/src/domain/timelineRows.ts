@@ -4,7 +4,7 @@ import type { OutboxMessage } from "./outbox";
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-/** `isGrouped`: the bubble continues a run of texts by the same sender. */
+/** `isGrouped`: the bubble continues a run of bubbles by the same sender. */
 export type TimelineRow = { key: string } & (
   | { type: "day"; date: string }
   | { type: "unreadDivider" }
@@ -33,29 +33,29 @@ export function buildTimelineRows({
 }: TimelineInput): TimelineRow[] {
   const rows: TimelineRow[] = [];
   let currentDate = "";
-  let previousText: { senderId: string; timeMs: number } | null = null;
+  let previousBubble: { senderId: string; timeMs: number } | null = null;
 
   function addDayRow(timestamp: string) {
     const date = parseBangkokTime(timestamp).toISODate();
     if (date <= currentDate) return;
     rows.push({ type: "day", key: date, date });
     currentDate = date;
-    previousText = null;
+    previousBubble = null;
   }
 
   /** Marks the messages that are missing between the sequence numbers `after` and `before`. */
   function addGapRow(after: number | undefined, before: number) {
     if (after === undefined || before <= after + 1) return;
     rows.push({ type: "gap", key: `gap-${after}`, messageCount: before - after - 1 });
-    previousText = null;
+    previousBubble = null;
   }
 
-  /** Records a text and returns whether it continues the previous one's group. */
+  /** Records a bubble and returns whether it continues the previous one's group. */
   function extendGroup(senderId: string, timestamp: string): boolean {
     const timeMs = parseBangkokTime(timestamp).toMillis();
     const isGrouped =
-      previousText?.senderId === senderId && timeMs - previousText.timeMs < GROUP_INTERVAL_MS;
-    previousText = { senderId, timeMs };
+      previousBubble?.senderId === senderId && timeMs - previousBubble.timeMs < GROUP_INTERVAL_MS;
+    previousBubble = { senderId, timeMs };
     return isGrouped;
   }
 
@@ -68,8 +68,9 @@ export function buildTimelineRows({
     addDayRow(message.sentAt);
     if (message === firstUnreadMessage)
       rows.push({ type: "unreadDivider", key: `unread-${unreadAfter}` });
-    if (message === firstUnreadMessage || message.kind !== "text") previousText = null;
-    const isGrouped = message.kind === "text" && extendGroup(message.senderId, message.sentAt);
+    const isBubble = message.kind === "text" || "attachment" in message;
+    if (message === firstUnreadMessage || !isBubble) previousBubble = null;
+    const isGrouped = isBubble && extendGroup(message.senderId, message.sentAt);
     rows.push({ type: "message", key: message.id, message, isGrouped });
   }
   addGapRow(messages.at(-1)?.sequenceNumber, lastSequenceNumber + 1);

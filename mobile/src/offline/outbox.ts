@@ -7,6 +7,7 @@ import type { SessionController } from "../auth/sessionContext";
 import type { OutboxItem } from "../domain/outbox";
 import { observeState } from "../store/observeState";
 import { outboxRestored, writeFailed, writeRemoved, writeRetried } from "../store/outboxSlice";
+import { deleteOrphanedFiles, deleteUnusedFiles, listAttachmentFileNames } from "./attachmentFiles";
 import { sendWrite } from "./sendWrite";
 
 const STORAGE_NAME = "outbox";
@@ -21,7 +22,8 @@ export const outboxFlushRequested = createAction("outbox/flushRequested");
 function getQueueId(item: OutboxItem): string {
   switch (item.kind) {
     case "message":
-      return item.chatId;
+      // Attachments have a queue of their own, so that an upload holds up no text.
+      return item.attachment ? `${item.chatId}:attachments` : item.chatId;
     case "tick":
       return item.hireId;
     case "swipe":
@@ -32,7 +34,7 @@ function getQueueId(item: OutboxItem): string {
 }
 
 export const startOutbox: SessionController = async (context) => {
-  const { store, storage, adapters } = context;
+  const { store, storage, adapters, user } = context;
   const activeQueueIds = new Set<string>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -65,7 +67,8 @@ export const startOutbox: SessionController = async (context) => {
       const error = toApiError(cause) ?? STORAGE_ERROR;
       store.dispatch(endSessionOnAuthError(error));
       if (error.status === 401 || error.code === "account_suspended") return false;
-      if (isRetryable(error)) {
+      // A daily limit outlasts the backoff, and each attempt would upload the file again.
+      if (isRetryable(error) && error.code !== "daily_limit") {
         scheduleRetry();
         return false;
       }
@@ -87,13 +90,19 @@ export const startOutbox: SessionController = async (context) => {
     for (const item of store.getState().outbox) void flushQueue(getQueueId(item));
   }
 
-  function handleOutboxChange() {
+  function handleOutboxChange(items: OutboxItem[], previousItems: OutboxItem[]) {
+    const fileNames = listAttachmentFileNames(previousItems);
     // `sendItem` stores the outbox again, and shows a failure on its item.
-    storeOutbox().catch(() => undefined);
+    storeOutbox().then(
+      () => deleteUnusedFiles(adapters.outboxFiles, user.id, fileNames, items),
+      () => undefined,
+    );
     flushOutbox();
   }
 
-  store.dispatch(outboxRestored((await storage.read<OutboxItem[]>(STORAGE_NAME)) ?? []));
+  const storedItems = (await storage.read<OutboxItem[]>(STORAGE_NAME)) ?? [];
+  await deleteOrphanedFiles(adapters.outboxFiles, user.id, storedItems);
+  store.dispatch(outboxRestored(storedItems));
   flushOutbox();
   return [
     observeState(store, (state) => state.outbox, handleOutboxChange),

@@ -1,19 +1,24 @@
 import { isRetryable, NETWORK_ERROR, toApiError } from "../adapters/apiErrors";
+import { attachmentsApi } from "../api/attachments";
 import { chatsApi } from "../api/chats";
 import { meApi } from "../api/me";
 import { isPermanentSwipeError, swipesApi } from "../api/swipes";
 import { tasksApi } from "../api/tasks";
 import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
+import type { LocalAttachment } from "../domain/attachments";
 import type { OutboxItem, OutboxMessage, Swipe } from "../domain/outbox";
 import { receiveMessage } from "../realtime/chatUpdates";
+import { uploadAttachment } from "./attachmentFiles";
 import { revertQueuedLikes } from "./queueSwipe";
 
 /** Makes one attempt at `item` and stores the server's reply. Rejects with an `ApiError`. */
 export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {
   switch (item.kind) {
     case "message":
-      return sendMessage(context, item);
+      return item.attachment
+        ? sendAttachmentMessage(context, item, item.attachment)
+        : sendMessage(context, item);
     case "tick":
       return sendTick(context, item);
     case "swipe":
@@ -43,6 +48,19 @@ async function sendMessage(
       .unwrap();
   });
   requireSameUser();
+  store.dispatch(receiveMessage(message));
+}
+
+async function sendAttachmentMessage(
+  context: SessionContext,
+  { id: clientId, chatId, text }: OutboxMessage,
+  attachment: LocalAttachment,
+): Promise<void> {
+  const { store } = context;
+  await uploadAttachment(context, chatId, attachment);
+  const input = { chatId, clientId, attachmentId: attachment.id, text };
+  const request = attachmentsApi.endpoints.sendAttachmentMessage.initiate(input, { track: false });
+  const { message } = await store.dispatch(request).unwrap();
   store.dispatch(receiveMessage(message));
 }
 

@@ -1,7 +1,9 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
+import { attachmentsApi } from "../api/attachments";
 import { translationsApi } from "../api/translations";
 import type { Message } from "../api/types";
+import { applyAttachmentDeletions } from "../domain/messageAttachments";
 import { mergeMessages } from "../domain/messageHistory";
 
 /** A closed chat keeps this many messages, so that reopening it costs the same at any length. */
@@ -13,6 +15,8 @@ interface StoredChatState {
   isAutoTranslated: Record<string, boolean>;
   /** Read positions that the server has not acknowledged. */
   pendingReads: Record<string, number>;
+  /** The caller of `usePhotoPicker` whose camera or gallery is open. */
+  openPhotoPickerId?: string;
 }
 
 interface ChatState {
@@ -20,6 +24,10 @@ interface ChatState {
   histories: Record<string, Message[]>;
   /** The user's choice to show or hide a translation, by "<source>:<id>". */
   isTranslationShown: Record<string, boolean>;
+  /** The attachments that the user tapped to load, in spite of a blur or the data saver. */
+  requestedAttachmentIds: Record<string, true>;
+  /** The progress of each running upload, from 0 to 1, by attachment id. */
+  uploadFractions: Record<string, number>;
 }
 
 type ChatAction<Payload = object> = PayloadAction<{ chatId: string } & Payload>;
@@ -28,6 +36,8 @@ const initialState: ChatState = {
   stored: { drafts: {}, isAutoTranslated: {}, pendingReads: {} },
   histories: {},
   isTranslationShown: {},
+  requestedAttachmentIds: {},
+  uploadFractions: {},
 };
 
 /** Reads the history without Immer's proxies, which are slow over long lists. */
@@ -73,6 +83,19 @@ export const chatSlice = createSlice({
       const isLatest = stored.pendingReads[payload.chatId] === payload.sequenceNumber;
       if (isLatest) delete stored.pendingReads[payload.chatId];
     },
+    photoPickerChanged({ stored }, { payload: pickerId }: PayloadAction<string | undefined>) {
+      stored.openPhotoPickerId = pickerId;
+    },
+    attachmentRequested(state, { payload: attachmentId }: PayloadAction<string>) {
+      state.requestedAttachmentIds[attachmentId] = true;
+    },
+    uploadProgressChanged(
+      { uploadFractions },
+      { payload }: PayloadAction<{ attachmentId: string; fraction: number | null }>,
+    ) {
+      if (payload.fraction === null) delete uploadFractions[payload.attachmentId];
+      else uploadFractions[payload.attachmentId] = payload.fraction;
+    },
     translationVisibilityChanged(
       state,
       { payload }: PayloadAction<{ key: string; isShown: boolean }>,
@@ -80,20 +103,31 @@ export const chatSlice = createSlice({
       state.isTranslationShown[payload.key] = payload.isShown;
     },
   },
-  // A translation is stored with its message, so that it also opens offline.
   extraReducers: (builder) =>
-    builder.addMatcher(
-      translationsApi.endpoints.getTranslation.matchFulfilled,
-      (state, { meta, payload: { language, text } }) => {
-        for (const chatId of Object.keys(state.histories)) {
-          const index = readHistory(state, chatId).findIndex(
-            ({ id }) => id === meta.arg.originalArgs.id,
+    builder
+      .addMatcher(
+        attachmentsApi.endpoints.listDeletedAttachments.matchFulfilled,
+        (state, { meta, payload: { messageIds } }) => {
+          const chatId = meta.arg.originalArgs;
+          state.histories[chatId] = applyAttachmentDeletions(
+            readHistory(state, chatId),
+            messageIds,
           );
-          const message = state.histories[chatId]?.[index];
-          if (message) message.translations[language] = text;
-        }
-      },
-    ),
+        },
+      )
+      // A translation is stored with its message, so that it also opens offline.
+      .addMatcher(
+        translationsApi.endpoints.getTranslation.matchFulfilled,
+        (state, { meta, payload: { language, text } }) => {
+          for (const chatId of Object.keys(state.histories)) {
+            const index = readHistory(state, chatId).findIndex(
+              ({ id }) => id === meta.arg.originalArgs.id,
+            );
+            const message = state.histories[chatId]?.[index];
+            if (message) message.translations[language] = text;
+          }
+        },
+      ),
 });
 
 export const {
@@ -105,5 +139,8 @@ export const {
   autoTranslationChanged,
   readQueued,
   readSettled,
+  photoPickerChanged,
+  attachmentRequested,
+  uploadProgressChanged,
   translationVisibilityChanged,
 } = chatSlice.actions;

@@ -20,6 +20,7 @@ from waijai.models.helper_profile import HelperProfile
 from waijai.models.helper_submission import HelperSubmission
 from waijai.models.hire import Hire
 from waijai.models.job_post import JobPost
+from waijai.models.media_file import MediaFile
 from waijai.models.notification import Notification
 from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
@@ -35,6 +36,7 @@ from waijai.services.accounts.mailboxes import compute_mailbox_hash
 from waijai.services.accounts.sessions import disconnect_user
 from waijai.services.accounts.sign_up import find_user_by_email
 from waijai.services.calls.calls import end_user_calls
+from waijai.services.chat.attachment_messages import detach_attachments
 from waijai.services.hires.hires import end_user_hires
 from waijai.services.hires.interviews import cancel_user_interviews
 from waijai.services.hires.offers import withdraw_user_offers
@@ -173,6 +175,7 @@ def _reset_profile(user: User) -> None:
 
 
 def _erase_records(user: User) -> None:
+    detach_attachments(MediaFile.owner_id == user.id)
     erase_helper_media(user.id)
     expire_exports(user.id)
     erase_author_details(user)

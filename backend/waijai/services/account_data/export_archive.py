@@ -20,6 +20,7 @@ from waijai.models.user import User
 from waijai.services.access.entitlements import is_paywalled
 from waijai.services.account_data.export_tables import EXPORTED_TABLES, ExportedTable
 from waijai.services.accounts.user_summaries import load_user_summaries
+from waijai.services.media.attachments import list_received_attachments
 from waijai.services.media.helper_media import build_retained_condition
 from waijai.services.media.media_purposes import MEDIA_POLICIES
 from waijai.transactions import transaction
@@ -35,8 +36,9 @@ def write_archive(user_id: UUID, archive_path: Path) -> None:
         with transaction():
             # Every file shows the same instant, so no row names one that the archive lacks.
             db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-            _write_tables(archive, db.session.get_one(User, user_id))
-            media_keys = _list_media_keys(user_id)
+            user = db.session.get_one(User, user_id)
+            _write_tables(archive, user)
+            media_keys = _list_media_keys(user)
 
         for key in media_keys:
             # A video has either its source or its renditions.
@@ -103,10 +105,9 @@ def _list_consents(user: User) -> list[Record]:
     return [{"subject": subject, "givenAt": time} for subject, time in times.items() if time]
 
 
-def _list_media_keys(user_id: UUID) -> list[str]:
-    media_files = db.session.scalars(
-        select(MediaFile).where(MediaFile.owner_id == user_id, build_retained_condition())
-    )
+def _list_media_keys(user: User) -> list[str]:
+    own_files = select(MediaFile).where(MediaFile.owner_id == user.id, build_retained_condition())
+    media_files = [*db.session.scalars(own_files), *list_received_attachments(user)]
     return sorted(
         key for file in media_files for key in MEDIA_POLICIES[file.purpose].list_keys(file.id)
     )

@@ -11,6 +11,7 @@ from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.models.user import User
 from waijai.schemas.messages import (
+    AttachmentMessageInput,
     MessageInput,
     MessagePage,
     MessageQuery,
@@ -23,7 +24,7 @@ from waijai.services.access.chat_access import (
     require_writable,
 )
 from waijai.services.access.entitlements import require_entitlement
-from waijai.services.access.pairs import publish_pair_event
+from waijai.services.access.pairs import Pair, publish_pair_event
 from waijai.services.chat.timeline import append_message
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
@@ -40,22 +41,29 @@ NOTIFICATION_PREVIEW_LENGTH = 140
 def send_message(user: User, message_input: MessageInput) -> TextMessage:
     """Store the message once. A resend returns the stored one, even if the chat has since ended."""
     pair = lock_member_pair(user, Chat.id == message_input.chat_id)
-    if stored_message := _find_sent_message(user, message_input):
+    if stored_message := find_sent_message(user, message_input):
         return TextMessage.model_validate(stored_message)
     require_writable(pair)
-    consume_rate_limit(MESSAGE_RATE_LIMIT, "messages", str(user.id))
+    message = Message()
+    store_sent_message(pair, message, message_input)
+    data = {"chatId": str(pair.chat.id), "text": message.text[:NOTIFICATION_PREVIEW_LENGTH]}
+    notify_other_member(pair, "message", data)
+    return TextMessage.model_validate(message)
 
-    text = convert_zawgyi(message_input.text)
-    zawgyi_text = None if text == message_input.text else message_input.text
-    message = Message(client_id=message_input.client_id, text=text, zawgyi_text=zawgyi_text)
+
+def store_sent_message(
+    pair: Pair, message: Message, message_input: MessageInput | AttachmentMessageInput
+) -> None:
+    """Append the actor's `message` with the client id and text of `message_input`."""
+    consume_rate_limit(MESSAGE_RATE_LIMIT, "messages", str(pair.actor.id))
+    message.client_id = message_input.client_id
+    message.text = convert_zawgyi(message_input.text)
+    message.zawgyi_text = None if message.text == message_input.text else message_input.text
     try:
         append_message(pair, message)
     except IntegrityError as error:
         # The lock orders one chat's messages, so a request for another chat took the client id.
         raise _build_reuse_conflict(message_input.client_id) from error
-    data = {"chatId": str(pair.chat.id), "text": text[:NOTIFICATION_PREVIEW_LENGTH]}
-    notify_other_member(pair, "message", data)
-    return TextMessage.model_validate(message)
 
 
 def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
@@ -106,14 +114,21 @@ def _fetch_range(chat_id: UUID, after: int, through: int) -> list[Message]:
     return list(db.session.scalars(statement.order_by(Message.sequence_number)))
 
 
-def _find_sent_message(user: User, message_input: MessageInput) -> Message | None:
+def find_sent_message(
+    user: User,
+    message_input: MessageInput | AttachmentMessageInput,
+    attachment_id: UUID | None = None,
+) -> Message | None:
     statement = select(Message).filter_by(sender_id=user.id, client_id=message_input.client_id)
     message = db.session.scalar(statement)
     if message is None:
         return None
     if message.chat_id != message_input.chat_id:
         raise _build_reuse_conflict(message_input.client_id)
-    values = {"text": convert_zawgyi(message_input.text)}
+    if attachment_id and message.attachment_deleted_at:
+        # The deletion blanked the values that a retry is compared with.
+        return message
+    values = {"text": convert_zawgyi(message_input.text), "attachment_id": attachment_id}
     require_identical_retry(message_input.client_id, message, {"sender_id": user.id}, values)
     return message
 

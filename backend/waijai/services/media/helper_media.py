@@ -3,7 +3,7 @@
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, update
+from sqlalchemy import ColumnElement, any_, exists, or_, select, update
 
 from waijai.clock import get_current_time
 from waijai.context import get_adapters
@@ -11,6 +11,7 @@ from waijai.events import enqueue_job
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.media_file import MediaFile
+from waijai.models.report import Report
 from waijai.services.media.media_purposes import MEDIA_POLICIES
 from waijai.transactions import transaction
 
@@ -18,6 +19,15 @@ from waijai.transactions import transaction
 def build_retained_condition() -> ColumnElement[bool]:
     """Build the SQL condition that a `MediaFile` row is not due for erasure."""
     return or_(MediaFile.erase_after.is_(None), MediaFile.erase_after > get_current_time())
+
+
+def build_evidence_condition() -> ColumnElement[bool]:
+    """Build the SQL condition that an open report keeps a `MediaFile` row from erasure."""
+    return exists().where(
+        Report.status == "open",
+        Report.chat_id == MediaFile.chat_id,
+        MediaFile.id == any_(Report.attachment_ids),
+    )
 
 
 def save_files(file_id: UUID, paths_by_key: dict[str, Path]) -> None:
@@ -43,7 +53,7 @@ def schedule_erasure(*conditions: ColumnElement[bool]) -> None:
 
 
 def erase_helper_media(user_id: UUID) -> None:
-    """Detach the helper's videos and ID photos, and erase them after the commit."""
+    """Detach a helper's video and ID photo, and erase all of the user's files after the commit."""
     db.session.execute(
         update(HelperProfile)
         .filter_by(user_id=user_id)
@@ -56,7 +66,7 @@ def erase_due_files() -> None:
     """Erase replaced files, files of deleted accounts, and uploads that were never submitted."""
     statement = (
         select(MediaFile)
-        .where(MediaFile.erase_after <= get_current_time())
+        .where(MediaFile.erase_after <= get_current_time(), ~build_evidence_condition())
         .limit(1)
         .with_for_update(skip_locked=True)
     )

@@ -13,19 +13,33 @@ from waijai.services.media.video_files import RENDITION_FILE_NAMES
 MEBIBYTE = 1024 * 1024
 
 # "family" reads the file of a listed profile, "review" is the owner and the admins, and "admin"
-# reads through a request that the audit log records.
-MediaReader = Literal["family", "review", "admin"]
+# reads through a request that the audit log records. "pair" is the members of the file's chat.
+MediaReader = Literal["family", "review", "admin", "pair"]
+AttachmentVariant = Literal["full", "thumbnail"]
+
+
+@dataclass(frozen=True)
+class FileFormat:
+    extension: str
+    mimetype: str
+
+
+JPEG = FileFormat("jpg", "image/jpeg")
+ATTACHMENT_FORMATS: dict[MediaPurpose, dict[AttachmentVariant, FileFormat]] = {
+    "attachment_photo": {"full": JPEG, "thumbnail": JPEG},
+}
 
 
 @dataclass(frozen=True)
 class MediaPolicy:
     max_bytes: int
+    # The purposes with the same `used_by` share one count.
     upload_rate_limit: str
     readers: frozenset[MediaReader]
     # `unused_lifetime` is how long an upload is kept until a record uses it.
     unused_lifetime: timedelta
     # `used_by` is the record whose change erases the files that it no longer uses.
-    used_by: Literal["profile"]
+    used_by: Literal["profile", "chat"]
     list_keys: Callable[[UUID], list[str]]
 
 
@@ -39,6 +53,24 @@ def build_source_key(video_id: UUID) -> str:
 
 def build_document_key(document_id: UUID) -> str:
     return f"documents/{document_id}.jpg"
+
+
+def build_attachment_key(file_id: UUID, purpose: MediaPurpose, variant: AttachmentVariant) -> str:
+    return f"attachments/{file_id}-{variant}.{ATTACHMENT_FORMATS[purpose][variant].extension}"
+
+
+def _build_attachment_policy(purpose: MediaPurpose, max_bytes: int) -> MediaPolicy:
+    return MediaPolicy(
+        max_bytes=max_bytes,
+        upload_rate_limit="200/day",
+        readers=frozenset({"pair"}),
+        unused_lifetime=timedelta(days=7),
+        used_by="chat",
+        list_keys=lambda file_id: [
+            build_attachment_key(file_id, purpose, variant)
+            for variant in ATTACHMENT_FORMATS[purpose]
+        ],
+    )
 
 
 def _list_video_keys(video_id: UUID) -> list[str]:
@@ -64,6 +96,7 @@ MEDIA_POLICIES: dict[MediaPurpose, MediaPolicy] = {
         used_by="profile",
         list_keys=lambda document_id: [build_document_key(document_id)],
     ),
+    "attachment_photo": _build_attachment_policy("attachment_photo", 15 * MEBIBYTE),
 }
 PROFILE_PURPOSES = [name for name, policy in MEDIA_POLICIES.items() if policy.used_by == "profile"]
 

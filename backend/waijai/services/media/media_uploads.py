@@ -1,4 +1,4 @@
-"""Uploads of videos and ID photos. No one reviews an upload until a submission names its id."""
+"""Receives and saves uploads. No one reviews a profile's file until a submission names its id."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -37,11 +37,11 @@ UPLOAD_PAUSE_SECONDS = 0.001
 
 
 def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
-    with _receive_upload(user, "profile_video", body) as source_path:
+    with receive_upload(user, "profile_video", body) as source_path:
         duration_seconds = validate_video(source_path)
-        _save_upload(user, video_id, "profile_video", build_source_key(video_id), source_path)
+        save_upload(user, video_id, "profile_video", {build_source_key(video_id): source_path})
     with transaction():
-        video = _lock_saved_upload(user, video_id, "profile_video")
+        video = lock_saved_upload(user, video_id, "profile_video")
         if video.status == "uploading":
             video.status = "converting"
             video.duration_seconds = duration_seconds
@@ -53,13 +53,13 @@ def store_video(user: User, video_id: UUID, body: IO[bytes]) -> ReviewVideo:
 
 
 def store_document(user: User, document_id: UUID, body: IO[bytes]) -> UploadedDocument:
-    with _receive_upload(user, "profile_document", body) as source_path:
+    with receive_upload(user, "profile_document", body) as source_path:
         sanitized_path = source_path.with_name("sanitized.jpg")
         sanitize_photo(source_path, sanitized_path)
         key = build_document_key(document_id)
-        _save_upload(user, document_id, "profile_document", key, sanitized_path)
+        save_upload(user, document_id, "profile_document", {key: sanitized_path})
     with transaction():
-        _lock_saved_upload(user, document_id, "profile_document").status = "ready"
+        lock_saved_upload(user, document_id, "profile_document").status = "ready"
     return UploadedDocument(id=document_id)
 
 
@@ -96,8 +96,9 @@ def _select_own_file(user: User, file_id: UUID, purpose: MediaPurpose) -> Select
 
 
 @contextmanager
-def _receive_upload(user: User, purpose: MediaPurpose, body: IO[bytes]) -> Iterator[Path]:
-    consume_rate_limit(MEDIA_POLICIES[purpose].upload_rate_limit, "uploads", str(user.id))
+def receive_upload(user: User, purpose: MediaPurpose, body: IO[bytes]) -> Iterator[Path]:
+    policy = MEDIA_POLICIES[purpose]
+    consume_rate_limit(policy.upload_rate_limit, "uploads", policy.used_by, str(user.id))
     release_connection()
     with TemporaryDirectory() as directory:
         source_path = Path(directory, "source")
@@ -110,8 +111,14 @@ def _receive_upload(user: User, purpose: MediaPurpose, body: IO[bytes]) -> Itera
         yield source_path
 
 
-def _save_upload(user: User, file_id: UUID, purpose: MediaPurpose, key: str, path: Path) -> None:
-    """Save `path` unless an earlier attempt with `file_id` finished."""
+def save_upload(
+    user: User,
+    file_id: UUID,
+    purpose: MediaPurpose,
+    paths_by_key: dict[str, Path],
+    chat_id: UUID | None = None,
+) -> None:
+    """Save the files unless an earlier attempt with `file_id` finished."""
     with transaction():
         lock_existing_user(user)
         db.session.execute(
@@ -120,6 +127,7 @@ def _save_upload(user: User, file_id: UUID, purpose: MediaPurpose, key: str, pat
                 id=file_id,
                 owner_id=user.id,
                 purpose=purpose,
+                chat_id=chat_id,
                 status="uploading",
                 erase_after=get_current_time() + MEDIA_POLICIES[purpose].unused_lifetime,
             )
@@ -127,10 +135,10 @@ def _save_upload(user: User, file_id: UUID, purpose: MediaPurpose, key: str, pat
         )
         is_unfinished = _lock_upload(user, file_id, purpose).status == "uploading"
     if is_unfinished:
-        save_files(file_id, {key: path})
+        save_files(file_id, paths_by_key)
 
 
-def _lock_saved_upload(user: User, file_id: UUID, purpose: MediaPurpose) -> MediaFile:
+def lock_saved_upload(user: User, file_id: UUID, purpose: MediaPurpose) -> MediaFile:
     """Reload the row: the account may have been deleted, or a retry finished, during the save."""
     lock_existing_user(user)
     return _lock_upload(user, file_id, purpose)

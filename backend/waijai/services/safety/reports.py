@@ -1,6 +1,5 @@
 """Filing a report, and its immediate effects."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import exists, func, select, update
@@ -52,6 +51,7 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
     consume_rate_limit(REPORT_RATE_LIMIT, "reports", str(reporter.id))
     chat = lock_pair_chat(reporter.id, target.id)
 
+    evidence = _copy_last_messages(chat, target) if chat else []
     previous_reporter_count = _count_qualifying_reporters(target)
     db.session.add(
         Report(
@@ -61,7 +61,8 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
             chat_id=chat.id if chat else None,
             reason=report_input.reason,
             details=report_input.details,
-            evidence=_copy_last_messages(chat, target) if chat else [],
+            evidence=[message.model_dump(mode="json") for message in evidence],
+            attachment_ids=[message.attachment_id for message in evidence if message.attachment_id],
             job_post_text=_copy_job_post_text(report_input.job_post_id, target),
             target_name=load_user_summary(target.id, viewer_id=reporter.id).display_name,
             is_from_alias=_has_alias_reported(reporter, target),
@@ -119,7 +120,7 @@ def _count_qualifying_reporters(target: User) -> int:
     ).scalar_one()
 
 
-def _copy_last_messages(chat: Chat, target: User) -> list[dict[str, Any]]:
+def _copy_last_messages(chat: Chat, target: User) -> list[EvidenceMessage]:
     messages = db.session.scalars(
         select(Message)
         .filter_by(chat_id=chat.id, is_automatic=False)
@@ -132,7 +133,8 @@ def _copy_last_messages(chat: Chat, target: User) -> list[dict[str, Any]]:
             is_from_target=message.sender_id == target.id,
             text=message.offer.notes if message.kind == "offer" and message.offer else message.text,
             sent_at=message.sent_at,
-        ).model_dump(mode="json")
+            attachment_id=message.attachment_id,
+        )
         for message in reversed(messages)
     ]
 

@@ -5,6 +5,7 @@ import type { Adapters } from "..";
 import { createLocalPushGateway } from "../pushGateway";
 import { accountAdapters } from "./account";
 import { openAppStore } from "./appStore";
+import { attachmentAdapters } from "./attachments";
 import { backgroundTask } from "./backgroundTask";
 import { unavailableBilling } from "./billing";
 import { createNativeCallAudio } from "./callAudio";
@@ -31,6 +32,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
   return {
     ...createServerAdapters(apiUrl),
     ...accountAdapters,
+    ...attachmentAdapters,
     ...documentAdapters,
     backgroundTask,
     billing: unavailableBilling,

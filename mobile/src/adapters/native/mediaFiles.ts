@@ -1,10 +1,10 @@
 import { File, Paths } from "expo-file-system";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import { Video } from "react-native-compressor";
 
 import type { MediaFiles, TransferOptions } from "../media";
+import { encodePhoto } from "./photoEncoding";
 
 const VIDEO_LONG_EDGE_PIXELS = 1280;
 const PHOTO_LONG_EDGE_PIXELS = 2400;
@@ -37,13 +37,7 @@ async function compressVideo(
 }
 
 async function convertPhoto(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > PHOTO_LONG_EDGE_PIXELS) {
-    context.resize({ [width > height ? "width" : "height"]: PHOTO_LONG_EDGE_PIXELS });
-  }
-  const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  return (await encodePhoto(uri, PHOTO_LONG_EDGE_PIXELS, JPEG_QUALITY)).uri;
 }
 
 export const nativeMediaFiles: MediaFiles = {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "../../components/Badge";
 import { Column, Row } from "../../components/Stack";
@@ -9,10 +9,17 @@ import { containsPhoneNumber } from "../../domain/phoneNumbers";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 
+const PHOTO_BUBBLE_WIDTH = 264;
+const PHOTO_INSET = 4;
+
 interface Props {
   text: string;
   isOwn: boolean;
   isGrouped: boolean;
+  /** A photo, which spans the bubble above the text. */
+  photo?: ReactNode;
+  /** Other content above the text. */
+  children?: ReactNode;
   translation?: ReactNode;
   /** The start of the footer. */
   actions?: ReactNode;
@@ -20,8 +27,17 @@ interface Props {
   status: ReactNode;
 }
 
-/** The frame of a stored or unsent text. */
-export function Bubble({ text, isOwn, isGrouped, translation, actions, status }: Props) {
+/** The frame of a stored or unsent message. */
+export function Bubble({
+  text,
+  isOwn,
+  isGrouped,
+  photo,
+  children,
+  translation,
+  actions,
+  status,
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const sideStyle = isOwn
@@ -32,10 +48,18 @@ export function Bubble({ text, isOwn, isGrouped, translation, actions, status }:
         { backgroundColor: colors.surface, borderColor: colors.border },
       ];
   return (
-    <Column testID="bubble" gap="xs" style={[styles.bubble, sideStyle]}>
-      <Text selectable color={isOwn ? "onPrimary" : "text"}>
-        {text}
-      </Text>
+    <Column
+      testID="bubble"
+      gap="xs"
+      style={[styles.bubble, sideStyle, !!photo && styles.photoBubble]}
+    >
+      {photo && <View style={styles.photo}>{photo}</View>}
+      {children}
+      {text !== "" && (
+        <Text selectable color={isOwn ? "onPrimary" : "text"}>
+          {text}
+        </Text>
+      )}
       {translation}
       {containsPhoneNumber(text) && (
         <Row>
@@ -58,6 +82,8 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     borderRadius: radii.lg,
   },
+  photoBubble: { width: PHOTO_BUBBLE_WIDTH, paddingTop: PHOTO_INSET },
+  photo: { marginHorizontal: PHOTO_INSET - spacing.md, marginBottom: 2 },
   own: { alignSelf: "flex-end", borderBottomRightRadius: spacing.xs },
   ownGrouped: { borderTopRightRadius: spacing.xs },
   incoming: { alignSelf: "flex-start", borderWidth: 1, borderBottomLeftRadius: spacing.xs },

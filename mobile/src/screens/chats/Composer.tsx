@@ -14,6 +14,7 @@ import { useMe } from "../../store/hooks";
 import { radii, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { QuickRepliesSheet } from "./QuickRepliesSheet";
+import { SendPhotosButton } from "./SendPhotosButton";
 import { useMessageDraft } from "./useMessageDraft";
 
 const MAX_INPUT_HEIGHT = 136;
@@ -34,6 +35,7 @@ export function Composer({ chatId }: { chatId: string }) {
         </Text>
       )}
       <Row style={styles.row}>
+        <SendPhotosButton chatId={chatId} />
         <Row gap="xs" isFlexible style={[styles.field, { backgroundColor: colors.surfaceAlt }]}>
           <BareTextInput
             multiline

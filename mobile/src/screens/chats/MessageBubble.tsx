@@ -1,6 +1,6 @@
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 
-import type { Language, Schemas } from "../../api/types";
+import type { Language, Message } from "../../api/types";
 import { Text } from "../../components/Text";
 import { chooseSpeechLanguage } from "../../domain/speechLanguage";
 import { formatTime } from "../../i18n/dates";
@@ -12,7 +12,7 @@ import { DeliveryMark } from "./DeliveryMark";
 import { ReadAloudButton } from "./ReadAloudButton";
 
 interface Props {
-  message: Schemas["TextMessage"];
+  message: Message;
   isGrouped: boolean;
   /** During a call, incoming text is translated whatever the chat's switch says. */
   isInCall?: boolean;
@@ -20,6 +20,10 @@ interface Props {
   isReadByOtherUser: boolean;
   otherUserLanguage: Language;
   voiceLanguages: string[];
+  photo?: ReactNode;
+  /** The first action of the footer. */
+  action?: ReactNode;
+  children?: ReactNode;
 }
 
 export const MessageBubble = memo(function MessageBubble({
@@ -30,19 +34,24 @@ export const MessageBubble = memo(function MessageBubble({
   isReadByOtherUser,
   otherUserLanguage,
   voiceLanguages,
+  photo,
+  action,
+  children,
 }: Props) {
   const me = useMe();
   const isOwn = senderId === me.id;
   const isAutoTranslated = useAppSelector(
     (state) => isInCall || state.chat.stored.isAutoTranslated[chatId],
   );
+  const hasText = text !== "";
   const translation = useTranslatedText({
     sourceType: "message",
     sourceId: id,
     text,
     translations,
     // Requests are rate-limited, so a row outside the viewport shows only a stored translation.
-    isAutomatic: !isOwn && isAutoTranslated && (isInViewport || me.chatLang in translations),
+    isAutomatic:
+      hasText && !isOwn && isAutoTranslated && (isInViewport || me.chatLang in translations),
   });
   const color = isOwn ? "onPrimary" : undefined;
   const speech =
@@ -55,11 +64,15 @@ export const MessageBubble = memo(function MessageBubble({
       text={text}
       isOwn={isOwn}
       isGrouped={isGrouped}
-      translation={<TranslatedText translation={translation} color={color} />}
+      photo={photo}
+      translation={hasText && <TranslatedText translation={translation} color={color} />}
       actions={
         <>
-          <TranslateButton translation={translation} color={color} />
-          {!isOwn && voiceLanguages.includes(speech.language) && <ReadAloudButton {...speech} />}
+          {action}
+          {hasText && <TranslateButton translation={translation} color={color} />}
+          {hasText && !isOwn && voiceLanguages.includes(speech.language) && (
+            <ReadAloudButton {...speech} />
+          )}
         </>
       }
       status={
@@ -71,6 +84,8 @@ export const MessageBubble = memo(function MessageBubble({
           </Text>
         )
       }
-    />
+    >
+      {children}
+    </Bubble>
   );
 });

@@ -8,6 +8,7 @@ import { InterviewRow } from "../interviews/InterviewRow";
 import { OfferRow } from "../offers/OfferRow";
 import { JobPostCard } from "./JobPostCard";
 import { MessageBubble } from "./MessageBubble";
+import { PhotoBubble } from "./PhotoBubble";
 import { UnknownKindRow } from "./UnknownKindRow";
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
   isGrouped: boolean;
   isInViewport: boolean;
   isOtherUserReachable: boolean;
+  hasUserAnswered: boolean;
   /** The offers of the chat's loaded rows. */
   offers: Offer[];
   latestInterviewRowIds: Set<string>;
@@ -26,16 +28,22 @@ interface Props {
 /** A stored row of the timeline. Only a kind that the API types lack reaches the default. */
 export function MessageRow({ chat, message, ...props }: Props): ReactElement {
   const { otherUser } = chat;
+  const bubbleProps = {
+    isGrouped: props.isGrouped,
+    isInViewport: props.isInViewport,
+    isReadByOtherUser: message.sequenceNumber <= chat.otherReadSequenceNumber,
+    otherUserLanguage: otherUser.chatLang,
+    voiceLanguages: props.voiceLanguages,
+  };
   switch (message.kind) {
     case "text":
+      return <MessageBubble message={message} {...bubbleProps} />;
+    case "photo":
       return (
-        <MessageBubble
+        <PhotoBubble
           message={message}
-          isGrouped={props.isGrouped}
-          isInViewport={props.isInViewport}
-          isReadByOtherUser={message.sequenceNumber <= chat.otherReadSequenceNumber}
-          otherUserLanguage={otherUser.chatLang}
-          voiceLanguages={props.voiceLanguages}
+          isIncomingBlurred={chat.activeHireId === null && !props.hasUserAnswered}
+          {...bubbleProps}
         />
       );
     case "job_post":

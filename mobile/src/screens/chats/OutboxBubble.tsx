@@ -10,12 +10,14 @@ import { getErrorMessage } from "../../i18n/labels";
 import { useAppDispatch } from "../../store/hooks";
 import { writeRemoved, writeRetried } from "../../store/outboxSlice";
 import { spacing } from "../../theme/spacing";
+import { OutboxPhoto } from "../common/AttachmentPhoto";
 import { Bubble } from "./Bubble";
+import { BubbleAction } from "./BubbleAction";
 import { DeliveryMark } from "./DeliveryMark";
 
 /** A message that the server has not stored: pending, or rejected with retry and discard. */
 export const OutboxBubble = memo(function OutboxBubble({
-  item: { id, text, errorCode },
+  item: { id, text, attachment, errorCode },
   isGrouped,
 }: {
   item: OutboxMessage;
@@ -26,7 +28,23 @@ export const OutboxBubble = memo(function OutboxBubble({
   const status = <DeliveryMark status={errorCode === null ? "pending" : "failed"} />;
   return (
     <Column gap="xs">
-      <Bubble isOwn text={text} isGrouped={isGrouped} status={status} />
+      <Bubble
+        isOwn
+        text={text}
+        isGrouped={isGrouped}
+        status={status}
+        photo={attachment?.kind === "photo" && <OutboxPhoto photo={attachment} />}
+        actions={
+          attachment &&
+          errorCode === null && (
+            <BubbleAction
+              icon="close"
+              label={t("common.cancel")}
+              onPress={() => dispatch(writeRemoved(id))}
+            />
+          )
+        }
+      />
       {errorCode !== null && (
         <>
           <Text role="alert" variant="footnote" color="danger" align="right">

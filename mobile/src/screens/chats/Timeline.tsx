@@ -10,11 +10,13 @@ import { SheetHost } from "../../components/Sheet";
 import { getLastSequenceNumber } from "../../domain/chatSummaries";
 import { collectLatestEntryRowIds } from "../../domain/calendars";
 import { collectLatestInterviewRowIds } from "../../domain/interviews";
+import { hasAnswered } from "../../domain/messageAttachments";
 import { collectOffers, hasOlderMessages } from "../../domain/messageHistory";
 import type { OutboxMessage } from "../../domain/outbox";
 import { buildTimelineRows, type TimelineRow } from "../../domain/timelineRows";
 import { useMe } from "../../store/hooks";
 import { contentColumn, radii, shadows, spacing } from "../../theme/spacing";
+import { PhotoViewerHost } from "../common/PhotoViewer";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { MessageRow } from "./MessageRow";
 import { OutboxBubble } from "./OutboxBubble";
@@ -51,6 +53,7 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
   const offers = useMemo(() => collectOffers(messages), [messages]);
   const latestEntryRowIds = useMemo(() => collectLatestEntryRowIds(messages), [messages]);
   const latestInterviewRowIds = useMemo(() => collectLatestInterviewRowIds(messages), [messages]);
+  const hasUserAnswered = useMemo(() => hasAnswered(messages, userId), [messages, userId]);
   const rows = useMemo(
     () => buildTimelineRows({ messages, outboxMessages, userId, lastSequenceNumber, unreadAfter }),
     [messages, outboxMessages, userId, lastSequenceNumber, unreadAfter],
@@ -94,6 +97,7 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
               isGrouped={row.isGrouped}
               isInViewport={isInViewport(row.message)}
               isOtherUserReachable={isOtherUserReachable}
+              hasUserAnswered={hasUserAnswered}
               offers={offers}
               latestInterviewRowIds={latestInterviewRowIds}
               latestEntryRowIds={latestEntryRowIds}
@@ -107,40 +111,42 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
 
   return (
     <View style={styles.container}>
-      <SheetHost>
-        <FlatList
-          ref={listRef}
-          testID="timeline"
-          inverted
-          {...listProps}
-          {...dividerScroll.listProps}
-          data={rows}
-          renderItem={({ item }) => (
-            <View style={"isGrouped" in item && item.isGrouped ? styles.groupedRow : styles.row}>
-              {renderRow(item)}
-            </View>
-          )}
-          maintainVisibleContentPosition={{
-            minIndexForVisible: 0,
-            autoscrollToTopThreshold: isScrollPending ? undefined : FOLLOW_DISTANCE,
-          }}
-          onEndReached={() => hasOlderMessages(messages) && olderMessages.loadPage()}
-          onEndReachedThreshold={1}
-          ListFooterComponent={
-            hasOlderMessages(messages) ? (
-              <Button
-                variant="ghost"
-                label={t("chat.loadEarlier")}
-                isLoading={olderMessages.isLoading}
-                onPress={olderMessages.loadPage}
-              />
-            ) : null
-          }
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.content}
-        />
-      </SheetHost>
+      <PhotoViewerHost>
+        <SheetHost>
+          <FlatList
+            ref={listRef}
+            testID="timeline"
+            inverted
+            {...listProps}
+            {...dividerScroll.listProps}
+            data={rows}
+            renderItem={({ item }) => (
+              <View style={"isGrouped" in item && item.isGrouped ? styles.groupedRow : styles.row}>
+                {renderRow(item)}
+              </View>
+            )}
+            maintainVisibleContentPosition={{
+              minIndexForVisible: 0,
+              autoscrollToTopThreshold: isScrollPending ? undefined : FOLLOW_DISTANCE,
+            }}
+            onEndReached={() => hasOlderMessages(messages) && olderMessages.loadPage()}
+            onEndReachedThreshold={1}
+            ListFooterComponent={
+              hasOlderMessages(messages) ? (
+                <Button
+                  variant="ghost"
+                  label={t("chat.loadEarlier")}
+                  isLoading={olderMessages.isLoading}
+                  onPress={olderMessages.loadPage}
+                />
+              ) : null
+            }
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.content}
+          />
+        </SheetHost>
+      </PhotoViewerHost>
       {(isScrolledBack || (!isAtBottom && chat.unreadCount > 0)) && (
         <JumpButton unreadCount={chat.unreadCount} onPress={scrollToLatest} />
       )}

@@ -31,20 +31,26 @@ export function getChatPreview(
 ): ChatPreview {
   const failedMessage = outboxMessages.find(({ errorCode }) => errorCode !== null);
   if (failedMessage) {
-    const text = t("chats.notSent", { text: failedMessage.text });
+    const text = t("chats.notSent", { text: describeOutboxMessage(t, failedMessage) });
     return { text, icon: DELIVERY_ICONS.failed, color: "danger" };
   }
   if (draft !== undefined && chat.unreadCount === 0) {
     return { text: t("chats.draft", { text: draft }), icon: "create-outline", color: "primary" };
   }
   const pendingMessage = outboxMessages.at(-1);
-  if (pendingMessage) return { text: pendingMessage.text, icon: DELIVERY_ICONS.pending };
+  if (pendingMessage) {
+    return { text: describeOutboxMessage(t, pendingMessage), icon: DELIVERY_ICONS.pending };
+  }
   if (chat.isLastMessageWithheld) {
     return { text: t("chats.withheldMessage"), icon: "lock-closed-outline" };
   }
   return chat.lastMessage
     ? describeMessage(t, chat, userId, chat.lastMessage)
     : { text: t("chats.noMessages") };
+}
+
+function describeOutboxMessage(t: TFunction, { text, attachment }: OutboxMessage): string {
+  return text || (attachment ? t(`attachments.kinds.${attachment.kind}`) : "");
 }
 
 export function describeMessage(
@@ -59,6 +65,9 @@ export function describeMessage(
       const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
       return { text: message.text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
     }
+    case "photo":
+      if (message.attachment === null) return { text: t("photos.deleted"), icon: "ban-outline" };
+      return { text: message.text || t("attachments.kinds.photo"), icon: "image-outline" };
     case "job_post":
       return { text: t("chats.jobPost", { title: message.text }), icon: "briefcase-outline" };
     case "call":

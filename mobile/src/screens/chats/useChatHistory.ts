@@ -2,9 +2,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
 import { useAdapters } from "../../adapters";
+import { useListDeletedAttachmentsQuery } from "../../api/attachments";
 import type { ApiError, ChatSummary, Message } from "../../api/types";
 import { useIsForeground } from "../../components/useIsForeground";
 import { findMissingUnreadNumber } from "../../domain/chatSummaries";
+import { hasAttachment } from "../../domain/messageAttachments";
 import { getContiguousEnd, hasGap } from "../../domain/messageHistory";
 import { catchUpHistory } from "../../realtime/chatHistory";
 import { chatClosed } from "../../store/chatSlice";
@@ -49,6 +51,11 @@ export function useChatHistory(chat: ChatSummary) {
   useEffect(() => {
     if (firstMissingNumber) void catchUp();
   }, [firstMissingNumber, catchUp]);
+
+  useListDeletedAttachmentsQuery(chatId, {
+    skip: !messages?.some(hasAttachment),
+    refetchOnMountOrArgChange: true,
+  });
 
   useEffect(() => () => void dispatch(chatClosed({ chatId })), [dispatch, chatId]);
 

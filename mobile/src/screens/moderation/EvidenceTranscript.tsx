@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
@@ -9,8 +9,11 @@ import { Text } from "../../components/Text";
 import { formatDateTime } from "../../i18n/dates";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { AttachmentPhoto } from "../common/AttachmentPhoto";
+import { PhotoViewerHost } from "../common/PhotoViewer";
 
 const COLLAPSED_MESSAGE_COUNT = 4;
+const PHOTO_SIZE = { width: 200, height: 150 };
 
 interface Props {
   messages: Schemas["EvidenceMessage"][];
@@ -37,7 +40,7 @@ export function EvidenceTranscript({ messages, targetName, reporterName }: Props
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {shownMessages.map(({ kind, isFromTarget, text, sentAt }, index) => (
+      {shownMessages.map(({ kind, isFromTarget, text, sentAt, attachmentId }, index) => (
         <Column
           key={index}
           style={[
@@ -53,6 +56,13 @@ export function EvidenceTranscript({ messages, targetName, reporterName }: Props
           {kind !== "text" && (
             <Text variant="captionStrong">{t(`moderation.messageKinds.${kind}`)}</Text>
           )}
+          {kind === "photo" && attachmentId && (
+            <PhotoViewerHost>
+              <View style={styles.photo}>
+                <AttachmentPhoto photo={{ id: attachmentId, ...PHOTO_SIZE }} />
+              </View>
+            </PhotoViewerHost>
+          )}
           {text !== "" && (
             <Text variant="caption" selectable>
               {text}
@@ -66,6 +76,7 @@ export function EvidenceTranscript({ messages, targetName, reporterName }: Props
 
 const styles = StyleSheet.create({
   transcript: { padding: spacing.md, borderRadius: radii.md },
+  photo: { width: PHOTO_SIZE.width, maxWidth: "100%", marginVertical: spacing.xs },
   bubble: {
     maxWidth: "88%",
     paddingHorizontal: spacing.md,

@@ -8,10 +8,10 @@ import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { ZoomViewer } from "../../components/ZoomViewer";
 import { useAppSelector } from "../../store/hooks";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { ZoomViewer } from "./ZoomViewer";
 
 interface Props {
   documentId: string;

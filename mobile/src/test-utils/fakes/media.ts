@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
 
+import type { OutboxFiles, PhotoFiles } from "../../adapters/attachments";
 import type { LocalMedia, MediaCapture, MediaFiles, RecorderViewProps } from "../../adapters/media";
 
 /**
@@ -23,6 +24,18 @@ function FakeRecorderView({ ref, onReady }: RecorderViewProps) {
   return null;
 }
 
+function createMemoryOutboxFiles(): OutboxFiles {
+  const paths = new Set<string>();
+  return {
+    saveFile: jest.fn(async (userId, fileName) => void paths.add(`${userId}/${fileName}`)),
+    findFile: async (userId, fileName) =>
+      paths.has(`${userId}/${fileName}`) ? { uri: `file:///${fileName}`, byteCount: 1000 } : null,
+    listFileNames: async (userId) =>
+      [...paths].filter((path) => path.startsWith(`${userId}/`)).map((path) => path.split("/")[1]!),
+    deleteFile: async (userId, fileName) => void paths.delete(`${userId}/${fileName}`),
+  };
+}
+
 export function createFakeMediaAdapters() {
   const mediaCapture: MediaCapture = {
     getPermission: jest.fn(async () => "granted"),
@@ -44,5 +57,16 @@ export function createFakeMediaAdapters() {
     prepareFile: jest.fn(async ({ uri }) => ({ uri, byteCount: 12 * 1024 * 1024 })),
     uploadFile: jest.fn(async () => ({ status: 200, body: "{}" })),
   };
-  return { mediaCapture: jest.mocked(mediaCapture), mediaFiles: jest.mocked(mediaFiles) };
+  const photoFiles: PhotoFiles = {
+    pickPhotos: jest.fn(async () => ["file:///first.heic", "file:///second.heic"]),
+    getByteCount: jest.fn(async () => 4_000_000),
+    encodePhoto: jest.fn(async (uri) => ({ uri, byteCount: 200_000, width: 1280, height: 960 })),
+    sharePhoto: jest.fn(async () => undefined),
+  };
+  return {
+    mediaCapture: jest.mocked(mediaCapture),
+    mediaFiles: jest.mocked(mediaFiles),
+    outboxFiles: jest.mocked(createMemoryOutboxFiles()),
+    photoFiles: jest.mocked(photoFiles),
+  };
 }

@@ -156,9 +156,12 @@ export function useMediaUploads(form: ProfileForm, step: EditorStep) {
     if (media) (media.kind === "video" ? uploads.video : photoUpload).startUpload(media);
   });
 
+  // A photo that was taken for a chat must not become the ID photo.
+  const isOtherPickerOpen = useAppSelector((state) => !!state.chat.stored.openPhotoPickerId);
   useEffect(() => {
+    if (isOtherPickerOpen) return;
     void mediaCapture.recoverPickedMedia().then((media) => uploadRecoveredMedia(media));
-  }, [mediaCapture]);
+  }, [isOtherPickerOpen, mediaCapture]);
 
   return uploads;
 }

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, {
   clamp,
@@ -11,10 +11,11 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Header } from "../../components/Header";
-import { IconButton } from "../../components/IconButton";
-import { mediaColors } from "../../theme/colors";
-import { AppearanceContext } from "../../theme/useTheme";
+import { Header } from "./Header";
+import { IconButton } from "./IconButton";
+import { mediaColors } from "../theme/colors";
+import { spacing } from "../theme/spacing";
+import { AppearanceContext } from "../theme/useTheme";
 
 const BUTTON_SCALE = 2.5;
 const MAX_SCALE = 6;
@@ -22,13 +23,17 @@ const MAX_SCALE = 6;
 interface Props {
   title: string;
   onClose: () => void;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Shows `children` full screen, to be pinched and dragged. */
-export function ZoomViewer({ title, onClose, children }: Props) {
+/** Shows `children` full screen, to be pinched, dragged and double-tapped. */
+export function ZoomViewer({ title, onClose, actions, footer, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -39,21 +44,32 @@ export function ZoomViewer({ title, onClose, children }: Props) {
       { scale: scale.get() },
     ],
   }));
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => {
-      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
-    }),
-    Gesture.Pan().onChange(({ changeX, changeY }) => {
-      offsetX.set(offsetX.get() + changeX);
-      offsetY.set(offsetY.get() + changeY);
-    }),
-  );
 
   function toggleZoom() {
+    "worklet";
     scale.set(withTiming(scale.get() > 1 ? 1 : BUTTON_SCALE));
     offsetX.set(withTiming(0));
     offsetY.set(withTiming(0));
   }
+
+  /** Keeps the edges of the enlarged content from passing the window's. */
+  function moveContent(changeX: number, changeY: number) {
+    "worklet";
+    const overflowRatio = (scale.get() - 1) / 2;
+    offsetX.set(clamp(offsetX.get() + changeX, -width * overflowRatio, width * overflowRatio));
+    offsetY.set(clamp(offsetY.get() + changeY, -height * overflowRatio, height * overflowRatio));
+  }
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pinch().onChange(({ scaleChange }) => {
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+      moveContent(0, 0);
+    }),
+    Gesture.Pan().onChange(({ changeX, changeY }) => moveContent(changeX, changeY)),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .onStart(() => toggleZoom()),
+  );
 
   return (
     <Modal
@@ -68,12 +84,14 @@ export function ZoomViewer({ title, onClose, children }: Props) {
         <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top }]}>
           <Header title={title} onBack={onClose}>
             <IconButton icon="search" label={t("review.zoom")} onPress={toggleZoom} />
+            {actions}
           </Header>
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.canvas}>
               <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
             </View>
           </GestureDetector>
+          {footer && <View style={[styles.footer, { bottom: insets.bottom }]}>{footer}</View>}
         </GestureHandlerRootView>
       </AppearanceContext>
     </Modal>
@@ -83,4 +101,5 @@ export function ZoomViewer({ title, onClose, children }: Props) {
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: mediaColors.background },
   canvas: { flex: 1, overflow: "hidden" },
+  footer: { position: "absolute", left: 0, right: 0, padding: spacing.lg },
 });
