@@ -9,7 +9,7 @@ import {
   pressButton,
   pressExactButton,
 } from "../support/navigation";
-import { createPairWithoutFreeViews } from "../support/pairs";
+import { createPair, createPairWithoutFreeViews } from "../support/pairs";
 import {
   createUnpaidPair,
   getMonth,
@@ -48,7 +48,9 @@ test("a disputed payment is corrected, and its difference joins the next month",
 test("a statement opens and prints in both languages after a restart without the server", async ({
   openApp,
 }) => {
-  const pair = await createUnpaidPair();
+  const chatPair = await createPair();
+  await callApi(chatPair.family, "PATCH", "/me", { uiLang: "my" });
+  const pair = await createUnpaidPair(1, chatPair);
   await markPaid(pair, getMonth(-1));
   const page = await openApp(pair.helper);
   await openPay({ page });
@@ -65,10 +67,10 @@ test("a statement opens and prints in both languages after a restart without the
   const copy = await page.context().newPage();
   await copy.setContent((await page.locator("#print-frame").getAttribute("srcdoc")) ?? "");
   await expect(copy.getByRole("heading", { level: 1 })).toHaveText(
-    (["en", "th"] as const).map((language) => createTranslator(language)("pay.statement")),
+    (["my", "en"] as const).map((language) => createTranslator(language)("pay.statement")),
   );
   await copy.evaluate(() => document.fonts.ready);
-  await copy.pdf({ path: test.info().outputPath("statement-en-th.pdf"), preferCSSPageSize: true });
+  await copy.pdf({ path: test.info().outputPath("statement-my-en.pdf"), preferCSSPageSize: true });
 });
 
 test("a helper reaches her statements after her report and the family's deletion", async ({

@@ -32,6 +32,11 @@ export function formatShortDate(t: TFunction, isoText: string): string {
   return t(parts.year === getBangkokNow().year ? "dates.dayMonth" : "dates.dayMonthYear", parts);
 }
 
+/** 1 Feb, where the context gives the year. */
+export function formatDayMonth(t: TFunction, isoText: string): string {
+  return t("dates.dayMonth", getDateParts(t, isoText));
+}
+
 /** February 2027 */
 export function formatMonth(t: TFunction, isoText: string): string {
   const { month, year } = parseBangkokTime(isoText);

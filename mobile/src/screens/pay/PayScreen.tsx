@@ -19,6 +19,7 @@ import { useMe } from "../../store/hooks";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { formatStatementName, formatStatus, getPayPartyName, STATUS_STYLES } from "./payLabels";
+import { RowAmount } from "./RowAmount";
 import { StatementSkeleton, StatementTotal } from "./StatementTotal";
 
 /** A hire's statements, newest first. It needs no listed hire, since a report can hide that. */
@@ -66,13 +67,9 @@ export function PayScreen({ navigation, route }: ScreenProps<"Pay">) {
         {earlier.length > 0 && (
           <ListGroup title={t("pay.earlierMonths")}>
             {earlier.map((statement) => (
-              <ListRow
+              <StatementRow
                 key={statement.month}
-                leading={<IconTile {...STATUS_STYLES[statement.status]} size={36} />}
-                label={formatStatementName(t, statement)}
-                description={formatStatus(t, statement)}
-                trailing={<Text variant="bodyStrong">{formatBaht(statement.totalThb)}</Text>}
-                hasChevron={false}
+                statement={statement}
                 onPress={() => openStatement(statement)}
               />
             ))}
@@ -109,5 +106,29 @@ export function PayScreen({ navigation, route }: ScreenProps<"Pay">) {
         {renderStatements}
       </QueryView>
     </Screen>
+  );
+}
+
+function StatementRow({ statement, onPress }: { statement: PayStatement; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { role } = useMe();
+  const { status, payment, totalThb } = statement;
+  const isAwaitingAnswer = role === "helper" && status === "paid" && payment !== null;
+  const tileStyle = isAwaitingAnswer
+    ? ({ icon: "help", tone: "warning" } as const)
+    : STATUS_STYLES[status];
+  return (
+    <ListRow
+      leading={<IconTile {...tileStyle} size={36} />}
+      label={formatStatementName(t, statement)}
+      description={
+        isAwaitingAnswer
+          ? t("pay.didYouGet", { amount: formatBaht(payment.paidThb) })
+          : formatStatus(t, statement)
+      }
+      trailing={<RowAmount>{formatBaht(totalThb)}</RowAmount>}
+      hasChevron={false}
+      onPress={onPress}
+    />
   );
 }

@@ -19,6 +19,7 @@ import {
   getPayPartyName,
   listPaymentFigures,
 } from "./payLabels";
+import { RowAmount } from "./RowAmount";
 import { StatementTotal } from "./StatementTotal";
 import { UnusedLeaveCard } from "./UnusedLeaveCard";
 
@@ -65,7 +66,7 @@ export function StatementBody({
               <ListRow
                 key={label}
                 label={label}
-                trailing={<Text variant="bodyStrong">{formatBaht(amountThb)}</Text>}
+                trailing={<RowAmount>{formatBaht(amountThb)}</RowAmount>}
               />
             ))}
           </ListGroup>
@@ -83,7 +84,7 @@ export function StatementBody({
               key={index}
               {...describeLine(t, line, statement)}
               leading={<IconTile {...LINE_STYLES[line.kind]} size={36} />}
-              trailing={<Text variant="bodyStrong">{formatLineAmount(line)}</Text>}
+              trailing={<RowAmount>{formatLineAmount(line)}</RowAmount>}
             />
           ))}
         </ListGroup>

@@ -4,7 +4,7 @@ import type { TFunction } from "i18next";
 import type { IconName } from "../../components/Icon";
 import { formatBaht } from "../../domain/numbers";
 import type { PayLine, PayParties, PayStatement } from "../../domain/payStatements";
-import { formatMonth, formatShortDate } from "../../i18n/dates";
+import { formatDayMonth, formatMonth, formatShortDate } from "../../i18n/dates";
 import type { Tone } from "../../theme/useTheme";
 
 export const STATUS_STYLES: Record<PayStatement["status"], { icon: IconName; tone: Tone }> = {
@@ -25,7 +25,7 @@ export function formatStatementName(t: TFunction, { month, isSettlement }: PaySt
 }
 
 export function formatStatus(t: TFunction, { status, payday, payment }: PayStatement): string {
-  return t(`pay.status.${status}`, { date: formatShortDate(t, payment?.paidOn ?? payday) });
+  return t(`pay.status.${status}`, { date: formatDayMonth(t, payment?.paidOn ?? payday) });
 }
 
 /** The salary is the base, so only the other lines have a plus sign. */
@@ -63,16 +63,16 @@ export function describeLine(
       const arithmetic = t("pay.lines.hours", { count: line.hourCount, rate });
       return {
         label: t("entry.kind.extra_hours"),
-        description: `${arithmetic} · ${formatShortDate(t, line.date)}`,
+        description: `${arithmetic} · ${formatDayMonth(t, line.date)}`,
       };
     }
     case "expense":
       return {
         label: t("entry.kind.expense"),
-        description: `${t(`entry.expense.${line.expenseCategory ?? "other"}`)} · ${formatShortDate(t, line.date)}`,
+        description: `${t(`entry.expense.${line.expenseCategory ?? "other"}`)} · ${formatDayMonth(t, line.date)}`,
       };
     case "bonus":
-      return { label: t("entry.kind.bonus"), description: formatShortDate(t, line.date) };
+      return { label: t("entry.kind.bonus"), description: formatDayMonth(t, line.date) };
     case "advance":
       return describeAdvance(t, line, isFinal);
     default: {
@@ -86,7 +86,7 @@ export function describeLine(
 }
 
 function describeSalary(t: TFunction, line: PayLine & { kind: "salary" }): string {
-  const dates = `${formatShortDate(t, line.firstDate)} – ${formatShortDate(t, line.lastDate)}`;
+  const dates = `${formatDayMonth(t, line.firstDate)} – ${formatDayMonth(t, line.lastDate)}`;
   if (line.dayCount === line.daysInMonth) return dates;
   return `${dates}\n${formatBaht(line.salaryThb)} × ${line.dayCount} ÷ ${line.daysInMonth}`;
 }
