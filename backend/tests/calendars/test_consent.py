@@ -185,6 +185,15 @@ def test_request_makes_the_other_members_app_refetch_the_hire(hire, connect_sock
     assert len(socket.get_events("hire.updated")) == 1
 
 
+def test_reading_the_chat_marks_the_requests_notification_read(hire, connect_socket):
+    hire.post_entry("helper", "advance")
+    body = {"chatId": str(hire.record.chat_id), "sequenceNumber": 1}
+
+    connect_socket(hire.family).emit("read", body)
+
+    assert fetch_one(Notification, user_id=hire.family.id).is_read
+
+
 def test_twenty_first_open_request_is_refused(hire):
     for _ in range(20):
         hire.post_entry("helper", "expense")

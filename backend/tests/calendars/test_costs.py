@@ -95,3 +95,13 @@ def test_family_away_is_paid(hire):
     hire.create_accepted_entry("family_away", "2027-02-16", "2027-02-19")
 
     assert hire.get_statement("2027-02")["totalThb"] == 7_500
+
+
+def test_expense_accepted_after_the_final_payment_is_still_owed(hire):
+    entry = hire.post_entry("helper", "expense", "2027-02-15").json
+    hire.end()
+    hire.mark_paid("2027-02")
+
+    hire.post_action("family", entry, "accept")
+
+    assert list_lines(hire.list_statements()[0]) == [("late_change", 240)]

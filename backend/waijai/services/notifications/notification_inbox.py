@@ -39,10 +39,11 @@ from waijai.transactions import transaction
 # The badge shows "99+" from here on, so counting further is wasted work.
 MAX_UNREAD_COUNT = 100
 RETENTION_PERIOD = timedelta(days=90)
-# `CHAT_KINDS` holds the kinds that announce a row of a chat's timeline and open that chat.
+# `CHAT_KINDS` holds the kinds that announce a row of a chat's timeline.
 CHAT_KINDS: tuple[NotificationKind, ...] = (
     "message", "missed_call", "offer_received", "offer_declined", "offer_withdrawn",
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",
+    "hire_entry",
 )  # fmt: skip
 
 # A null actor matches no report and no block.

@@ -31,6 +31,7 @@
 <ul>
   <li>A family’s reference about a helper, without the family’s name.</li>
   <li>The agreement of each hire, with both names as they were when it was accepted.</li>
+  <li>The calendar and pay statements of each hire, with its leave, sick days and advances.</li>
   <li>Messages and offers that you sent, and the dates of hires, interviews and calls. The other person sees them from “Deleted user”.</li>
   <li>Reports, their evidence, and the log of our admins’ actions.</li>
   <li>A one-way fingerprint of your email address. It only carries a suspension, a failed background check, open reports or used free profiles to a new account with the same address.</li>

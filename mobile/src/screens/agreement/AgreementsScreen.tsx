@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { type Agreement, useListAgreementsInfiniteQuery } from "../../api/agreements";
 import { Badge } from "../../components/Badge";
-import { Button } from "../../components/Button";
+import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
 import { IconTile } from "../../components/IconTile";
@@ -93,12 +93,20 @@ function AgreementSummary({ agreement }: { agreement: Agreement }) {
       {terms.notes !== "" && <Text variant="caption">{terms.notes}</Text>}
       <ShareAgreementButton hireId={hireId} termsId={terms.id} cachedAgreement={agreement} />
       {terms.weekdays !== null && (
-        <Button
-          variant="secondary"
-          icon="wallet-outline"
-          label={t("pay.statements")}
-          onPress={() => navigation.navigate("Pay", { hireId })}
-        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="calendar-outline"
+            label={t("calendar.title")}
+            onPress={() => navigation.navigate("HireCalendar", { hireId })}
+          />
+          <Button
+            variant="secondary"
+            icon="wallet-outline"
+            label={t("pay.statements")}
+            onPress={() => navigation.navigate("Pay", { hireId })}
+          />
+        </ButtonRow>
       )}
     </Card>
   );

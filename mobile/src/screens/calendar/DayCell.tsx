@@ -35,7 +35,9 @@ export function DayCell({ day, appearance, isHighlighted, onPress }: Props) {
   const [backgroundColor, color] = getColors();
   return (
     <Touchable
-      aria-label={`${formatWeekdayDate(t, day.date)}, ${label}`}
+      aria-label={[formatWeekdayDate(t, day.date), label, hasPayEntry && t("calendar.payEntry")]
+        .filter(Boolean)
+        .join(", ")}
       aria-selected={isHighlighted}
       disabled={day.type === "outside_hire"}
       hitSlop={spacing.xs / 2}

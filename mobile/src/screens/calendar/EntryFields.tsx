@@ -37,6 +37,9 @@ export function TimeOffFields({
   const { t } = useTranslation();
   return (
     <>
+      <Text variant="caption" color="textMuted" align="center">
+        {t("entry.form.datesHint")}
+      </Text>
       <MonthCard
         months={months}
         currentCalendar={calendar}
@@ -53,9 +56,6 @@ export function TimeOffFields({
           onChange={(value) => onChange({ isHalfDay: value === "half" })}
         />
       )}
-      <Text variant="caption" color="textMuted" align="center">
-        {t("entry.form.datesHint")}
-      </Text>
     </>
   );
 }

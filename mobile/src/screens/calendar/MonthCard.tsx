@@ -86,6 +86,9 @@ function MonthGrid({
   const legend = new Map<string, IconStyle>(
     days.flatMap(({ appearance: { label, iconStyle } }) => (iconStyle ? [[label, iconStyle]] : [])),
   );
+  if (days.some(({ appearance }) => appearance.hasPayEntry)) {
+    legend.set(t("calendar.payEntry"), { icon: "ellipse", tone: "neutral" });
+  }
 
   return (
     <Column gap="xs">
@@ -125,7 +128,7 @@ function MonthGrid({
         <Row aria-hidden isWrapping gap="md" style={styles.legend}>
           {[...legend].map(([label, { icon, tone }]) => (
             <Row key={label} gap="xs">
-              <Icon name={icon} size={13} tint={tints[tone].solid} />
+              <Icon name={icon} size={icon === "ellipse" ? 8 : 13} tint={tints[tone].solid} />
               <Text variant="footnote" color="textMuted">
                 {label}
               </Text>

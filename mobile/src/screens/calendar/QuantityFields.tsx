@@ -17,8 +17,8 @@ import { radii, spacing } from "../../theme/spacing";
 import { getTextStyle } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
 
-// Thai banknotes and the 10-baht coin, so that an amount is counted out without typing.
-const DENOMINATIONS_THB = [10, 20, 50, 100, 500, 1_000];
+// Thai coins and banknotes, so that an amount is counted out without typing.
+const DENOMINATIONS_THB = [1_000, 500, 100, 50, 20, 10, 5, 1];
 
 interface Props<Value> {
   value: Value;

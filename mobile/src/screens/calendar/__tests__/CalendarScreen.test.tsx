@@ -1,5 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { i18n } from "../../../i18n";
+import { describeNotification } from "../../../notifications/describeNotification";
 import {
   buildCalendar,
   buildEntry,
@@ -12,6 +14,7 @@ import { buildMessage, serveChat } from "../../../test-utils/chats";
 import { pressButton } from "../../../test-utils/controls";
 import { buildApiError } from "../../../test-utils/fakes/server";
 import { buildHire, setUpMondayClock } from "../../../test-utils/hires";
+import { buildInboxNotification } from "../../../test-utils/notifications";
 import { openChat } from "../../../test-utils/openChat";
 
 const ACTION_ROUTE = "POST /hires/hire-1/entries/entry-1/actions";
@@ -74,6 +77,23 @@ test("shows a request that arrives while it is open", async () => {
   );
 
   expect(await screen.findByText("Emma asks you to agree")).toBeOnTheScreen();
+});
+
+test("words the notification of a request", () => {
+  const data = {
+    hireId: "hire-1",
+    event: "requested",
+    entryKind: "annual_leave",
+    firstDate: "2027-04-12",
+    lastDate: "2027-04-16",
+  };
+
+  const { body } = describeNotification(
+    i18n.t,
+    buildInboxNotification({ kind: "hire_entry", data }),
+  );
+
+  expect(body).toBe("Requested: Annual leave, 12 Apr – 16 Apr");
 });
 
 describe("a request", () => {
