@@ -35,7 +35,7 @@ export function getOfferTitle(t: TFunction, offer: Offer, otherUser: UserSummary
 
 type WorkSchedule = Omit<OfferTerms, "startDate">;
 
-/** "Mon to Fri" or "Mon, Wed", from ISO weekdays in ascending order. */
+/** "Mon–Fri" or "Mon, Wed", from ISO weekdays in ascending order. */
 export function formatWeekdays(t: TFunction, weekdays: number[]): string {
   const names = weekdays.map((weekday) => formatWeekday(t, weekday, "short"));
   const isUnbroken = Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;

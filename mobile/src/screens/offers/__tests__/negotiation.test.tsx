@@ -94,7 +94,7 @@ describe("a received offer", () => {
     const previousValues = await screen.findAllByLabelText(/^Was /);
     expect(previousValues.map(({ props }) => props["aria-label"])).toEqual([
       "Was ฿14,000",
-      "Was Mon to Fri",
+      "Was Mon–Fri",
     ]);
   });
 });
