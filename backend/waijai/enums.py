@@ -16,6 +16,9 @@ Skill = Literal[
     "infant_care", "toddler_care", "homework_help", "elder_care", "first_aid", "thai_cooking",
     "international_cooking", "cleaning", "laundry", "shopping", "pet_care", "driving",
 ]  # fmt: skip
+ChildAge = Literal["baby", "toddler", "preschool", "school_age"]
+Pet = Literal["dog", "cat", "other"]
+LanguageLevel = Literal["basic", "everyday", "fluent", "native"]
 VerifyStatus = Literal["draft", "pending", "approved", "rejected"]
 # "superseded": the helper changed or withdrew it before a decision.
 SubmissionStatus = Literal["pending", "approved", "rejected", "superseded"]

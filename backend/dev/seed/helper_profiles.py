@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 from dev.helper_accounts import create_sample_helper
+from dev.seed.profile_extras import build_extras_values, seed_past_jobs
 from waijai.clock import get_bangkok_date, get_current_time
 
 HOURS_SINCE_SUBMISSION = {"Kham": 20, "Pim": 2}
@@ -25,7 +26,7 @@ def _seed_helper(row: dict[str, Any]) -> None:
         )
     if name in WORK_PERMIT_HOLDERS:
         review_values["work_permit_expires_on"] = get_bangkok_date() + timedelta(days=420)
-    create_sample_helper(
+    helper = create_sample_helper(
         name.lower(),
         name,
         language=languages[0],
@@ -39,5 +40,7 @@ def _seed_helper(row: dict[str, Any]) -> None:
         salary_thb=int(row["salary_thb"]),
         live_in=row["live_in"],
         district=row["district"],
+        **build_extras_values(name),
         **review_values,
     )
+    seed_past_jobs(name, helper.id)

@@ -21,6 +21,7 @@ from tests.access.scenario import (
     add_hire,
     add_interview,
     add_offer,
+    add_past_job,
     add_pending_review,
     add_recommendation,
     add_reference,
@@ -34,6 +35,7 @@ from tests.factories.hires import build_offer_body, build_task_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
 from tests.factories.interviews import ACCEPTANCE_BODY, build_interview_body
 from tests.factories.job_posts import JOB_POST_BODY
+from tests.factories.past_jobs import PAST_JOB_BODY
 from tests.factories.pay import build_payment_body
 from tests.support.media import build_photo, build_video
 from tests.support.sign_in import FAMILY_SIGN_UP
@@ -147,6 +149,9 @@ OPERATIONS = {
     "get_profile_preview": Operation(HELPER),
     "submit_helper_profile": Operation(HELPER, Access(422, SUCCESS, SUCCESS), HELPER_PROFILE),
     "set_listing_pause": Operation(HELPER, body={"isPaused": True}),
+    "update_profile_extras": Operation(HELPER, body={"bio": "I love cooking"}),
+    "save_past_job": Operation(HELPER, OWNER_ONLY, PAST_JOB_BODY, add_past_job),
+    "delete_past_job": Operation(HELPER, setup=add_past_job),
     "upload_video": Operation(HELPER, OWNER_ONLY, build_video),
     "get_uploaded_video": Operation(HELPER, OWNER_ONLY),
     "upload_document": Operation(HELPER, OWNER_ONLY, build_photo),

@@ -19,6 +19,7 @@ from tests.factories.pairs import (
     create_scheduled_hire,
     save_record,
 )
+from tests.factories.past_jobs import create_past_job
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory, SubscriberFactory
 from tests.support.database import fetch_one, session, update_record
 from tests.support.exports import create_ready_export
@@ -121,6 +122,10 @@ def add_expense_request(scenario):
     """The helper's claim, in a hire with a calendar."""
     hire = create_scheduled_hire(scenario.chat)
     scenario.values |= {"hire_id": hire.id, "entry_id": create_expense_request(hire).id}
+
+
+def add_past_job(scenario):
+    scenario.values["job_id"] = create_past_job(scenario.helper).id
 
 
 def add_guide_entry(scenario):

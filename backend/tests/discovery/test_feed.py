@@ -28,6 +28,8 @@ def test_card_shows_the_public_facts(sign_in, time_machine):
         "salaryThb": 15000,
         "liveIn": "no",
         "district": "1033",
+        "languages": ["th"],
+        "availableFrom": None,
         "isPaused": False,
         "videoSeconds": 30,
     }

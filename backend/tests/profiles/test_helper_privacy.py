@@ -1,15 +1,18 @@
 """No response to a family contains a helper's birth year, email or document."""
 
 import re
+from uuid import uuid4
 
 import pytest
 
 from tests.factories.discovery import create_swipe
+from tests.factories.past_jobs import PAST_JOB_BODY
 from tests.factories.users import FamilyFactory, HelperFactory
 
 DOCUMENT_ID = "00000000-0000-4000-8000-00000000d0c5"
 PRIVATE_VALUES = re.compile(rf"(?<![\w-])1987(?![\w-])|private@example\.com|{DOCUMENT_ID}")
 PRIVATE_FIELD_NAMES = re.compile("birth|email|doc", re.IGNORECASE)
+PROTECTED_FIELD_NAMES = re.compile("(?i:national|citizen|ethnic|religio)|^race|Race")
 # This describes the signed-in user, who may see their own data.
 OWN_ACCOUNT_PATHS = {"/me"}
 
@@ -45,6 +48,27 @@ def test_no_response_schema_open_to_families_has_a_private_field(app):
 
     assert "age" in names
     assert [name for name in names if PRIVATE_FIELD_NAMES.search(name)] == []
+
+
+def test_no_schema_has_a_field_for_nationality_race_or_religion(app):
+    schemas = app.extensions["openapi_document"]["components"]["schemas"]
+
+    names = collect_property_names(schemas, schemas, set())
+
+    assert "languageLevels" in names
+    assert [name for name in names if PROTECTED_FIELD_NAMES.search(name)] == []
+
+
+def test_contact_details_in_her_texts_reach_no_family(sign_in):
+    helper, text = HelperFactory(), "Write to private@example.com"
+    helper_client = sign_in(helper)
+    helper_client.patch("/me/helper-profile/extras", json={"bio": text})
+    helper_client.put(f"/me/past-jobs/{uuid4()}", json=PAST_JOB_BODY | {"description": text})
+
+    response = sign_in(FamilyFactory()).put(f"/profile-views/{helper.id}")
+
+    assert response.text.count("Write to") == 2
+    assert PRIVATE_VALUES.findall(response.text) == []
 
 
 @pytest.mark.parametrize(

@@ -23,6 +23,7 @@ from waijai.models import (  # noqa: F401
     message,
     notification,
     offer,
+    past_job,
     pay_statement,
     profile_view,
     recommendation_reason,

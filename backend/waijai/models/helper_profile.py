@@ -1,11 +1,21 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Index, Text, func
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Index, SmallInteger, Text, func
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waijai.enums import Language, LiveIn, RejectionReason, RoleType, Skill, VerifyStatus
+from waijai.enums import (
+    ChildAge,
+    Language,
+    LanguageLevel,
+    LiveIn,
+    Pet,
+    RejectionReason,
+    RoleType,
+    Skill,
+    VerifyStatus,
+)
 from waijai.extensions import Base
 from waijai.models.columns import Translations, UserId
 
@@ -34,6 +44,17 @@ class HelperProfile(Base):
     id_doc_path: Mapped[str | None]
     bg_consent: Mapped[bool] = mapped_column(default=False)
     is_paused: Mapped[bool] = mapped_column(default=False)
+
+    # The helper adds these optional facts after her first submission.
+    available_from: Mapped[date | None] = mapped_column(index=True)
+    weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), server_default="{}")
+    language_levels: Mapped[dict[str, LanguageLevel]] = mapped_column(JSONB, server_default="{}")
+    child_ages: Mapped[list[ChildAge]] = mapped_column(ARRAY(Text), server_default="{}")
+    pets: Mapped[list[Pet]] = mapped_column(ARRAY(Text), server_default="{}")
+    travel_districts: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    # Contact details in `bio` are masked before it is stored.
+    bio: Mapped[str] = mapped_column(server_default="")
+    bio_translations: Mapped[Translations]
 
     verify_status: Mapped[VerifyStatus] = mapped_column(default="draft")
     # `version` is incremented by each save and decision, so that a save names the state that the
@@ -75,7 +96,7 @@ Index(
 # These indexes serve conditions that few helpers meet, where a scan in order would read every row.
 Index("ix_helper_profiles_salary_thb", HelperProfile.salary_thb)
 # Profiles are read far more often than written, and every read scans a GIN index's pending list.
-for _column in (HelperProfile.languages, HelperProfile.skills):
+for _column in (HelperProfile.languages, HelperProfile.skills, HelperProfile.travel_districts):
     Index(
         f"ix_helper_profiles_{_column.key}",
         _column,

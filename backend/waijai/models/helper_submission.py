@@ -16,6 +16,11 @@ class HelperSubmission(Base):
     __tablename__ = "helper_submissions"
     __table_args__ = (
         Index(None, "submitted_at", "helper_id", postgresql_where=text("status = 'pending'")),
+        Index(
+            "ix_helper_submissions_approval_time",
+            "decided_at",
+            postgresql_where=text("status = 'approved'"),
+        ),
     )
 
     helper_id: Mapped[UserId] = mapped_column(primary_key=True)

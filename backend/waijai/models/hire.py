@@ -1,14 +1,18 @@
-from datetime import date, datetime
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from waijai.clock import BANGKOK_TIME_ZONE, get_current_time
 from waijai.enums import HireStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId
 from waijai.models.offer import Offer
 from waijai.models.pair_record import PairRecord
+
+# A shorter hire can get no reference, and is not listed on the helper's profile.
+MIN_WORK_DURATION = timedelta(days=14)
 
 
 class Hire(PairRecord, Base):
@@ -44,3 +48,12 @@ class Hire(PairRecord, Base):
     last_reminded_payday: Mapped[date | None]
 
     offer: Mapped[Offer] = relationship(lazy="joined", innerjoin=True)
+
+    def get_work_start(self) -> datetime:
+        """Return the agreed start date, or the acceptance if that came later."""
+        return max(
+            self.started_at, datetime.combine(self.offer.start_date, time(), BANGKOK_TIME_ZONE)
+        )
+
+    def compute_work_duration(self) -> timedelta:
+        return (self.ended_at or get_current_time()) - self.get_work_start()

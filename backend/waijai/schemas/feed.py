@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated, Literal
 
 from pydantic import Field
@@ -13,7 +14,10 @@ class FeedFilters(Schema):
     live_in: Literal["yes", "no"] | None = None
     salary_min: SalaryBoundThb | None = None
     salary_max: SalaryBoundThb | None = None
-    # A helper must match any of the districts, any of the languages and all of the skills.
+    # A helper who states no date matches every `available_by`.
+    available_by: date | None = None
+    # A helper must live in or travel to any of the districts, speak any of the languages and have
+    # all of the skills.
     districts: Annotated[list[DistrictCode], Field(max_length=50), COMMA_SEPARATED] | None = None
     languages: Annotated[list[Language], Field(max_length=50), COMMA_SEPARATED] | None = None
     skills: Annotated[list[Skill], Field(max_length=50), COMMA_SEPARATED] | None = None

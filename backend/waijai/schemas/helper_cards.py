@@ -6,6 +6,7 @@ from uuid import UUID
 
 from waijai.enums import Language, LiveIn, RoleType, Skill
 from waijai.schemas.base import Schema, ServerEvent
+from waijai.schemas.profile_extras import ProfileExtras
 
 
 class HelperCard(Schema):
@@ -17,6 +18,8 @@ class HelperCard(Schema):
     salary_thb: int
     live_in: LiveIn
     district: str
+    languages: list[Language]
+    available_from: date | None
     is_paused: bool
     poster_url: str
     video_url: str
@@ -32,9 +35,19 @@ class HelperChecks(Schema):
     work_permit_expires_on: date | None
 
 
+class CompletedHire(Schema):
+    """It identifies neither the hire nor its family."""
+
+    worked_day_count: int
+    end_year: int
+    # `rating` is null unless the family's reference is published.
+    rating: int | None
+
+
 class HelperDetail(HelperCard):
     skills: list[Skill]
-    languages: list[Language]
+    extras: ProfileExtras
+    completed_hires: list[CompletedHire]
     last_active_on: date
     # `checks` is null only in the helper's own preview, while her profile is not approved.
     checks: HelperChecks | None

@@ -19,6 +19,7 @@ from waijai.enums import (
 from waijai.schemas.base import Schema
 from waijai.schemas.fields import DisplayName, DistrictCode, SalaryThb
 from waijai.schemas.media import ReviewVideo
+from waijai.schemas.profile_extras import ProfileExtras
 
 MIN_HELPER_AGE = 18
 MAX_HELPER_AGE = 85
@@ -95,6 +96,9 @@ class OwnHelperProfile(Schema):
     # `approved_values` is what families see. Saving these values withdraws a pending or rejected
     # change.
     approved_values: ProfileValues | None
+    extras: ProfileExtras
+    # `typical_wait_hours` is null unless the profile is pending and enough were approved recently.
+    typical_wait_hours: int | None
     reviewed_at: datetime | None
     rejection_reason: RejectionReason | None
     review_note: str | None

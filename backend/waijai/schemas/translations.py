@@ -8,12 +8,13 @@ TranslationSource = Literal[
     "message", "offer_notes", "trial_location", "task_title", "task_notes", "job_post_title",
     "job_post_schedule", "household_note", "review_note", "guide_allergies", "guide_text",
     "reference_text", "reference_reply", "report_details",
+    "helper_bio", "past_job_description",
 ]  # fmt: skip
 
 
 class TranslationInput(Schema):
     source: TranslationSource
-    # The record's id; the profile owner's user id for "household_note" and "review_note".
+    # The record's id; the owner's user id for "household_note", "review_note" and "helper_bio".
     id: UUID
 
 

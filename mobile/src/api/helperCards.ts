@@ -37,10 +37,12 @@ function listCachedCards(state: ApiState): HelperCard[] {
   ];
 }
 
-/** Ignores the media URLs, whose signatures change with time. */
+/** Ignores the media URLs, whose signatures change with time. A list is compared as its text. */
 function hasSameFacts(card: HelperCard, profile: HelperCard): boolean {
   const names = Object.keys(card) as (keyof HelperCard)[];
-  return names.every((name) => name.endsWith("Url") || card[name] === profile[name]);
+  return names.every(
+    (name) => name.endsWith("Url") || String(card[name]) === String(profile[name]),
+  );
 }
 
 /** Refetches the lists whose card contradicts `profile`, which is null if she is unavailable. */

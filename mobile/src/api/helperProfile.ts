@@ -24,6 +24,24 @@ export const helperProfileApi = api.injectEndpoints({
       onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeOwnProfile),
       invalidatesTags: (profile) => (profile ? ["Me"] : []),
     }),
+    updateProfileExtras: build.mutation({
+      queryFn: (body: Schemas["ProfileExtrasInput"], context) =>
+        sendRequest(context, "PATCH /me/helper-profile/extras", { body }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeOwnProfile),
+      invalidatesTags: (profile) => (profile ? ["Me"] : []),
+    }),
+    savePastJob: build.mutation({
+      queryFn: ({ jobId, ...body }: Schemas["PastJobInput"] & { jobId: string }, context) =>
+        sendRequest(context, "PUT /me/past-jobs/{job_id}", { path: { job_id: jobId }, body }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeOwnProfile),
+      invalidatesTags: (profile) => (profile ? ["Me"] : []),
+    }),
+    deletePastJob: build.mutation({
+      queryFn: (jobId: string, context) =>
+        sendRequest(context, "DELETE /me/past-jobs/{job_id}", { path: { job_id: jobId } }),
+      onQueryStarted: (_input, lifecycle) => storeResponse(lifecycle, storeOwnProfile),
+      invalidatesTags: (profile) => (profile ? ["Me"] : []),
+    }),
     setListingPause: build.mutation({
       queryFn: (body: Schemas["ListingPauseInput"], context) =>
         sendRequest(context, "PUT /me/helper-profile/pause", { body }),
@@ -49,5 +67,8 @@ export const {
   useGetOwnProfileQuery,
   useGetUploadedVideoQuery,
   useSubmitProfileMutation,
+  useUpdateProfileExtrasMutation,
+  useSavePastJobMutation,
+  useDeletePastJobMutation,
   useSetListingPauseMutation,
 } = helperProfileApi;

@@ -2,7 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../adapters";
-import { findNearestDistrict, getDistrictName, searchDistricts } from "../domain/districts";
+import {
+  findNearestDistrict,
+  getDistrictName,
+  listNeighbourhoodNames,
+  searchDistricts,
+} from "../domain/districts";
 import { Button } from "./Button";
 import { toggleValue } from "./Chip";
 import type { FieldProps } from "./Field";
@@ -17,17 +22,19 @@ interface Props extends FieldProps {
   /** District codes. At most one unless `isMultiple`. */
   values: string[];
   isMultiple?: boolean;
+  placeholder?: string;
   onChange: (values: string[]) => void;
 }
 
-export function DistrictField({ values, isMultiple, onChange, ...fieldProps }: Props) {
+export function DistrictField({ values, isMultiple, placeholder, onChange, ...fieldProps }: Props) {
   const { t, i18n } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState("");
   const getName = (code: string) => getDistrictName(code, i18n.language);
-  const matchingCodes = searchDistricts(query)
-    .map(({ code }) => code)
-    .sort((first, second) => getName(first).localeCompare(getName(second)));
+  const matchingCodes = searchDistricts(query).map(({ code }) => code);
+  // A search keeps its ranking, and the full list is alphabetical.
+  if (query === "")
+    matchingCodes.sort((first, second) => getName(first).localeCompare(getName(second)));
 
   function closeSheet() {
     setIsOpen(false);
@@ -45,7 +52,7 @@ export function DistrictField({ values, isMultiple, onChange, ...fieldProps }: P
         {...fieldProps}
         icon="location-outline"
         valueLabel={values.map(getName).join(", ") || null}
-        placeholder={t(isMultiple ? "districts.any" : "districts.choose")}
+        placeholder={placeholder ?? t(isMultiple ? "districts.any" : "districts.choose")}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
@@ -74,6 +81,7 @@ export function DistrictField({ values, isMultiple, onChange, ...fieldProps }: P
               <ChoiceRow
                 key={code}
                 label={getName(code)}
+                description={listNeighbourhoodNames(code, i18n.language).join(", ") || undefined}
                 isMultiple={isMultiple}
                 isSelected={values.includes(code)}
                 onPress={() => selectDistrict(code)}

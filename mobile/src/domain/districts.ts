@@ -1,32 +1,30 @@
-// Codes and names: kongvut/thai-province-data (MIT).
+// Codes, English and Thai names: kongvut/thai-province-data (MIT). The others are model-written.
 // Centres: centroids of the polygons in pcrete/gsvloader-demo (MIT).
 import type { Coordinates } from "../adapters/platform";
 import districts from "./bangkokDistricts.json";
+import neighbourhoods from "./bangkokNeighbourhoods.json";
 
 type District = (typeof districts)[number];
 
-const NEIGHBOURHOODS = [
-  { en: "Thonglor", th: "ทองหล่อ", codes: ["1039", "1033"] },
-  { en: "Ekkamai", th: "เอกมัย", codes: ["1039", "1033"] },
-  { en: "Phrom Phong", th: "พร้อมพงษ์", codes: ["1039", "1033"] },
-  { en: "Asok", th: "อโศก", codes: ["1039", "1033"] },
-  { en: "Nana", th: "นานา", codes: ["1039", "1033"] },
-  { en: "On Nut", th: "อ่อนนุช", codes: ["1039", "1033", "1009", "1034"] },
-  { en: "Silom", th: "สีลม", codes: ["1004"] },
-  { en: "Sathorn", th: "สาทร", codes: ["1028", "1004"] },
-  { en: "Ari", th: "อารีย์", codes: ["1014"] },
-  { en: "Siam", th: "สยาม", codes: ["1007"] },
-  { en: "Chit Lom", th: "ชิดลม", codes: ["1007"] },
-  { en: "Rama 9", th: "พระราม 9", codes: ["1017", "1026"] },
-  { en: "Ratchada", th: "รัชดา", codes: ["1017", "1026"] },
-  { en: "Victory Monument", th: "อนุสาวรีย์ชัยสมรภูมิ", codes: ["1037"] },
-  { en: "Udom Suk", th: "อุดมสุข", codes: ["1047"] },
-  { en: "Bearing", th: "แบริ่ง", codes: ["1047"] },
-];
+// French uses the English spelling.
+const NAME_LANGUAGES = ["en", "th", "ja", "zh", "my", "lo"] as const;
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+
+function getNameLanguage(language: string) {
+  return NAME_LANGUAGES.find((candidate) => candidate === language) ?? "en";
+}
+
+function findNeighbourhoods(code: string) {
+  return neighbourhoods.filter(({ codes }) => codes.includes(code));
+}
 
 export function getDistrictName(code: string, language: string): string {
   const district = districts.find((candidate) => candidate.code === code);
-  return district?.[language === "th" ? "th" : "en"] ?? code;
+  return district?.[getNameLanguage(language)] ?? code;
+}
+
+export function listNeighbourhoodNames(code: string, language: string): string[] {
+  return findNeighbourhoods(code).map((names) => names[getNameLanguage(language)]);
 }
 
 const MATCHERS_BY_RANK = [
@@ -35,12 +33,16 @@ const MATCHERS_BY_RANK = [
   (name: string, query: string) => name.includes(query),
 ];
 
+/** Ignores the long-vowel mark, since Japanese spellings of Thai names differ in it. */
 function normalizeName(text: string): string {
   return text
     .normalize("NFKC")
     .toLowerCase()
-    .replace(/[\s\u200b-]/g, "")
-    .replace(/^(เขต|khet)|district$/g, "");
+    .replace(/[ぁ-ゖ]/g, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
+    )
+    .replace(/[\s\u200b・ー-]/g, "")
+    .replace(/^(เขต|ເຂດ|khet)|(district|区|县|ခရိုင်)$/g, "");
 }
 
 /** Returns exact matches of a district or its neighbourhoods, then prefixes, then other matches. */
@@ -48,8 +50,8 @@ export function searchDistricts(query: string): District[] {
   const normalizedQuery = normalizeName(query);
   const matches = MATCHERS_BY_RANK.flatMap((matchesQuery) =>
     districts.filter((district) =>
-      [district, ...NEIGHBOURHOODS.filter(({ codes }) => codes.includes(district.code))]
-        .flatMap(({ en, th }) => [en, th])
+      [district, ...findNeighbourhoods(district.code)]
+        .flatMap((names) => NAME_LANGUAGES.map((language) => names[language]))
         .some((name) => matchesQuery(normalizeName(name), normalizedQuery)),
     ),
   );

@@ -11,6 +11,7 @@ export interface FeedFilters {
   liveIn?: FilterValue<"liveIn">;
   salaryMin?: number;
   salaryMax?: number;
+  availableBy?: string;
   districts: string[];
   skills: FilterValue<"skills">;
   languages: FilterValue<"languages">;
@@ -38,6 +39,7 @@ export const feedFilterSchema = z
     liveIn: z.enum(["any", "yes", "no"]),
     salaryMin: salaryBoundField,
     salaryMax: salaryBoundField,
+    availableBy: z.string().nullable(),
     districts: z.array(z.string()),
     skills: z.custom<FeedFilters["skills"]>(),
     languages: z.custom<FeedFilters["languages"]>(),
@@ -46,10 +48,11 @@ export const feedFilterSchema = z
     path: ["salaryMax"],
     error: "validation.salaryRange",
   })
-  .transform(({ roleType, liveIn, ...filters }): FeedFilters => ({
+  .transform(({ roleType, liveIn, availableBy, ...filters }): FeedFilters => ({
     ...filters,
     roleType: roleType === "any" ? undefined : roleType,
     liveIn: liveIn === "any" ? undefined : liveIn,
+    availableBy: availableBy ?? undefined,
   }));
 
 export function buildFilterFormValues(filters: FeedFilters): z.input<typeof feedFilterSchema> {
@@ -57,6 +60,7 @@ export function buildFilterFormValues(filters: FeedFilters): z.input<typeof feed
     ...filters,
     roleType: filters.roleType ?? "any",
     liveIn: filters.liveIn ?? "any",
+    availableBy: filters.availableBy ?? null,
     salaryMin: filters.salaryMin?.toString() ?? "",
     salaryMax: filters.salaryMax?.toString() ?? "",
   };

@@ -13,7 +13,7 @@ export type RejectionReason = Schemas["RejectionInput"]["reason"];
 const MIN_AGE = 18;
 const MAX_AGE = 85;
 const MAX_EXPERIENCE_YEARS = 60;
-const MIN_WORKING_AGE = 14;
+export const MIN_WORKING_AGE = 14;
 const MIN_FOUR_DIGIT_YEAR = 1000;
 const MIN_BUDDHIST_ERA_YEAR = 2400;
 
@@ -26,7 +26,7 @@ export interface DraftMedia {
 }
 
 /** Returns the Gregorian year of a Gregorian or Buddhist-era year in any script. */
-function parseBirthYear(text: string): number | null {
+function parseYear(text: string): number | null {
   const year = parseLocalizedInteger(text);
   if (year === null) return null;
   return year >= MIN_BUDDHIST_ERA_YEAR ? year - BUDDHIST_ERA_OFFSET_YEARS : year;
@@ -36,16 +36,17 @@ export function computeAge(birthYear: number): number {
   return getBangkokNow().year - birthYear;
 }
 
-export const birthYearField = z
+export const yearField = z
   .string()
-  .transform(parseBirthYear)
-  .pipe(
-    z
-      .number("validation.birthYear")
-      .min(MIN_FOUR_DIGIT_YEAR, "validation.birthYear")
-      .refine((year) => computeAge(year) <= MAX_AGE, "validation.overage")
-      .refine((year) => computeAge(year) >= MIN_AGE, "validation.underage"),
-  );
+  .transform(parseYear)
+  .pipe(z.number("validation.birthYear").min(MIN_FOUR_DIGIT_YEAR, "validation.birthYear"));
+
+export const birthYearField = yearField.pipe(
+  z
+    .number()
+    .refine((year) => computeAge(year) <= MAX_AGE, "validation.overage")
+    .refine((year) => computeAge(year) >= MIN_AGE, "validation.underage"),
+);
 
 function createChoiceField<Value extends string>() {
   return (

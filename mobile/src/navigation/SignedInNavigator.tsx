@@ -19,6 +19,7 @@ import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
 import { useNotificationNavigation } from "../screens/notifications/useNotificationNavigation";
 import { PayScreen } from "../screens/pay/PayScreen";
 import { PayStatementScreen } from "../screens/pay/PayStatementScreen";
+import { ProfileExtrasScreen } from "../screens/profile/extras/ProfileExtrasScreen";
 import { ProfileEditorScreen } from "../screens/profile/ProfileEditorScreen";
 import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
 import { ReferencesScreen } from "../screens/references/ReferencesScreen";
@@ -40,6 +41,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="Tabs" component={TabsScreen} />
         <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="ProfileExtras" component={ProfileExtrasScreen} />
         <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="JobPosts" component={JobPostsScreen} />

@@ -47,6 +47,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProfileDetail: { helperId: string; helperName?: string };
   ProfileEditor: { step?: EditorStep } | undefined;
+  ProfileExtras: undefined;
   ProfilePreview: undefined;
   Subscription: undefined;
   JobPosts: undefined;

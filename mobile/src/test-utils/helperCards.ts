@@ -1,4 +1,5 @@
 import type { Schemas } from "../api/types";
+import { buildExtras } from "./profiles";
 
 /** The id is the name in lower case, and each media URL ends with `<id>/<rendition>`. */
 export function buildHelperCard(displayName: string): Schemas["HelperCard"] {
@@ -12,6 +13,8 @@ export function buildHelperCard(displayName: string): Schemas["HelperCard"] {
     salaryThb: 16_000,
     liveIn: "no",
     district: "1039",
+    languages: ["th"],
+    availableFrom: null,
     isPaused: false,
     posterUrl: `https://media.test/${id}/poster`,
     videoUrl: `https://media.test/${id}/720p`,
@@ -26,7 +29,8 @@ export function buildHelperDetail(
   return {
     ...buildHelperCard("Mali"),
     skills: ["first_aid"],
-    languages: ["th"],
+    extras: buildExtras(),
+    completedHires: [],
     lastActiveOn: "2025-03-02",
     checks: null,
     ...overrides,

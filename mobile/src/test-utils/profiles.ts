@@ -31,6 +31,37 @@ export function buildSubmission(
   };
 }
 
+export function buildExtras(
+  overrides: Partial<Schemas["ProfileExtras"]> = {},
+): Schemas["ProfileExtras"] {
+  return {
+    availableFrom: null,
+    weekdays: [],
+    languageLevels: {},
+    childAges: [],
+    pets: [],
+    travelDistricts: [],
+    bio: "",
+    bioTranslations: {},
+    pastJobs: [],
+    ...overrides,
+  };
+}
+
+export function buildPastJob(
+  overrides: Partial<Schemas["PastJobResponse"]> = {},
+): Schemas["PastJobResponse"] {
+  return {
+    id: "job-1",
+    roleType: "nanny",
+    startYear: 2020,
+    endYear: 2025,
+    description: "",
+    descriptionTranslations: {},
+    ...overrides,
+  };
+}
+
 export function buildOwnProfile(
   overrides: Partial<Schemas["OwnHelperProfile"]> = {},
 ): Schemas["OwnHelperProfile"] {
@@ -40,6 +71,8 @@ export function buildOwnProfile(
     isPaused: false,
     submission: buildSubmission(),
     approvedValues: null,
+    extras: buildExtras(),
+    typicalWaitHours: null,
     reviewedAt: null,
     rejectionReason: null,
     reviewNote: null,

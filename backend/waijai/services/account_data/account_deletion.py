@@ -22,6 +22,7 @@ from waijai.models.hire import Hire
 from waijai.models.job_post import JobPost
 from waijai.models.media_file import MediaFile
 from waijai.models.notification import Notification
+from waijai.models.past_job import PastJob
 from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
 from waijai.models.report import Report
@@ -55,6 +56,7 @@ ERASED_REFERENCES = (
     HelperSubmission.helper_id,
     JobPost.family_id,
     Notification.user_id,
+    PastJob.helper_id,
     ProfileView.family_id,
     ProfileView.helper_id,
     Reference.subject_id,
@@ -68,6 +70,13 @@ BLANK_PROFILE_VALUES: dict[Role, dict[str, object]] = {
     "helper": {
         "skills": [],
         "languages": [],
+        "weekdays": [],
+        "language_levels": {},
+        "child_ages": [],
+        "pets": [],
+        "travel_districts": [],
+        "bio": "",
+        "bio_translations": {},
         "bg_consent": False,
         "is_paused": False,
         "verify_status": "draft",

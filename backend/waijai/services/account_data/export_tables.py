@@ -38,6 +38,7 @@ from waijai.models.media_file import MediaFile
 from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.models.offer import Offer
+from waijai.models.past_job import PastJob
 from waijai.models.pay_statement import PayStatement
 from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
@@ -46,7 +47,7 @@ from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
 from waijai.models.task import Task, TaskCompletion
 from waijai.models.user import User
-from waijai.services.hires.reference_lists import IS_PUBLISHED
+from waijai.services.access.published_references import IS_PUBLISHED
 
 
 @dataclass(frozen=True)
@@ -131,7 +132,14 @@ EXPORTED_TABLES = (
         HelperProfile.user_id == USER_ID,
         "display_name birth_year role_type skills languages experience_years salary_thb live_in "
         "district video_id is_paused verify_status reviewed_at background_checked_on "
-        "work_permit_expires_on",
+        "work_permit_expires_on available_from weekdays language_levels child_ages pets "
+        "travel_districts bio",
+    ),
+    ExportedTable(
+        PastJob,
+        PastJob.helper_id == USER_ID,
+        "role_type start_year end_year description",
+        "start_year",
     ),
     ExportedTable(
         HelperSubmission,

@@ -7,6 +7,8 @@ from collections.abc import Iterator
 from linkify_it import LinkifyIt
 from phonenumbers import Leniency, PhoneNumberMatch, PhoneNumberMatcher, is_valid_number
 
+from waijai.errors import ConflictError
+
 Span = tuple[int, int]
 
 MASK = "•••"
@@ -68,6 +70,15 @@ def mask_contact_details(text: str) -> str:
             masked_text += text[end_index:start] + MASK
         end_index = max(end_index, end)
     return masked_text + text[end_index:]
+
+
+def require_expected_text(published_text: str, expected_text: str | None) -> None:
+    if expected_text is not None and expected_text != published_text:
+        raise ConflictError(
+            "text_masked",
+            "the published text would differ from expected_text",
+            {"publishedText": published_text},
+        )
 
 
 def mask_display_name(text: str, display_name: str) -> str:

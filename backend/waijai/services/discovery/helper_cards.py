@@ -14,7 +14,9 @@ from waijai.models.user import User
 from waijai.schemas.helper_cards import HelperCard, HelperChecks, HelperDetail
 from waijai.schemas.media import MediaAudience
 from waijai.services.access.visibility import build_approved_helper_condition, require_reachable
+from waijai.services.discovery.completed_hires import list_completed_hires
 from waijai.services.media.media_urls import build_media_url
+from waijai.services.profiles.profile_extras import load_profile_extras
 
 HelperRow = Row[*tuple[Any, ...]]
 
@@ -28,6 +30,8 @@ CARD_COLUMNS = (
     HelperProfile.salary_thb,
     HelperProfile.live_in,
     HelperProfile.district,
+    HelperProfile.languages,
+    HelperProfile.available_from,
     HelperProfile.is_paused,
     HelperProfile.video_id,
     HelperProfile.video_seconds,
@@ -67,6 +71,8 @@ def build_helper_card(row: HelperRow, audience: MediaAudience = "family") -> Hel
         salary_thb=row.salary_thb,
         live_in=row.live_in,
         district=row.district,
+        languages=row.languages,
+        available_from=row.available_from,
         is_paused=row.is_paused,
         poster_url=build_media_url(row.video_id, "poster", audience),
         video_url=build_media_url(row.video_id, "720p", audience),
@@ -80,7 +86,8 @@ def build_helper_detail(row: HelperRow, audience: MediaAudience = "family") -> H
     return HelperDetail(
         **dict(build_helper_card(row, audience)),
         skills=row.skills,
-        languages=row.languages,
+        extras=load_profile_extras(row.user_id),
+        completed_hires=list_completed_hires(row.user_id),
         last_active_on=get_bangkok_date(row.last_active_at),
         checks=HelperChecks.model_validate(row) if row.verify_status == "approved" else None,
     )
@@ -91,7 +98,6 @@ def _select_detail_row(helper_id: UUID) -> Result[*tuple[Any, ...]]:
         select(
             *CARD_COLUMNS,
             HelperProfile.skills,
-            HelperProfile.languages,
             HelperProfile.verify_status,
             HelperProfile.reviewed_at,
             HelperProfile.background_checked_on,

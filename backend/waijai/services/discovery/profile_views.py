@@ -1,19 +1,26 @@
 """Opening a helper's profile, and the limit of free views."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from waijai.errors import PaymentRequiredError
+from waijai.errors import NotFoundError, PaymentRequiredError
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
+from waijai.models.helper_profile import HelperProfile
 from waijai.models.profile_view import ProfileView
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.helper_cards import ProfileViewResponse
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.services.access.entitlements import get_entitlement
-from waijai.services.discovery.helper_cards import HelperRow, build_helper_detail
+from waijai.services.discovery.helper_cards import (
+    HelperRow,
+    build_helper_detail,
+    get_approved_helper,
+)
 from waijai.transactions import transaction
 
 
@@ -33,6 +40,14 @@ def record_profile_view(family: User, helper: HelperRow) -> ProfileViewResponse:
         if db.session.scalar(statement.returning(ProfileView.helper_id)) is not None:
             _count_first_view(profile, helper)
     return ProfileViewResponse(helper=build_helper_detail(helper), is_liked=is_liked)
+
+
+def get_viewed_profile(family: User, helper_id: UUID) -> HelperProfile:
+    """Return a listed profile that `family` has opened, so that its texts cost a free view."""
+    if db.session.get(ProfileView, {"family_id": family.id, "helper_id": helper_id}) is None:
+        raise NotFoundError(f"user_id={family.id} has not opened helper_id={helper_id}")
+    get_approved_helper(family, helper_id)
+    return db.session.get_one(HelperProfile, helper_id)
 
 
 def _count_first_view(profile: FamilyProfile, helper: HelperRow) -> None:

@@ -55,7 +55,6 @@ SCORE = (
 # A comparison with a null parameter, for a family without a post or a district, counts as false.
 SCORED_HELPERS = select(
     *CARD_COLUMNS,
-    HelperProfile.languages,
     SCORE.label("score"),
     func.coalesce(IS_SAME_DISTRICT, false()).label("is_same_district"),
     func.coalesce(IS_WITHIN_BUDGET, false()).label("is_within_budget"),

@@ -2,9 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, func, select
+from sqlalchemy import func, select
 
-from waijai.clock import get_current_time
 from waijai.enums import ReferencePart
 from waijai.errors import NotFoundError
 from waijai.extensions import db
@@ -15,22 +14,13 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.references import ReferencePage
 from waijai.services.access.entitlements import require_entitlement
+from waijai.services.access.published_references import IS_PUBLISHED
 from waijai.services.access.visibility import require_reachable
 from waijai.services.chat.chats import find_pair_chat
 from waijai.services.common.pagination import fetch_page
 from waijai.services.discovery.helper_cards import get_approved_helper
 from waijai.services.discovery.job_board import build_board_statement
 from waijai.services.hires.reported_references import serialize_reference, serialize_references
-
-NOW = bindparam(None, callable_=get_current_time, type_=Reference.published_at.type)
-# A deleted user keeps `suspension_source`, so a deletion does not republish a reference.
-IS_SUSPENDED = (User.status == "suspended") | User.suspension_source.is_not(None)
-# A block between author and subject leaves it published, or a block would erase a low rating.
-IS_PUBLISHED = and_(
-    Reference.published_at <= NOW,
-    ~Reference.is_removed,
-    ~exists().where(User.id == Reference.author_id, IS_SUSPENDED).correlate(Reference),
-)
 
 
 def get_readable_subject_id(viewer: User, user_id: UUID) -> UUID:

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
-from waijai.errors import ConflictError
 from waijai.extensions import db
 from waijai.models.reference import Reference
 from waijai.models.user import User
@@ -14,15 +13,6 @@ from waijai.transactions import transaction
 
 def mask_reply(text: str, author_name: str) -> str:
     return mask_display_name(mask_contact_details(text), author_name)
-
-
-def require_expected_text(published_text: str, expected_text: str | None) -> None:
-    if expected_text is not None and expected_text != published_text:
-        raise ConflictError(
-            "text_masked",
-            "the published text would differ from expected_text",
-            {"publishedText": published_text},
-        )
 
 
 def remask_references() -> int:

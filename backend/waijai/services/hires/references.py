@@ -1,15 +1,15 @@
 """The two references of a hire: writing, the blind period and the reply."""
 
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from waijai.clock import BANGKOK_TIME_ZONE, get_current_time
+from waijai.clock import get_current_time
 from waijai.errors import ConflictError, NotFoundError
 from waijai.events import publish_event
 from waijai.extensions import db
-from waijai.models.hire import Hire
+from waijai.models.hire import MIN_WORK_DURATION, Hire
 from waijai.models.reference import Reference
 from waijai.models.user import User
 from waijai.schemas.references import (
@@ -20,18 +20,17 @@ from waijai.schemas.references import (
     ReferenceUpdatedEvent,
 )
 from waijai.services.access.pairs import publish_pair_event
+from waijai.services.access.published_references import IS_PUBLISHED
 from waijai.services.access.visibility import get_visibility, require_visible
 from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.common.retries import require_identical_retry
-from waijai.services.common.text_masking import mask_contact_details
+from waijai.services.common.text_masking import mask_contact_details, require_expected_text
 from waijai.services.hires.hires import LockedHire, lock_member_hire
-from waijai.services.hires.reference_lists import IS_PUBLISHED
-from waijai.services.hires.reference_texts import mask_reply, require_expected_text
+from waijai.services.hires.reference_texts import mask_reply
 from waijai.services.hires.reported_references import serialize_reference
 from waijai.services.notifications.notifications import create_notification, notify_other_member
 from waijai.transactions import transaction
 
-MIN_WORK_DURATION = timedelta(days=14)
 BLIND_PERIOD = timedelta(days=14)
 
 
@@ -40,7 +39,7 @@ def build_hire_references(user: User, hire: Hire) -> HireReferencesResponse:
     received = next((row.Reference for row in rows if row.Reference.subject_id == user.id), None)
     response = HireReferencesResponse(
         status=_get_writing_status(user, hire, received),
-        opens_at=_get_work_start(hire) + MIN_WORK_DURATION,
+        opens_at=hire.get_work_start() + MIN_WORK_DURATION,
         written=None,
         received=None,
         received_hidden_until=None,
@@ -80,7 +79,7 @@ def add_reference(locked: LockedHire, reference_input: ReferenceInput) -> HireRe
         return build_hire_references(author, hire)
     if _find_reference(hire, author.id):
         raise ConflictError("reference_exists", f"hire_id={hire.id} is already rated")
-    work_duration = _get_work_duration(hire)
+    work_duration = hire.compute_work_duration()
     if work_duration < MIN_WORK_DURATION:
         message = f"work_duration={work_duration} is below MIN_WORK_DURATION={MIN_WORK_DURATION}"
         raise ConflictError("reference_too_early", message)
@@ -175,18 +174,9 @@ def _get_writing_status(user: User, hire: Hire, received: Reference | None) -> R
         return "open" if _is_answerable(received) else "unavailable"
     if get_visibility(user.id, hire.get_other_user_id(user.id)) != "visible":
         return "unavailable"
-    if _get_work_duration(hire) >= MIN_WORK_DURATION:
+    if hire.compute_work_duration() >= MIN_WORK_DURATION:
         return "open"
     return "too_early" if hire.status == "active" else "unavailable"
-
-
-def _get_work_start(hire: Hire) -> datetime:
-    """Return the agreed start date, or the acceptance if that came later."""
-    return max(hire.started_at, datetime.combine(hire.offer.start_date, time(), BANGKOK_TIME_ZONE))
-
-
-def _get_work_duration(hire: Hire) -> timedelta:
-    return (hire.ended_at or get_current_time()) - _get_work_start(hire)
 
 
 def _find_reference(hire: Hire, author_id: UUID) -> Reference | None:

@@ -33,6 +33,8 @@ from waijai.services.profiles.helper_submissions import (
     find_current_submission,
 )
 from waijai.services.profiles.listing_events import publish_listing_change
+from waijai.services.profiles.profile_extras import load_profile_extras
+from waijai.services.profiles.review_waits import compute_typical_wait_hours
 from waijai.transactions import transaction
 
 MIN_WORKING_AGE = 14
@@ -51,20 +53,20 @@ def get_own_profile(user: User) -> OwnHelperProfile:
 
 @transaction()
 def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
-    profile = _lock_profile(user)
+    profile = lock_own_profile(user)
     current = find_current_submission(profile)
     approved = find_approved_submission(profile)
     is_unchanged = current is not None and not _find_changed_fields(profile, current, values)
     if is_unchanged and profile.rejection_reason is None:
         # A retry changes nothing, so its version does not matter.
-        return _publish_profile(profile)
+        return publish_own_profile(profile)
     _validate_experience(profile, values)
     # This precedes the files' validation, since a later save may have erased them.
     if values.version != profile.version:
         raise ConflictError("stale_profile", f"version={values.version} is not {profile.version}")
     for field_name, purpose in UPLOAD_PURPOSES.items():
         _retain_upload(user, field_name, getattr(values, field_name), purpose)
-    _consume_listing_change_limit(user)
+    consume_listing_change_limit(user)
 
     if current is None or approved is None:
         copy_reviewed_fields(_add_submission(profile, current, values), profile)
@@ -80,26 +82,26 @@ def submit_profile(user: User, values: HelperProfileInput) -> OwnHelperProfile:
     profile.version += 1
     erase_superseded_files(profile)
     publish_listing_change(user.id)
-    return _publish_profile(profile)
+    return publish_own_profile(profile)
 
 
 @transaction()
 def set_profile_paused(user: User, is_paused: bool) -> OwnHelperProfile:
-    profile = _lock_profile(user)
+    profile = lock_own_profile(user)
     if profile.is_paused != is_paused:
         # A pause always succeeds. Limiting the resumptions also bounds the number of pauses.
         if not is_paused:
-            _consume_listing_change_limit(user)
+            consume_listing_change_limit(user)
         profile.is_paused = is_paused
         publish_listing_change(user.id)
-    return _publish_profile(profile)
+    return publish_own_profile(profile)
 
 
-def _consume_listing_change_limit(user: User) -> None:
+def consume_listing_change_limit(user: User) -> None:
     consume_rate_limit(LISTING_CHANGE_RATE_LIMIT, "listing_changes", str(user.id))
 
 
-def _lock_profile(user: User) -> HelperProfile:
+def lock_own_profile(user: User) -> HelperProfile:
     return db.session.get_one(HelperProfile, user.id, with_for_update=True)
 
 
@@ -182,19 +184,22 @@ def _supersede_submission(submission: HelperSubmission) -> None:
         submission.status = "superseded"
 
 
-def _publish_profile(profile: HelperProfile) -> OwnHelperProfile:
+def publish_own_profile(profile: HelperProfile) -> OwnHelperProfile:
     publish_event(profile.user_id, MeUpdatedEvent())
     return _build_own_profile(profile)
 
 
 def _build_own_profile(profile: HelperProfile) -> OwnHelperProfile:
     approved = find_approved_submission(profile)
+    is_pending = profile.verify_status == "pending"
     return OwnHelperProfile(
         version=profile.version,
         verify_status=profile.verify_status,
         is_paused=profile.is_paused,
         submission=build_current_submission(profile),
         approved_values=build_current_values(profile, approved) if approved else None,
+        extras=load_profile_extras(profile.user_id),
+        typical_wait_hours=compute_typical_wait_hours() if is_pending else None,
         reviewed_at=profile.reviewed_at,
         rejection_reason=profile.rejection_reason,
         review_note=profile.review_note,

@@ -18,6 +18,7 @@ from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
 from waijai.models.message import Message
 from waijai.models.offer import Offer
+from waijai.models.past_job import PastJob
 from waijai.models.reference import Reference
 from waijai.models.report import Report
 from waijai.models.task import Task
@@ -27,6 +28,7 @@ from waijai.services.access.chat_access import get_member_chat
 from waijai.services.access.visibility import require_reachable
 from waijai.services.chat.chats import find_pair_chat
 from waijai.services.discovery.job_posts import get_visible_job_post
+from waijai.services.discovery.profile_views import get_viewed_profile
 from waijai.services.hires.guides import get_fully_readable_entry, get_readable_entry
 from waijai.services.hires.hires import get_member_hire
 from waijai.services.hires.reference_lists import get_readable_part
@@ -89,6 +91,12 @@ def _load_own_helper_profile(user: User, helper_id: UUID) -> HelperProfile:
     return _get_record(HelperProfile, helper_id)
 
 
+def _load_past_job(user: User, job_id: UUID) -> PastJob:
+    job = _get_record(PastJob, job_id)
+    get_viewed_profile(user, job.helper_id)
+    return job
+
+
 def _load_report(user: User, report_id: UUID) -> Report:
     if user.role != "admin":
         raise NotFoundError(f"report_id={report_id} is readable only by admins")
@@ -123,6 +131,12 @@ TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
     ),
     "review_note": TranslatableColumn(
         HelperProfile.review_note, HelperProfile.review_note_translations, _load_own_helper_profile
+    ),
+    "helper_bio": TranslatableColumn(
+        HelperProfile.bio, HelperProfile.bio_translations, get_viewed_profile
+    ),
+    "past_job_description": TranslatableColumn(
+        PastJob.description, PastJob.description_translations, _load_past_job
     ),
     "guide_allergies": TranslatableColumn(
         GuideEntry.allergies, GuideEntry.allergies_translations, get_readable_entry

@@ -1,10 +1,21 @@
-import { findNearestDistrict, getDistrictName, searchDistricts } from "../districts";
+import {
+  findNearestDistrict,
+  getDistrictName,
+  listNeighbourhoodNames,
+  searchDistricts,
+} from "../districts";
 
 test.each([
   ["thong lor", ["1033", "1039"]],
   ["ทองหล่อ", ["1033", "1039"]],
   ["Sathorn", ["1004", "1028"]],
   ["เขตบางนา", ["1047"]],
+  ["トンロー", ["1033", "1039"]],
+  ["とんろ", ["1033", "1039"]],
+  ["通罗", ["1033", "1039"]],
+  ["ထောင်လော်", ["1033", "1039"]],
+  ["ທອງຫຼໍ່", ["1033", "1039"]],
+  ["バンナー区", ["1047"]],
   ["Paris", []],
 ])("searching for %s finds %j", (query, codes) => {
   expect(searchDistricts(query).map(({ code }) => code)).toEqual(codes);
@@ -50,11 +61,30 @@ test("Siam Square suggests Pathum Wan", () => {
 
 test.each([
   ["th", "วัฒนา"],
-  ["ja", "Watthana"],
+  ["ja", "ワッタナー"],
+  ["zh", "瓦他那"],
+  ["my", "ဝတ်ထနာ"],
+  ["lo", "ວັດທະນາ"],
+  ["fr", "Watthana"],
 ])("in %s district 1039 is %s", (language, name) => {
   expect(getDistrictName("1039", language)).toBe(name);
 });
 
 test("an unknown district is shown by its code", () => {
   expect(getDistrictName("9999", "en")).toBe("9999");
+});
+
+test("a district's neighbourhoods are named in the interface script", () => {
+  expect(listNeighbourhoodNames("1007", "ja")).toEqual(["サイアム", "チットロム"]);
+});
+
+test.each(["en", "th", "ja", "zh", "my", "lo"])("each %s name finds its district", (language) => {
+  const codes = searchDistricts("").map(({ code }) => code);
+
+  const missedCodes = codes.filter(
+    (code) =>
+      !searchDistricts(getDistrictName(code, language)).some((match) => match.code === code),
+  );
+
+  expect(missedCodes).toEqual([]);
 });

@@ -5,6 +5,7 @@ import { Row } from "../../components/Stack";
 import { getDistrictName } from "../../domain/districts";
 import type { FeedFilters } from "../../domain/feedFilters";
 import { formatBaht } from "../../domain/numbers";
+import { formatShortDate } from "../../i18n/dates";
 
 interface Props {
   filters: FeedFilters;
@@ -14,7 +15,8 @@ interface Props {
 /** One chip for each filter that is on. A press removes it. */
 export function ActiveFilterChips({ filters, onChange }: Props) {
   const { t, i18n } = useTranslation();
-  const { roleType, liveIn, salaryMin, salaryMax, districts, skills, languages } = filters;
+  const { roleType, liveIn, availableBy, salaryMin, salaryMax, districts, skills, languages } =
+    filters;
 
   function renderChip(label: string, change: Partial<FeedFilters>) {
     return (
@@ -31,6 +33,10 @@ export function ActiveFilterChips({ filters, onChange }: Props) {
     <Row isWrapping style={{ justifyContent: "center" }}>
       {roleType && renderChip(t(`roleTypes.${roleType}`), { roleType: undefined })}
       {liveIn && renderChip(t(`liveIn.${liveIn}`), { liveIn: undefined })}
+      {availableBy &&
+        renderChip(t("feedFilters.availableBy", { date: formatShortDate(t, availableBy) }), {
+          availableBy: undefined,
+        })}
       {districts.map((code) =>
         renderChip(getDistrictName(code, i18n.language), {
           districts: toggleValue(districts, code),

@@ -15,6 +15,7 @@ import { FEED_ACTIONS_HEIGHT } from "./FeedActions";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperName } from "./HelperName";
 import { CaptionScrim } from "./MediaScrim";
+import { formatAvailability, formatCardLanguages } from "./profileLabels";
 import { RecommendationReason } from "./RecommendationReason";
 
 // The caption shares the screen with the video, and Profile Detail repeats it at any text size.
@@ -50,6 +51,11 @@ export function FeedCaption({ item: { helper, isRecommended } }: { item: Schemas
             label={t("helperProfile.experience", { count: helper.experienceYears })}
           />
           <Fact icon="location-outline" label={getDistrictName(helper.district, i18n.language)} />
+          <Fact icon="home-outline" label={t(`liveIn.${helper.liveIn}`)} />
+          <Fact icon="language-outline" label={formatCardLanguages(t, helper.languages)} />
+          {helper.availableFrom !== null && (
+            <Fact icon="calendar-outline" label={formatAvailability(t, helper.availableFrom)} />
+          )}
         </Row>
         <Row isWrapping style={styles.footer}>
           <Row gap="xs" style={styles.salary}>
@@ -69,7 +75,7 @@ export function FeedCaption({ item: { helper, isRecommended } }: { item: Schemas
 
 function Fact({ icon, label }: { icon: IconName; label: string }) {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.fact}>
       <Icon name={icon} size={15} />
       <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
@@ -88,6 +94,7 @@ const styles = StyleSheet.create({
   },
   badge: { maxWidth: "60%" },
   facts: { columnGap: spacing.md, rowGap: 0 },
+  fact: { maxWidth: "100%" },
   footer: { justifyContent: "space-between", rowGap: spacing.xs },
   salary: { alignItems: "baseline" },
 });

@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { FilterSheet } from "../common/FilterSheet";
 import { LanguagesField, SkillsField } from "../common/ProfileChipFields";
 import { SalaryRangeFields } from "../jobs/SalaryRangeFields";
+import { AvailabilityFilterField } from "./AvailabilityFilterField";
 
 /** The sheet is mounted only while open, so that each opening starts from the applied filters. */
 export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
@@ -72,6 +73,13 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
               onChange={onChange}
             />
           </Field>
+        )}
+      />
+      <Controller
+        control={control}
+        name="availableBy"
+        render={({ field: { value, onChange } }) => (
+          <AvailabilityFilterField value={value} onChange={onChange} />
         )}
       />
       <Controller

@@ -1,37 +1,65 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Schemas } from "../../api/types";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
-import { Row } from "../../components/Stack";
+import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { getPermitStatus } from "../../domain/workPermits";
 import { formatDate } from "../../i18n/dates";
+import { spacing } from "../../theme/spacing";
 
+/** One row that unfolds to each check and its date. An expired permit shows while it is folded. */
 export function HelperChecksCard({ checks }: { checks: Schemas["HelperChecks"] }) {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { reviewedAt, backgroundCheckedOn, workPermitExpiresOn } = checks;
-  const isPermitExpired =
-    workPermitExpiresOn !== null && getPermitStatus(workPermitExpiresOn) === "expired";
+  const rows: CheckRowProps[] = [
+    { label: t("helperProfile.checkIdentity"), date: reviewedAt },
+    { label: t("helperProfile.checkAge"), date: reviewedAt },
+    { label: t("helperProfile.checkVideo"), date: reviewedAt },
+  ];
+  if (backgroundCheckedOn !== null) {
+    rows.push({ label: t("helperProfile.checkBackground"), date: backgroundCheckedOn });
+  }
+  if (workPermitExpiresOn !== null) {
+    const isWarning = getPermitStatus(workPermitExpiresOn) === "expired";
+    const label = t(isWarning ? "helperProfile.permitExpired" : "helperProfile.permitValid");
+    rows.push({ label, date: workPermitExpiresOn, isWarning });
+  }
+  const passedCount = rows.filter(({ isWarning }) => !isWarning).length;
+
   return (
     <Card>
-      <Text role="heading" variant="bodyStrong">
-        {t("helperProfile.checksTitle")}
-      </Text>
-      <CheckRow label={t("helperProfile.checkIdentity")} date={reviewedAt} />
-      <CheckRow label={t("helperProfile.checkAge")} date={reviewedAt} />
-      <CheckRow label={t("helperProfile.checkVideo")} date={reviewedAt} />
-      {backgroundCheckedOn !== null && (
-        <CheckRow label={t("helperProfile.checkBackground")} date={backgroundCheckedOn} />
-      )}
-      {workPermitExpiresOn !== null && (
-        <CheckRow
-          label={t(isPermitExpired ? "helperProfile.permitExpired" : "helperProfile.permitValid")}
-          date={workPermitExpiresOn}
-          isWarning={isPermitExpired}
-        />
-      )}
+      <Touchable
+        aria-expanded={isExpanded}
+        hitSlop={spacing.lg}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <Row gap="md">
+          <Icon name="shield-checkmark" size={26} color="success" />
+          <Column isFlexible>
+            <Text variant="bodyStrong">
+              {t(backgroundCheckedOn ? "helperProfile.checksPassed" : "helperProfile.checksTitle")}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t("helperProfile.checksSummary", {
+                total: passedCount,
+                date: formatDate(t, reviewedAt),
+              })}
+            </Text>
+          </Column>
+          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textMuted" />
+        </Row>
+      </Touchable>
+      {rows
+        .filter(({ isWarning }) => isExpanded || isWarning)
+        .map((row) => (
+          <CheckRow key={row.label} {...row} />
+        ))}
     </Card>
   );
 }

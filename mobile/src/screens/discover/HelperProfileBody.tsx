@@ -5,11 +5,14 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import type { Schemas } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Chip } from "../../components/Chip";
+import { Icon } from "../../components/Icon";
+import { SectionHeading } from "../../components/List";
 import { SKILL_ICONS } from "../../components/skills";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { VideoPlayer } from "../../components/VideoPlayer";
 import { getBangkokToday } from "../../domain/dates";
+import { getDistrictName } from "../../domain/districts";
 import { formatShortDate } from "../../i18n/dates";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -17,7 +20,10 @@ import { RecentReferences } from "../references/RecentReferences";
 import { HelperChecksCard } from "./HelperChecksCard";
 import { HelperName } from "./HelperName";
 import { KeyFacts } from "./KeyFacts";
+import { formatDistricts, formatLanguageLevel, listHouseholdLabels } from "./profileLabels";
+import { ProfileText } from "./ProfileText";
 import { useVideoPolicy } from "./useVideoPolicy";
+import { WorkHistory } from "./WorkHistory";
 
 // These values are fractions of the window's height.
 export const POSTER_HEIGHT_FRACTION = 0.44;
@@ -34,9 +40,10 @@ interface Props {
 
 /** A helper's profile as families see it. It scrolls, and its video reaches the screen's edges. */
 export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoScroll }: Props) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const { getVideoUrl } = useVideoPolicy();
+  const { extras } = helper;
   const [hasPlayed, setHasPlayed] = useState(false);
   const videoHeight =
     useWindowDimensions().height * (hasPlayed ? VIDEO_HEIGHT_FRACTION : POSTER_HEIGHT_FRACTION);
@@ -65,6 +72,13 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
               <Badge tone="success" icon="shield-checkmark" label={t("common.verified")} />
             )}
           </Row>
+          <Text color="textMuted">
+            {[
+              t(`roleTypes.${helper.roleType}`),
+              getDistrictName(helper.district, i18n.language),
+              t(`liveIn.${helper.liveIn}`),
+            ].join(" · ")}
+          </Text>
           <Row isWrapping style={styles.spaceBetween}>
             <Text variant="caption" color="textMuted">
               {helper.lastActiveOn === getBangkokToday()
@@ -78,17 +92,40 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
           </Row>
         </Column>
         <KeyFacts helper={helper} />
-        {helper.checks && <HelperChecksCard checks={helper.checks} />}
+        {extras.bio !== "" && (
+          <ProfileText
+            helperId={helper.id}
+            sourceType="helper_bio"
+            sourceId={helper.id}
+            text={extras.bio}
+            translations={extras.bioTranslations}
+          />
+        )}
         <ChipSection title={t("helperProfile.skills")}>
           {helper.skills.map((skill) => (
             <Chip key={skill} label={t(`skills.${skill}`)} {...SKILL_ICONS[skill]} />
           ))}
+          {listHouseholdLabels(t, extras).map((label) => (
+            <Chip key={label} label={label} />
+          ))}
         </ChipSection>
         <ChipSection title={t("helperProfile.languages")}>
           {helper.languages.map((language) => (
-            <Chip key={language} label={t(`languages.${language}`)} />
+            <Chip key={language} label={formatLanguageLevel(t, language, extras)} />
           ))}
         </ChipSection>
+        {extras.travelDistricts.length > 0 && (
+          <Row>
+            <Icon name="bus-outline" size={18} color="textMuted" />
+            <Text variant="caption" color="textMuted">
+              {t("helperProfile.travelsTo", {
+                districts: formatDistricts(extras.travelDistricts, i18n.language),
+              })}
+            </Text>
+          </Row>
+        )}
+        <WorkHistory helper={helper} />
+        {helper.checks && <HelperChecksCard checks={helper.checks} />}
         <RecentReferences userId={helper.id} role="helper" name={helper.displayName} />
       </Column>
     </ScrollView>
@@ -98,9 +135,7 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
 function ChipSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Column gap="sm">
-      <Text role="heading" variant="bodyStrong">
-        {title}
-      </Text>
+      <SectionHeading>{title}</SectionHeading>
       <Row isWrapping>{children}</Row>
     </Column>
   );

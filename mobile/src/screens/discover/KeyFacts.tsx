@@ -4,28 +4,43 @@ import { StyleSheet, View } from "react-native";
 import type { Schemas } from "../../api/types";
 import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { getDistrictName } from "../../domain/districts";
 import { formatBaht } from "../../domain/numbers";
+import { isAvailableNow } from "../../domain/profileExtras";
+import { formatShortDate } from "../../i18n/dates";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { formatWeekdays } from "../offers/offerLabels";
 
 const DIVIDER_WIDTH = 1;
 
-/** Salary, experience and district in a row. A fact that does not fit moves to the next line. */
+/** Salary and availability in a row. A fact that does not fit moves to the next line. */
 export function KeyFacts({ helper }: { helper: Schemas["HelperDetail"] }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { availableFrom, weekdays } = helper.extras;
+  const hasFullAvailability = availableFrom !== null && weekdays.length > 0;
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         <KeyFact value={formatBaht(helper.salaryThb)} label={t("common.perMonth")} />
-        <KeyFact
-          value={t("common.years", { count: helper.experienceYears })}
-          label={t(`roleTypes.${helper.roleType}`)}
-        />
-        <KeyFact
-          value={getDistrictName(helper.district, i18n.language)}
-          label={t(`liveIn.${helper.liveIn}`)}
-        />
+        {availableFrom !== null && (
+          <KeyFact
+            value={
+              isAvailableNow(availableFrom)
+                ? t("helperProfile.now")
+                : formatShortDate(t, availableFrom)
+            }
+            label={t("helperProfile.canStart")}
+          />
+        )}
+        {weekdays.length > 0 && (
+          <KeyFact value={formatWeekdays(t, weekdays)} label={t("helperProfile.canWork")} />
+        )}
+        {!hasFullAvailability && (
+          <KeyFact
+            value={t("common.years", { count: helper.experienceYears })}
+            label={t("helperProfile.ofExperience")}
+          />
+        )}
       </View>
     </View>
   );

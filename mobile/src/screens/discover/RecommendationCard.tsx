@@ -14,6 +14,7 @@ import { formatBaht } from "../../domain/numbers";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { formatHelperSummary } from "./helperSummary";
+import { formatAvailability, formatCardLanguages } from "./profileLabels";
 import { RecommendationReason } from "./RecommendationReason";
 
 const POSTER_SIZE = { width: 76, height: 84 };
@@ -54,6 +55,9 @@ export function RecommendationCard({ recommendation: { helper, match }, rank }: 
           <Text variant="caption" color="textMuted">
             {formatHelperSummary(t, i18n.language, helper)}
           </Text>
+          <Text variant="caption" color="textMuted">
+            {t(`liveIn.${helper.liveIn}`)} · {formatCardLanguages(t, helper.languages)}
+          </Text>
           <Row gap="xs" isWrapping style={styles.salary}>
             <Text variant="bodyStrong">{formatBaht(helper.salaryThb)}</Text>
             <Text variant="footnote" color="textMuted">
@@ -66,6 +70,13 @@ export function RecommendationCard({ recommendation: { helper, match }, rank }: 
         {matchLabels.map((label) => (
           <Badge key={label} tone="success" icon="checkmark" label={label} />
         ))}
+        {helper.availableFrom !== null && (
+          <Badge
+            tone="neutral"
+            icon="calendar-outline"
+            label={formatAvailability(t, helper.availableFrom)}
+          />
+        )}
       </Row>
       <RecommendationReason helperId={helper.id} color="textMuted" />
     </Card>

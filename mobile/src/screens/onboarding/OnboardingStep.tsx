@@ -9,6 +9,7 @@ import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { contentColumn, spacing } from "../../theme/spacing";
+import { ReadStepButton } from "../profile/ReadStepButton";
 
 const SIGN_UP_STEPS = ["chatLanguage", "terms", "email", "code"] as const;
 
@@ -31,14 +32,15 @@ export function OnboardingStep({ title, message, step, footer, children }: Props
     <Screen footer={footer}>
       <Row gap="lg" style={styles.header}>
         <IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
-        {step && (
-          <Column isFlexible>
+        <Column isFlexible>
+          {step && (
             <ProgressBar
               fraction={stepNumber / stepCount}
               label={t("onboarding.progress", { number: stepNumber, total: stepCount })}
             />
-          </Column>
-        )}
+          )}
+        </Column>
+        <ReadStepButton sentences={[title, message]} />
       </Row>
       <ScrollBody>
         <StepHeading title={title} message={message} />

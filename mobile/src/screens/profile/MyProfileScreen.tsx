@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { useGetOwnProfileQuery, useSetListingPauseMutation } from "../../api/helperProfile";
 import { Header } from "../../components/Header";
@@ -9,10 +10,12 @@ import { PortraitFan } from "../../components/PortraitFan";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
 import { useAppSelector, useMe } from "../../store/hooks";
+import { contentColumn, spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useErrorToast } from "../common/useErrorToast";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
+import { ExtrasSuggestion } from "./extras/ExtrasSuggestion";
 import { ProfileChangeNotice } from "./ProfileChangeNotice";
 import { ProfilePreview } from "./ProfilePreview";
 import { UnsavedChangesNotice } from "./UnsavedChangesNotice";
@@ -74,6 +77,7 @@ function ListedProfile({ isPaused }: { isPaused: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showErrorToast = useErrorToast();
+  const extras = useGetOwnProfileQuery().data?.extras;
   const [setListingPause] = useSetListingPauseMutation();
 
   async function setListed(isListed: boolean) {
@@ -103,6 +107,11 @@ function ListedProfile({ isPaused }: { isPaused: boolean }) {
       <OfflineNotice />
       <UnsavedChangesNotice />
       <ReviewNotice />
+      {extras && (
+        <View style={styles.suggestion}>
+          <ExtrasSuggestion extras={extras} />
+        </View>
+      )}
       <ProfilePreview />
     </Screen>
   );
@@ -118,3 +127,7 @@ function ReviewNotice() {
   const expiresOn = profile.workPermitExpiresOn;
   return expiresOn !== null && <WorkPermitNotice expiresOn={expiresOn} />;
 }
+
+const styles = StyleSheet.create({
+  suggestion: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

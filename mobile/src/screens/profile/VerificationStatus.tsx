@@ -15,9 +15,11 @@ import { radii } from "../../theme/spacing";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { VerifyStatusBadge } from "../common/VerifyStatusBadge";
+import { ExtrasSuggestion } from "./extras/ExtrasSuggestion";
 import { VerificationTimeline } from "./VerificationTimeline";
 
 const AVATAR_SIZE = 88;
+const HOURS_PER_DAY = 24;
 
 interface Props {
   /** The profile is pending or rejected. */
@@ -59,6 +61,7 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
       {video.status === "converting" && (
         <Notice tone="neutral" icon="hourglass-outline" message={t("ownProfile.preparingVideo")} />
       )}
+      {profile.typicalWaitHours !== null && <TypicalWaitNotice hours={profile.typicalWaitHours} />}
       {hasFailedCheck && (
         <Button
           size="large"
@@ -68,6 +71,7 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
         />
       )}
       <VerificationTimeline profile={profile} submittedAt={submission.submittedAt} />
+      {status === "pending" && <ExtrasSuggestion extras={profile.extras} />}
       {status === "pending" && <NotificationPermissionCard reason="review" />}
       <Column gap="sm">
         {rejectionReason ? (
@@ -108,6 +112,15 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
       </Row>
     </ScrollBody>
   );
+}
+
+function TypicalWaitNotice({ hours }: { hours: number }) {
+  const { t } = useTranslation();
+  const message =
+    hours < HOURS_PER_DAY
+      ? t("verification.waitHours", { count: hours })
+      : t("verification.waitDays", { count: Math.round(hours / HOURS_PER_DAY) });
+  return <Notice tone="neutral" icon="time-outline" message={message} />;
 }
 
 export function VerificationSkeleton() {

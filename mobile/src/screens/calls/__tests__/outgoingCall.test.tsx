@@ -7,7 +7,7 @@ import { buildChat, buildMessage, serveChat } from "../../../test-utils/chats";
 import { pressButton } from "../../../test-utils/controls";
 import type { FakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError } from "../../../test-utils/fakes/server";
-import { buildFeedPage, buildHelperCard } from "../../../test-utils/helperCards";
+import { buildFeedPage, buildHelperDetail } from "../../../test-utils/helperCards";
 import { openChat } from "../../../test-utils/openChat";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
@@ -84,7 +84,7 @@ describe("the explanation before the first permission prompt", () => {
 describe("Call on a profile", () => {
   beforeEach(async () => {
     const helper = {
-      ...buildHelperCard("Mali"),
+      ...buildHelperDetail(),
       skills: [],
       languages: [],
       lastActiveOn: "2027-01-08",

@@ -43,6 +43,8 @@ test.each([
 
   await openProfile();
 
+  await pressButton(/ID and background checked/);
+
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
@@ -57,7 +59,7 @@ test("a paused listing is marked", async () => {
 test("a free-tier family sees its remaining views", async () => {
   await openProfile(buildFamily({ entitlement: "free_tier", freeViewsLeft: 1 }));
 
-  await screen.findByText("What we checked");
+  await screen.findByText("ID and background checked");
   expect(screen.getByText("1 free profile left")).toBeOnTheScreen();
 });
 
@@ -116,7 +118,7 @@ test("undo takes back a like made on the profile, not the earlier one in the fee
   await pressButton("Like");
   await screen.findByText("Mali");
   await pressButton("Open profile");
-  await screen.findByText("What we checked");
+  await screen.findByText("ID and background checked");
   await pressButton("Like");
   await pressButton("Back");
 
@@ -134,18 +136,18 @@ test("a profile opened offline loads after reconnecting", async () => {
 
   act(() => adapters.server.sendEvent("connected"));
 
-  expect(await screen.findByText("What we checked")).toBeOnTheScreen();
+  expect(await screen.findByText("ID and background checked")).toBeOnTheScreen();
 });
 
 test("a profile seen before opens offline after a restart", async () => {
   await openProfile();
-  await screen.findByText("What we checked");
+  await screen.findByText("ID and background checked");
   screen.unmount();
   adapters.server.setHandler(VIEW_ROUTE, () => Promise.reject(NETWORK_ERROR));
 
   await openProfile();
 
-  expect(await screen.findByText("What we checked")).toBeOnTheScreen();
+  expect(await screen.findByText("ID and background checked")).toBeOnTheScreen();
 });
 
 test("reconnecting does not request a paywalled profile again", async () => {

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import type { OwnProfile } from "../../../api/helperProfile";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
-import { buildHelperCard } from "../../../test-utils/helperCards";
+import { buildHelperDetail } from "../../../test-utils/helperCards";
 import { buildInboxNotification } from "../../../test-utils/notifications";
 import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
@@ -15,13 +15,7 @@ let adapters: FakeAdapters;
 
 beforeEach(() => {
   adapters = createFakeAdapters();
-  adapters.server.setHandler("GET /me/profile-preview", {
-    ...buildHelperCard("Mali"),
-    skills: ["first_aid"],
-    languages: ["th"],
-    lastActiveOn: "2025-03-02",
-    checks: null,
-  });
+  adapters.server.setHandler("GET /me/profile-preview", buildHelperDetail());
 });
 
 async function openProfileTab(overrides: Partial<OwnProfile>) {

@@ -18,6 +18,7 @@ import {
 } from "../../../domain/helperProfile";
 import type { EditorPosition } from "../../../store/profileDraftSlice";
 import { OfflineNotice } from "../../common/OfflineNotice";
+import { ReadStepButton } from "../ReadStepButton";
 import { RejectionNotice } from "../RejectionNotice";
 import { CaptureView } from "./CaptureView";
 import { ConflictNotice } from "./ConflictNotice";
@@ -25,6 +26,7 @@ import { ConsentField } from "./ConsentField";
 import { DocumentStep } from "./DocumentStep";
 import { QuestionStep } from "./QuestionStep";
 import { SectionProgress } from "./SectionProgress";
+import { listStepSentences } from "./stepNarration";
 import { SummaryStep } from "./SummaryStep";
 import { UploadFooter } from "./UploadFooter";
 import { useEditorExit } from "./useEditorExit";
@@ -149,6 +151,7 @@ export function ProfileEditor({ profile: latestProfile, initialStep, wasStale, o
             })}
           </Text>
         )}
+        <ReadStepButton key={step} sentences={listStepSentences(t, step)} />
       </Header>
       <OfflineNotice message={t("editor.offline")} />
       <ScrollBody key={step}>

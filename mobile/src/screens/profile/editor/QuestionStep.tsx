@@ -6,6 +6,7 @@ import { Field } from "../../../components/Field";
 import { IconTile } from "../../../components/IconTile";
 import { ChoiceRow, ListGroup } from "../../../components/List";
 import { Notice } from "../../../components/Notice";
+import { ROLE_TYPE_ICONS } from "../../../components/roleTypes";
 import { FormTextField } from "../../../components/TextField";
 import {
   birthYearField,
@@ -18,9 +19,9 @@ import { useSalaryHint } from "../../jobs/useSalaryHint";
 import type { ProfileForm } from "./useProfileForm";
 
 const ROLE_TYPE_OPTIONS = [
-  { value: "nanny", icon: "happy", tone: "pink" },
-  { value: "maid", icon: "sparkles", tone: "teal" },
-  { value: "both", icon: "home", tone: "orange" },
+  { value: "nanny", ...ROLE_TYPE_ICONS.nanny },
+  { value: "maid", ...ROLE_TYPE_ICONS.maid },
+  { value: "both", ...ROLE_TYPE_ICONS.both },
 ] as const;
 
 const LIVE_IN_OPTIONS = [

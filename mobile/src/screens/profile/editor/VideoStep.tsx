@@ -14,12 +14,14 @@ import { CaptureButtons } from "./CaptureButtons";
 import { MediaPlaceholder } from "./MediaPlaceholder";
 import { Tip } from "./Tip";
 import type { MediaStepProps } from "./UploadFooter";
+import { VideoExample } from "./VideoExample";
 
 export function VideoStep({ form, upload, onCapture }: MediaStepProps) {
   const { t } = useTranslation();
   const video = useWatch({ control: form.control, name: "video" });
   return (
     <>
+      {!video && <VideoExample />}
       <Row gap="md" style={styles.row}>
         <VideoPreview key={video?.id} video={video} onCapture={onCapture} />
         <Column gap="md" isFlexible style={styles.tips}>

@@ -16,8 +16,8 @@ import { formatDuration } from "../../../domain/numbers";
 import { mediaColors } from "../../../theme/colors";
 import { contentColumn, radii, spacing } from "../../../theme/spacing";
 import { COUNTDOWN_SECONDS, useRecording } from "./useRecording";
+import { VIDEO_PROMPTS } from "./videoPrompts";
 
-const PROMPTS = ["greeting", "experience", "strengths", "family"] as const;
 const SECONDS_PER_PROMPT = 8;
 const MARKER_WIDTH = 48;
 
@@ -47,7 +47,7 @@ export function Viewfinder({ onRecorded, onClose }: Props) {
 
   const isRunning = phase === "countdown" || phase === "recording";
   const recordedSeconds = phase === "recording" ? Math.min(elapsedSeconds, MAX_VIDEO_SECONDS) : 0;
-  const prompt = PROMPTS[Math.floor(recordedSeconds / SECONDS_PER_PROMPT)] ?? "family";
+  const prompt = VIDEO_PROMPTS[Math.floor(recordedSeconds / SECONDS_PER_PROMPT)] ?? "family";
 
   function getGuidance() {
     if (isTooShort) return t("errors.video_too_short");
@@ -68,6 +68,9 @@ export function Viewfinder({ onRecorded, onClose }: Props) {
           <Column isFlexible style={styles.prompt}>
             <Text variant="h3" align="center" aria-live="polite">
               {t(`recorder.prompts.${prompt}`)}
+            </Text>
+            <Text variant="caption" align="center">
+              {t(`recorder.examples.${prompt}`)}
             </Text>
           </Column>
         </Row>
@@ -97,7 +100,7 @@ export function Viewfinder({ onRecorded, onClose }: Props) {
   );
 }
 
-/** The elapsed time on a bar of the maximum duration, with a marker at the minimum. */
+/** The elapsed and remaining time on a bar of the maximum duration, with a marker at the minimum. */
 function Timeline({ recordedSeconds }: { recordedSeconds: number }) {
   const { t } = useTranslation();
   const isLongEnough = recordedSeconds >= MIN_VIDEO_SECONDS;
@@ -113,7 +116,9 @@ function Timeline({ recordedSeconds }: { recordedSeconds: number }) {
           {formatDuration(recordedSeconds)}
         </Text>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-          {formatDuration(MAX_VIDEO_SECONDS)}
+          {t("recorder.timeLeft", {
+            time: formatDuration(MAX_VIDEO_SECONDS - Math.floor(recordedSeconds)),
+          })}
         </Text>
       </Row>
       <Column gap="xs" style={styles.marker}>

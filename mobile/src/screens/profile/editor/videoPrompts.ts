@@ -1,0 +1,2 @@
+/** The topics of an introduction video, in the order in which the recorder shows them. */
+export const VIDEO_PROMPTS = ["greeting", "experience", "strengths", "family"] as const;
