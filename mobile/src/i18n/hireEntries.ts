@@ -38,11 +38,11 @@ export function formatEntrySummary(t: TFunction, entry: HireEntry): string {
 
 /** Words the `data` of a "hire_entry" notification. */
 export function formatEntryNotification(t: TFunction, data: Record<string, string>): string {
-  const { entryKind, event, firstDate = "", lastDate = "" } = data;
+  const { entryKind, event, firstDate, lastDate } = data;
   return t("notifications.bodies.hire_entry", {
     event: t(`entry.events.${event}`, { defaultValue: "" }),
     kind: t(`entry.kind.${entryKind}`, { defaultValue: "" }),
-    dates: formatEntryDates(t, { firstDate, lastDate }),
+    dates: firstDate && lastDate ? formatEntryDates(t, { firstDate, lastDate }) : "",
   });
 }
 

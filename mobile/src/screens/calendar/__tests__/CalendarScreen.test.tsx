@@ -11,11 +11,13 @@ import {
   serveCalendar,
 } from "../../../test-utils/calendars";
 import { buildMessage, serveChat } from "../../../test-utils/chats";
-import { pressButton } from "../../../test-utils/controls";
+import { pressButton, pressControl } from "../../../test-utils/controls";
 import { buildApiError } from "../../../test-utils/fakes/server";
-import { buildHire, setUpMondayClock } from "../../../test-utils/hires";
+import { buildAgreement, buildHire, buildPage, setUpMondayClock } from "../../../test-utils/hires";
 import { buildInboxNotification } from "../../../test-utils/notifications";
 import { openChat } from "../../../test-utils/openChat";
+import { renderApp } from "../../../test-utils/renderApp";
+import { buildHelper } from "../../../test-utils/users";
 
 const ACTION_ROUTE = "POST /hires/hire-1/entries/entry-1/actions";
 
@@ -94,6 +96,22 @@ test("words the notification of a request", () => {
   );
 
   expect(body).toBe("Requested: Annual leave, 12 Apr – 16 Apr");
+});
+
+test("opens from Agreements while a report hides the hire", async () => {
+  const adapters = createCalendarAdapters();
+  adapters.server.setHandler("GET /hires", buildPage([]));
+  adapters.server.setHandler(
+    "GET /agreements",
+    buildPage([buildAgreement({ weekdays: [1, 2, 3, 4, 5] })]),
+  );
+  await renderApp(adapters, buildHelper());
+  await pressControl("tab", /More/);
+  await pressButton(/Agreements/);
+
+  await pressButton("Calendar");
+
+  expect(await screen.findByText(/kept as a record/)).toBeOnTheScreen();
 });
 
 describe("a request", () => {
