@@ -75,6 +75,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       // InCallManager finds the ringback tone by this file name: 425 Hz for 1 s, then 4 s of silence.
       ["expo-asset", { assets: [`${assetDirectory}/sounds/incallmanager_ringback.mp3`] }],
+      ["expo-audio", { enableBackgroundPlayback: false }],
       "expo-background-task",
       ["expo-camera", { barcodeScannerEnabled: false }],
       "expo-image-picker",

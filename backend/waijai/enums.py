@@ -37,6 +37,7 @@ JobPostStatus = Literal["open", "closed"]
 MessageKind = Literal[
     "text",
     "photo",
+    "voice",
     "offer",
     "offer_answer",
     "hire_ended",

@@ -10,6 +10,7 @@ import { browserMediaCapture } from "./mediaCapture";
 import { browserMediaFiles } from "./mediaFiles";
 import { browserNotifications } from "./notifications";
 import { createPlatformAdapters } from "./platform";
+import { browserVoiceAudio } from "./voice";
 import { browserWebRtc } from "./webRtc";
 
 const MAX_PHONE_WIDTH = 600;
@@ -38,6 +39,7 @@ const adapters = addFakes({
   pushGateway: createLocalPushGateway(browserNotifications, async () => null),
   // expo-speech uses the browser's own voices.
   speech,
+  voiceAudio: browserVoiceAudio,
   webRtc: browserWebRtc,
 });
 const needsFrame = window.self === window.top && window.innerWidth > MAX_PHONE_WIDTH;

@@ -39,6 +39,7 @@ from tests.factories.past_jobs import PAST_JOB_BODY
 from tests.factories.pay import build_payment_body
 from tests.support.media import build_photo, build_video
 from tests.support.sign_in import FAMILY_SIGN_UP
+from tests.support.voice import build_voice
 
 # The roles that may call an operation. The first one makes the valid request.
 PUBLIC = ()
@@ -192,6 +193,7 @@ OPERATIONS = {
         EVERY_ROLE, PAIR_READ, {"source": "message", "id": "$message_id"}
     ),
     # Attachments
+    "upload_voice": Operation(MEMBERS, PAIR_WRITE, build_voice, add_new_attachment_id),
     "upload_photo": Operation(MEMBERS, PAIR_WRITE, build_photo, add_new_attachment_id),
     "send_attachment_message": Operation(
         MEMBERS, PAIR_WRITE, MESSAGE | {"attachmentId": "$attachment_id"}, add_photo_upload

@@ -27,6 +27,7 @@ NEEDS_FREE_VIEWS_OR_SUBSCRIPTION = [
     ("POST /messages", MESSAGE_BODY),
     ("EMIT message.send", MESSAGE_BODY),
     ("PUT /chats/{chat}/photos/{new_id}", None),
+    ("PUT /chats/{chat}/voice-recordings/{new_id}", None),
     ("POST /attachment-messages", MESSAGE_BODY | {"attachmentId": "{photo_upload}"}),
     ("GET /me/attachments/{received_photo}/full", None),
     ("GET /me/attachments/{received_photo}/thumbnail", None),

@@ -33,6 +33,7 @@ from tests.paywall.operations import (
 from tests.support.database import fetch_one, update_record
 from tests.support.exports import create_ready_export
 from tests.support.media import build_photo
+from tests.support.voice import build_voice
 from waijai.api.socket_events import CLIENT_EVENTS
 from waijai.clock import get_bangkok_date, get_current_time
 from waijai.models.chat import Chat
@@ -165,6 +166,8 @@ def get_status(app, sign_in, connect_socket):
             create_ready_export(app, family)
         if method == "EMIT":
             return connect_socket(family).emit(target, body)["status"]
+        if "/voice-recordings/" in target:
+            return sign_in(family).put(target, data=build_voice()).status_code
         if "/photos/" in target:
             return sign_in(family).put(target, data=build_photo()).status_code
         return sign_in(family).open(target, method=method, json=body).status_code

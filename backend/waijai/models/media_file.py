@@ -2,14 +2,15 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, SmallInteger, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.extensions import Base
 from waijai.models.columns import PrimaryId, UserId
 
 # services/media/media_purposes.py has the rules of each.
-MediaPurpose = Literal["profile_video", "profile_document", "attachment_photo"]
+MediaPurpose = Literal["profile_video", "profile_document", "attachment_photo", "attachment_voice"]
 
 
 class MediaFile(Base):
@@ -35,6 +36,9 @@ class MediaFile(Base):
     width: Mapped[int | None]
     height: Mapped[int | None]
     placeholder: Mapped[str | None]
+    # `duration_ms` and `waveform` describe a voice recording, and `duration_seconds` a video.
+    duration_ms: Mapped[int | None]
+    waveform: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     duration_seconds: Mapped[int | None]
     conversion_started_at: Mapped[datetime | None]
     conversion_attempt_count: Mapped[int] = mapped_column(default=0)

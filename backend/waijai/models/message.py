@@ -40,6 +40,8 @@ class Message(Base):
     # `zawgyi_text` is the text as it was sent, if that was Zawgyi. `text` then holds its Unicode
     # conversion.
     zawgyi_text: Mapped[str | None]
+    # `phrase_key` is the `PhraseKey` of a text that is a quick reply or an interview question.
+    phrase_key: Mapped[str | None]
     translations: Mapped[Translations]
     attachment_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"))
     attachment_deleted_at: Mapped[datetime | None]

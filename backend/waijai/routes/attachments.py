@@ -6,11 +6,16 @@ from flask import Response, request
 from waijai.api.authorization import ALL_ROLES, MEMBER_ROLES, load_resource, require_role
 from waijai.models.chat import Chat
 from waijai.models.user import User
-from waijai.schemas.attachments import PhotoAttachment
+from waijai.schemas.attachments import PhotoAttachment, VoiceAttachment
 from waijai.schemas.messages import AttachmentMessageInput, DeletedAttachments, SentMessage
 from waijai.services.access.chat_access import get_member_chat
 from waijai.services.chat import attachment_messages
-from waijai.services.media.attachment_uploads import UploadTarget, load_upload_target, store_photo
+from waijai.services.media.attachment_uploads import (
+    UploadTarget,
+    load_upload_target,
+    store_photo,
+    store_voice,
+)
 from waijai.services.media.attachments import build_attachment_response
 from waijai.services.media.media_purposes import MEDIA_POLICIES
 
@@ -25,6 +30,16 @@ def upload_photo(_user: User, target: UploadTarget) -> PhotoAttachment:
     """The body is a JPEG, PNG or WebP of at most 15 MB. The client chooses the id."""
     request.max_content_length = MEDIA_POLICIES["attachment_photo"].max_bytes
     return store_photo(target, request.stream)
+
+
+@blueprint.put("/chats/<uuid:chat_id>/voice-recordings/<uuid:attachment_id>")
+@require_role(*MEMBER_ROLES)
+@load_resource(load_upload_target)
+@blueprint.output(VoiceAttachment)
+def upload_voice(_user: User, target: UploadTarget) -> VoiceAttachment:
+    """The body is MP4 or WebM audio of at most 60 s and 2 MB. The client chooses the id."""
+    request.max_content_length = MEDIA_POLICIES["attachment_voice"].max_bytes
+    return store_voice(target, request.stream)
 
 
 @blueprint.get("/me/attachments/<uuid:attachment_id>/full")

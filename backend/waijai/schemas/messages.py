@@ -6,13 +6,14 @@ from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
 from waijai.enums import HireEntryEvent
-from waijai.schemas.attachments import PhotoAttachment
+from waijai.schemas.attachments import PhotoAttachment, VoiceAttachment
 from waijai.schemas.base import MAX_PAGE_SIZE, Schema, ServerEvent
 from waijai.schemas.calls import CallResponse
 from waijai.schemas.fields import CleanText
 from waijai.schemas.hire_entries import HireEntryResponse
 from waijai.schemas.interviews import InterviewResponse
 from waijai.schemas.offers import OfferResponse
+from waijai.schemas.phrases import PhraseKey
 
 MAX_MESSAGE_CODE_POINTS = 2000
 MESSAGE_PAGE_SIZE = 50
@@ -24,6 +25,7 @@ class MessageInput(Schema):
     chat_id: UUID
     client_id: UUID
     text: Annotated[CleanText, Field(min_length=1, max_length=MAX_MESSAGE_CODE_POINTS)]
+    phrase_key: PhraseKey | None = None
 
 
 class AttachmentMessageInput(Schema):
@@ -65,7 +67,10 @@ class MessageFields(Schema):
 
 
 class TextMessage(MessageFields):
+    """With a `phrase_key`, the app shows the reader's wording in place of the sender's `text`."""
+
     kind: Literal["text"]
+    phrase_key: PhraseKey | None = None
 
 
 class PhotoMessage(MessageFields):
@@ -73,6 +78,13 @@ class PhotoMessage(MessageFields):
 
     kind: Literal["photo"]
     attachment: PhotoAttachment | None
+
+
+class VoiceMessage(MessageFields):
+    """`attachment` is null once the sender has deleted it."""
+
+    kind: Literal["voice"]
+    attachment: VoiceAttachment | None
 
 
 class JobPostMessage(MessageFields):
@@ -106,6 +118,7 @@ class HireEntryMessage(MessageFields):
 MessageResponse = Annotated[
     TextMessage
     | PhotoMessage
+    | VoiceMessage
     | JobPostMessage
     | OfferMessage
     | CallMessage

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from waijai.enums import MessageKind, ReferencePart, ReportDecision, ReportReason, UserStatus
+from waijai.schemas.attachments import VoiceAttachment
 from waijai.schemas.base import Page, Schema
 from waijai.schemas.fields import Note
 from waijai.schemas.user_summaries import UserSummary
@@ -21,6 +22,7 @@ class EvidenceMessage(Schema):
     text: str
     sent_at: datetime
     attachment_id: UUID | None = None
+    voice: VoiceAttachment | None = None
 
 
 class ReportedReference(Schema):

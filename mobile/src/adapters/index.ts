@@ -11,6 +11,7 @@ import type { MediaCapture, MediaFiles } from "./media";
 import type { PlatformAdapters } from "./platform";
 import type { PushGateway } from "./pushGateway";
 import type { SpeechSynthesizer } from "./speech";
+import type { VoiceAudio } from "./voice";
 import type { WebRtc } from "./webRtc";
 
 export interface Adapters
@@ -25,6 +26,7 @@ export interface Adapters
   openAppStore: () => Promise<void>;
   pushGateway: PushGateway;
   speech: SpeechSynthesizer;
+  voiceAudio: VoiceAudio;
   webRtc: WebRtc;
 }
 

@@ -14,6 +14,7 @@ const UPLOAD_PATHS = {
 } satisfies Record<string, keyof paths>;
 const ATTACHMENT_PATHS: Record<LocalAttachment["kind"], keyof paths> = {
   photo: "/chats/{chat_id}/photos/{attachment_id}",
+  voice: "/chats/{chat_id}/voice-recordings/{attachment_id}",
 };
 
 // The timeout also covers the server's probe of a video, during which no progress is reported.

@@ -1,9 +1,13 @@
+import type { Voice } from "./voice";
+
 export const MAX_PICKED_PHOTO_COUNT = 10;
 
 /** A photo or voice file in the outbox. `id` is the client id of its upload. */
-export type LocalAttachment = { id: string } & { kind: "photo"; width: number; height: number };
+export type LocalAttachment = { id: string } & (
+  { kind: "photo"; width: number; height: number } | ({ kind: "voice" } & Voice)
+);
 
-const FILE_EXTENSIONS: Record<LocalAttachment["kind"], string> = { photo: "jpg" };
+const FILE_EXTENSIONS: Record<LocalAttachment["kind"], string> = { photo: "jpg", voice: "m4a" };
 
 export function getAttachmentFileName({ id, kind }: LocalAttachment): string {
   return `${id}.${FILE_EXTENSIONS[kind]}`;

@@ -4,9 +4,10 @@ import type { LocalMedia, MediaKind } from "../adapters/media";
 export const MIN_VIDEO_SECONDS = 15;
 export const MAX_VIDEO_SECONDS = 60;
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const MAX_UPLOAD_BYTES: Record<MediaKind, number> = {
+export const MAX_UPLOAD_BYTES: Record<MediaKind | "voice", number> = {
   video: 50 * BYTES_PER_MEGABYTE,
   photo: 15 * BYTES_PER_MEGABYTE,
+  voice: 2 * BYTES_PER_MEGABYTE,
 };
 
 /** Returns the server's error code for a duration outside the limits once rounded. */

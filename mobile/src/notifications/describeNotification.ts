@@ -113,6 +113,7 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
   const { text, title = "", templateKey, outcome, reason = "", month, amountThb } = data;
   const date = data.date ?? data.expiresOn;
   if (!isKnownKind(kind)) return t("update.unknownKind");
+  if (data.phraseKey) return t(`quickReplies.${data.phraseKey}`, { defaultValue: text ?? "" });
   // The server withholds `text` and `title` from a paywalled family.
   if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
   if (kind === "hire_entry") return formatEntryNotification(t, data);

@@ -8,6 +8,7 @@ import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
 import type { LocalAttachment } from "../domain/attachments";
 import type { OutboxItem, OutboxMessage, Swipe } from "../domain/outbox";
+import { findPhraseKey } from "../i18n/phrases";
 import { receiveMessage } from "../realtime/chatUpdates";
 import { uploadAttachment } from "./attachmentFiles";
 import { revertQueuedLikes } from "./queueSwipe";
@@ -33,7 +34,7 @@ async function sendMessage(
   { store, adapters, user }: SessionContext,
   { id: clientId, chatId, text }: OutboxMessage,
 ): Promise<void> {
-  const input = { chatId, clientId, text };
+  const input = { chatId, clientId, text, phraseKey: findPhraseKey(text) };
 
   /** Another account may have signed in while a request was pending. */
   function requireSameUser() {

@@ -151,7 +151,7 @@ EXPORTED_TABLES = (
     ExportedTable(
         MediaFile,
         MediaFile.owner_id == USER_ID,
-        "id purpose chat_id status duration_seconds erase_after",
+        "id purpose chat_id status duration_seconds duration_ms erase_after",
     ),
     ExportedTable(Subscription, Subscription.family_id == USER_ID, "status period_end external_id"),
     ExportedTable(Swipe, Swipe.family_id == USER_ID, "helper_id decision at", "at"),
@@ -171,10 +171,12 @@ EXPORTED_TABLES = (
         Message.chat_id.in_(CHAT_IDS)
         & ~_build_after_report_condition(Message.sender_id, Message.sent_at),
         "chat_id sequence_number sent_at sender_id kind is_automatic text zawgyi_text offer_id "
-        "attachment_id attachment_deleted_at call_id interview_id hire_entry_id "
+        "phrase_key attachment_id attachment_deleted_at call_id interview_id hire_entry_id "
         "hire_entry_event",
         "chat_id sequence_number",
-        dict.fromkeys(["text", "zawgyi_text"], _build_paywall_condition(Message.sender_id)),
+        dict.fromkeys(
+            ["text", "zawgyi_text", "phrase_key"], _build_paywall_condition(Message.sender_id)
+        ),
     ),
     ExportedTable(
         Offer,

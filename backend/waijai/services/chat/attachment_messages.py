@@ -22,9 +22,12 @@ from waijai.services.media.helper_media import schedule_erasure
 from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
 
-MESSAGE_KINDS: dict[MediaPurpose, MessageKind] = {"attachment_photo": "photo"}
+MESSAGE_KINDS: dict[MediaPurpose, MessageKind] = {
+    "attachment_photo": "photo",
+    "attachment_voice": "voice",
+}
 # A notification outlives a deletion, so it has a symbol instead of the caption.
-NOTIFICATION_TEXTS: dict[MessageKind, str] = {"photo": "📷"}
+NOTIFICATION_TEXTS: dict[MessageKind, str] = {"photo": "📷", "voice": "🎤"}
 # The limit exceeds the number of messages that a phone stores of one chat.
 MAX_LISTED_DELETION_COUNT = 500
 

@@ -44,9 +44,11 @@ def send_message(user: User, message_input: MessageInput) -> TextMessage:
     if stored_message := find_sent_message(user, message_input):
         return TextMessage.model_validate(stored_message)
     require_writable(pair)
-    message = Message()
+    message = Message(phrase_key=message_input.phrase_key)
     store_sent_message(pair, message, message_input)
     data = {"chatId": str(pair.chat.id), "text": message.text[:NOTIFICATION_PREVIEW_LENGTH]}
+    if message.phrase_key:
+        data["phraseKey"] = message.phrase_key
     notify_other_member(pair, "message", data)
     return TextMessage.model_validate(message)
 

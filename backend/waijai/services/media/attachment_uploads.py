@@ -10,13 +10,14 @@ from waijai.errors import InvalidInputError, NotFoundError
 from waijai.extensions import db
 from waijai.models.media_file import MediaFile, MediaPurpose
 from waijai.models.user import User
-from waijai.schemas.attachments import PhotoAttachment
+from waijai.schemas.attachments import PhotoAttachment, VoiceAttachment
 from waijai.services.access.chat_access import get_member_chat, require_writable
 from waijai.services.access.pairs import load_pair
 from waijai.services.media.media_purposes import AttachmentVariant, build_attachment_key
 from waijai.services.media.media_uploads import lock_saved_upload, receive_upload, save_upload
 from waijai.services.media.photo_files import sanitize_photo
 from waijai.services.media.photo_variants import render_photo_variants
+from waijai.services.media.voice_files import convert_voice
 from waijai.transactions import transaction
 
 
@@ -53,6 +54,16 @@ def store_photo(target: UploadTarget, body: IO[bytes]) -> PhotoAttachment:
             {"width": photo.width, "height": photo.height, "placeholder": photo.placeholder},
         )
     return PhotoAttachment.model_validate(attachment)
+
+
+def store_voice(target: UploadTarget, body: IO[bytes]) -> VoiceAttachment:
+    """Convert within the request, since a minute of audio is far quicker than a video."""
+    purpose: MediaPurpose = "attachment_voice"
+    with receive_upload(target.owner, purpose, body) as source_path:
+        voice = convert_voice(source_path)
+        column_values = {"duration_ms": voice.duration_ms, "waveform": voice.waveform}
+        attachment = save_attachment(target, purpose, {"full": voice.path}, column_values)
+    return VoiceAttachment.model_validate(attachment)
 
 
 def save_attachment(

@@ -27,6 +27,7 @@ class FileFormat:
 JPEG = FileFormat("jpg", "image/jpeg")
 ATTACHMENT_FORMATS: dict[MediaPurpose, dict[AttachmentVariant, FileFormat]] = {
     "attachment_photo": {"full": JPEG, "thumbnail": JPEG},
+    "attachment_voice": {"full": FileFormat("m4a", "audio/mp4")},
 }
 
 
@@ -97,6 +98,7 @@ MEDIA_POLICIES: dict[MediaPurpose, MediaPolicy] = {
         list_keys=lambda document_id: [build_document_key(document_id)],
     ),
     "attachment_photo": _build_attachment_policy("attachment_photo", 15 * MEBIBYTE),
+    "attachment_voice": _build_attachment_policy("attachment_voice", 2 * MEBIBYTE),
 }
 PROFILE_PURPOSES = [name for name, policy in MEDIA_POLICIES.items() if policy.used_by == "profile"]
 

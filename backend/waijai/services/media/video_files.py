@@ -100,9 +100,9 @@ def create_renditions(source_path: Path, output_directory: Path, duration_second
     if needs_color_table(stream):
         write_color_table(stream, output_directory / COLOR_TABLE_FILE_NAME)
     audio_options = () if stream.audio_index is None else ("-map", f"1:{stream.audio_index}")
-    _run_ffmpeg(
+    run_ffmpeg(
         output_directory,
-        *_build_input(video_path), *_build_input(source_path), "-map", "0:V:0", *audio_options,
+        *build_input(video_path), *build_input(source_path), "-map", "0:V:0", *audio_options,
         *MP4_OPTIONS, "-vf", _build_normalizing_filter(stream), "-fpsmax", "30",
         "-t", str(stream.duration_seconds), "-crf", "26", "-maxrate", "1200k", "-bufsize", "2400k",
         "-ar", "48000", "-b:a", "80k", RENDITION_FILE_NAMES["720p"],
@@ -114,9 +114,9 @@ def derive_renditions(directory: Path, duration_seconds: int) -> None:
     """Write the data-saver video and the poster from the 720p file in `directory`."""
     full_path = directory / RENDITION_FILE_NAMES["720p"]
     # At 0.5 s, the camera's exposure has settled. JPEG has the BT.601 matrix.
-    _run_ffmpeg(
+    run_ffmpeg(
         directory,
-        *_build_input(full_path), "-ss", "0.5", "-frames:v", "1", "-q:v", "5",
+        *build_input(full_path), "-ss", "0.5", "-frames:v", "1", "-q:v", "5",
         "-vf", "scale=out_color_matrix=bt470:out_range=pc,format=yuvj420p",
         RENDITION_FILE_NAMES["poster"],
     )  # fmt: skip
@@ -126,9 +126,9 @@ def derive_renditions(directory: Path, duration_seconds: int) -> None:
     total_bitrate = full_path.stat().st_size * 8 * DATA_SAVER_SIZE_RATIO / duration_seconds
     audio_bitrate = min(int(total_bitrate / 3), MAX_DATA_SAVER_AUDIO_BITRATE)
     video_bitrate = int(total_bitrate - audio_bitrate)
-    _run_ffmpeg(
+    run_ffmpeg(
         directory,
-        *_build_input(full_path), *MP4_OPTIONS, "-fpsmax", "24",
+        *build_input(full_path), *MP4_OPTIONS, "-fpsmax", "24",
         "-vf", f"scale={_build_size_options(360, 640)},setsar=1",
         "-crf", "28", "-maxrate", str(video_bitrate), "-bufsize", str(video_bitrate * 3),
         "-ar", "16000", "-b:a", str(audio_bitrate), RENDITION_FILE_NAMES["360p"],
@@ -137,9 +137,9 @@ def derive_renditions(directory: Path, duration_seconds: int) -> None:
 
 def _retag_color_matrix(source_path: Path, stream: VideoStream, directory: Path) -> Path:
     """Copy the video stream with a valid matrix tag. ffmpeg 7.1 cannot filter a reserved one."""
-    _run_ffmpeg(
+    run_ffmpeg(
         directory,
-        *_build_input(source_path), "-map", "0:V:0", "-c", "copy", "-colorspace", "bt709",
+        *build_input(source_path), "-map", "0:V:0", "-c", "copy", "-colorspace", "bt709",
         "-bsf:v", RETAGGING_FILTERS.get(stream.codec, "null"),
         "-f", "matroska" if stream.is_matroska else "mp4", RETAGGED_FILE_NAME,
     )  # fmt: skip
@@ -176,11 +176,11 @@ def _build_size_options(short_edge: int, long_edge: int) -> str:
     return f"w='2*max(1,round(iw*sar*{factor}/2))':h='2*max(1,round(ih*{factor}/2))'"
 
 
-def _build_input(path: Path) -> tuple[str, ...]:
+def build_input(path: Path) -> tuple[str, ...]:
     return (*INPUT_OPTIONS, "-i", str(path.absolute()))
 
 
-def _run_ffmpeg(output_directory: Path, *arguments: str) -> None:
+def run_ffmpeg(output_directory: Path, *arguments: str) -> None:
     """Run in `output_directory`, so that no path in a filter needs escaping."""
     result = subprocess.run(
         ["ffmpeg", "-nostdin", "-y", "-v", "error", *arguments],

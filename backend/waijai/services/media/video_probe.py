@@ -51,7 +51,7 @@ class VideoStream:
 
 
 def probe_video_stream(path: Path) -> VideoStream:
-    probe = _run_ffprobe(path)
+    probe = run_ffprobe(path)
     streams = probe.get("streams", [])
     video_streams = [
         stream
@@ -106,7 +106,7 @@ def build_video_error(code: str, message: str) -> InvalidInputError:
     return InvalidInputError(code, message, {"video": [code]})
 
 
-def _run_ffprobe(path: Path) -> dict[str, Any]:
+def run_ffprobe(path: Path) -> dict[str, Any]:
     """Return ffprobe's output, which is empty for a file that is not MP4, MOV or WebM."""
     command = [
         "ffprobe", "-v", "error", *INPUT_OPTIONS, "-of", "json=compact=1",

@@ -19,7 +19,7 @@ from waijai.services.accounts.user_summaries import load_user_summary
 
 # These keys hold the text of a message or a task. It is stored, and withheld while the
 # family is paywalled.
-PAYWALLED_DATA_KEYS = ("text", "title", "templateKey")
+PAYWALLED_DATA_KEYS = ("text", "phraseKey", "title", "templateKey")
 
 
 def create_notification(

@@ -134,6 +134,7 @@ def _copy_last_messages(chat: Chat, target: User) -> list[EvidenceMessage]:
             text=message.offer.notes if message.kind == "offer" and message.offer else message.text,
             sent_at=message.sent_at,
             attachment_id=message.attachment_id,
+            voice=message.attachment if message.kind == "voice" else None,
         )
         for message in reversed(messages)
     ]

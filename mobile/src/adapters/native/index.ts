@@ -21,6 +21,7 @@ import { getDevicePushToken } from "./pushToken";
 import { createServerAdapters } from "./server";
 import { speech } from "./speech";
 import { tokenStorage } from "./tokenStorage";
+import { nativeVoiceAudio } from "./voice";
 import { nativeWebRtc } from "./webRtc";
 
 /**
@@ -50,6 +51,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     speech,
     storage: AsyncStorage,
     tokenStorage,
+    voiceAudio: nativeVoiceAudio,
     webRtc: nativeWebRtc,
   };
 }

@@ -2,8 +2,15 @@ import { Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { clearVideoCacheAsync } from "expo-video";
 
-// The camera, picker, image converter and printer write to these cache subdirectories.
-const MEDIA_DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator", "Print"];
+// The camera, picker, image converter, printer and voice recorder write to these subdirectories.
+const MEDIA_DIRECTORY_NAMES = [
+  "Camera",
+  "ImagePicker",
+  "ImageManipulator",
+  "Print",
+  "Audio",
+  "ExpoAudio",
+];
 const MEDIA_FILE_PATTERN = /\.(mp4|mov|jpe?g|pdf|json|zip)$/i;
 
 export async function clearMediaCache(): Promise<void> {

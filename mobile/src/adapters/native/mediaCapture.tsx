@@ -1,4 +1,3 @@
-import type { PermissionResponse } from "expo";
 import { Camera, CameraView } from "expo-camera";
 import * as ImagePicker from "expo-image-picker";
 import { useKeepAwake } from "expo-keep-awake";
@@ -6,13 +5,8 @@ import { useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { getVideoMetaData } from "react-native-compressor";
 
-import type { CapturePermission, LocalMedia, MediaCapture, RecorderViewProps } from "../media";
-
-function combinePermissions(responses: PermissionResponse[]): CapturePermission {
-  const missing = responses.filter((response) => !response.granted);
-  if (missing.length === 0) return "granted";
-  return missing.every((response) => response.canAskAgain) ? "undetermined" : "denied";
-}
+import type { LocalMedia, MediaCapture, RecorderViewProps } from "../media";
+import { combinePermissions } from "./permissions";
 
 function readPickerResult(result: ImagePicker.ImagePickerResult): LocalMedia | null {
   const asset = result.assets?.[0];

@@ -49,7 +49,7 @@ export function CallTimeline({ chat, onReport }: { chat: ChatSummary; onReport: 
           />
         ) : (
           <Text variant="caption" color="textMuted" align="center">
-            {describeMessage(t, chat, me.id, message).text}
+            {describeMessage(t, chat, me, message).text}
           </Text>
         )}
         <ScamNotice chat={chat} message={message} onReport={onReport} />

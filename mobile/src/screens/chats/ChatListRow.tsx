@@ -19,7 +19,7 @@ export function ChatListRow({ chat }: { chat: ChatSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draft = useAppSelector((state) => state.chat.stored.drafts[chat.id]);
-  const preview = getChatPreview(t, chat, useMe().id, draft, useOutboxMessages(chat.id));
+  const preview = getChatPreview(t, chat, useMe(), draft, useOutboxMessages(chat.id));
   const isUnread = chat.unreadCount > 0;
   const previewColor = preview.color ?? (isUnread ? "text" : "textMuted");
 

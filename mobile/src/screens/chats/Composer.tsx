@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import type { ChatSummary } from "../../api/types";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
@@ -16,16 +17,20 @@ import { useTheme } from "../../theme/useTheme";
 import { QuickRepliesSheet } from "./QuickRepliesSheet";
 import { SendPhotosButton } from "./SendPhotosButton";
 import { useMessageDraft } from "./useMessageDraft";
+import { VoiceRecorderSheet } from "./VoiceRecorderSheet";
 
 const MAX_INPUT_HEIGHT = 136;
 
 /** The only component of the chat that subscribes to the draft, so typing renders nothing else. */
-export function Composer({ chatId }: { chatId: string }) {
+export function Composer({ chat }: { chat: ChatSummary }) {
+  const chatId = chat.id;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { chatLang } = useMe();
   const { draft, text, isValid, setDraft, sendDraft } = useMessageDraft(chatId);
-  const [openSheet, setOpenSheet] = useState<"quickReplies" | "phoneWarning" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"quickReplies" | "phoneWarning" | "recorder" | null>(
+    null,
+  );
 
   return (
     <>
@@ -52,15 +57,28 @@ export function Composer({ chatId }: { chatId: string }) {
             onPress={() => setOpenSheet("quickReplies")}
           />
         </Row>
-        <IconButton
-          icon="send"
-          variant="primary"
-          size={touchTargets.regular}
-          label={t("chat.send")}
-          isDisabled={!isValid}
-          onPress={() => (containsPhoneNumber(text) ? setOpenSheet("phoneWarning") : sendDraft())}
-        />
+        {text === "" ? (
+          <IconButton
+            icon="mic"
+            variant="primary"
+            size={touchTargets.regular}
+            label={t("voice.record")}
+            onPress={() => setOpenSheet("recorder")}
+          />
+        ) : (
+          <IconButton
+            icon="send"
+            variant="primary"
+            size={touchTargets.regular}
+            label={t("chat.send")}
+            isDisabled={!isValid}
+            onPress={() => (containsPhoneNumber(text) ? setOpenSheet("phoneWarning") : sendDraft())}
+          />
+        )}
       </Row>
+      {openSheet === "recorder" && (
+        <VoiceRecorderSheet chat={chat} onClose={() => setOpenSheet(null)} />
+      )}
       <QuickRepliesSheet
         isVisible={openSheet === "quickReplies"}
         onSelect={(reply) => setDraft(text === "" ? reply : `${text} ${reply}`)}

@@ -107,7 +107,7 @@ function ConversationFooter({ chat, availability }: Props) {
           />
         )}
         {isReachable(availability) ? (
-          <Composer chatId={chat.id} />
+          <Composer chat={chat} />
         ) : (
           <Notice tone="neutral" icon="lock-closed-outline" message={t(`chat.${availability}`)} />
         )}

@@ -4,6 +4,7 @@ import type { Language, Message } from "../../api/types";
 import { Text } from "../../components/Text";
 import { chooseSpeechLanguage } from "../../domain/speechLanguage";
 import { formatTime } from "../../i18n/dates";
+import { findMessagePhrase } from "../../i18n/phrases";
 import { useAppSelector, useMe } from "../../store/hooks";
 import { TranslateButton, TranslatedText } from "../common/TranslateControl";
 import { useTranslatedText } from "../common/useTranslatedText";
@@ -27,7 +28,7 @@ interface Props {
 }
 
 export const MessageBubble = memo(function MessageBubble({
-  message: { id, chatId, senderId, text, translations, sentAt },
+  message,
   isGrouped,
   isInCall = false,
   isInViewport,
@@ -39,11 +40,15 @@ export const MessageBubble = memo(function MessageBubble({
   children,
 }: Props) {
   const me = useMe();
+  const { id, chatId, senderId, translations, sentAt } = message;
+  const phrase = findMessagePhrase(message, me);
+  const text = phrase?.text ?? message.text;
   const isOwn = senderId === me.id;
   const isAutoTranslated = useAppSelector(
     (state) => isInCall || state.chat.stored.isAutoTranslated[chatId],
   );
   const hasText = text !== "";
+  const isTranslatable = hasText && phrase?.language !== me.chatLang;
   const translation = useTranslatedText({
     sourceType: "message",
     sourceId: id,
@@ -51,12 +56,12 @@ export const MessageBubble = memo(function MessageBubble({
     translations,
     // Requests are rate-limited, so a row outside the viewport shows only a stored translation.
     isAutomatic:
-      hasText && !isOwn && isAutoTranslated && (isInViewport || me.chatLang in translations),
+      isTranslatable && !isOwn && isAutoTranslated && (isInViewport || me.chatLang in translations),
   });
   const color = isOwn ? "onPrimary" : undefined;
   const speech =
     translation.translatedText === undefined
-      ? { text, language: chooseSpeechLanguage(text, otherUserLanguage) }
+      ? { text, language: phrase?.language ?? chooseSpeechLanguage(text, otherUserLanguage) }
       : { text: translation.translatedText, language: me.chatLang };
 
   return (
@@ -65,11 +70,11 @@ export const MessageBubble = memo(function MessageBubble({
       isOwn={isOwn}
       isGrouped={isGrouped}
       photo={photo}
-      translation={hasText && <TranslatedText translation={translation} color={color} />}
+      translation={isTranslatable && <TranslatedText translation={translation} color={color} />}
       actions={
         <>
           {action}
-          {hasText && <TranslateButton translation={translation} color={color} />}
+          {isTranslatable && <TranslateButton translation={translation} color={color} />}
           {hasText && !isOwn && voiceLanguages.includes(speech.language) && (
             <ReadAloudButton {...speech} />
           )}

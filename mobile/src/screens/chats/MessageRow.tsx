@@ -10,6 +10,7 @@ import { JobPostCard } from "./JobPostCard";
 import { MessageBubble } from "./MessageBubble";
 import { PhotoBubble } from "./PhotoBubble";
 import { UnknownKindRow } from "./UnknownKindRow";
+import { VoiceBubble } from "./VoiceBubble";
 
 interface Props {
   chat: ChatSummary;
@@ -46,6 +47,8 @@ export function MessageRow({ chat, message, ...props }: Props): ReactElement {
           {...bubbleProps}
         />
       );
+    case "voice":
+      return <VoiceBubble message={message} {...bubbleProps} />;
     case "job_post":
       return <JobPostCard message={message} />;
     case "call":

@@ -14,6 +14,7 @@ import { OutboxPhoto } from "../common/AttachmentPhoto";
 import { Bubble } from "./Bubble";
 import { BubbleAction } from "./BubbleAction";
 import { DeliveryMark } from "./DeliveryMark";
+import { OutboxVoice } from "./VoiceBubble";
 
 /** A message that the server has not stored: pending, or rejected with retry and discard. */
 export const OutboxBubble = memo(function OutboxBubble({
@@ -44,7 +45,9 @@ export const OutboxBubble = memo(function OutboxBubble({
             />
           )
         }
-      />
+      >
+        {attachment?.kind === "voice" && <OutboxVoice voice={attachment} />}
+      </Bubble>
       {errorCode !== null && (
         <>
           <Text role="alert" variant="footnote" color="danger" align="right">

@@ -2,12 +2,10 @@ import { type ComponentProps, memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "../../api/types";
-import { Icon } from "../../components/Icon";
-import { Row } from "../../components/Stack";
-import { Text } from "../../components/Text";
 import { useMe } from "../../store/hooks";
 import { AttachmentPhoto } from "../common/AttachmentPhoto";
 import { DeleteAttachmentButton } from "./DeleteAttachmentButton";
+import { DeletedBubble } from "./DeletedBubble";
 import { MessageBubble } from "./MessageBubble";
 
 interface Props extends ComponentProps<typeof MessageBubble> {
@@ -19,17 +17,7 @@ export const PhotoBubble = memo(function PhotoBubble({ isIncomingBlurred, ...pro
   const { t } = useTranslation();
   const { message } = props;
   const isOwn = message.senderId === useMe().id;
-  if (message.attachment === null) {
-    const color = isOwn ? "onPrimary" : "textMuted";
-    return (
-      <MessageBubble {...props}>
-        <Row gap="xs">
-          <Icon name="ban-outline" size={16} color={color} />
-          <Text color={color}>{t("photos.deleted")}</Text>
-        </Row>
-      </MessageBubble>
-    );
-  }
+  if (message.attachment === null) return <DeletedBubble {...props} label={t("photos.deleted")} />;
   return (
     <MessageBubble
       {...props}

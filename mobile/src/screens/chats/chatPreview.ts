@@ -1,13 +1,15 @@
 /** The wording of a row in the list of chats. */
 import type { TFunction } from "i18next";
 
-import type { ChatSummary, Message } from "../../api/types";
+import type { ChatSummary, Me, Message } from "../../api/types";
 import type { IconName } from "../../components/Icon";
 import { getBangkokNow, parseBangkokTime } from "../../domain/dates";
 import { formatBaht } from "../../domain/numbers";
 import { isCounterOffer } from "../../domain/offers";
 import type { OutboxMessage } from "../../domain/outbox";
+import { formatVoiceTime } from "../../domain/voice";
 import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
+import { findMessagePhrase } from "../../i18n/phrases";
 import type { ColorName } from "../../theme/colors";
 import { ENTRY_STYLES } from "../calendar/entryStyles";
 import { describeCall } from "../calls/describeCall";
@@ -25,7 +27,7 @@ interface ChatPreview {
 export function getChatPreview(
   t: TFunction,
   chat: ChatSummary,
-  userId: string,
+  me: Me,
   draft: string | undefined,
   outboxMessages: OutboxMessage[],
 ): ChatPreview {
@@ -45,7 +47,7 @@ export function getChatPreview(
     return { text: t("chats.withheldMessage"), icon: "lock-closed-outline" };
   }
   return chat.lastMessage
-    ? describeMessage(t, chat, userId, chat.lastMessage)
+    ? describeMessage(t, chat, me, chat.lastMessage)
     : { text: t("chats.noMessages") };
 }
 
@@ -56,22 +58,28 @@ function describeOutboxMessage(t: TFunction, { text, attachment }: OutboxMessage
 export function describeMessage(
   t: TFunction,
   chat: ChatSummary,
-  userId: string,
+  me: Me,
   message: Message,
 ): ChatPreview {
   switch (message.kind) {
     case "text": {
-      if (message.senderId !== userId) return { text: message.text };
+      const text = findMessagePhrase(message, me)?.text ?? message.text;
+      if (message.senderId !== me.id) return { text };
       const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
-      return { text: message.text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
+      return { text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
     }
     case "photo":
       if (message.attachment === null) return { text: t("photos.deleted"), icon: "ban-outline" };
       return { text: message.text || t("attachments.kinds.photo"), icon: "image-outline" };
+    case "voice": {
+      if (message.attachment === null) return { text: t("voice.deleted"), icon: "ban-outline" };
+      const duration = formatVoiceTime(message.attachment.durationMs);
+      return { text: t("voice.preview", { duration }), icon: "mic" };
+    }
     case "job_post":
       return { text: t("chats.jobPost", { title: message.text }), icon: "briefcase-outline" };
     case "call":
-      return { text: describeCall(t, message.call, userId), icon: "videocam-outline" };
+      return { text: describeCall(t, message.call, me.id), icon: "videocam-outline" };
     case "interview":
     case "interview_answer":
       return { text: t(`interviews.events.${message.interview.status}`), icon: "calendar-outline" };

@@ -11,6 +11,7 @@ import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { AttachmentPhoto } from "../common/AttachmentPhoto";
 import { PhotoViewerHost } from "../common/PhotoViewer";
+import { StoredVoicePlayer } from "../common/VoicePlayer";
 
 const COLLAPSED_MESSAGE_COUNT = 4;
 const PHOTO_SIZE = { width: 200, height: 150 };
@@ -40,7 +41,7 @@ export function EvidenceTranscript({ messages, targetName, reporterName }: Props
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {shownMessages.map(({ kind, isFromTarget, text, sentAt, attachmentId }, index) => (
+      {shownMessages.map(({ kind, isFromTarget, text, sentAt, attachmentId, voice }, index) => (
         <Column
           key={index}
           style={[
@@ -63,6 +64,7 @@ export function EvidenceTranscript({ messages, targetName, reporterName }: Props
               </View>
             </PhotoViewerHost>
           )}
+          {voice && <StoredVoicePlayer voice={voice} />}
           {text !== "" && (
             <Text variant="caption" selectable>
               {text}

@@ -11,6 +11,7 @@ import { createFakeCallAdapters } from "./calls";
 import { createFakeMediaAdapters } from "./media";
 import { createFakeNotificationAdapters } from "./notifications";
 import { createFakeServer } from "./server";
+import { createFakeVoiceAudio } from "./voice";
 
 function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -68,6 +69,7 @@ export function createFakeAdapters() {
       speak: jest.fn(async (_text: string, _language: string): Promise<void> => undefined),
       stop: jest.fn(async () => undefined),
     },
+    voiceAudio: createFakeVoiceAudio(),
     billing: createFakeBilling(),
     ...createFakeCallAdapters(),
     ...createFakeMediaAdapters(),
