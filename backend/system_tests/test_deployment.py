@@ -18,8 +18,9 @@ from system_tests.clients import (
 from system_tests.onboarding import approve_profile, submit_profile
 from system_tests.processes import wait_until
 from system_tests.socket_client import SocketClient
+from tests.factories.pairs import create_chat
 from tests.factories.users import HelperFactory, SubscriberFactory
-from tests.support.media import build_video, pad_mp4
+from tests.support.media import build_photo, build_video, pad_mp4
 
 HELPER_EMAIL = "namfon@example.com"
 
@@ -126,6 +127,19 @@ def test_video_size_limit_is_inclusive(cluster, is_chunked, excess_bytes, expect
     content = pad_mp4(build_video(), 50 * 1024 * 1024 + excess_bytes)
 
     response = client.put(f"/me/videos/{uuid4()}", data=iter([content]) if is_chunked else content)
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
+def test_chat_photo_size_limit_is_inclusive(cluster, excess_bytes, expected_status):
+    helper = HelperFactory()
+    chat = create_chat(SubscriberFactory(), helper)
+    content = build_photo().ljust(15 * 1024 * 1024 + excess_bytes, b"\0")
+
+    response = create_client(cluster, helper).put(
+        f"/chats/{chat.id}/photos/{uuid4()}", data=content
+    )
 
     assert response.status_code == expected_status
 

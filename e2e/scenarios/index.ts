@@ -9,6 +9,7 @@ import { interviewScenarios } from "./interviews";
 import { marketScenarios } from "./market";
 import { moreScenarios } from "./more";
 import { payScenarios } from "./pay";
+import { photoScenarios } from "./photos";
 import { profileScenarios } from "./profiles";
 import { safetyScenarios } from "./safety";
 import { termsScenarios } from "./terms";
@@ -20,6 +21,7 @@ export const SCENARIOS = [
   ...discoveryScenarios,
   ...marketScenarios,
   ...chatScenarios,
+  ...photoScenarios,
   ...hireScenarios,
   ...calendarScenarios,
   ...termsScenarios,

@@ -59,6 +59,7 @@ EXPECTED_CHANGES = {
         "submit_helper_profile": {"helper.updated"},
         "delete_me": DELETION_READS | {"export:reports"},
         "create_reference": {"get_hire_references"},
+        "delete_message_attachment": {"export:messages"},
         # A report hides the records of an ended hire, except its agreement.
         "end_hire": HIRE_END_READS | {
             "get_guide", "get_hire_references", "list_completions", "list_hire_offers",
@@ -69,6 +70,9 @@ EXPECTED_CHANGES = {
     "block": COMMON_CHANGES | {
         "delete_me": DELETION_READS | CHAT_READS | {"export:blocks"},
         "read": CHAT_READS,
+        "delete_message_attachment": CHAT_READS | {
+            "list_messages", "list_deleted_attachments", "export:messages",
+        },
         "create_translation": CHAT_READS | {"list_messages"},
         "end_hire": HIRE_END_READS | CHAT_READS | {"list_messages", "export:messages"},
     },

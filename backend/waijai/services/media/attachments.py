@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import ColumnElement, any_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, any_, exists, or_, select
 
 from waijai.errors import ForbiddenError, InvalidInputError, NotFoundError
 from waijai.extensions import db
@@ -12,7 +12,6 @@ from waijai.models.chat import Chat
 from waijai.models.media_file import MediaFile, MediaPurpose
 from waijai.models.report import Report
 from waijai.models.user import User
-from waijai.services.access.chat_access import get_member_chat
 from waijai.services.access.entitlements import is_paywalled, require_entitlement
 from waijai.services.access.pairs import Pair
 from waijai.services.access.visibility import (
@@ -53,11 +52,7 @@ def list_received_attachments(viewer: User) -> Sequence[MediaFile]:
     if is_paywalled(viewer):
         return []
     statement = select(MediaFile).where(
-        MediaFile.chat_id.in_(select(Chat.id).where(Chat.build_member_condition(viewer.id))),
-        MediaFile.owner_id != viewer.id,
-        MediaFile.erase_after.is_(None),
-        ~build_blocked_condition(viewer.id, MediaFile.owner_id),
-        ~build_hidden_condition(viewer.id, MediaFile.owner_id),
+        _build_received_condition(viewer), ~build_blocked_condition(viewer.id, MediaFile.owner_id)
     )
     return db.session.scalars(statement).all()
 
@@ -77,10 +72,9 @@ def build_attachment_response(
 def _load_readable_attachment(viewer: User, attachment_id: UUID) -> MediaFile:
     statement = select(MediaFile).where(MediaFile.id == attachment_id, _build_scope(viewer))
     attachment = db.session.scalar(statement)
-    if attachment is None or attachment.chat_id is None:
+    if attachment is None or attachment.purpose not in ATTACHMENT_FORMATS:
         raise NotFoundError(f"attachment_id={attachment_id} does not exist")
     if viewer.role != "admin" and attachment.owner_id != viewer.id:
-        get_member_chat(viewer, attachment.chat_id)
         if get_visibility(viewer.id, attachment.owner_id) == "blocked":
             raise ForbiddenError("blocked", f"a block exists with user_id={attachment.owner_id}")
         require_entitlement(viewer)
@@ -88,12 +82,21 @@ def _load_readable_attachment(viewer: User, attachment_id: UUID) -> MediaFile:
 
 
 def _build_scope(viewer: User) -> ColumnElement[bool]:
-    """Build the SQL condition that a file is in a state that `viewer` may read."""
-    is_used = MediaFile.erase_after.is_(None)
+    """Build the SQL condition that `viewer` may learn of a file. Any other gets the same 404."""
     if viewer.role == "admin":
         is_reported = exists().where(
             Report.chat_id == MediaFile.chat_id,
             MediaFile.id == any_(Report.attachment_ids),
         )
-        return or_(is_used & is_reported, build_evidence_condition())
-    return or_(is_used, (MediaFile.owner_id == viewer.id) & build_retained_condition())
+        return or_(MediaFile.erase_after.is_(None) & is_reported, build_evidence_condition())
+    is_own = (MediaFile.owner_id == viewer.id) & build_retained_condition()
+    return or_(is_own, _build_received_condition(viewer))
+
+
+def _build_received_condition(viewer: User) -> ColumnElement[bool]:
+    return and_(
+        MediaFile.chat_id.in_(select(Chat.id).where(Chat.build_member_condition(viewer.id))),
+        MediaFile.owner_id != viewer.id,
+        MediaFile.erase_after.is_(None),
+        ~build_hidden_condition(viewer.id, MediaFile.owner_id),
+    )

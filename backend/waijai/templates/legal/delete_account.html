@@ -2,7 +2,7 @@
 {% block title %}Delete your account{% endblock %}
 {% block content %}
 <ul>
-  <li>Your email address, profile, video and documents are erased. This cannot be undone.</li>
+  <li>Your email address, profile, video, documents, and the photos and recordings that you sent are erased. This cannot be undone.</li>
   <li>Your hires end, your open offers are withdrawn and your job posts are removed.</li>
   <li>Messages that you sent stay with the other person, from “Deleted user”. The <a href="/legal/privacy">privacy policy</a> lists all that remains.</li>
   <li><strong>A subscription is not cancelled.</strong> Cancel it where you bought it.</li>

@@ -9,7 +9,7 @@
   <li>For helpers: your profile, year of birth, video, photos of your identity document and any work permit, your consent to a background check and the results of our reviews.</li>
   <li>For families: your name, district, household note, job posts, likes, opened profiles and subscription status.</li>
   <li>A family’s household guide: children’s first names, ages, allergies and routines, notes and contacts.</li>
-  <li>Your messages, offers, hires, tasks, interviews, references, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
+  <li>Your messages with their photos and recordings, offers, hires, tasks, interviews, references, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
 </ul>
 <p>Your location never leaves your phone. We remove location tags from videos and photos.</p>
 
@@ -20,14 +20,14 @@
   <li>A helper sees a household guide only during her hire. Her phone keeps a copy so that it opens offline.</li>
   <li>A published reference shows on the profile or job posts of the person it is about, without its author’s name.</li>
   <li>Only our admins see identity documents, and each view is logged.</li>
-  <li>Admins see chat messages only in a report, which keeps a copy of the last 50.</li>
+  <li>Admins see chat messages only in a report, which keeps a copy of the last 50. A file among them stays until the report is decided, even if its sender deletes it.</li>
   <li>Text that you or its reader translates, and each household guide, goes to our own translation server.</li>
 </ul>
 
 <h2>How long we keep it</h2>
 <p>If a notification stays unread, we email you who it is from and what kind it is, never the text of a message. You can turn these emails off in Settings.</p>
 <p>We keep your data while you have an account. Notifications are erased after 90 days, and uploads that you never submit after 30 days.</p>
-<p>Deleting your account erases your email address, profile, video, documents, job posts, likes, household guides, the references about you and the tasks you added. These remain:</p>
+<p>Deleting your account erases your email address, profile, video, documents, the photos and recordings that you sent, job posts, likes, household guides, the references about you and the tasks you added. These remain:</p>
 <ul>
   <li>A family’s reference about a helper, without the family’s name.</li>
   <li>The agreement of each hire, with both names as they were when it was accepted.</li>
