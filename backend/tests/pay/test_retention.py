@@ -5,6 +5,7 @@ import pytest
 from tests.factories.hires import revoke_entitlement
 from tests.factories.pairs import create_block, create_report
 from tests.support.database import fetch_all
+from tests.support.exports import export_records
 from waijai.models.notification import Notification
 
 RESTRICTIONS = {
@@ -52,3 +53,12 @@ def test_the_family_settles_the_final_statement_after_the_helpers_deletion(hire)
     response = hire.send(hire.family, "PUT", "statements/2027-02-01/payment", body)
 
     assert response.json["status"] == "paid"
+
+
+@pytest.mark.parametrize("role", ["family", "helper"])
+def test_each_members_export_holds_the_paid_statements(hire, role):
+    hire.pay_in_full_through("2027-02-28")
+
+    [statement] = export_records(hire.sign_in(getattr(hire, role)))["pay_statements"]
+
+    assert statement["lines"][0]["amountThb"] == 7_500
