@@ -12,6 +12,7 @@ import {
   type ScenarioStep,
 } from "../support/scenarios";
 import { SAMPLE_VIDEO_PATH, submitChanges } from "../support/videos";
+import { profileExtrasScenarios } from "./profileExtras";
 
 const OWN_PROFILE_REQUEST = { path: /^\/me\/helper-profile$/ };
 const createNewHelper = () => createHelper({ verifyStatus: "draft" });
@@ -208,6 +209,7 @@ export const profileScenarios: Scenario[] = [
     await context.page.getByText(context.t("errors.video_conversion_failed")).waitFor();
   }),
   buildConflictScenario(),
+  ...profileExtrasScenarios,
   buildOwnProfileScenario("change-pending", () => createHelperWithPendingChange()),
   buildOwnProfileScenario("change-rejected", createHelperWithRejectedChange, (context) =>
     pressButton(context, context.t("revision.details")),

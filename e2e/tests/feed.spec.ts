@@ -40,7 +40,7 @@ test("acceptance 03: with 4 views used, the fifth profile opens and the sixth sh
   await expect(getCurrentCard(page)).toContainText("1 free profile left");
 
   await getCurrentCard(page).click();
-  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Work history" })).toBeVisible();
   await expect(getVisibleText(page, "0 free profiles left").last()).toBeVisible();
   await pressExactButton({ page }, "Back");
   await dragCard(page, "up");
@@ -48,7 +48,7 @@ test("acceptance 03: with 4 views used, the fifth profile opens and the sixth sh
   await getCurrentCard(page).click();
 
   await expect(page.getByRole("button", { name: /^Subscribe/ })).toBeVisible();
-  await expect(page.getByText("What we checked")).toHaveCount(0);
+  await expect(page.getByText("Work history")).toHaveCount(0);
 });
 
 test("acceptance 04: a right swipe shortlists A, a left swipe passes B, and neither reappears", async ({
@@ -147,7 +147,7 @@ test("taking back a like on Profile Detail keeps the helper in the feed", async 
   const { page, family } = await openFeed(openApp, ["Anong", "Boon"]);
   const fetchShortlist = () => callApi(family, "GET", "/shortlist");
   await pressExactButton({ page }, "Open profile");
-  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Work history" })).toBeVisible();
   await pressExactButton({ page }, "Like");
   await expect.poll(fetchShortlist).toMatchObject({ totalCount: 1 });
 
@@ -173,7 +173,7 @@ test("a like on Profile Detail shortlists the helper and moves the feed on", asy
 }) => {
   const { page } = await openFeed(openApp, ["Anong", "Boon"]);
   await pressExactButton({ page }, "Open profile");
-  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Work history" })).toBeVisible();
 
   await pressExactButton({ page }, "Like");
   await pressExactButton({ page }, "Back");
@@ -190,7 +190,7 @@ test("a like on Profile Detail does not return the feed to a skipped helper", as
   await pressExactButton({ page }, "Next helper");
   await expectCurrentCard(page, "Boon");
   await pressExactButton({ page }, "Open profile");
-  await expect(page.getByRole("heading", { name: "What we checked" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Work history" })).toBeVisible();
 
   await pressExactButton({ page }, "Like");
   await pressExactButton({ page }, "Back");

@@ -1,3 +1,4 @@
+from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waijai.enums import RoleType
@@ -12,7 +13,7 @@ class PastJob(Base):
 
     id: Mapped[PrimaryId]
     helper_id: Mapped[UserId] = mapped_column(index=True)
-    role_type: Mapped[RoleType]
+    role_type: Mapped[RoleType] = mapped_column(Text)
     start_year: Mapped[int]
     end_year: Mapped[int]
     # Contact details in `description` are masked before it is stored.
