@@ -43,6 +43,7 @@ const SCREEN_AREAS = [
   "agreement",
   "calendar",
   "offers",
+  "dayLog",
   "guide",
   "references",
   "safety",

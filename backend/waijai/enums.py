@@ -69,6 +69,13 @@ InterviewMode = Literal["video", "in_person", "trial_day"]
 InterviewStatus = Literal["proposed", "scheduled", "declined", "cancelled"]
 GuideEntryKind = Literal["child", "note", "contact"]
 GuideNoteTopic = Literal["rules", "food", "cleaning", "appliances", "pets", "other"]
+LogEntryKind = Literal[
+    "arrival", "departure", "meal", "nap", "nappy", "medicine", "play", "photo", "note",
+]  # fmt: skip
+LogDetail = Literal[
+    "ate_all", "ate_some", "ate_nothing", "milk", "wet", "dirty", "dry", "outside", "inside",
+    "reading",
+]  # fmt: skip
 ReferencePart = Literal["text", "reply"]
 
 ReportReason = Literal[
@@ -93,5 +100,5 @@ NotificationKind = Literal[
     "terms_accepted", "task_skipped",
     "tasks_changed", "interview_auto_cancelled", "reinstated", "hire_entry", "holidays_changed",
     "pay_due", "pay_marked_paid", "pay_corrected", "pay_received", "pay_disputed",
-    "pay_leave_bonus", "notice_given", "notice_withdrawn",
+    "pay_leave_bonus", "notice_given", "notice_withdrawn", "log_medicine", "log_summary",
 ]  # fmt: skip

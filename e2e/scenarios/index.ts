@@ -2,6 +2,7 @@ import { accountScenarios } from "./accounts";
 import { calendarScenarios } from "./calendars";
 import { callScenarios } from "./calls";
 import { chatScenarios } from "./chat";
+import { dayLogScenarios } from "./dayLogs";
 import { discoveryScenarios } from "./discovery";
 import { hireScenarios } from "./hires";
 import { householdScenarios } from "./household";
@@ -29,6 +30,7 @@ export const SCENARIOS = [
   ...callScenarios,
   ...safetyScenarios,
   ...householdScenarios,
+  ...dayLogScenarios,
   ...interviewScenarios,
   ...moreScenarios,
   ...updateScenarios,

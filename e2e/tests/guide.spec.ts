@@ -21,7 +21,9 @@ test("a child's allergies reach the helper first, translated beside the original
 
   await pressButton({ page: familyPage }, "Add a child");
   await familyPage.getByLabel("First name").fill("Leo");
-  await familyPage.getByLabel("Age", { exact: true }).fill("6");
+  await pressButton({ page: familyPage }, /^Birth month/);
+  await familyPage.getByRole("radio", { name: "March" }).click();
+  await familyPage.getByLabel("Birth year").fill(String(new Date().getFullYear() - 6));
   await familyPage.getByRole("textbox", { name: "Allergies" }).fill("Peanuts");
   await pressButton({ page: familyPage }, "Save");
 

@@ -2,6 +2,7 @@
 
 from dev.seed.calls import seed_calls
 from dev.seed.chats import seed_chats
+from dev.seed.day_logs import seed_day_logs
 from dev.seed.discovery import seed_discovery
 from dev.seed.employment import seed_employment
 from dev.seed.families import seed_families
@@ -25,6 +26,7 @@ def seed_database() -> None:
     seed_hires()
     seed_employment()
     seed_household()
+    seed_day_logs()
     seed_calls()
     seed_interviews()
     seed_safety()

@@ -33,7 +33,7 @@ GUIDE_ENTRIES: list[dict[str, Any]] = [
     {
         "kind": "child",
         "name": "Leo",
-        "age_years": 2,
+        "birth_month": (get_bangkok_date() - timedelta(days=430)).replace(day=1),
         "text": ("Nap at 13:00 with his rabbit.", "ນອນກາງເວັນ 13:00 ກັບຕຸກກະຕາກະຕ່າຍ."),
     },
     {"kind": "contact", "name": "Emma", "phone_number": "080 000 0001", "text": ("Mother", "ແມ່")},

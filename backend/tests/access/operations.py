@@ -9,6 +9,7 @@ from tests.access.attachment_setups import (
     add_received_photo,
     add_sent_photo,
 )
+from tests.access.log_setups import add_log_entry
 from tests.access.pay_setups import add_ending_hire, add_paid_hire, add_payable_hire
 from tests.access.scenario import (
     add_active_call,
@@ -251,6 +252,16 @@ OPERATIONS = {
         MEMBERS, TASK_WRITE, EXPENSE_BODY | {"id": "$new_id"}, add_expense_request
     ),
     "apply_entry_action": Operation(MEMBERS, TASK_WRITE, ACCEPT_BODY, add_expense_request),
+    # Day logs. tests/day_logs/test_restrictions.py covers the helper, to whom a log closes.
+    "get_log_week": Operation(MEMBERS, OWNER_ONLY, setup=add_log_entry),
+    "save_log_entry": Operation(
+        MEMBERS, TASK_WRITE, {"version": 2, "kind": "meal", "occurredAt": "$now"}, add_log_entry
+    ),
+    "delete_log_entry": Operation(MEMBERS, GUIDE_DELETION, setup=add_log_entry),
+    "attach_log_photo": Operation(
+        MEMBERS, TASK_WRITE, {"attachmentId": "$upload_id"}, add_log_entry
+    ),
+    "delete_log_photo": Operation(MEMBERS, GUIDE_DELETION, setup=add_log_entry),
     # Household guides and references
     "get_guide": Operation(MEMBERS_AS_HELPER, GUIDE_READ, setup=add_guide_entry),
     "save_guide_child": Operation(FAMILY, GUIDE_WRITE, CHILD_BODY, add_guide_entry),

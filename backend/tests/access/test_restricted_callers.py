@@ -63,7 +63,7 @@ EXPECTED_CHANGES = {
         # A report hides the records of an ended hire, except its agreement.
         "end_hire": HIRE_END_READS | {
             "get_guide", "get_hire_references", "list_completions", "list_hire_offers",
-            "list_tasks",
+            "list_tasks", "get_log_week",
         },
     },
     # A blocker keeps the chat, with its read position and cached translations.

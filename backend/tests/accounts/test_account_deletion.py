@@ -49,6 +49,7 @@ OTHER_REFERENCES = {
         "hire_references.author_id",
         "media_files.owner_id",
         "notifications.actor_id",
+        "log_entries.author_id",
         "tasks.created_by",
     },
     "kept as the other side's history": {

@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.attachments import create_photo_message, create_photo_upload
+from tests.factories.day_logs import create_log_entry
 from tests.factories.hire_entries import create_expense_request
 from tests.factories.household import create_reference, create_worked_hire
 from tests.factories.interviews import create_interview
@@ -38,6 +39,7 @@ from waijai.api.socket_events import CLIENT_EVENTS
 from waijai.clock import get_bangkok_date, get_current_time
 from waijai.models.chat import Chat
 from waijai.models.hire_entry import HireEntry
+from waijai.models.log_entry import LogEntry
 from waijai.models.message import Message
 from waijai.models.profile_view import ProfileView
 from waijai.models.swipe import Swipe
@@ -118,6 +120,9 @@ def create_placeholder_value(app, name, family):
         chat = create_helper_chat()
         return create_photo_message(app, chat, chat.helper_id).attachment_id
 
+    def create_logged_hire():
+        return create_log_entry(create_hire(create_helper_chat()), family.id).hire_id
+
     value_builders = {
         # A row names its chat before its upload.
         "photo_upload": lambda: create_photo_upload(fetch_one(Chat), family.id).id,
@@ -137,6 +142,9 @@ def create_placeholder_value(app, name, family):
         "claimed_hire": create_claimed_hire,
         # It follows `claimed_hire` in its path.
         "claim": lambda: fetch_one(HireEntry).id,
+        "logged_hire": create_logged_hire,
+        # It follows `logged_hire` in its path.
+        "log_entry": lambda: fetch_one(LogEntry).id,
         "task": lambda: create_task(create_hire(create_helper_chat())).id,
         "month": get_current_month,
         "payable_hire": lambda: create_payable_hire(create_helper_chat()).id,

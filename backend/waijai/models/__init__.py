@@ -19,6 +19,7 @@ from waijai.models import (  # noqa: F401
     holiday_choice,
     interview,
     job_post,
+    log_entry,
     media_file,
     message,
     notification,

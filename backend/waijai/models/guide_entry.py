@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -23,6 +24,8 @@ class GuideEntry(Base):
     # Children and contacts have this column.
     name: Mapped[str] = mapped_column(default="")
     # These columns apply to children.
+    # `birth_month` is the month's first day. A child from release 1.0.0 has only `age_years`.
+    birth_month: Mapped[date | None]
     age_years: Mapped[int | None]
     allergies: Mapped[str] = mapped_column(default="")
     allergies_translations: Mapped[Translations]

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated, ClassVar
 from uuid import UUID
 
@@ -6,6 +7,8 @@ from pydantic import Field, StringConstraints
 from waijai.enums import GuideEntryKind, GuideNoteTopic
 from waijai.schemas.base import Schema, ServerEvent
 from waijai.schemas.fields import CleanText, DisplayName, Note
+
+MAX_CHILD_AGE_YEARS = 17
 
 # `PhoneNumber` matches at least 3 digits, as in an emergency number, with optional separators.
 PhoneNumber = Annotated[
@@ -21,7 +24,9 @@ class GuideChildInput(GuideEntryInput):
     kind = "child"
 
     name: DisplayName
-    age_years: int = Field(ge=0, le=17)
+    # `birth_month` is any date of the month. It takes precedence, and one of the two is required.
+    birth_month: date | None = None
+    age_years: int | None = Field(default=None, ge=0, le=MAX_CHILD_AGE_YEARS)
     allergies: Note = ""
     # `text` is the child's routines.
     text: Note = ""
@@ -49,6 +54,7 @@ class GuideEntryResponse(Schema):
     id: UUID
     kind: GuideEntryKind
     name: str
+    birth_month: date | None = None
     age_years: int | None
     topic: GuideNoteTopic | None
     phone_number: str

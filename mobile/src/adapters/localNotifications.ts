@@ -7,6 +7,7 @@ export type NotificationTarget =
   | { screen: "Tasks"; hireId?: string }
   | { screen: "Hire" | "HireCalendar" | "Guide"; hireId: string }
   | { screen: "PayStatement"; hireId: string; month: string }
+  | { screen: "DayLog"; hireId: string; date?: string }
   | { screen: "MyProfile" | "Notifications" | "Safety" | "Call" };
 
 export interface NotificationContent {

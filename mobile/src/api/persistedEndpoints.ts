@@ -1,6 +1,7 @@
 import { agreementsApi } from "./agreements";
 import { calendarsApi } from "./calendars";
 import { chatsApi } from "./chats";
+import { dayLogsApi } from "./dayLogs";
 import { guidesApi } from "./guides";
 import { helperProfileApi } from "./helperProfile";
 import { hiresApi } from "./hires";
@@ -18,6 +19,7 @@ export const PERSISTED_ENDPOINTS = [
   agreementsApi.endpoints.listAgreements,
   calendarsApi.endpoints.getCurrentCalendar,
   chatsApi.endpoints.listChats,
+  dayLogsApi.endpoints.getCurrentLog,
   guidesApi.endpoints.getGuide,
   helperProfileApi.endpoints.getOwnProfile,
   hiresApi.endpoints.getHires,

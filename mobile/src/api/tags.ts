@@ -5,6 +5,7 @@ export const ALL_TAGS = [
   "Calendar", // by hire id
   "Chat", // by chat id
   "ChatList",
+  "DayLog", // by hire id
   "Feed",
   "Guide", // by hire id
   "Helper", // by helper id: the full profile

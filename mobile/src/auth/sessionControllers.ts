@@ -11,6 +11,7 @@ import { startQueryCache } from "../offline/queryCache";
 import { startAccountSync } from "../realtime/accountSync";
 import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
+import { startDayLogSync } from "../realtime/dayLogSync";
 import { startEventInvalidation } from "../realtime/eventTags";
 import { startGuideSync } from "../realtime/guideSync";
 import { startHireSync } from "../realtime/hireSync";
@@ -30,6 +31,7 @@ export function listSessionControllers(role: Role): SessionController[] {
     startChatSync,
     startHireSync,
     startGuideSync,
+    startDayLogSync,
     startInterviewSync,
     startOutbox,
     startCalls,

@@ -2,13 +2,9 @@
 import { z } from "zod";
 
 import type { Role, Schemas } from "../api/types";
-import {
-  createIntegerField,
-  createOptionalTextField,
-  displayNameField,
-  noteField,
-  requiredNoteField,
-} from "./fields";
+import { getBangkokNow, parseBangkokTime } from "./dates";
+import { createOptionalTextField, displayNameField, noteField, requiredNoteField } from "./fields";
+import { parseYear } from "./helperProfile";
 import type { Hire } from "./hires";
 import { normalizeNumberField } from "./numbers";
 
@@ -39,12 +35,46 @@ export function isGuideFrozen(hire: Hire): boolean {
   return hire.status === "active" && hire.visibility === "unavailable";
 }
 
-export const childFormSchema = z.object({
-  name: displayNameField,
-  ageYears: createIntegerField(0, MAX_CHILD_AGE_YEARS, "validation.childAge"),
-  allergies: noteField,
-  text: noteField,
-});
+/** Counts the months from `birthMonth`, an ISO date, to the current month. */
+export function countAgeMonths(birthMonth: string): number {
+  const now = getBangkokNow();
+  const { year, month } = parseBangkokTime(birthMonth);
+  return (now.year - year) * 12 + now.month - month;
+}
+
+/** Returns the first day of the month, or null unless it is the birth month of a child. */
+function parseBirthMonth(month: string, yearText: string): string | null {
+  const year = parseYear(yearText);
+  if (year === null || !/^\d{4}$/.test(String(year))) return null;
+  const birthMonth = `${year}-${month.padStart(2, "0")}-01`;
+  const ageYears = Math.floor(countAgeMonths(birthMonth) / 12);
+  return ageYears >= 0 && ageYears <= MAX_CHILD_AGE_YEARS ? birthMonth : null;
+}
+
+/** A child from release 1.0.0 keeps its `savedAgeYears` while the month and year stay empty. */
+export function createChildFormSchema(savedAgeYears: number | null) {
+  return z
+    .object({
+      name: displayNameField,
+      month: z.string(),
+      year: z.string(),
+      allergies: noteField,
+      text: noteField,
+    })
+    .transform(({ month, year, ...fields }, context) => {
+      if (month === "" && year === "" && savedAgeYears !== null) {
+        return { ...fields, ageYears: savedAgeYears };
+      }
+      const birthMonth = month === "" ? null : parseBirthMonth(month, year);
+      if (birthMonth !== null) return { ...fields, birthMonth };
+      context.addIssue(
+        month === ""
+          ? { code: "custom", path: ["month"], message: "validation.chooseOne" }
+          : { code: "custom", path: ["year"], message: "validation.childBirthYear" },
+      );
+      return z.NEVER;
+    });
+}
 
 export const noteFormSchema = z.object({
   topic: z.enum(NOTE_TOPICS),

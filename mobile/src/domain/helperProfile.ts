@@ -26,7 +26,7 @@ export interface DraftMedia {
 }
 
 /** Returns the Gregorian year of a Gregorian or Buddhist-era year in any script. */
-function parseYear(text: string): number | null {
+export function parseYear(text: string): number | null {
   const year = parseLocalizedInteger(text);
   if (year === null) return null;
   return year >= MIN_BUDDHIST_ERA_YEAR ? year - BUDDHIST_ERA_OFFSET_YEARS : year;

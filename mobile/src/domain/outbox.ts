@@ -1,5 +1,6 @@
 import type { Me, SwipeDecision } from "../api/types";
 import type { LocalAttachment } from "./attachments";
+import type { LogWrite } from "./dayLogs";
 import type { Tick } from "./taskOccurrences";
 
 export interface Swipe {
@@ -14,6 +15,7 @@ type Languages = Partial<Pick<Me, "uiLang" | "chatLang">>;
 export type OutboxWrite =
   | { kind: "message"; chatId: string; text: string; attachment?: LocalAttachment }
   | ({ kind: "tick"; hireId: string } & Tick)
+  | LogWrite
   | ({ kind: "swipe" } & Swipe)
   | { kind: "languages"; languages: Languages };
 
@@ -26,3 +28,8 @@ export type OutboxItem = OutboxWrite & {
 };
 
 export type OutboxMessage = OutboxItem & { kind: "message" };
+export type OutboxLogWrite = OutboxItem & LogWrite;
+
+export function isLogWrite(item: OutboxItem): item is OutboxLogWrite {
+  return item.kind === "logEntry" || item.kind === "logDeletion" || item.kind === "logPhoto";
+}

@@ -9,6 +9,7 @@ import { CallOverlay } from "../screens/calls/CallOverlay";
 import { AgreementsScreen } from "../screens/agreement/AgreementsScreen";
 import { CallChatPanel } from "../screens/chats/CallChatPanel";
 import { ChatScreen } from "../screens/chats/ChatScreen";
+import { DayLogScreen } from "../screens/dayLog/DayLogScreen";
 import { ProfileDetailScreen } from "../screens/discover/ProfileDetailScreen";
 import { GuideScreen } from "../screens/guide/GuideScreen";
 import { HireScreen } from "../screens/hires/HireScreen";
@@ -55,6 +56,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="HireEntryForm" component={EntryFormScreen} />
         <Stack.Screen name="HireHolidays" component={HolidaysScreen} />
         <Stack.Screen name="Agreements" component={AgreementsScreen} />
+        <Stack.Screen name="DayLog" component={DayLogScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="References" component={ReferencesScreen} />
         <Stack.Screen name="FamilyProfile" component={FamilyProfileScreen} />

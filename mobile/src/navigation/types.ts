@@ -62,6 +62,8 @@ export type RootStackParamList = {
   Agreements: undefined;
   Pay: { hireId: string };
   PayStatement: { hireId: string; month: string };
+  /** It shows `date`, or else the log's last day. */
+  DayLog: { hireId: string; date?: string };
   Guide: { hireId: string };
   References: { userId: string; role: "family" | "helper"; name?: string };
   FamilyProfile: undefined;

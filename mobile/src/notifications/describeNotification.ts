@@ -10,6 +10,7 @@ import type { InboxNotification } from "../api/notifications";
 import type { IconName } from "../components/Icon";
 import { formatBaht } from "../domain/numbers";
 import { formatDate, formatMonth } from "../i18n/dates";
+import { formatLogNotification } from "../i18n/dayLogs";
 import { formatEntryNotification } from "../i18n/hireEntries";
 import { getUserName } from "../i18n/labels";
 import { getTaskTitle } from "../i18n/tasks";
@@ -56,6 +57,8 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   hire_entry: { ...CALENDAR, icon: "calendar", tone: "blue" },
   holidays_changed: { ...CALENDAR, icon: "flag", tone: "orange" },
   guide_updated: { screen: "Guide", channel: "tasks", icon: "book", tone: "teal" },
+  log_medicine: { screen: "DayLog", channel: "tasks", icon: "medkit", tone: "pink" },
+  log_summary: { screen: "DayLog", channel: "tasks", icon: "sunny", tone: "orange" },
   task_added: { ...TASK, icon: "add-circle", tone: "teal" },
   task_edited: { ...TASK, icon: "create", tone: "teal" },
   task_deleted: { ...TASK, icon: "trash", tone: "neutral" },
@@ -116,6 +119,8 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
   if (data.phraseKey) return t(`quickReplies.${data.phraseKey}`, { defaultValue: text ?? "" });
   // The server withholds `text` and `title` from a paywalled family.
   if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
+  if (kind === "log_medicine" || kind === "log_summary")
+    return formatLogNotification(t, kind, data);
   if (kind === "hire_entry") return formatEntryNotification(t, data);
   if (kind.startsWith("task_") && title === "") return t("notifications.bodies.tasks_changed");
   if (data.rejectionReason === "background_check_failed") return t("reviewOutcomes.checkFailed");
@@ -133,9 +138,10 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
 
 function buildTarget(
   screen: KindStyle["screen"],
-  { chatId = "", hireId = "", month = "" }: InboxNotification["data"],
+  { chatId = "", hireId = "", month = "", date }: InboxNotification["data"],
 ): NotificationTarget {
   if (screen === "PayStatement") return { screen, hireId, month };
+  if (screen === "DayLog") return { screen, hireId, date };
   if (screen === "HireCalendar") return { screen, hireId };
   if (screen === "Chat") return { screen, chatId };
   if (screen === "Tasks" || screen === "Hire" || screen === "Guide") return { screen, hireId };

@@ -26,6 +26,11 @@ function getQueueId(item: OutboxItem): string {
       return item.attachment ? `${item.chatId}:attachments` : item.chatId;
     case "tick":
       return item.hireId;
+    case "logEntry":
+    case "logDeletion":
+      return `${item.hireId}:log`;
+    case "logPhoto":
+      return `${item.hireId}:attachments`;
     case "swipe":
       return "swipes";
     case "languages":

@@ -12,6 +12,7 @@ import { findPhraseKey } from "../i18n/phrases";
 import { receiveMessage } from "../realtime/chatUpdates";
 import { uploadAttachment } from "./attachmentFiles";
 import { revertQueuedLikes } from "./queueSwipe";
+import { sendLogWrite } from "./sendLogWrite";
 
 /** Makes one attempt at `item` and stores the server's reply. Rejects with an `ApiError`. */
 export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {
@@ -22,6 +23,10 @@ export function sendWrite(context: SessionContext, item: OutboxItem): Promise<vo
         : sendMessage(context, item);
     case "tick":
       return sendTick(context, item);
+    case "logEntry":
+    case "logDeletion":
+    case "logPhoto":
+      return sendLogWrite(context, item);
     case "swipe":
       return sendSwipe(context, item);
     case "languages":

@@ -26,9 +26,12 @@ const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonl
       { type: "PayStatements", id: hireId },
       { type: "Tasks", id: hireId },
       { type: "Guide", id: hireId },
+      { type: "DayLog", id: hireId },
       { type: "HireReferences", id: hireId },
     ],
     "interview.updated": () => ["Interviews"],
+    // dayLogSync.ts invalidates the log.
+    "log.updated": null,
     "me.updated": () => ["Me"],
     "message.new": null,
     "notification.new": () => ["Notifications"],

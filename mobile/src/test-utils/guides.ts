@@ -5,6 +5,7 @@ export function buildEntry(overrides: Partial<GuideEntry>): GuideEntry {
     id: "entry-1",
     kind: "child",
     name: "",
+    birthMonth: null,
     ageYears: null,
     allergies: "",
     allergiesTranslations: {},

@@ -38,6 +38,7 @@ from waijai.services.accounts.sessions import disconnect_user
 from waijai.services.accounts.sign_up import find_user_by_email
 from waijai.services.calls.calls import end_user_calls
 from waijai.services.chat.attachment_messages import detach_attachments
+from waijai.services.day_logs.log_entries import erase_user_log_entries
 from waijai.services.hires.hires import end_user_hires
 from waijai.services.hires.interviews import cancel_user_interviews
 from waijai.services.hires.offers import withdraw_user_offers
@@ -185,6 +186,7 @@ def _reset_profile(user: User) -> None:
 
 def _erase_records(user: User) -> None:
     detach_attachments(MediaFile.owner_id == user.id)
+    erase_user_log_entries(user.id)
     erase_helper_media(user.id)
     expire_exports(user.id)
     erase_author_details(user)

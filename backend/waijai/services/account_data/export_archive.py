@@ -18,6 +18,7 @@ from waijai.models.helper_submission import HelperSubmission
 from waijai.models.media_file import MediaFile
 from waijai.models.user import User
 from waijai.services.access.entitlements import is_paywalled
+from waijai.services.access.log_visibility import build_closed_photo_condition
 from waijai.services.account_data.export_tables import EXPORTED_TABLES, ExportedTable
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.media.attachments import list_received_attachments
@@ -106,7 +107,11 @@ def _list_consents(user: User) -> list[Record]:
 
 
 def _list_media_keys(user: User) -> list[str]:
-    own_files = select(MediaFile).where(MediaFile.owner_id == user.id, build_retained_condition())
+    own_files = select(MediaFile).where(
+        MediaFile.owner_id == user.id,
+        build_retained_condition(),
+        ~build_closed_photo_condition(user.id),
+    )
     media_files = [*db.session.scalars(own_files), *list_received_attachments(user)]
     return sorted(
         key for file in media_files for key in MEDIA_POLICIES[file.purpose].list_keys(file.id)

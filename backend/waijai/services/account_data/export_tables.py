@@ -34,6 +34,7 @@ from waijai.models.hire_terms import HireTerms
 from waijai.models.holiday_choice import HolidayChoice
 from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
+from waijai.models.log_entry import LogEntry
 from waijai.models.media_file import MediaFile
 from waijai.models.message import Message
 from waijai.models.notification import Notification
@@ -47,6 +48,7 @@ from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
 from waijai.models.task import Task, TaskCompletion
 from waijai.models.user import User
+from waijai.services.access.log_visibility import build_closed_log_condition
 from waijai.services.access.published_references import IS_PUBLISHED
 
 
@@ -251,8 +253,19 @@ EXPORTED_TABLES = (
     ExportedTable(
         GuideEntry,
         GuideEntry.family_id == USER_ID,
-        "hire_id kind name age_years allergies topic text phone_number created_at",
+        "id hire_id kind name birth_month age_years allergies topic text phone_number created_at",
         "created_at",
+    ),
+    ExportedTable(
+        LogEntry,
+        ~LogEntry.is_deleted
+        & or_(
+            LogEntry.author_id == USER_ID,
+            LogEntry.hire_id.in_(HIRE_IDS.where(~build_closed_log_condition(USER_ID))),
+        ),
+        "id hire_id author_id kind occurred_at ended_at child_id detail note photo_id",
+        "occurred_at",
+        {"note": _build_paywall_condition(LogEntry.author_id)},
     ),
     ExportedTable(
         Reference,

@@ -17,6 +17,7 @@ from waijai.models.hire import Hire
 from waijai.models.notification import Notification
 from waijai.models.user import User
 from waijai.schemas.guides import (
+    GuideChildInput,
     GuideEntryInput,
     GuideEntryResponse,
     GuideResponse,
@@ -31,6 +32,7 @@ from waijai.services.access.visibility import (
     require_visible,
 )
 from waijai.services.common.rate_limits import consume_rate_limit
+from waijai.services.hires.child_ages import get_age_years, resolve_age_columns
 from waijai.services.hires.hires import LockedHire, get_member_hire, lock_member_hire
 from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
@@ -123,6 +125,8 @@ def save_entry(locked: LockedEntry, fields: GuideEntryInput) -> GuideResponse:
 
     entry = _get_or_add_entry(locked, fields.kind)
     values = fields.model_dump(by_alias=False)
+    if isinstance(fields, GuideChildInput):
+        values |= resolve_age_columns(entry, fields)
     changes = {name: value for name, value in values.items() if getattr(entry, name) != value}
     for name, value in changes.items():
         setattr(entry, name, value)
@@ -205,11 +209,22 @@ def _is_translated(entry: GuideEntryResponse, language: Language) -> bool:
 
 
 def _serialize_guide(entries: Sequence[GuideEntry]) -> GuideResponse:
-    return GuideResponse(entries=[GuideEntryResponse.model_validate(entry) for entry in entries])
+    return GuideResponse(entries=[_serialize_entry(entry) for entry in entries])
+
+
+def _serialize_entry(entry: GuideEntry) -> GuideEntryResponse:
+    response = GuideEntryResponse.model_validate(entry)
+    response.age_years = get_age_years(entry)
+    return response
 
 
 def _serialize_partial_guide(entries: Sequence[GuideEntry]) -> GuideResponse:
-    withheld_values: dict[str, object] = {"age_years": None, "text": "", "text_translations": {}}
+    withheld_values: dict[str, object] = {
+        "birth_month": None,
+        "age_years": None,
+        "text": "",
+        "text_translations": {},
+    }
     emergency_entries = [
         entry if entry.kind == "contact" else entry.model_copy(update=withheld_values)
         for entry in _serialize_guide(entries).entries

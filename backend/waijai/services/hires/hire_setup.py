@@ -23,8 +23,8 @@ COPIED_TASK_COLUMNS = (
     "due_time", "notes", "notes_translations", "created_by",
 )  # fmt: skip
 COPIED_ENTRY_COLUMNS = (
-    "family_id", "kind", "text", "text_translations", "name", "age_years", "allergies",
-    "allergies_translations", "topic", "phone_number", "created_at",
+    "family_id", "kind", "text", "text_translations", "name", "birth_month", "age_years",
+    "allergies", "allergies_translations", "topic", "phone_number", "created_at",
 )  # fmt: skip
 
 

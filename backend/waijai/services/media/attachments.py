@@ -13,6 +13,7 @@ from waijai.models.media_file import MediaFile, MediaPurpose
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.services.access.entitlements import is_paywalled, require_entitlement
+from waijai.services.access.log_visibility import build_closed_photo_condition
 from waijai.services.access.pairs import Pair
 from waijai.services.access.visibility import (
     build_blocked_condition,
@@ -89,7 +90,11 @@ def _build_scope(viewer: User) -> ColumnElement[bool]:
             MediaFile.id == any_(Report.attachment_ids),
         )
         return or_(MediaFile.erase_after.is_(None) & is_reported, build_evidence_condition())
-    is_own = (MediaFile.owner_id == viewer.id) & build_retained_condition()
+    is_own = and_(
+        MediaFile.owner_id == viewer.id,
+        build_retained_condition(),
+        ~build_closed_photo_condition(viewer.id),
+    )
     return or_(is_own, _build_received_condition(viewer))
 
 
@@ -99,4 +104,5 @@ def _build_received_condition(viewer: User) -> ColumnElement[bool]:
         MediaFile.owner_id != viewer.id,
         MediaFile.erase_after.is_(None),
         ~build_hidden_condition(viewer.id, MediaFile.owner_id),
+        ~build_closed_photo_condition(viewer.id),
     )

@@ -93,6 +93,6 @@ def is_push_enabled(user: User, kind: NotificationKind) -> bool:
         return False
     if kind in ("message", "missed_call"):
         return user.notify_messages
-    if kind.startswith(("task", "guide_")):
+    if kind.startswith(("task", "guide_", "log_")):
         return user.notify_tasks
     return kind in ("warning", "reinstated") or user.notify_matches

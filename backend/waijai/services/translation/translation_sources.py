@@ -16,6 +16,7 @@ from waijai.models.guide_entry import GuideEntry
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
+from waijai.models.log_entry import LogEntry
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.past_job import PastJob
@@ -27,6 +28,7 @@ from waijai.schemas.translations import TranslationSource
 from waijai.services.access.chat_access import get_member_chat
 from waijai.services.access.visibility import require_reachable
 from waijai.services.chat.chats import find_pair_chat
+from waijai.services.day_logs.log_access import get_readable_log_entry
 from waijai.services.discovery.job_posts import get_visible_job_post
 from waijai.services.discovery.profile_views import get_viewed_profile
 from waijai.services.hires.guides import get_fully_readable_entry, get_readable_entry
@@ -143,6 +145,9 @@ TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
     ),
     "guide_text": TranslatableColumn(
         GuideEntry.text, GuideEntry.text_translations, get_fully_readable_entry
+    ),
+    "log_note": TranslatableColumn(
+        LogEntry.note, LogEntry.note_translations, get_readable_log_entry
     ),
     "reference_text": TranslatableColumn(
         Reference.text, Reference.text_translations, partial(get_readable_part, "text")

@@ -7,25 +7,37 @@ import { Chip } from "../../components/Chip";
 import { Field } from "../../components/Field";
 import { Column, Row } from "../../components/Stack";
 import { FormTextField } from "../../components/TextField";
+import { parseBangkokTime } from "../../domain/dates";
 import {
-  childFormSchema,
   contactFormSchema,
+  createChildFormSchema,
   NOTE_TOPICS,
   noteFormSchema,
 } from "../../domain/guides";
+import { BirthMonthField } from "./BirthMonthField";
 import { type EntryFormProps, EntrySheet, useSaveEntry } from "./EntrySheet";
-import { TOPIC_TILES } from "./guideLabels";
+import { formatChildAge, TOPIC_TILES } from "./guideLabels";
 
 export const ENTRY_FORMS = { child: ChildForm, contact: ContactForm, note: NoteForm };
 
 function ChildForm(props: EntryFormProps) {
   const { t } = useTranslation();
   const { saveEntry, error } = useSaveEntry(props);
-  const { name = "", ageYears, allergies = "", text = "" } = props.entry ?? {};
+  const { entry } = props;
+  const { name = "", birthMonth, allergies = "", text = "" } = entry ?? {};
+  const birthTime = birthMonth ? parseBangkokTime(birthMonth) : undefined;
+  const savedAgeYears = birthMonth ? null : (entry?.ageYears ?? null);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(childFormSchema),
-    defaultValues: { name, ageYears: String(ageYears ?? ""), allergies, text },
+    resolver: zodResolver(createChildFormSchema(savedAgeYears)),
+    defaultValues: {
+      name,
+      month: String(birthTime?.month ?? ""),
+      year: String(birthTime?.year ?? ""),
+      allergies,
+      text,
+    },
   });
+  const { field: monthField, fieldState: monthState } = useController({ control, name: "month" });
   return (
     <EntrySheet
       {...props}
@@ -34,16 +46,22 @@ function ChildForm(props: EntryFormProps) {
       error={error}
       onSubmit={handleSubmit((fields) => saveEntry({ collection: "children", fields }))}
     >
-      <Row gap="md" isWrapping style={styles.nameRow}>
-        <Column style={styles.name}>
-          <FormTextField control={control} name="name" label={t("guide.child.name")} />
+      <FormTextField control={control} name="name" label={t("guide.child.name")} />
+      <Row gap="md" isWrapping style={styles.birthRow}>
+        <Column style={styles.month}>
+          <BirthMonthField
+            value={monthField.value}
+            hint={entry && savedAgeYears !== null ? formatChildAge(t, entry) : undefined}
+            error={monthState.error?.message}
+            onChange={monthField.onChange}
+          />
         </Column>
-        <Column style={styles.age}>
+        <Column style={styles.year}>
           <FormTextField
             control={control}
-            name="ageYears"
+            name="year"
             inputMode="numeric"
-            label={t("guide.child.age")}
+            label={t("guide.child.birthYear")}
           />
         </Column>
       </Row>
@@ -134,7 +152,7 @@ function NoteForm(props: EntryFormProps) {
 }
 
 const styles = StyleSheet.create({
-  nameRow: { alignItems: "flex-start" },
-  name: { flexGrow: 3, flexBasis: 130 },
-  age: { flexGrow: 1, flexBasis: 96 },
+  birthRow: { alignItems: "flex-start" },
+  month: { flexGrow: 3, flexBasis: 130 },
+  year: { flexGrow: 1, flexBasis: 96 },
 });

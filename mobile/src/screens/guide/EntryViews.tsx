@@ -16,7 +16,7 @@ import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { TranslateControl } from "../common/TranslateControl";
 import { useDialNumber } from "../safety/useDialNumber";
-import { getEntryName, TOPIC_TILES } from "./guideLabels";
+import { formatChildAge, getEntryName, TOPIC_TILES } from "./guideLabels";
 
 interface EntryCardProps {
   hire: Hire;
@@ -34,9 +34,7 @@ export function ChildCard({ hire, entry: child, action }: EntryCardProps) {
         <Column isFlexible>
           <Text variant="bodyStrong">{child.name}</Text>
           <Text variant="caption" color="textMuted">
-            {child.ageYears
-              ? t("guide.child.ageYears", { count: child.ageYears })
-              : t("guide.child.underOne")}
+            {formatChildAge(t, child)}
           </Text>
         </Column>
         {action}

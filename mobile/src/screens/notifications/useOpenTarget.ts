@@ -21,6 +21,12 @@ export function useOpenTarget() {
         return navigation.navigate("HireCalendar", { hireId: target.hireId }, { pop: true });
       case "PayStatement":
         return navigation.navigate("PayStatement", { hireId: target.hireId, month: target.month });
+      case "DayLog":
+        return navigation.navigate(
+          "DayLog",
+          { hireId: target.hireId, date: target.date },
+          { pop: true },
+        );
       case "Guide":
         return navigation.navigate("Guide", { hireId: target.hireId });
       case "Tasks":

@@ -11,7 +11,7 @@ import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
 
 /** While the calling screen is visible, marks the recent notifications that lead to it as read. */
 export function useReadScreenNotifications(
-  screen: "Tasks" | "Hire" | "HireCalendar" | "PayStatement" | "Guide" | "MyProfile",
+  screen: "Tasks" | "Hire" | "HireCalendar" | "PayStatement" | "Guide" | "DayLog" | "MyProfile",
   hireId?: string,
 ): void {
   const isFocused = useIsFocused();

@@ -25,6 +25,15 @@ export function HireShortcuts({ hire }: { hire: Hire }) {
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
+      {!isGuideClosed(hire, role) && (
+        <Shortcut
+          icon="sunny"
+          tone="orange"
+          label={t("tasks.shortcuts.log")}
+          accessibleLabel={t("log.title")}
+          onPress={() => navigation.navigate("DayLog", params)}
+        />
+      )}
       {role === "helper" && <SickTodayShortcut hire={hire} />}
       <CalendarShortcut hire={hire} />
       <PayShortcut hireId={hire.id} />

@@ -44,9 +44,9 @@ describe("the family", () => {
       entry: CHILD,
       name: "Leo",
       collection: "children",
-      label: "Age",
-      text: "5",
-      expected: { name: "Leo", ageYears: 5 },
+      label: "First name",
+      text: "Leon",
+      expected: { name: "Leon", ageYears: 4 },
     },
     {
       entry: CONTACT,
@@ -105,11 +105,13 @@ describe("the family", () => {
   test("cannot save a child of 18", async () => {
     await openGuide({ entries: [] });
     await pressButton("Add a child");
-    await typeText("Age", "18");
+    await pressButton(/^Birth month/);
+    await pressControl("radio", "January");
+    await typeText("Birth year", "2009");
 
     await pressButton("Save");
 
-    expect(screen.getByText("Enter 0 to 17.")).toBeOnTheScreen();
+    expect(screen.getByText("Enter the 4-digit year, for a child under 18.")).toBeOnTheScreen();
   });
 
   test("deletes an entry after a confirmation", async () => {

@@ -1,0 +1,1 @@
+"""A hire's day log: its entries, their photos and their notifications."""
