@@ -17,9 +17,16 @@ REGISTERING_DECORATORS = [
     "@socketio.*",
     "@socket_event",
 ]
-# `EXTERNALLY_CALLED_NAMES` holds methods that a library calls, and the function that
-# deploy/gunicorn.conf.py calls.
-EXTERNALLY_CALLED_NAMES = ["_listen", "_publish", "collect", "formatException", "start_call_expiry"]
+# `EXTERNALLY_CALLED_NAMES` holds methods that a library calls, a property that pydantic reads, and
+# the function that deploy/gunicorn.conf.py calls.
+EXTERNALLY_CALLED_NAMES = [
+    "_listen",
+    "_publish",
+    "assessment",
+    "collect",
+    "formatException",
+    "start_call_expiry",
+]
 
 
 def find_unused_code() -> list[str]:

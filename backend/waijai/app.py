@@ -26,7 +26,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
-    app = APIFlask("waijai", title="Waijai API", version="1.0.0", enable_openapi=False)
+    app = APIFlask("waijai", title="Waijai API", version="1.1.0", enable_openapi=False)
     app.request_class = SizeLimitedRequest
     app.extensions.update(settings=settings, adapters=adapters)
     app.config.update(
