@@ -45,10 +45,18 @@ HIRE_END_READS = {"hire.updated", "list_hires", "get_agreement", "list_agreement
 # These reads show the existence of a reference or reply. safety/test_reported_references.py covers
 # its text.
 REPLY_READS = {"reference.updated", "get_hire_references", "export:hireReferences"}
+PAYMENT_READS = {"hire.updated", "list_pay_statements", "export:payStatements"}
+EARNINGS_READS = {"hire.updated", "list_pay_statements", "get_calendar"}
 # These events carry only an id.
 COMMON_CHANGES = {
     "create_block": {"visibility.updated"},
     "reply_to_reference": REPLY_READS,
+    # Wages stay owed and a hire can always end. These writes hold only amounts and dates.
+    "record_payment": PAYMENT_READS,
+    "correct_paid_amount": PAYMENT_READS,
+    "record_received_amount": PAYMENT_READS,
+    "add_leave_bonus": EARNINGS_READS | {"export:hireEntries"},
+    "give_notice": EARNINGS_READS | {"list_hires", "list_tasks", "export:hires"},
 }
 DELETION_READS = {"visibility.updated", "list_restricted_users", "export:chats"}
 # `EXPECTED_CHANGES` holds the reads and events that a request changes for the other user, by
@@ -64,6 +72,7 @@ EXPECTED_CHANGES = {
         "end_hire": HIRE_END_READS | {
             "get_guide", "get_hire_references", "list_completions", "list_hire_offers",
             "list_tasks", "get_log_week",
+            "get_hire_setup",
         },
     },
     # A blocker keeps the chat, with its read position and cached translations.

@@ -59,6 +59,6 @@ def test_the_family_settles_the_final_statement_after_the_helpers_deletion(hire)
 def test_each_members_export_holds_the_paid_statements(hire, role):
     hire.pay_in_full_through("2027-02-28")
 
-    [statement] = export_records(hire.sign_in(getattr(hire, role)))["pay_statements"]
+    [statement] = export_records(hire.sign_in(getattr(hire, role)))["payStatements"]
 
     assert statement["lines"][0]["amountThb"] == 7_500
