@@ -71,8 +71,7 @@ EXPECTED_CHANGES = {
         # A report hides the records of an ended hire, except its agreement.
         "end_hire": HIRE_END_READS | {
             "get_guide", "get_hire_references", "list_completions", "list_hire_offers",
-            "list_tasks", "get_log_week",
-            "get_hire_setup",
+            "list_tasks", "get_log_week", "get_hire_setup",
         },
     },
     # A blocker keeps the chat, with its read position and cached translations.
@@ -189,4 +188,7 @@ def test_request_changes_only_the_listed_reads_of_the_other_user(
         for name in names
     }
 
-    assert changes == {name: EXPECTED_CHANGES[restriction].get(name, set()) for name in names}
+    other_role_reads = {name for name, row in OPERATIONS.items() if reader.role not in row.roles}
+    assert changes == {
+        name: EXPECTED_CHANGES[restriction].get(name, set()) - other_role_reads for name in names
+    }
