@@ -20,8 +20,8 @@ export function renderPhoto(filters: string): Buffer<ArrayBuffer> {
 }
 
 /** The filters of a 12-megapixel photo with a sensor's grain. */
-export const CAMERA_FILTERS = "crop=iw:iw*3/4,scale=4000:3000,noise=alls=12";
-export const LANDSCAPE_FILTERS = "crop=iw:iw*3/4,scale=1280:960";
+export const CAMERA_FILTERS = "crop=iw:iw*3/4:0:ih/6,scale=4000:3000,noise=alls=12";
+export const LANDSCAPE_FILTERS = "crop=iw:iw*3/4:0:ih/6,scale=1280:960";
 export const PORTRAIT_FILTERS = "crop=iw:iw*4/3,scale=960:1280";
 
 export function uploadPhoto(pair: Pair, sender: "family" | "helper", photo: Buffer<ArrayBuffer>) {

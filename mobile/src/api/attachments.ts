@@ -27,5 +27,4 @@ export const attachmentsApi = api.injectEndpoints({
   }),
 });
 
-export const { useDeleteMessageAttachmentMutation, useListDeletedAttachmentsQuery } =
-  attachmentsApi;
+export const { useDeleteMessageAttachmentMutation } = attachmentsApi;

@@ -14,6 +14,8 @@ import { uploadAttachment } from "./attachmentFiles";
 import { revertQueuedLikes } from "./queueSwipe";
 import { sendLogWrite } from "./sendLogWrite";
 
+const ACCESS_REFUSAL_STATUSES = [402, 403, 404];
+
 /** Makes one attempt at `item` and stores the server's reply. Rejects with an `ApiError`. */
 export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {
   switch (item.kind) {
@@ -63,7 +65,10 @@ async function sendAttachmentMessage(
   attachment: LocalAttachment,
 ): Promise<void> {
   const { store } = context;
-  await uploadAttachment(context, chatId, attachment);
+  await uploadAttachment(context, chatId, attachment).catch((error: ApiError) => {
+    // An earlier attempt may be stored. The next request returns it, or repeats the refusal.
+    if (!ACCESS_REFUSAL_STATUSES.includes(error.status)) throw error;
+  });
   const input = { chatId, clientId, attachmentId: attachment.id, text };
   const request = attachmentsApi.endpoints.sendAttachmentMessage.initiate(input, { track: false });
   const { message } = await store.dispatch(request).unwrap();

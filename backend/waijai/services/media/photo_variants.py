@@ -6,11 +6,12 @@ from io import BytesIO
 from pathlib import Path
 
 import gevent
-from PIL import Image
+from PIL import Image, ImageFilter
 
 FULL_EDGE_PIXELS = 1280
 THUMBNAIL_EDGE_PIXELS = 640
 PLACEHOLDER_EDGE_PIXELS = 12
+PLACEHOLDER_QUALITY = 85
 MAX_FULL_BYTES = 290_000
 MAX_THUMBNAIL_BYTES = 50_000
 JPEG_QUALITIES = (78, 65, 50, 35, 20)
@@ -35,7 +36,8 @@ def _render_variants(sanitized_path: Path) -> PhotoVariants:
     with Image.open(sanitized_path, formats=("JPEG",)) as source:
         full = _shrink_image(source, FULL_EDGE_PIXELS)
     thumbnail = _shrink_image(full, THUMBNAIL_EDGE_PIXELS)
-    placeholder = _encode_image(_shrink_image(thumbnail, PLACEHOLDER_EDGE_PIXELS), "WEBP", 70)
+    blurred = _shrink_image(thumbnail, PLACEHOLDER_EDGE_PIXELS).filter(ImageFilter.GaussianBlur(1))
+    placeholder = _encode_image(blurred, "WEBP", PLACEHOLDER_QUALITY)
     return PhotoVariants(
         full=_encode_jpeg_within(full, MAX_FULL_BYTES),
         thumbnail=_encode_jpeg_within(thumbnail, MAX_THUMBNAIL_BYTES),

@@ -126,6 +126,15 @@ test.each([
   expect(store.getState().outbox[0]?.errorCode).toBe(expectedCode);
 });
 
+test("a stored photo leaves the outbox although a block refuses its repeated upload", async () => {
+  const { store, uploadFile, queuePhoto } = await startPhotoSession();
+  uploadFile.mockResolvedValue({ status: 403, body: '{"error":{"code":"blocked"}}' });
+
+  await queuePhoto();
+
+  expect(store.getState().outbox).toEqual([]);
+});
+
 test("a photo whose file is gone fails", async () => {
   const { store, adapters, queuePhoto } = await startPhotoSession();
   adapters.outboxFiles.saveFile.mockResolvedValue(undefined);

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
 import { useAdapters } from "../../adapters";
-import { useListDeletedAttachmentsQuery } from "../../api/attachments";
+import { attachmentsApi } from "../../api/attachments";
 import type { ApiError, ChatSummary, Message } from "../../api/types";
 import { useIsForeground } from "../../components/useIsForeground";
 import { findMissingUnreadNumber } from "../../domain/chatSummaries";
@@ -52,7 +52,8 @@ export function useChatHistory(chat: ChatSummary) {
     if (firstMissingNumber) void catchUp();
   }, [firstMissingNumber, catchUp]);
 
-  useListDeletedAttachmentsQuery(chatId, {
+  // Unlike a query hook, a subscription renders nothing when its request starts or ends.
+  attachmentsApi.endpoints.listDeletedAttachments.useQuerySubscription(chatId, {
     skip: !messages?.some(hasAttachment),
     refetchOnMountOrArgChange: true,
   });

@@ -1,19 +1,19 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Image as InlineImage, StyleSheet } from "react-native";
 
 import type { Schemas } from "../../api/types";
 import { PhotoFrame } from "../../components/PhotoFrame";
 import { Touchable } from "../../components/Touchable";
 import type { LocalAttachment } from "../../domain/attachments";
 import { attachmentRequested } from "../../store/chatSlice";
+import { selectIsOffline } from "../../store/connectionSlice";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { useOpenPhoto } from "./PhotoViewer";
 import { useAttachmentSource, useOutboxFileUri } from "./useAttachmentSource";
 
 const FADE_DURATION_MS = 150;
-const PLACEHOLDER_BLUR_RADIUS = 2;
 const PROMPT_ICONS = {
   blurred: "eye-off-outline",
   deferred: "download-outline",
@@ -35,7 +35,10 @@ export function AttachmentPhoto({ photo, isBlurred = false }: Props) {
   const source = useAttachmentSource(photo.id, "thumbnail");
   const isDataSaverOn = useAppSelector((state) => state.preferences.isDataSaverOn);
   const isRequested = useAppSelector((state) => photo.id in state.chat.requestedAttachmentIds);
-  const [hasFailed, setHasFailed] = useState(false);
+  const isOffline = useAppSelector(selectIsOffline);
+  const [failure, setFailure] = useState<{ wasOffline: boolean } | null>(null);
+  // A photo that failed offline loads by itself once the network is back.
+  const hasFailed = failure !== null && (isOffline || !failure.wasOffline);
 
   function getHiddenReason(): keyof typeof PROMPT_ICONS | null {
     if (isBlurred && !isRequested) return "blurred";
@@ -48,7 +51,7 @@ export function AttachmentPhoto({ photo, isBlurred = false }: Props) {
     : undefined;
 
   function loadPhoto() {
-    setHasFailed(false);
+    setFailure(null);
     dispatch(attachmentRequested(photo.id));
   }
 
@@ -58,18 +61,16 @@ export function AttachmentPhoto({ photo, isBlurred = false }: Props) {
       onPress={() => (prompt ? loadPhoto() : openPhoto(photo.id))}
     >
       <PhotoFrame photo={photo} prompt={prompt}>
-        <Image
-          source={photo.placeholder}
-          blurRadius={PLACEHOLDER_BLUR_RADIUS}
-          style={StyleSheet.absoluteFill}
-        />
+        {!!photo.placeholder && (
+          <InlineImage source={{ uri: photo.placeholder }} style={StyleSheet.absoluteFill} />
+        )}
         {!prompt && (
           <Image
             testID="thumbnail"
             source={source}
             cachePolicy={isAdmin ? "none" : "disk"}
             transition={FADE_DURATION_MS}
-            onError={() => setHasFailed(true)}
+            onError={() => setFailure({ wasOffline: isOffline })}
             style={StyleSheet.absoluteFill}
           />
         )}

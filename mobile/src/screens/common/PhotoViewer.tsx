@@ -39,6 +39,8 @@ function PhotoViewer({ attachmentId, onClose }: { attachmentId: string; onClose:
   // A report's evidence stays inside the app, and off the admin's disk.
   const isAdmin = useMe().role === "admin";
   const source = useAttachmentSource(attachmentId, "full");
+  const thumbnailSource = useAttachmentSource(attachmentId, "thumbnail");
+  const cachePolicy = isAdmin ? "none" : "disk";
   const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
   const [shareStatus, setShareStatus] = useState<"idle" | "pending" | "failed">("idle");
 
@@ -74,6 +76,14 @@ function PhotoViewer({ attachmentId, onClose }: { attachmentId: string; onClose:
         )
       }
     >
+      {status !== "loaded" && (
+        <Image
+          source={thumbnailSource}
+          contentFit="contain"
+          cachePolicy={cachePolicy}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {status === "loading" && (
         <ActivityIndicator size="large" color={mediaColors.text} style={StyleSheet.absoluteFill} />
       )}
@@ -83,7 +93,7 @@ function PhotoViewer({ attachmentId, onClose }: { attachmentId: string; onClose:
           accessibilityLabel={t("attachments.kinds.photo")}
           source={source}
           contentFit="contain"
-          cachePolicy={isAdmin ? "none" : "disk"}
+          cachePolicy={cachePolicy}
           allowDownscaling={false}
           onLoad={() => setStatus("loaded")}
           onError={() => setStatus("failed")}

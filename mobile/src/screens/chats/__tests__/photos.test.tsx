@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { ChatDetail, Me, Message } from "../../../api/types";
 import { buildMessage } from "../../../test-utils/chats";
@@ -192,6 +192,17 @@ describe("reading", () => {
     await pressButton(/Tap to retry/);
 
     expect(screen.getByTestId("thumbnail")).toBeOnTheScreen();
+  });
+
+  test("a photo that failed offline loads when the network returns", async () => {
+    const { adapters } = await openPhotoChat([buildPhotoMessage(1)], HIRED);
+    act(() => adapters.network.setState({ isOnline: false, isCellular: false }));
+    fireEvent(await screen.findByTestId("thumbnail"), "error", { nativeEvent: { error: "" } });
+    await screen.findByText(/Tap to retry/);
+
+    act(() => adapters.network.setState({ isOnline: true, isCellular: false }));
+
+    expect(await screen.findByTestId("thumbnail")).toBeOnTheScreen();
   });
 
   test("a photo without a caption offers no translation", async () => {
