@@ -5,8 +5,9 @@ import type { Page } from "@playwright/test";
 import type { ShownOutcome } from "../../mobile/src/store/callSlice";
 import { createFamily, createHelper } from "../support/api";
 import { connectSignallingClient } from "../support/calls";
+import { sendText } from "../support/chats";
 import { buildAppUrl, ROOT_DIRECTORY } from "../support/environment";
-import { pressButton } from "../support/navigation";
+import { pressButton, pressExactButton } from "../support/navigation";
 import { createChat, createEmptyPair } from "../support/pairs";
 import { suspendByReports } from "../support/reports";
 import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
@@ -98,6 +99,12 @@ async function connectCall(context: ScenarioContext, answerLabel = "Answer") {
   return helperPage;
 }
 
+async function openCallChat(context: ScenarioContext) {
+  const helperPage = await connectCall(context);
+  await pressExactButton(context, context.t("callChat.title"));
+  return helperPage;
+}
+
 function buildCallScenario(
   name: string,
   open: ScenarioStep,
@@ -128,6 +135,17 @@ export const callScenarios: Scenario[] = [
     await missCall(context);
     await callBack(context);
     await context.page.getByTestId("local-video").waitFor();
+  }),
+  buildCallScenario("chat", async (context) => {
+    const helperPage = await openCallChat(context);
+    await sendText(context, context.t("quickReplies.askYears"));
+    await helperPage.getByRole("button", { name: /^Chat, / }).click();
+    await sendText({ page: helperPage }, "ห้าปีค่ะ");
+    await waitForText(context, context.t("translation.shown"));
+  }),
+  buildCallScenario("questions", async (context) => {
+    await openCallChat(context);
+    await context.page.getByRole("radio", { name: context.t("callChat.questions") }).click();
   }),
   buildCallScenario("declined", async (context) => {
     const { helperClient } = await missCall(context);

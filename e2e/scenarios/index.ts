@@ -15,6 +15,7 @@ import { profileScenarios } from "./profiles";
 import { safetyScenarios } from "./safety";
 import { termsScenarios } from "./terms";
 import { updateScenarios } from "./updates";
+import { voiceScenarios } from "./voice";
 
 export const SCENARIOS = [
   ...accountScenarios,
@@ -22,6 +23,7 @@ export const SCENARIOS = [
   ...discoveryScenarios,
   ...marketScenarios,
   ...chatScenarios,
+  ...voiceScenarios,
   ...photoScenarios,
   ...hireScenarios,
   ...calendarScenarios,

@@ -1,6 +1,11 @@
+import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
+
 import type { Page } from "@playwright/test";
 
+import { callApi } from "./api";
 import { pressExactButton, type UiContext } from "./navigation";
+import type { Pair } from "./pairs";
 import { translateToEnglish } from "./translation";
 
 /** Opens the recorder, and waits until it has two seconds of Chromium's test signal. */
@@ -26,4 +31,26 @@ export async function sendVoice({ page, t = translateToEnglish }: UiContext) {
 
 export function getVoiceBubbles(page: Page) {
   return page.getByTestId("bubble").filter({ has: page.getByTestId("voice-player") });
+}
+
+/** Sends 12 s of a tone whose loudness varies as speech does. */
+export async function postVoice(pair: Pair, sender: "family" | "helper") {
+  const source = "aevalsrc=sin(1400*t)*sin(2.3*t)*(0.6+0.4*sin(0.9*t)):d=12";
+  const audio = execFileSync("ffmpeg", [
+    "-v",
+    "error",
+    "-f",
+    "lavfi",
+    "-i",
+    source,
+    "-f",
+    "webm",
+    "-",
+  ]);
+  const { chatId } = pair;
+  const attachmentId = randomUUID();
+  const path = `/chats/${chatId}/voice-recordings/${attachmentId}`;
+  await callApi(pair[sender], "PUT", path, new Blob([audio]));
+  const body = { chatId, clientId: randomUUID(), attachmentId };
+  await callApi(pair[sender], "POST", "/attachment-messages", body);
 }

@@ -7,7 +7,7 @@ import {
   getLiveTrackKinds,
   instrumentWebRtc,
 } from "../support/calls";
-import { openAppAtChat } from "../support/chats";
+import { openAppAtChat, sendText } from "../support/chats";
 import { isCoturnInstalled, startCoturn } from "../support/coturn";
 import { expect, type OpenApp, test } from "../support/fixtures";
 import { getVisibleText, openTab, pressButton, pressExactButton } from "../support/navigation";
@@ -39,6 +39,22 @@ test("acceptance 09: the helper's device rings, and on answer both videos show",
 
   await expect(caller.getByTestId("local-video")).toBeVisible();
   await expect(callee.getByTestId("local-video")).toBeVisible();
+});
+
+test("a pair with no common language interviews through the chat over the call", async ({
+  openApp,
+}) => {
+  const { caller, callee } = await connectCall(openApp);
+  await pressExactButton({ page: caller }, "Chat");
+  await caller.getByRole("radio", { name: "Questions" }).click();
+
+  await pressExactButton({ page: caller }, "What can you cook?");
+  await callee.getByRole("button", { name: /^Chat, 1/ }).click();
+  await expect(callee.getByTestId("call-chat")).toContainText("ทำอาหารอะไรได้บ้าง");
+  await sendText({ page: callee }, "ต้มยำค่ะ");
+
+  await expect(caller.getByTestId("call-chat")).toContainText("[en] ต้มยำค่ะ");
+  await expectRemoteVideo(caller);
 });
 
 test("hanging up stops both phones' devices and leaves a row in the chat", async ({ openApp }) => {

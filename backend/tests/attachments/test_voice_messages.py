@@ -5,9 +5,9 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.pairs import create_block
+from tests.factories.reports import post_report
 from tests.factories.users import SubscriberFactory
 from tests.support.attachments import fetch_attachment, list_stored_attachments
-from tests.factories.reports import post_report
 from tests.support.media import build_photo, build_video
 from tests.support.voice import build_voice, send_voice, upload_voice
 from waijai.services.media.video_probe import run_ffprobe

@@ -9,9 +9,11 @@ import { openChat } from "../../../test-utils/openChat";
 import { buildUserSummary } from "../../../test-utils/users";
 
 let adapters: FakeAdapters;
+let setAppState: ReturnType<typeof controlAppState>;
 
 beforeEach(() => {
   adapters = createFakeAdapters();
+  setAppState = controlAppState();
 });
 
 function buildVoiceMessage(sequenceNumber: number, senderId = "helper-1") {
@@ -111,7 +113,6 @@ describe("recording", () => {
   });
 
   test("leaving the app stops and keeps the recording", async () => {
-    const setAppState = controlAppState();
     await startRecording();
 
     await act(async () => setAppState("background"));
