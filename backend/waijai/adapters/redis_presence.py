@@ -10,7 +10,7 @@ from redis import Redis, RedisError
 from waijai.clock import get_current_time
 from waijai.redis_guard import REDIS_TIMEOUT_OPTIONS, redis_breaker
 
-# Bounds how long the sockets of a server that died count as connected.
+# `PRESENCE_TTL_SECONDS` bounds how long the sockets of a server that died count as connected.
 PRESENCE_TTL_SECONDS = 60
 
 

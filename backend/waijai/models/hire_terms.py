@@ -26,8 +26,8 @@ class HireTerms(TermsRecord, Base):
     effective_date: Mapped[date]
     notes: Mapped[str] = mapped_column(default="")
     notes_translations: Mapped[Translations]
-    # Each party's display name and interface language at acceptance. A name is null if the party
-    # had none, or was deleted under release 1.0.0.
+    # These columns hold each party's display name and interface language at acceptance. A name is
+    # null if the party had none, or was deleted under release 1.0.0.
     family_name: Mapped[str | None]
     helper_name: Mapped[str | None]
     family_lang: Mapped[UiLanguage]

@@ -26,11 +26,12 @@ class Task(Base):
     due_time: Mapped[time]
     notes: Mapped[str] = mapped_column(default="")
     notes_translations: Mapped[Translations]
-    # The date of a one-time task's completion. Always null for a recurring task.
+    # `completed_on` is the date of a one-time task's completion. Always null for a recurring task.
     completed_on: Mapped[date | None]
-    # Incremented by each edit, so that an edit names the state that it changes.
+    # `version` is incremented by each edit, so that an edit names the state that it changes.
     version: Mapped[int] = mapped_column(default=1)
-    # Incremented by each edit and tick, so that the app can order responses and events.
+    # `revision` is incremented by each edit and tick, so that the app can order responses and
+    # events.
     revision: Mapped[int] = mapped_column(default=1, server_default="1")
     # The last edit of the recurrence or weekday. No earlier occurrence counts as missed.
     rescheduled_at: Mapped[datetime | None]
@@ -55,7 +56,8 @@ class TaskCompletion(Base):
     skip_reason: Mapped[SkipReason | None]
     changed_by: Mapped[UserId]
     changed_at: Mapped[datetime]
-    # The time of the latest tap that repeated the state. An earlier opposite tap loses to it.
+    # `repeated_at` is the time of the latest tap that repeated the state. An earlier opposite tap
+    # loses to it.
     repeated_at: Mapped[datetime | None]
-    # The client ids of the latest ticks received, to recognize a replay.
+    # `client_ids` holds the client ids of the latest ticks received, to recognize a replay.
     client_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")

@@ -15,7 +15,8 @@ class TermsRecord:
     days_per_week: Mapped[int]
     hours_per_day: Mapped[int]
     live_in: Mapped[bool]
-    # ISO weekdays, in ascending order. This and the next two are null in release 1.0.0's rows.
+    # `weekdays` holds ISO weekdays, in ascending order. This and the next two are null in release
+    # 1.0.0's rows.
     weekdays: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     start_time: Mapped[time | None]
     extra_hour_rate_thb: Mapped[int | None]

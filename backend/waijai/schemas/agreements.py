@@ -8,14 +8,14 @@ from waijai.schemas.terms import LabourLaw, StoredTerms, TermsAssessment
 
 class AgreementUser(Schema):
     id: UUID
-    # The name at acceptance, which a later rename or deletion does not change.
+    # `display_name` is the name at acceptance, which a later rename or deletion does not change.
     display_name: str | None
 
 
 class AgreementParty(Schema):
     user: AgreementUser
     ui_lang: UiLanguage
-    # The notes in `ui_lang`, once a background job has translated them.
+    # `notes_translation` holds the notes in `ui_lang`, once a background job has translated them.
     notes_translation: str | None
 
 

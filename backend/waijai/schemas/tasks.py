@@ -17,16 +17,16 @@ class TaskFields(Schema):
     title: Title
     category: TaskCategory
     recurrence: Recurrence
-    # ISO weekday, required for a weekly task.
+    # `weekday` is an ISO weekday, required for a weekly task.
     weekday: int | None = Field(default=None, ge=1, le=7)
-    # Applies to a one-time task, and defaults to today.
+    # `due_date` applies to a one-time task, and defaults to today.
     due_date: CalendarDate | None = None
     due_time: ClockTime
     notes: Note = ""
 
 
 class TaskInput(TaskFields):
-    # Made by the client before the first attempt, so that a retry creates nothing.
+    # `id` is made by the client before the first attempt, so that a retry creates nothing.
     id: UUID
     template_key: Annotated[str, Field(pattern=r"^[A-Za-z]{1,40}$")] | None = None
 
@@ -122,5 +122,5 @@ class TaskUpdatedEvent(ServerEvent):
 
     hire_id: UUID
     task_id: UUID
-    # Null when the task was deleted.
+    # `task` is null when the task was deleted.
     task: TaskResponse | None

@@ -31,7 +31,7 @@ from waijai.services.hires.hire_terms import find_active_hire, require_changeabl
 from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
 
-# For each member of each chat. Counter-offers count too.
+# The limit applies to each member of each chat. Counter-offers count too.
 OFFER_RATE_LIMIT = "20/day"
 NOTIFICATION_KINDS: dict[OfferStatus, NotificationKind] = {
     "declined": "offer_declined",

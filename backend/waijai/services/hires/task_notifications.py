@@ -14,7 +14,8 @@ from waijai.services.access.pairs import Pair
 from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.notifications.notifications import notify_other_member
 
-# Counted from the first change, so that steady changes still push once in each interval.
+# `BURST_INTERVAL` is counted from the first change, so that steady changes still push once in each
+# interval.
 BURST_INTERVAL = timedelta(minutes=5)
 TASK_KINDS: tuple[NotificationKind, ...] = (
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened", "task_skipped",

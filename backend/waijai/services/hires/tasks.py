@@ -36,7 +36,7 @@ from waijai.services.hires.task_notifications import notify_of_task_change
 from waijai.transactions import transaction
 
 MAX_STORED_CLIENT_IDS = 50
-# Recurring tasks and unfinished one-time tasks of one hire.
+# The limit counts one hire's recurring tasks and unfinished one-time tasks.
 MAX_OPEN_TASK_COUNT = 200
 
 
@@ -77,7 +77,7 @@ def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
     task, values = locked.task, _build_column_values(edit)
     require_active_hire(locked.hire)
     changes = {name: value for name, value in values.items() if getattr(task, name) != value}
-    # Checked before the version, so that the retry of an applied edit succeeds.
+    # This is checked before the version, so that the retry of an applied edit succeeds.
     if not changes:
         return build_task_response(task)
     if edit.version != task.version:

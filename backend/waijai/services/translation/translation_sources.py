@@ -42,7 +42,8 @@ Record = TypeVar("Record", bound=Base)
 class TranslatableColumn:
     text: InstrumentedAttribute[Any]
     translations: InstrumentedAttribute[dict[str, str]]
-    # Returns the record with the given id, or raises NotFoundError if the user may not read it.
+    # `load_record` returns the record with the given id, or raises NotFoundError if the user may
+    # not read it.
     load_record: Callable[[User, UUID], Base]
 
 
