@@ -2,6 +2,7 @@ import { buildMessage } from "../../test-utils/chats";
 import { buildPhotoMessage } from "../../test-utils/photos";
 import { getThumbnailAspectRatio } from "../attachments";
 import { applyAttachmentDeletions, hasAnswered } from "../messageAttachments";
+import { countInitialRows } from "../timelineRows";
 
 const INCOMING = buildMessage(1);
 const OWN = buildMessage(2, { senderId: "family-1", clientId: "client-1" });
@@ -38,3 +39,16 @@ test("deletions that change nothing keep the list's identity", () => {
 
   expect(applyAttachmentDeletions(messages, ["message-1"])).toBe(messages);
 });
+
+test.each([
+  ["texts", 20, INCOMING, 10],
+  ["photos", 20, buildPhotoMessage(1), 4],
+  ["few photos", 2, buildPhotoMessage(1), 10],
+])(
+  "a chat of %s with %i rows limits its first render",
+  (_description, length, message, expected) => {
+    const row = { type: "message", key: "key", message, isGrouped: false } as const;
+
+    expect(countInitialRows(Array.from({ length }, () => row))).toBe(expected);
+  },
+);
