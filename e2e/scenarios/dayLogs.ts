@@ -59,7 +59,8 @@ export const dayLogScenarios: Scenario[] = [
     async open(context) {
       const { page, t } = context;
       await openDayLog(context);
-      await pressButton(context, t("log.record", { kind: t("log.kinds.photo") }));
+      await pressButton(context, t("log.add"));
+      await page.getByRole("checkbox", { name: t("log.kinds.photo") }).click();
       await chooseFromGallery(context, SAMPLE_DOCUMENT_PATH);
       await page.getByRole("button", { name: t("log.deletePhoto") }).waitFor();
       await pressButton(context, t("common.save"));

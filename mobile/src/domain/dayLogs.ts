@@ -32,7 +32,7 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_NAP_MS = DAY_MS;
 const MAX_SHIFT_MS = 18 * 60 * MINUTE_MS;
-const REPEATED_TAP_INTERVAL_MS = 2000;
+const REPEATED_TAP_INTERVAL_MS = 700;
 
 export function getWeekStart(isoDate: string): string {
   return parseBangkokTime(isoDate).startOf("week").toISODate();

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { useGetHiresQuery } from "../../api/hires";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
-import { ListSkeleton } from "../../components/Skeleton";
 import { isGuideClosed } from "../../domain/guides";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { ErrorView } from "../common/QueryView";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { ClosedDayLog } from "./ClosedDayLog";
+import { LogSkeleton } from "./LogSkeleton";
 import { OpenDayLog } from "./OpenDayLog";
 
 export function DayLogScreen({ navigation, route }: ScreenProps<"DayLog">) {
@@ -24,7 +24,7 @@ export function DayLogScreen({ navigation, route }: ScreenProps<"DayLog">) {
     return (
       <Screen>
         <Header title={t("log.title")} onBack={navigation.goBack} />
-        {error ? <ErrorView error={error} onRetry={refetch} /> : <ListSkeleton />}
+        {error ? <ErrorView error={error} onRetry={refetch} /> : <LogSkeleton />}
       </Screen>
     );
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Stack";
@@ -15,7 +15,12 @@ export function DayTotals({ date, totals }: { date: string; totals: LogTotals })
   const { t } = useTranslation();
   const { colors, tints } = useTheme();
   return (
-    <Row gap="md" isWrapping style={[styles.row, { borderColor: colors.border }]}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={[styles.bar, { borderColor: colors.border }]}
+      contentContainerStyle={styles.row}
+    >
       <Text role="heading" variant="captionStrong" color="textMuted" style={styles.date}>
         {formatRelativeDay(t, date)}
       </Text>
@@ -25,17 +30,18 @@ export function DayTotals({ date, totals }: { date: string; totals: LogTotals })
           <Text variant="captionStrong">{value}</Text>
         </Row>
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: { ...contentColumn, flexGrow: 0, flexShrink: 0, borderBottomWidth: 1 },
   row: {
-    ...contentColumn,
-    rowGap: 0,
+    flexGrow: 1,
+    alignItems: "center",
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
+    paddingVertical: spacing.xs,
   },
-  date: { flexGrow: 1 },
+  date: { flexGrow: 1, paddingVertical: spacing.xs / 2 },
 });

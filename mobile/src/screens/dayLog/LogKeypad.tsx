@@ -43,6 +43,6 @@ export function LogKeypad({ kinds, isNapRunning, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  keypad: { alignItems: "flex-start", columnGap: 0 },
-  key: { width: "25%", alignItems: "center", gap: spacing.xs / 2 },
+  keypad: { alignItems: "flex-start", gap: 0, marginVertical: -spacing.xs },
+  key: { width: "25%", alignItems: "center", gap: spacing.xs / 2, paddingVertical: spacing.xs },
 });

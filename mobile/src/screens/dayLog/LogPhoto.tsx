@@ -54,6 +54,6 @@ export function LogPhoto({ entry, writes, onDelete }: Props) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: "100%", maxWidth: 220 },
+  photo: { width: "100%", maxWidth: 220, marginVertical: spacing.xs },
   deleteButton: { position: "absolute", top: spacing.xs, right: spacing.xs },
 });

@@ -7,7 +7,6 @@ import { useGetGuideQuery } from "../../api/guides";
 import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
-import { ListSkeleton } from "../../components/Skeleton";
 import { Column } from "../../components/Stack";
 import { parseBangkokTime } from "../../domain/dates";
 import { computeDayTotals, filterDayEntries, getLogFields } from "../../domain/dayLogs";
@@ -24,6 +23,7 @@ import { DayTotals } from "./DayTotals";
 import { LogDeletionSheet } from "./LogDeletionSheet";
 import { type LogDraft, LogEntrySheet } from "./LogEntrySheet";
 import { LogKeypad } from "./LogKeypad";
+import { LogSkeleton } from "./LogSkeleton";
 import { LogTimeline } from "./LogTimeline";
 import { useDayLog } from "./useDayLog";
 import { useQuickEntries } from "./useQuickEntries";
@@ -67,7 +67,7 @@ export function OpenDayLog({ hire, selectedDate, onSelectDate, onBack }: Props) 
   function renderDay() {
     // Queued entries show even if the week could not be fetched.
     if (isRefused || (!currentData && dayEntries.length === 0)) {
-      return error ? <ErrorView error={error} onRetry={refetch} /> : <ListSkeleton rowCount={4} />;
+      return error ? <ErrorView error={error} onRetry={refetch} /> : <LogSkeleton />;
     }
     return (
       <LogTimeline
@@ -97,7 +97,7 @@ export function OpenDayLog({ hire, selectedDate, onSelectDate, onBack }: Props) 
   }
 
   return (
-    <Screen footer={isWritable && <LogKeypad {...quickEntries.keypadProps} />}>
+    <Screen footer={isHelper && isWritable && <LogKeypad {...quickEntries.keypadProps} />}>
       <Header
         title={child ? t("log.childTitle", { name: child.name }) : t("log.title")}
         subtitle={t(isHelper && isWritable ? "log.seenLive" : "guide.sharedWith", { name })}

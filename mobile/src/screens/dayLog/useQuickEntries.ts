@@ -59,7 +59,7 @@ export function useQuickEntries({ log, date, now, childId, onDraft }: Options) {
 
   return {
     keypadProps: {
-      kinds: [...TOTALED_KINDS, ...(isHelper ? [getNextShiftKind(ownEntries, now)] : [])],
+      kinds: [...TOTALED_KINDS, getNextShiftKind(ownEntries, now)],
       isNapRunning: runningNap !== undefined,
       onPress: recordKeyPress,
     },

@@ -140,7 +140,7 @@ test("a log that closes shows no entry", async () => {
 });
 
 test("a frozen log has no keypad", async () => {
-  await openLog({ me: buildFamily(), hire: buildHire({ visibility: "unavailable" }) });
+  await openLog({ hire: buildHire({ visibility: "unavailable" }) });
 
   expect(await screen.findByText("Nothing can be added to this log now.")).toBeVisible();
   expect(screen.queryByRole("button", { name: "Record: Meal" })).toBeNull();
