@@ -5,9 +5,19 @@
  */
 export type CallAudioMode = "off" | "ringtone" | "ringback" | "conversation";
 
+export interface PermissionRationale {
+  title: string;
+  message: string;
+  acceptLabel: string;
+  declineLabel: string;
+}
+
 export interface CallAudio {
   /** Every mode except `off` keeps the screen awake. Repeating the current mode does nothing. */
   setMode(mode: CallAudioMode): void;
-  /** Prompts where a Bluetooth headset needs a permission. No other prompt may be open. */
-  requestHeadsetAccess(): Promise<void>;
+  /**
+   * Where a Bluetooth headset needs a permission, shows `rationale` and then the system's prompt.
+   * No other prompt may be open.
+   */
+  requestHeadsetAccess(rationale: PermissionRationale): Promise<void>;
 }

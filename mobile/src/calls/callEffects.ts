@@ -8,6 +8,7 @@ import { i18n } from "../i18n";
 import type { RootState } from "../store";
 import { type CallPhase, selectCall } from "../store/callSlice";
 import { observeState } from "../store/observeState";
+import { preferencesChanged } from "../store/preferencesSlice";
 
 const INCOMING_NOTIFICATION_ID = "incoming-call";
 const ONGOING_NOTIFICATION_ID = "ongoing-call";
@@ -51,10 +52,22 @@ export const startCallEffects: SessionController = ({ store, adapters }) => {
     }
   }
 
+  /** Only the phone's first call is interrupted for the permission. */
+  function offerHeadsetAccess() {
+    if (store.getState().preferences.wasHeadsetAccessOffered) return;
+    store.dispatch(preferencesChanged({ wasHeadsetAccessOffered: true }));
+    void callAudio.requestHeadsetAccess({
+      title: i18n.t("calls.headset.title"),
+      message: i18n.t("calls.headset.message"),
+      acceptLabel: i18n.t("common.continue"),
+      declineLabel: i18n.t("calls.headset.decline"),
+    });
+  }
+
   function applyPhase(phase: CallPhase, previousPhase: CallPhase) {
     updateSound();
     // Android shows one prompt at a time, and those for the microphone and camera are over by now.
-    if (phase === "active" && previousPhase === "connecting") void callAudio.requestHeadsetAccess();
+    if (phase === "active" && previousPhase === "connecting") offerHeadsetAccess();
   }
 
   function applyMicrophoneUse(isMicrophoneOpen: boolean) {

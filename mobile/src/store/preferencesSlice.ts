@@ -8,9 +8,10 @@ interface Preferences {
   uiLang: UiLanguage;
   themeMode: ThemeMode;
   isDataSaverOn: boolean;
+  wasHeadsetAccessOffered: boolean;
 }
 
-const initialState: Preferences = { uiLang: "en", themeMode: "system", isDataSaverOn: false };
+const initialState: Preferences = { uiLang: "en", themeMode: "system", isDataSaverOn: false, wasHeadsetAccessOffered: false };
 
 export const preferencesSlice = createSlice({
   name: "preferences",

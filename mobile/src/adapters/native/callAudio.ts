@@ -1,8 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { PermissionsAndroid, Platform } from "react-native";
+import { Alert, PermissionsAndroid, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 
-import type { CallAudio, CallAudioMode } from "../callAudio";
+import type { CallAudio, CallAudioMode, PermissionRationale } from "../callAudio";
 
 const KEEP_AWAKE_TAG = "call";
 const SYSTEM_SOUND = "_DEFAULT_";
@@ -46,6 +46,16 @@ async function isBluetoothPermissionMissing(): Promise<boolean> {
   return !(await PermissionsAndroid.check(BLUETOOTH_PERMISSION));
 }
 
+/** `PermissionsAndroid.request` shows its own rationale only after a denial. */
+function confirmRationale(rationale: PermissionRationale): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(rationale.title, rationale.message, [
+      { text: rationale.declineLabel, style: "cancel", onPress: () => resolve(false) },
+      { text: rationale.acceptLabel, onPress: () => resolve(true) },
+    ]);
+  });
+}
+
 export function createNativeCallAudio(): CallAudio {
   let currentMode: CallAudioMode = "off";
   return {
@@ -58,8 +68,8 @@ export function createNativeCallAudio(): CallAudio {
       // Android rejects while the app has no activity, when there is no screen to keep awake.
       updateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
     },
-    async requestHeadsetAccess() {
-      if (!(await isBluetoothPermissionMissing())) return;
+    async requestHeadsetAccess(rationale) {
+      if (!(await isBluetoothPermissionMissing()) || !(await confirmRationale(rationale))) return;
       // The request rejects while the app has no activity.
       const result = await PermissionsAndroid.request(BLUETOOTH_PERMISSION).catch(() => null);
       if (result !== "granted" || currentMode !== "conversation") return;

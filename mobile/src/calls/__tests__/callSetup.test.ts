@@ -1,4 +1,5 @@
 import { paywallClosed } from "../../api/globalErrors";
+import { preferencesChanged } from "../../store/preferencesSlice";
 import { meChanged } from "../../store/sessionSlice";
 import { ACTIVE, buildCall, type Phone, startPhone } from "../../test-utils/calls";
 import { buildFamily, buildUserSummary } from "../../test-utils/users";
@@ -235,4 +236,13 @@ test("headset access is requested once media flows, after the other prompts", as
   await phone.setConnectionState("connected");
 
   expect(phone.callAudio.requestHeadsetAccess).toHaveBeenCalledTimes(1);
+});
+
+test("headset access is not requested again on a phone that was offered it", async () => {
+  phone.store.dispatch(preferencesChanged({ wasHeadsetAccessOffered: true }));
+  await phone.answerCall();
+
+  await phone.setConnectionState("connected");
+
+  expect(phone.callAudio.requestHeadsetAccess).not.toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { PermissionsAndroid, Platform, Vibration } from "react-native";
+import { Alert, PermissionsAndroid, Platform, Vibration } from "react-native";
 import InCallManager from "react-native-incall-manager";
 
 import type { CallAudioMode } from "../../callAudio";
@@ -25,6 +25,14 @@ function setModes(...modes: CallAudioMode[]) {
   modes.forEach(createNativeCallAudio().setMode);
 }
 
+const RATIONALE = { title: "Headset", message: "Why", acceptLabel: "Yes", declineLabel: "No" };
+
+function answerRationale(label: string) {
+  jest.spyOn(Alert, "alert").mockImplementation((_title, _message, buttons) => {
+    buttons?.find(({ text }) => text === label)?.onPress?.();
+  });
+}
+
 /** Starts a conversation on Android at `apiLevel`, and answers the Bluetooth prompt. */
 async function requestHeadsetAccess(apiLevel: number, answer: "granted" | "denied") {
   jest.replaceProperty(Platform, "OS", "android");
@@ -32,12 +40,13 @@ async function requestHeadsetAccess(apiLevel: number, answer: "granted" | "denie
   requestPermission.mockResolvedValue(answer);
   const callAudio = createNativeCallAudio();
   callAudio.setMode("conversation");
-  await callAudio.requestHeadsetAccess();
+  await callAudio.requestHeadsetAccess(RATIONALE);
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
   checkPermission.mockResolvedValue(false);
+  answerRationale("Yes");
 });
 
 test("an incoming call rings and keeps the screen awake", () => {
@@ -107,6 +116,14 @@ test("denying the Bluetooth permission leaves the audio session alone", async ()
 
 test("a Bluetooth permission that was granted earlier is not requested", async () => {
   checkPermission.mockResolvedValue(true);
+
+  await requestHeadsetAccess(31, "granted");
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test("declining the rationale skips the Bluetooth prompt", async () => {
+  answerRationale("No");
 
   await requestHeadsetAccess(31, "granted");
 
