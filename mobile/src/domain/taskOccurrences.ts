@@ -120,12 +120,13 @@ export function listTodayOccurrences(
   const oneTimeOccurrences = listOneTimeOccurrences(tasks, today).filter(({ task, date }) =>
     task.completedOn === null ? date <= today : task.completedOn >= today,
   );
-  // Before the start, the pair sees the routine that it is preparing.
-  const routineCalendar = reason === "before_start" ? NO_DAYS_OFF : calendar;
-  const occurrences = [
-    ...listRecurringOccurrences(tasks, today, routineCalendar),
-    ...oneTimeOccurrences,
-  ];
+  // Both members see the routine before the start, and a task on the day off on which it is added.
+  const recurringOccurrences = tasks.flatMap((task) => {
+    const ignoresDaysOff =
+      reason === "before_start" || parseBangkokTime(task.createdAt).toISODate() === today;
+    return listRecurringOccurrences([task], today, ignoresDaysOff ? NO_DAYS_OFF : calendar);
+  });
+  const occurrences = [...recurringOccurrences, ...oneTimeOccurrences];
   return sortByDueTime(occurrences.map((item) => ({ ...item, isDayOff: reason !== undefined })));
 }
 

@@ -26,6 +26,12 @@ test("a workdays task is not listed on a rest day", () => {
   expect(listTodayOccurrences([WORKDAY_TASK], SUNDAY, WEEKENDS)).toEqual([]);
 });
 
+test("a workdays task is listed on the rest day on which it is added", () => {
+  const task = { ...WORKDAY_TASK, createdAt: "2027-01-09T17:30:00Z" };
+
+  expect(listTodayOccurrences([task], SUNDAY, WEEKENDS)).toMatchObject([{ isDayOff: true }]);
+});
+
 test("a workdays task is listed before the start date", () => {
   const calendar = buildTaskCalendar({ [MONDAY]: "before_start" });
 
