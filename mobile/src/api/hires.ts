@@ -18,6 +18,7 @@ export const hiresApi = api.injectEndpoints({
     getNegotiation: build.query({
       queryFn: (hireId: string, context) =>
         fetchAllPages(context, "GET /hires/{hire_id}/offers", { path: { hire_id: hireId } }),
+      providesTags: ["Hires"],
     }),
     endHire: build.mutation({
       queryFn: (hireId: string, context) =>

@@ -5,7 +5,7 @@ from datetime import datetime, time
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Boolean, func, or_, select, type_coerce
+from sqlalchemy import Boolean, exists, func, or_, select, type_coerce
 from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
@@ -15,6 +15,7 @@ from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.hire import Hire
+from waijai.models.hire_terms import HireTerms
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.user import User
@@ -112,19 +113,23 @@ def list_hires(user: User, query: PageQuery) -> HirePage:
 
 
 def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
-    """Return the accepted offer and the chain of offers that it countered."""
-    chat_id, last_version = hire.chat_id, hire.offer.version
-    opening_offer = aliased(Offer)
-    first_version = select(func.max(opening_offer.version)).where(
-        opening_offer.chat_id == chat_id,
-        opening_offer.version <= last_version,
-        opening_offer.countered_offer_id.is_(None),
+    """Return the offer of each version of the terms, and the chain of offers that it countered."""
+    accepted_offer, opening_offer = aliased(Offer), aliased(Offer)
+    opening_version = (
+        select(func.max(opening_offer.version))
+        .where(
+            opening_offer.chat_id == hire.chat_id,
+            opening_offer.version <= accepted_offer.version,
+            opening_offer.countered_offer_id.is_(None),
+        )
+        .correlate(accepted_offer)
     )
-    return fetch_offer_page(
-        query,
-        Offer.chat_id == chat_id,
-        Offer.version.between(first_version.scalar_subquery(), last_version),
+    is_in_accepted_chain = exists().where(
+        HireTerms.hire_id == hire.id,
+        HireTerms.offer_id == accepted_offer.id,
+        Offer.version.between(opening_version.scalar_subquery(), accepted_offer.version),
     )
+    return fetch_offer_page(query, Offer.chat_id == hire.chat_id, is_in_accepted_chain)
 
 
 @transaction()

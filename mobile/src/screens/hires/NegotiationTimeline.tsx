@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useGetNegotiationQuery } from "../../api/hires";
 import { Card } from "../../components/Card";
+import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { SectionHeading } from "../../components/List";
 import { SkeletonBlock } from "../../components/Skeleton";
@@ -13,13 +14,13 @@ import type { Hire } from "../../domain/hires";
 import { mergeOffers } from "../../domain/offers";
 import { formatDateTime } from "../../i18n/dates";
 import { radii, spacing } from "../../theme/spacing";
-import { useTheme } from "../../theme/useTheme";
+import { type Tone, useTheme } from "../../theme/useTheme";
 import { InlineQueryView } from "../common/QueryView";
 import { getOfferTitle } from "../offers/offerLabels";
 import { NotesChangeNotice } from "../offers/OfferNotices";
 import { OfferNotes, OfferSummary } from "../offers/OfferSummary";
 
-/** Each version of the offer that led to the hire, oldest first. */
+/** Each version of the offers that led to the hire and to its new terms, oldest first. */
 export function NegotiationTimeline({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const query = useGetNegotiationQuery(hire.id);
@@ -29,18 +30,29 @@ export function NegotiationTimeline({ hire }: { hire: Hire }) {
       <InlineQueryView query={query} skeleton={<SkeletonBlock height={160} radius={radii.lg} />}>
         {(page) => (
           <Card style={styles.card}>
-            {mergeOffers(page.items).map((offer) => (
-              <TimelineEntry
-                key={offer.id}
-                title={getOfferTitle(t, offer, hire.otherUser)}
-                timestamp={offer.createdAt}
-              >
-                <OfferSummary offer={offer} salaryVariant="bodyStrong" />
-                <OfferNotes offer={offer} />
-                <NotesChangeNotice offer={offer} />
-              </TimelineEntry>
+            {mergeOffers(page.items).map((offer, index, offers) => (
+              <Fragment key={offer.id}>
+                <TimelineEntry
+                  icon="document-text"
+                  tone="primary"
+                  title={getOfferTitle(t, offer, hire.otherUser)}
+                  caption={formatDateTime(t, offer.createdAt)}
+                >
+                  <OfferSummary offer={offer} salaryVariant="bodyStrong" />
+                  <OfferNotes offer={offer} />
+                  <NotesChangeNotice offer={offer} />
+                </TimelineEntry>
+                {offer.status === "accepted" && (
+                  <TimelineEntry
+                    icon="checkmark"
+                    tone="success"
+                    title={t("offers.status.accepted")}
+                    caption={offer.isTermsChange ? undefined : formatDateTime(t, hire.startedAt)}
+                    isLast={index === offers.length - 1}
+                  />
+                )}
+              </Fragment>
             ))}
-            <TimelineEntry isLast title={t("offers.status.accepted")} timestamp={hire.startedAt} />
           </Card>
         )}
       </InlineQueryView>
@@ -49,30 +61,29 @@ export function NegotiationTimeline({ hire }: { hire: Hire }) {
 }
 
 interface EntryProps {
+  icon: IconName;
+  tone: Tone;
   title: string;
-  timestamp: string;
+  caption?: string;
   isLast?: boolean;
   children?: ReactNode;
 }
 
-function TimelineEntry({ title, timestamp, isLast, children }: EntryProps) {
-  const { t } = useTranslation();
+function TimelineEntry({ icon, tone, title, caption, isLast, children }: EntryProps) {
   const { colors } = useTheme();
   return (
     <Row gap="md" style={styles.entry}>
       <Column style={styles.rail}>
         <IconTile
-          icon={isLast ? "checkmark" : "document-text"}
-          tone={isLast ? "success" : "primary"}
+          icon={icon}
+          tone={tone}
           size={32}
           isRound
         />
         {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
       </Column>
       <Column isFlexible style={!isLast && styles.spacedBody}>
-        <Text variant="footnote" color="textFaint">
-          {formatDateTime(t, timestamp)}
-        </Text>
+        {caption && (<Text variant="footnote" color="textFaint">{caption}</Text>)}
         <Text variant="bodyStrong">{title}</Text>
         {children}
       </Column>

@@ -52,6 +52,19 @@ test("the negotiation lists each version of the offer, oldest first", async () =
   expect(titles.map(({ props }) => props.children)).toEqual(["Emma’s offer", "Your counter-offer"]);
 });
 
+test("the negotiation marks the acceptance of the first offer and of new terms", async () => {
+  const adapters = createHireAdapters();
+  const offers = [
+    buildOffer({ id: "offer-2", version: 2, status: "accepted", isTermsChange: true }),
+    buildOffer({ status: "accepted" }),
+  ];
+  adapters.server.setHandler("GET /hires/hire-1/offers", buildPage(offers));
+
+  await openHire(adapters);
+
+  expect(await screen.findAllByText("Accepted")).toHaveLength(2);
+});
+
 test("the negotiation shows the notes of an earlier version", async () => {
   const adapters = createHireAdapters();
   const firstOffer = buildOffer({ notes: "13th-month bonus" });
