@@ -23,20 +23,20 @@ def build_entry_values(kind, first_date=MONDAY, last_date=None, **values):
 class CalendarDriver(HireDriver):
     """`role` is "family" or "helper". `entry` is a response body."""
 
-    def request(self, role, method, path, body=None):
-        return self.send(getattr(self, role), method, path, body)
+    def send_as_role(self, role, method, path, body=None):
+        return self.send_request(getattr(self, role), method, path, body)
 
     def post_entry(self, role, kind, *dates, **values):
         body = {"id": str(uuid4())} | build_entry_values(kind, *dates, **values)
-        return self.request(role, "POST", "entries", body)
+        return self.send_as_role(role, "POST", "entries", body)
 
     def preview_entry(self, kind, *dates, **values):
         body = build_entry_values(kind, *dates, **values)
-        return self.request("helper", "POST", "entry-previews", body)
+        return self.send_as_role("helper", "POST", "entry-previews", body)
 
     def post_action(self, role, entry, action):
         body = {"action": action, "version": entry["version"]}
-        return self.request(role, "POST", f"entries/{entry['id']}/actions", body)
+        return self.send_as_role(role, "POST", f"entries/{entry['id']}/actions", body)
 
     def create_accepted_entry(self, kind, *dates, **values):
         entry = self.post_entry("family", kind, *dates, **values).json
@@ -45,7 +45,7 @@ class CalendarDriver(HireDriver):
         return entry
 
     def get_calendar(self, month="2027-03", role="helper"):
-        return self.request(role, "GET", f"calendar?month={month}-01").json["calendar"]
+        return self.send_as_role(role, "GET", f"calendar?month={month}-01").json["calendar"]
 
     def get_day(self, day):
         return next(item for item in self.get_calendar(day[:7])["days"] if item["date"] == day)
@@ -55,9 +55,9 @@ class CalendarDriver(HireDriver):
         return next(item["remainingDays"] for item in balances if item["kind"] == kind)
 
     def list_holiday_dates(self):
-        items = self.request("helper", "GET", "holidays?year=2027").json["items"]
+        items = self.send_as_role("helper", "GET", "holidays?year=2027").json["items"]
         return [item["date"] for item in items if item["isChosen"]]
 
     def change_holidays(self, added=(), removed=()):
         dates = [day for day in self.list_holiday_dates() if day not in removed] + list(added)
-        return self.request("family", "PUT", "holidays", {"year": 2027, "dates": dates})
+        return self.send_as_role("family", "PUT", "holidays", {"year": 2027, "dates": dates})

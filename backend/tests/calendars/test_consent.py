@@ -96,7 +96,7 @@ def test_repeated_answer_adds_no_row(hire):
 
 
 def test_replayed_acceptance_does_not_accept_a_later_cancellation(hire):
-    entry = hire.post_entry("helper", "personal_leave").json
+    entry = hire.post_entry("helper", "unpaid_leave").json
     accepted_entry = hire.post_action("family", entry, "accept").json
     hire.post_action("helper", accepted_entry, "request_cancellation")
 
@@ -108,8 +108,6 @@ def test_replayed_acceptance_does_not_accept_a_later_cancellation(hire):
 @pytest.mark.parametrize(
     ("kind", "role", "expected_actions"),
     [
-        ("personal_leave", "helper", ["request_cancellation"]),
-        ("personal_leave", "family", ["request_cancellation"]),
         ("family_away", "helper", []),
         ("family_away", "family", ["request_cancellation"]),
         ("bonus", "family", ["request_cancellation"]),
@@ -123,6 +121,35 @@ def test_actions_on_an_accepted_entry(hire, kind, role, expected_actions):
     hire.create_accepted_entry(kind)
 
     assert hire.get_calendar(role=role)["entries"][0]["actions"] == expected_actions
+
+
+@pytest.mark.parametrize(
+    ("kind", "today", "role", "expected_action"),
+    [
+        ("personal_leave", "2027-02-28", "helper", "cancel"),
+        ("personal_leave", "2027-02-28", "family", "request_cancellation"),
+        ("personal_leave", MONDAY, "helper", "request_cancellation"),
+        ("personal_leave", MONDAY, "family", "request_cancellation"),
+        ("personal_leave", "2027-03-02", "helper", "request_cancellation"),
+        ("personal_leave", "2027-03-02", "family", "cancel"),
+        ("unpaid_leave", "2027-02-28", "helper", "request_cancellation"),
+        ("unpaid_leave", "2027-03-02", "family", "cancel"),
+    ],
+)
+def test_cancelling_leave_needs_only_the_member_who_loses(hire, kind, today, role, expected_action):
+    hire.create_accepted_entry(kind, MONDAY)
+
+    hire.set_date(today)
+
+    assert hire.get_calendar(role=role)["entries"][0]["actions"] == [expected_action]
+
+
+def test_unanswered_claim_stays_on_record_after_the_familys_deletion(hire):
+    hire.post_entry("helper", "extra_hours", "2027-02-15")
+
+    hire.sign_in(hire.family).delete("/me")
+
+    assert [entry["kind"] for entry in hire.get_calendar()["requests"]] == ["extra_hours"]
 
 
 def test_family_cannot_cancel_a_bonus_alone(hire):

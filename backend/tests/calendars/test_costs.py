@@ -99,7 +99,7 @@ def test_family_away_is_paid(hire):
 
 def test_expense_accepted_after_the_final_payment_is_still_owed(hire):
     entry = hire.post_entry("helper", "expense", "2027-02-15").json
-    hire.end()
+    hire.end_today()
     hire.mark_paid("2027-02")
 
     hire.post_action("family", entry, "accept")

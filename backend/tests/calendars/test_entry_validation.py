@@ -95,13 +95,13 @@ def test_preview_stores_nothing(hire):
 
 
 def test_ended_hire_takes_a_bonus(hire):
-    hire.end()
+    hire.end_today()
 
     assert hire.post_entry("family", "bonus", "2027-02-15").status_code == 201
 
 
 def test_ended_hire_takes_no_leave(hire):
-    hire.end()
+    hire.end_today()
 
     response = hire.post_entry("helper", "sick_leave", "2027-02-15")
 

@@ -51,6 +51,6 @@ def test_holiday_inside_accepted_leave_returns_its_day(hire):
 
 
 def test_ended_hire_keeps_its_holidays(hire):
-    hire.end()
+    hire.end_today()
 
     assert get_error(hire.change_holidays(added=["2027-04-16"])) == (409, "calendar_closed")

@@ -76,7 +76,9 @@ def test_default_month_is_the_hires_nearest_to_today(hire, today, expected_month
     hire.give_notice(hire.family, "2027-04-30")
     hire.set_date(today)
 
-    assert hire.request("helper", "GET", "calendar").json["calendar"]["month"] == expected_month
+    assert (
+        hire.send_as_role("helper", "GET", "calendar").json["calendar"]["month"] == expected_month
+    )
 
 
 def test_hire_without_weekdays_has_no_calendar(sign_in):
@@ -100,7 +102,7 @@ def test_calendar_starts_with_the_first_terms_that_have_weekdays(sign_in):
 @pytest.mark.parametrize("restriction", RESTRICTIONS)
 def test_helper_keeps_the_calendar_of_an_ended_hire(hire, restriction):
     hire.create_accepted_entry("sick_leave", "2027-02-15")
-    hire.end()
+    hire.end_today()
     RESTRICTIONS[restriction](hire)
 
     assert hire.get_day("2027-02-15")["type"] == "leave"

@@ -1,12 +1,14 @@
 """New terms on the same hire."""
 
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
 from tests.factories.hires import create_signed_in_pair
-from tests.factories.pairs import create_scheduled_hire
+from tests.factories.pairs import create_chat, create_hire, create_scheduled_hire
 from tests.factories.terms import build_scheduled_offer_body
+from tests.factories.users import HelperFactory
 from tests.support.database import fetch_all, fetch_one, update_record
 from waijai.models.hire import Hire
 from waijai.models.hire_terms import HireTerms
@@ -135,3 +137,25 @@ def test_end_of_the_hire_withdraws_its_proposal(pair, hire):
     pair.family_client.post(f"/hires/{hire.id}/end")
 
     assert fetch_one(Offer, version=2).status == "withdrawn"
+
+
+def test_negotiation_lists_accepted_new_terms_and_omits_declined_ones(pair, hire):
+    pair.family_client.post(f"/offers/{propose_raise(pair).json['id']}/decline")
+    accept_offer(pair, propose_raise(pair).json)
+
+    offers = pair.helper_client.get(f"/hires/{hire.id}/offers").json["items"]
+
+    assert [offer["version"] for offer in offers] == [3, 1]
+
+
+def test_first_weekdays_in_a_later_month_give_an_estimate_with_its_entries(pair, sign_in):
+    helper = HelperFactory()
+    hire = create_hire(create_chat(pair.family, helper))
+    body = build_scheduled_offer_body(salaryThb=15_000, startDate="2027-04-01")
+    accept_offer(pair, sign_in(helper).post(f"/chats/{hire.chat_id}/offers", json=body).json)
+    bonus = {"id": str(uuid4()), "kind": "bonus", "firstDate": "2027-04-13", "amountThb": 1_000}
+    pair.family_client.post(f"/hires/{hire.id}/entries", json=bonus)
+
+    statements = pair.family_client.get(f"/hires/{hire.id}/statements").json["items"]
+
+    assert [statement["totalThb"] for statement in statements] == [16_000]

@@ -22,17 +22,17 @@ def inbox(replace_adapters):
 
 @pytest.fixture
 def notify(app):
-    def send(user, kind, actor=None, **data):
+    def send_notification(user, kind, actor=None, **data):
         with app.app_context(), transaction():
             create_notification(user.id, kind, actor_id=actor and actor.id, data=data)
 
-    return send
+    return send_notification
 
 
 @pytest.fixture
 def run_job_after(clock, run_job):
-    def run(minutes):
+    def run_after(minutes):
         clock.shift(minutes * 60)
         run_job("send_notification_mails")
 
-    return run
+    return run_after

@@ -30,7 +30,7 @@ class HireDriver:
     def set_date(self, day, time="12:00"):
         self.clock.move_to(datetime.fromisoformat(f"{day}T{time}+07:00"))
 
-    def send(self, user, method, path, body=None):
+    def send_request(self, user, method, path, body=None):
         """Each request has a new session, since the clock can pass a session's lifetime."""
         return self.sign_in(user).open(f"{self.path}/{path}", method=method, json=body)
 
@@ -39,10 +39,12 @@ class HireDriver:
 
     def list_statements(self):
         """Return every statement, newest first."""
-        page = self.send(self.helper, "GET", "statements").json
+        page = self.send_request(self.helper, "GET", "statements").json
         statements = page["items"]
         while page["nextCursor"]:
-            page = self.send(self.helper, "GET", f"statements?cursor={page['nextCursor']}").json
+            page = self.send_request(
+                self.helper, "GET", f"statements?cursor={page['nextCursor']}"
+            ).json
             statements += page["items"]
         return statements
 
@@ -52,7 +54,9 @@ class HireDriver:
     def mark_paid(self, month, **values):
         total_thb = self.get_statement(month)["totalThb"]
         body = {"totalThb": total_thb, "paidThb": total_thb, "paidOn": str(get_bangkok_date())}
-        return self.send(self.family, "PUT", f"statements/{month}-01/payment", body | values)
+        return self.send_request(
+            self.family, "PUT", f"statements/{month}-01/payment", body | values
+        )
 
     def pay_in_full_through(self, day):
         self.set_date(day)
@@ -62,17 +66,17 @@ class HireDriver:
 
     def correct_amount(self, month, paid_thb):
         path = f"statements/{month}-01/paid-amount"
-        return self.send(self.family, "PUT", path, {"paidThb": paid_thb})
+        return self.send_request(self.family, "PUT", path, {"paidThb": paid_thb})
 
-    def answer(self, month, received_thb):
+    def answer_payment(self, month, received_thb):
         path = f"statements/{month}-01/received-amount"
-        return self.send(self.helper, "PUT", path, {"receivedThb": received_thb})
+        return self.send_request(self.helper, "PUT", path, {"receivedThb": received_thb})
 
     def give_notice(self, user, last_working_day):
-        return self.send(user, "PUT", "notice", {"lastWorkingDay": last_working_day})
+        return self.send_request(user, "PUT", "notice", {"lastWorkingDay": last_working_day})
 
-    def end(self):
-        return self.send(self.helper, "POST", "end")
+    def end_today(self):
+        return self.send_request(self.helper, "POST", "end")
 
     def raise_salary(self):
         """16,500 from 16 March."""

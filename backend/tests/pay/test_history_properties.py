@@ -32,7 +32,7 @@ class RandomHistory:
     # The response to each payment, by month.
     frozen_statements: dict = field(default_factory=dict)
 
-    def run(self):
+    def run_steps(self):
         actions = [
             *[self.pay_oldest_month] * 3,
             *[self.add_leave, self.add_bonus, self.add_advance, self.cancel_entry],
@@ -42,7 +42,7 @@ class RandomHistory:
             self.today += timedelta(days=self.random.randint(1, 22))
             self.hire.set_date(self.today)
             self.random.choice(actions)()
-        self.hire.end()
+        self.hire.end_today()
         for action in (self.pay_oldest_month, self.cancel_entry, self.pay_oldest_month):
             action()
 
@@ -74,7 +74,7 @@ class RandomHistory:
         """Give notice, pay a month under it, and withdraw it."""
         self.hire.give_notice(self.hire.helper, str(self.today + timedelta(days=1)))
         self.pay_oldest_month()
-        assert self.hire.send(self.hire.helper, "DELETE", "notice").status_code == 200
+        assert self.hire.send_request(self.hire.helper, "DELETE", "notice").status_code == 200
 
     def pay_oldest_month(self):
         for statement in self.hire.list_statements():
@@ -109,7 +109,7 @@ class RandomHistory:
 @pytest.fixture(params=range(12))
 def history(request, hire):
     history = RandomHistory(hire, Random(request.param))
-    history.run()
+    history.run_steps()
     return history
 
 

@@ -37,7 +37,7 @@ def test_a_notice_does_not_replace_the_other_members(hire):
 
 
 def test_an_ended_hire_takes_no_notice(hire):
-    hire.end()
+    hire.end_today()
 
     assert get_error(hire.give_notice(hire.family, "2027-04-30")) == (409, "hire_ended")
 
@@ -45,20 +45,23 @@ def test_an_ended_hire_takes_no_notice(hire):
 def test_the_giver_withdraws_a_notice(hire):
     hire.give_notice(hire.helper, "2027-04-30")
 
-    assert hire.send(hire.helper, "DELETE", "notice").json["notice"] is None
+    assert hire.send_request(hire.helper, "DELETE", "notice").json["notice"] is None
 
 
 def test_the_other_member_cannot_withdraw_a_notice(hire):
     hire.give_notice(hire.helper, "2027-04-30")
 
-    assert get_error(hire.send(hire.family, "DELETE", "notice")) == (403, "not_notice_giver")
+    assert get_error(hire.send_request(hire.family, "DELETE", "notice")) == (
+        403,
+        "not_notice_giver",
+    )
 
 
 def test_a_notice_cannot_be_withdrawn_on_the_last_working_day(hire):
     hire.give_notice(hire.helper, "2027-04-30")
     hire.set_date("2027-04-30")
 
-    assert get_error(hire.send(hire.helper, "DELETE", "notice")) == (409, "notice_final")
+    assert get_error(hire.send_request(hire.helper, "DELETE", "notice")) == (409, "notice_final")
 
 
 @pytest.mark.parametrize(
@@ -86,6 +89,6 @@ def test_a_delayed_job_dates_the_end_on_the_last_working_day(hire, run_job):
 def test_ending_today_during_a_notice_pays_until_today(hire):
     hire.give_notice(hire.family, "2027-04-30")
 
-    hire.end()
+    hire.end_today()
 
     assert hire.get_statement("2027-03")["lines"][0]["lastDate"] == "2027-03-10"

@@ -45,7 +45,7 @@ def test_a_paid_month_has_no_reminder(hire, list_reminded_months):
 
 
 def test_the_last_reminder_is_for_the_final_month(hire, list_reminded_months):
-    hire.end()
+    hire.end_today()
     list_reminded_months("2027-02-28")
 
     assert list_reminded_months("2027-03-31") == ["2027-02-01"]

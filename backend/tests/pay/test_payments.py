@@ -61,32 +61,34 @@ def test_an_invalid_payment_gets_a_field_error(hire, field, value):
 
 @pytest.mark.parametrize("month", ["2027-01-01", "2027-02-02", "2027-04-01", "February"])
 def test_a_month_without_a_statement_returns_404(hire, month):
-    assert hire.send(hire.family, "PUT", f"statements/{month}/leave-bonus").status_code == 404
+    assert (
+        hire.send_request(hire.family, "PUT", f"statements/{month}/leave-bonus").status_code == 404
+    )
 
 
 @pytest.mark.parametrize(("received_thb", "status"), [(7_500, "received"), (0, "disputed")])
 def test_the_helpers_amount_confirms_or_disputes_the_payment(hire, received_thb, status):
     hire.mark_paid("2027-02")
 
-    assert hire.answer("2027-02", received_thb).json["status"] == status
+    assert hire.answer_payment("2027-02", received_thb).json["status"] == status
 
 
 def test_a_retried_dispute_notifies_the_family_once(hire):
     hire.mark_paid("2027-02")
 
-    hire.answer("2027-02", 7_000)
-    hire.answer("2027-02", 7_000)
+    hire.answer_payment("2027-02", 7_000)
+    hire.answer_payment("2027-02", 7_000)
 
     assert list_notification_kinds(hire.family) == ["pay_disputed"]
 
 
 def test_an_estimate_cannot_be_answered(hire):
-    assert hire.answer("2027-02", 7_500).status_code == 409
+    assert hire.answer_payment("2027-02", 7_500).status_code == 409
 
 
 def test_a_correction_keeps_every_figure_visible(hire):
     hire.mark_paid("2027-02")
-    hire.answer("2027-02", 7_000)
+    hire.answer_payment("2027-02", 7_000)
 
     payment = hire.correct_amount("2027-02", 7_200).json["payment"]
 
@@ -97,14 +99,14 @@ def test_a_correction_keeps_every_figure_visible(hire):
 
 def test_a_correction_to_the_helpers_amount_ends_the_dispute(hire):
     hire.mark_paid("2027-02")
-    hire.answer("2027-02", 7_000)
+    hire.answer_payment("2027-02", 7_000)
 
     assert hire.correct_amount("2027-02", 7_000).json["status"] == "received"
 
 
 def test_a_confirmed_amount_cannot_be_corrected(hire):
     hire.mark_paid("2027-02")
-    hire.answer("2027-02", 7_500)
+    hire.answer_payment("2027-02", 7_500)
 
     assert get_error(hire.correct_amount("2027-02", 9_000)) == (409, "already_received")
 

@@ -17,12 +17,12 @@ RESTRICTIONS = {
 
 @pytest.mark.parametrize("restriction", RESTRICTIONS)
 def test_the_final_statement_can_be_settled_and_answered(hire, restriction):
-    hire.end()
+    hire.end_today()
     RESTRICTIONS[restriction](hire)
 
     hire.mark_paid("2027-02")
 
-    assert hire.answer("2027-02", 0).json["status"] == "disputed"
+    assert hire.answer_payment("2027-02", 0).json["status"] == "disputed"
 
 
 @pytest.mark.parametrize("restriction", ["report", "block"])
@@ -50,7 +50,7 @@ def test_the_family_settles_the_final_statement_after_the_helpers_deletion(hire)
     hire.sign_in(hire.helper).delete("/me")
     body = {"totalThb": 536, "paidThb": 536, "paidOn": "2027-02-15"}
 
-    response = hire.send(hire.family, "PUT", "statements/2027-02-01/payment", body)
+    response = hire.send_request(hire.family, "PUT", "statements/2027-02-01/payment", body)
 
     assert response.json["status"] == "paid"
 

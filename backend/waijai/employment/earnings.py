@@ -58,16 +58,26 @@ EarningsLine = SalaryLine | UnpaidLeaveLine | ExtraLine
 def list_earnings(
     schedule: Schedule, leave_days: Iterable[LeaveDay], extras: Iterable[Extra], month: date
 ) -> list[EarningsLine]:
-    """List the lines of `month`, whose sum is never negative."""
+    """List the lines of `month`, whose sum is never negative. One outside the hire has none."""
     month_range = get_month_range(month)
     salary_lines = _list_salary_lines(schedule, month_range)
+    if not salary_lines:
+        return []
+    month_extras = [
+        extra for extra in extras if extra.date in month_range and _is_earned(schedule, extra)
+    ]
     month_salary_thb = sum(line.amount_thb for line in salary_lines)
     month_leave_days = [leave_day for leave_day in leave_days if leave_day.date in month_range]
     return [
         *salary_lines,
         *_list_unpaid_leave_lines(schedule, month_leave_days, month_salary_thb),
-        *(build_extra_line(schedule, extra) for extra in extras if extra.date in month_range),
+        *(build_extra_line(schedule, extra) for extra in month_extras),
     ]
+
+
+def _is_earned(schedule: Schedule, extra: Extra) -> bool:
+    """Extra hours that were planned for a date after the last working day are never worked."""
+    return extra.kind != "extra_hours" or schedule.find_terms(extra.date) is not None
 
 
 def _list_salary_lines(schedule: Schedule, month_range: DateRange) -> list[SalaryLine]:

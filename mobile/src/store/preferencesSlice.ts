@@ -11,7 +11,12 @@ interface Preferences {
   wasHeadsetAccessOffered: boolean;
 }
 
-const initialState: Preferences = { uiLang: "en", themeMode: "system", isDataSaverOn: false, wasHeadsetAccessOffered: false };
+const initialState: Preferences = {
+  uiLang: "en",
+  themeMode: "system",
+  isDataSaverOn: false,
+  wasHeadsetAccessOffered: false,
+};
 
 export const preferencesSlice = createSlice({
   name: "preferences",

@@ -1,7 +1,8 @@
 """What an entry costs, and what each member may do with it."""
 
+from waijai.clock import get_bangkok_date
 from waijai.employment.advances import split_instalments
-from waijai.employment.consent import CANCELLATION_CONSENT, Consent
+from waijai.employment.consent import CANCELLATION_CONSENT, Consent, get_leave_cancellation_consent
 from waijai.employment.earnings import build_extra_line
 from waijai.employment.leave import list_leave_days
 from waijai.employment.leave_costs import compute_leave_cost
@@ -16,7 +17,13 @@ from waijai.schemas.hire_entries import (
     HireEntryResponse,
     LeaveCostResponse,
 )
-from waijai.services.hires.work_records import LEAVE_KINDS, WorkRecord, build_extra, build_leave
+from waijai.services.hires.work_records import (
+    LEAVE_KINDS,
+    WorkRecord,
+    build_extra,
+    build_leave,
+    get_entry_dates,
+)
 
 CANCELLATION_ACTIONS: dict[Consent, list[EntryAction]] = {
     "immediate": ["cancel"],
@@ -78,5 +85,13 @@ def list_entry_actions(user: User, entry: HireEntry, cost: EntryCost | None) -> 
         return []
     if entry.cancellation_requester_id is not None:
         return ["withdraw"] if entry.cancellation_requester_id == user.id else ["decline", "accept"]
-    cancellation_actions = CANCELLATION_ACTIONS[CANCELLATION_CONSENT[entry.kind][user.role]]
+    cancellation_actions = CANCELLATION_ACTIONS[_get_cancellation_consent(user, entry, cost)]
     return ["pay_excess", *cancellation_actions] if can_pay_excess else cancellation_actions
+
+
+def _get_cancellation_consent(user: User, entry: HireEntry, cost: EntryCost | None) -> Consent:
+    if not isinstance(cost, LeaveCostResponse):
+        return CANCELLATION_CONSENT[entry.kind][user.role]
+    return get_leave_cancellation_consent(
+        user.role, get_entry_dates(entry), get_bangkok_date(), has_deduction=cost.deduction_thb > 0
+    )

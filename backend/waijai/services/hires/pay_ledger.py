@@ -63,13 +63,16 @@ def find_first_unpaid_date(hire_id: UUID) -> date | None:
 def load_ledger(hire: Hire) -> Ledger | None:
     """Return None while none of the hire's terms have weekdays."""
     last_row = _find_last_row(hire.id)
-    first_date = last_row.month if last_row else _find_start_date(hire.id)
+    first_date = last_row.month if last_row else _find_calendar_start_date(hire.id)
+    if first_date is None:
+        return None
     dates = DateRange(get_month(first_date), get_payday(max(first_date, get_bangkok_date())))
     record = load_work_record(hire, dates)
     if record is None:
         return None
 
-    carryover = Carryover(_load_adjustments(hire.id), load_unsettled_advances(hire.id))
+    advances = load_unsettled_advances(hire.id, record.schedule.last_working_day)
+    carryover = Carryover(_load_adjustments(hire.id), advances)
     months = _list_unpaid_months(record.schedule, last_row)
     if (
         last_row
@@ -155,6 +158,11 @@ def _find_last_row(hire_id: UUID) -> PayStatement | None:
 def _find_start_date(hire_id: UUID) -> date:
     statement = select(func.min(HireTerms.effective_date)).filter_by(hire_id=hire_id)
     return db.session.scalars(statement).one()
+
+
+def _find_calendar_start_date(hire_id: UUID) -> date | None:
+    statement = select(func.min(HireTerms.effective_date)).filter_by(hire_id=hire_id)
+    return db.session.scalar(statement.where(HireTerms.weekdays.is_not(None)))
 
 
 def _load_adjustments(hire_id: UUID) -> list[AdjustmentLine]:

@@ -117,8 +117,12 @@ def load_chosen_holidays(hire_id: UUID, years: Iterable[int]) -> dict[int, list[
     return holidays | {row.year: row.dates for row in db.session.execute(statement)}
 
 
-def load_unsettled_advances(hire_id: UUID) -> list[Advance]:
-    """Return, oldest first, the advances with an amount to repay or, once cancelled, to refund."""
+def load_unsettled_advances(hire_id: UUID, last_working_day: date | None) -> list[Advance]:
+    """Return, oldest first, the advances with an amount to repay or, once cancelled, to refund.
+
+    An advance that is dated after `last_working_day` is never paid out, and counts as cancelled.
+    """
+    last_date = last_working_day or date.max
     entries = db.session.scalars(
         select(HireEntry)
         .where(HireEntry.hire_id == hire_id, IS_UNSETTLED_ADVANCE)
@@ -128,7 +132,11 @@ def load_unsettled_advances(hire_id: UUID) -> list[Advance]:
         Advance(
             entry.id,
             entry.first_date,
-            amount_thb=(entry.amount_thb or 0) if entry.status == "accepted" else 0,
+            amount_thb=(
+                (entry.amount_thb or 0)
+                if entry.status == "accepted" and entry.first_date <= last_date
+                else 0
+            ),
             instalment_count=entry.instalment_count or 1,
             repaid_thb=entry.repaid_thb,
         )

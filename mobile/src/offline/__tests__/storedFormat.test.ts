@@ -135,7 +135,12 @@ describe("drafts and settings", () => {
   test("the phone's preferences are restored", async () => {
     const { state } = await launchApp();
 
-    expect(state.preferences).toEqual({ uiLang: "lo", themeMode: "dark", isDataSaverOn: true, wasHeadsetAccessOffered: false });
+    expect(state.preferences).toEqual({
+      uiLang: "lo",
+      themeMode: "dark",
+      isDataSaverOn: true,
+      wasHeadsetAccessOffered: false,
+    });
   });
 
   test.each([

@@ -74,16 +74,15 @@ function TimelineEntry({ icon, tone, title, caption, isLast, children }: EntryPr
   return (
     <Row gap="md" style={styles.entry}>
       <Column style={styles.rail}>
-        <IconTile
-          icon={icon}
-          tone={tone}
-          size={32}
-          isRound
-        />
+        <IconTile icon={icon} tone={tone} size={32} isRound />
         {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
       </Column>
       <Column isFlexible style={!isLast && styles.spacedBody}>
-        {caption && (<Text variant="footnote" color="textFaint">{caption}</Text>)}
+        {caption && (
+          <Text variant="footnote" color="textFaint">
+            {caption}
+          </Text>
+        )}
         <Text variant="bodyStrong">{title}</Text>
         {children}
       </Column>
