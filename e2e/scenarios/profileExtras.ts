@@ -1,6 +1,9 @@
+import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { createHelper } from "../support/api";
 import { openTab, pressButton, pressExactButton } from "../support/navigation";
+import { answerSteps } from "../support/profileEditor";
 import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
 
 const SECTIONS = ["availability", "bio", "languageLevels", "household", "travelDistricts"] as const;
@@ -44,6 +47,21 @@ async function openShortlistedMali(context: ScenarioContext) {
   await card.getByRole("button").first().click();
 }
 
+/** Headless Chromium has no voices, and the read-aloud button needs one. */
+function addVoices(page: Page) {
+  return page.addInitScript(() => {
+    const languages = ["en", "th", "ja", "zh", "fr", "my", "lo"];
+    speechSynthesis.getVoices = () =>
+      languages.map((lang) => ({
+        lang,
+        name: lang,
+        voiceURI: lang,
+        default: false,
+        localService: true,
+      }));
+  });
+}
+
 export const profileExtrasScenarios: Scenario[] = [
   buildExtrasScenario("empty", "nok"),
   buildExtrasScenario("filled", "mali"),
@@ -65,6 +83,13 @@ export const profileExtrasScenarios: Scenario[] = [
     (t) => t("helperProfile.checkIdentity"),
     (context) => pressButton(context, context.t("helperProfile.checksPassed")),
   ),
+  {
+    name: "editor-read-aloud",
+    user: () => createHelper({ verifyStatus: "draft" }),
+    role: "helper",
+    options: { preparePage: addVoices },
+    open: (context) => answerSteps(context, "roleType"),
+  },
   {
     name: "extras-availability-filter",
     user: "emma",

@@ -2,16 +2,14 @@ import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "../../api/types";
-import { Chip, toggleValue } from "../../components/Chip";
 import { DateTimeField } from "../../components/DateTimeField";
-import { Field } from "../../components/Field";
-import { Column, Row } from "../../components/Stack";
+import { Column } from "../../components/Stack";
 import { Stepper } from "../../components/Stepper";
 import { FormTextField } from "../../components/TextField";
-import { ISO_WEEKDAYS } from "../../domain/dates";
+import { WeekdaysField } from "../../components/WeekdaysField";
 import { formatBaht } from "../../domain/numbers";
 import { MAX_HOURS_PER_DAY, type OfferFormOutput, type OfferFormValues } from "../../domain/offers";
-import { formatTime, formatWeekday } from "../../i18n/dates";
+import { formatTime } from "../../i18n/dates";
 import { LabourWarnings } from "./LabourLawNotices";
 
 interface Props {
@@ -29,18 +27,12 @@ export function ScheduleFields({ control, preview }: Props) {
 
   return (
     <>
-      <Field label={t("offers.terms.weekdays")} error={fieldState.error?.message}>
-        <Row isWrapping>
-          {ISO_WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              label={formatWeekday(t, weekday, "short")}
-              isSelected={weekdays.value.includes(weekday)}
-              onPress={() => weekdays.onChange(toggleValue(weekdays.value, weekday))}
-            />
-          ))}
-        </Row>
-      </Field>
+      <WeekdaysField
+        label={t("offers.terms.weekdays")}
+        error={fieldState.error?.message}
+        values={weekdays.value}
+        onChange={weekdays.onChange}
+      />
       <LabourWarnings assessment={assessment} codes={["noRestDay"]} />
       <Column>
         <Stepper

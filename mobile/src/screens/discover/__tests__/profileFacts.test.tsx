@@ -30,10 +30,10 @@ beforeEach(() => {
   });
 });
 
-async function openProfile(overrides: Partial<Schemas["HelperDetail"]>) {
+async function openProfile(overrides: Partial<Schemas["HelperDetail"]>, family = buildFamily()) {
   const helper = buildHelperDetail({ ...CARD, ...overrides });
   adapters.server.setHandler("PUT /profile-views/mali", { helper, isLiked: false });
-  await renderApp(adapters, buildFamily());
+  await renderApp(adapters, family);
   await pressButton("Open profile");
   await screen.findByText("Work history");
 }
@@ -119,6 +119,31 @@ test("the bio is translated without a tap", async () => {
   await openProfile({ extras: buildExtras({ bio: "ฉันรักเด็ก" }) });
 
   expect(await screen.findByText("I love children")).toBeOnTheScreen();
+});
+
+test("Show original replaces the translated bio", async () => {
+  await openProfile({
+    extras: buildExtras({ bio: "ฉันรักเด็ก", bioTranslations: { en: "I love children" } }),
+  });
+
+  await pressButton(/Show original/);
+
+  expect(screen.getByText("ฉันรักเด็ก")).toBeOnTheScreen();
+  expect(screen.queryByText("I love children")).toBeNull();
+});
+
+test("a bio in the reader's language is not labelled as a translation", async () => {
+  await openProfile({ extras: buildExtras({ bio: "Hello", bioTranslations: { en: "Hello" } }) });
+
+  expect(screen.queryByText("Show original")).toBeNull();
+});
+
+test("a paywalled family's reopened profile requests no translation", async () => {
+  const family = buildFamily({ entitlement: "paywalled", freeViewsLeft: 0 });
+
+  await openProfile({ extras: buildExtras({ bio: "ฉันรักเด็ก" }) }, family);
+
+  expect(adapters.server.getRequests("POST /translations")).toEqual([]);
 });
 
 test("the original bio shows while the translator is down", async () => {

@@ -69,9 +69,6 @@ export function Viewfinder({ onRecorded, onClose }: Props) {
             <Text variant="h3" align="center" aria-live="polite">
               {t(`recorder.prompts.${prompt}`)}
             </Text>
-            <Text variant="caption" align="center">
-              {t(`recorder.examples.${prompt}`)}
-            </Text>
           </Column>
         </Row>
         {phase === "countdown" && (
