@@ -214,3 +214,10 @@ def test_rate_limit_counts_only_uncached_translations(sign_in, create_source, he
         ]
 
     assert [response.status_code for response in responses[-3:]] == [200, 429, 200]
+
+
+@pytest.mark.parametrize(("shown_text", "expected_status"), [("Cook", 200), ("Clean", 404)])
+def test_only_the_current_text_is_translated(sign_in, helper, chat, shown_text, expected_status):
+    body = {"source": "task_title", "id": str(create_task(chat).id), "text": shown_text}
+
+    assert sign_in(helper).post("/translations", json=body).status_code == expected_status

@@ -16,6 +16,8 @@ class TranslationInput(Schema):
     source: TranslationSource
     # The record's id; the owner's user id for "household_note", "review_note" and "helper_bio".
     id: UUID
+    # The text that the caller shows. If the record has since been edited, the response is 404.
+    text: str | None = None
 
 
 class TranslationResponse(Schema):

@@ -22,6 +22,8 @@ export interface LocalNotification extends NotificationContent {
   channel: NotificationChannel;
   /** Adds Answer and Decline. On Android the sound also repeats until the ring timeout. */
   hasCallActions?: boolean;
+  /** Replaces the displayed notification of the same id without a second sound. */
+  isUpdate?: boolean;
 }
 
 export interface Reminder extends NotificationContent {

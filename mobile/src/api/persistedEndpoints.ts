@@ -12,7 +12,6 @@ import { payStatementsApi } from "./payStatements";
 import { profileViewsApi } from "./profileViews";
 import { shortlistApi } from "./shortlist";
 import { tasksApi } from "./tasks";
-import { type TranslationQuery, translationsApi } from "./translations";
 
 /** The queries that are stored on the phone, restored at launch and kept current. */
 export const PERSISTED_ENDPOINTS = [
@@ -41,11 +40,8 @@ const FALLBACK_ENDPOINTS = [
 
 /**
  * Whether a query is stored on the phone as a fallback: it is shown if its request cannot reach the
- * server, and is never refetched in the background. Messages and guides store their own translations.
+ * server, and is never refetched in the background.
  */
-export function isFallbackQuery(endpointName: string, arg: unknown): boolean {
-  if (endpointName === translationsApi.endpoints.getTranslation.name) {
-    return (arg as TranslationQuery).source.startsWith("task_");
-  }
+export function isFallbackQuery(endpointName: string): boolean {
   return FALLBACK_ENDPOINTS.some(({ name }) => name === endpointName);
 }

@@ -9,15 +9,26 @@ export const TRANSLATION_TIMEOUT_MS = 35_000;
 
 export type TranslationSource = Schemas["TranslationInput"]["source"];
 
-/** `text` and `language` are not sent. They are in the cache key, so a change of either refetches. */
-export type TranslationQuery = Schemas["TranslationInput"] & { text: string; language: Language };
+/** `language` is not sent. It is in the cache key, so that a change refetches. */
+export interface TranslationQuery {
+  source: TranslationSource;
+  id: string;
+  text: string;
+  language: Language;
+}
+
+interface TranslationResult {
+  data?: Schemas["TranslationResponse"];
+  error?: unknown;
+}
 
 export const translationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getTranslation: build.query({
-      queryFn: ({ source, id }: TranslationQuery, context) =>
+      queryFn: ({ source, id, text }: TranslationQuery, context) =>
         sendRequest(context, "POST /translations", {
-          body: { source, id },
+          // A message cannot be edited, and a phrase is shown in other words than it is stored.
+          body: source === "message" ? { source, id } : { source, id, text },
           timeout: TRANSLATION_TIMEOUT_MS,
         }),
       onQueryStarted: (query, lifecycle) =>
@@ -25,6 +36,22 @@ export const translationsApi = api.injectEndpoints({
     }),
   }),
 });
+
+/** Sends one request outside a component. store/translationSlice.ts stores its result. */
+export function fetchTranslation(query: TranslationQuery): ApiThunk<Promise<TranslationResult>> {
+  return async (dispatch) => {
+    // A reconnect would abort a request that has no subscriber.
+    const request = dispatch(
+      translationsApi.endpoints.getTranslation.initiate(query, {
+        forceRefetch: true,
+        subscriptionOptions: { refetchOnReconnect: false },
+      }),
+    );
+    const { data, error } = await request;
+    request.unsubscribe();
+    return { data, error };
+  };
+}
 
 /** Adds the translation of a guide's text to that guide, so that it also opens offline. */
 function storeGuideTranslation(

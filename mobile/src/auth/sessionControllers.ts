@@ -8,6 +8,8 @@ import { startMessageCache } from "../offline/messageCache";
 import { startOutbox } from "../offline/outbox";
 import { persistUserState } from "../offline/persistState";
 import { startQueryCache } from "../offline/queryCache";
+import { startTranslationCache } from "../offline/translationCache";
+import { startTranslationQueue } from "../offline/translationQueue";
 import { startAccountSync } from "../realtime/accountSync";
 import { startChatSync } from "../realtime/chatSync";
 import { startConnection } from "../realtime/connection";
@@ -16,6 +18,7 @@ import { startEventInvalidation } from "../realtime/eventTags";
 import { startGuideSync } from "../realtime/guideSync";
 import { startHireSync } from "../realtime/hireSync";
 import { startInterviewSync } from "../realtime/interviewSync";
+import { startTaskTranslations } from "../realtime/taskTranslations";
 import type { SessionController } from "./sessionContext";
 
 /** Returns the controllers in their start order: those that restore stored state come first. */
@@ -25,11 +28,14 @@ export function listSessionControllers(role: Role): SessionController[] {
   return [
     startQueryCache,
     startMessageCache,
+    startTranslationCache,
     persistUserState,
     startEventInvalidation,
     startAccountSync,
     startChatSync,
     startHireSync,
+    startTranslationQueue,
+    startTaskTranslations,
     startGuideSync,
     startDayLogSync,
     startInterviewSync,

@@ -1,6 +1,8 @@
 /** Displays each notification once, from a push or a fetch, and dismisses it once it is read. */
 import { type InboxNotification, notificationsApi } from "../api/notifications";
+import { fetchTranslation } from "../api/translations";
 import type { SessionController } from "../auth/sessionContext";
+import { findTranslation, needsTranslation } from "../domain/translations";
 import { i18n } from "../i18n";
 import { persistState } from "../offline/persistState";
 import type { AppThunk } from "../store";
@@ -11,28 +13,61 @@ import {
   selectHandledNotifications,
 } from "../store/systemNotificationSlice";
 import { describeNotification } from "./describeNotification";
+import { getQuotedTitle, replaceQuotedTitle } from "./notificationTitles";
 
 // A backlog, as after a sign-in, must not flood the phone.
 const MAX_DISPLAYED_AT_ONCE = 10;
 
 const { fetchUnreadPushes } = notificationsApi.endpoints;
 
+/** Displays `notification` at once, and replaces a quoted title when its translation arrives. */
+function displayNotification(
+  userId: string,
+  notification: InboxNotification,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { pushGateway }) => {
+    const { session, translation } = getState();
+    const language = session.me?.chatLang;
+    const title = getQuotedTitle(notification);
+    const storedTitle = language && findTranslation(translation.texts, title, language);
+    const buildContent = (text?: string) =>
+      describeNotification(i18n.t, replaceQuotedTitle(notification, text));
+
+    await pushGateway.send(userId, buildContent(storedTitle));
+    if (!language || storedTitle || !needsTranslation(title, language)) return;
+
+    const { data } = await dispatch(fetchTranslation({ ...title, language }));
+    const isUnread = selectHandledNotifications(getState()).some(
+      ({ id }) => id === notification.id,
+    );
+    if (!data || data.text === title.text || !isUnread) return;
+    await pushGateway.send(userId, { ...buildContent(data.text), isUpdate: true });
+  };
+}
+
 /** Displays those of `notifications`, which are oldest first, that were not handled before. */
 function showNotifications(
   userId: string,
   notifications: InboxNotification[],
 ): AppThunk<Promise<unknown>> {
-  return (dispatch, getState, { pushGateway }) => {
+  return (dispatch, getState) => {
     const handledIds = new Set(selectHandledNotifications(getState()).map(({ id }) => id));
     const { visibleChatId } = getState().systemNotifications;
-    const entries = notifications
-      .filter(({ id, data }) => !handledIds.has(id) && data.chatId !== visibleChatId)
-      .map((item) => ({ id: item.id, content: describeNotification(i18n.t, item) }));
+    const newNotifications = notifications.filter(
+      ({ id, data }) => !handledIds.has(id) && data.chatId !== visibleChatId,
+    );
     dispatch(
-      notificationsHandled(entries.map(({ id, content }) => ({ id, systemId: content.id }))),
+      notificationsHandled(
+        newNotifications.map((item) => ({
+          id: item.id,
+          systemId: describeNotification(i18n.t, item).id,
+        })),
+      ),
     );
     return Promise.all(
-      entries.slice(-MAX_DISPLAYED_AT_ONCE).map(({ content }) => pushGateway.send(userId, content)),
+      newNotifications
+        .slice(-MAX_DISPLAYED_AT_ONCE)
+        .map((item) => dispatch(displayNotification(userId, item))),
     );
   };
 }

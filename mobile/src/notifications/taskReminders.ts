@@ -1,9 +1,7 @@
 /** A reminder at each due time of the helper's open tasks. */
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
+import { createSelector } from "@reduxjs/toolkit";
 
 import type { Reminder } from "../adapters/localNotifications";
-import { tasksApi } from "../api/tasks";
 import { getBangkokToday } from "../domain/dates";
 import {
   applyPendingTicks,
@@ -14,13 +12,19 @@ import {
   type Occurrence,
   type Task,
   type TaskCalendar,
+  type TaskSummary,
 } from "../domain/taskOccurrences";
+import { findTranslation, getTaskTexts } from "../domain/translations";
 import { i18n } from "../i18n";
 import { formatTime } from "../i18n/dates";
 import { getUserName } from "../i18n/labels";
 import { getTaskTitle } from "../i18n/tasks";
 import type { RootState } from "../store";
-import { selectPendingTicks, selectWritableHires } from "../store/taskSelectors";
+import {
+  createTaskPagesSelector,
+  selectPendingTicks,
+  selectWritableHires,
+} from "../store/taskSelectors";
 
 function listFutureOccurrences(tasks: Task[], calendar?: TaskCalendar): Occurrence[] {
   const today = getBangkokToday();
@@ -32,29 +36,38 @@ function listFutureOccurrences(tasks: Task[], calendar?: TaskCalendar): Occurren
 
 /** The selector's result keeps its reference until a reminder may have changed. */
 export function createTaskReminderSelector(userId: string) {
-  const selectTaskPages = lruMemoize(
-    (state: RootState) =>
-      selectWritableHires(state).map(
-        ({ id }) => tasksApi.endpoints.getTasks.select(id)(state).data,
-      ),
-    { resultEqualityCheck: shallowEqual },
-  );
   return createSelector(
     [
       selectWritableHires,
-      selectTaskPages,
+      createTaskPagesSelector(),
       selectPendingTicks,
       (state: RootState) => state.preferences.uiLang,
       ({ session: { me } }: RootState) => me?.role === "helper" && me.pushEnabled && me.notifyTasks,
+      (state: RootState) => state.session.me?.chatLang,
+      (state: RootState) => state.translation.texts,
     ],
-    (hires, taskPages, pendingTicks, language, isEnabled): Reminder[] => {
-      if (!isEnabled) return [];
+    (
+      hires,
+      taskPages,
+      pendingTicks,
+      language,
+      isEnabled,
+      chatLang,
+      translatedTexts,
+    ): Reminder[] => {
+      if (!isEnabled || !chatLang) return [];
       const t = i18n.getFixedT(language);
+      const getTitle = (task: TaskSummary) =>
+        findTranslation(
+          translatedTexts,
+          getTaskTexts(task, { id: userId, chatLang }).title,
+          chatLang,
+        ) ?? getTaskTitle(t, task);
       return hires.flatMap((hire, index) => {
         const tasks = applyPendingTicks(taskPages[index]?.items ?? [], pendingTicks, userId);
         return listFutureOccurrences(tasks, taskPages[index]?.calendar).map((occurrence) => ({
           id: `${occurrence.task.id}:${occurrence.date}`,
-          title: getTaskTitle(t, occurrence.task),
+          title: getTitle(occurrence.task),
           body: t("tasks.reminder", {
             time: formatTime(occurrence.task.dueTime),
             name: getUserName(t, hire.otherUser),

@@ -1,12 +1,13 @@
 /** A set of disposable values on the phone that stays within a size limit after every write. */
 import type { JsonStorage } from "./jsonStorage";
 
-// Android's AsyncStorage holds 6 MB in all. At 3 bytes a character the caches use at most 4.8 MB,
+// Android's AsyncStorage holds 6 MB in all. At 3 bytes a character the caches use at most 4.95 MB,
 // which leaves the rest to the outbox and drafts.
 export const CACHE_LIMITS = {
   messages: { maxEntryCount: 20, maxCharacterCount: 1_000_000 },
   query: { maxEntryCount: 24, maxCharacterCount: 450_000 },
-  fallback: { maxEntryCount: 200, maxCharacterCount: 150_000 },
+  fallback: { maxEntryCount: 200, maxCharacterCount: 100_000 },
+  translations: { maxEntryCount: 1_000, maxCharacterCount: 100_000 },
 };
 
 export function countJsonCharacters(value: unknown): number {

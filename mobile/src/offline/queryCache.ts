@@ -51,17 +51,17 @@ function truncatePages(value: unknown): unknown {
 async function openQueryCache(
   { store, storage }: SessionContext,
   cacheName: "query" | "fallback",
-  isIncluded: (endpointName: string, arg: unknown) => boolean,
+  isIncluded: (endpointName: string) => boolean,
 ) {
   const cache = await openBoundedCache<StoredQuery>(storage, cacheName, (query) => query.storedAt);
   for (const { key, value: query } of cache.listEntries()) {
-    if (!isIncluded(query.endpointName, query.arg)) cache.deleteValue(key);
+    if (!isIncluded(query.endpointName)) cache.deleteValue(key);
   }
   const latestValues = new Map(cache.listEntries().map(({ key, value }) => [key, value.value]));
 
   function listQueries() {
     return Object.entries(selectQueries(store.getState())).flatMap(([key, query]) =>
-      query?.endpointName && isIncluded(query.endpointName, query.originalArgs)
+      query?.endpointName && isIncluded(query.endpointName)
         ? [{ ...query, key, endpointName: query.endpointName }]
         : [],
     );

@@ -7,6 +7,7 @@ import { api, invalidateTags } from "../api/client";
 import { endSessionOnAuthError } from "../api/globalErrors";
 import { meApi } from "../api/me";
 import { ALL_TAGS } from "../api/tags";
+import { translationsApi } from "../api/translations";
 import type { SessionController } from "../auth/sessionContext";
 import type { AppThunk } from "../store";
 import { connectionChanged } from "../store/connectionSlice";
@@ -35,6 +36,9 @@ export const startConnection: SessionController = ({ store, adapters: { socket }
   function refetchQueries() {
     // `onOnline` skips a request in flight, whose response may predate an event that was missed.
     for (const request of store.dispatch(api.util.getRunningQueriesThunk())) {
+      // No event outdates a translation.
+      const { endpointName } = store.getState().api.queries[request.queryCacheKey] ?? {};
+      if (endpointName === translationsApi.endpoints.getTranslation.name) continue;
       void request.then(({ error }) => {
         const isRejected = error !== undefined && !isRetryable(error);
         if (isSocketConnected && !isRejected) request.refetch();

@@ -24,6 +24,8 @@ interface ChatState {
   histories: Record<string, Message[]>;
   /** The user's choice to show or hide a translation, by "<source>:<id>". */
   isTranslationShown: Record<string, boolean>;
+  /** The chats in which the user has pressed Translate in this session. */
+  translatedChatIds: Record<string, true>;
   /** The attachments that the user tapped to load, in spite of a blur or the data saver. */
   requestedAttachmentIds: Record<string, true>;
   /** The progress of each running upload, from 0 to 1, by attachment id. */
@@ -36,6 +38,7 @@ const initialState: ChatState = {
   stored: { drafts: {}, isAutoTranslated: {}, pendingReads: {} },
   histories: {},
   isTranslationShown: {},
+  translatedChatIds: {},
   requestedAttachmentIds: {},
   uploadFractions: {},
 };
@@ -75,6 +78,9 @@ export const chatSlice = createSlice({
     },
     autoTranslationChanged({ stored }, { payload }: ChatAction<{ isOn: boolean }>) {
       stored.isAutoTranslated[payload.chatId] = payload.isOn;
+    },
+    translatePressed(state, { payload: { chatId } }: ChatAction) {
+      state.translatedChatIds[chatId] = true;
     },
     readQueued({ stored }, { payload }: ChatAction<{ sequenceNumber: number }>) {
       stored.pendingReads[payload.chatId] = payload.sequenceNumber;
@@ -119,6 +125,7 @@ export const chatSlice = createSlice({
       .addMatcher(
         translationsApi.endpoints.getTranslation.matchFulfilled,
         (state, { meta, payload: { language, text } }) => {
+          if (meta.arg.originalArgs.source !== "message") return;
           for (const chatId of Object.keys(state.histories)) {
             const index = readHistory(state, chatId).findIndex(
               ({ id }) => id === meta.arg.originalArgs.id,
@@ -137,6 +144,7 @@ export const {
   chatClosed,
   draftChanged,
   autoTranslationChanged,
+  translatePressed,
   readQueued,
   readSettled,
   photoPickerChanged,

@@ -18,6 +18,7 @@ import { profileDraftSlice } from "./profileDraftSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
 import { signInSlice } from "./signInSlice";
 import { systemNotificationSlice } from "./systemNotificationSlice";
+import { translationSlice } from "./translationSlice";
 
 const combinedReducer = combineSlices(
   api,
@@ -31,6 +32,7 @@ const combinedReducer = combineSlices(
   sessionSlice,
   signInSlice,
   systemNotificationSlice,
+  translationSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -32,6 +32,8 @@ def translate_record(user: User, translation_input: TranslationInput) -> Transla
     original_text: str | None = getattr(record, column.text.key)
     if not original_text:
         raise NotFoundError(f"{translation_input.source} of id={translation_input.id} is empty")
+    if translation_input.text not in (None, original_text):
+        raise NotFoundError(f"{translation_input.source} of id={translation_input.id} was edited")
 
     language = user.chat_lang
     translated_text = getattr(record, column.translations.key).get(language)

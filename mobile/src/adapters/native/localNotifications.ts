@@ -59,6 +59,7 @@ function buildNotifeeNotification({
   body,
   target,
   channel,
+  isUpdate,
 }: LocalNotification): Notification {
   return {
     id,
@@ -70,9 +71,10 @@ function buildNotifeeNotification({
       smallIcon: "notification_icon",
       visibility: AndroidVisibility.PRIVATE,
       showTimestamp: true,
+      onlyAlertOnce: isUpdate === true,
       pressAction: { id: "default", ...OPEN_APP },
     },
-    ios: { sound: "default", threadId: channel },
+    ios: isUpdate ? { threadId: channel } : { sound: "default", threadId: channel },
   };
 }
 

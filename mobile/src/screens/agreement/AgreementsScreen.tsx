@@ -16,6 +16,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
 import { formatHirePeriod } from "../common/hireLabels";
+import { OriginalText } from "../common/AutoTranslatedText";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { OfferSummary } from "../offers/OfferSummary";
@@ -67,7 +68,9 @@ function AgreementSummary({ agreement }: { agreement: Agreement }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hireId, terms, endedAt, isReplaced, family, helper } = agreement;
-  const otherParty = useMe().id === family.user.id ? helper : family;
+  const [ownParty, otherParty] =
+    useMe().id === family.user.id ? [family, helper] : [helper, family];
+  const notes = ownParty.notesTranslation ?? terms.notes;
   const hireStatus = endedAt ? "ended" : "active";
   const isInForce = !endedAt && !isReplaced;
   return (
@@ -90,7 +93,10 @@ function AgreementSummary({ agreement }: { agreement: Agreement }) {
         </Column>
       </Row>
       <OfferSummary offer={{ ...terms, startDate: terms.effectiveDate, counteredOffer: null }} />
-      {terms.notes !== "" && <Text variant="caption">{terms.notes}</Text>}
+      {notes !== "" && <Text variant="caption">{notes}</Text>}
+      {notes !== terms.notes && (
+        <OriginalText translation={{ status: "translated" }} originalText={terms.notes} />
+      )}
       <ShareAgreementButton hireId={hireId} termsId={terms.id} cachedAgreement={agreement} />
       {terms.weekdays !== null && (
         <ButtonRow>

@@ -19,7 +19,22 @@ export function ChatListRow({ chat }: { chat: ChatSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draft = useAppSelector((state) => state.chat.stored.drafts[chat.id]);
-  const preview = getChatPreview(t, chat, useMe(), draft, useOutboxMessages(chat.id));
+  // The history's copy also has the translations that arrived after the list was fetched.
+  const newTranslations = useAppSelector((state) => {
+    const newestMessage = state.chat.histories[chat.id]?.at(-1);
+    const isSameMessage = newestMessage !== undefined && newestMessage.id === chat.lastMessage?.id;
+    return isSameMessage ? newestMessage.translations : undefined;
+  });
+  const previewedChat = chat.lastMessage
+    ? {
+        ...chat,
+        lastMessage: {
+          ...chat.lastMessage,
+          translations: { ...chat.lastMessage.translations, ...newTranslations },
+        },
+      }
+    : chat;
+  const preview = getChatPreview(t, previewedChat, useMe(), draft, useOutboxMessages(chat.id));
   const isUnread = chat.unreadCount > 0;
   const previewColor = preview.color ?? (isUnread ? "text" : "textMuted");
 

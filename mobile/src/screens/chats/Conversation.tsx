@@ -16,6 +16,7 @@ import { useTheme } from "../../theme/useTheme";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { ErrorView, isPermanentError } from "../common/QueryView";
 import { InterviewBar } from "../interviews/InterviewBar";
+import { AutoTranslationOffer } from "./AutoTranslationOffer";
 import { Composer } from "./Composer";
 import { Timeline } from "./Timeline";
 import { useChatHistory } from "./useChatHistory";
@@ -75,6 +76,7 @@ export function Conversation({ chat, availability }: Props) {
     <>
       {availability === "open" && <InterviewBar chat={chat} />}
       <OfflineNotice isCompact />
+      <AutoTranslationOffer chatId={chat.id} />
       {renderMessages()}
       <ConversationFooter chat={chat} availability={availability} />
     </>

@@ -5,7 +5,8 @@ import { Text } from "../../components/Text";
 import { chooseSpeechLanguage } from "../../domain/speechLanguage";
 import { formatTime } from "../../i18n/dates";
 import { findMessagePhrase } from "../../i18n/phrases";
-import { useAppSelector, useMe } from "../../store/hooks";
+import { translatePressed } from "../../store/chatSlice";
+import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { TranslateButton, TranslatedText } from "../common/TranslateControl";
 import { useTranslatedText } from "../common/useTranslatedText";
 import { Bubble } from "./Bubble";
@@ -39,6 +40,7 @@ export const MessageBubble = memo(function MessageBubble({
   action,
   children,
 }: Props) {
+  const dispatch = useAppDispatch();
   const me = useMe();
   const { id, chatId, senderId, translations, sentAt } = message;
   const phrase = findMessagePhrase(message, me);
@@ -64,6 +66,11 @@ export const MessageBubble = memo(function MessageBubble({
       ? { text, language: phrase?.language ?? chooseSpeechLanguage(text, otherUserLanguage) }
       : { text: translation.translatedText, language: me.chatLang };
 
+  function pressTranslate() {
+    if (!isOwn) dispatch(translatePressed({ chatId }));
+    translation.onPress();
+  }
+
   return (
     <Bubble
       text={text}
@@ -74,7 +81,12 @@ export const MessageBubble = memo(function MessageBubble({
       actions={
         <>
           {action}
-          {isTranslatable && <TranslateButton translation={translation} color={color} />}
+          {isTranslatable && (
+            <TranslateButton
+              translation={{ ...translation, onPress: pressTranslate }}
+              color={color}
+            />
+          )}
           {hasText && !isOwn && voiceLanguages.includes(speech.language) && (
             <ReadAloudButton {...speech} />
           )}

@@ -55,6 +55,12 @@ function describeOutboxMessage(t: TFunction, { text, attachment }: OutboxMessage
   return text || (attachment ? t(`attachments.kinds.${attachment.kind}`) : "");
 }
 
+/** An incoming text is previewed in its cached translation. A preview requests none. */
+function getPreviewText(message: Message, me: Me): string {
+  const translatedText = message.senderId === me.id ? undefined : message.translations[me.chatLang];
+  return translatedText ?? findMessagePhrase(message, me)?.text ?? message.text;
+}
+
 export function describeMessage(
   t: TFunction,
   chat: ChatSummary,
@@ -63,14 +69,17 @@ export function describeMessage(
 ): ChatPreview {
   switch (message.kind) {
     case "text": {
-      const text = findMessagePhrase(message, me)?.text ?? message.text;
+      const text = getPreviewText(message, me);
       if (message.senderId !== me.id) return { text };
       const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
       return { text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
     }
     case "photo":
       if (message.attachment === null) return { text: t("photos.deleted"), icon: "ban-outline" };
-      return { text: message.text || t("attachments.kinds.photo"), icon: "image-outline" };
+      return {
+        text: getPreviewText(message, me) || t("attachments.kinds.photo"),
+        icon: "image-outline",
+      };
     case "voice": {
       if (message.attachment === null) return { text: t("voice.deleted"), icon: "ban-outline" };
       const duration = formatVoiceTime(message.attachment.durationMs);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -6,57 +6,71 @@ import { Icon } from "../../components/Icon";
 import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { useMe } from "../../store/hooks";
+import type { UserText } from "../../domain/translations";
 import { spacing, touchTargets } from "../../theme/spacing";
-import { TranslateButton } from "./TranslateControl";
-import { type TranslatableText, useTranslatedText } from "./useTranslatedText";
+import { TranslateButton, TranslatedText } from "./TranslateControl";
+import { type AutoTranslation, useAutoTranslation } from "./useAutoTranslation";
 
-const TOGGLE_HEIGHT = 24;
+const BUTTON_HEIGHT = 24;
 
-/** Another user's text in the reader's language. The original shows until its translation arrives. */
-export function AutoTranslatedText(source: Omit<TranslatableText, "isAutomatic">) {
-  const { t } = useTranslation();
-  const { chatLang, family } = useMe();
-  const [isOriginalShown, setIsOriginalShown] = useState(false);
-  // A paywalled family's request would be refused, so it reads only a cached translation.
-  const isAutomatic =
-    family?.entitlement !== "paywalled" || source.translations?.[chatLang] !== undefined;
-  const translation = useTranslatedText({ ...source, isAutomatic });
-  const translatedText = translation.translatedText ?? source.text;
+type Props = UserText & Pick<ComponentProps<typeof Text>, "variant" | "color">;
 
+/** Shows another user's text in the reader's language, with "Show original". */
+export function AutoTranslatedText({ variant, color, ...userText }: Props) {
+  const translation = useAutoTranslation(userText);
   return (
-    <Column gap="xs">
-      <Text selectable>{isOriginalShown ? source.text : translatedText}</Text>
-      {translation.status !== "shown" && <TranslateButton translation={translation} />}
-      {translatedText !== source.text && (
-        <Touchable
-          hitSlop={(touchTargets.min - TOGGLE_HEIGHT) / 2}
-          onPress={() => setIsOriginalShown(!isOriginalShown)}
-          style={styles.toggle}
-        >
-          <Icon name="language" size={14} color="textMuted" />
-          {!isOriginalShown && (
-            <Text variant="footnote" color="textMuted">
-              {t("translation.shown")} ·
-            </Text>
-          )}
-          <Text variant="captionStrong" color="primary">
-            {t(isOriginalShown ? "translation.showTranslation" : "translation.showOriginal")}
-          </Text>
-        </Touchable>
-      )}
+    <Column gap="xs" style={styles.container}>
+      <Text selectable variant={variant} color={color}>
+        {translation.text}
+      </Text>
+      <OriginalText translation={translation} originalText={userText.text} />
+    </Column>
+  );
+}
+
+interface OriginalTextProps {
+  translation: Pick<AutoTranslation, "status" | "retry"> | { status: "translated" };
+  originalText: string;
+}
+
+/** Goes under a text from `useAutoTranslation`: the label and the original, or the retry button. */
+export function OriginalText({ translation, originalText }: OriginalTextProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (translation.status === "original") return null;
+  if (translation.status === "failed") {
+    return <TranslateButton translation={{ status: "failed", onPress: translation.retry }} />;
+  }
+  return (
+    <Column gap="xs" style={styles.container}>
+      <Touchable
+        aria-expanded={isExpanded}
+        hitSlop={(touchTargets.min - BUTTON_HEIGHT) / 2}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.button}
+      >
+        <Icon name="sparkles" size={14} color="textMuted" />
+        <Text variant="footnote" color="textMuted">
+          {t("translation.shown")} ·
+        </Text>
+        <Text variant="footnote" color="primary">
+          {t(isExpanded ? "translation.hideOriginal" : "translation.showOriginal")}
+        </Text>
+      </Touchable>
+      {isExpanded && <TranslatedText translation={{ translatedText: originalText }} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  toggle: {
+  container: { alignSelf: "stretch" },
+  button: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     alignSelf: "flex-start",
     columnGap: spacing.xs,
-    minHeight: TOGGLE_HEIGHT,
+    minHeight: BUTTON_HEIGHT,
     maxWidth: "100%",
   },
 });

@@ -24,8 +24,8 @@ const APPEARANCES = {
   shown: { icon: "sparkles", color: "textMuted", variant: "footnote" },
 } as const;
 
-interface PartProps {
-  translation: TranslationState;
+interface PartProps<Field extends keyof TranslationState> {
+  translation: Pick<TranslationState, Field>;
   /** Replaces every colour, on a coloured background. */
   color?: ColorName;
 }
@@ -41,7 +41,10 @@ export function TranslateControl(props: TranslatableText) {
   );
 }
 
-export function TranslatedText({ translation: { translatedText }, color }: PartProps) {
+export function TranslatedText({
+  translation: { translatedText },
+  color,
+}: PartProps<"translatedText">) {
   const { colors } = useTheme();
   if (translatedText === undefined) return null;
   return (
@@ -56,7 +59,10 @@ export function TranslatedText({ translation: { translatedText }, color }: PartP
   );
 }
 
-export function TranslateButton({ translation: { status, onPress }, color }: PartProps) {
+export function TranslateButton({
+  translation: { status, onPress },
+  color,
+}: PartProps<"status" | "onPress">) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon, variant, color: statusColor } = APPEARANCES[status];

@@ -84,7 +84,7 @@ export function LogTimeline({
         isQueued={writes.length > 0}
         onEdit={isOwn ? () => onEdit(entry) : undefined}
       >
-        <LogNote hire={hire} entry={entry} />
+        <LogNote entry={entry} />
         <LogPhoto
           entry={entry}
           writes={writes}

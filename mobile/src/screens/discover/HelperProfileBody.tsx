@@ -95,8 +95,8 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
         {extras.bio !== "" && (
           <ProfileText
             helperId={helper.id}
-            sourceType="helper_bio"
-            sourceId={helper.id}
+            source="helper_bio"
+            id={helper.id}
             text={extras.bio}
             translations={extras.bioTranslations}
           />

@@ -81,8 +81,8 @@ function PastJobRow({ job, helperId }: { job: PastJob; helperId: string }) {
         <Column style={styles.description}>
           <ProfileText
             helperId={helperId}
-            sourceType="past_job_description"
-            sourceId={job.id}
+            source="past_job_description"
+            id={job.id}
             text={job.description}
             translations={job.descriptionTranslations}
           />

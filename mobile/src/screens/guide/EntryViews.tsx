@@ -10,22 +10,20 @@ import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { type GuideEntry, removePhoneSeparators } from "../../domain/guides";
-import type { Hire } from "../../domain/hires";
 import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { TranslateControl } from "../common/TranslateControl";
+import { AutoTranslatedText } from "../common/AutoTranslatedText";
 import { useDialNumber } from "../safety/useDialNumber";
 import { formatChildAge, getEntryName, TOPIC_TILES } from "./guideLabels";
 
 interface EntryCardProps {
-  hire: Hire;
   entry: GuideEntry;
   /** The edit or delete button. */
   action: ReactNode;
 }
 
-export function ChildCard({ hire, entry: child, action }: EntryCardProps) {
+export function ChildCard({ entry: child, action }: EntryCardProps) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -39,12 +37,12 @@ export function ChildCard({ hire, entry: child, action }: EntryCardProps) {
         </Column>
         {action}
       </Row>
-      <EntryText hire={hire} entry={child} field="text" />
+      <EntryText entry={child} field="text" />
     </Card>
   );
 }
 
-export function NoteCard({ hire, entry: note, action }: EntryCardProps) {
+export function NoteCard({ entry: note, action }: EntryCardProps) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -55,12 +53,12 @@ export function NoteCard({ hire, entry: note, action }: EntryCardProps) {
         </Column>
         {action}
       </Row>
-      <EntryText hire={hire} entry={note} field="text" />
+      <EntryText entry={note} field="text" />
     </Card>
   );
 }
 
-export function AllergyCard({ hire, entries }: { hire: Hire; entries: GuideEntry[] }) {
+export function AllergyCard({ entries }: { entries: GuideEntry[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -74,7 +72,7 @@ export function AllergyCard({ hire, entries }: { hire: Hire; entries: GuideEntry
       {entries.map((child) => (
         <Column key={child.id}>
           <Text variant="bodyStrong">{child.name}</Text>
-          <EntryText hire={hire} entry={child} field="allergies" />
+          <EntryText entry={child} field="allergies" />
         </Column>
       ))}
     </Card>
@@ -116,28 +114,21 @@ export function ContactRow({ name, phoneNumber, action, children }: ContactRowPr
 }
 
 interface EntryTextProps {
-  hire: Hire;
   entry: GuideEntry;
   field: "allergies" | "text";
 }
 
-/** The family's own words, and for the helper their translation below. */
-export function EntryText({ hire, entry, field }: EntryTextProps) {
-  const { role, chatLang } = useMe();
+export function EntryText({ entry, field }: EntryTextProps) {
+  const { role } = useMe();
   if (entry[field] === "") return null;
   return (
-    <Column gap="xs">
-      <Text selectable>{entry[field]}</Text>
-      {role === "helper" && (
-        <TranslateControl
-          sourceType={`guide_${field}`}
-          sourceId={entry.id}
-          text={entry[field]}
-          translations={entry[`${field}Translations`]}
-          isAutomatic={chatLang !== hire.otherUser.chatLang}
-        />
-      )}
-    </Column>
+    <AutoTranslatedText
+      source={`guide_${field}`}
+      id={entry.id}
+      text={entry[field]}
+      translations={entry[`${field}Translations`]}
+      isOwnText={role === "family"}
+    />
   );
 }
 

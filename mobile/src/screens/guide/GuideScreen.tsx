@@ -72,7 +72,6 @@ function OpenGuide({ hire }: { hire: Hire }) {
       <ScrollBody onRefresh={query.refetch}>
         <RestrictionNotice hire={hire} isPartial={isPartial} />
         <GuideSections
-          hire={hire}
           entries={entries}
           onAdd={openNewEntry}
           onEdit={isEditable ? (entry) => setForm({ kind: entry.kind, entry }) : undefined}

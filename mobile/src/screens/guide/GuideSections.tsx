@@ -8,14 +8,12 @@ import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { type GuideEntry, type GuideEntryKind } from "../../domain/guides";
-import type { Hire } from "../../domain/hires";
 import { useMe } from "../../store/hooks";
 import { AMBULANCE_NUMBER } from "../safety/hotlines";
 import { AllergyCard, ChildCard, ContactRow, EntryText, NoteCard } from "./EntryViews";
 import { getEntryName } from "./guideLabels";
 
 interface Props {
-  hire: Hire;
   entries: GuideEntry[];
   onAdd?: (kind: GuideEntryKind) => void;
   onEdit?: (entry: GuideEntry) => void;
@@ -23,7 +21,7 @@ interface Props {
 }
 
 /** The guide in order of urgency: allergies, children, contacts, notes. */
-export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props) {
+export function GuideSections({ entries, onAdd, onEdit, onDelete }: Props) {
   const { t } = useTranslation();
   const isFamily = useMe().role === "family";
   const filterEntries = (kind: GuideEntryKind) => entries.filter((entry) => entry.kind === kind);
@@ -46,10 +44,10 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
 
   return (
     <>
-      {allergicChildren.length > 0 && <AllergyCard hire={hire} entries={allergicChildren} />}
+      {allergicChildren.length > 0 && <AllergyCard entries={allergicChildren} />}
       <Section kind="child" isEmpty={children.length === 0} onAdd={onAdd}>
         {children.map((child) => (
-          <ChildCard key={child.id} hire={hire} entry={child} action={renderAction(child)} />
+          <ChildCard key={child.id} entry={child} action={renderAction(child)} />
         ))}
       </Section>
       <Section kind="contact" isEmpty={false} onAdd={onAdd}>
@@ -61,7 +59,7 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
               phoneNumber={contact.phoneNumber}
               action={renderAction(contact)}
             >
-              <EntryText hire={hire} entry={contact} field="text" />
+              <EntryText entry={contact} field="text" />
             </ContactRow>
           ))}
           <ContactRow name={t("safety.hotlines.ambulance")} phoneNumber={AMBULANCE_NUMBER} />
@@ -69,7 +67,7 @@ export function GuideSections({ hire, entries, onAdd, onEdit, onDelete }: Props)
       </Section>
       <Section kind="note" isEmpty={notes.length === 0} onAdd={onAdd}>
         {notes.map((note) => (
-          <NoteCard key={note.id} hire={hire} entry={note} action={renderAction(note)} />
+          <NoteCard key={note.id} entry={note} action={renderAction(note)} />
         ))}
       </Section>
       <Notice

@@ -11,7 +11,9 @@ import { wageField } from "../../domain/fields";
 import type { Interview, InterviewFormInput, InterviewFormOutput } from "../../domain/interviews";
 import { formatBaht } from "../../domain/numbers";
 import { MAX_HOURS_PER_DAY } from "../../domain/offers";
-import { TranslateControl } from "../common/TranslateControl";
+import { useMe } from "../../store/hooks";
+import { OriginalText } from "../common/AutoTranslatedText";
+import { useAutoTranslation } from "../common/useAutoTranslation";
 
 export function TrialDayFields({
   control,
@@ -46,7 +48,14 @@ export function TrialDayFields({
 /** Renders nothing for the other modes of interview. */
 export function TrialDayTerms({ interview }: { interview: Interview }) {
   const { t } = useTranslation();
-  const { id, trialHours, trialPayThb, location } = interview;
+  const { id, trialHours, trialPayThb, location, proposerId } = interview;
+  const isOwnText = useMe().id === proposerId;
+  const translation = useAutoTranslation({
+    source: "trial_location",
+    id,
+    text: location ?? "",
+    isOwnText,
+  });
   if (trialHours === null || trialPayThb === null) return null;
   return (
     <Column gap="sm">
@@ -57,11 +66,9 @@ export function TrialDayTerms({ interview }: { interview: Interview }) {
           value={formatBaht(trialPayThb)}
         />
         <ListRow icon="time-outline" label={t("offers.terms.hours", { count: trialHours })} />
-        {location !== null && <ListRow icon="location-outline" label={location} />}
+        {location !== null && <ListRow icon="location-outline" label={translation.text} />}
       </ListGroup>
-      {location !== null && (
-        <TranslateControl sourceType="trial_location" sourceId={id} text={location} />
-      )}
+      {location !== null && <OriginalText translation={translation} originalText={location} />}
       <LowPayWarning payThb={trialPayThb} />
     </Column>
   );

@@ -13,8 +13,10 @@ import {
   getKindStyle,
   isKnownKind,
 } from "../../notifications/describeNotification";
+import { getQuotedTitle, replaceQuotedTitle } from "../../notifications/notificationTitles";
 import { radii } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { useAutoTranslation } from "../common/useAutoTranslation";
 import { useOpenAppStore } from "../common/useOpenAppStore";
 import { useOpenTarget } from "./useOpenTarget";
 
@@ -27,7 +29,11 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
   const openAppStore = useOpenAppStore();
   const [markRead] = useMarkNotificationsReadMutation();
   const { id, kind, actor, isRead, createdAt } = notification;
-  const { title, body, target } = describeNotification(t, notification);
+  const quotedTitle = useAutoTranslation(getQuotedTitle(notification));
+  const { title, body, target } = describeNotification(
+    t,
+    replaceQuotedTitle(notification, quotedTitle.text),
+  );
   const { icon, tone } = getKindStyle(kind);
 
   function openNotification() {

@@ -8,7 +8,8 @@ import { formatBaht } from "../../domain/numbers";
 import type { Offer, OfferTerms } from "../../domain/offers";
 import { detectScript } from "../../domain/scripts";
 import type { TextVariant } from "../../theme/typography";
-import { TranslateControl } from "../common/TranslateControl";
+import { useMe } from "../../store/hooks";
+import { AutoTranslatedText } from "../common/AutoTranslatedText";
 import { formatScheduleTerms, joinTerms } from "./offerLabels";
 
 interface Props {
@@ -72,14 +73,16 @@ function PreviousValue({ value }: { value: string }) {
   );
 }
 
-export function OfferNotes({ offer }: { offer: Pick<Offer, "id" | "notes"> }) {
-  if (offer.notes === "") return null;
-  return (
-    <Column>
-      <Text>{offer.notes}</Text>
-      <TranslateControl sourceType="offer_notes" sourceId={offer.id} text={offer.notes} />
-    </Column>
-  );
+interface OfferNotesProps {
+  offer: Pick<Offer, "id" | "notes" | "fromId"> & Partial<Pick<Offer, "counteredOffer">>;
+}
+
+export function OfferNotes({ offer: { id, notes, fromId, counteredOffer } }: OfferNotesProps) {
+  const me = useMe();
+  if (notes === "") return null;
+  // A counter that leaves the notes unchanged repeats the other user's words.
+  const isOwnText = fromId === me.id && counteredOffer?.notes !== notes;
+  return <AutoTranslatedText source="offer_notes" id={id} text={notes} isOwnText={isOwnText} />;
 }
 
 const styles = StyleSheet.create({ previous: { textDecorationLine: "line-through" } });

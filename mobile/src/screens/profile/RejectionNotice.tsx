@@ -6,7 +6,7 @@ import { Text } from "../../components/Text";
 import { useMe } from "../../store/hooks";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { TranslateControl } from "../common/TranslateControl";
+import { AutoTranslatedText } from "../common/AutoTranslatedText";
 
 interface Props {
   profile: Pick<OwnProfile, "rejectionReason" | "reviewNote">;
@@ -31,10 +31,7 @@ export function RejectionNotice({
         {t(isReasonShown ? `rejectionReasons.${rejectionReason}` : "verification.note")}
       </Text>
       {reviewNote !== null && (
-        <>
-          <Text variant="caption">{reviewNote}</Text>
-          <TranslateControl sourceType="review_note" sourceId={me.id} text={reviewNote} />
-        </>
+        <AutoTranslatedText variant="caption" source="review_note" id={me.id} text={reviewNote} />
       )}
     </Column>
   );

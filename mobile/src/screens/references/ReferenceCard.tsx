@@ -13,7 +13,8 @@ import { formatDate } from "../../i18n/dates";
 import { useMe } from "../../store/hooks";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
-import { TranslateControl } from "../common/TranslateControl";
+import { OriginalText } from "../common/AutoTranslatedText";
+import { useAutoTranslation } from "../common/useAutoTranslation";
 import { ReferenceReportSheet } from "./ReferenceReportSheet";
 import { RemoveReferenceButton } from "./RemoveReferenceButton";
 import { ReplySheet } from "./ReplySheet";
@@ -79,21 +80,25 @@ function PartText({ reference, part, isOwnText }: PartTextProps) {
   const isAdmin = useMe().role === "admin";
   const [isReporting, setIsReporting] = useState(false);
   const text = reference[part];
-  if (reference.withheldPart === part) {
+  const isWithheld = reference.withheldPart === part;
+  const translation = useAutoTranslation({
+    source: `reference_${part}`,
+    id: reference.id,
+    text: isWithheld ? "" : text,
+    // An admin judges the author's own words.
+    isOwnText: isOwnText || isAdmin,
+  });
+  if (isWithheld) {
     return <Notice tone="neutral" icon="eye-off-outline" message={t("references.withheld")} />;
   }
   return (
     <Column gap={isAdmin ? "md" : "xs"}>
-      <Text selectable>{text}</Text>
+      <Text selectable>{translation.text}</Text>
       {isAdmin && <RemoveReferenceButton referenceId={reference.id} part={part} />}
       {!isAdmin && !isOwnText && (
         <Row>
           <Column isFlexible>
-            <TranslateControl
-              sourceType={`reference_${part}`}
-              sourceId={reference.id}
-              text={text}
-            />
+            <OriginalText translation={translation} originalText={text} />
           </Column>
           <Column style={styles.flag}>
             <IconButton

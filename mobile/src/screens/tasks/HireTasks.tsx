@@ -25,7 +25,6 @@ import {
 } from "../../domain/taskOccurrences";
 import { formatShortDate } from "../../i18n/dates";
 import { getErrorMessage } from "../../i18n/labels";
-import { getTaskTitle } from "../../i18n/tasks";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useCurrentMinute } from "../common/useCurrentMinute";
 import { OfflineNotice } from "../common/OfflineNotice";
@@ -49,6 +48,7 @@ import { MissedTasksLink, OtherHireLink } from "./TodayLinks";
 import { useEarlierOccurrences } from "./useEarlierOccurrences";
 import { useQueueTick } from "./useQueueTick";
 import { TASK_VIEWS, type TaskView, useTaskLists } from "./useTaskLists";
+import { useTaskTitle } from "./useTaskTitle";
 
 const EMPTY_ICONS = { today: "sunny", upcoming: "calendar", done: "checkmark-done" } as const;
 
@@ -74,6 +74,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const [openSheet, setOpenSheet] = useState<"add" | "routine" | "missed" | null>(null);
   const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
   const [occurrenceToUntick, setOccurrenceToUntick] = useState<Occurrence | null>(null);
+  const untickedTitle = useTaskTitle(occurrenceToUntick?.task).text;
   useReadScreenNotifications("Tasks", hire.id);
 
   const views = TASK_VIEWS.filter((value) => value !== "upcoming" || hire.status === "active");
@@ -269,7 +270,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
             isDestructive
             title={t("tasks.untick.title")}
             message={t("tasks.untick.message", {
-              title: getTaskTitle(t, occurrenceToUntick.task),
+              title: untickedTitle,
               date: formatShortDate(t, occurrenceToUntick.date),
             })}
             confirmLabel={t("tasks.untick.confirm")}

@@ -13,10 +13,10 @@ import { Sheet } from "../../components/Sheet";
 import { Column, Row } from "../../components/Stack";
 import { createLateTick, type Occurrence, type SkipReason } from "../../domain/taskOccurrences";
 import { formatRelativeDay, formatTime } from "../../i18n/dates";
-import { getTaskTitle } from "../../i18n/tasks";
 import { categoryIcons, categoryTones } from "../../theme/colors";
 import { spacing } from "../../theme/spacing";
 import { useQueueTick } from "./useQueueTick";
+import { useTaskTitle } from "./useTaskTitle";
 
 const FIRST_DAY_COUNT = 2;
 const REASON_ICONS: Record<SkipReason, IconName> = {
@@ -67,6 +67,7 @@ export function MissedTasksSheet({ occurrences, onClose }: Props) {
 function MissedRow({ occurrence }: { occurrence: Occurrence }) {
   const { t } = useTranslation();
   const { task, completion } = occurrence;
+  const title = useTaskTitle(task).text;
   const queueTick = useQueueTick(task.hireId);
   const [isChoosingReason, setIsChoosingReason] = useState(false);
   const skipReason = completion?.skipReason;
@@ -86,7 +87,7 @@ function MissedRow({ occurrence }: { occurrence: Occurrence }) {
             size={32}
           />
         }
-        label={getTaskTitle(t, task)}
+        label={title}
         description={completion?.isPending ? t("common.pending") : formatTime(task.dueTime)}
       />
       <Row isWrapping>

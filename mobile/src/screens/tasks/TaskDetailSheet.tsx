@@ -9,15 +9,16 @@ import { Field } from "../../components/Field";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { Sheet } from "../../components/Sheet";
-import { Text } from "../../components/Text";
 import { hasWritableTasks, type Hire } from "../../domain/hires";
 import type { TaskSummary } from "../../domain/taskOccurrences";
+import { getTaskTexts } from "../../domain/translations";
 import { formatRelativeDay, formatTime, formatWeekday } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
-import { getTaskTitle } from "../../i18n/tasks";
+import { useMe } from "../../store/hooks";
 import { categoryIcons, categoryTones } from "../../theme/colors";
-import { TranslateControl } from "../common/TranslateControl";
+import { AutoTranslatedText, OriginalText } from "../common/AutoTranslatedText";
 import { EditTaskSheet } from "./EditTaskSheet";
+import { useTaskTitle } from "./useTaskTitle";
 
 interface Props {
   task: TaskSummary;
@@ -29,7 +30,9 @@ export function TaskDetailSheet({ task, hire, onClose }: Props) {
   const { t } = useTranslation();
   const [action, setAction] = useState<"edit" | "delete" | null>(null);
   const [deleteTask] = useDeleteTaskMutation();
-  const title = getTaskTitle(t, task);
+  const me = useMe();
+  const titleTranslation = useTaskTitle(task);
+  const title = titleTranslation.text;
 
   async function confirmDeletion() {
     await deleteTask({ hireId: hire.id, taskId: task.id }).unwrap();
@@ -54,9 +57,7 @@ export function TaskDetailSheet({ task, hire, onClose }: Props) {
 
   return (
     <Sheet isVisible title={title} subtitle={author} footer={footer} onClose={onClose}>
-      {task.templateKey === null && (
-        <TranslateControl sourceType="task_title" sourceId={task.id} text={task.title} />
-      )}
+      <OriginalText translation={titleTranslation} originalText={task.title} />
       <ListGroup>
         <ListRow
           leading={
@@ -81,8 +82,7 @@ export function TaskDetailSheet({ task, hire, onClose }: Props) {
       </ListGroup>
       {task.notes !== "" && (
         <Field label={t("offers.terms.notes")}>
-          <Text>{task.notes}</Text>
-          <TranslateControl sourceType="task_notes" sourceId={task.id} text={task.notes} />
+          <AutoTranslatedText {...getTaskTexts(task, me).notes} />
         </Field>
       )}
       {action === "edit" && (

@@ -7,11 +7,11 @@ import { Row } from "../../components/Stack";
 import type { Hire } from "../../domain/hires";
 import type { OutboxItem } from "../../domain/outbox";
 import { getErrorMessage, getUserName } from "../../i18n/labels";
-import { getTaskTitle } from "../../i18n/tasks";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { writeRemoved, writeRetried } from "../../store/outboxSlice";
 import { selectFailedTicks, selectWritableHires } from "../../store/taskSelectors";
 import { NoticeBanner } from "../hires/NoticeBanner";
+import { useTaskTitle } from "./useTaskTitle";
 
 // The server refuses such a tick whatever the state of the hire.
 const FINAL_ERROR_CODES = ["hire_ended", "tick_date_out_of_range", "invalid_input"];
@@ -42,13 +42,14 @@ function FailedTickNotice({ tick }: { tick: OutboxItem & { kind: "tick" } }) {
   const dispatch = useAppDispatch();
   const { data: page } = tasksApi.endpoints.getTasks.useQueryState(tick.hireId);
   const task = page?.items.find(({ id }) => id === tick.taskId);
+  const title = useTaskTitle(task).text;
   const isWritable = useAppSelector(selectWritableHires).some(({ id }) => id === tick.hireId);
   const isPaywalled = useMe().family?.entitlement === "paywalled";
   const canRetry = isWritable && !isPaywalled && !FINAL_ERROR_CODES.includes(tick.errorCode ?? "");
   return (
     <Notice
       tone="danger"
-      title={task && t("tasks.tickFailed", { title: getTaskTitle(t, task) })}
+      title={task && t("tasks.tickFailed", { title })}
       message={getErrorMessage(t, { code: tick.errorCode })}
     >
       <Row isWrapping>

@@ -12,12 +12,15 @@ import { Touchable } from "../../components/Touchable";
 import { parseBangkokTime } from "../../domain/dates";
 import type { Hire } from "../../domain/hires";
 import { isDone, isOverdue, type Occurrence } from "../../domain/taskOccurrences";
+import { getTaskTexts } from "../../domain/translations";
 import { formatShortDate, formatTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
-import { getTaskTitle } from "../../i18n/tasks";
+import { useMe } from "../../store/hooks";
 import { categoryIcons, categoryTones, type ColorName } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { useAutoTranslation } from "../common/useAutoTranslation";
+import { useTaskTitle } from "./useTaskTitle";
 
 const CHECKBOX_SIZE = 26;
 const CHECKBOX_TARGET_WIDTH = 54;
@@ -50,7 +53,8 @@ export function TaskRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { task, completion } = occurrence;
-  const title = getTaskTitle(t, task);
+  const title = useTaskTitle(task).text;
+  const notes = useAutoTranslation(getTaskTexts(task, useMe()).notes).text;
   const isChecked = isDone(occurrence);
   const isPending = completion?.isPending === true;
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.border };
@@ -101,7 +105,7 @@ export function TaskRow({
           </Row>
           {task.notes !== "" && !isChecked && (
             <Text variant="caption" color="textFaint" numberOfLines={1}>
-              {task.notes}
+              {notes}
             </Text>
           )}
         </Column>

@@ -121,7 +121,7 @@ test("the bio is translated without a tap", async () => {
   expect(await screen.findByText("I love children")).toBeOnTheScreen();
 });
 
-test("Show original replaces the translated bio", async () => {
+test("Show original adds the original of the translated bio", async () => {
   await openProfile({
     extras: buildExtras({ bio: "ฉันรักเด็ก", bioTranslations: { en: "I love children" } }),
   });
