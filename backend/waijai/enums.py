@@ -92,7 +92,7 @@ AuditAction = Literal[
 
 NotificationKind = Literal[
     "message", "missed_call", "liked", "profile_approved", "profile_rejected",
-    "work_permit_expiring",
+    "work_permit_expiring", "helpers_matched", "jobs_matched",
     "offer_received", "offer_declined", "offer_withdrawn", "hire_started", "hire_ended",
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened",
     "interview_proposed", "interview_scheduled", "interview_declined", "interview_cancelled",

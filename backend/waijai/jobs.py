@@ -23,6 +23,7 @@ from waijai.services.accounts.email_codes import delete_expired_codes
 from waijai.services.accounts.sessions import delete_expired_sessions
 from waijai.services.accounts.subscriptions import end_expired_grants, reverify_due_purchases
 from waijai.services.calls.calls import end_expired_calls
+from waijai.services.discovery.match_alerts import send_match_notifications
 from waijai.services.hires.notices import end_hires_past_notice
 from waijai.services.hires.payday_reminders import send_payday_reminders
 from waijai.services.media.helper_media import erase_due_files
@@ -97,6 +98,7 @@ BACKGROUND_JOBS = {
     "delete_expired_credentials": BackgroundJob(delete_expired_credentials, timedelta(minutes=15)),
     "refresh_subscriptions": BackgroundJob(refresh_subscriptions, timedelta(hours=1)),
     "send_permit_reminders": BackgroundJob(send_permit_reminders, timedelta(hours=1)),
+    "send_match_notifications": BackgroundJob(send_match_notifications, timedelta(hours=1)),
     "end_hires_past_notice": BackgroundJob(end_hires_past_notice, timedelta(minutes=5)),
     "send_payday_reminders": BackgroundJob(send_payday_reminders, timedelta(minutes=15)),
     "delete_old_notifications": BackgroundJob(

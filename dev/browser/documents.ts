@@ -10,6 +10,8 @@ export const documentAdapters: DocumentAdapters = {
     const bytes = new Uint8Array(await response.arrayBuffer());
     return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
   },
+  // A desktop browser has no share sheet.
+  shareText: (text) => navigator.clipboard.writeText(text),
   // A page cannot write a PDF. The browser's print dialog can save one.
   async sharePdf(_fileName, html) {
     await new Promise((resolve) => {

@@ -150,6 +150,19 @@ export const accountScenarios: Scenario[] = [
     user: () => signUpByApi(createEmail(), "family"),
     open: async () => undefined,
   },
+  {
+    name: "account-family-needs",
+    role: "family",
+    user: () => signUpByApi(createEmail(), "family"),
+    async open(context) {
+      const { page, t } = context;
+      await page.getByRole("textbox", { name: t("familyProfile.name") }).fill("Anna");
+      await pressButton(context, t("common.district"));
+      await page.getByRole("radio").first().click();
+      await pressButton(context, t("common.continue"));
+      await page.getByText(t("familyNeeds.title")).waitFor();
+    },
+  },
   buildSettingsScenario("settings-family", "family"),
   buildSettingsScenario("settings-helper", "helper", ({ page, t }) =>
     page.getByRole("button", { name: t("legal.contact") }).scrollIntoViewIfNeeded(),

@@ -83,7 +83,9 @@ export const interviewScenarios: Scenario[] = [
   },
   {
     name: "interview-scheduled",
-    ...signInAs("helper", createPair, (pair) => scheduleInterview(pair, { mode: "in_person" })),
+    ...signInAs("helper", createPair, (pair) =>
+      scheduleInterview(pair, { mode: "in_person", location: "EmQuartier, BTS Phrom Phong" }),
+    ),
     open: openPairChat,
   },
   {

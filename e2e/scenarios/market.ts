@@ -1,6 +1,14 @@
+import { randomUUID } from "node:crypto";
+
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
-import { callApi, createFamily, setSubscriptionStatus, signInSeededUser } from "../support/api";
-import { filterJobBoard } from "../support/jobPosts";
+import {
+  callApi,
+  createFamily,
+  createHelper,
+  setSubscriptionStatus,
+  signInSeededUser,
+} from "../support/api";
+import { createJobPost, filterJobBoard, NANNY_POST_FACTS } from "../support/jobPosts";
 import { openMoreItem, openTab, pressButton } from "../support/navigation";
 import {
   EMPTY_PAGE,
@@ -64,6 +72,21 @@ async function createFamilyWithGrant() {
   return family;
 }
 
+async function createFamilyWithAnswers() {
+  const family = await createFamily({ isSubscriber: true });
+  const post = await createJobPost(family, NANNY_POST_FACTS);
+  for (const helper of [await createHelper(), await createHelper()]) {
+    const chat = await callApi<{ id: string }>(helper, "POST", "/chats", { jobPostId: post.id });
+    await callApi(helper, "POST", "/messages", {
+      chatId: chat.id,
+      clientId: randomUUID(),
+      text: "Hello",
+    });
+    await callApi(family, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
+  }
+  return family;
+}
+
 export const marketScenarios: Scenario[] = [
   { name: "subscription-paywall", role: "family", user: "wei", open: openSubscription },
   { name: "subscription-free-tier", role: "family", user: "claire", open: openSubscription },
@@ -101,6 +124,34 @@ export const marketScenarios: Scenario[] = [
     async open(context) {
       await openJobPosts(context);
       await pressButton(context, context.t("jobs.delete"));
+    },
+  },
+  {
+    name: "job-answers",
+    role: "family",
+    user: createFamilyWithAnswers,
+    async open(context) {
+      await openJobPosts(context);
+      await pressButton(context, context.t("jobs.answerCount", { count: 2 }));
+    },
+    request: { path: /^\/job-posts\/.+\/answers$/, emptyBody: EMPTY_PAGE },
+  },
+  {
+    name: "shortlist-note",
+    role: "family",
+    user: createFamilyWithAnswers,
+    async open(context) {
+      await openTab(context, "Shortlist");
+      await context.page.getByText(context.t("shortlist.addNote")).first().click();
+    },
+  },
+  {
+    name: "job-form-child-age",
+    role: "family",
+    user: "emma",
+    async open(context) {
+      await openNewPost(context);
+      await pressButton(context, context.t("jobs.addChild"));
     },
   },
   { name: "job-form-new", role: "family", user: "emma", open: openNewPost },
@@ -148,7 +199,7 @@ export const marketScenarios: Scenario[] = [
     user: "thida",
     async open(context) {
       await filterJobBoard(context, "childcare");
-      await pressButton(context, /^Nanny for two young children/);
+      await context.page.getByTestId("board-job-post").filter({ hasText: "Emma ·" }).click();
     },
     request: { path: /^\/job-board\/.+/ },
   },

@@ -4,6 +4,16 @@ import type { JobPost } from "../../mobile/src/api/types";
 import { type Account, callApi, createUniqueName } from "./api";
 import type { ScenarioContext } from "./scenarios";
 
+export const NANNY_POST_FACTS: Partial<JobPost> = {
+  roleType: "nanny",
+  childAges: [3, 6],
+  pets: ["dog"],
+  weekdays: [1, 2, 3, 4, 5],
+  startTime: "08:30",
+  endTime: "17:30",
+};
+
+/** Without `NANNY_POST_FACTS`, the post has a unique title, as in release 1.0.0. */
 export function createJobPost(family: Account, values: Partial<JobPost> = {}) {
   return callApi<JobPost>(family, "POST", "/job-posts", {
     id: randomUUID(),

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { callApi, createFamily, createHelper, createUniqueName } from "../support/api";
 import { expect, type OpenApp, SHARED_LIST_OPTIONS, test } from "../support/fixtures";
-import { closeJobPost, createJobPost } from "../support/jobPosts";
+import { closeJobPost, createJobPost, NANNY_POST_FACTS } from "../support/jobPosts";
 import { openMoreItem, pressButton } from "../support/navigation";
 
 const getBoardPost = (page: Page, title: string) =>
@@ -14,31 +14,52 @@ async function openJobBoard(openApp: OpenApp) {
 
 async function openOwnPosts(openApp: OpenApp, { isSubscriber = true } = {}) {
   const family = await createFamily({ isSubscriber });
-  await createJobPost(family);
+  await createJobPost(family, NANNY_POST_FACTS);
   const page = await openApp(family);
   await openMoreItem({ page }, "JobPosts");
   return page;
 }
 
-async function fillNewPost(page: Page, title: string) {
+async function fillNewPost(page: Page, description: string) {
   await pressButton({ page }, "New post");
-  await page.getByLabel("Title").fill(title);
-  await page.getByRole("checkbox", { name: "Cooking" }).click();
-  await page.getByLabel("Schedule").fill("Weekdays");
+  await page.getByRole("radio", { name: "Maid", exact: true }).click();
+  await page.getByLabel("About the job").fill(description);
   await page.getByLabel("Lowest salary").fill("15,000");
   await page.getByLabel("Highest salary").fill("๑๘๐๐๐");
 }
 
-test("a subscriber's post reaches the job board", async ({ openApp }) => {
-  const title = createUniqueName("Cook");
-  const familyPage = await openOwnPosts(openApp);
-  await fillNewPost(familyPage, title);
+test("a helper answers a new post, and the family finds her under it", async ({ openApp }) => {
+  const displayName = createUniqueName("Anna");
+  const family = await createFamily({ isSubscriber: true });
+  await callApi(family, "PUT", "/me/family-profile", { displayName, district: "1039" });
+  const familyPage = await openApp(family);
+  await pressButton({ page: familyPage }, "My posts");
+  await fillNewPost(familyPage, "Two bedrooms");
   await pressButton({ page: familyPage }, "Post job");
-  await expect(familyPage.getByTestId("own-job-post").getByText(title)).toBeVisible();
+  await expect(familyPage.getByTestId("own-job-post")).toContainText("Maid, 5 days a week");
 
   const helperPage = await openJobBoard(openApp);
+  await expect(getBoardPost(helperPage, displayName)).toContainText("฿15,000–18,000");
+  await getBoardPost(helperPage, displayName).click();
+  await pressButton({ page: helperPage }, "Message family");
+  await helperPage.getByRole("textbox").fill("I am free");
+  await helperPage.getByRole("button", { name: "Send", exact: true }).click();
+  await pressButton({ page: familyPage }, "1 helper answered");
+  await pressButton({ page: familyPage }, /^Message /);
 
-  await expect(getBoardPost(helperPage, title)).toContainText("฿15,000–18,000");
+  await expect(familyPage.getByText("I am free").last()).toBeVisible();
+});
+
+test("the job board shows two whole cards in Burmese on a small phone", async ({ openApp }) => {
+  const family = await createFamily({ isSubscriber: true });
+  for (const liveIn of ["yes", "no"] as const) {
+    await createJobPost(family, { ...NANNY_POST_FACTS, liveIn });
+  }
+  const viewport = { width: 360, height: 640 };
+
+  const page = await openApp(await createHelper(), { language: "my", viewport });
+
+  await expect(page.getByTestId("board-job-post").nth(1)).toBeInViewport({ ratio: 1 });
 });
 
 test("a free-tier family is told that its post is hidden", async ({ openApp }) => {
@@ -58,7 +79,7 @@ test("a failed save keeps the form", async ({ openApp }) => {
   await pressButton({ page }, "Post job");
 
   await expect(page.getByRole("alert")).toContainText("We can’t reach Waijai");
-  await expect(page.getByLabel("Title")).toHaveValue("Weekend cook");
+  await expect(page.getByLabel("About the job")).toHaveValue("Weekend cook");
 });
 
 test("leaving a changed form asks first", async ({ openApp }) => {
@@ -126,7 +147,8 @@ test("Message family opens a chat with the post's family", async ({ openApp }) =
   const post = await createJobPost(await createFamily({ isSubscriber: true }));
   const page = await openJobBoard(openApp);
 
-  await getBoardPost(page, post.title).getByRole("button", { name: "Message family" }).click();
+  await getBoardPost(page, post.title).click();
+  await pressButton({ page }, "Message family");
 
   await expect(page.getByRole("textbox")).toBeEditable();
 });
@@ -137,10 +159,12 @@ test("a post that has closed leaves the board when Message family is rejected", 
   const family = await createFamily({ isSubscriber: true });
   const post = await createJobPost(family);
   const page = await openJobBoard(openApp);
-  await expect(getBoardPost(page, post.title)).toBeVisible();
+  await getBoardPost(page, post.title).click();
+  await expect(page.getByRole("button", { name: "Message family" })).toBeVisible();
   await closeJobPost(family, post);
 
-  await getBoardPost(page, post.title).getByRole("button", { name: "Message family" }).click();
+  await pressButton({ page }, "Message family");
+  await pressButton({ page }, "Back");
 
   await expect(getBoardPost(page, post.title)).toBeHidden();
 });

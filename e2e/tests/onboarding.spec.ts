@@ -23,7 +23,8 @@ test("a family signs up by code, describes its home and reaches the feed", async
   await page.getByRole("textbox", { name: "Your name" }).fill("Anna");
   await pressButton({ page }, "District");
   await page.getByRole("radio", { name: "Sathon" }).click();
-  await pressButton({ page }, "Meet helpers");
+  await pressButton({ page }, "Continue");
+  await pressButton({ page }, "Skip");
 
   await expect(page.getByRole("tab", { name: "Discover" })).toBeVisible();
 });

@@ -1,8 +1,9 @@
 from datetime import timedelta
+from typing import Any
 
 from dev.accounts import get_sample_user_id
 from waijai.clock import get_bangkok_date, get_current_time
-from waijai.enums import JobPostStatus, LiveIn, TaskCategory
+from waijai.enums import RoleType, TaskCategory
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.job_post import JobPost
@@ -16,30 +17,32 @@ HOUSEHOLD_NOTES = {
 
 def add_job_post(
     username: str,
-    title: str,
-    schedule: str,
+    role_type: RoleType,
     tasks: list[TaskCategory],
     salary_range: tuple[int, int],
     *,
     age: timedelta,
-    live_in: LiveIn = "no",
-    status: JobPostStatus = "open",
+    **values: Any,
 ) -> None:
     profile = db.session.get_one(FamilyProfile, get_sample_user_id(username))
     created_at = get_current_time() - age
+    defaults = {
+        "live_in": "no",
+        "weekdays": [1, 2, 3, 4, 5],
+        "start_time": "08:00",
+        "end_time": "17:00",
+    }
     db.session.add(
         JobPost(
             family_id=profile.user_id,
-            title=title,
+            role_type=role_type,
             tasks=tasks,
-            schedule=schedule,
             salary_min=salary_range[0],
             salary_max=salary_range[1],
             district=profile.district,
-            live_in=live_in,
             start_date=get_bangkok_date(created_at + timedelta(days=22)),
-            status=status,
             created_at=created_at,
+            **defaults | values,
         )
     )
 
@@ -50,16 +53,17 @@ def seed_job_posts() -> None:
 
     add_job_post(
         "emma",
-        "Nanny for two young children",
-        "Monday to Friday, 8:00 to 17:00",
+        "nanny",
         ["childcare", "cooking"],
         (15_000, 18_000),
         age=timedelta(hours=5),
+        child_ages=[2, 6],
+        pets=["cat"],
+        description="Isla finishes school at three. Leo naps after lunch and loves the pool.",
     )
     add_job_post(
         "emma",
-        "Housekeeper for our condo",
-        "Five days a week, flexible hours",
+        "maid",
         ["cleaning", "laundry", "shopping"],
         (13_000, 15_000),
         age=timedelta(days=60),
@@ -67,36 +71,45 @@ def seed_job_posts() -> None:
     )
     add_job_post(
         "yuki",
-        "掃除と洗濯をお願いします",
-        "月・水・金の9時から15時",
+        "maid",
         ["cleaning", "laundry"],
         (9_000, 11_000),
         age=timedelta(days=4),
+        weekdays=[1, 3, 5],
+        start_time="09:00",
+        end_time="15:00",
+        description="掃除と洗濯をお願いします。",
     )
     add_job_post(
         "ploy",
-        "หาแม่บ้านทำอาหารและดูแลบ้าน",
-        "จันทร์ถึงเสาร์ 7:00–16:00 น.",
+        "maid",
         ["cooking", "cleaning", "shopping"],
         (14_000, 16_000),
         age=timedelta(days=1),
+        weekdays=[1, 2, 3, 4, 5, 6],
+        pets=["dog"],
+        description="หาแม่บ้านทำอาหารและดูแลบ้าน",
         live_in="yes",
     )
     add_job_post(
         "ploy",
-        "พี่เลี้ยงรับส่งน้องที่โรงเรียน",
-        "จันทร์ถึงศุกร์ 13:00–19:00 น.",
+        "nanny",
         ["childcare"],
         (12_000, 14_000),
         age=timedelta(days=9),
+        child_ages=[7],
+        start_time="13:00",
+        end_time="19:00",
+        description="รับส่งน้องที่โรงเรียน",
         live_in="either",
     )
     add_job_post(
         "claire",
-        "Nounou pour un bébé de 8 mois",
-        "Du lundi au vendredi, de 9 h à 17 h",
+        "nanny",
         ["childcare", "laundry"],
         (16_000, 20_000),
         age=timedelta(days=2),
+        child_ages=[0],
+        description="Notre bébé a 8 mois et fait deux siestes par jour.",
     )
     db.session.flush()

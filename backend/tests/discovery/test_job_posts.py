@@ -22,7 +22,7 @@ def test_created_post_is_open_and_listed(sign_in):
 
     assert response.status_code == 201
     assert response.json.items() >= (JOB_POST_BODY | {"status": "open"}).items()
-    assert client.get("/job-posts").json["items"] == [response.json]
+    assert client.get("/job-posts").json["items"] == [response.json | {"answerCount": 0}]
 
 
 def test_parallel_retries_create_one_post(sign_in):

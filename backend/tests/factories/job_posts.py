@@ -13,6 +13,18 @@ JOB_POST_BODY = {
     "liveIn": "no",
     "startDate": "2027-03-01",
 }
+# `JOB_POST_BODY` has the form of release 1.0.0, and this body the current one.
+STRUCTURED_POST_BODY = {
+    name: value for name, value in JOB_POST_BODY.items() if name not in ("title", "schedule")
+} | {
+    "roleType": "nanny",
+    "childAges": [3, 6],
+    "pets": ["dog"],
+    "weekdays": [1, 2, 3, 4, 5],
+    "startTime": "08:30",
+    "endTime": "17:30",
+    "description": "School pick-up at three.",
+}
 
 
 def create_job_post(family, **values):

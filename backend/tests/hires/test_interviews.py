@@ -261,3 +261,10 @@ def test_export_lists_the_interviews(pair):
     create_interview(pair.chat, mode="in_person")
 
     assert "in_person" in export_text(pair.helper_client)
+
+
+@pytest.mark.parametrize(("mode", "expected"), [("in_person", "EmQuartier"), ("video", None)])
+def test_only_an_interview_in_person_keeps_its_location(pair, mode, expected):
+    response = post_proposal(pair.family_client, pair.chat, mode=mode, location="EmQuartier")
+
+    assert response.json["location"] == expected

@@ -8,6 +8,8 @@ from tests.factories.job_posts import create_job_post
 from tests.factories.terms import build_scheduled_offer_body
 from tests.support.database import update_record
 
+NO_SCHEDULE = {"weekdays": None, "startTime": None, "hoursPerDay": None}
+
 
 def post_offer(pair, **values):
     body = build_scheduled_offer_body(**values)
@@ -77,13 +79,21 @@ def test_labour_law_has_the_full_time_minimum(pair):
 
 
 def test_defaults_without_a_post_come_from_the_profile(pair):
-    assert get_defaults(pair) == {"salaryThb": 15_000, "liveIn": False, "startDate": None}
+    assert get_defaults(pair) == NO_SCHEDULE | {
+        "salaryThb": 15_000,
+        "liveIn": False,
+        "startDate": None,
+    }
 
 
 def test_defaults_keep_the_salary_inside_the_range_of_the_post(pair):
     create_job_post(pair.family, salary_min=16_000, live_in="yes")
 
-    assert get_defaults(pair) == {"salaryThb": 16_000, "liveIn": True, "startDate": "2027-03-01"}
+    assert get_defaults(pair) == NO_SCHEDULE | {
+        "salaryThb": 16_000,
+        "liveIn": True,
+        "startDate": "2027-03-01",
+    }
 
 
 def test_defaults_prefer_the_post_of_the_chat_to_a_newer_one(pair):

@@ -28,6 +28,13 @@ def compute_default_extra_hour_rate(salary_thb: int, days_per_week: int, hours_p
     return round_half_up(hourly_rate * EXTRA_HOUR_FACTOR)
 
 
+def compute_hours_per_day(start_time: time, end_time: time) -> int:
+    """Return the most whole hours, at least one, that fit between the times with their break."""
+    span = datetime.combine(date.min, end_time) - datetime.combine(date.min, start_time)
+    span_hours = span % timedelta(days=1) // timedelta(hours=1)
+    return max(1, min(span_hours, MAX_HOURS_WITHOUT_BREAK), span_hours - BREAK_HOURS)
+
+
 def compute_end_time(start_time: time, hours_per_day: int) -> time:
     break_hours = BREAK_HOURS if hours_per_day > MAX_HOURS_WITHOUT_BREAK else 0
     duration = timedelta(hours=hours_per_day + break_hours)

@@ -25,6 +25,7 @@ class Interview(Base):
     # Null unless the mode is "trial_day".
     trial_hours: Mapped[int | None]
     trial_pay_thb: Mapped[int | None]
+    # Null for a video interview, and for one in person from release 1.0.0.
     location: Mapped[str | None]
     location_translations: Mapped[Translations]
     created_at: Mapped[CreationTime]

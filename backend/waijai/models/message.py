@@ -1,7 +1,9 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waijai.enums import HireEntryEvent, MessageKind
@@ -21,6 +23,7 @@ class Message(Base):
     __table_args__ = (
         UniqueConstraint("chat_id", "sequence_number"),
         UniqueConstraint("sender_id", "client_id"),
+        Index(None, "job_post_id", postgresql_where="job_post_id IS NOT NULL"),
         Index(None, "attachment_id", postgresql_where="attachment_id IS NOT NULL"),
         Index(
             None,
@@ -53,6 +56,8 @@ class Message(Base):
     # `job_post_id` has no foreign key: the row outlives its post, and adding it must not wait for a
     # deletion.
     job_post_id: Mapped[UUID | None]
+    # The post's `JobHeadline` at the time of the row.
+    job_post_headline: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     # `is_automatic` is true for a cancellation that a block, report, suspension or deletion caused.
     is_automatic: Mapped[bool] = mapped_column(default=False, server_default="false")
     sent_at: Mapped[CreationTime]

@@ -5,18 +5,21 @@ from waijai.models.job_post import JobPost
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.job_posts import (
+    JobAnswerPage,
     JobPostInput,
     JobPostPage,
     JobPostResponse,
     JobPostStatusInput,
     NewJobPostInput,
 )
+from waijai.services.discovery.job_answers import fetch_job_answers
 from waijai.services.discovery.job_posts import (
     add_job_post,
     change_job_post_status,
     delete_own_job_post,
     edit_job_post,
     fetch_own_job_posts,
+    get_own_job_post,
     lock_own_job_post,
 )
 
@@ -29,6 +32,16 @@ blueprint = APIBlueprint("job_posts", __name__)
 @blueprint.output(JobPostPage)
 def list_job_posts(user: User, query_data: PageQuery) -> JobPostPage:
     return fetch_own_job_posts(user, query_data)
+
+
+@blueprint.get("/job-posts/<uuid:job_post_id>/answers")
+@require_role("family")
+@load_resource(get_own_job_post)
+@blueprint.input(PageQuery, location="query")
+@blueprint.output(JobAnswerPage)
+def list_job_answers(_user: User, job_post: JobPost, query_data: PageQuery) -> JobAnswerPage:
+    """The helpers who answered the post, by their chat's latest message."""
+    return fetch_job_answers(job_post, query_data)
 
 
 @blueprint.post("/job-posts")

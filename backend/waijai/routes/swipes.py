@@ -2,12 +2,12 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import load_resource, require_role
+from waijai.api.authorization import load_resource, refuse_paywalled, require_role
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.feed import FeedFilters
-from waijai.schemas.swipes import PassSummary, ShortlistPage, SwipeInput
-from waijai.services.discovery import swipes
+from waijai.schemas.swipes import PassSummary, ShortlistNoteInput, ShortlistPage, SwipeInput
+from waijai.services.discovery import shortlist, swipes
 from waijai.services.discovery.helper_cards import HelperRow, get_approved_helper
 
 blueprint = APIBlueprint("swipes", __name__)
@@ -58,4 +58,16 @@ def clear_passes(user: User, query_data: FeedFilters) -> str:
 @blueprint.output(ShortlistPage)
 def get_shortlist(user: User, query_data: PageQuery) -> ShortlistPage:
     """The family's likes, newest first."""
-    return swipes.load_shortlist_page(user, query_data)
+    return shortlist.load_shortlist_page(user, query_data)
+
+
+@blueprint.put("/shortlist/<uuid:helper_id>/note")
+@require_role("family")
+@load_resource(get_approved_helper)
+@refuse_paywalled
+@blueprint.input(ShortlistNoteInput)
+@blueprint.output({}, status_code=204)
+def set_shortlist_note(user: User, helper: HelperRow, json_data: ShortlistNoteInput) -> str:
+    """Replace the family's private note about the helper."""
+    shortlist.save_note(user, helper.user_id, json_data.text)
+    return ""

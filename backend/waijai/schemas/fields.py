@@ -4,7 +4,7 @@ import re
 from typing import Annotated
 
 import regex
-from pydantic import BeforeValidator, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
 # PostgreSQL cannot store NUL or a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
@@ -39,3 +39,4 @@ SalaryBoundThb = Annotated[int, Field(ge=0, le=1_000_000)]
 DistrictCode = Annotated[str, StringConstraints(pattern=r"^10(0[1-9]|[1-4][0-9]|50)$")]
 # `COMMA_SEPARATED` marks a list in a query string, whose items are separated by commas.
 COMMA_SEPARATED = BeforeValidator(split_commas)
+SORTED_UNIQUE = AfterValidator(lambda values: sorted(set(values)))

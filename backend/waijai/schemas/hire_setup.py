@@ -1,11 +1,11 @@
 from uuid import UUID
 
 from waijai.schemas.base import Schema
+from waijai.schemas.job_posts import JobHeadline
 
 
-class FilledJobPost(Schema):
+class FilledJobPost(JobHeadline):
     id: UUID
-    title: str
 
 
 class HireSetup(Schema):

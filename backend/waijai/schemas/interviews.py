@@ -23,7 +23,8 @@ class InterviewInput(Schema):
     id: UUID
     mode: InterviewMode
     proposed_times: list[InterviewTime] = Field(min_length=1, max_length=MAX_PROPOSED_TIME_COUNT)
-    # A trial day requires these three, and the other modes ignore them.
+    # A trial day requires these three. The mode "in_person" takes only `location`, which release
+    # 1.0.0 of the app does not send, and "video" ignores all of them.
     trial_hours: int | None = Field(default=None, ge=1, le=24)
     trial_pay_thb: int | None = Field(default=None, ge=1, le=100_000)
     location: Title | None = None

@@ -12,6 +12,7 @@ from waijai.schemas.calls import CallResponse
 from waijai.schemas.fields import CleanText
 from waijai.schemas.hire_entries import HireEntryResponse
 from waijai.schemas.interviews import InterviewResponse
+from waijai.schemas.job_posts import JobHeadline
 from waijai.schemas.offers import OfferResponse
 from waijai.schemas.phrases import PhraseKey
 
@@ -88,10 +89,11 @@ class VoiceMessage(MessageFields):
 
 
 class JobPostMessage(MessageFields):
-    """The helper answers a post. `text` is the title that the post had at that time."""
+    """The helper answers a post. The row has the headline or, in `text`, the title of that time."""
 
     kind: Literal["job_post"]
     job_post_id: UUID
+    job_post_headline: JobHeadline | None
 
 
 class OfferMessage(MessageFields):

@@ -32,6 +32,9 @@ class OfferDefaults(Schema):
     salary_thb: int | None
     live_in: bool | None
     start_date: date | None
+    weekdays: list[int] | None
+    start_time: ClockTime | None
+    hours_per_day: int | None
 
 
 class CounteredOffer(StoredTerms):

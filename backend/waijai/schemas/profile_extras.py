@@ -4,17 +4,16 @@ from datetime import date, timedelta
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import Field, field_validator
 
 from waijai.clock import get_bangkok_date
 from waijai.enums import ChildAge, Language, LanguageLevel, Pet, RoleType
 from waijai.schemas.base import Schema
-from waijai.schemas.fields import CleanText, DistrictCode
+from waijai.schemas.fields import SORTED_UNIQUE, CleanText, DistrictCode
 
 MAX_BIO_LENGTH = 500
 MAX_DESCRIPTION_LENGTH = 120
 MAX_AVAILABILITY_LEAD = timedelta(days=366)
-SORTED_UNIQUE = AfterValidator(lambda values: sorted(set(values)))
 
 
 class PastJobResponse(Schema):

@@ -3,6 +3,7 @@ from uuid import UUID
 from waijai.enums import Language
 from waijai.schemas.base import Schema
 from waijai.schemas.helper_cards import HelperCard
+from waijai.schemas.job_posts import JobHeadline
 
 
 class RecommendationMatch(Schema):
@@ -17,11 +18,10 @@ class Recommendation(Schema):
     match: RecommendationMatch
 
 
-class ReferencePost(Schema):
+class ReferencePost(JobHeadline):
     """The job post whose district and salary range the helpers were scored against."""
 
     id: UUID
-    title: str
 
 
 class RecommendationList(Schema):

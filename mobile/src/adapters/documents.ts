@@ -6,4 +6,6 @@ export interface DocumentAdapters {
   readAssetBase64: (assetId: number) => Promise<string>;
   /** Prints `html` to a PDF and opens the share sheet. `html` must embed all that it needs. */
   sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** Opens the share sheet. Dismissing it is no error. */
+  shareText: (text: string) => Promise<void>;
 }

@@ -4,6 +4,7 @@ import type { JobBoardFilters, JobPost, Schemas } from "./types";
 
 export const {
   useListJobPostsInfiniteQuery,
+  useListJobAnswersInfiniteQuery,
   useSaveJobPostMutation,
   useSetJobPostStatusMutation,
   useDeleteJobPostMutation,
@@ -16,6 +17,15 @@ export const {
       queryFn: ({ pageParam }: PageArguments, context) =>
         sendRequest(context, "GET /job-posts", { query: { cursor: pageParam } }),
       providesTags: ["JobPosts"],
+    }),
+    listJobAnswers: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      queryFn: ({ queryArg, pageParam }: PageArguments<string>, context) =>
+        sendRequest(context, "GET /job-posts/{job_post_id}/answers", {
+          path: { job_post_id: queryArg },
+          query: { cursor: pageParam },
+        }),
+      providesTags: ["JobPosts", "ChatList"],
     }),
     saveJobPost: build.mutation({
       queryFn: (

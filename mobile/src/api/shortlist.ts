@@ -14,6 +14,14 @@ export const shortlistApi = api.injectEndpoints({
         ...getHelperCardTags(list?.pages.flatMap(({ items }) => items)),
       ],
     }),
+    saveShortlistNote: build.mutation({
+      queryFn: ({ helperId, text }: { helperId: string; text: string }, context) =>
+        sendRequest(context, "PUT /shortlist/{helper_id}/note", {
+          path: { helper_id: helperId },
+          body: { text },
+        }),
+      invalidatesTags: ["Shortlist"],
+    }),
   }),
 });
 

@@ -15,6 +15,7 @@ export const ALL_TAGS = [
   "Interviews",
   "JobBoard",
   "JobPosts",
+  "MatchAlert",
   "Me",
   "Notifications",
   "Offers", // by chat id

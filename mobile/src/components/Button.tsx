@@ -2,7 +2,7 @@ import { Children, type ReactNode, useRef, useState } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { ColorName } from "../theme/colors";
-import { radii, shadows, spacing, touchTargets } from "../theme/spacing";
+import { radii, spacing, touchTargets } from "../theme/spacing";
 import { useTheme } from "../theme/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Stack";
@@ -96,13 +96,6 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   );
 }
 
-/** A list under a `FloatingButton` needs this bottom padding to keep its last row uncovered. */
-export const FLOATING_BUTTON_CLEARANCE = touchTargets.large + 2 * spacing.lg;
-
-export function FloatingButton(props: Pick<Props, "label" | "icon" | "onPress">) {
-  return <Button {...props} style={styles.floating} />;
-}
-
 const styles = StyleSheet.create({
   button: {
     justifyContent: "center",
@@ -113,13 +106,4 @@ const styles = StyleSheet.create({
   content: { justifyContent: "center" },
   hidden: { opacity: 0 },
   rowItem: { flexGrow: 1, maxWidth: "100%" },
-  floating: {
-    position: "absolute",
-    right: spacing.lg,
-    bottom: spacing.lg,
-    minHeight: touchTargets.large,
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.pill,
-    boxShadow: shadows.raised,
-  },
 });

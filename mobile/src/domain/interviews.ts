@@ -77,7 +77,8 @@ const slotsField = z
 
 export const interviewFormSchema = z
   .discriminatedUnion("mode", [
-    z.object({ mode: z.enum(["video", "in_person"]), slots: slotsField }),
+    z.object({ mode: z.literal("video"), slots: slotsField }),
+    z.object({ mode: z.literal("in_person"), slots: slotsField, location: titleField }),
     z.object({
       mode: z.literal("trial_day"),
       slots: slotsField,

@@ -2,52 +2,100 @@ import { z } from "zod";
 
 import type { JobBoardFilters, JobPost } from "../api/types";
 import { addDays, getBangkokNow, getBangkokToday, parseBangkokTime } from "./dates";
-import { createRequiredTextField, districtField, salaryField, titleField } from "./fields";
+import { type FeedFilters, NO_FILTERS } from "./feedFilters";
+import { districtField, noteField, salaryField } from "./fields";
 import { formatBaht, formatInteger } from "./numbers";
 
 // This limit matches the server's schemas/job_posts.py.
-const MAX_SCHEDULE_LENGTH = 300;
+export const MAX_CHILD_COUNT = 6;
+export const MAX_CHILD_AGE_YEARS = 17;
 const DEFAULT_START_DELAY_DAYS = 14;
+const DEFAULT_SCHEDULE = { weekdays: [1, 2, 3, 4, 5], startTime: "08:00", endTime: "17:00" };
 const NEW_POST_AGE_HOURS = 48;
 
-const tasksField = z.array(z.custom<JobPost["tasks"][number]>());
-const liveInField = z.custom<JobPost["liveIn"]>();
+type RoleType = NonNullable<JobPost["roleType"]>;
+
+/** What a family is asked at onboarding. It starts the feed's filters and the first post. */
+export type FamilyNeeds = Pick<JobPost, "liveIn" | "childAges" | "pets" | "startDate"> & {
+  roleType: RoleType;
+};
+
+export const ROLE_TASKS: Record<RoleType, JobPost["tasks"]> = {
+  nanny: ["childcare"],
+  maid: ["cleaning", "laundry"],
+  both: ["childcare", "cleaning"],
+};
 
 export const jobPostSchema = z
   .object({
-    title: titleField,
-    tasks: tasksField.min(1, "validation.jobTasks"),
-    schedule: createRequiredTextField(MAX_SCHEDULE_LENGTH),
+    needs: z.custom<FamilyNeeds>(),
+    tasks: z.array(z.custom<JobPost["tasks"][number]>()).min(1, "validation.jobTasks"),
+    weekdays: z.array(z.number()).min(1, "validation.weekdays"),
+    startTime: z.string(),
+    endTime: z.string(),
     salaryMin: salaryField,
     salaryMax: salaryField,
     district: districtField,
-    liveIn: liveInField,
-    startDate: z.string(),
+    description: noteField,
   })
   .refine(({ salaryMin, salaryMax }) => salaryMin <= salaryMax, {
     path: ["salaryMax"],
     error: "validation.salaryRange",
-  });
+  })
+  .refine(({ startTime, endTime }) => startTime !== endTime, {
+    path: ["endTime"],
+    error: "validation.endTime",
+  })
+  .transform(({ needs, ...values }) => ({ ...needs, ...values }));
 
-type JobPostFormValues = z.input<typeof jobPostSchema>;
+export type JobPostFormValues = z.input<typeof jobPostSchema>;
+export type JobPostFormOutput = z.output<typeof jobPostSchema>;
 
-export function buildNewPostValues(district: string | null | undefined): JobPostFormValues {
+export function buildDefaultNeeds(): FamilyNeeds {
+  const startDate = addDays(getBangkokToday(), DEFAULT_START_DELAY_DAYS);
+  return { roleType: "nanny", liveIn: "no", childAges: [], pets: [], startDate };
+}
+
+export function buildFeedFilters({ roleType, liveIn, startDate }: FamilyNeeds): FeedFilters {
   return {
-    title: "",
-    tasks: [],
-    schedule: "",
-    salaryMin: "",
-    salaryMax: "",
-    district: district ?? "",
-    liveIn: "no",
-    startDate: addDays(getBangkokToday(), DEFAULT_START_DELAY_DAYS),
+    ...NO_FILTERS,
+    roleType,
+    liveIn: liveIn === "either" ? undefined : liveIn,
+    availableBy: startDate,
   };
 }
 
+export function buildNewPostValues(
+  district: string | null | undefined,
+  needs = buildDefaultNeeds(),
+): JobPostFormValues {
+  const today = getBangkokToday();
+  return {
+    ...DEFAULT_SCHEDULE,
+    needs: { ...needs, startDate: needs.startDate < today ? today : needs.startDate },
+    tasks: ROLE_TASKS[needs.roleType],
+    salaryMin: "",
+    salaryMax: "",
+    district: district ?? "",
+    description: "",
+  };
+}
+
+/** The title and schedule of a post from release 1.0.0 become its description. */
 export function buildEditedPostValues(post: JobPost): JobPostFormValues {
-  const { title, tasks, schedule, district, liveIn, startDate } = post;
-  const [salaryMin, salaryMax] = [formatInteger(post.salaryMin), formatInteger(post.salaryMax)];
-  return { title, tasks, schedule, salaryMin, salaryMax, district, liveIn, startDate };
+  const { tasks, district, liveIn, childAges, pets, startDate } = post;
+  const roleType = post.roleType ?? (tasks.includes("childcare") ? "nanny" : "maid");
+  return {
+    needs: { roleType, liveIn, childAges, pets, startDate },
+    tasks,
+    weekdays: post.weekdays,
+    startTime: post.startTime ?? DEFAULT_SCHEDULE.startTime,
+    endTime: post.endTime ?? DEFAULT_SCHEDULE.endTime,
+    salaryMin: formatInteger(post.salaryMin),
+    salaryMax: formatInteger(post.salaryMax),
+    district,
+    description: [post.title, post.schedule, post.description].filter(Boolean).join("\n"),
+  };
 }
 
 export function formatSalaryRange(post: Pick<JobPost, "salaryMin" | "salaryMax">): string {

@@ -47,15 +47,16 @@ export function buildOfferFormValues(
   today: string,
   defaults?: Schemas["OfferDefaults"],
 ): OfferFormValues {
-  const { salaryThb, liveIn, startDate } = lastOffer ?? defaults ?? {};
-  const { daysPerWeek, hoursPerDay } = lastOffer ?? DEFAULT_TERMS;
+  const { salaryThb, liveIn, startDate, weekdays, startTime, hoursPerDay } =
+    lastOffer ?? defaults ?? {};
+  const { daysPerWeek } = lastOffer ?? DEFAULT_TERMS;
   const rateThb = lastOffer?.extraHourRateThb;
   const hasOwnRate = rateThb && rateThb !== lastOffer.assessment.defaultExtraHourRateThb;
   return {
     salaryThb: formatBaht(salaryThb ?? DEFAULT_TERMS.salaryThb),
-    weekdays: lastOffer?.weekdays ?? ISO_WEEKDAYS.slice(0, daysPerWeek),
-    startTime: lastOffer?.startTime ?? DEFAULT_START_TIME,
-    hoursPerDay,
+    weekdays: weekdays ?? ISO_WEEKDAYS.slice(0, daysPerWeek),
+    startTime: startTime ?? DEFAULT_START_TIME,
+    hoursPerDay: hoursPerDay ?? DEFAULT_TERMS.hoursPerDay,
     extraHourRateThb: hasOwnRate ? String(rateThb) : "",
     liveIn: liveIn ?? DEFAULT_TERMS.liveIn,
     startDate:

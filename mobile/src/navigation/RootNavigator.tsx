@@ -5,11 +5,11 @@ import type { ReactNode } from "react";
 import { NETWORK_ERROR } from "../adapters/apiErrors";
 import { useSession } from "../auth/useSession";
 import { Screen } from "../components/Screen";
-import { FamilySetupScreen } from "../screens/onboarding/FamilySetupScreen";
 import { ErrorView } from "../screens/common/QueryView";
 import { UpdateRequiredScreen } from "../screens/interruptions/UpdateRequiredScreen";
 import { useAppSelector } from "../store/hooks";
 import { useTheme } from "../theme/useTheme";
+import { FamilyOnboardingGate } from "./FamilyOnboardingGate";
 import { SignedOutNavigator } from "./SignedOutNavigator";
 import { SignedInNavigator } from "./SignedInNavigator";
 import { buildSignedOutState } from "./signedOutState";
@@ -20,9 +20,6 @@ export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
   const status = useAppSelector((state) => state.session.status);
   const isUpdateRequired = useAppSelector((state) => state.connection.isUpdateRequired);
   const signIn = useAppSelector((state) => state.signIn);
-  const needsFamilyProfile = useAppSelector(
-    (state) => state.session.me?.family?.displayName === null,
-  );
 
   function renderTree() {
     if (isUpdateRequired) return <UpdateRequiredScreen />;
@@ -34,7 +31,11 @@ export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }) {
       );
     }
     if (status !== "signedIn") return <SignedOutNavigator signInFooter={signInFooter} />;
-    return needsFamilyProfile ? <FamilySetupScreen /> : <SignedInNavigator />;
+    return (
+      <FamilyOnboardingGate>
+        <SignedInNavigator />
+      </FamilyOnboardingGate>
+    );
   }
 
   const navigationColors = {

@@ -13,6 +13,7 @@ import { DayLogScreen } from "../screens/dayLog/DayLogScreen";
 import { ProfileDetailScreen } from "../screens/discover/ProfileDetailScreen";
 import { GuideScreen } from "../screens/guide/GuideScreen";
 import { HireScreen } from "../screens/hires/HireScreen";
+import { JobAnswersScreen } from "../screens/jobs/JobAnswersScreen";
 import { JobPostDetailScreen } from "../screens/jobs/JobPostDetailScreen";
 import { JobPostFormScreen } from "../screens/jobs/JobPostFormScreen";
 import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
@@ -46,6 +47,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="JobPosts" component={JobPostsScreen} />
+        <Stack.Screen name="JobAnswers" component={JobAnswersScreen} />
         <Stack.Screen name="JobPostForm" component={JobPostFormScreen} />
         <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />

@@ -51,6 +51,7 @@ export type RootStackParamList = {
   ProfilePreview: undefined;
   Subscription: undefined;
   JobPosts: undefined;
+  JobAnswers: { jobPostId: string; headline: string };
   JobPostForm: { jobPostId?: string } | undefined;
   JobPostDetail: { jobPostId: string };
   Chat: { chatId: string };

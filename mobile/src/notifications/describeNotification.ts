@@ -35,6 +35,13 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   message: { screen: "Chat", channel: "messages", icon: "chatbubble", tone: "blue" },
   missed_call: { screen: "Chat", channel: "calls", icon: "videocam", tone: "danger" },
   liked: { ...PROFILE, icon: "heart", tone: "primary" },
+  helpers_matched: {
+    screen: "Notifications",
+    channel: "updates",
+    icon: "compass",
+    tone: "primary",
+  },
+  jobs_matched: { screen: "Notifications", channel: "updates", icon: "briefcase", tone: "teal" },
   profile_approved: { ...PROFILE, icon: "shield-checkmark", tone: "success" },
   profile_rejected: { ...PROFILE, icon: "create", tone: "warning" },
   work_permit_expiring: { ...PROFILE, icon: "document-text", tone: "warning" },

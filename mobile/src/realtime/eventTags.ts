@@ -7,6 +7,11 @@ import type { SessionController } from "../auth/sessionContext";
 type ServerEvents = Schemas["ServerEvents"];
 type EventName = keyof ServerEvents;
 
+const MATCH_TAGS: Record<string, Tag[]> = {
+  helpers_matched: ["Feed", "Recommendations"],
+  jobs_matched: ["JobBoard"],
+};
+
 /** An event has null if it outdates no query, or if its controller stores the record it carries. */
 const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonly Tag[]) | null } =
   {
@@ -34,7 +39,10 @@ const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonl
     "log.updated": null,
     "me.updated": () => ["Me"],
     "message.new": null,
-    "notification.new": () => ["Notifications"],
+    "notification.new": ({ notification: { kind } }) => [
+      "Notifications",
+      ...(MATCH_TAGS[kind] ?? []),
+    ],
     "notification.read": () => ["Notifications"],
     "offer.updated": null,
     push: null,

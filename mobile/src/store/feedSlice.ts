@@ -4,6 +4,7 @@ import { isHelperUnavailable } from "../api/helperCards";
 import { isPermanentSwipeError, swipesApi } from "../api/swipes";
 import type { SwipeDecision } from "../api/types";
 import { type FeedFilters, NO_FILTERS } from "../domain/feedFilters";
+import type { FamilyNeeds } from "../domain/jobPosts";
 import type { Swipe } from "../domain/outbox";
 
 /** These settings persist between launches. */
@@ -11,6 +12,8 @@ export interface FeedSettings {
   filters: FeedFilters;
   isMuted: boolean;
   isHintDismissed: boolean;
+  /** The answers from onboarding, until the family publishes a post. */
+  postDraft: FamilyNeeds | null;
 }
 
 interface FeedState {
@@ -25,7 +28,7 @@ interface FeedState {
 }
 
 const initialState: FeedState = {
-  settings: { filters: NO_FILTERS, isMuted: true, isHintDismissed: false },
+  settings: { filters: NO_FILTERS, isMuted: true, isHintDismissed: false, postDraft: null },
   swipedHelperIds: [],
   lastSwipe: null,
 };

@@ -41,3 +41,10 @@ export function buildFeedPage(names: string[], nextCursor: string | null = null)
   const items = names.map((name) => ({ helper: buildHelperCard(name), isRecommended: false }));
   return { items, nextCursor } satisfies Schemas["FeedPage"];
 }
+
+export function buildShortlistItem(
+  name: string,
+  overrides: Partial<Schemas["ShortlistItem"]> = {},
+): Schemas["ShortlistItem"] {
+  return { ...buildHelperCard(name), stage: "liked", note: "", ...overrides };
+}

@@ -20,12 +20,14 @@ from waijai.models.helper_profile import HelperProfile
 from waijai.models.helper_submission import HelperSubmission
 from waijai.models.hire import Hire
 from waijai.models.job_post import JobPost
+from waijai.models.match_alert import MatchAlert
 from waijai.models.media_file import MediaFile
 from waijai.models.notification import Notification
 from waijai.models.past_job import PastJob
 from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
 from waijai.models.report import Report
+from waijai.models.shortlist_note import ShortlistNote
 from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
 from waijai.models.task import Task
@@ -56,11 +58,14 @@ ERASED_REFERENCES = (
     GuideEntry.family_id,
     HelperSubmission.helper_id,
     JobPost.family_id,
+    MatchAlert.user_id,
     Notification.user_id,
     PastJob.helper_id,
     ProfileView.family_id,
     ProfileView.helper_id,
     Reference.subject_id,
+    ShortlistNote.family_id,
+    ShortlistNote.helper_id,
     Subscription.family_id,
     Swipe.family_id,
     Swipe.helper_id,

@@ -35,6 +35,7 @@ from waijai.models.holiday_choice import HolidayChoice
 from waijai.models.interview import Interview
 from waijai.models.job_post import JobPost
 from waijai.models.log_entry import LogEntry
+from waijai.models.match_alert import MatchAlert
 from waijai.models.media_file import MediaFile
 from waijai.models.message import Message
 from waijai.models.notification import Notification
@@ -44,6 +45,7 @@ from waijai.models.pay_statement import PayStatement
 from waijai.models.profile_view import ProfileView
 from waijai.models.reference import Reference
 from waijai.models.report import Report
+from waijai.models.shortlist_note import ShortlistNote
 from waijai.models.subscription import Subscription
 from waijai.models.swipe import Swipe
 from waijai.models.task import Task, TaskCompletion
@@ -156,6 +158,8 @@ EXPORTED_TABLES = (
         "id purpose chat_id status duration_seconds duration_ms erase_after",
     ),
     ExportedTable(Subscription, Subscription.family_id == USER_ID, "status period_end external_id"),
+    ExportedTable(ShortlistNote, ShortlistNote.family_id == USER_ID, "helper_id text", "helper_id"),
+    ExportedTable(MatchAlert, MatchAlert.user_id == USER_ID, "filters notified_at"),
     ExportedTable(Swipe, Swipe.family_id == USER_ID, "helper_id decision at", "at"),
     ExportedTable(
         ProfileView, ProfileView.family_id == USER_ID, "helper_id viewed_at", "viewed_at"
@@ -164,7 +168,7 @@ EXPORTED_TABLES = (
         JobPost,
         JobPost.family_id == USER_ID,
         "id title tasks schedule salary_min salary_max district live_in start_date status "
-        "created_at",
+        "role_type child_ages pets weekdays start_time end_time description created_at",
         "created_at",
     ),
     ExportedTable(Chat, IS_LISTED_CHAT, "id family_id helper_id job_post_id"),

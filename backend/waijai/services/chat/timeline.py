@@ -4,6 +4,7 @@ from waijai.clock import get_current_time
 from waijai.extensions import db
 from waijai.models.job_post import JobPost
 from waijai.models.message import Message
+from waijai.schemas.job_posts import JobHeadline
 from waijai.schemas.messages import MessageNewEvent
 from waijai.services.access.pairs import Pair, publish_pair_event
 
@@ -20,9 +21,13 @@ def append_job_post(pair: Pair) -> None:
     """Add the row of `Chat.job_post_id`, if it is set. The caller holds the lock."""
     if pair.chat.job_post_id is not None:
         job_post = db.session.get_one(JobPost, pair.chat.job_post_id)
-        _insert_message(
-            pair, Message(kind="job_post", job_post_id=job_post.id, text=job_post.title)
+        message = Message(
+            kind="job_post",
+            job_post_id=job_post.id,
+            job_post_headline=JobHeadline.model_validate(job_post).model_dump(),
+            text=job_post.title,
         )
+        _insert_message(pair, message)
 
 
 def _insert_message(pair: Pair, message: Message) -> None:

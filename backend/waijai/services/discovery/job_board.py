@@ -10,10 +10,17 @@ from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.job_post import JobPost
 from waijai.models.user import User
-from waijai.schemas.job_posts import JobBoardPage, JobBoardPost, JobBoardQuery, JobPostResponse
+from waijai.schemas.job_posts import (
+    JobBoardFilters,
+    JobBoardPage,
+    JobBoardPost,
+    JobBoardQuery,
+    JobPostResponse,
+)
 from waijai.services.access.entitlements import build_subscriber_condition
 from waijai.services.access.visibility import build_visible_condition
 from waijai.services.common.pagination import fetch_page
+from waijai.services.discovery.job_answers import build_answered_condition
 
 # The family's rows are scalar subqueries. With joins, a selective filter makes PostgreSQL read
 # every family; without them it reads posts newest first and stops at the end of the page.
@@ -30,6 +37,7 @@ def build_board_statement(helper_id: UUID) -> Select[*tuple[Any, ...]]:
         *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
         FAMILY_PROFILE.with_only_columns(FamilyProfile.display_name).label("family_name"),
         FAMILY_PROFILE.with_only_columns(FamilyProfile.household_note).label("household_note"),
+        build_answered_condition(helper_id).label("is_answered"),
     ).where(
         # The value is a literal, since a prepared statement uses a partial index only with one.
         JobPost.status == literal_column("'open'"),
@@ -39,7 +47,7 @@ def build_board_statement(helper_id: UUID) -> Select[*tuple[Any, ...]]:
 
 
 def fetch_board_posts(helper: User, query: JobBoardQuery) -> JobBoardPage:
-    statement = build_board_statement(helper.id).where(*_build_filter_conditions(query))
+    statement = build_board_statement(helper.id).where(*build_board_conditions(query))
     rows, next_cursor = fetch_page(statement, [JobPost.created_at, JobPost.id], query)
     items = [JobBoardPost.model_validate(row._asdict()) for row in rows]
     return JobBoardPage(items=items, next_cursor=next_cursor)
@@ -53,7 +61,7 @@ def get_board_post(helper: User, job_post_id: UUID) -> JobBoardPost:
     return JobBoardPost.model_validate(row._asdict())
 
 
-def _build_filter_conditions(query: JobBoardQuery) -> list[ColumnElement[bool]]:
+def build_board_conditions(query: JobBoardFilters) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = []
     if query.districts:
         conditions.append(JobPost.district.in_(query.districts))

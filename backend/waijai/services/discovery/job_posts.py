@@ -1,5 +1,6 @@
 """A family's own job posts."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,11 +12,19 @@ from waijai.extensions import db
 from waijai.models.job_post import JobPost
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
-from waijai.schemas.job_posts import JobPostInput, JobPostPage, JobPostResponse, NewJobPostInput
+from waijai.schemas.job_posts import (
+    JobPostInput,
+    JobPostPage,
+    JobPostResponse,
+    NewJobPostInput,
+    OwnJobPost,
+)
 from waijai.services.access.entitlements import require_entitlement
 from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
+from waijai.services.common.text_masking import mask_contact_details
+from waijai.services.discovery.job_answers import build_answer_count
 from waijai.services.discovery.job_board import get_board_post
 from waijai.transactions import transaction
 
@@ -52,15 +61,18 @@ def lock_own_job_post(user: User, job_post_id: UUID) -> JobPost:
 
 
 def fetch_own_job_posts(user: User, query: PageQuery) -> JobPostPage:
-    statement = select(JobPost).where(JobPost.family_id == user.id)
+    statement = select(
+        *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
+        build_answer_count(user.id).label("answer_count"),
+    ).where(JobPost.family_id == user.id)
     rows, next_cursor = fetch_page(statement, [JobPost.created_at, JobPost.id], query)
-    items = [JobPostResponse.model_validate(row.JobPost) for row in rows]
+    items = [OwnJobPost.model_validate(row._asdict()) for row in rows]
     return JobPostPage(items=items, next_cursor=next_cursor)
 
 
 @transaction()
 def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
-    values = post_input.model_dump(by_alias=False)
+    values = _build_stored_values(post_input)
     statement = insert(JobPost).values(family_id=user.id, **values).on_conflict_do_nothing()
     if db.session.scalar(statement.returning(JobPost.id)) is not None:
         _require_open_post_capacity(user, post_input.id)
@@ -74,12 +86,12 @@ def add_job_post(user: User, post_input: NewJobPostInput) -> JobPost:
 
 @transaction()
 def edit_job_post(job_post: JobPost, post_input: JobPostInput) -> JobPost:
-    if post_input.title != job_post.title:
-        job_post.title_translations = {}
-    if post_input.schedule != job_post.schedule:
-        job_post.schedule_translations = {}
-    for field_name in JobPostInput.model_fields:
-        setattr(job_post, field_name, getattr(post_input, field_name))
+    values = _build_stored_values(post_input)
+    for field_name in ("title", "schedule", "description"):
+        if values[field_name] != getattr(job_post, field_name):
+            values[f"{field_name}_translations"] = {}
+    for field_name, value in values.items():
+        setattr(job_post, field_name, value)
     return job_post
 
 
@@ -97,6 +109,11 @@ def change_job_post_status(user: User, job_post: JobPost, status: JobPostStatus)
 @transaction()
 def delete_own_job_post(job_post: JobPost) -> None:
     db.session.delete(job_post)
+
+
+def _build_stored_values(post_input: JobPostInput) -> dict[str, Any]:
+    description = mask_contact_details(post_input.description)
+    return post_input.model_dump(by_alias=False) | {"description": description}
 
 
 def _require_open_post_capacity(family: User, job_post_id: UUID) -> None:

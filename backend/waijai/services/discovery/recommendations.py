@@ -62,7 +62,12 @@ SCORED_HELPERS = select(
 
 # `REFERENCE_POST` is the latest open post, or the latest one if none is open.
 REFERENCE_POST = (
-    select(JobPost.id, JobPost.title, JobPost.district, JobPost.salary_min, JobPost.salary_max)
+    select(
+        *(getattr(JobPost, name) for name in ReferencePost.model_fields),
+        JobPost.district,
+        JobPost.salary_min,
+        JobPost.salary_max,
+    )
     .where(JobPost.family_id == FAMILY_ID)
     .order_by((JobPost.status == "open").desc(), JobPost.created_at.desc())
     .limit(1)
@@ -141,7 +146,7 @@ def _load_preferences(family: User) -> Preferences:
         salary_min=row.salary_min,
         salary_max=row.salary_max,
         languages=[family.chat_lang, family.ui_lang],
-        reference_post=ReferencePost(id=row.id, title=row.title) if row.id else None,
+        reference_post=ReferencePost.model_validate(row._asdict()) if row.id else None,
     )
 
 

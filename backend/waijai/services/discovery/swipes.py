@@ -1,4 +1,4 @@
-"""Likes, passes and the shortlist."""
+"""Likes and passes."""
 
 from uuid import UUID
 
@@ -12,14 +12,10 @@ from waijai.models.helper_profile import HelperProfile
 from waijai.models.notification import Notification
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
 from waijai.schemas.feed import FeedFilters
-from waijai.schemas.swipes import ShortlistPage
 from waijai.services.access.entitlements import require_entitlement
 from waijai.services.access.visibility import build_approved_helper_condition
-from waijai.services.common.pagination import fetch_page
 from waijai.services.discovery.feed_filters import build_filter_conditions
-from waijai.services.discovery.helper_cards import CARD_COLUMNS, build_helper_card
 from waijai.services.notifications.notifications import create_notification
 from waijai.transactions import transaction
 
@@ -77,19 +73,3 @@ def _build_restorable_conditions(
         ~HelperProfile.is_paused,
         *build_filter_conditions(filters),
     ]
-
-
-def load_shortlist_page(family: User, query: PageQuery) -> ShortlistPage:
-    statement = select(*CARD_COLUMNS).where(
-        Swipe.family_id == family.id,
-        Swipe.decision == "like",
-        Swipe.helper_id == HelperProfile.user_id,
-        build_approved_helper_condition(family.id),
-    )
-    rows, next_cursor = fetch_page(statement, [Swipe.at, Swipe.helper_id], query)
-    if query.cursor is None and next_cursor is None:
-        total_count = len(rows)
-    else:
-        total_count = db.session.execute(statement.with_only_columns(func.count())).scalar_one()
-    items = [build_helper_card(row) for row in rows]
-    return ShortlistPage(items=items, next_cursor=next_cursor, total_count=total_count)

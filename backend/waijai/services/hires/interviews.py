@@ -98,10 +98,10 @@ def list_open_interviews(user: User, query: PageQuery) -> OpenInterviewPage:
         )
         for row in rows
     ]
-    trial_days = [item.interview for item in items if item.interview.location]
-    if trial_days and is_paywalled(user):
-        for trial_day in trial_days:
-            trial_day.location = None
+    located_interviews = [item.interview for item in items if item.interview.location]
+    if located_interviews and is_paywalled(user):
+        for interview in located_interviews:
+            interview.location = None
     return OpenInterviewPage(items=items, next_cursor=next_cursor)
 
 
@@ -113,6 +113,8 @@ def propose_interview(pair: Pair, interview_input: InterviewInput) -> InterviewR
     values: dict[str, Any] = {"mode": interview_input.mode, "proposed_times": proposed_times}
     if interview_input.mode == "trial_day":
         values |= _read_trial_values(interview_input)
+    elif interview_input.mode == "in_person":
+        values["location"] = interview_input.location
     if stored_interview := db.session.get(Interview, interview_input.id):
         require_identical_retry(interview_input.id, stored_interview, scope, values)
         return InterviewResponse.model_validate(stored_interview)

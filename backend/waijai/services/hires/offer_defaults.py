@@ -1,7 +1,10 @@
 """The values with which the form of a first offer starts."""
 
+from datetime import time
+
 from sqlalchemy import select
 
+from waijai.employment.rates import compute_hours_per_day
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.helper_profile import HelperProfile
@@ -29,4 +32,15 @@ def build_offer_defaults(chat: Chat) -> OfferDefaults:
         salary_thb=salary_thb,
         live_in=next((choice == "yes" for choice in choices if choice in ("yes", "no")), None),
         start_date=post.start_date if post else None,
+        weekdays=post.weekdays if post and post.weekdays else None,
+        start_time=post.start_time if post else None,
+        hours_per_day=_compute_post_hours(post) if post else None,
+    )
+
+
+def _compute_post_hours(post: JobPost) -> int | None:
+    if post.start_time is None or post.end_time is None:
+        return None
+    return compute_hours_per_day(
+        time.fromisoformat(post.start_time), time.fromisoformat(post.end_time)
     )

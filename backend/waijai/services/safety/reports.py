@@ -145,4 +145,6 @@ def _copy_job_post_text(job_post_id: UUID | None, target: User) -> str | None:
     job_post = db.session.get(JobPost, job_post_id) if job_post_id else None
     if job_post is None or job_post.family_id != target.id:
         return None
-    return f"{job_post.title}\n{job_post.schedule}"
+    salary_range = f"฿{job_post.salary_min:,}-{job_post.salary_max:,}"
+    texts = (job_post.title, job_post.schedule, job_post.description)
+    return "\n".join(filter(None, texts)) or salary_range

@@ -2,6 +2,7 @@ import { Asset } from "expo-asset";
 import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 import { type DocumentAdapters, PDF_PAGE } from "../documents";
 
@@ -10,6 +11,9 @@ export const documentAdapters: DocumentAdapters = {
     const { localUri } = await Asset.fromModule(assetId).downloadAsync();
     if (!localUri) throw new Error(`assetId=${assetId} has no local file`);
     return new File(localUri).base64();
+  },
+  async shareText(text) {
+    await Share.share({ message: text });
   },
   async sharePdf(fileName, html) {
     const { width, height, margin } = PDF_PAGE;

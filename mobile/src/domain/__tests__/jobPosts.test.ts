@@ -1,6 +1,8 @@
-import { buildJobPost } from "../../test-utils/jobPosts";
+import { buildJobPost, buildStructuredPost } from "../../test-utils/jobPosts";
 import {
+  buildDefaultNeeds,
   buildEditedPostValues,
+  buildFeedFilters,
   buildNewPostValues,
   countBoardFilters,
   formatSalaryRange,
@@ -11,9 +13,6 @@ import {
 
 const VALID_VALUES = {
   ...buildNewPostValues("1039"),
-  title: "Nanny",
-  tasks: ["childcare"],
-  schedule: "Weekdays",
   salaryMin: "๑๕๐๐๐",
   salaryMax: "15,000",
 };
@@ -32,7 +31,9 @@ test("salaries are parsed in any script and may be equal", () => {
 
 test.each([
   ["tasks", [], "validation.jobTasks"],
-  ["schedule", "x".repeat(301), "validation.tooLong"],
+  ["description", "x".repeat(1001), "validation.tooLong"],
+  ["weekdays", [], "validation.weekdays"],
+  ["endTime", "08:00", "validation.endTime"],
   ["salaryMax", "14,999", "validation.salaryRange"],
   ["salaryMax", "", "validation.salary"],
   ["district", buildNewPostValues(null).district, "validation.district"],
@@ -65,5 +66,20 @@ test("several districts count as one filter", () => {
 test("a post survives a round trip through its form", () => {
   const post = jobPostSchema.parse({ ...VALID_VALUES, salaryMax: "18000" });
 
-  expect(jobPostSchema.parse(buildEditedPostValues(buildJobPost(post)))).toEqual(post);
+  expect(jobPostSchema.parse(buildEditedPostValues(buildStructuredPost(post)))).toEqual(post);
+});
+
+test("editing a post from release 1.0.0 keeps its words as the description", () => {
+  expect(buildEditedPostValues(buildJobPost()).description).toBe("Nanny for twins\nWeekdays");
+});
+
+test("a draft whose start date has passed starts today", () => {
+  jest.useFakeTimers({ now: new Date("2027-01-11T00:00:00Z") });
+  const draft = { ...buildDefaultNeeds(), startDate: "2027-01-01" };
+
+  expect(buildNewPostValues("1039", draft).needs.startDate).toBe("2027-01-11");
+});
+
+test("a family that accepts either housing gets no live-in filter", () => {
+  expect(buildFeedFilters({ ...buildDefaultNeeds(), liveIn: "either" }).liveIn).toBeUndefined();
 });

@@ -27,7 +27,8 @@ afterEach(() => jest.useRealTimers());
 function serveCards(server: FakeAdapters["server"], cards: Schemas["HelperCard"][]) {
   const feedItems = cards.map((helper) => ({ helper, isRecommended: false }));
   server.setHandler("GET /feed", { ...buildFeedPage([]), items: feedItems });
-  server.setHandler("GET /shortlist", { items: cards, nextCursor: null, totalCount: cards.length });
+  const likes = cards.map((card) => ({ ...card, stage: "liked" as const, note: "" }));
+  server.setHandler("GET /shortlist", { items: likes, nextCursor: null, totalCount: cards.length });
 }
 
 /** Starts a subscriber's session in which the feed and the shortlist hold Mali's card. */

@@ -8,17 +8,18 @@ import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
+import { formatJobHeadline } from "../../i18n/jobPosts";
 import { useMe } from "../../store/hooks";
 import { spacing, touchTargets } from "../../theme/spacing";
 import { TranslateControl } from "../common/TranslateControl";
 import { useOpenJobPost } from "./useOpenJobPost";
 
-/** The post that the helper's following messages answer, with the title that it had then. */
+/** The post that the helper's following messages answer, with the headline that it had then. */
 export function JobPostCard({ message }: { message: Schemas["JobPostMessage"] }) {
   const { t } = useTranslation();
   const openJobPost = useOpenJobPost();
   const isHelper = useMe().role === "helper";
-  const { id, jobPostId, text, translations } = message;
+  const { id, jobPostId, jobPostHeadline, text, translations } = message;
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openJobPost(jobPostId)}>
@@ -28,12 +29,14 @@ export function JobPostCard({ message }: { message: Schemas["JobPostMessage"] })
             <Text variant="footnote" color="textMuted">
               {t("chat.aboutJobPost")}
             </Text>
-            <Text variant="bodyStrong">{text}</Text>
+            <Text variant="bodyStrong">
+              {jobPostHeadline ? formatJobHeadline(t, jobPostHeadline) : text}
+            </Text>
           </Column>
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </Row>
       </Touchable>
-      {isHelper && (
+      {isHelper && text !== "" && (
         <TranslateControl
           sourceType="message"
           sourceId={id}

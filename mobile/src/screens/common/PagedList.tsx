@@ -22,7 +22,6 @@ interface Props<Item> {
   skeleton?: ReactNode;
   header?: ReactElement;
   columnCount?: number;
-  bottomPadding?: number;
 }
 
 /** An infinite query as a list, with pull to refresh and all of `QueryView`'s states. */
@@ -34,7 +33,6 @@ export function PagedList<Item>({
   skeleton,
   header,
   columnCount = 1,
-  bottomPadding = spacing.lg,
 }: Props<Item>) {
   const { colors } = useTheme();
   const refreshProps = usePullToRefresh(query.refetch);
@@ -72,7 +70,7 @@ export function PagedList<Item>({
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{
                   paddingHorizontal: spacing.lg - ITEM_MARGIN,
-                  paddingBottom: bottomPadding,
+                  paddingBottom: spacing.lg,
                 }}
                 ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
                 ListFooterComponent={

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -26,6 +27,7 @@ interface Props {
 
 export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { filters, isMuted } = useAppSelector((state) => state.feed.settings);
@@ -55,7 +57,13 @@ export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters 
           </Touchable>
         ))}
       </Row>
-      <Row>
+      <Row gap="xs">
+        <IconButton
+          variant={isOverVideo ? "media" : "neutral"}
+          icon="briefcase-outline"
+          label={t("jobs.myPosts")}
+          onPress={() => navigation.navigate("JobPosts")}
+        />
         <IconButton
           variant={isOverVideo ? "media" : "neutral"}
           icon="options-outline"

@@ -10,6 +10,7 @@ import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { selectPendingDecisions } from "../../store/swipeSelectors";
 import { spacing } from "../../theme/spacing";
+import { MatchAlertSwitch } from "../common/MatchAlertSwitch";
 import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { ActiveFilterChips } from "./ActiveFilterChips";
 import type { FeedCards } from "./useFeedCards";
@@ -44,6 +45,7 @@ export function EmptyFeed({ feedCards }: { feedCards: FeedCards }) {
           />
         </>
       )}
+      <MatchAlertSwitch helperFilters={filters} />
       {hasPasses && (
         <Button
           variant={hasFilters ? "tonal" : "primary"}

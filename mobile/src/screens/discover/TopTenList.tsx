@@ -10,6 +10,7 @@ import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
 import { countFilters, NO_FILTERS } from "../../domain/feedFilters";
 import { feedSettingsChanged } from "../../store/feedSlice";
+import { formatJobHeadline } from "../../i18n/jobPosts";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
@@ -62,7 +63,7 @@ export function TopTenList() {
                 </Text>
                 {referencePost && (
                   <Text variant="captionStrong" color="primary" numberOfLines={2}>
-                    {t("topTen.referencePost", { title: referencePost.title })}
+                    {t("topTen.referencePost", { title: formatJobHeadline(t, referencePost) })}
                   </Text>
                 )}
               </Column>

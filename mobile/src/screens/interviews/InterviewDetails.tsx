@@ -16,6 +16,8 @@ import { getUserName } from "../../i18n/labels";
 import { CallSubscriptionNotice } from "../calls/CallSubscriptionNotice";
 import { useStartCall } from "../calls/useStartCall";
 import { formatInterviewTime, formatZonedInterviewTime } from "./interviewLabels";
+import { InterviewLocation } from "./InterviewLocation";
+import { SendToFriendButton } from "./SendToFriendButton";
 import { TrialDayTerms } from "./TrialDay";
 
 interface Props {
@@ -32,6 +34,7 @@ export function InterviewDetails(props: Props) {
     <Column gap="md">
       {interview.mode === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
       <TrialDayTerms interview={interview} />
+      {interview.mode === "in_person" && <InterviewLocation interview={interview} />}
       {interview.scheduledAt ? (
         <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />
       ) : (
@@ -121,6 +124,13 @@ function ScheduledTime({
         <Hint icon="information-circle-outline" text={t(`interviews.hints.${interview.mode}`)} />
       )}
       <ButtonRow>
+        {interview.mode !== "video" && (
+          <SendToFriendButton
+            interview={interview}
+            otherUser={otherUser}
+            scheduledAt={scheduledAt}
+          />
+        )}
         {isCallDue && (
           <Button
             icon="videocam"

@@ -11,6 +11,7 @@ import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Column, Row } from "../../components/Stack";
+import { FormTextField } from "../../components/TextField";
 import { getBangkokToday } from "../../domain/dates";
 import {
   buildNextSlot,
@@ -85,6 +86,14 @@ export function InterviewFormSheet({ chatId, otherUser, onClose }: Props) {
       />
       {mode.value === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
       {mode.value === "trial_day" && <TrialDayFields control={control} />}
+      {mode.value === "in_person" && (
+        <FormTextField
+          control={control}
+          name="location"
+          icon="location-outline"
+          label={t("interviews.trial.location")}
+        />
+      )}
       {slots.map(({ id }, index) => (
         <SlotFields
           key={id}

@@ -9,6 +9,7 @@ import { Row } from "../../components/Stack";
 import { NO_BOARD_FILTERS } from "../../domain/jobPosts";
 import { formatBaht } from "../../domain/numbers";
 import { FilterSheet } from "../common/FilterSheet";
+import { MatchAlertSwitch } from "../common/MatchAlertSwitch";
 import { LiveInField, TasksField } from "./JobFields";
 
 const SALARY_STEPS_THB = [12_000, 15_000, 18_000, 20_000, 25_000];
@@ -56,6 +57,7 @@ export function JobBoardFilterSheet({ filters, onApply, onClose }: Props) {
           ))}
         </Row>
       </Field>
+      <MatchAlertSwitch jobFilters={draft} />
     </FilterSheet>
   );
 }

@@ -1,21 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useListJobBoardInfiniteQuery } from "../../api/jobPosts";
 import type { JobBoardPost } from "../../api/types";
 import { Badge } from "../../components/Badge";
-import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
-import { Touchable } from "../../components/Touchable";
 import { getDistrictName } from "../../domain/districts";
 import { countBoardFilters, isNewPost, NO_BOARD_FILTERS } from "../../domain/jobPosts";
 import { useMe } from "../../store/hooks";
-import { useOpenChat } from "../chats/useOpenChat";
+import { spacing } from "../../theme/spacing";
+import { MatchAlertSwitch } from "../common/MatchAlertSwitch";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { useRefetchOnFocus } from "../common/useRefetchOnFocus";
@@ -44,14 +44,18 @@ export function JobBoardScreen() {
           icon: "refresh",
           onPress: () => setFilters(NO_BOARD_FILTERS),
         }}
-      />
+      >
+        <MatchAlertSwitch jobFilters={filters} />
+      </StateView>
     ) : (
       <StateView
         icon="briefcase"
         title={t("jobs.noJobsTitle")}
         message={t("jobs.noJobsMessage")}
         action={{ label: t("jobs.checkAgain"), icon: "refresh", onPress: query.refetch }}
-      />
+      >
+        <MatchAlertSwitch jobFilters={filters} />
+      </StateView>
     );
 
   return (
@@ -69,7 +73,7 @@ export function JobBoardScreen() {
       <PagedList
         query={query}
         getKey={(post) => post.id}
-        renderItem={(post) => <BoardPostCard post={post} canMessage={isApproved} />}
+        renderItem={(post) => <BoardPostCard post={post} />}
         header={isApproved ? undefined : <ApprovalNotice />}
         skeleton={<JobPostListSkeleton />}
         empty={emptyView}
@@ -85,28 +89,28 @@ export function JobBoardScreen() {
   );
 }
 
-function BoardPostCard({ post, canMessage }: { post: JobBoardPost; canMessage: boolean }) {
+function BoardPostCard({ post }: { post: JobBoardPost }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const openChat = useOpenChat();
   const familyName = post.familyName ?? t("common.unnamedUser");
+  const badge = post.isAnswered ? (
+    <Badge label={t("jobs.replied")} />
+  ) : (
+    isNewPost(post) && <Badge tone="success" label={t("jobs.new")} />
+  );
   return (
-    <Card testID="board-job-post">
-      <Touchable onPress={() => navigation.navigate("JobPostDetail", { jobPostId: post.id })}>
-        <JobPostSummary
-          post={post}
-          subtitle={`${familyName} · ${getDistrictName(post.district, i18n.language)}`}
-          badge={isNewPost(post) && <Badge tone="success" label={t("jobs.new")} />}
-        />
-      </Touchable>
-      {canMessage && (
-        <Button
-          variant="tonal"
-          icon="chatbubble"
-          label={t("jobs.messageFamily")}
-          onPress={() => openChat({ jobPostId: post.id })}
-        />
-      )}
+    <Card
+      testID="board-job-post"
+      style={styles.card}
+      onPress={() => navigation.navigate("JobPostDetail", { jobPostId: post.id })}
+    >
+      <JobPostSummary
+        post={post}
+        subtitle={`${familyName} · ${getDistrictName(post.district, i18n.language)}`}
+        badge={badge}
+      />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: spacing.md } });

@@ -18,6 +18,7 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
+import { formatChildAge, formatJobHeadline } from "../../i18n/jobPosts";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { categoryIcons, categoryTones } from "../../theme/colors";
@@ -25,10 +26,17 @@ import { useOpenChat } from "../chats/useOpenChat";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { TranslateControl } from "../common/TranslateControl";
+import type { TranslatableText } from "../common/useTranslatedText";
 import { RecentReferences } from "../references/RecentReferences";
 import { ReportSheet } from "../safety/ReportSheet";
 import { ApprovalNotice } from "./ApprovalNotice";
-import { formatStartDate, JobPostListSkeleton, JobPostTile, SalaryRange } from "./JobPostSummary";
+import {
+  formatStartDate,
+  formatWorkingTimes,
+  JobPostListSkeleton,
+  JobPostTile,
+  SalaryRange,
+} from "./JobPostSummary";
 
 export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostDetail">) {
   const { t } = useTranslation();
@@ -91,6 +99,7 @@ export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostD
 
 function JobDescription({ post }: { post: JobBoardPost }) {
   const { t, i18n } = useTranslation();
+  const workingTimes = formatWorkingTimes(t, post);
   return (
     <>
       <Card>
@@ -98,9 +107,11 @@ function JobDescription({ post }: { post: JobBoardPost }) {
           <JobPostTile post={post} />
           <Column isFlexible>
             <Text role="heading" variant="h3">
-              {post.title}
+              {formatJobHeadline(t, post)}
             </Text>
-            <TranslateControl sourceType="job_post_title" sourceId={post.id} text={post.title} />
+            {post.title !== "" && (
+              <TranslateControl sourceType="job_post_title" sourceId={post.id} text={post.title} />
+            )}
           </Column>
         </Row>
         <SalaryRange post={post} />
@@ -114,23 +125,48 @@ function JobDescription({ post }: { post: JobBoardPost }) {
             />
           ))}
         </Row>
-        <Divider />
-        <Field label={t("jobs.schedule")}>
-          <Column>
-            <Text>{post.schedule}</Text>
-            <TranslateControl
-              sourceType="job_post_schedule"
-              sourceId={post.id}
-              text={post.schedule}
-            />
-          </Column>
-        </Field>
+        <PostText
+          label={t("jobs.schedule")}
+          sourceType="job_post_schedule"
+          sourceId={post.id}
+          text={post.schedule}
+        />
+        {post.description !== "" && <Text>{post.description}</Text>}
       </Card>
       <ListGroup>
+        {workingTimes && <ListRow icon="time-outline" label={workingTimes} />}
         <ListRow icon="location-outline" label={getDistrictName(post.district, i18n.language)} />
         <ListRow icon="home-outline" label={t(`liveIn.${post.liveIn}`)} />
         <ListRow icon="calendar-outline" label={formatStartDate(t, post)} />
+        {post.childAges.length > 0 && (
+          <ListRow
+            icon="happy-outline"
+            label={t("jobs.children")}
+            description={post.childAges.map((age) => formatChildAge(t, age)).join(" · ")}
+          />
+        )}
+        {post.pets.length > 0 && (
+          <ListRow
+            icon="paw-outline"
+            label={post.pets.map((pet) => t(`jobs.pets.${pet}`)).join(" · ")}
+          />
+        )}
       </ListGroup>
+    </>
+  );
+}
+
+function PostText({ label, ...source }: TranslatableText & { label: string }) {
+  if (source.text === "") return null;
+  return (
+    <>
+      <Divider />
+      <Field label={label}>
+        <Column>
+          <Text>{source.text}</Text>
+          <TranslateControl {...source} />
+        </Column>
+      </Field>
     </>
   );
 }

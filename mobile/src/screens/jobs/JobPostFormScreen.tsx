@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { useListJobPostsInfiniteQuery, useSaveJobPostMutation } from "../../api/jobPosts";
 import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
-import { DateTimeField } from "../../components/DateTimeField";
 import { DistrictField } from "../../components/DistrictField";
 import { Header } from "../../components/Header";
 import { ErrorNotice } from "../../components/Notice";
@@ -15,17 +14,24 @@ import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { FormTextField } from "../../components/TextField";
 import { useToast } from "../../components/Toast";
-import { getBangkokToday } from "../../domain/dates";
-import { buildEditedPostValues, buildNewPostValues, jobPostSchema } from "../../domain/jobPosts";
+import {
+  buildEditedPostValues,
+  buildNewPostValues,
+  type FamilyNeeds,
+  jobPostSchema,
+  ROLE_TASKS,
+} from "../../domain/jobPosts";
 import type { ScreenProps } from "../../navigation/types";
-import { useMe } from "../../store/hooks";
+import { feedSettingsChanged } from "../../store/feedSlice";
+import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { DiscardGuard } from "../common/DiscardGuard";
-import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
 import { useCreateRecord } from "../common/useCreateRecord";
 import { FreeTierNotice } from "./FreeTierNotice";
-import { LiveInField, TasksField } from "./JobFields";
+import { TasksField } from "./JobFields";
+import { NeedsFields } from "./NeedsFields";
 import { useSalaryHint } from "./useSalaryHint";
 import { SalaryRangeFields } from "./SalaryRangeFields";
+import { WorkingTimeFields } from "./WorkingTimeFields";
 
 /** Creates a post, or edits the one of the loaded list that `jobPostId` names. */
 export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostForm">) {
@@ -33,14 +39,18 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
   const salaryHint = useSalaryHint();
   const showToast = useToast();
   const { family } = useMe();
+  const dispatch = useAppDispatch();
+  const postDraft = useAppSelector((state) => state.feed.settings.postDraft);
   const editedId = route.params?.jobPostId;
   const isNew = editedId === undefined;
   const { data } = useListJobPostsInfiniteQuery(undefined, { skip: isNew });
   const post = data?.pages.flatMap((page) => page.items).find((item) => item.id === editedId);
   const [saveJobPost, { isSuccess }] = useSaveJobPostMutation();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const { control, handleSubmit, setFocus, getValues, setValue, formState } = useForm({
     resolver: zodResolver(jobPostSchema),
-    defaultValues: post ? buildEditedPostValues(post) : buildNewPostValues(family?.district),
+    defaultValues: post
+      ? buildEditedPostValues(post)
+      : buildNewPostValues(family?.district, postDraft ?? undefined),
   });
 
   // The screen navigates in an effect, after the render that disables `DiscardGuard`.
@@ -52,14 +62,25 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
     createRecord: (values: Schemas["JobPostInput"], id) =>
       saveJobPost({ ...values, id: editedId ?? id, isNew }).unwrap(),
     correctRecord: (values, id) => saveJobPost({ ...values, id, isNew: false }).unwrap(),
-    onSaved: () => showToast(t("jobs.saved")),
+    onSaved() {
+      if (isNew) dispatch(feedSettingsChanged({ postDraft: null }));
+      showToast(t("jobs.saved"));
+    },
   });
   const saveLabelKey = isNew ? "jobs.publish" : "common.save";
   const submitForm = handleSubmit(
     submitValues,
-    // Chips take no focus, so the field above them brings their error into view.
-    (errors) => errors.tasks && setFocus("title"),
+    // Chips take no focus, so the field below them brings their error into view.
+    (errors) => (errors.tasks ?? errors.weekdays ?? errors.endTime) && setFocus("salaryMin"),
   );
+
+  function changeNeeds(needs: FamilyNeeds) {
+    // The tasks follow the role until the family chooses its own.
+    const hasDefaultTasks =
+      getValues("tasks").join() === ROLE_TASKS[getValues("needs.roleType")].join();
+    if (hasDefaultTasks) setValue("tasks", ROLE_TASKS[needs.roleType]);
+    setValue("needs", needs, { shouldDirty: true });
+  }
 
   const footer = (
     <>
@@ -76,14 +97,11 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
       <Header title={t(isNew ? "jobs.newTitle" : "jobs.editTitle")} onBack={navigation.goBack} />
       <ScrollBody>
         {family?.entitlement !== "subscriber" && <FreeTierNotice />}
-        <FormTextField
+        <Controller
           control={control}
-          name="title"
-          label={t("jobs.title")}
-          placeholder={t("jobs.titleExample")}
-          hint={t("jobs.titleHint")}
+          name="needs"
+          render={({ field }) => <NeedsFields needs={field.value} onChange={changeNeeds} />}
         />
-        <PhoneNumberNotice control={control} name="title" />
         <Controller
           control={control}
           name="tasks"
@@ -91,13 +109,7 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
             <TasksField value={value} onChange={onChange} error={fieldState.error?.message} />
           )}
         />
-        <FormTextField
-          control={control}
-          name="schedule"
-          label={t("jobs.schedule")}
-          placeholder={t("jobs.scheduleExample")}
-        />
-        <PhoneNumberNotice control={control} name="schedule" />
+        <WorkingTimeFields control={control} />
         <Column gap="xs">
           <SalaryRangeFields control={control} />
           <Text variant="caption" color="textMuted">
@@ -116,23 +128,13 @@ export function JobPostFormScreen({ navigation, route }: ScreenProps<"JobPostFor
             />
           )}
         />
-        <Controller
+        <FormTextField
           control={control}
-          name="liveIn"
-          render={({ field }) => <LiveInField value={field.value} onChange={field.onChange} />}
-        />
-        <Controller
-          control={control}
-          name="startDate"
-          render={({ field }) => (
-            <DateTimeField
-              mode="date"
-              label={t("jobs.startDate")}
-              minimumDate={getBangkokToday()}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          name="description"
+          multiline
+          label={t("jobs.description")}
+          placeholder={t("jobs.descriptionExample")}
+          hint={t("jobs.descriptionHint")}
         />
       </ScrollBody>
       <DiscardGuard hasChanges={formState.isDirty && !isSuccess} />

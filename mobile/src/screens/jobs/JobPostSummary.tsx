@@ -5,18 +5,27 @@ import { StyleSheet, View } from "react-native";
 
 import type { JobPost } from "../../api/types";
 import { Card } from "../../components/Card";
-import { Icon, type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
+import { ROLE_TYPE_ICONS } from "../../components/roleTypes";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getBangkokToday } from "../../domain/dates";
 import { formatSalaryRange } from "../../domain/jobPosts";
 import { formatShortDate } from "../../i18n/dates";
+import { formatJobHeadline } from "../../i18n/jobPosts";
 import { categoryIcons, categoryTones } from "../../theme/colors";
-import { radii, spacing, touchTargets } from "../../theme/spacing";
+import { radii, spacing } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
+import { formatWeekdays, formatWorkHours } from "../offers/offerLabels";
 
-const TILE_SIZE = 48;
+const TILE_SIZE = 40;
+
+/** "Mon to Fri 8:30–17:30", or undefined for a post from release 1.0.0. */
+export function formatWorkingTimes(t: TFunction, post: JobPost): string | undefined {
+  const hours = formatWorkHours(post);
+  return hours && `${formatWeekdays(t, post.weekdays)} ${hours}`;
+}
 
 export function formatStartDate(t: TFunction, { startDate }: JobPost): string {
   return startDate <= getBangkokToday()
@@ -24,7 +33,8 @@ export function formatStartDate(t: TFunction, { startDate }: JobPost): string {
     : t("jobs.startsOn", { date: formatShortDate(t, startDate) });
 }
 
-export function JobPostTile({ post: { tasks } }: { post: JobPost }) {
+export function JobPostTile({ post: { roleType, tasks } }: { post: JobPost }) {
+  if (roleType) return <IconTile {...ROLE_TYPE_ICONS[roleType]} size={TILE_SIZE} />;
   const [category = "other"] = tasks;
   return (
     <IconTile icon={categoryIcons[category]} tone={categoryTones[category]} size={TILE_SIZE} />
@@ -35,7 +45,7 @@ export function SalaryRange({ post }: { post: JobPost }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.wrappingRow, styles.salary]}>
-      <Text variant="h2">{formatSalaryRange(post)}</Text>
+      <Text variant="h3">{formatSalaryRange(post)}</Text>
       <Text variant="caption" color="textMuted">
         {t("common.perMonth")}
       </Text>
@@ -54,13 +64,18 @@ export function JobPostSummary({
   badge: ReactNode;
 }) {
   const { t } = useTranslation();
+  const facts = [
+    formatWorkingTimes(t, post),
+    formatStartDate(t, post),
+    ...post.pets.map((pet) => t(`jobs.pets.${pet}`)),
+  ];
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <Row gap="md">
         <JobPostTile post={post} />
         <Column isFlexible>
           <Text variant="bodyStrong" numberOfLines={3}>
-            {post.title}
+            {formatJobHeadline(t, post)}
           </Text>
           <View style={[styles.wrappingRow, styles.subtitle]}>
             <Text variant="caption" color="textMuted">
@@ -71,29 +86,24 @@ export function JobPostSummary({
         </Column>
       </Row>
       <SalaryRange post={post} />
-      <Column gap="xs">
-        <Fact
-          icon="checkmark-circle-outline"
-          text={post.tasks.map((task) => t(`categories.${task}`)).join(" · ")}
-        />
-        <Fact icon="time-outline" text={post.schedule} />
-        <View style={[styles.wrappingRow, styles.shortFacts]}>
-          <Fact icon="home-outline" text={t(`liveIn.${post.liveIn}`)} />
-          <Fact icon="calendar-outline" text={formatStartDate(t, post)} />
-        </View>
-      </Column>
+      {post.schedule !== "" && (
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {post.schedule}
+        </Text>
+      )}
+      <Row gap="xs" isWrapping>
+        {facts.map((fact) => fact && <Fact key={fact} text={fact} />)}
+      </Row>
     </Column>
   );
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }) {
+function Fact({ text }: { text: string }) {
+  const { colors } = useTheme();
   return (
-    <Row style={styles.fact}>
-      <Icon name={icon} size={16} color="textMuted" />
-      <Text variant="caption" color="textMuted" numberOfLines={2}>
-        {text}
-      </Text>
-    </Row>
+    <View style={[styles.fact, { backgroundColor: colors.surfaceAlt }]}>
+      <Text variant="footnote">{text}</Text>
+    </View>
   );
 }
 
@@ -110,9 +120,7 @@ export function JobPostListSkeleton() {
             </Column>
           </Row>
           <SkeletonBlock width="55%" height={24} />
-          <SkeletonBlock width="80%" height={12} />
-          <SkeletonBlock width="65%" height={12} />
-          <SkeletonBlock height={touchTargets.regular} radius={radii.md} />
+          <SkeletonBlock width="80%" height={20} radius={radii.pill} />
         </Card>
       ))}
     </Skeleton>
@@ -123,6 +131,10 @@ const styles = StyleSheet.create({
   wrappingRow: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   salary: { alignItems: "baseline" },
   subtitle: { alignItems: "center", justifyContent: "space-between" },
-  shortFacts: { columnGap: spacing.lg, rowGap: spacing.xs },
-  fact: { maxWidth: "100%" },
+  fact: {
+    maxWidth: "100%",
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.md,
+  },
 });

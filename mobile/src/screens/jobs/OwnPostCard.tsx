@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useSetJobPostStatusMutation } from "../../api/jobPosts";
-import type { JobPost } from "../../api/types";
+import type { Schemas } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
+import { ListGroup, ListRow } from "../../components/List";
 import { Row } from "../../components/Stack";
 import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
@@ -21,12 +22,13 @@ const STATE_BADGES = {
 } as const;
 
 interface Props {
-  post: JobPost;
+  post: Schemas["OwnJobPost"];
   onEdit: () => unknown;
   onDelete: () => void;
+  onOpenAnswers: () => void;
 }
 
-export function OwnPostCard({ post, onEdit, onDelete }: Props) {
+export function OwnPostCard({ post, onEdit, onDelete, onOpenAnswers }: Props) {
   const { t, i18n } = useTranslation();
   const showErrorToast = useErrorToast();
   const isSubscriber = useMe().family?.entitlement === "subscriber";
@@ -46,6 +48,17 @@ export function OwnPostCard({ post, onEdit, onDelete }: Props) {
         subtitle={`${getDistrictName(post.district, i18n.language)} · ${formatTimeAgo(t, post.createdAt)}`}
         badge={<Badge {...STATE_BADGES[state]} label={t(`jobs.states.${state}`)} />}
       />
+      <ListGroup>
+        {post.answerCount === 0 ? (
+          <ListRow icon="people-outline" label={t("jobs.noAnswers")} />
+        ) : (
+          <ListRow
+            icon="people"
+            label={t("jobs.answerCount", { count: post.answerCount })}
+            onPress={onOpenAnswers}
+          />
+        )}
+      </ListGroup>
       <Row isWrapping>
         <Button variant="tonal" label={t("common.edit")} onPress={onEdit} style={styles.action} />
         <Button

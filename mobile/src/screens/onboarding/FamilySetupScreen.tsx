@@ -21,7 +21,7 @@ export function FamilySetupScreen() {
   const { signOut } = useSession();
   const form = useFamilyProfileForm();
   return (
-    <Screen footer={<FamilyProfileFooter form={form} label={t("familyProfile.start")} />}>
+    <Screen footer={<FamilyProfileFooter form={form} label={t("common.continue")} />}>
       <ScrollBody>
         <Column gap="sm">
           <Row style={styles.header}>

@@ -7,6 +7,7 @@ import { useMe } from "../../store/hooks";
 import { useErrorToast } from "../common/useErrorToast";
 import { ExactAlarmCard } from "../notifications/ExactAlarmCard";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
+import { MatchAlertRow } from "./MatchAlertRow";
 
 const TOGGLES = [
   { name: "notifyMessages", icon: "chatbubble-outline" },
@@ -49,6 +50,7 @@ export function NotificationSection() {
           />
         ))}
       </ListGroup>
+      <MatchAlertRow />
       <NotificationPermissionCard reason="messages" isPersistent />
       <ExactAlarmCard />
     </>

@@ -13,18 +13,27 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { formatBaht } from "../../domain/numbers";
-import { spacing } from "../../theme/spacing";
+import { spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { formatHelperSummary } from "../discover/helperSummary";
 
+const STAGE_BADGES = {
+  liked: { tone: "neutral", icon: "heart" },
+  talking: { tone: "blue", icon: "chatbubble" },
+  interview: { tone: "purple", icon: "calendar" },
+  offer: { tone: "primary", icon: "document-text" },
+  hired: { tone: "success", icon: "checkmark-circle" },
+} as const;
+
 interface Props {
-  helper: Schemas["HelperCard"];
+  helper: Schemas["ShortlistItem"];
+  onEditNote: () => void;
   onOpen: () => void;
   onMessage: () => void;
   onRemove: () => void;
 }
 
-export function ShortlistCard({ helper, onOpen, onMessage, onRemove }: Props) {
+export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove }: Props) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const name = helper.displayName;
@@ -42,6 +51,7 @@ export function ShortlistCard({ helper, onOpen, onMessage, onRemove }: Props) {
           {helper.isPaused && (
             <Badge tone="warning" icon="pause" label={t("helperProfile.paused")} />
           )}
+          <Badge {...STAGE_BADGES[helper.stage]} label={t(`shortlist.stages.${helper.stage}`)} />
         </View>
         <Column style={styles.summary}>
           <Row gap="xs">
@@ -54,6 +64,18 @@ export function ShortlistCard({ helper, onOpen, onMessage, onRemove }: Props) {
             {formatHelperSummary(t, i18n.language, helper)}
           </Text>
         </Column>
+      </Touchable>
+      <Touchable onPress={onEditNote} style={styles.note}>
+        <Row gap="xs">
+          <Icon
+            name={helper.note ? "lock-closed" : "create-outline"}
+            size={14}
+            color={helper.note ? "textMuted" : "primary"}
+          />
+          <Text variant="footnote" color={helper.note ? "text" : "primary"} numberOfLines={2}>
+            {helper.note || t("shortlist.addNote")}
+          </Text>
+        </Row>
       </Touchable>
       <Row gap="xs" isWrapping style={styles.footer}>
         <Column>
@@ -102,13 +124,15 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: "hidden" },
   profile: { flexGrow: 1 },
   poster: {
+    gap: spacing.xs,
     aspectRatio: 0.94,
     alignItems: "flex-start",
     justifyContent: "flex-end",
     padding: spacing.sm,
   },
   summary: { gap: 2, paddingHorizontal: spacing.md, paddingTop: spacing.md },
-  footer: { justifyContent: "space-between", padding: spacing.md, paddingTop: spacing.xs },
+  note: { minHeight: touchTargets.min, justifyContent: "center", paddingHorizontal: spacing.md },
+  footer: { justifyContent: "space-between", padding: spacing.md, paddingTop: 0 },
   remove: { position: "absolute", top: 0, right: 0, padding: spacing.sm },
   skeleton: { flexBasis: 0 },
   skeletonLines: { padding: spacing.md },

@@ -16,6 +16,8 @@ import { useOpenChat } from "../chats/useOpenChat";
 import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
+import { useRefetchOnFocus } from "../common/useRefetchOnFocus";
+import { NoteSheet } from "./NoteSheet";
 import { ShortlistCard, ShortlistCardSkeleton } from "./ShortlistCard";
 import { useShortlist } from "./useShortlist";
 
@@ -27,6 +29,9 @@ export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
   const isSubscriber = useMe().family?.entitlement === "subscriber";
   const dispatch = useAppDispatch();
   const query = useShortlist();
+  // A stage changes with events in the other tabs.
+  useRefetchOnFocus(query);
+  const [helperToNote, setHelperToNote] = useState<Schemas["ShortlistItem"] | null>(null);
   const [helperToRemove, setHelperToRemove] = useState<Schemas["HelperCard"] | null>(null);
   const count = query.currentData?.pages[0]?.totalCount;
 
@@ -35,12 +40,13 @@ export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
     dispatch(queueSwipe({ helperId, helperName, decision: "pass" }, { isUndoable: false }));
   }
 
-  function renderCard(helper: Schemas["HelperCard"]) {
+  function renderCard(helper: Schemas["ShortlistItem"]) {
     const target = { helperId: helper.id, helperName: helper.displayName };
     return (
       <ShortlistCard
         helper={helper}
         onOpen={() => navigation.navigate("ProfileDetail", target)}
+        onEditNote={() => setHelperToNote(helper)}
         onMessage={() => openChat(target)}
         onRemove={() => setHelperToRemove(helper)}
       />
@@ -79,6 +85,7 @@ export function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
           />
         }
       />
+      {helperToNote && <NoteSheet helper={helperToNote} onClose={() => setHelperToNote(null)} />}
       {helperToRemove && (
         <ConfirmActionSheet
           isVisible

@@ -5,6 +5,7 @@ import { useCopyPreviousHireMutation, useGetHireSetupQuery } from "../../api/hir
 import { useSetJobPostStatusMutation } from "../../api/jobPosts";
 import { addDays, getBangkokToday } from "../../domain/dates";
 import { hasWritableTasks, type Hire } from "../../domain/hires";
+import { formatJobHeadline } from "../../i18n/jobPosts";
 import { useMe } from "../../store/hooks";
 import { PromptCard } from "./PromptCard";
 
@@ -67,7 +68,7 @@ function FamilyPrompts({ hireId }: { hireId: string }) {
           icon="lock-closed-outline"
           labels={{
             ...t("hires.closePost", { returnObjects: true }),
-            message: t("hires.closePost.message", { title: post.title }),
+            message: t("hires.closePost.message", { title: formatJobHeadline(t, post) }),
           }}
           onConfirm={() => setJobPostStatus({ id: post.id, status: "closed" })}
         />

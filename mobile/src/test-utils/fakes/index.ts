@@ -63,6 +63,7 @@ export function createFakeAdapters() {
     shareArchive: jest.fn(async (_fileName: string, _url: string, _headers: object) => undefined),
     openWebPage: jest.fn(async (_url: string) => undefined),
     readAssetBase64: jest.fn(async (_assetId: number) => "Zm9udA=="),
+    shareText: jest.fn(async (_text: string) => undefined),
     sharePdf: jest.fn(async (_fileName: string, _html: string) => undefined),
     speech: {
       listLanguages: jest.fn(async (): Promise<string[]> => []),

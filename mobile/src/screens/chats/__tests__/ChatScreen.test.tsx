@@ -288,7 +288,12 @@ describe("the options of a chat that started from a job post", () => {
 });
 
 test("a job post's row leads the helper to the post", async () => {
-  const row = buildMessage(1, { kind: "job_post", jobPostId: "post-2", text: "Nanny for twins" });
+  const row = buildMessage(1, {
+    kind: "job_post",
+    jobPostId: "post-2",
+    jobPostHeadline: null,
+    text: "Nanny for twins",
+  });
   await openChat(createChatAdapters([row]), buildHelper());
 
   await pressButton("Nanny for twins");

@@ -4,6 +4,7 @@ import type { Schemas } from "../../../api/types";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildHelperCard } from "../../../test-utils/helperCards";
+import { buildJobPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
@@ -59,7 +60,7 @@ test("a family without a budget is offered the job post form", async () => {
 });
 
 test("the list names the post that it is ranked for", async () => {
-  const referencePost = { id: "post", title: "Nanny for twins" };
+  const referencePost = buildJobPost();
   adapters.server.setHandler("GET /recommendations", { items: [RECOMMENDATION], referencePost });
 
   await openTopTen();

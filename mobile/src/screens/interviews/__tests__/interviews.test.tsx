@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { Interview } from "../../../domain/interviews";
 import { createCallAdapters } from "../../../test-utils/calls";
 import { buildMessage, serveChat } from "../../../test-utils/chats";
-import { pressButton, pressControl } from "../../../test-utils/controls";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { setUpMondayClock } from "../../../test-utils/hires";
 import {
   buildInterview,
@@ -37,14 +37,25 @@ describe("the proposal form", () => {
   test("sends the chosen mode and times", async () => {
     const server = await openForm();
     await pressControl("radio", "In person");
+    await typeText("Place", "EmQuartier");
     await pressButton("Add another time");
 
     await pressButton("Send invitation");
 
     expect(server.getRequests(PROPOSAL_ROUTE)[0]!.body).toMatchObject({
       mode: "in_person",
+      location: "EmQuartier",
       proposedTimes: ["2027-01-12T10:00:00.000+07:00", "2027-01-13T10:00:00.000+07:00"],
     });
+  });
+
+  test("requires a place for an interview in person", async () => {
+    await openForm();
+    await pressControl("radio", "In person");
+
+    await pressButton("Send invitation");
+
+    expect(await screen.findByText("Fill this in.")).toBeOnTheScreen();
   });
 
   test("omits a removed time", async () => {

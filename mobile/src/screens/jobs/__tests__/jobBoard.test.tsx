@@ -4,7 +4,7 @@ import { FlatList } from "react-native";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError, type RecordedRequest } from "../../../test-utils/fakes/server";
-import { buildJobPost } from "../../../test-utils/jobPosts";
+import { buildJobPost, buildStructuredPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
 
@@ -36,6 +36,7 @@ const getLatestParameters = () => adapters.server.getRequests("GET /job-board").
 
 test("“Message family” requests the post's chat", async () => {
   await openJobBoard();
+  await pressButton(/Nanny for twins/);
 
   await pressButton("Message family");
 
@@ -46,6 +47,8 @@ test("“Message family” requests the post's chat", async () => {
 
 test("a pending helper gets a notice instead of “Message family”", async () => {
   await openJobBoard(buildHelper({ verifyStatus: "pending" }));
+  await pressButton(/Nanny for twins/);
+  await screen.findByText("Two children and a cat.");
 
   expect(screen.getByText(/once your profile is approved/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Message family" })).toBeNull();
@@ -121,3 +124,15 @@ test("switching to cached filters keeps a row mounted, so that a press on it com
 
   expect(filteredRow).toBeOnTheScreen();
 });
+
+test.each(["Nanny for 2 children", /^Mon.+Fri 8:30–17:30$/, "Dog", "Replied"])(
+  "a card shows “%s”",
+  async (text) => {
+    const items = [buildStructuredPost({ isAnswered: true })];
+    adapters.server.setHandler("GET /job-board", { items, nextCursor: null });
+
+    await renderApp(adapters, buildHelper());
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);

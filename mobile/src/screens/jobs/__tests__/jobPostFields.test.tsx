@@ -29,22 +29,30 @@ test("a new post carries every field of the form", async () => {
   await pressButton("Job posts");
   await pressButton("New post");
 
-  await typeText("Title", "Weekend cook");
+  await pressButton("Add a child");
+  await pressButton("4 years");
+  await pressControl("checkbox", "Cat");
+  await pressControl("checkbox", "Mon");
   await pressControl("checkbox", "Cooking");
-  await typeText("Schedule", "Saturdays");
+  await typeText("About the job", "Swimming");
   await typeText("Lowest salary", "6,000");
   await typeText("Highest salary", "8,000");
   await searchDistrict("Sathon");
   await pressControl("radio", "Sathon");
   await pressControl("radio", "Live-in or out");
-  fireEvent(screen.UNSAFE_getByType(adapters.DateTimePicker), "change", "2027-03-06");
+  fireEvent(screen.UNSAFE_getAllByType(adapters.DateTimePicker)[0]!, "change", "2027-03-06");
   await pressButton("Post job");
 
   expect(adapters.server.getRequests("POST /job-posts")[0]?.body).toEqual({
     id: expect.any(String),
-    title: "Weekend cook",
-    tasks: ["cooking"],
-    schedule: "Saturdays",
+    roleType: "nanny",
+    childAges: [4],
+    pets: ["cat"],
+    tasks: ["childcare", "cooking"],
+    weekdays: [2, 3, 4, 5],
+    startTime: "08:00",
+    endTime: "17:00",
+    description: "Swimming",
     salaryMin: 6_000,
     salaryMax: 8_000,
     district: "1028",

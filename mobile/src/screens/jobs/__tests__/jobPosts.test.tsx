@@ -8,9 +8,9 @@ import {
 } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError, type FakeRoute } from "../../../test-utils/fakes/server";
-import { buildJobPost } from "../../../test-utils/jobPosts";
+import { buildJobPost, buildStructuredPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
-import { buildFamily } from "../../../test-utils/users";
+import { buildFamily, buildUserSummary } from "../../../test-utils/users";
 
 const CREATE_ROUTE = "POST /job-posts";
 const STATUS_ROUTE = "PUT /job-posts/post-1/status";
@@ -32,9 +32,7 @@ async function openJobPosts(items = [buildJobPost()], family = buildFamily()) {
 async function fillNewPost() {
   await openJobPosts([]);
   await pressButton("New post");
-  await typeText("Title", "Cook");
-  await pressControl("checkbox", "Cooking");
-  await typeText("Schedule", "Evenings");
+  await typeText("About the job", "Cook");
   await typeText("Lowest salary", "12,000");
   await typeText("Highest salary", "14,000");
 }
@@ -50,7 +48,13 @@ describe("the form", () => {
 
     await screen.findByText("Job post saved");
     expect(getBodies(CREATE_ROUTE)).toMatchObject([
-      { title: "Cook", tasks: ["cooking"], salaryMin: 12_000, salaryMax: 14_000, district: "1039" },
+      {
+        description: "Cook",
+        tasks: ["childcare"],
+        salaryMin: 12_000,
+        salaryMax: 14_000,
+        district: "1039",
+      },
     ]);
   });
 
@@ -86,13 +90,21 @@ describe("the form", () => {
     expect(await screen.findByText("This is below the lowest salary.")).toBeOnTheScreen();
   });
 
-  test.each(["Title", "Schedule"])("a phone number in “%s” shows a warning", async (label) => {
-    await openJobPosts([]);
-    await pressButton("New post");
+  test("the tasks follow the role", async () => {
+    await fillNewPost();
 
-    await typeText(label, "Call 081 234 5678");
+    await pressControl("radio", "Maid");
 
-    expect(screen.getByText(/^This looks like a phone number/)).toBeOnTheScreen();
+    expect(screen.getByRole("checkbox", { name: "Laundry" })).toBeChecked();
+  });
+
+  test("tasks that the family chose stay when the role changes", async () => {
+    await fillNewPost();
+    await pressControl("checkbox", "Cooking");
+
+    await pressControl("radio", "Maid");
+
+    expect(screen.getByRole("checkbox", { name: "Cooking" })).toBeChecked();
   });
 
   test("the salary hint states the full-time minimum", async () => {
@@ -105,7 +117,7 @@ describe("the form", () => {
 
   test("a post without tasks is a field error", async () => {
     await fillNewPost();
-    await pressControl("checkbox", "Cooking");
+    await pressControl("checkbox", "Childcare");
 
     await pressButton("Post job");
 
@@ -121,14 +133,14 @@ describe("the form", () => {
   });
 
   test("an edit keeps the unchanged fields", async () => {
-    await openJobPosts();
+    await openJobPosts([buildStructuredPost()]);
     await pressButton("Edit");
-    await typeText("Title", "Nanny for triplets");
+    await typeText("About the job", "Swimming");
 
     await pressButton("Save");
 
     expect(getBodies("PUT /job-posts/post-1")).toMatchObject([
-      { title: "Nanny for triplets", schedule: "Weekdays", salaryMax: 18_000 },
+      { description: "Swimming", childAges: [3, 6], startTime: "08:30", salaryMax: 18_000 },
     ]);
   });
 
@@ -142,6 +154,29 @@ describe("the form", () => {
 });
 
 describe("the list", () => {
+  test("opens from Discover", async () => {
+    adapters.server.setHandler("GET /job-posts", {
+      items: [buildStructuredPost()],
+      nextCursor: null,
+    });
+    await renderApp(adapters, buildFamily());
+
+    await pressButton("My posts");
+
+    expect(await screen.findByText("Nanny for 2 children")).toBeOnTheScreen();
+  });
+
+  test("a post leads to the helpers who answered it", async () => {
+    const helper = buildUserSummary({ displayName: "Dao" });
+    const items = [{ chatId: "chat-1", helper, lastMessageAt: "2025-01-02T00:00:00Z" }];
+    adapters.server.setHandler("GET /job-posts/post-1/answers", { items, nextCursor: null });
+    await openJobPosts([buildJobPost({ answerCount: 1 })]);
+
+    await pressButton("1 helper answered");
+
+    expect(await screen.findByRole("button", { name: "Message Dao" })).toBeOnTheScreen();
+  });
+
   test("a non-subscriber's open post is marked as hidden", async () => {
     await openJobPosts([buildJobPost()], buildFamily({ entitlement: "free_tier" }));
 

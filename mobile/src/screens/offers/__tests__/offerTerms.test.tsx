@@ -60,12 +60,17 @@ test("a first offer starts from the job post and the helper's profile", async ()
     salaryThb: 17_000,
     liveIn: true,
     startDate: "2027-03-01",
+    weekdays: [6, 7],
+    startTime: "09:30",
+    hoursPerDay: 4,
   });
 
   await pressButton("Send offer");
 
   expect(await screen.findByDisplayValue("฿17,000")).toBeOnTheScreen();
   expect(screen.getByRole("switch", { name: "Live-in" })).toBeChecked();
+  expect(screen.getByRole("checkbox", { name: "Sun" })).toBeChecked();
+  expect(screen.getByText("9:30")).toBeOnTheScreen();
 });
 
 test("the sender is offered no answer to its own offer", async () => {

@@ -191,7 +191,8 @@ test("a new family reaches the tabs after saving its name", async () => {
   await renderApp(adapters, buildFamily({ displayName: null }));
   await typeText("Your name", "Emma");
 
-  await pressButton("Meet helpers");
+  await pressButton("Continue");
+  await pressButton("Skip");
 
   expect(await screen.findByRole("tab", { name: "Discover" })).toBeOnTheScreen();
 });

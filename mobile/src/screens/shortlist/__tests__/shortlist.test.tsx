@@ -2,17 +2,20 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { FlatList, ScrollView } from "react-native";
 
 import { NETWORK_ERROR } from "../../../adapters/apiErrors";
-import { pressButton, pressControl } from "../../../test-utils/controls";
+import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError } from "../../../test-utils/fakes/server";
-import { buildHelperCard } from "../../../test-utils/helperCards";
+import { buildShortlistItem } from "../../../test-utils/helperCards";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily } from "../../../test-utils/users";
 
 function createAdaptersWithShortlist() {
   const adapters = createFakeAdapters();
   adapters.server.setHandler("GET /shortlist", {
-    items: [buildHelperCard("Mali"), buildHelperCard("Bua")],
+    items: [
+      buildShortlistItem("Mali"),
+      buildShortlistItem("Bua", { stage: "offer", note: "Kind" }),
+    ],
     nextCursor: null,
     totalCount: 2,
   });
@@ -77,8 +80,8 @@ test("the next page loads before the end of the list is visible", async () => {
   const adapters = createFakeAdapters();
   adapters.server.setHandler("GET /shortlist", ({ params }) =>
     params!.cursor
-      ? { items: [buildHelperCard("Bua")], nextCursor: null, totalCount: 2 }
-      : { items: [buildHelperCard("Mali")], nextCursor: "cursor-1", totalCount: 2 },
+      ? { items: [buildShortlistItem("Bua")], nextCursor: null, totalCount: 2 }
+      : { items: [buildShortlistItem("Mali")], nextCursor: "cursor-1", totalCount: 2 },
   );
   await openShortlist(adapters);
   const list = screen.UNSAFE_getByType(FlatList).findByType(ScrollView);
@@ -126,4 +129,34 @@ test("an empty shortlist explains how to add a helper", async () => {
   await pressControl("tab", "Shortlist");
 
   expect(await screen.findByText("Swipe right on helpers you like.")).toBeOnTheScreen();
+});
+
+test("a card shows the helper's stage", async () => {
+  await openShortlist();
+
+  expect(screen.getByText("Offer")).toBeOnTheScreen();
+});
+
+test("a note is saved for its helper", async () => {
+  const { server } = await openShortlist();
+  server.setHandler("PUT /shortlist/mali/note", undefined);
+  await pressButton("Add a note");
+  await typeText("Private note", "Call on Monday");
+
+  await pressButton("Save");
+
+  expect(server.getRequests("PUT /shortlist/mali/note")).toMatchObject([
+    { body: { text: "Call on Monday" } },
+  ]);
+});
+
+test("a note that fails to save keeps its text", async () => {
+  await openShortlist();
+  await pressButton("Kind");
+  await typeText("Private note", "Kind and calm");
+
+  await pressButton("Save");
+
+  await screen.findByText(/We can’t reach Waijai/);
+  expect(screen.getByDisplayValue("Kind and calm")).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import {
   createHireAdapters,
   setUpMondayClock,
 } from "../../../test-utils/hires";
+import { buildJobPost } from "../../../test-utils/jobPosts";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildFamily, buildHelper } from "../../../test-utils/users";
 
@@ -179,7 +180,7 @@ describe("a new hire offers its family", () => {
   async function openNewHire() {
     const adapters = createHireAdapters([], buildHire({ startedAt: "2027-01-10T04:00:00Z" }));
     adapters.server.setHandler("GET /hires/hire-1/setup", {
-      openJobPost: { id: "post-1", title: "Nanny" },
+      openJobPost: buildJobPost({ title: "Nanny" }),
       copyableTaskCount: 3,
       copyableGuideEntryCount: 1,
     });
