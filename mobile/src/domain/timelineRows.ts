@@ -89,14 +89,15 @@ export function buildTimelineRows({
   return rows.reverse();
 }
 
-const TEXT_ROWS_PER_SCREEN = 10;
-const TEXT_ROWS_PER_PHOTO = 3;
+const TEXT_ROWS_PER_SCREEN = 14;
+const TEXT_ROWS_PER_PHOTO = 4;
 
 /** Returns how many of the newest `rows` fill a screen, so that opening renders no more. */
 export function countInitialRows(rows: TimelineRow[]): number {
   let textRowCount = 0;
   for (const [index, row] of rows.entries()) {
-    const isPhoto = row.type === "message" && row.message.kind === "photo";
+    const isPhoto =
+      row.type === "message" && row.message.kind === "photo" && row.message.attachment;
     textRowCount += isPhoto ? TEXT_ROWS_PER_PHOTO : 1;
     if (textRowCount >= TEXT_ROWS_PER_SCREEN) return index + 1;
   }

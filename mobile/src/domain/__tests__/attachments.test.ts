@@ -41,9 +41,9 @@ test("deletions that change nothing keep the list's identity", () => {
 });
 
 test.each([
-  ["texts", 20, INCOMING, 10],
+  ["texts", 20, INCOMING, 14],
   ["photos", 20, buildPhotoMessage(1), 4],
-  ["few photos", 2, buildPhotoMessage(1), 10],
+  ["few photos", 2, buildPhotoMessage(1), 14],
 ])(
   "a chat of %s with %i rows limits its first render",
   (_description, length, message, expected) => {

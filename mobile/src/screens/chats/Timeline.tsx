@@ -13,7 +13,7 @@ import { collectLatestInterviewRowIds } from "../../domain/interviews";
 import { hasAnswered } from "../../domain/messageAttachments";
 import { collectOffers, hasOlderMessages } from "../../domain/messageHistory";
 import type { OutboxMessage } from "../../domain/outbox";
-import { buildTimelineRows, countInitialRows, type TimelineRow } from "../../domain/timelineRows";
+import { buildTimelineRows, type TimelineRow } from "../../domain/timelineRows";
 import { useMe } from "../../store/hooks";
 import { contentColumn, radii, shadows, spacing } from "../../theme/spacing";
 import { PhotoViewerHost } from "../common/PhotoViewer";
@@ -120,7 +120,7 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
             {...listProps}
             {...dividerScroll.listProps}
             data={rows}
-            initialNumToRender={countInitialRows(rows)}
+
             renderItem={({ item }) => (
               <View style={"isGrouped" in item && item.isGrouped ? styles.groupedRow : styles.row}>
                 {renderRow(item)}

@@ -1,9 +1,7 @@
 import { type RefObject, useRef, useState } from "react";
 import type { FlatList, LayoutChangeEvent } from "react-native";
 
-import type { TimelineRow } from "../../domain/timelineRows";
-
-const INITIAL_ROW_COUNT = 14;
+import { countInitialRows, type TimelineRow } from "../../domain/timelineRows";
 
 /** Scrolls to each new unread divider once. Spread `listProps` on the list. */
 export function useDividerScroll(
@@ -43,7 +41,7 @@ export function useDividerScroll(
     listProps: {
       // `scrollToIndex` needs the layout of every row up to the divider.
       initialNumToRender: Math.max(
-        INITIAL_ROW_COUNT,
+        countInitialRows(rows),
         1 + (isScrollPending ? dividerIndex : reachedDivider.index),
       ),
       onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
