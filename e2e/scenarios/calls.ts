@@ -7,7 +7,7 @@ import { createFamily, createHelper } from "../support/api";
 import { connectSignallingClient } from "../support/calls";
 import { sendText } from "../support/chats";
 import { buildAppUrl, ROOT_DIRECTORY } from "../support/environment";
-import { pressButton, pressExactButton } from "../support/navigation";
+import { pressButton } from "../support/navigation";
 import { createChat, createEmptyPair } from "../support/pairs";
 import { suspendByReports } from "../support/reports";
 import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
@@ -101,7 +101,7 @@ async function connectCall(context: ScenarioContext, answerLabel = "Answer") {
 
 async function openCallChat(context: ScenarioContext) {
   const helperPage = await connectCall(context);
-  await pressExactButton(context, context.t("callChat.title"));
+  await pressButton(context, new RegExp(`^${context.t("callChat.title")}(,|$)`));
   return helperPage;
 }
 

@@ -5,6 +5,8 @@ import { createEmptyPair, postMessage } from "../support/pairs";
 import { openPairChat, type Scenario, type ScenarioStep, signInAs } from "../support/scenarios";
 import { postVoice, recordVoice, startRecording } from "../support/voice";
 
+const PRESS_DURATION_MS = 100;
+
 function setMicrophonePermission(page: Page, state: PermissionState) {
   return page.addInitScript((permissionState) => {
     navigator.permissions.query = async () => ({ state: permissionState }) as PermissionStatus;
@@ -41,7 +43,7 @@ export const voiceScenarios: Scenario[] = [
     }),
     async open(context) {
       await openPairChat(context);
-      await context.page.getByRole("slider").first().click();
+      await context.page.getByRole("slider").first().click({ delay: PRESS_DURATION_MS });
     },
   },
   buildRecorderScenario("recording", startRecording),

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 
@@ -33,6 +33,7 @@ export function VoicePlayer({ voice: { durationMs, waveform }, source, isOwn }: 
   const { colors } = useTheme();
   const playback = useVoicePlayback(source);
   const [trackWidth, setTrackWidth] = useState(1);
+  const touchXRef = useRef(0);
   const { state, isActive } = playback;
   const positionMs = Math.min(playback.positionMs, durationMs);
   const [color, iconColor] = isOwn
@@ -66,9 +67,9 @@ export function VoicePlayer({ voice: { durationMs, waveform }, source, isOwn }: 
             seekTo(positionMs + (actionName === "increment" ? SEEK_STEP_MS : -SEEK_STEP_MS))
           }
           onLayout={({ nativeEvent: { layout } }) => setTrackWidth(layout.width)}
-          onPress={({ nativeEvent: { locationX = 0 } }) =>
-            seekTo((durationMs * locationX) / trackWidth)
-          }
+          // The press confirms that the touch was not the start of a scroll.
+          onPressIn={({ nativeEvent: { locationX = 0 } }) => (touchXRef.current = locationX)}
+          onPress={() => seekTo((durationMs * touchXRef.current) / trackWidth)}
           style={styles.track}
         >
           <Waveform

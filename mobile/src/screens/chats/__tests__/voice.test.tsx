@@ -161,7 +161,7 @@ describe("recording", () => {
     adapters.voiceAudio.getPermission.mockResolvedValue("denied");
     await openRecorder();
 
-    await pressButton("Open settings");
+    await pressButton("Open phone settings");
 
     expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -210,7 +210,8 @@ describe("playback", () => {
     const player = await playMessage();
     fireEvent(screen.getByRole("slider"), "layout", { nativeEvent: { layout: { width: 200 } } });
 
-    fireEvent.press(screen.getByRole("slider"), { nativeEvent: { locationX: 50 } });
+    fireEvent(screen.getByRole("slider"), "pressIn", { nativeEvent: { locationX: 50 } });
+    fireEvent.press(screen.getByRole("slider"));
 
     expect(player.play).toHaveBeenLastCalledWith(3000);
   });
