@@ -10,14 +10,17 @@ import { getVoiceBubbles, sendVoice } from "../support/voice";
 // The socket's and the outbox's backoff grow to 10 s and 30 s.
 const RECONNECTION_TIMEOUT_MS = 40_000;
 
-/** Decodes the file, and returns its highest sample from 0 to 1. */
-function measurePeak(page: Page, file: Buffer) {
+/** Fetches and decodes the file, and returns its highest sample from 0 to 1. */
+function measurePeak(page: Page, url: string, token: string) {
   return page.evaluate(
-    async (bytes) => {
-      const audio = await new AudioContext().decodeAudioData(Uint8Array.from(bytes).buffer);
+    async (request) => {
+      const response = await fetch(request.url, {
+        headers: { Authorization: `Bearer ${request.token}` },
+      });
+      const audio = await new AudioContext().decodeAudioData(await response.arrayBuffer());
       return audio.getChannelData(0).reduce((peak, sample) => Math.max(peak, sample), 0);
     },
-    [...file],
+    { url, token },
   );
 }
 
@@ -46,6 +49,7 @@ test("audio that is recorded offline plays on the other phone after a restart", 
   );
   await pressExactButton({ page: familyPage }, "Play");
   await expect(bubble).toContainText(/0:0[1-9] \//);
-  expect(await measurePeak(familyPage, await (await download).body())).toBeGreaterThan(0.01);
+  const url = (await download).url();
+  expect(await measurePeak(familyPage, url, pair.family.token)).toBeGreaterThan(0.01);
   await apiProxy.stop();
 });

@@ -11,7 +11,7 @@ import { Text } from "../../components/Text";
 import { type CallPhase, type CallState, selectCallChatId } from "../../store/callSlice";
 import { useAppSelector } from "../../store/hooks";
 import { mediaColors } from "../../theme/colors";
-import { spacing } from "../../theme/spacing";
+import { radii, spacing } from "../../theme/spacing";
 import { CallChatButton } from "./CallChatButton";
 import { CallControlPanel } from "./CallControlPanel";
 import { CallTopBar } from "./CallTopBar";
@@ -48,58 +48,58 @@ export function LiveCallScreen({ call, phase, peerName, ChatPanel, onReport }: P
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      {peerVideoTrackId !== null && (
-        <webRtc.CallVideo
-          testID="remote-video"
-          trackId={peerVideoTrackId}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {peerVideoTrackId !== null && isPortraitShown && <View style={styles.scrim} />}
-      <Column gap="sm" isFlexible style={[styles.stage, { paddingTop: insets.top + spacing.md }]}>
-        {hasConnected && (
-          <CallTopBar
-            peerName={peerName}
-            connectedAtMs={connectedAtMs}
-            isReconnecting={phase === "reconnecting"}
-            isPeerMuted={call.isPeerMuted}
-            onReport={onReport}
-          />
+      <View style={styles.screen}>
+        {peerVideoTrackId !== null && (
+          <webRtc.CallVideo testID="remote-video" trackId={peerVideoTrackId} style={styles.video} />
         )}
-        {call.isCameraDenied && !isChatOpen && (
-          <Notice
-            icon="videocam-off-outline"
-            message={t("calls.cameraDenied")}
-            action={{ label: t("common.openSettings"), onPress: openSystemSettings }}
-          />
+        {peerVideoTrackId !== null && isPortraitShown && (
+          <View style={[styles.video, styles.scrim]} />
         )}
-        <Column isFlexible style={styles.center}>
-          {isPortraitShown && (
-            <Column gap="xs" style={styles.portrait}>
-              {!isChatOpen && <PeerPortrait peer={call.peer} isPulsing={phase !== "active"} />}
-              {!hasConnected && (
-                <Text
-                  role="heading"
-                  variant="display"
-                  align="center"
-                  numberOfLines={2}
-                  style={styles.name}
-                >
-                  {peerName}
+        <Column gap="sm" isFlexible style={[styles.stage, { paddingTop: insets.top + spacing.md }]}>
+          {hasConnected && (
+            <CallTopBar
+              peerName={peerName}
+              connectedAtMs={connectedAtMs}
+              isReconnecting={phase === "reconnecting"}
+              isPeerMuted={call.isPeerMuted}
+              onReport={onReport}
+            />
+          )}
+          {call.isCameraDenied && !isChatOpen && (
+            <Notice
+              icon="videocam-off-outline"
+              message={t("calls.cameraDenied")}
+              action={{ label: t("common.openSettings"), onPress: openSystemSettings }}
+            />
+          )}
+          <Column isFlexible style={styles.center}>
+            {isPortraitShown && (
+              <Column gap="xs" style={styles.portrait}>
+                {!isChatOpen && <PeerPortrait peer={call.peer} isPulsing={phase !== "active"} />}
+                {!hasConnected && (
+                  <Text
+                    role="heading"
+                    variant="display"
+                    align="center"
+                    numberOfLines={2}
+                    style={styles.name}
+                  >
+                    {peerName}
+                  </Text>
+                )}
+                <Text role="status" variant="h3" align="center" style={hasConnected && styles.name}>
+                  {t(phase === "active" ? "calls.peerCameraOff" : `calls.phases.${phase}`)}
                 </Text>
-              )}
-              <Text role="status" variant="h3" align="center" style={hasConnected && styles.name}>
-                {t(phase === "active" ? "calls.peerCameraOff" : `calls.phases.${phase}`)}
-              </Text>
-            </Column>
-          )}
-          {!isChatOpen && <View style={styles.spacer} />}
-          {hasConnected && !isChatOpen && <CallChatButton chatId={call.chatId} />}
-          {localVideoTrackId !== null && !isChatOpen && (
-            <SelfView trackId={localVideoTrackId} isMirrored={call.cameraFacing === "user"} />
-          )}
+              </Column>
+            )}
+            {!isChatOpen && <View style={styles.spacer} />}
+            {hasConnected && !isChatOpen && <CallChatButton chatId={call.chatId} />}
+            {localVideoTrackId !== null && !isChatOpen && (
+              <SelfView trackId={localVideoTrackId} isMirrored={call.cameraFacing === "user"} />
+            )}
+          </Column>
         </Column>
-      </Column>
+      </View>
       {isChatOpen ? (
         <ChatPanel chatId={call.chatId} onReport={onReport} />
       ) : (
@@ -111,7 +111,10 @@ export function LiveCallScreen({ call, phase, peerName, ChatPanel, onReport }: P
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  scrim: { position: "absolute", inset: 0, backgroundColor: mediaColors.control },
+  // The video fills the area above the panel, so that the chat does not cover the face, and
+  // continues behind the panel's rounded corners.
+  video: { position: "absolute", top: 0, right: 0, bottom: -radii.xl, left: 0 },
+  scrim: { backgroundColor: mediaColors.control },
   stage: { padding: spacing.lg },
   center: { justifyContent: "center" },
   portrait: { alignItems: "center" },

@@ -85,8 +85,8 @@ export function CallChatPanel({ chatId, onReport }: CallChatProps) {
 const styles = StyleSheet.create({
   panel: {
     ...contentColumn,
-    // The panel takes 60% of the height, and shrinks with the stage when the keyboard opens.
-    flex: 1.5,
+    // The panel takes 55% of the height, and shrinks with the stage when the keyboard opens.
+    flex: 1.22,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
   },
