@@ -61,19 +61,19 @@ export function createChildFormSchema(savedAgeYears: number | null) {
       allergies: noteField,
       text: noteField,
     })
-    .transform(({ month, year, ...fields }, context) => {
-      if (month === "" && year === "" && savedAgeYears !== null) {
-        return { ...fields, ageYears: savedAgeYears };
-      }
-      const birthMonth = month === "" ? null : parseBirthMonth(month, year);
-      if (birthMonth !== null) return { ...fields, birthMonth };
-      context.addIssue(
-        month === ""
-          ? { code: "custom", path: ["month"], message: "validation.chooseOne" }
-          : { code: "custom", path: ["year"], message: "validation.childBirthYear" },
-      );
-      return z.NEVER;
-    });
+    .refine(({ month, year }) => month !== "" || (year === "" && savedAgeYears !== null), {
+      path: ["month"],
+      message: "validation.chooseOne",
+    })
+    .refine(({ month, year }) => month === "" || parseBirthMonth(month, year) !== null, {
+      path: ["year"],
+      message: "validation.childBirthYear",
+    })
+    .transform(({ month, year, ...fields }) =>
+      month === ""
+        ? { ...fields, ageYears: savedAgeYears }
+        : { ...fields, birthMonth: parseBirthMonth(month, year) },
+    );
 }
 
 export const noteFormSchema = z.object({

@@ -31,7 +31,7 @@ export function getLogFormValues({ occurredAt, endedAt, ...fields }: LogFields) 
   };
 }
 
-export type LogFormValues = ReturnType<typeof getLogFormValues>;
+type LogFormValues = ReturnType<typeof getLogFormValues>;
 
 /** The entry stays on the date of `initialTime`. */
 export function createLogFormSchema(initialTime: string) {

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 
-import { parseBangkokTime } from "../../domain/dates";
+import { getBangkokNow, parseBangkokTime } from "../../domain/dates";
 import {
   buildLogFields,
   getLogFields,
@@ -42,7 +42,7 @@ export function useQuickEntries({ log, date, now, childId, onDraft }: Options) {
   }
 
   function endNap(nap: LogEntry) {
-    const endMs = Math.max(Date.now(), Date.parse(nap.occurredAt));
+    const endMs = Math.max(getBangkokNow().toMillis(), Date.parse(nap.occurredAt));
     log.saveEntry({ ...getLogFields(nap), endedAt: new Date(endMs).toISOString() }, nap.id);
   }
 
