@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import type { Schemas } from "../../mobile/src/api/types";
-import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
+import { addDays, getBangkokToday, ISO_WEEKDAYS, parseBangkokTime } from "../../mobile/src/domain/dates";
 import { type Account, callApi } from "../support/api";
 import { expect, type OpenApp, type OpenAppOptions, test } from "../support/fixtures";
 import { addTask, createHiredPair } from "../support/hires";
 import { openTab, pressButton } from "../support/navigation";
+import { createWeekdayHire } from "../support/terms";
 import { createTranslator } from "../support/translation";
 
 async function openTasks(openApp: OpenApp, account: Account, options: OpenAppOptions = {}) {
@@ -38,6 +39,21 @@ test("acceptance 08: a daily cooking template reaches the helper's Today list wi
   await expect(getCheckbox(helperPage, "ทำอาหารเย็น")).toBeVisible();
   await expect(helperPage.getByText("17:00 · ทุกวัน")).toBeVisible();
   await expect.poll(() => fetchPushKinds(helper)).toContain("task_added");
+});
+
+test("a template that is added on a rest day reaches the helper's Today list", async ({ openApp }) => {
+  const { weekday } = parseBangkokTime(getBangkokToday());
+  const weekdays = ISO_WEEKDAYS.filter((other) => other !== weekday);
+  const { family, helper } = await createWeekdayHire({ weekdays, daysPerWeek: 6 });
+  const familyPage = await openTasks(openApp, family);
+  const helperPage = await openTasks(openApp, helper);
+
+  await pressButton({ page: familyPage }, "Add task");
+  await familyPage.getByRole("radio", { name: "Cooking" }).click();
+  await getCheckbox(familyPage, "Cook dinner").click();
+  await pressButton({ page: familyPage }, "Add to Noi’s list");
+
+  await expect(getCheckbox(helperPage, "Cook dinner")).toBeVisible();
 });
 
 test("a tick and an untick show live on the other side", async ({ openApp }) => {

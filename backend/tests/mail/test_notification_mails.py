@@ -146,6 +146,19 @@ def test_kinds_of_one_category_share_a_line(notify, run_job_after, inbox, helper
     assert list_mailed_lines(inbox) == [["• Emma: News about an offer"]]
 
 
+@pytest.mark.parametrize(
+    ("kind", "expected_text"),
+    [
+        ("hire_entry", "News about leave, holidays or pay"),
+        ("hire_ended", "News about your hire"),
+        ("notice_given", "News about your hire"),
+        ("pay_marked_paid", "News about a pay statement"),
+    ],
+)
+def test_mail_names_the_kind_of_a_hire_notification(kind, expected_text):
+    assert describe_kind(kind, "en") == expected_text
+
+
 def test_kind_without_a_category_is_an_update():
     assert describe_kind("a_later_kind", "en") == "New update"
 
