@@ -1,7 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import type { Schemas } from "../../mobile/src/api/types";
-import { addDays, getBangkokToday, ISO_WEEKDAYS, parseBangkokTime } from "../../mobile/src/domain/dates";
+import {
+  addDays,
+  getBangkokToday,
+  ISO_WEEKDAYS,
+  parseBangkokTime,
+} from "../../mobile/src/domain/dates";
 import { type Account, callApi } from "../support/api";
 import { expect, type OpenApp, type OpenAppOptions, test } from "../support/fixtures";
 import { addTask, createHiredPair } from "../support/hires";
@@ -41,7 +46,9 @@ test("acceptance 08: a daily cooking template reaches the helper's Today list wi
   await expect.poll(() => fetchPushKinds(helper)).toContain("task_added");
 });
 
-test("a template that is added on a rest day reaches the helper's Today list", async ({ openApp }) => {
+test("a template that is added on a rest day reaches the helper's Today list", async ({
+  openApp,
+}) => {
   const { weekday } = parseBangkokTime(getBangkokToday());
   const weekdays = ISO_WEEKDAYS.filter((other) => other !== weekday);
   const { family, helper } = await createWeekdayHire({ weekdays, daysPerWeek: 6 });

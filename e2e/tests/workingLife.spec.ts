@@ -88,7 +88,9 @@ test("two users in two languages go from an offer through leave, a raise and pay
     await helper.page.reload();
     await openPay(helper);
     await openPreviousStatement(helper);
-    await expect(getVisibleText(helper.page, t("pay.didYouGet", { amount: "฿14,000" }))).toBeVisible();
+    await expect(
+      getVisibleText(helper.page, t("pay.didYouGet", { amount: "฿14,000" })),
+    ).toBeVisible();
     await pressButton(helper, t("pay.confirmReceived"));
     await expect(getVisibleText(family.page, /^Received/)).toBeVisible();
   });

@@ -56,7 +56,7 @@ def load_resource(loader: Callable[..., object]) -> Callable[[View], View]:
     return decorate
 
 
-def refuse_paywalled(view: View) -> View:
+def require_entitled_user(view: View) -> View:
     @wraps(view)
     def entitled_view(user: User, *arguments: Any, **path_arguments: Any) -> Any:
         require_entitlement(user)

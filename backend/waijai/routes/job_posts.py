@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import load_resource, refuse_paywalled, require_role
+from waijai.api.authorization import load_resource, require_entitled_user, require_role
 from waijai.models.job_post import JobPost
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
@@ -46,7 +46,7 @@ def list_job_answers(_user: User, job_post: JobPost, query_data: PageQuery) -> J
 
 @blueprint.post("/job-posts")
 @require_role("family")
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(NewJobPostInput)
 @blueprint.output(JobPostResponse, status_code=201)
 def create_job_post(user: User, json_data: NewJobPostInput) -> JobPostResponse:
@@ -56,7 +56,7 @@ def create_job_post(user: User, json_data: NewJobPostInput) -> JobPostResponse:
 @blueprint.put("/job-posts/<uuid:job_post_id>")
 @require_role("family")
 @load_resource(lock_own_job_post)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(JobPostInput)
 @blueprint.output(JobPostResponse)
 def update_job_post(user: User, job_post: JobPost, json_data: JobPostInput) -> JobPostResponse:

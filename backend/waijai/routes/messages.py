@@ -1,6 +1,11 @@
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import MEMBER_ROLES, load_resource, refuse_paywalled, require_role
+from waijai.api.authorization import (
+    MEMBER_ROLES,
+    load_resource,
+    require_entitled_user,
+    require_role,
+)
 from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.messages import MessageInput, MessagePage, MessageQuery, TextMessage
@@ -13,7 +18,7 @@ blueprint = APIBlueprint("messages", __name__)
 @blueprint.get("/chats/<uuid:chat_id>/messages")
 @require_role(*MEMBER_ROLES)
 @load_resource(get_member_chat)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(MessageQuery, location="query")
 @blueprint.output(MessagePage)
 def list_messages(_user: User, chat: Chat, query_data: MessageQuery) -> MessagePage:

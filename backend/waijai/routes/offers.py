@@ -1,6 +1,11 @@
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import MEMBER_ROLES, load_resource, refuse_paywalled, require_role
+from waijai.api.authorization import (
+    MEMBER_ROLES,
+    load_resource,
+    require_entitled_user,
+    require_role,
+)
 from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
@@ -33,7 +38,7 @@ def preview_terms(_user: User, json_data: TermsDraft) -> TermsPreview:
 @blueprint.get("/chats/<uuid:chat_id>/offer-defaults")
 @require_role("family")
 @load_resource(get_member_chat)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.output(OfferDefaults)
 def get_offer_defaults(_user: User, chat: Chat) -> OfferDefaults:
     return offer_defaults.build_offer_defaults(chat)
@@ -42,7 +47,7 @@ def get_offer_defaults(_user: User, chat: Chat) -> OfferDefaults:
 @blueprint.get("/chats/<uuid:chat_id>/offers")
 @require_role(*MEMBER_ROLES)
 @load_resource(get_member_chat)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(OfferPage)
 def list_chat_offers(_user: User, chat: Chat, query_data: PageQuery) -> OfferPage:

@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import load_resource, refuse_paywalled, require_role
+from waijai.api.authorization import load_resource, require_entitled_user, require_role
 from waijai.models.user import User
 from waijai.schemas.feed import FeedFilters
 from waijai.schemas.recommendations import RecommendationList, RecommendationReasonResponse
@@ -13,7 +13,7 @@ blueprint = APIBlueprint("recommendations", __name__)
 
 @blueprint.get("/recommendations")
 @require_role("family")
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(FeedFilters, location="query")
 @blueprint.output(RecommendationList)
 def get_recommendations(user: User, query_data: FeedFilters) -> RecommendationList:
@@ -24,7 +24,7 @@ def get_recommendations(user: User, query_data: FeedFilters) -> RecommendationLi
 @blueprint.get("/recommendations/<uuid:helper_id>/reason")
 @require_role("family")
 @load_resource(get_approved_helper)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.output(RecommendationReasonResponse)
 def explain_recommendation(user: User, helper: HelperRow) -> RecommendationReasonResponse:
     """One machine-written line on why the helper suits the family."""

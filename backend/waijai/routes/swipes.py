@@ -2,7 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import load_resource, refuse_paywalled, require_role
+from waijai.api.authorization import load_resource, require_entitled_user, require_role
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.feed import FeedFilters
@@ -64,7 +64,7 @@ def get_shortlist(user: User, query_data: PageQuery) -> ShortlistPage:
 @blueprint.put("/shortlist/<uuid:helper_id>/note")
 @require_role("family")
 @load_resource(get_approved_helper)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(ShortlistNoteInput)
 @blueprint.output({}, status_code=204)
 def set_shortlist_note(user: User, helper: HelperRow, json_data: ShortlistNoteInput) -> str:

@@ -1,6 +1,11 @@
 from apiflask import APIBlueprint
 
-from waijai.api.authorization import MEMBER_ROLES, load_resource, refuse_paywalled, require_role
+from waijai.api.authorization import (
+    MEMBER_ROLES,
+    load_resource,
+    require_entitled_user,
+    require_role,
+)
 from waijai.models.hire import Hire
 from waijai.models.user import User
 from waijai.schemas.tasks import (
@@ -23,7 +28,7 @@ blueprint = APIBlueprint("tasks", __name__)
 @blueprint.get("/hires/<uuid:hire_id>/tasks")
 @require_role(*MEMBER_ROLES)
 @load_resource(get_member_hire)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(TaskQuery, location="query")
 @blueprint.output(TaskPage)
 def list_tasks(_user: User, hire: Hire, query_data: TaskQuery) -> TaskPage:
@@ -33,7 +38,7 @@ def list_tasks(_user: User, hire: Hire, query_data: TaskQuery) -> TaskPage:
 @blueprint.get("/hires/<uuid:hire_id>/completions")
 @require_role(*MEMBER_ROLES)
 @load_resource(get_member_hire)
-@refuse_paywalled
+@require_entitled_user
 @blueprint.input(CompletionQuery, location="query")
 @blueprint.output(CompletedOccurrencePage)
 def list_completions(
