@@ -54,6 +54,15 @@ def test_contact_detail_in_the_description_does_not_reach_a_helper(pair, contact
     assert contact not in pair.helper_client.get("/job-board").text
 
 
+def test_translated_description_has_no_contact_detail(pair):
+    job_post_id = post_job(pair, description="Call 081 234 5678 today").json["id"]
+    body = {"source": "job_post_description", "id": job_post_id}
+
+    text = pair.helper_client.post("/translations", json=body).json["text"]
+
+    assert "5678" not in text
+
+
 def test_retry_of_a_post_with_a_masked_description_succeeds(pair):
     values = {"id": str(uuid4()), "description": "Call 081 234 5678"}
     post_job(pair, **values)

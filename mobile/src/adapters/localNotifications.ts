@@ -8,7 +8,7 @@ export type NotificationTarget =
   | { screen: "Hire" | "HireCalendar" | "Guide"; hireId: string }
   | { screen: "PayStatement"; hireId: string; month: string }
   | { screen: "DayLog"; hireId: string; date?: string }
-  | { screen: "MyProfile" | "Notifications" | "Safety" | "Call" };
+  | { screen: "Feed" | "JobBoard" | "MyProfile" | "Notifications" | "Safety" | "Call" };
 
 export interface NotificationContent {
   /** A notification replaces the displayed one with the same id. */

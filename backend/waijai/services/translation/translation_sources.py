@@ -127,6 +127,9 @@ TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
     "job_post_schedule": TranslatableColumn(
         JobPost.schedule, JobPost.schedule_translations, get_visible_job_post
     ),
+    "job_post_description": TranslatableColumn(
+        JobPost.description, JobPost.description_translations, get_visible_job_post
+    ),
     "household_note": TranslatableColumn(
         FamilyProfile.household_note,
         FamilyProfile.household_note_translations,

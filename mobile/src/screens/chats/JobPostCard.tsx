@@ -11,15 +11,17 @@ import { Touchable } from "../../components/Touchable";
 import { formatJobHeadline } from "../../i18n/jobPosts";
 import { useMe } from "../../store/hooks";
 import { spacing, touchTargets } from "../../theme/spacing";
-import { TranslateControl } from "../common/TranslateControl";
+import { OriginalText } from "../common/AutoTranslatedText";
+import { useAutoTranslation } from "../common/useAutoTranslation";
 import { useOpenJobPost } from "./useOpenJobPost";
 
 /** The post that the helper's following messages answer, with the headline that it had then. */
 export function JobPostCard({ message }: { message: Schemas["JobPostMessage"] }) {
   const { t } = useTranslation();
   const openJobPost = useOpenJobPost();
-  const isHelper = useMe().role === "helper";
+  const isOwnText = useMe().role === "family";
   const { id, jobPostId, jobPostHeadline, text, translations } = message;
+  const title = useAutoTranslation({ source: "message", id, text, translations, isOwnText });
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openJobPost(jobPostId)}>
@@ -30,20 +32,13 @@ export function JobPostCard({ message }: { message: Schemas["JobPostMessage"] })
               {t("chat.aboutJobPost")}
             </Text>
             <Text variant="bodyStrong">
-              {jobPostHeadline ? formatJobHeadline(t, jobPostHeadline) : text}
+              {jobPostHeadline?.roleType ? formatJobHeadline(t, jobPostHeadline) : title.text}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </Row>
       </Touchable>
-      {isHelper && text !== "" && (
-        <TranslateControl
-          sourceType="message"
-          sourceId={id}
-          text={text}
-          translations={translations}
-        />
-      )}
+      <OriginalText translation={title} originalText={text} />
     </Card>
   );
 }

@@ -34,7 +34,7 @@ export function InterviewDetails(props: Props) {
     <Column gap="md">
       {interview.mode === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
       <TrialDayTerms interview={interview} />
-      {interview.mode === "in_person" && <InterviewLocation interview={interview} />}
+      <InterviewLocation interview={interview} />
       {interview.scheduledAt ? (
         <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />
       ) : (

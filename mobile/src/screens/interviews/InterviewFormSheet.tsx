@@ -86,7 +86,7 @@ export function InterviewFormSheet({ chatId, otherUser, onClose }: Props) {
       />
       {mode.value === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
       {mode.value === "trial_day" && <TrialDayFields control={control} />}
-      {mode.value === "in_person" && (
+      {mode.value !== "video" && (
         <FormTextField
           control={control}
           name="location"

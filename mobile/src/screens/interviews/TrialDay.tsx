@@ -11,9 +11,6 @@ import { wageField } from "../../domain/fields";
 import type { Interview, InterviewFormInput, InterviewFormOutput } from "../../domain/interviews";
 import { formatBaht } from "../../domain/numbers";
 import { MAX_HOURS_PER_DAY } from "../../domain/offers";
-import { useMe } from "../../store/hooks";
-import { OriginalText } from "../common/AutoTranslatedText";
-import { useAutoTranslation } from "../common/useAutoTranslation";
 
 export function TrialDayFields({
   control,
@@ -40,7 +37,6 @@ export function TrialDayFields({
         label={t("interviews.trial.pay")}
       />
       <LowPayWarning payThb={wageField.safeParse(payText).data} />
-      <FormTextField control={control} name="location" label={t("interviews.trial.location")} />
     </>
   );
 }
@@ -48,14 +44,7 @@ export function TrialDayFields({
 /** Renders nothing for the other modes of interview. */
 export function TrialDayTerms({ interview }: { interview: Interview }) {
   const { t } = useTranslation();
-  const { id, trialHours, trialPayThb, location, proposerId } = interview;
-  const isOwnText = useMe().id === proposerId;
-  const translation = useAutoTranslation({
-    source: "trial_location",
-    id,
-    text: location ?? "",
-    isOwnText,
-  });
+  const { trialHours, trialPayThb } = interview;
   if (trialHours === null || trialPayThb === null) return null;
   return (
     <Column gap="sm">
@@ -66,9 +55,7 @@ export function TrialDayTerms({ interview }: { interview: Interview }) {
           value={formatBaht(trialPayThb)}
         />
         <ListRow icon="time-outline" label={t("offers.terms.hours", { count: trialHours })} />
-        {location !== null && <ListRow icon="location-outline" label={translation.text} />}
       </ListGroup>
-      {location !== null && <OriginalText translation={translation} originalText={location} />}
       <LowPayWarning payThb={trialPayThb} />
     </Column>
   );

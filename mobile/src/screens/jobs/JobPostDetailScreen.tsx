@@ -17,16 +17,17 @@ import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getDistrictName } from "../../domain/districts";
+import type { UserText } from "../../domain/translations";
 import { formatTimeAgo } from "../../i18n/dates";
 import { formatChildAge, formatJobHeadline } from "../../i18n/jobPosts";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { categoryIcons, categoryTones } from "../../theme/colors";
 import { useOpenChat } from "../chats/useOpenChat";
+import { AutoTranslatedText, OriginalText } from "../common/AutoTranslatedText";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
-import { TranslateControl } from "../common/TranslateControl";
-import type { TranslatableText } from "../common/useTranslatedText";
+import { useAutoTranslation } from "../common/useAutoTranslation";
 import { RecentReferences } from "../references/RecentReferences";
 import { ReportSheet } from "../safety/ReportSheet";
 import { ApprovalNotice } from "./ApprovalNotice";
@@ -100,6 +101,7 @@ export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostD
 function JobDescription({ post }: { post: JobBoardPost }) {
   const { t, i18n } = useTranslation();
   const workingTimes = formatWorkingTimes(t, post);
+  const title = useAutoTranslation({ source: "job_post_title", id: post.id, text: post.title });
   return (
     <>
       <Card>
@@ -107,11 +109,9 @@ function JobDescription({ post }: { post: JobBoardPost }) {
           <JobPostTile post={post} />
           <Column isFlexible>
             <Text role="heading" variant="h3">
-              {formatJobHeadline(t, post)}
+              {formatJobHeadline(t, { ...post, title: title.text })}
             </Text>
-            {post.title !== "" && (
-              <TranslateControl sourceType="job_post_title" sourceId={post.id} text={post.title} />
-            )}
+            <OriginalText translation={title} originalText={post.title} />
           </Column>
         </Row>
         <SalaryRange post={post} />
@@ -127,11 +127,16 @@ function JobDescription({ post }: { post: JobBoardPost }) {
         </Row>
         <PostText
           label={t("jobs.schedule")}
-          sourceType="job_post_schedule"
-          sourceId={post.id}
+          source="job_post_schedule"
+          id={post.id}
           text={post.schedule}
         />
-        {post.description !== "" && <Text>{post.description}</Text>}
+        <PostText
+          label={t("jobs.description")}
+          source="job_post_description"
+          id={post.id}
+          text={post.description}
+        />
       </Card>
       <ListGroup>
         {workingTimes && <ListRow icon="time-outline" label={workingTimes} />}
@@ -156,16 +161,13 @@ function JobDescription({ post }: { post: JobBoardPost }) {
   );
 }
 
-function PostText({ label, ...source }: TranslatableText & { label: string }) {
-  if (source.text === "") return null;
+function PostText({ label, ...userText }: UserText & { label: string }) {
+  if (userText.text === "") return null;
   return (
     <>
       <Divider />
       <Field label={label}>
-        <Column>
-          <Text>{source.text}</Text>
-          <TranslateControl {...source} />
-        </Column>
+        <AutoTranslatedText {...userText} />
       </Field>
     </>
   );
@@ -186,10 +188,7 @@ function FamilyCard({ post }: { post: JobBoardPost }) {
         </Column>
       </Row>
       {householdNote !== "" && (
-        <Column>
-          <Text>{householdNote}</Text>
-          <TranslateControl sourceType="household_note" sourceId={familyId} text={householdNote} />
-        </Column>
+        <AutoTranslatedText source="household_note" id={familyId} text={householdNote} />
       )}
     </Card>
   );

@@ -14,9 +14,11 @@ import { getBangkokToday } from "../../domain/dates";
 import { formatSalaryRange } from "../../domain/jobPosts";
 import { formatShortDate } from "../../i18n/dates";
 import { formatJobHeadline } from "../../i18n/jobPosts";
+import { useMe } from "../../store/hooks";
 import { categoryIcons, categoryTones } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { useAutoTranslation } from "../common/useAutoTranslation";
 import { formatWeekdays, formatWorkHours } from "../offers/offerLabels";
 
 const TILE_SIZE = 40;
@@ -64,6 +66,13 @@ export function JobPostSummary({
   badge: ReactNode;
 }) {
   const { t } = useTranslation();
+  const owner = { id: post.id, isOwnText: useMe().id === post.familyId };
+  const title = useAutoTranslation({ ...owner, source: "job_post_title", text: post.title });
+  const schedule = useAutoTranslation({
+    ...owner,
+    source: "job_post_schedule",
+    text: post.schedule,
+  });
   const facts = [
     formatWorkingTimes(t, post),
     formatStartDate(t, post),
@@ -75,7 +84,7 @@ export function JobPostSummary({
         <JobPostTile post={post} />
         <Column isFlexible>
           <Text variant="bodyStrong" numberOfLines={3}>
-            {formatJobHeadline(t, post)}
+            {formatJobHeadline(t, { ...post, title: title.text })}
           </Text>
           <View style={[styles.wrappingRow, styles.subtitle]}>
             <Text variant="caption" color="textMuted">
@@ -88,7 +97,7 @@ export function JobPostSummary({
       <SalaryRange post={post} />
       {post.schedule !== "" && (
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {post.schedule}
+          {schedule.text}
         </Text>
       )}
       <Row gap="xs" isWrapping>

@@ -31,6 +31,10 @@ export function useOpenTarget() {
         return navigation.navigate("Guide", { hireId: target.hireId });
       case "Tasks":
         return openTasks(target.hireId);
+      case "Feed":
+        return openTab({ screen: "DiscoverTab" });
+      case "JobBoard":
+        return openTab({ screen: "JobsTab" });
       case "MyProfile":
         return openTab({ screen: "ProfileTab" });
       case "Notifications":

@@ -85,22 +85,6 @@ describe("a helper", () => {
     });
   });
 
-  test.each([
-    ["title", 0, "job_post_title post-1"],
-    ["schedule", 1, "job_post_schedule post-1"],
-    ["household note", 2, "household_note family-1"],
-  ])("translates the post's %s", async (_name, buttonIndex, expectedText) => {
-    adapters.server.setHandler("POST /translations", ({ body }) => ({
-      text: `${body.source} ${body.id}`,
-      language: "th",
-    }));
-    await pressButton(/Nanny for twins/);
-
-    fireEvent.press((await screen.findAllByRole("button", { name: "Translate" }))[buttonIndex]!);
-
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
-
   test("reports the family from its post", async () => {
     await pressButton(/Nanny for twins/);
 
@@ -112,4 +96,38 @@ describe("a helper", () => {
       { body: { jobPostId: "post-1" } },
     ]);
   });
+});
+
+describe("a post's free text", () => {
+  beforeEach(async () => {
+    const post = buildJobPost({
+      title: "ナニー",
+      schedule: "平日",
+      description: "お迎え",
+      householdNote: "猫がいます",
+    });
+    adapters.server.setHandler("GET /job-board", buildPage([post]));
+    adapters.server.setHandler("GET /job-board/post-1", post);
+    adapters.server.setHandler("POST /translations", ({ body }) => ({
+      text: `${body.source} ${body.id}`,
+      language: "th",
+    }));
+    await renderApp(adapters, buildHelper());
+  });
+
+  test.each(["job_post_title post-1", "job_post_schedule post-1"])(
+    "is translated on the card: %s",
+    async (expectedText) => {
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test.each(["job_post_description post-1", "household_note family-1"])(
+    "is translated in the detail: %s",
+    async (expectedText) => {
+      await pressButton(/job_post_title/);
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 });
