@@ -1,4 +1,6 @@
 from tests.factories.messages import build_message_body
+from tests.factories.pairs import create_chat
+from tests.factories.users import FamilyFactory
 from tests.support.database import fetch_one
 from waijai.models.notification import Notification
 
@@ -31,3 +33,12 @@ def test_unknown_phrase_key_returns_422(connect_socket, family, chat):
     acknowledgement = connect_socket(family).emit("message.send", build_phrase_body(chat, "other"))
 
     assert acknowledgement["status"] == 422
+
+
+def test_paywalled_family_gets_no_phrase_key(connect_socket, sign_in, helper):
+    family = FamilyFactory(profile__free_views_used=5)
+    connect_socket(helper).emit("message.send", build_phrase_body(create_chat(family, helper)))
+
+    (notification,) = sign_in(family).get("/notifications").json["items"]
+
+    assert "phraseKey" not in notification["data"]
