@@ -125,7 +125,11 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
   if (!isKnownKind(kind)) return t("update.unknownKind");
   if (data.phraseKey) return t(`quickReplies.${data.phraseKey}`, { defaultValue: text ?? "" });
   // The server withholds `text` and `title` from a paywalled family.
-  if (kind === "message") return text ?? t("notifications.bodies.withheldMessage");
+  if (kind === "message") {
+    if (text === undefined) return t("notifications.bodies.withheldMessage");
+    const attachmentName = t(`attachments.kinds.${data.messageKind}`, { defaultValue: "" });
+    return attachmentName ? `${text} ${attachmentName}` : text;
+  }
   if (kind === "log_medicine" || kind === "log_summary")
     return formatLogNotification(t, kind, data);
   if (kind === "hire_entry") return formatEntryNotification(t, data);

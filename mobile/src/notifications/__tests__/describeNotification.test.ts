@@ -61,3 +61,9 @@ test.each([
 ] as const)("%s with %j reads %s", (kind, data, expectedText) => {
   expect(describeKind(kind, { data }).body).toMatch(expectedText);
 });
+
+test("a message with an attachment names its kind", () => {
+  expect(describeKind("message", { data: { text: "📷", messageKind: "photo" } }).body).toBe(
+    "📷 Photo",
+  );
+});
