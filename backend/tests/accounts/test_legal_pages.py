@@ -1,3 +1,5 @@
+import re
+from typing import get_args
 from unittest.mock import Mock
 
 import pytest
@@ -6,6 +8,7 @@ from tests.factories.users import FamilyFactory
 from tests.support.database import fetch_one
 from tests.support.sign_in import EMAIL, build_wrong_code, get_latest_code
 from waijai.adapters.interfaces import AdapterUnavailableError
+from waijai.enums import UiLanguage
 from waijai.models.user import User
 
 
@@ -24,6 +27,39 @@ def test_page_names_the_operator(client, page_name):
     assert response.status_code == 200
     assert response.mimetype == "text/html"
     assert "Waijai (development)" in response.text
+
+
+def fetch_page_outline(client, page_name, language):
+    """Return the tags, link targets and numbers of the page, without the translation notice."""
+    page = client.get(f"/legal/{page_name}?lang={language}").text
+    page = re.sub(r'<p class="translation-notice".*?</p>', "", page, flags=re.DOTALL)
+    return re.findall(r'<\w+|href="[^"?]+|\d+', page)
+
+
+@pytest.mark.parametrize("page_name", ["terms", "privacy", "contact"])
+@pytest.mark.parametrize("language", [code for code in get_args(UiLanguage) if code != "en"])
+def test_translation_has_the_outline_of_the_english_page(client, page_name, language):
+    expected_outline = fetch_page_outline(client, page_name, "en")
+
+    assert fetch_page_outline(client, page_name, language) == expected_outline
+
+
+def test_translation_is_marked_as_made_by_a_model(client):
+    assert "traduite par un modèle d’IA" in client.get("/legal/terms?lang=fr").text
+
+
+def test_english_page_has_no_translation_notice(client):
+    assert "translation-notice" not in client.get("/legal/terms").text
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_title"),
+    [("", "利用規約"), ("?lang=zh", "使用条款"), ("?lang=../base", "利用規約")],
+)
+def test_supported_lang_parameter_overrides_the_browser_language(client, query, expected_title):
+    response = client.get(f"/legal/terms{query}", headers={"Accept-Language": "ja-JP"})
+
+    assert f"<h1>{expected_title}</h1>" in response.text
 
 
 def test_contact_page_links_the_operator_email(client):

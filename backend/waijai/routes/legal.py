@@ -16,6 +16,15 @@ from waijai.services.accounts.email_codes import send_code
 
 blueprint = APIBlueprint("legal", __name__, url_prefix="/legal", enable_openapi=False)
 
+LANGUAGE_AUTONYMS: dict[UiLanguage, str] = {
+    "en": "English",
+    "th": "ไทย",
+    "ja": "日本語",
+    "zh": "中文",
+    "fr": "Français",
+    "my": "မြန်မာ",
+    "lo": "ລາວ",
+}
 ERROR_TEXTS = {
     "invalid_code": "That code is wrong or has expired.",
     "code_attempts_exhausted": "That code was tried too many times. Get a new one.",
@@ -37,8 +46,15 @@ def add_security_headers(response: Response) -> Response:
 
 
 @blueprint.get("/<any(terms, privacy, contact):page_name>")
-def show_legal_page(page_name: str) -> str:
-    return render_template(f"legal/{page_name}.html")
+def show_legal_page(page_name: str) -> tuple[str, dict[str, str]]:
+    language = _choose_language()
+    page = render_template(
+        f"legal/{language}/{page_name}.html",
+        language=language,
+        language_names=LANGUAGE_AUTONYMS,
+        is_translated=language != "en",
+    )
+    return page, {"Vary": "Accept-Language"}
 
 
 @blueprint.get("/delete-account")
@@ -48,10 +64,9 @@ def show_deletion_form() -> str:
 
 @blueprint.post("/delete-account")
 def submit_deletion_email() -> tuple[str, int]:
-    language = request.accept_languages.best_match(get_args(UiLanguage), default="en")
     try:
         email = CodeRequestInput.model_validate(request.form.to_dict()).email
-        send_code(email, "deletion", cast(UiLanguage, language), get_remote_address())
+        send_code(email, "deletion", _choose_language(), get_remote_address())
     except ValidationError:
         return _render_deletion_form(is_code_sent=False, error="Enter a valid email address."), 422
     except ApiError as error:
@@ -72,6 +87,15 @@ def submit_deletion_code() -> tuple[str, int]:
     except ApiError as error:
         return _render_deletion_form(is_code_sent=True, error=ERROR_TEXTS[error.code]), 422
     return render_template("legal/account_deleted.html", email=credentials.email), 200
+
+
+def _choose_language() -> UiLanguage:
+    """Return the `lang` parameter if it is supported, or else the browser's language."""
+    languages = get_args(UiLanguage)
+    language = request.args.get("lang")
+    if language not in languages:
+        language = request.accept_languages.best_match(languages, default="en")
+    return cast(UiLanguage, language)
 
 
 def _render_deletion_form(*, is_code_sent: bool, error: str | None = None) -> str:

@@ -137,3 +137,17 @@ nav a {
   display: inline-block;
   padding: 12px 16px 12px 0;
 }
+
+.translation-notice {
+  padding: 10px 14px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--surface);
+  color: var(--text-muted);
+  font-size: 0.875rem;
+}
+
+/* Stacked marks need taller lines. */
+:is(body, h1):is(:lang(th), :lang(lo), :lang(my)) {
+  line-height: 1.85;
+}

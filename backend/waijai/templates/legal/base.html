@@ -1,5 +1,7 @@
+{% set page_language = language or "en" -%}
+{% import "legal/" ~ page_language ~ "/labels.html" as labels -%}
 <!doctype html>
-<html lang="{{ language or 'en' }}">
+<html lang="{{ page_language }}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -14,16 +16,28 @@
     </header>
     <main>
       <h1>{{ self.title() }}</h1>
+      {% if is_translated %}
+      <p class="translation-notice" role="note">
+        {{ labels.translation_notice }} <a href="?lang=en">{{ labels.read_original }}</a>
+      </p>
+      {% endif %}
       {% block content %}{% endblock %}
     </main>
-    <footer lang="en">
+    <footer>
       <nav>
-        <a href="/legal/terms">Terms</a>
-        <a href="/legal/privacy">Privacy</a>
-        <a href="/legal/contact">Contact</a>
-        <a href="/legal/delete-account">Delete account</a>
+        <a href="/legal/terms?lang={{ page_language }}">{{ labels.terms }}</a>
+        <a href="/legal/privacy?lang={{ page_language }}">{{ labels.privacy }}</a>
+        <a href="/legal/contact?lang={{ page_language }}">{{ labels.contact }}</a>
+        <a href="/legal/delete-account">{{ labels.delete_account }}</a>
       </nav>
-      Waijai is run by {{ operator_name }}.
+      {% if language_names %}
+      <nav>
+        {% for code, name in language_names.items() %}
+        <a href="?lang={{ code }}" lang="{{ code }}" hreflang="{{ code }}">{{ name }}</a>
+        {% endfor %}
+      </nav>
+      {% endif %}
+      {{ labels.operator }} {{ operator_name }}
     </footer>
   </body>
 </html>

@@ -166,7 +166,9 @@ describe("a suspended account", () => {
   test("can open the contact page", async () => {
     await pressButton("Contact us");
 
-    expect(adapters.openWebPage).toHaveBeenCalledWith("https://api.waijai.test/legal/contact");
+    expect(adapters.openWebPage).toHaveBeenCalledWith(
+      "https://api.waijai.test/legal/contact?lang=en",
+    );
   });
 
   test("is not deleted by a complete code alone", async () => {

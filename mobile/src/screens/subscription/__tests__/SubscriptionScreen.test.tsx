@@ -162,7 +162,7 @@ test("the terms open in the in-app browser", async () => {
 
   await pressButton("Terms");
 
-  expect(adapters.openWebPage).toHaveBeenCalledWith("https://api.waijai.test/legal/terms");
+  expect(adapters.openWebPage).toHaveBeenCalledWith("https://api.waijai.test/legal/terms?lang=en");
 });
 
 test("restoring without a purchase shows an error", async () => {

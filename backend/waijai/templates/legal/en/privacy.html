@@ -7,8 +7,8 @@
 <ul>
   <li>Your email address, your Google account ID if you sign in with Google, your languages, your notification settings and your signed-in devices.</li>
   <li>For helpers: your profile, year of birth, video, photos of your identity document and any work permit, your consent to a background check and the results of our reviews.</li>
-  <li>For families: your name, district, household note, job posts, likes, opened profiles and subscription status.</li>
-  <li>A family’s household guide: children’s first names, ages, allergies and routines, notes and contacts.</li>
+  <li>For families: your name, district, household note, job posts, likes, private notes, opened profiles and subscription status.</li>
+  <li>A family’s household guide: children’s first names, ages, allergies and routines, notes and contacts. The children’s day log, with its photos.</li>
   <li>Your messages with their photos and recordings, offers, hires, tasks, interviews, references, reports and blocks, and the time and length of your calls. Calls are never recorded.</li>
 </ul>
 <p>Your location never leaves your phone. We remove location tags from videos and photos.</p>
@@ -21,7 +21,7 @@
   <li>A published reference shows on the profile or job posts of the person it is about, without its author’s name.</li>
   <li>Only our admins see identity documents, and each view is logged.</li>
   <li>Admins see chat messages only in a report, which keeps a copy of the last 50. A file among them stays until the report is decided, even if its sender deletes it.</li>
-  <li>Text that you or its reader translates, and each household guide, goes to our own translation server.</li>
+  <li>Messages that are translated, and other text that you write for another user, go to our own translation server.</li>
 </ul>
 
 <h2>How long we keep it</h2>

@@ -25,11 +25,11 @@
 <p>You can report or block anyone. We review reports, and may warn a user or suspend an account.</p>
 
 <h2>Your content</h2>
-<p>What you upload or write stays yours. You allow us to store, convert, translate and show it as far as the app needs, as the <a href="/legal/privacy">privacy policy</a> describes.</p>
+<p>What you upload or write stays yours. You allow us to store, convert, translate and show it as far as the app needs, as the <a href="/legal/privacy?lang={{ language }}">privacy policy</a> describes.</p>
 
 <h2>Translations and guidance</h2>
 <p>Translations and recommendation reasons are made by a machine and can be wrong. Notes about labour law are guidance, not legal advice.</p>
 
 <h2>Leaving</h2>
-<p>You can <a href="/legal/delete-account">delete your account</a> at any time. To ask about these terms or appeal a suspension, <a href="/legal/contact">contact us</a>.</p>
+<p>You can <a href="/legal/delete-account">delete your account</a> at any time. To ask about these terms or appeal a suspension, <a href="/legal/contact?lang={{ language }}">contact us</a>.</p>
 {% endblock %}
