@@ -1,6 +1,6 @@
 import pytest
 
-from tests.day_logs.support import build_time, delete_entry, save_entry
+from tests.day_logs.support import build_time, delete_entry, save_entry, save_photo_entry
 from tests.support.database import update_record
 
 
@@ -72,6 +72,16 @@ def test_departure_sends_one_summary_of_the_day(pair, hire):
     (notification,) = list_notifications(pair)
     assert notification["kind"] == "log_summary"
     assert notification["data"]["totals"] == "meal=2,nap=95,photo=1"
+
+
+def test_summary_counts_no_deleted_photo(pair, hire):
+    entry = save_photo_entry(pair.helper_client, pair.chat, hire)
+    pair.family_client.delete(f"/hires/{hire.id}/log/{entry['id']}/photo")
+    record(pair, hire, "meal", "12:00")
+
+    record(pair, hire, "departure", "17:00")
+
+    assert list_notifications(pair)[0]["data"]["totals"] == "meal=1"
 
 
 def test_summary_of_a_night_shift_begins_at_the_arrival(pair, hire):

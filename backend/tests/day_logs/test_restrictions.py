@@ -76,9 +76,9 @@ def test_family_deletes_a_photo_of_a_closed_log(pair, hire, close_log):
     entry = save_photo_entry(pair.helper_client, pair.chat, hire)
     close_log()
 
-    response = pair.family_client.delete(f"/hires/{hire.id}/log/{entry['id']}/photo")
+    pair.family_client.delete(f"/hires/{hire.id}/log/{entry['id']}/photo")
 
-    assert response.json["isPhotoDeleted"] is True
+    assert get_log(pair.family_client, hire).json["entries"][0]["isPhotoDeleted"] is True
 
 
 def test_family_cannot_add_to_an_ended_hire(pair, hire):
@@ -103,6 +103,15 @@ def test_paywalled_family_learns_of_medicine_without_its_note(pair, hire):
     assert inbox.json["items"][0]["kind"] == "log_medicine"
     assert "Paracetamol" not in inbox.text
     assert list_exported_notes(pair.family_client) == [None]
+
+
+def test_photo_deletion_returns_no_note_to_a_paywalled_family(pair, hire):
+    entry_id = save_entry(pair.helper_client, hire, kind="medicine", note="Paracetamol").json["id"]
+    revoke_entitlement(pair.family)
+
+    response = pair.family_client.delete(f"/hires/{hire.id}/log/{entry_id}/photo")
+
+    assert (response.status_code, response.text) == (204, "")
 
 
 def test_export_has_the_entries_and_photos(pair, hire):

@@ -61,7 +61,10 @@ def attach_log_photo(
 @blueprint.delete("/hires/<uuid:hire_id>/log/<uuid:entry_id>/photo")
 @require_role(*MEMBER_ROLES)
 @load_resource(log_access.lock_deletable_log_photo)
-@blueprint.output(LogEntryResponse)
-def delete_log_photo(_user: User, locked: LockedLogEntry) -> LogEntryResponse:
-    """The entry's author and the family may delete its photo."""
-    return log_photos.delete_log_photo(locked)
+@blueprint.output({}, status_code=204)
+def delete_log_photo(_user: User, locked: LockedLogEntry) -> None:
+    """The entry's author and the family may delete its photo.
+
+    The response has no body, since a paywalled family may delete but may not read the entry.
+    """
+    log_photos.delete_log_photo(locked)

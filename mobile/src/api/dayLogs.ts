@@ -54,8 +54,7 @@ export const dayLogsApi = api.injectEndpoints({
         sendRequest(context, "DELETE /hires/{hire_id}/log/{entry_id}/photo", {
           path: getEntryPath(ids),
         }),
-      onQueryStarted: (ids, lifecycle) =>
-        storeResponse(lifecycle, (entry) => storeEntry(ids, entry)),
+      invalidatesTags: (_result, _error, { hireId }) => [{ type: "DayLog", id: hireId }],
     }),
     deleteLogEntry: build.mutation({
       queryFn: (ids: EntryIds, context) =>

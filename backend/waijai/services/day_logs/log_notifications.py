@@ -77,7 +77,7 @@ def _summarize_shift(departure: LogEntry) -> str:
             totals["nap"] += duration // timedelta(minutes=1)
         elif entry.kind not in ("arrival", "departure", "photo"):
             totals[entry.kind] += 1
-        if entry.kind == "photo" or entry.photo_id is not None:
+        if entry.photo_id is not None or (entry.kind == "photo" and not entry.is_photo_deleted):
             totals["photo"] += 1
     return ",".join(f"{kind}={total}" for kind, total in sorted(totals.items()) if total > 0)
 

@@ -26,11 +26,9 @@ def attach_log_photo(locked: LockedLogEntry, attachment_id: UUID) -> LogEntryRes
 
 
 @transaction()
-def delete_log_photo(locked: LockedLogEntry) -> LogEntryResponse:
-    entry = locked.get_entry()
-    erase_photo(entry)
+def delete_log_photo(locked: LockedLogEntry) -> None:
+    erase_photo(locked.get_entry())
     publish_log_update(locked)
-    return LogEntryResponse.model_validate(entry)
 
 
 def erase_photo(entry: LogEntry) -> None:
