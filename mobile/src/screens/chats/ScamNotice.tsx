@@ -25,10 +25,8 @@ export function ScamNotice({ chat, message, onReport }: Props) {
   const isIncoming = message.senderId !== useMe().id;
   // The text of a job post's row is the family's title, although the helper sends the row.
   const isChecked = isIncoming && chat.activeHireId === null && message.kind !== "job_post";
-  const isScamRequest = useMemo(
-    () => isChecked && containsScamRequest(message.text),
-    [isChecked, message.text],
-  );
+  const text = message.kind === "offer" ? message.offer.notes : message.text;
+  const isScamRequest = useMemo(() => isChecked && containsScamRequest(text), [isChecked, text]);
   if (!isScamRequest) return null;
 
   const action = { label: t("common.report"), onPress: onReport ?? (() => setIsReporting(true)) };

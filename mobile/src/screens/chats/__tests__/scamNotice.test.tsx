@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import type { ChatDetail, Message } from "../../../api/types";
 import { buildMessage, serveChat } from "../../../test-utils/chats";
 import { createFakeAdapters } from "../../../test-utils/fakes";
+import { buildOffer } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
 
 const REQUEST = "Please transfer a 3,000 baht deposit first";
@@ -19,6 +20,16 @@ test("an incoming request for a deposit gets the warning", async () => {
   await openChatWith(buildMessage(1, { text: REQUEST }));
 
   expect(screen.getByText(WARNING)).toBeOnTheScreen();
+});
+
+test("a request in an offer's notes gets the warning", async () => {
+  const adapters = createFakeAdapters();
+  const offer = buildOffer({ fromId: "helper-1", notes: REQUEST });
+  serveChat(adapters, [buildMessage(1, { kind: "offer", text: "", offer })]);
+
+  await openChat(adapters);
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
 });
 
 test("the warning opens the report sheet", async () => {
