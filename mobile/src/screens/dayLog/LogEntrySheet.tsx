@@ -47,7 +47,8 @@ export function LogEntrySheet({ log, fields, entry, kinds, guideChildren, onClos
   const { t } = useTranslation();
   const [entryId] = useState(() => entry?.id ?? randomUUID());
   const [photo, setPhoto] = useState<PickedPhoto | null>(null);
-  const picker = usePhotoPicker("dayLog", setPhoto);
+  // A recovered photo must not reach another family's log, or replace another entry's photo.
+  const picker = usePhotoPicker(`dayLog:${log.hireId}:${entry?.id ?? "new"}`, setPhoto);
   const [error, setError] = useState<unknown>();
   const [isDeleting, setIsDeleting] = useState(false);
   const { control, handleSubmit, formState } = useForm({

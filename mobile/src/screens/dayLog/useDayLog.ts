@@ -51,5 +51,5 @@ export function useDayLog(hire: Hire, date: string, today: string) {
     dispatch(writeQueued({ kind: "logDeletion", hireId, entryId }));
   }
 
-  return { query, entries, writes, listWrites, saveEntry, attachPhoto, deleteEntry };
+  return { hireId, query, entries, writes, listWrites, saveEntry, attachPhoto, deleteEntry };
 }
