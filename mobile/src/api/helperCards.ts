@@ -37,9 +37,12 @@ function listCachedCards(state: ApiState): HelperCard[] {
   ];
 }
 
-/** Ignores the media URLs, whose signatures change with time. A list is compared as its text. */
+/**
+ * Ignores the media URLs, whose signatures change with time, and fields that only the card has,
+ * such as a shortlist note. A list is compared as its text.
+ */
 function hasSameFacts(card: HelperCard, profile: HelperCard): boolean {
-  const names = Object.keys(card) as (keyof HelperCard)[];
+  const names = Object.keys(card).filter((name) => name in profile) as (keyof HelperCard)[];
   return names.every(
     (name) => name.endsWith("Url") || String(card[name]) === String(profile[name]),
   );

@@ -2,7 +2,7 @@ export const MAX_VOICE_MS = 60_000;
 /** The server's minimum is lower, since an encoder drops part of a short recording. */
 export const MIN_VOICE_MS = 1000;
 export const MAX_WAVEFORM_LEVEL = 100;
-export const WAVEFORM_BAR_COUNT = 32;
+const WAVEFORM_BAR_COUNT = 32;
 // A quiet room measures about this much.
 const NOISE_FLOOR_DECIBELS = -55;
 

@@ -4,7 +4,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 const MAX_HANDLED_COUNT = 200;
 
 /** An unread notification that must not be displayed again. A chat's messages share `systemId`. */
-export interface HandledNotification {
+interface HandledNotification {
   id: string;
   systemId: string;
 }

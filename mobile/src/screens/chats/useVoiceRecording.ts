@@ -12,7 +12,7 @@ import { useIsAudioAllowed } from "../common/useIsAudioAllowed";
 
 const METERING_INTERVAL_MS = 100;
 
-export type RecordingState =
+type RecordingState =
   | { phase: "starting" | "recording" | "stopping"; durationMs: number; levels: number[] }
   | { phase: "recorded"; uri: string; voice: Voice }
   | { phase: "failed"; errorCode: "voice_recording_failed" | "voice_too_short" };
