@@ -12,6 +12,7 @@ import { moreScenarios } from "./more";
 import { payScenarios } from "./pay";
 import { photoScenarios } from "./photos";
 import { profileScenarios } from "./profiles";
+import { readerLanguageScenarios } from "./readerLanguage";
 import { safetyScenarios } from "./safety";
 import { termsScenarios } from "./terms";
 import { updateScenarios } from "./updates";
@@ -34,6 +35,7 @@ export const SCENARIOS = [
   ...householdScenarios,
   ...dayLogScenarios,
   ...interviewScenarios,
+  ...readerLanguageScenarios,
   ...moreScenarios,
   ...updateScenarios,
 ];

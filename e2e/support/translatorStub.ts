@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
+import { text as readText } from "node:stream/consumers";
 
 import { callApi } from "./api";
 import { API_PORT } from "./environment";
@@ -12,10 +13,11 @@ export function routeToTranslatorStub(text: string) {
   return callApi(null, "POST", "/dev/translator-stubs", { text, port: getStubPort() });
 }
 
-/** Starts a chat-completions server that answers `content`. Returns the function that stops it. */
-export async function startTranslatorStub(content: string) {
-  const server = createServer((request, response) => {
-    request.resume();
+/** Starts a chat-completions server that answers `reply`. Returns the function that stops it. */
+export async function startTranslatorStub(reply: string | ((prompt: string) => string)) {
+  const server = createServer(async (request, response) => {
+    const prompt = JSON.stringify(JSON.parse(await readText(request)).messages);
+    const content = typeof reply === "string" ? reply : reply(prompt);
     response.writeHead(request.url === "/v1/chat/completions" ? 200 : 404, { Connection: "close" });
     response.end(JSON.stringify({ choices: [{ finish_reason: "stop", message: { content } }] }));
   });

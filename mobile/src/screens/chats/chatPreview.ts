@@ -9,6 +9,7 @@ import { isCounterOffer } from "../../domain/offers";
 import type { OutboxMessage } from "../../domain/outbox";
 import { formatVoiceTime } from "../../domain/voice";
 import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
+import { formatJobHeadline } from "../../i18n/jobPosts";
 import { findMessagePhrase } from "../../i18n/phrases";
 import type { ColorName } from "../../theme/colors";
 import { ENTRY_STYLES } from "../calendar/entryStyles";
@@ -85,8 +86,12 @@ export function describeMessage(
       const duration = formatVoiceTime(message.attachment.durationMs);
       return { text: t("voice.preview", { duration }), icon: "mic" };
     }
-    case "job_post":
-      return { text: t("chats.jobPost", { title: message.text }), icon: "briefcase-outline" };
+    case "job_post": {
+      const { jobPostHeadline: headline, translations, text } = message;
+      const typedTitle = (me.role === "helper" && translations[me.chatLang]) || text;
+      const title = headline?.roleType ? formatJobHeadline(t, headline) : typedTitle;
+      return { text: t("chats.jobPost", { title }), icon: "briefcase-outline" };
+    }
     case "call":
       return { text: describeCall(t, message.call, me.id), icon: "videocam-outline" };
     case "interview":
