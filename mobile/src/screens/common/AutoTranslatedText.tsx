@@ -13,17 +13,23 @@ import { type AutoTranslation, useAutoTranslation } from "./useAutoTranslation";
 
 const BUTTON_HEIGHT = 24;
 
-type Props = UserText & Pick<ComponentProps<typeof Text>, "variant" | "color">;
+type Props = UserText &
+  Pick<ComponentProps<typeof Text>, "variant" | "color"> &
+  Pick<OriginalTextProps, "isInitiallyExpanded">;
 
 /** Shows another user's text in the reader's language, with "Show original". */
-export function AutoTranslatedText({ variant, color, ...userText }: Props) {
+export function AutoTranslatedText({ variant, color, isInitiallyExpanded, ...userText }: Props) {
   const translation = useAutoTranslation(userText);
   return (
     <Column gap="xs" style={styles.container}>
       <Text selectable variant={variant} color={color}>
         {translation.text}
       </Text>
-      <OriginalText translation={translation} originalText={userText.text} />
+      <OriginalText
+        translation={translation}
+        originalText={userText.text}
+        isInitiallyExpanded={isInitiallyExpanded}
+      />
     </Column>
   );
 }
@@ -31,12 +37,18 @@ export function AutoTranslatedText({ variant, color, ...userText }: Props) {
 interface OriginalTextProps {
   translation: Pick<AutoTranslation, "status" | "retry"> | { status: "translated" };
   originalText: string;
+  /** Shows the original without a tap, where a wrong translation would be dangerous. */
+  isInitiallyExpanded?: boolean;
 }
 
 /** Goes under a text from `useAutoTranslation`: the label and the original, or the retry button. */
-export function OriginalText({ translation, originalText }: OriginalTextProps) {
+export function OriginalText({
+  translation,
+  originalText,
+  isInitiallyExpanded = false,
+}: OriginalTextProps) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (translation.status === "original") return null;
   if (translation.status === "failed") {
     return <TranslateButton translation={{ status: "failed", onPress: translation.retry }} />;

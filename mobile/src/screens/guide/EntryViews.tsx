@@ -128,6 +128,7 @@ export function EntryText({ entry, field }: EntryTextProps) {
       text={entry[field]}
       translations={entry[`${field}Translations`]}
       isOwnText={role === "family"}
+      isInitiallyExpanded={field === "allergies"}
     />
   );
 }
