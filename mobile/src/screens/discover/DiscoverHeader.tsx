@@ -7,8 +7,7 @@ import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { countFilters } from "../../domain/feedFilters";
-import { feedSettingsChanged } from "../../store/feedSlice";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useAppSelector } from "../../store/hooks";
 import { lightPalette, mediaColors } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -28,9 +27,8 @@ interface Props {
 export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const { colors } = useTheme();
-  const { filters, isMuted } = useAppSelector((state) => state.feed.settings);
+  const filters = useAppSelector((state) => state.feed.settings.filters);
   const trackColor = isOverVideo ? mediaColors.control : colors.surfaceAlt;
   const labelColor = isOverVideo ? mediaColors.text : colors.textMuted;
 
@@ -57,7 +55,7 @@ export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters 
           </Touchable>
         ))}
       </Row>
-      <Row gap="xs">
+      <Row>
         <IconButton
           variant={isOverVideo ? "media" : "neutral"}
           icon="briefcase-outline"
@@ -71,14 +69,6 @@ export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters 
           badgeCount={countFilters(filters)}
           onPress={onOpenFilters}
         />
-        {isOverVideo && (
-          <IconButton
-            variant="media"
-            icon={isMuted ? "volume-mute-outline" : "volume-high-outline"}
-            label={t(isMuted ? "video.unmute" : "video.mute")}
-            onPress={() => dispatch(feedSettingsChanged({ isMuted: !isMuted }))}
-          />
-        )}
       </Row>
     </Row>
   );

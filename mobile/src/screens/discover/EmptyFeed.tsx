@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { swipesApi } from "../../api/swipes";
 import { Button } from "../../components/Button";
@@ -15,6 +15,9 @@ import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { ActiveFilterChips } from "./ActiveFilterChips";
 import type { FeedCards } from "./useFeedCards";
 
+// On a shorter screen, the artwork would push the actions out of view.
+const MIN_ARTWORK_SCREEN_HEIGHT = 700;
+
 export function EmptyFeed({ feedCards }: { feedCards: FeedCards }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -23,12 +26,13 @@ export function EmptyFeed({ feedCards }: { feedCards: FeedCards }) {
   const passCount = swipesApi.useGetPassSummaryQuery(filters).currentData?.passCount ?? 0;
   // A pass in the outbox would reach the server after the request that deletes the passes.
   const hasPasses = useAppSelector(selectPendingDecisions).size === 0 && passCount > 0;
+  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_SCREEN_HEIGHT;
   const hasFilters = countFilters(filters) > 0;
   const setFilters = (value: FeedFilters) => dispatch(feedSettingsChanged({ filters: value }));
 
   return (
     <StateView
-      artwork={<PortraitFan set="empty" />}
+      artwork={hasArtwork && <PortraitFan set="empty" />}
       title={t(hasFilters ? "feed.emptyTitle" : "feed.seenAllTitle")}
       message={t(hasFilters ? "feed.emptyMessage" : "feed.seenAllMessage")}
     >

@@ -17,7 +17,8 @@ import { PosterVideo, PROGRESS_INTERVAL_MS } from "../../components/PosterVideo"
 import { Column } from "../../components/Stack";
 import type { FeedAction } from "../../domain/feedGestures";
 import { selectIsInCall } from "../../store/callSlice";
-import { useAppSelector } from "../../store/hooks";
+import { feedSettingsChanged } from "../../store/feedSlice";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { mediaColors } from "../../theme/colors";
 import { spacing } from "../../theme/spacing";
 import { DISCOVER_HEADER_HEIGHT } from "./DiscoverHeader";
@@ -42,6 +43,7 @@ export function FeedStack({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { canPreload, getVideoUrl } = useVideoPolicy();
+  const dispatch = useAppDispatch();
   const isMuted = useAppSelector((state) => state.feed.settings.isMuted);
   const isInCall = useAppSelector(selectIsInCall);
   const canHoldPlayers = useIsFocused() && !isInCall;
@@ -118,6 +120,12 @@ export function FeedStack({
         />
       )}
       <Column gap="sm" style={[styles.sideControls, { top: insets.top + DISCOVER_HEADER_HEIGHT }]}>
+        <IconButton
+          variant="media"
+          icon={isMuted ? "volume-mute-outline" : "volume-high-outline"}
+          label={t(isMuted ? "video.unmute" : "video.mute")}
+          onPress={() => dispatch(feedSettingsChanged({ isMuted: !isMuted }))}
+        />
         <IconButton
           variant="media"
           icon={isPlaying ? "pause" : "play"}

@@ -76,6 +76,7 @@ export function JobPostSummary({
   const facts = [
     formatWorkingTimes(t, post),
     formatStartDate(t, post),
+    post.childAges.length > 1 && t("jobs.ages", { ages: post.childAges.join(", ") }),
     ...post.pets.map((pet) => t(`jobs.pets.${pet}`)),
   ];
   return (

@@ -125,7 +125,7 @@ test("switching to cached filters keeps a row mounted, so that a press on it com
   expect(filteredRow).toBeOnTheScreen();
 });
 
-test.each(["Nanny for 2 children", /^Mon.+Fri 8:30–17:30$/, "Dog", "Replied"])(
+test.each(["Nanny for 2 children", /^Mon.+Fri 8:30–17:30$/, "Ages 3, 6", "Dog", "Replied"])(
   "a card shows “%s”",
   async (text) => {
     const items = [buildStructuredPost({ isAnswered: true })];
