@@ -16,7 +16,7 @@ export const {
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: ({ pageParam }: PageArguments, context) =>
         sendRequest(context, "GET /job-posts", { query: { cursor: pageParam } }),
-      providesTags: ["JobPosts"],
+      providesTags: ["JobPosts", "JobAnswers"],
     }),
     listJobAnswers: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
@@ -25,7 +25,7 @@ export const {
           path: { job_post_id: queryArg },
           query: { cursor: pageParam },
         }),
-      providesTags: ["JobPosts", "ChatList"],
+      providesTags: ["JobAnswers"],
     }),
     saveJobPost: build.mutation({
       queryFn: (

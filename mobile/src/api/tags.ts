@@ -13,6 +13,7 @@ export const ALL_TAGS = [
   "HireReferences", // by hire id
   "Hires",
   "Interviews",
+  "JobAnswers",
   "JobBoard",
   "JobPosts",
   "MatchAlert",

@@ -7,7 +7,8 @@ import type { SessionController } from "../auth/sessionContext";
 type ServerEvents = Schemas["ServerEvents"];
 type EventName = keyof ServerEvents;
 
-const MATCH_TAGS: Record<string, Tag[]> = {
+const NOTIFICATION_TAGS: Partial<Record<Schemas["NotificationResponse"]["kind"], Tag[]>> = {
+  message: ["JobAnswers"],
   helpers_matched: ["Feed", "Recommendations"],
   jobs_matched: ["JobBoard"],
 };
@@ -41,7 +42,7 @@ const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonl
     "message.new": null,
     "notification.new": ({ notification: { kind } }) => [
       "Notifications",
-      ...(MATCH_TAGS[kind] ?? []),
+      ...(NOTIFICATION_TAGS[kind] ?? []),
     ],
     "notification.read": () => ["Notifications"],
     "offer.updated": null,
