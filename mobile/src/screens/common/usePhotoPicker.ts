@@ -51,16 +51,26 @@ export function usePhotoPicker(pickerId: string, onPick: (photo: PickedPhoto) =>
     }
   }
 
-  async function runPicker(listUris: () => Promise<string[]>) {
-    setErrorCode(null);
-    setIsCameraDenied(false);
-    dispatch(photoPickerChanged(pickerId));
-    const uris = await listUris().catch(() => setErrorCode("photo_unreadable"));
+  async function addPickedPhotos(uris: string[]) {
     dispatch(photoPickerChanged(undefined));
     setIsPreparing(true);
     // A decoded photo takes about 50 MB, so they are resized one at a time.
-    for (const uri of uris ?? []) await addPhoto(uri);
+    for (const uri of uris) await addPhoto(uri);
     setIsPreparing(false);
+  }
+
+  function receivePickerResult(result: Promise<string[]>) {
+    return result.then(addPickedPhotos, () => {
+      dispatch(photoPickerChanged(undefined));
+      setErrorCode("photo_unreadable");
+    });
+  }
+
+  function runPicker(listUris: () => Promise<string[]>) {
+    setErrorCode(null);
+    setIsCameraDenied(false);
+    dispatch(photoPickerChanged(pickerId));
+    return receivePickerResult(listUris());
   }
 
   async function takePhoto() {
@@ -71,7 +81,7 @@ export function usePhotoPicker(pickerId: string, onPick: (photo: PickedPhoto) =>
 
   const recoverPhoto = useEffectEvent(() => {
     if (!wasOpen) return;
-    void runPicker(() =>
+    void receivePickerResult(
       mediaCapture.recoverPickedMedia().then((photo) => (photo ? [photo.uri] : [])),
     );
   });
