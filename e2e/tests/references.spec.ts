@@ -74,7 +74,7 @@ test("an admin removes a reference that a reader of a job post reported", async 
   const { family } = await createRatedPair(await createPair(authorName));
   const post = await createJobPost(family);
   const readerPage = await openApp(await createHelper({ displayName: "Dao" }), SHARED_LIST_OPTIONS);
-  await pressButton({ page: readerPage }, RegExp(`^${post.title}`));
+  await pressButton({ page: readerPage }, post.title);
   await pressButton({ page: readerPage }, "Report this reference");
   await readerPage.getByRole("radio", { name: "Other" }).click();
   await readerPage.getByLabel("Details").fill("This is not true.");
@@ -89,6 +89,6 @@ test("an admin removes a reference that a reader of a job post reported", async 
   await expect(adminPage.getByText("Removed", { exact: true })).toBeVisible();
 
   await readerPage.reload();
-  await pressButton({ page: readerPage }, RegExp(`^${post.title}`));
+  await pressButton({ page: readerPage }, post.title);
   await expect(readerPage.getByText("No references yet")).toBeVisible();
 });
