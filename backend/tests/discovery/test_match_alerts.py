@@ -49,6 +49,15 @@ def test_helper_who_already_matched_causes_no_notification(pair, run_alerts):
     assert run_alerts() == []
 
 
+def test_passed_helper_who_is_shown_again_causes_no_notification(pair, run_alerts):
+    pair.family_client.put(f"/swipes/{pair.helper.id}", json={"decision": "pass"})
+    enable_helper_alert(pair)
+
+    pair.family_client.delete(f"/swipes/{pair.helper.id}")
+
+    assert run_alerts() == []
+
+
 def test_helper_outside_the_filters_causes_no_notification(pair, run_alerts):
     enable_helper_alert(pair, districts=["1050"])
     HelperFactory()

@@ -27,10 +27,11 @@ class Report(Base):
     reason: Mapped[ReportReason]
     details: Mapped[str] = mapped_column(default="")
     details_translations: Mapped[Translations]
-    # These columns are copies, taken at the time of the report, of the chat's last messages and of
-    # the job post.
+    # These columns are copies, taken at the time of the report, of the chat's last messages, of
+    # the job post, and of a helper's bio and past jobs.
     evidence: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     job_post_text: Mapped[str | None]
+    profile_text: Mapped[str | None]
     # `attachment_ids` are the files that `evidence` names. None is erased while the report is open.
     attachment_ids: Mapped[list[UUID]] = mapped_column(
         ARRAY(Uuid), default=list, server_default="{}"

@@ -42,6 +42,7 @@ class ReportResponse(Schema):
     details: str
     evidence: list[EvidenceMessage]
     job_post_text: str | None
+    profile_text: str | None
     reference: ReportedReference | None
     # `decision` is null while the report is open.
     decision: ReportDecision | None

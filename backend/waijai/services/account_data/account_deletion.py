@@ -195,7 +195,9 @@ def _erase_records(user: User) -> None:
     erase_helper_media(user.id)
     expire_exports(user.id)
     erase_author_details(user)
-    db.session.execute(update(Report).filter_by(target_user_id=user.id).values(target_name=None))
+    db.session.execute(
+        update(Report).filter_by(target_user_id=user.id).values(target_name=None, profile_text=None)
+    )
     for column in ERASED_REFERENCES:
         db.session.execute(delete(column.class_).where(column == user.id))
     # Every task of a family's hires describes its household, whoever added it.

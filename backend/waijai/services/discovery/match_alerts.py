@@ -11,6 +11,7 @@ from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.job_post import JobPost
 from waijai.models.match_alert import MatchAlert
+from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.feed import FeedFilters
 from waijai.schemas.job_posts import JobBoardFilters
@@ -43,7 +44,7 @@ def enable_match_alert(user: User, filters: Filters) -> MatchAlertResponse:
     """Replace the user's alert. What already fits `filters` causes no notification."""
     values = {
         "filters": filters.model_dump(mode="json"),
-        "known_ids": _list_newest_match_ids(user.id, filters),
+        "known_ids": _list_known_ids(user.id, filters),
     }
     statement = insert(MatchAlert).values(user_id=user.id, **values)
     db.session.execute(statement.on_conflict_do_update(index_elements=["user_id"], set_=values))
@@ -86,8 +87,14 @@ def _notify_of_new_matches(user_id: UUID) -> None:
     filters = (FeedFilters if is_family else JobBoardFilters).model_validate(alert.filters)
     match_ids = _list_newest_match_ids(user_id, filters)
     if set(match_ids[:COMPARED_MATCH_COUNT]) - set(alert.known_ids):
-        alert.known_ids, alert.notified_at = match_ids, get_current_time()
+        alert.known_ids, alert.notified_at = _list_known_ids(user_id, filters), get_current_time()
         create_notification(user_id, "helpers_matched" if is_family else "jobs_matched")
+
+
+def _list_known_ids(user_id: UUID, filters: Filters) -> list[UUID]:
+    """Include the helpers whom a family has swiped, since it can return them to its feed."""
+    swiped_ids = db.session.scalars(select(Swipe.helper_id).filter_by(family_id=user_id))
+    return [*swiped_ids, *_list_newest_match_ids(user_id, filters)]
 
 
 def _list_newest_match_ids(user_id: UUID, filters: Filters) -> list[UUID]:

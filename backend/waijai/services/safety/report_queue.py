@@ -97,6 +97,7 @@ def fetch_report_page(target: User, query: PageQuery) -> ReportPage:
             details=report.details,
             evidence=report.evidence,
             job_post_text=report.job_post_text,
+            profile_text=report.profile_text,
             reference=_build_reported_reference(report, reference),
             decision=report.decision,
             created_at=report.created_at,

@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
+from waijai.models.helper_profile import HelperProfile
 from waijai.models.job_post import JobPost
 from waijai.models.message import Message
 from waijai.models.report import Report
@@ -21,6 +22,7 @@ from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.hires.hires import publish_hire_updates
+from waijai.services.profiles.profile_extras import fetch_past_jobs
 from waijai.services.safety.blocks import close_open_requests
 from waijai.services.safety.suspensions import lock_user, suspend_user
 from waijai.transactions import transaction
@@ -64,6 +66,7 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
             evidence=[message.model_dump(mode="json") for message in evidence],
             attachment_ids=[message.attachment_id for message in evidence if message.attachment_id],
             job_post_text=_copy_job_post_text(report_input.job_post_id, target),
+            profile_text=_copy_profile_text(target),
             target_name=load_user_summary(target.id, viewer_id=reporter.id).display_name,
             is_from_alias=_has_alias_reported(reporter, target),
         )
@@ -148,3 +151,12 @@ def _copy_job_post_text(job_post_id: UUID | None, target: User) -> str | None:
     salary_range = f"฿{job_post.salary_min:,}-{job_post.salary_max:,}"
     texts = (job_post.title, job_post.schedule, job_post.description)
     return "\n".join(filter(None, texts)) or salary_range
+
+
+def _copy_profile_text(target: User) -> str | None:
+    """Return a helper's bio and job descriptions, which are published without a review."""
+    profile = db.session.get(HelperProfile, target.id)
+    if profile is None:
+        return None
+    descriptions = [job.description for job in fetch_past_jobs(target.id)]
+    return "\n".join(filter(None, [profile.bio, *descriptions])) or None

@@ -23,7 +23,7 @@ interface Props {
 
 export function ReportCard({ report, targetName }: Props) {
   const { t } = useTranslation();
-  const { reason, decision, details, jobPostText, evidence } = report;
+  const { reason, decision, details, jobPostText, profileText, evidence } = report;
   const reporterName = getUserName(t, report.reporter);
 
   return (
@@ -55,6 +55,14 @@ export function ReportCard({ report, targetName }: Props) {
           icon="briefcase-outline"
           title={t("moderation.jobPost")}
           message={jobPostText}
+        />
+      )}
+      {profileText !== null && (
+        <Notice
+          tone="neutral"
+          icon="person-outline"
+          title={t("moderation.profileText")}
+          message={profileText}
         />
       )}
       {report.reference && <ReportedReference {...report.reference} />}

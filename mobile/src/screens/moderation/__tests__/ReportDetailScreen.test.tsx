@@ -18,6 +18,7 @@ function buildReport(overrides: Partial<Schemas["ReportResponse"]>): Schemas["Re
     details: "",
     evidence: [],
     jobPostText: null,
+    profileText: null,
     reference: null,
     decision: null,
     createdAt: TIME,
@@ -112,6 +113,12 @@ test("a report on a job post shows the post's text", async () => {
   await openReports([buildReport({ jobPostText: "Pay a deposit first" })]);
 
   expect(await screen.findByText("Pay a deposit first")).toBeOnTheScreen();
+});
+
+test("a report on a helper shows her bio and past jobs", async () => {
+  await openReports([buildReport({ profileText: "Send my agent a fee" })]);
+
+  expect(await screen.findByText("Send my agent a fee")).toBeOnTheScreen();
 });
 
 test("a transcript names the sender and the kind of a non-text message", async () => {
