@@ -47,6 +47,20 @@ test.each([
   expect(row.getByText(expected)).toBeOnTheScreen();
 });
 
+test("a row previews a job post by the headline from its fields", async () => {
+  const jobPostHeadline = {
+    title: "",
+    roleType: "nanny",
+    liveIn: "no",
+    childAges: [3, 6],
+    weekdays: [1],
+  };
+
+  const row = await findChatRow({ kind: "job_post", text: "", jobPostHeadline });
+
+  expect(row.getByText("Job post: Nanny for 2 children")).toBeOnTheScreen();
+});
+
 test("a row whose last message is withheld says how to read it", async () => {
   const row = await findChatRow({}, { lastMessage: null, isLastMessageWithheld: true });
 
