@@ -65,6 +65,8 @@ EXPECTED_CHANGES = {
     "report": COMMON_CHANGES | {
         "set_listing_pause": {"helper.updated"},
         "submit_helper_profile": {"helper.updated"},
+        "update_profile_extras": {"helper.updated"},
+        "delete_past_job": {"helper.updated"},
         "delete_me": DELETION_READS | {"export:reports"},
         "create_reference": {"get_hire_references"},
         "delete_message_attachment": {"export:messages"},

@@ -15,6 +15,8 @@ PRIVATE_FIELD_NAMES = re.compile("birth|email|doc", re.IGNORECASE)
 PROTECTED_FIELD_NAMES = re.compile("(?i:national|citizen|ethnic|religio)|^race|Race")
 # This describes the signed-in user, who may see their own data.
 OWN_ACCOUNT_PATHS = {"/me"}
+# A guide entry has the birth month of the family's own child.
+OWN_DATA_SCHEMAS = {"Me", "GuideEntryResponse"}
 
 
 def collect_property_names(node, schemas, visited_names):
@@ -44,7 +46,9 @@ def test_no_response_schema_open_to_families_has_a_private_field(app):
         and any("family" in entry["bearer"] for entry in operation.get("security", []))
     ]
 
-    names = collect_property_names([family_responses, schemas["ServerEvents"]], schemas, {"Me"})
+    names = collect_property_names(
+        [family_responses, schemas["ServerEvents"]], schemas, OWN_DATA_SCHEMAS
+    )
 
     assert "age" in names
     assert [name for name in names if PRIVATE_FIELD_NAMES.search(name)] == []
