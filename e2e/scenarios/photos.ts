@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { callApi, createUniqueName, signInSeededUser } from "../support/api";
+import { denyCamera } from "../support/camera";
 import { API_URL } from "../support/environment";
 import { SHARED_LIST_OPTIONS } from "../support/fixtures";
 import { openReports, pressExactButton } from "../support/navigation";
@@ -111,7 +112,7 @@ export const photoScenarios: Scenario[] = [
   {
     name: "photos-camera-denied",
     ...AS_NEW_HELPER,
-    options: { permissions: ["notifications"] },
+    options: { preparePage: denyCamera },
     async open(context) {
       await openPairChat(context);
       await pressExactButton(context, context.t("photos.title"));

@@ -1,6 +1,7 @@
 import type { EditorStep, FieldStep } from "../../mobile/src/domain/helperProfile";
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
 import { type Account, createHelper, createUniqueName, signInSeededUser } from "../support/api";
+import { denyCamera } from "../support/camera";
 import { SHARED_LIST_OPTIONS } from "../support/fixtures";
 import { openTab, pressButton } from "../support/navigation";
 import { answerSteps, chooseFromGallery, recordVideo } from "../support/profileEditor";
@@ -183,7 +184,7 @@ export const profileScenarios: Scenario[] = [
   },
   {
     ...buildProfileChangeScenario("camera-denied", "document", pressRetake),
-    options: { permissions: ["notifications"] },
+    options: { preparePage: denyCamera },
   },
   buildProfileChangeScenario("review-again", "displayName", async (context) => {
     await context.page.getByRole("textbox").fill("Malee");
