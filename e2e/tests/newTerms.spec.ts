@@ -20,6 +20,6 @@ test("a hire without weekdays agrees on them and keeps its tasks", async ({ open
   await pressExactButton(family, "Accept");
   await pressButton(family, "Accept these terms");
 
-  await expect(helper.page.getByText(/8:00–17:00/)).toBeVisible();
+  await expect(helper.page.getByRole("button", { name: /8:00–17:00/ })).toBeVisible();
   await expect(family.page.getByRole("checkbox", { name: "Cook dinner" })).toBeVisible();
 });
