@@ -1,5 +1,6 @@
 """The production entry point, for gunicorn and the flask command."""
 
+import gc
 import sys
 
 from pydantic import ValidationError
@@ -54,3 +55,6 @@ settings = load_settings()
 app = create_app(settings, add_failure_counting(create_production_adapters(settings)))
 app.cli.add_command(create_admin)
 app.cli.add_command(remask_references)
+
+# A full collection of the objects created at start-up would pause every request for about 70 ms.
+gc.freeze()
