@@ -88,7 +88,9 @@ describe("the report sheet during a hire", () => {
   test("opens the contact page", async () => {
     await pressButton("Write to support");
 
-    expect(adapters.openWebPage).toHaveBeenCalledWith(expect.stringMatching(/\/legal\/contact$/));
+    expect(adapters.openWebPage).toHaveBeenCalledWith(
+      expect.stringMatching(/\/legal\/contact\?lang=en$/),
+    );
   });
 
   test("ends the hire after a confirmation", async () => {
