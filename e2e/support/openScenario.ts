@@ -51,5 +51,5 @@ export async function openScenario(
   await scenario.open({ page, t: createTranslator(language), account });
   const waitUntilDrawn = () => waitUntilSettled(page, () => pendingRequests.size);
   await waitUntilDrawn();
-  return { page, consoleErrors, waitUntilDrawn };
+  return { page, account, consoleErrors, waitUntilDrawn };
 }

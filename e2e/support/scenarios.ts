@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { Account } from "./api";
@@ -26,6 +26,10 @@ export interface Scenario {
   open: ScenarioStep;
   /** The screen's main request. It adds the loading, error and offline states, and empty if given. */
   request?: { path: RegExp; emptyBody?: object };
+  /** The control that a small phone shows without scrolling. By default, any filled button. */
+  getMainAction?: (context: ScenarioContext) => Locator;
+  /** The rows of the screen's list. A small phone shows `minimumCount`, by default 4. */
+  rows?: { getAll: (context: ScenarioContext) => Locator; minimumCount?: number };
 }
 
 export const EMPTY_PAGE = { items: [], nextCursor: null };
