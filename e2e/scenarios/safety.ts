@@ -194,7 +194,7 @@ export const safetyScenarios: Scenario[] = [
   {
     name: "safety-admin-users",
     ...AS_ADMIN,
-    open: (context) => openTab(context, "Users"),
+    open: (context) => openMoreItem(context, "Users"),
     request: { path: /^\/admin\/users$/, emptyBody: EMPTY_PAGE },
   },
   {

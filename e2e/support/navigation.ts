@@ -12,7 +12,14 @@ export interface UiContext {
 }
 
 type MoreItem =
-  "Agreements" | "AuditLog" | "JobPosts" | "Notifications" | "Safety" | "Settings" | "Subscription";
+  | "Agreements"
+  | "AuditLog"
+  | "JobPosts"
+  | "Notifications"
+  | "Safety"
+  | "Settings"
+  | "Subscription"
+  | "Users";
 
 /** Presses the topmost match: screens and sheets stay mounted under the one that covers them. */
 export function pressButton({ page }: UiContext, name: string | RegExp, { exact = false } = {}) {
@@ -64,7 +71,7 @@ export async function openReports(context: UiContext, name: string) {
 
 /** Opens the account with `email` as an admin. */
 export async function openAccount({ page, t = translateToEnglish }: UiContext, email: string) {
-  await openTab({ page, t }, "Users");
+  await openMoreItem({ page, t }, "Users");
   await page.getByLabel(t("users.search")).fill(email);
   // The row moves when the search results replace the full list.
   await expect(page.getByRole("button", { name: "@" })).toHaveCount(1);

@@ -11,7 +11,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const TABS_BY_ROLE: Record<Role, TabName[]> = {
   family: ["Discover", "Shortlist", "Chats", "Tasks", "More"],
   helper: ["Jobs", "Chats", "Tasks", "Profile", "More"],
-  admin: ["Reviews", "Reports", "Users", "More"],
+  admin: ["Reviews", "Reports", "More"],
 };
 
 export function RoleTabNavigator() {

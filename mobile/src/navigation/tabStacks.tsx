@@ -50,13 +50,13 @@ export const TAB_STACKS: Record<TabName, ComponentType> = {
   Profile: createTabStack({ MyProfile: MyProfileScreen }),
   Reviews: createTabStack({ ReviewQueue: ReviewQueueScreen, ReviewDetail: ReviewDetailScreen }),
   Reports: createTabStack({ ReportQueue: ReportQueueScreen, ReportDetail: ReportDetailScreen }),
-  Users: createTabStack({ Users: UsersScreen }),
   More: createTabStack({
     More: MoreMenuScreen,
     Notifications: NotificationsScreen,
     Safety: SafetyScreen,
     Settings: SettingsScreen,
     BlockedUsers: BlockedUsersScreen,
+    Users: UsersScreen,
     AuditLog: AuditLogScreen,
   }),
 };

@@ -34,7 +34,6 @@ export type TabName =
   | "Profile"
   | "Reviews"
   | "Reports"
-  | "Users"
   | "More";
 
 export type TabParamList = Record<

@@ -37,7 +37,7 @@ export function UsersScreen({ navigation }: ScreenProps<"Users">) {
 
   return (
     <Screen>
-      <Header title={t("tabs.Users")} />
+      <Header title={t("more.Users")} onBack={navigation.goBack} />
       <OfflineNotice />
       <Column gap="md" style={styles.controls}>
         <TextField

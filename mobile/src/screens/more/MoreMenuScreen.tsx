@@ -23,6 +23,7 @@ const MENU_ITEMS = [
   { route: "Agreements", icon: "document-text", tone: "blue", roles: ["family", "helper"] },
   { route: "Subscription", icon: "sparkles", tone: "primary", roles: ["family"] },
   { route: "Safety", icon: "shield-checkmark", tone: "success", roles: ["family", "helper"] },
+  { route: "Users", icon: "people", tone: "purple", roles: ["admin"] },
   { route: "AuditLog", icon: "reader", tone: "blue", roles: ["admin"] },
   { route: "Settings", icon: "settings", tone: "neutral", roles: ["family", "helper", "admin"] },
 ] as const satisfies { route: string; icon: IconName; tone: Tone; roles: Role[] }[];

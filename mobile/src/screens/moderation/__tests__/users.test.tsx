@@ -35,7 +35,8 @@ beforeEach(async () => {
   adapters.server.setHandler(SEARCH_ROUTE, { items: [ACCOUNT], nextCursor: null });
   adapters.server.setHandler(AUDIT_ROUTE, { items: [], nextCursor: null });
   await renderApp(adapters, buildAdmin());
-  await pressControl("tab", "Users");
+  await pressControl("tab", "More");
+  await pressButton("Users");
 });
 
 async function openAccount(overrides: Partial<Schemas["AdminUserResponse"]> = {}) {
