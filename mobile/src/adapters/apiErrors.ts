@@ -30,3 +30,8 @@ export function isRetryable(error: unknown): boolean {
   const { status } = error;
   return [0, 408, 426, 429].includes(status) || status >= 500;
 }
+
+/** Whether the server refused for a reason that repeating the request cannot change. */
+export function isRefusal(error: unknown): boolean {
+  return isApiError(error) && [403, 404, 409].includes(error.status);
+}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { contentColumn, spacing } from "../theme/spacing";
+import { useIsCompact } from "../theme/useIsCompact";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
@@ -15,17 +16,26 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A screen's title row. It uses smaller type and padding where `useIsCompact` holds. */
 export function Header({ title, subtitle, onBack, children }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const [pageTitleVariant, detailTitleVariant] = isCompact
+    ? (["h2", "h3"] as const)
+    : (["h1", "h2"] as const);
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap="md" style={[styles.header, isCompact && styles.compact]}>
       {onBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />}
       <Column isFlexible>
-        <Text role="heading" variant={onBack ? "h2" : "h1"} maxFontSizeMultiplier={1.5}>
+        <Text
+          role="heading"
+          variant={onBack ? detailTitleVariant : pageTitleVariant}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant={onBack ? "caption" : "body"} color="textMuted">
+          <Text variant={onBack || isCompact ? "caption" : "body"} color="textMuted">
             {subtitle}
           </Text>
         )}
@@ -42,4 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compact: { minHeight: 56, paddingVertical: spacing.xs },
 });

@@ -35,6 +35,31 @@ export function ListGroup({ title, children }: { title?: string; children: React
   );
 }
 
+/** One row's part of a `ListGroup`-like surface, for a virtualized list that has no common parent. */
+export function GroupedRow({
+  isFirst,
+  isLast,
+  children,
+}: {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.groupedRow,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface RowContentProps {
   label: string;
   description?: string;
@@ -153,6 +178,9 @@ export function ChoiceRow({ isSelected, isMultiple, onPress, ...contentProps }: 
 
 const styles = StyleSheet.create({
   group: { gap: 0, paddingVertical: 0 },
+  groupedRow: { paddingHorizontal: spacing.lg, borderWidth: 1, borderTopWidth: 0 },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   row: { minHeight: 52, paddingVertical: spacing.sm },
   labels: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: "50%", flexShrink: 0 },

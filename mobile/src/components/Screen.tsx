@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentColumn, spacing } from "../theme/spacing";
 import { useTheme } from "../theme/useTheme";
+import { OverflowShadow, useScrollOverflow } from "./OverflowShadow";
 import { Column } from "./Stack";
 import { usePullToRefresh } from "./usePullToRefresh";
 
@@ -57,16 +58,21 @@ export function ScrollBody({
   children: ReactNode;
 }) {
   const refreshProps = usePullToRefresh(onRefresh);
+  const { hasOverflow, scrollProps } = useScrollOverflow();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-      style={styles.scrollView}
-      contentContainerStyle={styles.body}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={styles.scrollView}>
+      <KeyboardAwareScrollView
+        {...scrollProps}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        style={styles.scrollView}
+        contentContainerStyle={styles.body}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {hasOverflow && <OverflowShadow />}
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from "react-native";
 
 import { spacing } from "../theme/spacing";
+import { OverflowShadow, useScrollOverflow } from "./OverflowShadow";
 
 // Leaves room for the field's error text.
 const FIELD_CLEARANCE = 32;
@@ -10,13 +11,13 @@ const FIELD_CLEARANCE = 32;
 export function SheetBody({ children }: { children: ReactNode }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
+  const { hasOverflow, metricsRef, scrollProps } = useScrollOverflow();
 
   useEffect(() => {
     function scrollToField(_left: number, top: number, _width: number, height: number) {
-      const viewport = viewportRef.current;
-      const offset = Math.min(top, top + height + FIELD_CLEARANCE - viewport.height);
-      if (offset > viewport.offset) scrollViewRef.current?.scrollTo({ y: offset });
+      const metrics = metricsRef.current;
+      const offset = Math.min(top, top + height + FIELD_CLEARANCE - metrics.viewportHeight);
+      if (offset > metrics.offset) scrollViewRef.current?.scrollTo({ y: offset });
     }
 
     const subscription = Keyboard.addListener("keyboardDidShow", () => {
@@ -26,23 +27,21 @@ export function SheetBody({ children }: { children: ReactNode }) {
       field?.measureLayout(contentRef.current, scrollToField, () => undefined);
     });
     return () => subscription.remove();
-  }, []);
+  }, [metricsRef]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => (viewportRef.current.height = nativeEvent.layout.height)}
-      onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
-      scrollEventThrottle={16}
-    >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-    </ScrollView>
+    <View style={styles.container}>
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...scrollProps}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </ScrollView>
+      {hasOverflow && <OverflowShadow />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  container: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
 });

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { contentColumn, radii, spacing } from "../theme/spacing";
+import { useIsCompact } from "../theme/useIsCompact";
 import { useTheme } from "../theme/useTheme";
 import { IconButton } from "./IconButton";
 import { SheetBody } from "./SheetBody";
@@ -39,6 +40,7 @@ export function SheetPanel({
 }: SheetPanelProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_DISTANCE);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -66,17 +68,17 @@ export function SheetPanel({
       <Animated.View
         style={[
           styles.panel,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
+          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
           isFullHeight && styles.fullHeight,
           offsetStyle,
         ]}
       >
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.inset}>
+          <View collapsable={false} style={styles.header}>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
             <Row gap="md">
               <Column isFlexible>
-                <Text role="heading" variant="h2">
+                <Text role="heading" variant={isCompact ? "h3" : "h2"}>
                   {title}
                 </Text>
                 {subtitle !== undefined && (
@@ -91,7 +93,7 @@ export function SheetPanel({
         </GestureDetector>
         <SheetBody>{children}</SheetBody>
         {footer ? (
-          <Column gap="sm" style={styles.inset}>
+          <Column gap="sm" style={[styles.footer, { borderColor: colors.border }]}>
             {footer}
           </Column>
         ) : null}
@@ -105,17 +107,17 @@ const styles = StyleSheet.create({
   panel: {
     ...contentColumn,
     maxHeight: "85%",
-    gap: spacing.md,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
   },
   fullHeight: { height: "85%" },
-  inset: { paddingHorizontal: spacing.xl },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  footer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md, borderTopWidth: 1 },
   handle: {
     alignSelf: "center",
     width: 40,
     height: 4,
-    marginVertical: spacing.md,
+    marginVertical: spacing.sm,
     borderRadius: radii.pill,
   },
 });

@@ -4,7 +4,7 @@ import { type DimensionValue, View } from "react-native";
 
 import { contentColumn, radii, spacing } from "../theme/spacing";
 import { useTheme } from "../theme/useTheme";
-import { Card } from "./Card";
+import { ListGroup } from "./List";
 import { Column, Row } from "./Stack";
 
 export function SkeletonBlock({
@@ -39,21 +39,20 @@ export function Skeleton({ children }: { children: ReactNode }) {
   );
 }
 
-/** Cards with an avatar and two lines, the shape of most lists. */
-export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
-  return (
-    <Skeleton>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index} style={{ opacity: 1 - index / (rowCount + 2) }}>
-          <Row gap="md">
-            <SkeletonBlock width={48} height={48} radius={radii.pill} />
-            <Column gap="md" isFlexible>
-              <SkeletonBlock width="40%" />
-              <SkeletonBlock width={index % 2 === 0 ? "85%" : "65%"} height={12} />
-            </Column>
-          </Row>
-        </Card>
-      ))}
-    </Skeleton>
-  );
+/** Rows with an avatar and two lines, the shape of most lists. They share a surface unless `isFlat`. */
+export function ListSkeleton({ rowCount = 6, isFlat }: { rowCount?: number; isFlat?: boolean }) {
+  const rows = Array.from({ length: rowCount }, (_, index) => (
+    <Row
+      key={index}
+      gap="md"
+      style={{ paddingVertical: spacing.md, opacity: 1 - index / (rowCount + 2) }}
+    >
+      <SkeletonBlock width={48} height={48} radius={radii.pill} />
+      <Column gap="md" isFlexible>
+        <SkeletonBlock width="40%" />
+        <SkeletonBlock width={index % 2 === 0 ? "85%" : "65%"} height={12} />
+      </Column>
+    </Row>
+  ));
+  return <Skeleton>{isFlat ? <Column>{rows}</Column> : <ListGroup>{rows}</ListGroup>}</Skeleton>;
 }

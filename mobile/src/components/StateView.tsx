@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { useAdapters } from "../adapters";
 import { contentColumn, spacing } from "../theme/spacing";
+import { useIsCompact } from "../theme/useIsCompact";
 import type { Tone } from "../theme/useTheme";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
@@ -25,11 +26,13 @@ interface Props {
 
 /** Fills a screen that has no content: empty, failed, offline, paywalled or denied. */
 export function StateView({ icon, tone, artwork, title, message, action, children }: Props) {
+  const isCompact = useIsCompact();
   return (
-    <ScrollView contentContainerStyle={styles.container}>
+    <ScrollView contentContainerStyle={[styles.container, isCompact && styles.compact]}>
       <Column gap="sm" style={styles.summary}>
-        {artwork ?? (icon && <IconTile icon={icon} tone={tone} size={80} isRound />)}
-        <Text role="heading" variant="h2" align="center" style={styles.title}>
+        {artwork ??
+          (icon && <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 80} isRound />)}
+        <Text role="heading" variant={isCompact ? "h3" : "h2"} align="center" style={styles.title}>
           {title}
         </Text>
         {message !== undefined && (
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xl,
   },
+  compact: { padding: spacing.lg },
   summary: { alignItems: "center", marginBottom: spacing.md },
   title: { marginTop: spacing.md },
 });

@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, shadows, spacing } from "../theme/spacing";
+import { contentColumn, spacing } from "../theme/spacing";
 import { useTheme } from "../theme/useTheme";
 import { Icon } from "./Icon";
 import { Row } from "./Stack";
@@ -19,6 +19,7 @@ export function useToast() {
   return useContext(ToastContext);
 }
 
+/** Docks the toast below `children`, which shrink to make room, so that it covers no control. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,6 +31,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
+    // The keyboard would hide the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
@@ -37,12 +40,20 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <View style={styles.content}>{children}</View>
       {toast && (
-        <View style={[styles.container, { top: insets.top + spacing.sm }]}>
-          <Row role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
+        // The negative margin overlaps only the padding that `children` keep for the bottom inset.
+        <View
+          style={{
+            backgroundColor: colors.text,
+            marginTop: -insets.bottom,
+            paddingBottom: insets.bottom,
+          }}
+        >
+          <Row role="status" style={styles.toast}>
             <Icon
               name={toast.kind === "error" ? "alert-circle" : "checkmark-circle"}
+              size={20}
               color="background"
             />
             <Text variant="captionStrong" color="background">
@@ -56,18 +67,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: "absolute",
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: "center",
-    pointerEvents: "none",
-  },
+  content: { flex: 1 },
   toast: {
-    maxWidth: "100%",
+    ...contentColumn,
+    justifyContent: "center",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.lg,
-    boxShadow: shadows.raised,
   },
 });

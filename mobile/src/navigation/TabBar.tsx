@@ -25,6 +25,7 @@ const TAB_ICONS = {
   Tasks: "checkmark-circle",
   Jobs: "briefcase",
   Profile: "person-circle",
+  Overview: "stats-chart",
   Reviews: "shield-checkmark",
   Reports: "flag",
   Users: "people",
@@ -90,7 +91,14 @@ function TabBarContent({ state, navigation, insets }: BottomTabBarProps) {
               size={24}
               color={color}
             />
-            <Text variant="tabLabel" color={color} align="center" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="tabLabel"
+              color={color}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {t(`tabs.${name}`)}
             </Text>
             <CountBadge count={badgeCounts[name] ?? 0} style={styles.badge} />

@@ -32,3 +32,25 @@ test("a visible field does not scroll", () => {
 test("a field that is taller than the viewport keeps its top visible", () => {
   expect(openKeyboard(400, 300)).toEqual([[{ y: 400 }]]);
 });
+
+function renderOverflowingBody() {
+  render(<SheetBody>{null}</SheetBody>);
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(scrollView, "layout", { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
+  fireEvent(scrollView, "contentSizeChange", 300, 500);
+  return scrollView;
+}
+
+test("content below the viewport shades its edge", () => {
+  renderOverflowingBody();
+
+  expect(screen.getByTestId("overflow-shadow")).toBeOnTheScreen();
+});
+
+test("scrolling to the end clears the shade", () => {
+  const scrollView = renderOverflowingBody();
+
+  fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 300 } } });
+
+  expect(screen.queryByTestId("overflow-shadow")).toBeNull();
+});

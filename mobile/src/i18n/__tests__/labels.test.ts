@@ -19,3 +19,15 @@ test.each([
 
   expect(getErrorMessage(t, buildApiError(429, code))).toContain(expectedText);
 });
+
+test.each([
+  [403, "Your account can’t do this."],
+  [404, "This is no longer available."],
+  [409, "This has changed in the meantime. Go back to see the latest."],
+  [500, "Something went wrong. Try again in a moment."],
+])("a %d with an unknown code is described by its status", async (status, expectedMessage) => {
+  const resources = { en: { translation: catalogues.en } };
+  const t = await createInstance().init({ lng: "en", resources });
+
+  expect(getErrorMessage(t, buildApiError(status, "future_code"))).toBe(expectedMessage);
+});

@@ -1,7 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
+import { GroupedRow } from "../../components/List";
 import { SheetHost } from "../../components/Sheet";
+import { ListSkeleton } from "../../components/Skeleton";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -21,6 +23,12 @@ interface Props<Item> {
   empty: ReactNode;
   skeleton?: ReactNode;
   header?: ReactElement;
+  /**
+   * "cards" puts a gap between items. "grouped" puts them on one surface with hairlines, and "flat"
+   * on the page; both leave the vertical padding to the item.
+   */
+  layout?: "cards" | "grouped" | "flat";
+  /** Applies to the "cards" layout. */
   columnCount?: number;
 }
 
@@ -30,7 +38,8 @@ export function PagedList<Item>({
   getKey,
   renderItem,
   empty,
-  skeleton,
+  layout = "cards",
+  skeleton = <ListSkeleton isFlat={layout === "flat"} />,
   header,
   columnCount = 1,
 }: Props<Item>) {
@@ -43,6 +52,24 @@ export function PagedList<Item>({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [serializedArguments]);
+
+  function renderRow(item: Item, index: number, itemCount: number) {
+    const content = renderItem(item, index);
+    if (layout === "cards") {
+      return <View style={[styles.item, { width: `${100 / columnCount}%` }]}>{content}</View>;
+    }
+    return (
+      <View style={styles.row}>
+        {layout === "grouped" ? (
+          <GroupedRow isFirst={index === 0} isLast={index === itemCount - 1}>
+            {content}
+          </GroupedRow>
+        ) : (
+          content
+        )}
+      </View>
+    );
+  }
 
   return (
     <QueryView query={query} skeleton={skeleton}>
@@ -58,11 +85,7 @@ export function PagedList<Item>({
                 data={items}
                 numColumns={columnCount}
                 keyExtractor={getKey}
-                renderItem={({ item, index }) => (
-                  <View style={[styles.item, { width: `${100 / columnCount}%` }]}>
-                    {renderItem(item, index)}
-                  </View>
-                )}
+                renderItem={({ item, index }) => renderRow(item, index, items.length)}
                 onEndReached={() => query.hasNextPage && query.fetchNextPage()}
                 // The threshold is in screen heights. By default the next page loads only 2 px from
                 // the end.
@@ -87,5 +110,6 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   container: { ...contentColumn, flex: 1 },
+  row: { paddingHorizontal: ITEM_MARGIN },
   item: { paddingHorizontal: ITEM_MARGIN, paddingBottom: spacing.md },
 });

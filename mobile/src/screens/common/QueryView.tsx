@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isRetryable, toApiError } from "../../adapters/apiErrors";
+import { isRefusal, isRetryable, toApiError } from "../../adapters/apiErrors";
 import { Notice } from "../../components/Notice";
 import { ListSkeleton } from "../../components/Skeleton";
 import { StateView } from "../../components/StateView";
@@ -37,7 +38,9 @@ export function InlineQueryView<Data>({ query, skeleton, children }: Required<Pr
   const { t } = useTranslation();
   if (query.currentData !== undefined) return children(query.currentData);
   if (!query.error) return skeleton;
-  const action = { label: t("common.retry"), onPress: query.refetch };
+  const action = isRefusal(query.error)
+    ? undefined
+    : { label: t("common.retry"), onPress: query.refetch };
   return <Notice tone="neutral" message={getErrorMessage(t, query.error)} action={action} />;
 }
 
@@ -58,16 +61,7 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => u
       />
     );
   }
-  if (status === 404) {
-    return (
-      <StateView
-        icon="eye-off-outline"
-        tone="neutral"
-        title={t("states.notFoundTitle")}
-        message={t("errors.not_found")}
-      />
-    );
-  }
+  if (isRefusal(error)) return <RefusalView error={error} />;
   return (
     <StateView
       icon="alert-circle-outline"
@@ -75,6 +69,24 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => u
       title={t("states.errorTitle")}
       message={getErrorMessage(t, error)}
       action={retryAction}
+    />
+  );
+}
+
+/** Gives the server's reason and leads back, since a retry would be refused again. */
+function RefusalView({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const navigation = useContext(NavigationContext);
+  const action = navigation?.canGoBack()
+    ? { label: t("states.goBack"), icon: "arrow-back" as const, onPress: () => navigation.goBack() }
+    : undefined;
+  return (
+    <StateView
+      icon="eye-off-outline"
+      tone="neutral"
+      title={t("states.notFoundTitle")}
+      message={getErrorMessage(t, error)}
+      action={action}
     />
   );
 }

@@ -188,6 +188,6 @@ test("a helper who is no longer listed has no actions", async () => {
 
   await openProfile();
 
-  await screen.findByText("Nothing here");
+  await screen.findByText("Not available");
   expect(screen.queryByRole("button", { name: "Message" })).toBeNull();
 });

@@ -100,7 +100,7 @@ test("the detail of a post that has closed has no actions", async () => {
 
   await pressButton(/Nanny for twins/);
 
-  await screen.findByText("Nothing here");
+  await screen.findByText("Not available");
   expect(screen.queryByRole("button", { name: /^(Message family|Report)$/ })).toBeNull();
 });
 

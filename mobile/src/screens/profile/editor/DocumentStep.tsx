@@ -1,14 +1,13 @@
-import { Image } from "expo-image";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "../../../components/Button";
 import { IconTile } from "../../../components/IconTile";
+import { Photo } from "../../../components/Photo";
 import { Column } from "../../../components/Stack";
 import { Text } from "../../../components/Text";
 import { radii } from "../../../theme/spacing";
-import { useTheme } from "../../../theme/useTheme";
 import { CaptureButtons } from "./CaptureButtons";
 import { MediaPlaceholder } from "./MediaPlaceholder";
 import { Tip } from "./Tip";
@@ -17,7 +16,6 @@ import type { MediaStepProps } from "./UploadFooter";
 /** The photo of the ID or of the work permit. */
 export function DocumentStep({ form, upload, onCapture }: MediaStepProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { fieldName } = upload;
   const document = useWatch({ control: form.control, name: fieldName });
   const isPermit = fieldName === "workPermit";
@@ -26,12 +24,12 @@ export function DocumentStep({ form, upload, onCapture }: MediaStepProps) {
   return (
     <>
       {document?.localUri ? (
-        <Image
+        <Photo
           accessibilityLabel={t(`editorSteps.${fieldName}.label`)}
-          source={{ uri: document.localUri }}
+          uri={document.localUri}
           contentFit="contain"
           cachePolicy="none"
-          style={[styles.photo, { backgroundColor: colors.surfaceAlt }]}
+          style={styles.photo}
         />
       ) : (
         <MediaPlaceholder label={t("capture.photo")} onPress={onCapture} style={styles.placeholder}>
