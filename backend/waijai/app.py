@@ -15,7 +15,12 @@ from waijai.api.error_handlers import register_error_handlers
 from waijai.api.openapi import complete_document
 from waijai.api.request_logging import register_request_logging
 from waijai.api.size_limited_request import SizeLimitedRequest
-from waijai.database import ENGINE_OPTIONS, close_session, register_pool_metrics
+from waijai.database import (
+    ENGINE_OPTIONS,
+    close_session,
+    register_connection_events,
+    register_pool_metrics,
+)
 from waijai.extensions import db, limiter, socketio
 from waijai.redis_guard import REDIS_TIMEOUT_OPTIONS
 from waijai.routes import BLUEPRINTS
@@ -53,6 +58,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     # Teardown functions run in reverse order, so this precedes the one that `init_app` added.
     app.teardown_appcontext(close_session)
     with app.app_context():
+        register_connection_events(db.engine)
         register_pool_metrics(db.engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)

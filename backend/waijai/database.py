@@ -1,9 +1,13 @@
-"""The options of the database engine, the end of a session, and the pool's metrics."""
+"""The options and connections of the database engine, the end of a session, and pool metrics."""
 
 from contextlib import suppress
+from typing import Any
 
+import psycopg
+from psycopg.generators import execute
+from psycopg.pq import TransactionStatus
 from sqlalchemy import Engine, event
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DisconnectionError, OperationalError
 
 from waijai.extensions import db
 from waijai.metrics import POOL_CAPACITY, POOL_CONNECTIONS_IN_USE
@@ -17,8 +21,6 @@ ENGINE_OPTIONS = {
     # The timeout is below the app's 10 s acknowledgement timeout, after which it would also
     # reconnect.
     "pool_timeout": 5,
-    # The ping replaces the connections that a PostgreSQL restart closed while they were idle.
-    "pool_pre_ping": True,
     "hide_parameters": True,
     "connect_args": {
         # JIT compilation adds 30 ms to a list query whose cost PostgreSQL overestimates.
@@ -30,6 +32,43 @@ ENGINE_OPTIONS = {
         "tcp_user_timeout": 10_000,
     },
 }
+
+
+class StatementKeepingConnection(psycopg.Connection[Any]):
+    """Keeps its prepared statements at a rollback, which ends every read and every refusal.
+
+    psycopg discards them in case the transaction changed the schema, so PostgreSQL would plan
+    nearly every statement again. Only migrations change the schema.
+    """
+
+    def rollback(self) -> None:
+        with self.lock:
+            if self.pgconn.transaction_status == TransactionStatus.INTRANS:
+                self.pgconn.send_query(b"ROLLBACK")
+                self.wait(execute(self.pgconn))
+        # This does nothing unless the transaction had failed or the connection is lost.
+        super().rollback()
+
+
+def register_connection_events(engine: Engine) -> None:
+    @event.listens_for(engine, "do_connect")
+    def connect(
+        _dialect: object, _record: object, arguments: list[Any], options: dict[str, Any]
+    ) -> StatementKeepingConnection:
+        return StatementKeepingConnection.connect(*arguments, **options)
+
+    @event.listens_for(engine, "checkout")
+    def require_open_connection(
+        connection: StatementKeepingConnection, _record: object, _proxy: object
+    ) -> None:
+        """Make the pool replace a connection that was closed while idle, without a round trip."""
+        try:
+            # Neither read blocks. The first may return PostgreSQL's shutdown notice, and only the
+            # second the end of the stream.
+            connection.pgconn.consume_input()
+            connection.pgconn.consume_input()
+        except psycopg.OperationalError as error:
+            raise DisconnectionError from error
 
 
 def close_session(_error: BaseException | None) -> None:
