@@ -87,7 +87,8 @@ ReportDecision = Literal["dismiss", "warn", "suspend"]
 AuditAction = Literal[
     "document_viewed", "profile_approved", "profile_rejected", "reports_dismissed", "user_warned",
     "user_suspended", "user_reinstated", "subscription_granted", "subscription_ended",
-    "reference_removed",
+    "reference_removed", "note_added", "note_deleted", "recovery_started", "recovery_cancelled",
+    "recovery_completed", "attachment_viewed", "background_check_started",
 ]  # fmt: skip
 
 NotificationKind = Literal[

@@ -19,7 +19,9 @@ from waijai.services.account_data.account_export import (
     erase_expired_exports,
     resume_pending_exports,
 )
+from waijai.services.accounts.account_mails import send_due_account_mails
 from waijai.services.accounts.email_codes import delete_expired_codes
+from waijai.services.accounts.recoveries import delete_expired_recoveries
 from waijai.services.accounts.sessions import delete_expired_sessions
 from waijai.services.accounts.subscriptions import end_expired_grants, reverify_due_purchases
 from waijai.services.calls.calls import end_expired_calls
@@ -72,6 +74,7 @@ def build_account_export(export_id: str) -> None:
 def delete_expired_credentials() -> None:
     delete_expired_codes()
     delete_expired_sessions()
+    delete_expired_recoveries()
 
 
 def refresh_subscriptions() -> None:
@@ -89,6 +92,7 @@ BACKGROUND_JOBS = {
     "enqueue_pending_conversions": BackgroundJob(
         enqueue_unclaimed_conversions, timedelta(minutes=1)
     ),
+    "send_account_mails": BackgroundJob(send_due_account_mails, timedelta(minutes=1)),
     "send_status_mails": BackgroundJob(send_due_status_mails, timedelta(minutes=1)),
     "send_notification_mails": BackgroundJob(send_due_notification_mails, timedelta(minutes=1)),
     "erase_deleted_accounts": BackgroundJob(repeat_recent_erasures, timedelta(minutes=10)),

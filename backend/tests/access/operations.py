@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from tests.access.account_setups import add_admin_note, add_change_code, add_session
 from tests.access.attachment_setups import (
     add_new_attachment_id,
     add_photo_upload,
@@ -143,6 +144,10 @@ OPERATIONS = {
     "get_export": Operation(EVERY_ROLE),
     "download_export": Operation(EVERY_ROLE, OWNER_ONLY, setup=add_export),
     "sign_out": Operation(EVERY_ROLE),
+    "list_sessions": Operation(EVERY_ROLE),
+    "sign_out_device": Operation(EVERY_ROLE, OWNER_ONLY, setup=add_session),
+    "request_email_change_code": Operation(EVERY_ROLE, body={"email": "$new_id@example.com"}),
+    "change_email": Operation(EVERY_ROLE, body=CODE, setup=add_change_code),
     "get_me": Operation(EVERY_ROLE),
     "update_preferences": Operation(EVERY_ROLE, body={"uiLang": "th"}),
     "update_family_profile": Operation(FAMILY, body={"displayName": "Anna", "district": "1001"}),
@@ -318,6 +323,15 @@ OPERATIONS = {
     ),
     "search_users": Operation(ADMIN),
     "get_user_account": Operation(ADMIN),
+    "list_user_hires": Operation(ADMIN, setup=add_hire),
+    "list_user_job_posts": Operation(ADMIN),
+    "list_admin_notes": Operation(ADMIN, setup=add_admin_note),
+    "create_admin_note": Operation(ADMIN, body={"id": "$new_id", "text": "Called her"}),
+    "delete_admin_note": Operation(ADMIN, setup=add_admin_note),
+    "start_account_recovery": Operation(ADMIN, body={"email": "$new_id@example.com"}),
+    "cancel_account_recovery": Operation(ADMIN),
+    "create_warning": Operation(ADMIN, body={"id": "$new_id", "reason": "fraud"}),
+    "set_suspension": Operation(ADMIN, body={"reason": "fraud"}),
     "reinstate_user": Operation(ADMIN),
     "grant_user_subscription": Operation(
         ADMIN, body={"endsOn": "$today"}, setup=add_free_tier_family

@@ -24,6 +24,8 @@ CHANGES = {
     "create_reference": {"rating": 1},
     "report_reference": {"reason": "fraud"},
     "create_report": {"details": "More details"},
+    "create_warning": {"reason": "harassment"},
+    "create_admin_note": {"text": "Wrote to her"},
 }
 OTHER_OPERATIONS = {
     # These set the state of an existing record.

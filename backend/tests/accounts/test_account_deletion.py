@@ -68,9 +68,12 @@ OTHER_REFERENCES = {
         "task_completions.changed_by",
     },
     "kept for moderation": {
+        "account_recoveries.admin_id",
+        "admin_notes.admin_id",
         "audit_entries.admin_id",
         "audit_entries.target_user_id",
         "failed_background_checks.user_id",
+        "former_mailboxes.user_id",
         "helper_submissions.admin_id",
         "reports.reporter_id",
         "reports.target_user_id",
@@ -188,7 +191,7 @@ def test_hire_end_is_announced_without_the_name(pair, connect_socket):
 
     pair.family_client.delete("/me")
 
-    (event,) = socket.get_events("notification.new")
+    (event,) = socket.get_events("push")
     assert event["notification"]["kind"] == "hire_ended"
     assert event["notification"]["actor"]["displayName"] is None
 

@@ -39,8 +39,12 @@ from waijai.services.account_data.export_tables import EXPORTED_TABLES
 
 NOT_EXPORTED = {
     "account_exports": "describes the archive itself",
+    "account_mails": "holds a mail only until it is sent",
+    "account_recoveries": "would tell whoever took over the account its owner's new address",
+    "admin_notes": "is internal, and may name reporters",
     "call_participants": "exists only during a call",
     "email_codes": "holds only hashes, for an hour",
+    "former_mailboxes": "holds only hashes",
     "recommendation_reasons": "names no user",
 }
 

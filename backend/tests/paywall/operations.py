@@ -4,6 +4,7 @@ A row is a request and its body. "EMIT <event>" is a socket event, and `{name}` 
 record that `create_placeholder_value` in test_paywall.py makes.
 """
 
+from tests.access.account_setups import NEW_EMAIL
 from tests.factories.hire_entries import ACCEPT_BODY, EXPENSE_BODY, HOLIDAYS_BODY
 from tests.factories.hires import build_offer_body, build_task_body, build_tick_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
@@ -139,6 +140,10 @@ ALWAYS_FREE = [
     ("POST /me/export", None),
     ("GET /me/export", None),
     ("GET /me/export/archive", None),
+    ("POST /me/email/request", {"email": "{new_id}@example.com"}),
+    ("PUT /me/email", {"email": NEW_EMAIL, "code": "{change_code}"}),
+    ("GET /me/sessions", None),
+    ("DELETE /me/sessions/{new_id}", None),
     ("DELETE /me", None),
     ("DELETE /auth/session", None),
 ]

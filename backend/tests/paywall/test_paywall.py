@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.access.account_setups import create_change_code
 from tests.factories.attachments import create_photo_message, create_photo_upload
 from tests.factories.day_logs import create_log_entry
 from tests.factories.hire_entries import create_expense_request
@@ -129,6 +130,7 @@ def create_placeholder_value(app, name, family):
         "received_photo": create_received_photo,
         "sent_photo_message": lambda: create_photo_message(app, create_helper_chat(), family.id).id,
         "new_id": uuid4,
+        "change_code": lambda: create_change_code(app),
         "today": get_bangkok_date,
         "unviewed_helper": lambda: HelperFactory().id,
         "helper": lambda: create_liked_helper(family).id,

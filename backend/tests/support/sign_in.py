@@ -32,3 +32,12 @@ def sign_up(client, email=EMAIL, details=FAMILY_SIGN_UP):
 
 def build_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"
+
+
+def obtain_change_code(client, email):
+    assert client.post("/me/email/request", json={"email": email}).status_code == 204
+    return get_latest_code(client, email)
+
+
+def change_email(client, email):
+    return client.put("/me/email", json={"email": email, "code": obtain_change_code(client, email)})

@@ -2,12 +2,15 @@
 
 from waijai.models import (  # noqa: F401
     account_export,
+    account_mail,
+    admin_note,
     audit_entry,
     auth_session,
     block,
     call_participant,
     call_session,
     chat,
+    email_change,
     email_code,
     family_profile,
     guide_entry,

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waijai.enums import AuditAction
+from waijai.enums import AuditAction, ReportReason
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId, UserId
 
@@ -20,4 +20,6 @@ class AuditEntry(Base):
     admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     target_user_id: Mapped[UserId]
     action: Mapped[AuditAction]
+    # `reason` is what a warned or suspended user was told.
+    reason: Mapped[ReportReason | None]
     created_at: Mapped[CreationTime]

@@ -12,6 +12,8 @@ class AuthSession(Base):
 
     id: Mapped[PrimaryId]
     user_id: Mapped[UserId] = mapped_column(index=True)
+    # `device_name` is null for a session that an app of release 1.0.0 created.
+    device_name: Mapped[str | None]
     push_token: Mapped[str | None]
     last_used_at: Mapped[CreationTime]
 

@@ -4,7 +4,7 @@ from typing import Literal
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waijai.enums import Language, Role, UiLanguage, UserStatus
+from waijai.enums import Language, ReportReason, Role, UiLanguage, UserStatus
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId
 
@@ -28,6 +28,8 @@ class User(Base):
     # account.
     email_hash: Mapped[str | None] = mapped_column(index=True)
     suspension_source: Mapped[Literal["automatic", "admin"] | None]
+    # `suspension_reason` is what the user is told. It is null if no admin chose one.
+    suspension_reason: Mapped[ReportReason | None]
     # `is_status_mail_due` is set by a suspension or a reinstatement, until the mail about the new
     # status is sent.
     is_status_mail_due: Mapped[bool] = mapped_column(default=False, server_default="false")

@@ -2,6 +2,7 @@
 
 from waijai.routes import (
     account_data,
+    admin_notes,
     admin_users,
     agreements,
     attachments,
@@ -44,6 +45,7 @@ from waijai.routes import (
 
 BLUEPRINTS = (
     account_data.blueprint,
+    admin_notes.blueprint,
     admin_users.blueprint,
     agreements.blueprint,
     attachments.blueprint,

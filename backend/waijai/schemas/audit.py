@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from waijai.enums import AuditAction
+from waijai.enums import AuditAction, ReportReason
 from waijai.schemas.base import Page, PageQuery, Schema
 from waijai.schemas.user_summaries import UserSummary
 
@@ -13,6 +13,7 @@ class AuditQuery(PageQuery):
 class AuditEntryResponse(Schema):
     id: UUID
     action: AuditAction
+    reason: ReportReason | None
     is_automatic: bool
     admin_email: str | None
     target: UserSummary

@@ -10,6 +10,7 @@ from waijai.schemas.fields import BLANK_CHARACTERS, CleanText, clean_text
 
 # Burmese keyboards type this letter for the digit zero, which looks the same.
 MYANMAR_LETTER_WA = "\u101d"
+MAX_DEVICE_NAME_LENGTH = 60
 
 
 def normalize_code(value: object) -> object:
@@ -28,15 +29,19 @@ OneTimeCode = Annotated[
     str, StringConstraints(pattern=r"^[0-9]{6}$"), BeforeValidator(normalize_code)
 ]
 GoogleIdToken = Annotated[CleanText, Field(min_length=1, max_length=4096)]
+# The phone's owner chose the name, so a long one is shortened rather than failing the sign-in.
+DeviceName = Annotated[CleanText, AfterValidator(lambda name: name[:MAX_DEVICE_NAME_LENGTH])]
 
 
-class CodeRequestInput(Schema):
+class EmailInput(Schema):
     email: EmailAddress
+
+
+class CodeRequestInput(EmailInput):
     ui_lang: UiLanguage = "en"
 
 
-class CodeInput(Schema):
-    email: EmailAddress
+class CodeInput(EmailInput):
     code: OneTimeCode
 
 
@@ -59,8 +64,10 @@ class EmailSignInInput(CodeInput):
     # `google_id_token` links a Google identity that got `email_confirmation_required` for this
     # address.
     google_id_token: GoogleIdToken | None = None
+    device_name: DeviceName | None = None
 
 
 class GoogleSignInInput(Schema):
     id_token: GoogleIdToken
     sign_up: SignUpInput | None = None
+    device_name: DeviceName | None = None

@@ -11,9 +11,12 @@ from waijai.enums import Role
 from waijai.errors import ConflictError
 from waijai.events import publish_event
 from waijai.extensions import db
+from waijai.models.account_mail import AccountMail
+from waijai.models.admin_note import AdminNote
 from waijai.models.auth_session import AuthSession
 from waijai.models.block import Block
 from waijai.models.chat import Chat
+from waijai.models.email_change import AccountRecovery
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.guide_entry import GuideEntry
 from waijai.models.helper_profile import HelperProfile
@@ -52,6 +55,9 @@ from waijai.transactions import transaction
 
 # A row is deleted if it names the user in one of these columns.
 ERASED_REFERENCES = (
+    AccountMail.user_id,
+    AccountRecovery.user_id,
+    AdminNote.user_id,
     AuthSession.user_id,
     Block.blocker_id,
     Block.blocked_id,

@@ -98,7 +98,8 @@ HIRE_IDS = select(Hire.id).where(IS_HIRE_MEMBER)
 # The other actions would tell the user about reports.
 DISCLOSED_AUDIT_ACTIONS = (
     "document_viewed", "profile_approved", "profile_rejected", "user_warned", "user_suspended",
-    "user_reinstated", "subscription_granted", "subscription_ended",
+    "user_reinstated", "subscription_granted", "subscription_ended", "recovery_started",
+    "recovery_cancelled", "recovery_completed",
 )  # fmt: skip
 
 
@@ -125,7 +126,9 @@ EXPORTED_TABLES = (
         "id role email google_subject ui_lang chat_lang push_enabled notify_messages notify_tasks "
         "notify_matches notify_by_mail last_active_at created_at",
     ),
-    ExportedTable(AuthSession, AuthSession.user_id == USER_ID, "last_used_at", "last_used_at"),
+    ExportedTable(
+        AuthSession, AuthSession.user_id == USER_ID, "device_name last_used_at", "last_used_at"
+    ),
     ExportedTable(
         FamilyProfile,
         FamilyProfile.user_id == USER_ID,
@@ -297,7 +300,7 @@ EXPORTED_TABLES = (
     ExportedTable(
         AuditEntry,
         (AuditEntry.target_user_id == USER_ID) & AuditEntry.action.in_(DISCLOSED_AUDIT_ACTIONS),
-        "action created_at",
+        "action reason created_at",
         "created_at",
     ),
 )

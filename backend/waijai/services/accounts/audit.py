@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from waijai.enums import AuditAction
+from waijai.enums import AuditAction, ReportReason
 from waijai.extensions import db
 from waijai.models.audit_entry import AuditEntry
 from waijai.models.user import User
@@ -13,10 +13,17 @@ from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.common.pagination import fetch_page
 
 
-def record_audit_entry(admin: User | None, action: AuditAction, target_user_id: UUID) -> None:
+def record_audit_entry(
+    admin: User | None,
+    action: AuditAction,
+    target_user_id: UUID,
+    reason: ReportReason | None = None,
+) -> None:
     """Add an entry to the audit log, with `admin=None` if automatic."""
     admin_id = admin.id if admin else None
-    db.session.add(AuditEntry(admin_id=admin_id, action=action, target_user_id=target_user_id))
+    db.session.add(
+        AuditEntry(admin_id=admin_id, action=action, target_user_id=target_user_id, reason=reason)
+    )
 
 
 def fetch_audit_page(query: AuditQuery) -> AuditEntryPage:
@@ -31,6 +38,7 @@ def fetch_audit_page(query: AuditQuery) -> AuditEntryPage:
         AuditEntryResponse(
             id=entry.id,
             action=entry.action,
+            reason=entry.reason,
             is_automatic=entry.admin_id is None,
             admin_email=admin_email,
             target=targets[entry.target_user_id],

@@ -1,8 +1,12 @@
 """What a new account inherits from deleted accounts of its mailbox, so deletion clears nothing."""
 
-from sqlalchemy import ColumnElement, select, update
+from collections.abc import Sequence
 
+from sqlalchemy import ColumnElement, exists, select, union, update
+
+from waijai.errors import ConflictError
 from waijai.extensions import db
+from waijai.models.email_change import FormerMailbox
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.helper_submission import FailedBackgroundCheck
 from waijai.models.report import Report
@@ -13,13 +17,49 @@ from waijai.services.common.keyed_hashes import compute_keyed_hash
 
 def carry_over_deleted_accounts(new_user: User, email: str) -> None:
     """Copy the inherited state to `new_user`, whose profile row must already exist."""
-    # Release 1.0.0 stored the hash of the exact address.
-    hashes = [compute_mailbox_hash(email), compute_keyed_hash("email", email)]
-    for deleted_user in db.session.scalars(select(User).where(User.email_hash.in_(hashes))).all():
+    for deleted_user in _fetch_deleted_users(email):
+        # This reads the received reports, so it precedes their move.
+        _carry_suspension(deleted_user, new_user)
         _carry_free_views(deleted_user, new_user)
         _carry_failed_check(deleted_user, new_user)
         _carry_filed_reports(deleted_user, new_user)
         _carry_received_reports(deleted_user, new_user)
+
+
+def require_unsuspended_mailbox(email: str) -> None:
+    """Raise if a sign-up with `email` would be suspended, so that no account moves there."""
+    if any(_is_suspension_inherited(user) for user in _fetch_deleted_users(email)):
+        raise ConflictError("email_unavailable", "email belonged to a suspended account")
+
+
+def _fetch_deleted_users(email: str) -> Sequence[User]:
+    mailbox_hash = compute_mailbox_hash(email)
+    user_ids = union(
+        # Release 1.0.0 stored the hash of the exact address.
+        select(User.id).where(
+            User.email_hash.in_([mailbox_hash, compute_keyed_hash("email", email)])
+        ),
+        select(FormerMailbox.user_id).filter_by(mailbox_hash=mailbox_hash),
+    )
+    statement = select(User).where(User.id.in_(user_ids), User.status == "deleted")
+    return db.session.scalars(statement).all()
+
+
+def _is_suspension_inherited(deleted_user: User) -> bool:
+    if deleted_user.suspension_source != "automatic":
+        return deleted_user.suspension_source == "admin"
+    has_open_report = exists().where(
+        Report.target_user_id == deleted_user.id, Report.status == "open"
+    )
+    return bool(db.session.scalar(select(has_open_report)))
+
+
+def _carry_suspension(deleted_user: User, new_user: User) -> None:
+    if _is_suspension_inherited(deleted_user):
+        new_user.status = "suspended"
+        new_user.suspension_source = deleted_user.suspension_source
+        new_user.suspension_reason = deleted_user.suspension_reason
+    deleted_user.suspension_source = deleted_user.suspension_reason = None
 
 
 def _carry_free_views(deleted_user: User, new_user: User) -> None:
@@ -30,6 +70,9 @@ def _carry_free_views(deleted_user: User, new_user: User) -> None:
 
 
 def _carry_failed_check(deleted_user: User, new_user: User) -> None:
+    # A mailbox can have several deleted accounts, and a user has at most one row.
+    if db.session.scalar(select(exists().where(FailedBackgroundCheck.user_id == new_user.id))):
+        return
     statement = update(FailedBackgroundCheck).filter_by(user_id=deleted_user.id)
     db.session.execute(statement.values(user_id=new_user.id))
 
@@ -47,21 +90,14 @@ def _carry_filed_reports(deleted_user: User, new_user: User) -> None:
 
 
 def _carry_received_reports(deleted_user: User, new_user: User) -> None:
-    """Move the open and closed reports, and the suspension that they caused."""
-    statuses = db.session.scalars(
+    db.session.execute(
         update(Report)
         .filter_by(target_user_id=deleted_user.id)
         .values(
             target_user_id=new_user.id,
             is_hiding_target=_build_still_hiding_condition(deleted_user, new_user),
         )
-        .returning(Report.status)
-    ).all()
-    source = deleted_user.suspension_source
-    if source == "admin" or (source == "automatic" and "open" in statuses):
-        new_user.status = "suspended"
-        new_user.suspension_source = source
-    deleted_user.suspension_source = None
+    )
 
 
 def _build_still_hiding_condition(deleted_user: User, new_user: User) -> ColumnElement[bool]:

@@ -24,9 +24,9 @@ ACTIVITY_UPDATE_INTERVAL = timedelta(minutes=15)
 TOKEN_ALGORITHM = "HS256"
 
 
-def create_session_token(user: User) -> str:
+def create_session_token(user: User, device_name: str | None = None) -> str:
     """Add a session for `user` and return its token."""
-    auth_session = AuthSession(user=user)
+    auth_session = AuthSession(user=user, device_name=device_name)
     db.session.add(auth_session)
     db.session.flush()
     return jwt.encode({"sid": str(auth_session.id)}, _load_signing_key(), TOKEN_ALGORITHM)
@@ -41,7 +41,7 @@ def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
 
     user = auth_session.user
     if user.status != "active":
-        raise ForbiddenError("account_suspended", f"user_id={user.id} is {user.status}")
+        raise build_suspension_error(user)
     if user.role not in roles:
         raise ForbiddenError("wrong_role", f"role={user.role} is not one of {roles}")
 
@@ -53,6 +53,11 @@ def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
     return auth_session
 
 
+def build_suspension_error(user: User) -> ForbiddenError:
+    details = {"reason": user.suspension_reason}
+    return ForbiddenError("account_suspended", f"user_id={user.id} is {user.status}", details)
+
+
 def update_session(auth_session: AuthSession, **values: object) -> None:
     """Store `values`, or raise if a concurrent request revoked the session."""
     statement = update(AuthSession).filter_by(id=auth_session.id).values(values)
@@ -61,9 +66,14 @@ def update_session(auth_session: AuthSession, **values: object) -> None:
 
 
 @transaction()
-def revoke_session(auth_session: AuthSession) -> None:
-    _disconnect_room(auth_session.id)
-    db.session.execute(delete(AuthSession).filter_by(id=auth_session.id))
+def revoke_session(session_id: UUID) -> None:
+    _disconnect_room(session_id)
+    db.session.execute(delete(AuthSession).filter_by(id=session_id))
+
+
+def revoke_user_sessions(user_id: UUID) -> None:
+    disconnect_user(user_id)
+    db.session.execute(delete(AuthSession).filter_by(user_id=user_id))
 
 
 @transaction()

@@ -135,7 +135,7 @@ def _build_lines(notifications: list[Notification], language: UiLanguage) -> lis
 
 def _send_mail(user_id: UUID, mail: ClaimedMail) -> None:
     texts = MAIL_TEXTS[mail.language]
-    unsubscribe_url = build_unsubscribe_url(user_id, mail.language)
+    unsubscribe_url = build_unsubscribe_url(user_id, mail.recipient, mail.language)
     paragraphs = [
         "\n".join(mail.lines),
         f"{texts['open']}\n{get_settings().public_url}/mail/open?lang={mail.language}",

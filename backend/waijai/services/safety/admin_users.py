@@ -6,24 +6,32 @@ from uuid import UUID
 from sqlalchemy import select
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date
+from waijai.enums import ReportReason
 from waijai.errors import InvalidInputError, NotFoundError
 from waijai.extensions import db
+from waijai.models.audit_entry import AuditEntry
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.subscription import Subscription
 from waijai.models.user import User
 from waijai.schemas.admin_users import (
     AdminUserResponse,
     FamilyAccess,
+    PendingRecovery,
     UserSearchPage,
     UserSearchQuery,
     UserSearchResult,
+    WarningInput,
 )
 from waijai.services.access.entitlements import get_entitlement
 from waijai.services.accounts.audit import record_audit_entry
+from waijai.services.accounts.recoveries import find_pending_recovery
 from waijai.services.accounts.subscriptions import end_subscription, grant_subscription
 from waijai.services.accounts.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.common.pagination import fetch_page
-from waijai.services.safety.suspensions import lift_suspension, lock_user
+from waijai.services.common.retries import require_identical_retry
+from waijai.services.notifications.notifications import create_notification
+from waijai.services.safety.suspensions import lift_suspension, lock_user, suspend_user
+from waijai.services.safety.user_records import count_records
 from waijai.services.safety.user_search import build_search_condition
 from waijai.transactions import transaction
 
@@ -37,10 +45,23 @@ def get_member(_admin: User, user_id: UUID) -> User:
     return member
 
 
-def get_existing_family(admin: User, user_id: UUID) -> User:
+def get_existing_member(admin: User, user_id: UUID) -> User:
     member = get_member(admin, user_id)
-    if member.role != "family" or member.status == "deleted":
-        raise NotFoundError(f"user_id={user_id} is not an existing family")
+    if member.status == "deleted":
+        raise NotFoundError(f"user_id={user_id} is deleted")
+    return member
+
+
+def lock_existing_member(admin: User, user_id: UUID) -> User:
+    """Wait for a concurrent deletion, so that nothing about the member is written after it."""
+    lock_user(get_member(admin, user_id))
+    return get_existing_member(admin, user_id)
+
+
+def get_existing_family(admin: User, user_id: UUID) -> User:
+    member = get_existing_member(admin, user_id)
+    if member.role != "family":
+        raise NotFoundError(f"user_id={user_id} is not a family")
     return member
 
 
@@ -65,17 +86,40 @@ def fetch_user_search_page(query: UserSearchQuery) -> UserSearchPage:
 def build_admin_user(member: User) -> AdminUserResponse:
     is_existing_family = member.role == "family" and member.status != "deleted"
     profile = db.session.get(HelperProfile, member.id)
+    recovery = find_pending_recovery(user_id=member.id)
     return AdminUserResponse(
         user=load_user_summary(member.id, is_admin_view=True),
         email=member.email,
         status=member.status,
         suspension_source=member.suspension_source,
+        suspension_reason=member.suspension_reason,
+        recovery=PendingRecovery.model_validate(recovery) if recovery else None,
+        counts=count_records(member),
         created_at=member.created_at,
         last_active_at=member.last_active_at,
         verify_status=profile.verify_status if profile else None,
         work_permit_expires_on=profile.work_permit_expires_on if profile else None,
         access=_build_family_access(member) if is_existing_family else None,
     )
+
+
+@transaction()
+def warn_member(admin: User, member: User, warning: WarningInput) -> None:
+    """The caller holds the member's lock. `warning.id` becomes the id of the audit entry."""
+    scope = {"admin_id": admin.id, "action": "user_warned", "target_user_id": member.id}
+    if (entry := db.session.get(AuditEntry, warning.id)) is not None:
+        require_identical_retry(warning.id, entry, scope, {"reason": warning.reason})
+        return
+    db.session.add(AuditEntry(id=warning.id, reason=warning.reason, **scope))
+    create_notification(member.id, "warning", data={"reason": warning.reason})
+
+
+@transaction()
+def suspend_member(admin: User, member: User, reason: ReportReason) -> None:
+    """For a deleted member, the suspension applies to the next account of its mailbox."""
+    lock_user(member)
+    if (member.suspension_source, member.suspension_reason) != ("admin", reason):
+        suspend_user(member, admin, reason)
 
 
 @transaction()

@@ -46,7 +46,7 @@ def _apply_decision(
     if decision == "suspend":
         suspend_user(target, admin)
     elif decision == "warn":
-        record_audit_entry(admin, "user_warned", target.id)
+        record_audit_entry(admin, "user_warned", target.id, reason)
         if target.status != "deleted":
             create_notification(target.id, "warning", data={"reason": reason})
     else:

@@ -17,7 +17,7 @@ from waijai.schemas.blocks import VisibilityUpdatedEvent
 from waijai.schemas.reports import EvidenceMessage, ReportInput
 from waijai.services.access.chat_access import lock_pair_chat
 from waijai.services.access.pairs import load_pair
-from waijai.services.accounts.mailboxes import get_mailbox_hash
+from waijai.services.accounts.mailboxes import fetch_mailbox_hashes
 from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
@@ -111,8 +111,10 @@ def _has_alias_reported(reporter: User, target: User) -> bool:
         .join(Report, Report.reporter_id == User.id)
         .where(Report.target_user_id == target.id, User.id != reporter.id)
         .where(Report.reference_part.is_(None), ~Report.is_from_alias)
-    )
-    return get_mailbox_hash(reporter) in {get_mailbox_hash(user) for user in other_reporters}
+    ).all()
+    if not other_reporters:
+        return False
+    return bool(fetch_mailbox_hashes([reporter]) & fetch_mailbox_hashes(other_reporters))
 
 
 def _count_qualifying_reporters(target: User) -> int:

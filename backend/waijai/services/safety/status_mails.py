@@ -11,6 +11,7 @@ from waijai.context import get_adapters, get_settings
 from waijai.enums import UiLanguage, UserStatus
 from waijai.extensions import db
 from waijai.models.user import User
+from waijai.services.safety.reason_texts import build_reason_line
 from waijai.transactions import release_connection, transaction
 
 logger = logging.getLogger(__name__)
@@ -64,15 +65,19 @@ TEXTS_BY_STATUS: dict[UserStatus, dict[UiLanguage, tuple[str, str]]] = {
 def send_due_status_mails() -> None:
     """Mail each user whose status changed. A mail that fails stays due for the next run."""
     recipients = db.session.execute(
-        select(User.id, User.email, User.status, User.ui_lang).where(User.is_status_mail_due)
+        select(User.id, User.email, User.status, User.suspension_reason, User.ui_lang).where(
+            User.is_status_mail_due
+        )
     ).all()
     release_connection()
     deadline = get_current_time() + RUN_TIMEOUT
-    for user_id, email, status, language in recipients:
+    for user_id, email, status, reason, language in recipients:
         if email is None:
             continue
         subject, body = TEXTS_BY_STATUS[status][language]
         body = body.format(email=get_settings().operator_email)
+        if reason is not None:
+            body = f"{build_reason_line(reason, language)}\n{body}"
         try:
             get_adapters().mailer.send_mail(email, subject, body)
         except AdapterUnavailableError as error:
@@ -80,8 +85,10 @@ def send_due_status_mails() -> None:
             if get_current_time() >= deadline:
                 return
             continue
-        # A status that changed during the send keeps its own mail due.
+        # A status, reason or address that changed during the send keeps its own mail due.
         with transaction():
             db.session.execute(
-                update(User).filter_by(id=user_id, status=status).values(is_status_mail_due=False)
+                update(User)
+                .filter_by(id=user_id, email=email, status=status, suspension_reason=reason)
+                .values(is_status_mail_due=False)
             )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select, union
 
+from waijai.enums import ReportReason
 from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
@@ -28,11 +29,15 @@ def lock_user(user: User) -> None:
     db.session.refresh(user, with_for_update={"key_share": True})
 
 
-def suspend_user(user: User, admin: User | None) -> None:
+def suspend_user(user: User, admin: User | None, reason: ReportReason | None = None) -> None:
     """Suspend `user`, automatically if `admin` is None."""
     # A deleted user keeps suspension_source, which carries over to a new account.
     user.suspension_source = "admin" if admin else "automatic"
-    record_audit_entry(admin, "user_suspended", user.id)
+    record_audit_entry(admin, "user_suspended", user.id, reason)
+    if reason is not None:
+        user.suspension_reason = reason
+        # A user who is already suspended is told the new reason.
+        user.is_status_mail_due = user.status != "deleted"
     if user.status == "active":
         # This precedes the status change, which would suppress the other members' events.
         for pair in cancel_user_interviews(user.id):
@@ -48,7 +53,7 @@ def suspend_user(user: User, admin: User | None) -> None:
 
 def lift_suspension(user: User, admin: User | None) -> None:
     """Reinstate `user`, automatically if `admin` is None."""
-    user.suspension_source = None
+    user.suspension_source = user.suspension_reason = None
     record_audit_entry(admin, "user_reinstated", user.id)
     if user.status == "suspended":
         user.status = "active"

@@ -17,6 +17,13 @@ export const AUDIT_TILES: Record<AuditEntry["action"], { icon: IconName; tone: T
   subscription_granted: { icon: "gift", tone: "primary" },
   subscription_ended: { icon: "remove-circle", tone: "neutral" },
   reference_removed: { icon: "trash", tone: "neutral" },
+  attachment_viewed: { icon: "image", tone: "blue" },
+  background_check_started: { icon: "hourglass", tone: "warning" },
+  note_added: { icon: "create", tone: "purple" },
+  note_deleted: { icon: "trash", tone: "neutral" },
+  recovery_started: { icon: "key", tone: "warning" },
+  recovery_cancelled: { icon: "key", tone: "neutral" },
+  recovery_completed: { icon: "key", tone: "success" },
 };
 
 export function getAuditActorName(t: TFunction, entry: AuditEntry): string {

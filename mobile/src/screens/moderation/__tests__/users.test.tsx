@@ -22,6 +22,7 @@ const ACCOUNT = buildAdminUser({
 const AUDIT_ENTRY: Schemas["AuditEntryResponse"] = {
   id: "entry-1",
   action: "user_suspended",
+  reason: null,
   adminEmail: null,
   isAutomatic: true,
   target: FAMILY,
