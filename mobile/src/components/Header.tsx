@@ -20,11 +20,12 @@ interface Props {
 export function Header({ title, subtitle, onBack, children }: Props) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const headerStyle = useHeaderStyle();
   const [pageTitleVariant, detailTitleVariant] = isCompact
     ? (["h2", "h3"] as const)
     : (["h1", "h2"] as const);
   return (
-    <Row gap="md" style={[styles.header, isCompact && styles.compact]}>
+    <Row gap="md" style={headerStyle}>
       {onBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />}
       <Column isFlexible>
         <Text
@@ -43,6 +44,11 @@ export function Header({ title, subtitle, onBack, children }: Props) {
       {children}
     </Row>
   );
+}
+
+/** Returns the size and padding of `Header`, for a header with other content. */
+export function useHeaderStyle() {
+  return [styles.header, useIsCompact() && styles.compact];
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { detectScript } from "../domain/scripts";
 import { radii, spacing } from "../theme/spacing";
 import { useTheme } from "../theme/useTheme";
 import { Card } from "./Card";
@@ -28,7 +29,14 @@ export function ListGroup({ title, children }: { title?: string; children: React
       {title !== undefined && <SectionHeading>{title}</SectionHeading>}
       <Card style={styles.group}>
         {Children.toArray(children).flatMap((row, index) =>
-          index === 0 ? [row] : [<Divider key={`divider-${index}`} />, row],
+          index === 0
+            ? [row]
+            : [
+                <View key={`divider-${index}`} style={styles.fullBleed}>
+                  <Divider />
+                </View>,
+                row,
+              ],
         )}
       </Card>
     </Column>
@@ -77,7 +85,7 @@ function RowContent({
   children,
 }: RowContentProps & { isDestructive?: boolean; children: ReactNode }) {
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" style={[styles.row, detectScript(label) === "burmese" && styles.burmeseRow]}>
       {leading ??
         (icon && <Icon name={icon} size={20} color={isDestructive ? "danger" : "textMuted"} />)}
       <Column style={styles.labels}>
@@ -178,10 +186,13 @@ export function ChoiceRow({ isSelected, isMultiple, onPress, ...contentProps }: 
 
 const styles = StyleSheet.create({
   group: { gap: 0, paddingVertical: 0 },
+  fullBleed: { marginHorizontal: -spacing.lg },
   groupedRow: { paddingHorizontal: spacing.lg, borderWidth: 1, borderTopWidth: 0 },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   row: { minHeight: 52, paddingVertical: spacing.sm },
+  // The tall lines of Burmese already leave space above and below the text.
+  burmeseRow: { paddingVertical: 2 },
   labels: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: "50%", flexShrink: 0 },
   track: { width: 50, padding: 2, borderRadius: radii.pill },

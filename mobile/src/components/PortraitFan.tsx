@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import bua from "../../assets/portraits/bua.jpg";
@@ -19,14 +20,13 @@ const PORTRAIT_SETS = {
   paywall: [bua, fah, dao],
 };
 
-/** Three illustrated portraits, fanned out. The artwork is about 1.8 times as wide as `height`. */
-export function PortraitFan({
-  set,
-  height = 170,
-}: {
-  set: keyof typeof PORTRAIT_SETS;
-  height?: number;
-}) {
+const ASPECT_RATIO = 1.75;
+const MIN_FLEXIBLE_HEIGHT = 88;
+
+type PortraitSet = keyof typeof PORTRAIT_SETS;
+
+/** Three illustrated portraits, fanned out to a width of about `height * ASPECT_RATIO`. */
+export function PortraitFan({ set, height = 170 }: { set: PortraitSet; height?: number }) {
   const { colors } = useTheme();
   const getSideTransform = (direction: number) => [
     { translateX: direction * height * 0.53 },
@@ -57,7 +57,25 @@ export function PortraitFan({
   );
 }
 
+/** A `PortraitFan` that grows into the free height of its column, so that the text below it fits. */
+export function FlexiblePortraitFan({ set, maxHeight }: { set: PortraitSet; maxHeight: number }) {
+  const [height, setHeight] = useState(MIN_FLEXIBLE_HEIGHT);
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setHeight(Math.min(layout.height, layout.width / ASPECT_RATIO))
+      }
+      style={{ flexGrow: 1, minHeight: MIN_FLEXIBLE_HEIGHT, maxHeight }}
+    >
+      <View style={styles.anchor}>
+        <PortraitFan set={set} height={height} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  anchor: { position: "absolute", left: 0, right: 0, bottom: 0 },
   fan: { alignSelf: "stretch", alignItems: "center" },
   frame: {
     position: "absolute",

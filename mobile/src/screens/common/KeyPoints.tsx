@@ -1,9 +1,7 @@
-import { Card } from "../../components/Card";
 import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { spacing } from "../../theme/spacing";
 import type { Tone } from "../../theme/useTheme";
 
 interface KeyPoint {
@@ -13,13 +11,13 @@ interface KeyPoint {
   description: string;
 }
 
-/** A card of facts to read before a decision. */
+/** Facts to read before a decision. They lie flat on the page, since none is a control. */
 export function KeyPoints({ points }: { points: KeyPoint[] }) {
   return (
-    <Card style={{ gap: spacing.xl }}>
+    <Column gap="lg">
       {points.map(({ icon, tone, title, description }) => (
         <Row key={title} gap="md" style={{ alignItems: "flex-start" }}>
-          <IconTile icon={icon} tone={tone} size={44} />
+          <IconTile icon={icon} tone={tone} />
           <Column isFlexible>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textMuted">
@@ -28,6 +26,6 @@ export function KeyPoints({ points }: { points: KeyPoint[] }) {
           </Column>
         </Row>
       ))}
-    </Card>
+    </Column>
   );
 }

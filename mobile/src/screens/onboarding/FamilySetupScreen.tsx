@@ -1,19 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useSession } from "../../auth/useSession";
-import { Button } from "../../components/Button";
-import { IconTile } from "../../components/IconTile";
 import { Screen, ScrollBody } from "../../components/Screen";
-import { Column, Row } from "../../components/Stack";
-import { spacing } from "../../theme/spacing";
 import {
   FamilyProfileFields,
   FamilyProfileFooter,
   useFamilyProfileForm,
 } from "../common/FamilyProfileForm";
 import { PhoneNumberNotice } from "../common/PhoneNumberNotice";
-import { StepHeading } from "./OnboardingStep";
+import { StepHeading } from "../common/StepHeading";
+import { SetupHeader } from "./SetupHeader";
 
 /** This screen replaces the tabs until a family has a name and a district. */
 export function FamilySetupScreen() {
@@ -22,24 +18,12 @@ export function FamilySetupScreen() {
   const form = useFamilyProfileForm();
   return (
     <Screen footer={<FamilyProfileFooter form={form} label={t("common.continue")} />}>
+      <SetupHeader icon="home" exitAction={{ label: t("settings.signOut"), onPress: signOut }} />
       <ScrollBody>
-        <Column gap="sm">
-          <Row style={styles.header}>
-            <IconTile icon="home" size={56} />
-            <Button variant="ghost" label={t("settings.signOut")} onPress={signOut} />
-          </Row>
-          <StepHeading
-            title={t("familyProfile.setupTitle")}
-            message={t("familyProfile.audience")}
-          />
-        </Column>
+        <StepHeading title={t("familyProfile.setupTitle")} message={t("familyProfile.audience")} />
         <FamilyProfileFields form={form} />
         <PhoneNumberNotice control={form.control} name="householdNote" />
       </ScrollBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { justifyContent: "space-between", paddingTop: spacing.md },
-});

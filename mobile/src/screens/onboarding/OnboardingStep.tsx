@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
+import { useHeaderStyle } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { contentColumn, spacing } from "../../theme/spacing";
+import { StepHeading } from "../common/StepHeading";
 import { ReadStepButton } from "../profile/ReadStepButton";
 
 const SIGN_UP_STEPS = ["chatLanguage", "terms", "email", "code"] as const;
@@ -26,11 +25,12 @@ interface Props {
 export function OnboardingStep({ title, message, step, footer, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const headerStyle = useHeaderStyle();
   const stepNumber = step ? SIGN_UP_STEPS.indexOf(step) + 1 : 0;
   const stepCount = SIGN_UP_STEPS.length;
   return (
     <Screen footer={footer}>
-      <Row gap="lg" style={styles.header}>
+      <Row gap="lg" style={headerStyle}>
         <IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
         <Column isFlexible>
           {step && (
@@ -49,19 +49,3 @@ export function OnboardingStep({ title, message, step, footer, children }: Props
     </Screen>
   );
 }
-
-export function StepHeading({ title, message }: Pick<Props, "title" | "message">) {
-  return (
-    <Column gap="sm" style={styles.heading}>
-      <Text role="heading" variant="h1" maxFontSizeMultiplier={1.5}>
-        {title}
-      </Text>
-      <Text color="textMuted">{message}</Text>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  header: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  heading: { marginVertical: spacing.sm },
-});

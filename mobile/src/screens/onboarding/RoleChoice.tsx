@@ -23,7 +23,7 @@ interface Props {
 export function RoleChoice({ value, onChange }: Props) {
   const { t } = useTranslation();
   return (
-    <Column role="radiogroup" gap="md">
+    <Column role="radiogroup" gap="sm">
       {ROLE_OPTIONS.map(({ role, icon, tone }) => {
         const isSelected = role === value;
         return (
@@ -55,5 +55,12 @@ export function RoleChoice({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", padding: spacing.md, borderWidth: 1.5 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 68,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1.5,
+  },
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useHeaderStyle } from "../../components/Header";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -9,7 +10,7 @@ import { Touchable } from "../../components/Touchable";
 import { LANGUAGE_AUTONYMS } from "../../domain/languages";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { signInChanged } from "../../store/signInSlice";
-import { contentColumn, radii, spacing, touchTargets } from "../../theme/spacing";
+import { radii, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { AppLogo } from "../common/AppLogo";
 import { UiLanguageSheet } from "../common/UiLanguageSheet";
@@ -18,11 +19,12 @@ import { UiLanguageSheet } from "../common/UiLanguageSheet";
 export function WelcomeHeader() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const headerStyle = useHeaderStyle();
   const dispatch = useAppDispatch();
   const autonym = useAppSelector((state) => LANGUAGE_AUTONYMS[state.preferences.uiLang]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Row style={styles.header}>
+    <Row style={headerStyle}>
       <AppLogo size={36} />
       <Text variant="h2" maxFontSizeMultiplier={1.3} style={styles.name}>
         {t("common.appName")}
@@ -49,7 +51,6 @@ export function WelcomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   name: { flexGrow: 1 },
   pill: {
     minHeight: touchTargets.min,

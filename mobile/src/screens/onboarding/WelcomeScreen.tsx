@@ -7,34 +7,33 @@ import type { SignUp } from "../../api/auth";
 import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { Notice } from "../../components/Notice";
-import { PortraitFan } from "../../components/PortraitFan";
+import { FlexiblePortraitFan } from "../../components/PortraitFan";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppSelector } from "../../store/hooks";
 import { radii, shadows, spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { useTheme } from "../../theme/useTheme";
 import { RoleChoice } from "./RoleChoice";
 import { WelcomeHeader } from "./WelcomeHeader";
 
-const COMPACT_WIDTH = 350;
-const MIN_ARTWORK_HEIGHT = 110;
-const MAX_ARTWORK_HEIGHT = 225;
-// The height of the content besides the artwork, including the safe areas.
-const CONTENT_HEIGHT = 630;
+const MIN_DISPLAY_TITLE_WIDTH = 350;
+const MAX_ARTWORK_HEIGHT = 210;
 
 export function WelcomeScreen({
   navigation,
   footer,
 }: SignedOutScreenProps<"Welcome"> & { footer?: ReactNode }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const signOutReason = useAppSelector((state) => state.session.signOutReason);
   const [role, setRole] = useState<SignUp["role"]>("family");
   const { width } = useWindowDimensions();
-  // Burmese words are long and its lines are twice as high as the font size.
-  const titleVariant = i18n.language === "my" || width < COMPACT_WIDTH ? "h2" : "display";
+  const isCompact = useIsCompact();
+  const titleVariant = isCompact || width < MIN_DISPLAY_TITLE_WIDTH ? "h2" : "display";
+  const hasNotice = signOutReason === "expired" || signOutReason === "deleted";
 
   return (
     <Screen>
@@ -54,13 +53,13 @@ export function WelcomeScreen({
         {signOutReason === "deleted" && (
           <Notice tone="success" icon="checkmark-circle-outline" message={t("welcome.deleted")} />
         )}
-        <Column gap="lg" style={styles.introduction}>
-          <WelcomeArtwork />
-          <Column gap="sm">
+        <Column style={styles.introduction}>
+          {!(isCompact && hasNotice) && <WelcomeArtwork />}
+          <Column gap={isCompact ? undefined : "sm"} style={!isCompact && styles.headline}>
             <Text role="heading" variant={titleVariant} align="center" maxFontSizeMultiplier={1.3}>
               {t("welcome.title")}
             </Text>
-            <Text color="textMuted" align="center">
+            <Text variant={isCompact ? "caption" : "body"} color="textMuted" align="center">
               {t("welcome.message")}
             </Text>
           </Column>
@@ -87,28 +86,28 @@ export function WelcomeScreen({
 function WelcomeArtwork() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
-  const availableHeight = Math.min(height - CONTENT_HEIGHT, width / 1.85, MAX_ARTWORK_HEIGHT);
   return (
-    <Column>
-      <PortraitFan set="welcome" height={Math.max(availableHeight, MIN_ARTWORK_HEIGHT)} />
+    <>
+      <FlexiblePortraitFan set="welcome" maxHeight={MAX_ARTWORK_HEIGHT} />
       <Row style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.border }]}>
         <Icon name="shield-checkmark" size={18} color="success" />
         <Text variant="captionStrong">{t("welcome.reviewed")}</Text>
       </Row>
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: "50%" },
   introduction: { flexGrow: 1, justifyContent: "center" },
+  headline: { marginTop: spacing.md },
   badge: {
     alignSelf: "center",
     maxWidth: "100%",
-    marginTop: -spacing.lg,
+    marginTop: -spacing.md,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    minHeight: 34,
     borderRadius: radii.pill,
     borderWidth: 1,
     boxShadow: shadows.raised,

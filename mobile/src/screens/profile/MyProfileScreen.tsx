@@ -19,6 +19,7 @@ import { ExtrasSuggestion } from "./extras/ExtrasSuggestion";
 import { ProfileChangeNotice } from "./ProfileChangeNotice";
 import { ProfilePreview } from "./ProfilePreview";
 import { UnsavedChangesNotice } from "./UnsavedChangesNotice";
+import { VerificationAction } from "./VerificationAction";
 import { VerificationSkeleton, VerificationStatus } from "./VerificationStatus";
 import { WorkPermitNotice } from "./WorkPermitNotice";
 
@@ -32,10 +33,12 @@ export function MyProfileScreen() {
   if (account?.verifyStatus === "approved") return <ListedProfile isPaused={account.isPaused} />;
 
   return (
-    <Screen>
+    <Screen footer={query.data?.submission && <VerificationAction profile={query.data} />}>
       <Header
         title={t(account?.verifyStatus === "draft" ? "ownProfile.title" : "verification.title")}
-      />
+      >
+        {query.data?.verifyStatus === "pending" && <EditButton variant="neutral" />}
+      </Header>
       <OfflineNotice />
       <UnsavedChangesNotice />
       <QueryView query={query} skeleton={<VerificationSkeleton />}>
@@ -52,6 +55,19 @@ export function MyProfileScreen() {
         }
       </QueryView>
     </Screen>
+  );
+}
+
+function EditButton({ variant }: { variant: "neutral" | "primary" }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      variant={variant}
+      icon="create-outline"
+      label={t("editor.editTitle")}
+      onPress={() => navigation.navigate("ProfileEditor")}
+    />
   );
 }
 
@@ -75,7 +91,6 @@ function ProfileInvitation() {
 
 function ListedProfile({ isPaused }: { isPaused: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const showErrorToast = useErrorToast();
   const extras = useGetOwnProfileQuery().data?.extras;
   const [setListingPause] = useSetListingPauseMutation();
@@ -97,12 +112,7 @@ function ListedProfile({ isPaused }: { isPaused: boolean }) {
   return (
     <Screen footer={listingSwitch}>
       <Header title={t("ownProfile.title")} subtitle={t("ownProfile.previewLabel")}>
-        <IconButton
-          variant="primary"
-          icon="create-outline"
-          label={t("editor.editTitle")}
-          onPress={() => navigation.navigate("ProfileEditor")}
-        />
+        <EditButton variant="primary" />
       </Header>
       <OfflineNotice />
       <UnsavedChangesNotice />

@@ -1,24 +1,21 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { OwnProfile } from "../../api/helperProfile";
 import { Avatar } from "../../components/Avatar";
-import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { Notice } from "../../components/Notice";
 import { ScrollBody } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { STEP_BY_REJECTION_REASON, type Submission } from "../../domain/helperProfile";
+import type { Submission } from "../../domain/helperProfile";
 import { radii } from "../../theme/spacing";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
-import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { VerifyStatusBadge } from "../common/VerifyStatusBadge";
 import { ExtrasSuggestion } from "./extras/ExtrasSuggestion";
 import { VerificationTimeline } from "./VerificationTimeline";
 
-const AVATAR_SIZE = 88;
+const AVATAR_SIZE = 64;
 const HOURS_PER_DAY = 24;
 
 interface Props {
@@ -30,80 +27,40 @@ interface Props {
 
 export function VerificationStatus({ profile, submission, onRefresh }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openLegalPage = useOpenLegalPage();
   const { rejectionReason } = profile;
   const { displayName, video } = submission;
   const status = rejectionReason ? "rejected" : "pending";
-  const hasFailedCheck = rejectionReason === "background_check_failed";
-  const outcome = hasFailedCheck ? "checkFailed" : status;
+  const outcome = rejectionReason === "background_check_failed" ? "checkFailed" : status;
   const isVideoReady = video.status === "ready";
 
   return (
     <ScrollBody onRefresh={onRefresh}>
-      <Row gap="lg">
-        <Avatar
-          user={{ displayName, posterUrl: isVideoReady ? video.posterUrl : null }}
-          size={AVATAR_SIZE}
-        />
-        <Column gap="xs" isFlexible>
-          <Row>
-            <VerifyStatusBadge status={status} />
-          </Row>
-          <Text role="heading" variant="h3">
-            {t(`verification.heading.${outcome}`, { name: displayName })}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t(`verification.message.${outcome}`)}
-          </Text>
-        </Column>
-      </Row>
+      <Column gap="sm">
+        <Row gap="md">
+          <Avatar
+            user={{ displayName, posterUrl: isVideoReady ? video.posterUrl : null }}
+            size={AVATAR_SIZE}
+          />
+          <Column gap="xs" isFlexible>
+            <Row>
+              <VerifyStatusBadge status={status} />
+            </Row>
+            <Text role="heading" variant="h3">
+              {t(`verification.heading.${outcome}`, { name: displayName })}
+            </Text>
+          </Column>
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t(`verification.message.${outcome}`)}
+        </Text>
+      </Column>
       {video.status === "converting" && (
         <Notice tone="neutral" icon="hourglass-outline" message={t("ownProfile.preparingVideo")} />
       )}
       {profile.typicalWaitHours !== null && <TypicalWaitNotice hours={profile.typicalWaitHours} />}
-      {hasFailedCheck && (
-        <Button
-          size="large"
-          icon="mail-outline"
-          label={t("legal.contact")}
-          onPress={() => openLegalPage("contact")}
-        />
-      )}
       <VerificationTimeline profile={profile} submittedAt={submission.submittedAt} />
       {status === "pending" && <ExtrasSuggestion extras={profile.extras} />}
       {status === "pending" && <NotificationPermissionCard reason="review" />}
-      <Column gap="sm">
-        {rejectionReason ? (
-          <Button
-            size="large"
-            variant={hasFailedCheck ? "secondary" : "primary"}
-            icon="create-outline"
-            label={t("verification.resubmit")}
-            onPress={() =>
-              navigation.navigate("ProfileEditor", {
-                step: STEP_BY_REJECTION_REASON[rejectionReason],
-              })
-            }
-          />
-        ) : (
-          <>
-            <Button
-              variant="tonal"
-              icon="eye-outline"
-              label={t("ownProfile.preview")}
-              isDisabled={!isVideoReady}
-              onPress={() => navigation.navigate("ProfilePreview")}
-            />
-            <Button
-              variant="secondary"
-              icon="create-outline"
-              label={t("editor.editTitle")}
-              onPress={() => navigation.navigate("ProfileEditor")}
-            />
-          </>
-        )}
-      </Column>
       <Row gap="xs" style={{ justifyContent: "center" }}>
         <Icon name="lock-closed" size={14} color="textMuted" />
         <Text variant="footnote" color="textMuted">

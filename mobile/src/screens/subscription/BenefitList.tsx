@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 
 const BENEFITS = [
   { name: "profiles", icon: "play-circle" },
@@ -14,14 +14,17 @@ const BENEFITS = [
 
 export function BenefitList() {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
-    <Column gap="md" style={{ paddingHorizontal: spacing.sm }}>
+    <Column gap={isCompact ? "xs" : "md"}>
       {BENEFITS.map(({ name, icon }) => (
         <Row key={name} gap="md">
           <IconTile icon={icon} />
           <Column isFlexible>
-            <Text variant="bodyStrong">{t(`subscription.benefits.${name}.title`)}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant={isCompact ? "captionStrong" : "bodyStrong"}>
+              {t(`subscription.benefits.${name}.title`)}
+            </Text>
+            <Text variant={isCompact ? "footnote" : "caption"} color="textMuted">
               {t(`subscription.benefits.${name}.detail`)}
             </Text>
           </Column>

@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
 import { getFirstRenewalDate, type SubscriptionSummary } from "../../domain/subscriptions";
 import { formatDate } from "../../i18n/dates";
-import { spacing, touchTargets } from "../../theme/spacing";
 import { useOpenLegalPage } from "../common/useOpenLegalPage";
+import { PlanSummary } from "./PlanSummary";
 import type { SubscriptionActions } from "./useSubscriptionActions";
 
 interface Props {
@@ -18,6 +16,7 @@ interface Props {
   isSubscriber: boolean;
 }
 
+/** The price and the action that it applies to, which always show together. */
 export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
   const { t } = useTranslation();
   const openLegalPage = useOpenLegalPage();
@@ -77,38 +76,12 @@ export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
   }
 
   return (
-    <Column>
-      <Column gap="sm">
-        {actions.errorMessage !== null && <Notice tone="danger" message={actions.errorMessage} />}
-        {renderMainAction()}
-      </Column>
-      <View style={styles.links}>
-        {hasVendor && !isSubscriber && (
-          <FooterLink label={t("subscription.restore")} onPress={actions.restorePurchase} />
-        )}
-        <FooterLink label={t("subscription.terms")} onPress={() => openLegalPage("terms")} />
-        <FooterLink label={t("subscription.privacy")} onPress={() => openLegalPage("privacy")} />
-      </View>
+    <Column gap="sm">
+      {summary?.state !== "granted" && (
+        <PlanSummary billingQuery={actions.billingQuery} isSubscriber={isSubscriber} />
+      )}
+      {actions.errorMessage !== null && <Notice tone="danger" message={actions.errorMessage} />}
+      {renderMainAction()}
     </Column>
   );
 }
-
-function FooterLink({ label, onPress }: { label: string; onPress: () => unknown }) {
-  return (
-    <Touchable onPress={onPress} style={styles.link}>
-      <Text variant="captionStrong" color="primary" align="center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-  link: {
-    justifyContent: "center",
-    maxWidth: "100%",
-    minHeight: touchTargets.min,
-    paddingHorizontal: spacing.md,
-  },
-});

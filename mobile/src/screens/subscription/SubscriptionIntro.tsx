@@ -1,24 +1,26 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { PortraitFan } from "../../components/PortraitFan";
+import { FlexiblePortraitFan } from "../../components/PortraitFan";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { FreeViewsBadge } from "../discover/FreeViewsBadge";
+
+const MAX_ARTWORK_HEIGHT = 170;
 
 interface Props {
   helperName?: string;
   isSubscriber: boolean;
   /** Whether a status card follows, which states why the family has or lacks access. */
   hasStatus: boolean;
-  /** Leaves room for the status card, or fits a short window. */
-  isCompact: boolean;
 }
 
-export function SubscriptionIntro({ helperName, isSubscriber, hasStatus, isCompact }: Props) {
+export function SubscriptionIntro({ helperName, isSubscriber, hasStatus }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const freeViewsLeft = useMe().family?.freeViewsLeft ?? 0;
   const offerTitle = helperName
     ? t("subscription.titleWithHelper", { name: helperName })
@@ -27,13 +29,19 @@ export function SubscriptionIntro({ helperName, isSubscriber, hasStatus, isCompa
     freeViewsLeft > 0 ? t("subscription.freeTierReason") : t("subscription.paywalledReason");
 
   return (
-    <Column gap="xs" style={[styles.container, !isSubscriber && styles.expanded]}>
-      <PortraitFan set="paywall" height={isCompact ? 104 : 150} />
-      <Text role="heading" variant="h1" align="center" style={styles.title}>
+    <Column gap="xs" style={styles.container}>
+      <FlexiblePortraitFan set="paywall" maxHeight={MAX_ARTWORK_HEIGHT} />
+      <Text
+        role="heading"
+        variant={isCompact ? "h3" : "h1"}
+        maxFontSizeMultiplier={1.5}
+        align="center"
+        style={styles.title}
+      >
         {isSubscriber ? t("subscription.subscriberTitle") : offerTitle}
       </Text>
       {!isSubscriber && !hasStatus && (
-        <Text color="textMuted" align="center">
+        <Text variant={isCompact ? "caption" : "body"} color="textMuted" align="center">
           {offerReason}
         </Text>
       )}
@@ -47,8 +55,7 @@ export function SubscriptionIntro({ helperName, isSubscriber, hasStatus, isCompa
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xl, paddingHorizontal: spacing.sm },
-  expanded: { flexGrow: 1, justifyContent: "center" },
+  container: { flexGrow: 1, justifyContent: "center", paddingTop: spacing.md },
   centered: { justifyContent: "center" },
-  title: { marginTop: spacing.md },
+  title: { marginTop: spacing.sm },
 });

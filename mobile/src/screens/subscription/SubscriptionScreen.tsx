@@ -11,15 +11,16 @@ import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column } from "../../components/Stack";
+import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import { summarizeSubscription } from "../../domain/subscriptions";
 import { getErrorMessage } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
-import { contentColumn, spacing } from "../../theme/spacing";
+import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { BenefitList } from "./BenefitList";
-import { PlanCard } from "./PlanCard";
+import { PurchaseLinks } from "./PurchaseLinks";
 import { StatusCard, StatusCardSkeleton } from "./StatusCard";
 import { SubscriptionFooter } from "./SubscriptionFooter";
 import { SubscriptionIntro } from "./SubscriptionIntro";
@@ -27,7 +28,6 @@ import { useSubscriptionActions } from "./useSubscriptionActions";
 
 // In a shorter window, or with larger text, a pinned footer would leave little room to read.
 const MIN_PINNED_FOOTER_WINDOW_HEIGHT = 600;
-const MIN_FULL_ARTWORK_WINDOW_HEIGHT = 760;
 
 /** The subscription's status, and the paywall while `session.paywall` is set. */
 export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">) {
@@ -54,17 +54,17 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">) 
   const footer = (
     <SubscriptionFooter actions={actions} summary={summary} isSubscriber={isSubscriber} />
   );
+  const canRestore = !isSubscriber && actions.billingQuery.currentData?.plan !== null;
   const isFooterPinned = height / fontScale >= MIN_PINNED_FOOTER_WINDOW_HEIGHT;
 
   return (
-    <Screen>
+    <Screen footer={isFooterPinned && footer}>
       <LinearGradient colors={[colors.primaryMuted, colors.background]} style={styles.gradient} />
       <ScrollBody>
         <SubscriptionIntro
           helperName={paywall?.helperName}
           isSubscriber={isSubscriber}
           hasStatus={Boolean(summary)}
-          isCompact={height < MIN_FULL_ARTWORK_WINDOW_HEIGHT || (!isSubscriber && Boolean(summary))}
         />
         {summary && <StatusCard summary={summary} />}
         {isSubscriber && !subscription && isFetching && <StatusCardSkeleton />}
@@ -75,12 +75,14 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">) 
           />
         )}
         <BenefitList />
-        {summary?.state !== "granted" && (
-          <PlanCard billingQuery={actions.billingQuery} isSubscriber={isSubscriber} />
-        )}
         {!isFooterPinned && footer}
+        <Column>
+          <Text variant="caption" color="textMuted" align="center">
+            {t("subscription.wagesAreSeparate")}
+          </Text>
+          <PurchaseLinks onRestore={canRestore ? actions.restorePurchase : undefined} />
+        </Column>
       </ScrollBody>
-      {isFooterPinned && <Column style={styles.pinnedFooter}>{footer}</Column>}
       <View style={[styles.closeButton, { top: insets.top + spacing.md }]}>
         <IconButton
           icon="close"
@@ -96,5 +98,4 @@ export function SubscriptionScreen({ navigation }: ScreenProps<"Subscription">) 
 const styles = StyleSheet.create({
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 380 },
   closeButton: { position: "absolute", right: spacing.lg },
-  pinnedFooter: { ...contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

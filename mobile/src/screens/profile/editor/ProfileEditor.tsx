@@ -7,7 +7,6 @@ import { Button } from "../../../components/Button";
 import { ConfirmActionSheet } from "../../../components/ConfirmActionSheet";
 import { Header } from "../../../components/Header";
 import { Screen, ScrollBody } from "../../../components/Screen";
-import { Column } from "../../../components/Stack";
 import { Text } from "../../../components/Text";
 import {
   type EditorStep,
@@ -18,6 +17,7 @@ import {
 } from "../../../domain/helperProfile";
 import type { EditorPosition } from "../../../store/profileDraftSlice";
 import { OfflineNotice } from "../../common/OfflineNotice";
+import { StepHeading } from "../../common/StepHeading";
 import { ReadStepButton } from "../ReadStepButton";
 import { RejectionNotice } from "../RejectionNotice";
 import { CaptureView } from "./CaptureView";
@@ -156,12 +156,10 @@ export function ProfileEditor({ profile: latestProfile, initialStep, wasStale, o
       <OfflineNotice message={t("editor.offline")} />
       <ScrollBody key={step}>
         {isProgressShown && <SectionProgress step={step} />}
-        <Column gap="xs">
-          <Text role="heading" variant="h1">
-            {t(`editorSteps.${step}.title`)}
-          </Text>
-          <Text color="textMuted">{t(`editorSteps.${step}.hint`)}</Text>
-        </Column>
+        <StepHeading
+          title={t(`editorSteps.${step}.title`)}
+          message={t(`editorSteps.${step}.hint`)}
+        />
         {isConflictShown && <ConflictNotice conflicts={conflicts} savedValues={savedValues} />}
         {isRejectionShown && <RejectionNotice profile={profile} isReasonShown />}
         {renderStep()}

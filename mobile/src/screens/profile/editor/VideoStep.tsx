@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 
 import { useGetUploadedVideoQuery } from "../../../api/helperProfile";
 import { IconTile } from "../../../components/IconTile";
+import { SectionHeading } from "../../../components/List";
 import { Column, Row } from "../../../components/Stack";
-import { Text } from "../../../components/Text";
 import { VideoPlayer } from "../../../components/VideoPlayer";
 import type { DraftMedia } from "../../../domain/helperProfile";
 import { radii } from "../../../theme/spacing";
@@ -17,46 +17,53 @@ import type { MediaStepProps } from "./UploadFooter";
 import { VideoExample } from "./VideoExample";
 
 export function VideoStep({ form, upload, onCapture }: MediaStepProps) {
-  const { t } = useTranslation();
   const video = useWatch({ control: form.control, name: "video" });
+  if (!video) {
+    return (
+      <>
+        <VideoExample />
+        <VideoTips />
+      </>
+    );
+  }
   return (
     <>
-      {!video && <VideoExample />}
       <Row gap="md" style={styles.row}>
-        <VideoPreview key={video?.id} video={video} onCapture={onCapture} />
-        <Column gap="md" isFlexible style={styles.tips}>
-          <Text role="heading" variant="bodyStrong">
-            {t("capture.tips")}
-          </Text>
-          <Tip icon="sunny" tone="orange" message={t("capture.tipLight")} />
-          <Tip icon="happy" tone="pink" message={t("capture.tipSmile")} />
-          <Tip icon="heart" tone="teal" message={t("capture.tipSkills")} />
-          <Tip icon="lock-closed" tone="blue" message={t("capture.tipPrivacy")} />
+        <VideoPreview key={video.id} video={video} onCapture={onCapture} />
+        <Column isFlexible>
+          <VideoTips />
         </Column>
       </Row>
-      {video && <CaptureButtons upload={upload} onCapture={onCapture} isRetake />}
+      <CaptureButtons upload={upload} onCapture={onCapture} isRetake />
     </>
   );
 }
 
-function VideoPreview({
-  video,
-  onCapture,
-}: {
-  video: DraftMedia | null;
-  onCapture: () => unknown;
-}) {
+function VideoTips() {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <SectionHeading>{t("capture.tips")}</SectionHeading>
+      <Tip icon="sunny" tone="orange" message={t("capture.tipLight")} />
+      <Tip icon="happy" tone="pink" message={t("capture.tipSmile")} />
+      <Tip icon="heart" tone="teal" message={t("capture.tipSkills")} />
+      <Tip icon="lock-closed" tone="blue" message={t("capture.tipPrivacy")} />
+    </Column>
+  );
+}
+
+function VideoPreview({ video, onCapture }: { video: DraftMedia; onCapture: () => unknown }) {
   const { t } = useTranslation();
   const uploadedVideo = useGetUploadedVideoQuery(
-    video?.isUploaded ? video.id : skipToken,
+    video.isUploaded ? video.id : skipToken,
   ).currentData;
   const convertedVideo = uploadedVideo?.status === "ready" ? uploadedVideo : undefined;
   // The local file plays at once and costs no mobile data.
-  const videoUrl = video?.localUri ?? convertedVideo?.videoUrl;
+  const videoUrl = video.localUri ?? convertedVideo?.videoUrl;
   if (!videoUrl) {
     return (
       <MediaPlaceholder label={t("capture.video")} onPress={onCapture} style={styles.preview}>
-        <IconTile icon={video ? "hourglass" : "videocam"} size={64} isRound />
+        <IconTile icon="hourglass" size={64} isRound />
       </MediaPlaceholder>
     );
   }
@@ -64,7 +71,7 @@ function VideoPreview({
     <VideoPlayer
       videoUrl={videoUrl}
       posterUrl={convertedVideo?.posterUrl}
-      durationSeconds={uploadedVideo?.durationSeconds ?? video?.durationSeconds}
+      durationSeconds={uploadedVideo?.durationSeconds ?? video.durationSeconds}
       contentFit="cover"
       style={styles.preview}
     />
@@ -72,7 +79,6 @@ function VideoPreview({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "stretch" },
-  preview: { width: "48%", aspectRatio: 9 / 16, alignSelf: "flex-start", borderRadius: radii.lg },
-  tips: { justifyContent: "space-between", paddingBottom: 4 },
+  row: { alignItems: "flex-start" },
+  preview: { width: "44%", aspectRatio: 9 / 16, borderRadius: radii.lg },
 });

@@ -3,12 +3,10 @@ import { StyleSheet } from "react-native";
 
 import type { BillingStatus } from "../../adapters/billing";
 import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
 import { SkeletonBlock } from "../../components/Skeleton";
-import { Row } from "../../components/Stack";
+import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { spacing } from "../../theme/spacing";
 import type { QueryResult } from "../common/QueryView";
 
 interface Props {
@@ -16,7 +14,11 @@ interface Props {
   isSubscriber: boolean;
 }
 
-export function PlanCard({ billingQuery: { currentData, error, refetch }, isSubscriber }: Props) {
+/** The price, and what it pays for. */
+export function PlanSummary({
+  billingQuery: { currentData, error, refetch },
+  isSubscriber,
+}: Props) {
   const { t } = useTranslation();
   const plan = currentData?.plan;
 
@@ -30,30 +32,28 @@ export function PlanCard({ billingQuery: { currentData, error, refetch }, isSubs
     );
   }
   return (
-    <Card isHighlighted={!isSubscriber} style={styles.card}>
-      {plan === undefined && <SkeletonBlock width="45%" height={38} />}
+    <Column>
+      {plan === undefined && <SkeletonBlock width="45%" height={30} />}
       {plan === null && !isSubscriber && (
-        <Text variant="bodyStrong">{t("subscription.noVendor")}</Text>
+        <Text variant="captionStrong">{t("subscription.noVendor")}</Text>
       )}
       {plan && (
         <Row isWrapping style={styles.priceRow}>
           <Row isWrapping gap="xs" style={styles.price}>
-            <Text variant="display">{plan.priceText}</Text>
+            <Text variant="amount">{plan.priceText}</Text>
             <Text color="textMuted">{t(`subscription.periods.${plan.period}`)}</Text>
           </Row>
           {!isSubscriber && <Badge tone="success" label={t("subscription.cancelAnyTime")} />}
         </Row>
       )}
       <Text variant="caption" color="textMuted">
-        <Text variant="captionStrong">{t("subscription.platformOnly")}</Text>{" "}
-        {t("subscription.wagesAreSeparate")}
+        {t("subscription.platformOnly")}
       </Text>
-    </Card>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
   priceRow: { justifyContent: "space-between" },
   price: { alignItems: "baseline", flexShrink: 1 },
 });

@@ -1,0 +1,16 @@
+import { Column } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useIsCompact } from "../../theme/useIsCompact";
+
+/** The question of one step in sign-up or the profile editor. */
+export function StepHeading({ title, message }: { title: string; message: string }) {
+  const isCompact = useIsCompact();
+  return (
+    <Column gap={isCompact ? undefined : "sm"}>
+      <Text role="heading" variant={isCompact ? "h2" : "h1"} maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
+      <Text color="textMuted">{message}</Text>
+    </Column>
+  );
+}
