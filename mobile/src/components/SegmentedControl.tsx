@@ -7,6 +7,8 @@ import { Touchable } from "./Touchable";
 
 // The remaining width goes to the longer labels.
 const EVENLY_SHARED_WIDTH_PERCENT = 80;
+// A longer label wraps inside its segment, which would otherwise move to a row of its own.
+const MAX_SINGLE_LINE_LABEL_LENGTH = 18;
 
 interface Props<Value> {
   options: { value: Value; label: string }[];
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
     boxShadow: shadows.card,
   };
   const minWidth = `${EVENLY_SHARED_WIDTH_PERCENT / options.length}%` as const;
+  const wrappingStyle = { flexBasis: `${Math.floor(100 / options.length)}%` } as const;
   return (
     <View role="radiogroup" style={[styles.track, { backgroundColor: colors.surfaceAlt }]}>
       {options.map((option) => {
@@ -32,7 +35,12 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { minWidth }, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              { minWidth },
+              option.label.length > MAX_SINGLE_LINE_LABEL_LENGTH && wrappingStyle,
+              isSelected && selectedStyle,
+            ]}
           >
             <Text
               variant={isSelected ? "captionStrong" : "caption"}

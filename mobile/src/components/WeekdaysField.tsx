@@ -1,10 +1,14 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { ISO_WEEKDAYS } from "../domain/dates";
 import { formatWeekday } from "../i18n/dates";
-import { Chip, toggleValue } from "./Chip";
+import { radii, touchTargets } from "../theme/spacing";
+import { useTheme } from "../theme/useTheme";
+import { toggleValue } from "./Chip";
 import { Field, type FieldProps } from "./Field";
-import { Row } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 interface Props extends FieldProps {
   /** ISO weekdays, in any order. */
@@ -16,16 +20,64 @@ export function WeekdaysField({ values, onChange, ...fieldProps }: Props) {
   const { t } = useTranslation();
   return (
     <Field {...fieldProps}>
-      <Row isWrapping>
+      <View style={styles.row}>
         {ISO_WEEKDAYS.map((weekday) => (
-          <Chip
+          <WeekdayToggle
             key={weekday}
-            label={formatWeekday(t, weekday, "short")}
+            weekday={weekday}
             isSelected={values.includes(weekday)}
             onPress={() => onChange(toggleValue(values, weekday))}
           />
         ))}
-      </Row>
+      </View>
     </Field>
   );
 }
+
+function WeekdayToggle({
+  weekday,
+  isSelected,
+  onPress,
+}: {
+  weekday: number;
+  isSelected: boolean;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.controlBorder };
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={formatWeekday(t, weekday, "short")}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.toggle, colorStyle]}>
+        <Text
+          variant={isSelected ? "captionStrong" : "caption"}
+          color={isSelected ? "onPrimary" : "text"}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatWeekday(t, weekday, "narrow")}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  // The gap between toggles is padding, so that it counts towards the touch target.
+  target: { flex: 1, paddingHorizontal: 2 },
+  toggle: {
+    minHeight: touchTargets.min,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.md,
+    borderWidth: 1,
+  },
+});

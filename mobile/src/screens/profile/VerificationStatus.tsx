@@ -53,11 +53,11 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
         <Text variant="caption" color="textMuted">
           {t(`verification.message.${outcome}`)}
         </Text>
+        {profile.typicalWaitHours !== null && <TypicalWait hours={profile.typicalWaitHours} />}
       </Column>
       {video.status === "converting" && (
         <Notice tone="neutral" icon="hourglass-outline" message={t("ownProfile.preparingVideo")} />
       )}
-      {profile.typicalWaitHours !== null && <TypicalWaitNotice hours={profile.typicalWaitHours} />}
       <VerificationTimeline profile={profile} submittedAt={submission.submittedAt} />
       {status === "pending" && <ExtrasSuggestion extras={profile.extras} />}
       {status === "pending" && <NotificationPermissionCard reason="review" />}
@@ -71,13 +71,18 @@ export function VerificationStatus({ profile, submission, onRefresh }: Props) {
   );
 }
 
-function TypicalWaitNotice({ hours }: { hours: number }) {
+function TypicalWait({ hours }: { hours: number }) {
   const { t } = useTranslation();
   const message =
     hours < HOURS_PER_DAY
       ? t("verification.waitHours", { count: hours })
       : t("verification.waitDays", { count: Math.round(hours / HOURS_PER_DAY) });
-  return <Notice tone="neutral" icon="time-outline" message={message} />;
+  return (
+    <Row gap="xs">
+      <Icon name="time-outline" size={16} />
+      <Text variant="captionStrong">{message}</Text>
+    </Row>
+  );
 }
 
 export function VerificationSkeleton() {

@@ -16,7 +16,7 @@ export function BenefitList() {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   return (
-    <Column gap={isCompact ? "xs" : "md"}>
+    <Column gap={isCompact ? "sm" : "md"}>
       {BENEFITS.map(({ name, icon }) => (
         <Row key={name} gap="md">
           <IconTile icon={icon} />

@@ -9,7 +9,7 @@ import { spacing } from "../../theme/spacing";
 import { useIsCompact } from "../../theme/useIsCompact";
 import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 
-const MAX_ARTWORK_HEIGHT = 170;
+const MAX_ARTWORK_HEIGHT = 156;
 
 interface Props {
   helperName?: string;
