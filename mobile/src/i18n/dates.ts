@@ -3,11 +3,19 @@ import type { TFunction } from "i18next";
 
 import { getBangkokNow, parseBangkokTime } from "../domain/dates";
 
+const WEEKDAY_KEYS = {
+  long: "dates.weekdays",
+  short: "dates.shortWeekdays",
+  narrow: "dates.narrowWeekdays",
+} as const;
+
 /** `weekday` is the ISO number: 1 is Monday. */
-export function formatWeekday(t: TFunction, weekday: number, length: "short" | "long" = "long") {
-  const names = t(length === "long" ? "dates.weekdays" : "dates.shortWeekdays", {
-    returnObjects: true,
-  });
+export function formatWeekday(
+  t: TFunction,
+  weekday: number,
+  length: keyof typeof WEEKDAY_KEYS = "long",
+) {
+  const names = t(WEEKDAY_KEYS[length], { returnObjects: true });
   return names[weekday - 1] ?? "";
 }
 
