@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import type { Role } from "../api/types";
-import { useMe } from "../store/hooks";
+import type { Me, Role } from "../api/types";
+import { useAppSelector, useMe } from "../store/hooks";
+import { selectWritableHires } from "../store/taskSelectors";
 import { TabBar } from "./TabBar";
 import { TAB_STACKS } from "./tabStacks";
 import type { TabName, TabParamList } from "./types";
@@ -14,12 +15,18 @@ const TABS_BY_ROLE: Record<Role, TabName[]> = {
   admin: ["Reviews", "Reports", "More"],
 };
 
+/** Returns undefined for the role's first tab. Tasks opens from the cache, without a request. */
+function getInitialTab(me: Me, hasActiveHire: boolean): keyof TabParamList | undefined {
+  if (hasActiveHire) return "TasksTab";
+  return me.helper && me.helper.verifyStatus !== "approved" ? "ProfileTab" : undefined;
+}
+
 export function RoleTabNavigator() {
   const me = useMe();
-  const isAwaitingApproval = me.helper !== null && me.helper.verifyStatus !== "approved";
+  const hasActiveHire = useAppSelector((state) => selectWritableHires(state).length > 0);
   return (
     <Tabs.Navigator
-      initialRouteName={isAwaitingApproval ? "ProfileTab" : undefined}
+      initialRouteName={getInitialTab(me, hasActiveHire)}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
