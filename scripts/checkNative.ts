@@ -1,6 +1,6 @@
 /** Checks the generated Android and iOS projects, then bundles for both and checks the sources. */
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
 import { checkNativeProjects } from "./nativeProjects";
@@ -10,7 +10,8 @@ const OUTPUT_DIRECTORY = ".expo/native";
 
 function checkBundleSources(platform: string) {
   const bundleDirectory = join("mobile", OUTPUT_DIRECTORY, "_expo/static/js", platform);
-  const sources: string[] = readdirSync(bundleDirectory)
+  const fileNames = readdirSync(bundleDirectory);
+  const sources: string[] = fileNames
     .filter((name) => name.endsWith(".map"))
     .flatMap((name) => JSON.parse(readFileSync(join(bundleDirectory, name), "utf8")).sources);
   const ownSources = sources.filter((source) => !source.includes("node_modules"));
@@ -22,7 +23,9 @@ function checkBundleSources(platform: string) {
     ownSources.filter((source) => /(^|\/)(dev|test-utils)\//.test(source)),
     [],
   );
-  console.log(`${platform}: ${ownSources.length} app modules, none from dev/`);
+  const bundleName = fileNames.find((name) => !name.endsWith(".map"))!;
+  const megabytes = (statSync(join(bundleDirectory, bundleName)).size / 1e6).toFixed(1);
+  console.log(`${platform}: ${megabytes} MB, ${ownSources.length} app modules, none from dev/`);
 }
 
 function checkBundles() {

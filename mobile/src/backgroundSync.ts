@@ -37,7 +37,7 @@ function waitUntilIdle(store: AppStore): Promise<void> {
 
 async function syncSession(store: AppStore): Promise<void> {
   store.dispatch(outboxFlushRequested());
-  store.dispatch(invalidateTags(["Me", "Hires", "Tasks", "Interviews"]));
+  store.dispatch(invalidateTags(["Me", "Hires", "Tasks", "Calendar", "Interviews"]));
   await Promise.all([store.dispatch(showMissedNotifications()), waitUntilIdle(store)]);
   await store.dispatch(renewReminders());
 }

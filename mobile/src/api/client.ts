@@ -19,6 +19,12 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/**
+ * The `initiate` options of a controller's subscription. A restored query is not fetched, since the
+ * socket's first connection refetches every query in use.
+ */
+export const FETCH_IF_MISSING = { forceRefetch: false };
+
 /** The `infiniteQueryOptions` of every paged list. The page parameter is the cursor. */
 export const CURSOR_PAGINATION = {
   initialPageParam: null as string | null,

@@ -2,7 +2,7 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 
 import { isRetryable } from "../adapters/apiErrors";
-import { api } from "../api/client";
+import { api, FETCH_IF_MISSING } from "../api/client";
 import { isFallbackQuery, PERSISTED_ENDPOINTS } from "../api/persistedEndpoints";
 import type { SessionContext, SessionController } from "../auth/sessionContext";
 import type { AppThunk, RootState } from "../store";
@@ -103,7 +103,7 @@ const startPersistedQueries: SessionController = async (context) => {
     for (const { key, endpointName, originalArgs } of listQueries()) {
       if (subscribedKeys.has(key) || !cache.getValue(key)) continue;
       subscribedKeys.add(key);
-      store.dispatch(endpoints.get(endpointName)!.initiate(originalArgs, { forceRefetch: false }));
+      store.dispatch(endpoints.get(endpointName)!.initiate(originalArgs, FETCH_IF_MISSING));
     }
   }
 

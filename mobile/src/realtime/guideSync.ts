@@ -33,7 +33,9 @@ export const startGuideSync: SessionController = ({ store, user }) => {
     }
     for (const hire of readableHires) {
       if (hire.status === "active" && !subscriptionsByHireId.has(hire.id)) {
-        const request = guidesApi.endpoints.getGuide.initiate(hire.id);
+        // An erased guide is cached as null, and must be fetched again.
+        const isCached = Boolean(guidesApi.endpoints.getGuide.select(hire.id)(state).data);
+        const request = guidesApi.endpoints.getGuide.initiate(hire.id, { forceRefetch: !isCached });
         subscriptionsByHireId.set(hire.id, store.dispatch(request));
       }
     }

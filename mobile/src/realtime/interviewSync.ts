@@ -1,6 +1,7 @@
 /** Keeps the open interviews current, whichever screen is open. */
 import { addListener, isAnyOf } from "@reduxjs/toolkit";
 
+import { FETCH_IF_MISSING } from "../api/client";
 import { interviewsApi } from "../api/interviews";
 import type { SessionController } from "../auth/sessionContext";
 import { catchUpHistory } from "./chatHistory";
@@ -23,7 +24,7 @@ export const startInterviewSync: SessionController = ({ store, adapters: { socke
   }
 
   return [
-    store.dispatch(getOpenInterviews.initiate()).unsubscribe,
+    store.dispatch(getOpenInterviews.initiate(undefined, FETCH_IF_MISSING)).unsubscribe,
     socket.subscribe("interview.updated", ({ chatId }) => catchUpChat(chatId)),
     store.dispatch(
       addListener({
