@@ -1,4 +1,6 @@
+import { callApi, createFamily, createHelper } from "../support/api";
 import { getVisibleText, openTab, pressButton, pressExactButton } from "../support/navigation";
+import { suspendByReports } from "../support/reports";
 import { EMPTY_PAGE, type Scenario, type ScenarioContext } from "../support/scenarios";
 
 const dismissHint = (context: ScenarioContext) =>
@@ -6,6 +8,11 @@ const dismissHint = (context: ScenarioContext) =>
 
 const openFilters = (context: ScenarioContext) =>
   pressExactButton(context, context.t("common.filters"));
+
+async function openFeedOptions(context: ScenarioContext) {
+  await dismissHint(context);
+  await pressButton(context, context.t("feed.options"));
+}
 
 function openTopTen({ page, t }: ScenarioContext) {
   return page.getByRole("radio", { name: t("feed.topTen") }).click();
@@ -40,6 +47,15 @@ const familyScenarios: Omit<Scenario, "role">[] = [
     options: { preparePage: (page) => page.route(/\/720p\?/, (route) => route.abort()) },
     open: dismissHint,
   },
+  { name: "feed-options", user: "claire", open: openFeedOptions },
+  {
+    name: "feed-paused",
+    user: "claire",
+    async open(context) {
+      await openFeedOptions(context);
+      await pressButton(context, context.t("video.pause"));
+    },
+  },
   { name: "feed-paywalled", user: "wei", open: dismissHint },
   { name: "feed-filters", user: "emma", open: openFilters },
   {
@@ -57,6 +73,7 @@ const familyScenarios: Omit<Scenario, "role">[] = [
     user: "claire",
     open: openTopTen,
     request: { path: /^\/recommendations$/, emptyBody: { items: [], referencePost: null } },
+    rows: { getAll: ({ page }) => page.getByTestId("recommendation") },
   },
   {
     name: "feed-top-ten-no-match",
@@ -96,10 +113,31 @@ const familyScenarios: Omit<Scenario, "role">[] = [
     },
   },
   {
+    name: "feed-profile-suspended",
+    user: () => createFamily({ isSubscriber: true }),
+    async open(context) {
+      const { page, account } = context;
+      const helper = await createHelper();
+      await callApi(account, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
+      // The suspension falls between the tap and its request, while the card is still listed.
+      await page.route(
+        /\/profile-views\//,
+        async (route) => {
+          await suspendByReports(helper);
+          await route.fallback();
+        },
+        { times: 1 },
+      );
+      await openShortlistedProfile(context);
+      await page.getByRole("button", { name: context.t("states.goBack") }).waitFor();
+    },
+  },
+  {
     name: "feed-shortlist",
     user: "emma",
     open: (context) => openTab(context, "Shortlist"),
     request: { path: /^\/shortlist$/, emptyBody: { ...EMPTY_PAGE, totalCount: 0 } },
+    rows: { getAll: ({ page }) => page.getByTestId("shortlist-card") },
   },
   {
     name: "feed-shortlist-remove",

@@ -187,6 +187,7 @@ test("a like on Profile Detail does not return the feed to a skipped helper", as
   openApp,
 }) => {
   const { page } = await openFeed(openApp, ["Anong", "Boon", "Chanda"]);
+  await pressExactButton({ page }, "More options");
   await pressExactButton({ page }, "Next helper");
   await expectCurrentCard(page, "Boon");
   await pressExactButton({ page }, "Open profile");

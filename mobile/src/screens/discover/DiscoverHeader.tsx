@@ -7,12 +7,13 @@ import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { countFilters } from "../../domain/feedFilters";
-import { useAppSelector } from "../../store/hooks";
+import { feedSettingsChanged } from "../../store/feedSlice";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { lightPalette, mediaColors } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 
-export const DISCOVER_HEADER_HEIGHT = 64;
+const DISCOVER_HEADER_HEIGHT = 64;
 const VIEWS = ["forYou", "topTen"] as const;
 
 export type DiscoverView = (typeof VIEWS)[number];
@@ -28,7 +29,8 @@ export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const filters = useAppSelector((state) => state.feed.settings.filters);
+  const dispatch = useAppDispatch();
+  const { filters, isMuted } = useAppSelector((state) => state.feed.settings);
   const trackColor = isOverVideo ? mediaColors.control : colors.surfaceAlt;
   const labelColor = isOverVideo ? mediaColors.text : colors.textMuted;
 
@@ -56,12 +58,20 @@ export function DiscoverHeader({ view, isOverVideo, onViewChange, onOpenFilters 
         ))}
       </Row>
       <Row>
-        <IconButton
-          variant={isOverVideo ? "media" : "neutral"}
-          icon="briefcase-outline"
-          label={t("jobs.myPosts")}
-          onPress={() => navigation.navigate("JobPosts")}
-        />
+        {isOverVideo ? (
+          <IconButton
+            variant="media"
+            icon={isMuted ? "volume-mute-outline" : "volume-high-outline"}
+            label={t(isMuted ? "video.unmute" : "video.mute")}
+            onPress={() => dispatch(feedSettingsChanged({ isMuted: !isMuted }))}
+          />
+        ) : (
+          <IconButton
+            icon="briefcase-outline"
+            label={t("jobs.myPosts")}
+            onPress={() => navigation.navigate("JobPosts")}
+          />
+        )}
         <IconButton
           variant={isOverVideo ? "media" : "neutral"}
           icon="options-outline"

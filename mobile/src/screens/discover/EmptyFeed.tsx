@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { swipesApi } from "../../api/swipes";
 import { Button } from "../../components/Button";
@@ -10,13 +10,11 @@ import { feedSettingsChanged } from "../../store/feedSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { selectPendingDecisions } from "../../store/swipeSelectors";
 import { spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { MatchAlertSwitch } from "../common/MatchAlertSwitch";
 import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { ActiveFilterChips } from "./ActiveFilterChips";
 import type { FeedCards } from "./useFeedCards";
-
-// On a shorter screen, the artwork would push the actions out of view.
-const MIN_ARTWORK_SCREEN_HEIGHT = 700;
 
 export function EmptyFeed({ feedCards }: { feedCards: FeedCards }) {
   const { t } = useTranslation();
@@ -26,7 +24,8 @@ export function EmptyFeed({ feedCards }: { feedCards: FeedCards }) {
   const passCount = swipesApi.useGetPassSummaryQuery(filters).currentData?.passCount ?? 0;
   // A pass in the outbox would reach the server after the request that deletes the passes.
   const hasPasses = useAppSelector(selectPendingDecisions).size === 0 && passCount > 0;
-  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_SCREEN_HEIGHT;
+  // On a compact screen, the artwork would push the actions out of view.
+  const hasArtwork = !useIsCompact();
   const hasFilters = countFilters(filters) > 0;
   const setFilters = (value: FeedFilters) => dispatch(feedSettingsChanged({ filters: value }));
 

@@ -4,10 +4,9 @@ import { StyleSheet } from "react-native";
 import type { SwipeDecision } from "../../api/types";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Stack";
-import { touchTargets } from "../../theme/spacing";
 import { AppearanceContext } from "../../theme/useTheme";
 
-export const FEED_ACTIONS_HEIGHT = 96;
+export const FEED_ACTIONS_HEIGHT = 88;
 const DECISION_BUTTON_SIZE = 64;
 
 interface Props {
@@ -15,16 +14,18 @@ interface Props {
   onUndo: () => void;
   onDecide: (decision: SwipeDecision) => void;
   onOpenProfile: () => void;
+  onOpenOptions: () => void;
 }
 
-export function FeedActions({ canUndo, onUndo, onDecide, onOpenProfile }: Props) {
+/** Pass and Like lead. The profile is secondary, and the outer two controls have no circle. */
+export function FeedActions({ canUndo, onUndo, onDecide, onOpenProfile, onOpenOptions }: Props) {
   const { t } = useTranslation();
   return (
-    <Row gap="lg" style={styles.actions}>
+    <Row gap="md" style={styles.actions}>
       <IconButton
         icon="arrow-undo"
         label={t("feed.undo")}
-        size={touchTargets.regular}
+        variant="plain"
         isDisabled={!canUndo}
         onPress={onUndo}
       />
@@ -37,6 +38,7 @@ export function FeedActions({ canUndo, onUndo, onDecide, onOpenProfile }: Props)
           onPress={() => onDecide("pass")}
         />
       </AppearanceContext>
+      <IconButton icon="person" label={t("feed.openProfile")} onPress={onOpenProfile} />
       <IconButton
         icon="heart"
         label={t("feed.like")}
@@ -45,10 +47,10 @@ export function FeedActions({ canUndo, onUndo, onDecide, onOpenProfile }: Props)
         onPress={() => onDecide("like")}
       />
       <IconButton
-        icon="person"
-        label={t("feed.openProfile")}
-        size={touchTargets.regular}
-        onPress={onOpenProfile}
+        icon="ellipsis-horizontal"
+        label={t("feed.options")}
+        variant="plain"
+        onPress={onOpenOptions}
       />
     </Row>
   );

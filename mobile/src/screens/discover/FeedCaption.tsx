@@ -36,7 +36,7 @@ export function FeedCaption({ item: { helper, isRecommended } }: { item: Schemas
                 <Badge icon="sparkles" label={t("feed.recommended")} />
               </AppearanceContext>
             </View>
-            <RecommendationReason helperId={helper.id} color="text" />
+            <RecommendationReason helperId={helper.id} variant="caption" />
           </Row>
         )}
         <HelperName helper={helper}>

@@ -5,7 +5,7 @@ import { Column, Row } from "../../components/Stack";
 import { radii, spacing } from "../../theme/spacing";
 import { FEED_ACTIONS_HEIGHT } from "./FeedActions";
 
-const BUTTON_SIZES = [48, 64, 64, 48];
+const BUTTON_SIZES = [64, 44, 64];
 
 export function FeedSkeleton() {
   return (
@@ -15,7 +15,7 @@ export function FeedSkeleton() {
         <SkeletonBlock width="80%" />
         <SkeletonBlock width="35%" height={22} />
       </Column>
-      <Row gap="lg" style={styles.actions}>
+      <Row gap="md" style={styles.actions}>
         {BUTTON_SIZES.map((size, index) => (
           <SkeletonBlock key={index} width={size} height={size} radius={radii.pill} />
         ))}

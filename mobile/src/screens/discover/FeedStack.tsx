@@ -8,28 +8,25 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Schemas } from "../../api/types";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { PosterVideo, PROGRESS_INTERVAL_MS } from "../../components/PosterVideo";
-import { Column } from "../../components/Stack";
 import type { FeedAction } from "../../domain/feedGestures";
 import { selectIsInCall } from "../../store/callSlice";
-import { feedSettingsChanged } from "../../store/feedSlice";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useAppSelector } from "../../store/hooks";
 import { mediaColors } from "../../theme/colors";
-import { spacing } from "../../theme/spacing";
-import { DISCOVER_HEADER_HEIGHT } from "./DiscoverHeader";
 import { FeedActions } from "./FeedActions";
 import { FeedCaption } from "./FeedCaption";
+import { type FeedOption, FeedOptionsSheet } from "./FeedOptionsSheet";
 import { StatusBarScrim } from "./MediaScrim";
 import { type CardSlot, SwipeCard, type SwipeCardHandle } from "./SwipeCard";
 import type { FeedCards } from "./useFeedCards";
 import { useVideoPolicy } from "./useVideoPolicy";
 
 const SLOTS: CardSlot[] = ["previous", "current", "next"];
+const PLAY_BUTTON_SIZE = 64;
 
 /** The stacked cards and their controls. It decides which cards hold a player: at most two. */
 export function FeedStack({
@@ -41,14 +38,13 @@ export function FeedStack({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { canPreload, getVideoUrl } = useVideoPolicy();
-  const dispatch = useAppDispatch();
   const isMuted = useAppSelector((state) => state.feed.settings.isMuted);
   const isInCall = useAppSelector(selectIsInCall);
   const canHoldPlayers = useIsFocused() && !isInCall;
   const [pausedHelperId, setPausedHelperId] = useState<string>();
   const [failedHelperId, setFailedHelperId] = useState<string>();
+  const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const currentCardRef = useRef<SwipeCardHandle>(null);
   const isRevealingPrevious = useSharedValue(false);
   const progress = useSharedValue(0);
@@ -74,6 +70,28 @@ export function FeedStack({
   }
 
   const animateExit = (action: FeedAction) => currentCardRef.current?.animateExit(action);
+
+  function listOptions(): FeedOption[] {
+    const options: (FeedOption | false)[] = [
+      isPlaying && { icon: "pause-outline", label: t("video.pause"), onPress: togglePlayback },
+      feedCards.next !== undefined && {
+        icon: "arrow-down",
+        label: t("feed.next"),
+        onPress: () => animateExit("next"),
+      },
+      feedCards.previous !== undefined && {
+        icon: "arrow-up",
+        label: t("feed.previous"),
+        onPress: () => animateExit("previous"),
+      },
+      {
+        icon: "briefcase-outline",
+        label: t("jobs.myPosts"),
+        onPress: () => navigation.navigate("JobPosts"),
+      },
+    ];
+    return options.filter((option) => option !== false);
+  }
 
   function renderCard(slot: CardSlot, item: Schemas["FeedItem"]) {
     const isCurrent = slot === "current";
@@ -116,45 +134,31 @@ export function FeedStack({
           icon="refresh"
           label={t("video.failed")}
           onPress={togglePlayback}
-          style={styles.retry}
+          style={styles.playbackControl}
         />
       )}
-      <Column gap="sm" style={[styles.sideControls, { top: insets.top + DISCOVER_HEADER_HEIGHT }]}>
-        <IconButton
-          variant="media"
-          icon={isMuted ? "volume-mute-outline" : "volume-high-outline"}
-          label={t(isMuted ? "video.unmute" : "video.mute")}
-          onPress={() => dispatch(feedSettingsChanged({ isMuted: !isMuted }))}
-        />
-        <IconButton
-          variant="media"
-          icon={isPlaying ? "pause" : "play"}
-          label={t(isPlaying ? "video.pause" : "video.play")}
-          onPress={togglePlayback}
-        />
-        <IconButton
-          variant="media"
-          icon="chevron-down"
-          label={t("feed.next")}
-          isDisabled={!feedCards.next}
-          onPress={() => animateExit("next")}
-        />
-        {feedCards.previous && (
+      {!isPlaying && !hasFailed && (
+        <View style={styles.playbackControl}>
           <IconButton
             variant="media"
-            icon="chevron-up"
-            label={t("feed.previous")}
-            onPress={() => animateExit("previous")}
+            icon="play"
+            size={PLAY_BUTTON_SIZE}
+            label={t("video.play")}
+            onPress={togglePlayback}
           />
-        )}
-      </Column>
+        </View>
+      )}
       <FeedActions
         canUndo={feedCards.canUndo}
         onUndo={feedCards.undoSwipe}
         onDecide={animateExit}
         onOpenProfile={openProfile}
+        onOpenOptions={() => setIsOptionsSheetOpen(true)}
       />
       <Animated.View style={[styles.progress, progressStyle]} />
+      {isOptionsSheetOpen && (
+        <FeedOptionsSheet options={listOptions()} onClose={() => setIsOptionsSheetOpen(false)} />
+      )}
     </View>
   );
 }
@@ -163,8 +167,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: "hidden", backgroundColor: mediaColors.background },
   // A stacking context of its own keeps the cards' z-indexes below the controls.
   cards: { flex: 1, zIndex: 0, isolation: "isolate" },
-  retry: { position: "absolute", top: "48%", alignSelf: "center", maxWidth: "90%" },
-  sideControls: { position: "absolute", right: spacing.lg },
+  playbackControl: { position: "absolute", top: "38%", alignSelf: "center", maxWidth: "90%" },
   progress: {
     position: "absolute",
     bottom: 0,

@@ -12,13 +12,13 @@ import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { VideoPlayer } from "../../components/VideoPlayer";
 import { getBangkokToday } from "../../domain/dates";
-import { getDistrictName } from "../../domain/districts";
 import { formatShortDate } from "../../i18n/dates";
 import { contentColumn, radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { RecentReferences } from "../references/RecentReferences";
 import { HelperChecksCard } from "./HelperChecksCard";
 import { HelperName } from "./HelperName";
+import { formatWorkSummary } from "./helperSummary";
 import { KeyFacts } from "./KeyFacts";
 import { formatDistricts, formatLanguageLevel, listHouseholdLabels } from "./profileLabels";
 import { ProfileText } from "./ProfileText";
@@ -31,7 +31,7 @@ const VIDEO_HEIGHT_FRACTION = 0.72;
 
 interface Props {
   helper: Schemas["HelperDetail"];
-  /** The children render below the name. */
+  /** The children render below the key facts. */
   children?: ReactNode;
   isVideoSuspended?: boolean;
   /** Reports how much of the video is still in view, in dp. */
@@ -72,26 +72,22 @@ export function HelperProfileBody({ helper, children, isVideoSuspended, onVideoS
               <Badge tone="success" icon="shield-checkmark" label={t("common.verified")} />
             )}
           </Row>
-          <Text color="textMuted">
-            {[
-              t(`roleTypes.${helper.roleType}`),
-              getDistrictName(helper.district, i18n.language),
-              t(`liveIn.${helper.liveIn}`),
-            ].join(" · ")}
+          <Text variant="caption" color="textMuted">
+            {formatWorkSummary(t, i18n.language, helper)}
           </Text>
-          <Row isWrapping style={styles.spaceBetween}>
-            <Text variant="caption" color="textMuted">
-              {helper.lastActiveOn === getBangkokToday()
-                ? t("helperProfile.activeToday")
-                : t("helperProfile.lastActive", { date: formatShortDate(t, helper.lastActiveOn) })}
-            </Text>
-            {helper.isPaused && (
-              <Badge tone="warning" icon="pause" label={t("helperProfile.paused")} />
-            )}
-            {children}
-          </Row>
         </Column>
         <KeyFacts helper={helper} />
+        <Row isWrapping style={styles.spaceBetween}>
+          <Text variant="caption" color="textMuted">
+            {helper.lastActiveOn === getBangkokToday()
+              ? t("helperProfile.activeToday")
+              : t("helperProfile.lastActive", { date: formatShortDate(t, helper.lastActiveOn) })}
+          </Text>
+          {helper.isPaused && (
+            <Badge tone="warning" icon="pause" label={t("helperProfile.paused")} />
+          )}
+          {children}
+        </Row>
         {extras.bio !== "" && (
           <ProfileText
             helperId={helper.id}

@@ -11,7 +11,7 @@ import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
-import { Row } from "../../components/Stack";
+import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { ScreenProps } from "../../navigation/types";
 import { selectIsInCall } from "../../store/callSlice";
@@ -23,13 +23,14 @@ import { ErrorView, isPermanentError } from "../common/QueryView";
 import { ReportSheet } from "../safety/ReportSheet";
 import { FreeViewsBadge } from "./FreeViewsBadge";
 import { HelperProfileBody, POSTER_HEIGHT_FRACTION } from "./HelperProfileBody";
+import { formatWorkSummary } from "./helperSummary";
 import { StatusBarScrim } from "./MediaScrim";
 import { ProfileActions } from "./ProfileActions";
 
 const TOP_BAR_HEIGHT = 64;
 
 export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileDetail">) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -45,9 +46,9 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
   const [isVideoInView, setIsVideoInView] = useState(true);
   const error = toApiError(query.error);
   const profileView = isPermanentError(error) ? undefined : query.currentData;
-  const displayName = profileView?.helper.displayName ?? route.params.helperName ?? null;
+  const helper = profileView?.helper;
+  const displayName = helper?.displayName ?? route.params.helperName ?? null;
   const isOverVideo = profileView !== undefined && isVideoInView;
-  const buttonVariant = isOverVideo ? "media" : "neutral";
   const topBarBottom = insets.top + TOP_BAR_HEIGHT;
 
   function renderBody() {
@@ -103,16 +104,30 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<"ProfileD
         >
           <Row gap="md" style={styles.topBarContent}>
             <IconButton
-              variant={buttonVariant}
+              variant={isOverVideo ? "media" : "neutral"}
               icon="chevron-back"
               label={t("common.back")}
               onPress={navigation.goBack}
             />
-            <Text variant="h2" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
-              {isOverVideo ? "" : displayName}
-            </Text>
+            <Column isFlexible>
+              {!isOverVideo && (
+                <Text variant="h3" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                  {helper ? `${helper.displayName}, ${helper.age}` : displayName}
+                </Text>
+              )}
+              {!isOverVideo && helper && (
+                <Text
+                  variant="footnote"
+                  color="textMuted"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {formatWorkSummary(t, i18n.language, helper)}
+                </Text>
+              )}
+            </Column>
             <IconButton
-              variant={buttonVariant}
+              variant={isOverVideo ? "media" : "plain"}
               icon="flag-outline"
               label={t("common.report")}
               onPress={() => setIsReportOpen(true)}
@@ -145,7 +160,6 @@ function ProfileSkeleton() {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  title: { flex: 1 },
   offlineNotice: { width: "100%" },
   topBar: { position: "absolute", top: 0, width: "100%" },
   topBarContent: { ...contentColumn, height: TOP_BAR_HEIGHT, paddingHorizontal: spacing.lg },

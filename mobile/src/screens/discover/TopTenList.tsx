@@ -1,6 +1,8 @@
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 
 import { feedApi } from "../../api/feed";
+import { Divider } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { PortraitFan } from "../../components/PortraitFan";
 import { ScrollBody } from "../../components/Screen";
@@ -16,9 +18,9 @@ import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
 import { FreeViewsBadge } from "./FreeViewsBadge";
-import { RecommendationCard, RecommendationCardSkeleton } from "./RecommendationCard";
+import { RecommendationRow, RecommendationRowSkeleton } from "./RecommendationRow";
 
-const SKELETON_CARD_OPACITIES = [1, 0.75, 0.5, 0.25];
+const SKELETON_ROW_OPACITIES = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
 
 export function TopTenList() {
   const { t } = useTranslation();
@@ -51,21 +53,21 @@ export function TopTenList() {
           <>
             <OfflineNotice />
             <ScrollBody onRefresh={query.refetch}>
-              <Column gap="xs">
-                <Row isWrapping style={{ justifyContent: "space-between" }}>
-                  <Text role="heading" variant="h2">
-                    {t("topTen.title")}
-                  </Text>
+              <Column>
+                <Text role="heading" variant="captionStrong" color="textMuted" numberOfLines={2}>
+                  {referencePost
+                    ? t("topTen.referencePost", { title: formatJobHeadline(t, referencePost) })
+                    : t("topTen.title")}
+                </Text>
+                <Row>
                   <FreeViewsBadge />
                 </Row>
-                <Text variant="caption" color="textMuted">
-                  {t("topTen.subtitle")}
-                </Text>
-                {referencePost && (
-                  <Text variant="captionStrong" color="primary" numberOfLines={2}>
-                    {t("topTen.referencePost", { title: formatJobHeadline(t, referencePost) })}
-                  </Text>
-                )}
+                {items.map((recommendation, index) => (
+                  <Fragment key={recommendation.helper.id}>
+                    {index > 0 && <Divider />}
+                    <RecommendationRow recommendation={recommendation} rank={index + 1} />
+                  </Fragment>
+                ))}
               </Column>
               {!referencePost && (
                 <Notice
@@ -75,15 +77,9 @@ export function TopTenList() {
                   action={postJobAction}
                 />
               )}
-              <Column gap="md">
-                {items.map((recommendation, index) => (
-                  <RecommendationCard
-                    key={recommendation.helper.id}
-                    recommendation={recommendation}
-                    rank={index + 1}
-                  />
-                ))}
-              </Column>
+              <Text variant="footnote" color="textMuted" align="center">
+                {t("topTen.subtitle")}
+              </Text>
             </ScrollBody>
           </>
         )
@@ -95,10 +91,9 @@ export function TopTenList() {
 function TopTenSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock width="55%" height={28} />
-      <SkeletonBlock width="85%" height={30} />
-      {SKELETON_CARD_OPACITIES.map((opacity) => (
-        <RecommendationCardSkeleton key={opacity} opacity={opacity} />
+      <SkeletonBlock width="55%" height={20} />
+      {SKELETON_ROW_OPACITIES.map((opacity) => (
+        <RecommendationRowSkeleton key={opacity} opacity={opacity} />
       ))}
     </Skeleton>
   );

@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +6,7 @@ import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
+import { Photo } from "../../components/Photo";
 import { FACE_POSITION } from "../../components/PosterVideo";
 import { SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
@@ -14,9 +14,11 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { formatBaht } from "../../domain/numbers";
 import { spacing, touchTargets } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { useTheme } from "../../theme/useTheme";
 import { formatHelperSummary } from "../discover/helperSummary";
 
+const CORNER_BUTTON_SIZE = 32;
 const STAGE_BADGES = {
   liked: { tone: "neutral", icon: "heart" },
   talking: { tone: "blue", icon: "chatbubble" },
@@ -33,18 +35,26 @@ interface Props {
   onRemove: () => void;
 }
 
+/** A compact screen has a lower poster, so that two rows of cards fit. */
+function usePosterStyle() {
+  const { colors } = useTheme();
+  const aspectRatio = useIsCompact() ? 1.25 : 0.94;
+  return [styles.poster, { aspectRatio, backgroundColor: colors.skeleton }];
+}
+
 export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove }: Props) {
   const { t, i18n } = useTranslation();
-  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const posterStyle = usePosterStyle();
   const name = helper.displayName;
 
   return (
     <Card testID="shortlist-card" style={styles.card}>
       <Touchable onPress={onOpen} style={styles.profile}>
-        <View style={[styles.poster, { backgroundColor: colors.skeleton }]}>
-          <Image
-            source={helper.posterUrl}
-            recyclingKey={helper.id}
+        <View style={posterStyle}>
+          <Photo
+            hasRetry={false}
+            uri={helper.posterUrl}
             contentPosition={FACE_POSITION}
             style={StyleSheet.absoluteFill}
           />
@@ -60,23 +70,21 @@ export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove 
             </Text>
             <Icon name="shield-checkmark" size={15} color="success" />
           </Row>
-          <Text variant="footnote" color="textMuted">
+          <Text variant="footnote" color="textMuted" numberOfLines={isCompact ? 1 : undefined}>
             {formatHelperSummary(t, i18n.language, helper)}
           </Text>
         </Column>
       </Touchable>
-      <Touchable onPress={onEditNote} style={styles.note}>
-        <Row gap="xs">
-          <Icon
-            name={helper.note ? "lock-closed" : "create-outline"}
-            size={14}
-            color={helper.note ? "textMuted" : "primary"}
-          />
-          <Text variant="footnote" color={helper.note ? "text" : "primary"} numberOfLines={2}>
-            {helper.note || t("shortlist.addNote")}
-          </Text>
-        </Row>
-      </Touchable>
+      {helper.note !== "" && (
+        <Touchable onPress={onEditNote} style={styles.note}>
+          <Row gap="xs">
+            <Icon name="lock-closed" size={14} color="textMuted" />
+            <Text variant="footnote" numberOfLines={2}>
+              {helper.note}
+            </Text>
+          </Row>
+        </Touchable>
+      )}
       <Row gap="xs" isWrapping style={styles.footer}>
         <Column>
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.6}>
@@ -93,11 +101,22 @@ export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove 
           onPress={onMessage}
         />
       </Row>
-      <View style={styles.remove}>
+      {helper.note === "" && (
+        <View style={[styles.corner, { left: 0 }]}>
+          <IconButton
+            variant="media"
+            icon="create-outline"
+            size={CORNER_BUTTON_SIZE}
+            label={t("shortlist.addNote")}
+            onPress={onEditNote}
+          />
+        </View>
+      )}
+      <View style={[styles.corner, { right: 0 }]}>
         <IconButton
           variant="media"
           icon="close"
-          size={32}
+          size={CORNER_BUTTON_SIZE}
           label={t("shortlist.removeHelper", { name })}
           onPress={onRemove}
         />
@@ -107,10 +126,10 @@ export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove 
 }
 
 export function ShortlistCardSkeleton() {
-  const { colors } = useTheme();
+  const posterStyle = usePosterStyle();
   return (
     <Card style={[styles.card, styles.skeleton]}>
-      <View style={[styles.poster, { backgroundColor: colors.skeleton }]} />
+      <View style={posterStyle} />
       <Column gap="md" style={styles.skeletonLines}>
         <SkeletonBlock width="55%" />
         <SkeletonBlock width="85%" height={10} />
@@ -125,15 +144,19 @@ const styles = StyleSheet.create({
   profile: { flexGrow: 1 },
   poster: {
     gap: spacing.xs,
-    aspectRatio: 0.94,
     alignItems: "flex-start",
     justifyContent: "flex-end",
-    padding: spacing.sm,
+    padding: spacing.xs,
   },
-  summary: { gap: 2, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  summary: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   note: { minHeight: touchTargets.min, justifyContent: "center", paddingHorizontal: spacing.md },
-  footer: { justifyContent: "space-between", padding: spacing.md, paddingTop: 0 },
-  remove: { position: "absolute", top: 0, right: 0, padding: spacing.sm },
+  footer: {
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  // The padding holds the button's hit slop, which Android clips at the parent's edge.
+  corner: { position: "absolute", top: 0, padding: (touchTargets.min - CORNER_BUTTON_SIZE) / 2 },
   skeleton: { flexBasis: 0 },
   skeletonLines: { padding: spacing.md },
 });

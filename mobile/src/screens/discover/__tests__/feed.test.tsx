@@ -36,6 +36,11 @@ function dragCard(translation: { translationX: number; translationY: number }) {
 const listPlayerSources = () =>
   [...livePlayers].map(({ uri }) => uri.replace("https://media.test/", "")).sort();
 
+async function pressFeedOption(label: string) {
+  await pressButton("More options");
+  await pressButton(label);
+}
+
 describe("players", () => {
   test("the current video plays and the next one is preloaded", async () => {
     await openFeed();
@@ -108,9 +113,18 @@ describe("players", () => {
   test("the pause button pauses the video", async () => {
     await openFeed();
 
-    await pressButton("Pause video");
+    await pressFeedOption("Pause video");
 
     expect([...livePlayers][0]).toMatchObject({ playing: false });
+  });
+
+  test("a paused video resumes from its play button", async () => {
+    await openFeed();
+    await pressFeedOption("Pause video");
+
+    await pressButton("Play video");
+
+    expect([...livePlayers][0]).toMatchObject({ playing: true });
   });
 
   test("a failed video can be retried", async () => {
@@ -205,9 +219,9 @@ describe("swipes", () => {
 
   test("a skipped card can be shown again", async () => {
     await openFeed();
-    await pressButton("Next helper");
+    await pressFeedOption("Next helper");
 
-    await pressButton("Previous helper");
+    await pressFeedOption("Previous helper");
 
     expect(await screen.findByText("Mali")).toBeOnTheScreen();
   });
