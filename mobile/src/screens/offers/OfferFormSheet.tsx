@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -10,12 +10,10 @@ import {
   useSendOfferMutation,
 } from "../../api/offers";
 import type { UserSummary } from "../../api/types";
-import { DateTimeField } from "../../components/DateTimeField";
-import { SwitchRow } from "../../components/List";
-import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { FormTextField } from "../../components/TextField";
 import { getBangkokToday } from "../../domain/dates";
+import { formatBaht } from "../../domain/numbers";
 import {
   buildOfferFormValues,
   type Offer,
@@ -54,9 +52,8 @@ export function OfferFormSheet({ chatId, otherUser, lastOffer, isTermsChange, on
     values: buildOfferFormValues(initialOffer, getBangkokToday(), defaults),
     resetOptions: { keepDirtyValues: true },
   });
-  const { field: liveIn } = useController({ control, name: "liveIn" });
-  const { field: startDate } = useController({ control, name: "startDate" });
   const preview = useTermsPreview(control);
+  const assessment = preview?.assessment;
 
   const { submitValues, error, isCorrecting } = useCreateRecord({
     createRecord: (values: OfferFormOutput, id) =>
@@ -92,20 +89,11 @@ export function OfferFormSheet({ chatId, otherUser, lastOffer, isTermsChange, on
       onSubmit={handleSubmit(submitValues)}
       onClose={onClose}
     >
-      <Column gap="xs">
-        <SalaryField control={control} assessment={preview?.assessment} />
-        <Text variant="footnote" color="textFaint">
-          {t("offers.law.disclaimer")}
-        </Text>
-      </Column>
-      <ScheduleFields control={control} preview={preview} />
-      <SwitchRow label={t("liveIn.yes")} value={liveIn.value} onChange={liveIn.onChange} />
-      <DateTimeField
-        mode="date"
-        label={t(isTermsChange ? "offers.terms.effectiveDate" : "offers.terms.startDate")}
-        value={startDate.value}
-        minimumDate={getBangkokToday()}
-        onChange={startDate.onChange}
+      <SalaryField control={control} assessment={assessment} />
+      <ScheduleFields
+        control={control}
+        preview={preview}
+        startDateLabel={t(isTermsChange ? "offers.terms.effectiveDate" : "offers.terms.startDate")}
       />
       <FormTextField
         control={control}
@@ -114,6 +102,21 @@ export function OfferFormSheet({ chatId, otherUser, lastOffer, isTermsChange, on
         label={t("offers.terms.notes")}
         placeholder={t("offers.sheet.notesPlaceholder")}
       />
+      <FormTextField
+        control={control}
+        name="extraHourRateThb"
+        inputMode="numeric"
+        prefix="฿"
+        label={t("offers.terms.extraHourRate")}
+        placeholder={assessment && String(assessment.defaultExtraHourRateThb)}
+        hint={
+          assessment &&
+          t("offers.sheet.defaultRate", { rate: formatBaht(assessment.defaultExtraHourRateThb) })
+        }
+      />
+      <Text variant="footnote" color="textFaint">
+        {t("offers.law.disclaimer")}
+      </Text>
     </FormSheet>
   );
 }

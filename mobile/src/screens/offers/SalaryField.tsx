@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useLabourLaw } from "../../api/labourLaw";
+import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
@@ -81,23 +82,23 @@ export function SalaryField({ control, assessment }: Props) {
         <Text variant="caption" color="textMuted" align="center">
           {salaryAssessment ? formatWageEquivalents(t, salaryAssessment) : "–"}
         </Text>
+        {law && meetsMinimum && (
+          <Row gap="xs" style={styles.wageCheck}>
+            <Icon name="checkmark-circle" size={14} color="success" />
+            <Text variant="footnote" color="success">
+              {t("offers.law.meetsMinimum", { minimumWage: formatBaht(law.minimumDailyWageThb) })}
+            </Text>
+          </Row>
+        )}
       </Column>
       {errorKey && <Notice tone="danger" message={t(errorKey, { defaultValue: errorKey })} />}
       <LabourWarnings assessment={salaryAssessment} codes={["belowMinimumWage"]} />
-      {law && meetsMinimum && (
-        <Notice
-          tone="success"
-          icon="checkmark-circle"
-          message={t("offers.law.meetsMinimum", {
-            minimumWage: formatBaht(law.minimumDailyWageThb),
-          })}
-        />
-      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.md, borderRadius: radii.lg },
+  wageCheck: { justifyContent: "center" },
+  panel: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.lg },
   input: { textAlign: "center", paddingVertical: spacing.xs },
 });

@@ -1,13 +1,15 @@
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { Schemas } from "../../api/types";
 import { DateTimeField } from "../../components/DateTimeField";
-import { Column } from "../../components/Stack";
+import { SwitchRow } from "../../components/List";
+import { Column, Row } from "../../components/Stack";
 import { Stepper } from "../../components/Stepper";
-import { FormTextField } from "../../components/TextField";
+import { Text } from "../../components/Text";
 import { WeekdaysField } from "../../components/WeekdaysField";
-import { formatBaht } from "../../domain/numbers";
+import { getBangkokToday } from "../../domain/dates";
 import { MAX_HOURS_PER_DAY, type OfferFormOutput, type OfferFormValues } from "../../domain/offers";
 import { formatTime } from "../../i18n/dates";
 import { LabourWarnings } from "./LabourLawNotices";
@@ -15,14 +17,17 @@ import { LabourWarnings } from "./LabourLawNotices";
 interface Props {
   control: Control<OfferFormValues, unknown, OfferFormOutput>;
   preview: Schemas["TermsPreview"] | undefined;
+  startDateLabel: string;
 }
 
-/** The weekdays, the hours of a day, and the rate beyond them. */
-export function ScheduleFields({ control, preview }: Props) {
+/** When the helper works, and whether she lives in. */
+export function ScheduleFields({ control, preview, startDateLabel }: Props) {
   const { t } = useTranslation();
   const { field: weekdays, fieldState } = useController({ control, name: "weekdays" });
   const { field: hours } = useController({ control, name: "hoursPerDay" });
   const { field: startTime } = useController({ control, name: "startTime" });
+  const { field: startDate } = useController({ control, name: "startDate" });
+  const { field: liveIn } = useController({ control, name: "liveIn" });
   const assessment = preview?.assessment;
 
   return (
@@ -34,7 +39,26 @@ export function ScheduleFields({ control, preview }: Props) {
         onChange={weekdays.onChange}
       />
       <LabourWarnings assessment={assessment} codes={["noRestDay"]} />
-      <Column>
+      <Column gap="xs">
+        <Row gap="md" isWrapping style={styles.starts}>
+          <Column style={styles.startDate}>
+            <DateTimeField
+              mode="date"
+              label={startDateLabel}
+              value={startDate.value}
+              minimumDate={getBangkokToday()}
+              onChange={startDate.onChange}
+            />
+          </Column>
+          <Column style={styles.startTime}>
+            <DateTimeField
+              mode="time"
+              label={t("offers.terms.startTime")}
+              value={startTime.value}
+              onChange={startTime.onChange}
+            />
+          </Column>
+        </Row>
         <Stepper
           label={t("offers.terms.hoursPerDay")}
           value={hours.value}
@@ -42,27 +66,20 @@ export function ScheduleFields({ control, preview }: Props) {
           maximum={MAX_HOURS_PER_DAY}
           onChange={hours.onChange}
         />
+        {preview && (
+          <Text variant="footnote" color="textMuted">
+            {t("offers.sheet.endTime", { time: formatTime(preview.endTime) })}
+          </Text>
+        )}
         <LabourWarnings assessment={assessment} codes={["overDailyHours", "overWeeklyHours"]} />
-        <DateTimeField
-          mode="time"
-          label={t("offers.terms.startTime")}
-          hint={preview && t("offers.sheet.endTime", { time: formatTime(preview.endTime) })}
-          value={startTime.value}
-          onChange={startTime.onChange}
-        />
+        <SwitchRow label={t("liveIn.yes")} value={liveIn.value} onChange={liveIn.onChange} />
       </Column>
-      <FormTextField
-        control={control}
-        name="extraHourRateThb"
-        inputMode="numeric"
-        prefix="฿"
-        label={t("offers.terms.extraHourRate")}
-        placeholder={assessment && String(assessment.defaultExtraHourRateThb)}
-        hint={
-          assessment &&
-          t("offers.sheet.defaultRate", { rate: formatBaht(assessment.defaultExtraHourRateThb) })
-        }
-      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  starts: { alignItems: "flex-end" },
+  startDate: { flexGrow: 3, maxWidth: "100%" },
+  startTime: { flexGrow: 1, maxWidth: "100%" },
+});
