@@ -17,6 +17,8 @@ import {
   type ScenarioStep,
 } from "../support/scenarios";
 
+const ANSWER_COUNT = 4;
+
 const openJobs: ScenarioStep = (context) => openTab(context, "Jobs");
 const openJobPosts: ScenarioStep = (context) => openMoreItem(context, "JobPosts");
 const openSubscription: ScenarioStep = (context) => openMoreItem(context, "Subscription");
@@ -75,7 +77,8 @@ async function createFamilyWithGrant() {
 async function createFamilyWithAnswers() {
   const family = await createFamily({ isSubscriber: true });
   const post = await createJobPost(family, NANNY_POST_FACTS);
-  for (const helper of [await createHelper(), await createHelper()]) {
+  for (let index = 0; index < ANSWER_COUNT; index++) {
+    const helper = await createHelper();
     const chat = await callApi<{ id: string }>(helper, "POST", "/chats", { jobPostId: post.id });
     await callApi(helper, "POST", "/messages", {
       chatId: chat.id,
@@ -85,6 +88,19 @@ async function createFamilyWithAnswers() {
     await callApi(family, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
   }
   return family;
+}
+
+async function createLikedHelper({ hasPost }: { hasPost: boolean }) {
+  const helper = await createHelper();
+  const family = await createFamily({ isSubscriber: true });
+  if (hasPost) await createJobPost(family, NANNY_POST_FACTS);
+  await callApi(family, "PUT", `/swipes/${helper.me.id}`, { decision: "like" });
+  return helper;
+}
+
+async function openLike(context: ScenarioContext) {
+  await openMoreItem(context, "Notifications");
+  await pressButton(context, context.t("notifications.bodies.liked"));
 }
 
 export const marketScenarios: Scenario[] = [
@@ -115,6 +131,7 @@ export const marketScenarios: Scenario[] = [
     user: "emma",
     open: openJobPosts,
     request: { path: /^\/job-posts$/, emptyBody: EMPTY_PAGE },
+    rows: { getAll: ({ page }) => page.getByTestId("own-job-post"), minimumCount: 2 },
   },
   { name: "job-posts-free-tier", role: "family", user: "claire", open: openJobPosts },
   {
@@ -132,9 +149,10 @@ export const marketScenarios: Scenario[] = [
     user: createFamilyWithAnswers,
     async open(context) {
       await openJobPosts(context);
-      await pressButton(context, context.t("jobs.answerCount", { count: 2 }));
+      await pressButton(context, context.t("jobs.answerCount", { count: ANSWER_COUNT }));
     },
     request: { path: /^\/job-posts\/.+\/answers$/, emptyBody: EMPTY_PAGE },
+    rows: { getAll: ({ page }) => page.getByTestId("job-answer") },
   },
   {
     name: "shortlist-note",
@@ -142,7 +160,7 @@ export const marketScenarios: Scenario[] = [
     user: createFamilyWithAnswers,
     async open(context) {
       await openTab(context, "Shortlist");
-      await context.page.getByText(context.t("shortlist.addNote")).first().click();
+      await pressButton(context, context.t("shortlist.addNote"));
     },
   },
   {
@@ -180,6 +198,28 @@ export const marketScenarios: Scenario[] = [
     user: "mali",
     open: openJobs,
     request: { path: /^\/job-board$/, emptyBody: EMPTY_PAGE },
+    rows: { getAll: ({ page }) => page.getByTestId("board-job-post"), minimumCount: 2 },
+  },
+  {
+    name: "job-board-near-me",
+    role: "helper",
+    user: "mali",
+    async open(context) {
+      await openJobs(context);
+      await context.page.getByRole("checkbox", { name: context.t("jobs.nearMe") }).click();
+    },
+  },
+  {
+    name: "job-like",
+    role: "helper",
+    user: () => createLikedHelper({ hasPost: true }),
+    open: openLike,
+  },
+  {
+    name: "job-like-no-posts",
+    role: "helper",
+    user: () => createLikedHelper({ hasPost: false }),
+    open: openLike,
   },
   { name: "job-board-unapproved", role: "helper", user: "kham", open: openJobs },
   { name: "job-board-filters", role: "helper", user: "mali", open: openBoardFilters },

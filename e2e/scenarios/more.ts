@@ -28,5 +28,6 @@ export const moreScenarios: Scenario[] = [
     user: "mali",
     options: { permissions: [] },
     open: (context) => openMoreItem(context, "Notifications"),
+    rows: { getAll: ({ page }) => page.getByTestId("notification") },
   },
 ];

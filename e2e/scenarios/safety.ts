@@ -14,7 +14,7 @@ import {
   pressExactButton,
 } from "../support/navigation";
 import { createPair, createPairWithoutFreeViews, postMessage } from "../support/pairs";
-import { blockUser, reportUser } from "../support/reports";
+import { blockUser, reportUser, warnUser } from "../support/reports";
 import {
   EMPTY_PAGE,
   openPairChat,
@@ -32,6 +32,7 @@ async function createHelperWithRestrictions() {
   const helper = await createHelper();
   const reportedFamily = await createFamily({ displayName: "Daniel" });
   await blockUser(helper, await createFamily({ displayName: "Somchai" }));
+  await blockUser(helper, await createFamily({ displayName: "Haruka" }));
   await reportUser(helper, await createFamily({ displayName: "Marc" }));
   await reportUser(helper, reportedFamily);
   await blockUser(helper, reportedFamily);
@@ -108,6 +109,19 @@ export const safetyScenarios: Scenario[] = [
   },
   { name: "safety-numbers", ...AS_HELPER, open: (context) => openMoreItem(context, "Safety") },
   {
+    name: "safety-warning",
+    role: "helper",
+    async user() {
+      const helper = await createHelper();
+      await warnUser(helper);
+      return helper;
+    },
+    async open(context) {
+      await openMoreItem(context, "Notifications");
+      await pressButton(context, context.t("safety.reasons.fraud"));
+    },
+  },
+  {
     name: "safety-rights",
     ...AS_HELPER,
     async open(context) {
@@ -156,6 +170,7 @@ export const safetyScenarios: Scenario[] = [
     user: createHelperWithRestrictions,
     open: openBlockedUsers,
     request: { path: /^\/restricted-users$/, emptyBody: EMPTY_PAGE },
+    rows: { getAll: ({ page }) => page.getByTestId("restricted-user") },
   },
   {
     name: "safety-unblock",

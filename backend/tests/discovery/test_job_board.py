@@ -109,6 +109,21 @@ def test_filters_select_posts_newest_first(sign_in, query_string, expected_title
     assert fetch_board_titles(sign_in(HelperFactory()), query_string) == expected_titles
 
 
+def test_family_id_selects_that_familys_posts(sign_in):
+    family = SubscriberFactory()
+    create_job_post(family, title="Nanny")
+    create_job_post(SubscriberFactory(), title="Cook")
+
+    assert fetch_board_titles(sign_in(HelperFactory()), f"familyId={family.id}") == ["Nanny"]
+
+
+def test_family_id_does_not_reveal_a_post_that_is_off_the_board(sign_in):
+    family = FamilyFactory()
+    create_job_post(family)
+
+    assert fetch_board_titles(sign_in(HelperFactory()), f"familyId={family.id}") == []
+
+
 def test_cursor_continues_the_board(sign_in):
     for title in ("First", "Second", "Third"):
         create_job_post(SubscriberFactory(), title=title)

@@ -149,7 +149,7 @@ class JobBoardFilters(Schema):
 
 
 class JobBoardQuery(JobBoardFilters, PageQuery):
-    pass
+    family_id: UUID | None = None
 
 
 class JobBoardPost(JobPostResponse):

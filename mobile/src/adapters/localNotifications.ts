@@ -5,10 +5,13 @@ export type CallAction = "answer" | "decline";
 export type NotificationTarget =
   | { screen: "Chat"; chatId: string }
   | { screen: "Tasks"; hireId?: string }
-  | { screen: "Hire" | "HireCalendar" | "Guide"; hireId: string }
+  | { screen: "Hire" | "Guide"; hireId: string }
+  | { screen: "HireHolidays"; hireId: string; year: number }
   | { screen: "PayStatement"; hireId: string; month: string }
-  | { screen: "DayLog"; hireId: string; date?: string }
-  | { screen: "Feed" | "JobBoard" | "MyProfile" | "Notifications" | "Safety" | "Call" };
+  | { screen: "DayLog" | "HireCalendar"; hireId: string; date?: string }
+  | { screen: "ProfileLike"; familyId: string; familyName: string }
+  | { screen: "Safety"; warningReason?: string }
+  | { screen: "Feed" | "JobBoard" | "Chats" | "MyProfile" | "Notifications" | "Call" };
 
 export interface NotificationContent {
   /** A notification replaces the displayed one with the same id. */

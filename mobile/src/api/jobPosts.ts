@@ -9,6 +9,7 @@ export const {
   useSetJobPostStatusMutation,
   useDeleteJobPostMutation,
   useListJobBoardInfiniteQuery,
+  useListFamilyBoardPostsInfiniteQuery,
   useGetJobBoardPostQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -57,6 +58,12 @@ export const {
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: ({ queryArg, pageParam }: PageArguments<JobBoardFilters>, context) =>
         sendRequest(context, "GET /job-board", { query: { ...queryArg, cursor: pageParam } }),
+      providesTags: ["JobBoard"],
+    }),
+    listFamilyBoardPosts: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      queryFn: ({ queryArg: familyId, pageParam }: PageArguments<string>, context) =>
+        sendRequest(context, "GET /job-board", { query: { familyId, cursor: pageParam } }),
       providesTags: ["JobBoard"],
     }),
     getJobBoardPost: build.query({

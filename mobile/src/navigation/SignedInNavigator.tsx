@@ -17,6 +17,7 @@ import { JobAnswersScreen } from "../screens/jobs/JobAnswersScreen";
 import { JobPostDetailScreen } from "../screens/jobs/JobPostDetailScreen";
 import { JobPostFormScreen } from "../screens/jobs/JobPostFormScreen";
 import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
+import { ProfileLikeScreen } from "../screens/jobs/ProfileLikeScreen";
 import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
 import { useNotificationNavigation } from "../screens/notifications/useNotificationNavigation";
 import { PayScreen } from "../screens/pay/PayScreen";
@@ -50,6 +51,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="JobAnswers" component={JobAnswersScreen} />
         <Stack.Screen name="JobPostForm" component={JobPostFormScreen} />
         <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
+        <Stack.Screen name="ProfileLike" component={ProfileLikeScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Hire" component={HireScreen} />
         <Stack.Screen name="Pay" component={PayScreen} />

@@ -19,7 +19,8 @@ export type TabStackParamList = {
   Users: undefined;
   More: undefined;
   Notifications: undefined;
-  Safety: undefined;
+  /** `warningReason` is the reason of the admin's warning that led here. */
+  Safety: { warningReason?: string } | undefined;
   Settings: undefined;
   BlockedUsers: undefined;
   AuditLog: undefined;
@@ -53,6 +54,7 @@ export type RootStackParamList = {
   JobAnswers: { jobPostId: string; headline: string };
   JobPostForm: { jobPostId?: string } | undefined;
   JobPostDetail: { jobPostId: string };
+  ProfileLike: { familyId: string; familyName: string };
   Chat: { chatId: string };
   Hire: { hireId: string };
   /** It opens on the month of `date`. */

@@ -28,13 +28,12 @@ const INTERVIEW = { screen: "Chat", channel: "updates", icon: "calendar" } as co
 const TASK = { screen: "Tasks", channel: "tasks" } as const;
 const HIRE = { screen: "Hire", channel: "updates" } as const;
 const PAY = { screen: "PayStatement", channel: "updates", icon: "wallet" } as const;
-const CALENDAR = { screen: "HireCalendar", channel: "updates" } as const;
 const PROFILE = { screen: "MyProfile", channel: "updates" } as const;
 
 export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   message: { screen: "Chat", channel: "messages", icon: "chatbubble", tone: "blue" },
   missed_call: { screen: "Chat", channel: "calls", icon: "videocam", tone: "danger" },
-  liked: { ...PROFILE, icon: "heart", tone: "primary" },
+  liked: { screen: "ProfileLike", channel: "updates", icon: "heart", tone: "primary" },
   helpers_matched: {
     screen: "Feed",
     channel: "updates",
@@ -61,8 +60,8 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   pay_received: { ...PAY, tone: "success" },
   pay_disputed: { ...PAY, tone: "danger" },
   pay_leave_bonus: { ...PAY, tone: "olive" },
-  hire_entry: { ...CALENDAR, icon: "calendar", tone: "blue" },
-  holidays_changed: { ...CALENDAR, icon: "flag", tone: "orange" },
+  hire_entry: { screen: "HireCalendar", channel: "updates", icon: "calendar", tone: "blue" },
+  holidays_changed: { screen: "HireHolidays", channel: "updates", icon: "flag", tone: "orange" },
   guide_updated: { screen: "Guide", channel: "tasks", icon: "book", tone: "teal" },
   log_medicine: { screen: "DayLog", channel: "tasks", icon: "medkit", tone: "pink" },
   log_summary: { screen: "DayLog", channel: "tasks", icon: "sunny", tone: "orange" },
@@ -78,7 +77,7 @@ export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   interview_declined: { ...INTERVIEW, tone: "neutral" },
   interview_cancelled: { ...INTERVIEW, tone: "neutral" },
   interview_auto_cancelled: { ...INTERVIEW, tone: "neutral" },
-  reinstated: { screen: "Safety", channel: "updates", icon: "checkmark-circle", tone: "success" },
+  reinstated: { screen: "Chats", channel: "updates", icon: "checkmark-circle", tone: "success" },
   warning: { screen: "Safety", channel: "updates", icon: "warning", tone: "danger" },
 };
 
@@ -108,14 +107,14 @@ export function describeNotification(
   notification: InboxNotification,
 ): LocalNotification {
   const { id, kind, actor, data } = notification;
-  const { screen, channel } = getKindStyle(kind);
+  const { channel } = getKindStyle(kind);
   const { chatId = "" } = data;
   return {
     id: kind === "message" ? getChatNotificationId(chatId) : id,
     title: actor ? getUserName(t, actor) : t("common.appName"),
     body: buildBody(t, notification),
     channel,
-    target: buildTarget(screen, data),
+    target: buildTarget(t, notification),
   };
 }
 
@@ -147,13 +146,18 @@ function buildBody(t: TFunction, { kind, data }: InboxNotification): string {
   });
 }
 
-function buildTarget(
-  screen: KindStyle["screen"],
-  { chatId = "", hireId = "", month = "", date }: InboxNotification["data"],
-): NotificationTarget {
+function buildTarget(t: TFunction, { kind, actor, data }: InboxNotification): NotificationTarget {
+  const { screen } = getKindStyle(kind);
+  const { chatId = "", hireId = "", month = "", date } = data;
+  if (screen === "ProfileLike") {
+    if (!actor) return { screen: "JobBoard" };
+    return { screen, familyId: actor.id, familyName: getUserName(t, actor) };
+  }
+  if (screen === "Safety") return { screen, warningReason: data.reason };
+  if (screen === "HireHolidays") return { screen, hireId, year: Number(data.year) };
   if (screen === "PayStatement") return { screen, hireId, month };
   if (screen === "DayLog") return { screen, hireId, date };
-  if (screen === "HireCalendar") return { screen, hireId };
+  if (screen === "HireCalendar") return { screen, hireId, date: data.firstDate };
   if (screen === "Chat") return { screen, chatId };
   if (screen === "Tasks" || screen === "Hire" || screen === "Guide") return { screen, hireId };
   return { screen };

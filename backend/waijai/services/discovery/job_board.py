@@ -48,6 +48,8 @@ def build_board_statement(helper_id: UUID) -> Select[*tuple[Any, ...]]:
 
 def fetch_board_posts(helper: User, query: JobBoardQuery) -> JobBoardPage:
     statement = build_board_statement(helper.id).where(*build_board_conditions(query))
+    if query.family_id is not None:
+        statement = statement.where(JobPost.family_id == query.family_id)
     rows, next_cursor = fetch_page(statement, [JobPost.created_at, JobPost.id], query)
     items = [JobBoardPost.model_validate(row._asdict()) for row in rows]
     return JobBoardPage(items=items, next_cursor=next_cursor)

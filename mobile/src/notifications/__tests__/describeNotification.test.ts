@@ -10,6 +10,8 @@ const DATA = {
   title: "Buy rice",
   reason: "fraud",
   expiresOn: "2027-07-01",
+  firstDate: "2027-04-12",
+  year: "2028",
 };
 
 function describeKind(kind: InboxNotification["kind"], overrides?: Partial<InboxNotification>) {
@@ -29,7 +31,11 @@ test.each([
   ["interview_proposed", { screen: "Chat", chatId: "chat-1" }],
   ["task_added", { screen: "Tasks", hireId: "hire-1" }],
   ["profile_rejected", { screen: "MyProfile" }],
-  ["warning", { screen: "Safety" }],
+  ["warning", { screen: "Safety", warningReason: "fraud" }],
+  ["reinstated", { screen: "Chats" }],
+  ["liked", { screen: "ProfileLike", familyId: "family-1", familyName: "Emma" }],
+  ["hire_entry", { screen: "HireCalendar", hireId: "hire-1", date: "2027-04-12" }],
+  ["holidays_changed", { screen: "HireHolidays", hireId: "hire-1", year: 2028 }],
 ] as const)("%s opens %j", (kind, expected) => {
   expect(describeKind(kind).target).toEqual(expected);
 });

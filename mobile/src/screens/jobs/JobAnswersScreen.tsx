@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useListJobAnswersInfiniteQuery } from "../../api/jobPosts";
 import type { Schemas } from "../../api/types";
@@ -14,6 +15,7 @@ import { Touchable } from "../../components/Touchable";
 import { formatTimeAgo } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
+import { spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 
@@ -27,6 +29,7 @@ export function JobAnswersScreen({ navigation, route }: ScreenProps<"JobAnswers"
       {query.currentData && <OfflineNotice />}
       <PagedList
         query={query}
+        layout="grouped"
         getKey={({ chatId }) => chatId}
         renderItem={(answer) => <AnswerRow answer={answer} />}
         empty={
@@ -50,7 +53,7 @@ function AnswerRow({
   const navigation = useNavigation();
   const name = getUserName(t, helper);
   return (
-    <Row gap="md">
+    <Row testID="job-answer" gap="md" style={styles.row}>
       <Column isFlexible>
         <Touchable
           onPress={() =>
@@ -58,7 +61,7 @@ function AnswerRow({
           }
         >
           <Row gap="md">
-            <Avatar user={helper} size={52} />
+            <Avatar user={helper} />
             <Column isFlexible>
               <Text variant="bodyStrong">{name}</Text>
               <Text variant="caption" color="textMuted">
@@ -77,3 +80,5 @@ function AnswerRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

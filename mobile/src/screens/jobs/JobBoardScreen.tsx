@@ -1,27 +1,21 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useListJobBoardInfiniteQuery } from "../../api/jobPosts";
-import type { JobBoardPost } from "../../api/types";
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
-import { getDistrictName } from "../../domain/districts";
-import { countBoardFilters, isNewPost, NO_BOARD_FILTERS } from "../../domain/jobPosts";
+import { countBoardFilters, NO_BOARD_FILTERS } from "../../domain/jobPosts";
 import { useMe } from "../../store/hooks";
-import { spacing } from "../../theme/spacing";
 import { MatchAlertSwitch } from "../common/MatchAlertSwitch";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { useRefetchOnFocus } from "../common/useRefetchOnFocus";
 import { ApprovalNotice } from "./ApprovalNotice";
+import { BoardPostCard } from "./BoardPostCard";
 import { JobBoardFilterSheet } from "./JobBoardFilterSheet";
-import { JobPostListSkeleton, JobPostSummary } from "./JobPostSummary";
+import { JobPostListSkeleton } from "./JobPostSummary";
 import { QuickFilters } from "./QuickFilters";
 
 export function JobBoardScreen() {
@@ -88,29 +82,3 @@ export function JobBoardScreen() {
     </Screen>
   );
 }
-
-function BoardPostCard({ post }: { post: JobBoardPost }) {
-  const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
-  const familyName = post.familyName ?? t("common.unnamedUser");
-  const badge = post.isAnswered ? (
-    <Badge label={t("jobs.replied")} />
-  ) : (
-    isNewPost(post) && <Badge tone="success" label={t("jobs.new")} />
-  );
-  return (
-    <Card
-      testID="board-job-post"
-      style={styles.card}
-      onPress={() => navigation.navigate("JobPostDetail", { jobPostId: post.id })}
-    >
-      <JobPostSummary
-        post={post}
-        subtitle={`${familyName} · ${getDistrictName(post.district, i18n.language)}`}
-        badge={badge}
-      />
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({ card: { padding: spacing.md } });

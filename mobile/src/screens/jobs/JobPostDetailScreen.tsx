@@ -11,7 +11,7 @@ import { Chip } from "../../components/Chip";
 import { Field } from "../../components/Field";
 import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
-import { Divider, ListGroup, ListRow } from "../../components/List";
+import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
@@ -64,6 +64,7 @@ export function JobPostDetailScreen({ navigation, route }: ScreenProps<"JobPostD
       <Header title={t("jobs.detailTitle")} onBack={navigation.goBack}>
         {isAvailable && (
           <IconButton
+            variant="plain"
             icon="flag-outline"
             label={t("common.report")}
             onPress={() => setIsReportOpen(true)}
@@ -104,7 +105,7 @@ function JobDescription({ post }: { post: JobBoardPost }) {
   const title = useAutoTranslation({ source: "job_post_title", id: post.id, text: post.title });
   return (
     <>
-      <Card>
+      <Column gap="md">
         <Row gap="md">
           <JobPostTile post={post} />
           <Column isFlexible>
@@ -114,7 +115,7 @@ function JobDescription({ post }: { post: JobBoardPost }) {
             <OriginalText translation={title} originalText={post.title} />
           </Column>
         </Row>
-        <SalaryRange post={post} />
+        <SalaryRange post={post} variant="amount" />
         <Row isWrapping>
           {post.tasks.map((task) => (
             <Chip
@@ -137,7 +138,7 @@ function JobDescription({ post }: { post: JobBoardPost }) {
           id={post.id}
           text={post.description}
         />
-      </Card>
+      </Column>
       <ListGroup>
         {workingTimes && <ListRow icon="time-outline" label={workingTimes} />}
         <ListRow icon="location-outline" label={getDistrictName(post.district, i18n.language)} />
@@ -164,12 +165,9 @@ function JobDescription({ post }: { post: JobBoardPost }) {
 function PostText({ label, ...userText }: UserText & { label: string }) {
   if (userText.text === "") return null;
   return (
-    <>
-      <Divider />
-      <Field label={label}>
-        <AutoTranslatedText {...userText} />
-      </Field>
-    </>
+    <Field label={label}>
+      <AutoTranslatedText {...userText} />
+    </Field>
   );
 }
 

@@ -17,6 +17,7 @@ import { formatJobHeadline } from "../../i18n/jobPosts";
 import { useMe } from "../../store/hooks";
 import { categoryIcons, categoryTones } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
+import type { TextVariant } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
 import { useAutoTranslation } from "../common/useAutoTranslation";
 import { formatWeekdays, formatWorkHours } from "../offers/offerLabels";
@@ -43,11 +44,11 @@ export function JobPostTile({ post: { roleType, tasks } }: { post: JobPost }) {
   );
 }
 
-export function SalaryRange({ post }: { post: JobPost }) {
+export function SalaryRange({ post, variant = "h3" }: { post: JobPost; variant?: TextVariant }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.wrappingRow, styles.salary]}>
-      <Text variant="h3">{formatSalaryRange(post)}</Text>
+      <Text variant={variant}>{formatSalaryRange(post)}</Text>
       <Text variant="caption" color="textMuted">
         {t("common.perMonth")}
       </Text>
@@ -84,7 +85,7 @@ export function JobPostSummary({
       <Row gap="md">
         <JobPostTile post={post} />
         <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={3}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {formatJobHeadline(t, { ...post, title: title.text })}
           </Text>
           <View style={[styles.wrappingRow, styles.subtitle]}>

@@ -7,11 +7,12 @@ import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
-import { ListGroup, ListRow } from "../../components/List";
-import { Row } from "../../components/Stack";
+import { Divider, ListRow } from "../../components/List";
+import { Column, Row } from "../../components/Stack";
 import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
 import { useMe } from "../../store/hooks";
+import { spacing } from "../../theme/spacing";
 import { useErrorToast } from "../common/useErrorToast";
 import { JobPostSummary } from "./JobPostSummary";
 
@@ -42,40 +43,43 @@ export function OwnPostCard({ post, onEdit, onDelete, onOpenAnswers }: Props) {
   }
 
   return (
-    <Card testID="own-job-post">
+    <Card testID="own-job-post" style={styles.card}>
       <JobPostSummary
         post={post}
         subtitle={`${getDistrictName(post.district, i18n.language)} · ${formatTimeAgo(t, post.createdAt)}`}
         badge={<Badge {...STATE_BADGES[state]} label={t(`jobs.states.${state}`)} />}
       />
-      <ListGroup>
-        {post.answerCount === 0 ? (
-          <ListRow icon="people-outline" label={t("jobs.noAnswers")} />
-        ) : (
+      <Column>
+        <Divider />
+        {post.answerCount > 0 && (
           <ListRow
             icon="people"
             label={t("jobs.answerCount", { count: post.answerCount })}
             onPress={onOpenAnswers}
           />
         )}
-      </ListGroup>
-      <Row isWrapping>
-        <Button variant="tonal" label={t("common.edit")} onPress={onEdit} style={styles.action} />
-        <Button
-          variant="secondary"
-          label={t(isOpen ? "jobs.close" : "jobs.reopen")}
-          onPress={toggleStatus}
-          style={styles.action}
-        />
-        <IconButton
-          icon="trash-outline"
-          variant="plain"
-          label={t("jobs.delete")}
-          onPress={onDelete}
-        />
-      </Row>
+        <Row isWrapping gap="xs" style={styles.actions}>
+          <Button variant="ghost" label={t("common.edit")} onPress={onEdit} />
+          <Button
+            variant="ghost"
+            label={t(isOpen ? "jobs.close" : "jobs.reopen")}
+            onPress={toggleStatus}
+          />
+          <Column isFlexible />
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            label={t("jobs.delete")}
+            onPress={onDelete}
+          />
+        </Row>
+      </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: "100%" } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0 },
+  // The margin cancels the buttons' padding, so that the first label lines up with the text above.
+  actions: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+});

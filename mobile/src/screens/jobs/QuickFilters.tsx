@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useGetOwnProfileQuery } from "../../api/helperProfile";
 import type { JobBoardFilters } from "../../api/types";
 import { Chip, toggleValue } from "../../components/Chip";
 import { getDistrictName } from "../../domain/districts";
@@ -15,10 +16,11 @@ interface Props {
   onChange: (filters: JobBoardFilters) => void;
 }
 
-/** The most used filters, after those that only the sheet can set. */
+/** The most used filters, after those that only the sheet can set. “Near me” is her district. */
 export function QuickFilters({ filters, onChange }: Props) {
   const { t, i18n } = useTranslation();
   const { districts, tasks, liveIn, salaryMin } = filters;
+  const ownDistrict = useGetOwnProfileQuery().data?.submission?.district;
   const updateFilters = (changes: Partial<JobBoardFilters>) => onChange({ ...filters, ...changes });
 
   return (
@@ -28,19 +30,28 @@ export function QuickFilters({ filters, onChange }: Props) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {districts.map((code) => (
-          <Chip
-            key={code}
-            isRemovable
-            label={getDistrictName(code, i18n.language)}
-            onPress={() => updateFilters({ districts: toggleValue(districts, code) })}
-          />
-        ))}
+        {districts
+          .filter((code) => code !== ownDistrict)
+          .map((code) => (
+            <Chip
+              key={code}
+              isRemovable
+              label={getDistrictName(code, i18n.language)}
+              onPress={() => updateFilters({ districts: toggleValue(districts, code) })}
+            />
+          ))}
         {salaryMin !== null && (
           <Chip
             isRemovable
             label={`${formatBaht(salaryMin)}+`}
             onPress={() => updateFilters({ salaryMin: null })}
+          />
+        )}
+        {ownDistrict && (
+          <Chip
+            label={t("jobs.nearMe")}
+            isSelected={districts.includes(ownDistrict)}
+            onPress={() => updateFilters({ districts: toggleValue(districts, ownDistrict) })}
           />
         )}
         {LIVE_IN_CHOICES.map((choice) => (

@@ -2,11 +2,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAdapters } from "../../adapters";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { IconTile } from "../../components/IconTile";
-import { Column, Row } from "../../components/Stack";
+import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { radii, spacing, touchTargets } from "../../theme/spacing";
+import { useTheme } from "../../theme/useTheme";
 import { useNotificationPermission } from "./useNotificationPermission";
 
 interface Props {
@@ -16,43 +18,50 @@ interface Props {
   isPersistent?: boolean;
 }
 
-/** Explains the system's permission prompt before it appears. */
+/** One line that explains the system's permission prompt before it appears. */
 export function NotificationPermissionCard({ reason, isPersistent }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { openSystemSettings } = useAdapters();
   const { isGranted, answer, requestPermission, dismissPrompt } = useNotificationPermission();
   if (isGranted || (answer !== null && !isPersistent)) return null;
   const isDenied = answer === "requested";
 
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={isDenied ? "notifications-off" : "notifications"} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{t("notifications.permission.title")}</Text>
-          <Text variant="caption" color="textMuted">
-            {t(`notifications.permission.${isDenied ? "denied" : reason}`)}
-          </Text>
-        </Column>
-      </Row>
-      <Row>
-        {!isPersistent && (
-          <Button
-            variant="ghost"
-            label={t("notifications.permission.dismiss")}
-            onPress={dismissPrompt}
-            style={styles.button}
-          />
-        )}
-        <Button
-          variant="tonal"
-          label={t(isDenied ? "common.openSettings" : "notifications.permission.allow")}
-          onPress={isDenied ? openSystemSettings : requestPermission}
-          style={styles.button}
+    <Row gap="xs" style={[styles.card, { backgroundColor: colors.primaryMuted }]}>
+      <Icon name={isDenied ? "notifications-off-outline" : "notifications-outline"} size={20} />
+      <Text variant="caption" style={styles.message}>
+        {t(`notifications.permission.${isDenied ? "denied" : reason}`)}
+      </Text>
+      <Touchable
+        aria-label={isDenied ? t("common.openSettings") : undefined}
+        onPress={isDenied ? openSystemSettings : requestPermission}
+        style={[styles.action, isPersistent && styles.lastAction]}
+      >
+        <Text variant="captionStrong" color="primary" align="center">
+          {t(isDenied ? "more.Settings" : "notifications.permission.allow")}
+        </Text>
+      </Touchable>
+      {!isPersistent && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t("notifications.permission.dismiss")}
+          onPress={dismissPrompt}
         />
-      </Row>
-    </Card>
+      )}
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { paddingLeft: spacing.md, borderRadius: radii.md },
+  message: { flex: 1, padding: spacing.xs },
+  action: {
+    justifyContent: "center",
+    maxWidth: "35%",
+    minWidth: touchTargets.min,
+    minHeight: touchTargets.min,
+  },
+  lastAction: { marginRight: spacing.md },
+});

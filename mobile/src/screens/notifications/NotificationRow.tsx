@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { type InboxNotification, useMarkNotificationsReadMutation } from "../../api/notifications";
 import { Avatar } from "../../components/Avatar";
-import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { formatTimeAgo } from "../../i18n/dates";
 import {
   describeNotification,
@@ -14,7 +14,7 @@ import {
   isKnownKind,
 } from "../../notifications/describeNotification";
 import { getQuotedTitle, replaceQuotedTitle } from "../../notifications/notificationTitles";
-import { radii } from "../../theme/spacing";
+import { radii, spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { useAutoTranslation } from "../common/useAutoTranslation";
 import { useOpenAppStore } from "../common/useOpenAppStore";
@@ -43,12 +43,12 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
   }
 
   return (
-    <Card onPress={openNotification}>
-      <Row gap="md">
+    <Touchable testID="notification" onPress={openNotification}>
+      <Row gap="lg" style={styles.row}>
         {actor ? (
           <View>
             <Avatar user={actor} size={AVATAR_SIZE} />
-            <View style={[styles.kindBadge, { borderColor: colors.surface }]}>
+            <View style={[styles.kindBadge, { borderColor: colors.background }]}>
               <IconTile icon={icon} tone={tone} size={24} isRound />
             </View>
           </View>
@@ -82,11 +82,12 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
           </Row>
         </Column>
       </Row>
-    </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
   kindBadge: {
     position: "absolute",
     right: -8,

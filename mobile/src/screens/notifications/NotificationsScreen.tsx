@@ -51,6 +51,7 @@ export function NotificationsScreen() {
       {query.currentData && <OfflineNotice />}
       <PagedList
         query={query}
+        layout="flat"
         header={permissionCard}
         getKey={(notification) => notification.id}
         renderItem={(notification) => <NotificationRow notification={notification} />}

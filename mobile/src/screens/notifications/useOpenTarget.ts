@@ -18,7 +18,13 @@ export function useOpenTarget() {
       case "Hire":
         return navigation.navigate("Hire", { hireId: target.hireId });
       case "HireCalendar":
-        return navigation.navigate("HireCalendar", { hireId: target.hireId }, { pop: true });
+        return navigation.navigate(
+          "HireCalendar",
+          { hireId: target.hireId, date: target.date },
+          { pop: true },
+        );
+      case "HireHolidays":
+        return navigation.navigate("HireHolidays", { hireId: target.hireId, year: target.year });
       case "PayStatement":
         return navigation.navigate("PayStatement", { hireId: target.hireId, month: target.month });
       case "DayLog":
@@ -31,6 +37,13 @@ export function useOpenTarget() {
         return navigation.navigate("Guide", { hireId: target.hireId });
       case "Tasks":
         return openTasks(target.hireId);
+      case "ProfileLike":
+        return navigation.navigate("ProfileLike", {
+          familyId: target.familyId,
+          familyName: target.familyName,
+        });
+      case "Chats":
+        return openTab({ screen: "ChatsTab" });
       case "Feed":
         return openTab({ screen: "DiscoverTab" });
       case "JobBoard":
@@ -38,8 +51,11 @@ export function useOpenTarget() {
       case "MyProfile":
         return openTab({ screen: "ProfileTab" });
       case "Notifications":
-      case "Safety":
-        return openTab({ screen: "MoreTab", params: { screen: target.screen, initial: false } });
+        return openTab({ screen: "MoreTab", params: { screen: "Notifications", initial: false } });
+      case "Safety": {
+        const params = { warningReason: target.warningReason };
+        return openTab({ screen: "MoreTab", params: { screen: "Safety", params, initial: false } });
+      }
       case "Call":
         // The call screen already covers the navigator.
         return;

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import type { NotificationTarget } from "../../adapters/localNotifications";
 import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
@@ -9,10 +10,13 @@ import { getKindStyle } from "../../notifications/describeNotification";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
 
-/** While the calling screen is visible, marks the recent notifications that lead to it as read. */
+/**
+ * While the calling screen is visible, marks the recent notifications that lead to it as read.
+ * `subjectId` is the screen's hire, or the family of a like.
+ */
 export function useReadScreenNotifications(
-  screen: "Tasks" | "Hire" | "HireCalendar" | "PayStatement" | "Guide" | "DayLog" | "MyProfile",
-  hireId?: string,
+  screen: NotificationTarget["screen"],
+  subjectId?: string,
 ): void {
   const isFocused = useIsFocused();
   const isUncovered = useIsScreenUncovered();
@@ -25,8 +29,10 @@ export function useReadScreenNotifications(
   // repeats no request.
   const joinedIds = currentData?.pages[0]?.items
     .filter(
-      ({ isRead, kind, data }) =>
-        !isRead && getKindStyle(kind).screen === screen && data.hireId === hireId,
+      ({ isRead, kind, actor, data }) =>
+        !isRead &&
+        getKindStyle(kind).screen === screen &&
+        (kind === "liked" ? actor?.id : data.hireId) === subjectId,
     )
     .map(({ id }) => id)
     .join();

@@ -9,9 +9,7 @@ import {
 } from "../../api/safety";
 import type { Schemas, UserSummary } from "../../api/types";
 import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
-import { Button, ButtonRow } from "../../components/Button";
-import { Card } from "../../components/Card";
+import { Button } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
@@ -21,6 +19,7 @@ import { Text } from "../../components/Text";
 import { formatShortDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
+import { spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { BlockSheet } from "./BlockSheet";
@@ -48,8 +47,9 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) 
       <OfflineNotice />
       <PagedList
         query={query}
+        layout="grouped"
         getKey={({ user }) => user.id}
-        renderItem={(item) => <RestrictedUserCard item={item} onAction={setAction} />}
+        renderItem={(item) => <RestrictedUserRow item={item} onAction={setAction} />}
         empty={
           <StateView
             icon="ban-outline"
@@ -85,7 +85,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<"BlockedUsers">) 
   );
 }
 
-function RestrictedUserCard({
+function RestrictedUserRow({
   item: { user, isBlocked, isHidden, restrictedAt },
   onAction,
 }: {
@@ -97,38 +97,37 @@ function RestrictedUserCard({
   function renderButton(kind: RestrictionChange["kind"]) {
     return (
       <Button
-        variant="secondary"
+        variant="ghost"
         label={t(kind === "block" ? "block.action" : `restricted.${kind}`)}
         onPress={() => onAction({ kind, user })}
       />
     );
   }
 
+  const states = [isBlocked && t("restricted.blocked"), isHidden && t("restricted.hidden")];
   return (
-    <Card>
-      <Row gap="md">
-        <Avatar user={user} />
-        <Column gap="xs" isFlexible>
-          <Row style={styles.heading}>
-            <Text variant="h3">{getUserName(t, user)}</Text>
-            <Text variant="caption" color="textMuted">
-              {formatShortDate(t, restrictedAt)}
-            </Text>
-          </Row>
-          <Row gap="xs" isWrapping>
-            {isBlocked && <Badge tone="danger" icon="ban" label={t("restricted.blocked")} />}
-            {isHidden && <Badge tone="warning" icon="eye-off" label={t("restricted.hidden")} />}
-          </Row>
+    <Row testID="restricted-user" gap="md" style={styles.row}>
+      <Avatar user={user} size={40} />
+      <Row isFlexible isWrapping style={styles.content}>
+        <Column style={styles.labels}>
+          <Text variant="bodyStrong">{getUserName(t, user)}</Text>
+          <Text variant="footnote" color="textMuted">
+            {[...states, formatShortDate(t, restrictedAt)].filter(Boolean).join(" · ")}
+          </Text>
         </Column>
+        <Row isWrapping gap="xs" style={styles.actions}>
+          {isHidden && renderButton("unhide")}
+          {renderButton(isBlocked ? "unblock" : "block")}
+        </Row>
       </Row>
-      <ButtonRow>
-        {renderButton(isBlocked ? "unblock" : "block")}
-        {isHidden && renderButton("unhide")}
-      </ButtonRow>
-    </Card>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: "space-between" },
+  row: { paddingVertical: spacing.xs },
+  content: { justifyContent: "space-between", columnGap: spacing.md, rowGap: 0 },
+  labels: { maxWidth: "100%" },
+  // The margin cancels the buttons' padding, so that their labels line up with the row's edges.
+  actions: { flexShrink: 1, marginHorizontal: -spacing.md },
 });

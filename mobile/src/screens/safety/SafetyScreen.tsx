@@ -10,6 +10,7 @@ import { Header } from "../../components/Header";
 import { Icon, type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
+import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -24,12 +25,12 @@ import { useDialNumber } from "./useDialNumber";
 
 /** One rule for each reason that a warning can give. */
 const RULES = [
-  { name: "respect", icon: REASON_ICONS.harassment },
-  { name: "noHarm", icon: REASON_ICONS.unsafe_behaviour },
-  { name: "honesty", icon: REASON_ICONS.fake_profile },
-  { name: "fullPay", icon: REASON_ICONS.unpaid_wages },
-  { name: "noFee", icon: REASON_ICONS.fraud },
-  { name: "ownDocuments", icon: REASON_ICONS.withheld_documents },
+  { name: "respect", reason: "harassment" },
+  { name: "noHarm", reason: "unsafe_behaviour" },
+  { name: "honesty", reason: "fake_profile" },
+  { name: "fullPay", reason: "unpaid_wages" },
+  { name: "noFee", reason: "fraud" },
+  { name: "ownDocuments", reason: "withheld_documents" },
 ] as const;
 
 const MEETING_TIPS = [
@@ -61,16 +62,18 @@ function listRights(t: TFunction, law: Schemas["LabourLaw"]): { icon: IconName; 
 }
 
 /** Makes no request, so that it works offline. */
-export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
+export function SafetyScreen({ navigation, route }: ScreenProps<"Safety">) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dialNumber = useDialNumber();
   const law = useLabourLaw();
+  const warningReason = route.params?.warningReason;
 
   return (
     <Screen>
       <Header title={t("more.Safety")} onBack={navigation.goBack} />
       <ScrollBody>
+        {warningReason !== undefined && <WarningNotice reason={warningReason} />}
         <Card style={{ backgroundColor: colors.dangerMuted, borderColor: colors.dangerMuted }}>
           <Column gap="xs">
             <Text role="heading" variant="h3" color="danger">
@@ -94,10 +97,10 @@ export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
         </ListGroup>
 
         <ListGroup title={t("safety.rulesTitle")}>
-          {RULES.map(({ name, icon }) => (
+          {RULES.map(({ name, reason }) => (
             <ListRow
               key={name}
-              leading={<IconTile icon={icon} />}
+              leading={<IconTile icon={REASON_ICONS[reason]} />}
               label={t(`safety.rules.${name}.title`)}
               description={t(`safety.rules.${name}.message`)}
             />
@@ -124,6 +127,20 @@ export function SafetyScreen({ navigation }: ScreenProps<"Safety">) {
         </ListGroup>
       </ScrollBody>
     </Screen>
+  );
+}
+
+/** An admin's warning, with the rule that it is about. The reason "other" has no rule. */
+function WarningNotice({ reason }: { reason: string }) {
+  const { t } = useTranslation();
+  const rule = RULES.find((candidate) => candidate.reason === reason);
+  const warning = t("notifications.bodies.warning", {
+    reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
+  });
+  return rule ? (
+    <Notice icon="warning" title={warning} message={t(`safety.rules.${rule.name}.message`)} />
+  ) : (
+    <Notice icon="warning" message={warning} />
   );
 }
 

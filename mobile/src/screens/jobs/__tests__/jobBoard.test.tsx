@@ -5,6 +5,7 @@ import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError, type RecordedRequest } from "../../../test-utils/fakes/server";
 import { buildJobPost, buildStructuredPost } from "../../../test-utils/jobPosts";
+import { buildOwnProfile, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
 
@@ -61,6 +62,24 @@ test("the salary chip removes only the salary filter", async () => {
   await pressButton("฿15,000+");
 
   expect(getLatestParameters()).toMatchObject({ tasks: "laundry", salaryMin: null });
+});
+
+test("“Near me” filters by the helper's own district", async () => {
+  const submission = buildSubmission({ district: "1028" });
+  adapters.server.setHandler("GET /me/helper-profile", buildOwnProfile({ submission }));
+  await openJobBoard();
+
+  await pressControl("checkbox", "Near me");
+
+  expect(getLatestParameters()).toMatchObject({ districts: "1028" });
+});
+
+test("a helper without a district has no “Near me”", async () => {
+  adapters.server.setHandler("GET /me/helper-profile", buildOwnProfile({ submission: null }));
+
+  await openJobBoard();
+
+  expect(screen.queryByRole("checkbox", { name: "Near me" })).toBeNull();
 });
 
 test("filters that match no post can be reset", async () => {

@@ -156,7 +156,7 @@ describe("the inbox", () => {
 
     await pressButton("Turn on");
 
-    expect(screen.queryByText("Turn on notifications")).toBeNull();
+    expect(screen.queryByText("Know when someone replies")).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { createFakeAdapters } from "../../../test-utils/fakes";
@@ -48,4 +48,15 @@ test.each([
   await openSafetyScreen();
 
   expect(await screen.findByText(rule)).toBeOnTheScreen();
+});
+
+test("a warning opens the screen with its reason", async () => {
+  const adapters = createFakeAdapters();
+  await renderApp(adapters, buildHelper());
+  await screen.findByRole("tab", { name: "More" });
+  const target = { screen: "Safety", warningReason: "fraud" } as const;
+
+  await act(async () => adapters.localNotifications.press({ target, action: null }));
+
+  expect(await screen.findByText(/You have a warning: Fraud/)).toBeOnTheScreen();
 });
