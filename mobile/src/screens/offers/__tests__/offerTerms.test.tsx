@@ -32,7 +32,7 @@ test("an offer carries every term of the sheet", async () => {
   await typeText("Pay per extra hour", "๑๒๐");
   await pressButton("Decrease: Hours per day");
   await pressControl("switch", "Live-in");
-  const [timePicker, datePicker] = screen.UNSAFE_getAllByType(DateTimePicker);
+  const [datePicker, timePicker] = screen.UNSAFE_getAllByType(DateTimePicker);
   fireEvent(timePicker!, "change", "07:30");
   fireEvent(datePicker!, "change", "2027-03-01");
   await typeText("Notes", "Lunch is provided");
