@@ -19,7 +19,7 @@ import { useAppSelector } from "../../store/hooks";
 import { mediaColors } from "../../theme/colors";
 import { FeedActions } from "./FeedActions";
 import { FeedCaption } from "./FeedCaption";
-import { type FeedOption, FeedOptionsSheet } from "./FeedOptionsSheet";
+import { FeedOptionsSheet } from "./FeedOptionsSheet";
 import { StatusBarScrim } from "./MediaScrim";
 import { type CardSlot, SwipeCard, type SwipeCardHandle } from "./SwipeCard";
 import type { FeedCards } from "./useFeedCards";
@@ -70,28 +70,6 @@ export function FeedStack({
   }
 
   const animateExit = (action: FeedAction) => currentCardRef.current?.animateExit(action);
-
-  function listOptions(): FeedOption[] {
-    const options: (FeedOption | false)[] = [
-      isPlaying && { icon: "pause-outline", label: t("video.pause"), onPress: togglePlayback },
-      feedCards.next !== undefined && {
-        icon: "arrow-down",
-        label: t("feed.next"),
-        onPress: () => animateExit("next"),
-      },
-      feedCards.previous !== undefined && {
-        icon: "arrow-up",
-        label: t("feed.previous"),
-        onPress: () => animateExit("previous"),
-      },
-      {
-        icon: "briefcase-outline",
-        label: t("jobs.myPosts"),
-        onPress: () => navigation.navigate("JobPosts"),
-      },
-    ];
-    return options.filter((option) => option !== false);
-  }
 
   function renderCard(slot: CardSlot, item: Schemas["FeedItem"]) {
     const isCurrent = slot === "current";
@@ -157,7 +135,12 @@ export function FeedStack({
       />
       <Animated.View style={[styles.progress, progressStyle]} />
       {isOptionsSheetOpen && (
-        <FeedOptionsSheet options={listOptions()} onClose={() => setIsOptionsSheetOpen(false)} />
+        <FeedOptionsSheet
+          onPause={isPlaying ? togglePlayback : undefined}
+          onShowNext={feedCards.next && (() => animateExit("next"))}
+          onShowPrevious={feedCards.previous && (() => animateExit("previous"))}
+          onClose={() => setIsOptionsSheetOpen(false)}
+        />
       )}
     </View>
   );
