@@ -26,6 +26,15 @@ def test_rollback_keeps_prepared_statements(connection):
     assert "SELECT 42" in statements.all()
 
 
+def test_statement_that_needs_a_custom_plan_is_not_prepared(connection):
+    for _ in range(PREPARATION_COUNT):
+        connection.execute(text("SELECT 43").execution_options(needs_custom_plan=True))
+
+    statements = connection.scalars(text("SELECT statement FROM pg_prepared_statements"))
+
+    assert "SELECT 43" not in statements.all()
+
+
 def test_rollback_discards_a_write(connection):
     FamilyFactory(ui_lang="en")
     connection.execute(update(User).values(ui_lang="th"))

@@ -7,6 +7,7 @@ import psycopg
 from psycopg.generators import execute
 from psycopg.pq import TransactionStatus
 from sqlalchemy import Engine, event
+from sqlalchemy.engine import ExecutionContext
 from sqlalchemy.exc import DisconnectionError, OperationalError
 
 from waijai.extensions import db
@@ -56,6 +57,20 @@ def register_connection_events(engine: Engine) -> None:
         _dialect: object, _record: object, arguments: list[Any], options: dict[str, Any]
     ) -> StatementKeepingConnection:
         return StatementKeepingConnection.connect(*arguments, **options)
+
+    @event.listens_for(engine, "do_execute")
+    def execute_with_custom_plan(
+        cursor: psycopg.Cursor[Any], statement: Any, parameters: Any, context: ExecutionContext
+    ) -> bool:
+        """Do not prepare a statement that has the execution option `needs_custom_plan`.
+
+        A prepared statement gets a generic plan, which assumes one selectivity for every value
+        and is therefore slow for either a common or a rare search filter.
+        """
+        if not context.execution_options.get("needs_custom_plan"):
+            return False
+        cursor.execute(statement, parameters, prepare=False)
+        return True
 
     @event.listens_for(engine, "checkout")
     def require_open_connection(

@@ -113,7 +113,7 @@ def test_statement_count_does_not_grow_with_chats(sign_in, record_statements, fa
     with record_statements() as statements:
         client.get("/chats")
 
-    assert len(statements) == 5
+    assert len(statements) == 4
 
 
 def test_helper_is_told_that_family_is_paywalled(sign_in, helper):

@@ -161,11 +161,11 @@ def test_helper_cannot_read_the_feed(sign_in):
     assert sign_in(HelperFactory()).get("/feed").status_code == 403
 
 
-def test_first_page_takes_five_statements(sign_in, record_statements):
+def test_first_page_takes_four_statements(sign_in, record_statements):
     HelperFactory.create_batch(15, profile__district="1039", profile__languages=["en"])
     client = sign_in(FamilyFactory())
 
     with record_statements() as statements:
         client.get("/feed")
 
-    assert len(statements) == 5
+    assert len(statements) == 4

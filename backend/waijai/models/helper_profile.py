@@ -46,7 +46,7 @@ class HelperProfile(Base):
     is_paused: Mapped[bool] = mapped_column(default=False)
 
     # The helper adds these optional facts after her first submission.
-    available_from: Mapped[date | None] = mapped_column(index=True)
+    available_from: Mapped[date | None]
     weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), server_default="{}")
     language_levels: Mapped[dict[str, LanguageLevel]] = mapped_column(JSONB, server_default="{}")
     child_ages: Mapped[list[ChildAge]] = mapped_column(ARRAY(Text), server_default="{}")
@@ -85,13 +85,17 @@ Index(
 _RANKING_ORDER = (HelperProfile.experience_years.desc(), HelperProfile.user_id)
 
 Index("ix_helper_profiles_feed_order", HelperProfile.reviewed_at, HelperProfile.user_id)
-# The trailing salary_thb lets a scan in ranking order skip rows without reading the table.
-Index("ix_helper_profiles_ranking", *_RANKING_ORDER, HelperProfile.salary_thb)
+# With every column that the feed filters by, a scan in ranking order reads no table row.
+_FILTER_COLUMNS = [
+    "verify_status", "is_paused", "salary_thb", "role_type", "live_in", "available_from",
+    "district", "languages", "skills", "travel_districts",
+]  # fmt: skip
+Index("ix_helper_profiles_ranking", *_RANKING_ORDER, postgresql_include=_FILTER_COLUMNS)
 Index(
     "ix_helper_profiles_district_ranking",
     HelperProfile.district,
     *_RANKING_ORDER,
-    HelperProfile.salary_thb,
+    postgresql_include=[name for name in _FILTER_COLUMNS if name != "district"],
 )
 # These indexes serve conditions that few helpers meet, where a scan in order would read every row.
 Index("ix_helper_profiles_salary_thb", HelperProfile.salary_thb)

@@ -10,7 +10,7 @@ from waijai.models.chat import Chat
 from waijai.models.user import User
 from waijai.schemas.messages import MessageInput, MessagePage, MessageQuery, TextMessage
 from waijai.services.access.chat_access import get_member_chat
-from waijai.services.chat import messages
+from waijai.services.chat import message_lists, messages
 
 blueprint = APIBlueprint("messages", __name__)
 
@@ -22,7 +22,7 @@ blueprint = APIBlueprint("messages", __name__)
 @blueprint.input(MessageQuery, location="query")
 @blueprint.output(MessagePage)
 def list_messages(_user: User, chat: Chat, query_data: MessageQuery) -> MessagePage:
-    return messages.list_messages(chat, query_data)
+    return message_lists.list_messages(chat, query_data)
 
 
 @blueprint.post("/messages")

@@ -126,7 +126,7 @@ def _build_live_entry_condition(hire_id: UUID, dates: DateRange) -> ColumnElemen
     return (
         (HireEntry.hire_id == hire_id)
         & HireEntry.status.in_(("pending", "accepted"))
-        & build_overlap_condition(dates)
+        & build_overlap_condition(dates.first_date, dates.last_date)
     )
 
 

@@ -20,12 +20,21 @@ from waijai.services.calendars.applicable_terms import get_applicable_terms
 from waijai.services.calendars.entry_details import build_entry_detail
 from waijai.services.calendars.entry_validation import list_recordable_kinds
 from waijai.services.hires.work_records import (
+    HIRE_ID,
     LEAVE_KINDS,
     WorkRecord,
-    build_overlap_condition,
+    build_range_parameters,
+    build_unbound_overlap_condition,
     extend_to_leave_years,
     get_entry_dates,
     load_work_record,
+)
+
+IS_IN_MONTH = (HireEntry.status == "accepted") & build_unbound_overlap_condition("month")
+LISTED_ENTRIES_STATEMENT = (
+    select(HireEntry)
+    .where(HireEntry.hire_id == HIRE_ID, or_(IS_IN_MONTH, AWAITS_ANSWER))
+    .order_by(HireEntry.first_date, HireEntry.created_at)
 )
 
 
@@ -79,12 +88,8 @@ def _list_entry_details(
     user: User, hire: Hire, month_record: WorkRecord, month_range: DateRange
 ) -> list[HireEntryDetail]:
     """List the month's accepted entries and every open request, in date order."""
-    is_in_month = (HireEntry.status == "accepted") & build_overlap_condition(month_range)
-    entries = db.session.scalars(
-        select(HireEntry)
-        .where(HireEntry.hire_id == hire.id, or_(is_in_month, AWAITS_ANSWER))
-        .order_by(HireEntry.first_date, HireEntry.created_at)
-    ).all()
+    parameters = {"hire_id": hire.id, **build_range_parameters("month", month_range)}
+    entries = db.session.scalars(LISTED_ENTRIES_STATEMENT, parameters).all()
     hire_start_date = month_record.schedule.hire_start_date
     records = {extend_to_leave_years(hire_start_date, month_range): month_record}
     details = []

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, Select, and_, bindparam, func, or_, select
+from sqlalchemy import Row, Select, Uuid, and_, bindparam, func, or_, select
+from sqlalchemy.orm import Bundle
 
 from waijai.enums import Role
 from waijai.extensions import db
@@ -15,103 +16,115 @@ from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
-from waijai.schemas.chats import ChatAvailability, ChatDetail, ChatPage, ChatSummary
-from waijai.services.access.entitlements import get_entitlement, is_paywalled
-from waijai.services.access.visibility import build_hidden_condition, get_visibility
-from waijai.services.accounts.user_summaries import load_user_summaries
-from waijai.services.common.pagination import fetch_page
-
-SUMMARY_STATEMENT = select(
-    Chat,
-    Message,
-    select(Offer.from_id)
-    .where(Offer.chat_id == Chat.id, Offer.status == "sent")
-    .scalar_subquery()
-    .label("open_offer_from_id"),
-    select(Hire.id)
-    .where(
-        Hire.family_id == Chat.family_id, Hire.helper_id == Chat.helper_id, Hire.status == "active"
-    )
-    .scalar_subquery()
-    .label("active_hire_id"),
-).outerjoin(
-    Message,
-    and_(Message.chat_id == Chat.id, Message.sequence_number == Chat.last_sequence_number),
+from waijai.schemas.chats import ChatAvailability, ChatDetail, ChatPage
+from waijai.services.access.entitlements import build_paywalled_condition
+from waijai.services.access.visibility import (
+    build_hidden_condition,
+    build_visibility,
 )
-DETAIL_STATEMENT = SUMMARY_STATEMENT.where(Chat.id == bindparam("chat_id"))
+from waijai.services.accounts.user_summaries import load_user_summaries
+from waijai.services.chat.message_lists import TEXT_MESSAGE_COLUMNS, load_messages
+from waijai.services.common.pagination import Pager
+
+ChatRow = Row[*tuple[Any, ...]]
+
+USER_ID = bindparam("user_id", type_=Uuid())
+# `MEMBER_COLUMNS` holds the user id, unread count and read position of each side.
+MEMBER_COLUMNS = {
+    "family": (Chat.family_id, Chat.unread_family, Chat.read_sequence_family),
+    "helper": (Chat.helper_id, Chat.unread_helper, Chat.read_sequence_helper),
+}
+OPEN_OFFER_FROM_ID = select(Offer.from_id).where(Offer.chat_id == Chat.id, Offer.status == "sent")
+ACTIVE_HIRE_ID = select(Hire.id).where(
+    Hire.family_id == Chat.family_id, Hire.helper_id == Chat.helper_id, Hire.status == "active"
+)
+IS_LAST_MESSAGE = and_(
+    Message.chat_id == Chat.id, Message.sequence_number == Chat.last_sequence_number
+)
 
 
 @dataclass(frozen=True)
-class ListStatements:
-    summaries: Select[*tuple[Any, ...]]
-    total_unread_count: Select[int]
+class ChatStatements:
+    pager: Pager
+    # `totals` selects the unread count of all listed chats, and whether the user is paywalled.
+    totals: Select[int, bool]
+    detail: Select[*tuple[Any, ...]]
 
 
 def list_chats(user: User, query: PageQuery) -> ChatPage:
-    statements = _build_list_statements(user.role)
+    statements = _build_statements(user.role)
     parameters = {"user_id": user.id}
-    rows, next_cursor = fetch_page(
-        statements.summaries, [Chat.last_message_at, Chat.id], query, parameters=parameters
-    )
+    rows, next_cursor = statements.pager.fetch_page(query, parameters)
+    unread_count, is_paywalled = db.session.execute(statements.totals, parameters).one()
     return ChatPage(
-        items=_build_summaries(user, rows),
+        items=_load_summary_fields(user, rows, is_withheld=is_paywalled),
         next_cursor=next_cursor,
-        total_unread_count=db.session.scalar(statements.total_unread_count, parameters) or 0,
+        total_unread_count=unread_count or 0,
     )
 
 
 def build_chat_detail(user: User, chat: Chat) -> ChatDetail:
-    rows = db.session.execute(DETAIL_STATEMENT, {"chat_id": chat.id}).all()
-    (summary,) = _build_summaries(user, rows)
-    return ChatDetail(
-        **dict(summary), job_post_id=chat.job_post_id, availability=_get_availability(user, chat)
-    )
+    parameters = {"user_id": user.id, "chat_id": chat.id}
+    row = db.session.execute(_build_statements(user.role).detail, parameters).one()
+    is_withheld = user.role == "family" and row.is_family_paywalled
+    (fields,) = _load_summary_fields(user, [row], is_withheld=is_withheld)
+    return ChatDetail(**fields, job_post_id=chat.job_post_id, availability=_get_availability(row))
 
 
 @cache
-def _build_list_statements(role: Role) -> ListStatements:
-    if role == "family":
-        own_id, other_id, unread_count = Chat.family_id, Chat.helper_id, Chat.unread_family
-    else:
-        own_id, other_id, unread_count = Chat.helper_id, Chat.family_id, Chat.unread_helper
+def _build_statements(role: Role) -> ChatStatements:
+    own_id, unread_count, read_sequence_number = MEMBER_COLUMNS[role]
+    other_id, _, other_read_sequence_number = MEMBER_COLUMNS[
+        "helper" if role == "family" else "family"
+    ]
+    summaries: Select[*tuple[Any, ...]] = select(
+        Chat.id,
+        Chat.last_message_at,
+        other_id.label("other_id"),
+        unread_count.label("unread_count"),
+        read_sequence_number.label("read_sequence_number"),
+        other_read_sequence_number.label("other_read_sequence_number"),
+        OPEN_OFFER_FROM_ID.label("open_offer_from_id"),
+        ACTIVE_HIRE_ID.label("active_hire_id"),
+        Bundle("last_message", *TEXT_MESSAGE_COLUMNS),
+    ).outerjoin_from(Chat, Message, IS_LAST_MESSAGE)
     is_listed = and_(
-        own_id == bindparam("user_id"),
+        own_id == USER_ID,
         or_(Chat.last_sequence_number > 0, Chat.created_by.is_distinct_from(other_id)),
         ~build_hidden_condition(own_id, other_id),
     )
-    return ListStatements(
-        summaries=SUMMARY_STATEMENT.where(is_listed),
-        total_unread_count=select(func.sum(unread_count)).where(is_listed, unread_count > 0),
+    visibility = select(build_visibility(USER_ID, User)).where(User.id == other_id)
+    return ChatStatements(
+        pager=Pager(summaries.where(is_listed), [Chat.last_message_at, Chat.id]),
+        totals=select(func.sum(unread_count), build_paywalled_condition(USER_ID)).where(
+            is_listed, unread_count > 0
+        ),
+        detail=summaries.add_columns(
+            visibility.label("visibility"),
+            build_paywalled_condition(Chat.family_id).label("is_family_paywalled"),
+        ).where(Chat.id == bindparam("chat_id")),
     )
 
 
-def _build_summaries(user: User, rows: Sequence[Row[*tuple[Any, ...]]]) -> list[ChatSummary]:
-    other_users = load_user_summaries(
-        (row.Chat.get_other_user_id(user.id) for row in rows), viewer_id=user.id
-    )
-    is_withheld = is_paywalled(user)
-    summaries = []
-    for chat, last_message, open_offer_from_id, active_hire_id, *_sort_key in rows:
-        other_id = chat.get_other_user_id(user.id)
-        summaries.append(
-            ChatSummary(
-                id=chat.id,
-                other_user=other_users[other_id],
-                last_message=None if is_withheld else last_message,
-                is_last_message_withheld=is_withheld and last_message is not None,
-                last_message_at=chat.last_message_at,
-                unread_count=chat.get_unread_count(user.id),
-                read_sequence_number=chat.get_read_sequence_number(user.id),
-                other_read_sequence_number=chat.get_read_sequence_number(other_id),
-                open_offer_from_id=open_offer_from_id,
-                active_hire_id=active_hire_id,
-            )
-        )
-    return summaries
+def _load_summary_fields(
+    user: User, rows: Sequence[ChatRow], *, is_withheld: bool
+) -> list[dict[str, Any]]:
+    """Return the fields of a `ChatSummary` for each row."""
+    other_users = load_user_summaries((row.other_id for row in rows), viewer_id=user.id)
+    message_rows = [row.last_message for row in rows if row.last_message.id and not is_withheld]
+    last_messages = {message.chat_id: message for message in load_messages(message_rows)}
+    return [
+        row._asdict()
+        | {
+            "other_user": other_users[row.other_id],
+            "last_message": last_messages.get(row.id),
+            "is_last_message_withheld": is_withheld and row.last_message.id is not None,
+        }
+        for row in rows
+    ]
 
 
-def _get_availability(user: User, chat: Chat) -> ChatAvailability:
-    visibility = get_visibility(user.id, chat.get_other_user_id(user.id))
-    if visibility != "visible":
-        return "blocked" if visibility == "blocked" else "unavailable"
-    return "paywalled" if get_entitlement(chat.family_id) == "paywalled" else "open"
+def _get_availability(row: ChatRow) -> ChatAvailability:
+    if row.visibility != "visible":
+        return "blocked" if row.visibility == "blocked" else "unavailable"
+    return "paywalled" if row.is_family_paywalled else "open"

@@ -1,17 +1,20 @@
 """The feed: the recommended helpers, then all others, most recently approved first."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, all_, literal, select
+from sqlalchemy import ARRAY, Uuid, all_, bindparam, select
 
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
-from waijai.schemas.feed import FeedItem, FeedPage, FeedQuery
-from waijai.services.access.entitlements import get_entitlement
-from waijai.services.common.pagination import MalformedCursorError, fetch_page
-from waijai.services.discovery.feed_filters import build_filter_conditions
+from waijai.schemas.feed import FeedFilters, FeedItem, FeedPage, FeedQuery
+from waijai.services.common.pagination import MalformedCursorError, Pager
+from waijai.services.discovery.feed_filters import (
+    build_filter_parameters,
+    build_unbound_conditions,
+)
 from waijai.services.discovery.helper_cards import CARD_COLUMNS, FEED_CONDITION, build_helper_card
 from waijai.services.discovery.recommendations import find_recommended_helpers
 
@@ -20,39 +23,48 @@ CURSOR_SEPARATOR = "."
 
 
 def load_feed_page(family: User, query: FeedQuery) -> FeedPage:
-    filters = build_filter_conditions(query)
     if query.cursor is not None:
         keyset_cursor, recommended_ids = _decode_cursor(query.cursor)
-        return _load_other_helpers(family, filters, query.limit, keyset_cursor, recommended_ids)
+        return _load_other_helpers(family, query, query.limit, keyset_cursor, recommended_ids)
 
-    is_paywalled = get_entitlement(family.id) == "paywalled"
-    rows = [] if is_paywalled else find_recommended_helpers(family, query)
+    rows = find_recommended_helpers(family, query)
     recommended_ids = [row.user_id for row in rows]
     items = [FeedItem(helper=build_helper_card(row), is_recommended=True) for row in rows]
     if len(items) >= query.limit:
         return FeedPage(items=items, next_cursor=_encode_cursor("", recommended_ids))
-    others = _load_other_helpers(family, filters, query.limit - len(items), "", recommended_ids)
+    others = _load_other_helpers(family, query, query.limit - len(items), "", recommended_ids)
     return FeedPage(items=items + others.items, next_cursor=others.next_cursor)
 
 
 def _load_other_helpers(
     family: User,
-    filters: list[ColumnElement[bool]],
+    filters: FeedFilters,
     limit: int,
     keyset_cursor: str,
     recommended_ids: list[UUID],
 ) -> FeedPage:
     """Load the helpers after `keyset_cursor`, which is empty at the start."""
-    is_other_helper = HelperProfile.user_id != all_(literal(recommended_ids, ARRAY(Uuid)))
-    rows, next_keyset_cursor = fetch_page(
-        select(*CARD_COLUMNS).where(FEED_CONDITION, is_other_helper, *filters),
-        [HelperProfile.reviewed_at, HelperProfile.user_id],
+    filter_parameters = build_filter_parameters(filters)
+    rows, next_keyset_cursor = _build_pager(*filter_parameters).fetch_page(
         PageQuery(cursor=keyset_cursor or None, limit=limit),
-        parameters={"family_id": family.id},
+        {"family_id": family.id, "recommended_ids": recommended_ids, **filter_parameters},
     )
     return FeedPage(
         items=[FeedItem(helper=build_helper_card(row), is_recommended=False) for row in rows],
         next_cursor=next_keyset_cursor and _encode_cursor(next_keyset_cursor, recommended_ids),
+    )
+
+
+@cache
+def _build_pager(*filter_names: str) -> Pager:
+    statement = select(*CARD_COLUMNS).where(
+        FEED_CONDITION,
+        HelperProfile.user_id != all_(bindparam("recommended_ids", type_=ARRAY(Uuid))),
+        *build_unbound_conditions(filter_names),
+    )
+    return Pager(
+        statement.execution_options(needs_custom_plan=True),
+        [HelperProfile.reviewed_at, HelperProfile.user_id],
     )
 
 

@@ -10,7 +10,7 @@ from waijai.models.message import Message
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.job_posts import JobAnswer, JobAnswerPage
-from waijai.services.access.visibility import build_visible_condition
+from waijai.services.access.visibility import UserIdExpression, build_visible_condition
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.common.pagination import fetch_page
 
@@ -30,7 +30,7 @@ def build_answer_count(family_id: UUID) -> ColumnElement[int]:
     return answers.correlate(JobPost).scalar_subquery()
 
 
-def build_answered_condition(helper_id: UUID) -> ColumnElement[bool]:
+def build_answered_condition(helper_id: UserIdExpression) -> ColumnElement[bool]:
     """Build the SQL condition that the helper answered the statement's `JobPost` row."""
     pair_chat = select(Chat.id).filter_by(family_id=JobPost.family_id, helper_id=helper_id)
     return pair_chat.where(IS_ANSWER).correlate(JobPost).exists()

@@ -112,4 +112,5 @@ def _list_newest_match_ids(user_id: UUID, filters: Filters) -> list[UUID]:
             .where(*build_board_conditions(filters))
             .order_by(JobPost.created_at.desc(), JobPost.id.desc())
         )
-    return list(db.session.scalars(statement.limit(KNOWN_MATCH_COUNT)))
+    statement = statement.limit(KNOWN_MATCH_COUNT).execution_options(needs_custom_plan=True)
+    return list(db.session.scalars(statement))

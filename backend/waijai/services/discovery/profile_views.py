@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.errors import NotFoundError, PaymentRequiredError
@@ -15,29 +15,41 @@ from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.helper_cards import ProfileViewResponse
 from waijai.schemas.me import MeUpdatedEvent
-from waijai.services.access.entitlements import get_entitlement
+from waijai.services.access.entitlements import build_subscriber_condition, get_entitlement
 from waijai.services.discovery.helper_cards import (
+    FAMILY_ID,
     HelperRow,
     build_helper_detail,
     get_approved_helper,
 )
 from waijai.transactions import transaction
 
+HELPER_ID = bindparam("helper_id", type_=User.id.type)
+VIEW_STATE_STATEMENT = select(
+    exists().where(ProfileView.family_id == FAMILY_ID, ProfileView.helper_id == HELPER_ID),
+    exists().where(
+        Swipe.family_id == FAMILY_ID, Swipe.helper_id == HELPER_ID, Swipe.decision == "like"
+    ),
+    build_subscriber_condition(FAMILY_ID),
+)
+VIEW_INSERT_STATEMENT = (
+    insert(ProfileView).on_conflict_do_nothing().returning(ProfileView.helper_id)
+)
+
 
 @transaction()
 def record_profile_view(family: User, helper: HelperRow) -> ProfileViewResponse:
     """Return the profile. Only a non-subscriber's first view of an unpaused one is counted."""
     pair = {"family_id": family.id, "helper_id": helper.user_id}
-    view = select(ProfileView).filter_by(**pair)
-    like = select(Swipe).filter_by(**pair, decision="like")
-    is_viewed, is_liked = db.session.execute(select(view.exists(), like.exists())).one()
-    if not is_viewed:
+    is_viewed, is_liked, is_subscriber = db.session.execute(VIEW_STATE_STATEMENT, pair).one()
+    if not is_viewed and is_subscriber:
+        _insert_view(pair)
+    elif not is_viewed:
         # The lock orders the family's parallel opens, so each one sees the count of the last.
         profile = db.session.get_one(
             FamilyProfile, family.id, with_for_update={"key_share": True}, populate_existing=True
         )
-        statement = insert(ProfileView).values(pair).on_conflict_do_nothing()
-        if db.session.scalar(statement.returning(ProfileView.helper_id)) is not None:
+        if _insert_view(pair):
             _count_first_view(profile, helper)
     return ProfileViewResponse(helper=build_helper_detail(helper), is_liked=is_liked)
 
@@ -48,6 +60,11 @@ def get_viewed_profile(family: User, helper_id: UUID) -> HelperProfile:
         raise NotFoundError(f"user_id={family.id} has not opened helper_id={helper_id}")
     get_approved_helper(family, helper_id)
     return db.session.get_one(HelperProfile, helper_id)
+
+
+def _insert_view(pair: dict[str, UUID]) -> bool:
+    """Return False if a parallel request inserted the view first."""
+    return db.session.connection().scalar(VIEW_INSERT_STATEMENT, pair) is not None
 
 
 def _count_first_view(profile: FamilyProfile, helper: HelperRow) -> None:

@@ -11,7 +11,7 @@ from itertools import product
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, case, false, func, select, true
+from sqlalchemy import Select, and_, any_, bindparam, case, false, func, select, true
 
 from waijai.enums import Language
 from waijai.extensions import db
@@ -26,7 +26,11 @@ from waijai.schemas.recommendations import (
     RecommendationMatch,
     ReferencePost,
 )
-from waijai.services.discovery.feed_filters import build_filter_conditions
+from waijai.services.access.entitlements import build_paywalled_condition
+from waijai.services.discovery.feed_filters import (
+    build_filter_parameters,
+    build_unbound_conditions,
+)
 from waijai.services.discovery.helper_cards import (
     CARD_COLUMNS,
     FAMILY_ID,
@@ -43,9 +47,9 @@ MAX_EXPERIENCE_POINTS = 10
 
 IS_SAME_DISTRICT = HelperProfile.district == bindparam("district")
 IS_WITHIN_BUDGET = HelperProfile.salary_thb.between(
-    bindparam("salary_min"), bindparam("salary_max")
+    bindparam("budget_min"), bindparam("budget_max")
 )
-HAS_SHARED_LANGUAGE = HelperProfile.languages.overlap(bindparam("languages"))
+HAS_SHARED_LANGUAGE = HelperProfile.languages.overlap(bindparam("family_languages"))
 SCORE = (
     case((IS_SAME_DISTRICT, DISTRICT_POINTS), else_=0)
     + case((IS_WITHIN_BUDGET, BUDGET_POINTS), else_=0)
@@ -73,6 +77,16 @@ REFERENCE_POST = (
     .limit(1)
     .subquery()
 )
+PREFERENCES_STATEMENT = (
+    select(
+        REFERENCE_POST,
+        FamilyProfile.district.label("family_district"),
+        build_paywalled_condition(FAMILY_ID).label("is_paywalled"),
+    )
+    .outerjoin_from(FamilyProfile, REFERENCE_POST, true())
+    .where(FamilyProfile.user_id == FAMILY_ID)
+)
+MATCH_STATEMENT = SCORED_HELPERS.where(HelperProfile.user_id == bindparam("helper_id"))
 
 
 @dataclass(frozen=True)
@@ -81,10 +95,11 @@ class Preferences:
 
     family_id: UUID
     district: str | None
-    salary_min: int | None
-    salary_max: int | None
-    languages: list[Language]
+    budget_min: int | None
+    budget_max: int | None
+    family_languages: list[Language]
     reference_post: ReferencePost | None
+    is_paywalled: bool
 
 
 @dataclass(frozen=True)
@@ -122,44 +137,40 @@ def list_recommendations(family: User, filters: FeedFilters) -> RecommendationLi
 
 
 def find_recommended_helpers(family: User, filters: FeedFilters) -> list[HelperRow]:
-    """Return the top ten, best first, as rows that have CARD_COLUMNS."""
-    return _find_top_rows(_load_preferences(family), filters)
+    """Return the top ten, best first, as rows that have CARD_COLUMNS, or none if paywalled."""
+    preferences = _load_preferences(family)
+    return [] if preferences.is_paywalled else _find_top_rows(preferences, filters)
 
 
 def compute_match(family: User, helper_id: UUID) -> RecommendationMatch:
     preferences = _load_preferences(family)
-    statement = SCORED_HELPERS.where(HelperProfile.user_id == helper_id)
-    row = db.session.execute(statement, vars(preferences)).one()
+    row = db.session.execute(MATCH_STATEMENT, {**vars(preferences), "helper_id": helper_id}).one()
     return _build_match(row, preferences)
 
 
 def _load_preferences(family: User) -> Preferences:
-    statement = (
-        select(REFERENCE_POST, FamilyProfile.district.label("family_district"))
-        .outerjoin_from(FamilyProfile, REFERENCE_POST, true())
-        .where(FamilyProfile.user_id == FAMILY_ID)
-    )
-    row = db.session.execute(statement, {"family_id": family.id}).one()
+    row = db.session.execute(PREFERENCES_STATEMENT, {"family_id": family.id}).one()
     return Preferences(
         family_id=family.id,
         district=row.district or row.family_district,
-        salary_min=row.salary_min,
-        salary_max=row.salary_max,
-        languages=[family.chat_lang, family.ui_lang],
+        budget_min=row.salary_min,
+        budget_max=row.salary_max,
+        family_languages=[family.chat_lang, family.ui_lang],
         reference_post=ReferencePost.model_validate(row._asdict()) if row.id else None,
+        is_paywalled=row.is_paywalled,
     )
 
 
 def _find_top_rows(preferences: Preferences, filters: FeedFilters) -> list[HelperRow]:
-    conditions = build_filter_conditions(filters)
+    filter_parameters = build_filter_parameters(filters)
     top_rows: list[HelperRow] = []
     for tier in TIERS:
         if len(top_rows) == RECOMMENDATION_COUNT and top_rows[-1].score > tier.max_score:
             break
-        if tier.needs_budget and preferences.salary_min is None:
+        if tier.needs_budget and preferences.budget_min is None:
             continue
-        statement = _build_tier_statement(tier).where(*conditions)
-        tier_rows = db.session.execute(statement, vars(preferences))
+        statement = _build_tier_statement(tier, *filter_parameters)
+        tier_rows = db.session.execute(statement, vars(preferences) | filter_parameters)
         rows_by_id = {row.user_id: row for row in (*top_rows, *tier_rows)}
         top_rows = sorted(rows_by_id.values(), key=_get_rank_key)[:RECOMMENDATION_COUNT]
     return top_rows
@@ -170,17 +181,27 @@ def _get_rank_key(row: HelperRow) -> tuple[int, int, UUID]:
 
 
 @cache
-def _build_tier_statement(tier: Tier) -> Select[*tuple[Any, ...]]:
+def _build_tier_statement(tier: Tier, *filter_names: str) -> Select[*tuple[Any, ...]]:
     """Select the ten most experienced helpers that meet at least the criteria of `tier`."""
-    return (
-        SCORED_HELPERS.where(
-            FEED_CONDITION,
-            IS_SAME_DISTRICT if tier.needs_district else true(),
-            IS_WITHIN_BUDGET if tier.needs_budget else true(),
-            HAS_SHARED_LANGUAGE if tier.needs_language else true(),
-        )
+    conditions = [
+        IS_WITHIN_BUDGET if tier.needs_budget else true(),
+        HAS_SHARED_LANGUAGE if tier.needs_language else true(),
+        *build_unbound_conditions(filter_names),
+    ]
+    if tier.needs_district:
+        # IS TRUE keeps the other indexes out of the plan, so it is the same for all values.
+        conditions = [IS_SAME_DISTRICT, and_(*conditions).is_(true())]
+    # This selects only columns of the ranking indexes, so a skipped helper costs no table read.
+    top_ids = (
+        select(HelperProfile.user_id)
+        .where(FEED_CONDITION, *conditions)
         .order_by(HelperProfile.experience_years.desc(), HelperProfile.user_id)
         .limit(RECOMMENDATION_COUNT)
+        .correlate(None)
+    )
+    is_top_helper = HelperProfile.user_id == any_(func.array(top_ids.scalar_subquery()))
+    return SCORED_HELPERS.where(is_top_helper).execution_options(
+        needs_custom_plan=not tier.needs_district
     )
 
 
@@ -189,5 +210,5 @@ def _build_match(row: HelperRow, preferences: Preferences) -> RecommendationMatc
         score=row.score,
         is_same_district=row.is_same_district,
         is_within_budget=row.is_within_budget,
-        shared_languages=[code for code in row.languages if code in preferences.languages],
+        shared_languages=[code for code in row.languages if code in preferences.family_languages],
     )

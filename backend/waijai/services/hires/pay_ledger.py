@@ -28,11 +28,16 @@ from waijai.models.hire_terms import HireTerms
 from waijai.models.pay_statement import HAS_UNCARRIED_AMOUNT, PayStatement
 from waijai.services.hires.pay_lines import serialize_line
 from waijai.services.hires.work_records import (
+    HIRE_ID,
     WorkRecord,
     extend_to_leave_years,
     load_unsettled_advances,
     load_work_record,
 )
+
+HIRE_ROWS = select(PayStatement).where(PayStatement.hire_id == HIRE_ID)
+LAST_ROW_STATEMENT = HIRE_ROWS.order_by(PayStatement.month.desc()).limit(1)
+UNCARRIED_ROWS_STATEMENT = HIRE_ROWS.where(HAS_UNCARRIED_AMOUNT).order_by(PayStatement.month)
 
 
 @dataclass(frozen=True)
@@ -151,8 +156,7 @@ def refresh_paid_months(hire: Hire, first_changed_date: date) -> None:
 
 
 def _find_last_row(hire_id: UUID) -> PayStatement | None:
-    statement = select(PayStatement).filter_by(hire_id=hire_id)
-    return db.session.scalar(statement.order_by(PayStatement.month.desc()).limit(1))
+    return db.session.scalar(LAST_ROW_STATEMENT, {"hire_id": hire_id})
 
 
 def _find_start_date(hire_id: UUID) -> date:
@@ -166,11 +170,7 @@ def _find_calendar_start_date(hire_id: UUID) -> date | None:
 
 
 def _load_adjustments(hire_id: UUID) -> list[AdjustmentLine]:
-    rows = db.session.scalars(
-        select(PayStatement)
-        .where(PayStatement.hire_id == hire_id, HAS_UNCARRIED_AMOUNT)
-        .order_by(PayStatement.month)
-    )
+    rows = db.session.scalars(UNCARRIED_ROWS_STATEMENT, {"hire_id": hire_id})
     return [
         line
         for row in rows

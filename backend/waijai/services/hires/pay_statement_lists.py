@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import select
+from sqlalchemy import bindparam
 
 from waijai.clock import get_bangkok_date
 from waijai.employment.dates import OVERDUE_DELAY, get_payday
@@ -20,11 +20,16 @@ from waijai.schemas.pay_statements import (
     PayStatus,
 )
 from waijai.services.hires.hire_terms import get_latest_terms
-from waijai.services.hires.pay_ledger import Ledger, load_ledger
+from waijai.services.hires.pay_ledger import HIRE_ROWS, Ledger, load_ledger
 from waijai.services.hires.pay_lines import serialize_line
 from waijai.services.hires.unused_leave import suggest_leave_bonus
 
 PAGE_SIZE = 12
+PAGE_STATEMENT = (
+    HIRE_ROWS.where(PayStatement.month < bindparam("before_date"))
+    .order_by(PayStatement.month.desc())
+    .limit(PAGE_SIZE + 1)
+)
 
 
 def list_statements(hire: Hire, query: PayStatementQuery) -> PayStatementPage:
@@ -61,12 +66,7 @@ def _list_items(hire: Hire, ledger: Ledger, before_date: date) -> list[PayStatem
     estimates = [
         estimate for estimate in reversed(ledger.estimates) if estimate.month < before_date
     ]
-    rows = db.session.scalars(
-        select(PayStatement)
-        .where(PayStatement.hire_id == hire.id, PayStatement.month < before_date)
-        .order_by(PayStatement.month.desc())
-        .limit(PAGE_SIZE + 1)
-    )
+    rows = db.session.scalars(PAGE_STATEMENT, {"hire_id": hire.id, "before_date": before_date})
     return [
         *(_serialize_estimate(hire, ledger, estimate) for estimate in estimates[: PAGE_SIZE + 1]),
         *(serialize_row(hire, ledger, row) for row in rows.all()),

@@ -10,7 +10,7 @@ from fractions import Fraction
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import BindParameter, ColumnElement, Date, any_, bindparam, literal, select
 
 from waijai.clock import get_bangkok_date
 from waijai.employment.advances import Advance
@@ -41,6 +41,60 @@ EXTRA_KINDS: dict[HireEntryKind, ExtraKind] = {
 MINUTES_PER_HOUR = 60
 
 
+def build_overlap_condition(
+    first_date: date | BindParameter[date], last_date: date | BindParameter[date]
+) -> ColumnElement[bool]:
+    latest_last_date = last_date + timedelta(days=MAX_ENTRY_DAY_COUNT)
+    return HireEntry.last_date.between(first_date, latest_last_date) & (
+        HireEntry.first_date <= last_date
+    )
+
+
+def build_unbound_overlap_condition(name: str) -> ColumnElement[bool]:
+    """Build the condition for a prebuilt statement, which takes `build_range_parameters`."""
+    return build_overlap_condition(
+        bindparam(f"{name}_first_date", type_=Date()), bindparam(f"{name}_last_date", type_=Date())
+    )
+
+
+def build_range_parameters(name: str, dates: DateRange) -> dict[str, date]:
+    return {f"{name}_first_date": dates.first_date, f"{name}_last_date": dates.last_date}
+
+
+HIRE_ID = bindparam("hire_id", type_=Hire.id.type)
+TERMS_STATEMENT = (
+    select(
+        HireTerms.effective_date,
+        HireTerms.salary_thb,
+        HireTerms.weekdays,
+        HireTerms.extra_hour_rate_thb,
+    )
+    .where(HireTerms.hire_id == HIRE_ID)
+    .order_by(HireTerms.accepted_at)
+)
+HOLIDAY_CHOICES_STATEMENT = select(HolidayChoice.year, HolidayChoice.dates).where(
+    HolidayChoice.hire_id == HIRE_ID, HolidayChoice.year == any_(bindparam("years"))
+)
+ACCEPTED_ENTRIES_STATEMENT = (
+    select(HireEntry)
+    .where(
+        HireEntry.hire_id == HIRE_ID,
+        HireEntry.status == "accepted",
+        (
+            HireEntry.kind.in_(map(literal, LEAVE_KINDS))
+            & build_unbound_overlap_condition("leave_years")
+        )
+        | build_unbound_overlap_condition("record"),
+    )
+    .order_by(HireEntry.accepted_at, HireEntry.id)
+)
+UNSETTLED_ADVANCES_STATEMENT = (
+    select(HireEntry)
+    .where(HireEntry.hire_id == HIRE_ID, IS_UNSETTLED_ADVANCE)
+    .order_by(HireEntry.first_date, HireEntry.accepted_at)
+)
+
+
 @dataclass(frozen=True)
 class WorkRecord:
     """The schedule and the accepted entries of a date range."""
@@ -65,15 +119,13 @@ def load_work_record(hire: Hire, dates: DateRange) -> WorkRecord | None:
     schedule = load_schedule(hire, dates)
     if schedule is None:
         return None
-    is_needed = (
-        HireEntry.kind.in_(LEAVE_KINDS)
-        & build_overlap_condition(extend_to_leave_years(schedule.hire_start_date, dates))
-    ) | build_overlap_condition(dates)
-    entries = db.session.scalars(
-        select(HireEntry)
-        .where(HireEntry.hire_id == hire.id, HireEntry.status == "accepted", is_needed)
-        .order_by(HireEntry.accepted_at, HireEntry.id)
-    ).all()
+    leave_years = extend_to_leave_years(schedule.hire_start_date, dates)
+    parameters = {
+        "hire_id": hire.id,
+        **build_range_parameters("leave_years", leave_years),
+        **build_range_parameters("record", dates),
+    }
+    entries = db.session.scalars(ACCEPTED_ENTRIES_STATEMENT, parameters).all()
     return WorkRecord(
         schedule,
         leaves=[build_leave(entry) for entry in entries if entry.kind in LEAVE_KINDS],
@@ -87,16 +139,7 @@ def load_work_record(hire: Hire, dates: DateRange) -> WorkRecord | None:
 
 def load_schedule(hire: Hire, dates: DateRange) -> Schedule | None:
     """Return a schedule that is exact in the leave years of `dates`, or None without weekdays."""
-    rows = db.session.execute(
-        select(
-            HireTerms.effective_date,
-            HireTerms.salary_thb,
-            HireTerms.weekdays,
-            HireTerms.extra_hour_rate_thb,
-        )
-        .filter_by(hire_id=hire.id)
-        .order_by(HireTerms.accepted_at)
-    ).all()
+    rows = db.session.execute(TERMS_STATEMENT, {"hire_id": hire.id}).all()
     terms_versions = [WorkTerms(**row._asdict()) for row in rows if row.weekdays]
     if not terms_versions:
         return None
@@ -111,10 +154,9 @@ def load_schedule(hire: Hire, dates: DateRange) -> Schedule | None:
 
 def load_chosen_holidays(hire_id: UUID, years: Iterable[int]) -> dict[int, list[date]]:
     holidays = {year: list_default_holidays(year) for year in years}
-    statement = select(HolidayChoice.year, HolidayChoice.dates).where(
-        HolidayChoice.hire_id == hire_id, HolidayChoice.year.in_(holidays)
-    )
-    return holidays | {row.year: row.dates for row in db.session.execute(statement)}
+    parameters = {"hire_id": hire_id, "years": list(holidays)}
+    rows = db.session.execute(HOLIDAY_CHOICES_STATEMENT, parameters)
+    return holidays | {row.year: row.dates for row in rows}
 
 
 def load_unsettled_advances(hire_id: UUID, last_working_day: date | None) -> list[Advance]:
@@ -123,11 +165,7 @@ def load_unsettled_advances(hire_id: UUID, last_working_day: date | None) -> lis
     An advance that is dated after `last_working_day` is never paid out, and counts as cancelled.
     """
     last_date = last_working_day or date.max
-    entries = db.session.scalars(
-        select(HireEntry)
-        .where(HireEntry.hire_id == hire_id, IS_UNSETTLED_ADVANCE)
-        .order_by(HireEntry.first_date, HireEntry.accepted_at)
-    )
+    entries = db.session.scalars(UNSETTLED_ADVANCES_STATEMENT, {"hire_id": hire_id})
     return [
         Advance(
             entry.id,
@@ -142,13 +180,6 @@ def load_unsettled_advances(hire_id: UUID, last_working_day: date | None) -> lis
         )
         for entry in entries
     ]
-
-
-def build_overlap_condition(dates: DateRange) -> ColumnElement[bool]:
-    latest_last_date = dates.last_date + timedelta(days=MAX_ENTRY_DAY_COUNT)
-    return HireEntry.last_date.between(dates.first_date, latest_last_date) & (
-        HireEntry.first_date <= dates.last_date
-    )
 
 
 def extend_to_leave_years(hire_start_date: date, dates: DateRange) -> DateRange:

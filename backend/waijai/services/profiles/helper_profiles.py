@@ -198,7 +198,7 @@ def _build_own_profile(profile: HelperProfile) -> OwnHelperProfile:
         is_paused=profile.is_paused,
         submission=build_current_submission(profile),
         approved_values=build_current_values(profile, approved) if approved else None,
-        extras=load_profile_extras(profile.user_id),
+        extras=load_profile_extras(profile),
         typical_wait_hours=compute_typical_wait_hours() if is_pending else None,
         reviewed_at=profile.reviewed_at,
         rejection_reason=profile.rejection_reason,

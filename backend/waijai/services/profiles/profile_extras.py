@@ -1,19 +1,25 @@
 """Reads the optional facts of a helper's profile."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.past_job import PastJob
 from waijai.schemas.profile_extras import PastJobResponse, ProfileExtras
 
+PAST_JOBS_STATEMENT = (
+    select(PastJob)
+    .where(PastJob.helper_id == bindparam("helper_id"))
+    .order_by(PastJob.end_year.desc(), PastJob.start_year.desc(), PastJob.id)
+)
 
-def load_profile_extras(helper_id: UUID) -> ProfileExtras:
+
+def load_profile_extras(profile: HelperProfile | Row[*tuple[Any, ...]]) -> ProfileExtras:
     """Omit what a later change of the profile's languages or district has made redundant."""
-    profile = db.session.get_one(HelperProfile, helper_id)
     return ProfileExtras(
         available_from=profile.available_from,
         weekdays=profile.weekdays,
@@ -27,13 +33,9 @@ def load_profile_extras(helper_id: UUID) -> ProfileExtras:
         travel_districts=[code for code in profile.travel_districts if code != profile.district],
         bio=profile.bio,
         bio_translations=profile.bio_translations,
-        past_jobs=[PastJobResponse.model_validate(job) for job in fetch_past_jobs(helper_id)],
+        past_jobs=[PastJobResponse.model_validate(job) for job in fetch_past_jobs(profile.user_id)],
     )
 
 
 def fetch_past_jobs(helper_id: UUID) -> Sequence[PastJob]:
-    return db.session.scalars(
-        select(PastJob)
-        .filter_by(helper_id=helper_id)
-        .order_by(PastJob.end_year.desc(), PastJob.start_year.desc(), PastJob.id)
-    ).all()
+    return db.session.scalars(PAST_JOBS_STATEMENT, {"helper_id": helper_id}).all()

@@ -75,6 +75,7 @@ def fetch_user_search_page(query: UserSearchQuery) -> UserSearchPage:
         statement = statement.where(User.role == query.group)
     if query.prefix:
         statement = statement.where(build_search_condition(query.prefix))
+        statement = statement.execution_options(needs_custom_plan=True)
     rows, next_cursor = fetch_page(statement, [User.created_at, User.id], query)
     summaries = load_user_summaries((row.id for row in rows), is_admin_view=True)
     items = [
