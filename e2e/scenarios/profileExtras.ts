@@ -64,7 +64,15 @@ function addVoices(page: Page) {
 
 export const profileExtrasScenarios: Scenario[] = [
   buildExtrasScenario("empty", "nok"),
-  buildExtrasScenario("filled", "mali"),
+  {
+    ...buildExtrasScenario("filled", "mali"),
+    rows: {
+      getAll({ page, t }) {
+        const labels = SECTIONS.map((section) => t(`extras.sections.${section}`));
+        return page.getByRole("button", { name: new RegExp(labels.join("|")) });
+      },
+    },
+  },
   ...SECTIONS.map((section) =>
     buildExtrasScenario(section.replace(/[A-Z]/g, "-$&").toLowerCase(), "mali", (context) =>
       pressButton(context, context.t(`extras.sections.${section}`)),

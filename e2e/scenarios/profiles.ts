@@ -1,4 +1,8 @@
-import type { EditorStep, FieldStep } from "../../mobile/src/domain/helperProfile";
+import {
+  type EditorStep,
+  type FieldStep,
+  SUMMARY_STEPS,
+} from "../../mobile/src/domain/helperProfile";
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
 import { type Account, createHelper, createUniqueName, signInSeededUser } from "../support/api";
 import { denyCamera } from "../support/camera";
@@ -133,6 +137,11 @@ const pressRetake: ScenarioStep = (context) => pressButton(context, context.t("c
 const openDistrictList: ScenarioStep = (context) =>
   pressButton(context, context.t("districts.choose"));
 
+function findSummaryRows({ page, t }: ScenarioContext) {
+  const labels = SUMMARY_STEPS.map((step) => t(`editorSteps.${step}.label`));
+  return page.getByRole("button", { name: new RegExp(labels.join("|")) });
+}
+
 export const profileScenarios: Scenario[] = [
   {
     ...buildEditorScenario("name", "displayName"),
@@ -147,7 +156,10 @@ export const profileScenarios: Scenario[] = [
     await pressButton(context, context.t("common.next"));
   }),
   buildEditorScenario("district", "district"),
-  buildEditorScenario("district-list", "district", openDistrictList),
+  {
+    ...buildEditorScenario("district-list", "district", openDistrictList),
+    rows: { getAll: ({ page }) => page.getByRole("dialog").getByRole("radio") },
+  },
   buildEditorScenario("district-no-match", "district", async (context) => {
     await openDistrictList(context);
     await context.page.getByLabel(context.t("districts.search")).fill("Chiang Mai");
@@ -160,7 +172,7 @@ export const profileScenarios: Scenario[] = [
   buildEditorScenario("live-in", "liveIn"),
   buildEditorScenario("video", "video"),
   buildEditorScenario("document", "document"),
-  buildEditorScenario("summary", "summary"),
+  { ...buildEditorScenario("summary", "summary"), rows: { getAll: findSummaryRows } },
   buildProfileChangeScenario("uploading", "video", async (context) => {
     await context.page.route("**/me/videos/*", () => undefined);
     await chooseFromGallery(context, SAMPLE_VIDEO_PATH);
@@ -183,8 +195,17 @@ export const profileScenarios: Scenario[] = [
     options: { preparePage: (page) => page.context().clearPermissions() },
   },
   {
-    ...buildProfileChangeScenario("camera-denied", "document", pressRetake),
-    options: { preparePage: denyCamera },
+    ...buildProfileChangeScenario("camera-denied", "video", async (context) => {
+      await pressRetake(context);
+      await pressButton(context, context.t("common.continue"));
+      await context.page.getByText(context.t("capturePermission.video.deniedTitle")).waitFor();
+    }),
+    options: {
+      async preparePage(page) {
+        await page.context().clearPermissions();
+        await denyCamera(page);
+      },
+    },
   },
   buildProfileChangeScenario("review-again", "displayName", async (context) => {
     await context.page.getByRole("textbox").fill("Malee");

@@ -51,6 +51,19 @@ export const updateScenarios: Scenario[] = [
     open: openPairChat,
   },
   {
+    name: "request-refused",
+    role: "helper",
+    user: "mali",
+    options: {
+      preparePage: (page) =>
+        page.route(
+          (url) => url.origin === API_URL && url.pathname === "/notifications",
+          (route) => route.fulfill({ status: 403, json: { error: { code: "forbidden" } } }),
+        ),
+    },
+    open: (context) => openMoreItem(context, "Notifications"),
+  },
+  {
     name: "crash",
     role: "helper",
     user: "mali",

@@ -10,7 +10,6 @@ import { PortraitFan } from "../../components/PortraitFan";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
 import { useAppSelector, useMe } from "../../store/hooks";
-import { contentColumn, spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useErrorToast } from "../common/useErrorToast";
@@ -117,12 +116,13 @@ function ListedProfile({ isPaused }: { isPaused: boolean }) {
       <OfflineNotice />
       <UnsavedChangesNotice />
       <ReviewNotice />
-      {extras && (
-        <View style={styles.suggestion}>
-          <ExtrasSuggestion extras={extras} />
-        </View>
-      )}
-      <ProfilePreview />
+      <ProfilePreview>
+        {extras && (
+          <View style={styles.suggestion}>
+            <ExtrasSuggestion extras={extras} />
+          </View>
+        )}
+      </ProfilePreview>
     </Screen>
   );
 }
@@ -139,5 +139,5 @@ function ReviewNotice() {
 }
 
 const styles = StyleSheet.create({
-  suggestion: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  suggestion: { width: "100%" },
 });

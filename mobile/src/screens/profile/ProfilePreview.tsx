@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { profileViewsApi } from "../../api/profileViews";
@@ -6,8 +7,8 @@ import { contentColumn, radii } from "../../theme/spacing";
 import { HelperProfileBody } from "../discover/HelperProfileBody";
 import { QueryView } from "../common/QueryView";
 
-/** The signed-in helper's profile as families see it. */
-export function ProfilePreview() {
+/** The signed-in helper's profile as families see it. `children` scroll with it. */
+export function ProfilePreview({ children }: { children?: ReactNode }) {
   const skeleton = (
     <Skeleton>
       <SkeletonBlock height="55%" radius={radii.xl} />
@@ -20,7 +21,7 @@ export function ProfilePreview() {
     <QueryView query={profileViewsApi.useGetProfilePreviewQuery()} skeleton={skeleton}>
       {(helper) => (
         <View style={styles.frame}>
-          <HelperProfileBody helper={helper} />
+          <HelperProfileBody helper={helper}>{children}</HelperProfileBody>
         </View>
       )}
     </QueryView>
