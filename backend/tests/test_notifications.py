@@ -157,6 +157,19 @@ def test_toggle_silences_the_push_but_keeps_the_notification(notify_user, adapte
     assert fetch_one(Notification).kind == kind
 
 
+@pytest.mark.parametrize(
+    ("push_enabled", "expected_counts"),
+    [(True, {"push": 1, "notification.new": 0}), (False, {"push": 0, "notification.new": 1})],
+)
+def test_notification_is_sent_once(notify_user, connect_socket, push_enabled, expected_counts):
+    helper = HelperFactory(push_enabled=push_enabled)
+    socket = connect_socket(helper)
+
+    notify_user(helper, "profile_approved")
+
+    assert {name: len(socket.get_events(name)) for name in expected_counts} == expected_counts
+
+
 def test_push_names_its_recipient(notify_user, connect_socket):
     helper = HelperFactory()
     socket = connect_socket(helper)

@@ -17,6 +17,9 @@ CALLBACKS_KEY = "after_commit_callbacks"
 IS_COMMITTED_KEY = "is_committed"
 FAMILIES_ROOM = "families"
 
+# A room is a user id (all of the user's devices), a session id or FAMILIES_ROOM.
+RoomId = UUID | str
+
 
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Register `callback`, which must not use the database session."""
@@ -27,15 +30,20 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 
 def publish_event(
-    room_id: UUID | str, server_event: ServerEvent, *, skipped_user_ids: Iterable[UUID] = ()
+    room_ids: RoomId | list[RoomId],
+    server_event: ServerEvent,
+    *,
+    skipped_user_ids: Iterable[UUID] = (),
 ) -> None:
-    """Send to `room_id`: a user id (all of the user's devices), a session id or FAMILIES_ROOM."""
+    """Send to one room, or to a list of rooms with a single Redis command."""
+    # Socket.IO would broadcast an event that has no room.
+    if not room_ids:
+        return
     payload = server_event.model_dump(mode="json")
+    rooms = list(map(str, room_ids)) if isinstance(room_ids, list) else str(room_ids)
     skipped_rooms = [str(user_id) for user_id in skipped_user_ids]
     run_after_commit(
-        lambda: socketio.emit(
-            server_event.event_name, payload, to=str(room_id), skip_sid=skipped_rooms
-        )
+        lambda: socketio.emit(server_event.event_name, payload, to=rooms, skip_sid=skipped_rooms)
     )
 
 

@@ -59,7 +59,7 @@ class TestHelperCallsFamilyWithoutSubscription:
         assert event["message"]["call"]["status"] == "missed"
 
     def test_family_is_notified(self, pair):
-        (event,) = pair.family_socket.get_events("notification.new")
+        (event,) = pair.family_socket.get_events("push")
 
         assert event["notification"]["kind"] == "missed_call"
 

@@ -73,6 +73,8 @@ class ReceiptVerifier(Protocol):
 
 
 class PushGateway(Protocol):
+    """A push replaces the `notification.new` event, so it must also reach an open app."""
+
     def send(self, user_id: UUID, payload: dict[str, Any]) -> None: ...
 
 

@@ -13,6 +13,11 @@ const NOTIFICATION_TAGS: Partial<Record<Schemas["NotificationResponse"]["kind"],
   jobs_matched: ["JobBoard"],
 };
 
+/** The server sends a notification once: as `push`, or as `notification.new` if it is silenced. */
+function getNotificationTags({ notification }: ServerEvents["notification.new"]): Tag[] {
+  return ["Notifications", ...(NOTIFICATION_TAGS[notification.kind] ?? [])];
+}
+
 /** An event has null if it outdates no query, or if its controller stores the record it carries. */
 const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonly Tag[]) | null } =
   {
@@ -40,13 +45,10 @@ const EVENT_TAGS: { [Name in EventName]: ((event: ServerEvents[Name]) => readonl
     "log.updated": null,
     "me.updated": () => ["Me"],
     "message.new": null,
-    "notification.new": ({ notification: { kind } }) => [
-      "Notifications",
-      ...(NOTIFICATION_TAGS[kind] ?? []),
-    ],
+    "notification.new": getNotificationTags,
     "notification.read": () => ["Notifications"],
     "offer.updated": null,
-    push: null,
+    push: getNotificationTags,
     read: null,
     "reference.updated": ({ hireId }) => ["References", { type: "HireReferences", id: hireId }],
     "task.updated": null,

@@ -23,7 +23,11 @@ def build_subscriber_condition(family_id: SQLColumnExpression[UUID]) -> ColumnEl
     is_grant = Subscription.external_id.is_(None)
     has_access = or_(
         and_(Subscription.status == "active", ~is_grant),
-        and_(Subscription.status.in_(["active", "cancelled"]), Subscription.period_end > now),
+        # SQLAlchemy would rewrite the whole statement at each execution for an IN list.
+        and_(
+            or_(Subscription.status == "active", Subscription.status == "cancelled"),
+            Subscription.period_end > now,
+        ),
         and_(
             Subscription.status == "past_due",
             Subscription.past_due_since + PAST_DUE_GRACE_PERIOD > now,
@@ -64,4 +68,8 @@ def is_paywalled(user: User) -> bool:
 def require_entitlement(user: User) -> None:
     """Refuse a paywalled family. Other roles never get 402."""
     if is_paywalled(user):
-        raise PaymentRequiredError(f"family_id={user.id} has used all free profile views")
+        raise build_paywall_error(user.id)
+
+
+def build_paywall_error(family_id: UUID) -> PaymentRequiredError:
+    return PaymentRequiredError(f"family_id={family_id} has used all free profile views")

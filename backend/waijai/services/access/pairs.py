@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, case, select
 from sqlalchemy.orm import aliased
 
-from waijai.events import publish_event
+from waijai.errors import NotFoundError
+from waijai.events import RoomId, publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.user import User
@@ -18,22 +19,12 @@ from waijai.schemas.offers import OfferUpdatedEvent
 from waijai.schemas.tasks import TaskUpdatedEvent
 from waijai.services.access.entitlements import build_paywalled_condition
 from waijai.services.access.visibility import build_visibility, combine_visibilities
+from waijai.services.common.statements import AnyRow, AnySelect
 
 # Their payloads hold text for which a paywalled family gets 402 over HTTP.
 PAYWALLED_EVENTS = (MessageNewEvent, OfferUpdatedEvent, TaskUpdatedEvent)
 
-Actor, OtherUser = aliased(User), aliased(User)
-MEMBERS_STATEMENT = (
-    select(
-        Actor,
-        OtherUser,
-        build_visibility(Actor.id, OtherUser),
-        build_visibility(OtherUser.id, Actor),
-        build_paywalled_condition(bindparam("family_id")),
-    )
-    .join_from(Actor, OtherUser, OtherUser.id == bindparam("other_id"))
-    .where(Actor.id == bindparam("actor_id"))
-)
+Actor, OtherUser = aliased(User, name="actor"), aliased(User, name="other")
 
 
 @dataclass(frozen=True)
@@ -61,20 +52,47 @@ class Pair:
         return self.is_family_paywalled and member.id == self.chat.family_id
 
 
+def add_access_columns(statement: AnySelect) -> AnySelect:
+    """Extend `statement` to the access read of `read_pair`, for the parameter `chat_id`."""
+    other_id = case((Chat.family_id == Actor.id, Chat.helper_id), else_=Chat.family_id)
+    return statement.add_columns(
+        OtherUser,
+        build_visibility(Actor.id, OtherUser).label("visibility"),
+        build_visibility(OtherUser.id, Actor).label("reverse_visibility"),
+        build_paywalled_condition(Chat.family_id).label("is_family_paywalled"),
+    ).where(
+        Chat.id == bindparam("chat_id"), Actor.id == bindparam("actor_id"), OtherUser.id == other_id
+    )
+
+
+ACCESS_STATEMENT = add_access_columns(select())
+
+
+def read_pair(
+    chat: Chat, actor: User, statement: AnySelect = ACCESS_STATEMENT, **parameters: object
+) -> tuple[Pair, AnyRow]:
+    """Run the access read. The chat's row lock keeps a new block or report out until commit."""
+    parameters |= {"chat_id": chat.id, "actor_id": actor.id}
+    row = db.session.execute(statement, parameters).first()
+    if row is None:
+        raise NotFoundError(f"the record was deleted before chat_id={chat.id} was locked")
+    pair = Pair(
+        chat, actor, row.other, row.visibility, row.reverse_visibility, row.is_family_paywalled
+    )
+    return pair, row
+
+
 def load_pair(chat: Chat, actor_id: UUID) -> Pair:
-    """Read both members. The chat's row lock keeps a new block or report out until commit."""
-    parameters = {
-        "actor_id": actor_id,
-        "other_id": chat.get_other_user_id(actor_id),
-        "family_id": chat.family_id,
-    }
-    return Pair(chat, *db.session.execute(MEMBERS_STATEMENT, parameters).one())
+    pair, _row = read_pair(chat, db.session.get_one(User, actor_id))
+    return pair
 
 
 def publish_pair_event(pair: Pair, server_event: ServerEvent) -> None:
     """Send to the actor's devices, and to the other user's if that user may see the actor."""
+    room_ids: list[RoomId] = []
     for member in (pair.actor, pair.other_user) if pair.is_actor_visible else (pair.actor,):
         if pair.is_paywalled(member) and isinstance(server_event, PAYWALLED_EVENTS):
             publish_event(member.id, ChatUpdatedEvent(chat_id=pair.chat.id))
         else:
-            publish_event(member.id, server_event)
+            room_ids.append(member.id)
+    publish_event(room_ids, server_event)

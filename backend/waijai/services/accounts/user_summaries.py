@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select, union_all
+from sqlalchemy import and_, any_, bindparam, case, func, or_, select, union_all
 
 from waijai.extensions import db
 from waijai.models.block import Block
@@ -11,6 +11,7 @@ from waijai.models.helper_submission import HelperSubmission
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.user_summaries import UserSummary
+from waijai.services.common.statements import AnyRow
 from waijai.services.media.media_urls import build_media_url
 
 UNAPPROVED_STATUSES = ("draft", "pending", "rejected")
@@ -26,21 +27,36 @@ STORED_NAMES = union_all(
     .where(Block.blocker_id == VIEWER_ID, Block.blocked_id == User.id)
     .correlate(User),
 ).scalar_subquery()
-SUMMARY_STATEMENT = (
+CURRENT_NAME = func.coalesce(HelperProfile.display_name, FamilyProfile.display_name)
+LAST_APPROVED_NAME = (
+    select(HelperSubmission.details["display_name"].as_string())
+    .where(HelperSubmission.helper_id == User.id, HelperSubmission.status == "approved")
+    .order_by(HelperSubmission.number.desc())
+    .limit(1)
+    .correlate(User)
+    .scalar_subquery()
+)
+IS_NAME_UNREVIEWED = and_(
+    HelperProfile.display_name.is_not(None),
+    or_(*(HelperProfile.verify_status == status for status in UNAPPROVED_STATUSES)),
+)
+# `PUBLIC_SUMMARIES` selects the rows of `build_user_summary`, as every user may see them.
+PUBLIC_SUMMARIES = (
     select(
         User.id,
         User.role,
         User.status,
         User.chat_lang,
-        func.coalesce(HelperProfile.display_name, FamilyProfile.display_name).label("display_name"),
+        case((IS_NAME_UNREVIEWED, LAST_APPROVED_NAME), else_=CURRENT_NAME).label("public_name"),
         HelperProfile.verify_status,
         HelperProfile.video_id,
-        func.array(STORED_NAMES).label("stored_names"),
     )
     .outerjoin(HelperProfile, HelperProfile.user_id == User.id)
     .outerjoin(FamilyProfile, FamilyProfile.user_id == User.id)
-    .where(User.id == any_(bindparam("user_ids")))
 )
+SUMMARY_STATEMENT = PUBLIC_SUMMARIES.add_columns(
+    CURRENT_NAME.label("current_name"), func.array(STORED_NAMES).label("stored_names")
+).where(User.id == any_(bindparam("user_ids")))
 
 
 def load_user_summaries(
@@ -52,30 +68,11 @@ def load_user_summaries(
     cannot carry a message. Only an admin's view has a helper's unreviewed name.
     """
     parameters = {"user_ids": list(user_ids), "viewer_id": viewer_id}
-    rows = db.session.execute(SUMMARY_STATEMENT, parameters).all()
-    names = {row.id: row.display_name for row in rows}
-    if not is_admin_view:
-        names |= _load_approved_names(
-            [
-                row.id
-                for row in rows
-                if row.display_name and row.verify_status in UNAPPROVED_STATUSES
-            ]
-        )
-    names |= {row.id: row.stored_names[0] for row in rows if row.stored_names}
-
     summaries = {}
-    for row in rows:
-        is_verified = row.verify_status == "approved" and row.status == "active"
-        has_poster = is_verified and row.video_id is not None
-        summaries[row.id] = UserSummary(
-            id=row.id,
-            role=row.role,
-            display_name=names[row.id],
-            poster_url=build_media_url(row.video_id, "poster") if has_poster else None,
-            chat_lang=row.chat_lang,
-            is_verified=is_verified,
-            is_deleted=row.status == "deleted",
+    for row in db.session.execute(SUMMARY_STATEMENT, parameters):
+        name = row.current_name if is_admin_view else row.public_name
+        summaries[row.id] = build_user_summary(
+            row, row.stored_names[0] if row.stored_names else name
         )
     return summaries
 
@@ -86,14 +83,16 @@ def load_user_summary(
     return load_user_summaries([user_id], viewer_id=viewer_id, is_admin_view=is_admin_view)[user_id]
 
 
-def _load_approved_names(helper_ids: list[UUID]) -> dict[UUID, str | None]:
-    """Return each helper's last approved name, or None if she has had none."""
-    names: dict[UUID, str | None] = dict.fromkeys(helper_ids)
-    if not helper_ids:
-        return names
-    submissions = db.session.scalars(
-        select(HelperSubmission)
-        .where(HelperSubmission.helper_id.in_(helper_ids), HelperSubmission.status == "approved")
-        .order_by(HelperSubmission.number)
+def build_user_summary(row: AnyRow, display_name: str | None) -> UserSummary:
+    """Build the summary from a `row` of PUBLIC_SUMMARIES."""
+    is_verified = row.verify_status == "approved" and row.status == "active"
+    has_poster = is_verified and row.video_id is not None
+    return UserSummary(
+        id=row.id,
+        role=row.role,
+        display_name=display_name,
+        poster_url=build_media_url(row.video_id, "poster") if has_poster else None,
+        chat_lang=row.chat_lang,
+        is_verified=is_verified,
+        is_deleted=row.status == "deleted",
     )
-    return names | {item.helper_id: item.details["display_name"] for item in submissions}

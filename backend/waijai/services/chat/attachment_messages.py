@@ -16,10 +16,9 @@ from waijai.schemas.chats import ChatUpdatedEvent
 from waijai.schemas.messages import AttachmentMessageInput, DeletedAttachments, SentMessage
 from waijai.services.access.chat_access import lock_member_pair, require_writable
 from waijai.services.access.pairs import publish_pair_event
-from waijai.services.chat.messages import find_sent_message, store_sent_message
+from waijai.services.chat.messages import build_sent_message, lock_sender_pair, store_sent_message
 from waijai.services.media.attachments import claim_attachment
 from waijai.services.media.helper_media import schedule_erasure
-from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
 
 MESSAGE_KINDS: dict[MediaPurpose, MessageKind] = {
@@ -35,19 +34,14 @@ MAX_LISTED_DELETION_COUNT = 500
 @transaction()
 def send_attachment_message(user: User, message_input: AttachmentMessageInput) -> SentMessage:
     """Store the message once. A resend returns the stored one, even if the chat has since ended."""
-    pair = lock_member_pair(user, Chat.id == message_input.chat_id)
-    if stored_message := find_sent_message(user, message_input, message_input.attachment_id):
+    pair, stored_message = lock_sender_pair(user, message_input, message_input.attachment_id)
+    if stored_message:
         return SentMessage(message=stored_message)
     require_writable(pair)
     attachment = claim_attachment(pair, message_input.attachment_id, MESSAGE_KINDS.keys())
-    message = Message(kind=MESSAGE_KINDS[attachment.purpose], attachment=attachment)
-    store_sent_message(pair, message, message_input)
-    data = {
-        "chatId": str(pair.chat.id),
-        "text": NOTIFICATION_TEXTS[message.kind],
-        "messageKind": message.kind,
-    }
-    notify_other_member(pair, "message", data)
+    kind = MESSAGE_KINDS[attachment.purpose]
+    message = build_sent_message(message_input, kind=kind, attachment=attachment)
+    store_sent_message(pair, message, {"text": NOTIFICATION_TEXTS[kind], "messageKind": kind})
     return SentMessage(message=message)
 
 
@@ -59,7 +53,7 @@ def delete_message_attachment(user: User, message_id: UUID) -> None:
         raise NotFoundError(f"message_id={message_id} is not a message of user_id={user.id}")
     if message.kind not in MESSAGE_KINDS.values():
         raise NotFoundError(f"message_id={message_id} of kind={message.kind} has no attachment")
-    pair = lock_member_pair(user, Chat.id == message.chat_id)
+    pair = lock_member_pair(user, message.chat_id)
     if (attachment_id := message.attachment_id) is not None:
         detach_attachments(MediaFile.id == attachment_id)
         schedule_erasure(MediaFile.id == attachment_id)

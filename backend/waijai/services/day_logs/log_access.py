@@ -3,17 +3,26 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import lazyload
 
 from waijai.errors import ForbiddenError, NotFoundError
 from waijai.extensions import db
+from waijai.models.chat import Chat
 from waijai.models.hire import Hire
 from waijai.models.log_entry import LogEntry
 from waijai.models.user import User
-from waijai.services.access.chat_access import require_shared_writable
+from waijai.services.access.chat_access import PairLock, require_shared_writable
 from waijai.services.access.entitlements import require_entitlement
 from waijai.services.access.log_visibility import build_closed_log_condition
-from waijai.services.hires.hires import LockedHire, get_member_hire, lock_member_hire
+from waijai.services.hires.hires import LockedHire, get_member_hire
+
+ENTRY_LOCK = PairLock(
+    select(Hire, LogEntry, build_closed_log_condition(bindparam("actor_id")).label("is_log_closed"))
+    .outerjoin_from(Hire, LogEntry, LogEntry.id == bindparam("entry_id"))
+    .where(Hire.id == bindparam("hire_id"), Chat.id == Hire.chat_id)
+    .options(lazyload(Hire.offer), lazyload(LogEntry.photo))
+)
 
 
 @dataclass(frozen=True)
@@ -66,12 +75,13 @@ def lock_deletable_log_photo(user: User, hire_id: UUID, entry_id: UUID) -> Locke
 
 
 def _lock_entry(user: User, hire_id: UUID, entry_id: UUID) -> LockedLogEntry:
-    locked = lock_member_hire(user, hire_id)
-    entry = db.session.get(LogEntry, entry_id)
+    pair, row = ENTRY_LOCK.acquire(user, hire_id=hire_id, entry_id=entry_id)
+    entry = row.LogEntry
     if entry is not None and entry.hire_id != hire_id:
         raise NotFoundError(f"entry_id={entry_id} is not in the log of hire_id={hire_id}")
-    _require_open_log(user, locked.hire)
-    return LockedLogEntry(locked.pair, locked.hire, entry_id, entry)
+    if row.is_log_closed:
+        raise _build_closed_error(hire_id)
+    return LockedLogEntry(pair, row.Hire, entry_id, entry)
 
 
 def _require_author(user: User, locked: LockedLogEntry) -> None:
@@ -88,4 +98,8 @@ def _require_deletable(locked: LockedLogEntry) -> None:
 def _require_open_log(user: User, hire: Hire) -> None:
     statement = select(Hire.id).where(Hire.id == hire.id, build_closed_log_condition(user.id))
     if user.role == "helper" and db.session.scalar(statement):
-        raise ForbiddenError("log_closed", f"the day log of hire_id={hire.id} is closed")
+        raise _build_closed_error(hire.id)
+
+
+def _build_closed_error(hire_id: UUID) -> ForbiddenError:
+    return ForbiddenError("log_closed", f"the day log of hire_id={hire_id} is closed")

@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import bindparam, delete, func, or_, select
 
 from waijai.clock import get_bangkok_date
 from waijai.errors import ConflictError
@@ -26,6 +26,16 @@ from waijai.transactions import transaction
 # The limit also bounds a week's response, which is not paged.
 MAX_DAILY_ENTRY_COUNT = 100
 WRITE_RATE_LIMIT = "120/minute"
+
+ENTRY_COUNT_STATEMENT = select(func.count()).where(
+    build_range_condition(
+        bindparam("hire_id"),
+        bindparam("start", type_=LogEntry.occurred_at.type),
+        bindparam("end"),
+    ),
+    LogEntry.author_id == bindparam("author_id"),
+    LogEntry.id != bindparam("entry_id"),
+)
 
 
 def list_week_entries(hire: Hire, start_date: date | None) -> LogResponse:
@@ -110,11 +120,13 @@ def _find_child_id(hire: Hire, fields: LogEntryInput) -> UUID | None:
 
 
 def _require_daily_capacity(locked: LockedLogEntry, day: date) -> None:
-    statement = select(func.count()).where(
-        build_range_condition(locked.hire.id, get_day_start(day), get_day_end(day)),
-        LogEntry.author_id == locked.pair.actor.id,
-        LogEntry.id != locked.entry_id,
-    )
-    if db.session.execute(statement).scalar_one() >= MAX_DAILY_ENTRY_COUNT:
+    parameters = {
+        "hire_id": locked.hire.id,
+        "start": get_day_start(day),
+        "end": get_day_end(day),
+        "author_id": locked.pair.actor.id,
+        "entry_id": locked.entry_id,
+    }
+    if db.session.execute(ENTRY_COUNT_STATEMENT, parameters).scalar_one() >= MAX_DAILY_ENTRY_COUNT:
         message = f"day={day} has MAX_DAILY_ENTRY_COUNT={MAX_DAILY_ENTRY_COUNT} entries"
         raise ConflictError("log_full", message)

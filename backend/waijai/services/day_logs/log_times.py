@@ -10,6 +10,8 @@ from waijai.models.log_entry import LogEntry
 
 MAX_NAP_DURATION = timedelta(hours=24)
 
+TimeExpression = datetime | ColumnElement[datetime]
+
 
 def get_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, BANGKOK_TIME_ZONE)
@@ -19,7 +21,9 @@ def get_day_end(day: date) -> datetime:
     return datetime.combine(day, time.max, BANGKOK_TIME_ZONE)
 
 
-def build_range_condition(hire_id: UUID, start: datetime, end: datetime) -> ColumnElement[bool]:
+def build_range_condition(
+    hire_id: UUID | ColumnElement[UUID], start: TimeExpression, end: TimeExpression
+) -> ColumnElement[bool]:
     """Match the entries from `start` to `end`, and each earlier nap that may last past `start`."""
     nap_end = func.coalesce(LogEntry.ended_at, LogEntry.occurred_at + MAX_NAP_DURATION)
     return and_(

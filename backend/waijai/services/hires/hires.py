@@ -5,7 +5,7 @@ from datetime import datetime, time
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Boolean, exists, func, or_, select, type_coerce
+from sqlalchemy import Boolean, bindparam, exists, func, or_, select, type_coerce
 from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
@@ -25,8 +25,8 @@ from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent, Notic
 from waijai.schemas.offers import OfferPage, OfferResponse
 from waijai.schemas.user_summaries import UserSummary
 from waijai.services.access.chat_access import (
+    PairLock,
     lock_chat,
-    lock_member_pair,
     require_shared_writable,
 )
 from waijai.services.access.pairs import Pair, load_pair
@@ -49,6 +49,11 @@ from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
 
 IS_ACTIVE = type_coerce(Hire.status == "active", Boolean)
+HIRE_LOCK = PairLock(
+    select(Hire)
+    .where(Hire.id == bindparam("hire_id"), Chat.id == Hire.chat_id)
+    .options(lazyload(Hire.offer))
+)
 
 
 @dataclass(frozen=True)
@@ -77,8 +82,8 @@ def get_member_hire(user: User, hire_id: UUID) -> Hire:
 
 
 def lock_member_hire(user: User, hire_id: UUID) -> LockedHire:
-    pair = lock_member_pair(user, Hire.chat_id == Chat.id, Hire.id == hire_id)
-    return LockedHire(pair, db.session.get_one(Hire, hire_id, options=[lazyload(Hire.offer)]))
+    pair, row = HIRE_LOCK.acquire(user, hire_id=hire_id)
+    return LockedHire(pair, row.Hire)
 
 
 def lock_writable_hire(user: User, hire_id: UUID) -> LockedHire:
@@ -181,8 +186,8 @@ def notify_of_hire_change(
 
 def publish_hire(hire: Hire) -> None:
     # Sent despite a block or a report: the helper's phone must cancel its reminders.
-    for member_id in (hire.family_id, hire.helper_id):
-        publish_event(member_id, HireUpdatedEvent(hire_id=hire.id, status=hire.status))
+    event = HireUpdatedEvent(hire_id=hire.id, status=hire.status)
+    publish_event([hire.family_id, hire.helper_id], event)
 
 
 def serialize_pair_hire(pair: Pair, hire: Hire) -> HireResponse:

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from waijai.clock import get_current_time
 from waijai.enums import InterviewStatus, NotificationKind
@@ -26,7 +26,7 @@ from waijai.schemas.interviews import (
     OpenInterviewPage,
 )
 from waijai.services.access.chat_access import (
-    lock_member_pair,
+    PairLock,
     lock_user_pairs,
     require_writable,
 )
@@ -54,6 +54,10 @@ NOTIFICATION_KINDS: dict[InterviewStatus, NotificationKind] = {
     "cancelled": "interview_cancelled",
 }
 
+INTERVIEW_LOCK = PairLock(
+    select(Interview).where(Interview.id == bindparam("interview_id"), Chat.id == Interview.chat_id)
+)
+
 
 @dataclass(frozen=True)
 class LockedInterview:
@@ -64,9 +68,9 @@ class LockedInterview:
 
 
 def lock_member_interview(user: User, interview_id: UUID) -> LockedInterview:
-    pair = lock_member_pair(user, Interview.chat_id == Chat.id, Interview.id == interview_id)
+    pair, row = INTERVIEW_LOCK.acquire(user, interview_id=interview_id)
     require_writable(pair)
-    return LockedInterview(pair, db.session.get_one(Interview, interview_id))
+    return LockedInterview(pair, row.Interview)
 
 
 def lock_received_interview(user: User, interview_id: UUID) -> LockedInterview:
@@ -173,8 +177,7 @@ def cancel_open_interview(pair: Pair) -> None:
         return
     _cancel_automatically(pair, interview)
     # Sent despite a block or a report: both phones must cancel their reminders.
-    for member in (pair.actor, pair.other_user):
-        publish_event(member.id, InterviewUpdatedEvent(chat_id=pair.chat.id))
+    publish_event([pair.actor.id, pair.other_user.id], InterviewUpdatedEvent(chat_id=pair.chat.id))
     if pair.reverse_visibility != "hidden":
         notify_of_cancellation(pair.other_user.id, pair.chat)
 

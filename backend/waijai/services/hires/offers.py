@@ -5,7 +5,7 @@ from datetime import time
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from waijai.employment.rates import compute_default_extra_hour_rate
 from waijai.enums import NotificationKind, OfferStatus
@@ -18,7 +18,7 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse, OfferUpdatedEvent
 from waijai.services.access.chat_access import (
-    lock_member_pair,
+    PairLock,
     lock_user_pairs,
     require_writable,
 )
@@ -37,6 +37,10 @@ NOTIFICATION_KINDS: dict[OfferStatus, NotificationKind] = {
     "declined": "offer_declined",
     "withdrawn": "offer_withdrawn",
 }
+
+OFFER_LOCK = PairLock(
+    select(Offer).where(Offer.id == bindparam("offer_id"), Chat.id == Offer.chat_id)
+)
 
 
 @dataclass(frozen=True)
@@ -146,9 +150,9 @@ def record_offer_answer(
 
 
 def _lock_offer(user: User, offer_id: UUID) -> LockedOffer:
-    pair = lock_member_pair(user, Offer.chat_id == Chat.id, Offer.id == offer_id)
+    pair, row = OFFER_LOCK.acquire(user, offer_id=offer_id)
     require_writable(pair)
-    return LockedOffer(pair, db.session.get_one(Offer, offer_id))
+    return LockedOffer(pair, row.Offer)
 
 
 def _find_retried_offer(pair: Pair, offer_input: OfferInput) -> Offer | None:

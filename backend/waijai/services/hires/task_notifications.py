@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import update
+from sqlalchemy import ARRAY, Text, any_, bindparam, literal, update
 
 from waijai.clock import get_current_time
 from waijai.enums import NotificationKind
@@ -21,24 +21,31 @@ TASK_KINDS: tuple[NotificationKind, ...] = (
     "task_added", "task_edited", "task_deleted", "task_done", "task_reopened", "task_skipped",
     "tasks_changed",
 )  # fmt: skip
+MERGE_STATEMENT = (
+    update(Notification)
+    .where(
+        Notification.user_id == bindparam("recipient_id"),
+        Notification.actor_id == bindparam("sender_id"),
+        Notification.kind == any_(literal(list(TASK_KINDS), ARRAY(Text))),
+        Notification.created_at > bindparam("burst_start"),
+        ~Notification.is_read,
+    )
+    .values(kind="tasks_changed", data=bindparam("merged_data"))
+    .returning(Notification.id, Notification.kind, Notification.data, Notification.created_at)
+)
 
 
 def notify_of_task_change(pair: Pair, kind: NotificationKind, data: dict[str, str]) -> None:
     """Merge the change into a recent unread notification, or else send its own."""
     if not pair.is_actor_visible:
         return
-    merged_notification = db.session.scalar(
-        update(Notification)
-        .where(
-            Notification.user_id == pair.other_user.id,
-            Notification.actor_id == pair.actor.id,
-            Notification.kind.in_(TASK_KINDS),
-            Notification.created_at > get_current_time() - BURST_INTERVAL,
-            ~Notification.is_read,
-        )
-        .values(kind="tasks_changed", data={"hireId": data["hireId"]})
-        .returning(Notification)
-    )
+    parameters = {
+        "recipient_id": pair.other_user.id,
+        "sender_id": pair.actor.id,
+        "burst_start": get_current_time() - BURST_INTERVAL,
+        "merged_data": {"hireId": data["hireId"]},
+    }
+    merged_notification = db.session.connection().execute(MERGE_STATEMENT, parameters).first()
     if merged_notification is None:
         notify_other_member(pair, kind, data)
         return

@@ -5,12 +5,12 @@ from datetime import date, datetime, time
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import lazyload
 
 from waijai.clock import get_bangkok_date, get_current_time
 from waijai.enums import NotificationKind
-from waijai.errors import ConflictError, InvalidInputError, NotFoundError
+from waijai.errors import ConflictError, InvalidInputError
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.hire import Hire
@@ -24,10 +24,7 @@ from waijai.schemas.tasks import (
     TaskUpdatedEvent,
     TickInput,
 )
-from waijai.services.access.chat_access import (
-    lock_member_pair,
-    require_shared_writable,
-)
+from waijai.services.access.chat_access import PairLock, require_shared_writable
 from waijai.services.access.pairs import Pair, publish_pair_event
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.hires.hires import LockedHire
@@ -39,6 +36,15 @@ MAX_STORED_CLIENT_IDS = 50
 # The limit counts one hire's recurring tasks and unfinished one-time tasks.
 MAX_OPEN_TASK_COUNT = 200
 
+TASK_LOCK = PairLock(
+    select(Hire, Task)
+    .where(Task.id == bindparam("task_id"), Hire.id == Task.hire_id, Chat.id == Hire.chat_id)
+    .options(lazyload(Hire.offer))
+)
+COMPLETION_STATEMENT = select(TaskCompletion).filter_by(
+    task_id=bindparam("task_id"), date=bindparam("date")
+)
+
 
 @dataclass(frozen=True)
 class LockedTask(LockedHire):
@@ -46,13 +52,8 @@ class LockedTask(LockedHire):
 
 
 def lock_writable_task(user: User, task_id: UUID) -> LockedTask:
-    conditions = (Task.id == task_id, Task.hire_id == Hire.id)
-    pair = lock_member_pair(user, Hire.chat_id == Chat.id, *conditions)
+    pair, row = TASK_LOCK.acquire(user, task_id=task_id)
     require_shared_writable(pair)
-    statement = select(Hire, Task).where(*conditions).options(lazyload(Hire.offer))
-    row = db.session.execute(statement).first()
-    if row is None:
-        raise NotFoundError(f"task_id={task_id} was deleted while the chat was locked")
     return LockedTask(pair, row.Hire, row.Task)
 
 
@@ -97,7 +98,7 @@ def edit_task(locked: LockedTask, edit: TaskEditInput) -> TaskResponse:
     if "recurrence" in changes or "weekday" in changes:
         task.rescheduled_at = get_current_time()
     if "recurrence" in changes:
-        _update_completed_on(task, db.session.get(TaskCompletion, (task.id, get_bangkok_date())))
+        _update_completed_on(task, _find_completion(task, get_bangkok_date()))
     if changes.get("due_date") is not None:
         _reopen_postponed_task(task, changes["due_date"], locked.pair.actor.id)
     task.version += 1
@@ -124,7 +125,7 @@ def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
     tapped_at = min(tick.tapped_at, get_current_time())
     # A one-time task has one occurrence, whichever date a second tick carries.
     occurrence_date = task.completed_on or tick.date
-    completion = db.session.get(TaskCompletion, (task.id, occurrence_date))
+    completion = _find_completion(task, occurrence_date)
     if completion is None:
         completion = TaskCompletion(
             task_id=task.id,
@@ -154,6 +155,10 @@ def apply_tick(locked: LockedTask, tick: TickInput) -> TaskResponse:
     if skip_reason is not None:
         return _publish_task(locked.pair, task, "task_skipped")
     return _publish_task(locked.pair, task, "task_done" if tick.is_done else "task_reopened")
+
+
+def _find_completion(task: Task, day: date) -> TaskCompletion | None:
+    return db.session.scalar(COMPLETION_STATEMENT, {"task_id": task.id, "date": day})
 
 
 def _reopen_postponed_task(task: Task, due_date: date, actor_id: UUID) -> None:

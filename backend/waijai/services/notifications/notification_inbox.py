@@ -5,11 +5,16 @@ from typing import get_args
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
+    ARRAY,
     Select,
+    Text,
+    Update,
     Uuid,
+    any_,
+    bindparam,
     delete,
     func,
+    literal,
     select,
     type_coerce,
     update,
@@ -49,6 +54,19 @@ CHAT_KINDS: tuple[NotificationKind, ...] = (
 # A null actor matches no report and no block.
 ACTOR_ID = type_coerce(Notification.actor_id, Uuid())
 
+READ_ALL_STATEMENT = (
+    update(Notification)
+    .where(Notification.user_id == bindparam("reader_id"), ~Notification.is_read)
+    .values(is_read=True)
+)
+READ_BY_ID_STATEMENT = READ_ALL_STATEMENT.where(
+    Notification.id == any_(bindparam("notification_ids"))
+)
+READ_CHAT_STATEMENT = READ_ALL_STATEMENT.where(
+    Notification.actor_id == bindparam("other_user_id"),
+    Notification.kind == any_(literal(list(CHAT_KINDS), ARRAY(Text))),
+)
+
 
 def fetch_notification_page(user: User, query: NotificationQuery) -> NotificationPage:
     statement = _build_inbox_statement(user.id)
@@ -81,17 +99,17 @@ def count_unread_notifications(user_id: UUID) -> int:
 
 @transaction()
 def mark_notifications_read(user_id: UUID, notification_ids: list[UUID]) -> None:
-    _mark_read(user_id, Notification.id.in_(notification_ids))
+    _mark_read(READ_BY_ID_STATEMENT, user_id, notification_ids=notification_ids)
 
 
 @transaction()
 def mark_inbox_read(user_id: UUID) -> None:
-    _mark_read(user_id)
+    _mark_read(READ_ALL_STATEMENT, user_id)
 
 
 def mark_chat_notifications_read(user_id: UUID, other_user_id: UUID) -> None:
     """Mark the `CHAT_KINDS` from `other_user_id` as read."""
-    _mark_read(user_id, Notification.actor_id == other_user_id, Notification.kind.in_(CHAT_KINDS))
+    _mark_read(READ_CHAT_STATEMENT, user_id, other_user_id=other_user_id)
 
 
 @transaction()
@@ -114,12 +132,6 @@ def _build_inbox_statement(user_id: UUID) -> Select[Notification]:
     )
 
 
-def _mark_read(user_id: UUID, *conditions: ColumnElement[bool]) -> None:
-    updated_ids = db.session.scalars(
-        update(Notification)
-        .where(Notification.user_id == user_id, ~Notification.is_read, *conditions)
-        .values(is_read=True)
-        .returning(Notification.id)
-    ).all()
-    if updated_ids:
+def _mark_read(statement: Update, user_id: UUID, **parameters: object) -> None:
+    if db.session.connection().execute(statement, {"reader_id": user_id, **parameters}).rowcount:
         publish_event(user_id, NotificationsReadEvent())

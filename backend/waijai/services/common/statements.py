@@ -1,0 +1,19 @@
+"""Types and parameters of statements that are built once, as module constants."""
+
+from collections.abc import Iterable
+from typing import Any
+
+from sqlalchemy import BindParameter, Row, Select, bindparam
+
+AnySelect = Select[*tuple[Any, ...]]
+AnyRow = Row[*tuple[Any, ...]]
+
+
+def bind_columns(prefix: str, names: Iterable[str]) -> dict[str, BindParameter[Any]]:
+    """Map each column name to a parameter. `prefix` keeps the writes of one statement apart."""
+    return {name: bindparam(prefix + name) for name in names}
+
+
+def read_parameters(prefix: str, names: Iterable[str], source: object) -> dict[str, Any]:
+    """Return the parameters of `bind_columns`, from the attributes of `source`."""
+    return {prefix + name: getattr(source, name) for name in names}
