@@ -103,6 +103,14 @@ def test_tick_statement_count(pair, count_post_statements):
     assert count_post_statements(f"/tasks/{task['id']}/ticks", build_tick_body()) == 9
 
 
+def test_like_statement_count(pair, record_statements):
+    with record_statements() as statements:
+        response = pair.family_client.put(f"/swipes/{pair.helper.id}", json={"decision": "like"})
+
+    assert response.status_code == 204
+    assert len(statements) == 4
+
+
 def test_job_post_list_statement_count(pair, count_list_statements):
     for _ in range(ROW_COUNT):
         create_job_post(pair.family)

@@ -23,6 +23,8 @@ SESSION_LIFETIME = timedelta(days=90)
 ACTIVITY_UPDATE_INTERVAL = timedelta(minutes=15)
 TOKEN_ALGORITHM = "HS256"
 
+SESSION_STATEMENT = select(AuthSession).where(AuthSession.id == bindparam("id"))
+
 
 def create_session_token(user: User, device_name: str | None = None) -> str:
     """Add a session for `user` and return its token."""
@@ -34,7 +36,7 @@ def create_session_token(user: User, device_name: str | None = None) -> str:
 
 def authenticate_token(token: str, roles: tuple[Role, ...]) -> AuthSession:
     """Return the live session that `token` names, if its user is active and has one of `roles`."""
-    auth_session = db.session.get(AuthSession, _decode_session_id(token))
+    auth_session = db.session.scalar(SESSION_STATEMENT, {"id": _decode_session_id(token)})
     now = get_current_time()
     if auth_session is None or now - auth_session.last_used_at > SESSION_LIFETIME:
         raise UnauthorizedError("invalid_token", "the session is revoked or expired")

@@ -2,42 +2,80 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, Uuid, bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 
-from waijai.clock import get_current_time
 from waijai.enums import SwipeDecision
+from waijai.errors import NotFoundError
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.notification import Notification
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.feed import FeedFilters
-from waijai.services.access.entitlements import require_entitlement
-from waijai.services.access.visibility import build_approved_helper_condition
+from waijai.services.access.entitlements import build_paywall_error, build_paywalled_condition
+from waijai.services.access.visibility import (
+    build_approved_helper_condition,
+    build_visibility,
+    require_visible,
+)
+from waijai.services.common.statements import AnyRow
 from waijai.services.discovery.feed_filters import build_filter_conditions
-from waijai.services.notifications.notifications import create_notification
+from waijai.services.notifications.notifications import NewNotification, send_notification
 from waijai.transactions import transaction
+
+FAMILY_ID, HELPER_ID = bindparam("family", type_=Uuid()), bindparam("helper", type_=Uuid())
+Family = aliased(User, name="family")
+ACCESS_STATEMENT = (
+    select(
+        User,
+        build_visibility(Family.id, User).label("visibility"),
+        build_visibility(User.id, Family).label("reverse_visibility"),
+        build_paywalled_condition(Family.id).label("is_family_paywalled"),
+    )
+    .join(HelperProfile, HelperProfile.user_id == User.id)
+    .join_from(User, Family, Family.id == FAMILY_ID)
+    .where(User.id == HELPER_ID, HelperProfile.verify_status == "approved")
+)
+
+IS_NOTIFIED = exists().where(
+    Notification.user_id == HELPER_ID,
+    Notification.actor_id == FAMILY_ID,
+    Notification.kind == "liked",
+)
+SWIPE_INSERT = insert(Swipe).values(
+    family_id=FAMILY_ID, helper_id=HELPER_ID, decision=bindparam("new_decision")
+)
+# No row is returned for an unchanged decision, so a retry keeps the shortlist's order.
+SWIPE_STATEMENT = SWIPE_INSERT.on_conflict_do_update(
+    index_elements=[Swipe.family_id, Swipe.helper_id],
+    set_={"decision": SWIPE_INSERT.excluded.decision, "at": SWIPE_INSERT.excluded.at},
+    where=Swipe.decision != SWIPE_INSERT.excluded.decision,
+).returning(IS_NOTIFIED.label("is_notified"))
+
+
+def read_swipe_access(family: User, helper_id: UUID) -> AnyRow:
+    """Return the row of ACCESS_STATEMENT, if the helper is approved and `family` may reach her."""
+    access = db.session.execute(
+        ACCESS_STATEMENT, {"family": family.id, "helper": helper_id}
+    ).first()
+    if access is None:
+        raise NotFoundError(f"helper_id={helper_id} is not an approved helper")
+    require_visible(access.visibility, helper_id)
+    return access
 
 
 @transaction()
-def record_swipe(family: User, helper_id: UUID, decision: SwipeDecision) -> None:
+def record_swipe(family: User, access: AnyRow, decision: SwipeDecision) -> None:
     """Store the decision. The helper hears of a family's like once, however often it is redone."""
-    if decision == "like":
-        require_entitlement(family)
-    # No row is returned for an unchanged decision, so a retry keeps the shortlist's order.
-    changed_id = db.session.scalar(
-        insert(Swipe)
-        .values(family_id=family.id, helper_id=helper_id, decision=decision)
-        .on_conflict_do_update(
-            index_elements=[Swipe.family_id, Swipe.helper_id],
-            set_={"decision": decision, "at": get_current_time()},
-            where=Swipe.decision != decision,
-        )
-        .returning(Swipe.helper_id)
-    )
-    if changed_id is not None and decision == "like" and not _is_notified(helper_id, family.id):
-        create_notification(helper_id, "liked", actor_id=family.id)
+    if decision == "like" and access.is_family_paywalled:
+        raise build_paywall_error(family.id)
+    parameters = {"family": family.id, "helper": access.User.id, "new_decision": decision}
+    change = db.session.connection().execute(SWIPE_STATEMENT, parameters).first()
+    is_new_like = decision == "like" and change is not None and not change.is_notified
+    if is_new_like and access.reverse_visibility == "visible":
+        send_notification(NewNotification(access.User, "liked", family.id, data={}))
 
 
 @transaction()
@@ -54,11 +92,6 @@ def count_passes(family: User, filters: FeedFilters) -> int:
 def delete_passes(family: User, filters: FeedFilters) -> None:
     statement = delete(Swipe).where(*_build_restorable_conditions(family.id, filters))
     db.session.connection().execute(statement)
-
-
-def _is_notified(helper_id: UUID, family_id: UUID) -> bool:
-    statement = select(Notification).filter_by(user_id=helper_id, actor_id=family_id, kind="liked")
-    return db.session.execute(select(statement.exists())).scalar_one()
 
 
 def _build_restorable_conditions(
