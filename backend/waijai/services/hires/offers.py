@@ -5,13 +5,14 @@ from datetime import time
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 
 from waijai.employment.rates import compute_default_extra_hour_rate
 from waijai.enums import NotificationKind, OfferStatus
 from waijai.errors import ConflictError, ForbiddenError, InvalidInputError
 from waijai.extensions import db
 from waijai.models.chat import Chat
+from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.user import User
@@ -27,8 +28,9 @@ from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
-from waijai.services.hires.hire_terms import find_active_hire, require_changeable_date
-from waijai.services.notifications.notifications import notify_other_member
+from waijai.services.common.statements import AnyRow
+from waijai.services.hires.hire_terms import require_changeable_date
+from waijai.services.notifications.notifications import NewNotification, build_member_notification
 from waijai.transactions import transaction
 
 # The limit applies to each member of each chat. Counter-offers count too.
@@ -40,6 +42,23 @@ NOTIFICATION_KINDS: dict[OfferStatus, NotificationKind] = {
 
 OFFER_LOCK = PairLock(
     select(Offer).where(Offer.id == bindparam("offer_id"), Chat.id == Offer.chat_id)
+)
+LATEST_OFFER = (
+    select(Offer)
+    .filter_by(chat_id=bindparam("chat_id"))
+    .order_by(Offer.version.desc())
+    .limit(1)
+    .execution_options(populate_existing=True)
+)
+# What a new offer depends on. The records themselves are loaded only for a retry or new terms.
+NEGOTIATION_STATEMENT = select(
+    exists().where(Offer.id == bindparam("offer_id")).label("is_retry"),
+    LATEST_OFFER.with_only_columns(Offer.version).scalar_subquery().label("latest_version"),
+    LATEST_OFFER.with_only_columns(Offer.status).scalar_subquery().label("latest_status"),
+    select(Hire.id)
+    .filter_by(chat_id=bindparam("chat_id"), status="active")
+    .scalar_subquery()
+    .label("active_hire_id"),
 )
 
 
@@ -79,29 +98,27 @@ def list_offers(chat: Chat, query: PageQuery) -> OfferPage:
 @transaction()
 def send_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
     """Open a negotiation: of a hire by the family, or of its new terms by either member."""
-    chat = pair.chat
-    if stored_offer := _find_retried_offer(pair, offer_input):
-        return OfferResponse.model_validate(stored_offer)
+    chat, negotiation = pair.chat, _read_negotiation(pair, offer_input)
+    if negotiation.is_retry:
+        return _serialize_retried_offer(pair, offer_input)
 
-    if pair.actor.role == "helper" and find_active_hire(chat.id) is None:
+    if pair.actor.role == "helper" and negotiation.active_hire_id is None:
         raise ForbiddenError("forbidden", f"the family sends the first offer of chat_id={chat.id}")
-    latest_offer = _find_latest_offer(chat)
-    if latest_offer is not None and latest_offer.status == "sent":
-        raise _build_conflict("offer_already_open", latest_offer)
-
-    version = latest_offer.version + 1 if latest_offer else 1
-    return _store_offer(pair, _build_offer(pair, offer_input, version))
+    if negotiation.latest_status == "sent":
+        raise _build_conflict("offer_already_open", chat)
+    return _store_offer(pair, _build_offer(negotiation, offer_input))
 
 
 @transaction()
 def send_counter_offer(locked: LockedOffer, offer_input: OfferInput) -> OfferResponse:
     """Replace the open offer with a new version, from its recipient or from its sender."""
     pair, countered_offer = locked.pair, locked.offer
-    if stored_offer := _find_retried_offer(pair, offer_input):
-        return OfferResponse.model_validate(stored_offer)
+    negotiation = _read_negotiation(pair, offer_input)
+    if negotiation.is_retry:
+        return _serialize_retried_offer(pair, offer_input)
 
     require_open_offer(locked)
-    counter_offer = _build_offer(pair, offer_input, countered_offer.version + 1)
+    counter_offer = _build_offer(negotiation, offer_input)
     countered_offer.status = (
         "withdrawn" if countered_offer.from_id == pair.actor.id else "countered"
     )
@@ -117,14 +134,14 @@ def close_offer(locked: LockedOffer, status: Literal["declined", "withdrawn"]) -
     pair, offer = locked.pair, locked.offer
     if offer.status != status:
         require_open_offer(locked)
-        record_offer_answer(pair, offer, status)
-        notify_other_member(pair, NOTIFICATION_KINDS[status], {"chatId": str(pair.chat.id)})
+        notification = _build_notification(pair, NOTIFICATION_KINDS[status])
+        record_offer_answer(pair, offer, status, notification)
     return OfferResponse.model_validate(offer)
 
 
 def withdraw_open_offer(pair: Pair) -> None:
     """Withdraw the open offer, whoever sent it. The caller holds the chat's lock."""
-    offer = _find_latest_offer(pair.chat)
+    offer = db.session.scalar(LATEST_OFFER, {"chat_id": pair.chat.id})
     if offer is not None and offer.status == "sent":
         record_offer_answer(pair, offer, "withdrawn", is_automatic=True)
 
@@ -137,15 +154,20 @@ def withdraw_user_offers(user_id: UUID) -> None:
 
 def require_open_offer(locked: LockedOffer) -> None:
     if locked.offer.status != "sent":
-        current_offer = _find_latest_offer(locked.pair.chat) or locked.offer
-        raise _build_conflict("offer_not_open", current_offer)
+        raise _build_conflict("offer_not_open", locked.pair.chat)
 
 
 def record_offer_answer(
-    pair: Pair, offer: Offer, status: OfferStatus, *, is_automatic: bool = False
+    pair: Pair,
+    offer: Offer,
+    status: OfferStatus,
+    notification: NewNotification | None = None,
+    *,
+    is_automatic: bool = False,
 ) -> None:
     offer.status = status
-    append_message(pair, Message(kind="offer_answer", offer=offer, is_automatic=is_automatic))
+    message = Message(kind="offer_answer", offer=offer, is_automatic=is_automatic)
+    append_message(pair, message, notification)
     _publish_offer(pair, offer)
 
 
@@ -155,22 +177,16 @@ def _lock_offer(user: User, offer_id: UUID) -> LockedOffer:
     return LockedOffer(pair, row.Offer)
 
 
-def _find_retried_offer(pair: Pair, offer_input: OfferInput) -> Offer | None:
-    offer = db.session.get(Offer, offer_input.id)
-    if offer is not None:
-        scope = {"chat_id": pair.chat.id, "from_id": pair.actor.id}
-        require_identical_retry(offer.id, offer, scope, _build_column_values(offer_input))
-    return offer
+def _read_negotiation(pair: Pair, offer_input: OfferInput) -> AnyRow:
+    parameters = {"chat_id": pair.chat.id, "offer_id": offer_input.id}
+    return db.session.execute(NEGOTIATION_STATEMENT, parameters).one()
 
 
-def _find_latest_offer(chat: Chat) -> Offer | None:
-    return db.session.scalar(
-        select(Offer)
-        .filter_by(chat_id=chat.id)
-        .order_by(Offer.version.desc())
-        .limit(1)
-        .execution_options(populate_existing=True)
-    )
+def _serialize_retried_offer(pair: Pair, offer_input: OfferInput) -> OfferResponse:
+    offer = db.session.get_one(Offer, offer_input.id)
+    scope = {"chat_id": pair.chat.id, "from_id": pair.actor.id}
+    require_identical_retry(offer.id, offer, scope, _build_column_values(offer_input))
+    return OfferResponse.model_validate(offer)
 
 
 def _build_column_values(offer_input: OfferInput) -> dict[str, Any]:
@@ -194,15 +210,17 @@ def _build_column_values(offer_input: OfferInput) -> dict[str, Any]:
     }
 
 
-def _build_offer(pair: Pair, offer_input: OfferInput, version: int) -> Offer:
-    hire = find_active_hire(pair.chat.id)
-    if hire is not None:
+def _build_offer(negotiation: AnyRow, offer_input: OfferInput) -> Offer:
+    is_terms_change = negotiation.active_hire_id is not None
+    if is_terms_change:
+        hire = db.session.get_one(Hire, negotiation.active_hire_id)
         if offer_input.weekdays is None:
             message = f"new terms of hire_id={hire.id} require weekdays"
             raise InvalidInputError("invalid_input", message, {"weekdays": ["required"]})
         require_changeable_date(hire, offer_input.start_date)
     values = _build_column_values(offer_input)
-    return Offer(**values, version=version, is_terms_change=hire is not None)
+    version = (negotiation.latest_version or 0) + 1
+    return Offer(**values, version=version, is_terms_change=is_terms_change)
 
 
 def _store_offer(pair: Pair, offer: Offer) -> OfferResponse:
@@ -211,17 +229,24 @@ def _store_offer(pair: Pair, offer: Offer) -> OfferResponse:
     offer.chat_id = pair.chat.id
     offer.from_id = pair.actor.id
     db.session.add(offer)
-    append_message(pair, Message(kind="offer", offer=offer))
-    _publish_offer(pair, offer)
-    notify_other_member(pair, "offer_received", {"chatId": str(pair.chat.id)})
-    return OfferResponse.model_validate(offer)
+    append_message(
+        pair, Message(kind="offer", offer=offer), _build_notification(pair, "offer_received")
+    )
+    return _publish_offer(pair, offer)
 
 
-def _publish_offer(pair: Pair, offer: Offer) -> None:
-    publish_pair_event(pair, OfferUpdatedEvent(offer=OfferResponse.model_validate(offer)))
+def _build_notification(pair: Pair, kind: NotificationKind) -> NewNotification | None:
+    return build_member_notification(pair, kind, {"chatId": str(pair.chat.id)})
 
 
-def _build_conflict(code: str, current_offer: Offer) -> ConflictError:
+def _publish_offer(pair: Pair, offer: Offer) -> OfferResponse:
+    response = OfferResponse.model_validate(offer)
+    publish_pair_event(pair, OfferUpdatedEvent(offer=response))
+    return response
+
+
+def _build_conflict(code: str, chat: Chat) -> ConflictError:
+    current_offer = db.session.scalars(LATEST_OFFER, {"chat_id": chat.id}).one()
     return ConflictError(
         code,
         f"the current offer has version={current_offer.version} status={current_offer.status}",
