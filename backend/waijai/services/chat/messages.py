@@ -1,4 +1,4 @@
-"""Sending, listing and reading a chat's messages."""
+"""Sending and reading a chat's messages."""
 
 from uuid import UUID
 
@@ -13,8 +13,6 @@ from waijai.models.user import User
 from waijai.schemas.messages import (
     AttachmentMessageInput,
     MessageInput,
-    MessagePage,
-    MessageQuery,
     ReadEvent,
     ReadInput,
     TextMessage,
@@ -92,21 +90,6 @@ def store_sent_message(pair: Pair, message: Message, notification_data: dict[str
         raise _build_reuse_conflict(message.client_id) from error
 
 
-def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
-    # Sequence numbers have no gaps, so a page is a range of them.
-    end = chat.last_sequence_number
-    if query.before is not None:
-        end = min(end, query.before - 1)
-    if query.after is None:
-        after, through = max(end - query.limit, 0), end
-        has_more = after > 0
-    else:
-        after, through = query.after, min(query.after + query.limit, end)
-        has_more = through < end
-
-    return MessagePage(items=_fetch_range(chat.id, after, through), has_more=has_more)
-
-
 @transaction()
 def mark_chat_read(user: User, read_input: ReadInput) -> None:
     """Advance the user's read position. A position behind the stored one changes nothing."""
@@ -129,15 +112,6 @@ def mark_chat_read(user: User, read_input: ReadInput) -> None:
         publish_pair_event(pair, read_event)
         if unread_count == 0:
             mark_chat_notifications_read(user.id, pair.other_user.id)
-
-
-def _fetch_range(chat_id: UUID, after: int, through: int) -> list[Message]:
-    statement = select(Message).where(
-        Message.chat_id == chat_id,
-        Message.sequence_number > after,
-        Message.sequence_number <= through,
-    )
-    return list(db.session.scalars(statement.order_by(Message.sequence_number)))
 
 
 def _load_resent_message(
@@ -164,5 +138,7 @@ def _build_reuse_conflict(client_id: UUID | None) -> ConflictError:
 def _count_unread_messages(chat: Chat, user_id: UUID, after: int) -> int:
     if after == chat.last_sequence_number:
         return 0
-    messages = _fetch_range(chat.id, after, chat.last_sequence_number)
+    messages = db.session.scalars(
+        select(Message).where(Message.chat_id == chat.id, Message.sequence_number > after)
+    )
     return sum(message.sender_id != user_id and message.counts_as_unread for message in messages)
