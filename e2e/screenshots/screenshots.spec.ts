@@ -23,10 +23,11 @@ async function captureScreenshot(page: Page, name: string) {
 }
 
 async function applyVariant(page: Page, variant: Variant) {
-  await page.setViewportSize(variant.viewport ?? DEFAULT_VIEWPORT);
   await page.emulateMedia({ colorScheme: variant.colorScheme ?? "light" });
   // Chromium drops the change event if a render reads the media query before the next frame.
+  // A resize causes such a render, so it comes afterwards.
   await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize(variant.viewport ?? DEFAULT_VIEWPORT);
   await page.evaluate(
     (code) => dispatchEvent(new CustomEvent("preview-language", { detail: code })),
     variant.language,

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.xl,
   },
   fullHeight: { height: "85%" },
-  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   footer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md, borderTopWidth: 1 },
   handle: {
     alignSelf: "center",
