@@ -34,6 +34,7 @@ const SCREEN_AREAS = [
   "profile",
   "discover",
   "jobs",
+  "support",
   "chats",
   "interviews",
   "calls",

@@ -82,6 +82,7 @@ ReportReason = Literal[
     "harassment", "fraud", "unsafe_behaviour", "fake_profile", "unpaid_wages",
     "withheld_documents", "other",
 ]  # fmt: skip
+SupportStatus = Literal["unanswered", "answered", "closed"]
 ReportStatus = Literal["open", "dismissed", "actioned"]
 ReportDecision = Literal["dismiss", "warn", "suspend"]
 AuditAction = Literal[
@@ -89,6 +90,7 @@ AuditAction = Literal[
     "user_suspended", "user_reinstated", "subscription_granted", "subscription_ended",
     "reference_removed", "note_added", "note_deleted", "recovery_started", "recovery_cancelled",
     "recovery_completed", "attachment_viewed", "background_check_started",
+    "support_message_sent", "support_closed",
 ]  # fmt: skip
 
 NotificationKind = Literal[
@@ -102,4 +104,5 @@ NotificationKind = Literal[
     "tasks_changed", "interview_auto_cancelled", "reinstated", "hire_entry", "holidays_changed",
     "pay_due", "pay_marked_paid", "pay_corrected", "pay_received", "pay_disputed",
     "pay_leave_bonus", "notice_given", "notice_withdrawn", "log_medicine", "log_summary",
+    "support_message",
 ]  # fmt: skip

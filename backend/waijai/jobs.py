@@ -36,6 +36,7 @@ from waijai.services.profiles.video_conversion import (
     enqueue_unclaimed_conversions,
 )
 from waijai.services.profiles.work_permits import send_permit_reminders
+from waijai.services.safety.appeal_mails import send_due_appeal_mails
 from waijai.services.safety.status_mails import send_due_status_mails
 from waijai.services.translation.agreement_translations import translate_missing_notes
 from waijai.services.translation.guide_translations import translate_missing_texts
@@ -94,6 +95,7 @@ BACKGROUND_JOBS = {
     ),
     "send_account_mails": BackgroundJob(send_due_account_mails, timedelta(minutes=1)),
     "send_status_mails": BackgroundJob(send_due_status_mails, timedelta(minutes=1)),
+    "send_appeal_mails": BackgroundJob(send_due_appeal_mails, timedelta(minutes=1), "translation"),
     "send_notification_mails": BackgroundJob(send_due_notification_mails, timedelta(minutes=1)),
     "erase_deleted_accounts": BackgroundJob(repeat_recent_erasures, timedelta(minutes=10)),
     "resume_pending_exports": BackgroundJob(resume_pending_exports, timedelta(minutes=1)),

@@ -70,6 +70,7 @@ export const chatScenarios: Scenario[] = [
     user: "emma",
     open: (context) => openTab(context, "Chats"),
     request: { path: /^\/chats$/, emptyBody: { ...EMPTY_PAGE, totalUnreadCount: 0 } },
+    rows: { getAll: ({ page }) => page.getByTestId("chat-row") },
   },
   {
     name: "chats-helper",

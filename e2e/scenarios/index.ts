@@ -14,6 +14,7 @@ import { photoScenarios } from "./photos";
 import { profileScenarios } from "./profiles";
 import { readerLanguageScenarios } from "./readerLanguage";
 import { safetyScenarios } from "./safety";
+import { supportScenarios } from "./support";
 import { termsScenarios } from "./terms";
 import { updateScenarios } from "./updates";
 import { voiceScenarios } from "./voice";
@@ -24,6 +25,7 @@ export const SCENARIOS = [
   ...discoveryScenarios,
   ...marketScenarios,
   ...chatScenarios,
+  ...supportScenarios,
   ...voiceScenarios,
   ...photoScenarios,
   ...hireScenarios,

@@ -33,7 +33,7 @@ const chatTest = test.extend<{ pair: { familyPage: Page; helperPage: Page; apiPr
     const apiProxy = await startApiProxy();
     const familyPage = await openAppAtChat(openApp, pair.family, { apiPort: apiProxy.port });
     const helperPage = await openAppAtChat(openApp, pair.helper);
-    await expect(getBubble(helperPage, "สวัสดีค่ะ")).toContainText("Read");
+    await expect(getBubble(helperPage, "สวัสดีค่ะ").getByLabel(/Read$/)).toBeVisible();
     await use({ familyPage, helperPage, apiProxy });
     await apiProxy.stop();
   },
@@ -87,7 +87,7 @@ chatTest("acceptance 10: an offline message is pending, then delivered", async (
   await expect(getBubble(helperPage, "See you at nine")).toHaveCount(1, {
     timeout: RECONNECTION_TIMEOUT_MS,
   });
-  await expect(getBubble(familyPage, "See you at nine")).toContainText("Read", {
+  await expect(getBubble(familyPage, "See you at nine").getByLabel(/Read$/)).toBeVisible({
     timeout: RECONNECTION_TIMEOUT_MS,
   });
 });
@@ -130,7 +130,7 @@ chatTest("messages missed while offline arrive after reconnecting", async ({ pai
   const { familyPage, helperPage, apiProxy } = pair;
   apiProxy.blockConnections();
   await sendText({ page: helperPage }, "ถึงแล้วค่ะ");
-  await expect(getBubble(helperPage, "ถึงแล้วค่ะ")).toContainText("Sent");
+  await expect(getBubble(helperPage, "ถึงแล้วค่ะ").getByLabel(/Sent$/)).toBeVisible();
 
   apiProxy.unblockConnections();
 

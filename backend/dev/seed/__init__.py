@@ -12,6 +12,7 @@ from dev.seed.household import seed_household
 from dev.seed.interviews import seed_interviews
 from dev.seed.job_posts import seed_job_posts
 from dev.seed.safety import seed_safety
+from dev.seed.support import seed_support
 from waijai.transactions import transaction
 
 
@@ -30,3 +31,4 @@ def seed_database() -> None:
     seed_calls()
     seed_interviews()
     seed_safety()
+    seed_support()

@@ -32,6 +32,7 @@ from tests.access.scenario import (
     add_sign_in_code,
     add_worked_hire,
 )
+from tests.access.support_setups import add_appeal_code, add_support_conversation
 from tests.factories.hire_entries import ACCEPT_BODY, EXPENSE_BODY, HOLIDAYS_BODY
 from tests.factories.hires import build_offer_body, build_task_body
 from tests.factories.household import CHILD_BODY, CONTACT_BODY, NOTE_BODY, build_reference_body
@@ -128,6 +129,9 @@ APPROVAL = {
 }
 REJECTION = {"submissionNumber": 1, "reason": "other", "note": "Please try again."}
 
+SUPPORT_MESSAGE = {"clientId": "$new_id", "text": "Hello"}
+SUPPORT_READ = Operation(EVERY_ROLE, OWNER_ONLY, setup=add_support_conversation)
+
 OPERATIONS = {
     "check_liveness": Operation(PUBLIC),
     "check_readiness": Operation(PUBLIC),
@@ -214,6 +218,26 @@ OPERATIONS = {
     "get_attachment_thumbnail": Operation(EVERY_ROLE, ATTACHMENT_READ, setup=add_received_photo),
     "delete_message_attachment": Operation(MEMBERS, OWNER_ONLY, setup=add_sent_photo),
     "list_deleted_attachments": Operation(MEMBERS, PAIR_READ),
+    # Support
+    "get_support_conversation": SUPPORT_READ,
+    "list_support_messages": SUPPORT_READ,
+    "list_deleted_support_photos": SUPPORT_READ,
+    "send_support_message": Operation(
+        EVERY_ROLE, OWNER_ONLY, SUPPORT_MESSAGE, add_support_conversation
+    ),
+    "mark_support_read": Operation(
+        EVERY_ROLE, OWNER_ONLY, {"sequenceNumber": 1}, add_support_conversation
+    ),
+    "upload_support_photo": Operation(
+        EVERY_ROLE, OWNER_ONLY, build_photo, add_support_conversation
+    ),
+    "delete_support_photo": Operation(EVERY_ROLE, OWNER_ONLY, setup=add_support_conversation),
+    "list_support_inbox": Operation(ADMIN, setup=add_support_conversation),
+    "close_support_conversation": Operation(
+        ADMIN, body={"sequenceNumber": 1}, setup=add_support_conversation
+    ),
+    "request_appeal_code": Operation(PUBLIC, body={"email": "$new_id@example.com"}),
+    "submit_appeal": Operation(PUBLIC, body=CODE | SUPPORT_MESSAGE, setup=add_appeal_code),
     # Interviews
     "list_open_interviews": Operation(MEMBERS, setup=add_interview),
     "create_interview": Operation(MEMBERS, PAIR_WRITE, build_interview_body(id="$new_id")),

@@ -15,6 +15,8 @@ CHANGES = {
     "send_message": {"text": "Goodbye"},
     "message.send": {"text": "Goodbye"},
     "send_attachment_message": {"text": "Goodbye"},
+    "send_support_message": {"text": "Goodbye"},
+    "submit_appeal": {"text": "Goodbye"},
     "create_interview": {"mode": "in_person"},
     "create_offer": {"salaryThb": 41_000},
     "create_counter_offer": {"notes": "13th-month bonus"},

@@ -50,6 +50,7 @@ OTHER_REFERENCES = {
         "media_files.owner_id",
         "notifications.actor_id",
         "log_entries.author_id",
+        "support_conversations.user_id",
         "tasks.created_by",
     },
     "kept as the other side's history": {

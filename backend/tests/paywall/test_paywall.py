@@ -25,6 +25,7 @@ from tests.factories.pay import (
     create_payable_hire,
     get_current_month,
 )
+from tests.factories.support import create_support_message
 from tests.factories.users import FamilyFactory, HelperFactory, SubscriptionFactory
 from tests.paywall.operations import (
     ALWAYS_FREE,
@@ -130,6 +131,8 @@ def create_placeholder_value(app, name, family):
         "received_photo": create_received_photo,
         "sent_photo_message": lambda: create_photo_message(app, create_helper_chat(), family.id).id,
         "new_id": uuid4,
+        "family": lambda: family.id,
+        "support_message": lambda: create_support_message(family).id,
         "change_code": lambda: create_change_code(app),
         "today": get_bangkok_date,
         "unviewed_helper": lambda: HelperFactory().id,

@@ -36,6 +36,7 @@ from waijai.models import (  # noqa: F401
     report,
     shortlist_note,
     subscription,
+    support,
     swipe,
     task,
     user,

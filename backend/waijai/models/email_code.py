@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waijai.extensions import Base
 from waijai.models.columns import CreationTime, PrimaryId
 
-CodePurpose = Literal["sign_in", "deletion", "email_change"]
+CodePurpose = Literal["sign_in", "deletion", "email_change", "appeal"]
 
 
 class EmailCode(Base):

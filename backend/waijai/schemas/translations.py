@@ -8,7 +8,7 @@ TranslationSource = Literal[
     "message", "offer_notes", "trial_location", "task_title", "task_notes", "job_post_title",
     "job_post_schedule", "household_note", "review_note", "guide_allergies", "guide_text",
     "reference_text", "reference_reply", "report_details", "log_note",
-    "helper_bio", "past_job_description", "job_post_description",
+    "helper_bio", "past_job_description", "job_post_description", "support_message",
 ]  # fmt: skip
 
 

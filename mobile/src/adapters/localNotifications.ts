@@ -11,7 +11,7 @@ export type NotificationTarget =
   | { screen: "DayLog" | "HireCalendar"; hireId: string; date?: string }
   | { screen: "ProfileLike"; familyId: string; familyName: string }
   | { screen: "Safety"; warningReason?: string }
-  | { screen: "Feed" | "JobBoard" | "Chats" | "MyProfile" | "Notifications" | "Call" };
+  | { screen: "Feed" | "JobBoard" | "Chats" | "Support" | "MyProfile" | "Notifications" | "Call" };
 
 export interface NotificationContent {
   /** A notification replaces the displayed one with the same id. */

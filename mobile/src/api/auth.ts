@@ -5,7 +5,13 @@ import type { Schemas } from "./types";
 export type SignUp = Schemas["SignUpInput"];
 /** The proof of an identity: an emailed code or a Google ID token. */
 export type Credentials = Schemas["EmailSignInInput"] | Schemas["GoogleSignInInput"];
-export type CodePurpose = "signIn" | "deletion";
+export type CodePurpose = keyof typeof CODE_ROUTES;
+
+const CODE_ROUTES = {
+  signIn: "POST /auth/email/request",
+  deletion: "POST /auth/deletion/request",
+  appeal: "POST /auth/appeal/request",
+} as const;
 
 export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -13,10 +19,7 @@ export const authApi = api.injectEndpoints({
       queryFn: (
         { purpose, ...body }: Schemas["CodeRequestInput"] & { purpose: CodePurpose },
         context,
-      ) =>
-        purpose === "signIn"
-          ? sendRequest(context, "POST /auth/email/request", { body })
-          : sendRequest(context, "POST /auth/deletion/request", { body }),
+      ) => sendRequest(context, CODE_ROUTES[purpose], { body }),
     }),
     createSession: build.mutation({
       queryFn: (body: Credentials, context) =>

@@ -1,5 +1,6 @@
 import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
 import { sendRequest } from "./request";
+import { isSupportRequest } from "./support";
 import { getChatTags } from "./tags";
 import type { QueryOf, Schemas } from "./types";
 
@@ -26,11 +27,16 @@ export const chatsApi = api.injectEndpoints({
     // slice.
     fetchMessages: build.mutation({
       queryFn: ({ chatId, ...query }: { chatId: string } & QueryOf<"list_messages">, context) =>
-        sendRequest(context, "GET /chats/{chat_id}/messages", {
-          path: { chat_id: chatId },
-          query,
-          paywall: false,
-        }),
+        isSupportRequest(context, chatId)
+          ? sendRequest(context, "GET /support/{conversation_id}/messages", {
+              path: { conversation_id: chatId },
+              query,
+            })
+          : sendRequest(context, "GET /chats/{chat_id}/messages", {
+              path: { chat_id: chatId },
+              query,
+              paywall: false,
+            }),
     }),
     sendMessage: build.mutation({
       queryFn: (body: Schemas["MessageInput"], context) =>

@@ -11,6 +11,7 @@ import { notificationsApi } from "./notifications";
 import { payStatementsApi } from "./payStatements";
 import { profileViewsApi } from "./profileViews";
 import { shortlistApi } from "./shortlist";
+import { supportApi } from "./support";
 import { tasksApi } from "./tasks";
 
 /** The queries that are stored on the phone, restored at launch and kept current. */
@@ -29,6 +30,7 @@ export const PERSISTED_ENDPOINTS = [
   payStatementsApi.endpoints.listPayStatements,
   profileViewsApi.endpoints.getProfilePreview,
   shortlistApi.endpoints.getShortlist,
+  supportApi.endpoints.getSupportConversation,
   tasksApi.endpoints.getTasks,
 ];
 

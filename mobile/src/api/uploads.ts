@@ -5,6 +5,7 @@ import type { LocalAttachment } from "../domain/attachments";
 import { MAX_UPLOAD_BYTES } from "../domain/mediaLimits";
 import { endSessionOnAuthError } from "./globalErrors";
 import type { paths } from "./schema";
+import { isSupportRequest } from "./support";
 import type { ApiThunk } from "./thunk";
 import type { ApiError } from "./types";
 
@@ -16,6 +17,7 @@ const ATTACHMENT_PATHS: Record<LocalAttachment["kind"], keyof paths> = {
   photo: "/chats/{chat_id}/photos/{attachment_id}",
   voice: "/chats/{chat_id}/voice-recordings/{attachment_id}",
 };
+const SUPPORT_PHOTO_PATH: keyof paths = "/support/{conversation_id}/photos/{attachment_id}";
 
 // The timeout also covers the server's probe of a video, during which no progress is reported.
 const STALL_TIMEOUT_MS = 60_000;
@@ -128,6 +130,11 @@ export function uploadAttachmentFile(
   file: PreparedFile,
   options: UploadOptions,
 ): ApiThunk<Promise<void>> {
-  const path = ATTACHMENT_PATHS[kind].replace("{chat_id}", chatId).replace("{attachment_id}", id);
-  return sendFile(path, kind, file, options);
+  return (dispatch, getState) => {
+    const template = isSupportRequest({ getState }, chatId)
+      ? SUPPORT_PHOTO_PATH
+      : ATTACHMENT_PATHS[kind];
+    const path = template.replace("{attachment_id}", id).replace(/\{\w+\}/, chatId);
+    return dispatch(sendFile(path, kind, file, options));
+  };
 }

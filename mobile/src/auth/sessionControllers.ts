@@ -23,8 +23,17 @@ import type { SessionController } from "./sessionContext";
 
 /** Returns the controllers in their start order: those that restore stored state come first. */
 export function listSessionControllers(role: Role): SessionController[] {
-  if (role === "admin")
-    return [startQueryCache, startEventInvalidation, startOutbox, startConnection];
+  // An admin's phone stores drafts and the outbox, but no cache of other users' messages.
+  if (role === "admin") {
+    return [
+      persistUserState,
+      startEventInvalidation,
+      startChatSync,
+      startTranslationQueue,
+      startOutbox,
+      startConnection,
+    ];
+  }
   return [
     startQueryCache,
     startMessageCache,

@@ -1,5 +1,5 @@
 /** The rules for text that one user writes for another. */
-import type { Language, Schemas } from "../api/types";
+import type { Language, Me, Schemas } from "../api/types";
 import { detectScript, type Script } from "./scripts";
 import type { TaskSummary } from "./taskOccurrences";
 
@@ -31,6 +31,11 @@ const IDENTIFYING_LETTERS: Partial<Record<Language, RegExp>> = {
   lo: /[\u0e80-\u0eff]/g,
   my: /[\u1000-\u109f]/g,
 };
+
+/** A paywalled family gets translations only of its support conversation. */
+export function isTranslationPaywalled(me: Me | null, source: UserText["source"]): boolean {
+  return me?.family?.entitlement === "paywalled" && source !== "support_message";
+}
 
 /** Records with equal texts share one translation, and an edited text has a new key. */
 export function getTranslationKey(text: string, language: Language): string {

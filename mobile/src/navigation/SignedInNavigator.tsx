@@ -31,6 +31,7 @@ import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
 import { ExportScreen } from "../screens/settings/ExportScreen";
 import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
 import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
+import { SupportScreen } from "../screens/support/SupportScreen";
 import { useAppSelector, useMe } from "../store/hooks";
 import { RoleTabNavigator } from "./RoleTabNavigator";
 import type { RootStackParamList } from "./types";
@@ -53,6 +54,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="JobPostDetail" component={JobPostDetailScreen} />
         <Stack.Screen name="ProfileLike" component={ProfileLikeScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Support" component={SupportScreen} />
         <Stack.Screen name="Hire" component={HireScreen} />
         <Stack.Screen name="Pay" component={PayScreen} />
         <Stack.Screen name="PayStatement" component={PayStatementScreen} />

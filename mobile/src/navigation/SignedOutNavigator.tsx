@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { AppealCodeScreen } from "../screens/onboarding/AppealCodeScreen";
+import { AppealRequestScreen } from "../screens/onboarding/AppealRequestScreen";
+import { AppealScreen } from "../screens/onboarding/AppealScreen";
 import { ChatLanguageScreen } from "../screens/onboarding/ChatLanguageScreen";
 import { CodeScreen } from "../screens/onboarding/CodeScreen";
 import { DeletionCodeScreen } from "../screens/onboarding/DeletionCodeScreen";
@@ -23,6 +26,9 @@ export function SignedOutNavigator({ signInFooter }: { signInFooter?: ReactNode 
       {isSuspended ? (
         <>
           <Stack.Screen name="Suspended" component={SuspendedScreen} />
+          <Stack.Screen name="Appeal" component={AppealScreen} />
+          <Stack.Screen name="AppealRequest" component={AppealRequestScreen} />
+          <Stack.Screen name="AppealCode" component={AppealCodeScreen} />
           <Stack.Screen name="DeletionRequest" component={DeletionRequestScreen} />
           <Stack.Screen name="DeletionCode" component={DeletionCodeScreen} />
         </>

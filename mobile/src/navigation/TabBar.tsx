@@ -14,6 +14,7 @@ import { useUnreadMessageCount } from "../screens/chats/useUnreadMessageCount";
 import { useOpenReportCount } from "../screens/moderation/useOpenReportCount";
 import { useUnreadNotificationCount } from "../screens/notifications/useUnreadNotificationCount";
 import { usePendingReviewCount } from "../screens/reviews/usePendingReviewCount";
+import { useUnansweredSupportCount } from "../screens/support/useUnansweredSupportCount";
 import { touchTargets } from "../theme/spacing";
 import { AppearanceContext, useTheme } from "../theme/useTheme";
 import type { TabName } from "./types";
@@ -29,6 +30,7 @@ const TAB_ICONS = {
   Reviews: "shield-checkmark",
   Reports: "flag",
   Users: "people",
+  Support: "chatbubbles",
   More: "grid",
 } as const;
 
@@ -52,6 +54,7 @@ function TabBarContent({ state, navigation, insets }: BottomTabBarProps) {
     Chats: useUnreadMessageCount(),
     Reviews: usePendingReviewCount(),
     Reports: useOpenReportCount(),
+    Support: useUnansweredSupportCount(),
     More: useUnreadNotificationCount(),
   };
 

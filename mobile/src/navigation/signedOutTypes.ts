@@ -19,7 +19,10 @@ export type SignedOutParamList = {
   Code: { sentCode: SentCode; signUp?: SignUp; googleIdToken?: string };
   NoAccount: { credentials: Credentials };
   ExistingAccount: { result: Schemas["SignInResult"]; signUp: SignUp };
-  Suspended: undefined;
+  Suspended: { hasAppealed: boolean } | undefined;
+  Appeal: undefined;
+  AppealRequest: undefined;
+  AppealCode: { sentCode: SentCode };
   DeletionRequest: undefined;
   DeletionCode: { sentCode: SentCode };
 };

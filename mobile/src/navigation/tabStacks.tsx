@@ -17,6 +17,7 @@ import { BlockedUsersScreen } from "../screens/safety/BlockedUsersScreen";
 import { SafetyScreen } from "../screens/safety/SafetyScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShortlistScreen } from "../screens/shortlist/ShortlistScreen";
+import { SupportInboxScreen } from "../screens/support/SupportInboxScreen";
 import { TasksScreen } from "../screens/tasks/TasksScreen";
 import type { ScreenProps, TabName, TabStackParamList } from "./types";
 
@@ -50,6 +51,7 @@ export const TAB_STACKS: Record<TabName, ComponentType> = {
   Profile: createTabStack({ MyProfile: MyProfileScreen }),
   Reviews: createTabStack({ ReviewQueue: ReviewQueueScreen, ReviewDetail: ReviewDetailScreen }),
   Reports: createTabStack({ ReportQueue: ReportQueueScreen, ReportDetail: ReportDetailScreen }),
+  Support: createTabStack({ SupportInbox: SupportInboxScreen }),
   More: createTabStack({
     More: MoreMenuScreen,
     Notifications: NotificationsScreen,

@@ -17,6 +17,7 @@ export type TabStackParamList = {
   ReportQueue: undefined;
   ReportDetail: { userId: string };
   Users: undefined;
+  SupportInbox: undefined;
   More: undefined;
   Notifications: undefined;
   /** `warningReason` is the reason of the admin's warning that led here. */
@@ -35,6 +36,7 @@ export type TabName =
   | "Profile"
   | "Reviews"
   | "Reports"
+  | "Support"
   | "More";
 
 export type TabParamList = Record<
@@ -56,6 +58,8 @@ export type RootStackParamList = {
   JobPostDetail: { jobPostId: string };
   ProfileLike: { familyId: string; familyName: string };
   Chat: { chatId: string };
+  /** An admin gives `userId`. */
+  Support: { userId: string } | undefined;
   Hire: { hireId: string };
   /** It opens on the month of `date`. */
   HireCalendar: { hireId: string; date?: string };

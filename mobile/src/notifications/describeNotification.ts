@@ -32,6 +32,7 @@ const PROFILE = { screen: "MyProfile", channel: "updates" } as const;
 
 export const KIND_STYLES: Record<InboxNotification["kind"], KindStyle> = {
   message: { screen: "Chat", channel: "messages", icon: "chatbubble", tone: "blue" },
+  support_message: { screen: "Support", channel: "messages", icon: "chatbubble", tone: "primary" },
   missed_call: { screen: "Chat", channel: "calls", icon: "videocam", tone: "danger" },
   liked: { screen: "ProfileLike", channel: "updates", icon: "heart", tone: "primary" },
   helpers_matched: {
@@ -110,7 +111,7 @@ export function describeNotification(
   const { channel } = getKindStyle(kind);
   const { chatId = "" } = data;
   return {
-    id: kind === "message" ? getChatNotificationId(chatId) : id,
+    id: kind === "message" || kind === "support_message" ? getChatNotificationId(chatId) : id,
     title: actor ? getUserName(t, actor) : t("common.appName"),
     body: buildBody(t, notification),
     channel,

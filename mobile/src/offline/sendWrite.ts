@@ -2,12 +2,14 @@ import { isRetryable, NETWORK_ERROR, toApiError } from "../adapters/apiErrors";
 import { attachmentsApi } from "../api/attachments";
 import { chatsApi } from "../api/chats";
 import { meApi } from "../api/me";
+import { supportApi } from "../api/support";
 import { isPermanentSwipeError, swipesApi } from "../api/swipes";
 import { tasksApi } from "../api/tasks";
 import type { ApiError } from "../api/types";
 import type { SessionContext } from "../auth/sessionContext";
 import type { LocalAttachment } from "../domain/attachments";
 import type { OutboxItem, OutboxMessage, Swipe } from "../domain/outbox";
+import { isSupportChat } from "../domain/support";
 import { findPhraseKey } from "../i18n/phrases";
 import { receiveMessage } from "../realtime/chatUpdates";
 import { uploadAttachment } from "./attachmentFiles";
@@ -20,6 +22,7 @@ const ACCESS_REFUSAL_STATUSES = [402, 403, 404];
 export function sendWrite(context: SessionContext, item: OutboxItem): Promise<void> {
   switch (item.kind) {
     case "message":
+      if (isSupportChat(context.user, item.chatId)) return sendSupportMessage(context, item);
       return item.attachment
         ? sendAttachmentMessage(context, item, item.attachment)
         : sendMessage(context, item);
@@ -65,14 +68,34 @@ async function sendAttachmentMessage(
   attachment: LocalAttachment,
 ): Promise<void> {
   const { store } = context;
-  await uploadAttachment(context, chatId, attachment).catch((error: ApiError) => {
-    // An earlier attempt may be stored. The next request returns it, or repeats the refusal.
-    if (!ACCESS_REFUSAL_STATUSES.includes(error.status)) throw error;
-  });
+  await uploadMessageAttachment(context, chatId, attachment);
   const input = { chatId, clientId, attachmentId: attachment.id, text };
   const request = attachmentsApi.endpoints.sendAttachmentMessage.initiate(input, { track: false });
   const { message } = await store.dispatch(request).unwrap();
   store.dispatch(receiveMessage(message));
+}
+
+async function sendSupportMessage(
+  context: SessionContext,
+  { id: clientId, chatId, text, attachment }: OutboxMessage,
+): Promise<void> {
+  const { store } = context;
+  if (attachment) await uploadMessageAttachment(context, chatId, attachment);
+  const input = { chatId, clientId, text, attachmentId: attachment?.id };
+  const request = supportApi.endpoints.sendSupportMessage.initiate(input, { track: false });
+  const { message } = await store.dispatch(request).unwrap();
+  store.dispatch(receiveMessage(message));
+}
+
+function uploadMessageAttachment(
+  context: SessionContext,
+  chatId: string,
+  attachment: LocalAttachment,
+): Promise<void> {
+  return uploadAttachment(context, chatId, attachment).catch((error: ApiError) => {
+    // An earlier attempt may be stored. The next request returns it, or repeats the refusal.
+    if (!ACCESS_REFUSAL_STATUSES.includes(error.status)) throw error;
+  });
 }
 
 async function sendTick(

@@ -4,7 +4,7 @@ import { addListener } from "@reduxjs/toolkit";
 import { isRetryable } from "../adapters/apiErrors";
 import { fetchTranslation, type TranslationQuery } from "../api/translations";
 import type { SessionController } from "../auth/sessionContext";
-import { getTranslationKey } from "../domain/translations";
+import { getTranslationKey, isTranslationPaywalled } from "../domain/translations";
 import { translationRequested } from "../store/translationSlice";
 
 // Android allows 5 requests to one host, so a slow translator must not occupy them all.
@@ -32,7 +32,7 @@ export const startTranslationQueue: SessionController = ({ store, adapters: { so
       if (runningKeys.size >= MAX_CONCURRENT_REQUESTS) return;
       waitingQueries.delete(key);
       const { translation, session } = store.getState();
-      if (key in translation.texts || session.me?.family?.entitlement === "paywalled") continue;
+      if (key in translation.texts || isTranslationPaywalled(session.me, query.source)) continue;
       void sendQuery(key, query);
     }
   }

@@ -66,12 +66,16 @@ function loadUnreadMessages(chat: ChatSummary): AppThunk<Promise<void>> {
 /** Fetches the unread messages that each listed chat lacks, so that they open offline. */
 export function catchUpUnreadChats(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    for (const chat of selectListedChats(getState())) {
-      const history = getState().chat.histories[chat.id] ?? [];
-      if (findMissingUnreadNumber(chat, history) === null) continue;
-      // The next refetch of the list, or opening the chat, repeats a request that fails.
-      await dispatch(catchUpHistory(chat.id)).catch(() => undefined);
-    }
+    for (const chat of selectListedChats(getState())) await dispatch(catchUpUnreadChat(chat));
+  };
+}
+
+export function catchUpUnreadChat(chat: ChatSummary): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const history = getState().chat.histories[chat.id] ?? [];
+    if (findMissingUnreadNumber(chat, history) === null) return;
+    // The next refetch of the summary, or opening the chat, repeats a request that fails.
+    await dispatch(catchUpHistory(chat.id)).catch(() => undefined);
   };
 }
 

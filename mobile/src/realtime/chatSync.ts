@@ -1,8 +1,9 @@
 import { addListener } from "@reduxjs/toolkit";
 
 import { chatsApi } from "../api/chats";
+import { supportApi } from "../api/support";
 import type { SessionController } from "../auth/sessionContext";
-import { catchUpUnreadChats } from "./chatHistory";
+import { catchUpUnreadChat, catchUpUnreadChats } from "./chatHistory";
 import {
   flushPendingReads,
   listRemainingUnreadChats,
@@ -23,6 +24,12 @@ export const startChatSync: SessionController = ({ store, adapters: { socket } }
         await store.dispatch(catchUpUnreadChats());
         store.dispatch(listRemainingUnreadChats());
       },
+    }),
+  ),
+  store.dispatch(
+    addListener({
+      matcher: supportApi.endpoints.getSupportConversation.matchFulfilled,
+      effect: ({ payload }) => store.dispatch(catchUpUnreadChat(payload)),
     }),
   ),
 ];

@@ -2,6 +2,7 @@
 import { isRetryable } from "../adapters/apiErrors";
 import { chatsApi } from "../api/chats";
 import { invalidateTags } from "../api/client";
+import { supportApi } from "../api/support";
 import { getChatTags } from "../api/tags";
 import type { ApiError, ChatSummary, Message, Schemas } from "../api/types";
 import {
@@ -10,6 +11,7 @@ import {
   getMessageChanges,
   getReadChanges,
 } from "../domain/chatSummaries";
+import { isSupportChat } from "../domain/support";
 import type { AppThunk, RootState } from "../store";
 import { messagesReceived, readQueued, readSettled } from "../store/chatSlice";
 
@@ -25,7 +27,11 @@ export function selectListedChat(state: RootState, chatId: string): ChatSummary 
 
 /** Prefers the list's copy, which stays current while the chat is closed. */
 export function selectChatSummary(state: RootState, chatId: string): ChatSummary | undefined {
-  return selectListedChat(state, chatId) ?? chatsApi.endpoints.getChat.select(chatId)(state).data;
+  return (
+    selectListedChat(state, chatId) ??
+    chatsApi.endpoints.getChat.select(chatId)(state).data ??
+    supportApi.endpoints.getSupportConversation.select(chatId)(state).data
+  );
 }
 
 /** Fetches the list's next page if the loaded chats hold only part of the unread total. */
@@ -42,16 +48,16 @@ export function listRemainingUnreadChats(): AppThunk {
   };
 }
 
-/** Changes the chat in both cached queries, and keeps the list's order and total. */
+/** Changes the chat in each cached query, and keeps the list's order and total. */
 function updateChat(
   chatId: string,
   getChanges: (chat: ChatSummary) => Partial<ChatSummary>,
 ): AppThunk {
   const { updateQueryData } = chatsApi.util;
+  const applyChanges = (chat: ChatSummary) => void Object.assign(chat, getChanges(chat));
   return (dispatch) => {
-    dispatch(
-      updateQueryData("getChat", chatId, (chat) => void Object.assign(chat, getChanges(chat))),
-    );
+    dispatch(updateQueryData("getChat", chatId, applyChanges));
+    dispatch(supportApi.util.updateQueryData("getSupportConversation", chatId, applyChanges));
     dispatch(
       updateQueryData("listChats", undefined, ({ pages }) => {
         const [firstPage] = pages;
@@ -122,7 +128,13 @@ export function flushPendingReads(): AppThunk {
   return (dispatch, getState, { socket }) => {
     for (const [chatId, sequenceNumber] of Object.entries(getState().chat.stored.pendingReads)) {
       const settleRead = () => dispatch(readSettled({ chatId, sequenceNumber }));
-      socket.emit("read", { chatId, sequenceNumber }).then(settleRead, (error: ApiError) => {
+      const position = { chatId, sequenceNumber };
+      const request: Promise<unknown> = isSupportChat(getState().session.me, chatId)
+        ? dispatch(
+            supportApi.endpoints.markSupportRead.initiate(position, { track: false }),
+          ).unwrap()
+        : socket.emit("read", position);
+      request.then(settleRead, (error: ApiError) => {
         if (!isRetryable(error)) settleRead();
       });
     }

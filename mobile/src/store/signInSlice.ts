@@ -10,9 +10,11 @@ interface SignInState {
   codeRequest: { email: string; signUp?: SignUp; sentTimeMs: number } | null;
   /** A language chosen while signed out. It replaces the account's at sign-in. */
   chosenUiLang: UiLanguage | null;
+  /** The unsent text of a suspended user's appeal. */
+  appealText: string;
 }
 
-const initialState: SignInState = { codeRequest: null, chosenUiLang: null };
+const initialState: SignInState = { codeRequest: null, chosenUiLang: null, appealText: "" };
 
 export const signInSlice = createSlice({
   name: "signIn",

@@ -51,6 +51,7 @@ from waijai.services.hires.reference_texts import erase_author_details
 from waijai.services.media.helper_media import erase_helper_media
 from waijai.services.profiles.listing_events import publish_listing_change
 from waijai.services.safety.suspensions import lock_user
+from waijai.services.support.support_erasure import erase_support_records
 from waijai.transactions import transaction
 
 # A row is deleted if it names the user in one of these columns.
@@ -198,6 +199,7 @@ def _reset_profile(user: User) -> None:
 def _erase_records(user: User) -> None:
     detach_attachments(MediaFile.owner_id == user.id)
     erase_user_log_entries(user.id)
+    erase_support_records(user.id)
     erase_helper_media(user.id)
     expire_exports(user.id)
     erase_author_details(user)

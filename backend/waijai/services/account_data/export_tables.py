@@ -47,6 +47,7 @@ from waijai.models.reference import Reference
 from waijai.models.report import Report
 from waijai.models.shortlist_note import ShortlistNote
 from waijai.models.subscription import Subscription
+from waijai.models.support import SupportConversation, SupportMessage
 from waijai.models.swipe import Swipe
 from waijai.models.task import Task, TaskCompletion
 from waijai.models.user import User
@@ -295,6 +296,15 @@ EXPORTED_TABLES = (
         Report.reporter_id == USER_ID,
         "target_user_id reason details created_at",
         "created_at",
+    ),
+    ExportedTable(
+        SupportConversation, SupportConversation.user_id == USER_ID, "status status_changed_at"
+    ),
+    ExportedTable(
+        SupportMessage,
+        SupportMessage.user_id == USER_ID,
+        "sequence_number sent_at is_from_team text zawgyi_text attachment_id attachment_deleted_at",
+        "sequence_number",
     ),
     ExportedTable(Block, Block.blocker_id == USER_ID, "blocked_id created_at", "created_at"),
     ExportedTable(

@@ -24,13 +24,18 @@ from waijai.transactions import transaction
 @dataclass(frozen=True)
 class UploadTarget:
     owner: User
-    chat_id: UUID
+    # `chat_id` is None for a support conversation.
+    chat_id: UUID | None
     attachment_id: UUID
 
 
 def load_upload_target(user: User, chat_id: UUID, attachment_id: UUID) -> UploadTarget:
     """Check the chat without its lock, which the write that uses the upload takes."""
     require_writable(load_pair(get_member_chat(user, chat_id), user.id))
+    return build_upload_target(user, chat_id, attachment_id)
+
+
+def build_upload_target(user: User, chat_id: UUID | None, attachment_id: UUID) -> UploadTarget:
     stored_file = db.session.get(MediaFile, attachment_id)
     if stored_file and (stored_file.owner_id, stored_file.chat_id) != (user.id, chat_id):
         raise NotFoundError(f"attachment_id={attachment_id} is not an upload to chat_id={chat_id}")

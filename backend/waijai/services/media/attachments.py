@@ -1,4 +1,4 @@
-"""Using and reading attachments: the uploads that belong to a chat's pair."""
+"""Using and reading attachments: the uploads of a chat's pair or of a support conversation."""
 
 from collections.abc import Collection, Sequence
 from uuid import UUID
@@ -11,6 +11,7 @@ from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.media_file import MediaFile, MediaPurpose
 from waijai.models.report import Report
+from waijai.models.support import SupportMessage
 from waijai.models.user import User
 from waijai.services.access.entitlements import is_paywalled, require_entitlement
 from waijai.services.access.log_visibility import build_closed_photo_condition
@@ -34,9 +35,16 @@ def claim_attachment(
     pair: Pair, attachment_id: UUID, purposes: Collection[MediaPurpose]
 ) -> MediaFile:
     """Keep the actor's unused upload for the caller's new record, and let the pair read it."""
+    return claim_upload(pair.actor, pair.chat.id, attachment_id, purposes)
+
+
+def claim_upload(
+    owner: User, chat_id: UUID | None, attachment_id: UUID, purposes: Collection[MediaPurpose]
+) -> MediaFile:
+    """`chat_id` is None for an upload to a support conversation."""
     attachment = db.session.scalar(
         select(MediaFile)
-        .filter_by(id=attachment_id, owner_id=pair.actor.id, chat_id=pair.chat.id, status="ready")
+        .filter_by(id=attachment_id, owner_id=owner.id, chat_id=chat_id, status="ready")
         .where(MediaFile.purpose.in_(purposes), MediaFile.erase_after.is_not(None))
         .where(build_retained_condition())
         .with_for_update()
@@ -50,12 +58,17 @@ def claim_attachment(
 
 def list_received_attachments(viewer: User) -> Sequence[MediaFile]:
     """List the other users' attachments that `build_attachment_response` serves to `viewer`."""
+    team_photos = db.session.scalars(
+        select(MediaFile)
+        .join(SupportMessage, SupportMessage.attachment_id == MediaFile.id)
+        .where(SupportMessage.user_id == viewer.id, SupportMessage.is_from_team)
+    ).all()
     if is_paywalled(viewer):
-        return []
+        return team_photos
     statement = select(MediaFile).where(
         _build_received_condition(viewer), ~build_blocked_condition(viewer.id, MediaFile.owner_id)
     )
-    return db.session.scalars(statement).all()
+    return [*team_photos, *db.session.scalars(statement)]
 
 
 def build_attachment_response(
@@ -75,7 +88,8 @@ def _load_readable_attachment(viewer: User, attachment_id: UUID) -> MediaFile:
     attachment = db.session.scalar(statement)
     if attachment is None or attachment.purpose not in ATTACHMENT_FORMATS:
         raise NotFoundError(f"attachment_id={attachment_id} does not exist")
-    if viewer.role != "admin" and attachment.owner_id != viewer.id:
+    # A support photo has no `chat_id`, and no block or paywall withholds it.
+    if viewer.role != "admin" and attachment.owner_id != viewer.id and attachment.chat_id:
         if get_visibility(viewer.id, attachment.owner_id) == "blocked":
             raise ForbiddenError("blocked", f"a block exists with user_id={attachment.owner_id}")
         require_entitlement(viewer)
@@ -84,18 +98,27 @@ def _load_readable_attachment(viewer: User, attachment_id: UUID) -> MediaFile:
 
 def _build_scope(viewer: User) -> ColumnElement[bool]:
     """Build the SQL condition that `viewer` may learn of a file. Any other gets the same 404."""
+    is_support_photo = exists().where(SupportMessage.attachment_id == MediaFile.id)
     if viewer.role == "admin":
         is_reported = exists().where(
             Report.chat_id == MediaFile.chat_id,
             MediaFile.id == any_(Report.attachment_ids),
         )
-        return or_(MediaFile.erase_after.is_(None) & is_reported, build_evidence_condition())
+        return or_(
+            MediaFile.erase_after.is_(None) & is_reported,
+            build_evidence_condition(),
+            is_support_photo,
+        )
     is_own = and_(
         MediaFile.owner_id == viewer.id,
         build_retained_condition(),
         ~build_closed_photo_condition(viewer.id),
     )
-    return or_(is_own, _build_received_condition(viewer))
+    return or_(
+        is_own,
+        _build_received_condition(viewer),
+        is_support_photo.where(SupportMessage.user_id == viewer.id),
+    )
 
 
 def _build_received_condition(viewer: User) -> ColumnElement[bool]:

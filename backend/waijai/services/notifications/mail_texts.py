@@ -5,6 +5,7 @@ from waijai.enums import NotificationKind, UiLanguage
 # The first matching prefix of a kind selects its text. Any other kind is an "update".
 TEXT_KEYS_BY_KIND_PREFIX = {
     "message": "message",
+    "support_message": "message",
     "missed_call": "missed_call",
     "offer_": "offer",
     "interview_": "interview",

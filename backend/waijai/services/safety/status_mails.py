@@ -23,28 +23,36 @@ RUN_TIMEOUT = timedelta(seconds=5)
 SUSPENSION_TEXTS: dict[UiLanguage, tuple[str, str]] = {
     "en": (
         "Your Waijai account is suspended",
-        "Any interviews that you had planned are cancelled.\nTo appeal, write to {email}.",
+        "Any interviews that you had planned are cancelled.\n"
+        "To appeal, sign in to Waijai and tap “Appeal”, or write to {email}.",
     ),
     "th": (
         "บัญชี Waijai ของคุณถูกระงับ",
-        "นัดสัมภาษณ์ที่คุณมีอยู่ถูกยกเลิกแล้ว\nหากต้องการอุทธรณ์ โปรดเขียนถึง {email}",
+        "นัดสัมภาษณ์ที่คุณมีอยู่ถูกยกเลิกแล้ว\n"
+        "หากต้องการอุทธรณ์ โปรดเข้าสู่ระบบ Waijai แล้วแตะ “อุทธรณ์” หรือเขียนถึง {email}",
     ),
     "ja": (
         "Waijaiアカウントが停止されました",
-        "予定されていた面談はキャンセルされました。\n異議がある場合は {email} までご連絡ください。",
+        "予定されていた面談はキャンセルされました。\n"
+        "Waijaiにログインして「異議を申し立てる」をタップするか、{email} までご連絡ください。",
     ),
-    "zh": ("您的 Waijai 账号已被暂停", "您已安排的面试均已取消。\n如需申诉，请写信至 {email}。"),
+    "zh": (
+        "您的 Waijai 账号已被暂停",
+        "您已安排的面试均已取消。\n如需申诉，请登录 Waijai 并点按“申诉”，或写信至 {email}。",
+    ),
     "fr": (
         "Votre compte Waijai est suspendu",
-        "Vos entretiens prévus sont annulés.\nPour contester, écrivez à {email}.",
+        "Vos entretiens prévus sont annulés.\n"
+        "Pour contester, connectez-vous à Waijai et touchez « Contester », ou écrivez à {email}.",
     ),
     "my": (
         "သင့် Waijai အကောင့်ကို ဆိုင်းငံ့ထားပါသည်",
-        "စီစဉ်ထားသော အင်တာဗျူးများကို ပယ်ဖျက်လိုက်ပါပြီ။\nအယူခံရန် {email} သို့ စာရေးပါ။",
+        "စီစဉ်ထားသော အင်တာဗျူးများကို ပယ်ဖျက်လိုက်ပါပြီ။\n"
+        "Waijai သို့ ဝင်ပြီး “အယူခံရန်” ကို နှိပ်ပါ သို့မဟုတ် {email} သို့ စာရေးပါ။",
     ),
     "lo": (
         "ບັນຊີ Waijai ຂອງທ່ານຖືກລະງັບ",
-        "ນັດສຳພາດທີ່ທ່ານມີຢູ່ຖືກຍົກເລີກແລ້ວ.\nຖ້າຕ້ອງການອຸທອນ ກະລຸນາຂຽນຫາ {email}.",
+        "ນັດສຳພາດທີ່ທ່ານມີຢູ່ຖືກຍົກເລີກແລ້ວ.\nຖ້າຕ້ອງການອຸທອນ ໃຫ້ເຂົ້າສູ່ລະບົບ Waijai ແລ້ວແຕະ “ອຸທອນ” ຫຼື ຂຽນຫາ {email}.",
     ),
 }
 REINSTATEMENT_TEXTS: dict[UiLanguage, tuple[str, str]] = {

@@ -22,6 +22,7 @@ from waijai.models.offer import Offer
 from waijai.models.past_job import PastJob
 from waijai.models.reference import Reference
 from waijai.models.report import Report
+from waijai.models.support import SupportMessage
 from waijai.models.task import Task
 from waijai.models.user import User
 from waijai.schemas.translations import TranslationSource
@@ -34,6 +35,7 @@ from waijai.services.discovery.profile_views import get_viewed_profile
 from waijai.services.hires.guides import get_fully_readable_entry, get_readable_entry
 from waijai.services.hires.hires import get_member_hire
 from waijai.services.hires.reference_lists import get_readable_part
+from waijai.services.support.support_access import get_readable_message
 
 Record = TypeVar("Record", bound=Base)
 
@@ -45,6 +47,7 @@ class TranslatableColumn:
     # `load_record` returns the record with the given id, or raises NotFoundError if the user may
     # not read it.
     load_record: Callable[[User, UUID], Base]
+    is_always_free: bool = False
 
 
 def _load_message(user: User, message_id: UUID) -> Message:
@@ -115,6 +118,9 @@ def _get_record(model: type[Record], record_id: UUID) -> Record:
 
 TRANSLATABLE_COLUMNS: dict[TranslationSource, TranslatableColumn] = {
     "message": TranslatableColumn(Message.text, Message.translations, _load_message),
+    "support_message": TranslatableColumn(
+        SupportMessage.text, SupportMessage.translations, get_readable_message, is_always_free=True
+    ),
     "offer_notes": TranslatableColumn(Offer.notes, Offer.notes_translations, _load_offer),
     "trial_location": TranslatableColumn(
         Interview.location, Interview.location_translations, _load_interview

@@ -28,7 +28,8 @@ def translate_record(user: User, translation_input: TranslationInput) -> Transla
     """Translate one text column of one record into the user's chat language."""
     column = TRANSLATABLE_COLUMNS[translation_input.source]
     record = column.load_record(user, translation_input.id)
-    require_entitlement(user)
+    if not column.is_always_free:
+        require_entitlement(user)
     original_text: str | None = getattr(record, column.text.key)
     if not original_text:
         raise NotFoundError(f"{translation_input.source} of id={translation_input.id} is empty")

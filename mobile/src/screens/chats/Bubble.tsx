@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { Language, Message } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -12,10 +13,28 @@ import { useTheme } from "../../theme/useTheme";
 const PHOTO_BUBBLE_WIDTH = 264;
 const PHOTO_INSET = 4;
 
+/** The props of each bubble of a stored message. */
+export interface MessageBubbleProps {
+  message: Message;
+  isGrouped: boolean;
+  /** During a call, incoming text is translated whatever the chat's switch says. */
+  isInCall?: boolean;
+  isInViewport: boolean;
+  isReadByOtherUser: boolean;
+  otherUserLanguage: Language;
+  voiceLanguages: string[];
+  photo?: ReactNode;
+  /** The first action of the footer. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
 interface Props {
   text: string;
   isOwn: boolean;
   isGrouped: boolean;
+  /** A phone number is not marked in a support conversation. */
+  isSupport?: boolean;
   /** A photo, which spans the bubble above the text. */
   photo?: ReactNode;
   /** Other content above the text. */
@@ -32,6 +51,7 @@ export function Bubble({
   text,
   isOwn,
   isGrouped,
+  isSupport = false,
   photo,
   children,
   translation,
@@ -61,14 +81,14 @@ export function Bubble({
         </Text>
       )}
       {translation}
-      {containsPhoneNumber(text) && (
+      {!isSupport && containsPhoneNumber(text) && (
         <Row>
           <Badge tone="warning" icon="warning" label={t("chat.phoneMark")} />
         </Row>
       )}
-      <Row gap="lg" isWrapping style={styles.footer}>
+      <Row isWrapping style={styles.footer}>
         {actions}
-        <Row style={styles.status}>{status}</Row>
+        {status}
       </Row>
     </Column>
   );
@@ -79,7 +99,7 @@ const styles = StyleSheet.create({
     maxWidth: "82%",
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
-    paddingBottom: 6,
+    paddingBottom: spacing.xs,
     borderRadius: radii.lg,
   },
   photoBubble: { width: PHOTO_BUBBLE_WIDTH, paddingTop: PHOTO_INSET },
@@ -88,6 +108,5 @@ const styles = StyleSheet.create({
   ownGrouped: { borderTopRightRadius: spacing.xs },
   incoming: { alignSelf: "flex-start", borderWidth: 1, borderBottomLeftRadius: spacing.xs },
   incomingGrouped: { borderTopLeftRadius: spacing.xs },
-  footer: { rowGap: 0 },
-  status: { marginLeft: "auto" },
+  footer: { justifyContent: "flex-end", rowGap: 0, marginTop: -2 },
 });

@@ -17,7 +17,7 @@ import type { CallChatProps } from "../calls/LiveCallScreen";
 import { ErrorView } from "../common/QueryView";
 import { CallComposer } from "./CallComposer";
 import { CallTimeline } from "./CallTimeline";
-import { ConversationSkeleton } from "./Conversation";
+import { MessagesSkeleton } from "./ChatMessages";
 import { PhraseList } from "./PhraseList";
 import { INTERVIEW_QUESTIONS, QUICK_REPLIES } from "./phraseLists";
 
@@ -38,7 +38,7 @@ export function CallChatPanel({ chatId, onReport }: CallChatProps) {
 
   function renderMessages() {
     if (chat) return <CallTimeline chat={chat} onReport={onReport} />;
-    return error ? <ErrorView error={error} onRetry={refetch} /> : <ConversationSkeleton />;
+    return error ? <ErrorView error={error} onRetry={refetch} /> : <MessagesSkeleton />;
   }
 
   return (

@@ -10,7 +10,7 @@ import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
 import { ErrorView } from "../common/QueryView";
 import { describeMessage } from "./chatPreview";
-import { ConversationSkeleton } from "./Conversation";
+import { MessagesSkeleton } from "./ChatMessages";
 import { MessageBubble } from "./MessageBubble";
 import { OutboxBubble } from "./OutboxBubble";
 import { ScamNotice } from "./ScamNotice";
@@ -59,7 +59,7 @@ export function CallTimeline({ chat, onReport }: { chat: ChatSummary; onReport: 
 
   if (messages.length === 0 && outboxMessages.length === 0) {
     if (chat.lastMessage === null) return <EmptyCallTimeline />;
-    return error ? <ErrorView error={error} onRetry={catchUp} /> : <ConversationSkeleton />;
+    return error ? <ErrorView error={error} onRetry={catchUp} /> : <MessagesSkeleton />;
   }
   return (
     <FlatList

@@ -1,31 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { toApiError } from "../../adapters/apiErrors";
 import { useGetChatQuery } from "../../api/chats";
 import type { ApiError, ChatDetail, ChatSummary } from "../../api/types";
+import { IconButton } from "../../components/IconButton";
+import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { useAppSelector, useMe } from "../../store/hooks";
-import { useTheme } from "../../theme/useTheme";
 import { useStartCall } from "../calls/useStartCall";
 import { ErrorView, isPermanentError } from "../common/QueryView";
 import { OfferSheet } from "../offers/OfferSheet";
 import { ReportSheet } from "../safety/ReportSheet";
-import { type ChatAction, ChatActions, ChatHeader, OtherUserButton } from "./ChatHeader";
+import { ChatFrame } from "./ChatFrame";
+import { ChatHeader, ChatIdentity } from "./ChatHeader";
 import { ChatOptionsSheet } from "./ChatOptionsSheet";
-import { Conversation, ConversationSkeleton, isReachable } from "./Conversation";
+import { Conversation, isReachable } from "./Conversation";
 import { CATCH_UP_INTERVAL_MS } from "./useChatHistory";
 
 const PAYWALL_ERROR: ApiError = { status: 402, code: "subscription_required", details: {} };
 
 export function ChatScreen({ route }: ScreenProps<"Chat">) {
   const { chatId } = route.params;
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const query = useGetChatQuery(chatId, { pollingInterval: CATCH_UP_INTERVAL_MS });
   // The chat list's cached summary opens the chat at once, also offline.
   const listedChat = useAppSelector((state) => selectListedChat(state, chatId));
@@ -33,21 +31,9 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
   const chat = isPermanentError(error) ? undefined : (query.currentData ?? listedChat);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the inset that the composer already keeps clear.
-      keyboardVerticalOffset={-insets.bottom}
-      style={{ flex: 1, backgroundColor: colors.background }}
-    >
-      {chat ? (
-        <LoadedChat key={chatId} chat={chat} onRefresh={query.refetch} />
-      ) : (
-        <>
-          <ChatHeader />
-          {error ? <ErrorView error={error} onRetry={query.refetch} /> : <ConversationSkeleton />}
-        </>
-      )}
-    </KeyboardAvoidingView>
+    <ChatFrame error={error} onRetry={query.refetch}>
+      {chat && <LoadedChat key={chatId} chat={chat} onRefresh={query.refetch} />}
+    </ChatFrame>
   );
 }
 
@@ -67,29 +53,48 @@ function LoadedChat({ chat, onRefresh }: LoadedChatProps) {
   const isPaywalled = family?.entitlement === "paywalled";
   const canContact = !isPaywalled && isReachable(availability);
   const closeSheet = () => setOpenSheet(null);
-
-  const actions: ChatAction[] = [];
-  if (canContact) {
-    const onPress = () => startCall({ chatId }, otherUser);
-    actions.push({ icon: "videocam-outline", label: t("common.call"), onPress });
-  }
-  if (activeHireId) {
-    const onPress = () => navigation.navigate("Hire", { hireId: activeHireId });
-    actions.push({ icon: "briefcase-outline", label: t("chat.hireTerms"), onPress });
-  } else if (family && canContact) {
-    const onPress = () => setOpenSheet("offer");
-    actions.push({ icon: "document-text-outline", label: t("chat.sendOffer"), onPress });
-  }
-  if (!otherUser.isDeleted) {
-    const onPress = () => setOpenSheet("report");
-    actions.push({ icon: "flag-outline", label: t("common.report"), isMuted: true, onPress });
-  }
+  const language = t(`languages.${otherUser.chatLang}`);
 
   return (
     <>
       <ChatHeader>
-        <OtherUserButton otherUser={otherUser} onPress={() => setOpenSheet("options")} />
-        <ChatActions actions={actions} />
+        <ChatIdentity
+          user={otherUser}
+          subtitle={otherUser.isDeleted ? undefined : t("chat.writesIn", { language })}
+          action={{
+            label: t("chat.options", { name: getUserName(t, otherUser) }),
+            onPress: () => setOpenSheet("options"),
+          }}
+        />
+        {canContact && (
+          <IconButton
+            icon="videocam-outline"
+            label={t("common.call")}
+            onPress={() => startCall({ chatId }, otherUser)}
+          />
+        )}
+        {activeHireId && (
+          <IconButton
+            icon="briefcase-outline"
+            label={t("chat.hireTerms")}
+            onPress={() => navigation.navigate("Hire", { hireId: activeHireId })}
+          />
+        )}
+        {!activeHireId && family && canContact && (
+          <IconButton
+            icon="document-text-outline"
+            label={t("chat.sendOffer")}
+            onPress={() => setOpenSheet("offer")}
+          />
+        )}
+        {!otherUser.isDeleted && (
+          <IconButton
+            icon="flag-outline"
+            variant="plain"
+            label={t("common.report")}
+            onPress={() => setOpenSheet("report")}
+          />
+        )}
       </ChatHeader>
       {isPaywalled ? (
         <ErrorView error={PAYWALL_ERROR} onRetry={onRefresh} />

@@ -1,33 +1,43 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { useListChatsInfiniteQuery } from "../../api/chats";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
+import { insertSupportChat } from "../../domain/support";
 import { useMe } from "../../store/hooks";
-import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
+import { contentColumn, spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { ChatListRow } from "./ChatListRow";
+import { NotificationPrompt } from "./NotificationPrompt";
+import { useOwnSupportChat } from "./useOwnSupportChat";
 
 export function ChatsScreen() {
   const { t } = useTranslation();
   const query = useListChatsInfiniteQuery();
-  const unreadCount = query.currentData?.pages[0]?.totalUnreadCount ?? 0;
+  const supportChat = useOwnSupportChat();
+  const chats = query.currentData?.pages.flatMap(({ items }) => items);
+  // Without other chats, the team's row goes above the empty state.
+  const items = chats?.length ? insertSupportChat(chats, supportChat, query.hasNextPage) : chats;
   return (
     <Screen>
-      <Header
-        title={t("tabs.Chats")}
-        subtitle={unreadCount > 0 ? t("chats.unreadCount", { count: unreadCount }) : undefined}
-      />
-      {query.currentData && <OfflineNotice message={t("chats.offline")} />}
+      <Header title={t("tabs.Chats")} />
+      {chats && <OfflineNotice message={t("chats.offline")} />}
+      {(!!chats?.length || supportChat?.lastMessage) && <NotificationPrompt />}
       <PagedList
-        query={query}
+        layout="flat"
+        query={{ ...query, currentData: items && { pages: [{ items }] } }}
         getKey={(chat) => chat.id}
         renderItem={(chat) => <ChatListRow chat={chat} />}
-        header={<NotificationPermissionCard reason="messages" />}
-        empty={<NoChatsView />}
+        empty={
+          <>
+            <View style={styles.row}>{supportChat && <ChatListRow chat={supportChat} />}</View>
+            <NoChatsView />
+          </>
+        }
       />
     </Screen>
   );
@@ -51,3 +61,5 @@ function NoChatsView() {
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { ...contentColumn, paddingHorizontal: spacing.lg } });

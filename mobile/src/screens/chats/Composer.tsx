@@ -11,6 +11,7 @@ import { BareTextInput } from "../../components/TextField";
 import { MAX_MESSAGE_LENGTH } from "../../domain/messageHistory";
 import { formatInteger } from "../../domain/numbers";
 import { containsPhoneNumber } from "../../domain/phoneNumbers";
+import { isSupportChat } from "../../domain/support";
 import { useMe } from "../../store/hooks";
 import { radii, spacing, touchTargets } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
@@ -26,7 +27,9 @@ export function Composer({ chat }: { chat: ChatSummary }) {
   const chatId = chat.id;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { chatLang } = useMe();
+  const me = useMe();
+  // Support has no voice messages, which cannot be translated, and no phrases or phone warning.
+  const isSupport = isSupportChat(me, chatId);
   const { draft, text, isValid, setDraft, sendDraft } = useMessageDraft(chatId);
   const [openSheet, setOpenSheet] = useState<"quickReplies" | "phoneWarning" | "recorder" | null>(
     null,
@@ -45,19 +48,21 @@ export function Composer({ chat }: { chat: ChatSummary }) {
           <BareTextInput
             multiline
             aria-label={t("common.message")}
-            placeholder={t("chat.placeholder", { language: t(`languages.${chatLang}`) })}
+            placeholder={t("chat.placeholder", { language: t(`languages.${me.chatLang}`) })}
             value={draft}
             onChangeText={setDraft}
             style={styles.input}
           />
-          <IconButton
-            icon="flash-outline"
-            variant="plain"
-            label={t("chat.quickReplies")}
-            onPress={() => setOpenSheet("quickReplies")}
-          />
+          {!isSupport && (
+            <IconButton
+              icon="flash-outline"
+              variant="plain"
+              label={t("chat.quickReplies")}
+              onPress={() => setOpenSheet("quickReplies")}
+            />
+          )}
         </Row>
-        {text === "" ? (
+        {text === "" && !isSupport ? (
           <IconButton
             icon="mic"
             variant="primary"
@@ -72,7 +77,9 @@ export function Composer({ chat }: { chat: ChatSummary }) {
             size={touchTargets.regular}
             label={t("chat.send")}
             isDisabled={!isValid}
-            onPress={() => (containsPhoneNumber(text) ? setOpenSheet("phoneWarning") : sendDraft())}
+            onPress={() =>
+              !isSupport && containsPhoneNumber(text) ? setOpenSheet("phoneWarning") : sendDraft()
+            }
           />
         )}
       </Row>
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
+    minHeight: touchTargets.regular,
     paddingVertical: 2,
     borderRadius: radii.xl,
   },

@@ -3,6 +3,7 @@ import type { ComponentProps } from "react";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { getSenderId } from "../../domain/support";
 import { useMe } from "../../store/hooks";
 import { MessageBubble } from "./MessageBubble";
 
@@ -11,7 +12,7 @@ export function DeletedBubble({
   label,
   ...props
 }: ComponentProps<typeof MessageBubble> & { label: string }) {
-  const color = props.message.senderId === useMe().id ? "onPrimary" : "textMuted";
+  const color = props.message.senderId === getSenderId(useMe()) ? "onPrimary" : "textMuted";
   return (
     <MessageBubble {...props}>
       <Row gap="xs">

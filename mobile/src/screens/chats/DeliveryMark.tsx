@@ -23,11 +23,19 @@ export function DeliveryMark({
   const { t } = useTranslation();
   const label = status === "pending" ? t("common.pending") : t(`chat.delivery.${status}`);
   return (
-    <Row gap="xs">
+    <Row gap="xs" accessible aria-label={sentAt ? `${formatTime(sentAt)} · ${label}` : label}>
       <Text variant="footnote" color="onPrimary">
-        {sentAt ? `${formatTime(sentAt)} · ${label}` : label}
+        {sentAt ? formatTime(sentAt) : label}
       </Text>
       <Icon name={DELIVERY_ICONS[status]} size={15} color="onPrimary" />
     </Row>
+  );
+}
+
+export function ReceivedTime({ sentAt }: { sentAt: string }) {
+  return (
+    <Text variant="footnote" color="textFaint">
+      {formatTime(sentAt)}
+    </Text>
   );
 }

@@ -1,34 +1,26 @@
-import { memo, type ReactNode } from "react";
+import { memo } from "react";
 
-import type { Language, Message } from "../../api/types";
-import { Text } from "../../components/Text";
 import { chooseSpeechLanguage } from "../../domain/speechLanguage";
-import { formatTime } from "../../i18n/dates";
+import { getSenderId, isSupportChat } from "../../domain/support";
 import { findMessagePhrase } from "../../i18n/phrases";
 import { translatePressed } from "../../store/chatSlice";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 import { TranslateButton, TranslatedText } from "../common/TranslateControl";
 import { useTranslatedText } from "../common/useTranslatedText";
-import { Bubble } from "./Bubble";
-import { DeliveryMark } from "./DeliveryMark";
+import { Bubble, type MessageBubbleProps } from "./Bubble";
+import { DeliveryMark, ReceivedTime } from "./DeliveryMark";
 import { ReadAloudButton } from "./ReadAloudButton";
+import { SupportBubble } from "./SupportBubble";
 
-interface Props {
-  message: Message;
-  isGrouped: boolean;
-  /** During a call, incoming text is translated whatever the chat's switch says. */
-  isInCall?: boolean;
-  isInViewport: boolean;
-  isReadByOtherUser: boolean;
-  otherUserLanguage: Language;
-  voiceLanguages: string[];
-  photo?: ReactNode;
-  /** The first action of the footer. */
-  action?: ReactNode;
-  children?: ReactNode;
-}
+export const MessageBubble = memo(function MessageBubble(props: MessageBubbleProps) {
+  const me = useMe();
+  const { chatId, senderId } = props.message;
+  const isIncomingSupport = isSupportChat(me, chatId) && senderId !== getSenderId(me);
+  return isIncomingSupport ? <SupportBubble {...props} /> : <OriginalBubble {...props} />;
+});
 
-export const MessageBubble = memo(function MessageBubble({
+/** Shows the sender's words, with their translation below on request. */
+function OriginalBubble({
   message,
   isGrouped,
   isInCall = false,
@@ -39,20 +31,21 @@ export const MessageBubble = memo(function MessageBubble({
   photo,
   action,
   children,
-}: Props) {
+}: MessageBubbleProps) {
   const dispatch = useAppDispatch();
   const me = useMe();
   const { id, chatId, senderId, translations, sentAt } = message;
   const phrase = findMessagePhrase(message, me);
   const text = phrase?.text ?? message.text;
-  const isOwn = senderId === me.id;
+  const isOwn = senderId === getSenderId(me);
+  const isSupport = isSupportChat(me, chatId);
   const isAutoTranslated = useAppSelector(
     (state) => isInCall || state.chat.stored.isAutoTranslated[chatId],
   );
   const hasText = text !== "";
   const isTranslatable = hasText && phrase?.language !== me.chatLang;
   const translation = useTranslatedText({
-    sourceType: "message",
+    sourceType: isSupport ? "support_message" : "message",
     sourceId: id,
     text,
     translations,
@@ -75,6 +68,7 @@ export const MessageBubble = memo(function MessageBubble({
     <Bubble
       text={text}
       isOwn={isOwn}
+      isSupport={isSupport}
       isGrouped={isGrouped}
       photo={photo}
       translation={isTranslatable && <TranslatedText translation={translation} color={color} />}
@@ -85,6 +79,7 @@ export const MessageBubble = memo(function MessageBubble({
             <TranslateButton
               translation={{ ...translation, onPress: pressTranslate }}
               color={color}
+              isQuiet={isOwn}
             />
           )}
           {hasText && !isOwn && voiceLanguages.includes(speech.language) && (
@@ -96,13 +91,11 @@ export const MessageBubble = memo(function MessageBubble({
         isOwn ? (
           <DeliveryMark status={isReadByOtherUser ? "read" : "sent"} sentAt={sentAt} />
         ) : (
-          <Text variant="footnote" color="textFaint">
-            {formatTime(sentAt)}
-          </Text>
+          <ReceivedTime sentAt={sentAt} />
         )
       }
     >
       {children}
     </Bubble>
   );
-});
+}

@@ -18,7 +18,7 @@ interface Props {
   isGrouped: boolean;
   isInViewport: boolean;
   isOtherUserReachable: boolean;
-  hasUserAnswered: boolean;
+  isIncomingBlurred: boolean;
   /** The offers of the chat's loaded rows. */
   offers: Offer[];
   latestInterviewRowIds: Set<string>;
@@ -43,7 +43,7 @@ export function MessageRow({ chat, message, ...props }: Props): ReactElement {
       return (
         <PhotoBubble
           message={message}
-          isIncomingBlurred={chat.activeHireId === null && !props.hasUserAnswered}
+          isIncomingBlurred={props.isIncomingBlurred}
           {...bubbleProps}
         />
       );

@@ -20,9 +20,11 @@ import { OutboxVoice } from "./VoiceBubble";
 export const OutboxBubble = memo(function OutboxBubble({
   item: { id, text, attachment, errorCode },
   isGrouped,
+  isSupport,
 }: {
   item: OutboxMessage;
   isGrouped: boolean;
+  isSupport?: boolean;
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -31,6 +33,7 @@ export const OutboxBubble = memo(function OutboxBubble({
     <Column gap="xs">
       <Bubble
         isOwn
+        isSupport={isSupport}
         text={text}
         isGrouped={isGrouped}
         status={status}
@@ -59,6 +62,7 @@ export const OutboxBubble = memo(function OutboxBubble({
               label={t("common.discard")}
               onPress={() => dispatch(writeRemoved(id))}
             />
+
             <Chip
               icon="refresh"
               label={t("common.retry")}

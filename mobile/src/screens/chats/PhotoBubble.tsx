@@ -2,6 +2,7 @@ import { type ComponentProps, memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "../../api/types";
+import { getSenderId } from "../../domain/support";
 import { useMe } from "../../store/hooks";
 import { AttachmentPhoto } from "../common/AttachmentPhoto";
 import { DeleteAttachmentButton } from "./DeleteAttachmentButton";
@@ -16,7 +17,7 @@ interface Props extends ComponentProps<typeof MessageBubble> {
 export const PhotoBubble = memo(function PhotoBubble({ isIncomingBlurred, ...props }: Props) {
   const { t } = useTranslation();
   const { message } = props;
-  const isOwn = message.senderId === useMe().id;
+  const isOwn = message.senderId === getSenderId(useMe());
   if (message.attachment === null) return <DeletedBubble {...props} label={t("photos.deleted")} />;
   return (
     <MessageBubble

@@ -14,6 +14,7 @@ import { MAX_MESSAGE_LENGTH, messageField } from "../../domain/messageHistory";
 import { formatInteger } from "../../domain/numbers";
 import { containsPhoneNumber } from "../../domain/phoneNumbers";
 import { trimText } from "../../domain/scripts";
+import { isSupportChat } from "../../domain/support";
 import { queueWriteWithFile } from "../../offline/attachmentFiles";
 import { useAppDispatch, useMe } from "../../store/hooks";
 import { radii, touchTargets } from "../../theme/spacing";
@@ -33,7 +34,8 @@ function isCaptionValid({ caption }: PhotoDraft): boolean {
 export function SendPhotosButton({ chatId }: { chatId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { role } = useMe();
+  const me = useMe();
+  const isSupport = isSupportChat(me, chatId);
   const [isOpen, setIsOpen] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [drafts, setDrafts] = useState<PhotoDraft[]>([]);
@@ -96,7 +98,7 @@ export function SendPhotosButton({ chatId }: { chatId: string }) {
         footer={footer || undefined}
         onClose={() => (drafts.length > 0 ? setIsConfirmingDiscard(true) : closeSheet())}
       >
-        {role === "helper" && (
+        {me.role === "helper" && !isSupport && (
           <Notice icon="shield-outline" message={t("photos.passportReminder")} />
         )}
         {drafts.map((draft, index) => (
@@ -108,7 +110,7 @@ export function SendPhotosButton({ chatId }: { chatId: string }) {
             onDelete={() => deleteDraft(draft.attachment.id)}
           />
         ))}
-        {drafts.some(({ caption }) => containsPhoneNumber(caption)) && (
+        {!isSupport && drafts.some(({ caption }) => containsPhoneNumber(caption)) && (
           <Notice title={t("chat.phoneTitle")} message={t("chat.phoneMessage")} />
         )}
         <PhotoSources picker={picker} maxCount={MAX_PICKED_PHOTO_COUNT - drafts.length} />

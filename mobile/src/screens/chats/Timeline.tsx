@@ -13,6 +13,7 @@ import { collectLatestInterviewRowIds } from "../../domain/interviews";
 import { hasAnswered } from "../../domain/messageAttachments";
 import { collectOffers, hasOlderMessages } from "../../domain/messageHistory";
 import type { OutboxMessage } from "../../domain/outbox";
+import { getSenderId, isSupportChat } from "../../domain/support";
 import { buildTimelineRows, type TimelineRow } from "../../domain/timelineRows";
 import { useMe } from "../../store/hooks";
 import { contentColumn, radii, shadows, spacing } from "../../theme/spacing";
@@ -41,7 +42,9 @@ interface Props {
 /** The list is inverted: index 0 is the newest row, so older pages and the keyboard move nothing. */
 export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable, onRetry }: Props) {
   const { t } = useTranslation();
-  const userId = useMe().id;
+  const me = useMe();
+  const userId = getSenderId(me);
+  const isSupport = isSupportChat(me, chat.id);
   const isFocused = useIsFocused();
   const isVisible = useIsScreenUncovered() && isFocused;
   const voiceLanguages = useVoiceLanguages();
@@ -87,7 +90,7 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
       case "gap":
         return <GapMarker messageCount={row.messageCount} onRetry={onRetry} />;
       case "outbox":
-        return <OutboxBubble item={row.item} isGrouped={row.isGrouped} />;
+        return <OutboxBubble isSupport={isSupport} item={row.item} isGrouped={row.isGrouped} />;
       case "message":
         return (
           <>
@@ -97,13 +100,13 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
               isGrouped={row.isGrouped}
               isInViewport={isInViewport(row.message)}
               isOtherUserReachable={isOtherUserReachable}
-              hasUserAnswered={hasUserAnswered}
+              isIncomingBlurred={!isSupport && chat.activeHireId === null && !hasUserAnswered}
               offers={offers}
               latestInterviewRowIds={latestInterviewRowIds}
               latestEntryRowIds={latestEntryRowIds}
               voiceLanguages={voiceLanguages}
             />
-            <ScamNotice chat={chat} message={row.message} />
+            {!isSupport && <ScamNotice chat={chat} message={row.message} />}
           </>
         );
     }
@@ -120,7 +123,6 @@ export function Timeline({ chat, messages, outboxMessages, isOtherUserReachable,
             {...listProps}
             {...dividerScroll.listProps}
             data={rows}
-
             renderItem={({ item }) => (
               <View style={"isGrouped" in item && item.isGrouped ? styles.groupedRow : styles.row}>
                 {renderRow(item)}

@@ -7,6 +7,7 @@ import { getBangkokNow, parseBangkokTime } from "../../domain/dates";
 import { formatBaht } from "../../domain/numbers";
 import { isCounterOffer } from "../../domain/offers";
 import type { OutboxMessage } from "../../domain/outbox";
+import { getSenderId, isSupportTeam } from "../../domain/support";
 import { formatVoiceTime } from "../../domain/voice";
 import { formatShortDate, formatTime, formatWeekday } from "../../i18n/dates";
 import { formatJobHeadline } from "../../i18n/jobPosts";
@@ -47,18 +48,18 @@ export function getChatPreview(
   if (chat.isLastMessageWithheld) {
     return { text: t("chats.withheldMessage"), icon: "lock-closed-outline" };
   }
-  return chat.lastMessage
-    ? describeMessage(t, chat, me, chat.lastMessage)
-    : { text: t("chats.noMessages") };
+  if (chat.lastMessage) return describeMessage(t, chat, me, chat.lastMessage);
+  return { text: t(isSupportTeam(chat.otherUser) ? "support.preview" : "chats.noMessages") };
 }
 
 function describeOutboxMessage(t: TFunction, { text, attachment }: OutboxMessage): string {
   return text || (attachment ? t(`attachments.kinds.${attachment.kind}`) : "");
 }
 
-/** An incoming text is previewed in its cached translation. A preview requests none. */
+/** An incoming text is previewed in its cached translation. */
 function getPreviewText(message: Message, me: Me): string {
-  const translatedText = message.senderId === me.id ? undefined : message.translations[me.chatLang];
+  const translatedText =
+    message.senderId === getSenderId(me) ? undefined : message.translations[me.chatLang];
   return translatedText ?? findMessagePhrase(message, me)?.text ?? message.text;
 }
 
@@ -71,7 +72,10 @@ export function describeMessage(
   switch (message.kind) {
     case "text": {
       const text = getPreviewText(message, me);
-      if (message.senderId !== me.id) return { text };
+      if (message.senderId !== getSenderId(me)) {
+        const isTranslated = text !== message.text && text === message.translations[me.chatLang];
+        return isTranslated ? { text, icon: "language" } : { text };
+      }
       const isRead = message.sequenceNumber <= chat.otherReadSequenceNumber;
       return { text, icon: DELIVERY_ICONS[isRead ? "read" : "sent"] };
     }

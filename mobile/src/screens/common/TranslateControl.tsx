@@ -62,13 +62,20 @@ export function TranslatedText({
 export function TranslateButton({
   translation: { status, onPress },
   color,
-}: PartProps<"status" | "onPress">) {
+  isQuiet = false,
+}: PartProps<"status" | "onPress"> & {
+  /** Shows only the icon until the button is pressed. */
+  isQuiet?: boolean;
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon, variant, color: statusColor } = APPEARANCES[status];
   const foreground = color ?? statusColor;
+  const label = t(`translation.${status}`);
+  const isIconOnly = isQuiet && status === "hidden";
   return (
     <Touchable
+      aria-label={label}
       aria-expanded={status === "shown"}
       hitSlop={(touchTargets.min - BUTTON_HEIGHT) / 2}
       onPress={onPress}
@@ -79,9 +86,11 @@ export function TranslateButton({
       ) : (
         <ActivityIndicator aria-hidden color={colors[foreground]} style={styles.spinner} />
       )}
-      <Text variant={variant} color={foreground}>
-        {t(`translation.${status}`)}
-      </Text>
+      {!isIconOnly && (
+        <Text variant={variant} color={foreground}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -95,6 +104,7 @@ const styles = StyleSheet.create({
     alignSelf: "flex-start",
     flexShrink: 1,
     gap: spacing.xs,
+    minWidth: BUTTON_HEIGHT,
     minHeight: BUTTON_HEIGHT,
     maxWidth: "100%",
   },

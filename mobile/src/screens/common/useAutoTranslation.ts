@@ -3,6 +3,7 @@ import { useCallback, useEffect } from "react";
 import {
   findTranslation,
   getTranslationKey,
+  isTranslationPaywalled,
   needsTranslation,
   type UserText,
 } from "../../domain/translations";
@@ -19,7 +20,8 @@ export interface AutoTranslation {
 /** Returns another user's text in the reader's chat language, without waiting for the translator. */
 export function useAutoTranslation(userText: UserText): AutoTranslation {
   const dispatch = useAppDispatch();
-  const { chatLang: language, family } = useMe();
+  const me = useMe();
+  const language = me.chatLang;
   const { source, id, text, translations } = userText;
   const translatedText = useAppSelector(({ translation }) =>
     findTranslation(translation.texts, userText, language),
@@ -30,7 +32,7 @@ export function useAutoTranslation(userText: UserText): AutoTranslation {
   const isRequired =
     needsTranslation(userText, language) &&
     translations?.[language] === undefined &&
-    family?.entitlement !== "paywalled";
+    !isTranslationPaywalled(me, source);
 
   const requestTranslation = useCallback(() => {
     if (isRequired) dispatch(translationRequested({ source, id, text, language }));

@@ -1,6 +1,7 @@
 import { toApiError } from "../../adapters/apiErrors";
 import { showPaywall } from "../../api/globalErrors";
 import { type TranslationSource, useGetTranslationQuery } from "../../api/translations";
+import { isTranslationPaywalled } from "../../domain/translations";
 import { translationVisibilityChanged } from "../../store/chatSlice";
 import { useAppDispatch, useAppSelector, useMe } from "../../store/hooks";
 
@@ -31,7 +32,8 @@ export function useTranslatedText({
   isAutomatic = false,
 }: TranslatableText): TranslationState {
   const dispatch = useAppDispatch();
-  const { chatLang, family } = useMe();
+  const me = useMe();
+  const { chatLang } = me;
   const key = `${sourceType}:${sourceId}`;
   const isRequested = useAppSelector((state) => state.chat.isTranslationShown[key]) ?? isAutomatic;
   const cachedText = translations?.[chatLang];
@@ -58,7 +60,7 @@ export function useTranslatedText({
       return;
     }
     const isPaywalled =
-      family?.entitlement === "paywalled" || toApiError(query.error)?.status === 402;
+      isTranslationPaywalled(me, sourceType) || toApiError(query.error)?.status === 402;
     if (isPaywalled && !(await dispatch(showPaywall()))) return;
     if (status === "failed") void query.refetch();
     else dispatch(translationVisibilityChanged({ key, isShown: true }));

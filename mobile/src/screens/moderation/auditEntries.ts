@@ -16,6 +16,8 @@ export const AUDIT_TILES: Record<AuditEntry["action"], { icon: IconName; tone: T
   user_reinstated: { icon: "play-circle", tone: "success" },
   subscription_granted: { icon: "gift", tone: "primary" },
   subscription_ended: { icon: "remove-circle", tone: "neutral" },
+  support_message_sent: { icon: "chatbubble", tone: "blue" },
+  support_closed: { icon: "checkmark-done", tone: "neutral" },
   reference_removed: { icon: "trash", tone: "neutral" },
   attachment_viewed: { icon: "image", tone: "blue" },
   background_check_started: { icon: "hourglass", tone: "warning" },

@@ -8,7 +8,7 @@ import { useIsForeground } from "../../components/useIsForeground";
 import type { RootStackParamList } from "../../navigation/types";
 import { getChatNotificationId } from "../../notifications/describeNotification";
 import { callClosed, callCommandIssued, selectCall, selectCallChatId } from "../../store/callSlice";
-import { useAppSelector, useAppStore } from "../../store/hooks";
+import { useAppSelector, useAppStore, useMe } from "../../store/hooks";
 import { visibleChatChanged } from "../../store/systemNotificationSlice";
 import { useIsScreenUncovered } from "../common/useIsScreenUncovered";
 import { useOpenTarget } from "./useOpenTarget";
@@ -18,8 +18,10 @@ const INBOX_URL = "waijai://notifications";
 
 /** Returns the id of the chat on screen, which is none while something covers it. */
 function useVisibleChatId(): string | null {
+  const userId = useMe().id;
   const openChatId = useNavigationState(({ routes, index }) => {
     const route = routes[index];
+    if (route?.name === "Support") return userId;
     return route?.name === "Chat" ? (route.params as RootStackParamList["Chat"]).chatId : null;
   });
   const callChatId = useAppSelector(selectCallChatId);

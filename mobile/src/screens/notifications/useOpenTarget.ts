@@ -15,6 +15,8 @@ export function useOpenTarget() {
     switch (target.screen) {
       case "Chat":
         return navigation.navigate("Chat", { chatId: target.chatId }, { pop: true });
+      case "Support":
+        return navigation.navigate("Support", undefined, { pop: true });
       case "Hire":
         return navigation.navigate("Hire", { hireId: target.hireId });
       case "HireCalendar":

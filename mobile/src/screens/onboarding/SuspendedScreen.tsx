@@ -6,26 +6,30 @@ import { StateView } from "../../components/StateView";
 import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppDispatch } from "../../store/hooks";
 import { signOutNoticeDismissed } from "../../store/sessionSlice";
-import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { WelcomeHeader } from "./WelcomeHeader";
 
-export function SuspendedScreen({ navigation }: SignedOutScreenProps<"Suspended">) {
+export function SuspendedScreen({ navigation, route }: SignedOutScreenProps<"Suspended">) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const openLegalPage = useOpenLegalPage();
+  const hasAppealed = route.params?.hasAppealed ?? false;
+  const appealAction = {
+    label: t("appeal.action"),
+    icon: "chatbubble-outline",
+    onPress: () => navigation.navigate("Appeal"),
+  } as const;
+  const leaveAction = {
+    label: t("suspended.dismiss"),
+    onPress: () => dispatch(signOutNoticeDismissed()),
+  };
   return (
     <Screen>
       <WelcomeHeader />
       <StateView
-        icon="pause-circle"
-        tone="warning"
-        title={t("suspended.title")}
-        message={t("suspended.message")}
-        action={{
-          label: t("legal.contact"),
-          icon: "mail-outline",
-          onPress: () => openLegalPage("contact"),
-        }}
+        icon={hasAppealed ? "mail" : "pause-circle"}
+        tone={hasAppealed ? "success" : "warning"}
+        title={t(hasAppealed ? "appeal.sentTitle" : "suspended.title")}
+        message={t(hasAppealed ? "appeal.sentMessage" : "suspended.message")}
+        action={hasAppealed ? leaveAction : appealAction}
       >
         <Button
           variant="secondary"
@@ -33,11 +37,7 @@ export function SuspendedScreen({ navigation }: SignedOutScreenProps<"Suspended"
           label={t("deletion.title")}
           onPress={() => navigation.navigate("DeletionRequest")}
         />
-        <Button
-          variant="ghost"
-          label={t("suspended.dismiss")}
-          onPress={() => dispatch(signOutNoticeDismissed())}
-        />
+        {!hasAppealed && <Button variant="ghost" {...leaveAction} />}
       </StateView>
     </Screen>
   );

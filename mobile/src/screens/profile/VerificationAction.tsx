@@ -4,13 +4,11 @@ import { useTranslation } from "react-i18next";
 import type { OwnProfile } from "../../api/helperProfile";
 import { Button } from "../../components/Button";
 import { STEP_BY_REJECTION_REASON } from "../../domain/helperProfile";
-import { useOpenLegalPage } from "../common/useOpenLegalPage";
 
 /** The next step for a pending or rejected `profile`, which stays below its status. */
 export function VerificationAction({ profile }: { profile: OwnProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openLegalPage = useOpenLegalPage();
   const { rejectionReason, submission } = profile;
 
   if (!rejectionReason) {
@@ -30,9 +28,9 @@ export function VerificationAction({ profile }: { profile: OwnProfile }) {
     <>
       {hasFailedCheck && (
         <Button
-          icon="mail-outline"
+          icon="chatbubble-outline"
           label={t("legal.contact")}
-          onPress={() => openLegalPage("contact")}
+          onPress={() => navigation.navigate("Support")}
         />
       )}
       <Button

@@ -8,14 +8,18 @@ import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
 import { EndHireSheet } from "../common/EndHireSheet";
-import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { EmergencyLink } from "./EmergencyLink";
 
 /** Warns that a report freezes `hire`, and offers the alternatives. */
-export function ActiveHireNotice({ hire }: { hire: Hire }) {
+export function ActiveHireNotice({
+  hire,
+  onOpenSupport,
+}: {
+  hire: Hire;
+  onOpenSupport: () => void;
+}) {
   const { t } = useTranslation();
   const isFamily = useMe().role === "family";
-  const openLegalPage = useOpenLegalPage();
   const [isEndingHire, setIsEndingHire] = useState(false);
   const name = getUserName(t, hire.otherUser);
   return (
@@ -30,9 +34,9 @@ export function ActiveHireNotice({ hire }: { hire: Hire }) {
       <ButtonRow>
         <Button
           variant="secondary"
-          icon="mail-outline"
+          icon="chatbubble-outline"
           label={t("report.hire.support")}
-          onPress={() => openLegalPage("contact")}
+          onPress={onOpenSupport}
         />
         <Button
           variant="secondary"

@@ -59,6 +59,11 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
     onHidden?.();
   }
 
+  function openSupport() {
+    onClose();
+    navigation.navigate("Support");
+  }
+
   const sendReport = (values: ReportFormValues, id: string) =>
     createReport({ userId: target.id, id, jobPostId, ...values }).unwrap();
   const { submitValues, error, isCorrecting } = useCreateRecord({
@@ -105,7 +110,7 @@ function ReportForm({ target, jobPostId, onClose, onHidden }: Omit<Props, "isVis
       onClose={() => (getValues("details").trim() ? setNestedSheet("discard") : onClose())}
     >
       {hireToExplain ? (
-        <ActiveHireNotice hire={hireToExplain} />
+        <ActiveHireNotice hire={hireToExplain} onOpenSupport={openSupport} />
       ) : (
         <>
           <ReasonChoices value={reasonField.value} onChange={reasonField.onChange} />

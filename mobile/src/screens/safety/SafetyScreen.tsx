@@ -19,6 +19,7 @@ import { formatBaht } from "../../domain/numbers";
 import type { ScreenProps } from "../../navigation/types";
 import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
+import { SupportLink } from "../common/SupportLink";
 import { HOTLINES, POLICE_NUMBER } from "./hotlines";
 import { REASON_ICONS } from "./reasonIcons";
 import { useDialNumber } from "./useDialNumber";
@@ -89,6 +90,8 @@ export function SafetyScreen({ navigation, route }: ScreenProps<"Safety">) {
             onPress={() => dialNumber(POLICE_NUMBER)}
           />
         </Card>
+
+        <SupportLink />
 
         <ListGroup title={t("safety.hotlinesTitle")}>
           {HOTLINES.map((hotline) => (

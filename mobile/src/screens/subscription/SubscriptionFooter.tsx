@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/Button";
@@ -6,7 +7,6 @@ import { Column } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { getFirstRenewalDate, type SubscriptionSummary } from "../../domain/subscriptions";
 import { formatDate } from "../../i18n/dates";
-import { useOpenLegalPage } from "../common/useOpenLegalPage";
 import { PlanSummary } from "./PlanSummary";
 import type { SubscriptionActions } from "./useSubscriptionActions";
 
@@ -19,7 +19,7 @@ interface Props {
 /** The price and the action that it applies to, which always show together. */
 export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
   const { t } = useTranslation();
-  const openLegalPage = useOpenLegalPage();
+  const navigation = useNavigation();
   const plan = actions.billingQuery.currentData?.plan;
   const hasVendor = plan !== null;
 
@@ -30,9 +30,9 @@ export function SubscriptionFooter({ actions, summary, isSubscriber }: Props) {
         <Button
           size="large"
           variant={isSubscriber ? "secondary" : "primary"}
-          icon="mail-outline"
+          icon="chatbubble-outline"
           label={t("subscription.contactUs")}
-          onPress={() => openLegalPage("contact")}
+          onPress={() => navigation.navigate("Support")}
         />
       );
     }

@@ -2,6 +2,7 @@
 {% block title %}Contact us{% endblock %}
 {% block content %}
 <p>Write to us for help, to ask about your data or to appeal a suspension. Please use the email address of your account.</p>
+<p>The quickest way is in the app: write to the Waijai team under Chats, or tap “Appeal” on the suspension notice.</p>
 <p class="card">
   <strong>{{ operator_name }}</strong><br>
   <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>

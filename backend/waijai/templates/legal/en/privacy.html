@@ -21,6 +21,7 @@
   <li>A published reference shows on the profile or job posts of the person it is about, without its author’s name.</li>
   <li>Only our admins see identity documents, and each view is logged.</li>
   <li>Admins see chat messages only in a report, which keeps a copy of the last 50. A file among them stays until the report is decided, even if its sender deletes it.</li>
+  <li>Our admins read your conversation with the Waijai team, with its photos. It is erased with your account. While you are suspended, we send our answers to your email address.</li>
   <li>Messages that are translated, and other text that you write for another user, go to our own translation server.</li>
 </ul>
 

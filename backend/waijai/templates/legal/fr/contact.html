@@ -2,6 +2,7 @@
 {% block title %}Nous contacter{% endblock %}
 {% block content %}
 <p>Écrivez-nous pour obtenir de l’aide, poser une question sur vos données ou contester une suspension. Utilisez l’adresse e-mail de votre compte.</p>
+<p>Le plus rapide est dans l’application : écrivez à l’équipe Waijai depuis vos discussions, ou touchez « Contester » sur l’avis de suspension.</p>
 <p class="card">
   <strong>{{ operator_name }}</strong><br>
   <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>

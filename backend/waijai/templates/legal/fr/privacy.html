@@ -21,6 +21,7 @@
   <li>Une référence publiée apparaît sur le profil ou les annonces de la personne concernée, sans le nom de son auteur.</li>
   <li>Seuls nos administrateurs voient les pièces d’identité, et chaque consultation est consignée.</li>
   <li>Les administrateurs ne voient les messages que dans un signalement, qui garde une copie des 50 derniers. Un fichier parmi eux reste jusqu’à la décision, même si son expéditeur le supprime.</li>
+  <li>Nos administrateurs lisent votre conversation avec l’équipe Waijai, photos comprises. Elle est effacée avec votre compte. Pendant une suspension, nous envoyons nos réponses à votre adresse e-mail.</li>
   <li>Les messages qui sont traduits, et les autres textes que vous écrivez pour un autre utilisateur, sont envoyés à notre propre serveur de traduction.</li>
 </ul>
 

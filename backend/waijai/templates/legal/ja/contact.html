@@ -2,6 +2,7 @@
 {% block title %}お問い合わせ{% endblock %}
 {% block content %}
 <p>サポート、データに関するご質問、停止への異議はメールでお寄せください。アカウントのメールアドレスからお送りください。</p>
+<p>アプリからのご連絡が最も早く届きます。チャットからWaijaiチームに書くか、停止のお知らせで「異議を申し立てる」をタップしてください。</p>
 <p class="card">
   <strong>{{ operator_name }}</strong><br>
   <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>

@@ -2,6 +2,7 @@
 {% block title %}ຕິດຕໍ່ພວກເຮົາ{% endblock %}
 {% block content %}
 <p>ຂຽນຫາພວກເຮົາເພື່ອຂໍຄວາມຊ່ວຍເຫຼືອ, ຖາມເລື່ອງຂໍ້ມູນຂອງເຈົ້າ ຫຼື ອຸທອນການລະງັບບັນຊີ. ກະລຸນາໃຊ້ອີເມວຂອງບັນຊີເຈົ້າ.</p>
+<p>ວິທີທີ່ໄວທີ່ສຸດແມ່ນໃນແອັບ: ຂຽນຫາທີມ Waijai ໃນໜ້າແຊັດ ຫຼື ແຕະ “ອຸທອນ” ໃນໜ້າແຈ້ງການລະງັບ.</p>
 <p class="card">
   <strong>{{ operator_name }}</strong><br>
   <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>

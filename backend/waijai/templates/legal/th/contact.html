@@ -2,6 +2,7 @@
 {% block title %}ติดต่อเรา{% endblock %}
 {% block content %}
 <p>เขียนถึงเราเพื่อขอความช่วยเหลือ สอบถามเรื่องข้อมูลของคุณ หรืออุทธรณ์การระงับบัญชี โปรดใช้อีเมลของบัญชีคุณ</p>
+<p>วิธีที่เร็วที่สุดคือในแอป: เขียนถึงทีม Waijai ในหน้าแชต หรือแตะ “อุทธรณ์” ในหน้าแจ้งการระงับ</p>
 <p class="card">
   <strong>{{ operator_name }}</strong><br>
   <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>

@@ -11,6 +11,7 @@ import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes
 import { buildHire, buildPage } from "../../../test-utils/hires";
 import { openChat } from "../../../test-utils/openChat";
 import { renderApp } from "../../../test-utils/renderApp";
+import { serveSupport } from "../../../test-utils/support";
 import { buildFamily, buildUserSummary } from "../../../test-utils/users";
 
 let adapters: FakeAdapters;
@@ -85,12 +86,12 @@ describe("the report sheet during a hire", () => {
     expect(screen.getByRole("radio", { name: "Unpaid wages" })).toBeOnTheScreen();
   });
 
-  test("opens the contact page", async () => {
+  test("opens the conversation with the team", async () => {
+    serveSupport(adapters, buildFamily(), []);
+
     await pressButton("Write to support");
 
-    expect(adapters.openWebPage).toHaveBeenCalledWith(
-      expect.stringMatching(/\/legal\/contact\?lang=en$/),
-    );
+    expect(await screen.findByText("How can we help?")).toBeOnTheScreen();
   });
 
   test("ends the hire after a confirmation", async () => {

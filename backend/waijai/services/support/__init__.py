@@ -1,0 +1,1 @@
+"""The conversation of each family and helper with the Waijai team."""
