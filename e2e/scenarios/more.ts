@@ -21,6 +21,7 @@ export const moreScenarios: Scenario[] = [
     user: "emma",
     open: (context) => openMoreItem(context, "Notifications"),
     request: { path: /^\/notifications$/, emptyBody: EMPTY_PAGE },
+    rows: { getAll: ({ page }) => page.getByTestId("notification") },
   },
   {
     name: "notifications-helper",
@@ -28,6 +29,5 @@ export const moreScenarios: Scenario[] = [
     user: "mali",
     options: { permissions: [] },
     open: (context) => openMoreItem(context, "Notifications"),
-    rows: { getAll: ({ page }) => page.getByTestId("notification") },
   },
 ];

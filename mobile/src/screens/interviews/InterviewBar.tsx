@@ -52,6 +52,7 @@ export function InterviewBar({ chat }: { chat: ChatSummary }) {
         <Text
           variant="captionStrong"
           color="primary"
+          numberOfLines={1}
           maxFontSizeMultiplier={1.5}
           style={styles.label}
         >

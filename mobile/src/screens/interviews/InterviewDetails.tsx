@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type InterviewAnswer, useAnswerInterviewMutation } from "../../api/interviews";
@@ -6,7 +6,7 @@ import type { UserSummary } from "../../api/types";
 import { Button, ButtonRow } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Icon, type IconName } from "../../components/Icon";
-import { ChoiceRow, ListGroup, ListRow } from "../../components/List";
+import { ChoiceRow, Divider, SectionHeading } from "../../components/List";
 import { ErrorNotice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -15,7 +15,8 @@ import { formatRelativeDay, formatTime } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
 import { CallSubscriptionNotice } from "../calls/CallSubscriptionNotice";
 import { useStartCall } from "../calls/useStartCall";
-import { formatInterviewTime, formatZonedInterviewTime } from "./interviewLabels";
+import { InterviewFact } from "./InterviewFact";
+import { formatInterviewTime } from "./interviewLabels";
 import { InterviewLocation } from "./InterviewLocation";
 import { SendToFriendButton } from "./SendToFriendButton";
 import { TrialDayTerms } from "./TrialDay";
@@ -33,10 +34,11 @@ export function InterviewDetails(props: Props) {
   return (
     <Column gap="md">
       {interview.mode === "video" && <CallSubscriptionNotice otherUser={otherUser} />}
+      {interview.scheduledAt && <ScheduledTime scheduledAt={interview.scheduledAt} />}
       <TrialDayTerms interview={interview} />
       <InterviewLocation interview={interview} />
       {interview.scheduledAt ? (
-        <ScheduledTime {...props} scheduledAt={interview.scheduledAt} />
+        <ScheduledActions {...props} scheduledAt={interview.scheduledAt} />
       ) : (
         <Proposal {...props} />
       )}
@@ -57,16 +59,16 @@ function ReceivedProposal({ interview, otherUser, currentTime }: Props) {
         {t("interviews.chooseTime", { name: getUserName(t, otherUser) })}
       </Text>
       <Column role="radiogroup">
-        <ListGroup>
-          {times.map((time) => (
+        {times.map((time) => (
+          <Fragment key={time}>
+            <Divider />
             <ChoiceRow
-              key={time}
               label={formatInterviewTime(t, time)}
               isSelected={time === scheduledAt}
               onPress={() => setChosenTime(time)}
             />
-          ))}
-        </ListGroup>
+          </Fragment>
+        ))}
       </Column>
       <ErrorNotice error={error} />
       <ButtonRow>
@@ -85,11 +87,12 @@ function SentProposal({ interview, otherUser, currentTime }: Props) {
   const { t } = useTranslation();
   return (
     <Column gap="md">
-      <ListGroup>
+      <Column gap="xs">
+        <SectionHeading>{t("interviews.timeZone")}</SectionHeading>
         {listUpcomingTimes(interview, currentTime).map((time) => (
-          <ListRow key={time} icon="time-outline" label={formatZonedInterviewTime(t, time)} />
+          <InterviewFact key={time} icon="time-outline" text={formatInterviewTime(t, time)} />
         ))}
-      </ListGroup>
+      </Column>
       <Hint
         icon="hourglass-outline"
         text={t("offers.card.waiting", { name: getUserName(t, otherUser) })}
@@ -99,7 +102,21 @@ function SentProposal({ interview, otherUser, currentTime }: Props) {
   );
 }
 
-function ScheduledTime({
+function ScheduledTime({ scheduledAt }: { scheduledAt: string }) {
+  const { t } = useTranslation();
+  return (
+      <Column>
+        <Text variant="display" color="primary">
+          {formatTime(scheduledAt)}
+        </Text>
+        <Text variant="bodyStrong">
+          {`${formatRelativeDay(t, scheduledAt)} · ${t("interviews.timeZone")}`}
+        </Text>
+      </Column>
+  );
+}
+
+function ScheduledActions({
   interview,
   otherUser,
   currentTime,
@@ -112,14 +129,6 @@ function ScheduledTime({
 
   return (
     <Column gap="md">
-      <Column>
-        <Text variant="display" color="primary">
-          {formatTime(scheduledAt)}
-        </Text>
-        <Text variant="bodyStrong">
-          {`${formatRelativeDay(t, scheduledAt)} · ${t("interviews.timeZone")}`}
-        </Text>
-      </Column>
       {!isCallDue && (
         <Hint icon="information-circle-outline" text={t(`interviews.hints.${interview.mode}`)} />
       )}
@@ -155,7 +164,7 @@ function CloseInterviewButton({
   return (
     <>
       <Button
-        variant="secondary"
+        variant={action === "cancel" ? "ghost" : "secondary"}
         label={t(`interviews.${action}.action`)}
         onPress={() => setIsConfirming(true)}
       />

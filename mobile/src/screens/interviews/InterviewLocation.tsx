@@ -1,9 +1,9 @@
-import { ListGroup, ListRow } from "../../components/List";
 import { Column } from "../../components/Stack";
 import type { Interview } from "../../domain/interviews";
 import { useMe } from "../../store/hooks";
 import { OriginalText } from "../common/AutoTranslatedText";
 import { useAutoTranslation } from "../common/useAutoTranslation";
+import { InterviewFact } from "./InterviewFact";
 
 export function InterviewLocation({ interview }: { interview: Interview }) {
   const { id, location, proposerId } = interview;
@@ -16,10 +16,8 @@ export function InterviewLocation({ interview }: { interview: Interview }) {
   });
   if (location === null) return null;
   return (
-    <Column gap="sm">
-      <ListGroup>
-        <ListRow icon="location-outline" label={translation.text} />
-      </ListGroup>
+    <Column gap="xs">
+      <InterviewFact icon="location-outline" text={translation.text} />
       <OriginalText translation={translation} originalText={location} />
     </Column>
   );

@@ -2,7 +2,6 @@ import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useLabourLaw } from "../../api/labourLaw";
-import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Column } from "../../components/Stack";
 import { Stepper } from "../../components/Stepper";
@@ -11,6 +10,7 @@ import { wageField } from "../../domain/fields";
 import type { Interview, InterviewFormInput, InterviewFormOutput } from "../../domain/interviews";
 import { formatBaht } from "../../domain/numbers";
 import { MAX_HOURS_PER_DAY } from "../../domain/offers";
+import { InterviewFact } from "./InterviewFact";
 
 export function TrialDayFields({
   control,
@@ -48,14 +48,11 @@ export function TrialDayTerms({ interview }: { interview: Interview }) {
   if (trialHours === null || trialPayThb === null) return null;
   return (
     <Column gap="sm">
-      <ListGroup>
-        <ListRow
-          icon="cash-outline"
-          label={t("interviews.trial.pay")}
-          value={formatBaht(trialPayThb)}
-        />
-        <ListRow icon="time-outline" label={t("offers.terms.hours", { count: trialHours })} />
-      </ListGroup>
+      <InterviewFact
+        icon="cash-outline"
+        text={`${t("interviews.trial.pay")} · ${formatBaht(trialPayThb)}`}
+      />
+      <InterviewFact icon="time-outline" text={t("offers.terms.hours", { count: trialHours })} />
       <LowPayWarning payThb={trialPayThb} />
     </Column>
   );
