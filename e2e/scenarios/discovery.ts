@@ -6,16 +6,19 @@ import { EMPTY_PAGE, type Scenario, type ScenarioContext } from "../support/scen
 const dismissHint = (context: ScenarioContext) =>
   pressButton(context, context.t("feed.hintDismiss"));
 
-const openFilters = (context: ScenarioContext) =>
-  pressExactButton(context, context.t("common.filters"));
+async function openFilters(context: ScenarioContext) {
+  await openTab(context, "Discover");
+  await pressExactButton(context, context.t("common.filters"));
+}
 
 async function openFeedOptions(context: ScenarioContext) {
   await dismissHint(context);
   await pressButton(context, context.t("feed.options"));
 }
 
-function openTopTen({ page, t }: ScenarioContext) {
-  return page.getByRole("radio", { name: t("feed.topTen") }).click();
+async function openTopTen({ page, t }: ScenarioContext) {
+  await openTab({ page, t }, "Discover");
+  await page.getByRole("radio", { name: t("feed.topTen") }).click();
 }
 
 async function applySalaryFilter(context: ScenarioContext, salaryMin: string, salaryMax: string) {

@@ -103,6 +103,7 @@ export const profileExtrasScenarios: Scenario[] = [
     user: "emma",
     role: "family",
     async open(context) {
+      await openTab(context, "Discover");
       await pressExactButton(context, context.t("common.filters"));
       await context.page.getByRole("radio", { name: context.t("feedFilters.byDate") }).click();
     },

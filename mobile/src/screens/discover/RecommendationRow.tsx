@@ -15,11 +15,11 @@ import { formatBaht } from "../../domain/numbers";
 import { radii, spacing } from "../../theme/spacing";
 import { useIsCompact } from "../../theme/useIsCompact";
 import { useTheme } from "../../theme/useTheme";
-import { formatHelperSummary } from "./helperSummary";
+import { formatWorkSummary } from "./helperSummary";
 import { formatAvailability, formatCardLanguages } from "./profileLabels";
 import { RecommendationReason } from "./RecommendationReason";
 
-const POSTER_SIZE = { width: 68, height: 84 };
+const POSTER_SIZE = { width: 72, height: 92 };
 
 interface Props {
   recommendation: Schemas["Recommendation"];
@@ -30,18 +30,19 @@ export function RecommendationRow({ recommendation: { helper, match }, rank }: P
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const lineCount = useIsCompact() ? 1 : undefined;
-  const facts = [
-    formatHelperSummary(t, i18n.language, helper),
-    t(`liveIn.${helper.liveIn}`),
+  const isCompact = useIsCompact();
+  const lineCount = isCompact ? 1 : undefined;
+  const work = formatWorkSummary(t, i18n.language, helper);
+  const details = [
     formatCardLanguages(t, helper.languages),
     helper.availableFrom !== null && formatAvailability(t, helper.availableFrom),
   ].filter(Boolean);
+  const factLines = isCompact ? [[work, ...details]] : [[work], details];
   const matchLabels = [
     match.isSameDistrict && t("topTen.sameDistrict"),
     match.isWithinBudget && t("topTen.withinBudget"),
     ...match.sharedLanguages.map((code) => t(`languages.${code}`)),
-    helper.experienceYears > 0 && t("helperProfile.experience", { count: helper.experienceYears }),
+    helper.experienceYears > 0 && t("common.years", { count: helper.experienceYears }),
   ].filter(Boolean);
 
   function openProfile() {
@@ -50,7 +51,7 @@ export function RecommendationRow({ recommendation: { helper, match }, rank }: P
 
   return (
     <Touchable testID="recommendation" onPress={openProfile}>
-      <Row gap="md" style={styles.row}>
+      <Row gap="md" style={{ paddingVertical: isCompact ? spacing.sm : spacing.lg }}>
         <View>
           <Photo
             hasRetry={false}
@@ -60,14 +61,16 @@ export function RecommendationRow({ recommendation: { helper, match }, rank }: P
           />
           <CountBadge count={rank} style={[styles.rank, { borderColor: colors.background }]} />
         </View>
-        <Column isFlexible>
+        <Column isFlexible gap={isCompact ? undefined : "xs"}>
           <Row isWrapping style={styles.heading}>
-            <Text variant="bodyStrong">{helper.displayName}</Text>
+            <Text variant="bodyStrong">{`${helper.displayName}, ${helper.age}`}</Text>
             <Text variant="bodyStrong">{formatBaht(helper.salaryThb)}</Text>
           </Row>
-          <Text variant="footnote" color="textMuted" numberOfLines={lineCount}>
-            {facts.join(" · ")}
-          </Text>
+          {factLines.map((facts, index) => (
+            <Text key={index} variant="footnote" color="textMuted" numberOfLines={lineCount}>
+              {facts.join(" · ")}
+            </Text>
+          ))}
           {matchLabels.length > 0 && (
             <Row gap="xs">
               <Icon name="checkmark-circle" size={14} color="success" />
@@ -97,7 +100,6 @@ export function RecommendationRowSkeleton({ opacity }: { opacity: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
   poster: { ...POSTER_SIZE, borderRadius: radii.md },
   rank: { position: "absolute", top: -6, left: -6, minWidth: 26, minHeight: 26, borderWidth: 2 },
   heading: { justifyContent: "space-between", rowGap: 0 },

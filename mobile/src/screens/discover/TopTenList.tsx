@@ -1,5 +1,6 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { feedApi } from "../../api/feed";
 import { Divider } from "../../components/List";
@@ -14,6 +15,7 @@ import { countFilters, NO_FILTERS } from "../../domain/feedFilters";
 import { feedSettingsChanged } from "../../store/feedSlice";
 import { formatJobHeadline } from "../../i18n/jobPosts";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useOpenJobPostForm } from "../jobs/useOpenJobPostForm";
@@ -25,6 +27,7 @@ const SKELETON_ROW_OPACITIES = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
 export function TopTenList() {
   const { t } = useTranslation();
   const openJobPostForm = useOpenJobPostForm();
+  const isCompact = useIsCompact();
   const dispatch = useAppDispatch();
   const filters = useAppSelector((state) => state.feed.settings.filters);
   const query = feedApi.useGetRecommendationsQuery(filters);
@@ -54,12 +57,17 @@ export function TopTenList() {
             <OfflineNotice />
             <ScrollBody onRefresh={query.refetch}>
               <Column>
-                <Text role="heading" variant="captionStrong" color="textMuted" numberOfLines={2}>
-                  {referencePost
-                    ? t("topTen.referencePost", { title: formatJobHeadline(t, referencePost) })
-                    : t("topTen.title")}
-                </Text>
-                <Row>
+                <Row isWrapping style={styles.heading}>
+                  <Text
+                    role="heading"
+                    variant="captionStrong"
+                    color="textMuted"
+                    numberOfLines={isCompact ? 1 : 2}
+                  >
+                    {referencePost
+                      ? t("topTen.referencePost", { title: formatJobHeadline(t, referencePost) })
+                      : t("topTen.title")}
+                  </Text>
                   <FreeViewsBadge />
                 </Row>
                 {items.map((recommendation, index) => (
@@ -98,3 +106,5 @@ function TopTenSkeleton() {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({ heading: { justifyContent: "space-between", rowGap: 0 } });

@@ -105,14 +105,14 @@ function SentProposal({ interview, otherUser, currentTime }: Props) {
 function ScheduledTime({ scheduledAt }: { scheduledAt: string }) {
   const { t } = useTranslation();
   return (
-      <Column>
-        <Text variant="display" color="primary">
-          {formatTime(scheduledAt)}
-        </Text>
-        <Text variant="bodyStrong">
-          {`${formatRelativeDay(t, scheduledAt)} · ${t("interviews.timeZone")}`}
-        </Text>
-      </Column>
+    <Column>
+      <Text variant="display" color="primary">
+        {formatTime(scheduledAt)}
+      </Text>
+      <Text variant="bodyStrong">
+        {`${formatRelativeDay(t, scheduledAt)} · ${t("interviews.timeZone")}`}
+      </Text>
+    </Column>
   );
 }
 

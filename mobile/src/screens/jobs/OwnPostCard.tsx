@@ -9,6 +9,7 @@ import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
 import { Divider, ListRow } from "../../components/List";
 import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
 import { getDistrictName } from "../../domain/districts";
 import { formatTimeAgo } from "../../i18n/dates";
 import { useMe } from "../../store/hooks";
@@ -49,6 +50,11 @@ export function OwnPostCard({ post, onEdit, onDelete, onOpenAnswers }: Props) {
         subtitle={`${getDistrictName(post.district, i18n.language)} · ${formatTimeAgo(t, post.createdAt)}`}
         badge={<Badge {...STATE_BADGES[state]} label={t(`jobs.states.${state}`)} />}
       />
+      {isOpen && post.answerCount === 0 && (
+        <Text variant="caption" color="textMuted">
+          {t("jobs.noAnswers")}
+        </Text>
+      )}
       <Column>
         <Divider />
         {post.answerCount > 0 && (

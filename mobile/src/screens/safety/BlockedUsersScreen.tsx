@@ -125,7 +125,7 @@ function RestrictedUserRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs },
+  row: { alignItems: "flex-start", paddingTop: spacing.md, paddingBottom: spacing.sm },
   content: { justifyContent: "space-between", columnGap: spacing.md, rowGap: 0 },
   labels: { maxWidth: "100%" },
   // The margin cancels the buttons' padding, so that their labels line up with the row's edges.

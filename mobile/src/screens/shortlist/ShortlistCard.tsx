@@ -44,9 +44,12 @@ function usePosterStyle() {
 
 export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove }: Props) {
   const { t, i18n } = useTranslation();
+  const { colors, tints } = useTheme();
   const isCompact = useIsCompact();
   const posterStyle = usePosterStyle();
   const name = helper.displayName;
+  const stageBadge = STAGE_BADGES[helper.stage];
+  const stageLabel = t(`shortlist.stages.${helper.stage}`);
 
   return (
     <Card testID="shortlist-card" style={styles.card}>
@@ -61,7 +64,7 @@ export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove 
           {helper.isPaused && (
             <Badge tone="warning" icon="pause" label={t("helperProfile.paused")} />
           )}
-          <Badge {...STAGE_BADGES[helper.stage]} label={t(`shortlist.stages.${helper.stage}`)} />
+          {!isCompact && <Badge {...stageBadge} label={stageLabel} />}
         </View>
         <Column style={styles.summary}>
           <Row gap="xs">
@@ -90,8 +93,12 @@ export function ShortlistCard({ helper, onOpen, onEditNote, onMessage, onRemove 
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.6}>
             {formatBaht(helper.salaryThb)}
           </Text>
-          <Text variant="footnote" color="textMuted">
-            {t("common.perMonth")}
+          {/* A badge would cover the face on the lower poster. */}
+          <Text
+            variant="footnote"
+            style={{ color: isCompact ? tints[stageBadge.tone].solid : colors.textMuted }}
+          >
+            {isCompact ? stageLabel : t("common.perMonth")}
           </Text>
         </Column>
         <IconButton

@@ -60,7 +60,7 @@ test("a Top 10 row shows live-in, languages and availability", async () => {
   await pressControl("radio", "Top 10");
 
   expect(await screen.findByTestId("recommendation")).toHaveTextContent(
-    /Live-out · Thai, English, Lao \+1 · Can start now/,
+    /Live-out.*Thai, English, Lao \+1 · Can start now/,
   );
 });
 
