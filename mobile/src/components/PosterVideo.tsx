@@ -4,6 +4,8 @@ import { useVideoPlayer, type VideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { mediaColors } from "../theme/colors";
+import { Icon } from "./Icon";
 import { useIsForeground } from "./useIsForeground";
 
 export const PROGRESS_INTERVAL_MS = 250;
@@ -31,6 +33,9 @@ interface Props extends PlaybackProps {
 /** Fills its parent with a looping video, which its poster covers until the first frame is rendered. */
 export function PosterVideo({ videoUrl, posterUrl, posterPosition, ...playbackProps }: Props) {
   const [hasFrame, setHasFrame] = useState(false);
+  const [failedPosterUrl, setFailedPosterUrl] = useState<string | null>(null);
+  const isVideoShown = videoUrl !== null && hasFrame;
+  const hasPosterFailed = posterUrl !== null && posterUrl === failedPosterUrl;
   return (
     <View aria-hidden style={styles.fill}>
       {videoUrl !== null && (
@@ -47,8 +52,14 @@ export function PosterVideo({ videoUrl, posterUrl, posterPosition, ...playbackPr
         contentFit={playbackProps.contentFit}
         contentPosition={posterPosition}
         cachePolicy="memory-disk"
-        style={[styles.fill, { opacity: videoUrl !== null && hasFrame ? 0 : 1 }]}
+        onError={() => setFailedPosterUrl(posterUrl)}
+        style={[styles.fill, { opacity: isVideoShown ? 0 : 1 }]}
       />
+      {hasPosterFailed && !isVideoShown && (
+        <View testID="poster-fallback" style={[styles.fill, styles.fallback]}>
+          <Icon name="videocam-outline" size={48} tint={mediaColors.text} />
+        </View>
+      )}
     </View>
   );
 }
@@ -114,4 +125,5 @@ function VideoSurface({
 
 const styles = StyleSheet.create({
   fill: { position: "absolute", width: "100%", height: "100%", pointerEvents: "none" },
+  fallback: { alignItems: "center", justifyContent: "center" },
 });

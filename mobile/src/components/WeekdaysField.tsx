@@ -17,7 +17,6 @@ interface Props extends FieldProps {
 }
 
 export function WeekdaysField({ values, onChange, ...fieldProps }: Props) {
-  const { t } = useTranslation();
   return (
     <Field {...fieldProps}>
       <View style={styles.row}>
