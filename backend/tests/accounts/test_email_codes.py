@@ -96,6 +96,35 @@ def test_bcrypt_runs_outside_the_request_thread(client, monkeypatch):
     assert thread_ids != [get_ident()]
 
 
+def test_bcrypt_calls_of_concurrent_requests_do_not_overlap(app, monkeypatch):
+    hash_password, running_calls, running_counts = bcrypt.hashpw, [], []
+
+    def record_overlap(code, _salt):
+        running_calls.append(code)
+        code_hash = hash_password(code, bcrypt.gensalt(9))
+        running_counts.append(len(running_calls))
+        running_calls.pop()
+        return code_hash
+
+    monkeypatch.setattr(bcrypt, "hashpw", record_overlap)
+    emails = ["first@example.com", "second@example.com", "third@example.com"]
+
+    run_in_parallel(*(partial(request_code, app.test_client(), email) for email in emails))
+
+    assert running_counts == [1, 1, 1]
+
+
+def test_newest_code_is_compared_first(client, clock, monkeypatch):
+    obtain_code(client)
+    clock.shift(30)
+    newest_code = obtain_code(client)
+    monkeypatch.setattr(bcrypt, "checkpw", Mock(wraps=bcrypt.checkpw))
+
+    verify_code(client, newest_code)
+
+    assert bcrypt.checkpw.call_count == 1
+
+
 @pytest.mark.parametrize("typed_code", ["၀၄၂၉၁၇", "042 917", "๐๔๒๙๑๗", "０４２９１７", "ဝ၄၂၉၁၇"])
 def test_code_is_accepted_in_any_digits(client, monkeypatch, typed_code):
     monkeypatch.setattr(email_codes.secrets, "randbelow", lambda _: 42_917)

@@ -6,7 +6,10 @@ The per-address limits count database rows, so they hold during a Redis outage.
 import logging
 import math
 import secrets
+from collections.abc import Callable
 from datetime import timedelta
+from threading import Lock
+from typing import TypeVar
 from uuid import UUID
 
 import bcrypt
@@ -37,6 +40,10 @@ MAX_SENDS_PER_EMAIL_AND_IP_ADDRESS = 5
 SEND_LIMIT_PER_IP_ADDRESS = "600/hour"
 # One attempt is compared with every live code of the address, so the cost is below the default.
 BCRYPT_ROUNDS = 10
+
+Result = TypeVar("Result")
+
+_bcrypt_lock = Lock()
 
 
 class SendLimitError(ApiError):
@@ -87,9 +94,11 @@ def verify_code(email: str, purpose: CodePurpose, code: str) -> UUID:
             update(EmailCode)
             .where(is_live, EmailCode.attempt_count < MAX_ATTEMPTS)
             .values(attempt_count=EmailCode.attempt_count + 1)
-            .returning(EmailCode.id, EmailCode.code_hash)
+            .returning(EmailCode.id, EmailCode.code_hash, EmailCode.created_at)
         ).all()
-    matching_ids = (row.id for row in candidates if _is_matching_code(code, row.code_hash))
+    # Each comparison runs bcrypt, and the newest code is the likeliest.
+    newest_first = sorted(candidates, key=lambda row: row.created_at, reverse=True)
+    matching_ids = (row.id for row in newest_first if _is_matching_code(code, row.code_hash))
     code_id: UUID | None = next(matching_ids, None)
     if code_id is None:
         raise _build_code_error(is_live)
@@ -173,11 +182,20 @@ def _build_live_condition(email: str, purpose: CodePurpose) -> ColumnElement[boo
     )
 
 
-# bcrypt runs in gevent's thread pool: on the event loop it would stall every other request.
 def _hash_code(code: str) -> str:
-    salt = bcrypt.gensalt(BCRYPT_ROUNDS)
-    return get_hub().threadpool.apply(bcrypt.hashpw, (code.encode(), salt)).decode()
+    return _run_bcrypt(bcrypt.hashpw, code.encode(), bcrypt.gensalt(BCRYPT_ROUNDS)).decode()
 
 
 def _is_matching_code(code: str, code_hash: str) -> bool:
-    return get_hub().threadpool.apply(bcrypt.checkpw, (code.encode(), code_hash.encode()))
+    return _run_bcrypt(bcrypt.checkpw, code.encode(), code_hash.encode())
+
+
+def _run_bcrypt(function: Callable[[bytes, bytes], Result], *arguments: bytes) -> Result:
+    """Run in gevent's thread pool, since on the event loop it would stall every other request.
+
+    One call runs at a time. More would compete with the event loop for the CPU, and fill the
+    pool, which also resolves host names.
+    """
+    with _bcrypt_lock:
+        result: Result = get_hub().threadpool.apply(function, arguments)
+    return result
