@@ -78,14 +78,16 @@ def _read_records(
         {"user_id": user_id, "is_paywalled": is_text_withheld},
     )
     user_columns = table.list_user_column_names()
+    keys = {name: to_camel(name) for name in table.column_names.split()}
+    name_keys = {name: to_camel(f"{name.removesuffix('_id')}_name") for name in user_columns}
     for rows in result.mappings().partitions():
         names = _load_names(user_id, rows, user_columns)
         for row in rows:
             record = {}
             for column_name, value in row.items():
-                record[to_camel(column_name)] = value
-                if column_name in user_columns:
-                    record[to_camel(f"{column_name.removesuffix('_id')}_name")] = names.get(value)
+                record[keys[column_name]] = value
+                if column_name in name_keys:
+                    record[name_keys[column_name]] = names.get(value)
             yield record
 
 
