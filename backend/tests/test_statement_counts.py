@@ -2,6 +2,8 @@
 
 import pytest
 
+from tests.calls.support import create_call_pair
+from tests.factories.day_logs import create_log_entry
 from tests.factories.hires import (
     build_offer_body,
     build_task_body,
@@ -12,6 +14,7 @@ from tests.factories.household import create_guide_entry, create_reference
 from tests.factories.job_posts import create_job_post
 from tests.factories.messages import build_message_body
 from tests.factories.pairs import create_chat, create_hire, create_offer, create_report
+from tests.factories.pay import create_paid_hire
 from tests.factories.users import AdminFactory, FamilyFactory, HelperFactory
 from tests.support.database import update_record
 
@@ -158,3 +161,45 @@ def test_guide_statement_count(pair, record_statements):
 
     assert response.status_code == 200
     assert len(statements) == 5
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_count"),
+    [
+        ("/chats/{chat_id}", 5),
+        ("/hires/{hire_id}/calendar", 7),
+        ("/hires/{hire_id}/log", 4),
+        ("/hires/{hire_id}/statements", 10),
+    ],
+)
+def test_pair_read_statement_count(pair, record_statements, path, expected_count):
+    hire = create_paid_hire(pair.chat)
+    for _ in range(ROW_COUNT):
+        create_log_entry(hire, pair.helper.id)
+
+    with record_statements() as statements:
+        response = pair.family_client.get(path.format(chat_id=pair.chat.id, hire_id=hire.id))
+
+    assert response.status_code == 200
+    assert len(statements) == expected_count
+
+
+def test_first_profile_view_statement_count(pair, record_statements):
+    helper = HelperFactory()
+
+    with record_statements() as statements:
+        response = pair.family_client.put(f"/profile-views/{helper.id}")
+
+    assert response.status_code == 200
+    assert len(statements) == 6
+
+
+def test_call_heartbeat_statement_count(connect_socket, record_statements):
+    pair = create_call_pair(connect_socket)
+    pair.connect_call()
+
+    with record_statements() as statements:
+        acknowledgement = pair.send_heartbeat(pair.family_socket)
+
+    assert acknowledgement["status"] == 200
+    assert len(statements) == 6

@@ -13,7 +13,7 @@ class PairRecord:
     helper_id: Mapped[UserId]
 
     @classmethod
-    def build_member_condition(cls, user_id: UUID) -> ColumnElement[bool]:
+    def build_member_condition(cls, user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
         return or_(cls.family_id == user_id, cls.helper_id == user_id)
 
     def has_member(self, user_id: UUID) -> bool:

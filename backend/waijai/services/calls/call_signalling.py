@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.clock import get_current_time
@@ -37,6 +37,15 @@ from waijai.transactions import transaction
 
 INVITE_RATE_LIMIT = "10/minute"
 SIGNAL_RATE_LIMIT = "600/minute"
+
+MEMBER_CALL_STATEMENT = (
+    select(CallSession)
+    .join(Chat)
+    .where(
+        CallSession.id == bindparam("call_id"), Chat.build_member_condition(bindparam("user_id"))
+    )
+)
+PARTICIPANTS_STATEMENT = select(CallParticipant).filter_by(call_id=bindparam("call_id"))
 
 
 def start_call(device: AuthSession, call_id: UUID, chat_id: UUID) -> CallSetup:
@@ -192,15 +201,11 @@ def _activate_call(call: CallSession, callee_device: AuthSession) -> None:
 
 
 def _load_participants(call_id: UUID) -> list[CallParticipant]:
-    return list(db.session.scalars(select(CallParticipant).filter_by(call_id=call_id)))
+    return list(db.session.scalars(PARTICIPANTS_STATEMENT, {"call_id": call_id}))
 
 
 def _lock_member_call(user_id: UUID, call_id: UUID) -> tuple[CallSession, Chat]:
-    call = db.session.scalar(
-        select(CallSession)
-        .join(Chat)
-        .where(CallSession.id == call_id, Chat.build_member_condition(user_id))
-    )
+    call = db.session.scalar(MEMBER_CALL_STATEMENT, {"call_id": call_id, "user_id": user_id})
     if call is None:
         raise NotFoundError(f"call_id={call_id} does not exist")
     return call, lock_call(call)

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, delete, func, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, exists, func, or_, select
 
 from waijai.clock import get_current_time
 from waijai.enums import CallEndReason, CallStatus
@@ -31,6 +31,11 @@ IS_EXPIRED = or_(
         CallParticipant.last_heartbeat_at + HEARTBEAT_TIMEOUT <= CURRENT_TIME,
     ),
 )
+RELOAD_STATEMENT = (
+    select(CallSession, exists().where(CallParticipant.call_id == CallSession.id, IS_EXPIRED))
+    .where(CallSession.id == bindparam("call_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 def find_live_calls(*conditions: ColumnElement[bool]) -> list[CallSession]:
@@ -42,8 +47,8 @@ def find_live_calls(*conditions: ColumnElement[bool]) -> list[CallSession]:
 def lock_call(call: CallSession) -> Chat:
     """Lock the call's chat, reload the call, and end it if a timeout has passed."""
     chat = lock_chat(call.chat_id)
-    db.session.refresh(call)
-    if call.is_live and find_live_calls(CallSession.id == call.id, IS_EXPIRED):
+    _, is_expired = db.session.execute(RELOAD_STATEMENT, {"call_id": call.id}).one()
+    if is_expired:
         if call.status == "ringing":
             finish_call(chat, call, "missed")
         else:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, Select, Uuid, and_, bindparam, func, or_, select
+from sqlalchemy import Select, Uuid, and_, bindparam, func, or_, select
 from sqlalchemy.orm import Bundle
 
 from waijai.enums import Role
@@ -25,8 +25,7 @@ from waijai.services.access.visibility import (
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.chat.message_lists import TEXT_MESSAGE_COLUMNS, load_messages
 from waijai.services.common.pagination import Pager
-
-ChatRow = Row[*tuple[Any, ...]]
+from waijai.services.common.statements import AnyRow, AnySelect
 
 USER_ID = bindparam("user_id", type_=Uuid())
 # `MEMBER_COLUMNS` holds the user id, unread count and read position of each side.
@@ -48,7 +47,7 @@ class ChatStatements:
     pager: Pager
     # `totals` selects the unread count of all listed chats, and whether the user is paywalled.
     totals: Select[int, bool]
-    detail: Select[*tuple[Any, ...]]
+    detail: AnySelect
 
 
 def list_chats(user: User, query: PageQuery) -> ChatPage:
@@ -77,7 +76,7 @@ def _build_statements(role: Role) -> ChatStatements:
     other_id, _, other_read_sequence_number = MEMBER_COLUMNS[
         "helper" if role == "family" else "family"
     ]
-    summaries: Select[*tuple[Any, ...]] = select(
+    summaries: AnySelect = select(
         Chat.id,
         Chat.last_message_at,
         other_id.label("other_id"),
@@ -107,7 +106,7 @@ def _build_statements(role: Role) -> ChatStatements:
 
 
 def _load_summary_fields(
-    user: User, rows: Sequence[ChatRow], *, is_withheld: bool
+    user: User, rows: Sequence[AnyRow], *, is_withheld: bool
 ) -> list[dict[str, Any]]:
     """Return the fields of a `ChatSummary` for each row."""
     other_users = load_user_summaries((row.other_id for row in rows), viewer_id=user.id)
@@ -124,7 +123,7 @@ def _load_summary_fields(
     ]
 
 
-def _get_availability(row: ChatRow) -> ChatAvailability:
+def _get_availability(row: AnyRow) -> ChatAvailability:
     if row.visibility != "visible":
         return "blocked" if row.visibility == "blocked" else "unavailable"
     return "paywalled" if row.is_family_paywalled else "open"

@@ -1,17 +1,15 @@
 """Reads messages for lists. A text, the usual row, is read as columns and not as a `Message`."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, any_, bindparam, select
+from sqlalchemy import any_, bindparam, select
 
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.message import Message
 from waijai.schemas.messages import MessagePage, MessageQuery, TextMessage
-
-MessageRow = Row[*tuple[Any, ...]]
+from waijai.services.common.statements import AnyRow
 
 TEXT_MESSAGE_COLUMNS = [
     getattr(Message, name) for name in TextMessage.model_fields if name in Message.__table__.columns
@@ -45,7 +43,7 @@ def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
     return MessagePage(items=load_messages(rows), has_more=has_more)
 
 
-def load_messages(rows: Sequence[MessageRow]) -> list[TextMessage | Message]:
+def load_messages(rows: Sequence[AnyRow]) -> list[TextMessage | Message]:
     """Complete `rows` of TEXT_MESSAGE_COLUMNS. Other kinds are loaded with their records."""
     other_messages: dict[UUID, Message] = {}
     if other_ids := [row.id for row in rows if row.kind != "text"]:

@@ -8,14 +8,14 @@ from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Row, Select, bindparam, tuple_
+from sqlalchemy import Integer, bindparam, tuple_
 
 from waijai.errors import InvalidInputError
 from waijai.extensions import db
 from waijai.schemas.base import PageQuery
+from waijai.services.common.statements import AnyRow, AnySelect
 
-Statement = Select[*tuple[Any, ...]]
-PageRows = tuple[Sequence[Row[*tuple[Any, ...]]], str | None]
+PageRows = tuple[Sequence[AnyRow], str | None]
 Int32 = Annotated[int, Field(ge=-(2**31), lt=2**31)]
 
 
@@ -31,7 +31,7 @@ class Pager:
     `sort_columns` must be non-null and unique together. They are appended to each row.
     """
 
-    statement: Statement
+    statement: AnySelect
     sort_columns: Sequence[Any]
     is_descending: bool = True
 
@@ -53,7 +53,7 @@ class Pager:
         return rows[: query.limit], urlsafe_b64encode(to_json(last_key)).decode()
 
     @cached_property
-    def _first_page_statement(self) -> Statement:
+    def _first_page_statement(self) -> AnySelect:
         order = (column.desc() if self.is_descending else column for column in self.sort_columns)
         return (
             self.statement.add_columns(*self.sort_columns)
@@ -62,7 +62,7 @@ class Pager:
         )
 
     @cached_property
-    def _later_page_statement(self) -> Statement:
+    def _later_page_statement(self) -> AnySelect:
         sort_key = tuple_(*self.sort_columns)
         cursor_key = tuple_(
             *(
@@ -76,7 +76,7 @@ class Pager:
 
 
 def fetch_page(
-    statement: Statement,
+    statement: AnySelect,
     sort_columns: Sequence[Any],
     query: PageQuery,
     *,

@@ -23,6 +23,9 @@ ENTRY_LOCK = PairLock(
     .where(Hire.id == bindparam("hire_id"), Chat.id == Hire.chat_id)
     .options(lazyload(Hire.offer), lazyload(LogEntry.photo))
 )
+CLOSED_LOG_STATEMENT = select(Hire.id).where(
+    Hire.id == bindparam("hire_id"), build_closed_log_condition(bindparam("viewer_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -96,8 +99,8 @@ def _require_deletable(locked: LockedLogEntry) -> None:
 
 
 def _require_open_log(user: User, hire: Hire) -> None:
-    statement = select(Hire.id).where(Hire.id == hire.id, build_closed_log_condition(user.id))
-    if user.role == "helper" and db.session.scalar(statement):
+    parameters = {"hire_id": hire.id, "viewer_id": user.id}
+    if user.role == "helper" and db.session.scalar(CLOSED_LOG_STATEMENT, parameters):
         raise _build_closed_error(hire.id)
 
 

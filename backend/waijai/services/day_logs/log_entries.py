@@ -27,12 +27,14 @@ from waijai.transactions import transaction
 MAX_DAILY_ENTRY_COUNT = 100
 WRITE_RATE_LIMIT = "120/minute"
 
+IS_IN_RANGE = build_range_condition(
+    bindparam("hire_id"), bindparam("start", type_=LogEntry.occurred_at.type), bindparam("end")
+)
+ENTRIES_STATEMENT = (
+    select(LogEntry).where(IS_IN_RANGE).order_by(LogEntry.occurred_at, LogEntry.created_at)
+)
 ENTRY_COUNT_STATEMENT = select(func.count()).where(
-    build_range_condition(
-        bindparam("hire_id"),
-        bindparam("start", type_=LogEntry.occurred_at.type),
-        bindparam("end"),
-    ),
+    IS_IN_RANGE,
     LogEntry.author_id == bindparam("author_id"),
     LogEntry.id != bindparam("entry_id"),
 )
@@ -42,12 +44,8 @@ def list_week_entries(hire: Hire, start_date: date | None) -> LogResponse:
     today = get_bangkok_date()
     start_date = start_date or today - timedelta(days=today.weekday())
     start, end = get_day_start(start_date), get_day_end(start_date + timedelta(days=6))
-    statement = (
-        select(LogEntry)
-        .where(build_range_condition(hire.id, start, end))
-        .order_by(LogEntry.occurred_at, LogEntry.created_at)
-    )
-    return LogResponse(entries=db.session.scalars(statement).all())
+    parameters = {"hire_id": hire.id, "start": start, "end": end}
+    return LogResponse(entries=db.session.scalars(ENTRIES_STATEMENT, parameters).all())
 
 
 @transaction()

@@ -1,9 +1,20 @@
 """The posts that a helper sees: open posts of subscribers who are visible to her."""
 
+from collections.abc import Callable
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, literal_column, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    any_,
+    bindparam,
+    literal,
+    literal_column,
+    select,
+)
 
 from waijai.errors import NotFoundError
 from waijai.extensions import db
@@ -18,16 +29,24 @@ from waijai.schemas.job_posts import (
     JobPostResponse,
 )
 from waijai.services.access.entitlements import build_subscriber_condition
-from waijai.services.access.visibility import build_visible_condition
-from waijai.services.common.pagination import fetch_page
+from waijai.services.access.visibility import UserIdExpression, build_visible_condition
+from waijai.services.common.pagination import Pager
 from waijai.services.discovery.job_answers import build_answered_condition
 
 # The family's rows are scalar subqueries. With joins, a selective filter makes PostgreSQL read
 # every family; without them it reads posts newest first and stops at the end of the page.
 FAMILY_PROFILE = select(FamilyProfile).where(FamilyProfile.user_id == JobPost.family_id)
+# `CONDITION_BUILDERS` builds the condition of each filter of `JobBoardQuery` from its parameter.
+CONDITION_BUILDERS: dict[str, Callable[[BindParameter[Any]], ColumnElement[bool]]] = {
+    "districts": lambda values: JobPost.district == any_(values),
+    "tasks": JobPost.tasks.overlap,
+    "live_in": lambda value: JobPost.live_in.in_([value, literal("either")]),
+    "salary_min": lambda value: JobPost.salary_max >= value,
+    "family_id": lambda value: JobPost.family_id == value,
+}
 
 
-def build_board_statement(helper_id: UUID) -> Select[*tuple[Any, ...]]:
+def build_board_statement(helper_id: UserIdExpression) -> Select[*tuple[Any, ...]]:
     is_family_visible = (
         select(build_visible_condition(helper_id))
         .where(User.id == JobPost.family_id)
@@ -46,31 +65,43 @@ def build_board_statement(helper_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
+BOARD_STATEMENT = build_board_statement(bindparam("helper_id", type_=User.id.type))
+POST_STATEMENT = BOARD_STATEMENT.where(JobPost.id == bindparam("job_post_id"))
+
+
 def fetch_board_posts(helper: User, query: JobBoardQuery) -> JobBoardPage:
-    statement = build_board_statement(helper.id).where(*build_board_conditions(query))
-    if query.family_id is not None:
-        statement = statement.where(JobPost.family_id == query.family_id)
-    rows, next_cursor = fetch_page(statement, [JobPost.created_at, JobPost.id], query)
-    items = [JobBoardPost.model_validate(row._asdict()) for row in rows]
-    return JobBoardPage(items=items, next_cursor=next_cursor)
+    filter_parameters = _build_filter_parameters(query)
+    rows, next_cursor = _build_pager(*filter_parameters).fetch_page(
+        query, {"helper_id": helper.id, **filter_parameters}
+    )
+    return JobBoardPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
 
 def get_board_post(helper: User, job_post_id: UUID) -> JobBoardPost:
-    statement = build_board_statement(helper.id).where(JobPost.id == job_post_id)
-    row = db.session.execute(statement).one_or_none()
+    parameters = {"helper_id": helper.id, "job_post_id": job_post_id}
+    row = db.session.execute(POST_STATEMENT, parameters).one_or_none()
     if row is None:
         raise NotFoundError(f"job_post_id={job_post_id} is not on the job board")
     return JobBoardPost.model_validate(row._asdict())
 
 
-def build_board_conditions(query: JobBoardFilters) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = []
-    if query.districts:
-        conditions.append(JobPost.district.in_(query.districts))
-    if query.tasks:
-        conditions.append(JobPost.tasks.overlap(query.tasks))
-    if query.live_in != "either":
-        conditions.append(JobPost.live_in.in_([query.live_in, "either"]))
-    if query.salary_min is not None:
-        conditions.append(JobPost.salary_max >= query.salary_min)
-    return conditions
+def build_board_conditions(filters: JobBoardFilters) -> list[ColumnElement[bool]]:
+    return [
+        CONDITION_BUILDERS[name](bindparam(name, value))
+        for name, value in _build_filter_parameters(filters).items()
+    ]
+
+
+def _build_filter_parameters(filters: JobBoardFilters) -> dict[str, Any]:
+    """Return the value of each filter that differs from its default, by field name."""
+    return filters.model_dump(
+        include=set(CONDITION_BUILDERS), exclude_defaults=True, by_alias=False
+    )
+
+
+@cache
+def _build_pager(*filter_names: str) -> Pager:
+    conditions = [CONDITION_BUILDERS[name](bindparam(name)) for name in filter_names]
+    statement = BOARD_STATEMENT.where(*conditions)
+    statement = statement.execution_options(needs_custom_plan=bool(filter_names))
+    return Pager(statement, [JobPost.created_at, JobPost.id])

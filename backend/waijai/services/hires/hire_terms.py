@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from waijai.clock import get_bangkok_date
 from waijai.errors import InvalidInputError
@@ -17,6 +17,19 @@ from waijai.models.offer import Offer
 from waijai.models.user import User
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.hires.pay_ledger import find_first_unpaid_date
+
+LATEST_TERMS_STATEMENT = (
+    select(HireTerms)
+    .where(HireTerms.hire_id == bindparam("hire_id"))
+    .order_by(HireTerms.accepted_at.desc())
+    .limit(1)
+)
+ACCEPTED_OFFERS_STATEMENT = (
+    select(HireTerms.hire_id, Offer)
+    .join(Offer, Offer.id == HireTerms.offer_id)
+    .where(HireTerms.hire_id == any_(bindparam("hire_ids")))
+    .order_by(Offer.version)
+)
 
 
 @dataclass(frozen=True)
@@ -69,19 +82,13 @@ def append_terms(hire: Hire, offer: Offer, accepted_at: datetime) -> None:
 
 
 def get_latest_terms(hire_id: UUID) -> HireTerms:
-    statement = select(HireTerms).filter_by(hire_id=hire_id)
-    return db.session.scalars(statement.order_by(HireTerms.accepted_at.desc()).limit(1)).one()
+    return db.session.scalars(LATEST_TERMS_STATEMENT, {"hire_id": hire_id}).one()
 
 
 def load_accepted_offers(hires: Sequence[Hire]) -> dict[UUID, AcceptedOffers]:
-    statement = (
-        select(HireTerms.hire_id, Offer)
-        .join(Offer, Offer.id == HireTerms.offer_id)
-        .where(HireTerms.hire_id.in_(hire.id for hire in hires))
-        .order_by(Offer.version)
-    )
+    parameters = {"hire_ids": [hire.id for hire in hires]}
     offers_by_hire: dict[UUID, list[Offer]] = defaultdict(list)
-    for hire_id, offer in db.session.execute(statement):
+    for hire_id, offer in db.session.execute(ACCEPTED_OFFERS_STATEMENT, parameters):
         offers_by_hire[hire_id].append(offer)
     return {hire.id: _select_offers(hire, offers_by_hire[hire.id]) for hire in hires}
 

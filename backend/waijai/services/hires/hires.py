@@ -5,7 +5,7 @@ from datetime import datetime, time
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Boolean, bindparam, exists, func, or_, select, type_coerce
+from sqlalchemy import Boolean, bindparam, case, exists, func, or_, select, type_coerce
 from sqlalchemy.orm import aliased, lazyload
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
@@ -38,7 +38,7 @@ from waijai.services.access.visibility import (
 )
 from waijai.services.accounts.user_summaries import load_user_summaries, load_user_summary
 from waijai.services.chat.timeline import append_message
-from waijai.services.common.pagination import fetch_page
+from waijai.services.common.pagination import Pager
 from waijai.services.hires.hire_terms import AcceptedOffers, load_accepted_offers
 from waijai.services.hires.offers import (
     fetch_offer_page,
@@ -53,6 +53,21 @@ HIRE_LOCK = PairLock(
     select(Hire)
     .where(Hire.id == bindparam("hire_id"), Chat.id == Hire.chat_id)
     .options(lazyload(Hire.offer))
+)
+
+USER_ID = bindparam("user_id", type_=User.id.type)
+OTHER_USER_ID = case((Hire.family_id == USER_ID, Hire.helper_id), else_=Hire.family_id)
+VISIBILITY = build_visibility(USER_ID, User)
+HIRE_PAGER = Pager(
+    select(
+        Hire,
+        User.id.label("other_id"),
+        VISIBILITY.label("visibility"),
+        build_hidden_condition(User.id, USER_ID).label("is_reported"),
+    )
+    .join(User, User.id == OTHER_USER_ID)
+    .where(Hire.build_member_condition(USER_ID), or_(IS_ACTIVE, VISIBILITY != "hidden")),
+    [IS_ACTIVE, Hire.started_at, Hire.id],
 )
 
 
@@ -94,15 +109,7 @@ def lock_writable_hire(user: User, hire_id: UUID) -> LockedHire:
 
 def list_hires(user: User, query: PageQuery) -> HirePage:
     """Return active hires before ended ones, each group newest first."""
-    other_id = Hire.helper_id if user.role == "family" else Hire.family_id
-    visibility = build_visibility(user.id, User)
-    is_reported = build_hidden_condition(User.id, user.id).label("is_reported")
-    statement = (
-        select(Hire, User.id.label("other_id"), visibility.label("visibility"), is_reported)
-        .join(User, User.id == other_id)
-        .where(Hire.build_member_condition(user.id), or_(IS_ACTIVE, visibility != "hidden"))
-    )
-    rows, next_cursor = fetch_page(statement, [IS_ACTIVE, Hire.started_at, Hire.id], query)
+    rows, next_cursor = HIRE_PAGER.fetch_page(query, {"user_id": user.id})
     summaries = load_user_summaries((row.other_id for row in rows), viewer_id=user.id)
     offers = load_accepted_offers([row.Hire for row in rows])
     items = [

@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Result, or_, select
+from sqlalchemy import bindparam, or_, select
 
 from waijai.clock import get_bangkok_date
 from waijai.errors import InvalidInputError
@@ -23,10 +23,41 @@ from waijai.schemas.tasks import (
     TaskResponse,
     TaskSummary,
 )
-from waijai.services.common.pagination import fetch_page
+from waijai.services.common.pagination import Pager
+from waijai.services.common.statements import AnyRow
 from waijai.services.hires.task_calendar import PAST_INTERVAL, build_task_calendar
+from waijai.services.hires.work_records import HIRE_ID
 
 MAX_RANGE_DAYS = 93
+
+TASK_PAGER = Pager(
+    select(*(getattr(Task, name) for name in TaskSummary.model_fields)).where(
+        Task.hire_id == HIRE_ID,
+        or_(Task.completed_on.is_(None), Task.completed_on >= bindparam("from_date")),
+    ),
+    [Task.created_at, Task.id],
+    is_descending=False,
+)
+COMPLETIONS = (
+    select(
+        TaskCompletion.task_id,
+        *(getattr(TaskCompletion, name) for name in CompletionResponse.model_fields),
+    )
+    .where(TaskCompletion.date.between(bindparam("from_date"), bindparam("to_date")))
+    .order_by(TaskCompletion.date)
+)
+HIRE_COMPLETIONS_STATEMENT = COMPLETIONS.where(TaskCompletion.hire_id == HIRE_ID)
+TASK_COMPLETIONS_STATEMENT = COMPLETIONS.where(TaskCompletion.task_id == bindparam("task_id"))
+OCCURRENCE_PAGER = Pager(
+    select(TaskCompletion, Task)
+    .join(Task, Task.id == TaskCompletion.task_id)
+    .where(
+        TaskCompletion.hire_id == HIRE_ID,
+        TaskCompletion.is_done,
+        TaskCompletion.date < bindparam("before_date"),
+    ),
+    [TaskCompletion.date, TaskCompletion.changed_at, TaskCompletion.task_id],
+)
 
 
 def get_latest_tick_date() -> date:
@@ -42,16 +73,12 @@ def list_tasks(hire: Hire, query: TaskQuery) -> TaskPage:
         message = f"from_date={from_date} to to_date={to_date} must span 1 to {MAX_RANGE_DAYS} days"
         raise InvalidInputError("invalid_input", message, {"toDate": ["out of range"]})
 
-    statement = select(Task).where(
-        Task.hire_id == hire.id, or_(Task.completed_on.is_(None), Task.completed_on >= from_date)
-    )
-    rows, next_cursor = fetch_page(
-        statement, [Task.created_at, Task.id], query, is_descending=False
-    )
-    completions_by_task: dict[UUID, list[CompletionResponse]] = defaultdict(list)
-    for row in _fetch_completions(TaskCompletion.hire_id == hire.id, from_date, to_date):
-        completions_by_task[row.task_id].append(CompletionResponse.model_validate(row))
-    items = [_serialize_task(row.Task, completions_by_task[row.Task.id]) for row in rows]
+    parameters = {"hire_id": hire.id, "from_date": from_date, "to_date": to_date}
+    rows, next_cursor = TASK_PAGER.fetch_page(query, parameters)
+    completions_by_task: dict[UUID, list[AnyRow]] = defaultdict(list)
+    for row in db.session.execute(HIRE_COMPLETIONS_STATEMENT, parameters):
+        completions_by_task[row.task_id].append(row)
+    items = [_serialize_task(row._asdict(), completions_by_task[row.id]) for row in rows]
     return TaskPage(
         items=items,
         next_cursor=next_cursor,
@@ -61,15 +88,8 @@ def list_tasks(hire: Hire, query: TaskQuery) -> TaskPage:
 
 
 def list_completed_occurrences(hire: Hire, query: CompletionQuery) -> CompletedOccurrencePage:
-    statement = (
-        select(TaskCompletion, Task)
-        .join(Task, Task.id == TaskCompletion.task_id)
-        .where(TaskCompletion.hire_id == hire.id, TaskCompletion.is_done)
-    )
-    if query.before_date is not None:
-        statement = statement.where(TaskCompletion.date < query.before_date)
-    sort_columns = [TaskCompletion.date, TaskCompletion.changed_at, TaskCompletion.task_id]
-    rows, next_cursor = fetch_page(statement, sort_columns, query)
+    parameters = {"hire_id": hire.id, "before_date": query.before_date or date.max}
+    rows, next_cursor = OCCURRENCE_PAGER.fetch_page(query, parameters)
     items = [CompletedOccurrence(task=row.Task, completion=row.TaskCompletion) for row in rows]
     return CompletedOccurrencePage(items=items, next_cursor=next_cursor)
 
@@ -77,31 +97,18 @@ def list_completed_occurrences(hire: Hire, query: CompletionQuery) -> CompletedO
 def build_task_response(task: Task) -> TaskResponse:
     """Serialize the task with its completions in the default date range."""
     db.session.flush()
-    from_date = get_bangkok_date() - PAST_INTERVAL
-    rows = _fetch_completions(TaskCompletion.task_id == task.id, from_date, get_latest_tick_date())
-    return _serialize_task(task, [CompletionResponse.model_validate(row) for row in rows])
+    parameters = {
+        "task_id": task.id,
+        "from_date": get_bangkok_date() - PAST_INTERVAL,
+        "to_date": get_latest_tick_date(),
+    }
+    completions = db.session.execute(TASK_COMPLETIONS_STATEMENT, parameters).all()
+    return _serialize_task(dict(TaskSummary.model_validate(task)), completions)
 
 
-def _fetch_completions(
-    condition: ColumnElement[bool], from_date: date, to_date: date
-) -> Result[*tuple[Any, ...]]:
-    return db.session.execute(
-        select(
-            TaskCompletion.task_id,
-            TaskCompletion.date,
-            TaskCompletion.is_done,
-            TaskCompletion.skip_reason,
-            TaskCompletion.changed_by,
-            TaskCompletion.changed_at,
-        )
-        .where(condition, TaskCompletion.date.between(from_date, to_date))
-        .order_by(TaskCompletion.date)
-    )
-
-
-def _serialize_task(task: Task, completions: Sequence[CompletionResponse]) -> TaskResponse:
+def _serialize_task(summary_fields: dict[str, Any], completions: Sequence[AnyRow]) -> TaskResponse:
     return TaskResponse(
-        **dict(TaskSummary.model_validate(task)),
-        done_dates=[completion.date for completion in completions if completion.is_done],
-        completions=list(completions),
+        **summary_fields,
+        done_dates=[row.date for row in completions if row.is_done],
+        completions=[row._asdict() for row in completions],
     )

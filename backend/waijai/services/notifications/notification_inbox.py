@@ -6,10 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
-    Select,
     Text,
     Update,
     Uuid,
+    and_,
     any_,
     bindparam,
     delete,
@@ -37,7 +37,7 @@ from waijai.services.access.entitlements import is_paywalled
 from waijai.services.access.visibility import build_blocked_condition, build_hidden_condition
 from waijai.services.accounts.sessions import update_session
 from waijai.services.accounts.user_summaries import load_user_summaries
-from waijai.services.common.pagination import fetch_page
+from waijai.services.common.pagination import Pager
 from waijai.services.notifications.notifications import is_push_enabled, remove_paywalled_data
 from waijai.transactions import transaction
 
@@ -53,6 +53,24 @@ CHAT_KINDS: tuple[NotificationKind, ...] = (
 
 # A null actor matches no report and no block.
 ACTOR_ID = type_coerce(Notification.actor_id, Uuid())
+USER_ID = bindparam("user_id", type_=Uuid())
+IS_IN_INBOX = and_(
+    Notification.user_id == USER_ID,
+    ~build_hidden_condition(USER_ID, ACTOR_ID),
+    ~build_blocked_condition(USER_ID, ACTOR_ID),
+)
+INBOX = select(
+    Notification.kind, Notification.actor_id, Notification.data, Notification.is_read
+).where(IS_IN_INBOX)
+UNREAD_INBOX = INBOX.where(~Notification.is_read)
+SORT_COLUMNS = [Notification.created_at, Notification.id]
+INBOX_PAGER = Pager(INBOX, SORT_COLUMNS)
+UNREAD_PUSH_PAGER = Pager(
+    UNREAD_INBOX.where(Notification.kind == any_(bindparam("kinds"))), SORT_COLUMNS
+)
+UNREAD_COUNT_STATEMENT = select(func.count()).select_from(
+    UNREAD_INBOX.limit(MAX_UNREAD_COUNT).subquery()
+)
 
 READ_ALL_STATEMENT = (
     update(Notification)
@@ -69,32 +87,31 @@ READ_CHAT_STATEMENT = READ_ALL_STATEMENT.where(
 
 
 def fetch_notification_page(user: User, query: NotificationQuery) -> NotificationPage:
-    statement = _build_inbox_statement(user.id)
     if query.only_unread_pushes:
         kinds = [kind for kind in get_args(NotificationKind) if is_push_enabled(user, kind)]
-        statement = statement.where(~Notification.is_read, Notification.kind.in_(kinds))
-    sort_columns = [Notification.created_at, Notification.id]
-    rows, next_cursor = fetch_page(statement, sort_columns, query)
-    notifications = [row.Notification for row in rows]
-    actors = load_user_summaries({item.actor_id for item in notifications if item.actor_id})
+        rows, next_cursor = UNREAD_PUSH_PAGER.fetch_page(
+            query, {"user_id": user.id, "kinds": kinds}
+        )
+    else:
+        rows, next_cursor = INBOX_PAGER.fetch_page(query, {"user_id": user.id})
+    actors = load_user_summaries({row.actor_id for row in rows if row.actor_id})
     is_withheld = is_paywalled(user)
     items = [
         NotificationResponse(
-            id=item.id,
-            kind=item.kind,
-            actor=actors.get(item.actor_id),
-            data=remove_paywalled_data(item.data) if is_withheld else item.data,
-            is_read=item.is_read,
-            created_at=item.created_at,
+            id=row.id,
+            kind=row.kind,
+            actor=actors.get(row.actor_id),
+            data=remove_paywalled_data(row.data) if is_withheld else row.data,
+            is_read=row.is_read,
+            created_at=row.created_at,
         )
-        for item in notifications
+        for row in rows
     ]
     return NotificationPage(items=items, next_cursor=next_cursor)
 
 
 def count_unread_notifications(user_id: UUID) -> int:
-    unread = _build_inbox_statement(user_id).where(~Notification.is_read).limit(MAX_UNREAD_COUNT)
-    return db.session.execute(select(func.count()).select_from(unread.subquery())).scalar_one()
+    return db.session.execute(UNREAD_COUNT_STATEMENT, {"user_id": user_id}).scalar_one()
 
 
 @transaction()
@@ -122,14 +139,6 @@ def delete_notifications_past_retention() -> None:
 def save_push_token(auth_session: AuthSession, token: str) -> None:
     """Store the token on the session, so that signing out discards it."""
     update_session(auth_session, push_token=token)
-
-
-def _build_inbox_statement(user_id: UUID) -> Select[Notification]:
-    return select(Notification).where(
-        Notification.user_id == user_id,
-        ~build_hidden_condition(user_id, ACTOR_ID),
-        ~build_blocked_condition(user_id, ACTOR_ID),
-    )
 
 
 def _mark_read(statement: Update, user_id: UUID, **parameters: object) -> None:

@@ -1,15 +1,15 @@
 """Reads the optional facts of a helper's profile."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 
 from waijai.extensions import db
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.past_job import PastJob
 from waijai.schemas.profile_extras import PastJobResponse, ProfileExtras
+from waijai.services.common.statements import AnyRow
 
 PAST_JOBS_STATEMENT = (
     select(PastJob)
@@ -18,7 +18,7 @@ PAST_JOBS_STATEMENT = (
 )
 
 
-def load_profile_extras(profile: HelperProfile | Row[*tuple[Any, ...]]) -> ProfileExtras:
+def load_profile_extras(profile: HelperProfile | AnyRow) -> ProfileExtras:
     """Omit what a later change of the profile's languages or district has made redundant."""
     return ProfileExtras(
         available_from=profile.available_from,
