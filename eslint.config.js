@@ -24,8 +24,8 @@ const SHARED_TYPE_MODULES = { api: ["types.ts"], navigation: ["types.ts", "signe
 // A directory of screens/ may import only from those after it. An unlisted one may import from
 // every listed one.
 const SCREEN_AREAS = [
-  "onboarding",
   "settings",
+  "onboarding",
   "more",
   "subscription",
   "moderation",

@@ -11,6 +11,7 @@ export async function downloadFile(fileName: string, url: string, headers: Recor
 }
 
 export const accountAdapters: AccountAdapters = {
+  deviceName: "Browser preview",
   googleSignIn: {
     async requestIdToken() {
       const email = prompt("Test Google account", "google.user@example.com");

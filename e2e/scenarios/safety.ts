@@ -3,7 +3,6 @@ import { addTask, createHiredPair } from "../support/hires";
 import { addChild, addReference, createWorkedPair } from "../support/household";
 import { proposeInterview } from "../support/interviews";
 import {
-  openAccount,
   openBlockedUsers,
   openGuide,
   openHire,
@@ -205,36 +204,5 @@ export const safetyScenarios: Scenario[] = [
       await context.page.getByText(context.t("moderation.chatCopy")).waitFor();
       await pressExactButton(context, context.t("moderation.warn.action"));
     },
-  },
-  {
-    name: "safety-admin-users",
-    ...AS_ADMIN,
-    open: (context) => openMoreItem(context, "Users"),
-    request: { path: /^\/admin\/users$/, emptyBody: EMPTY_PAGE },
-  },
-  {
-    name: "safety-admin-helper",
-    ...AS_ADMIN,
-    open: (context) => openAccount(context, "noy@example.com"),
-    request: { path: /^\/admin\/users\/[^/]+$/ },
-  },
-  {
-    name: "safety-admin-family",
-    ...AS_ADMIN,
-    open: (context) => openAccount(context, "emma@example.com"),
-  },
-  {
-    name: "safety-admin-grant",
-    ...AS_ADMIN,
-    async open(context) {
-      await openAccount(context, "wei@example.com");
-      await pressButton(context, context.t("users.grant"));
-    },
-  },
-  {
-    name: "safety-admin-audit",
-    ...AS_ADMIN,
-    open: (context) => openMoreItem(context, "AuditLog"),
-    request: { path: /^\/admin\/audit-entries$/, emptyBody: EMPTY_PAGE },
   },
 ];

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import type { SignUp } from "../../mobile/src/api/auth";
 import { type Account, callApi } from "./api";
-import { pressButton, type UiContext } from "./navigation";
+import { openMoreItem, pressButton, type UiContext } from "./navigation";
 import { translateToEnglish } from "./translation";
 
 export function createEmail(): string {
@@ -32,6 +32,17 @@ export async function openTerms({ page, t = translateToEnglish }: UiContext, rol
 
 export async function requestCode({ page, t = translateToEnglish }: UiContext, email: string) {
   await page.getByRole("textbox", { name: t("signIn.email") }).fill(email);
+  await pressButton({ page }, t("signIn.sendCode"));
+}
+
+/** Asks, from Settings, for the code that moves the signed-in account to `email`. */
+export async function requestChangeCode(
+  { page, t = translateToEnglish }: UiContext,
+  email: string,
+) {
+  await openMoreItem({ page, t }, "Settings");
+  await pressButton({ page }, t("emailChange.title"));
+  await page.getByRole("textbox", { name: t("emailChange.newEmail") }).fill(email);
   await pressButton({ page }, t("signIn.sendCode"));
 }
 

@@ -191,6 +191,14 @@ def test_job_posts_include_closed_ones(admin_client):
     assert [item["status"] for item in items] == ["closed"]
 
 
+def test_admin_can_translate_a_post(admin_client):
+    post = create_job_post(FamilyFactory(), status="closed", description="ดูแลเด็กสองคน")
+
+    body = {"source": "job_post_description", "id": str(post.id)}
+
+    assert admin_client.post("/translations", json=body).status_code == 200
+
+
 def test_account_counts_its_records(admin_client, helper):
     create_hire(create_chat(FamilyFactory(), helper))
     add_note(admin_client, helper)

@@ -4,6 +4,8 @@ export interface GoogleSignIn {
 }
 
 export interface AccountAdapters {
+  /** The name that the user's list of signed-in phones shows for this one. */
+  deviceName: string | undefined;
   /** The adapter is null in a build without a Google client id. */
   googleSignIn: GoogleSignIn | null;
   /** Downloads a ZIP file to disk and opens the share sheet. */

@@ -11,6 +11,7 @@ const CODE_ROUTES = {
   signIn: "POST /auth/email/request",
   deletion: "POST /auth/deletion/request",
   appeal: "POST /auth/appeal/request",
+  emailChange: "POST /me/email/request",
 } as const;
 
 export const authApi = api.injectEndpoints({

@@ -2,7 +2,7 @@
 import { addListener, createAction } from "@reduxjs/toolkit";
 
 import type { ApiThunk } from "./thunk";
-import type { ApiError } from "./types";
+import type { ApiError, Schemas } from "./types";
 
 export interface PaywallContext {
   /** The helper whom the family was trying to reach. */
@@ -10,6 +10,9 @@ export interface PaywallContext {
 }
 
 export const sessionRejected = createAction<"expired" | "suspended">("session/rejected");
+export type SuspensionReason = Schemas["AdminUserResponse"]["suspensionReason"];
+
+export const suspensionReported = createAction<SuspensionReason>("session/suspensionReported");
 export const paywallOpened = createAction<PaywallContext>("paywall/opened");
 export const paywallClosed = createAction("paywall/closed");
 
@@ -17,7 +20,9 @@ export const paywallClosed = createAction("paywall/closed");
 export function endSessionOnAuthError(error: ApiError): ApiThunk {
   return (dispatch) => {
     if (error.code === "invalid_token") dispatch(sessionRejected("expired"));
-    if (error.code === "account_suspended") dispatch(sessionRejected("suspended"));
+    if (error.code !== "account_suspended") return;
+    dispatch(suspensionReported((error.details.reason ?? null) as SuspensionReason));
+    dispatch(sessionRejected("suspended"));
   };
 }
 

@@ -1,4 +1,4 @@
-import { api, storeResponse } from "./client";
+import { api, CURSOR_PAGINATION, type PageArguments, storeResponse } from "./client";
 import { sendRequest } from "./request";
 import type { ApiThunk } from "./thunk";
 import type { Schemas } from "./types";
@@ -23,6 +23,25 @@ export const meApi = api.injectEndpoints({
       queryFn: (body: Schemas["FamilyProfileInput"], context) =>
         sendRequest(context, "PUT /me/family-profile", { body }),
       invalidatesTags: (me) => (me ? ["Recommendations"] : []),
+    }),
+    changeEmail: build.mutation({
+      queryFn: (body: Schemas["CodeInput"], context) =>
+        sendRequest(context, "PUT /me/email", { body }),
+    }),
+    listSessions: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      queryFn: ({ pageParam }: PageArguments, context) =>
+        sendRequest(context, "GET /me/sessions", { query: { cursor: pageParam } }),
+      providesTags: ["Sessions"],
+      // No event announces a sign-in on another phone.
+      keepUnusedDataFor: 0,
+    }),
+    signOutDevice: build.mutation({
+      queryFn: (sessionId: string, context) =>
+        sendRequest(context, "DELETE /me/sessions/{session_id}", {
+          path: { session_id: sessionId },
+        }),
+      invalidatesTags: ["Sessions"],
     }),
     getExport: build.query({
       queryFn: (_argument: void, context) => sendRequest(context, "GET /me/export"),

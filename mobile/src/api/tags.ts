@@ -26,6 +26,7 @@ export const ALL_TAGS = [
   "References",
   "Reports",
   "Reviews",
+  "Sessions",
   "Shortlist",
   "Tasks", // by hire id
   "Users",

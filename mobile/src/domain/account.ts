@@ -1,6 +1,7 @@
 /** The input rules of sign-in and the family profile. */
 import { z } from "zod";
 
+import type { ApiError } from "../api/types";
 import { displayNameField, districtField, noteField } from "./fields";
 import { normalizeNumberField } from "./numbers";
 import { trimText } from "./scripts";
@@ -20,6 +21,14 @@ export const emailFormSchema = z.object({
     .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: "validation.email" }))
     .refine((email) => /@.+\../.test(email), "validation.email"),
 });
+
+const EMAIL_ERROR_CODES = ["email_taken", "email_unchanged", "email_unavailable"];
+
+/** Returns the catalogue key of a server error that concerns the typed address, if it does. */
+export function getEmailErrorKey(error: ApiError | undefined): string | undefined {
+  if (error?.status === 422) return "validation.email";
+  return error && EMAIL_ERROR_CODES.includes(error.code) ? `errors.${error.code}` : undefined;
+}
 
 export const familyProfileSchema = z.object({
   displayName: displayNameField,

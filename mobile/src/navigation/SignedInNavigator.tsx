@@ -19,6 +19,10 @@ import { JobPostFormScreen } from "../screens/jobs/JobPostFormScreen";
 import { JobPostsScreen } from "../screens/jobs/JobPostsScreen";
 import { ProfileLikeScreen } from "../screens/jobs/ProfileLikeScreen";
 import { UserDetailScreen } from "../screens/moderation/UserDetailScreen";
+import { UserHiresScreen } from "../screens/moderation/UserHiresScreen";
+import { UserJobPostsScreen } from "../screens/moderation/UserJobPostsScreen";
+import { UserNotesScreen } from "../screens/moderation/UserNotesScreen";
+import { UserReviewsScreen } from "../screens/moderation/UserReviewsScreen";
 import { useNotificationNavigation } from "../screens/notifications/useNotificationNavigation";
 import { PayScreen } from "../screens/pay/PayScreen";
 import { PayStatementScreen } from "../screens/pay/PayStatementScreen";
@@ -27,7 +31,10 @@ import { ProfileEditorScreen } from "../screens/profile/ProfileEditorScreen";
 import { ProfilePreviewScreen } from "../screens/profile/ProfilePreviewScreen";
 import { ReferencesScreen } from "../screens/references/ReferencesScreen";
 import { ReportSentScreen } from "../screens/safety/ReportSentScreen";
+import { ChangeEmailCodeScreen } from "../screens/settings/ChangeEmailCodeScreen";
+import { ChangeEmailScreen } from "../screens/settings/ChangeEmailScreen";
 import { DeleteAccountScreen } from "../screens/settings/DeleteAccountScreen";
+import { DevicesScreen } from "../screens/settings/DevicesScreen";
 import { ExportScreen } from "../screens/settings/ExportScreen";
 import { FamilyProfileScreen } from "../screens/settings/FamilyProfileScreen";
 import { SubscriptionScreen } from "../screens/subscription/SubscriptionScreen";
@@ -68,7 +75,14 @@ export function SignedInNavigator() {
         <Stack.Screen name="FamilyProfile" component={FamilyProfileScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+        <Stack.Screen name="ChangeEmailCode" component={ChangeEmailCodeScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+        <Stack.Screen name="UserNotes" component={UserNotesScreen} />
+        <Stack.Screen name="UserHires" component={UserHiresScreen} />
+        <Stack.Screen name="UserJobPosts" component={UserJobPostsScreen} />
+        <Stack.Screen name="UserReviews" component={UserReviewsScreen} />
         <Stack.Screen name="ReportSent" component={ReportSentScreen} />
       </Stack.Navigator>
       <CallOverlay ChatPanel={CallChatPanel} />

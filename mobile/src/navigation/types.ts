@@ -3,6 +3,12 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { EntryKind } from "../domain/calendars";
 import type { EditorStep } from "../domain/helperProfile";
+import type { SentCode } from "./signedOutTypes";
+
+interface NamedUser {
+  userId: string;
+  name: string;
+}
 
 /** Screens inside a tab's stack, above which the tab bar stays visible. */
 export type TabStackParamList = {
@@ -75,8 +81,15 @@ export type RootStackParamList = {
   FamilyProfile: undefined;
   Export: undefined;
   DeleteAccount: undefined;
+  ChangeEmail: undefined;
+  ChangeEmailCode: { sentCode: SentCode };
+  Devices: undefined;
   ReportSent: { targetId: string; targetName: string };
   UserDetail: { userId: string };
+  UserNotes: NamedUser;
+  UserHires: NamedUser;
+  UserJobPosts: NamedUser;
+  UserReviews: NamedUser;
 };
 
 type AppParamList = RootStackParamList & TabStackParamList;

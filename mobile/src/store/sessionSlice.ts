@@ -1,6 +1,12 @@
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 
-import { paywallClosed, type PaywallContext, paywallOpened } from "../api/globalErrors";
+import {
+  paywallClosed,
+  type PaywallContext,
+  paywallOpened,
+  type SuspensionReason,
+  suspensionReported,
+} from "../api/globalErrors";
 import { meApi } from "../api/me";
 import { subscriptionsApi } from "../api/subscriptions";
 import type { Me } from "../api/types";
@@ -13,6 +19,8 @@ interface SessionState {
   token: string | null;
   me: Me | null;
   signOutReason: SignOutReason | null;
+  /** It applies while `signOutReason` is "suspended". */
+  suspensionReason: SuspensionReason;
   paywall: PaywallContext | null;
 }
 
@@ -21,10 +29,12 @@ const initialState: SessionState = {
   token: null,
   me: null,
   signOutReason: null,
+  suspensionReason: null,
   paywall: null,
 };
 
 const isMeResponse = isAnyOf(
+  meApi.endpoints.changeEmail.matchFulfilled,
   meApi.endpoints.getMe.matchFulfilled,
   meApi.endpoints.updateFamilyProfile.matchFulfilled,
   meApi.endpoints.updatePreferences.matchFulfilled,
@@ -44,10 +54,11 @@ export const sessionSlice = createSlice({
     sessionUnavailable(state) {
       state.status = "unavailable";
     },
-    sessionEnded: (_state, { payload }: PayloadAction<SignOutReason | null>) => ({
+    sessionEnded: (state, { payload }: PayloadAction<SignOutReason | null>) => ({
       ...initialState,
       status: "signedOut" as const,
       signOutReason: payload,
+      suspensionReason: state.suspensionReason,
     }),
     signOutNoticeDismissed(state) {
       state.signOutReason = null;
@@ -58,6 +69,9 @@ export const sessionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(suspensionReported, (state, { payload }) => {
+        state.suspensionReason = payload;
+      })
       .addCase(paywallOpened, (state, { payload }) => {
         state.paywall = payload;
       })

@@ -34,17 +34,18 @@ NEW_POST_RATE_LIMIT = "20/day"
 
 
 def get_visible_job_post(user: User, job_post_id: UUID) -> JobPost:
-    """Return a family's own post, or a post that is on the helper's job board.
+    """Return a family's own post, a post on the helper's job board, or any post for an admin.
 
     A key-share lock keeps a board post from being deleted until the transaction ends.
     """
-    if user.role != "helper":
+    if user.role == "family":
         return get_own_job_post(user, job_post_id)
     lock_options = {"read": True, "key_share": True}
     job_post = db.session.get(JobPost, job_post_id, with_for_update=lock_options)
     if job_post is None:
         raise NotFoundError(f"job_post_id={job_post_id} does not exist")
-    get_board_post(user, job_post_id)
+    if user.role == "helper":
+        get_board_post(user, job_post_id)
     return job_post
 
 

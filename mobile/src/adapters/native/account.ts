@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { openBrowserAsync } from "expo-web-browser";
@@ -11,7 +12,16 @@ const googleClientId = Platform.select({
   android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
 });
 
+/** Android reports a bare model code, such as "SM-A045F", so the brand precedes it. */
+export function getDeviceName(): string | undefined {
+  if (Platform.OS !== "android") return Constants.deviceName;
+  const { Brand: brand, Model: model } = Platform.constants;
+  if (model.toLowerCase().startsWith(brand.toLowerCase())) return model;
+  return `${brand.charAt(0).toUpperCase()}${brand.slice(1)} ${model}`;
+}
+
 export const accountAdapters: AccountAdapters = {
+  deviceName: getDeviceName(),
   googleSignIn: googleClientId ? createGoogleSignIn(googleClientId) : null,
   async shareArchive(fileName, url, headers) {
     // The receiving app may read the file after the sheet closes, so it stays until sign-out.

@@ -1,20 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { useListAuditEntriesInfiniteQuery } from "../../api/moderation";
-import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
-import { Icon } from "../../components/Icon";
-import { IconTile } from "../../components/IconTile";
 import { Screen } from "../../components/Screen";
-import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
-import { Text } from "../../components/Text";
-import { formatDateTime } from "../../i18n/dates";
-import { getUserName } from "../../i18n/labels";
+import { Touchable } from "../../components/Touchable";
 import type { ScreenProps } from "../../navigation/types";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
-import { AUDIT_TILES, getAuditActorName } from "./auditEntries";
+import { AuditRow } from "./AuditRow";
 
 export function AuditLogScreen({ navigation }: ScreenProps<"AuditLog">) {
   const { t } = useTranslation();
@@ -26,23 +20,12 @@ export function AuditLogScreen({ navigation }: ScreenProps<"AuditLog">) {
       <OfflineNotice />
       <PagedList
         query={query}
+        layout="grouped"
         getKey={(entry) => entry.id}
         renderItem={(entry) => (
-          <Card onPress={() => navigation.navigate("UserDetail", { userId: entry.target.id })}>
-            <Row gap="md">
-              <IconTile {...AUDIT_TILES[entry.action]} />
-              <Column isFlexible>
-                <Text variant="bodyStrong">{t(`audit.actions.${entry.action}`)}</Text>
-                <Text variant="caption">
-                  {getUserName(t, entry.target)} · {formatDateTime(t, entry.createdAt)}
-                </Text>
-                <Text variant="caption" color="textMuted">
-                  {getAuditActorName(t, entry)}
-                </Text>
-              </Column>
-              <Icon name="chevron-forward" size={18} color="textMuted" />
-            </Row>
-          </Card>
+          <Touchable onPress={() => navigation.navigate("UserDetail", { userId: entry.target.id })}>
+            <AuditRow entry={entry} isTargetShown />
+          </Touchable>
         )}
         empty={
           <StateView

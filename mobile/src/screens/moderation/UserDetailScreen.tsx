@@ -1,10 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGetUserAccountQuery, useReinstateUserMutation } from "../../api/moderation";
+import { useGetUserAccountQuery } from "../../api/moderation";
 import type { Schemas } from "../../api/types";
-import { Button } from "../../components/Button";
-import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
@@ -15,27 +13,22 @@ import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
+import { PendingRecoveryNotice } from "./PendingRecoveryNotice";
+import { RecoverySheet } from "./RecoverySheet";
 import { SubscriptionControls } from "./SubscriptionControls";
-import { UserCard } from "./UserCard";
+import { UserActions } from "./UserActions";
 import { UserHistory } from "./UserHistory";
+import { UserIdentity } from "./UserIdentity";
+import { UserRecordLinks } from "./UserRecordLinks";
 import { WorkPermitRow } from "./WorkPermitRow";
+
+type Account = Schemas["AdminUserResponse"];
 
 export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail">) {
   const { userId } = route.params;
   const { t } = useTranslation();
-  const query = useGetUserAccountQuery(userId);
-
-  function openReports() {
-    navigation.popTo("Tabs", {
-      screen: "ReportsTab",
-      params: { screen: "ReportDetail", params: { userId }, initial: false },
-    });
-  }
-
-  function openReferences(user: Schemas["UserSummary"]) {
-    const role = user.role === "helper" ? "helper" : "family";
-    navigation.navigate("References", { userId, role, name: getUserName(t, user) });
-  }
+  // No event tells an admin that a recovery completed.
+  const query = useGetUserAccountQuery(userId, { refetchOnMountOrArgChange: true });
 
   function openReview() {
     navigation.popTo("Tabs", {
@@ -48,39 +41,17 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
     <Screen>
       <Header title={t("users.account")} onBack={navigation.goBack} />
       <OfflineNotice />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView query={query} skeleton={<ListSkeleton />}>
         {(account) => (
           <ScrollBody onRefresh={query.refetch}>
-            <AccountCard account={account} />
-            <ListGroup>
-              <ListRow
-                icon="calendar-outline"
-                label={t("users.joined")}
-                value={formatDate(t, account.createdAt)}
-              />
-              <ListRow
-                icon="time-outline"
-                label={t("users.lastActive")}
-                value={formatTimeAgo(t, account.lastActiveAt)}
-              />
-              {account.verifyStatus && (
-                <ListRow
-                  icon="id-card-outline"
-                  label={t("users.videoAndId")}
-                  value={t(`users.verifyStatuses.${account.verifyStatus}`)}
-                  onPress={account.verifyStatus === "draft" ? undefined : openReview}
-                />
-              )}
-              {account.workPermitExpiresOn && (
-                <WorkPermitRow expiresOn={account.workPermitExpiresOn} />
-              )}
-              <ListRow icon="flag-outline" label={t("tabs.Reports")} onPress={openReports} />
-              <ListRow
-                icon="star-outline"
-                label={t("references.title")}
-                onPress={() => openReferences(account.user)}
-              />
-            </ListGroup>
+            <UserIdentity account={account} isLarge />
+            <SuspensionNotice account={account} />
+            {account.recovery && (
+              <PendingRecoveryNotice userId={userId} recovery={account.recovery} />
+            )}
+            <UserActions account={account} />
+            <UserRecordLinks account={account} />
+            <AccountFacts account={account} onOpenReview={openReview} />
             {account.access && (
               <SubscriptionControls
                 userId={userId}
@@ -96,32 +67,63 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<"UserDetail"
   );
 }
 
-function AccountCard({ account }: { account: Schemas["AdminUserResponse"] }) {
-  const { user, status, email, suspensionSource } = account;
+function SuspensionNotice({
+  account: { suspensionSource, suspensionReason },
+}: {
+  account: Account;
+}) {
   const { t } = useTranslation();
-  const [reinstateUser] = useReinstateUserMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
+  if (!suspensionSource) return null;
   return (
-    <UserCard user={user} status={status} description={email}>
-      {suspensionSource && (
-        <>
-          <Notice message={t(`moderation.suspension.${suspensionSource}`)} />
-          <Button
-            icon="play-circle-outline"
-            label={t("users.reinstate")}
-            onPress={() => setIsConfirming(true)}
+    <Notice
+      title={suspensionReason ? t(`safety.reasons.${suspensionReason}`) : undefined}
+      message={t(`moderation.suspension.${suspensionSource}`)}
+    />
+  );
+}
+
+function AccountFacts({ account, onOpenReview }: { account: Account; onOpenReview: () => void }) {
+  const { user, status, verifyStatus, workPermitExpiresOn } = account;
+  const { t } = useTranslation();
+  const [isRecoveryOpen, setIsRecoveryOpen] = useState(false);
+  return (
+    <>
+      <ListGroup title={t("users.details")}>
+        <ListRow
+          icon="calendar-outline"
+          label={t("users.joined")}
+          value={formatDate(t, account.createdAt)}
+        />
+        <ListRow
+          icon="time-outline"
+          label={t("users.lastActive")}
+          value={formatTimeAgo(t, account.lastActiveAt)}
+        />
+        {verifyStatus && (
+          <ListRow
+            icon="id-card-outline"
+            label={t("users.videoAndId")}
+            value={t(`users.verifyStatuses.${verifyStatus}`)}
+            onPress={verifyStatus === "draft" ? undefined : onOpenReview}
           />
-        </>
+        )}
+        {workPermitExpiresOn && <WorkPermitRow expiresOn={workPermitExpiresOn} />}
+        {status !== "deleted" && (
+          <ListRow
+            icon="key-outline"
+            label={t("recovery.title")}
+            description={t("recovery.description")}
+            onPress={() => setIsRecoveryOpen(true)}
+          />
+        )}
+      </ListGroup>
+      {isRecoveryOpen && (
+        <RecoverySheet
+          userId={user.id}
+          name={getUserName(t, user)}
+          onClose={() => setIsRecoveryOpen(false)}
+        />
       )}
-      <ConfirmActionSheet
-        isVisible={isConfirming}
-        title={t("users.reinstateTitle", { name: getUserName(t, user) })}
-        message={t("users.reinstateMessage")}
-        confirmLabel={t("users.reinstate")}
-        onConfirm={() => reinstateUser(user.id).unwrap()}
-        onClose={() => setIsConfirming(false)}
-      />
-    </UserCard>
+    </>
   );
 }

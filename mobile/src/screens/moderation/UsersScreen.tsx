@@ -1,19 +1,20 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { useSearchUsersInfiniteQuery } from "../../api/moderation";
 import { Chip } from "../../components/Chip";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
-import { Column, Row } from "../../components/Stack";
+import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { TextField } from "../../components/TextField";
+import { Touchable } from "../../components/Touchable";
 import type { ScreenProps } from "../../navigation/types";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
-import { UserCard } from "./UserCard";
+import { UserIdentity } from "./UserIdentity";
 
 const PREFIX_DEBOUNCE_MS = 250;
 const GROUPS = ["all", "family", "helper", "suspended"] as const;
@@ -39,18 +40,25 @@ export function UsersScreen({ navigation }: ScreenProps<"Users">) {
     <Screen>
       <Header title={t("more.Users")} onBack={navigation.goBack} />
       <OfflineNotice />
-      <Column gap="md" style={styles.controls}>
-        <TextField
-          icon="search"
-          label={t("users.search")}
-          placeholder={t("users.searchPlaceholder")}
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-        />
-        <Row isWrapping>
+      <Column style={contentColumn}>
+        <Column style={styles.search}>
+          <TextField
+            icon="search"
+            label={t("users.search")}
+            placeholder={t("users.searchPlaceholder")}
+            value={searchText}
+            onChangeText={setSearchText}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+          />
+        </Column>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
           {GROUPS.map((value) => (
             <Chip
               key={value}
@@ -59,19 +67,20 @@ export function UsersScreen({ navigation }: ScreenProps<"Users">) {
               onPress={() => setGroup(value)}
             />
           ))}
-        </Row>
+        </ScrollView>
       </Column>
       <PagedList
         // The previous results stay while the next ones load, unless that fails.
         query={{ ...query, currentData: query.isFetching ? query.data : query.currentData }}
         getKey={({ user }) => user.id}
-        renderItem={({ user, status, email }) => (
-          <UserCard
-            user={user}
-            status={status}
-            description={email}
-            onPress={() => navigation.navigate("UserDetail", { userId: user.id })}
-          />
+        layout="flat"
+        renderItem={(account) => (
+          <Touchable
+            style={styles.row}
+            onPress={() => navigation.navigate("UserDetail", { userId: account.user.id })}
+          >
+            <UserIdentity account={account} hasChevron />
+          </Touchable>
         )}
         empty={
           <StateView
@@ -87,5 +96,7 @@ export function UsersScreen({ navigation }: ScreenProps<"Users">) {
 }
 
 const styles = StyleSheet.create({
-  controls: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  search: { paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.sm },
 });

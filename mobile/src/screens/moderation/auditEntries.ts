@@ -1,5 +1,3 @@
-import type { TFunction } from "i18next";
-
 import type { Schemas } from "../../api/types";
 import type { IconName } from "../../components/Icon";
 import type { Tone } from "../../theme/useTheme";
@@ -27,7 +25,3 @@ export const AUDIT_TILES: Record<AuditEntry["action"], { icon: IconName; tone: T
   recovery_cancelled: { icon: "key", tone: "neutral" },
   recovery_completed: { icon: "key", tone: "success" },
 };
-
-export function getAuditActorName(t: TFunction, entry: AuditEntry): string {
-  return entry.isAutomatic ? t("audit.automatic") : (entry.adminEmail ?? t("common.deletedUser"));
-}

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { Role } from "../../api/types";
 import { Avatar } from "../../components/Avatar";
 import { Badge, CountBadge } from "../../components/Badge";
-import { Card } from "../../components/Card";
+import { EmailAddress } from "../../components/EmailAddress";
 import { Header } from "../../components/Header";
 import { Icon, type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
@@ -12,7 +13,9 @@ import { ListGroup, ListRow } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { useMe } from "../../store/hooks";
+import { spacing } from "../../theme/spacing";
 import type { Tone } from "../../theme/useTheme";
 import { FreeViewsBadge } from "../discover/FreeViewsBadge";
 import { useUnreadNotificationCount } from "../notifications/useUnreadNotificationCount";
@@ -39,7 +42,7 @@ export function MoreMenuScreen() {
     <Screen>
       <Header title={t("tabs.More")} />
       <ScrollBody>
-        <AccountCard />
+        <AccountRow />
         <ListGroup>
           {menuItems.map(({ route, icon, tone }) => (
             <ListRow
@@ -56,7 +59,7 @@ export function MoreMenuScreen() {
   );
 }
 
-function AccountCard() {
+function AccountRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
@@ -64,30 +67,33 @@ function AccountCard() {
   const openProfile = {
     family: () => navigation.navigate("FamilyProfile"),
     helper: () => navigation.navigate("Tabs", { screen: "ProfileTab" }),
-    admin: undefined,
+    admin: () => navigation.navigate("Settings"),
   }[me.role];
 
   return (
-    <Card onPress={openProfile}>
-      <Row gap="md">
+    <Touchable onPress={openProfile}>
+      <Row gap="md" style={styles.account}>
         <Avatar user={profile} size={56} />
         <Column isFlexible>
           <Text variant="h3">{profile.displayName ?? t(`roles.${me.role}`)}</Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {me.email}
-          </Text>
-        </Column>
-        {openProfile && <Icon name="chevron-forward" size={18} color="textMuted" />}
-      </Row>
-      {me.family && (
-        <Row>
-          {me.family.entitlement === "subscriber" ? (
-            <Badge tone="success" icon="checkmark-circle" label={t("more.subscriber")} />
-          ) : (
-            <FreeViewsBadge />
+          {me.email && <EmailAddress email={me.email} />}
+          {me.family && (
+            <Row style={styles.entitlement}>
+              {me.family.entitlement === "subscriber" ? (
+                <Badge tone="success" icon="checkmark-circle" label={t("more.subscriber")} />
+              ) : (
+                <FreeViewsBadge />
+              )}
+            </Row>
           )}
-        </Row>
-      )}
-    </Card>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </Row>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  account: { paddingVertical: spacing.xs, paddingRight: spacing.lg },
+  entitlement: { marginTop: spacing.xs },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { CodePurpose } from "../../api/auth";
 import { Button } from "../../components/Button";
+import { EmailAddress } from "../../components/EmailAddress";
 import { useToast } from "../../components/Toast";
 import { CODE_LENGTH } from "../../domain/account";
 import type { SentCode } from "../../navigation/signedOutTypes";
@@ -56,7 +57,7 @@ export function CodeStep({ purpose, sentCode, step, onResent, onSubmit }: Props)
     <OnboardingStep
       step={step}
       title={t("code.title")}
-      message={t(isNew ? "code.message" : "code.earlierMessage", { email })}
+      message={t(isNew ? "code.message" : "code.earlierMessage")}
       footer={
         <Button
           size="large"
@@ -68,6 +69,7 @@ export function CodeStep({ purpose, sentCode, step, onResent, onSubmit }: Props)
         />
       }
     >
+      <EmailAddress email={email} variant="bodyStrong" color="text" />
       <CodeField
         label={t("code.label")}
         hint={t("code.hint")}

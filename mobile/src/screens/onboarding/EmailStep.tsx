@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import { toApiError } from "../../adapters/apiErrors";
 import type { CodePurpose } from "../../api/auth";
 import { Button } from "../../components/Button";
-import { FormTextField } from "../../components/TextField";
-import { emailFormSchema } from "../../domain/account";
+import { emailFormSchema, getEmailErrorKey } from "../../domain/account";
 import type { SentCode } from "../../navigation/signedOutTypes";
+import { EmailField } from "../common/EmailField";
 import { FailureNotice } from "./FailureNotice";
 import { OnboardingStep } from "./OnboardingStep";
 import { useAttempt } from "./useAttempt";
@@ -16,6 +16,7 @@ import { useRequestCode } from "./useAuthRequests";
 
 interface Props extends Pick<ComponentProps<typeof OnboardingStep>, "title" | "message" | "step"> {
   purpose: CodePurpose;
+  fieldLabel?: string;
   initialEmail?: string;
   onCodeSent: (sentCode: SentCode) => void;
   children?: ReactNode;
@@ -24,6 +25,7 @@ interface Props extends Pick<ComponentProps<typeof OnboardingStep>, "title" | "m
 /** Asks for an email address and sends a code to it. */
 export function EmailStep({
   purpose,
+  fieldLabel,
   initialEmail = "",
   onCodeSent,
   children,
@@ -41,8 +43,9 @@ export function EmailStep({
     try {
       onCodeSent(await requestCode(email));
     } catch (error) {
-      if (toApiError(error)?.status !== 422) throw error;
-      setError("email", { message: "validation.email" });
+      const errorKey = getEmailErrorKey(toApiError(error));
+      if (!errorKey) throw error;
+      setError("email", { message: errorKey });
     }
   }
 
@@ -59,18 +62,7 @@ export function EmailStep({
         />
       }
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label={t("signIn.email")}
-        icon="mail-outline"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={submitForm}
-      />
+      <EmailField control={control} label={fieldLabel} onSubmit={submitForm} />
       <FailureNotice failure={failure} />
       {children}
     </OnboardingStep>

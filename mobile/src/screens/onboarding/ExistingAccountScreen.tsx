@@ -3,8 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { useSession } from "../../auth/useSession";
 import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { EmailAddress } from "../../components/EmailAddress";
+import { IconTile } from "../../components/IconTile";
+import { Column, Row } from "../../components/Stack";
+import { Text } from "../../components/Text";
 import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
-import { KeyPoints } from "../common/KeyPoints";
 import { FailureNotice } from "./FailureNotice";
 import { OnboardingStep } from "./OnboardingStep";
 import { useAttempt } from "./useAttempt";
@@ -50,16 +54,15 @@ export function ExistingAccountScreen({
       message={t(`existingAccount.message.${signUp.role}`)}
       footer={footer}
     >
-      <KeyPoints
-        points={[
-          {
-            icon: ROLE_ICONS[role],
-            tone: "primary",
-            title: t(`roles.${role}`),
-            description: email ?? "",
-          },
-        ]}
-      />
+      <Card>
+        <Row gap="md">
+          <IconTile icon={ROLE_ICONS[role]} tone="primary" size={44} />
+          <Column isFlexible>
+            <Text variant="bodyStrong">{t(`roles.${role}`)}</Text>
+            {email && <EmailAddress email={email} />}
+          </Column>
+        </Row>
+      </Card>
     </OnboardingStep>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { useAdapters } from "../../adapters";
 import { toApiError } from "../../adapters/apiErrors";
 import { authApi, type CodePurpose, type Credentials } from "../../api/auth";
 import { useSession } from "../../auth/useSession";
@@ -25,11 +26,12 @@ export function useRequestCode(purpose: CodePurpose) {
 export function useSignIn() {
   const navigation = useNavigation<SignedOutScreenProps["navigation"]>();
   const { signIn } = useSession();
+  const { deviceName } = useAdapters();
   const [createSession] = authApi.useCreateSessionMutation();
   const requestCode = useRequestCode("signIn");
 
   return async (credentials: Credentials) => {
-    const { data, error } = await createSession(credentials);
+    const { data, error } = await createSession({ ...credentials, deviceName });
     const signUp = credentials.signUp ?? undefined;
     if (data) {
       if (!signUp || signUp.role === data.me.role) return signIn(data);

@@ -3,25 +3,27 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useListRestrictedUsersInfiniteQuery } from "../../api/safety";
-import { useSession } from "../../auth/useSession";
-import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { ListGroup, ListRow } from "../../components/List";
-import { Notice } from "../../components/Notice";
-import { useAppSelector, useMe } from "../../store/hooks";
-import { selectUnsentCount } from "../../store/outboxSlice";
+import { useMe } from "../../store/hooks";
+import { EmailRow } from "./EmailRow";
 import { ExportRow } from "./ExportRow";
+import { SignOutSheet } from "./SignOutSheet";
 
 export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { email, role } = useMe();
-  const { signOut } = useSession();
-  const unsentCount = useAppSelector(selectUnsentCount);
+  const { role } = useMe();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   return (
     <>
-      <ListGroup title={t("settings.account", { email })}>
+      <ListGroup title={t("users.account")}>
+        <EmailRow />
+        <ListRow
+          icon="phone-portrait-outline"
+          label={t("devices.title")}
+          onPress={() => navigation.navigate("Devices")}
+        />
         {role === "family" && (
           <ListRow
             icon="home-outline"
@@ -45,17 +47,7 @@ export function AccountSection() {
           onPress={() => navigation.navigate("DeleteAccount")}
         />
       </ListGroup>
-      <ConfirmActionSheet
-        isVisible={isSignOutOpen}
-        title={t("settings.signOutTitle")}
-        message={t("settings.signOutMessage")}
-        confirmLabel={t("settings.signOut")}
-        isDestructive={unsentCount > 0}
-        onConfirm={signOut}
-        onClose={() => setIsSignOutOpen(false)}
-      >
-        {unsentCount > 0 && <Notice message={t("settings.unsent", { count: unsentCount })} />}
-      </ConfirmActionSheet>
+      <SignOutSheet isVisible={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </>
   );
 }

@@ -61,6 +61,7 @@ export function createFakeAdapters() {
     openSystemSettings: jest.fn(async () => undefined),
     googleSignIn: { requestIdToken: jest.fn(async (): Promise<string | null> => "id-token") },
     shareArchive: jest.fn(async (_fileName: string, _url: string, _headers: object) => undefined),
+    deviceName: undefined as string | undefined,
     openWebPage: jest.fn(async (_url: string) => undefined),
     readAssetBase64: jest.fn(async (_assetId: number) => "Zm9udA=="),
     shareText: jest.fn(async (_text: string) => undefined),

@@ -2,8 +2,9 @@ import { AuthRequest, exchangeCodeAsync } from "expo-auth-session";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { openBrowserAsync } from "expo-web-browser";
+import { Platform } from "react-native";
 
-import { accountAdapters } from "../account";
+import { accountAdapters, getDeviceName } from "../account";
 import { createGoogleSignIn } from "../googleSignIn";
 
 const mockPrompt = jest.fn();
@@ -15,6 +16,7 @@ jest.mock("expo-auth-session", () => ({
   Prompt: { SelectAccount: "select_account" },
 }));
 jest.mock("expo-auth-session/providers/google", () => ({ discovery: {} }));
+jest.mock("expo-constants", () => ({ deviceName: "iPhone" }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
   File: Object.assign(
@@ -88,4 +90,22 @@ test("a web page opens in the in-app browser", async () => {
   await accountAdapters.openWebPage("https://example.com/legal/terms");
 
   expect(openBrowserAsync).toHaveBeenCalledWith("https://example.com/legal/terms");
+});
+
+describe("the device name", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test("is the system's on iOS", () => {
+    expect(getDeviceName()).toBe("iPhone");
+  });
+
+  test.each([
+    ["samsung", "SM-A045F", "Samsung SM-A045F"],
+    ["vivo", "vivo 1906", "vivo 1906"],
+  ])("of Android brand=%s model=%s is %s", (Brand, Model, expectedName) => {
+    jest.replaceProperty(Platform, "OS", "android");
+    jest.spyOn(Platform, "constants", "get").mockReturnValue({ Brand, Model } as never);
+
+    expect(getDeviceName()).toBe(expectedName);
+  });
 });
