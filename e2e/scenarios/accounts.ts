@@ -55,13 +55,14 @@ function buildAuthErrorScenario(
   status: number,
   code: string,
   open?: ScenarioStep,
+  details = {},
 ): Scenario {
   return {
     name: `account-${name}`,
     role: "guest",
     user: createFamily,
     options: {
-      preparePage: (page) => setRouteError(page, "**/me", status, code),
+      preparePage: (page) => setRouteError(page, "**/me", status, code, details),
     },
     open: async (context) => open?.(context),
   };
@@ -138,6 +139,9 @@ export const accountScenarios: Scenario[] = [
   ),
   buildAuthErrorScenario("expired", 401, "invalid_token"),
   buildAuthErrorScenario("suspended", 403, "account_suspended"),
+  buildAuthErrorScenario("suspended-reason", 403, "account_suspended", undefined, {
+    reason: "unsafe_behaviour",
+  }),
   buildAuthErrorScenario("deletion-email", 403, "account_suspended", openDeletion),
   buildAuthErrorScenario("deletion-code", 403, "account_suspended", async (context) => {
     await openDeletion(context);
@@ -163,7 +167,10 @@ export const accountScenarios: Scenario[] = [
       await page.getByText(t("familyNeeds.title")).waitFor();
     },
   },
-  buildSettingsScenario("settings-family", "family"),
+  {
+    ...buildSettingsScenario("settings-family", "family"),
+    rows: { getAll: ({ page }) => page.getByRole("switch").or(page.getByRole("button").filter({ hasText: /\S/ })) },
+  },
   buildSettingsScenario("settings-helper", "helper", ({ page, t }) =>
     page.getByRole("button", { name: t("legal.contact") }).scrollIntoViewIfNeeded(),
   ),
