@@ -11,6 +11,7 @@ import {
   requestCode,
   signUpByApi,
 } from "../support/signIn";
+import { accountToolScenarios } from "./accountTools";
 
 const EXPORT_LIFETIME_MS = 3 * 24 * 60 * 60 * 1000;
 
@@ -84,6 +85,7 @@ async function openCode(context: ScenarioContext) {
 }
 
 export const accountScenarios: Scenario[] = [
+  ...accountToolScenarios,
   buildGuestScenario("welcome", async () => undefined),
   buildGuestScenario("language", (context) =>
     pressButton(context, context.t("settings.uiLanguage")),
@@ -169,7 +171,10 @@ export const accountScenarios: Scenario[] = [
   },
   {
     ...buildSettingsScenario("settings-family", "family"),
-    rows: { getAll: ({ page }) => page.getByRole("switch").or(page.getByRole("button").filter({ hasText: /\S/ })) },
+    rows: {
+      getAll: ({ page }) =>
+        page.getByRole("switch").or(page.getByRole("button").filter({ hasText: /\S/ })),
+    },
   },
   buildSettingsScenario("settings-helper", "helper", ({ page, t }) =>
     page.getByRole("button", { name: t("legal.contact") }).scrollIntoViewIfNeeded(),

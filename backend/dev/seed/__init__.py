@@ -1,5 +1,6 @@
 """Sample data for the development database."""
 
+from dev.seed.account_tools import seed_account_tools
 from dev.seed.calls import seed_calls
 from dev.seed.chats import seed_chats
 from dev.seed.day_logs import seed_day_logs
@@ -31,4 +32,5 @@ def seed_database() -> None:
     seed_calls()
     seed_interviews()
     seed_safety()
+    seed_account_tools()
     seed_support()

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -18,6 +19,7 @@ import { SanctionSheet } from "./SanctionSheet";
 export function UserActions({ account }: { account: Schemas["AdminUserResponse"] }) {
   const { user, status, suspensionSource } = account;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [reinstateUser] = useReinstateUserMutation();
   const [openSheet, setOpenSheet] = useState<"warn" | "suspend" | "reinstate" | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -25,6 +27,13 @@ export function UserActions({ account }: { account: Schemas["AdminUserResponse"]
 
   return (
     <Row style={styles.actions}>
+      {status !== "deleted" && (
+        <ActionTile
+          icon="chatbubble-outline"
+          label={t("common.message")}
+          onPress={() => navigation.navigate("Support", { userId: user.id })}
+        />
+      )}
       {status === "active" && (
         <ActionTile
           icon="warning-outline"

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import { accountToolsApi } from "../../api/accountTools";
 import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
 import { Header } from "../../components/Header";
 import { ListRow } from "../../components/List";
 import { Screen } from "../../components/Screen";
@@ -29,12 +28,7 @@ export function UserHiresScreen({ navigation, route }: ScreenProps<"UserHires">)
           <ListRow
             leading={<Avatar user={otherUser} size={40} />}
             label={getUserName(t, otherUser)}
-            description={
-              endedAt
-                ? `${formatDate(t, startedAt)} – ${formatDate(t, endedAt)}`
-                : t("hires.agreedOn", { date: formatDate(t, startedAt) })
-            }
-            trailing={!endedAt && <Badge tone="success" label={t("hires.status.active")} />}
+            description={`${formatDate(t, startedAt)} – ${endedAt ? formatDate(t, endedAt) : t("hires.status.active")}`}
             onPress={() => navigation.push("UserDetail", { userId: otherUser.id })}
           />
         )}

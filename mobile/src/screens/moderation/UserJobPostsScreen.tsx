@@ -48,8 +48,10 @@ function PostRow({ post }: { post: Schemas["OwnJobPost"] }) {
   const { t } = useTranslation();
   return (
     <Column testID="user-job-post" style={styles.row}>
-      <Row style={styles.headline}>
-        <Text variant="bodyStrong">{formatJobHeadline(t, post)}</Text>
+      <Row>
+        <Text variant="bodyStrong" style={styles.headline}>
+          {formatJobHeadline(t, post)}
+        </Text>
         <Badge
           tone={post.status === "open" ? "success" : "neutral"}
           label={t(`jobs.states.${post.status}`)}
@@ -63,7 +65,11 @@ function PostRow({ post }: { post: Schemas["OwnJobPost"] }) {
           <Text selectable variant="caption">
             {post.description}
           </Text>
-          <TranslateControl sourceType="job_post_description" sourceId={post.id} text={post.description} />
+          <TranslateControl
+            sourceType="job_post_description"
+            sourceId={post.id}
+            text={post.description}
+          />
         </>
       )}
     </Column>
@@ -72,5 +78,5 @@ function PostRow({ post }: { post: Schemas["OwnJobPost"] }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  headline: { justifyContent: "space-between" },
+  headline: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { StateView } from "../../components/StateView";
 import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
 import { useAppDispatch } from "../../store/hooks";
 import { signOutNoticeDismissed } from "../../store/sessionSlice";
+import { SuspensionReasonNotice } from "./SuspensionReasonNotice";
 import { WelcomeHeader } from "./WelcomeHeader";
 
 export function SuspendedScreen({ navigation, route }: SignedOutScreenProps<"Suspended">) {
@@ -24,6 +25,7 @@ export function SuspendedScreen({ navigation, route }: SignedOutScreenProps<"Sus
   return (
     <Screen>
       <WelcomeHeader />
+      {!hasAppealed && <SuspensionReasonNotice />}
       <StateView
         icon={hasAppealed ? "mail" : "pause-circle"}
         tone={hasAppealed ? "success" : "warning"}

@@ -12,6 +12,7 @@ import { spacing } from "../../theme/spacing";
 import { AppLogo } from "../common/AppLogo";
 import { LegalLinks } from "../common/LegalLinks";
 import { OfflineNotice } from "../common/OfflineNotice";
+import { SupportLink } from "../common/SupportLink";
 import { AccountSection } from "./AccountSection";
 import { DisplaySection } from "./DisplaySection";
 import { NotificationSection } from "./NotificationSection";
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         <DisplaySection />
         {role !== "admin" && <NotificationSection />}
         <AccountSection />
+        <SupportLink />
         <LegalLinks title={t("settings.about")} pageNames={["terms", "privacy", "contact"]} />
         <Row style={styles.version}>
           <AppLogo size={20} />

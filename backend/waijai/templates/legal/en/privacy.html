@@ -20,6 +20,7 @@
   <li>A helper sees a household guide only during her hire. Her phone keeps a copy so that it opens offline.</li>
   <li>A published reference shows on the profile or job posts of the person it is about, without its author’s name.</li>
   <li>Only our admins see identity documents, and each view is logged.</li>
+  <li>Admins see your email address, your job posts, and who you were hired by or hired and when. They may keep notes about your account, which are erased with it and are not in your export.</li>
   <li>Admins see chat messages only in a report, which keeps a copy of the last 50. A file among them stays until the report is decided, even if its sender deletes it.</li>
   <li>Our admins read your conversation with the Waijai team, with its photos. It is erased with your account. While you are suspended, we send our answers to your email address.</li>
   <li>Messages that are translated, and other text that you write for another user, go to our own translation server.</li>
@@ -35,9 +36,10 @@
   <li>The calendar and pay statements of each hire, with its leave, sick days and advances.</li>
   <li>Messages and offers that you sent, and the dates of hires, interviews and calls. The other person sees them from “Deleted user”.</li>
   <li>Reports, their evidence, and the log of our admins’ actions.</li>
-  <li>A one-way fingerprint of your email address. It only carries a suspension, a failed background check, open reports or used free profiles to a new account with the same address.</li>
+  <li>A one-way fingerprint of your email address. It only carries a suspension, a failed background check, open reports or used free profiles to a new account with the same address. We keep the same fingerprint of each address that you used before.</li>
 </ul>
 
 <h2>Your choices</h2>
 <p>In Settings you can export your data or delete your account. We keep an export for 3 days. You can also <a href="/legal/delete-account">delete it here</a>. To correct something, withdraw a consent or complain, write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.</p>
+<p>In Settings you can also change your email address, see your signed-in phones by name and sign any of them out. If you lose your mailbox, write to us and we can move your account to a new address.</p>
 {% endblock %}

@@ -20,6 +20,7 @@
   <li>Une aide ne voit le guide de la maison que pendant son emploi. Son téléphone en garde une copie pour l’ouvrir hors ligne.</li>
   <li>Une référence publiée apparaît sur le profil ou les annonces de la personne concernée, sans le nom de son auteur.</li>
   <li>Seuls nos administrateurs voient les pièces d’identité, et chaque consultation est consignée.</li>
+  <li>Les administrateurs voient votre adresse e-mail, vos annonces, ainsi que l’autre partie et les dates de vos embauches. Ils peuvent tenir des notes sur votre compte, effacées avec lui et absentes de votre export.</li>
   <li>Les administrateurs ne voient les messages que dans un signalement, qui garde une copie des 50 derniers. Un fichier parmi eux reste jusqu’à la décision, même si son expéditeur le supprime.</li>
   <li>Nos administrateurs lisent votre conversation avec l’équipe Waijai, photos comprises. Elle est effacée avec votre compte. Pendant une suspension, nous envoyons nos réponses à votre adresse e-mail.</li>
   <li>Les messages qui sont traduits, et les autres textes que vous écrivez pour un autre utilisateur, sont envoyés à notre propre serveur de traduction.</li>
@@ -35,9 +36,10 @@
   <li>Le calendrier et les relevés de paie de chaque embauche, avec ses congés, jours de maladie et avances.</li>
   <li>Les messages et offres que vous avez envoyés, et les dates des embauches, entretiens et appels. L’autre personne les voit comme venant d’« Utilisateur supprimé ».</li>
   <li>Les signalements, leurs preuves et le journal des actions de nos administrateurs.</li>
-  <li>Une empreinte irréversible de votre adresse e-mail. Elle sert uniquement à reporter une suspension, une vérification des antécédents défavorable, des signalements ouverts ou les profils gratuits utilisés sur un nouveau compte à la même adresse.</li>
+  <li>Une empreinte irréversible de votre adresse e-mail. Elle sert uniquement à reporter une suspension, une vérification des antécédents défavorable, des signalements ouverts ou les profils gratuits utilisés sur un nouveau compte à la même adresse. Nous gardons la même empreinte de chaque adresse que vous avez utilisée.</li>
 </ul>
 
 <h2>Vos choix</h2>
 <p>Dans les Réglages, vous pouvez exporter vos données ou supprimer votre compte. Nous gardons un export 3 jours. Vous pouvez aussi <a href="/legal/delete-account">le supprimer ici</a>. Pour une correction, un retrait de consentement ou une réclamation, écrivez à <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.</p>
+<p>Dans les réglages, vous pouvez aussi changer d’adresse e-mail, voir le nom de vos téléphones connectés et les déconnecter. Si vous perdez votre boîte mail, écrivez-nous : nous pouvons transférer votre compte vers une nouvelle adresse.</p>
 {% endblock %}
