@@ -31,6 +31,7 @@ from waijai.services.hires.payday_reminders import send_payday_reminders
 from waijai.services.media.helper_media import erase_due_files
 from waijai.services.notifications.notification_inbox import delete_notifications_past_retention
 from waijai.services.notifications.notification_mails import send_due_notification_mails
+from waijai.services.overview.overview import refresh_overview
 from waijai.services.profiles.video_conversion import (
     convert_uploaded_video,
     enqueue_unclaimed_conversions,
@@ -103,6 +104,7 @@ BACKGROUND_JOBS = {
     "erase_expired_media": BackgroundJob(erase_due_files, timedelta(minutes=10)),
     "delete_expired_credentials": BackgroundJob(delete_expired_credentials, timedelta(minutes=15)),
     "refresh_subscriptions": BackgroundJob(refresh_subscriptions, timedelta(hours=1)),
+    "refresh_overview": BackgroundJob(refresh_overview, timedelta(minutes=10)),
     "send_permit_reminders": BackgroundJob(send_permit_reminders, timedelta(hours=1)),
     "send_match_notifications": BackgroundJob(send_match_notifications, timedelta(hours=1)),
     "end_hires_past_notice": BackgroundJob(end_hires_past_notice, timedelta(minutes=5)),

@@ -1,4 +1,5 @@
 import { accountScenarios } from "./accounts";
+import { adminScenarios } from "./admin";
 import { calendarScenarios } from "./calendars";
 import { callScenarios } from "./calls";
 import { chatScenarios } from "./chat";
@@ -34,6 +35,7 @@ export const SCENARIOS = [
   ...payScenarios,
   ...callScenarios,
   ...safetyScenarios,
+  ...adminScenarios,
   ...householdScenarios,
   ...dayLogScenarios,
   ...interviewScenarios,

@@ -59,6 +59,7 @@ function buildReviewScenario(name: string, action?: ScenarioStep): Scenario {
     user: "admin",
     role: "admin",
     async open(context) {
+      await openTab(context, "Reviews");
       await pressButton(context, "Kham");
       await action?.(context);
     },
@@ -115,7 +116,10 @@ function buildQueuedReviewScenario(
       await prepare(displayName);
       return signInSeededUser("admin");
     },
-    open: (context) => pressButton(context, displayName),
+    async open(context) {
+      await openTab(context, "Reviews");
+      await pressButton(context, displayName);
+    },
   };
 }
 
@@ -292,7 +296,12 @@ export const profileScenarios: Scenario[] = [
     open: (context) => openTab(context, "Reviews"),
     request: {
       path: /^\/admin\/reviews$/,
-      emptyBody: { ...EMPTY_PAGE, pendingCount: 0, oldestSubmittedAt: null },
+      emptyBody: {
+        ...EMPTY_PAGE,
+        pendingCount: 0,
+        backgroundCheckCount: 0,
+        oldestSubmittedAt: null,
+      },
     },
   },
   { ...buildReviewScenario("review-detail"), request: { path: /^\/admin\/reviews\/.+/ } },

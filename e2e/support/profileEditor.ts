@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { type EditorStep, FIELD_STEPS } from "../../mobile/src/domain/helperProfile";
 import { signInSeededUser } from "./api";
 import { expect, type OpenApp, SHARED_LIST_OPTIONS } from "./fixtures";
-import { pressButton, type UiContext } from "./navigation";
+import { openTab, pressButton, type UiContext } from "./navigation";
 import { translateToEnglish } from "./translation";
 import { SAMPLE_MEDIA_DIRECTORY, SAMPLE_VIDEO_PATH } from "./videos";
 
@@ -68,6 +68,7 @@ export async function recordVideo({ page, t = translateToEnglish }: UiContext) {
 
 export async function openReview(openApp: OpenApp, helperName: string): Promise<Page> {
   const page = await openApp(await signInSeededUser("admin"), SHARED_LIST_OPTIONS);
+  await openTab({ page }, "Reviews");
   await pressButton({ page }, helperName);
   await expect(page.getByRole("heading", { name: helperName })).toBeVisible();
   return page;

@@ -20,3 +20,15 @@ export async function rejectSubmission(helper: Account, reason: RejectionReason,
   const path = `/admin/reviews/${helper.me.id}/rejection`;
   await callApi(await signInSeededUser("admin"), "POST", path, { submissionNumber, reason, note });
 }
+
+export async function startBackgroundCheck(helper: Account) {
+  const path = `/admin/reviews/${helper.me.id}/background-check`;
+  await callApi(await signInSeededUser("admin"), "POST", path, {
+    submissionNumber: 1,
+    isNameMatched: true,
+    isIdentityMatched: true,
+    isAdult: true,
+    isVideoFreeOfContacts: true,
+    workPermitExpiresOn: null,
+  });
+}

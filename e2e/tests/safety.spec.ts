@@ -144,7 +144,7 @@ test("a suspension signs the user out and removes their queue entry", async ({ o
 
   await pressAndConfirm(page, "Suspend");
 
-  await expect(page.getByText("Reported users")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Reports", exact: true })).toBeVisible();
   await expect(getVisibleText(page, helperName)).toHaveCount(0);
   await expect(helperPage.getByText(/suspended/i).first()).toBeVisible();
 });

@@ -9,6 +9,7 @@ from dev.seed.employment import seed_employment
 from dev.seed.families import seed_families
 from dev.seed.helper_profiles import seed_helper_profiles
 from dev.seed.hires import seed_hires
+from dev.seed.history import seed_history
 from dev.seed.household import seed_household
 from dev.seed.interviews import seed_interviews
 from dev.seed.job_posts import seed_job_posts
@@ -34,3 +35,4 @@ def seed_database() -> None:
     seed_safety()
     seed_account_tools()
     seed_support()
+    seed_history()

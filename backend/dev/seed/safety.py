@@ -41,12 +41,13 @@ def seed_safety() -> None:
     warned_report = add_report("malee", "victor", "harassment", 290, "ส่งข้อความตอนดึกหลายครั้ง")
     warned_report.status = "actioned"
     warned_report.decision = "warn"
+    warned_report.closed_at = warned_report.created_at + timedelta(hours=3)
     db.session.add(
         AuditEntry(
             admin_id=get_sample_user_id("admin"),
             action="user_warned",
             target_user_id=warned_report.target_user_id,
-            created_at=warned_report.created_at + timedelta(hours=3),
+            created_at=warned_report.closed_at,
         )
     )
 

@@ -118,15 +118,15 @@ HELPER_PROFILE = {
     "bgConsent": True,
     "isReviewConfirmed": True,
 }
-APPROVAL = {
+CHECKLIST = {
     "submissionNumber": 1,
+    "isNameMatched": True,
     "isIdentityMatched": True,
     "isAdult": True,
     "isVideoFreeOfContacts": True,
-    "isBackgroundClear": True,
-    "backgroundCheckedOn": "$today",
     "workPermitExpiresOn": None,
 }
+APPROVAL = CHECKLIST | {"isBackgroundClear": True, "backgroundCheckedOn": "$today"}
 REJECTION = {"submissionNumber": 1, "reason": "other", "note": "Please try again."}
 
 SUPPORT_MESSAGE = {"clientId": "$new_id", "text": "Hello"}
@@ -170,6 +170,7 @@ OPERATIONS = {
     "get_profile_review": Operation(ADMIN, setup=add_pending_review),
     "get_id_document": Operation(ADMIN, setup=add_pending_review),
     "approve_profile": Operation(ADMIN, body=APPROVAL, setup=add_pending_review),
+    "start_background_check": Operation(ADMIN, body=CHECKLIST, setup=add_pending_review),
     "reject_profile": Operation(ADMIN, body=REJECTION, setup=add_pending_review),
     # Discovery
     "get_feed": Operation(FAMILY),
@@ -345,6 +346,8 @@ OPERATIONS = {
     "decide_reports": Operation(
         ADMIN, body={"decision": "warn", "lastReportId": "$report_id"}, setup=add_report
     ),
+    "create_evidence_translation": Operation(ADMIN, body={"text": "A post"}, setup=add_report),
+    "get_overview": Operation(ADMIN),
     "search_users": Operation(ADMIN),
     "get_user_account": Operation(ADMIN),
     "list_user_hires": Operation(ADMIN, setup=add_hire),

@@ -175,7 +175,8 @@ def add_pending_review(scenario):
 
 
 def add_report(scenario):
-    scenario.values["report_id"] = create_report(HelperFactory(), scenario.family).id
+    report = create_report(HelperFactory(), scenario.family, job_post_text="A post")
+    scenario.values["report_id"] = report.id
 
 
 def add_free_tier_family(scenario):

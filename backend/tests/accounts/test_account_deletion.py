@@ -53,6 +53,7 @@ OTHER_REFERENCES = {
         "support_conversations.user_id",
         "tasks.created_by",
     },
+    "cleared by the next refresh of the overview": {"subscription_periods.family_id"},
     "kept as the other side's history": {
         "call_sessions.caller_id",
         "chats.created_by",

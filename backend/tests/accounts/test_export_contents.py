@@ -45,6 +45,8 @@ NOT_EXPORTED = {
     "call_participants": "exists only during a call",
     "email_codes": "holds only hashes, for an hour",
     "former_mailboxes": "holds only hashes",
+    "overview_snapshots": "names no user",
+    "overview_weeks": "names no user",
     "recommendation_reasons": "names no user",
 }
 

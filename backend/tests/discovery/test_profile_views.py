@@ -29,6 +29,7 @@ def test_profile_shows_which_checks_were_made_and_when(sign_in):
 
     assert open_profile(sign_in(FamilyFactory()), helper).json["helper"]["checks"] == {
         "reviewedAt": "2027-01-07T03:00:00Z",
+        "isNameMatched": False,
         "backgroundCheckedOn": "2027-01-06",
         "workPermitExpiresOn": "2028-03-31",
     }

@@ -4,7 +4,8 @@ from datetime import timedelta
 
 from waijai.clock import get_bangkok_date
 
-CHECKS = ("isIdentityMatched", "isAdult", "isVideoFreeOfContacts", "isBackgroundClear")
+DOCUMENT_CHECKS = ("isIdentityMatched", "isAdult", "isVideoFreeOfContacts")
+CHECKS = (*DOCUMENT_CHECKS, "isBackgroundClear")
 
 
 def format_day(offset_days):
@@ -14,11 +15,22 @@ def format_day(offset_days):
 def approve_helper(client, helper, **changes):
     body = {
         "submissionNumber": 1,
+        "isNameMatched": True,
         **dict.fromkeys(CHECKS, True),
         "backgroundCheckedOn": format_day(0),
         "workPermitExpiresOn": None,
     }
     return client.post(f"/admin/reviews/{helper.id}/approval", json=body | changes)
+
+
+def defer_helper(client, helper, **changes):
+    body = {
+        "submissionNumber": 1,
+        "isNameMatched": True,
+        **dict.fromkeys(DOCUMENT_CHECKS, True),
+        "workPermitExpiresOn": None,
+    }
+    return client.post(f"/admin/reviews/{helper.id}/background-check", json=body | changes)
 
 
 def reject_helper(client, helper, **changes):

@@ -28,6 +28,7 @@ from waijai.models import (  # noqa: F401
     message,
     notification,
     offer,
+    overview,
     past_job,
     pay_statement,
     profile_view,

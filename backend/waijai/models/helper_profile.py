@@ -68,6 +68,8 @@ class HelperProfile(Base):
     rejection_reason: Mapped[RejectionReason | None]
     review_note: Mapped[str | None]
     review_note_translations: Mapped[Translations]
+    # `is_name_matched` is true only if the last approval compared the name with the ID.
+    is_name_matched: Mapped[bool | None]
     background_checked_on: Mapped[date | None]
     work_permit_expires_on: Mapped[date | None]
     # `permit_reminder_expires_on` is the expiry date that the last reminder named.

@@ -34,12 +34,15 @@ class HelperSubmission(Base):
     submitted_at: Mapped[CreationTime]
 
     status: Mapped[SubmissionStatus] = mapped_column(default="pending")
+    # `background_check_started_at` is when an admin had made every check except that one.
+    background_check_started_at: Mapped[datetime | None]
     decided_at: Mapped[datetime | None]
     # `admin_id` is null until the decision, and for the rejection of a video that failed to
     # convert.
     admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     rejection_reason: Mapped[RejectionReason | None]
     note: Mapped[str | None]
+    is_name_matched: Mapped[bool] = mapped_column(default=False, server_default="false")
     background_checked_on: Mapped[date | None]
     work_permit_expires_on: Mapped[date | None]
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -51,3 +52,4 @@ class Report(Base):
     status: Mapped[ReportStatus] = mapped_column(default="open")
     decision: Mapped[ReportDecision | None]
     created_at: Mapped[CreationTime]
+    closed_at: Mapped[datetime | None]

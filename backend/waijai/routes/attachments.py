@@ -16,8 +16,8 @@ from waijai.services.media.attachment_uploads import (
     store_photo,
     store_voice,
 )
-from waijai.services.media.attachments import build_attachment_response
 from waijai.services.media.media_purposes import MEDIA_POLICIES
+from waijai.services.safety.report_evidence import serve_attachment
 
 blueprint = APIBlueprint("attachments", __name__)
 
@@ -47,14 +47,14 @@ def upload_voice(_user: User, target: UploadTarget) -> VoiceAttachment:
 @blueprint.output(FileSchema(), content_type="*/*")
 def get_attachment(user: User, attachment_id: UUID) -> Response:
     """The pair reads it. An admin reads it only as the evidence of a report."""
-    return build_attachment_response(user, attachment_id, "full")
+    return serve_attachment(user, attachment_id, "full")
 
 
 @blueprint.get("/me/attachments/<uuid:attachment_id>/thumbnail")
 @require_role(*ALL_ROLES)
 @blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_attachment_thumbnail(user: User, attachment_id: UUID) -> Response:
-    return build_attachment_response(user, attachment_id, "thumbnail")
+    return serve_attachment(user, attachment_id, "thumbnail")
 
 
 @blueprint.post("/attachment-messages")

@@ -6,13 +6,14 @@ from flask import Response
 from waijai.api.authorization import load_resource, require_role
 from waijai.models.helper_profile import HelperProfile
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
 from waijai.schemas.profile_reviews import (
     ApprovalInput,
+    ChecklistInput,
     ProfileReview,
     RejectionInput,
     ReviewDecisionResult,
     ReviewQueuePage,
+    ReviewQueueQuery,
 )
 from waijai.services.profiles.profile_reviews import (
     list_queued_profiles,
@@ -21,6 +22,7 @@ from waijai.services.profiles.profile_reviews import (
 )
 from waijai.services.profiles.review_decisions import (
     approve_submission,
+    defer_submission,
     lock_submitted_profile,
     reject_submission,
 )
@@ -30,9 +32,9 @@ blueprint = APIBlueprint("profile_reviews", __name__)
 
 @blueprint.get("/admin/reviews")
 @require_role("admin")
-@blueprint.input(PageQuery, location="query")
+@blueprint.input(ReviewQueueQuery, location="query")
 @blueprint.output(ReviewQueuePage)
-def list_review_queue(_admin: User, query_data: PageQuery) -> ReviewQueuePage:
+def list_review_queue(_admin: User, query_data: ReviewQueueQuery) -> ReviewQueuePage:
     return list_queued_profiles(query_data)
 
 
@@ -52,6 +54,18 @@ def approve_profile(
     admin: User, profile: HelperProfile, json_data: ApprovalInput
 ) -> ReviewDecisionResult:
     return approve_submission(admin, profile, json_data)
+
+
+@blueprint.post("/admin/reviews/<uuid:helper_id>/background-check")
+@require_role("admin")
+@load_resource(lock_submitted_profile)
+@blueprint.input(ChecklistInput)
+@blueprint.output(ReviewDecisionResult)
+def start_background_check(
+    admin: User, profile: HelperProfile, json_data: ChecklistInput
+) -> ReviewDecisionResult:
+    """Records the other checks, and moves the submission to the stage "background_check"."""
+    return defer_submission(admin, profile, json_data)
 
 
 @blueprint.post("/admin/reviews/<uuid:helper_id>/rejection")

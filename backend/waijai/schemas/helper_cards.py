@@ -31,6 +31,8 @@ class HelperChecks(Schema):
     # `reviewed_at` is when an admin confirmed the ID, the minimum age and a video without contact
     # details.
     reviewed_at: datetime
+    # `is_name_matched` is false if the approval did not compare the name with the ID.
+    is_name_matched: bool
     background_checked_on: date | None
     work_permit_expires_on: date | None
 

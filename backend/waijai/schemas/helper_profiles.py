@@ -83,6 +83,8 @@ class ProfileSubmission(ProfileValues):
     status: SubmissionStatus
     submission_number: int
     submitted_at: datetime
+    # `background_check_started_at` is null unless the submission waits for only that check.
+    background_check_started_at: datetime | None
     age: int
     video: ReviewVideo
 
@@ -97,7 +99,8 @@ class OwnHelperProfile(Schema):
     # change.
     approved_values: ProfileValues | None
     extras: ProfileExtras
-    # `typical_wait_hours` is null unless the profile is pending and enough were approved recently.
+    # `typical_wait_hours` is null unless the profile awaits its review and enough were approved
+    # recently.
     typical_wait_hours: int | None
     reviewed_at: datetime | None
     rejection_reason: RejectionReason | None

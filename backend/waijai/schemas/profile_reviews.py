@@ -5,9 +5,13 @@ from uuid import UUID
 from pydantic import Field
 
 from waijai.enums import RejectionReason, RoleType, SubmissionStatus, VerifyStatus
-from waijai.schemas.base import Page, Schema
+from waijai.schemas.base import Page, PageQuery, Schema
 from waijai.schemas.fields import Note
 from waijai.schemas.helper_profiles import ProfileSubmission, ProfileValues
+
+
+class ReviewQueueQuery(PageQuery):
+    stage: Literal["review", "background_check"] = "review"
 
 
 class ReviewQueueItem(Schema):
@@ -18,12 +22,15 @@ class ReviewQueueItem(Schema):
     poster_url: str
     submission_number: int
     submitted_at: datetime
+    background_check_started_at: datetime | None
 
 
 class ReviewQueuePage(Page):
     items: list[ReviewQueueItem]
+    # These two fields describe the stage "review", whichever stage the page lists.
     pending_count: int
     oldest_submitted_at: datetime | None
+    background_check_count: int
 
 
 class ReviewDecision(Schema):
@@ -38,10 +45,19 @@ class ReviewDecision(Schema):
     work_permit_expires_on: date | None
 
 
+class RecordedChecks(Schema):
+    """What an admin confirmed before the background check, besides identity, age and video."""
+
+    is_name_matched: bool
+    work_permit_expires_on: date | None
+
+
 class ProfileReview(Schema):
     helper_id: UUID
     verify_status: VerifyStatus
     submission: ProfileSubmission
+    # `recorded_checks` is null unless the submission waits for its background check.
+    recorded_checks: RecordedChecks | None
     # `previous_values` is the last earlier submission that was approved or, without one, rejected.
     previous_values: ProfileValues | None
     # The items are ordered newest first.
@@ -59,16 +75,24 @@ class ReviewDecisionInput(Schema):
     submission_number: int = Field(ge=1, le=1_000_000)
 
 
-class ApprovalInput(ReviewDecisionInput):
+class ChecklistInput(ReviewDecisionInput):
+    """Every check except the background check."""
+
+    is_name_matched: Literal[True] | None = Field(
+        default=None, description="Release 1.0.0 of the app omits it, which records no such check."
+    )
     is_identity_matched: Literal[True]
     is_adult: Literal[True]
     is_video_free_of_contacts: Literal[True]
-    is_background_clear: Literal[True]
-    background_checked_on: date
     work_permit_expires_on: date | None = Field(description="Null keeps the recorded expiry.")
     is_work_permit_waived: bool = Field(
         default=False, description="No work permit applies: clears the recorded expiry."
     )
+
+
+class ApprovalInput(ChecklistInput):
+    is_background_clear: Literal[True]
+    background_checked_on: date
 
 
 class RejectionInput(ReviewDecisionInput):
@@ -77,5 +101,5 @@ class RejectionInput(ReviewDecisionInput):
 
 
 class ReviewDecisionResult(Schema):
-    # `next_helper_id` is the oldest profile that still waits.
+    # `next_helper_id` is the oldest profile that awaits its review.
     next_helper_id: UUID | None

@@ -1,10 +1,20 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
-from waijai.enums import MessageKind, ReferencePart, ReportDecision, ReportReason, UserStatus
+from pydantic import Field
+
+from waijai.enums import (
+    InterviewMode,
+    MessageKind,
+    ReferencePart,
+    ReportDecision,
+    ReportReason,
+    UserStatus,
+)
 from waijai.schemas.attachments import VoiceAttachment
 from waijai.schemas.base import Page, Schema
 from waijai.schemas.fields import Note
+from waijai.schemas.terms import StoredTerms
 from waijai.schemas.user_summaries import UserSummary
 
 
@@ -16,13 +26,35 @@ class ReportInput(Schema):
     job_post_id: UUID | None = None
 
 
+class EvidenceOffer(StoredTerms):
+    start_date: date
+
+
+class EvidenceInterview(Schema):
+    mode: InterviewMode
+    proposed_times: list[datetime]
+    scheduled_at: datetime | None
+    trial_hours: int | None
+    trial_pay_thb: int | None
+
+
 class EvidenceMessage(Schema):
+    """Reports store it, so a new field needs a default."""
+
     kind: MessageKind
     is_from_target: bool
+    # `text` is also the notes of an offer, and the location of an interview.
     text: str
     sent_at: datetime
     attachment_id: UUID | None = None
     voice: VoiceAttachment | None = None
+    offer: EvidenceOffer | None = None
+    interview: EvidenceInterview | None = None
+
+
+class EvidenceTranslationInput(Schema):
+    # `text` must be one of the report's copies: a message, the post, the profile or the reference.
+    text: str = Field(min_length=1)
 
 
 class ReportedReference(Schema):

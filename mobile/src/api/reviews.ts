@@ -1,8 +1,10 @@
 import { api, CURSOR_PAGINATION, type PageArguments } from "./client";
 import { sendRequest } from "./request";
-import type { Schemas } from "./types";
+import type { QueryOf, Schemas } from "./types";
 
 type Decision<Input> = Input & { helperId: string };
+
+export type ReviewStage = NonNullable<QueryOf<"list_review_queue">["stage"]>;
 
 const DECISION_TAGS = ["Reviews", "Users", "AuditLog"] as const;
 
@@ -10,8 +12,8 @@ const reviewsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listReviewQueue: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      queryFn: ({ pageParam }: PageArguments, context) =>
-        sendRequest(context, "GET /admin/reviews", { query: { cursor: pageParam } }),
+      queryFn: ({ queryArg: stage, pageParam }: PageArguments<ReviewStage>, context) =>
+        sendRequest(context, "GET /admin/reviews", { query: { stage, cursor: pageParam } }),
       providesTags: ["Reviews"],
     }),
     getProfileReview: build.query({
@@ -23,6 +25,14 @@ const reviewsApi = api.injectEndpoints({
     approveProfile: build.mutation({
       queryFn: ({ helperId, ...body }: Decision<Schemas["ApprovalInput"]>, context) =>
         sendRequest(context, "POST /admin/reviews/{helper_id}/approval", {
+          path: { helper_id: helperId },
+          body,
+        }),
+      invalidatesTags: DECISION_TAGS,
+    }),
+    startBackgroundCheck: build.mutation({
+      queryFn: ({ helperId, ...body }: Decision<Schemas["ChecklistInput"]>, context) =>
+        sendRequest(context, "POST /admin/reviews/{helper_id}/background-check", {
           path: { helper_id: helperId },
           body,
         }),
@@ -44,4 +54,5 @@ export const {
   useGetProfileReviewQuery,
   useApproveProfileMutation,
   useRejectProfileMutation,
+  useStartBackgroundCheckMutation,
 } = reviewsApi;

@@ -9,12 +9,13 @@ import { type RejectionReason, STEP_BY_REJECTION_REASON } from "./helperProfile"
 // This limit matches the server's services/profiles/review_decisions.py.
 const MAX_BACKGROUND_CHECK_AGE_DAYS = 365;
 
-export const APPROVAL_CHECKS = [
+export const DOCUMENT_CHECKS = [
+  "isNameMatched",
   "isIdentityMatched",
   "isAdult",
   "isVideoFreeOfContacts",
-  "isBackgroundClear",
 ] as const;
+export const APPROVAL_CHECKS = [...DOCUMENT_CHECKS, "isBackgroundClear"] as const;
 
 export const REJECTION_REASONS = Object.keys(STEP_BY_REJECTION_REASON) as RejectionReason[];
 
@@ -46,11 +47,34 @@ export function createApprovalSchema(recorded: RecordedDates) {
   });
 }
 
+/** What a profile needs in order to wait for its background check: every other check. */
+export function createDeferralSchema(recorded: RecordedDates) {
+  return createApprovalSchema(recorded)
+    .pick({ workPermitExpiresOn: true })
+    .extend({
+      checks: z
+        .array(z.enum(APPROVAL_CHECKS))
+        .refine(
+          (checks) => DOCUMENT_CHECKS.every((check) => checks.includes(check)),
+          "validation.documentChecks",
+        ),
+    });
+}
+
 export type ApprovalValues = z.infer<ReturnType<typeof createApprovalSchema>>;
 
-/** Starts from the recorded dates. A new permit starts at today, which the admin must change. */
+/** Starts from what is recorded. A new permit starts at today, which the admin must change. */
 export function createApprovalDefaults(review: Review): ApprovalValues {
-  const { submission, previousValues, verifyStatus } = review;
+  const { submission, previousValues, verifyStatus, recordedChecks } = review;
+  if (recordedChecks) {
+    return {
+      checks: DOCUMENT_CHECKS.filter(
+        (check) => check !== "isNameMatched" || recordedChecks.isNameMatched,
+      ),
+      backgroundCheckedOn: getBangkokToday(),
+      workPermitExpiresOn: recordedChecks.workPermitExpiresOn,
+    };
+  }
   const approvedPermitId = verifyStatus === "approved" ? previousValues?.workPermitId : null;
   const isPermitNew =
     submission.workPermitId !== null && submission.workPermitId !== approvedPermitId;

@@ -12,7 +12,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const TABS_BY_ROLE: Record<Role, TabName[]> = {
   family: ["Discover", "Shortlist", "Chats", "Tasks", "More"],
   helper: ["Jobs", "Chats", "Tasks", "Profile", "More"],
-  admin: ["Reviews", "Reports", "Support", "More"],
+  admin: ["Overview", "Reviews", "Reports", "Support", "More"],
 };
 
 /** Returns undefined for the role's first tab. Tasks opens from the cache, without a request. */

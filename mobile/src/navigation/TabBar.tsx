@@ -29,7 +29,6 @@ const TAB_ICONS = {
   Overview: "stats-chart",
   Reviews: "shield-checkmark",
   Reports: "flag",
-  Users: "people",
   Support: "chatbubbles",
   More: "grid",
 } as const;

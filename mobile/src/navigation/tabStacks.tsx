@@ -10,6 +10,7 @@ import { ReportQueueScreen } from "../screens/moderation/ReportQueueScreen";
 import { UsersScreen } from "../screens/moderation/UsersScreen";
 import { MoreMenuScreen } from "../screens/more/MoreMenuScreen";
 import { NotificationsScreen } from "../screens/notifications/NotificationsScreen";
+import { OverviewScreen } from "../screens/overview/OverviewScreen";
 import { MyProfileScreen } from "../screens/profile/MyProfileScreen";
 import { ReviewDetailScreen } from "../screens/reviews/ReviewDetailScreen";
 import { ReviewQueueScreen } from "../screens/reviews/ReviewQueueScreen";
@@ -49,6 +50,7 @@ export const TAB_STACKS: Record<TabName, ComponentType> = {
   Tasks: createTabStack({ Tasks: TasksScreen }),
   Jobs: createTabStack({ JobBoard: JobBoardScreen }),
   Profile: createTabStack({ MyProfile: MyProfileScreen }),
+  Overview: createTabStack({ Overview: OverviewScreen, Users: UsersScreen }),
   Reviews: createTabStack({ ReviewQueue: ReviewQueueScreen, ReviewDetail: ReviewDetailScreen }),
   Reports: createTabStack({ ReportQueue: ReportQueueScreen, ReportDetail: ReportDetailScreen }),
   Support: createTabStack({ SupportInbox: SupportInboxScreen }),

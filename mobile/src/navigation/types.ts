@@ -18,6 +18,7 @@ export type TabStackParamList = {
   Tasks: { hireId?: string } | undefined;
   JobBoard: undefined;
   MyProfile: undefined;
+  Overview: undefined;
   ReviewQueue: undefined;
   ReviewDetail: { helperId: string };
   ReportQueue: undefined;
@@ -40,6 +41,7 @@ export type TabName =
   | "Tasks"
   | "Jobs"
   | "Profile"
+  | "Overview"
   | "Reviews"
   | "Reports"
   | "Support"

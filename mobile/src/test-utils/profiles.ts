@@ -16,6 +16,7 @@ export function buildSubmission(
     district: "1039",
     submissionNumber: 1,
     submittedAt: "2027-01-07T11:20:00Z",
+    backgroundCheckStartedAt: null,
     status: "pending",
     videoId: "video-1",
     documentId: "document-1",
@@ -89,12 +90,27 @@ export function buildReview(
     helperId: "mali",
     verifyStatus: "pending",
     submission: buildSubmission(),
+    recordedChecks: null,
     previousValues: null,
     decisions: [],
     backgroundCheckFailedAt: null,
     backgroundCheckedOn: null,
     workPermitExpiresOn: null,
     pendingCount: 2,
+    ...overrides,
+  };
+}
+
+/** A queue whose one item is the submission of `buildReview`. */
+export function buildReviewQueue(
+  overrides: Partial<Schemas["ReviewQueuePage"]> = {},
+): Schemas["ReviewQueuePage"] {
+  return {
+    items: [{ helperId: "mali", posterUrl: "", ...buildSubmission() }],
+    nextCursor: null,
+    pendingCount: 2,
+    backgroundCheckCount: 0,
+    oldestSubmittedAt: null,
     ...overrides,
   };
 }

@@ -40,6 +40,7 @@ from waijai.models.media_file import MediaFile
 from waijai.models.message import Message
 from waijai.models.notification import Notification
 from waijai.models.offer import Offer
+from waijai.models.overview import SubscriptionPeriod
 from waijai.models.past_job import PastJob
 from waijai.models.pay_statement import PayStatement
 from waijai.models.profile_view import ProfileView
@@ -100,7 +101,7 @@ HIRE_IDS = select(Hire.id).where(IS_HIRE_MEMBER)
 DISCLOSED_AUDIT_ACTIONS = (
     "document_viewed", "profile_approved", "profile_rejected", "user_warned", "user_suspended",
     "user_reinstated", "subscription_granted", "subscription_ended", "recovery_started",
-    "recovery_cancelled", "recovery_completed",
+    "recovery_cancelled", "recovery_completed", "background_check_started",
 )  # fmt: skip
 
 
@@ -153,7 +154,8 @@ EXPORTED_TABLES = (
         HelperSubmission,
         HelperSubmission.helper_id == USER_ID,
         "number details video_id document_id work_permit_id submitted_at status decided_at "
-        "rejection_reason note background_checked_on work_permit_expires_on",
+        "rejection_reason note background_checked_on work_permit_expires_on is_name_matched "
+        "background_check_started_at",
     ),
     ExportedTable(FailedBackgroundCheck, FailedBackgroundCheck.user_id == USER_ID, "failed_at"),
     ExportedTable(
@@ -162,6 +164,7 @@ EXPORTED_TABLES = (
         "id purpose chat_id status duration_seconds duration_ms erase_after",
     ),
     ExportedTable(Subscription, Subscription.family_id == USER_ID, "status period_end external_id"),
+    ExportedTable(SubscriptionPeriod, SubscriptionPeriod.family_id == USER_ID, "started_at"),
     ExportedTable(ShortlistNote, ShortlistNote.family_id == USER_ID, "helper_id text", "helper_id"),
     ExportedTable(MatchAlert, MatchAlert.user_id == USER_ID, "filters notified_at"),
     ExportedTable(Swipe, Swipe.family_id == USER_ID, "helper_id decision at", "at"),

@@ -59,6 +59,7 @@ DETAIL_STATEMENT = (
         HelperProfile.bio_translations,
         HelperProfile.verify_status,
         HelperProfile.reviewed_at,
+        HelperProfile.is_name_matched.is_(True).label("is_name_matched"),
         HelperProfile.background_checked_on,
         HelperProfile.work_permit_expires_on,
         User.last_active_at,

@@ -173,6 +173,11 @@ def _add_submission(
     if previous is not None and previous.status == "pending":
         # An edit while pending keeps the profile's position in the queue.
         submission.submitted_at = previous.submitted_at
+        if not _find_changed_fields(profile, previous, values) & REVIEWED_FIELDS:
+            # The checks that an admin has made still hold.
+            submission.background_check_started_at = previous.background_check_started_at
+            submission.is_name_matched = previous.is_name_matched
+            submission.work_permit_expires_on = previous.work_permit_expires_on
         _supersede_submission(previous)
     db.session.add(submission)
     profile.submission_number = submission.number
@@ -191,15 +196,17 @@ def publish_own_profile(profile: HelperProfile) -> OwnHelperProfile:
 
 def _build_own_profile(profile: HelperProfile) -> OwnHelperProfile:
     approved = find_approved_submission(profile)
-    is_pending = profile.verify_status == "pending"
+    submission = build_current_submission(profile)
+    is_review_started = submission and submission.background_check_started_at
+    is_awaiting_review = profile.verify_status == "pending" and not is_review_started
     return OwnHelperProfile(
         version=profile.version,
         verify_status=profile.verify_status,
         is_paused=profile.is_paused,
-        submission=build_current_submission(profile),
+        submission=submission,
         approved_values=build_current_values(profile, approved) if approved else None,
         extras=load_profile_extras(profile),
-        typical_wait_hours=compute_typical_wait_hours() if is_pending else None,
+        typical_wait_hours=compute_typical_wait_hours() if is_awaiting_review else None,
         reviewed_at=profile.reviewed_at,
         rejection_reason=profile.rejection_reason,
         review_note=profile.review_note,

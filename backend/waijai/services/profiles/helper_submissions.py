@@ -60,6 +60,9 @@ def build_current_submission(profile: HelperProfile) -> ProfileSubmission | None
         **dict(values),
         submission_number=submission.number,
         submitted_at=submission.submitted_at,
+        background_check_started_at=(
+            submission.background_check_started_at if submission.status == "pending" else None
+        ),
         status=submission.status,
         age=get_bangkok_date().year - values.birth_year,
         video=build_review_video(video),

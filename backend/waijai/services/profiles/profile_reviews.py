@@ -1,9 +1,10 @@
 """The admins' queue of submissions, and what they see of each."""
 
+from datetime import datetime
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import and_, exists, func, literal_column, select
+from sqlalchemy import Row, and_, exists, func, literal_column, select
 
 from waijai.errors import NotFoundError
 from waijai.extensions import db
@@ -11,13 +12,14 @@ from waijai.models.helper_profile import HelperProfile
 from waijai.models.helper_submission import FailedBackgroundCheck, HelperSubmission
 from waijai.models.media_file import MediaFile
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
 from waijai.schemas.helper_profiles import ProfileValues
 from waijai.schemas.profile_reviews import (
     ProfileReview,
+    RecordedChecks,
     ReviewDecision,
     ReviewQueueItem,
     ReviewQueuePage,
+    ReviewQueueQuery,
 )
 from waijai.schemas.reports import QueueStat
 from waijai.services.accounts.audit import record_audit_entry
@@ -28,6 +30,7 @@ from waijai.services.media.media_urls import build_media_url
 from waijai.services.profiles.helper_submissions import (
     build_current_submission,
     build_submitted_values,
+    find_current_submission,
 )
 from waijai.transactions import transaction
 
@@ -40,19 +43,21 @@ QUEUED_CONDITION = and_(
     ),
     ~exists().where(MediaFile.id == HelperSubmission.video_id, MediaFile.status == "converting"),
 )
+STAGE_CONDITIONS = {
+    "review": HelperSubmission.background_check_started_at.is_(None),
+    "background_check": HelperSubmission.background_check_started_at.is_not(None),
+}
 QUEUE_ORDER = (HelperSubmission.submitted_at, HelperSubmission.helper_id)
 
 
 def compute_review_stat() -> QueueStat:
-    statement = select(func.count(), func.min(HelperSubmission.submitted_at))
-    count, oldest_at = db.session.execute(statement.where(QUEUED_CONDITION)).one()
-    return QueueStat(count=count, oldest_at=oldest_at)
+    totals = _select_queue_totals()
+    return QueueStat(count=totals.pending_count, oldest_at=totals.oldest_submitted_at)
 
 
-def list_queued_profiles(query: PageQuery) -> ReviewQueuePage:
-    statement = select(HelperSubmission).where(QUEUED_CONDITION)
+def list_queued_profiles(query: ReviewQueueQuery) -> ReviewQueuePage:
+    statement = select(HelperSubmission).where(QUEUED_CONDITION, STAGE_CONDITIONS[query.stage])
     rows, next_cursor = fetch_page(statement, QUEUE_ORDER, query, is_descending=False)
-    stat = compute_review_stat()
     items = [
         ReviewQueueItem(
             helper_id=submission.helper_id,
@@ -62,15 +67,11 @@ def list_queued_profiles(query: PageQuery) -> ReviewQueuePage:
             poster_url=build_media_url(submission.video_id, "poster", "review"),
             submission_number=submission.number,
             submitted_at=submission.submitted_at,
+            background_check_started_at=submission.background_check_started_at,
         )
         for submission, *_ in rows
     ]
-    return ReviewQueuePage(
-        items=items,
-        next_cursor=next_cursor,
-        pending_count=stat.count,
-        oldest_submitted_at=stat.oldest_at,
-    )
+    return ReviewQueuePage(items=items, next_cursor=next_cursor, **_select_queue_totals()._asdict())
 
 
 def load_profile_review(helper_id: UUID) -> ProfileReview:
@@ -89,6 +90,11 @@ def load_profile_review(helper_id: UUID) -> ProfileReview:
         helper_id=helper_id,
         verify_status=profile.verify_status,
         submission=submission,
+        recorded_checks=(
+            RecordedChecks.model_validate(find_current_submission(profile))
+            if submission.background_check_started_at
+            else None
+        ),
         previous_values=_find_previous_values(decided_submissions, submission.submission_number),
         decisions=[_build_decision(decided, admin_email) for decided, admin_email in rows],
         background_check_failed_at=db.session.scalar(
@@ -112,6 +118,16 @@ def serve_document(admin: User, document_id: UUID) -> Response:
     with transaction():
         record_audit_entry(admin, "document_viewed", owner_id)
     return build_file_response(build_document_key(document_id), "image/jpeg", "no-store")
+
+
+def _select_queue_totals() -> Row[int, datetime, int]:
+    is_unreviewed = STAGE_CONDITIONS["review"]
+    statement = select(
+        func.count().filter(is_unreviewed).label("pending_count"),
+        func.min(HelperSubmission.submitted_at).filter(is_unreviewed).label("oldest_submitted_at"),
+        func.count().filter(~is_unreviewed).label("background_check_count"),
+    )
+    return db.session.execute(statement.where(QUEUED_CONDITION)).one()
 
 
 def _find_previous_values(

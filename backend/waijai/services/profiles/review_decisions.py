@@ -1,4 +1,4 @@
-"""Approval and rejection of a helper's current submission."""
+"""Approval, rejection and deferral of a helper's current submission."""
 
 from datetime import date
 from typing import NoReturn
@@ -17,7 +17,12 @@ from waijai.models.hire import Hire
 from waijai.models.hire_terms import HireTerms
 from waijai.models.user import User
 from waijai.schemas.me import MeUpdatedEvent
-from waijai.schemas.profile_reviews import ApprovalInput, RejectionInput, ReviewDecisionResult
+from waijai.schemas.profile_reviews import (
+    ApprovalInput,
+    ChecklistInput,
+    RejectionInput,
+    ReviewDecisionResult,
+)
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.notifications.notifications import create_notification
 from waijai.services.profiles.helper_submissions import (
@@ -27,7 +32,7 @@ from waijai.services.profiles.helper_submissions import (
     find_current_submission,
 )
 from waijai.services.profiles.listing_events import publish_listing_change
-from waijai.services.profiles.profile_reviews import QUEUE_ORDER, QUEUED_CONDITION
+from waijai.services.profiles.profile_reviews import QUEUE_ORDER, QUEUED_CONDITION, STAGE_CONDITIONS
 from waijai.transactions import transaction
 
 MAX_BACKGROUND_CHECK_AGE_DAYS = 365
@@ -57,6 +62,7 @@ def approve_submission(
 
     outcome = _get_approval_outcome(profile)
     for record in (submission, profile):
+        record.is_name_matched = bool(approval.is_name_matched)
         record.background_checked_on = approval.background_checked_on
         record.work_permit_expires_on = expires_on
     copy_reviewed_fields(submission, profile)
@@ -69,6 +75,21 @@ def approve_submission(
     create_notification(profile.user_id, "profile_approved", data={"outcome": outcome})
     publish_listing_change(profile.user_id)
     record_audit_entry(admin, "profile_approved", profile.user_id)
+    return _build_result()
+
+
+@transaction()
+def defer_submission(
+    admin: User, profile: HelperProfile, checklist: ChecklistInput
+) -> ReviewDecisionResult:
+    """Store `checklist`, and let the submission wait for its background check."""
+    submission = _get_queued_submission(profile, checklist.submission_number)
+    submission.work_permit_expires_on = _resolve_permit_expiry(profile, submission, checklist)
+    submission.is_name_matched = bool(checklist.is_name_matched)
+    if submission.background_check_started_at is None:
+        submission.background_check_started_at = get_current_time()
+        publish_event(profile.user_id, MeUpdatedEvent())
+        record_audit_entry(admin, "background_check_started", profile.user_id)
     return _build_result()
 
 
@@ -123,12 +144,12 @@ def _validate_check_date(profile: HelperProfile, checked_on: date) -> None:
 
 
 def _resolve_permit_expiry(
-    profile: HelperProfile, submission: HelperSubmission, approval: ApprovalInput
+    profile: HelperProfile, submission: HelperSubmission, checklist: ChecklistInput
 ) -> date | None:
-    if approval.is_work_permit_waived:
+    if checklist.is_work_permit_waived:
         return None
     expires_on, recorded_expires_on = (
-        approval.work_permit_expires_on,
+        checklist.work_permit_expires_on,
         profile.work_permit_expires_on,
     )
     if expires_on is None:
@@ -160,6 +181,8 @@ def _record_rejection(
 ) -> None:
     submission.rejection_reason = profile.rejection_reason = reason
     submission.note = profile.review_note = note
+    # A deferral may have stored an expiry, which only an approval confirms.
+    submission.work_permit_expires_on = None
     _record_decision(admin, profile, submission, "rejected")
     if reason == "background_check_failed":
         _record_failed_check(profile, submission)
@@ -208,5 +231,9 @@ def _record_decision(
 
 
 def _build_result() -> ReviewDecisionResult:
-    statement = select(HelperSubmission.helper_id).where(QUEUED_CONDITION).order_by(*QUEUE_ORDER)
+    statement = (
+        select(HelperSubmission.helper_id)
+        .where(QUEUED_CONDITION, STAGE_CONDITIONS["review"])
+        .order_by(*QUEUE_ORDER)
+    )
     return ReviewDecisionResult(next_helper_id=db.session.scalar(statement.limit(1)))

@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from waijai.clock import get_current_time
 from waijai.enums import ReportDecision, ReportReason
 from waijai.errors import ConflictError
 from waijai.extensions import db
@@ -34,6 +35,7 @@ def close_reports(admin: User, target: User, decision_input: ReportDecisionInput
     for report in seen_reports:
         report.status = "dismissed" if decision == "dismiss" else "actioned"
         report.decision = decision
+        report.closed_at = get_current_time()
 
     _apply_decision(admin, target, decision, decision_input.warning_reason or last_report.reason)
     if target.suspension_source == "automatic" and len(seen_reports) == len(open_reports):

@@ -1,20 +1,14 @@
 """Filing a report, and its immediate effects."""
 
-from uuid import UUID
-
 from sqlalchemy import exists, func, select, update
 from sqlalchemy.orm import aliased
 
 from waijai.events import publish_event
 from waijai.extensions import db
-from waijai.models.chat import Chat
-from waijai.models.helper_profile import HelperProfile
-from waijai.models.job_post import JobPost
-from waijai.models.message import Message
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.blocks import VisibilityUpdatedEvent
-from waijai.schemas.reports import EvidenceMessage, ReportInput
+from waijai.schemas.reports import ReportInput
 from waijai.services.access.chat_access import lock_pair_chat
 from waijai.services.access.pairs import load_pair
 from waijai.services.accounts.mailboxes import fetch_mailbox_hashes
@@ -22,13 +16,16 @@ from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.hires.hires import publish_hire_updates
-from waijai.services.profiles.profile_extras import fetch_past_jobs
 from waijai.services.safety.blocks import close_open_requests
+from waijai.services.safety.report_evidence import (
+    copy_job_post_text,
+    copy_last_messages,
+    copy_profile_text,
+)
 from waijai.services.safety.suspensions import lock_user, suspend_user
 from waijai.transactions import transaction
 
 REPORT_RATE_LIMIT = "20/day"
-EVIDENCE_MESSAGE_COUNT = 50
 URGENT_REPORTER_COUNT = 3
 
 DismissedReport = aliased(Report)
@@ -53,7 +50,7 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
     consume_rate_limit(REPORT_RATE_LIMIT, "reports", str(reporter.id))
     chat = lock_pair_chat(reporter.id, target.id)
 
-    evidence = _copy_last_messages(chat, target) if chat else []
+    evidence = copy_last_messages(chat, target) if chat else []
     previous_reporter_count = _count_qualifying_reporters(target)
     db.session.add(
         Report(
@@ -65,8 +62,8 @@ def file_report(reporter: User, target: User, report_input: ReportInput) -> None
             details=report_input.details,
             evidence=[message.model_dump(mode="json") for message in evidence],
             attachment_ids=[message.attachment_id for message in evidence if message.attachment_id],
-            job_post_text=_copy_job_post_text(report_input.job_post_id, target),
-            profile_text=_copy_profile_text(target),
+            job_post_text=copy_job_post_text(report_input.job_post_id, target),
+            profile_text=copy_profile_text(target),
             target_name=load_user_summary(target.id, viewer_id=reporter.id).display_name,
             is_from_alias=_has_alias_reported(reporter, target),
         )
@@ -123,42 +120,3 @@ def _count_qualifying_reporters(target: User) -> int:
             Report.target_user_id == target.id, Report.status == "open"
         )
     ).scalar_one()
-
-
-def _copy_last_messages(chat: Chat, target: User) -> list[EvidenceMessage]:
-    messages = db.session.scalars(
-        select(Message)
-        .filter_by(chat_id=chat.id, is_automatic=False)
-        .order_by(Message.sequence_number.desc())
-        .limit(EVIDENCE_MESSAGE_COUNT)
-    ).all()
-    return [
-        EvidenceMessage(
-            kind=message.kind,
-            is_from_target=message.sender_id == target.id,
-            text=message.offer.notes if message.kind == "offer" and message.offer else message.text,
-            sent_at=message.sent_at,
-            attachment_id=message.attachment_id,
-            voice=message.attachment if message.kind == "voice" else None,
-        )
-        for message in reversed(messages)
-    ]
-
-
-def _copy_job_post_text(job_post_id: UUID | None, target: User) -> str | None:
-    """A post that is missing or not the target's is left out: it must not stop the report."""
-    job_post = db.session.get(JobPost, job_post_id) if job_post_id else None
-    if job_post is None or job_post.family_id != target.id:
-        return None
-    salary_range = f"฿{job_post.salary_min:,}-{job_post.salary_max:,}"
-    texts = (job_post.title, job_post.schedule, job_post.description)
-    return "\n".join(filter(None, texts)) or salary_range
-
-
-def _copy_profile_text(target: User) -> str | None:
-    """Return a helper's bio and job descriptions, which are published without a review."""
-    profile = db.session.get(HelperProfile, target.id)
-    if profile is None:
-        return None
-    descriptions = [job.description for job in fetch_past_jobs(target.id)]
-    return "\n".join(filter(None, [profile.bio, *descriptions])) or None

@@ -39,9 +39,17 @@ def translate_record(user: User, translation_input: TranslationInput) -> Transla
     language = user.chat_lang
     translated_text = getattr(record, column.translations.key).get(language)
     if translated_text is None:
-        consume_rate_limit(UNCACHED_TRANSLATION_RATE_LIMIT, "translations", str(user.id))
+        _consume_translation_limit(user)
         translated_text = translate_and_cache(column, translation_input.id, original_text, language)
     return TranslationResponse(text=translated_text, language=language)
+
+
+def translate_without_cache(user: User, text: str) -> TranslationResponse:
+    """Translate `text`, which the caller has authorized, into the user's chat language."""
+    _consume_translation_limit(user)
+    release_connection()
+    language = user.chat_lang
+    return TranslationResponse(text=_request_translation(text, language), language=language)
 
 
 def translate_and_cache(
@@ -52,6 +60,10 @@ def translate_and_cache(
     with transaction():
         _cache_translation(column, record_id, original_text, {language: translated_text})
     return translated_text
+
+
+def _consume_translation_limit(user: User) -> None:
+    consume_rate_limit(UNCACHED_TRANSLATION_RATE_LIMIT, "translations", str(user.id))
 
 
 def _request_translation(text: str, language: Language) -> str:

@@ -7,7 +7,7 @@ import { buildAdmin, buildFamily, buildHelper } from "../../test-utils/users";
 test.each([
   ["family", buildFamily(), ["Discover", "Shortlist", "Chats", "Tasks", "More"]],
   ["helper", buildHelper(), ["Jobs", "Chats", "Tasks", "Profile", "More"]],
-  ["admin", buildAdmin(), ["Reviews", "Reports", "Support", "More"]],
+  ["admin", buildAdmin(), ["Overview", "Reviews", "Reports", "Support", "More"]],
 ])("role %s sees its own tabs", async (_role, me, tabLabels) => {
   await renderApp(createFakeAdapters(), me);
 

@@ -22,6 +22,7 @@ export function HelperChecksCard({ checks }: { checks: Schemas["HelperChecks"] }
     { label: t("helperProfile.checkAge"), date: reviewedAt },
     { label: t("helperProfile.checkVideo"), date: reviewedAt },
   ];
+  if (checks.isNameMatched) rows.unshift({ label: t("helperProfile.checkName"), date: reviewedAt });
   if (backgroundCheckedOn !== null) {
     rows.push({ label: t("helperProfile.checkBackground"), date: backgroundCheckedOn });
   }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,6 +12,7 @@ import { useTheme } from "../../theme/useTheme";
 import { AttachmentPhoto } from "../common/AttachmentPhoto";
 import { PhotoViewerHost } from "../common/PhotoViewer";
 import { StoredVoicePlayer } from "../common/VoicePlayer";
+import { listEvidenceFacts } from "./evidenceLabels";
 
 const COLLAPSED_MESSAGE_COUNT = 4;
 const PHOTO_SIZE = { width: 200, height: 150 };
@@ -20,17 +21,22 @@ interface Props {
   messages: Schemas["EvidenceMessage"][];
   targetName: string;
   reporterName: string;
+  renderTranslation: (text: string) => ReactNode;
 }
 
 /** A report's copy of the chat: the latest messages, and all of them on request. */
-export function EvidenceTranscript({ messages, targetName, reporterName }: Props) {
+export function EvidenceTranscript({
+  messages,
+  targetName,
+  reporterName,
+  renderTranslation,
+}: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownMessages = isExpanded ? messages : messages.slice(-COLLAPSED_MESSAGE_COUNT);
 
   return (
-    <Column gap="sm" style={[styles.transcript, { backgroundColor: colors.background }]}>
+    <Column gap="sm">
       <Text variant="footnote" color="textMuted" align="center">
         {t("moderation.chatCopy")}
       </Text>
@@ -41,43 +47,65 @@ export function EvidenceTranscript({ messages, targetName, reporterName }: Props
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {shownMessages.map(({ kind, isFromTarget, text, sentAt, attachmentId, voice }, index) => (
-        <Column
-          key={index}
-          style={[
-            styles.bubble,
-            isFromTarget
-              ? { alignSelf: "flex-start", backgroundColor: colors.primaryMuted }
-              : { alignSelf: "flex-end", backgroundColor: colors.surfaceAlt },
-          ]}
+      {shownMessages.map((message, index) => (
+        <EvidenceBubble
+          key={index - shownMessages.length}
+          message={message}
+          senderName={message.isFromTarget ? targetName : reporterName}
         >
-          <Text variant="footnote" color={isFromTarget ? "primary" : "textMuted"}>
-            {isFromTarget ? targetName : reporterName} · {formatDateTime(t, sentAt)}
-          </Text>
-          {kind !== "text" && (
-            <Text variant="captionStrong">{t(`moderation.messageKinds.${kind}`)}</Text>
-          )}
-          {kind === "photo" && attachmentId && (
-            <PhotoViewerHost>
-              <View style={styles.photo}>
-                <AttachmentPhoto photo={{ id: attachmentId, ...PHOTO_SIZE }} />
-              </View>
-            </PhotoViewerHost>
-          )}
-          {voice && <StoredVoicePlayer voice={voice} />}
-          {text !== "" && (
-            <Text variant="caption" selectable>
-              {text}
-            </Text>
-          )}
-        </Column>
+          {renderTranslation(message.text)}
+        </EvidenceBubble>
       ))}
     </Column>
   );
 }
 
+interface BubbleProps {
+  message: Schemas["EvidenceMessage"];
+  senderName: string;
+  children: ReactNode;
+}
+
+function EvidenceBubble({ message, senderName, children }: BubbleProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { kind, isFromTarget, text, sentAt, attachmentId, voice } = message;
+  const facts = listEvidenceFacts(t, message);
+  return (
+    <Column
+      style={[
+        styles.bubble,
+        isFromTarget
+          ? { alignSelf: "flex-start", backgroundColor: colors.primaryMuted }
+          : { alignSelf: "flex-end", backgroundColor: colors.surfaceAlt },
+      ]}
+    >
+      <Text variant="footnote" color={isFromTarget ? "primary" : "textMuted"}>
+        {senderName} · {formatDateTime(t, sentAt)}
+      </Text>
+      {kind !== "text" && (
+        <Text variant="captionStrong">{t(`moderation.messageKinds.${kind}`)}</Text>
+      )}
+      {facts.length > 0 && <Text variant="caption">{facts.join("\n")}</Text>}
+      {kind === "photo" && attachmentId && (
+        <PhotoViewerHost>
+          <View style={styles.photo}>
+            <AttachmentPhoto photo={{ id: attachmentId, ...PHOTO_SIZE }} />
+          </View>
+        </PhotoViewerHost>
+      )}
+      {voice && <StoredVoicePlayer voice={voice} />}
+      {text !== "" && (
+        <Column gap="xs">
+          <Text selectable>{text}</Text>
+          {children}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
-  transcript: { padding: spacing.md, borderRadius: radii.md },
   photo: { width: PHOTO_SIZE.width, maxWidth: "100%", marginVertical: spacing.xs },
   bubble: {
     maxWidth: "88%",

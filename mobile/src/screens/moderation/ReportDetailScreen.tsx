@@ -10,6 +10,7 @@ import type { Schemas } from "../../api/types";
 import { Button, ButtonRow } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { Header } from "../../components/Header";
+import { IconButton } from "../../components/IconButton";
 import { SectionHeading } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
@@ -23,7 +24,6 @@ import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { QueryView } from "../common/QueryView";
 import { ReportCard } from "./ReportCard";
-import { UserCard } from "./UserCard";
 import { WarningSheet } from "./WarningSheet";
 
 type Report = Schemas["ReportResponse"];
@@ -92,23 +92,29 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<"ReportDet
 
   return (
     <Screen footer={footer}>
-      <Header title={t("tabs.Reports")} onBack={navigation.goBack} />
+      <Header
+        title={user ? name : t("tabs.Reports")}
+        subtitle={user && t(`roles.${user.role}`)}
+        onBack={navigation.goBack}
+      >
+        <IconButton
+          icon="person-outline"
+          label={t("moderation.openAccount")}
+          onPress={() => navigation.navigate("UserDetail", { userId })}
+        />
+      </Header>
       <OfflineNotice />
       <QueryView query={accountQuery}>
         {(account) => (
           <PagedList
             query={reportsQuery}
             header={
-              <UserCard
-                user={account.user}
-                status={account.status}
-                description={account.email}
-                onPress={() => navigation.navigate("UserDetail", { userId })}
-              >
-                {account.suspensionSource && (
-                  <Notice message={t(`moderation.suspension.${account.suspensionSource}`)} />
-                )}
-              </UserCard>
+              account.suspensionSource ? (
+                <Notice
+                  icon="pause-circle-outline"
+                  message={t(`moderation.suspension.${account.suspensionSource}`)}
+                />
+              ) : undefined
             }
             getKey={(report) => report.id}
             renderItem={renderReport}

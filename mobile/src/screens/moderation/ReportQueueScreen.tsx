@@ -2,22 +2,24 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { refreshReports, useListReportQueueInfiniteQuery } from "../../api/moderation";
+import {
+  refreshReports,
+  useGetQueueStatsQuery,
+  useListReportQueueInfiniteQuery,
+} from "../../api/moderation";
 import type { Schemas } from "../../api/types";
 import { Badge } from "../../components/Badge";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
-import { Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { formatTimeAgo } from "../../i18n/dates";
+import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppDispatch } from "../../store/hooks";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
-import { REASON_ICONS } from "../safety/reasonIcons";
-import { QueueSummary } from "./QueueSummary";
+import { QueueRow } from "../reviews/QueueRow";
 import { QUEUE_POLLING_INTERVAL_MS } from "./useOpenReportCount";
-import { UserCard } from "./UserCard";
 
 export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
   const { t } = useTranslation();
@@ -25,6 +27,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
   const query = useListReportQueueInfiniteQuery(undefined, {
     pollingInterval: QUEUE_POLLING_INTERVAL_MS,
   });
+  const oldestAt = useGetQueueStatsQuery().data?.reports.oldestAt;
   const invalidateReports = useCallback(() => void dispatch(refreshReports()), [dispatch]);
   useFocusEffect(invalidateReports);
 
@@ -35,14 +38,19 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
 
   return (
     <Screen>
-      <Header title={t("tabs.Reports")} />
+      <Header
+        title={t("tabs.Reports")}
+        subtitle={
+          oldestAt ? t("moderation.oldest", { timeAgo: formatTimeAgo(t, oldestAt) }) : undefined
+        }
+      />
       <OfflineNotice />
       <PagedList
         query={{ ...query, refetch: refreshQueue }}
-        header={<QueueSummary />}
+        layout="grouped"
         getKey={({ target }) => target.id}
         renderItem={(entry) => (
-          <QueueEntryCard
+          <ReportedUserRow
             entry={entry}
             onPress={() => navigation.navigate("ReportDetail", { userId: entry.target.id })}
           />
@@ -61,7 +69,7 @@ export function ReportQueueScreen({ navigation }: ScreenProps<"ReportQueue">) {
   );
 }
 
-function QueueEntryCard({
+function ReportedUserRow({
   entry,
   onPress,
 }: {
@@ -70,28 +78,26 @@ function QueueEntryCard({
 }) {
   const { t } = useTranslation();
   const facts = [
+    t(`roles.${entry.target.role}`),
     t("moderation.reportCount", { count: entry.reportCount }),
-    t("moderation.reporterCount", { count: entry.reporterCount }),
     formatTimeAgo(t, entry.oldestAt),
   ];
   return (
-    <UserCard
+    <QueueRow
       user={entry.target}
-      status={entry.targetStatus}
-      description={facts.join(" · ")}
-      isUrgent={entry.isUrgent}
+      name={getUserName(t, entry.target)}
+      badge={
+        entry.targetStatus === "suspended" ? (
+          <Badge tone="danger" icon="pause-circle" label={t("moderation.suspended")} />
+        ) : (
+          entry.isUrgent && (
+            <Badge tone="danger" icon="alert-circle" label={t("moderation.urgent")} />
+          )
+        )
+      }
+      description={entry.reasons.map((reason) => t(`safety.reasons.${reason}`)).join(" · ")}
+      footnote={facts.join(" · ")}
       onPress={onPress}
-    >
-      <Row isWrapping>
-        {entry.reasons.map((reason) => (
-          <Badge
-            key={reason}
-            tone="warning"
-            icon={REASON_ICONS[reason]}
-            label={t(`safety.reasons.${reason}`)}
-          />
-        ))}
-      </Row>
-    </UserCard>
+    />
   );
 }

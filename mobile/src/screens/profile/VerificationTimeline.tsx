@@ -8,7 +8,7 @@ import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import { formatDateTime } from "../../i18n/dates";
+import { formatDateTime, formatShortDate } from "../../i18n/dates";
 import { spacing } from "../../theme/spacing";
 import { type Tone, useTheme } from "../../theme/useTheme";
 import { RejectionNotice } from "./RejectionNotice";
@@ -22,6 +22,7 @@ export function VerificationTimeline({ profile, submittedAt }: Props) {
   const { t } = useTranslation();
   const { rejectionReason, reviewedAt } = profile;
   const hasFailedCheck = rejectionReason === "background_check_failed";
+  const checkStartedAt = profile.submission?.backgroundCheckStartedAt;
   return (
     <Card style={styles.card}>
       <Stage
@@ -42,19 +43,23 @@ export function VerificationTimeline({ profile, submittedAt }: Props) {
         </Stage>
       ) : (
         <Stage
-          icon="time-outline"
-          tone="warning"
+          icon={checkStartedAt ? "checkmark" : "time-outline"}
+          tone={checkStartedAt ? "success" : "warning"}
           title={t("verification.review")}
-          description={t("verification.reviewHint")}
+          description={t(checkStartedAt ? "verification.reviewDone" : "verification.reviewHint")}
         />
       )}
       {!hasFailedCheck && (
         <>
           <Stage
             icon="search-outline"
-            tone="neutral"
+            tone={checkStartedAt ? "warning" : "neutral"}
             title={t("verification.background")}
-            description={t("verification.backgroundHint")}
+            description={
+              checkStartedAt
+                ? t("verification.backgroundStarted", { date: formatShortDate(t, checkStartedAt) })
+                : t("verification.backgroundHint")
+            }
           />
           <Stage
             icon="eye-outline"

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Schemas } from "../../api/types";
+import { EmailAddress } from "../../components/EmailAddress";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup } from "../../components/List";
 import { Column, Row } from "../../components/Stack";
@@ -47,8 +48,9 @@ function DecisionRow({ decision }: { decision: Decision }) {
         </Text>
         {details.length > 0 && <Text variant="caption">{details.join("\n")}</Text>}
         <Text variant="footnote" color="textMuted">
-          {[formatDateTime(t, decision.decidedAt), adminEmail].filter(Boolean).join(" · ")}
+          {formatDateTime(t, decision.decidedAt)}
         </Text>
+        {adminEmail !== null && <EmailAddress email={adminEmail} variant="footnote" />}
       </Column>
     </Row>
   );

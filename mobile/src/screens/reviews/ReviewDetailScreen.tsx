@@ -19,7 +19,8 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<"ReviewDet
   const error = toApiError(query.error);
 
   function openNextReview(helperId: string | null) {
-    if (helperId) navigation.setParams({ helperId });
+    // The result of a background check leads back to the list of those that still wait.
+    if (helperId && !review?.recordedChecks) navigation.setParams({ helperId });
     else navigation.goBack();
   }
 

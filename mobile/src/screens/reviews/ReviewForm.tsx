@@ -36,7 +36,7 @@ export function ReviewForm({ review, onDecided }: Props) {
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const [rejectProfile] = useRejectProfileMutation();
-  const { control, submitApproval } = useApproval(review, onDecided);
+  const { control, submitApproval, submitDeferral } = useApproval(review, onDecided);
   // The submission that was on screen when the rejection sheet opened, or null while it is closed.
   const [rejectedNumber, setRejectedNumber] = useState<number | null>(null);
   const [unsentNote, setUnsentNote] = useState<string | null>(null);
@@ -91,7 +91,12 @@ export function ReviewForm({ review, onDecided }: Props) {
         <SubmissionSummary review={review} />
         {previousValues && <SubmissionChanges previous={previousValues} values={submission} />}
         <DecisionHistory decisions={review.decisions} />
-        {isPending && <Checklist control={control} />}
+        {isPending && (
+          <Checklist
+            control={control}
+            onDefer={review.recordedChecks ? undefined : submitDeferral}
+          />
+        )}
         <SubmissionDetails submission={submission} />
       </ScrollBody>
       <RejectionSheet

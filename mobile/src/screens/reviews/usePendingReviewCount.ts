@@ -4,7 +4,7 @@ import { useMe } from "../../store/hooks";
 const POLLING_INTERVAL_MS = 60_000;
 
 export function usePendingReviewCount(): number {
-  const { data } = useListReviewQueueInfiniteQuery(undefined, {
+  const { data } = useListReviewQueueInfiniteQuery("review", {
     skip: useMe().role !== "admin",
     pollingInterval: POLLING_INTERVAL_MS,
   });

@@ -16,6 +16,7 @@ const MALI: Schemas["HelperDetail"] = {
   lastActiveOn: "2027-01-08",
   checks: {
     reviewedAt: "2027-01-07T03:00:00Z",
+    isNameMatched: false,
     backgroundCheckedOn: "2027-01-06",
     workPermitExpiresOn: "2099-03-31",
   },

@@ -13,6 +13,7 @@ const VIEW_ROUTE = "PUT /profile-views/mali";
 const SWIPE_ROUTE = "PUT /swipes/mali";
 const CHECKS = {
   reviewedAt: "2025-03-01T03:00:00Z",
+  isNameMatched: false,
   backgroundCheckedOn: "2025-02-20",
   workPermitExpiresOn: null,
 };
@@ -46,6 +47,18 @@ test.each([
   await pressButton(/ID and background checked/);
 
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("isNameMatched=%s lists %i name checks", async (isNameMatched, expectedCount) => {
+  setProfile({ checks: { ...CHECKS, isNameMatched } });
+  await openProfile();
+
+  await pressButton(/ID and background checked/);
+
+  expect(screen.queryAllByText("Name matches the ID")).toHaveLength(expectedCount);
 });
 
 test("a paused listing is marked", async () => {

@@ -16,6 +16,7 @@ const CARD: Schemas["HelperCard"] = {
 };
 const CHECKS = {
   reviewedAt: "2025-03-01T03:00:00Z",
+  isNameMatched: false,
   backgroundCheckedOn: "2025-02-20",
   workPermitExpiresOn: "2025-06-01",
 };

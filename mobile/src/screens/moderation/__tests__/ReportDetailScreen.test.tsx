@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Schemas } from "../../../api/types";
 import { pressButton, pressControl, pressSheetButton } from "../../../test-utils/controls";
@@ -152,4 +152,67 @@ test("a long transcript shows its earlier messages on request", async () => {
   fireEvent.press(button);
 
   expect(screen.getByText("First")).toBeOnTheScreen();
+});
+
+describe("evidence", () => {
+  const TRANSLATION_ROUTE = "POST /admin/reports/report-1/translations";
+  const MESSAGE = { kind: "text", isFromTarget: true, text: "", sentAt: TIME } as const;
+
+  test("one press translates each copied text", async () => {
+    const evidence = [{ ...MESSAGE, text: "สวัสดี" }];
+    const server = await openReports([buildReport({ evidence, profileText: "ประวัติ" })]);
+    server.setHandler(TRANSLATION_ROUTE, { text: "Translated text", language: "en" });
+
+    await pressButton("Translate");
+
+    await waitFor(() => expect(screen.getAllByText("Translated text")).toHaveLength(2));
+    expect(server.getRequests(TRANSLATION_ROUTE).map(({ body }) => body)).toEqual([
+      { text: "ประวัติ" },
+      { text: "สวัสดี" },
+    ]);
+  });
+
+  test("a failed translation can be retried", async () => {
+    const server = await openReports([buildReport({ jobPostText: "ประกาศ" })]);
+    await pressButton("Translate");
+    await screen.findByText("Translation unavailable, tap to retry");
+    server.setHandler(TRANSLATION_ROUTE, { text: "A post", language: "en" });
+
+    await pressButton("Translation unavailable, tap to retry");
+
+    expect(await screen.findByText("A post")).toBeOnTheScreen();
+  });
+
+  test("an offer shows its terms", async () => {
+    const offer = {
+      salaryThb: 9000,
+      daysPerWeek: 7,
+      hoursPerDay: 14,
+      liveIn: true,
+      weekdays: null,
+      startTime: null,
+      endTime: null,
+      extraHourRateThb: null,
+      startDate: "2027-02-01",
+    };
+
+    await openReports([buildReport({ evidence: [{ ...MESSAGE, kind: "offer", offer }] })]);
+
+    expect(await screen.findByText(/9,000.*7\sdays\sa\sweek.*14\shours/s)).toBeOnTheScreen();
+  });
+
+  test("an interview shows its agreed time in Bangkok", async () => {
+    const scheduledAt = "2020-01-12T16:00:00Z";
+    const interview = {
+      mode: "in_person" as const,
+      proposedTimes: [scheduledAt],
+      scheduledAt,
+      trialHours: null,
+      trialPayThb: null,
+    };
+
+    await openReports([buildReport({ evidence: [{ ...MESSAGE, kind: "interview", interview }] })]);
+
+    expect(await screen.findByText(/12 Jan 2020, 23:00 · Confirmed/)).toBeOnTheScreen();
+  });
 });

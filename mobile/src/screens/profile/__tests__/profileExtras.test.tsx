@@ -4,7 +4,12 @@ import type { ProfileExtras } from "../../../domain/profileExtras";
 import { pressButton, pressControl, typeText } from "../../../test-utils/controls";
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { buildApiError } from "../../../test-utils/fakes/server";
-import { buildExtras, buildOwnProfile, buildPastJob } from "../../../test-utils/profiles";
+import {
+  buildExtras,
+  buildOwnProfile,
+  buildPastJob,
+  buildSubmission,
+} from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildHelper } from "../../../test-utils/users";
 
@@ -46,6 +51,15 @@ test.each([
   await openPendingProfile({ typicalWaitHours });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a helper sees that only her background check remains", async () => {
+  const submission = buildSubmission({ backgroundCheckStartedAt: "2020-01-08T03:00:00Z" });
+
+  await openPendingProfile({ submission });
+
+  expect(await screen.findByText("Your video and ID are accepted")).toBeOnTheScreen();
+  expect(screen.getByText(/^Started 8 Jan 2020/)).toBeOnTheScreen();
 });
 
 test("the availability sheet sends only its own fields", async () => {

@@ -5,7 +5,7 @@ import { pressButton, pressControl, typeText } from "../../../test-utils/control
 import { createFakeAdapters, type FakeAdapters } from "../../../test-utils/fakes";
 import { livePlayers } from "../../../test-utils/fakes/expoVideo";
 import { buildApiError } from "../../../test-utils/fakes/server";
-import { buildReview, buildSubmission } from "../../../test-utils/profiles";
+import { buildReview, buildReviewQueue, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
 
@@ -36,24 +36,17 @@ async function rejectProfile() {
 beforeEach(async () => {
   const adapters = createFakeAdapters();
   server = adapters.server;
-  const items = [
-    { helperId: "mali", posterUrl: "https://media.test/mali/poster", ...buildSubmission() },
-  ];
-  server.setHandler("GET /admin/reviews", {
-    items,
-    nextCursor: null,
-    pendingCount: 2,
-    oldestSubmittedAt: null,
-  });
+  server.setHandler("GET /admin/reviews", buildReviewQueue());
   setReview("mali");
   await renderApp(adapters, buildAdmin());
+  await pressControl("tab", /Reviews/);
   await pressButton(/Mali/);
 });
 
-test("approval needs all four checks", async () => {
+test("approval needs all five checks", async () => {
   await pressButton("Approve");
 
-  expect(await screen.findByText("Tick all four checks to approve.")).toBeOnTheScreen();
+  expect(await screen.findByText("Tick all five checks to approve.")).toBeOnTheScreen();
   expect(server.getRequests(APPROVAL_ROUTE)).toEqual([]);
 });
 
@@ -64,7 +57,7 @@ test("approval opens the next profile with an empty checklist", async () => {
   await approveProfile();
 
   expect(await screen.findByText("Pim")).toBeOnTheScreen();
-  expect(screen.getByText("0 of 4")).toBeOnTheScreen();
+  expect(screen.getByText("0 of 5")).toBeOnTheScreen();
 });
 
 test("a stale decision shows the new submission with an empty checklist", async () => {
@@ -76,7 +69,7 @@ test("a stale decision shows the new submission with an empty checklist", async 
   await approveProfile();
 
   expect(await screen.findByText("Malee")).toBeOnTheScreen();
-  expect(screen.getByText("0 of 4")).toBeOnTheScreen();
+  expect(screen.getByText("0 of 5")).toBeOnTheScreen();
 });
 
 test("approving the last profile returns to the queue", async () => {
@@ -88,12 +81,7 @@ test("approving the last profile returns to the queue", async () => {
 });
 
 test("returning to the queue refetches it", async () => {
-  server.setHandler("GET /admin/reviews", {
-    items: [],
-    nextCursor: null,
-    pendingCount: 0,
-    oldestSubmittedAt: null,
-  });
+  server.setHandler("GET /admin/reviews", buildReviewQueue({ items: [] }));
 
   await pressButton("Back");
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Schemas } from "../../../api/types";
-import { pressButton } from "../../../test-utils/controls";
+import { pressButton, pressControl } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
-import { buildReview, buildSubmission } from "../../../test-utils/profiles";
+import { buildReview, buildReviewQueue, buildSubmission } from "../../../test-utils/profiles";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
 
@@ -11,11 +11,10 @@ const APPROVAL_ROUTE = "POST /admin/reviews/mali/approval";
 
 async function openReview(overrides: Partial<Schemas["ProfileReview"]>) {
   const adapters = createFakeAdapters();
-  const items = [{ helperId: "mali", posterUrl: "", ...buildSubmission() }];
-  const page = { items, nextCursor: null, pendingCount: 1, oldestSubmittedAt: null };
-  adapters.server.setHandler("GET /admin/reviews", page);
+  adapters.server.setHandler("GET /admin/reviews", buildReviewQueue());
   adapters.server.setHandler("GET /admin/reviews/mali", buildReview(overrides));
   await renderApp(adapters, buildAdmin());
+  await pressControl("tab", /Reviews/);
   await pressButton(/Mali/);
   return adapters.server;
 }
