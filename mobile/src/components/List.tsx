@@ -10,6 +10,8 @@ import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const BURMESE_LINE_OVERLAP = 6;
+
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;
 }
@@ -76,6 +78,11 @@ interface RowContentProps {
   leading?: ReactNode;
 }
 
+/** A Burmese line is tall enough to overlap the row's padding and still leave space. */
+function getLineMargin(text: string): number {
+  return detectScript(text) === "burmese" ? -BURMESE_LINE_OVERLAP : 0;
+}
+
 function RowContent({
   label,
   description,
@@ -85,10 +92,15 @@ function RowContent({
   children,
 }: RowContentProps & { isDestructive?: boolean; children: ReactNode }) {
   return (
-    <Row gap="md" style={[styles.row, detectScript(label) === "burmese" && styles.burmeseRow]}>
+    <Row gap="md" style={styles.row}>
       {leading ??
         (icon && <Icon name={icon} size={20} color={isDestructive ? "danger" : "textMuted"} />)}
-      <Column style={styles.labels}>
+      <Column
+        style={[
+          styles.labels,
+          { marginTop: getLineMargin(label), marginBottom: getLineMargin(description ?? label) },
+        ]}
+      >
         <Text color={isDestructive ? "danger" : "text"}>{label}</Text>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
@@ -191,8 +203,6 @@ const styles = StyleSheet.create({
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   row: { minHeight: 52, paddingVertical: spacing.sm },
-  // The tall lines of Burmese already leave space above and below the text.
-  burmeseRow: { paddingVertical: 2 },
   labels: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: "50%", flexShrink: 0 },
   track: { width: 50, padding: 2, borderRadius: radii.pill },

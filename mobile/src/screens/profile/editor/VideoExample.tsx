@@ -7,6 +7,7 @@ import { SectionHeading } from "../../../components/List";
 import { Column, Row } from "../../../components/Stack";
 import { Text } from "../../../components/Text";
 import { radii, spacing } from "../../../theme/spacing";
+import { useIsCompact } from "../../../theme/useIsCompact";
 import { useTheme } from "../../../theme/useTheme";
 import { VIDEO_PROMPTS } from "./videoPrompts";
 
@@ -14,11 +15,16 @@ import { VIDEO_PROMPTS } from "./videoPrompts";
 export function VideoExample() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   return (
     <Column gap="sm">
       <SectionHeading>{t("recorder.exampleTitle")}</SectionHeading>
       <Row style={styles.row}>
-        <Image aria-hidden source={portrait} style={styles.portrait} />
+        <Image
+          aria-hidden
+          source={portrait}
+          style={[styles.portrait, { width: isCompact ? 72 : 104 }]}
+        />
         <Column gap="xs" isFlexible style={styles.row}>
           {VIDEO_PROMPTS.map((prompt) => (
             <Column key={prompt} style={[styles.bubble, { backgroundColor: colors.primaryMuted }]}>
@@ -33,7 +39,7 @@ export function VideoExample() {
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start" },
-  portrait: { width: 104, height: 160, borderRadius: radii.lg },
+  portrait: { aspectRatio: 0.65, borderRadius: radii.lg },
   bubble: {
     maxWidth: "100%",
     paddingHorizontal: spacing.md,

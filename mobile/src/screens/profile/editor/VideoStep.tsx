@@ -42,7 +42,7 @@ export function VideoStep({ form, upload, onCapture }: MediaStepProps) {
 function VideoTips() {
   const { t } = useTranslation();
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <SectionHeading>{t("capture.tips")}</SectionHeading>
       <Tip icon="sunny" tone="orange" message={t("capture.tipLight")} />
       <Tip icon="happy" tone="pink" message={t("capture.tipSmile")} />
