@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import timedelta
-from functools import partial
+from functools import cache, partial
 from uuid import UUID
 
 import jwt
@@ -112,4 +112,9 @@ def _decode_session_id(token: str) -> UUID:
 
 
 def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return _parse_signing_key(get_settings().secret_key.get_secret_value())
+
+
+@cache
+def _parse_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)

@@ -13,7 +13,7 @@ from waijai.models.message import Message
 from waijai.schemas.job_posts import JobHeadline
 from waijai.schemas.messages import MessageNewEvent
 from waijai.services.access.pairs import Pair, publish_pair_event
-from waijai.services.common.statements import bind_columns, read_parameters
+from waijai.services.common.statements import bind_columns, execute_without_orm, read_parameters
 from waijai.services.notifications.notifications import (
     STORE_NOTIFICATION_STATEMENT,
     NewNotification,
@@ -80,7 +80,7 @@ def _insert_message(
         **read_parameters(MESSAGE_PREFIX, MESSAGE_COLUMN_NAMES, message),
     }
     if notification is None:
-        db.session.execute(APPEND_STATEMENT, parameters)
+        execute_without_orm(APPEND_STATEMENT, parameters)
     else:
         send_notification(notification, APPEND_AND_NOTIFY_STATEMENT, **parameters)
 

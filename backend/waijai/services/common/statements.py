@@ -1,12 +1,22 @@
-"""Types and parameters of statements that are built once, as module constants."""
+"""Types, parameters and execution of statements that are built once, as module constants."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from typing import Any
 
-from sqlalchemy import BindParameter, Row, Select, bindparam
+from sqlalchemy import BindParameter, CursorResult, Executable, Row, Select, bindparam
+
+from waijai.extensions import db
 
 AnySelect = Select[*tuple[Any, ...]]
 AnyRow = Row[*tuple[Any, ...]]
+
+
+def execute_without_orm(
+    statement: Executable, parameters: Mapping[str, object]
+) -> CursorResult[Any]:
+    """Flush, and run a statement that loads and changes no object of the session."""
+    db.session.flush()
+    return db.session.connection().execute(statement, parameters)
 
 
 def bind_columns(prefix: str, names: Iterable[str]) -> dict[str, BindParameter[Any]]:

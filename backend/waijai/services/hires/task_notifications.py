@@ -7,11 +7,11 @@ from sqlalchemy import ARRAY, Text, any_, bindparam, literal, update
 from waijai.clock import get_current_time
 from waijai.enums import NotificationKind
 from waijai.events import publish_event
-from waijai.extensions import db
 from waijai.models.notification import Notification
 from waijai.schemas.notifications import NotificationNewEvent, NotificationResponse
 from waijai.services.access.pairs import Pair
 from waijai.services.accounts.user_summaries import load_user_summary
+from waijai.services.common.statements import execute_without_orm
 from waijai.services.notifications.notifications import notify_other_member
 
 # `BURST_INTERVAL` is counted from the first change, so that steady changes still push once in each
@@ -45,7 +45,7 @@ def notify_of_task_change(pair: Pair, kind: NotificationKind, data: dict[str, st
         "burst_start": get_current_time() - BURST_INTERVAL,
         "merged_data": {"hireId": data["hireId"]},
     }
-    merged_notification = db.session.connection().execute(MERGE_STATEMENT, parameters).first()
+    merged_notification = execute_without_orm(MERGE_STATEMENT, parameters).first()
     if merged_notification is None:
         notify_other_member(pair, kind, data)
         return

@@ -18,7 +18,12 @@ from waijai.schemas.notifications import NotificationNewEvent, NotificationRespo
 from waijai.services.access.pairs import Pair
 from waijai.services.access.visibility import get_visibility
 from waijai.services.accounts.user_summaries import PUBLIC_SUMMARIES, build_user_summary
-from waijai.services.common.statements import AnySelect, bind_columns, read_parameters
+from waijai.services.common.statements import (
+    AnySelect,
+    bind_columns,
+    execute_without_orm,
+    read_parameters,
+)
 
 # These keys hold the text of a message or a task. It is stored, and withheld while the
 # family is paywalled.
@@ -109,7 +114,7 @@ def send_notification(
     """
     parameters |= read_parameters(PARAMETER_PREFIX, STORED_COLUMN_NAMES, notification)
     parameters["actor_id"] = notification.actor_id
-    actor_row = db.session.execute(statement, parameters).first()
+    actor_row = execute_without_orm(statement, parameters).first()
 
     data, user_id = notification.data, notification.user_id
     response = NotificationResponse(
