@@ -35,12 +35,12 @@ class PairLock:
 
     def __init__(self, records: AnySelect) -> None:
         assert records.whereclause is not None
-        self._lock_statement = _build_lock_statement(records.whereclause)
+        self.lock_statement = _build_lock_statement(records.whereclause)
         self._read_statement = add_access_columns(records)
 
     def acquire(self, user: User, **parameters: object) -> tuple[Pair, AnyRow]:
         """Return the pair and the row of `records`. Check only that `user` is a member."""
-        chat = _require_member(user, db.session.scalar(self._lock_statement, parameters))
+        chat = _require_member(user, db.session.scalar(self.lock_statement, parameters))
         return read_pair(chat, user, self._read_statement, **parameters)
 
 
@@ -86,7 +86,7 @@ def lock_writable_chat(user: User, chat_id: UUID) -> Pair:
 
 def lock_chat(chat_id: UUID) -> Chat:
     """Lock the chat without an access check."""
-    return db.session.scalars(_build_lock_statement(Chat.id == chat_id)).one()
+    return db.session.scalars(CHAT_LOCK.lock_statement, {"chat_id": chat_id}).one()
 
 
 def lock_pair_chat(first_user_id: UUID, second_user_id: UUID) -> Chat | None:

@@ -1,8 +1,9 @@
 """Who may start a chat. A pair has one chat, so opening it again returns the same one."""
 
+from typing import cast
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
@@ -14,9 +15,10 @@ from waijai.models.profile_view import ProfileView
 from waijai.models.user import User
 from waijai.schemas.chats import ChatDetail, ChatInput
 from waijai.services.access.chat_access import lock_writable_chat
-from waijai.services.access.entitlements import get_entitlement, require_entitlement
+from waijai.services.access.entitlements import build_paywall_error, build_subscriber_condition
+from waijai.services.access.helper_access import FAMILY_ID, HELPER_ACCESS_STATEMENT, HELPER_ID
 from waijai.services.access.pairs import Pair
-from waijai.services.access.visibility import require_reachable
+from waijai.services.access.visibility import require_visible
 from waijai.services.chat.chat_list import build_chat_detail
 from waijai.services.chat.timeline import append_job_post
 from waijai.services.common.rate_limits import consume_rate_limit
@@ -25,6 +27,22 @@ from waijai.transactions import transaction
 
 NEW_CHAT_RATE_LIMIT = "50/day"
 JOB_POST_ROW_RATE_LIMIT = "20/minute"
+
+OPENING_STATEMENT = HELPER_ACCESS_STATEMENT.add_columns(
+    Chat,
+    build_subscriber_condition(FAMILY_ID).label("is_subscriber"),
+    exists()
+    .where(ProfileView.family_id == FAMILY_ID, ProfileView.helper_id == HELPER_ID)
+    .label("is_viewed"),
+).outerjoin_from(User, Chat, (Chat.family_id == FAMILY_ID) & (Chat.helper_id == User.id))
+CHAT_INSERT = (
+    insert(Chat)
+    # DO NOTHING would return no row on a conflict.
+    .on_conflict_do_update(
+        index_elements=[Chat.family_id, Chat.helper_id], set_={"created_by": Chat.created_by}
+    )
+    .returning(Chat)
+)
 
 
 @transaction()
@@ -41,16 +59,18 @@ def find_pair_chat(family_id: UUID, helper_id: UUID) -> Chat | None:
 
 
 def _open_helper_chat(family: User, helper_id: UUID) -> Chat:
-    chat = find_pair_chat(family.id, helper_id)
-    if chat is None and not _is_approved(helper_id):
+    access = db.session.execute(
+        OPENING_STATEMENT, {"family": family.id, "helper": helper_id}
+    ).first()
+    if access is None or not (access.Chat or access.is_approved):
         raise NotFoundError(f"helper_id={helper_id} is not an approved helper")
-    require_reachable(family.id, helper_id)
-    require_entitlement(family)
-    if chat is not None:
-        return chat
+    require_visible(access.visibility, helper_id)
+    if access.is_family_paywalled:
+        raise build_paywall_error(family.id)
+    if access.Chat:
+        return cast(Chat, access.Chat)
 
-    is_subscriber = get_entitlement(family.id) == "subscriber"
-    if not is_subscriber and db.session.get(ProfileView, (family.id, helper_id)) is None:
+    if not (access.is_subscriber or access.is_viewed):
         raise ConflictError(
             "profile_view_required", f"the family has not opened helper_id={helper_id}"
         )
@@ -91,15 +111,7 @@ def _insert_chat(**values: UUID) -> Chat:
     """Insert the chat, or return the one that a concurrent request inserted for the pair."""
     creator_id = str(values["created_by"])
     consume_rate_limit(NEW_CHAT_RATE_LIMIT, "new_chats", creator_id, error_code="daily_chat_limit")
-    return db.session.scalars(
-        insert(Chat)
-        .values(values)
-        # DO NOTHING would return no row on a conflict.
-        .on_conflict_do_update(
-            index_elements=[Chat.family_id, Chat.helper_id], set_={"created_by": Chat.created_by}
-        )
-        .returning(Chat)
-    ).one()
+    return db.session.scalars(CHAT_INSERT, values).one()
 
 
 def _is_approved(helper_id: UUID) -> bool:

@@ -2,9 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, delete, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased
 
 from waijai.enums import SwipeDecision
 from waijai.errors import NotFoundError
@@ -14,30 +13,16 @@ from waijai.models.notification import Notification
 from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.feed import FeedFilters
-from waijai.services.access.entitlements import build_paywall_error, build_paywalled_condition
+from waijai.services.access.entitlements import build_paywall_error
+from waijai.services.access.helper_access import FAMILY_ID, HELPER_ACCESS_STATEMENT, HELPER_ID
 from waijai.services.access.visibility import (
     build_approved_helper_condition,
-    build_visibility,
     require_visible,
 )
-from waijai.services.common.statements import AnyRow
+from waijai.services.common.statements import AnyRow, execute_without_orm
 from waijai.services.discovery.feed_filters import build_filter_conditions
 from waijai.services.notifications.notifications import NewNotification, send_notification
 from waijai.transactions import transaction
-
-FAMILY_ID, HELPER_ID = bindparam("family", type_=Uuid()), bindparam("helper", type_=Uuid())
-Family = aliased(User, name="family")
-ACCESS_STATEMENT = (
-    select(
-        User,
-        build_visibility(Family.id, User).label("visibility"),
-        build_visibility(User.id, Family).label("reverse_visibility"),
-        build_paywalled_condition(Family.id).label("is_family_paywalled"),
-    )
-    .join(HelperProfile, HelperProfile.user_id == User.id)
-    .join_from(User, Family, Family.id == FAMILY_ID)
-    .where(User.id == HELPER_ID, HelperProfile.verify_status == "approved")
-)
 
 IS_NOTIFIED = exists().where(
     Notification.user_id == HELPER_ID,
@@ -56,11 +41,11 @@ SWIPE_STATEMENT = SWIPE_INSERT.on_conflict_do_update(
 
 
 def read_swipe_access(family: User, helper_id: UUID) -> AnyRow:
-    """Return the row of ACCESS_STATEMENT, if the helper is approved and `family` may reach her."""
+    """Return the access read's row, if the helper is approved and `family` may reach her."""
     access = db.session.execute(
-        ACCESS_STATEMENT, {"family": family.id, "helper": helper_id}
+        HELPER_ACCESS_STATEMENT, {"family": family.id, "helper": helper_id}
     ).first()
-    if access is None:
+    if access is None or not access.is_approved:
         raise NotFoundError(f"helper_id={helper_id} is not an approved helper")
     require_visible(access.visibility, helper_id)
     return access
@@ -72,7 +57,7 @@ def record_swipe(family: User, access: AnyRow, decision: SwipeDecision) -> None:
     if decision == "like" and access.is_family_paywalled:
         raise build_paywall_error(family.id)
     parameters = {"family": family.id, "helper": access.User.id, "new_decision": decision}
-    change = db.session.connection().execute(SWIPE_STATEMENT, parameters).first()
+    change = execute_without_orm(SWIPE_STATEMENT, parameters).first()
     is_new_like = decision == "like" and change is not None and not change.is_notified
     if is_new_like and access.reverse_visibility == "visible":
         send_notification(NewNotification(access.User, "liked", family.id, data={}))

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import bindparam, select
 
 from waijai.clock import get_current_time
 from waijai.enums import InterviewStatus, NotificationKind
@@ -38,7 +38,10 @@ from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
-from waijai.services.notifications.notifications import create_notification, notify_other_member
+from waijai.services.notifications.notifications import (
+    build_member_notification,
+    create_notification,
+)
 from waijai.transactions import transaction
 
 INTERVIEW_DURATION = timedelta(hours=1)
@@ -54,6 +57,11 @@ NOTIFICATION_KINDS: dict[InterviewStatus, NotificationKind] = {
     "cancelled": "interview_cancelled",
 }
 
+NOW = bindparam(None, callable_=get_current_time, type_=Interview.expires_at.type)
+IS_OPEN = Interview.status.in_(OPEN_STATUSES) & (Interview.expires_at > NOW)
+OPEN_INTERVIEW_STATEMENT = select(Interview).where(
+    Interview.chat_id == bindparam("chat_id"), IS_OPEN
+)
 INTERVIEW_LOCK = PairLock(
     select(Interview).where(Interview.id == bindparam("interview_id"), Chat.id == Interview.chat_id)
 )
@@ -91,7 +99,7 @@ def list_open_interviews(user: User, query: PageQuery) -> OpenInterviewPage:
         select(Interview, User.id.label("other_id"))
         .join(Chat, Chat.id == Interview.chat_id)
         .join(User, User.id == other_id)
-        .where(own_id == user.id, _build_open_condition(), build_visible_condition(user.id))
+        .where(own_id == user.id, IS_OPEN, build_visible_condition(user.id))
     )
     rows, next_cursor = fetch_page(statement, [Interview.expires_at, Interview.id], query)
     summaries = load_user_summaries(row.other_id for row in rows)
@@ -197,7 +205,7 @@ def close_interview_after_hire(pair: Pair) -> None:
 
 def cancel_user_interviews(user_id: UUID) -> list[Pair]:
     """Cancel the user's open interviews and return their pairs."""
-    pairs = lock_user_pairs(user_id, Interview.chat_id == Chat.id, _build_open_condition())
+    pairs = lock_user_pairs(user_id, Interview.chat_id == Chat.id, IS_OPEN)
     for pair in pairs:
         cancel_open_interview(pair)
     return pairs
@@ -219,14 +227,8 @@ def _read_trial_values(interview_input: InterviewInput) -> dict[str, Any]:
     return values
 
 
-def _build_open_condition() -> ColumnElement[bool]:
-    return Interview.status.in_(OPEN_STATUSES) & (Interview.expires_at > get_current_time())
-
-
 def _find_open_interview(chat: Chat) -> Interview | None:
-    return db.session.scalar(
-        select(Interview).where(Interview.chat_id == chat.id, _build_open_condition())
-    )
+    return db.session.scalar(OPEN_INTERVIEW_STATEMENT, {"chat_id": chat.id})
 
 
 def _require_open_interview(interview: Interview, *expected_statuses: InterviewStatus) -> None:
@@ -249,6 +251,7 @@ def _record_status(pair: Pair, interview: Interview, status: InterviewStatus) ->
     """Set `status`, append its timeline row and notify the other member."""
     interview.status = status
     kind = "interview" if status == "proposed" else "interview_answer"
-    append_message(pair, Message(kind=kind, interview=interview))
+    data = {"chatId": str(pair.chat.id)}
+    notification = build_member_notification(pair, NOTIFICATION_KINDS[status], data)
+    append_message(pair, Message(kind=kind, interview=interview), notification)
     publish_pair_event(pair, InterviewUpdatedEvent(chat_id=pair.chat.id))
-    notify_other_member(pair, NOTIFICATION_KINDS[status], {"chatId": str(pair.chat.id)})

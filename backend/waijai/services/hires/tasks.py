@@ -5,7 +5,7 @@ from datetime import date, datetime, time
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.orm import lazyload
 
 from waijai.clock import get_bangkok_date, get_current_time
@@ -41,6 +41,9 @@ TASK_LOCK = PairLock(
     .where(Task.id == bindparam("task_id"), Hire.id == Task.hire_id, Chat.id == Hire.chat_id)
     .options(lazyload(Hire.offer))
 )
+NEW_TASK_STATEMENT = select(
+    exists().where(Task.id == bindparam("task_id")).correlate(None), func.count()
+).where(Task.hire_id == bindparam("hire_id"), Task.completed_on.is_(None))
 COMPLETION_STATEMENT = select(TaskCompletion).filter_by(
     task_id=bindparam("task_id"), date=bindparam("date")
 )
@@ -62,12 +65,17 @@ def add_task(locked: LockedHire, task_input: TaskInput) -> TaskResponse:
     pair, hire = locked.pair, locked.hire
     scope = {"hire_id": hire.id, "created_by": pair.actor.id}
     values = _build_column_values(task_input) | {"template_key": task_input.template_key}
-    if stored_task := db.session.get(Task, task_input.id):
+    parameters = {"hire_id": hire.id, "task_id": task_input.id}
+    is_retry, open_task_count = db.session.execute(NEW_TASK_STATEMENT, parameters).one()
+    if is_retry:
+        stored_task = db.session.get_one(Task, task_input.id)
         require_identical_retry(task_input.id, stored_task, scope, values)
         return build_task_response(stored_task)
 
     require_active_hire(hire)
-    _require_task_capacity(hire)
+    if open_task_count >= MAX_OPEN_TASK_COUNT:
+        message = f"hire_id={hire.id} has MAX_OPEN_TASK_COUNT={MAX_OPEN_TASK_COUNT} open tasks"
+        raise ConflictError("open_task_limit", message)
     task = Task(id=task_input.id, **scope, **values)
     db.session.add(task)
     return _publish_task(pair, task, "task_added")
@@ -190,13 +198,6 @@ def _get_last_tap_time(task: Task, completion: TaskCompletion) -> datetime:
 def require_active_hire(hire: Hire) -> None:
     if hire.status == "ended":
         raise ConflictError("hire_ended", f"hire_id={hire.id} has ended; its tasks are read-only")
-
-
-def _require_task_capacity(hire: Hire) -> None:
-    statement = select(func.count()).where(Task.hire_id == hire.id, Task.completed_on.is_(None))
-    if db.session.execute(statement).scalar_one() >= MAX_OPEN_TASK_COUNT:
-        message = f"hire_id={hire.id} has MAX_OPEN_TASK_COUNT={MAX_OPEN_TASK_COUNT} open tasks"
-        raise ConflictError("open_task_limit", message)
 
 
 def _build_column_values(fields: TaskFields) -> dict[str, Any]:
