@@ -139,7 +139,7 @@ def remove_paywalled_data(data: dict[str, str]) -> dict[str, str]:
 def is_push_enabled(user: User, kind: NotificationKind) -> bool:
     if not user.push_enabled:
         return False
-    if kind in ("message", "missed_call"):
+    if kind in ("message", "missed_call", "support_message"):
         return user.notify_messages
     if kind.startswith(("task", "guide_", "log_")):
         return user.notify_tasks

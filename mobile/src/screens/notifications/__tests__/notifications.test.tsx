@@ -110,6 +110,15 @@ describe("the inbox", () => {
     expect(await screen.findByText("2 unread")).toBeOnTheScreen();
   });
 
+  test("updates its count for a push", async () => {
+    await openInbox();
+    adapters.server.setHandler("GET /notifications/unread-count", { unreadCount: 2 });
+
+    await receivePush();
+
+    expect(await screen.findByText("2 unread")).toBeOnTheScreen();
+  });
+
   test("opens from a mail's link", async () => {
     const listeners = jest
       .mocked(Linking.addEventListener)
