@@ -19,6 +19,16 @@ def test_event_is_sent_after_commit(app, connect_socket):
     assert socket.get_events("me.updated") == [{}]
 
 
+def test_event_for_an_empty_list_of_rooms_reaches_no_one(app, connect_socket):
+    socket = connect_socket(FamilyFactory())
+
+    with app.app_context():
+        publish_event([], MeUpdatedEvent())
+        db.session.commit()
+
+    assert socket.get_events("me.updated") == []
+
+
 def test_rollback_emits_nothing(app, connect_socket):
     family = FamilyFactory()
     socket = connect_socket(family)

@@ -143,6 +143,7 @@ def test_reading_a_chat_reads_only_the_notifications_of_its_timeline(app, notify
     ("toggle", "kind"),
     [
         ("notify_messages", "message"),
+        ("notify_messages", "support_message"),
         ("notify_tasks", "task_added"),
         ("notify_matches", "liked"),
         ("push_enabled", "warning"),
