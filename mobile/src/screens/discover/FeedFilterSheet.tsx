@@ -50,7 +50,7 @@ export function FeedFilterSheet({ onClose }: { onClose: () => void }) {
                 { value: "any", label: t("common.any") },
                 { value: "nanny", label: t("roleTypes.nanny") },
                 { value: "maid", label: t("roleTypes.maid") },
-                { value: "both", label: t("roleTypes.both") },
+                { value: "both", label: t("jobs.bothRoles") },
               ]}
               value={value}
               onChange={onChange}

@@ -19,7 +19,7 @@ import { formatWorkSummary } from "./helperSummary";
 import { formatAvailability, formatCardLanguages } from "./profileLabels";
 import { RecommendationReason } from "./RecommendationReason";
 
-const POSTER_SIZE = { width: 72, height: 92 };
+const POSTER_SIZE = { width: 72, height: 88 };
 
 interface Props {
   recommendation: Schemas["Recommendation"];
@@ -51,7 +51,7 @@ export function RecommendationRow({ recommendation: { helper, match }, rank }: P
 
   return (
     <Touchable testID="recommendation" onPress={openProfile}>
-      <Row gap="md" style={{ paddingVertical: isCompact ? spacing.sm : spacing.lg }}>
+      <Row gap="md" style={{ paddingVertical: isCompact ? spacing.xs : spacing.lg }}>
         <View>
           <Photo
             hasRetry={false}

@@ -9,7 +9,6 @@ import type { FamilyNeeds } from "../../domain/jobPosts";
 import { ChildAgesField } from "./ChildAgesField";
 import { LiveInField } from "./JobFields";
 
-const ROLE_TYPES = ["nanny", "maid", "both"] as const;
 const PETS = ["dog", "cat", "other"] as const;
 
 interface Props {
@@ -25,7 +24,10 @@ export function NeedsFields({ needs, onChange }: Props) {
     <>
       <Field label={t("jobs.role")}>
         <SegmentedControl
-          options={ROLE_TYPES.map((value) => ({ value, label: t(`roleTypes.${value}`) }))}
+          options={[
+{ value: "nanny", label: t("roleTypes.nanny") },
+{ value: "maid", label: t("roleTypes.maid") },
+{ value: "both", label: t("jobs.bothRoles") }]}
           value={needs.roleType}
           onChange={(roleType) => updateNeeds({ roleType })}
         />
