@@ -25,9 +25,10 @@ export function NeedsFields({ needs, onChange }: Props) {
       <Field label={t("jobs.role")}>
         <SegmentedControl
           options={[
-{ value: "nanny", label: t("roleTypes.nanny") },
-{ value: "maid", label: t("roleTypes.maid") },
-{ value: "both", label: t("jobs.bothRoles") }]}
+            { value: "nanny", label: t("roleTypes.nanny") },
+            { value: "maid", label: t("roleTypes.maid") },
+            { value: "both", label: t("jobs.bothRoles") },
+          ]}
           value={needs.roleType}
           onChange={(roleType) => updateNeeds({ roleType })}
         />

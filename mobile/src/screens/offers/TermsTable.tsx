@@ -14,8 +14,12 @@ import { OfferNotes } from "./OfferSummary";
 /** Every term of an offer in full, with its labour-law warnings. */
 export function TermsTable({ offer, title }: { offer: Offer; title?: string }) {
   const { t } = useTranslation();
+  // An open offer's warnings lead, so that they show above its Accept button without scrolling.
+  const isOpen = offer.status === "sent";
+  const warnings = <LabourWarnings assessment={offer.assessment} />;
   return (
     <Column gap="md">
+      {isOpen && warnings}
       <ListGroup title={title}>
         <Column style={styles.section}>
           <Text variant="footnote" color="textMuted">
@@ -40,7 +44,7 @@ export function TermsTable({ offer, title }: { offer: Offer; title?: string }) {
           </Column>
         )}
       </ListGroup>
-      <LabourWarnings assessment={offer.assessment} />
+      {!isOpen && warnings}
     </Column>
   );
 }

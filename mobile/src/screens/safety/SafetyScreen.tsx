@@ -100,13 +100,8 @@ export function SafetyScreen({ navigation, route }: ScreenProps<"Safety">) {
         </ListGroup>
 
         <ListGroup title={t("safety.rulesTitle")}>
-          {RULES.map(({ name, reason }) => (
-            <ListRow
-              key={name}
-              leading={<IconTile icon={REASON_ICONS[reason]} />}
-              label={t(`safety.rules.${name}.title`)}
-              description={t(`safety.rules.${name}.message`)}
-            />
+          {RULES.map((rule) => (
+            <RuleRow key={rule.name} {...rule} />
           ))}
         </ListGroup>
 
@@ -140,10 +135,26 @@ function WarningNotice({ reason }: { reason: string }) {
   const warning = t("notifications.bodies.warning", {
     reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
   });
-  return rule ? (
-    <Notice icon="warning" title={warning} message={t(`safety.rules.${rule.name}.message`)} />
-  ) : (
-    <Notice icon="warning" message={warning} />
+  return (
+    <Column gap="sm">
+      <Notice icon="warning" message={warning} />
+      {rule && (
+        <ListGroup>
+          <RuleRow {...rule} />
+        </ListGroup>
+      )}
+    </Column>
+  );
+}
+
+function RuleRow({ name, reason }: (typeof RULES)[number]) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<IconTile icon={REASON_ICONS[reason]} />}
+      label={t(`safety.rules.${name}.title`)}
+      description={t(`safety.rules.${name}.message`)}
+    />
   );
 }
 

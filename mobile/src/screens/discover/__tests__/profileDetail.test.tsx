@@ -204,3 +204,14 @@ test("a helper who is no longer listed has no actions", async () => {
   await screen.findByText("Not available");
   expect(screen.queryByRole("button", { name: "Message" })).toBeNull();
 });
+
+test("a suspended helper's profile offers no retry", async () => {
+  adapters.server.setHandler(VIEW_ROUTE, () =>
+    Promise.reject(buildApiError(403, "user_unavailable")),
+  );
+
+  await openProfile();
+
+  await screen.findByText("This person is not available.");
+  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+});

@@ -15,7 +15,7 @@ import {
 import { openChat } from "../../../test-utils/openChat";
 import { buildFamily } from "../../../test-utils/users";
 
-const SUBSCRIPTION_NOTICE = /Until you subscribe, Mali can’t call you/;
+const SUBSCRIPTION_NOTICE = /Mali can’t call you until you subscribe/;
 
 setUpMondayClock();
 
