@@ -1,7 +1,5 @@
 """The chats in which helpers answered a job post."""
 
-from uuid import UUID
-
 from sqlalchemy import ColumnElement, Select, func, select, union
 
 from waijai.models.chat import Chat
@@ -24,7 +22,7 @@ ANSWER_CHAT_IDS = union(
 IS_ANSWER = Chat.id == func.any(func.array(ANSWER_CHAT_IDS.scalar_subquery()))
 
 
-def build_answer_count(family_id: UUID) -> ColumnElement[int]:
+def build_answer_count(family_id: UserIdExpression) -> ColumnElement[int]:
     """Count the answers to the statement's `JobPost` row that the family may see."""
     answers = _select_visible_answers(family_id).with_only_columns(func.count())
     return answers.correlate(JobPost).scalar_subquery()
@@ -50,7 +48,7 @@ def fetch_job_answers(job_post: JobPost, query: PageQuery) -> JobAnswerPage:
     return JobAnswerPage(items=items, next_cursor=next_cursor)
 
 
-def _select_visible_answers(family_id: UUID) -> Select[Chat]:
+def _select_visible_answers(family_id: UserIdExpression) -> Select[Chat]:
     return select(Chat).where(
         Chat.family_id == JobPost.family_id,
         IS_ANSWER,

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from waijai.enums import JobPostStatus
@@ -20,7 +20,7 @@ from waijai.schemas.job_posts import (
     OwnJobPost,
 )
 from waijai.services.access.entitlements import require_entitlement
-from waijai.services.common.pagination import fetch_page
+from waijai.services.common.pagination import Pager
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.common.text_masking import mask_contact_details
@@ -31,6 +31,15 @@ from waijai.transactions import transaction
 MAX_OPEN_POST_COUNT = 10
 # The limit bounds deleting and posting again, which would keep a post first on the job board.
 NEW_POST_RATE_LIMIT = "20/day"
+
+FAMILY_ID = bindparam("family_id", type_=User.id.type)
+OWN_POST_PAGER = Pager(
+    select(
+        *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
+        build_answer_count(FAMILY_ID).label("answer_count"),
+    ).where(JobPost.family_id == FAMILY_ID),
+    [JobPost.created_at, JobPost.id],
+)
 
 
 def get_visible_job_post(user: User, job_post_id: UUID) -> JobPost:
@@ -62,11 +71,7 @@ def lock_own_job_post(user: User, job_post_id: UUID) -> JobPost:
 
 
 def fetch_own_job_posts(user: User, query: PageQuery) -> JobPostPage:
-    statement = select(
-        *(getattr(JobPost, field_name) for field_name in JobPostResponse.model_fields),
-        build_answer_count(user.id).label("answer_count"),
-    ).where(JobPost.family_id == user.id)
-    rows, next_cursor = fetch_page(statement, [JobPost.created_at, JobPost.id], query)
+    rows, next_cursor = OWN_POST_PAGER.fetch_page(query, {"family_id": user.id})
     items = [OwnJobPost.model_validate(row._asdict()) for row in rows]
     return JobPostPage(items=items, next_cursor=next_cursor)
 

@@ -7,7 +7,7 @@ terms alone, so nothing that a party writes later reaches the other through it.
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, func, select
+from sqlalchemy import Date, Row, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from waijai.clock import get_bangkok_date
@@ -26,14 +26,31 @@ from waijai.schemas.agreements import (
     AgreementUser,
 )
 from waijai.schemas.base import PageQuery
-from waijai.services.common.pagination import fetch_page
+from waijai.services.common.pagination import Pager
 from waijai.services.hires.labour_terms import LABOUR_LAW
 from waijai.transactions import transaction
 
+LaterTerms = aliased(HireTerms)
+TODAY = bindparam(None, callable_=get_bangkok_date, type_=Date())
+IS_REPLACED = exists().where(
+    LaterTerms.hire_id == HireTerms.hire_id,
+    LaterTerms.accepted_at > HireTerms.accepted_at,
+    LaterTerms.effective_date <= func.greatest(TODAY, HireTerms.effective_date),
+)
+AGREEMENTS = select(HireTerms, Hire, IS_REPLACED.label("is_replaced")).join(Hire)
+AGREEMENT_PAGER = Pager(
+    AGREEMENTS.where(Hire.build_member_condition(bindparam("user_id"))),
+    [HireTerms.accepted_at, HireTerms.id],
+)
+LATEST_AGREEMENT_STATEMENT = (
+    AGREEMENTS.where(Hire.id == bindparam("hire_id"))
+    .order_by(HireTerms.accepted_at.desc())
+    .limit(1)
+)
+
 
 def list_agreements(user: User, query: PageQuery) -> AgreementPage:
-    statement = _build_agreement_statement().where(Hire.build_member_condition(user.id))
-    rows, next_cursor = fetch_page(statement, [HireTerms.accepted_at, HireTerms.id], query)
+    rows, next_cursor = AGREEMENT_PAGER.fetch_page(query, {"user_id": user.id})
     items = [_serialize_agreement(row) for row in rows]
     return AgreementPage(items=items, next_cursor=next_cursor)
 
@@ -41,10 +58,10 @@ def list_agreements(user: User, query: PageQuery) -> AgreementPage:
 @transaction()
 def request_agreement(hire: Hire, terms_id: UUID | None) -> AgreementResponse:
     """Return the agreement, and enqueue the job that translates its notes if it is needed."""
-    statement = _build_agreement_statement().where(Hire.id == hire.id)
+    statement = LATEST_AGREEMENT_STATEMENT
     if terms_id is not None:
         statement = statement.where(HireTerms.id == terms_id)
-    row = db.session.execute(statement.order_by(HireTerms.accepted_at.desc()).limit(1)).first()
+    row = db.session.execute(statement, {"hire_id": hire.id}).first()
     if row is None:
         raise NotFoundError(f"hire_id={hire.id} has no terms_id={terms_id}")
     if find_missing_languages(row.HireTerms):
@@ -57,16 +74,6 @@ def find_missing_languages(terms: HireTerms) -> set[UiLanguage]:
         return set()
     languages = (terms.family_lang, terms.helper_lang)
     return {language for language in languages if language not in terms.notes_translations}
-
-
-def _build_agreement_statement() -> Select[HireTerms, Hire, bool]:
-    later_terms = aliased(HireTerms)
-    is_replaced = exists().where(
-        later_terms.hire_id == HireTerms.hire_id,
-        later_terms.accepted_at > HireTerms.accepted_at,
-        later_terms.effective_date <= func.greatest(get_bangkok_date(), HireTerms.effective_date),
-    )
-    return select(HireTerms, Hire, is_replaced.label("is_replaced")).join(Hire)
 
 
 def _serialize_agreement(row: Row[*tuple[Any, ...]]) -> AgreementResponse:

@@ -1,5 +1,7 @@
 """The status of conversations, and the admins' lists by status."""
 
+from functools import cache
+
 from sqlalchemy import func, select, update
 
 from waijai.clock import get_current_time
@@ -12,20 +14,14 @@ from waijai.schemas.chats import ChatUpdatedEvent
 from waijai.schemas.support import SupportInboxPage, SupportInboxQuery
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.accounts.user_summaries import load_user_summaries
-from waijai.services.common.pagination import fetch_page
+from waijai.services.common.pagination import Pager
 from waijai.services.support.support_access import publish_support_event
 from waijai.services.support.support_summaries import build_summary, build_summary_statement
 from waijai.transactions import transaction
 
 
 def fetch_inbox_page(query: SupportInboxQuery) -> SupportInboxPage:
-    """Unanswered conversations start with the longest wait, and the others with the latest."""
-    rows, next_cursor = fetch_page(
-        build_summary_statement(is_team=True).where(SupportConversation.status == query.status),
-        [SupportConversation.status_changed_at, SupportConversation.user_id],
-        query,
-        is_descending=query.status != "unanswered",
-    )
+    rows, next_cursor = _build_pager(query.status).fetch_page(query)
     users = load_user_summaries((row.user_id for row in rows), is_admin_view=True)
     return SupportInboxPage(
         items=[build_summary(row, users[row.user_id]) for row in rows],
@@ -64,3 +60,13 @@ def set_status(conversation: SupportConversation, status: SupportStatus) -> None
             .values(wait_ended_at=now)
         )
     conversation.status, conversation.status_changed_at = status, now
+
+
+@cache
+def _build_pager(status: SupportStatus) -> Pager:
+    """Unanswered conversations start with the longest wait, and the others with the latest."""
+    return Pager(
+        build_summary_statement(is_team=True).where(SupportConversation.status == status),
+        [SupportConversation.status_changed_at, SupportConversation.user_id],
+        is_descending=status != "unanswered",
+    )

@@ -1,5 +1,6 @@
 """Support conversations and messages, in the response shapes of a chat."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -40,6 +41,7 @@ def build_message_response(message: SupportMessage) -> TextMessage | PhotoMessag
     )
 
 
+@cache
 def build_summary_statement(*, is_team: bool) -> Select[*tuple[Any, ...]]:
     """Select the rows that `build_summary` takes, as the team or the user sees them."""
     unread_message = aliased(SupportMessage)
