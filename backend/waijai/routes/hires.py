@@ -7,7 +7,7 @@ from waijai.schemas.base import PageQuery
 from waijai.schemas.hire_setup import HireSetup
 from waijai.schemas.hires import HirePage, HireResponse
 from waijai.schemas.offers import OfferPage
-from waijai.services.hires import hire_setup, hires
+from waijai.services.hires import hire_setup, hires, offer_lists
 
 blueprint = APIBlueprint("hires", __name__)
 
@@ -26,7 +26,7 @@ def list_hires(user: User, query_data: PageQuery) -> HirePage:
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(OfferPage)
 def list_hire_offers(_user: User, hire: Hire, query_data: PageQuery) -> OfferPage:
-    return hires.list_negotiation(hire, query_data)
+    return offer_lists.list_negotiation(hire, query_data)
 
 
 @blueprint.get("/hires/<uuid:hire_id>/setup")

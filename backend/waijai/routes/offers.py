@@ -14,7 +14,7 @@ from waijai.schemas.offers import OfferDefaults, OfferInput, OfferPage, OfferRes
 from waijai.schemas.terms import LabourLaw, TermsDraft, TermsPreview
 from waijai.services.access.chat_access import get_member_chat, lock_writable_chat
 from waijai.services.access.pairs import Pair
-from waijai.services.hires import acceptance, labour_terms, offer_defaults, offers
+from waijai.services.hires import acceptance, labour_terms, offer_defaults, offer_lists, offers
 from waijai.services.hires.offers import LockedOffer, lock_received_offer, lock_sent_offer
 
 blueprint = APIBlueprint("offers", __name__)
@@ -51,7 +51,7 @@ def get_offer_defaults(_user: User, chat: Chat) -> OfferDefaults:
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(OfferPage)
 def list_chat_offers(_user: User, chat: Chat, query_data: PageQuery) -> OfferPage:
-    return offers.list_offers(chat, query_data)
+    return offer_lists.list_offers(chat, query_data)
 
 
 @blueprint.post("/chats/<uuid:chat_id>/offers")

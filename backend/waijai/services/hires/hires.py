@@ -5,8 +5,8 @@ from datetime import datetime, time
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Boolean, bindparam, case, exists, func, or_, select, type_coerce
-from sqlalchemy.orm import aliased, lazyload
+from sqlalchemy import Boolean, bindparam, case, or_, select, type_coerce
+from sqlalchemy.orm import lazyload
 
 from waijai.clock import BANGKOK_TIME_ZONE, get_bangkok_date, get_current_time
 from waijai.employment.dates import suggest_last_working_day
@@ -15,14 +15,12 @@ from waijai.events import publish_event
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.hire import Hire
-from waijai.models.hire_terms import HireTerms
 from waijai.models.message import Message
-from waijai.models.offer import Offer
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.blocks import Visibility
 from waijai.schemas.hires import HirePage, HireResponse, HireUpdatedEvent, NoticeResponse
-from waijai.schemas.offers import OfferPage, OfferResponse
+from waijai.schemas.offers import OfferResponse
 from waijai.schemas.user_summaries import UserSummary
 from waijai.services.access.chat_access import (
     PairLock,
@@ -41,7 +39,6 @@ from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import Pager
 from waijai.services.hires.hire_terms import AcceptedOffers, load_accepted_offers
 from waijai.services.hires.offers import (
-    fetch_offer_page,
     withdraw_open_offer,
 )
 from waijai.services.hires.pay_ledger import refresh_paid_months
@@ -122,26 +119,6 @@ def list_hires(user: User, query: PageQuery) -> HirePage:
         for row in rows
     ]
     return HirePage(items=items, next_cursor=next_cursor)
-
-
-def list_negotiation(hire: Hire, query: PageQuery) -> OfferPage:
-    """Return the offer of each version of the terms, and the chain of offers that it countered."""
-    accepted_offer, opening_offer = aliased(Offer), aliased(Offer)
-    opening_version = (
-        select(func.max(opening_offer.version))
-        .where(
-            opening_offer.chat_id == hire.chat_id,
-            opening_offer.version <= accepted_offer.version,
-            opening_offer.countered_offer_id.is_(None),
-        )
-        .correlate(accepted_offer)
-    )
-    is_in_accepted_chain = exists().where(
-        HireTerms.hire_id == hire.id,
-        HireTerms.offer_id == accepted_offer.id,
-        Offer.version.between(opening_version.scalar_subquery(), accepted_offer.version),
-    )
-    return fetch_offer_page(query, Offer.chat_id == hire.chat_id, is_in_accepted_chain)
 
 
 @transaction()

@@ -5,7 +5,7 @@ from datetime import time
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 
 from waijai.employment.rates import compute_default_extra_hour_rate
 from waijai.enums import NotificationKind, OfferStatus
@@ -16,8 +16,7 @@ from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
-from waijai.schemas.offers import OfferInput, OfferPage, OfferResponse, OfferUpdatedEvent
+from waijai.schemas.offers import OfferInput, OfferResponse, OfferUpdatedEvent
 from waijai.services.access.chat_access import (
     PairLock,
     lock_user_pairs,
@@ -25,7 +24,6 @@ from waijai.services.access.chat_access import (
 )
 from waijai.services.access.pairs import Pair, publish_pair_event
 from waijai.services.chat.timeline import append_message
-from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.common.statements import AnyRow
@@ -82,17 +80,6 @@ def lock_sent_offer(user: User, offer_id: UUID) -> LockedOffer:
     if locked.offer.from_id != user.id:
         raise ForbiddenError("forbidden", f"only the sender may change offer_id={offer_id}")
     return locked
-
-
-def fetch_offer_page(query: PageQuery, *conditions: ColumnElement[bool]) -> OfferPage:
-    """Return offers of one chat, newest first."""
-    rows, next_cursor = fetch_page(select(Offer).where(*conditions), [Offer.version], query)
-    items = [OfferResponse.model_validate(row.Offer) for row in rows]
-    return OfferPage(items=items, next_cursor=next_cursor)
-
-
-def list_offers(chat: Chat, query: PageQuery) -> OfferPage:
-    return fetch_offer_page(query, Offer.chat_id == chat.id)
 
 
 @transaction()
