@@ -11,7 +11,6 @@ import {
   requestCode,
   signUpByApi,
 } from "../support/signIn";
-import { accountToolScenarios } from "./accountTools";
 
 const EXPORT_LIFETIME_MS = 3 * 24 * 60 * 60 * 1000;
 
@@ -85,7 +84,6 @@ async function openCode(context: ScenarioContext) {
 }
 
 export const accountScenarios: Scenario[] = [
-  ...accountToolScenarios,
   buildGuestScenario("welcome", async () => undefined),
   buildGuestScenario("language", (context) =>
     pressButton(context, context.t("settings.uiLanguage")),

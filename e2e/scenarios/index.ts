@@ -1,4 +1,5 @@
 import { accountScenarios } from "./accounts";
+import { accountToolScenarios } from "./accountTools";
 import { adminScenarios } from "./admin";
 import { calendarScenarios } from "./calendars";
 import { callScenarios } from "./calls";
@@ -22,6 +23,7 @@ import { voiceScenarios } from "./voice";
 
 export const SCENARIOS = [
   ...accountScenarios,
+  ...accountToolScenarios,
   ...profileScenarios,
   ...discoveryScenarios,
   ...marketScenarios,

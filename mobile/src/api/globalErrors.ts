@@ -21,8 +21,9 @@ export function endSessionOnAuthError(error: ApiError): ApiThunk {
   return (dispatch) => {
     if (error.code === "invalid_token") dispatch(sessionRejected("expired"));
     if (error.code !== "account_suspended") return;
-    dispatch(suspensionReported((error.details.reason ?? null) as SuspensionReason));
     dispatch(sessionRejected("suspended"));
+    // This comes second, since the end of a session resets the store.
+    dispatch(suspensionReported((error.details.reason ?? null) as SuspensionReason));
   };
 }
 

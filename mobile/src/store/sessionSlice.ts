@@ -54,11 +54,10 @@ export const sessionSlice = createSlice({
     sessionUnavailable(state) {
       state.status = "unavailable";
     },
-    sessionEnded: (state, { payload }: PayloadAction<SignOutReason | null>) => ({
+    sessionEnded: (_state, { payload }: PayloadAction<SignOutReason | null>) => ({
       ...initialState,
       status: "signedOut" as const,
       signOutReason: payload,
-      suspensionReason: state.suspensionReason,
     }),
     signOutNoticeDismissed(state) {
       state.signOutReason = null;
