@@ -1,4 +1,9 @@
-import { createScheduledPair, listWorkingDates, postEntry } from "../support/calendars";
+import {
+  createScheduledPair,
+  listWorkingDates,
+  postEntry,
+  restartOnWorkingDay,
+} from "../support/calendars";
 import { createHiredPair, type HiredPair } from "../support/hires";
 import { openTab, pressButton, pressExactButton } from "../support/navigation";
 import { blockUser } from "../support/reports";
@@ -55,9 +60,16 @@ export const calendarScenarios: Scenario[] = [
   {
     name: "calendar-request",
     ...signInAs("family", createScheduledPair, addEntries),
+    open: openCalendar,
+    getMainAction: ({ page, t }) =>
+      page.getByRole("button", { name: t("entry.actions.accept"), exact: true }),
+  },
+  {
+    name: "calendar-balances",
+    ...signInAs("family", createScheduledPair, addEntries),
     async open(context) {
       await openCalendar(context);
-      await context.page.getByText(context.t("calendar.thisMonth")).scrollIntoViewIfNeeded();
+      await context.page.getByText(context.t("holidays.title")).scrollIntoViewIfNeeded();
     },
   },
   {
@@ -82,7 +94,18 @@ export const calendarScenarios: Scenario[] = [
     ...signInAs("family", createScheduledPair, addEntries),
     open: openPairChat,
   },
-  { name: "calendar-entry-kinds", ...signInAs("helper", createScheduledPair), open: openKinds },
+  {
+    name: "calendar-entry-kinds",
+    ...signInAs("helper", createScheduledPair),
+    open: openKinds,
+    rows: {
+      getAll: ({ page, t }) =>
+        page
+          .getByRole("heading", { name: t("entry.groups.timeOff") })
+          .locator("..")
+          .getByRole("button"),
+    },
+  },
   {
     name: "calendar-entry-leave",
     ...signInAs("helper", createScheduledPair),
@@ -121,6 +144,7 @@ export const calendarScenarios: Scenario[] = [
     name: "calendar-sick-today",
     ...signInAs("helper", createScheduledPair),
     async open(context) {
+      await restartOnWorkingDay(context.page, context.account!);
       await openTab(context, "Tasks");
       await pressButton(context, context.t("entry.sickToday.title"));
     },
@@ -130,6 +154,7 @@ export const calendarScenarios: Scenario[] = [
     ...signInAs("helper", createScheduledPair),
     open: openHolidays,
     request: { path: /\/holidays/ },
+    rows: { getAll: ({ page }) => page.getByTestId("holiday-row") },
   },
   {
     name: "calendar-holidays-choice",

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
 import { callApi } from "../support/api";
 import { addLogEntry, openDayLog } from "../support/dayLogs";
+import { LOG_ROWS } from "../support/hireRows";
 import type { HiredPair } from "../support/hires";
 import { addChild, createWorkedPair } from "../support/household";
 import { pressButton } from "../support/navigation";
@@ -51,6 +52,7 @@ export const dayLogScenarios: Scenario[] = [
     options: AFTERNOON,
     open: openDayLog,
     request: { path: /\/log$/, emptyBody: { entries: [] } },
+    rows: LOG_ROWS,
   },
   {
     name: "day-log-family-photo",
@@ -66,6 +68,7 @@ export const dayLogScenarios: Scenario[] = [
       await pressButton(context, t("common.save"));
       await page.getByRole("button", { name: t("photos.open") }).waitFor();
     },
+    rows: LOG_ROWS,
   },
   {
     name: "day-log-add",

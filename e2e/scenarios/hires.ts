@@ -1,7 +1,15 @@
 import { randomUUID } from "node:crypto";
 
 import { callApi, setSubscriptionStatus } from "../support/api";
-import { addTask, createHiredPair, endHire, resumeListing, sendOffer } from "../support/hires";
+import { AMOUNT_ROWS, TASK_ROWS } from "../support/hireRows";
+import {
+  addTask,
+  createHiredPair,
+  endHire,
+  fetchFirstHireId,
+  resumeListing,
+  sendOffer,
+} from "../support/hires";
 import { dropNextResponse } from "../support/lostResponses";
 import { openHire, openMoreItem, openTab, pressButton } from "../support/navigation";
 import { createPair, createPairWithoutFreeViews, type Pair } from "../support/pairs";
@@ -35,10 +43,13 @@ async function openDinnerTask(context: ScenarioContext) {
   await pressButton(context, RegExp(`${context.t("tasks.templates.cookDinner")}.*17:00`));
 }
 
-async function createFamilyWithPastHire() {
+async function createFamilyWithFourHires() {
   const pastPair = await createHiredPair(await createPair("Dao"));
   await endHire(pastPair);
-  return (await createHiredPair(await createPair("Noi", pastPair.family))).family;
+  for (const name of ["Fon", "Ploy", "Noi"]) {
+    await addTask(await createHiredPair(await createPair(name, pastPair.family)));
+  }
+  return pastPair.family;
 }
 
 async function exchangeOffers(pair: Pair) {
@@ -160,18 +171,29 @@ const hireScreenScenarios: Scenario[] = [
   {
     name: "agreements",
     role: "family",
-    user: createFamilyWithPastHire,
+    user: createFamilyWithFourHires,
     open: (context) => openMoreItem(context, "Agreements"),
     request: { path: /^\/agreements$/, emptyBody: EMPTY_PAGE },
+    rows: AMOUNT_ROWS,
+  },
+  {
+    name: "agreements-sheet",
+    role: "helper",
+    user: "champa",
+    async open(context) {
+      await openMoreItem(context, "Agreements");
+      await pressButton(context, /Emma.*฿/);
+    },
   },
   {
     name: "hire-switcher",
     role: "family",
-    user: createFamilyWithPastHire,
+    user: createFamilyWithFourHires,
     async open(context) {
       await openTasks(context);
       await pressButton(context, context.t("hires.switch"));
     },
+    rows: { getAll: ({ page }) => page.getByRole("dialog").getByRole("radio") },
   },
 ];
 
@@ -182,6 +204,7 @@ const taskScenarios: Scenario[] = [
     user: "emma",
     open: openTasks,
     request: { path: /^\/hires$/, emptyBody: EMPTY_PAGE },
+    rows: TASK_ROWS,
   },
   {
     name: "tasks-new-hire",
@@ -197,6 +220,7 @@ const taskScenarios: Scenario[] = [
       await openTasks(context);
       await selectOption(context, context.t(`tasks.views.${view}`));
     },
+    rows: TASK_ROWS,
   })),
   {
     name: "tasks-pending",
@@ -207,6 +231,20 @@ const taskScenarios: Scenario[] = [
       await checkbox.waitFor();
       await context.page.context().setOffline(true);
       await checkbox.click();
+    },
+  },
+  {
+    name: "tasks-refused-tick",
+    ...AS_HELPER_WITH_TASK,
+    async open(context) {
+      const { page, t, account } = context;
+      await page.route(/\/ticks$/, async (route) => {
+        await callApi(account, "POST", `/hires/${await fetchFirstHireId(account!)}/end`);
+        await route.continue();
+      });
+      await openTasks(context);
+      await page.getByRole("checkbox").click();
+      await page.getByRole("button", { name: t("common.discard") }).waitFor();
     },
   },
   {

@@ -1,5 +1,5 @@
 import { callApi } from "../support/api";
-import { createHiredPair } from "../support/hires";
+import { createHiredPair, fetchFirstHireId } from "../support/hires";
 import { addChild, addReference, createRatedPair, createWorkedPair } from "../support/household";
 import { filterJobBoard } from "../support/jobPosts";
 import {
@@ -20,6 +20,11 @@ async function openMaliProfile(context: ScenarioContext) {
 async function openAllReferences(context: ScenarioContext) {
   await openMaliProfile(context);
   await pressButton(context, context.t("references.seeAll", { total: 3 }));
+}
+
+async function openGuideKinds(context: ScenarioContext) {
+  await openGuide(context);
+  await pressButton(context, context.t("guide.add"));
 }
 
 function scrollToText({ page }: ScenarioContext, text: string) {
@@ -54,7 +59,9 @@ const guideScenarios: Scenario[] = [
     user: "emma",
     open: openGuide,
     request: { path: /\/guide$/, emptyBody: { entries: [] } },
+    rows: { getAll: ({ page }) => page.getByTestId("guide-row") },
   },
+  { name: "guide-add", role: "family", user: "emma", open: openGuideKinds },
   {
     name: "guide-edit-child",
     role: "family",
@@ -69,7 +76,7 @@ const guideScenarios: Scenario[] = [
     role: "family" as const,
     user: "emma",
     async open(context: ScenarioContext) {
-      await openGuide(context);
+      await openGuideKinds(context);
       await pressButton(context, context.t(`guide.${kind}.add`));
       await pressButton(context, context.t("common.save"));
     },
@@ -80,12 +87,8 @@ const guideScenarios: Scenario[] = [
     async open(context) {
       await openGuide(context);
       await context.page.getByText("Peanuts", { exact: true }).waitFor();
-      const { items } = await callApi<{ items: [{ id: string }] }>(
-        context.account,
-        "GET",
-        "/hires",
-      );
-      await callApi(context.account, "POST", `/hires/${items[0].id}/end`);
+      const hireId = await fetchFirstHireId(context.account!);
+      await callApi(context.account, "POST", `/hires/${hireId}/end`);
       await context.page.getByText(context.t("guide.closedTitle")).waitFor();
     },
   },
@@ -101,7 +104,14 @@ const referenceScenarios: Scenario[] = [
       await scrollToText(context, context.t("references.seeAll", { total: 3 }));
     },
   },
-  { name: "references-all", role: "family", user: "claire", open: openAllReferences },
+  {
+    name: "references-all",
+    role: "family",
+    user: "claire",
+    open: openAllReferences,
+    // A reference with its reply is as tall as a job card.
+    rows: { getAll: ({ page }) => page.getByTestId("reference-row"), minimumCount: 2 },
+  },
   {
     name: "references-report",
     role: "family",

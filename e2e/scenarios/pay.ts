@@ -1,7 +1,8 @@
-import { getBangkokToday } from "../../mobile/src/domain/dates";
+import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
 import { callApi } from "../support/api";
 import { postEntry } from "../support/calendars";
-import { endHire, type HiredPair } from "../support/hires";
+import { AMOUNT_ROWS, PAY_LINES } from "../support/hireRows";
+import { endHire, type HiredPair, sendOffer } from "../support/hires";
 import { openHire, pressButton } from "../support/navigation";
 import {
   answerPayment,
@@ -14,6 +15,7 @@ import {
   openPreviousStatement,
 } from "../support/pay";
 import { EMPTY_PAGE, type Scenario, type ScenarioContext, signInAs } from "../support/scenarios";
+import { WEEKDAY_TERMS } from "../support/terms";
 
 const EMPTY_STATEMENT_PAGE = {
   ...EMPTY_PAGE,
@@ -30,6 +32,26 @@ async function openLastMonth(context: ScenarioContext) {
 async function disputeLastMonth(pair: HiredPair) {
   await markPaid(pair, getMonth(-1));
   await answerPayment(pair, getMonth(-1), 14_000);
+}
+
+/** Gives last month two salary lines, a bonus and an expense, and marks it paid. */
+async function payLastMonthWithRaise(pair: HiredPair) {
+  const month = getMonth(-1);
+  const firstDate = addDays(month, 15);
+  const offer = await sendOffer(pair, {
+    ...WEEKDAY_TERMS,
+    salaryThb: 16_500,
+    startDate: firstDate,
+  });
+  await callApi(pair.helper, "POST", `/offers/${offer.id}/accept`);
+  await postEntry(pair, "family", { kind: "bonus", firstDate, amountThb: 500 });
+  await postEntry(pair, "family", {
+    kind: "expense",
+    firstDate,
+    amountThb: 240,
+    expenseCategory: "food",
+  });
+  await markPaid(pair, month);
 }
 
 /** Ends a hire in its second year with an advance that the last month cannot repay. */
@@ -51,8 +73,15 @@ export const payScenarios: Scenario[] = [
     user: "champa",
     open: openPay,
     request: { path: /\/statements$/, emptyBody: EMPTY_STATEMENT_PAGE },
+    rows: AMOUNT_ROWS,
   },
-  { name: "pay-statement", role: "helper", user: "champa", open: openLastMonth },
+  { name: "pay-statement", role: "helper", user: "champa", open: openLastMonth, rows: PAY_LINES },
+  {
+    name: "pay-two-salaries",
+    ...signInAs("helper", createUnpaidPair, payLastMonthWithRaise),
+    open: openLastMonth,
+    rows: PAY_LINES,
+  },
   {
     name: "pay-different-amount",
     role: "helper",

@@ -1,5 +1,6 @@
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
 import { callApi } from "../support/api";
+import { TASK_ROWS } from "../support/hireRows";
 import { addTask, createHiredPair, endHire, type HiredPair, sendOffer } from "../support/hires";
 import { openHire, openTab, pressButton } from "../support/navigation";
 import { createPair } from "../support/pairs";
@@ -26,11 +27,27 @@ async function createRehiredFamily() {
   return (await createWeekdayHire({}, pair)).family;
 }
 
+/** Neither hire has weekdays, so their tasks are open on any date. */
 async function createFamilyWithTwoHires() {
-  const firstPair = await createWeekdayHire({}, await createPair("Dao"));
-  await addRoutine(firstPair);
-  await addTask(await createWeekdayHire({}, await createPair("Noi", firstPair.family)));
+  const firstPair = await createHiredPair(await createPair("Dao"));
+  await addTask(firstPair);
+  await addTask(firstPair, { templateKey: "mopFloors", category: "cleaning" });
+  await addTask(await createHiredPair(await createPair("Noi", firstPair.family)));
   return firstPair.family;
+}
+
+const AS_HELPER_WITH_MISSED_TASKS = signInAs(
+  "helper",
+  () => createWeekdayHire(),
+  async (pair) => {
+    await addRoutine(pair);
+    await callApi(null, "POST", `/dev/hires/${pair.hireId}/backdate`, { dayCount: 7 });
+  },
+);
+
+async function openMissedTasks(context: ScenarioContext) {
+  await openTasks(context);
+  await context.page.getByTestId("missed-tasks-link").click();
 }
 
 async function openTrialForm(context: ScenarioContext) {
@@ -46,6 +63,7 @@ export const termsScenarios: Scenario[] = [
     name: "terms-working-day",
     ...signInAs("helper", () => createWeekdayHire(), addRoutine),
     open: openTasks,
+    rows: TASK_ROWS,
   },
   {
     name: "terms-before-start",
@@ -55,6 +73,7 @@ export const termsScenarios: Scenario[] = [
       addRoutine,
     ),
     open: openTasks,
+    rows: TASK_ROWS,
   },
   { name: "terms-no-weekdays", ...signInAs("helper", createHiredPair, addTask), open: openTasks },
   { name: "terms-rehire", role: "family", user: createRehiredFamily, open: openTasks },
@@ -67,21 +86,22 @@ export const termsScenarios: Scenario[] = [
       await pressButton(context, t("tasks.routine.open"));
       await page.getByRole("checkbox", { name: t("tasks.templates.mopFloors") }).click();
     },
+    rows: { getAll: ({ page }) => page.getByRole("dialog").getByRole("checkbox") },
   },
   {
     name: "terms-missed-tasks",
-    ...signInAs(
-      "helper",
-      () => createWeekdayHire(),
-      async (pair) => {
-        await addRoutine(pair);
-        await callApi(null, "POST", `/dev/hires/${pair.hireId}/backdate`, { dayCount: 7 });
-      },
-    ),
+    ...AS_HELPER_WITH_MISSED_TASKS,
+    open: openMissedTasks,
+    rows: {
+      getAll: ({ page, t }) => page.getByRole("button", { name: t("tasks.missed.markDone") }),
+    },
+  },
+  {
+    name: "terms-missed-reasons",
+    ...AS_HELPER_WITH_MISSED_TASKS,
     async open(context) {
       const { page, t } = context;
-      await openTasks(context);
-      await page.getByText(t("tasks.missed.review"), { exact: true }).first().click();
+      await openMissedTasks(context);
       await page
         .getByRole("button", { name: t("tasks.missed.skip") })
         .first()

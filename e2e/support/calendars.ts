@@ -1,11 +1,13 @@
 /** Creates hires with a calendar, and their entries, through the real API. */
 import { randomUUID } from "node:crypto";
 
+import type { Page } from "@playwright/test";
+
 import type { Schemas } from "../../mobile/src/api/types";
 import { addMonths } from "../../mobile/src/domain/calendars";
 import { getBangkokToday, parseBangkokTime } from "../../mobile/src/domain/dates";
-import { callApi } from "./api";
-import { type HiredPair, sendOffer } from "./hires";
+import { type Account, callApi } from "./api";
+import { fetchFirstHireId, type HiredPair, sendOffer } from "./hires";
 import { createPair } from "./pairs";
 
 type Member = "family" | "helper";
@@ -25,10 +27,20 @@ export async function createScheduledPair(): Promise<HiredPair> {
 }
 
 /** Lists the working days of this month, or of the one `monthOffset` months later. */
-export async function listWorkingDates({ helper, hireId }: HiredPair, monthOffset = 0) {
+export async function listWorkingDates(
+  { helper, hireId }: Pick<HiredPair, "helper" | "hireId">,
+  monthOffset = 0,
+) {
   const path = `/hires/${hireId}/calendar?month=${addMonths(getBangkokToday(), monthOffset)}`;
   const { calendar } = await callApi<Schemas["CalendarResponse"]>(helper, "GET", path);
   return calendar!.days.filter(({ type }) => type === "working_day").map(({ date }) => date);
+}
+
+/** Restarts the helper's app on the month's first working day, since today may be a holiday. */
+export async function restartOnWorkingDay(page: Page, helper: Account) {
+  const [date] = await listWorkingDates({ helper, hireId: await fetchFirstHireId(helper) });
+  await page.clock.setSystemTime(`${date}T08:00:00+07:00`);
+  await page.reload();
 }
 
 export function postEntry(pair: HiredPair, author: Member, values: Schemas["HireEntryValues"]) {

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Schemas } from "../../mobile/src/api/types";
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
-import { callApi } from "./api";
+import { type Account, callApi } from "./api";
 import { createPair, type Pair } from "./pairs";
 
 export type HiredPair = Pair & { hireId: string };
@@ -25,6 +25,11 @@ export async function createHiredPair(existingPair?: Pair): Promise<HiredPair> {
   const offer = await sendOffer(pair, { startDate: getBangkokToday() });
   const hire = await callApi<{ id: string }>(pair.helper, "POST", `/offers/${offer.id}/accept`);
   return { ...pair, hireId: hire.id };
+}
+
+export async function fetchFirstHireId(account: Account): Promise<string> {
+  const { items } = await callApi<Schemas["HirePage"]>(account, "GET", "/hires");
+  return items[0]!.id;
 }
 
 export function endHire({ family, hireId }: HiredPair) {

@@ -19,9 +19,12 @@ export function createUnpaidPair(monthCount = 1, existingPair?: Pair): Promise<H
   return createWeekdayHire({ salaryThb: 15_000, startDate: getMonth(-monthCount) }, existingPair);
 }
 
-/** Marks a month without entries as paid in full. */
-export function markPaid({ family, hireId }: HiredPair, month: string) {
-  const payment = { totalThb: 15_000, paidThb: 15_000, paidOn: getBangkokToday() };
+/** Marks a month as paid in full. */
+export async function markPaid({ family, hireId }: HiredPair, month: string) {
+  const path = `/hires/${hireId}/statements?limit=100`;
+  const { items } = await callApi<Schemas["PayStatementPage"]>(family, "GET", path);
+  const { totalThb } = items.find((statement) => statement.month === month)!;
+  const payment = { totalThb, paidThb: totalThb, paidOn: getBangkokToday() };
   return callApi(family, "PUT", `/hires/${hireId}/statements/${month}/payment`, payment);
 }
 

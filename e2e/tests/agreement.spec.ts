@@ -92,6 +92,7 @@ test("a helper keeps the agreement after her report and the family's deletion", 
   const page = await openApp(helper);
 
   await openMoreItem({ page }, "Agreements");
+  await pressButton({ page }, /Anna.*฿/);
   await pressButton({ page }, "Share or print");
 
   await expect(page.locator("#print-frame")).toHaveAttribute("srcdoc", />Anna</);

@@ -1,7 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { getBangkokToday } from "../../mobile/src/domain/dates";
-import { createScheduledPair, listWorkingDates, postEntry } from "../support/calendars";
+import {
+  createScheduledPair,
+  listWorkingDates,
+  postEntry,
+  restartOnWorkingDay,
+} from "../support/calendars";
 import { openAppAtChat } from "../support/chats";
 import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
@@ -35,10 +39,10 @@ test("the family approves leave in the chat, and the helper's balance falls", as
 
 test("the helper reports a sick day in two taps, and the family sees it", async ({ openApp }) => {
   const pair = await createScheduledPair();
-  test.skip(!(await listWorkingDates(pair)).includes(getBangkokToday()), "today is a holiday");
   const familyPage = await openApp(pair.family);
   await openCalendar(familyPage);
   const page = await openApp(pair.helper);
+  await restartOnWorkingDay(page, pair.helper);
   await openTab({ page }, "Tasks");
 
   await pressButton({ page }, "I am sick today");

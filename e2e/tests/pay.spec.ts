@@ -82,6 +82,7 @@ test("a helper reaches her statements after her report and the family's deletion
   const page = await openApp(pair.helper);
 
   await openMoreItem({ page }, "Agreements");
+  await pressButton({ page }, /Anna.*฿/);
   await pressButton({ page }, "Pay statements");
 
   await expect(page.getByRole("button", { name: "฿15,000" }).last()).toBeVisible();

@@ -61,7 +61,12 @@ export function listEntriesOn({ entries, requests }: MonthCalendar, date: string
 }
 
 export function countRequestsToAnswer({ requests }: MonthCalendar): number {
-  return requests.filter(({ actions }) => actions.includes("accept")).length;
+  return requests.filter(isAwaitingAnswer).length;
+}
+
+/** Whether the user must accept or decline the entry or its cancellation. */
+export function isAwaitingAnswer({ actions }: EntryDetail): boolean {
+  return actions.includes("accept");
 }
 
 /** Whether `date` is a working day with no leave that is accepted or requested. */

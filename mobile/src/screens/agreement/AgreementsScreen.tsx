@@ -1,39 +1,35 @@
-import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type Agreement, useListAgreementsInfiniteQuery } from "../../api/agreements";
 import { Badge } from "../../components/Badge";
-import { Button, ButtonRow } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
 import { IconTile } from "../../components/IconTile";
+import { ListRow } from "../../components/List";
 import { Screen } from "../../components/Screen";
-import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
-import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
+import { formatBaht } from "../../domain/numbers";
+import { formatDate } from "../../i18n/dates";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
-import { radii } from "../../theme/spacing";
-import { formatHirePeriod } from "../common/hireLabels";
-import { OriginalText } from "../common/AutoTranslatedText";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
-import { OfferSummary } from "../offers/OfferSummary";
 import { getPartyName } from "./agreementDocument";
-import { ShareAgreementButton } from "./ShareAgreementButton";
-
-const CARD_HEIGHT = 210;
+import { AgreementSheet } from "./AgreementSheet";
+import { getParties } from "./agreementSummary";
 
 /** Every agreement of the user, also those of hires that a report hides elsewhere. */
 export function AgreementsScreen({ navigation }: ScreenProps<"Agreements">) {
   const { t } = useTranslation();
   const query = useListAgreementsInfiniteQuery();
+  const [openedAgreement, setOpenedAgreement] = useState<Agreement | null>(null);
   return (
     <Screen>
       <Header title={t("more.Agreements")} onBack={navigation.goBack} />
       <OfflineNotice />
       <PagedList
+        layout="grouped"
         query={query}
         getKey={({ terms }) => terms.id}
         header={
@@ -41,13 +37,9 @@ export function AgreementsScreen({ navigation }: ScreenProps<"Agreements">) {
             {t("agreement.keptForGood")}
           </Text>
         }
-        renderItem={(agreement) => <AgreementSummary agreement={agreement} />}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock height={CARD_HEIGHT} radius={radii.lg} />
-            <SkeletonBlock height={CARD_HEIGHT} radius={radii.lg} />
-          </Skeleton>
-        }
+        renderItem={(agreement) => (
+          <AgreementRow agreement={agreement} onPress={() => setOpenedAgreement(agreement)} />
+        )}
         empty={
           <StateView
             icon="document-text"
@@ -60,60 +52,32 @@ export function AgreementsScreen({ navigation }: ScreenProps<"Agreements">) {
           />
         }
       />
+      {openedAgreement && (
+        <AgreementSheet agreement={openedAgreement} onClose={() => setOpenedAgreement(null)} />
+      )}
     </Screen>
   );
 }
 
-function AgreementSummary({ agreement }: { agreement: Agreement }) {
+function AgreementRow({ agreement, onPress }: { agreement: Agreement; onPress: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { hireId, terms, endedAt, isReplaced, family, helper } = agreement;
-  const [ownParty, otherParty] =
-    useMe().id === family.user.id ? [family, helper] : [helper, family];
-  const notes = ownParty.notesTranslation ?? terms.notes;
+  const { terms, endedAt, isReplaced } = agreement;
+  const { otherParty } = getParties(agreement, useMe().id);
   const hireStatus = endedAt ? "ended" : "active";
   const isInForce = !endedAt && !isReplaced;
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon="document-text" tone={isInForce ? "primary" : "neutral"} size={44} />
-        <Column isFlexible>
-          <Row isWrapping>
-            <Text role="heading" variant="h3">
-              {getPartyName(t, otherParty)}
-            </Text>
-            <Badge
-              tone={isInForce ? "success" : "neutral"}
-              label={t(isReplaced ? "agreement.replaced" : `hires.status.${hireStatus}`)}
-            />
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {formatHirePeriod(t, { startedAt: terms.acceptedAt, endedAt })}
-          </Text>
-        </Column>
-      </Row>
-      <OfferSummary offer={{ ...terms, startDate: terms.effectiveDate, counteredOffer: null }} />
-      {notes !== "" && <Text variant="caption">{notes}</Text>}
-      {notes !== terms.notes && (
-        <OriginalText translation={{ status: "translated" }} originalText={terms.notes} />
-      )}
-      <ShareAgreementButton hireId={hireId} termsId={terms.id} cachedAgreement={agreement} />
-      {terms.weekdays !== null && (
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="calendar-outline"
-            label={t("calendar.title")}
-            onPress={() => navigation.navigate("HireCalendar", { hireId })}
-          />
-          <Button
-            variant="secondary"
-            icon="wallet-outline"
-            label={t("pay.statements")}
-            onPress={() => navigation.navigate("Pay", { hireId })}
-          />
-        </ButtonRow>
-      )}
-    </Card>
+    <ListRow
+      leading={<IconTile icon="document-text" tone={isInForce ? "primary" : "neutral"} size={36} />}
+      label={getPartyName(t, otherParty)}
+      description={`${formatBaht(terms.salaryThb)} · ${formatDate(t, terms.effectiveDate)}`}
+      trailing={
+        <Badge
+          tone={isInForce ? "success" : "neutral"}
+          label={t(isReplaced ? "agreement.replaced" : `hires.status.${hireStatus}`)}
+        />
+      }
+      hasChevron={false}
+      onPress={onPress}
+    />
   );
 }

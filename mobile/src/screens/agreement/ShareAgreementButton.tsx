@@ -16,10 +16,16 @@ interface Props {
   termsId?: string;
   /** The copy to share when the server cannot be reached. */
   cachedAgreement: Agreement | undefined;
+  variant?: "primary" | "tonal";
 }
 
 /** Makes the hire's agreement as a PDF and opens the share sheet. */
-export function ShareAgreementButton({ hireId, termsId, cachedAgreement }: Props) {
+export function ShareAgreementButton({
+  hireId,
+  termsId,
+  cachedAgreement,
+  variant = "tonal",
+}: Props) {
   const { t } = useTranslation();
   const { readAssetBase64, sharePdf } = useAdapters();
   const [fetchAgreement] = useLazyGetAgreementQuery();
@@ -52,7 +58,7 @@ export function ShareAgreementButton({ hireId, termsId, cachedAgreement }: Props
     <>
       <ErrorNotice error={shareError} />
       <Button
-        variant="tonal"
+        variant={variant}
         icon="share-outline"
         label={t("agreement.share")}
         onPress={prepareAgreement}

@@ -8,9 +8,11 @@ import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
+import { type EntryDetail, isAwaitingAnswer } from "../../domain/calendars";
 import { getBangkokToday, parseBangkokTime } from "../../domain/dates";
 import { formatEntryDates, formatEntryQuantity, formatEntryTitle } from "../../i18n/hireEntries";
 import type { ScreenProps } from "../../navigation/types";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { formatWeekdays, formatWorkHours } from "../offers/offerLabels";
@@ -25,6 +27,7 @@ import { useCalendarMonths, useWritableHire } from "./useCalendar";
 export function CalendarScreen({ navigation, route }: ScreenProps<"HireCalendar">) {
   const { t } = useTranslation();
   const { hireId } = route.params;
+  const isCompact = useIsCompact();
   const months = useCalendarMonths(hireId, route.params.date);
   const isWritable = useWritableHire(hireId) !== undefined;
   const areHiresLoaded = useGetHiresQuery().data !== undefined;
@@ -35,6 +38,11 @@ export function CalendarScreen({ navigation, route }: ScreenProps<"HireCalendar"
   const calendar = months.shown.currentData?.calendar;
   const headerCalendar = calendar ?? months.current.currentData?.calendar;
   const openDay = calendar?.days.find(({ date }) => date === openDate);
+
+  // A compact screen has no room under the month, so a request to answer goes above it.
+  const isAboveMonth = (request: EntryDetail) =>
+    isCompact && isWritable && isAwaitingAnswer(request);
+  const renderRequest = (request: EntryDetail) => <EntryCard key={request.id} entry={request} />;
 
   function openForm(date?: string) {
     setOpenDate(null);
@@ -63,15 +71,16 @@ export function CalendarScreen({ navigation, route }: ScreenProps<"HireCalendar"
             {areHiresLoaded && !isWritable && (
               <Notice tone="neutral" icon="lock-closed-outline" message={t("calendar.readOnly")} />
             )}
+            {currentCalendar.requests.filter(isAboveMonth).map(renderRequest)}
             <MonthCard
               months={months}
               currentCalendar={currentCalendar}
               highlightedDates={{ firstDate: today, lastDate: today }}
               onPressDate={setOpenDate}
             />
-            {currentCalendar.requests.map((entry) => (
-              <EntryCard key={entry.id} entry={entry} />
-            ))}
+            {currentCalendar.requests
+              .filter((request) => !isAboveMonth(request))
+              .map(renderRequest)}
             <Balances calendar={calendar ?? currentCalendar} />
             {calendar && calendar.entries.length > 0 && (
               <ListGroup title={t("calendar.thisMonth")}>

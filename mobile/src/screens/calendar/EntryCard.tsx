@@ -7,7 +7,7 @@ import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
-import type { EntryDetail } from "../../domain/calendars";
+import { type EntryDetail, isAwaitingAnswer } from "../../domain/calendars";
 import { formatEntryDates, formatEntryQuantity, formatEntryTitle } from "../../i18n/hireEntries";
 import { getUserName } from "../../i18n/labels";
 import { spacing } from "../../theme/spacing";
@@ -54,8 +54,8 @@ export function EntryCard({ entry }: { entry: EntryDetail }) {
 function describeRequest(t: TFunction, entry: EntryDetail, name: string | undefined): string {
   if (name === undefined) return t("entry.request.unanswered");
   const subject = entry.status === "pending" ? "entry" : "cancellation";
-  const direction = entry.actions.includes("accept") ? "Received" : "Sent";
+  const direction = isAwaitingAnswer(entry) ? "Received" : "Sent";
   return t(`entry.request.${subject}${direction}`, { name });
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md } });
+const styles = StyleSheet.create({ card: { gap: spacing.sm, padding: spacing.md } });

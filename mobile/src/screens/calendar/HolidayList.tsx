@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { Schemas } from "../../api/types";
 import { Icon } from "../../components/Icon";
@@ -40,11 +41,12 @@ export function HolidayList({ options, chosenDates, onToggle }: Props) {
             onPress={() => onToggle(date)}
           />
         ) : (
-          <ListRow
-            key={date}
-            {...content}
-            trailing={onToggle && <Icon name="lock-closed" size={22} color="textMuted" />}
-          />
+          <View key={date} testID="holiday-row">
+            <ListRow
+              {...content}
+              trailing={onToggle && <Icon name="lock-closed" size={22} color="textMuted" />}
+            />
+          </View>
         );
       })}
     </ListGroup>

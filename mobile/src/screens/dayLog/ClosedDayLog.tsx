@@ -14,6 +14,7 @@ export function ClosedDayLog({ onBack }: { onBack: () => void }) {
         tone="neutral"
         title={t("log.closedTitle")}
         message={t("errors.log_closed")}
+        action={{ label: t("states.goBack"), icon: "arrow-back", onPress: onBack }}
       />
     </Screen>
   );

@@ -7,7 +7,10 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import type { LogEntryKind } from "../../domain/dayLogs";
 import { spacing, touchTargets } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { LOG_STYLES } from "./logStyles";
+
+const COMPACT_TILE_SIZE = 34;
 
 interface Props {
   kinds: LogEntryKind[];
@@ -18,6 +21,7 @@ interface Props {
 
 export function LogKeypad({ kinds, isNapRunning, onPress }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
     <Row isWrapping style={styles.keypad}>
       {kinds.map((kind) => {
@@ -28,10 +32,14 @@ export function LogKeypad({ kinds, isNapRunning, onPress }: Props) {
           <Touchable
             key={kind}
             aria-label={t("log.record", { kind: label })}
-            style={styles.key}
+            style={[styles.key, isCompact && styles.compactKey]}
             onPress={() => onPress(kind)}
           >
-            <IconTile icon={isWakeKey ? "sunny" : icon} tone={tone} size={touchTargets.min} />
+            <IconTile
+              icon={isWakeKey ? "sunny" : icon}
+              tone={tone}
+              size={isCompact ? COMPACT_TILE_SIZE : touchTargets.min}
+            />
             <Text variant="footnote" align="center" maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
@@ -45,4 +53,5 @@ export function LogKeypad({ kinds, isNapRunning, onPress }: Props) {
 const styles = StyleSheet.create({
   keypad: { alignItems: "flex-start", gap: 0, marginVertical: -spacing.xs },
   key: { width: "25%", alignItems: "center", gap: spacing.xs / 2, paddingVertical: spacing.xs },
+  compactKey: { gap: 0, paddingVertical: spacing.xs / 2 },
 });

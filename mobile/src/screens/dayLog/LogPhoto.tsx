@@ -7,7 +7,13 @@ import { Text } from "../../components/Text";
 import type { LogEntry } from "../../domain/dayLogs";
 import type { OutboxLogWrite } from "../../domain/outbox";
 import { spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { AttachmentPhoto, OutboxPhoto } from "../common/AttachmentPhoto";
+
+// Every thumbnail is cropped to this ratio, so that a portrait photo does not fill the timeline.
+const THUMBNAIL_SHAPE = { width: 16, height: 9 };
+const MAX_WIDTH = 220;
+const COMPACT_MAX_WIDTH = 170;
 
 interface Props {
   entry: LogEntry;
@@ -18,11 +24,12 @@ interface Props {
 
 export function LogPhoto({ entry, writes, onDelete }: Props) {
   const { t } = useTranslation();
+  const frameStyle = [styles.photo, { maxWidth: useIsCompact() ? COMPACT_MAX_WIDTH : MAX_WIDTH }];
   const queuedPhoto = writes.findLast((write) => write.kind === "logPhoto")?.attachment;
   if (queuedPhoto) {
     return (
-      <Column style={styles.photo}>
-        <OutboxPhoto photo={queuedPhoto} />
+      <Column style={frameStyle}>
+        <OutboxPhoto photo={{ ...queuedPhoto, ...THUMBNAIL_SHAPE }} />
       </Column>
     );
   }
@@ -36,8 +43,8 @@ export function LogPhoto({ entry, writes, onDelete }: Props) {
     );
   }
   return (
-    <Column style={styles.photo}>
-      <AttachmentPhoto photo={entry.photo} />
+    <Column style={frameStyle}>
+      <AttachmentPhoto photo={{ ...entry.photo, ...THUMBNAIL_SHAPE }} />
       {onDelete && (
         <Column style={styles.deleteButton}>
           <IconButton
@@ -54,6 +61,6 @@ export function LogPhoto({ entry, writes, onDelete }: Props) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: "100%", maxWidth: 220, marginVertical: spacing.xs },
+  photo: { width: "100%", marginVertical: spacing.xs },
   deleteButton: { position: "absolute", top: spacing.xs, right: spacing.xs },
 });

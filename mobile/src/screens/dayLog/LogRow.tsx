@@ -46,7 +46,7 @@ export function LogRow({ entry, date, now, captions, isQueued, onEdit, children 
     .join(" · ");
 
   const summary = (
-    <Row style={styles.summary}>
+    <Row testID="log-row" style={styles.summary}>
       <Text variant="caption" color="textMuted" align="right" style={styles.time}>
         {formatTime(isOnDay(occurredAt) ? occurredAt : date)}
       </Text>
@@ -54,7 +54,7 @@ export function LogRow({ entry, date, now, captions, isQueued, onEdit, children 
       <Column isFlexible>
         <Text variant="bodyStrong">{title}</Text>
         {caption !== "" && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="footnote" color="textMuted">
             {caption}
           </Text>
         )}

@@ -13,6 +13,7 @@ import { hasWritableTasks, type Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
 import { contentColumn, spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { PhotoViewerHost } from "../common/PhotoViewer";
 import { FailedWriteNotice } from "./FailedWriteNotice";
 import { LogDeletionSheet } from "./LogDeletionSheet";
@@ -45,6 +46,7 @@ export function LogTimeline({
 }: Props) {
   const { t } = useTranslation();
   const me = useMe();
+  const isCompact = useIsCompact();
   const scrollView = useRef<ScrollView>(null);
   const shownLastId = useRef<string>(undefined);
   const refreshProps = usePullToRefresh(log.query.refetch);
@@ -110,7 +112,7 @@ export function LogTimeline({
         ref={scrollView}
         refreshControl={<RefreshControl {...refreshProps} />}
         style={styles.scrollView}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
         onContentSizeChange={scrollToNewEntry}
       >
         {dayEntries.length === 0 && (
@@ -149,4 +151,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  compactContent: { gap: spacing.xs / 2, paddingVertical: spacing.xs },
 });

@@ -17,44 +17,67 @@ import { AutoTranslatedText } from "../common/AutoTranslatedText";
 import { useDialNumber } from "../safety/useDialNumber";
 import { formatChildAge, getEntryName, TOPIC_TILES } from "./guideLabels";
 
-interface EntryCardProps {
+const TILE_SIZE = 36;
+
+interface RowLayoutProps {
+  leading?: ReactNode;
+  title: string;
+  /** A short fact beside the title. */
+  detail?: string;
+  action: ReactNode;
+  children?: ReactNode;
+}
+
+function RowLayout({ leading, title, detail, action, children }: RowLayoutProps) {
+  return (
+    <Row testID="guide-row" gap="md" style={styles.row}>
+      {leading && <Column style={styles.leading}>{leading}</Column>}
+      <Column isFlexible>
+        <Row isWrapping style={styles.title}>
+          <Text variant="bodyStrong">{title}</Text>
+          {detail !== undefined && (
+            <Text selectable variant="caption" color="textMuted">
+              {detail}
+            </Text>
+          )}
+        </Row>
+        {children}
+      </Column>
+      {action && <Column style={styles.action}>{action}</Column>}
+    </Row>
+  );
+}
+
+interface EntryRowProps {
   entry: GuideEntry;
   /** The edit or delete button. */
   action: ReactNode;
 }
 
-export function ChildCard({ entry: child, action }: EntryCardProps) {
+export function ChildRow({ entry: child, action }: EntryRowProps) {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Row gap="md">
-        <Avatar user={{ displayName: child.name }} size={44} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{child.name}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatChildAge(t, child)}
-          </Text>
-        </Column>
-        {action}
-      </Row>
+    <RowLayout
+      leading={<Avatar user={{ displayName: child.name }} size={TILE_SIZE} />}
+      title={child.name}
+      detail={formatChildAge(t, child)}
+      action={action}
+    >
       <EntryText entry={child} field="text" />
-    </Card>
+    </RowLayout>
   );
 }
 
-export function NoteCard({ entry: note, action }: EntryCardProps) {
+export function NoteRow({ entry: note, action }: EntryRowProps) {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile {...TOPIC_TILES[note.topic ?? "other"]} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{getEntryName(t, note)}</Text>
-        </Column>
-        {action}
-      </Row>
+    <RowLayout
+      leading={<IconTile {...TOPIC_TILES[note.topic ?? "other"]} size={TILE_SIZE} />}
+      title={getEntryName(t, note)}
+      action={action}
+    >
       <EntryText entry={note} field="text" />
-    </Card>
+    </RowLayout>
   );
 }
 
@@ -62,10 +85,15 @@ export function AllergyCard({ entries }: { entries: GuideEntry[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Card style={{ backgroundColor: colors.dangerMuted, borderColor: colors.danger }}>
+    <Card
+      style={[
+        styles.allergies,
+        { backgroundColor: colors.dangerMuted, borderColor: colors.danger },
+      ]}
+    >
       <Row>
-        <Icon name="warning" color="danger" />
-        <Text role="heading" variant="h3" color="danger">
+        <Icon name="warning" size={20} color="danger" />
+        <Text role="heading" variant="bodyStrong" color="danger">
           {t("guide.child.allergies")}
         </Text>
       </Row>
@@ -90,26 +118,18 @@ interface ContactRowProps {
 export function ContactRow({ name, phoneNumber, action, children }: ContactRowProps) {
   const { t } = useTranslation();
   const dialNumber = useDialNumber();
+  const callButton = (
+    <IconButton
+      variant="tonal"
+      icon="call"
+      label={t("guide.contact.call", { name })}
+      onPress={() => dialNumber(removePhoneSeparators(phoneNumber))}
+    />
+  );
   return (
-    <Row gap="md" style={styles.contact}>
-      <Column isFlexible>
-        <Row isWrapping style={styles.contactTitle}>
-          <Text variant="bodyStrong">{name}</Text>
-          <Text selectable color="textMuted">
-            {phoneNumber}
-          </Text>
-        </Row>
-        {children}
-      </Column>
-      {action ?? (
-        <IconButton
-          variant="primary"
-          icon="call"
-          label={t("guide.contact.call", { name })}
-          onPress={() => dialNumber(removePhoneSeparators(phoneNumber))}
-        />
-      )}
-    </Row>
+    <RowLayout title={name} detail={phoneNumber} action={action ?? callButton}>
+      {children}
+    </RowLayout>
   );
 }
 
@@ -134,6 +154,9 @@ export function EntryText({ entry, field }: EntryTextProps) {
 }
 
 const styles = StyleSheet.create({
-  contact: { paddingVertical: spacing.md },
-  contactTitle: { rowGap: 0 },
+  row: { paddingVertical: spacing.sm },
+  leading: { alignSelf: "flex-start", paddingTop: spacing.xs },
+  title: { rowGap: 0 },
+  action: { marginRight: -spacing.xs },
+  allergies: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -1,10 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetGuideQuery } from "../../api/guides";
 import { useGetHiresQuery } from "../../api/hires";
-import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
+import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
@@ -23,36 +24,48 @@ import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
 import { radii } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
-import { QueryView } from "../common/QueryView";
+import { isPermanentError, QueryView } from "../common/QueryView";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { DeleteEntrySheet } from "./DeleteEntrySheet";
 import { ENTRY_FORMS } from "./EntryForms";
+import { EntryKindSheet } from "./EntryKindSheet";
 import { GuideSections } from "./GuideSections";
 
-export function GuideScreen({ navigation, route }: ScreenProps<"Guide">) {
-  const { t } = useTranslation();
+export function GuideScreen({ route }: ScreenProps<"Guide">) {
   const { role } = useMe();
   const hiresQuery = useGetHiresQuery();
   const hire = hiresQuery.currentData?.items.find(({ id }) => id === route.params.hireId);
   useReadScreenNotifications("Guide", route.params.hireId);
 
-  function renderGuide() {
-    if (!hire && hiresQuery.isFetching) return <GuideSkeleton />;
-    return hire && !isGuideClosed(hire, role) ? <OpenGuide hire={hire} /> : <ClosedGuide />;
+  if (hire && !isGuideClosed(hire, role) && !isPermanentError(hiresQuery.error)) {
+    return <OpenGuide hire={hire} />;
   }
-
   return (
     <Screen>
+      <GuideHeader hire={hire} />
+      <QueryView query={hiresQuery} skeleton={<GuideSkeleton />}>
+        {() => (!hire && hiresQuery.isFetching ? <GuideSkeleton /> : <ClosedGuide />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function GuideHeader({ hire, onAdd }: { hire: Hire | undefined; onAdd?: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
       <Header
         title={t("guide.title")}
         subtitle={hire && t("guide.sharedWith", { name: getUserName(t, hire.otherUser) })}
         onBack={navigation.goBack}
-      />
+      >
+        {onAdd && (
+          <IconButton variant="primary" icon="add" label={t("guide.add")} onPress={onAdd} />
+        )}
+      </Header>
       <OfflineNotice />
-      <QueryView query={hiresQuery} skeleton={<GuideSkeleton />}>
-        {renderGuide}
-      </QueryView>
-    </Screen>
+    </>
   );
 }
 
@@ -60,20 +73,27 @@ function OpenGuide({ hire }: { hire: Hire }) {
   const { role } = useMe();
   const query = useGetGuideQuery(hire.id);
   const [form, setForm] = useState<{ kind: GuideEntryKind; entry?: GuideEntry } | null>(null);
+  const [isChoosingKind, setIsChoosingKind] = useState(false);
   const [entryToDelete, setEntryToDelete] = useState<GuideEntry | null>(null);
   const isEditable = isGuideEditable(hire, role);
   const isDeletable = role === "family" && !isEditable && !isGuideFrozen(hire);
-  const openNewEntry = isEditable ? (kind: GuideEntryKind) => setForm({ kind }) : undefined;
+  const canAdd = isEditable && Boolean(query.currentData) && !isPermanentError(query.error);
   const EntryForm = form && ENTRY_FORMS[form.kind];
 
+  function openNewEntry(kind: GuideEntryKind) {
+    setIsChoosingKind(false);
+    setForm({ kind });
+  }
+
   function renderEntries({ entries, isPartial = false }: Guide) {
-    if (entries.length === 0 && !isPartial) return <EmptyGuide onAdd={openNewEntry} />;
+    if (entries.length === 0 && !isPartial) {
+      return <EmptyGuide onAddChild={isEditable ? () => openNewEntry("child") : undefined} />;
+    }
     return (
       <ScrollBody onRefresh={query.refetch}>
         <RestrictionNotice hire={hire} isPartial={isPartial} />
         <GuideSections
           entries={entries}
-          onAdd={openNewEntry}
           onEdit={isEditable ? (entry) => setForm({ kind: entry.kind, entry }) : undefined}
           onDelete={isDeletable ? setEntryToDelete : undefined}
         />
@@ -82,10 +102,14 @@ function OpenGuide({ hire }: { hire: Hire }) {
   }
 
   return (
-    <>
+    <Screen>
+      <GuideHeader hire={hire} onAdd={canAdd ? () => setIsChoosingKind(true) : undefined} />
       <QueryView query={query} skeleton={<GuideSkeleton />}>
         {(guide) => (guide ? renderEntries(guide) : <ClosedGuide />)}
       </QueryView>
+      {isChoosingKind && (
+        <EntryKindSheet onSelect={openNewEntry} onClose={() => setIsChoosingKind(false)} />
+      )}
       {EntryForm && <EntryForm hireId={hire.id} entry={form.entry} onClose={() => setForm(null)} />}
       {entryToDelete && (
         <DeleteEntrySheet
@@ -94,7 +118,7 @@ function OpenGuide({ hire }: { hire: Hire }) {
           onClose={() => setEntryToDelete(null)}
         />
       )}
-    </>
+    </Screen>
   );
 }
 
@@ -114,10 +138,10 @@ function RestrictionNotice({ hire, isPartial }: { hire: Hire; isPartial: boolean
   );
 }
 
-function EmptyGuide({ onAdd }: { onAdd?: (kind: GuideEntryKind) => void }) {
+function EmptyGuide({ onAddChild }: { onAddChild?: () => void }) {
   const { t } = useTranslation();
   const isHelper = useMe().role === "helper";
-  if (!onAdd) {
+  if (!onAddChild) {
     const message = isHelper ? t("guide.empty.helperMessage") : undefined;
     return <StateView icon="book" title={t("guide.empty.title")} message={message} />;
   }
@@ -126,32 +150,21 @@ function EmptyGuide({ onAdd }: { onAdd?: (kind: GuideEntryKind) => void }) {
       icon="book"
       title={t("guide.empty.familyTitle")}
       message={t("guide.empty.familyMessage")}
-      action={{ label: t("guide.child.add"), icon: "happy-outline", onPress: () => onAdd("child") }}
-    >
-      <Button
-        variant="secondary"
-        icon="call-outline"
-        label={t("guide.contact.add")}
-        onPress={() => onAdd("contact")}
-      />
-      <Button
-        variant="secondary"
-        icon="document-text-outline"
-        label={t("guide.note.add")}
-        onPress={() => onAdd("note")}
-      />
-    </StateView>
+      action={{ label: t("guide.child.add"), icon: "happy-outline", onPress: onAddChild }}
+    />
   );
 }
 
 function ClosedGuide() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <StateView
       icon="lock-closed"
       tone="neutral"
       title={t("guide.closedTitle")}
       message={t("errors.guide_closed")}
+      action={{ label: t("states.goBack"), icon: "arrow-back", onPress: navigation.goBack }}
     />
   );
 }

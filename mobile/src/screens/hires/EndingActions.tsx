@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
-import { Column } from "../../components/Stack";
+import { ListGroup, ListRow } from "../../components/List";
 import type { Hire } from "../../domain/hires";
 import { EndHireSheet } from "../common/EndHireSheet";
 import { NoticeSheet } from "./NoticeSheet";
@@ -13,22 +12,24 @@ export function EndingActions({ hire }: { hire: Hire }) {
   const [openSheet, setOpenSheet] = useState<"notice" | "end" | null>(null);
   const closeSheet = () => setOpenSheet(null);
   return (
-    <Column gap="sm">
-      {!hire.notice && (
-        <Button
-          variant="secondary"
-          icon="hourglass-outline"
-          label={t("notice.give")}
-          onPress={() => setOpenSheet("notice")}
+    <>
+      <ListGroup>
+        {!hire.notice && (
+          <ListRow
+            icon="hourglass-outline"
+            label={t("notice.give")}
+            onPress={() => setOpenSheet("notice")}
+          />
+        )}
+        <ListRow
+          isDestructive
+          icon="close-circle-outline"
+          label={t("hires.end.action")}
+          onPress={() => setOpenSheet("end")}
         />
-      )}
-      <Button
-        variant="dangerTonal"
-        label={t("hires.end.action")}
-        onPress={() => setOpenSheet("end")}
-      />
+      </ListGroup>
       {openSheet === "notice" && <NoticeSheet hire={hire} onClose={closeSheet} />}
       <EndHireSheet isVisible={openSheet === "end"} hire={hire} onClose={closeSheet} />
-    </Column>
+    </>
   );
 }

@@ -3,16 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { useGetHiresQuery } from "../../api/hires";
 import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
-import { Button, ButtonRow } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { Header } from "../../components/Header";
+import { IconButton } from "../../components/IconButton";
 import { ListGroup, ListRow } from "../../components/List";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
-import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
-import { Text } from "../../components/Text";
 import type { Hire } from "../../domain/hires";
 import { getUserName } from "../../i18n/labels";
 import type { ScreenProps } from "../../navigation/types";
@@ -22,7 +18,6 @@ import { formatHirePeriod } from "../common/hireLabels";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
 import { useOpenTasks } from "../common/useOpenTasks";
-import { GuideLink } from "../guide/GuideLink";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { LabourRights } from "../offers/LabourLawNotices";
 import { HireReferences } from "../references/HireReferences";
@@ -37,16 +32,17 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
   const { t } = useTranslation();
   const query = useGetHiresQuery();
   const { hireId } = route.params;
+  const hires = query.currentData?.items ?? [];
+  const hire = hires.find(({ id }) => id === hireId);
   useReadScreenNotifications("Hire", hireId);
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={148} radius={radii.lg} />
+      <SkeletonBlock height={72} radius={radii.lg} />
       <SkeletonBlock height={320} radius={radii.lg} />
     </Skeleton>
   );
 
-  function renderHire({ items: hires }: { items: Hire[] }) {
-    const hire = hires.find(({ id }) => id === hireId);
+  function renderHire() {
     if (!hire) {
       if (query.isFetching) return skeleton;
       // The user's report hides an ended hire, but not its agreement.
@@ -66,17 +62,13 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
         key={`${hire.id}:${hire.status}:${hire.notice?.givenAt}`}
         onRefresh={query.refetch}
       >
-        <HireSummary hire={hire} />
         <NoticeBanner hire={hire} />
         <ResumeListingNotice hire={hire} />
-        <GuideLink hire={hire} />
         <HireReferences hire={hire} />
         <HireTerms hire={hire} />
         <AgreementCard hire={hire} />
         <NegotiationTimeline hire={hire} />
-        <Card>
-          <LabourRights />
-        </Card>
+        <LabourRights />
         {pastHires.length > 0 && <PastHires hires={pastHires} />}
         {hire.status === "active" && <EndingActions hire={hire} />}
       </ScrollBody>
@@ -85,7 +77,11 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
 
   return (
     <Screen>
-      <Header title={t("hires.title")} onBack={navigation.goBack} />
+      {hire ? (
+        <HireTitle hire={hire} onBack={navigation.goBack} />
+      ) : (
+        <Header title={t("hires.title")} onBack={navigation.goBack} />
+      )}
       <OfflineNotice />
       <QueryView query={query} skeleton={skeleton}>
         {renderHire}
@@ -94,45 +90,25 @@ export function HireScreen({ navigation, route }: ScreenProps<"Hire">) {
   );
 }
 
-function HireSummary({ hire }: { hire: Hire }) {
+function HireTitle({ hire, onBack }: { hire: Hire; onBack: () => void }) {
   const { t } = useTranslation();
   const openTasks = useOpenTasks();
   const openChat = useOpenHireChat(hire);
-  const isActive = hire.status === "active";
   return (
-    <Card>
-      <Row gap="md">
-        <Avatar user={hire.otherUser} size={56} />
-        <Column isFlexible>
-          <Row isWrapping>
-            <Text variant="h3">{getUserName(t, hire.otherUser)}</Text>
-            <Badge
-              tone={isActive ? "success" : "neutral"}
-              label={t(`hires.status.${hire.status}`)}
-            />
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {formatHirePeriod(t, hire)}
-          </Text>
-        </Column>
-      </Row>
-      <ButtonRow>
-        <Button
-          variant="tonal"
-          icon="checkmark-circle-outline"
-          label={t("tabs.Tasks")}
-          onPress={() => openTasks(hire.id)}
-        />
-        {openChat && (
-          <Button
-            variant="secondary"
-            icon="chatbubble-outline"
-            label={t("common.message")}
-            onPress={openChat}
-          />
-        )}
-      </ButtonRow>
-    </Card>
+    <Header
+      title={getUserName(t, hire.otherUser)}
+      subtitle={formatHirePeriod(t, hire)}
+      onBack={onBack}
+    >
+      <IconButton
+        icon="checkmark-circle-outline"
+        label={t("tabs.Tasks")}
+        onPress={() => openTasks(hire.id)}
+      />
+      {openChat && (
+        <IconButton icon="chatbubble-outline" label={t("common.message")} onPress={openChat} />
+      )}
+    </Header>
   );
 }
 

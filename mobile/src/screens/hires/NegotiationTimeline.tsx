@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useGetNegotiationQuery } from "../../api/hires";
-import { Card } from "../../components/Card";
 import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { SectionHeading } from "../../components/List";
@@ -29,7 +28,7 @@ export function NegotiationTimeline({ hire }: { hire: Hire }) {
       <SectionHeading>{t("hires.negotiation")}</SectionHeading>
       <InlineQueryView query={query} skeleton={<SkeletonBlock height={160} radius={radii.lg} />}>
         {(page) => (
-          <Card style={styles.card}>
+          <Column>
             {mergeOffers(page.items).map((offer, index, offers) => (
               <Fragment key={offer.id}>
                 <TimelineEntry
@@ -53,7 +52,7 @@ export function NegotiationTimeline({ hire }: { hire: Hire }) {
                 )}
               </Fragment>
             ))}
-          </Card>
+          </Column>
         )}
       </InlineQueryView>
     </Column>
@@ -91,7 +90,6 @@ function TimelineEntry({ icon, tone, title, caption, isLast, children }: EntryPr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
   entry: { alignItems: "stretch" },
   rail: { alignItems: "center" },
   line: { flex: 1, width: 2, marginVertical: spacing.xs },

@@ -1,16 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "../../components/Button";
 import { IconTile } from "../../components/IconTile";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
-import { Column } from "../../components/Stack";
+import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { formatBaht } from "../../domain/numbers";
 import type { PayLine, PayParties, PayStatement } from "../../domain/payStatements";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
+import { spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { ENTRY_STYLES, type IconStyle } from "../calendar/entryStyles";
 import {
   describeLine,
@@ -80,12 +83,7 @@ export function StatementBody({
       {lines.length > 0 && (
         <ListGroup>
           {lines.map((line, index) => (
-            <ListRow
-              key={index}
-              {...describeLine(t, line, statement)}
-              leading={<IconTile {...LINE_STYLES[line.kind]} size={36} />}
-              trailing={<RowAmount>{formatLineAmount(line)}</RowAmount>}
-            />
+            <LineRow key={index} line={line} statement={statement} />
           ))}
         </ListGroup>
       )}
@@ -116,6 +114,24 @@ export function StatementBody({
   );
 }
 
+function LineRow({ line, statement }: { line: PayLine; statement: PayStatement }) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const { label, description } = describeLine(t, line, statement);
+  return (
+    <Row testID="pay-line" gap="md" style={isCompact ? styles.compactLine : styles.line}>
+      <IconTile {...LINE_STYLES[line.kind]} size={36} />
+      <Column isFlexible>
+        <Text variant="bodyStrong">{label}</Text>
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      </Column>
+      <RowAmount>{formatLineAmount(line)}</RowAmount>
+    </Row>
+  );
+}
+
 function EarlierMonthNotice({ statement }: { statement: PayStatement }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<"PayStatement">["navigation"]>();
@@ -129,3 +145,8 @@ function EarlierMonthNotice({ statement }: { statement: PayStatement }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: spacing.md },
+  compactLine: { paddingVertical: spacing.xs },
+});

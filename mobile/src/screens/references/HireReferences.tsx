@@ -5,16 +5,13 @@ import {
   type HireReferences as HireReferencesState,
   useGetHireReferencesQuery,
 } from "../../api/references";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
-import { Notice } from "../../components/Notice";
-import { Row } from "../../components/Stack";
+import { ListGroup, ListRow } from "../../components/List";
 import { Text } from "../../components/Text";
 import type { Hire } from "../../domain/hires";
 import { formatDate } from "../../i18n/dates";
 import { getUserName } from "../../i18n/labels";
-import { ReferenceCard } from "./ReferenceCard";
+import { ReferenceRow } from "./ReferenceRow";
 import { ReferenceFormSheet } from "./ReferenceFormSheet";
 import { ReferenceSection } from "./ReferenceSection";
 
@@ -25,52 +22,52 @@ export function HireReferences({ hire }: { hire: Hire }) {
   const [isWriting, setIsWriting] = useState(false);
   const name = getUserName(t, hire.otherUser);
 
-  function renderStatus(state: HireReferencesState) {
-    const { status, opensAt, written, received, receivedHiddenUntil } = state;
-    if (status === "published") return null;
-    if (status === "unavailable" && received) {
-      return <Notice tone="neutral" icon="time-outline" message={t("errors.reference_closed")} />;
-    }
-    if (status !== "open") {
-      const date = formatDate(t, written?.publishedAt ?? opensAt);
-      const icon = status === "too_early" ? "time-outline" : "eye-off-outline";
-      return (
-        <Notice
-          tone="neutral"
-          icon={icon}
-          message={t(`references.status.${status}`, { name, date })}
-        />
-      );
-    }
+  /** Says why no reference can be written now, unless the user's is already published. */
+  function describeStatus({ status, opensAt, written, received }: HireReferencesState) {
+    if (status === "open" || status === "published") return undefined;
+    if (status === "unavailable" && received) return t("errors.reference_closed");
+    const date = formatDate(t, written?.publishedAt ?? opensAt);
+    return t(`references.status.${status}`, { name, date });
+  }
+
+  function renderReferences(state: HireReferencesState) {
+    const { status, written, received, receivedHiddenUntil } = state;
+    const statusText = describeStatus(state);
+    const invitation =
+      receivedHiddenUntil === null
+        ? t("references.status.open", { name })
+        : t("references.status.waiting", { name, date: formatDate(t, receivedHiddenUntil) });
     return (
-      <Card>
-        <Row gap="md">
-          <IconTile icon="star" />
-          <Text>
-            {receivedHiddenUntil === null
-              ? t("references.status.open", { name })
-              : t("references.status.waiting", { name, date: formatDate(t, receivedHiddenUntil) })}
+      <>
+        {(received || written || status === "open") && (
+          <ListGroup>
+            {received && (
+              <ReferenceRow reference={received} title={t("references.from", { name })} />
+            )}
+            {written && <ReferenceRow isAuthor reference={written} title={t("references.own")} />}
+            {status === "open" && (
+              <ListRow
+                leading={<IconTile icon="star" size={36} />}
+                label={t("references.write")}
+                description={invitation}
+                onPress={() => setIsWriting(true)}
+              />
+            )}
+          </ListGroup>
+        )}
+        {statusText !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {statusText}
           </Text>
-        </Row>
-        <Button label={t("references.write")} onPress={() => setIsWriting(true)} />
-      </Card>
+        )}
+      </>
     );
   }
 
   return (
     <>
       <ReferenceSection query={query} hasMutedHeading>
-        {(state) => (
-          <>
-            {state.received && (
-              <ReferenceCard reference={state.received} title={t("references.from", { name })} />
-            )}
-            {state.written && (
-              <ReferenceCard isAuthor reference={state.written} title={t("references.own")} />
-            )}
-            {renderStatus(state)}
-          </>
-        )}
+        {renderReferences}
       </ReferenceSection>
       {isWriting && <ReferenceFormSheet hire={hire} onClose={() => setIsWriting(false)} />}
     </>

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useListReferencesInfiniteQuery } from "../../api/references";
-import { Button } from "../../components/Button";
+import { ListGroup, ListRow } from "../../components/List";
 import { Text } from "../../components/Text";
 import type { RootStackParamList } from "../../navigation/types";
 import { RatingSummary } from "./RatingSummary";
-import { ReferenceCard } from "./ReferenceCard";
+import { ReferenceRow } from "./ReferenceRow";
 import { ReferenceSection } from "./ReferenceSection";
 
 const SHOWN_COUNT = 2;
@@ -22,29 +22,29 @@ export function RecentReferences(subject: RootStackParamList["References"]) {
       query={{ ...query, currentData: firstPage }}
       summary={<RatingSummary page={firstPage} />}
     >
-      {({ items, totalCount }) => (
-        <>
-          {totalCount === 0 && (
-            <Text variant="caption" color="textMuted">
-              {t("references.emptyTitle")}
-            </Text>
-          )}
-          {items.slice(0, SHOWN_COUNT).map((reference) => (
-            <ReferenceCard
-              key={reference.id}
-              reference={reference}
-              title={t(`references.authorFor.${subject.role}`)}
-            />
-          ))}
-          {totalCount > SHOWN_COUNT && (
-            <Button
-              variant="secondary"
-              label={t("references.seeAll", { total: totalCount })}
-              onPress={() => navigation.navigate("References", subject)}
-            />
-          )}
-        </>
-      )}
+      {({ items, totalCount }) =>
+        totalCount === 0 ? (
+          <Text variant="caption" color="textMuted">
+            {t("references.emptyTitle")}
+          </Text>
+        ) : (
+          <ListGroup>
+            {items.slice(0, SHOWN_COUNT).map((reference) => (
+              <ReferenceRow
+                key={reference.id}
+                reference={reference}
+                title={t(`references.authorFor.${subject.role}`)}
+              />
+            ))}
+            {totalCount > SHOWN_COUNT && (
+              <ListRow
+                label={t("references.seeAll", { total: totalCount })}
+                onPress={() => navigation.navigate("References", subject)}
+              />
+            )}
+          </ListGroup>
+        )
+      }
     </ReferenceSection>
   );
 }

@@ -10,7 +10,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { RatingSummary } from "./RatingSummary";
-import { ReferenceCard } from "./ReferenceCard";
+import { ReferenceRow } from "./ReferenceRow";
 
 export function ReferencesScreen({ navigation, route }: ScreenProps<"References">) {
   const { t } = useTranslation();
@@ -21,19 +21,20 @@ export function ReferencesScreen({ navigation, route }: ScreenProps<"References"
       <Header title={t("references.title")} subtitle={name} onBack={navigation.goBack} />
       <OfflineNotice />
       <PagedList
+        layout="grouped"
         query={query}
         getKey={({ id }) => id}
         header={
           <Column>
             <RatingSummary isLarge page={query.currentData?.pages[0]} />
-            <Text variant="caption" color="textMuted">
+            <Text variant="footnote" color="textMuted">
               {t("references.origin")}
             </Text>
           </Column>
         }
         renderItem={(reference) => (
-          // The list reuses cards, and an open sheet must not carry over.
-          <ReferenceCard
+          // The list reuses rows, and an open sheet must not carry over.
+          <ReferenceRow
             key={reference.id}
             reference={reference}
             title={t(`references.authorFor.${role}`)}

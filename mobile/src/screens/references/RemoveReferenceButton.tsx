@@ -2,8 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRemoveReferenceMutation } from "../../api/references";
-import { Button } from "../../components/Button";
+import { Chip } from "../../components/Chip";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
+import { Row } from "../../components/Stack";
 import type { ReferencePart } from "../../domain/references";
 
 export function RemoveReferenceButton(target: { referenceId: string; part: ReferencePart }) {
@@ -13,12 +14,9 @@ export function RemoveReferenceButton(target: { referenceId: string; part: Refer
   const label = t(`references.remove.${target.part}`);
   return (
     <>
-      <Button
-        variant="dangerTonal"
-        icon="trash-outline"
-        label={label}
-        onPress={() => setIsConfirming(true)}
-      />
+      <Row>
+        <Chip icon="trash" iconTone="danger" label={label} onPress={() => setIsConfirming(true)} />
+      </Row>
       <ConfirmActionSheet
         isVisible={isConfirming}
         isDestructive

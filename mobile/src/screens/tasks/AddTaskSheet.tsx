@@ -99,13 +99,6 @@ export function AddTaskSheet({ hire, onAdded, onAddSeveral, onClose }: Props) {
       onSubmit={handleSubmit(submitValues)}
       onClose={onClose}
     >
-      <Button
-        variant="tonal"
-        icon="list"
-        label={t("tasks.routine.open")}
-        isDisabled={hasChanges}
-        onPress={onAddSeveral}
-      />
       <Column gap="sm">
         <CategoryPicker value={category.value} onChange={selectCategory} />
         <ScrollView
@@ -127,6 +120,13 @@ export function AddTaskSheet({ hire, onAdded, onAddSeveral, onClose }: Props) {
         </ScrollView>
       </Column>
       <TaskFormFields hire={hire} control={control} />
+      <Button
+        variant="ghost"
+        icon="list"
+        label={t("tasks.routine.open")}
+        isDisabled={hasChanges}
+        onPress={onAddSeveral}
+      />
     </FormSheet>
   );
 }

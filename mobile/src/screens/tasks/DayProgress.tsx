@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Icon } from "../../components/Icon";
 import { SectionHeading } from "../../components/List";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Row } from "../../components/Stack";
@@ -21,6 +22,18 @@ export function DayProgress({ today, occurrences }: { today: string; occurrences
       </View>
       <Text variant="captionStrong" color={isAllDone ? "success" : "textMuted"}>
         {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** Replaces `DayProgress` on a day off. */
+export function DayOffLine({ message }: { message: string }) {
+  return (
+    <Row>
+      <Icon name="sunny-outline" size={18} color="textMuted" />
+      <Text variant="captionStrong" color="textMuted">
+        {message}
       </Text>
     </Row>
   );

@@ -1,31 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Row } from "../../components/Stack";
 import { isGuideClosed } from "../../domain/guides";
 import type { Hire } from "../../domain/hires";
-import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
 import { spacing } from "../../theme/spacing";
-import { CalendarShortcut, SickTodayShortcut } from "./CalendarShortcuts";
+import { CalendarShortcut } from "./CalendarShortcut";
 import { PayShortcut } from "./PayShortcut";
 import { Shortcut } from "./Shortcut";
 
-/** Leads from the tasks to the hire's other screens. */
+/** Leads from the tasks to the hire's other screens. The terms replace a closed log and guide. */
 export function HireShortcuts({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useMe();
+  const isClosed = isGuideClosed(hire, useMe().role);
   const params = { hireId: hire.id };
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {!isGuideClosed(hire, role) && (
+    <Row style={styles.row}>
+      {!isClosed && (
         <Shortcut
           icon="sunny"
           tone="orange"
@@ -34,10 +29,16 @@ export function HireShortcuts({ hire }: { hire: Hire }) {
           onPress={() => navigation.navigate("DayLog", params)}
         />
       )}
-      {role === "helper" && <SickTodayShortcut hire={hire} />}
       <CalendarShortcut hire={hire} />
       <PayShortcut hireId={hire.id} />
-      {!isGuideClosed(hire, role) && (
+      {isClosed ? (
+        <Shortcut
+          icon="document-text"
+          tone="purple"
+          label={t("chat.hireTerms")}
+          onPress={() => navigation.navigate("Hire", params)}
+        />
+      ) : (
         <Shortcut
           icon="book"
           tone="pink"
@@ -46,19 +47,10 @@ export function HireShortcuts({ hire }: { hire: Hire }) {
           onPress={() => navigation.navigate("Guide", params)}
         />
       )}
-      <Shortcut
-        icon="document-text"
-        tone="purple"
-        label={t("chat.hireTerms")}
-        accessibleLabel={t("hires.openDetails", { name: getUserName(t, hire.otherUser) })}
-        onPress={() => navigation.navigate("Hire", params)}
-      />
-    </ScrollView>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  // Long labels and large text scroll to the screen's edges instead of breaking a word.
-  scroller: { marginHorizontal: -spacing.lg },
-  row: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  row: { alignItems: "flex-start", gap: 0, paddingTop: spacing.xs },
 });

@@ -5,12 +5,12 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { IconButton } from "../../components/IconButton";
-import { Notice } from "../../components/Notice";
+import { SectionHeading } from "../../components/List";
+import { ErrorNotice } from "../../components/Notice";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { SheetHost } from "../../components/Sheet";
 import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
-import { Text } from "../../components/Text";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { parseBangkokTime } from "../../domain/dates";
 import { hasWritableTasks, type Hire } from "../../domain/hires";
@@ -24,27 +24,23 @@ import {
   type TaskSummary,
 } from "../../domain/taskOccurrences";
 import { formatShortDate } from "../../i18n/dates";
-import { getErrorMessage } from "../../i18n/labels";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { useCurrentMinute } from "../common/useCurrentMinute";
 import { OfflineNotice } from "../common/OfflineNotice";
-import { AllergyNotice } from "../guide/AllergyNotice";
 import { QueryView } from "../common/QueryView";
 import { ResumeListingNotice } from "../hires/ResumeListingNotice";
 import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
-import { AgreeWeekdaysNotice } from "../offers/AgreeWeekdaysNotice";
 import { AddTaskSheet } from "./AddTaskSheet";
 import { formatDayHeading, formatDayOffReason, formatHireSubtitle } from "./dayLabels";
-import { DayProgress } from "./DayProgress";
+import { DayOffLine, DayProgress } from "./DayProgress";
 import { HireHeader } from "./HireHeader";
 import { HireShortcuts } from "./HireShortcuts";
-import { MissedTasksSheet } from "./MissedTasksSheet";
 import { NewHirePrompts } from "./NewHirePrompts";
 import { RoutineSheet } from "./RoutineSheet";
 import { TaskDetailSheet } from "./TaskDetailSheet";
 import { TaskNotices } from "./TaskNotices";
 import { TaskRow, TaskRowsSkeleton } from "./TaskRow";
-import { MissedTasksLink, OtherHireLink } from "./TodayLinks";
+import { TodayFooter } from "./TodayFooter";
 import { useEarlierOccurrences } from "./useEarlierOccurrences";
 import { useQueueTick } from "./useQueueTick";
 import { TASK_VIEWS, type TaskView, useTaskLists } from "./useTaskLists";
@@ -71,7 +67,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const [selectedView, setSelectedView] = useState<TaskView>(
     hire.status === "ended" ? "done" : "today",
   );
-  const [openSheet, setOpenSheet] = useState<"add" | "routine" | "missed" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"add" | "routine" | null>(null);
   const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
   const [occurrenceToUntick, setOccurrenceToUntick] = useState<Occurrence | null>(null);
   const untickedTitle = useTaskTitle(occurrenceToUntick?.task).text;
@@ -85,7 +81,6 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
     view === "done" ? [...recentOccurrences, ...earlier.occurrences] : recentOccurrences;
   const dayOffReason = lists && findDayOffReason(lists.calendar, today);
   const isDayOffShown = view === "today" && dayOffReason !== undefined;
-  const otherHires = hires.filter((other) => other.id !== hire.id && hasWritableTasks(other));
   const closeSheet = () => setOpenSheet(null);
 
   function showAddedTasks(tasks: Task[]) {
@@ -114,14 +109,14 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
     return (
       <Column gap="sm" style={endsDay && styles.groupEnd}>
         {startsDay && (
-          <Text role="heading" variant="captionStrong" color="textMuted">
+          <SectionHeading>
             {formatDayHeading(
               t,
               hire,
               item.date,
               view === "upcoming" ? lists?.calendar : undefined,
             )}
-          </Text>
+          </SectionHeading>
         )}
         <TaskRow
           occurrence={item}
@@ -137,12 +132,18 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
     );
   }
 
-  const header = (
-    <Column gap="md" style={styles.header}>
-      <HireShortcuts hire={hire} />
-      <TaskNotices hire={hire} />
+  // The prompts follow the list once it has tasks, so that they hide none.
+  const prompts = (
+    <>
       <NewHirePrompts hire={hire} />
       <ResumeListingNotice hire={hire} />
+    </>
+  );
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      <HireShortcuts hire={hire} />
+      <TaskNotices hire={hire} />
+      {lists?.tasks.length === 0 && prompts}
       {lists && (
         <SegmentedControl
           options={views.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
@@ -151,9 +152,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
         />
       )}
       {isDayOffShown && (
-        <Notice
-          tone="blue"
-          icon="sunny-outline"
+        <DayOffLine
           message={t("tasks.nothingDue", { reason: formatDayOffReason(t, hire, dayOffReason) })}
         />
       )}
@@ -184,7 +183,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   );
   const earlierControls = (
     <Column gap="sm">
-      {earlier.error !== undefined && <Notice message={getErrorMessage(t, earlier.error)} />}
+      <ErrorNotice error={earlier.error} />
       <Button
         variant="ghost"
         label={t("tasks.showEarlier")}
@@ -194,25 +193,12 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
     </Column>
   );
   const footer = (
-    <Column gap="md" style={styles.footer}>
+    <Column gap="sm" style={styles.footer}>
       {view === "done" && earlier.hasMore && earlierControls}
       {view === "today" && lists && (
-        <>
-          {isWritable && (
-            <MissedTasksLink occurrences={lists.missed} onPress={() => setOpenSheet("missed")} />
-          )}
-          {otherHires.map((otherHire) => (
-            <OtherHireLink
-              key={otherHire.id}
-              hire={otherHire}
-              today={today}
-              onPress={() => onSelectHire(otherHire.id)}
-            />
-          ))}
-          <AgreeWeekdaysNotice hire={hire} />
-          <AllergyNotice hire={hire} />
-        </>
+        <TodayFooter hire={hire} today={today} missedOccurrences={lists.missed} />
       )}
+      {lists && lists.tasks.length > 0 && prompts}
     </Column>
   );
 
@@ -222,6 +208,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
         <HireHeader
           hire={hire}
           hires={hires}
+          today={today}
           subtitle={formatHireSubtitle(t, hire, lists !== undefined && !dayOffReason)}
           onSelectHire={onSelectHire}
         >
@@ -260,9 +247,6 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
             onAdded={showAddedTasks}
             onClose={closeSheet}
           />
-        )}
-        {openSheet === "missed" && lists && (
-          <MissedTasksSheet occurrences={lists.missed} onClose={closeSheet} />
         )}
         {occurrenceToUntick && (
           <ConfirmActionSheet

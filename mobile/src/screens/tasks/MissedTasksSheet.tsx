@@ -2,18 +2,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import type { IconName } from "../../components/Icon";
-import { IconTile } from "../../components/IconTile";
-import { ListGroup, ListRow } from "../../components/List";
+import { IconButton } from "../../components/IconButton";
+import { ListGroup, ListRow, SectionHeading } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Sheet } from "../../components/Sheet";
 import { Column, Row } from "../../components/Stack";
 import { createLateTick, type Occurrence, type SkipReason } from "../../domain/taskOccurrences";
 import { formatRelativeDay, formatTime } from "../../i18n/dates";
-import { categoryIcons, categoryTones } from "../../theme/colors";
 import { spacing } from "../../theme/spacing";
 import { useQueueTick } from "./useQueueTick";
 import { useTaskTitle } from "./useTaskTitle";
@@ -77,54 +75,51 @@ function MissedRow({ occurrence }: { occurrence: Occurrence }) {
     queueTick(createLateTick(occurrence, new Date().toISOString(), reason));
   }
 
-  return (
-    <Column style={styles.row}>
-      <ListRow
-        leading={
-          <IconTile
-            icon={categoryIcons[task.category]}
-            tone={categoryTones[task.category]}
-            size={32}
-          />
-        }
-        label={title}
-        description={completion?.isPending ? t("common.pending") : formatTime(task.dueTime)}
-      />
-      <Row isWrapping>
-        {skipReason && (
-          <Badge
-            tone="warning"
-            icon={REASON_ICONS[skipReason]}
-            label={t(`tasks.skipReasons.${skipReason}`)}
-          />
-        )}
-        <Chip
-          icon="checkmark-circle"
-          iconTone="success"
-          label={t("tasks.missed.markDone")}
-          onPress={() => answer()}
+  const description = [
+    completion?.isPending ? t("common.pending") : formatTime(task.dueTime),
+    skipReason && t(`tasks.skipReasons.${skipReason}`),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  const actions = (
+    <Row>
+      {!skipReason && (
+        <IconButton
+          icon={isChoosingReason ? "chevron-up" : "close"}
+          label={t("tasks.missed.skip")}
+          onPress={() => setIsChoosingReason(!isChoosingReason)}
         />
-        {!skipReason && !isChoosingReason && (
-          <Chip
-            icon="close-circle"
-            iconTone="warning"
-            label={t("tasks.missed.skip")}
-            onPress={() => setIsChoosingReason(true)}
-          />
-        )}
-        {isChoosingReason &&
-          (Object.keys(REASON_ICONS) as SkipReason[]).map((reason) => (
-            <Chip
-              key={reason}
-              icon={REASON_ICONS[reason]}
-              iconTone="warning"
-              label={t(`tasks.skipReasons.${reason}`)}
-              onPress={() => answer(reason)}
-            />
-          ))}
-      </Row>
+      )}
+      <IconButton
+        variant="tonal"
+        icon="checkmark"
+        label={t("tasks.missed.markDone")}
+        onPress={() => answer()}
+      />
+    </Row>
+  );
+
+  return (
+    <Column>
+      <ListRow label={title} description={description} trailing={actions} />
+      {isChoosingReason && (
+        <Column gap="xs" style={styles.reasons}>
+          <SectionHeading>{t("tasks.missed.skip")}</SectionHeading>
+          <Row isWrapping>
+            {(Object.keys(REASON_ICONS) as SkipReason[]).map((reason) => (
+              <Chip
+                key={reason}
+                icon={REASON_ICONS[reason]}
+                iconTone="warning"
+                label={t(`tasks.skipReasons.${reason}`)}
+                onPress={() => answer(reason)}
+              />
+            ))}
+          </Row>
+        </Column>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ reasons: { paddingBottom: spacing.md } });

@@ -8,8 +8,6 @@ import { Touchable } from "../../components/Touchable";
 import { spacing, touchTargets } from "../../theme/spacing";
 import type { Tone } from "../../theme/useTheme";
 
-const MIN_WIDTH = 58;
-
 interface Props {
   icon: IconName;
   tone: Tone;
@@ -35,12 +33,6 @@ export function Shortcut({ icon, tone, label, accessibleLabel, badgeCount = 0, o
 }
 
 const styles = StyleSheet.create({
-  shortcut: {
-    flexGrow: 1,
-    minWidth: MIN_WIDTH,
-    alignItems: "center",
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
+  shortcut: { flex: 1, alignItems: "center", gap: spacing.xs / 2 },
   badge: { position: "absolute", top: -spacing.xs, right: -spacing.sm },
 });

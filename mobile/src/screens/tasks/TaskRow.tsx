@@ -18,6 +18,7 @@ import { getUserName } from "../../i18n/labels";
 import { useMe } from "../../store/hooks";
 import { categoryIcons, categoryTones, type ColorName } from "../../theme/colors";
 import { radii, spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { useTheme } from "../../theme/useTheme";
 import { useAutoTranslation } from "../common/useAutoTranslation";
 import { useTaskTitle } from "./useTaskTitle";
@@ -52,6 +53,7 @@ export function TaskRow({
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { task, completion } = occurrence;
   const title = useTaskTitle(task).text;
   const notes = useAutoTranslation(getTaskTexts(task, useMe()).notes).text;
@@ -61,6 +63,7 @@ export function TaskRow({
 
   return (
     <View
+      testID="task-row"
       style={[
         styles.row,
         styles.groupedRow,
@@ -87,7 +90,7 @@ export function TaskRow({
           />
         </View>
       )}
-      <Touchable style={styles.body} onPress={onOpen}>
+      <Touchable style={[styles.body, isCompact && styles.compactBody]} onPress={onOpen}>
         <Column isFlexible>
           <Text variant="bodyStrong" color={isChecked ? "textMuted" : "text"}>
             {title}
@@ -204,5 +207,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingRight: spacing.md,
   },
+  compactBody: { paddingVertical: spacing.xs },
   details: { rowGap: 0 },
 });

@@ -18,6 +18,12 @@ async function openAgreements(agreements: Agreement[]) {
   return adapters;
 }
 
+async function openAgreement(agreement: Agreement) {
+  const adapters = await openAgreements([agreement]);
+  await pressButton(/^Emma$/);
+  return adapters;
+}
+
 test("a user without a hire is told where agreements come from", async () => {
   await openAgreements([]);
 
@@ -25,7 +31,7 @@ test("a user without a hire is told where agreements come from", async () => {
 });
 
 test("the listed agreement is shared when the server cannot be reached", async () => {
-  const { sharePdf } = await openAgreements([buildAgreement()]);
+  const { sharePdf } = await openAgreement(buildAgreement());
 
   await pressButton("Share or print");
 
@@ -33,7 +39,7 @@ test("the listed agreement is shared when the server cannot be reached", async (
 });
 
 test("sharing asks first while the notes are not translated", async () => {
-  const { sharePdf } = await openAgreements([UNTRANSLATED_AGREEMENT]);
+  const { sharePdf } = await openAgreement(UNTRANSLATED_AGREEMENT);
 
   await pressButton("Share or print");
 
@@ -42,7 +48,7 @@ test("sharing asks first while the notes are not translated", async () => {
 });
 
 test("an agreement can be shared without its translation", async () => {
-  const { sharePdf } = await openAgreements([UNTRANSLATED_AGREEMENT]);
+  const { sharePdf } = await openAgreement(UNTRANSLATED_AGREEMENT);
   await pressButton("Share or print");
 
   await pressButton("Share anyway");
@@ -51,7 +57,7 @@ test("an agreement can be shared without its translation", async () => {
 });
 
 test("sharing uses a translation that arrived after the list", async () => {
-  const { server, sharePdf } = await openAgreements([UNTRANSLATED_AGREEMENT]);
+  const { server, sharePdf } = await openAgreement(UNTRANSLATED_AGREEMENT);
   const agreement = buildAgreement({ notes: "Lunch" }, { notesTranslation: "มื้อกลางวัน" });
   server.setHandler("GET /hires/hire-1/agreement", agreement);
 

@@ -108,6 +108,7 @@ test("opens from Agreements while a report hides the hire", async () => {
   await renderApp(adapters, buildHelper());
   await pressControl("tab", /More/);
   await pressButton(/Agreements/);
+  await pressButton(/^Emma$/);
 
   await pressButton("Calendar");
 

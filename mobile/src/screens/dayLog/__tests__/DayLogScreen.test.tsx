@@ -89,6 +89,27 @@ test("a rejected edit shows its reason", async () => {
   expect(await screen.findByText("You changed this entry on another phone.")).toBeVisible();
 });
 
+describe("a refused entry", () => {
+  async function refuseEntry(errorCode: string) {
+    const server = await openLog({ entries: [buildLogEntry({ kind: "nap" })] });
+    server.setHandler(SAVE_ROUTE, () => Promise.reject(buildApiError(409, errorCode)));
+    await pressButton("Woke up");
+    await screen.findByRole("button", { name: "Discard" });
+  }
+
+  test("offers no retry if the refusal is permanent", async () => {
+    await refuseEntry("log_entry_changed");
+
+    expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+  });
+
+  test("offers a retry if the cause can pass", async () => {
+    await refuseEntry("log_full");
+
+    expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  });
+});
+
 test("a photo entry needs a photo", async () => {
   await openLog();
   await pressButton("Record: Photo");

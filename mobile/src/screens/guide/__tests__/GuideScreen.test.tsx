@@ -93,6 +93,7 @@ describe("the family", () => {
 
   test("keeps the typed text after a failed save", async () => {
     await openGuide({ entries: [] });
+    await pressButton("Add to the guide");
     await pressButton("Add a house note");
     await typeText("Note", "Shoes off");
 

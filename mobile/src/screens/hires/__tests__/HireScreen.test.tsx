@@ -88,7 +88,7 @@ test("ending a hire with a reported user leads to its agreement", async () => {
 
   await pressButton("Agreements");
 
-  expect(await screen.findByRole("heading", { name: "Emma" })).toBeOnTheScreen();
+  expect(await screen.findByText(/^฿14,000 · /)).toBeOnTheScreen();
 });
 
 test("a past hire opens from the current one", async () => {

@@ -255,7 +255,7 @@ test("the switcher shows another hire's tasks", async () => {
   );
   adapters.server.setHandler("GET /hires/hire-2/tasks", buildTaskPage([task]));
   await openTasks(adapters);
-  await pressButton("Switch hire");
+  await pressButton(/^Switch hire/);
 
   await pressControl("radio", /Yuki/);
 

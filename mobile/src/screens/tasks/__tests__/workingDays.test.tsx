@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import type { DayOffReason } from "../../../domain/taskOccurrences";
 import { pressButton, pressControl } from "../../../test-utils/controls";
 import { buildApiError } from "../../../test-utils/fakes/server";
+import { buildEntry } from "../../../test-utils/guides";
 import {
   buildHire,
   buildOffer,
@@ -149,17 +150,40 @@ test("a tick that can never be accepted offers no retry", async () => {
   expect(screen.queryByRole("button", { name: /Retry|Try again/ })).toBeNull();
 });
 
-test("the open tasks of a second hire are counted under the list", async () => {
-  const adapters = createHireAdapters();
-  adapters.server.setHandler("GET /hires", buildPage([buildHire(), buildHire({ id: "hire-2" })]));
-  adapters.server.setHandler(
-    "GET /hires/hire-2/tasks",
-    buildTaskPage([buildTask({ id: "task-2" })]),
-  );
+describe("the open tasks of a second hire", () => {
+  function openFirstOfTwoHires() {
+    const adapters = createHireAdapters();
+    const hires = [buildHire(), buildHire({ id: "hire-2" })];
+    const tasks = [buildTask({ id: "task-2" }), buildTask({ id: "task-3" })];
+    adapters.server.setHandler("GET /hires", buildPage(hires));
+    adapters.server.setHandler("GET /hires/hire-2/tasks", buildTaskPage(tasks));
+    return openTasks(adapters);
+  }
 
+  test("are counted on the closed switcher", async () => {
+    await openFirstOfTwoHires();
+
+    expect(await screen.findByLabelText("Switch hire, Still to do today: 2")).toBeOnTheScreen();
+  });
+
+  test("are counted in the switcher", async () => {
+    await openFirstOfTwoHires();
+
+    await pressButton(/^Switch hire/);
+
+    expect(await screen.findByRole("radio", { name: "Still to do today: 2" })).not.toBeChecked();
+  });
+});
+
+test("the allergy line opens the guide", async () => {
+  const adapters = createHireAdapters();
+  const entries = [buildEntry({ name: "Leo", allergies: "Peanuts" })];
+  adapters.server.setHandler("GET /hires/hire-1/guide", { entries });
   await openTasks(adapters);
 
-  expect(await screen.findByText("Still to do today: 1")).toBeOnTheScreen();
+  await pressButton("Allergies noted for Leo");
+
+  expect(await screen.findByRole("heading", { name: "Household guide" })).toBeOnTheScreen();
 });
 
 test("a hire without weekdays proposes them from today", async () => {

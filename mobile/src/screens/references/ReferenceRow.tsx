@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Column, Row } from "../../components/Stack";
@@ -11,7 +10,7 @@ import { Text } from "../../components/Text";
 import { getWorkedDuration, type Reference, type ReferencePart } from "../../domain/references";
 import { formatDate } from "../../i18n/dates";
 import { useMe } from "../../store/hooks";
-import { radii, spacing } from "../../theme/spacing";
+import { spacing } from "../../theme/spacing";
 import { useTheme } from "../../theme/useTheme";
 import { OriginalText } from "../common/AutoTranslatedText";
 import { useAutoTranslation } from "../common/useAutoTranslation";
@@ -29,26 +28,26 @@ interface Props {
   isAuthor?: boolean;
 }
 
-export function ReferenceCard({ reference, title, isAuthor = false }: Props) {
+export function ReferenceRow({ reference, title, isAuthor = false }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isSubject = useMe().id === reference.subjectId;
   const [isReplying, setIsReplying] = useState(false);
   const { unit, count } = getWorkedDuration(reference.workedDayCount);
   return (
-    <Card>
-      <Column gap="xs">
+    <Column testID="reference-row" gap="xs" style={styles.row}>
+      <Column>
         <Row isWrapping style={styles.spread}>
           <Text variant="bodyStrong">{title}</Text>
           <Stars rating={reference.rating} />
         </Row>
-        <Text variant="caption" color="textMuted">
+        <Text variant="footnote" color="textMuted">
           {t(`references.worked.${unit}`, { count })} · {formatDate(t, reference.createdAt)}
         </Text>
       </Column>
       <PartText reference={reference} part="text" isOwnText={isAuthor} />
       {(reference.reply !== "" || reference.withheldPart === "reply") && (
-        <Column gap="xs" style={[styles.reply, { backgroundColor: colors.surfaceAlt }]}>
+        <Column style={[styles.reply, { borderColor: colors.border }]}>
           <Text variant="captionStrong" color="textMuted">
             {t(isSubject ? "references.reply.own" : "references.reply.title")}
           </Text>
@@ -64,7 +63,7 @@ export function ReferenceCard({ reference, title, isAuthor = false }: Props) {
         />
       )}
       {isReplying && <ReplySheet reference={reference} onClose={() => setIsReplying(false)} />}
-    </Card>
+    </Column>
   );
 }
 
@@ -92,7 +91,7 @@ function PartText({ reference, part, isOwnText }: PartTextProps) {
     return <Notice tone="neutral" icon="eye-off-outline" message={t("references.withheld")} />;
   }
   return (
-    <Column gap={isAdmin ? "md" : "xs"}>
+    <Column gap="xs">
       <Text selectable>{translation.text}</Text>
       {isAdmin && <RemoveReferenceButton referenceId={reference.id} part={part} />}
       {!isAdmin && !isOwnText && (
@@ -123,7 +122,8 @@ function PartText({ reference, part, isOwnText }: PartTextProps) {
 }
 
 const styles = StyleSheet.create({
-  spread: { justifyContent: "space-between" },
-  reply: { padding: spacing.md, borderRadius: radii.md },
+  row: { paddingVertical: spacing.md },
+  spread: { justifyContent: "space-between", rowGap: 0 },
+  reply: { paddingLeft: spacing.md, borderLeftWidth: 3 },
   flag: { alignSelf: "flex-end", margin: -spacing.xs },
 });
