@@ -97,7 +97,7 @@ function HireTitle({ hire, onBack }: { hire: Hire; onBack: () => void }) {
   return (
     <Header
       title={getUserName(t, hire.otherUser)}
-      subtitle={formatHirePeriod(t, hire)}
+      subtitle={hire.status === "active" ? t("hires.status.active") : formatHirePeriod(t, hire)}
       onBack={onBack}
     >
       <IconButton

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { Button } from "../../components/Button";
-import { ConfirmActionSheet } from "../../components/ConfirmActionSheet";
 import { IconButton } from "../../components/IconButton";
 import { SectionHeading } from "../../components/List";
 import { ErrorNotice } from "../../components/Notice";
+import { OverflowShadow, useScrollOverflow } from "../../components/OverflowShadow";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { SheetHost } from "../../components/Sheet";
 import { Column } from "../../components/Stack";
-import { StateView } from "../../components/StateView";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { parseBangkokTime } from "../../domain/dates";
 import { hasWritableTasks, type Hire } from "../../domain/hires";
@@ -23,8 +22,8 @@ import {
   type Task,
   type TaskSummary,
 } from "../../domain/taskOccurrences";
-import { formatShortDate } from "../../i18n/dates";
 import { contentColumn, spacing } from "../../theme/spacing";
+import { useIsCompact } from "../../theme/useIsCompact";
 import { useCurrentMinute } from "../common/useCurrentMinute";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
@@ -33,6 +32,7 @@ import { useReadScreenNotifications } from "../notifications/useReadScreenNotifi
 import { AddTaskSheet } from "./AddTaskSheet";
 import { formatDayHeading, formatDayOffReason, formatHireSubtitle } from "./dayLabels";
 import { DayOffLine, DayProgress } from "./DayProgress";
+import { EmptyTaskList } from "./EmptyTaskList";
 import { HireHeader } from "./HireHeader";
 import { HireShortcuts } from "./HireShortcuts";
 import { NewHirePrompts } from "./NewHirePrompts";
@@ -41,12 +41,10 @@ import { TaskDetailSheet } from "./TaskDetailSheet";
 import { TaskNotices } from "./TaskNotices";
 import { TaskRow, TaskRowsSkeleton } from "./TaskRow";
 import { TodayFooter } from "./TodayFooter";
+import { UntickSheet } from "./UntickSheet";
 import { useEarlierOccurrences } from "./useEarlierOccurrences";
 import { useQueueTick } from "./useQueueTick";
 import { TASK_VIEWS, type TaskView, useTaskLists } from "./useTaskLists";
-import { useTaskTitle } from "./useTaskTitle";
-
-const EMPTY_ICONS = { today: "sunny", upcoming: "calendar", done: "checkmark-done" } as const;
 
 interface Props {
   hire: Hire;
@@ -70,7 +68,8 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const [openSheet, setOpenSheet] = useState<"add" | "routine" | null>(null);
   const [openedTask, setOpenedTask] = useState<TaskSummary | null>(null);
   const [occurrenceToUntick, setOccurrenceToUntick] = useState<Occurrence | null>(null);
-  const untickedTitle = useTaskTitle(occurrenceToUntick?.task).text;
+  const isCompact = useIsCompact();
+  const { hasOverflow, scrollProps } = useScrollOverflow();
   useReadScreenNotifications("Tasks", hire.id);
 
   const views = TASK_VIEWS.filter((value) => value !== "upcoming" || hire.status === "active");
@@ -140,7 +139,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
     </>
   );
   const header = (
-    <Column gap="sm" style={styles.header}>
+    <Column gap={isCompact ? "sm" : "md"} style={styles.header}>
       <HireShortcuts hire={hire} />
       <TaskNotices hire={hire} />
       {lists?.tasks.length === 0 && prompts}
@@ -164,18 +163,11 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
   const emptyState = (
     <QueryView query={query} skeleton={<TaskRowsSkeleton />}>
       {() => (
-        <StateView
-          icon={EMPTY_ICONS[view]}
-          title={t(`tasks.empty.${view}.title`)}
-          message={isWritable && !isDayOffShown ? t(`tasks.empty.${view}.message`) : undefined}
-          action={
-            isWritable && lists?.tasks.length === 0
-              ? {
-                  label: t("tasks.routine.open"),
-                  icon: "list",
-                  onPress: () => setOpenSheet("routine"),
-                }
-              : undefined
+        <EmptyTaskList
+          view={view}
+          hasHint={isWritable && !isDayOffShown}
+          onAddSeveral={
+            isWritable && lists?.tasks.length === 0 ? () => setOpenSheet("routine") : undefined
           }
         />
       )}
@@ -224,6 +216,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
         <OfflineNotice message={t("tasks.offline")} />
         <FlatList
           {...refreshProps}
+          {...scrollProps}
           data={occurrences}
           keyExtractor={({ task, date }) => `${task.id}:${date}`}
           renderItem={renderOccurrence}
@@ -232,6 +225,7 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
           ListEmptyComponent={emptyState}
           ListFooterComponent={footer}
         />
+        {hasOverflow && <OverflowShadow />}
         {openSheet === "add" && (
           <AddTaskSheet
             hire={hire}
@@ -249,15 +243,8 @@ export function HireTasks({ hire, hires, onSelectHire, onRefresh }: Props) {
           />
         )}
         {occurrenceToUntick && (
-          <ConfirmActionSheet
-            isVisible
-            isDestructive
-            title={t("tasks.untick.title")}
-            message={t("tasks.untick.message", {
-              title: untickedTitle,
-              date: formatShortDate(t, occurrenceToUntick.date),
-            })}
-            confirmLabel={t("tasks.untick.confirm")}
+          <UntickSheet
+            occurrence={occurrenceToUntick}
             onConfirm={() => invertTick(occurrenceToUntick)}
             onClose={() => setOccurrenceToUntick(null)}
           />

@@ -16,10 +16,12 @@ export function TaskNotices({ hire }: { hire: Hire }) {
   const { t } = useTranslation();
   const failedTicks = useAppSelector(selectFailedTicks);
   const name = getUserName(t, hire.otherUser);
+  // The notice of a tick that the end of the hire refused has the same message.
+  const isEndExplained = failedTicks.some(({ errorCode }) => errorCode === "hire_ended");
   return (
     <>
       <NoticeBanner hire={hire} />
-      {hire.status === "ended" && (
+      {hire.status === "ended" && !isEndExplained && (
         <Notice tone="neutral" icon="lock-closed-outline" message={t("errors.hire_ended")} />
       )}
       {hire.status === "active" && hire.visibility !== "visible" && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card";
 import { Icon, type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
+import { GroupedRow } from "../../components/List";
 import { SkeletonBlock } from "../../components/Skeleton";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -52,73 +53,64 @@ export function TaskRow({
   onOpen,
 }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isCompact = useIsCompact();
   const { task, completion } = occurrence;
   const title = useTaskTitle(task).text;
   const notes = useAutoTranslation(getTaskTexts(task, useMe()).notes).text;
   const isChecked = isDone(occurrence);
   const isPending = completion?.isPending === true;
-  const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
-    <View
-      testID="task-row"
-      style={[
-        styles.row,
-        styles.groupedRow,
-        surfaceStyle,
-        isFirst && styles.firstRow,
-        isLast && styles.lastRow,
-      ]}
-    >
-      {isTickable ? (
-        <Touchable
-          role="checkbox"
-          aria-label={title}
-          aria-checked={isChecked}
-          style={styles.checkboxTarget}
-          onPress={onToggle}
-        >
-          <Checkbox isChecked={isChecked} isPending={isPending} />
-        </Touchable>
-      ) : (
-        <View style={styles.checkboxTarget}>
-          <Icon
-            name={isChecked ? "checkmark" : "time-outline"}
-            color={isChecked ? "success" : "controlBorder"}
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      <View testID="task-row" style={[styles.row, styles.fullWidth]}>
+        {isTickable ? (
+          <Touchable
+            role="checkbox"
+            aria-label={title}
+            aria-checked={isChecked}
+            style={styles.checkboxTarget}
+            onPress={onToggle}
+          >
+            <Checkbox isChecked={isChecked} isPending={isPending} />
+          </Touchable>
+        ) : (
+          <View style={styles.checkboxTarget}>
+            <Icon
+              name={isChecked ? "checkmark" : "time-outline"}
+              color={isChecked ? "success" : "controlBorder"}
+            />
+          </View>
+        )}
+        <Touchable style={[styles.body, isCompact && styles.compactBody]} onPress={onOpen}>
+          <Column isFlexible>
+            <Text variant="bodyStrong" color={isChecked ? "textMuted" : "text"}>
+              {title}
+            </Text>
+            <Row isWrapping style={styles.details}>
+              <Text variant="caption" color="textMuted">
+                {describeOccurrence(t, occurrence, hire, now)}
+              </Text>
+              {isPending && (
+                <Status icon="time-outline" color="warning" label={t("common.pending")} />
+              )}
+              {isTickable && isOverdue(occurrence, now) && (
+                <Status icon="alert-circle-outline" color="danger" label={t("tasks.row.overdue")} />
+              )}
+            </Row>
+            {task.notes !== "" && !isChecked && (
+              <Text variant="caption" color="textFaint" numberOfLines={1}>
+                {notes}
+              </Text>
+            )}
+          </Column>
+          <IconTile
+            icon={categoryIcons[task.category]}
+            tone={categoryTones[task.category]}
+            size={TILE_SIZE}
           />
-        </View>
-      )}
-      <Touchable style={[styles.body, isCompact && styles.compactBody]} onPress={onOpen}>
-        <Column isFlexible>
-          <Text variant="bodyStrong" color={isChecked ? "textMuted" : "text"}>
-            {title}
-          </Text>
-          <Row isWrapping style={styles.details}>
-            <Text variant="caption" color="textMuted">
-              {describeOccurrence(t, occurrence, hire, now)}
-            </Text>
-            {isPending && (
-              <Status icon="time-outline" color="warning" label={t("common.pending")} />
-            )}
-            {isTickable && isOverdue(occurrence, now) && (
-              <Status icon="alert-circle-outline" color="danger" label={t("tasks.row.overdue")} />
-            )}
-          </Row>
-          {task.notes !== "" && !isChecked && (
-            <Text variant="caption" color="textFaint" numberOfLines={1}>
-              {notes}
-            </Text>
-          )}
-        </Column>
-        <IconTile
-          icon={categoryIcons[task.category]}
-          tone={categoryTones[task.category]}
-          size={TILE_SIZE}
-        />
-      </Touchable>
-    </View>
+        </Touchable>
+      </View>
+    </GroupedRow>
   );
 }
 
@@ -187,9 +179,8 @@ export function TaskRowsSkeleton() {
 const styles = StyleSheet.create({
   skeleton: { gap: 0, padding: 0 },
   row: { flexDirection: "row", minHeight: ROW_HEIGHT },
-  groupedRow: { borderWidth: 1, borderTopWidth: 0 },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
-  lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+  // The checkbox's target reaches the edge of the surface.
+  fullWidth: { marginHorizontal: -spacing.lg },
   checkboxTarget: { width: CHECKBOX_TARGET_WIDTH, alignItems: "center", justifyContent: "center" },
   checkbox: {
     width: CHECKBOX_SIZE,
