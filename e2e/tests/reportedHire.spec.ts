@@ -42,7 +42,7 @@ test("a reported helper's open guide shrinks to allergies that the family correc
   await openGuide({ page });
 
   await pressButton({ page }, "Edit Leo");
-  await page.getByLabel("Allergies").fill("Peanuts and eggs");
+  await page.getByRole("textbox", { name: "Allergies" }).fill("Peanuts and eggs");
   await pressButton({ page }, "Save");
 
   await expect(helperPage.getByText("Peanuts and eggs", { exact: true })).toBeVisible();

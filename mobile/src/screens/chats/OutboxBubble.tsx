@@ -6,6 +6,7 @@ import { Chip } from "../../components/Chip";
 import { Column, Row } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import type { OutboxMessage } from "../../domain/outbox";
+import { isPermanentRefusal } from "../../domain/refusedWrites";
 import { getErrorMessage } from "../../i18n/labels";
 import { useAppDispatch } from "../../store/hooks";
 import { writeRemoved, writeRetried } from "../../store/outboxSlice";
@@ -62,12 +63,13 @@ export const OutboxBubble = memo(function OutboxBubble({
               label={t("common.discard")}
               onPress={() => dispatch(writeRemoved(id))}
             />
-
-            <Chip
-              icon="refresh"
-              label={t("common.retry")}
-              onPress={() => dispatch(writeRetried(id))}
-            />
+            {!isPermanentRefusal(errorCode) && (
+              <Chip
+                icon="refresh"
+                label={t("common.retry")}
+                onPress={() => dispatch(writeRetried(id))}
+              />
+            )}
           </Row>
         </>
       )}

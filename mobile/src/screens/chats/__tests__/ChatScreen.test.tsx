@@ -111,9 +111,9 @@ describe("composer", () => {
 });
 
 describe("a rejected message", () => {
-  async function sendRejectedMessage() {
+  async function sendRejectedMessage(error = buildApiError(403, "blocked")) {
     const adapters = createChatAdapters();
-    adapters.server.setHandler("message.send", () => Promise.reject(buildApiError(403, "blocked")));
+    adapters.server.setHandler("message.send", () => Promise.reject(error));
     await openChat(adapters);
     await sendText("Are you there?");
     return adapters;
@@ -131,6 +131,14 @@ describe("a rejected message", () => {
     await pressButton("Discard");
 
     expect(screen.queryByText("Are you there?")).toBeNull();
+  });
+
+  test("offers no retry if the refusal is permanent", async () => {
+    await sendRejectedMessage(buildApiError(422, "invalid_input"));
+
+    await screen.findByRole("button", { name: "Discard" });
+
+    expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
   });
 
   test("can be sent again", async () => {
