@@ -1,3 +1,4 @@
+import type { Schemas } from "../../mobile/src/api/types";
 import { addDays, getBangkokToday } from "../../mobile/src/domain/dates";
 import { callApi } from "../support/api";
 import { postEntry } from "../support/calendars";
@@ -51,7 +52,9 @@ async function payLastMonthWithRaise(pair: HiredPair) {
     amountThb: 240,
     expenseCategory: "food",
   });
-  await markPaid(pair, month);
+  const path = `/hires/${pair.hireId}/statements`;
+  const { items } = await callApi<Schemas["PayStatementPage"]>(pair.family, "GET", path);
+  await markPaid(pair, month, items.find((statement) => statement.month === month)!.totalThb);
 }
 
 /** Ends a hire in its second year with an advance that the last month cannot repay. */

@@ -1,18 +1,22 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { type Agreement, useListAgreementsInfiniteQuery } from "../../api/agreements";
 import { Badge } from "../../components/Badge";
 import { Header } from "../../components/Header";
+import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
-import { ListRow } from "../../components/List";
 import { Screen } from "../../components/Screen";
+import { Column, Row } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { formatBaht } from "../../domain/numbers";
 import { formatDate } from "../../i18n/dates";
 import type { ScreenProps } from "../../navigation/types";
 import { useMe } from "../../store/hooks";
+import { spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
 import { getPartyName } from "./agreementDocument";
@@ -66,18 +70,25 @@ function AgreementRow({ agreement, onPress }: { agreement: Agreement; onPress: (
   const hireStatus = endedAt ? "ended" : "active";
   const isInForce = !endedAt && !isReplaced;
   return (
-    <ListRow
-      leading={<IconTile icon="document-text" tone={isInForce ? "primary" : "neutral"} size={36} />}
-      label={getPartyName(t, otherParty)}
-      description={`${formatBaht(terms.salaryThb)} · ${formatDate(t, terms.effectiveDate)}`}
-      trailing={
-        <Badge
-          tone={isInForce ? "success" : "neutral"}
-          label={t(isReplaced ? "agreement.replaced" : `hires.status.${hireStatus}`)}
-        />
-      }
-      hasChevron={false}
-      onPress={onPress}
-    />
+    <Touchable onPress={onPress}>
+      <Row gap="md" style={styles.row}>
+        <IconTile icon="document-text" tone={isInForce ? "primary" : "neutral"} size={36} />
+        <Column isFlexible>
+          <Row isWrapping style={styles.title}>
+            <Text variant="bodyStrong">{getPartyName(t, otherParty)}</Text>
+            <Badge
+              tone={isInForce ? "success" : "neutral"}
+              label={t(isReplaced ? "agreement.replaced" : `hires.status.${hireStatus}`)}
+            />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {`${formatBaht(terms.salaryThb)} · ${formatDate(t, terms.effectiveDate)}`}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </Row>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, title: { rowGap: 0 } });
