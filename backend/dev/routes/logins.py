@@ -31,7 +31,7 @@ class FamilyInput(Schema):
 
 @transaction()
 def sign_in_sample_user(user: User) -> SignInResult:
-    token = create_session_token(user)
+    token = create_session_token(user, "Test login")
     return SignInResult(token=token, me=build_me(user))
 
 

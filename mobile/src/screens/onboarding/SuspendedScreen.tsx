@@ -4,14 +4,14 @@ import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
 import type { SignedOutScreenProps } from "../../navigation/signedOutTypes";
-import { useAppDispatch } from "../../store/hooks";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { signOutNoticeDismissed } from "../../store/sessionSlice";
-import { SuspensionReasonNotice } from "./SuspensionReasonNotice";
 import { WelcomeHeader } from "./WelcomeHeader";
 
 export function SuspendedScreen({ navigation, route }: SignedOutScreenProps<"Suspended">) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const suspensionMessage = useSuspensionMessage();
   const hasAppealed = route.params?.hasAppealed ?? false;
   const appealAction = {
     label: t("appeal.action"),
@@ -25,12 +25,11 @@ export function SuspendedScreen({ navigation, route }: SignedOutScreenProps<"Sus
   return (
     <Screen>
       <WelcomeHeader />
-      {!hasAppealed && <SuspensionReasonNotice />}
       <StateView
         icon={hasAppealed ? "mail" : "pause-circle"}
         tone={hasAppealed ? "success" : "warning"}
         title={t(hasAppealed ? "appeal.sentTitle" : "suspended.title")}
-        message={t(hasAppealed ? "appeal.sentMessage" : "suspended.message")}
+        message={hasAppealed ? t("appeal.sentMessage") : suspensionMessage}
         action={hasAppealed ? leaveAction : appealAction}
       >
         <Button
@@ -43,4 +42,13 @@ export function SuspendedScreen({ navigation, route }: SignedOutScreenProps<"Sus
       </StateView>
     </Screen>
   );
+}
+
+/** Returns the notice's text, which starts with the reason if an admin chose one. */
+function useSuspensionMessage(): string {
+  const { t } = useTranslation();
+  const reason = useAppSelector((state) => state.session.suspensionReason);
+  if (!reason) return t("suspended.message");
+  const reasonText = t(reason === "other" ? "suspended.otherReason" : `safety.reasons.${reason}`);
+  return `${t("suspended.reason", { reason: reasonText })}\n\n${t("suspended.message")}`;
 }
