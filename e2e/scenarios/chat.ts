@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { callApi, setSubscriptionStatus } from "../support/api";
+import { callApi, createFamily, setSubscriptionStatus } from "../support/api";
 import { getBubble, sendText } from "../support/chats";
 import { API_URL } from "../support/environment";
 import { expect, readLocalStorage } from "../support/fixtures";
@@ -68,6 +68,7 @@ export const chatScenarios: Scenario[] = [
     name: "chats-family",
     role: "family",
     user: "emma",
+    options: { permissions: [] },
     open: (context) => openTab(context, "Chats"),
     request: { path: /^\/chats$/, emptyBody: { ...EMPTY_PAGE, totalUnreadCount: 0 } },
     rows: { getAll: ({ page }) => page.getByTestId("chat-row") },
@@ -76,6 +77,12 @@ export const chatScenarios: Scenario[] = [
     name: "chats-helper",
     role: "helper",
     user: "mali",
+    open: (context) => openTab(context, "Chats"),
+  },
+  {
+    name: "chats-new-user",
+    role: "family",
+    user: createFamily,
     open: (context) => openTab(context, "Chats"),
   },
   { name: "chat-helper", ...AS_HELPER, open: openPairChat, request: { path: /\/messages$/ } },

@@ -1,7 +1,14 @@
-import { callApi, createUniqueName, signInSeededUser } from "../support/api";
+import { callApi, createFamily, createUniqueName, signInSeededUser } from "../support/api";
 import { getBubble, sendText } from "../support/chats";
 import { expect, test } from "../support/fixtures";
-import { getVisibleText, openTab, pressButton, pressExactButton } from "../support/navigation";
+import {
+  getVisibleText,
+  openAccount,
+  openMoreItem,
+  openTab,
+  pressButton,
+  pressExactButton,
+} from "../support/navigation";
 import { choosePhotos, LANDSCAPE_FILTERS, listImageWidths, renderPhoto } from "../support/photos";
 import { suspendByReports } from "../support/reports";
 import { enterEmailedCode, requestCode } from "../support/signIn";
@@ -40,6 +47,21 @@ test("a Lao helper writes to support and an English-speaking admin answers", asy
   await adminPage.getByRole("radio", { name: "Closed" }).click();
   await expect(adminPage.getByRole("button", { name })).toBeVisible();
   await stopStub();
+});
+
+test("an admin writes first, and the family finds it from Settings", async ({ openApp }) => {
+  const family = await createFamily({ freeViewsUsed: 5 });
+  const { email } = await callApi<{ email: string }>(family, "GET", "/me");
+  const adminPage = await openApp(await signInSeededUser("admin"));
+  await openAccount({ page: adminPage }, email);
+
+  await pressExactButton({ page: adminPage }, "Message");
+  await sendText({ page: adminPage }, "Welcome to Waijai");
+
+  const page = await openApp(family);
+  await openMoreItem({ page }, "Settings");
+  await pressButton({ page }, "Write to the Waijai team");
+  await expect(getBubble(page, "Welcome to Waijai")).toBeVisible();
 });
 
 test("an admin sees a photo that a helper sends to support", async ({ openApp }) => {

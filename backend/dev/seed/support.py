@@ -40,8 +40,8 @@ def seed_support() -> None:
     add_conversation(
         "emma",
         70,
-        ("Can I add a second child to the household guide?", {}),
-        ("Yes. Open the guide and tap Add.", {}),
+        build_english_text("Can I add a second child to the household guide?"),
+        build_english_text("Yes. Open the guide and tap Add."),
     )
     add_conversation(
         "mali",
@@ -50,6 +50,10 @@ def seed_support() -> None:
         ("Yes, from your Profile tab.", {"th": "ได้ค่ะ เปลี่ยนได้ที่แท็บโปรไฟล์"}),
         status="closed",
     )
+
+
+def build_english_text(text: str) -> Text:
+    return text, {"en": text}
 
 
 def add_conversation(

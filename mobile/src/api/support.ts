@@ -22,14 +22,14 @@ export const supportApi = api.injectEndpoints({
         sendRequest(context, "GET /support/{conversation_id}", {
           path: { conversation_id: chatId },
         }),
-      providesTags: (_conversation, _error, chatId) => [{ type: "Chat", id: chatId }],
+      providesTags: (_conversation, _error, chatId) => [{ type: "Chat", id: chatId }, "Users"],
     }),
     // The inbox is an admin's list of chats, so the same events outdate it.
     listSupportInbox: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: ({ queryArg: status, pageParam }: PageArguments<SupportStatus>, context) =>
         sendRequest(context, "GET /admin/support", { query: { status, cursor: pageParam } }),
-      providesTags: ["ChatList"],
+      providesTags: ["ChatList", "Users"],
     }),
     sendSupportMessage: build.mutation({
       queryFn: (
@@ -40,6 +40,7 @@ export const supportApi = api.injectEndpoints({
           path: { conversation_id: chatId },
           body,
         }),
+      invalidatesTags: (result) => (result ? ["AuditLog"] : []),
     }),
     markSupportRead: build.mutation({
       queryFn: ({ chatId, ...body }: Position, context) =>

@@ -11,6 +11,7 @@ from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.media_file import MediaFile, MediaPurpose
 from waijai.models.message import Message
+from waijai.models.support import SupportMessage
 from waijai.models.user import User
 from waijai.schemas.chats import ChatUpdatedEvent
 from waijai.schemas.messages import AttachmentMessageInput, DeletedAttachments, SentMessage
@@ -60,11 +61,13 @@ def delete_message_attachment(user: User, message_id: UUID) -> None:
         publish_pair_event(pair, ChatUpdatedEvent(chat_id=pair.chat.id))
 
 
-def detach_attachments(file_condition: ColumnElement[bool]) -> None:
+def detach_attachments(
+    file_condition: ColumnElement[bool], model: type[Message | SupportMessage] = Message
+) -> None:
     """Blank the messages whose `MediaFile` meets the condition. The caller erases the files."""
     db.session.execute(
-        update(Message)
-        .where(Message.attachment_id.in_(select(MediaFile.id).where(file_condition)))
+        update(model)
+        .where(model.attachment_id.in_(select(MediaFile.id).where(file_condition)))
         .values(
             attachment_id=None,
             attachment_deleted_at=get_current_time(),

@@ -22,6 +22,6 @@ def submit_appeal(appeal: AppealInput) -> None:
         consume_code(appeal.email, "appeal", code_id)
         if user is not None:
             lock_user(user)
-        if user is None or user.role == "admin" or user.status != "suspended":
+        if user is None or (user.email, user.status) != (appeal.email, "suspended"):
             raise ConflictError("not_suspended", "email has no suspended account")
         append_support_message(user, user, message_input)

@@ -2,9 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import delete, select
 
-from waijai.clock import get_current_time
 from waijai.errors import NotFoundError
 from waijai.extensions import db
 from waijai.models.media_file import MediaFile
@@ -12,7 +11,7 @@ from waijai.models.support import SupportConversation, SupportMessage
 from waijai.models.user import User
 from waijai.schemas.chats import ChatUpdatedEvent
 from waijai.schemas.messages import DeletedAttachments
-from waijai.services.chat.attachment_messages import MAX_LISTED_DELETION_COUNT
+from waijai.services.chat.attachment_messages import MAX_LISTED_DELETION_COUNT, detach_attachments
 from waijai.services.media.helper_media import schedule_erasure
 from waijai.services.support.support_access import (
     get_readable_message,
@@ -30,7 +29,7 @@ def delete_support_photo(viewer: User, conversation_id: UUID, message_id: UUID) 
     if (message.user_id, message.is_from_team) != (user.id, viewer.role == "admin"):
         raise NotFoundError(f"message_id={message_id} is not a message of the caller's side")
     if (attachment_id := message.attachment_id) is not None:
-        _detach_photos(MediaFile.id == attachment_id)
+        detach_attachments(MediaFile.id == attachment_id, SupportMessage)
         schedule_erasure(MediaFile.id == attachment_id)
         publish_support_event(user.id, ChatUpdatedEvent(chat_id=user.id))
 
@@ -53,18 +52,4 @@ def erase_support_records(user_id: UUID) -> None:
     deletion = delete(SupportConversation).filter_by(user_id=user_id)
     if db.session.scalar(deletion.returning(SupportConversation.user_id)):
         publish_support_event(user_id, ChatUpdatedEvent(chat_id=user_id))
-    _detach_photos(MediaFile.owner_id == user_id)
-
-
-def _detach_photos(file_condition: ColumnElement[bool]) -> None:
-    db.session.execute(
-        update(SupportMessage)
-        .where(SupportMessage.attachment_id.in_(select(MediaFile.id).where(file_condition)))
-        .values(
-            attachment_id=None,
-            attachment_deleted_at=get_current_time(),
-            text="",
-            zawgyi_text=None,
-            translations={},
-        )
-    )
+    detach_attachments(MediaFile.owner_id == user_id, SupportMessage)

@@ -29,5 +29,10 @@ export function BubbleAction({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: "center", minWidth: BUTTON_HEIGHT, minHeight: BUTTON_HEIGHT },
+  button: {
+    alignItems: "flex-end",
+    justifyContent: "center",
+    minWidth: BUTTON_HEIGHT,
+    minHeight: BUTTON_HEIGHT,
+  },
 });

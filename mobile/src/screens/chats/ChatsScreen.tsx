@@ -1,18 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useListChatsInfiniteQuery } from "../../api/chats";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
+import { Column } from "../../components/Stack";
 import { StateView } from "../../components/StateView";
 import { insertSupportChat } from "../../domain/support";
 import { useMe } from "../../store/hooks";
 import { contentColumn, spacing } from "../../theme/spacing";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PagedList } from "../common/PagedList";
+import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 import { ChatListRow } from "./ChatListRow";
-import { NotificationPrompt } from "./NotificationPrompt";
 import { useOwnSupportChat } from "./useOwnSupportChat";
 
 export function ChatsScreen() {
@@ -26,15 +27,18 @@ export function ChatsScreen() {
     <Screen>
       <Header title={t("tabs.Chats")} />
       {chats && <OfflineNotice message={t("chats.offline")} />}
-      {(!!chats?.length || supportChat?.lastMessage) && <NotificationPrompt />}
       <PagedList
         layout="flat"
         query={{ ...query, currentData: items && { pages: [{ items }] } }}
         getKey={(chat) => chat.id}
         renderItem={(chat) => <ChatListRow chat={chat} />}
+        header={<NotificationPermissionCard reason="messages" />}
         empty={
           <>
-            <View style={styles.row}>{supportChat && <ChatListRow chat={supportChat} />}</View>
+            <Column style={styles.row}>
+              {supportChat?.lastMessage && <NotificationPermissionCard reason="messages" />}
+              {supportChat && <ChatListRow chat={supportChat} />}
+            </Column>
             <NoChatsView />
           </>
         }

@@ -79,7 +79,7 @@ export function TranslateButton({
       aria-expanded={status === "shown"}
       hitSlop={(touchTargets.min - BUTTON_HEIGHT) / 2}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, isIconOnly && styles.iconOnly]}
     >
       {icon ? (
         <Icon name={icon} size={ICON_SIZE} color={foreground} />
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
     minHeight: BUTTON_HEIGHT,
     maxWidth: "100%",
   },
+  iconOnly: { justifyContent: "flex-end" },
   spinner: { width: ICON_SIZE, height: ICON_SIZE, transform: [{ scale: 0.7 }] },
 });

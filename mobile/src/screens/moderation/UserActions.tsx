@@ -31,7 +31,7 @@ export function UserActions({ account }: { account: Schemas["AdminUserResponse"]
         <ActionTile
           icon="chatbubble-outline"
           label={t("common.message")}
-          onPress={() => navigation.navigate("Support", { userId: user.id })}
+          onPress={() => navigation.navigate("Support", { userId: user.id }, { pop: true })}
         />
       )}
       {status === "active" && (
