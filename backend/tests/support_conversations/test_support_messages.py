@@ -91,6 +91,17 @@ def test_answers_share_one_notification(helper, helper_client, admin_client):
     assert [(item["kind"], item["actor"]) for item in notifications] == [("support_message", None)]
 
 
+@pytest.mark.parametrize(("is_enabled", "expected_count"), [(True, 1), (False, 0)])
+def test_messages_toggle_decides_the_push(
+    helper, admin_client, adapters, is_enabled, expected_count
+):
+    update_record(helper, notify_messages=is_enabled, notify_matches=not is_enabled)
+
+    send_support_message(admin_client, helper)
+
+    assert len(adapters.push_gateway.sent_pushes) == expected_count
+
+
 def test_answer_is_in_the_audit_log(admin, admin_client, helper):
     send_support_message(admin_client, helper)
 
