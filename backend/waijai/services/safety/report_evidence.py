@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import any_, exists, select
+from sqlalchemy import any_, bindparam, exists, select
 
 from waijai.clock import get_current_time
 from waijai.errors import NotFoundError
@@ -30,14 +30,16 @@ EVIDENCE_MESSAGE_COUNT = 50
 # Opening one report fetches several files, and a voice message in several ranges.
 VIEW_LOG_INTERVAL = timedelta(minutes=10)
 
+LAST_MESSAGES_STATEMENT = (
+    select(Message)
+    .filter_by(chat_id=bindparam("chat_id"), is_automatic=False)
+    .order_by(Message.sequence_number.desc())
+    .limit(EVIDENCE_MESSAGE_COUNT)
+)
+
 
 def copy_last_messages(chat: Chat, target: User) -> list[EvidenceMessage]:
-    messages = db.session.scalars(
-        select(Message)
-        .filter_by(chat_id=chat.id, is_automatic=False)
-        .order_by(Message.sequence_number.desc())
-        .limit(EVIDENCE_MESSAGE_COUNT)
-    ).all()
+    messages = db.session.scalars(LAST_MESSAGES_STATEMENT, {"chat_id": chat.id}).all()
     return [
         EvidenceMessage(
             kind=message.kind,

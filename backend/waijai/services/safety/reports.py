@@ -1,6 +1,6 @@
 """Filing a report, and its immediate effects."""
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import bindparam, exists, func, select, update
 from sqlalchemy.orm import aliased
 
 from waijai.events import publish_event
@@ -39,6 +39,9 @@ QUALIFYING_REPORTER_COUNT = func.count(Report.reporter_id.distinct()).filter(
         DismissedReport.target_user_id == Report.target_user_id,
         DismissedReport.status == "dismissed",
     ),
+)
+REPORTER_COUNT_STATEMENT = select(QUALIFYING_REPORTER_COUNT).where(
+    Report.target_user_id == bindparam("target_id"), Report.status == "open"
 )
 
 
@@ -115,8 +118,4 @@ def _has_alias_reported(reporter: User, target: User) -> bool:
 
 
 def _count_qualifying_reporters(target: User) -> int:
-    return db.session.execute(
-        select(QUALIFYING_REPORTER_COUNT).where(
-            Report.target_user_id == target.id, Report.status == "open"
-        )
-    ).scalar_one()
+    return db.session.execute(REPORTER_COUNT_STATEMENT, {"target_id": target.id}).scalar_one()
