@@ -1,8 +1,10 @@
+import gevent
 import pytest
 from sqlalchemy import func, select, text, update
 from sqlalchemy.exc import DataError
 
 from tests.factories.users import FamilyFactory
+from waijai.database import GeventConnection
 from waijai.extensions import db
 from waijai.models.user import User
 
@@ -51,3 +53,23 @@ def test_rollback_ends_a_failed_transaction(connection):
     connection.rollback()
 
     assert connection.scalar(select(1)) == 1
+
+
+@pytest.fixture
+def gevent_connection(app):
+    with GeventConnection.connect(app.extensions["settings"].database_url) as connection:
+        yield connection
+
+
+def test_gevent_connection_lets_other_greenlets_run_while_it_waits(gevent_connection):
+    other_greenlet = gevent.spawn(lambda: None)
+
+    gevent_connection.execute("SELECT pg_sleep(0.01)")
+
+    assert other_greenlet.ready()
+
+
+def test_gevent_connection_sends_a_value_larger_than_the_socket_buffer(gevent_connection):
+    cursor = gevent_connection.execute("SELECT length(%s)", ["x" * 10_000_000])
+
+    assert cursor.fetchone() == (10_000_000,)

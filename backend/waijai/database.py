@@ -1,17 +1,25 @@
 """The options and connections of the database engine, the end of a session, and pool metrics."""
 
 from contextlib import suppress
-from typing import Any
+from typing import Any, TypeVar, cast
 
 import psycopg
+from gevent.monkey import is_module_patched
+from gevent.socket import wait_read, wait_readwrite, wait_write
+from psycopg.abc import PQGen
 from psycopg.generators import execute
 from psycopg.pq import TransactionStatus
+from psycopg.waiting import Ready, Wait
 from sqlalchemy import Engine, event
 from sqlalchemy.engine import ExecutionContext
 from sqlalchemy.exc import DisconnectionError, OperationalError
 
 from waijai.extensions import db
 from waijai.metrics import POOL_CAPACITY, POOL_CONNECTIONS_IN_USE
+
+T = TypeVar("T")
+
+WAIT_FUNCTIONS = {Wait.R: wait_read, Wait.W: wait_write, Wait.RW: wait_readwrite}
 
 POOL_SIZE = 10
 POOL_MAX_OVERFLOW = 10
@@ -51,12 +59,31 @@ class StatementKeepingConnection(psycopg.Connection[Any]):
         super().rollback()
 
 
+class GeventConnection(StatementKeepingConnection):
+    """Waits in gevent's event loop, without the poll object and timer of psycopg's own wait."""
+
+    def wait(self, gen: PQGen[T], interval: float = 0.1, timeout: float | None = None) -> T:
+        if timeout is not None:
+            return super().wait(gen, interval, timeout)
+        try:
+            state = next(gen)
+            while True:
+                WAIT_FUNCTIONS[state](self.pgconn.socket)
+                state = gen.send(Ready(state))
+        except StopIteration as stop:
+            return cast(T, stop.value)
+
+
 def register_connection_events(engine: Engine) -> None:
+    connection_class = (
+        GeventConnection if is_module_patched("select") else StatementKeepingConnection
+    )
+
     @event.listens_for(engine, "do_connect")
     def connect(
         _dialect: object, _record: object, arguments: list[Any], options: dict[str, Any]
     ) -> StatementKeepingConnection:
-        return StatementKeepingConnection.connect(*arguments, **options)
+        return connection_class.connect(*arguments, **options)
 
     @event.listens_for(engine, "do_execute")
     def execute_with_custom_plan(

@@ -63,11 +63,12 @@ def _run_callbacks(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is not None:
         return
     callbacks = session.info.pop(CALLBACKS_KEY, [])
-    if not session.info.pop(IS_COMMITTED_KEY, False):
+    if not session.info.pop(IS_COMMITTED_KEY, False) or not callbacks:
         return
-    for callback in callbacks:
-        try:
-            callback()
-        except Exception:
-            # The write is durable. Clients catch up and periodic jobs enqueue pending work again.
-            logger.exception("after-commit callback failed")
+    with socketio.server.manager.batch_publishes():
+        for callback in callbacks:
+            try:
+                callback()
+            except Exception:
+                # The write is durable. Clients catch up, and periodic jobs enqueue pending work.
+                logger.exception("after-commit callback failed")

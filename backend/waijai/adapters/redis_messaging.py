@@ -3,7 +3,8 @@
 import logging
 import time
 from collections.abc import Iterator
-from contextlib import suppress
+from contextlib import contextmanager, suppress
+from contextvars import ContextVar
 from functools import cached_property
 from typing import Any
 from urllib.parse import urlsplit
@@ -18,6 +19,11 @@ logger = logging.getLogger(__name__)
 
 RESUBSCRIBE_INTERVAL_SECONDS = 1
 
+Message = dict[str, Any]
+
+# Each greenlet has its own value.
+_open_batch: ContextVar[list[Message] | None] = ContextVar("open_batch", default=None)
+
 
 class RedisSocketManager(PubSubManager, RoomDisconnectingManager):  # type: ignore[misc]
     """Unlike `socketio.RedisManager`, publishes with a read timeout and listens without one."""
@@ -31,12 +37,29 @@ class RedisSocketManager(PubSubManager, RoomDisconnectingManager):  # type: igno
     def _publisher(self) -> Redis:
         return Redis.from_url(self._redis_url, **REDIS_TIMEOUT_OPTIONS)
 
-    def _publish(self, data: dict[str, Any]) -> None:
-        # This process's own sockets already have the event, and other apps catch up.
-        with suppress(RedisError), redis_breaker.guard_call():
-            self._publisher.publish(self.channel, self.json.dumps(data))
+    @contextmanager
+    def batch_publishes(self) -> Iterator[None]:
+        batch: list[Message] = []
+        token = _open_batch.set(batch)
+        try:
+            yield
+        finally:
+            _open_batch.reset(token)
+            if batch:
+                self._publish_batch(batch)
 
-    def _listen(self) -> Iterator[bytes]:
+    def _publish(self, data: Message) -> None:
+        if (batch := _open_batch.get()) is None:
+            self._publish_batch([data])
+        else:
+            batch.append(data)
+
+    def _publish_batch(self, batch: list[Message]) -> None:
+        # This process's own sockets already have the events, and other apps catch up.
+        with suppress(RedisError), redis_breaker.guard_call():
+            self._publisher.publish(self.channel, self.json.dumps(batch))
+
+    def _listen(self) -> Iterator[Message]:
         while True:
             try:
                 yield from self._receive_messages()
@@ -44,7 +67,7 @@ class RedisSocketManager(PubSubManager, RoomDisconnectingManager):  # type: igno
                 logger.error("the Redis subscription failed with %s", type(error).__name__)
                 time.sleep(RESUBSCRIBE_INTERVAL_SECONDS)
 
-    def _receive_messages(self) -> Iterator[bytes]:
+    def _receive_messages(self) -> Iterator[Message]:
         client = Redis.from_url(
             self._redis_url,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
@@ -54,4 +77,6 @@ class RedisSocketManager(PubSubManager, RoomDisconnectingManager):  # type: igno
         with client, client.pubsub(ignore_subscribe_messages=True) as subscription:
             subscription.subscribe(self.channel)
             for message in subscription.listen():
-                yield message["data"]
+                content = self.json.loads(message["data"])
+                # During an upgrade, a server of release 1.0.0 publishes single messages.
+                yield from content if isinstance(content, list) else [content]

@@ -1,5 +1,6 @@
 """A socket manager that ends the sockets of a closed room, and lets an event skip rooms."""
 
+from contextlib import AbstractContextManager, nullcontext
 from typing import Any
 
 from socketio import Manager
@@ -15,6 +16,10 @@ class RoomDisconnectingManager(Manager):  # type: ignore[misc]
         if isinstance(skip_sid, list) and skip_sid:
             skip_sid = [socket_id for socket_id, _ in self.get_participants(namespace, skip_sid)]
         super().emit(event, data, namespace, skip_sid=skip_sid, **options)
+
+    def batch_publishes(self) -> AbstractContextManager[None]:
+        """Return a block whose events reach the other servers together, when it ends."""
+        return nullcontext()
 
     def close_room(self, room: str, namespace: str) -> None:
         for socket_id, _transport_id in list(self.get_participants(namespace, room)):
