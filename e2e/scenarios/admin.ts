@@ -1,4 +1,5 @@
 /** The admin's overview, the wait for a background check, full queues and a report's evidence. */
+import { getBangkokNow } from "../../mobile/src/domain/dates";
 import { createFamily, createHelper, createUniqueName, signInSeededUser } from "../support/api";
 import { SHARED_LIST_OPTIONS } from "../support/fixtures";
 import { sendOffer } from "../support/hires";
@@ -10,9 +11,26 @@ import { startBackgroundCheck } from "../support/reviews";
 import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
 
 const QUEUED_NAMES = ["Lamai", "Hla Hla", "Sida", "Orn"];
+const EMPTY_WEEK = {
+  familySignUpCount: 0,
+  helperSignUpCount: 0,
+  approvalCount: 0,
+  medianWaitMinutes: null,
+  firstChatCount: 0,
+  firstInterviewCount: 0,
+  firstHireCount: 0,
+  activeHireCount: 0,
+  subscriberCount: null,
+  lapseCount: null,
+  openReportCount: 0,
+  unansweredSupportCount: 0,
+};
 const EMPTY_OVERVIEW = {
   computedAt: new Date().toISOString(),
-  weeks: [],
+  weeks: Array.from({ length: 12 }, (_, index) => ({
+    ...EMPTY_WEEK,
+    startDate: getBangkokNow().startOf("week").minus({ weeks: 11 - index }).toISODate(),
+  })),
   funnel: { signUpCount: 0, chatCount: 0, interviewCount: 0, hireCount: 0 },
   districts: [],
 };

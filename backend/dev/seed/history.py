@@ -7,6 +7,8 @@ from datetime import datetime, time, timedelta
 from itertools import cycle
 from random import Random
 
+from sqlalchemy import select
+
 from dev.accounts import create_sample_family, get_sample_user_id
 from dev.helper_accounts import create_sample_helper
 from waijai.clock import get_bangkok_date, get_current_time
@@ -28,7 +30,7 @@ HELPER_SIGN_UP_COUNTS = (3, 2, 1, 2, 3, 2, 4, 3, 1, 2, 4, 3)
 FAMILY_NAMES = ("Anna", "Ben", "Chloe", "David", "Elena", "Felix", "Grace", "Haruto", "Ines")
 HELPER_NAMES = ("Aom", "Hla", "Jum", "Kaew", "Lamai", "Orn", "Phone", "Sida", "Tukta", "Wan")
 # Each share applies to the families who reached the step before.
-CHAT_SHARE, INTERVIEW_SHARE, HIRE_SHARE = 0.7, 0.6, 0.55
+CHAT_SHARE, INTERVIEW_SHARE, HIRE_SHARE = 0.7, 0.6, 0.45
 LAPSE_SHARE = 0.35
 REPORT_SHARE = 0.15
 RANDOM_SEED = 7
@@ -36,6 +38,7 @@ RANDOM_SEED = 7
 
 def seed_history() -> None:
     random = Random(RANDOM_SEED)
+    _backdate_existing_helpers(random)
     helper_times = _list_sign_up_times(HELPER_SIGN_UP_COUNTS, random)
     helpers = [_add_helper(index, moment, random) for index, moment in enumerate(helper_times)]
     family_times = _list_sign_up_times(FAMILY_SIGN_UP_COUNTS, random)
@@ -56,6 +59,12 @@ def seed_history() -> None:
             db.session.add(period)
             earlier_helpers = [helper for helper in helpers if helper.created_at < chat_at]
             _add_pair(family, random.choice(earlier_helpers or helpers[:1]), chat_at, random)
+
+
+def _backdate_existing_helpers(random: Random) -> None:
+    """Spread the sign-ups of the seed's other helpers, which would all fall in the current week."""
+    for helper in db.session.scalars(select(User).filter_by(role="helper").order_by(User.email)):
+        helper.created_at -= timedelta(days=random.uniform(3, 70))
 
 
 def _list_sign_up_times(weekly_counts: tuple[int, ...], random: Random) -> list[datetime]:

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "../../components/Avatar";
 import { Icon } from "../../components/Icon";
@@ -28,7 +28,7 @@ export function QueueRow({ user, name, badge, description, footnote, onPress }: 
             <Text variant="bodyStrong" numberOfLines={1}>
               {name}
             </Text>
-            {badge}
+            <View style={styles.badge}>{badge}</View>
           </Row>
           <Text variant="caption" numberOfLines={1}>
             {description}
@@ -45,4 +45,5 @@ export function QueueRow({ user, name, badge, description, footnote, onPress }: 
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm, minHeight: 76 },
+  badge: { flexShrink: 0, maxWidth: "70%" },
 });

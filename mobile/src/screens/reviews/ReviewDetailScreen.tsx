@@ -38,8 +38,6 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<"ReviewDet
 function ReviewSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock width="45%" height={30} />
-      <SkeletonBlock width="75%" />
       <Row gap="md">
         <SkeletonBlock width="42%" height={MEDIA_HEIGHT} radius={radii.lg} />
         <Column isFlexible>

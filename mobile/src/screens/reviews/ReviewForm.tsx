@@ -77,7 +77,7 @@ export function ReviewForm({ review, onDecided }: Props) {
   );
   return (
     <Screen footer={footer}>
-      <Header title={t("review.title")} onBack={navigation.goBack}>
+      <Header title={name} subtitle={t("review.born", { year: submission.birthYear, age: submission.age })} onBack={navigation.goBack}>
         <Text variant="caption" color="textMuted">
           {t("review.waitingCount", { total: review.pendingCount })}
         </Text>
