@@ -1,5 +1,6 @@
 /** The admin's overview, the wait for a background check, full queues and a report's evidence. */
 import { getBangkokNow } from "../../mobile/src/domain/dates";
+import { EMPTY_WEEK } from "../../mobile/src/test-utils/overview";
 import { createFamily, createHelper, createUniqueName, signInSeededUser } from "../support/api";
 import { SHARED_LIST_OPTIONS } from "../support/fixtures";
 import { sendOffer } from "../support/hires";
@@ -11,20 +12,6 @@ import { startBackgroundCheck } from "../support/reviews";
 import type { Scenario, ScenarioContext, ScenarioStep } from "../support/scenarios";
 
 const QUEUED_NAMES = ["Lamai", "Hla Hla", "Sida", "Orn"];
-const EMPTY_WEEK = {
-  familySignUpCount: 0,
-  helperSignUpCount: 0,
-  approvalCount: 0,
-  medianWaitMinutes: null,
-  firstChatCount: 0,
-  firstInterviewCount: 0,
-  firstHireCount: 0,
-  activeHireCount: 0,
-  subscriberCount: null,
-  lapseCount: null,
-  openReportCount: 0,
-  unansweredSupportCount: 0,
-};
 const EMPTY_OVERVIEW = {
   computedAt: new Date().toISOString(),
   weeks: Array.from({ length: 12 }, (_, index) => ({

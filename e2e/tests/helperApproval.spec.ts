@@ -67,3 +67,16 @@ test("acceptance 02: after an admin approves her, her video plays in a family's 
   const startTime = (await readPlayback()).currentTime;
   await expect.poll(async () => (await readPlayback()).currentTime).toBeGreaterThan(startTime + 1);
 });
+
+test("a helper's open app shows that her background check has started", async ({ openApp }) => {
+  const displayName = createUniqueName("Sida");
+  const helperPage = await openApp(await createHelper({ displayName, verifyStatus: "pending" }));
+  await expect(helperPage.getByText("Starts once your ID is accepted")).toBeVisible();
+  const adminPage = await openReview(openApp, displayName);
+  const otherChecks = adminPage.getByRole("checkbox").filter({ hasNotText: "Background" });
+  for (const checkbox of await otherChecks.all()) await checkbox.click();
+
+  await pressButton({ page: adminPage }, "Wait for the background check");
+
+  await expect(helperPage.getByText("Your video and ID are accepted")).toBeVisible();
+});

@@ -54,6 +54,6 @@ export function FigureSheet({ name, tone, weeks, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  date: { width: "24%" },
+  date: { width: "28%" },
   value: { width: "20%" },
 });

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Avatar } from "../../components/Avatar";
 import { Icon } from "../../components/Icon";
@@ -24,11 +24,11 @@ export function QueueRow({ user, name, badge, description, footnote, onPress }: 
       <Row gap="md" style={styles.row}>
         <Avatar user={user} size={48} />
         <Column isFlexible>
-          <Row>
+          <Row isWrapping style={styles.heading}>
             <Text variant="bodyStrong" numberOfLines={1}>
               {name}
             </Text>
-            <View style={styles.badge}>{badge}</View>
+            {badge}
           </Row>
           <Text variant="caption" numberOfLines={1}>
             {description}
@@ -45,5 +45,5 @@ export function QueueRow({ user, name, badge, description, footnote, onPress }: 
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm, minHeight: 76 },
-  badge: { flexShrink: 0, maxWidth: "70%" },
+  heading: { rowGap: 0 },
 });

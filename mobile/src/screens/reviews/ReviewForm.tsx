@@ -11,7 +11,6 @@ import { Header } from "../../components/Header";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Row } from "../../components/Stack";
-import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
 import type { RejectionValues } from "../../domain/profileReview";
 import { OfflineNotice } from "../common/OfflineNotice";
@@ -77,11 +76,7 @@ export function ReviewForm({ review, onDecided }: Props) {
   );
   return (
     <Screen footer={footer}>
-      <Header title={name} subtitle={t("review.born", { year: submission.birthYear, age: submission.age })} onBack={navigation.goBack}>
-        <Text variant="caption" color="textMuted">
-          {t("review.waitingCount", { total: review.pendingCount })}
-        </Text>
-      </Header>
+      <Header title={name} subtitle={t("review.born", { year: submission.birthYear, age: submission.age })} onBack={navigation.goBack}/>
       <OfflineNotice />
       <ScrollBody>
         {unsentNote !== null && (

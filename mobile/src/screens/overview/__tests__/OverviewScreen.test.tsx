@@ -3,23 +3,9 @@ import { screen } from "@testing-library/react-native";
 import type { Schemas } from "../../../api/types";
 import { pressButton } from "../../../test-utils/controls";
 import { createFakeAdapters } from "../../../test-utils/fakes";
+import { EMPTY_WEEK } from "../../../test-utils/overview";
 import { renderApp } from "../../../test-utils/renderApp";
 import { buildAdmin } from "../../../test-utils/users";
-
-const EMPTY_WEEK = {
-  familySignUpCount: 0,
-  helperSignUpCount: 0,
-  approvalCount: 0,
-  medianWaitMinutes: null,
-  firstChatCount: 0,
-  firstInterviewCount: 0,
-  firstHireCount: 0,
-  activeHireCount: 0,
-  subscriberCount: null,
-  lapseCount: null,
-  openReportCount: 0,
-  unansweredSupportCount: 0,
-};
 
 async function openOverview(overrides: Partial<Schemas["Overview"]> = {}) {
   const adapters = createFakeAdapters();
