@@ -16,7 +16,10 @@ const EMPTY_OVERVIEW = {
   computedAt: new Date().toISOString(),
   weeks: Array.from({ length: 12 }, (_, index) => ({
     ...EMPTY_WEEK,
-    startDate: getBangkokNow().startOf("week").minus({ weeks: 11 - index }).toISODate(),
+    startDate: getBangkokNow()
+      .startOf("week")
+      .minus({ weeks: 11 - index })
+      .toISODate(),
   })),
   funnel: { signUpCount: 0, chatCount: 0, interviewCount: 0, hireCount: 0 },
   districts: [],

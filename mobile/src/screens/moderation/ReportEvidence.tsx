@@ -63,8 +63,9 @@ export function ReportEvidence({ report, targetName }: Props) {
           {renderTranslation(profileText)}
         </Notice>
       )}
-      {reference && <ReportedReference {...reference} />}
-      {reference && renderTranslation(reference.text)}
+      {reference && (
+        <ReportedReference {...reference}>{renderTranslation(reference.text)}</ReportedReference>
+      )}
       {evidence.length > 0 && (
         <EvidenceTranscript
           messages={evidence}

@@ -76,7 +76,11 @@ export function ReviewForm({ review, onDecided }: Props) {
   );
   return (
     <Screen footer={footer}>
-      <Header title={name} subtitle={t("review.born", { year: submission.birthYear, age: submission.age })} onBack={navigation.goBack}/>
+      <Header
+        title={name}
+        subtitle={t("review.born", { year: submission.birthYear, age: submission.age })}
+        onBack={navigation.goBack}
+      />
       <OfflineNotice />
       <ScrollBody>
         {unsentNote !== null && (
