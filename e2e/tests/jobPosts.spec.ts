@@ -33,7 +33,6 @@ test("a helper answers a new post, and the family finds her under it", async ({ 
   const family = await createFamily({ isSubscriber: true });
   await callApi(family, "PUT", "/me/family-profile", { displayName, district: "1039" });
   const familyPage = await openApp(family);
-  await pressButton({ page: familyPage }, "More options");
   await pressButton({ page: familyPage }, "My posts");
   await fillNewPost(familyPage, "Two bedrooms");
   await pressButton({ page: familyPage }, "Post job");
