@@ -23,6 +23,7 @@ import { useMe } from "../../store/hooks";
 import { DiscardGuard } from "../common/DiscardGuard";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { QueryView } from "../common/QueryView";
+import { useReadScreenNotifications } from "../notifications/useReadScreenNotifications";
 import { AddHolidaySheet } from "./AddHolidaySheet";
 import { HolidayList } from "./HolidayList";
 import { useWritableHire } from "./useCalendar";
@@ -39,6 +40,7 @@ export function HolidaysScreen({ navigation, route }: ScreenProps<"HireHolidays"
   const [chooseHolidays, { error }] = useChooseHolidaysMutation();
   const [toggledDates, setToggledDates] = useState<string[]>([]);
   const [isAddVisible, setIsAddVisible] = useState(false);
+  useReadScreenNotifications("HireHolidays", hireId);
 
   const { items = [], minCount = 0 } = query.currentData ?? {};
   const storedDates = items.filter(({ isChosen }) => isChosen).map(({ date }) => date);
