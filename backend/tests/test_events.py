@@ -1,9 +1,13 @@
-from sqlalchemy import select
+from contextlib import contextmanager
+
+from sqlalchemy import select, update
 
 from tests.factories.users import FamilyFactory
 from waijai.events import enqueue_job, publish_event, run_after_commit
-from waijai.extensions import db
+from waijai.extensions import db, socketio
+from waijai.models.user import User
 from waijai.schemas.me import MeUpdatedEvent
+from waijai.transactions import transaction
 
 
 def test_event_is_sent_after_commit(app, connect_socket):
@@ -77,3 +81,20 @@ def test_rollback_after_an_earlier_commit_enqueues_nothing(app, adapters):
         db.session.rollback()
 
     assert adapters.job_queue.pending_jobs == []
+
+
+def test_failing_publish_does_not_fail_the_commit(app, monkeypatch):
+    @contextmanager
+    def fail_at_exit():
+        yield
+        raise OSError("the publish failed")
+
+    family = FamilyFactory(ui_lang="en")
+    monkeypatch.setattr(socketio.server.manager, "batch_publishes", fail_at_exit)
+
+    with app.app_context():
+        with transaction():
+            db.session.execute(update(User).values(ui_lang="th"))
+            publish_event(family.id, MeUpdatedEvent())
+
+        assert db.session.scalar(select(User.ui_lang)) == "th"

@@ -1,7 +1,8 @@
 """Side effects that run after the current transaction commits, and never after a rollback."""
 
 import logging
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
 from sqlalchemy import event
@@ -65,10 +66,16 @@ def _run_callbacks(session: Session, transaction: SessionTransaction) -> None:
     callbacks = session.info.pop(CALLBACKS_KEY, [])
     if not session.info.pop(IS_COMMITTED_KEY, False) or not callbacks:
         return
-    with socketio.server.manager.batch_publishes():
+    with _log_failure(), socketio.server.manager.batch_publishes():
         for callback in callbacks:
-            try:
+            with _log_failure():
                 callback()
-            except Exception:
-                # The write is durable. Clients catch up, and periodic jobs enqueue pending work.
-                logger.exception("after-commit callback failed")
+
+
+@contextmanager
+def _log_failure() -> Iterator[None]:
+    try:
+        yield
+    except Exception:
+        # The write is durable. Clients catch up, and periodic jobs enqueue pending work.
+        logger.exception("after-commit side effect failed")
