@@ -7,7 +7,6 @@ from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.feed import FeedFilters
 from waijai.schemas.swipes import PassSummary, ShortlistNoteInput, ShortlistPage, SwipeInput
-from waijai.services.common.statements import AnyRow
 from waijai.services.discovery import shortlist, swipes
 from waijai.services.discovery.helper_cards import HelperRow, get_approved_helper
 
@@ -19,7 +18,7 @@ blueprint = APIBlueprint("swipes", __name__)
 @load_resource(swipes.read_swipe_access)
 @blueprint.input(SwipeInput)
 @blueprint.output({}, status_code=204)
-def set_swipe(user: User, access: AnyRow, json_data: SwipeInput) -> str:
+def set_swipe(user: User, access: swipes.SwipeAccess, json_data: SwipeInput) -> str:
     """Like or pass. A pass also removes the helper from the shortlist, and is always free."""
     swipes.record_swipe(user, access, json_data.decision)
     return ""

@@ -1,5 +1,6 @@
 """Likes and passes."""
 
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
@@ -19,7 +20,7 @@ from waijai.services.access.visibility import (
     build_approved_helper_condition,
     require_visible,
 )
-from waijai.services.common.statements import AnyRow, execute_without_orm
+from waijai.services.common.statements import execute_without_orm
 from waijai.services.discovery.feed_filters import build_filter_conditions
 from waijai.services.notifications.notifications import NewNotification, send_notification
 from waijai.transactions import transaction
@@ -40,27 +41,38 @@ SWIPE_STATEMENT = SWIPE_INSERT.on_conflict_do_update(
 ).returning(IS_NOTIFIED.label("is_notified"))
 
 
-def read_swipe_access(family: User, helper_id: UUID) -> AnyRow:
-    """Return the access read's row, if the helper is approved and `family` may reach her."""
-    access = db.session.execute(
-        HELPER_ACCESS_STATEMENT, {"family": family.id, "helper": helper_id}
-    ).first()
-    if access is None or not access.is_approved:
+@dataclass(frozen=True)
+class SwipeAccess:
+    helper: User
+    is_family_paywalled: bool
+    # `is_family_visible` is false if the helper has reported the family.
+    is_family_visible: bool
+
+
+def read_swipe_access(family: User, helper_id: UUID) -> SwipeAccess:
+    """Raise unless the helper is approved and `family` may reach her."""
+    parameters = {"family": family.id, "helper": helper_id}
+    row = db.session.execute(HELPER_ACCESS_STATEMENT, parameters).first()
+    if row is None or not row.is_approved:
         raise NotFoundError(f"helper_id={helper_id} is not an approved helper")
-    require_visible(access.visibility, helper_id)
-    return access
+    require_visible(row.visibility, helper_id)
+    return SwipeAccess(
+        helper=row.User,
+        is_family_paywalled=row.is_family_paywalled,
+        is_family_visible=row.reverse_visibility == "visible",
+    )
 
 
 @transaction()
-def record_swipe(family: User, access: AnyRow, decision: SwipeDecision) -> None:
+def record_swipe(family: User, access: SwipeAccess, decision: SwipeDecision) -> None:
     """Store the decision. The helper hears of a family's like once, however often it is redone."""
     if decision == "like" and access.is_family_paywalled:
         raise build_paywall_error(family.id)
-    parameters = {"family": family.id, "helper": access.User.id, "new_decision": decision}
+    parameters = {"family": family.id, "helper": access.helper.id, "new_decision": decision}
     change = execute_without_orm(SWIPE_STATEMENT, parameters).first()
     is_new_like = decision == "like" and change is not None and not change.is_notified
-    if is_new_like and access.reverse_visibility == "visible":
-        send_notification(NewNotification(access.User, "liked", family.id, data={}))
+    if is_new_like and access.is_family_visible:
+        send_notification(NewNotification(access.helper, "liked", family.id, data={}))
 
 
 @transaction()
