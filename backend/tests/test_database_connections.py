@@ -1,7 +1,7 @@
 import gevent
 import pytest
 from sqlalchemy import func, select, text, update
-from sqlalchemy.exc import DataError
+from sqlalchemy.exc import DataError, NotSupportedError
 
 from tests.factories.users import FamilyFactory
 from waijai.database import GeventConnection
@@ -53,6 +53,24 @@ def test_rollback_ends_a_failed_transaction(connection):
     connection.rollback()
 
     assert connection.scalar(select(1)) == 1
+
+
+def test_prepared_statement_fails_only_once_after_its_column_changes_type(connection):
+    statement = text("SELECT amount FROM migrated_table")
+    connection.execute(text("CREATE TEMPORARY TABLE migrated_table AS SELECT 1 AS amount"))
+    for _ in range(PREPARATION_COUNT):
+        connection.execute(statement)
+    # psycopg would notice a bare ALTER, which it cannot for another connection's migration.
+    connection.execute(
+        text("DO $$ BEGIN ALTER TABLE migrated_table ALTER amount TYPE int8; END $$")
+    )
+    connection.commit()
+    with pytest.raises(NotSupportedError):
+        connection.execute(statement)
+
+    connection.rollback()
+
+    assert connection.scalar(statement) == 1
 
 
 @pytest.fixture
