@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, func, or_, select
 
-from waijai.clock import get_current_time
 from waijai.enums import Entitlement
 from waijai.errors import PaymentRequiredError
 from waijai.extensions import db
 from waijai.models.family_profile import FamilyProfile
 from waijai.models.subscription import Subscription
 from waijai.models.user import User
+from waijai.services.common.statements import NOW
 
 FREE_VIEW_LIMIT = 5
 PAST_DUE_GRACE_PERIOD = timedelta(days=3)
@@ -19,18 +19,17 @@ PAST_DUE_GRACE_PERIOD = timedelta(days=3)
 
 def build_subscriber_condition(family_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Build the SQL condition that the family has subscription access at execution time."""
-    now = bindparam(None, callable_=get_current_time, type_=Subscription.period_end.type)
     is_grant = Subscription.external_id.is_(None)
     has_access = or_(
         and_(Subscription.status == "active", ~is_grant),
         # SQLAlchemy would rewrite the whole statement at each execution for an IN list.
         and_(
             or_(Subscription.status == "active", Subscription.status == "cancelled"),
-            Subscription.period_end > now,
+            Subscription.period_end > NOW,
         ),
         and_(
             Subscription.status == "past_due",
-            Subscription.past_due_since + PAST_DUE_GRACE_PERIOD > now,
+            Subscription.past_due_since + PAST_DUE_GRACE_PERIOD > NOW,
         ),
     )
     # A scalar subquery is one primary key lookup per row. PostgreSQL turns EXISTS into a join,

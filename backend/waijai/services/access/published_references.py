@@ -1,12 +1,11 @@
 """The SQL condition that a reference is published."""
 
-from sqlalchemy import and_, bindparam, exists
+from sqlalchemy import and_, exists
 
-from waijai.clock import get_current_time
 from waijai.models.reference import Reference
 from waijai.models.user import User
+from waijai.services.common.statements import NOW
 
-NOW = bindparam(None, callable_=get_current_time, type_=Reference.published_at.type)
 # A deleted user keeps `suspension_source`, so a deletion does not republish a reference.
 IS_SUSPENDED = (User.status == "suspended") | User.suspension_source.is_not(None)
 # A block between author and subject leaves it published, or a block would erase a low rating.

@@ -17,18 +17,18 @@ from waijai.schemas.calls import CallEndEvent, CallResponse
 from waijai.services.access.chat_access import lock_chat
 from waijai.services.access.pairs import load_pair
 from waijai.services.chat.timeline import append_message
+from waijai.services.common.statements import NOW
 from waijai.services.notifications.notifications import notify_other_member
 from waijai.transactions import transaction
 
 RING_TIMEOUT = timedelta(seconds=30)
 HEARTBEAT_TIMEOUT = timedelta(seconds=30)
 
-CURRENT_TIME = bindparam(None, callable_=get_current_time, type_=CallSession.started_at.type)
 IS_EXPIRED = or_(
-    and_(CallSession.status == "ringing", CallSession.started_at + RING_TIMEOUT <= CURRENT_TIME),
+    and_(CallSession.status == "ringing", CallSession.started_at + RING_TIMEOUT <= NOW),
     and_(
         CallSession.status == "active",
-        CallParticipant.last_heartbeat_at + HEARTBEAT_TIMEOUT <= CURRENT_TIME,
+        CallParticipant.last_heartbeat_at + HEARTBEAT_TIMEOUT <= NOW,
     ),
 )
 RELOAD_STATEMENT = (

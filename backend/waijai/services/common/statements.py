@@ -3,12 +3,26 @@
 from collections.abc import Iterable, Mapping
 from typing import Any
 
-from sqlalchemy import BindParameter, CursorResult, Executable, Row, Select, bindparam
+from sqlalchemy import (
+    BindParameter,
+    CursorResult,
+    Date,
+    DateTime,
+    Executable,
+    Row,
+    Select,
+    bindparam,
+)
 
+from waijai.clock import get_bangkok_date, get_current_time
 from waijai.extensions import db
 
 AnySelect = Select[*tuple[Any, ...]]
 AnyRow = Row[*tuple[Any, ...]]
+
+# These parameters read the clock at each execution. A plain value would keep the time of import.
+NOW = bindparam(None, callable_=get_current_time, type_=DateTime(timezone=True))
+TODAY = bindparam(None, callable_=get_bangkok_date, type_=Date())
 
 
 def execute_without_orm(

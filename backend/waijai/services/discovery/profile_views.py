@@ -16,6 +16,7 @@ from waijai.models.user import User
 from waijai.schemas.helper_cards import ProfileViewResponse
 from waijai.schemas.me import MeUpdatedEvent
 from waijai.services.access.entitlements import build_subscriber_condition, get_entitlement
+from waijai.services.common.statements import execute_without_orm
 from waijai.services.discovery.helper_cards import (
     FAMILY_ID,
     HelperRow,
@@ -64,7 +65,7 @@ def get_viewed_profile(family: User, helper_id: UUID) -> HelperProfile:
 
 def _insert_view(pair: dict[str, UUID]) -> bool:
     """Return False if a parallel request inserted the view first."""
-    return db.session.connection().scalar(VIEW_INSERT_STATEMENT, pair) is not None
+    return execute_without_orm(VIEW_INSERT_STATEMENT, pair).first() is not None
 
 
 def _count_first_view(profile: FamilyProfile, helper: HelperRow) -> None:

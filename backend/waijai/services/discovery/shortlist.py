@@ -16,9 +16,9 @@ from waijai.models.swipe import Swipe
 from waijai.models.user import User
 from waijai.schemas.base import PageQuery
 from waijai.schemas.swipes import ShortlistItem, ShortlistPage
-from waijai.services.access.published_references import NOW
 from waijai.services.access.visibility import build_approved_helper_condition
 from waijai.services.common.pagination import Pager
+from waijai.services.common.statements import NOW
 from waijai.services.discovery.helper_cards import (
     CARD_COLUMNS,
     FAMILY_ID,

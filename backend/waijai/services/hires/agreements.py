@@ -7,10 +7,9 @@ terms alone, so nothing that a party writes later reaches the other through it.
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Row, bindparam, exists, func, select
+from sqlalchemy import Row, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
-from waijai.clock import get_bangkok_date
 from waijai.enums import UiLanguage
 from waijai.errors import NotFoundError
 from waijai.events import enqueue_job
@@ -27,11 +26,11 @@ from waijai.schemas.agreements import (
 )
 from waijai.schemas.base import PageQuery
 from waijai.services.common.pagination import Pager
+from waijai.services.common.statements import TODAY
 from waijai.services.hires.labour_terms import LABOUR_LAW
 from waijai.transactions import transaction
 
 LaterTerms = aliased(HireTerms)
-TODAY = bindparam(None, callable_=get_bangkok_date, type_=Date())
 IS_REPLACED = exists().where(
     LaterTerms.hire_id == HireTerms.hire_id,
     LaterTerms.accepted_at > HireTerms.accepted_at,

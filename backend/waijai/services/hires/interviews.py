@@ -38,6 +38,7 @@ from waijai.services.chat.timeline import append_message
 from waijai.services.common.pagination import fetch_page
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
+from waijai.services.common.statements import NOW
 from waijai.services.notifications.notifications import (
     build_member_notification,
     create_notification,
@@ -57,7 +58,6 @@ NOTIFICATION_KINDS: dict[InterviewStatus, NotificationKind] = {
     "cancelled": "interview_cancelled",
 }
 
-NOW = bindparam(None, callable_=get_current_time, type_=Interview.expires_at.type)
 IS_OPEN = Interview.status.in_(OPEN_STATUSES) & (Interview.expires_at > NOW)
 OPEN_INTERVIEW_STATEMENT = select(Interview).where(
     Interview.chat_id == bindparam("chat_id"), IS_OPEN

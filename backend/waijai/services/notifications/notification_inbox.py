@@ -38,6 +38,7 @@ from waijai.services.access.visibility import build_blocked_condition, build_hid
 from waijai.services.accounts.sessions import update_session
 from waijai.services.accounts.user_summaries import load_user_summaries
 from waijai.services.common.pagination import Pager
+from waijai.services.common.statements import execute_without_orm
 from waijai.services.notifications.notifications import is_push_enabled, remove_paywalled_data
 from waijai.transactions import transaction
 
@@ -142,5 +143,5 @@ def save_push_token(auth_session: AuthSession, token: str) -> None:
 
 
 def _mark_read(statement: Update, user_id: UUID, **parameters: object) -> None:
-    if db.session.connection().execute(statement, {"reader_id": user_id, **parameters}).rowcount:
+    if execute_without_orm(statement, {"reader_id": user_id, **parameters}).rowcount:
         publish_event(user_id, NotificationsReadEvent())
