@@ -11,6 +11,7 @@ from tests.factories.users import FamilyFactory, HelperFactory
 from tests.support.clients import get_error
 from tests.support.concurrency import run_in_parallel
 from tests.support.database import fetch_all, fetch_one, session
+from tests.support.exports import export_records
 from tests.support.sign_in import (
     EMAIL,
     HELPER_SIGN_UP,
@@ -24,6 +25,7 @@ from tests.support.sign_in import (
 )
 from waijai.models.auth_session import AuthSession
 from waijai.models.helper_submission import FailedBackgroundCheck
+from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.services.accounts import email_changes
 from waijai.services.notifications.mail_subscriptions import build_unsubscribe_url
@@ -193,6 +195,41 @@ def test_used_free_views_follow_a_deleted_account_to_its_former_address(client, 
     family_client.delete("/me")
 
     assert sign_up(client).json["me"]["family"]["freeViewsLeft"] == 0
+
+
+def test_filed_report_is_not_disclosed_to_the_former_address(client, sign_in, helper_client):
+    post_report(helper_client, FamilyFactory(), details="He keeps my passport")
+    change_email(helper_client, NEW_EMAIL)
+    helper_client.delete("/me")
+
+    user_id = sign_up(client, details=HELPER_SIGN_UP).json["me"]["id"]
+
+    assert export_records(sign_in(fetch_one(User, id=user_id)))["reports"] == []
+
+
+def test_filed_report_follows_a_deleted_account_to_its_last_address(client, helper_client):
+    post_report(helper_client, FamilyFactory())
+    change_email(helper_client, NEW_EMAIL)
+    helper_client.delete("/me")
+    sign_up(client, EMAIL, HELPER_SIGN_UP)
+
+    user_id = sign_up(client, NEW_EMAIL, HELPER_SIGN_UP).json["me"]["id"]
+
+    assert str(fetch_one(Report).reporter_id) == user_id
+
+
+def test_deleted_reporter_who_signs_up_at_the_former_address_counts_once(client, sign_in):
+    target = HelperFactory()
+    create_report(FamilyFactory(), target)
+    family_client = sign_in(FamilyFactory(email=EMAIL))
+    post_report(family_client, target)
+    change_email(family_client, NEW_EMAIL)
+    family_client.delete("/me")
+    user_id = sign_up(client).json["me"]["id"]
+
+    assert post_report(sign_in(fetch_one(User, id=user_id)), target).status_code == 204
+
+    assert fetch_one(User, id=target.id).status == "active"
 
 
 def test_new_account_at_the_former_address_takes_nothing_from_a_live_one(client, sign_in):

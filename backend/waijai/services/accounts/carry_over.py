@@ -22,7 +22,9 @@ def carry_over_deleted_accounts(new_user: User, email: str) -> None:
         _carry_suspension(deleted_user, new_user)
         _carry_free_views(deleted_user, new_user)
         _carry_failed_check(deleted_user, new_user)
-        _carry_filed_reports(deleted_user, new_user)
+        # A former mailbox may have another holder, who must not read the filed reports.
+        if deleted_user.email_hash in _compute_email_hashes(email):
+            _carry_filed_reports(deleted_user, new_user)
         _carry_received_reports(deleted_user, new_user)
 
 
@@ -32,14 +34,16 @@ def require_unsuspended_mailbox(email: str) -> None:
         raise ConflictError("email_unavailable", "email belonged to a suspended account")
 
 
+def _compute_email_hashes(email: str) -> list[str]:
+    """Return the values of `User.email_hash` that match `email`."""
+    # Release 1.0.0 stored the hash of the exact address.
+    return [compute_mailbox_hash(email), compute_keyed_hash("email", email)]
+
+
 def _fetch_deleted_users(email: str) -> Sequence[User]:
-    mailbox_hash = compute_mailbox_hash(email)
     user_ids = union(
-        # Release 1.0.0 stored the hash of the exact address.
-        select(User.id).where(
-            User.email_hash.in_([mailbox_hash, compute_keyed_hash("email", email)])
-        ),
-        select(FormerMailbox.user_id).filter_by(mailbox_hash=mailbox_hash),
+        select(User.id).where(User.email_hash.in_(_compute_email_hashes(email))),
+        select(FormerMailbox.user_id).filter_by(mailbox_hash=compute_mailbox_hash(email)),
     )
     statement = select(User).where(User.id.in_(user_ids), User.status == "deleted")
     return db.session.scalars(statement).all()
