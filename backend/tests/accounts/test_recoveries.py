@@ -11,6 +11,7 @@ from tests.support.concurrency import run_during_transaction
 from tests.support.database import fetch_all, fetch_one, update_record
 from tests.support.exports import export_text
 from tests.support.sign_in import change_email, obtain_code, sign_up, verify_code
+from waijai.cli import create_admin
 from waijai.clock import get_current_time
 from waijai.models.account_mail import AccountMail
 from waijai.models.audit_entry import AuditEntry
@@ -265,6 +266,15 @@ def test_address_of_another_pending_recovery_returns_409(start_recovery):
     start_recovery(user=FamilyFactory())
 
     assert get_error(start_recovery()) == (409, "email_taken")
+
+
+def test_admin_cannot_be_created_at_the_pending_address(app, start_recovery):
+    start_recovery()
+
+    result = app.test_cli_runner().invoke(create_admin, [NEW_EMAIL])
+
+    assert result.exit_code == 1
+    assert fetch_all(User, email=NEW_EMAIL) == []
 
 
 def test_present_address_returns_409(start_recovery):

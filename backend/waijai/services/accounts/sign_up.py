@@ -11,6 +11,7 @@ from waijai.models.user import User
 from waijai.schemas.auth import SignUpInput
 from waijai.services.accounts.carry_over import carry_over_deleted_accounts
 from waijai.services.accounts.email_codes import lock_email
+from waijai.services.accounts.recoveries import find_pending_recovery
 from waijai.transactions import transaction
 
 
@@ -41,4 +42,6 @@ def create_admin_user(email: str) -> None:
     lock_email(email)
     if (user := find_user_by_email(email)) is not None:
         raise ConflictError("email_taken", f"email={email} already has a {user.role} account")
+    if find_pending_recovery(email=email) is not None:
+        raise ConflictError("email_taken", f"email={email} is the address of a pending recovery")
     db.session.add(User(email=email, role="admin", ui_lang="en", chat_lang="en"))
