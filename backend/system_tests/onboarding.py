@@ -76,6 +76,7 @@ def submit_profile(helper_client, directory):
 def approve_profile(admin_client, helper_id):
     checklist = {
         "submissionNumber": 1,
+        "isNameMatched": True,
         "isIdentityMatched": True,
         "isAdult": True,
         "isVideoFreeOfContacts": True,

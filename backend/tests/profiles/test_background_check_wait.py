@@ -3,6 +3,7 @@
 import pytest
 
 from tests.factories.media import create_helper_with_media
+from tests.factories.users import AdminFactory
 from tests.support.database import fetch_all
 from tests.support.media import resubmit_profile
 from tests.support.reviews import DOCUMENT_CHECKS, approve_helper, defer_helper, reject_helper
@@ -60,8 +61,7 @@ def test_deferral_leads_to_the_next_unreviewed_profile(app, admin_client, helper
 
 def test_review_has_the_recorded_checks(admin_client, deferred_helper):
     assert get_review(admin_client, deferred_helper)["recordedChecks"] == {
-        "isNameMatched": True,
-        "workPermitExpiresOn": "2028-03-31",
+        "workPermitExpiresOn": "2028-03-31"
     }
 
 
@@ -90,8 +90,7 @@ def test_new_salary_keeps_the_recorded_checks(admin_client, sign_in, deferred_he
     resubmit_profile(sign_in(deferred_helper), salaryThb=17_500)
 
     assert get_review(admin_client, deferred_helper)["recordedChecks"] == {
-        "isNameMatched": True,
-        "workPermitExpiresOn": "2028-03-31",
+        "workPermitExpiresOn": "2028-03-31"
     }
 
 
@@ -106,6 +105,22 @@ def test_approval_ends_the_wait(admin_client, sign_in, deferred_helper):
 
     assert list_queued_names(admin_client, "background_check") == []
     assert get_own_start_time(sign_in(deferred_helper)) is None
+
+
+def test_approval_without_an_expiry_keeps_that_of_the_deferral(admin_client, deferred_helper):
+    approve_helper(admin_client, deferred_helper, workPermitExpiresOn=None)
+
+    assert get_review(admin_client, deferred_helper)["workPermitExpiresOn"] == "2028-03-31"
+
+
+def test_approval_refuses_a_permit_that_expired_during_the_wait(
+    sign_in, deferred_helper, time_machine
+):
+    time_machine.move_to("2028-04-01T03:00:00Z", tick=False)
+
+    response = approve_helper(sign_in(AdminFactory()), deferred_helper, workPermitExpiresOn=None)
+
+    assert list(response.json["error"]["details"]) == ["workPermitExpiresOn"]
 
 
 def test_rejection_confirms_no_permit_expiry(admin_client, deferred_helper):

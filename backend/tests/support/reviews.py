@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from waijai.clock import get_bangkok_date
 
-DOCUMENT_CHECKS = ("isIdentityMatched", "isAdult", "isVideoFreeOfContacts")
+DOCUMENT_CHECKS = ("isNameMatched", "isIdentityMatched", "isAdult", "isVideoFreeOfContacts")
 CHECKS = (*DOCUMENT_CHECKS, "isBackgroundClear")
 
 
@@ -15,7 +15,6 @@ def format_day(offset_days):
 def approve_helper(client, helper, **changes):
     body = {
         "submissionNumber": 1,
-        "isNameMatched": True,
         **dict.fromkeys(CHECKS, True),
         "backgroundCheckedOn": format_day(0),
         "workPermitExpiresOn": None,
@@ -26,7 +25,6 @@ def approve_helper(client, helper, **changes):
 def defer_helper(client, helper, **changes):
     body = {
         "submissionNumber": 1,
-        "isNameMatched": True,
         **dict.fromkeys(DOCUMENT_CHECKS, True),
         "workPermitExpiresOn": None,
     }

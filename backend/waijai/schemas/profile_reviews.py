@@ -46,9 +46,8 @@ class ReviewDecision(Schema):
 
 
 class RecordedChecks(Schema):
-    """What an admin confirmed before the background check, besides identity, age and video."""
+    """What an admin confirmed before the background check, besides the required checks."""
 
-    is_name_matched: bool
     work_permit_expires_on: date | None
 
 
@@ -78,9 +77,7 @@ class ReviewDecisionInput(Schema):
 class ChecklistInput(ReviewDecisionInput):
     """Every check except the background check."""
 
-    is_name_matched: Literal[True] | None = Field(
-        default=None, description="Release 1.0.0 of the app omits it, which records no such check."
-    )
+    is_name_matched: Literal[True]
     is_identity_matched: Literal[True]
     is_adult: Literal[True]
     is_video_free_of_contacts: Literal[True]

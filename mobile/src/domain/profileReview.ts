@@ -68,9 +68,7 @@ export function createApprovalDefaults(review: Review): ApprovalValues {
   const { submission, previousValues, verifyStatus, recordedChecks } = review;
   if (recordedChecks) {
     return {
-      checks: DOCUMENT_CHECKS.filter(
-        (check) => check !== "isNameMatched" || recordedChecks.isNameMatched,
-      ),
+      checks: [...DOCUMENT_CHECKS],
       backgroundCheckedOn: getBangkokToday(),
       workPermitExpiresOn: recordedChecks.workPermitExpiresOn,
     };

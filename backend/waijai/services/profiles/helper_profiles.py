@@ -176,7 +176,6 @@ def _add_submission(
         if not _find_changed_fields(profile, previous, values) & REVIEWED_FIELDS:
             # The checks that an admin has made still hold.
             submission.background_check_started_at = previous.background_check_started_at
-            submission.is_name_matched = previous.is_name_matched
             submission.work_permit_expires_on = previous.work_permit_expires_on
         _supersede_submission(previous)
     db.session.add(submission)

@@ -62,7 +62,7 @@ def approve_submission(
 
     outcome = _get_approval_outcome(profile)
     for record in (submission, profile):
-        record.is_name_matched = bool(approval.is_name_matched)
+        record.is_name_matched = True
         record.background_checked_on = approval.background_checked_on
         record.work_permit_expires_on = expires_on
     copy_reviewed_fields(submission, profile)
@@ -82,10 +82,9 @@ def approve_submission(
 def defer_submission(
     admin: User, profile: HelperProfile, checklist: ChecklistInput
 ) -> ReviewDecisionResult:
-    """Store `checklist`, and let the submission wait for its background check."""
+    """Store the permit's expiry, and let the submission wait for its background check."""
     submission = _get_queued_submission(profile, checklist.submission_number)
     submission.work_permit_expires_on = _resolve_permit_expiry(profile, submission, checklist)
-    submission.is_name_matched = bool(checklist.is_name_matched)
     if submission.background_check_started_at is None:
         submission.background_check_started_at = get_current_time()
         publish_event(profile.user_id, MeUpdatedEvent())
@@ -148,10 +147,9 @@ def _resolve_permit_expiry(
 ) -> date | None:
     if checklist.is_work_permit_waived:
         return None
-    expires_on, recorded_expires_on = (
-        checklist.work_permit_expires_on,
-        profile.work_permit_expires_on,
-    )
+    # A deferral stores its expiry on the submission.
+    expires_on = checklist.work_permit_expires_on or submission.work_permit_expires_on
+    recorded_expires_on = profile.work_permit_expires_on
     if expires_on is None:
         approved = find_approved_submission(profile)
         if submission.work_permit_id not in (None, approved.work_permit_id if approved else None):

@@ -65,7 +65,7 @@ test("waiting for the background check sends the other checks", async () => {
 
 test("a waiting profile is approved with one more tick, and leads back to the list", async () => {
   server.setHandler(APPROVAL_ROUTE, { nextHelperId: "pim" });
-  await openReview({ recordedChecks: { isNameMatched: true, workPermitExpiresOn: "2090-05-01" } });
+  await openReview({ recordedChecks: { workPermitExpiresOn: "2090-05-01" } });
   await pressControl("checkbox", "Background check is clear");
 
   await pressButton("Approve");
