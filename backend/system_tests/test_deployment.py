@@ -144,6 +144,18 @@ def test_chat_photo_size_limit_is_inclusive(cluster, excess_bytes, expected_stat
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
+def test_support_photo_size_limit_is_inclusive(cluster, excess_bytes, expected_status):
+    helper = HelperFactory()
+    content = build_photo().ljust(15 * 1024 * 1024 + excess_bytes, b"\0")
+
+    response = create_client(cluster, helper).put(
+        f"/support/{helper.id}/photos/{uuid4()}", data=content
+    )
+
+    assert response.status_code == expected_status
+
+
 def test_request_in_progress_finishes_during_shutdown(cluster, start_extra_server):
     server, url = start_extra_server()
     client = create_client(cluster, SubscriberFactory(), url)

@@ -2,6 +2,8 @@
 
 from datetime import timedelta
 
+import pytest
+
 from dev.accounts import get_sample_user_id
 from tests.support.database import fetch_one
 from waijai.models.report import Report
@@ -11,6 +13,21 @@ def test_overview_opens_before_any_job(sign_in_as):
     overview = sign_in_as("admin").get("/admin/overview").json
 
     assert overview["funnel"]["signUpCount"] == 6
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_values"),
+    [
+        ("activeHireCount", [0, 1, 1, 1]),
+        ("firstHireCount", [0, 1, 0, 0]),
+        ("openReportCount", [0, 0, 3, 4]),
+        ("subscriberCount", [None, None, None, 3]),
+    ],
+)
+def test_last_four_weeks_count_the_earlier_rows(sign_in_as, name, expected_values):
+    weeks = sign_in_as("admin").get("/admin/overview").json["weeks"]
+
+    assert [week[name] for week in weeks[-4:]] == expected_values
 
 
 def test_decided_report_closed_at_the_time_of_its_audit_entry():
