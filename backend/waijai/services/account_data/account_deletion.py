@@ -36,6 +36,7 @@ from waijai.models.swipe import Swipe
 from waijai.models.task import Task
 from waijai.models.user import User
 from waijai.schemas.blocks import VisibilityUpdatedEvent
+from waijai.services.access.user_locks import lock_user
 from waijai.services.account_data.account_export import expire_exports
 from waijai.services.accounts.email_codes import consume_code, verify_code
 from waijai.services.accounts.mailboxes import compute_mailbox_hash
@@ -50,7 +51,6 @@ from waijai.services.hires.offers import withdraw_user_offers
 from waijai.services.hires.reference_texts import erase_author_details
 from waijai.services.media.helper_media import erase_helper_media
 from waijai.services.profiles.listing_events import publish_listing_change
-from waijai.services.safety.suspensions import lock_user
 from waijai.services.support.support_erasure import erase_support_records
 from waijai.transactions import transaction
 

@@ -10,6 +10,7 @@ from waijai.models.auth_session import AuthSession
 from waijai.models.email_change import AccountRecovery
 from waijai.models.user import User
 from waijai.schemas.me import MeUpdatedEvent
+from waijai.services.access.user_locks import lock_user
 from waijai.services.accounts.account_mails import queue_account_mail
 from waijai.services.accounts.carry_over import require_unsuspended_mailbox
 from waijai.services.accounts.email_codes import consume_code, lock_email, send_code, verify_code
@@ -66,7 +67,7 @@ def lock_account_email(user: User) -> str:
     email = user.email
     if email is not None:
         lock_email(email)
-    db.session.refresh(user, with_for_update={"key_share": True})
+    lock_user(user)
     if email is None or email != user.email:
         raise ConflictError("account_changed", f"user_id={user.id} changed its email concurrently")
     return email

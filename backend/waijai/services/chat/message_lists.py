@@ -1,6 +1,7 @@
 """Reads messages for lists. A text, the usual row, is read as columns and not as a `Message`."""
 
 from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import any_, bindparam, select
@@ -26,18 +27,28 @@ RANGE_STATEMENT = (
 MESSAGES_STATEMENT = select(Message).where(Message.id == any_(bindparam("message_ids")))
 
 
-def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
-    # Sequence numbers have no gaps, so a page is a range of them.
-    end = chat.last_sequence_number
+class PageRange(NamedTuple):
+    """A page holds the sequence numbers above `after`, up to and including `through`."""
+
+    after: int
+    through: int
+    has_more: bool
+
+
+def compute_page_range(last_sequence_number: int, query: MessageQuery) -> PageRange:
+    """Sequence numbers have no gaps, so a page is a range of them."""
+    end = last_sequence_number
     if query.before is not None:
         end = min(end, query.before - 1)
     if query.after is None:
-        after, through = max(end - query.limit, 0), end
-        has_more = after > 0
-    else:
-        after, through = query.after, min(query.after + query.limit, end)
-        has_more = through < end
+        after = max(end - query.limit, 0)
+        return PageRange(after, through=end, has_more=after > 0)
+    through = min(query.after + query.limit, end)
+    return PageRange(query.after, through, has_more=through < end)
 
+
+def list_messages(chat: Chat, query: MessageQuery) -> MessagePage:
+    after, through, has_more = compute_page_range(chat.last_sequence_number, query)
     parameters = {"chat_id": chat.id, "after": after, "through": through}
     rows = db.session.execute(RANGE_STATEMENT, parameters).all()
     return MessagePage(items=load_messages(rows), has_more=has_more)

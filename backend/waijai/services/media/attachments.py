@@ -4,13 +4,12 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import ColumnElement, and_, any_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from waijai.errors import ForbiddenError, InvalidInputError, NotFoundError
 from waijai.extensions import db
 from waijai.models.chat import Chat
 from waijai.models.media_file import MediaFile, MediaPurpose
-from waijai.models.report import Report
 from waijai.models.support import SupportMessage
 from waijai.models.user import User
 from waijai.services.access.entitlements import is_paywalled, require_entitlement
@@ -21,7 +20,11 @@ from waijai.services.access.visibility import (
     build_hidden_condition,
     get_visibility,
 )
-from waijai.services.media.helper_media import build_evidence_condition, build_retained_condition
+from waijai.services.media.helper_media import (
+    build_evidence_condition,
+    build_reported_condition,
+    build_retained_condition,
+)
 from waijai.services.media.media_purposes import (
     ATTACHMENT_FORMATS,
     AttachmentVariant,
@@ -100,12 +103,8 @@ def _build_scope(viewer: User) -> ColumnElement[bool]:
     """Build the SQL condition that `viewer` may learn of a file. Any other gets the same 404."""
     is_support_photo = exists().where(SupportMessage.attachment_id == MediaFile.id)
     if viewer.role == "admin":
-        is_reported = exists().where(
-            Report.chat_id == MediaFile.chat_id,
-            MediaFile.id == any_(Report.attachment_ids),
-        )
         return or_(
-            MediaFile.erase_after.is_(None) & is_reported,
+            MediaFile.erase_after.is_(None) & build_reported_condition(),
             build_evidence_condition(),
             is_support_photo,
         )

@@ -3,7 +3,7 @@
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, exists, or_, select, update
+from sqlalchemy import ColumnElement, Exists, any_, exists, or_, select, update
 
 from waijai.clock import get_current_time
 from waijai.context import get_adapters
@@ -21,13 +21,16 @@ def build_retained_condition() -> ColumnElement[bool]:
     return or_(MediaFile.erase_after.is_(None), MediaFile.erase_after > get_current_time())
 
 
+def build_reported_condition() -> Exists:
+    """Build the SQL condition that an open or closed report names a `MediaFile` row."""
+    return exists().where(
+        Report.chat_id == MediaFile.chat_id, MediaFile.id == any_(Report.attachment_ids)
+    )
+
+
 def build_evidence_condition() -> ColumnElement[bool]:
     """Build the SQL condition that an open report keeps a `MediaFile` row from erasure."""
-    return exists().where(
-        Report.status == "open",
-        Report.chat_id == MediaFile.chat_id,
-        MediaFile.id == any_(Report.attachment_ids),
-    )
+    return build_reported_condition().where(Report.status == "open")
 
 
 def save_files(file_id: UUID, paths_by_key: dict[str, Path]) -> None:

@@ -23,6 +23,7 @@ from waijai.schemas.admin_users import (
     WarningInput,
 )
 from waijai.services.access.entitlements import get_entitlement
+from waijai.services.access.user_locks import lock_user
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.accounts.recoveries import find_pending_recovery
 from waijai.services.accounts.subscriptions import end_subscription, grant_subscription
@@ -30,7 +31,7 @@ from waijai.services.accounts.user_summaries import load_user_summaries, load_us
 from waijai.services.common.pagination import fetch_page
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.notifications.notifications import create_notification
-from waijai.services.safety.suspensions import lift_suspension, lock_user, suspend_user
+from waijai.services.safety.suspensions import lift_suspension, suspend_user
 from waijai.services.safety.user_records import count_records
 from waijai.services.safety.user_search import build_search_condition
 from waijai.transactions import transaction

@@ -2,9 +2,9 @@
 
 from waijai.errors import ConflictError
 from waijai.schemas.support import AppealInput, SupportMessageInput
+from waijai.services.access.user_locks import lock_user
 from waijai.services.accounts.email_codes import consume_code, verify_code
 from waijai.services.accounts.sign_up import find_user_by_email
-from waijai.services.safety.suspensions import lock_user
 from waijai.services.support.support_messages import append_support_message, find_sent_message
 from waijai.transactions import release_connection, transaction
 

@@ -9,9 +9,10 @@ from waijai.extensions import db
 from waijai.models.report import Report
 from waijai.models.user import User
 from waijai.schemas.reports import ReportDecisionInput
+from waijai.services.access.user_locks import lock_user
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.notifications.notifications import create_notification
-from waijai.services.safety.suspensions import lift_suspension, lock_user, suspend_user
+from waijai.services.safety.suspensions import lift_suspension, suspend_user
 from waijai.transactions import transaction
 
 

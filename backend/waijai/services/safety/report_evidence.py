@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import any_, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 
 from waijai.clock import get_current_time
 from waijai.errors import NotFoundError
@@ -21,6 +21,7 @@ from waijai.schemas.reports import EvidenceMessage
 from waijai.schemas.translations import TranslationResponse
 from waijai.services.accounts.audit import record_audit_entry
 from waijai.services.media.attachments import build_attachment_response
+from waijai.services.media.helper_media import build_reported_condition
 from waijai.services.media.media_purposes import AttachmentVariant
 from waijai.services.profiles.profile_extras import fetch_past_jobs
 from waijai.services.translation.translations import translate_without_cache
@@ -104,9 +105,6 @@ def serve_attachment(viewer: User, attachment_id: UUID, variant: AttachmentVaria
 
 @transaction()
 def _log_evidence_view(admin: User, attachment_id: UUID) -> None:
-    is_evidence = exists().where(
-        Report.chat_id == MediaFile.chat_id, MediaFile.id == any_(Report.attachment_ids)
-    )
     is_logged = exists().where(
         AuditEntry.target_user_id == MediaFile.owner_id,
         AuditEntry.admin_id == admin.id,
@@ -114,7 +112,9 @@ def _log_evidence_view(admin: User, attachment_id: UUID) -> None:
         AuditEntry.created_at > get_current_time() - VIEW_LOG_INTERVAL,
     )
     owner_id = db.session.scalar(
-        select(MediaFile.owner_id).where(MediaFile.id == attachment_id, is_evidence, ~is_logged)
+        select(MediaFile.owner_id).where(
+            MediaFile.id == attachment_id, build_reported_condition(), ~is_logged
+        )
     )
     if owner_id is not None:
         record_audit_entry(admin, "attachment_viewed", owner_id)

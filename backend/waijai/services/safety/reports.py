@@ -11,6 +11,7 @@ from waijai.schemas.blocks import VisibilityUpdatedEvent
 from waijai.schemas.reports import ReportInput
 from waijai.services.access.chat_access import lock_pair_chat
 from waijai.services.access.pairs import load_pair
+from waijai.services.access.user_locks import lock_user
 from waijai.services.accounts.mailboxes import fetch_mailbox_hashes
 from waijai.services.accounts.user_summaries import load_user_summary
 from waijai.services.common.rate_limits import consume_rate_limit
@@ -22,7 +23,7 @@ from waijai.services.safety.report_evidence import (
     copy_last_messages,
     copy_profile_text,
 )
-from waijai.services.safety.suspensions import lock_user, suspend_user
+from waijai.services.safety.suspensions import suspend_user
 from waijai.transactions import transaction
 
 REPORT_RATE_LIMIT = "20/day"

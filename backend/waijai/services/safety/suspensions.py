@@ -21,14 +21,6 @@ from waijai.services.notifications.notifications import create_notification
 from waijai.services.profiles.listing_events import publish_listing_change
 
 
-def lock_user(user: User) -> None:
-    """Reload `user` and lock its row, which orders the reports and decisions about that user.
-
-    Take this lock before any chat's: a suspension locks those with a live call or an interview.
-    """
-    db.session.refresh(user, with_for_update={"key_share": True})
-
-
 def suspend_user(user: User, admin: User | None, reason: ReportReason | None = None) -> None:
     """Suspend `user`, automatically if `admin` is None."""
     # A deleted user keeps suspension_source, which carries over to a new account.

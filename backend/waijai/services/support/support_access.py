@@ -10,6 +10,7 @@ from waijai.extensions import db
 from waijai.models.support import SupportMessage
 from waijai.models.user import User
 from waijai.schemas.base import ServerEvent
+from waijai.services.access.user_locks import lock_user
 
 
 def get_conversation_user(viewer: User, conversation_id: UUID) -> User:
@@ -23,7 +24,7 @@ def get_conversation_user(viewer: User, conversation_id: UUID) -> User:
 def lock_conversation_user(viewer: User, conversation_id: UUID) -> User:
     """Order the conversation's writes, and wait for a concurrent deletion of the account."""
     user = get_conversation_user(viewer, conversation_id)
-    db.session.refresh(user, with_for_update={"key_share": True})
+    lock_user(user)
     return get_conversation_user(viewer, conversation_id)
 
 
@@ -37,5 +38,4 @@ def get_readable_message(viewer: User, message_id: UUID) -> SupportMessage:
 def publish_support_event(conversation_id: UUID, server_event: ServerEvent) -> None:
     """Send to the conversation's user and to every admin."""
     admin_ids = db.session.scalars(select(User.id).filter_by(role="admin", status="active"))
-    for recipient_id in (conversation_id, *admin_ids):
-        publish_event(recipient_id, server_event)
+    publish_event([conversation_id, *admin_ids], server_event)

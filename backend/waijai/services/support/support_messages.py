@@ -15,6 +15,7 @@ from waijai.schemas.messages import (
 )
 from waijai.schemas.support import SupportMessageInput
 from waijai.services.accounts.audit import record_audit_entry
+from waijai.services.chat.message_lists import compute_page_range
 from waijai.services.common.rate_limits import consume_rate_limit
 from waijai.services.common.retries import require_identical_retry
 from waijai.services.common.zawgyi import convert_zawgyi
@@ -93,20 +94,16 @@ def append_support_message(
 
 
 def list_support_messages(user: User, query: MessageQuery) -> MessagePage:
-    number = SupportMessage.sequence_number
-    statement = select(SupportMessage).filter_by(user_id=user.id).limit(query.limit + 1)
-    if query.before is not None:
-        statement = statement.where(number < query.before)
-    if query.after is None:
-        statement = statement.order_by(number.desc())
-    else:
-        statement = statement.where(number > query.after).order_by(number)
-    messages = db.session.scalars(statement).all()
-    page_messages = sorted(messages[: query.limit], key=lambda message: message.sequence_number)
-    return MessagePage(
-        items=[build_message_response(message) for message in page_messages],
-        has_more=len(messages) > query.limit,
+    conversation = db.session.get(SupportConversation, user.id)
+    last_sequence_number = conversation.last_sequence_number if conversation else 0
+    after, through, has_more = compute_page_range(last_sequence_number, query)
+    messages = db.session.scalars(
+        select(SupportMessage)
+        .filter_by(user_id=user.id)
+        .where(SupportMessage.sequence_number > after, SupportMessage.sequence_number <= through)
+        .order_by(SupportMessage.sequence_number)
     )
+    return MessagePage(items=list(map(build_message_response, messages)), has_more=has_more)
 
 
 @transaction()
