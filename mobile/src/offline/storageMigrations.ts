@@ -11,7 +11,7 @@ type Migration = Record<string, (value: never) => unknown>;
 /** Append a migration when a durable value changes its shape; never edit a released one. */
 const MIGRATIONS: Migration[] = [{ me: (me: object) => ({ notifyByMail: true, ...me }) }];
 /** Increment this in a release that changes a cached response. The caches are then deleted. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 
 const VERSIONS_NAME = "storageVersions";
 // Release 1.0.0 stored no versions.
