@@ -2,37 +2,23 @@
  * Launches the app on a copy of what release 1.0.0 stores on a phone. Never edit that copy: if a
  * test here fails after a change to a stored shape, add a migration.
  */
-import { createSessionManager } from "../../auth/sessionManager";
-import { startApp } from "../../auth/startApp";
 import { buildFilterFormValues, feedFilterSchema } from "../../domain/feedFilters";
 import { FIELD_STEPS, profileSchema } from "../../domain/helperProfile";
 import { selectListedChat } from "../../realtime/chatUpdates";
 import { createStore, type RootState } from "../../store";
 import { writeRetried } from "../../store/outboxSlice";
 import { buildMessage } from "../../test-utils/chats";
-import { createFakeAdapters } from "../../test-utils/fakes";
+import { createFakeAdapters, type FakeAdapters } from "../../test-utils/fakes";
 import { setUpMondayClock } from "../../test-utils/hires";
+import { launchStoredPhone, listFields } from "../../test-utils/storedPhones";
 import { buildHelper } from "../../test-utils/users";
 import storedValues from "./release-1.0.0.json";
 
-let stopApp: () => void;
-
 setUpMondayClock();
-afterEach(() => stopApp());
 
-/** The server answers no request unless the test has set a handler on `adapters`. */
-async function launchApp(adapters = createFakeAdapters()) {
-  await adapters.tokenStorage.writeToken("token");
-  for (const [key, value] of Object.entries(storedValues)) {
-    await adapters.storage.setItem(key, JSON.stringify(value));
-  }
-  const store = createStore(adapters);
-  stopApp = await startApp(store, adapters, createSessionManager(store, adapters));
-  await jest.advanceTimersByTimeAsync(0);
-  return { store, state: store.getState(), server: adapters.server };
+function launchApp(adapters?: FakeAdapters) {
+  return launchStoredPhone({ token: "token", values: storedValues, outboxFiles: [] }, adapters);
 }
-
-const listFields = (value: object) => Object.keys(value).sort();
 
 describe("the outbox", () => {
   test("sends its pending message", async () => {
