@@ -72,6 +72,15 @@ def test_retry_succeeds_and_stores_one_message(helper, client):
     assert len(fetch_all(SupportMessage)) == 1
 
 
+def test_known_client_id_does_not_confirm_the_address_of_an_active_user(sign_in, helper, client):
+    update_record(helper, status="active")
+    message = send_support_message(sign_in(helper), helper)
+
+    response = post_appeal(client, "000000", clientId=message["clientId"], text=message["text"])
+
+    assert get_error(response) == (401, "invalid_code")
+
+
 def test_sign_in_code_does_not_appeal(helper, client):
     assert get_error(post_appeal(client, obtain_code(client))) == (401, "invalid_code")
 

@@ -11,9 +11,10 @@ from waijai.transactions import release_connection, transaction
 
 def submit_appeal(appeal: AppealInput) -> None:
     message_input = SupportMessageInput(client_id=appeal.client_id, text=appeal.text)
-    # The first attempt used the code, so a retry is recognized by its random `client_id`.
+    # The first attempt used the code, so a retry is recognized by its random `client_id`. A
+    # revoked session also knows client ids, and must not find an active account's new address.
     user = find_user_by_email(appeal.email)
-    if user is not None and find_sent_message(user, user, message_input):
+    if user and user.status == "suspended" and find_sent_message(user, user, message_input):
         return
     release_connection()
 
