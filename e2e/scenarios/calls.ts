@@ -53,6 +53,8 @@ function suppressTimeouts(page: Page, delayMs: number) {
 async function receiveCall({ page, t, account }: ScenarioContext) {
   const helper = await createHelper({ displayName: "Mali" });
   const { chatId } = await createChat(account!, helper);
+  // A call rings only for a connected account, and the page's socket may still be connecting.
+  await connectSignallingClient(page, account!).waitUntilConnected();
   const helperClient = connectSignallingClient(page, helper);
   const callId = await helperClient.invite(chatId);
   await page.getByText(t("calls.phases.incoming")).waitFor();

@@ -95,13 +95,21 @@ def test_another_family_gets_404(sign_in, create_source, family, source):
     )
 
 
-@pytest.mark.parametrize("source", [*SOURCES_WITH_PAIR_ACCESS, "job_post_title"])
+@pytest.mark.parametrize("source", SOURCES_WITH_PAIR_ACCESS)
 def test_admin_gets_404_for_the_text_of_a_member(sign_in, create_source, family, source):
     create_job_post(family)
 
     assert (
         post_translation(sign_in(AdminFactory()), source, create_source(source)).status_code == 404
     )
+
+
+def test_admin_translates_a_job_post(sign_in, create_source):
+    post_id = create_source("job_post_title")
+
+    response = post_translation(sign_in(AdminFactory()), "job_post_title", post_id)
+
+    assert response.json["text"] == "[en] Hello"
 
 
 def test_admin_translates_the_details_of_a_report(sign_in, family, helper):

@@ -9,7 +9,7 @@ import { type RejectionReason, STEP_BY_REJECTION_REASON } from "./helperProfile"
 // This limit matches the server's services/profiles/review_decisions.py.
 const MAX_BACKGROUND_CHECK_AGE_DAYS = 365;
 
-export const DOCUMENT_CHECKS = [
+const DOCUMENT_CHECKS = [
   "isNameMatched",
   "isIdentityMatched",
   "isAdult",

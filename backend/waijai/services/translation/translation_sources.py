@@ -79,6 +79,8 @@ def _load_family_profile(user: User, family_id: UUID) -> FamilyProfile:
     profile = _get_record(FamilyProfile, family_id)
     if user.id == family_id:
         return profile
+    if user.role != "helper":
+        raise NotFoundError(f"family_id={family_id} is another user")
     if find_pair_chat(family_id, user.id) is not None:
         require_reachable(user.id, family_id)
         return profile
