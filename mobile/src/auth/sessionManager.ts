@@ -95,7 +95,11 @@ export function createSessionManager(store: AppStore, adapters: Adapters) {
     async restoreSession() {
       try {
         const token = await adapters.tokenStorage.readToken();
-        if (!token) return void store.dispatch(sessionEnded(null));
+        if (!token) {
+          // The system may end the app while a suspended user reads the appeal's code in her mail.
+          const hasUnsentAppeal = store.getState().signIn.appealText !== "";
+          return void store.dispatch(sessionEnded(hasUnsentAppeal ? "suspended" : null));
+        }
         await startSession(
           token,
           (await deviceStorage.read<Me>(ME_STORAGE_NAME)) ?? (await fetchAccount(token)),

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { SignUp } from "../api/auth";
 import type { UiLanguage } from "../api/types";
-import { sessionEnded, sessionStarted } from "./sessionSlice";
+import { sessionEnded, sessionStarted, signOutNoticeDismissed } from "./sessionSlice";
 
 /** What the user has entered before signing in. It is stored, so that it survives a restart. */
 interface SignInState {
@@ -27,8 +27,15 @@ export const signInSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionStarted, () => initialState)
-      // A launch without a token also ends the session, with no reason.
-      .addCase(sessionEnded, (state, { payload: reason }) => (reason ? initialState : state)),
+      .addCase(sessionEnded, (state, { payload: reason }) => {
+        // A launch without a token also ends the session, with no reason.
+        if (reason === null) return state;
+        return { ...initialState, appealText: reason === "suspended" ? state.appealText : "" };
+      })
+      // The phone's next user must not read the appeal.
+      .addCase(signOutNoticeDismissed, (state) => {
+        state.appealText = "";
+      }),
 });
 
 export const { signInChanged } = signInSlice.actions;

@@ -214,6 +214,31 @@ describe("a suspended account", () => {
     expect(secondBody).toEqual(firstBody);
   });
 
+  async function restartApp() {
+    await screen.unmount();
+    await renderApp(adapters);
+  }
+
+  test("returns to an unsent appeal after a restart", async () => {
+    await pressButton("Appeal");
+    await typeText("Your message", "It was not me");
+
+    await restartApp();
+
+    expect(await screen.findByDisplayValue("It was not me")).toBeOnTheScreen();
+  });
+
+  test("leaves no appeal on the phone after dismissing the notice", async () => {
+    await pressButton("Appeal");
+    await typeText("Your message", "It was not me");
+    await pressButton("Back");
+
+    await pressButton("Back to the start");
+
+    const storage = createJsonStorage(adapters.storage, "device");
+    expect(await storage.read("signIn")).toMatchObject({ appealText: "" });
+  });
+
   test("cannot continue an appeal without a text", async () => {
     await pressButton("Appeal");
 
