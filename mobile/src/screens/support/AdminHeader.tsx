@@ -9,6 +9,7 @@ import { getLastSequenceNumber } from "../../domain/chatSummaries";
 import type { SupportSummary } from "../../domain/support";
 import { getErrorMessage, getUserName } from "../../i18n/labels";
 import { ChatHeader, ChatIdentity } from "../chats/ChatHeader";
+import { useOutboxMessages } from "../chats/useOutboxMessages";
 
 /** Opens the user's account, and closes the conversation. */
 export function AdminHeader({ conversation }: { conversation: SupportSummary }) {
@@ -17,6 +18,8 @@ export function AdminHeader({ conversation }: { conversation: SupportSummary }) 
   const showToast = useToast();
   const [requestClose] = useCloseSupportConversationMutation();
   const { id: chatId, otherUser, status } = conversation;
+  // An answer that arrives after the close would reopen the conversation.
+  const hasUnsentAnswer = useOutboxMessages(chatId).length > 0;
 
   async function closeConversation() {
     const sequenceNumber = getLastSequenceNumber(conversation);
@@ -41,6 +44,7 @@ export function AdminHeader({ conversation }: { conversation: SupportSummary }) 
           variant="secondary"
           icon="checkmark"
           label={t("support.close")}
+          isDisabled={hasUnsentAnswer}
           onPress={closeConversation}
         />
       )}

@@ -163,6 +163,18 @@ describe("an admin", () => {
     expect(adapters.server.getRequests(CLOSE_ROUTE)[0]?.body).toEqual({ sequenceNumber: 1 });
   });
 
+  test("cannot close the conversation while an answer is unsent", async () => {
+    await openInbox();
+    await pressButton(/Mali/);
+    adapters.server.setHandler("POST /support/helper-1/messages", () =>
+      Promise.reject(NETWORK_ERROR),
+    );
+
+    await sendText("Hello");
+
+    expect(screen.getByRole("button", { name: "Close" })).toBeDisabled();
+  });
+
   test("stays in the conversation if a new message prevents the close", async () => {
     const error = buildApiError(409, "support_message_unseen");
     adapters.server.setHandler(CLOSE_ROUTE, () => Promise.reject(error));
