@@ -136,3 +136,17 @@ def test_chat_with_deleted_user_is_unavailable(sign_in, family, helper, chat):
 
 def test_other_users_chat_returns_404(sign_in, chat):
     assert sign_in(HelperFactory()).get(f"/chats/{chat.id}").status_code == 404
+
+
+def test_other_user_id_selects_the_chat_with_that_user(sign_in, family, helper, chat):
+    create_chat(family, HelperFactory())
+
+    page = sign_in(family).get("/chats", query_string={"otherUserId": helper.id}).json
+
+    assert get_chat_ids(page) == [str(chat.id)]
+
+
+def test_other_user_id_selects_no_chat_of_another_pair(sign_in, helper, chat):
+    page = sign_in(FamilyFactory()).get("/chats", query_string={"otherUserId": helper.id}).json
+
+    assert get_chat_ids(page) == []

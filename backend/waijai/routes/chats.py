@@ -3,8 +3,7 @@ from apiflask import APIBlueprint
 from waijai.api.authorization import MEMBER_ROLES, load_resource, require_role
 from waijai.models.chat import Chat
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
-from waijai.schemas.chats import ChatDetail, ChatInput, ChatPage
+from waijai.schemas.chats import ChatDetail, ChatInput, ChatListQuery, ChatPage
 from waijai.services.access.chat_access import get_member_chat
 from waijai.services.chat import chat_list, chats
 
@@ -21,9 +20,9 @@ def open_chat(user: User, json_data: ChatInput) -> ChatDetail:
 
 @blueprint.get("/chats")
 @require_role(*MEMBER_ROLES)
-@blueprint.input(PageQuery, location="query")
+@blueprint.input(ChatListQuery, location="query")
 @blueprint.output(ChatPage)
-def list_chats(user: User, query_data: PageQuery) -> ChatPage:
+def list_chats(user: User, query_data: ChatListQuery) -> ChatPage:
     return chat_list.list_chats(user, query_data)
 
 

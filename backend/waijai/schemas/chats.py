@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import ClassVar, Literal
 from uuid import UUID
 
-from waijai.schemas.base import Page, Schema, ServerEvent
+from waijai.schemas.base import Page, PageQuery, Schema, ServerEvent
 from waijai.schemas.messages import MessageResponse
 from waijai.schemas.user_summaries import UserSummary
 
@@ -16,6 +16,11 @@ class ChatInput(Schema):
 
     helper_id: UUID | None = None
     job_post_id: UUID | None = None
+
+
+class ChatListQuery(PageQuery):
+    # `other_user_id` limits the list to the chat with that user.
+    other_user_id: UUID | None = None
 
 
 class ChatSummary(Schema):

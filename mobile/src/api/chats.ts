@@ -12,6 +12,11 @@ export const chatsApi = api.injectEndpoints({
         sendRequest(context, "GET /chats", { query: { cursor: pageParam } }),
       providesTags: ["ChatList"],
     }),
+    findChatWithUser: build.query({
+      queryFn: (otherUserId: string, context) =>
+        sendRequest(context, "GET /chats", { query: { otherUserId } }),
+      providesTags: ["ChatList"],
+    }),
     getChat: build.query({
       queryFn: (chatId: string, context) =>
         sendRequest(context, "GET /chats/{chat_id}", { path: { chat_id: chatId } }),
@@ -45,4 +50,9 @@ export const chatsApi = api.injectEndpoints({
   }),
 });
 
-export const { useListChatsInfiniteQuery, useGetChatQuery, useOpenChatMutation } = chatsApi;
+export const {
+  useListChatsInfiniteQuery,
+  useFindChatWithUserQuery,
+  useGetChatQuery,
+  useOpenChatMutation,
+} = chatsApi;

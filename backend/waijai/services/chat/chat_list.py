@@ -15,8 +15,7 @@ from waijai.models.hire import Hire
 from waijai.models.message import Message
 from waijai.models.offer import Offer
 from waijai.models.user import User
-from waijai.schemas.base import PageQuery
-from waijai.schemas.chats import ChatAvailability, ChatDetail, ChatPage
+from waijai.schemas.chats import ChatAvailability, ChatDetail, ChatListQuery, ChatPage
 from waijai.services.access.entitlements import build_paywalled_condition
 from waijai.services.access.visibility import (
     build_hidden_condition,
@@ -45,15 +44,17 @@ IS_LAST_MESSAGE = and_(
 @dataclass(frozen=True)
 class ChatStatements:
     pager: Pager
+    pair_pager: Pager
     # `totals` selects the unread count of all listed chats, and whether the user is paywalled.
     totals: Select[int, bool]
     detail: AnySelect
 
 
-def list_chats(user: User, query: PageQuery) -> ChatPage:
+def list_chats(user: User, query: ChatListQuery) -> ChatPage:
     statements = _build_statements(user.role)
-    parameters = {"user_id": user.id}
-    rows, next_cursor = statements.pager.fetch_page(query, parameters)
+    parameters = {"user_id": user.id, "other_user_id": query.other_user_id}
+    pager = statements.pair_pager if query.other_user_id else statements.pager
+    rows, next_cursor = pager.fetch_page(query, parameters)
     unread_count, is_paywalled = db.session.execute(statements.totals, parameters).one()
     return ChatPage(
         items=_load_summary_fields(user, rows, is_withheld=is_paywalled),
@@ -93,8 +94,10 @@ def _build_statements(role: Role) -> ChatStatements:
         ~build_hidden_condition(own_id, other_id),
     )
     visibility = select(build_visibility(USER_ID, User)).where(User.id == other_id)
+    listed_chats, sort_columns = summaries.where(is_listed), [Chat.last_message_at, Chat.id]
     return ChatStatements(
-        pager=Pager(summaries.where(is_listed), [Chat.last_message_at, Chat.id]),
+        pager=Pager(listed_chats, sort_columns),
+        pair_pager=Pager(listed_chats.where(other_id == bindparam("other_user_id")), sort_columns),
         totals=select(func.sum(unread_count), build_paywalled_condition(USER_ID)).where(
             is_listed, unread_count > 0
         ),

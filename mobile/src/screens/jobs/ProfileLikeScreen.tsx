@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useListChatsInfiniteQuery } from "../../api/chats";
+import { useFindChatWithUserQuery } from "../../api/chats";
 import { useListFamilyBoardPostsInfiniteQuery } from "../../api/jobPosts";
 import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
@@ -24,9 +24,7 @@ export function ProfileLikeScreen({ navigation, route }: ScreenProps<"ProfileLik
   const { t } = useTranslation();
   const { familyId, familyName: name } = route.params;
   const query = useListFamilyBoardPostsInfiniteQuery(familyId);
-  const chat = useListChatsInfiniteQuery()
-    .data?.pages.flatMap(({ items }) => items)
-    .find(({ otherUser }) => otherUser.id === familyId);
+  const chat = useFindChatWithUserQuery(familyId).currentData?.items[0];
   useReadScreenNotifications("ProfileLike", familyId);
 
   const avatar = <Avatar user={{ displayName: name }} size={AVATAR_SIZE} />;

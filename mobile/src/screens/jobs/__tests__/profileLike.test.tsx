@@ -63,9 +63,13 @@ test("a like of a family without a post leads to the job board", async () => {
   expect(await screen.findByText("No jobs right now")).toBeOnTheScreen();
 });
 
-test("a like of a family that has a chat with the helper leads to it", async () => {
+test("a like of a family leads to its chat, even if the chat list has not loaded it", async () => {
   const items = [buildChat({ id: "chat-7", otherUser: EMMA })];
-  adapters.server.setHandler("GET /chats", { items, nextCursor: null, totalUnreadCount: 0 });
+  adapters.server.setHandler("GET /chats", ({ params }) => ({
+    items: params?.otherUserId === "family-1" ? items : [],
+    nextCursor: null,
+    totalUnreadCount: 0,
+  }));
   await openLike();
 
   await pressButton("Message family");
