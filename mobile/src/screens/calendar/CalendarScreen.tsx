@@ -28,7 +28,10 @@ export function CalendarScreen({ navigation, route }: ScreenProps<"HireCalendar"
   const { t } = useTranslation();
   const { hireId } = route.params;
   const isCompact = useIsCompact();
-  const months = useCalendarMonths(hireId, route.params.date);
+  // The month is a route parameter, so that a notification can change it while the screen is open.
+  const months = useCalendarMonths(hireId, route.params.date, (date) =>
+    navigation.setParams({ date }),
+  );
   const isWritable = useWritableHire(hireId) !== undefined;
   const areHiresLoaded = useGetHiresQuery().data !== undefined;
   const [openDate, setOpenDate] = useState<string | null>(null);

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Header } from "../../components/Header";
@@ -19,7 +20,8 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<"HireEntryFor
   const { t } = useTranslation();
   const { hireId, kind, date, amountThb } = route.params;
   const hire = useWritableHire(hireId);
-  const months = useCalendarMonths(hireId, date);
+  const [shownDate, setShownDate] = useState(date);
+  const months = useCalendarMonths(hireId, shownDate, setShownDate);
   const calendar = months.current.currentData?.calendar;
 
   if (hire && kind && calendar) {

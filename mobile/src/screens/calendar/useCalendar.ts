@@ -1,5 +1,4 @@
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useState } from "react";
 
 import { useGetCurrentCalendarQuery, useGetMonthCalendarQuery } from "../../api/calendars";
 import { useGetHiresQuery } from "../../api/hires";
@@ -7,20 +6,24 @@ import { addMonths } from "../../domain/calendars";
 import type { Hire } from "../../domain/hires";
 
 /**
- * Pages through a hire's months, from that of `initialDate` or else the current one. `current` is
- * the query of the current month, and `shown` that of `month`.
+ * Pages through a hire's months, and shows that of `date` or else the current one. `current` is the
+ * query of the current month, and `shown` that of `month`. The caller stores `date`.
  */
-export function useCalendarMonths(hireId: string, initialDate?: string) {
+export function useCalendarMonths(
+  hireId: string,
+  date: string | undefined,
+  setDate: (date: string) => void,
+) {
   const current = useGetCurrentCalendarQuery(hireId);
   const currentMonth = current.currentData?.calendar?.month;
-  const [chosenMonth, setMonth] = useState(initialDate && addMonths(initialDate, 0));
+  const chosenMonth = date && addMonths(date, 0);
   const isOtherMonth = Boolean(currentMonth && chosenMonth && chosenMonth !== currentMonth);
   const other = useGetMonthCalendarQuery(
     isOtherMonth && chosenMonth ? { hireId, month: chosenMonth } : skipToken,
   );
   const shown = isOtherMonth ? other : current;
   const month = shown.currentData?.calendar?.month ?? chosenMonth;
-  return { current, shown, month, setMonth };
+  return { current, shown, month, setMonth: setDate };
 }
 
 export type CalendarMonths = ReturnType<typeof useCalendarMonths>;

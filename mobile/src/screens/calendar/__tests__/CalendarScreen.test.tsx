@@ -46,6 +46,18 @@ test("pages to the next month", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a notification moves an open calendar to its month", async () => {
+  const adapters = createCalendarAdapters();
+  await openCalendar(adapters);
+  const target = { screen: "HireCalendar", hireId: "hire-1", date: "2027-02-10" } as const;
+
+  await act(async () => adapters.localNotifications.press({ target, action: null }));
+
+  expect(
+    await screen.findByRole("button", { name: "Monday 1 Feb, Working day" }),
+  ).toBeOnTheScreen();
+});
+
 test("does not page to a month before the hire", async () => {
   await openCalendar(createCalendarAdapters());
 
