@@ -24,10 +24,11 @@ import { HOTLINES, POLICE_NUMBER } from "./hotlines";
 import { REASON_ICONS } from "./reasonIcons";
 import { useDialNumber } from "./useDialNumber";
 
-/** One rule for each reason that a warning can give. */
+/** A warning shows the first rule with its `reason`. */
 const RULES = [
   { name: "respect", reason: "harassment" },
   { name: "noHarm", reason: "unsafe_behaviour" },
+  { name: "noCheating", reason: "fraud" },
   { name: "honesty", reason: "fake_profile" },
   { name: "fullPay", reason: "unpaid_wages" },
   { name: "noFee", reason: "fraud" },
@@ -136,7 +137,7 @@ function WarningNotice({ reason }: { reason: string }) {
     reason: t(`safety.reasons.${reason}`, { defaultValue: reason }),
   });
   return (
-    <Column gap="sm">
+    <Column testID="warning" gap="sm">
       <Notice icon="warning" message={warning} />
       {rule && (
         <ListGroup>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { createFakeAdapters } from "../../../test-utils/fakes";
@@ -50,13 +50,23 @@ test.each([
   expect(await screen.findByText(rule)).toBeOnTheScreen();
 });
 
-test("a warning opens the screen with its reason", async () => {
+async function openFraudWarning() {
   const adapters = createFakeAdapters();
   await renderApp(adapters, buildHelper());
   await screen.findByRole("tab", { name: "More" });
   const target = { screen: "Safety", warningReason: "fraud" } as const;
-
   await act(async () => adapters.localNotifications.press({ target, action: null }));
+}
+
+test("a warning opens the screen with its reason", async () => {
+  await openFraudWarning();
 
   expect(await screen.findByText(/You have a warning: Fraud/)).toBeOnTheScreen();
+});
+
+test("a fraud warning shows the general rule against cheating", async () => {
+  await openFraudWarning();
+
+  const warning = within(await screen.findByTestId("warning"));
+  expect(warning.getByText("Never cheat anyone")).toBeOnTheScreen();
 });
