@@ -88,26 +88,34 @@ function RowContent({
   description,
   icon,
   leading,
+  value,
   isDestructive,
   children,
-}: RowContentProps & { isDestructive?: boolean; children: ReactNode }) {
+}: RowContentProps & { value?: string; isDestructive?: boolean; children: ReactNode }) {
   return (
     <Row gap="md" style={styles.row}>
       {leading ??
         (icon && <Icon name={icon} size={20} color={isDestructive ? "danger" : "textMuted"} />)}
-      <Column
-        style={[
-          styles.labels,
-          { marginTop: getLineMargin(label), marginBottom: getLineMargin(description ?? label) },
-        ]}
-      >
-        <Text color={isDestructive ? "danger" : "text"}>{label}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {description}
+      <Row isFlexible isWrapping style={styles.texts}>
+        <Column
+          style={[
+            styles.labels,
+            { marginTop: getLineMargin(label), marginBottom: getLineMargin(description ?? label) },
+          ]}
+        >
+          <Text color={isDestructive ? "danger" : "text"}>{label}</Text>
+          {description !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {description}
+            </Text>
+          )}
+        </Column>
+        {value !== undefined && (
+          <Text color="textMuted" style={styles.value}>
+            {value}
           </Text>
         )}
-      </Column>
+      </Row>
       {children}
     </Row>
   );
@@ -122,7 +130,6 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({
-  value,
   trailing,
   onPress,
   hasChevron = Boolean(onPress),
@@ -130,11 +137,6 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <RowContent {...contentProps}>
-      {value !== undefined && (
-        <Text color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </RowContent>
@@ -203,8 +205,10 @@ const styles = StyleSheet.create({
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   row: { minHeight: 52, paddingVertical: spacing.sm },
-  labels: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: "50%", flexShrink: 0 },
+  texts: { rowGap: 0 },
+  // A value that leaves the labels less than `flexBasis` wraps onto a line of its own.
+  labels: { flexBasis: "45%", flexGrow: 1 },
+  value: { flexShrink: 1 },
   track: { width: 50, padding: 2, borderRadius: radii.pill },
   thumb: { width: 26, height: 26, borderRadius: radii.pill },
 });
