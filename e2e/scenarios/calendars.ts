@@ -50,6 +50,9 @@ async function openHolidays(context: ScenarioContext) {
 const getWorkingDays = ({ page, t }: ScenarioContext) =>
   page.getByRole("button", { name: t("calendar.dayTypes.working_day") });
 
+const getApproveButton = ({ page, t }: ScenarioContext) =>
+  page.getByRole("button", { name: t("entry.actions.accept"), exact: true });
+
 export const calendarScenarios: Scenario[] = [
   {
     name: "calendar",
@@ -61,8 +64,7 @@ export const calendarScenarios: Scenario[] = [
     name: "calendar-request",
     ...signInAs("family", createScheduledPair, addEntries),
     open: openCalendar,
-    getMainAction: ({ page, t }) =>
-      page.getByRole("button", { name: t("entry.actions.accept"), exact: true }),
+    getMainAction: getApproveButton,
   },
   {
     name: "calendar-balances",
@@ -93,6 +95,7 @@ export const calendarScenarios: Scenario[] = [
     name: "calendar-chat",
     ...signInAs("family", createScheduledPair, addEntries),
     open: openPairChat,
+    getMainAction: getApproveButton,
   },
   {
     name: "calendar-entry-kinds",

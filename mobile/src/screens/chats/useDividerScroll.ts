@@ -3,6 +3,10 @@ import type { FlatList, LayoutChangeEvent } from "react-native";
 
 import { countInitialRows, type TimelineRow } from "../../domain/timelineRows";
 
+// The divider goes to the top of the inverted list, which leaves the most room for unread rows.
+// At 1, rounding could clip the divider, which would then never be reported as viewable.
+const DIVIDER_VIEW_POSITION = 0.99;
+
 /** Scrolls to each new unread divider once. Spread `listProps` on the list. */
 export function useDividerScroll(
   listRef: RefObject<FlatList<TimelineRow> | null>,
@@ -27,7 +31,11 @@ export function useDividerScroll(
       // A list that cannot scroll sends no viewability event for a prepended row.
       if (heightsRef.current.content <= heightsRef.current.list) finishScroll();
       else
-        listRef.current?.scrollToIndex({ index: dividerIndex, viewPosition: 0.9, animated: false });
+        listRef.current?.scrollToIndex({
+          index: dividerIndex,
+          viewPosition: DIVIDER_VIEW_POSITION,
+          animated: false,
+        });
     });
   }
 
