@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "../../components/Button";
-import { Divider } from "../../components/List";
 import { Sheet } from "../../components/Sheet";
 import { Row } from "../../components/Stack";
 
@@ -19,18 +18,15 @@ interface Props {
 export function FilterSheet({ applyLabel, onApply, onReset, onClose, children }: Props) {
   const { t } = useTranslation();
   const footer = (
-    <>
-      <Divider />
-      <Row isWrapping>
-        <Button
-          variant="ghost"
-          label={t("common.resetFilters")}
-          onPress={onReset}
-          style={styles.reset}
-        />
-        <Button label={applyLabel} onPress={onApply} style={styles.apply} />
-      </Row>
-    </>
+    <Row isWrapping>
+      <Button
+        variant="ghost"
+        label={t("common.resetFilters")}
+        onPress={onReset}
+        style={styles.reset}
+      />
+      <Button label={applyLabel} onPress={onApply} style={styles.apply} />
+    </Row>
   );
   return (
     <Sheet isVisible title={t("common.filters")} onClose={onClose} footer={footer}>
