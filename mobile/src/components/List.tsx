@@ -10,7 +10,7 @@ import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const BURMESE_LINE_OVERLAP = 6;
+const BURMESE_LINE_OVERLAP = 3;
 
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;
