@@ -28,9 +28,9 @@ export const signInSlice = createSlice({
     builder
       .addCase(sessionStarted, () => initialState)
       .addCase(sessionEnded, (state, { payload: reason }) => {
-        // A launch without a token also ends the session, with no reason.
-        if (reason === null) return state;
-        return { ...initialState, appealText: reason === "suspended" ? state.appealText : "" };
+        // A launch without a token also ends the session: with no reason, or to reopen an appeal.
+        const isLaunch = reason === null || (reason === "suspended" && state.appealText !== "");
+        return isLaunch ? state : initialState;
       })
       // The phone's next user must not read the appeal.
       .addCase(signOutNoticeDismissed, (state) => {
