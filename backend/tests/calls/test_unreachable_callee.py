@@ -1,6 +1,7 @@
 from tests.calls.support import get_outcome
 from tests.factories.pairs import create_report
 from tests.support.presence import MemoryPresenceRegistry
+from waijai.sockets import connection
 from waijai.sockets.presence import renew_presence
 
 
@@ -46,3 +47,14 @@ def test_renewal_restores_a_registry_that_lost_its_data(app, pair, replace_adapt
         renew_presence()
 
     assert pair.send_invite()["body"]["call"]["status"] == "ringing"
+
+
+def test_renewal_during_the_connect_handler_keeps_the_socket(
+    adapters, connect_socket, helper, monkeypatch
+):
+    # The handler logs its request last, so this runs the renewal before the handler returns.
+    monkeypatch.setattr(connection, "log_request", lambda *_arguments: renew_presence())
+
+    connect_socket(helper)
+
+    assert adapters.presence.is_connected(helper.id)

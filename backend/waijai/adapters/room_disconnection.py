@@ -17,6 +17,10 @@ class RoomDisconnectingManager(Manager):  # type: ignore[misc]
             skip_sid = [socket_id for socket_id, _ in self.get_participants(namespace, skip_sid)]
         super().emit(event, data, namespace, skip_sid=skip_sid, **options)
 
+    def has_socket(self, socket_id: str) -> bool:
+        """Unlike `is_connected`, this includes a socket whose connect handler is still running."""
+        return bool(self.is_connected(socket_id, "/") or self.is_pre_connected(socket_id, "/"))
+
     def batch_publishes(self) -> AbstractContextManager[None]:
         """Return a block whose events reach the other servers together, when it ends."""
         return nullcontext()

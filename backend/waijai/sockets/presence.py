@@ -28,7 +28,7 @@ def delete_presence(socket_id: str) -> None:
 def renew_presence() -> None:
     # A socket that closes during its connect handler gets no later disconnect event.
     for socket_id in list(_user_ids_by_socket_id):
-        if not socketio.server.manager.is_connected(socket_id, "/"):
+        if not socketio.server.manager.has_socket(socket_id):
             delete_presence(socket_id)
     get_adapters().presence.add_sockets(dict(_user_ids_by_socket_id))
 

@@ -37,7 +37,7 @@ def disconnect_revoked_sockets() -> None:
     for socket_id, session_id in session_ids.items():
         if session_id not in active_session_ids:
             socketio.server.disconnect(socket_id, ignore_queue=True)
-        if not socketio.server.manager.is_connected(socket_id, "/"):
+        if not socketio.server.manager.has_socket(socket_id):
             unwatch_socket(socket_id)
 
 
