@@ -1,5 +1,6 @@
 from tests.calls.support import get_outcome
 from tests.factories.pairs import create_report
+from tests.factories.users import HelperFactory
 from tests.support.presence import MemoryPresenceRegistry
 from waijai.sockets import connection
 from waijai.sockets.presence import renew_presence
@@ -49,9 +50,8 @@ def test_renewal_restores_a_registry_that_lost_its_data(app, pair, replace_adapt
     assert pair.send_invite()["body"]["call"]["status"] == "ringing"
 
 
-def test_renewal_during_the_connect_handler_keeps_the_socket(
-    adapters, connect_socket, helper, monkeypatch
-):
+def test_renewal_during_the_connect_handler_keeps_the_socket(adapters, connect_socket, monkeypatch):
+    helper = HelperFactory()
     # The handler logs its request last, so this runs the renewal before the handler returns.
     monkeypatch.setattr(connection, "log_request", lambda *_arguments: renew_presence())
 
