@@ -17,8 +17,9 @@ logger = logging.getLogger(__name__)
 CALLBACKS_KEY = "after_commit_callbacks"
 IS_COMMITTED_KEY = "is_committed"
 FAMILIES_ROOM = "families"
+ADMINS_ROOM = "admins"
 
-# A room is a user id (all of the user's devices), a session id or FAMILIES_ROOM.
+# A room is a user id (all of the user's devices), a session id, or one of these two.
 RoomId = UUID | str
 
 

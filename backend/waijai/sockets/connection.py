@@ -8,7 +8,7 @@ from waijai.api.app_versions import require_supported_app
 from waijai.api.authorization import ALL_ROLES, read_bearer_token
 from waijai.api.error_handlers import build_error_reply
 from waijai.api.request_logging import log_request, start_request
-from waijai.events import FAMILIES_ROOM
+from waijai.events import ADMINS_ROOM, FAMILIES_ROOM
 from waijai.extensions import db, socketio
 from waijai.services.accounts.sessions import authenticate_token
 from waijai.sockets.presence import add_presence, delete_presence
@@ -28,6 +28,8 @@ def connect_socket(auth: Any = None) -> None:
         join_room(str(auth_session.id))
         if auth_session.user.role == "family":
             join_room(FAMILIES_ROOM)
+        elif auth_session.user.role == "admin":
+            join_room(ADMINS_ROOM)
         # A revocation that closed these rooms before the socket joined them has committed by now.
         db.session.expire_all()
         authenticate_token(token, ALL_ROLES)

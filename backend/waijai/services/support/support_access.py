@@ -2,10 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from waijai.errors import NotFoundError
-from waijai.events import publish_event
+from waijai.events import ADMINS_ROOM, publish_event
 from waijai.extensions import db
 from waijai.models.support import SupportMessage
 from waijai.models.user import User
@@ -37,5 +35,4 @@ def get_readable_message(viewer: User, message_id: UUID) -> SupportMessage:
 
 def publish_support_event(conversation_id: UUID, server_event: ServerEvent) -> None:
     """Send to the conversation's user and to every admin."""
-    admin_ids = db.session.scalars(select(User.id).filter_by(role="admin", status="active"))
-    publish_event([conversation_id, *admin_ids], server_event)
+    publish_event([conversation_id, ADMINS_ROOM], server_event)
